@@ -1,0 +1,1 @@
+module.exports = { displayName: 'mobile', preset: 'jest-expo' }

@@ -1,0 +1,6 @@
+export * from './cars'
+export * from './errors'
+export * from './pages'
+export * from './readout'
+export * from './sliders'
+export * from './units'

@@ -1,0 +1,62 @@
+import { z } from 'zod'
+import { DRIVETRAINS, GAMES, PI_CLASSES } from './cars'
+import { PAGE_TYPES } from './pages'
+import { SLIDER_KEYS, type SliderKey } from './sliders'
+import { UNIT_NAMES } from './units'
+
+export const READOUT_PATH = '/v1/readout'
+
+/** From this confidence up, the player need not look at a field. */
+export const TRUSTED_CONFIDENCE = 0.7
+
+export const MAX_PHOTO_BYTES = 25 * 1024 * 1024
+export const MAX_PHOTO_PIXELS = 120_000_000
+
+const share = z.number().min(0).max(1)
+const fieldOf = <T extends z.ZodType>(value: T) => z.object({ value, confidence: share })
+
+/** `position` is the knob's place on its track. */
+const numberField = fieldOf(z.number()).extend({ unit: z.enum(UNIT_NAMES).optional(), position: share.optional() })
+export type NumberField = z.infer<typeof numberField>
+
+const sliderFields = Object.fromEntries(SLIDER_KEYS.map((key) => [key, numberField])) as Record<SliderKey, typeof numberField>
+
+const fieldsSchema = z.object({
+  name: fieldOf(z.string()),
+  powerKw: numberField,
+  weightKg: numberField,
+  frontWeightPct: numberField,
+  drivetrain: fieldOf(z.enum(DRIVETRAINS)),
+  piClass: fieldOf(z.enum(PI_CLASSES)),
+  piValue: numberField,
+  game: fieldOf(z.enum(GAMES)),
+  topSpeed: numberField,
+  topGearSpeed: numberField,
+  ...sliderFields,
+}).partial()
+export type Fields = z.infer<typeof fieldsSchema>
+export type FieldKey = keyof Fields
+
+const candidateSchema = z.object({
+  carId: z.string(),
+  label: z.string(),
+  score: share,
+  ordinal: z.number().optional(),
+  year: z.number(),
+  make: z.string(),
+  model: z.string(),
+  /** The games whose list has this car. */
+  games: z.array(z.enum(GAMES)),
+})
+export type Candidate = z.infer<typeof candidateSchema>
+
+export const readoutSchema = z.object({
+  pageType: z.enum(PAGE_TYPES),
+  fields: fieldsSchema,
+  locked: z.array(z.enum(SLIDER_KEYS)),
+  ranges: z.partialRecord(z.enum(SLIDER_KEYS), z.object({ min: z.number(), max: z.number() })),
+  candidates: z.array(candidateSchema).max(3),
+  /** On a stats page: which of its two modes the panel was in. Ratings has no power or weight. */
+  panel: z.enum(['specs', 'ratings']).optional(),
+})
+export type Readout = z.infer<typeof readoutSchema>
