@@ -1,0 +1,45 @@
+import { PAGE_TYPES, type PageType, ReadoutError } from '@ctc/contract'
+import type { Request, RequestHandler, Response } from 'express'
+import type { Reader } from '@/reader'
+import type { Enqueue } from '@/services/workQueue'
+
+const PAGE_CHOICES = `one of ${PAGE_TYPES.join(', ')}`
+
+const photoOf = ({ file }: Request): Buffer => {
+  if (!file) {
+    throw new ReadoutError('MISSING_PART', 'The request has no photo. Send multipart/form-data with the image as a file named "photo".')
+  }
+  return file.buffer
+}
+
+const hintOf = (request: Request): PageType => {
+  const { pageType } = request.body as { pageType?: unknown }
+  if (!pageType) {
+    throw new ReadoutError('MISSING_PART', `The request has no "pageType". Add it as ${PAGE_CHOICES}.`)
+  }
+  const hint = PAGE_TYPES.find((page) => typeof pageType === 'string' && page === pageType.trim().toLowerCase())
+  if (!hint) {
+    throw new ReadoutError('UNKNOWN_PAGE_TYPE', `"pageType" must be ${PAGE_CHOICES}.`)
+  }
+  return hint
+}
+
+const signalDeparture = (response: Response): AbortSignal => {
+  const controller = new AbortController()
+  response.once('close', () => controller.abort())
+  return response.closed ? AbortSignal.abort() : controller.signal
+}
+
+/** Reads the uploaded photo in its turn, unless its sender has left by then. */
+export const readPhoto = (reader: Reader, enqueue: Enqueue): RequestHandler => async (request, response) => {
+  const photo = photoOf(request)
+  const hint = hintOf(request)
+  const departure = signalDeparture(response)
+  try {
+    response.json(await enqueue(() => reader.read(photo, hint, departure), departure))
+  } catch (error) {
+    if (!departure.aborted) {
+      throw error
+    }
+  }
+}
