@@ -1,0 +1,6 @@
+export { createConnection, type Connection, type ConnectionStatus } from './live/connection'
+export { createDash, DASH_AT_REST, MAX_DASH_SLIP, type DashValues } from './live/dash'
+export { parseDatagram, type Datagram, type TelemetryCar } from './live/packet'
+export { createRecorder, MAX_RUN_MS, type Recorder, type StopReason } from './live/recorder'
+export { decodeRecording, type RecordedDatagram } from './live/recording'
+export { packSamples, unpackSamples, type Sample } from './live/sample'

@@ -1,0 +1,47 @@
+import { median } from '../maths'
+import { isForward } from './packet'
+import { FULL_THROTTLE, type Motion } from './sample'
+
+/** The lowest limiter reported is at 81% of the dial, so a cut below this is traction control or a shift. */
+const MIN_SHARE_OF_DIAL = 0.75
+/** Bounces off one limiter land this close together. */
+const BOUNCE_SPREAD = 0.03
+/** Enough for a steady median, and it keeps the live dash's work bounded. */
+const MAX_HITS = 25
+
+/** One limiter from several sightings: the middle of the highest cluster. */
+export const settleLimiter = (sightingsRpm: number[]): number | undefined => {
+  const floorRpm = Math.max(...sightingsRpm) * (1 - BOUNCE_SPREAD)
+  return sightingsRpm.length > 0 ? median(sightingsRpm.filter((rpm) => rpm >= floorRpm)) : undefined
+}
+
+/**
+ * Learns the limiter, and gives the best figure so far for each instant that it is fed.
+ * The limiter cuts torque at full throttle and gives it back in the same gear; an automatic shift gives it back in the next.
+ */
+export const createLimiterWatch = (maxRpm: number): (motion: Motion) => number | undefined => {
+  const hitsRpm: number[] = []
+  let limiterRpm: number | undefined
+  let pulling: Motion | undefined
+  let cutRpm = 0
+
+  return (motion) => {
+    // Launch control cuts too, but with a brake on.
+    const floored = motion.throttle >= FULL_THROTTLE && isForward(motion.gear) && motion.clutch + motion.brake + motion.handbrake === 0
+    if (!floored || motion.gear !== pulling?.gear) {
+      pulling = undefined
+      cutRpm = 0
+    }
+    if (floored && motion.torqueNm > 0) {
+      if (cutRpm >= maxRpm * MIN_SHARE_OF_DIAL && hitsRpm.length < MAX_HITS) {
+        hitsRpm.push(cutRpm)
+        limiterRpm = settleLimiter(hitsRpm)
+      }
+      pulling = motion
+      cutRpm = 0
+    } else if (pulling && cutRpm === 0) {
+      cutRpm = Math.max(pulling.rpm, motion.rpm)
+    }
+    return limiterRpm
+  }
+}

@@ -1,0 +1,104 @@
+import type { Drivetrain } from '@ctc/contract'
+
+/** Front left, front right, rear left, rear right. */
+export type Wheels = [number, number, number, number]
+
+/** What the car is doing at one instant. */
+export interface Motion {
+  /** Negative while the car travels backwards. */
+  speedMs: number
+  rpm: number
+  /** 0 is reverse and 11 neutral. */
+  gear: number
+  /** The four controls run from 0 to 255. */
+  throttle: number
+  brake: number
+  clutch: number
+  handbrake: number
+  /** At the engine. Negative on the overrun, at the limiter and during shifts. */
+  powerKw: number
+  torqueNm: number
+  accelMs2: number
+  lateralMs2: number
+  /** The pitch of the car's path, positive uphill, so without the body's squat and dive. */
+  pitchRad: number
+  /** Between heading and travel, positive to the right. 0 at 5 m/s and below, and going backwards. */
+  driftDeg: number
+  /** 0 outside a race. */
+  racePosition: number
+  lastLapS: number
+  /** The game's own scale for both kinds of slip: beyond ±1 the tire has let go. */
+  slipRatio: Wheels
+  slipAngle: Wheels
+  wheelRadS: Wheels
+  /** Of the suspension: 0 extended, 1 compressed. */
+  travel: Wheels
+}
+
+export interface Sample extends Motion {
+  /** Driving time since the run began. */
+  tMs: number
+  /** Goes up after a rewind, a restart or a gap. Nothing is timed across two stints. */
+  stint: number
+}
+
+/** From here up the pedal counts as floored. */
+export const FULL_THROTTLE = 250
+export const PEDAL_MAX = 255
+
+/** The mean of the front wheels. */
+export const frontOf = (wheels: Wheels): number => (wheels[0] + wheels[1]) / 2
+
+/** The mean of the rear wheels. */
+export const rearOf = (wheels: Wheels): number => (wheels[2] + wheels[3]) / 2
+
+/** The mean of the driven wheels. */
+export const drivenOf = (wheels: Wheels, drivetrain: Drivetrain): number => {
+  if (drivetrain === 'AWD') {
+    return (frontOf(wheels) + rearOf(wheels)) / 2
+  }
+  return drivetrain === 'FWD' ? frontOf(wheels) : rearOf(wheels)
+}
+
+/** The stored order of a sample's numbers. */
+const SCALARS = [
+  'tMs', 'stint', 'speedMs', 'rpm', 'gear', 'throttle', 'brake', 'clutch', 'handbrake', 'powerKw', 'torqueNm',
+  'accelMs2', 'lateralMs2', 'pitchRad', 'driftDeg', 'racePosition', 'lastLapS',
+] as const
+const PER_WHEEL = ['slipRatio', 'slipAngle', 'wheelRadS', 'travel'] as const
+const FLOATS_PER_SAMPLE = SCALARS.length + PER_WHEEL.length * 4
+
+/** A chunk of samples as 32-bit floats, for storage. */
+export const packSamples = (samples: Sample[]): Uint8Array => {
+  const floats = new Float32Array(samples.length * FLOATS_PER_SAMPLE)
+  let at = 0
+  for (const sample of samples) {
+    for (const key of SCALARS) {
+      floats[at++] = sample[key]
+    }
+    for (const key of PER_WHEEL) {
+      floats.set(sample[key], at)
+      at += 4
+    }
+  }
+  return new Uint8Array(floats.buffer)
+}
+
+/** The samples of a chunk made by `packSamples`. */
+export const unpackSamples = (bytes: Uint8Array): Sample[] => {
+  // A copy, since a database's bytes need not be aligned for floats.
+  const floats = new Float32Array(new Uint8Array(bytes).buffer)
+  const samples: Sample[] = []
+  let at = 0
+  while (at < floats.length) {
+    const sample = {} as Sample
+    for (const key of SCALARS) {
+      sample[key] = floats[at++]
+    }
+    for (const key of PER_WHEEL) {
+      sample[key] = [floats[at++], floats[at++], floats[at++], floats[at++]]
+    }
+    samples.push(sample)
+  }
+  return samples
+}
