@@ -1,0 +1,53 @@
+import { greyOf, type Raster } from '@/reader/image/raster'
+
+const CELL_PX = 16
+/** Mean squared gradient below which a cell is blank wall or noise. */
+const MIN_ENERGY = 30
+
+/** A small square of the image that has some contrast. */
+export interface Cell {
+  x: number
+  y: number
+  /** The direction in which its edges run, in radians. */
+  angle: number
+  /** 1 for one straight edge, near 0 for text or texture. */
+  straightness: number
+  energy: number
+}
+
+/** Scharr's gradient, whose angle is true to a fraction of a degree, summed into a structure tensor. */
+const measureCell = (grey: Float32Array, width: number, left: number, top: number): Cell => {
+  let xx = 0
+  let yy = 0
+  let xy = 0
+  for (let y = top; y < top + CELL_PX; y++) {
+    for (let at = y * width + left, end = at + CELL_PX; at < end; at++) {
+      const falling = grey[at + width + 1] - grey[at - width - 1]
+      const rising = grey[at - width + 1] - grey[at + width - 1]
+      const dx = (3 * (falling + rising) + 10 * (grey[at + 1] - grey[at - 1])) / 32
+      const dy = (3 * (falling - rising) + 10 * (grey[at + width] - grey[at - width])) / 32
+      xx += dx * dx
+      yy += dy * dy
+      xy += dx * dy
+    }
+  }
+  return {
+    x: left + CELL_PX / 2,
+    y: top + CELL_PX / 2,
+    angle: Math.atan2(2 * xy, xx - yy) / 2 + Math.PI / 2,
+    straightness: Math.hypot(xx - yy, 2 * xy) / (xx + yy),
+    energy: (xx + yy) / CELL_PX ** 2,
+  }
+}
+
+/** Every cell of the image that is not blank. */
+export const findCells = (image: Raster): Cell[] => {
+  const grey = greyOf(image)
+  const cells: Cell[] = []
+  for (let top = 1; top + CELL_PX < image.height; top += CELL_PX) {
+    for (let left = 1; left + CELL_PX < image.width; left += CELL_PX) {
+      cells.push(measureCell(grey, image.width, left, top))
+    }
+  }
+  return cells.filter((cell) => cell.energy >= MIN_ENERGY)
+}

@@ -1,0 +1,88 @@
+import { type Box, enclose, grow } from '@/reader/image/box'
+import { type Cell, findCells } from '@/reader/image/edges'
+import type { Photo } from '@/reader/image/photo'
+import { chain, invert, project, type Projection, scale, shift, turn } from '@/reader/image/projection'
+
+const MIN_STRAIGHTNESS = 0.85
+/** The fit forgets edges that miss it by more than these slopes, round after round. */
+const TOLERANCES = [0.2, 0.12, 0.08, 0.05, 0.03, 0.02, 0.015, 0.015]
+/** With few edges, these weights hold the fit to "no tilt, no perspective". */
+const TILT_PRIOR = 0.5
+const CONVERGENCE_PRIOR = 0.1
+/** Text is strong contrast in several directions. */
+const TEXT_ENERGY = 60
+const MAX_TEXT_STRAIGHTNESS = 0.7
+/** Around the text-like cells, as a share of the photo's long side. */
+const CONTENT_MARGIN = 0.025
+
+/** A piece of a line that would be level on the screen itself. */
+interface Edge {
+  along: number
+  across: number
+  slope: number
+}
+
+/** The screen's plane as the photo shows it. */
+export interface Plane {
+  toPhoto: Projection
+  /** The part of the plane that may hold text, if any does. */
+  content?: Box
+}
+
+/** A menu's edges meet at right angles, so four times their angles agree. */
+const rollOf = (cells: Cell[]): number => {
+  const sum = (wave: (radians: number) => number) => cells.reduce((total, cell) => total + wave(4 * cell.angle), 0)
+  return Math.atan2(sum(Math.sin), sum(Math.cos)) / 4
+}
+
+/** Lines through one vanishing point obey slope = tilt + convergence × (slope × along − across). */
+const fitVanishingPoint = (edges: Edge[]) => TOLERANCES.reduce(({ tilt, convergence }, tolerance) => {
+  const sums = { n: TILT_PRIOR, x: 0, y: 0, xx: CONVERGENCE_PRIOR, xy: 0 }
+  for (const { along, across, slope } of edges) {
+    const x = slope * along - across
+    const weight = Math.max(0, 1 - ((slope - tilt - convergence * x) / tolerance) ** 2) ** 2
+    sums.n += weight
+    sums.x += weight * x
+    sums.y += weight * slope
+    sums.xx += weight * x * x
+    sums.xy += weight * x * slope
+  }
+  const determinant = sums.n * sums.xx - sums.x ** 2
+  return { tilt: (sums.y * sums.xx - sums.x * sums.xy) / determinant, convergence: (sums.n * sums.xy - sums.x * sums.y) / determinant }
+}, { tilt: 0, convergence: 0 })
+
+/** The perspective that is left once the roll is taken out. */
+const fitPerspective = (cells: Cell[], toLevel: Projection, roll: number): Projection => {
+  const rows: Edge[] = []
+  const columns: Edge[] = []
+  for (const cell of cells) {
+    const [x, y] = project(toLevel, cell.x, cell.y)
+    const slope = Math.tan(cell.angle - roll)
+    if (Math.abs(slope) < 1) {
+      rows.push({ along: x, across: y, slope })
+    } else {
+      columns.push({ along: y, across: x, slope: 1 / slope })
+    }
+  }
+  const row = fitVanishingPoint(rows)
+  const column = fitVanishingPoint(columns)
+  return [1, column.tilt, 0, row.tilt, 1, 0, row.convergence, column.convergence, 1]
+}
+
+/** Finds the screen's plane from the straight edges of its rows and panels. Its origin is the photo's centre. */
+export const straighten = ({ full, overview }: Photo): Plane => {
+  const cells = findCells(overview)
+  const straight = cells.filter((cell) => cell.straightness >= MIN_STRAIGHTNESS)
+  const roll = rollOf(straight)
+  const longSidePx = Math.max(full.width, full.height)
+  const toOverview = scale(overview.width / full.width)
+  const fromLevel = chain(shift(full.width / 2, full.height / 2), turn(roll), scale(longSidePx))
+  const toPhoto = chain(fromLevel, fitPerspective(straight, invert(chain(toOverview, fromLevel)), roll), scale(1 / longSidePx))
+
+  const toPlane = invert(chain(toOverview, toPhoto))
+  const marks = cells
+    .filter((cell) => cell.energy >= TEXT_ENERGY && cell.straightness <= MAX_TEXT_STRAIGHTNESS)
+    .map((cell) => project(toPlane, cell.x, cell.y))
+    .map(([x, y]) => ({ left: x, top: y, right: x, bottom: y }))
+  return { toPhoto, content: marks.length ? grow(enclose(marks), CONTENT_MARGIN * longSidePx) : undefined }
+}

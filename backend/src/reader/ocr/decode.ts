@@ -1,0 +1,59 @@
+import type { Reading, Step } from '@/reader/ocr/reading'
+
+const BEAM_WIDTH = 24
+
+/** Maps a character to what it stands for in a field, or to the empty string to drop it. */
+export type Fold = (character: string) => string
+
+/** A value that a reading may hold. */
+export interface Decoded<T> {
+  value: T
+  probability: number
+}
+
+/** A text so far, and the character that is still running at its end, if any. */
+interface Path {
+  text: string
+  running: string
+  probability: number
+}
+
+const DIGIT_LOOKALIKES: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', '|': '1', ',': '.', ' ': '' }
+
+/** For a bare number: letters that look like digits become them, a comma becomes a point, and spaces go. */
+export const foldDigits: Fold = (character) => DIGIT_LOOKALIKES[character] ?? character
+
+/** For words and units: lower case, without spaces. */
+export const foldWords: Fold = (character) => character.trim().toLowerCase()
+
+const byProbability = (a: { probability: number }, b: { probability: number }) => b.probability - a.probability
+
+const advance = (paths: Path[], step: Step, fold: Fold): Path[] => {
+  const next = new Map<string, Path>()
+  for (const path of paths) {
+    for (const [character, probability] of step) {
+      const running = character && fold(character)
+      const text = running === path.running ? path.text : path.text + running
+      const key = `${running}\n${text}`
+      next.set(key, { text, running, probability: path.probability * probability + (next.get(key)?.probability ?? 0) })
+    }
+  }
+  return [...next.values()].sort(byProbability).slice(0, BEAM_WIDTH)
+}
+
+/**
+ * Decodes a reading under what a field may hold: every likely text is folded and offered to `parse`, which returns
+ * undefined for one that the field cannot print. Values come likeliest first. Their probabilities are not rescaled,
+ * so a box that holds something else scores near 0.
+ */
+export const decode = <T extends string | number>(reading: Reading, fold: Fold, parse: (text: string) => T | undefined): Decoded<T>[] => {
+  const paths = reading.steps.reduce((beam, step) => advance(beam, step, fold), [{ text: '', running: '', probability: 1 }])
+  const totals = new Map<T, number>()
+  for (const { text, probability } of paths) {
+    const value = parse(text)
+    if (value !== undefined) {
+      totals.set(value, (totals.get(value) ?? 0) + probability)
+    }
+  }
+  return [...totals].map(([value, probability]) => ({ value, probability: Math.min(1, probability) })).sort(byProbability)
+}

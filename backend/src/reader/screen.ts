@@ -1,0 +1,25 @@
+import type { Box } from '@/reader/image/box'
+import type { Raster } from '@/reader/image/raster'
+import type { Reading } from '@/reader/ocr/reading'
+
+/**
+ * How a box is shown to the recogniser. `skim` squeezes it, which is cheaper and enough to find a known word.
+ * `second` differs from `plain` in margin, width and tone, so the two seldom make the same mistake.
+ */
+export type Look = 'skim' | 'plain' | 'second'
+
+/**
+ * A photographed screen, turned upright and straightened so that its rows are level and its columns plumb.
+ * Coordinates are about the size of the photo's pixels, from its centre. This is all that a page's parser knows of the photo.
+ */
+export interface Screen {
+  bounds: Box
+  /** Where text was detected, top to bottom. A box is about 1.7 times as high as its capitals. */
+  boxes: Box[]
+  /** Recognises any boxes, detected or not. The cost follows their total length, and a repeat is free. */
+  read(boxes: Box[], look?: Look): Promise<Reading[]>
+  /** Detects again in one region, enlarged `zoom` times, for text that was missed or run together. */
+  findText(region: Box, zoom: number): Promise<Box[]>
+  /** The region's pixels, resampled to the given size. */
+  patch(region: Box, width: number, height: number): Raster
+}
