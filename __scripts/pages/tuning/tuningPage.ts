@@ -1,0 +1,90 @@
+import { GEAR_KEYS, type SliderKey, SLIDERS, slidersOn, TUNING_PAGES, type TuningPage } from '@ctc/contract'
+import { CONTENT, drawButtonHints, drawHeader, drawTabs } from '../chrome'
+import type { Look } from '../look'
+import { type Box, centreOf, FRAME, inset } from '../pen'
+import type { Scene } from '../scene'
+import { drawGearGraph } from './gearGraph'
+import { drawPerformancePanel } from './performancePanel'
+import { drawSliderRow, ROW_PADDING, rowColumns } from './sliderRow'
+import { DESCRIPTIONS, END_WORDS, LOCKED_NOTE, TAB_NAMES } from './wording'
+
+const COLUMN_GAP = 14
+const PANEL_PADDING = 16
+const PANEL_TITLE_HEIGHT = 42
+
+const spelled = (look: Look, text: string): string => text.replace('Tire', look.tireWord)
+
+/** Draws a side column with its title, and returns the room left in it. */
+const drawSidePanel = ({ pen, look }: Scene, title: string, box: Box): Box => {
+  const inner = inset(box, PANEL_PADDING)
+  pen.fill(box, look.palette.panel.fill)
+  pen.text(title, [inner.x, inner.y + 12], { ink: look.palette.panel.ink, scale: 1.1, bold: true })
+  return { ...inner, y: inner.y + PANEL_TITLE_HEIGHT, height: inner.height - PANEL_TITLE_HEIGHT }
+}
+
+const drawParagraph = ({ pen, look }: Scene, text: string, box: Box) => {
+  const style = { ink: look.palette.panel.ink, scale: 0.82 }
+  const lines: string[] = []
+  for (const word of text.split(' ')) {
+    const longer = `${lines.at(-1)} ${word}`
+    if (lines.length > 0 && pen.measure(longer, style) <= box.width) {
+      lines[lines.length - 1] = longer
+    } else {
+      lines.push(word)
+    }
+  }
+  lines.forEach((line, index) => pen.text(line, [box.x, box.y + (index + 0.7) * look.textSize * 1.2], style))
+}
+
+const drawSectionHeading = ({ pen, look, build }: Scene, key: SliderKey, [low, high]: [string, string], row: Box) => {
+  const { fill, ink } = look.palette.heading
+  const { trackStart, trackEnd } = rowColumns(look, row)
+  const [, y] = centreOf(row)
+  const unit = build.settings[key]?.unit
+  const right = row.x + row.width - ROW_PADDING / 2
+  pen.fill(row, fill)
+  pen.text(spelled(look, SLIDERS[key].section), [row.x + ROW_PADDING, y], { ink, bold: true, maxWidth: trackStart - row.x - 2.5 * ROW_PADDING })
+  pen.text(low, [trackStart, y], { ink, scale: 0.8 })
+  pen.text(high, [trackEnd, y], { ink, scale: 0.8, align: 'right' })
+  if (unit && look.unitPlace === 'heading') {
+    const besideValues = look.valueSide === 'right' ? right : trackStart - ROW_PADDING
+    pen.text(unit.toUpperCase(), [besideValues, y], { ink, scale: 0.8, bold: true, align: 'right' })
+  }
+}
+
+const drawSliders = (scene: Scene, page: TuningPage, selected: SliderKey, column: Box) => {
+  const { rowHeight, rowGap, palette } = scene.look
+  let rowCount = 0
+  const nextRow = (): Box => ({ ...column, y: column.y + rowCount++ * (rowHeight + rowGap), height: rowHeight })
+  for (const key of slidersOn(page)) {
+    const setting = scene.build.settings[key]
+    const endWords = END_WORDS[key]
+    if (setting && endWords) {
+      drawSectionHeading(scene, key, endWords, nextRow())
+    }
+    if (setting) {
+      drawSliderRow(scene, key, setting, nextRow(), key === selected ? palette.selectedRow : palette.row)
+    }
+  }
+}
+
+/** One tab of the Tune menu: Performance, the sliders and Description. */
+export const drawTuningPage = (scene: Scene, page: TuningPage) => {
+  const { look, build, random } = scene
+  const column = (x: number, width: number): Box => ({ x, y: CONTENT.top, width, height: CONTENT.bottom - CONTENT.top })
+  const slidersX = look.margin + look.performanceWidth + COLUMN_GAP
+  const descriptionX = FRAME.width - look.margin - look.descriptionWidth
+  const selected = random.pick(slidersOn(page).filter((key) => build.settings[key]))
+
+  drawHeader(scene, 'Tune', build)
+  drawTabs(scene, TUNING_PAGES.map((tab) => spelled(look, TAB_NAMES[tab])), TUNING_PAGES.indexOf(page))
+  drawButtonHints(scene, ['Apply', 'Back', 'Setup Manager', 'Reset to Default'])
+  drawPerformancePanel(scene, drawSidePanel(scene, 'Performance', column(look.margin, look.performanceWidth)))
+  drawSliders(scene, page, selected, column(slidersX, descriptionX - COLUMN_GAP - slidersX))
+
+  const description = drawSidePanel(scene, 'Description', column(descriptionX, look.descriptionWidth))
+  drawParagraph(scene, spelled(look, DESCRIPTIONS[page]) + (build.settings[selected]?.locked ? ` ${LOCKED_NOTE}` : ''), description)
+  if (page === 'gearing') {
+    drawGearGraph(scene, description, GEAR_KEYS.indexOf(selected))
+  }
+}
