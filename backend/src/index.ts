@@ -1,7 +1,7 @@
 import { createApp } from '@/app'
 import { loadConfig } from '@/config/runtime.config'
+import { createReader } from '@/reader'
 import { listen } from '@/services/httpServer'
-import { createThreadedReader } from '@/services/threadedReader'
 import { log } from '@/utils/log'
 
 // The handlers stay in place, since a Ctrl+C under npm arrives twice.
@@ -14,7 +14,7 @@ export const serve = async (webDir?: string): Promise<void> => {
   const config = loadConfig()
   log.level = config.CTC_LOG_LEVEL
 
-  const reader = await createThreadedReader({ threads: config.CTC_READER_THREADS })
+  const reader = await createReader({ threads: config.CTC_READER_THREADS })
   try {
     const server = await listen(createApp(reader, config, webDir), config)
     const stopped = stopSignal()

@@ -4,6 +4,5 @@ import path from 'node:path'
 export const CAR_LISTS_DIR = path.join(__dirname, '../assets/cars')
 export const SAMPLES_DIR = path.join(__dirname, '../../mobile/assets/samples')
 
-/** Only the bundle has this file, since a thread cannot start from TypeScript. */
-export const READER_THREAD_FILE = path.join(__dirname, '../dist/readerThread.js')
+/** A thread starts from a file of its own, so this one is shipped beside the bundle. */
 export const NETWORK_WORKER_FILE = path.join(__dirname, '../src/reader/ocr/networkWorker.mjs')

@@ -5,8 +5,13 @@ import { UsageError } from '@/utils/UsageError'
 const count = z.coerce.number().int().min(1)
 const seconds = z.coerce.number().positive()
 
-/** Express takes a number of proxies, or their addresses. */
-const proxies = z.string().transform((text) => /^\d+$/.test(text) ? Number(text) : text)
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])])
+
+/** The two forms of Express's `trust proxy` that a client cannot abuse. */
+const proxies = z.union([
+  z.coerce.number().int().min(0),
+  z.string().transform((text) => text.split(/\s*,\s*/)).pipe(z.array(proxyAddress)),
+], 'Give the number of proxies, or their addresses')
 
 const configSchema = z.object({
   CTC_HOST: z.string().default('127.0.0.1'),
@@ -26,7 +31,7 @@ export type RuntimeConfig = z.infer<typeof configSchema>
 
 /** Checks the settings and fills in their defaults. An empty one counts as unset. */
 export const parseConfig = (variables: NodeJS.ProcessEnv): RuntimeConfig => {
-  const given = Object.fromEntries(Object.entries(variables).filter(([, value]) => value?.trim()))
+  const given = Object.fromEntries(Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]))
   const result = configSchema.safeParse(given)
   if (!result.success) {
     const faults = result.error.issues.map(({ path: [name], message }) => `${String(name)} cannot be "${given[String(name)]}". ${message}.`)

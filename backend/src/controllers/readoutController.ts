@@ -1,7 +1,8 @@
 import { PAGE_TYPES, type PageType, ReadoutError } from '@ctc/contract'
-import type { Request, RequestHandler, Response } from 'express'
+import type { Request, RequestHandler } from 'express'
 import type { Reader } from '@/reader'
 import type { Enqueue } from '@/services/workQueue'
+import { endSignalOf } from '@/utils/endSignal'
 
 const PAGE_CHOICES = `one of ${PAGE_TYPES.join(', ')}`
 
@@ -24,17 +25,11 @@ const hintOf = (request: Request): PageType => {
   return hint
 }
 
-const signalDeparture = (response: Response): AbortSignal => {
-  const controller = new AbortController()
-  response.once('close', () => controller.abort())
-  return response.closed ? AbortSignal.abort() : controller.signal
-}
-
 /** Reads the uploaded photo in its turn, unless its sender has left by then. */
 export const readPhoto = (reader: Reader, enqueue: Enqueue): RequestHandler => async (request, response) => {
   const photo = photoOf(request)
   const hint = hintOf(request)
-  const departure = signalDeparture(response)
+  const departure = endSignalOf(request)
   try {
     response.json(await enqueue(() => reader.read(photo, hint, departure), departure))
   } catch (error) {

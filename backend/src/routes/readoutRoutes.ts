@@ -8,8 +8,8 @@ import { receivePhoto } from '@/middlewares/receivePhoto'
 import type { Reader } from '@/reader'
 import { createWorkQueue } from '@/services/workQueue'
 
-/** One photo is decoded while the other is in the OCR models. More would only add memory. */
-const CONCURRENT_READS = 2
+/** One photo each in decoding, text detection and recognition. More would only add memory. */
+const CONCURRENT_READS = 3
 
 /** The one endpoint. The cheapest refusals come first. */
 export const readoutRoutes = (reader: Reader, config: RuntimeConfig): Router => {

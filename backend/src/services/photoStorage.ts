@@ -1,5 +1,7 @@
+import { addAbortListener } from 'node:events'
 import type { StorageEngine } from 'multer'
 import { BusyError } from '@/utils/BusyError'
+import { endSignalOf } from '@/utils/endSignal'
 
 const RETRY_AFTER_SECONDS = 5
 
@@ -39,7 +41,7 @@ export const createPhotoStorage = (maxBytes: number): StorageEngine => {
     _handleFile: (request, { stream }, done) => {
       const upload: Upload = { chunks: [], bytes: 0, fail: done }
       unfinished.add(upload)
-      request.res?.once('close', () => release(upload))
+      addAbortListener(endSignalOf(request), () => release(upload))
 
       stream.on('data', (chunk: Buffer) => {
         if (unfinished.has(upload)) {
