@@ -1,19 +1,19 @@
 import fs from 'node:fs'
+import { createRequire } from 'node:module'
 import path from 'node:path'
 import { buildIfStale } from './fingerprint.mjs'
 import { fromRoot } from './root.mjs'
 
 const BUNDLE_DIR = fromRoot('backend/dist')
-
-export const CLI_FILE = path.join(BUNDLE_DIR, 'cli.js')
+const CLI_FILE = path.join(BUNDLE_DIR, 'cli.js')
 
 const writeBundle = async () => {
   const { build } = await import('esbuild')
   const { dependencies } = JSON.parse(fs.readFileSync(fromRoot('package.json'), 'utf8'))
-  const { outputFiles } = await build({
+  const { outputFiles: [bundle] } = await build({
     absWorkingDir: fromRoot('backend'),
-    entryPoints: ['src/cli.ts', 'src/readerThread.ts'],
-    outdir: BUNDLE_DIR,
+    entryPoints: ['src/cli.ts'],
+    outfile: CLI_FILE,
     bundle: true,
     platform: 'node',
     target: 'node20',
@@ -24,13 +24,23 @@ const writeBundle = async () => {
 
   // Renamed into place, so that a command that starts meanwhile never loads half a file.
   fs.mkdirSync(BUNDLE_DIR, { recursive: true })
-  for (const { path: file, contents } of outputFiles) {
-    const draft = `${file}.${process.pid}`
-    fs.writeFileSync(draft, contents, { mode: 0o755 })
-    fs.renameSync(draft, file)
-  }
+  const draft = `${CLI_FILE}.${process.pid}`
+  fs.writeFileSync(draft, bundle.contents, { mode: 0o755 })
+  fs.renameSync(draft, CLI_FILE)
 }
 
 /** Brings the backend's bundle up to date. The checkout's commands and the packed package both run it. */
 export const ensureBundle = () =>
   buildIfStale({ outputDir: BUNDLE_DIR, sources: ['backend/src', 'packages', 'package.json', '__scripts/setup/bundle.mjs'] }, writeBundle)
+
+/**
+ * Does in this process what the installed executable does.
+ * @param {string[]} args
+ */
+export const runCli = async (args) => {
+  await ensureBundle()
+  // npm runs scripts from the root, but the user's paths start where the command was typed.
+  process.chdir(process.env.INIT_CWD ?? '.')
+  process.argv.splice(2, Infinity, ...args)
+  createRequire(import.meta.url)(CLI_FILE)
+}

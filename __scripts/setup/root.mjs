@@ -1,9 +1,7 @@
-import path from 'node:path'
-
-export const ROOT_DIR = path.join(import.meta.dirname, '../..')
+import { fileURLToPath } from 'node:url'
 
 /**
  * A file or folder of the checkout.
- * @param {string[]} parts
+ * @param {string} relativePath
  */
-export const fromRoot = (...parts) => path.join(ROOT_DIR, ...parts)
+export const fromRoot = (relativePath) => fileURLToPath(new URL(`../../${relativePath}`, import.meta.url))
