@@ -1,0 +1,21 @@
+# Build from the repository's root. Debian, since onnxruntime has no build for Alpine's musl.
+
+FROM node:22-slim AS build
+WORKDIR /app
+COPY . .
+RUN npm ci --ignore-scripts --include-workspace-root --workspace backend --workspace packages
+RUN node __scripts/prepare.mjs
+RUN npm ci --ignore-scripts --omit=dev --workspaces=false
+
+FROM node:22-slim
+WORKDIR /app
+COPY --from=build /app/node_modules node_modules
+COPY --from=build /app/backend/assets backend/assets
+COPY --from=build /app/backend/dist backend/dist
+COPY --from=build /app/backend/src/reader/ocr/networkWorker.mjs backend/src/reader/ocr/
+ENV NODE_ENV=production CTC_HOST=0.0.0.0 CTC_PORT=4730
+USER node
+EXPOSE 4730
+# The server listens only once its models are loaded, so any answer means that it is ready.
+HEALTHCHECK --interval=10s --start-period=30s CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.CTC_PORT}`, { method: 'OPTIONS' })"]
+CMD ["node", "backend/dist/cli.js", "serve"]
