@@ -5,7 +5,7 @@ WORKDIR /app
 COPY . .
 RUN npm ci --ignore-scripts --include-workspace-root --workspace backend --workspace packages
 RUN node __scripts/prepare.mjs
-RUN npm ci --ignore-scripts --omit=dev --workspaces=false
+RUN npm pkg delete devDependencies workspaces && npm prune --ignore-scripts
 
 FROM node:22-slim
 WORKDIR /app
