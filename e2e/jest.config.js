@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('../jest.node.config'),
+  testTimeout: 300_000,
+  maxWorkers: 1,
+}

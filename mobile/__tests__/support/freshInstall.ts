@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { configure } from '@testing-library/react-native'
+import { read } from '@/database/connection'
+import { rawDatabase } from './sqliteEngine'
+
+// The first render compiles the whole app.
+jest.setTimeout(240_000)
+configure({ asyncUtilTimeout: 20_000 })
+
+beforeEach(async () => {
+  await AsyncStorage.clear()
+  await read(async () => {
+    const [tables] = rawDatabase().exec('SELECT name FROM sqlite_master WHERE type = \'table\'')
+    tables.values.forEach(([name]) => rawDatabase().exec(`DELETE FROM "${name}"`))
+  })
+})

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react'
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native'
+import { Dialog, Portal } from 'react-native-paper'
+import { sizes, space } from '@/config/theme.config'
+import { t } from '@/lang/i18n'
+import ActionButton from './ActionButton'
+import AppText from './AppText'
+
+interface PromptProps {
+  title: string
+  message?: string
+  confirmLabel: string
+  destructive?: boolean
+  /** Fields or choices under the message. They render outside the navigator, so they take props rather than hooks. */
+  children?: ReactNode
+  onConfirm: () => unknown
+  onCancel: () => void
+}
+
+/** A dialog that asks before acting. It is open for as long as it is rendered. */
+const Prompt = ({ title, message, confirmLabel, destructive, children, onConfirm, onCancel }: PromptProps) => (
+  <Portal>
+    <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <AppText variant="title" role="heading">{title}</AppText>
+          {message && <AppText>{message}</AppText>}
+          {children}
+        </ScrollView>
+        <Dialog.Actions style={styles.actions}>
+          <ActionButton small kind="text" label={t('DIALOG_CANCEL')} onPress={onCancel} />
+          <ActionButton small kind={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
+        </Dialog.Actions>
+      </Dialog>
+    </KeyboardAvoidingView>
+  </Portal>
+)
+
+const styles = StyleSheet.create({
+  dialog: { alignSelf: 'center', width: '90%', maxWidth: sizes.content, maxHeight: '90%', marginHorizontal: 0 },
+  content: { paddingHorizontal: space.xl, paddingBottom: space.lg, gap: space.md },
+  actions: { flexWrap: 'wrap' },
+})
+
+export default Prompt

@@ -1,0 +1,57 @@
+import { StyleSheet } from 'react-native'
+import ActionButton from '@/components/ui/ActionButton'
+import AppText from '@/components/ui/AppText'
+import EmptyState from '@/components/ui/EmptyState'
+import Icon from '@/components/ui/Icon'
+import Panel from '@/components/ui/Panel'
+import Row from '@/components/ui/Row'
+import Screen from '@/components/ui/Screen'
+import { colors } from '@/config/theme.config'
+import { useUnlock } from '@/context/UnlockContext'
+import { t } from '@/lang/i18n'
+import { trialStatus } from '@/utils/trial'
+
+const FEATURES = ['PAYWALL_CAPTURE', 'PAYWALL_TUNES', 'PAYWALL_TELEMETRY', 'PAYWALL_LUNCH_RUN'] as const
+
+interface UnlockOfferProps {
+  onUnlocked?: () => void
+}
+
+const UnlockOffer = ({ onUnlocked }: UnlockOfferProps) => {
+  const { entitlement, purchase, restore } = useUnlock()
+
+  const unlockBy = (request: () => Promise<boolean>) => async () => {
+    if (await request()) {
+      onUnlocked?.()
+    }
+  }
+
+  const footer = (
+    <>
+      <ActionButton label={t('PAYWALL_BUY')} onPress={unlockBy(purchase)} />
+      <ActionButton small kind="text" label={t('PAYWALL_RESTORE')} onPress={unlockBy(restore)} />
+    </>
+  )
+
+  return (
+    <Screen title={t('PAYWALL_TITLE')} footer={footer}>
+      <EmptyState icon="lock-open" title={trialStatus(entitlement)} message={t('PAYWALL_OFFER')} />
+      <Panel>
+        {FEATURES.map((feature) => (
+          <Row key={feature}>
+            <Icon name="check" color={colors.success} />
+            <AppText style={styles.feature}>{t(feature)}</AppText>
+          </Row>
+        ))}
+      </Panel>
+      <AppText variant="caption" centered>{t('PAYWALL_KEPT')}</AppText>
+      <AppText variant="caption" centered>{t('PAYWALL_NO_CHARGE')}</AppText>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  feature: { flex: 1 },
+})
+
+export default UnlockOffer

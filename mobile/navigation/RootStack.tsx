@@ -1,0 +1,50 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { usePreferences } from '@/context/PreferencesContext'
+import CaptureScreen from '@/screens/CaptureScreen'
+import CarPlanScreen from '@/screens/CarPlanScreen'
+import DynoRoomScreen from '@/screens/DynoRoomScreen'
+import GarageScreen from '@/screens/GarageScreen'
+import LiveDashScreen from '@/screens/LiveDashScreen'
+import LunchRunScreen from '@/screens/LunchRunScreen'
+import OnboardingScreen from '@/screens/OnboardingScreen'
+import PaywallScreen from '@/screens/PaywallScreen'
+import PreferencesScreen from '@/screens/PreferencesScreen'
+import ReviewReadoutScreen from '@/screens/ReviewReadoutScreen'
+import RunVerdictScreen from '@/screens/RunVerdictScreen'
+import TelemetrySetupScreen from '@/screens/TelemetrySetupScreen'
+import VersionScreen from '@/screens/VersionScreen'
+import VersionsScreen from '@/screens/VersionsScreen'
+import PaidScreen from './PaidScreen'
+import type { Routes } from './routes'
+
+const Stack = createNativeStackNavigator<Routes>()
+
+const RootStack = () => {
+  const { onboarded } = usePreferences()
+
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {!onboarded && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+        <Stack.Screen name="Garage" component={GarageScreen} />
+        <Stack.Screen name="CarPlan" component={CarPlanScreen} />
+        <Stack.Screen name="Versions" component={VersionsScreen} />
+        <Stack.Screen name="Version" component={VersionScreen} />
+        <Stack.Screen name="RunVerdict" component={RunVerdictScreen} />
+        <Stack.Screen name="DynoRoom" component={DynoRoomScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="Settings" component={PreferencesScreen} />
+        <Stack.Group screenLayout={({ children }) => <PaidScreen>{children}</PaidScreen>}>
+          <Stack.Screen name="Capture" component={CaptureScreen} />
+          <Stack.Screen name="ReviewReadout" component={ReviewReadoutScreen} />
+          <Stack.Screen name="TelemetrySetup" component={TelemetrySetupScreen} />
+          <Stack.Screen name="LiveDash" component={LiveDashScreen} />
+          <Stack.Screen name="LunchRun" component={LunchRunScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}
+
+export default RootStack

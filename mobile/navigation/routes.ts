@@ -1,0 +1,22 @@
+import type { PageType } from '@ctc/contract'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+export type Routes = {
+  Onboarding: undefined
+  Garage: undefined
+  /** With a car, the shots update it, and `pages` are the ones to ask for. */
+  Capture: { carId?: string, pages?: PageType[] } | undefined
+  ReviewReadout: { carId?: string } | undefined
+  CarPlan: { carId: string }
+  Versions: { carId: string }
+  Version: { setupId: string }
+  TelemetrySetup: { carId: string }
+  LiveDash: { carId: string }
+  RunVerdict: { runId: string }
+  DynoRoom: { carId: string }
+  LunchRun: { carId: string }
+  Paywall: undefined
+  Settings: undefined
+}
+
+export type ScreenPropsOf<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>

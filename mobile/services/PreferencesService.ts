@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { UNIT_SYSTEMS } from '@ctc/contract'
+import { getLocales } from 'expo-localization'
+import { z } from 'zod'
+
+const STORAGE_KEY = 'preferences'
+const DEFAULT_PORT = 5300
+
+/** Phones keep the ports below 1024 for the system. */
+export const PORT_RANGE = { min: 1024, max: 65_535 }
+
+export const portSchema = z.coerce.number().int().min(PORT_RANGE.min).max(PORT_RANGE.max)
+
+const localeUnitSystem = () => {
+  const { measurementSystem, regionCode } = getLocales()[0]
+  // Browsers give no measurement system, only a region.
+  const imperial = measurementSystem ? measurementSystem !== 'metric' : regionCode === 'US' || regionCode === 'GB'
+  return imperial ? 'imperial' : 'metric'
+}
+
+const preferencesSchema = z.object({
+  unitSystem: z.enum(UNIT_SYSTEMS).catch(localeUnitSystem),
+  port: portSchema.catch(DEFAULT_PORT),
+  onboarded: z.boolean().catch(false),
+})
+
+export type Preferences = z.infer<typeof preferencesSchema>
+
+/** What a fresh install starts with. */
+export const defaults = (): Preferences => preferencesSchema.parse({})
+
+/** The stored preferences, with a default for each one that is missing. */
+export const load = async (): Promise<Preferences> =>
+  preferencesSchema.parse(JSON.parse(await AsyncStorage.getItem(STORAGE_KEY) ?? '{}'))
+
+/** Stores all the preferences. */
+export const save = (preferences: Preferences): Promise<void> => AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(preferences))

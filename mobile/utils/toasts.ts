@@ -1,0 +1,22 @@
+import Toast from 'react-native-toast-message'
+import { t } from '@/lang/i18n'
+
+const PROBLEM_VISIBLE_MS = 7000
+
+/** Confirms something that the screen does not show by itself. */
+export const announce = (message: string): void => Toast.show({ type: 'success', text1: message })
+
+/** Says what went wrong, for long enough to read what to do. */
+export const complain = (message: string): void => Toast.show({ type: 'error', text1: message, visibilityTime: PROBLEM_VISIBLE_MS })
+
+/** Runs a save, and tells the player if it fails. Resolves to whether it worked. */
+export const trySaving = async (save: () => Promise<unknown>): Promise<boolean> => {
+  try {
+    await save()
+    return true
+  } catch (error) {
+    console.warn(error)
+    complain(t('SAVE_FAILED'))
+    return false
+  }
+}
