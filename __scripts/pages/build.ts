@@ -47,7 +47,7 @@ export const weightKgOf = ({ weight }: Pick<Build, 'weight'>): number => weight.
 export const knobPositionOf = ({ value, range }: Setting): number => (value - range.min) / (range.max - range.min)
 
 /** First gear to top gear. */
-export const gearRatiosOf = ({ settings }: Build): number[] => GEAR_KEYS.flatMap((key) => settings[key]?.value ?? [])
+export const gearRatiosOf = ({ settings }: Pick<Build, 'settings'>): number[] => GEAR_KEYS.flatMap((key) => settings[key]?.value ?? [])
 
 /** The number that would be printed with this many decimals. */
 export const roundTo = (value: number, decimals: number): number => Number(value.toFixed(decimals)) || 0

@@ -1,0 +1,97 @@
+import { GEAR_KEYS } from '@ctc/contract'
+import type { Plot } from '@/reader/graph/plot'
+
+/** One entry for each gear's row: its ratio, or undefined if it is locked or doubtful. Empty when the rows are not all in view. */
+export type Ratios = (number | undefined)[]
+
+/** One gear's line. `end` is its speed at the limiter as a share of the axis, above 1 when it runs off. */
+interface GearLine {
+  end: number
+  contrast: number
+}
+
+/** The plot in which first gear's line stands out most, with that line. */
+export interface AnchoredPlot {
+  plot: Plot
+  first: GearLine
+}
+
+/** Top gear's speed at the limiter as a share of the axis, and whether a second source bears it out. */
+export interface TopGear {
+  end: number
+  isConfirmed: boolean
+}
+
+const FIRST_GEAR_ENDS = { min: 0.04, max: 2.2 }
+/** One gear's end against the last one's. The sliders allow 12.5, but no gearbox has such a gap. */
+const STEPS = { min: 1.03, max: 12.5 }
+const MIN_FIRST_CONTRAST = 18
+/** Against first gear's line. The grid stays well below this, and a selected gear's other colour above. */
+const MIN_CONTRAST_SHARE = 0.35
+/** The search's steps, as shares of the speed. */
+const COARSE_STEP = 0.015
+const FINE_STEP = 0.002
+/** A line that ends beyond this leaves too little room to show whether another follows. */
+const LAST_CLEAR_END = 0.95
+
+const bestEnd = (min: number, max: number, step: number, contrastAt: (end: number) => number | undefined): GearLine => {
+  let best = { end: min, contrast: 0 }
+  for (let end = min; end <= max; end *= 1 + step) {
+    const contrast = contrastAt(end) ?? 0
+    if (contrast > best.contrast) {
+      best = { end, contrast }
+    }
+  }
+  return best
+}
+
+const bestEndNear = (end: number, share: number, contrastAt: (end: number) => number | undefined) =>
+  bestEnd(end / (1 + share), end * (1 + share), FINE_STEP, contrastAt)
+
+/** Picks the plot by first gear's line, the only one that starts at the origin. With no such line this is no gear graph. */
+export const anchorPlot = (plots: Plot[]): AnchoredPlot | undefined => {
+  const [best] = plots
+    .map((plot) => ({ plot, first: bestEnd(FIRST_GEAR_ENDS.min, FIRST_GEAR_ENDS.max, COARSE_STEP, (end) => plot.gearContrast(0, end)) }))
+    .sort((a, b) => b.first.contrast - a.first.contrast)
+  if (!best || best.first.contrast < MIN_FIRST_CONTRAST) {
+    return undefined
+  }
+  return { plot: best.plot, first: bestEndNear(best.first.end, COARSE_STEP, (end) => best.plot.gearContrast(0, end)) }
+}
+
+/** The line that starts at the speed where another gear ends, if there is one. */
+const lineAfter = ({ plot, first }: AnchoredPlot, from: number): GearLine | undefined => {
+  const line = bestEnd(from * STEPS.min, from * STEPS.max, FINE_STEP, (end) => plot.gearContrast(from, end))
+  return line.contrast >= MIN_CONTRAST_SHARE * first.contrast ? line : undefined
+}
+
+/** Without all the ratios, follows the lines from first gear up. Only their number can confirm that the last is top gear. */
+const followLines = (anchored: AnchoredPlot, gears: Ratios): TopGear | undefined => {
+  const ends: number[] = []
+  for (let line: GearLine | undefined = anchored.first; line && ends.length < GEAR_KEYS.length; line = lineAfter(anchored, line.end)) {
+    ends.push(line.end)
+  }
+  const end = ends[ends.length - 1]
+  if (ends.length >= gears.length) {
+    return { end, isConfirmed: gears.length ? ends.length === gears.length : end < LAST_CLEAR_END }
+  }
+  const [lastSeenRatio, topRatio] = [gears[ends.length - 1], gears[gears.length - 1]]
+  return lastSeenRatio && topRatio ? { end: end * lastSeenRatio / topRatio, isConfirmed: false } : undefined
+}
+
+/** Every gear's end times its ratio is the same number, so the ratios place all the lines at once, even those out of view. */
+const fitRatios = (anchored: AnchoredPlot, ratios: number[]): TopGear | undefined => {
+  const { plot, first } = anchored
+  const contrastsAt = (firstEnd: number) => ratios.flatMap((ratio, gear) =>
+    plot.gearContrast(gear ? firstEnd * ratios[0] / ratios[gear - 1] : 0, firstEnd * ratios[0] / ratio) ?? [])
+  const fit = bestEndNear(first.end, 0.1, (firstEnd) => contrastsAt(firstEnd).reduce((sum, contrast) => sum + contrast, 0))
+  const end = fit.end * ratios[0] / ratios[ratios.length - 1]
+  const isDrawn = contrastsAt(fit.end).every((contrast) => contrast >= MIN_CONTRAST_SHARE * first.contrast)
+  return isDrawn ? { end, isConfirmed: !lineAfter(anchored, end) } : undefined
+}
+
+/** Where top gear meets the limiter. There is no answer if that gear is out of view and has no ratio. */
+export const findTopGear = (anchored: AnchoredPlot, gears: Ratios): TopGear | undefined => {
+  const hasRatios = gears.length > 0 && gears.every((ratio) => ratio !== undefined)
+  return (hasRatios && fitRatios(anchored, gears)) || followLines(anchored, gears)
+}
