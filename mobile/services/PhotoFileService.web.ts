@@ -1,0 +1,40 @@
+// A browser has no folder for the app, so photos are kept in its Cache Storage, which outlasts a reload.
+const folder = () => caches.open('photos')
+
+const shownUris = new Map<string, string>()
+
+/** Moves a temporary image into the app's photo store. */
+export const keep = async (uri: string, name: string): Promise<void> => {
+  const blob = await (await fetch(uri)).blob()
+  await (await folder()).put(name, new Response(blob))
+  URL.revokeObjectURL(uri)
+}
+
+/** Lets go of a picked file. */
+export const dropOriginal = (uri: string): void => URL.revokeObjectURL(uri)
+
+/** A kept photo as a part of a form. */
+export const asFormPart = async (name: string): Promise<Blob> => {
+  const stored = await (await folder()).match(name)
+  if (!stored) {
+    throw new Error(`The browser no longer has ${name}`)
+  }
+  return stored.blob()
+}
+
+/** An address at which a kept photo can be shown. */
+export const uriOf = async (name: string): Promise<string> => {
+  const uri = shownUris.get(name) ?? URL.createObjectURL(await asFormPart(name))
+  shownUris.set(name, uri)
+  return uri
+}
+
+/** The names of all kept photos. */
+export const list = async (): Promise<string[]> => (await (await folder()).keys()).map(({ url }) => url.slice(url.lastIndexOf('/') + 1))
+
+/** Deletes a kept photo. */
+export const remove = async (name: string): Promise<void> => {
+  await (await folder()).delete(name)
+  URL.revokeObjectURL(shownUris.get(name) ?? '')
+  shownUris.delete(name)
+}
