@@ -1,6 +1,16 @@
-import { type PageType, type Readout, ReadoutError } from '@ctc/contract'
+import type { PageType, Readout } from '@ctc/contract'
+import { refusalOf } from '@/reader/refusal'
 import type { Screen } from '@/reader/screen'
+import { readTuning } from '@/reader/tuning'
 
 /** Finds which of the ten pages a screen shows, and reads it. */
-export const readPage = (screen: Screen, hint?: PageType): Promise<Readout> =>
-  Promise.reject(new ReadoutError('UNKNOWN_PAGE', `No ${hint ?? 'known'} page was found among ${screen.boxes.length} lines of text.`))
+export const readPage = async (screen: Screen, hint?: PageType): Promise<Readout> => {
+  const parsers = [readTuning]
+  for (const parse of hint === 'stats' ? parsers.toReversed() : parsers) {
+    const readout = await parse(screen)
+    if (readout) {
+      return readout
+    }
+  }
+  throw await refusalOf(screen)
+}

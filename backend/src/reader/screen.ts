@@ -20,6 +20,8 @@ export interface Screen {
   read(boxes: Box[], look?: Look): Promise<Reading[]>
   /** Detects again in one region, enlarged `zoom` times, for text that was missed or run together. */
   findText(region: Box, zoom: number): Promise<Box[]>
+  /** Whether all of a box lies inside the photo's frame. */
+  shows(box: Box): boolean
   /** The region's pixels, resampled to the given size. */
   patch(region: Box, width: number, height: number): Raster
 }

@@ -27,6 +27,10 @@ const viewOf = (models: Models, photo: Photo, { toPhoto }: Plane, signal?: Abort
     bounds: projectBox(invert(toPhoto), frameOf(photo)),
     boxes: [],
     patch,
+    shows: (box) => {
+      const { left, top, right, bottom } = projectBox(toPhoto, box)
+      return left >= 0 && top >= 0 && right <= photo.full.width && bottom <= photo.full.height
+    },
     findText: async (region, zoom) => {
       signal?.throwIfAborted()
       return detectText(models.detector, patch, region, Math.min(zoom, zoomFor(region)))

@@ -1,0 +1,14 @@
+/** The middle number, or the upper of the middle two. NaN for none. */
+export const median = (numbers: ArrayLike<number>): number => Float64Array.from(numbers).sort()[numbers.length >> 1] ?? NaN
+
+/** The average. NaN for none. */
+export const mean = (numbers: ArrayLike<number>): number => Float64Array.from(numbers).reduce((sum, number) => sum + number, 0) / numbers.length
+
+/** The first item with the highest score. */
+export const bestBy = <T>(items: readonly T[], scoreOf: (item: T) => number): T | undefined => {
+  const scores = items.map(scoreOf)
+  return items[scores.indexOf(Math.max(...scores))]
+}
+
+/** The whole numbers from `first` to `last`, both included. */
+export const span = (first: number, last: number): number[] => Array.from({ length: last - first + 1 }, (_, index) => first + index)

@@ -1,0 +1,58 @@
+import { ReadoutError } from '@ctc/contract'
+import { aspectOf, type Box, onSameLine } from '@/reader/image/box'
+import type { Reading } from '@/reader/ocr/reading'
+import { likeness } from '@/reader/ocr/words'
+import type { Screen } from '@/reader/screen'
+
+const SAME_WORD = 0.8
+const MAX_WORD_ASPECT = 8
+/** A refusal should not cost more than a reading. */
+const MAX_WORDS = 60
+const MIN_FOREIGN_WORDS = 3
+const OTHER_SCRIPT = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]{2}/u
+const MIN_SCRIPT_CONFIDENCE = 0.6
+
+/** Words for power, weight, front, rear, tires, springs and so on, none of which is English too. */
+const FOREIGN_WORDS = Object.values({
+  german: 'Leistung Drehmoment Gewicht Hubraum Vorne Hinten Reifen Getriebe Federn Dämpfung Bremse Beschreibung Beschleunigung Zurück Tempo',
+  french: 'Puissance Poids Cylindrée Avant Arrière Pneus Ressorts Amortissement Freins Freinage Vitesse Retour',
+  spanish: 'Potencia Peso Cilindrada Delantero Trasero Neumáticos Llantas Muelles Resortes Frenos Frenado Velocidad Aceleración Atrás',
+  italian: 'Potenza Coppia Anteriore Posteriore Gomme Molle Freni Frenata Velocità Indietro Descrizione',
+  portuguese: 'Dianteira Traseira Molas Freios Frenagem Voltar Descrição',
+  polish: 'Moc Masa Przód Tył Opony Sprężyny Hamulce Prędkość Wstecz',
+  dutch: 'Vermogen Koppel Achter Banden Veren Remmen Snelheid Terug',
+}).flatMap((words) => words.split(' '))
+
+/** The recogniser knows no Cyrillic, and gives it as Latin lookalikes with capitals in mid-word: "MouHocTb". */
+const CYRILLIC_LOOKALIKE = /[a-z][HTBMKN]{1,2}[a-z]{0,3}[HTBMKN]|[a-z][HT]b/
+
+/** Forza Motorsport's tuning screens have Horizon's headings, under this title and beside these tabs. */
+const MOTORSPORT_WORDS = ['Tune Setup', 'Suspension Geometry', 'Steering Wheel']
+const MOTORSPORT_WORD_ASPECT = 4.5
+
+const isForeign = ({ text, confidence }: Reading) =>
+  (OTHER_SCRIPT.test(text) && confidence >= MIN_SCRIPT_CONFIDENCE)
+  || CYRILLIC_LOOKALIKE.test(text)
+  || FOREIGN_WORDS.some((word) => likeness(text, word) >= SAME_WORD)
+
+/** Why a screen that is none of the ten pages was refused. */
+export const refusalOf = async (screen: Screen): Promise<ReadoutError> => {
+  const words = await screen.read(screen.boxes.filter((box) => aspectOf(box) < MAX_WORD_ASPECT).slice(0, MAX_WORDS), 'skim')
+  if (words.filter(isForeign).length >= MIN_FOREIGN_WORDS) {
+    return new ReadoutError('UNSUPPORTED_LANGUAGE', 'The game\'s menus are not in English. Switch the game to English for the photos, or type the values.')
+  }
+  return new ReadoutError('UNKNOWN_PAGE', words.length
+    ? 'This is not a car\'s stats or a tab of the Tune menu in English. Open one of those, fill the frame with the screen, and try again.'
+    : 'No text was found in the photo. Point the camera at the game\'s screen, hold still, and try again.')
+}
+
+/** Throws if the title or the tabs above a page's sliders are Forza Motorsport's, whose cars and ranges differ. */
+export const refuseMotorsport = async (screen: Screen, sliders: Box) => {
+  const above = screen.boxes.filter((box) => box.bottom < sliders.top && aspectOf(box) > MOTORSPORT_WORD_ASPECT && aspectOf(box) < 2 * MAX_WORD_ASPECT)
+  const isAlone = (box: Box) => !screen.boxes.some((other) => other !== box && onSameLine(box, other))
+  const isTab = (box: Box) => screen.boxes.filter((other) => onSameLine(box, other)).length > 5
+  const words = await screen.read(above.filter((box) => isAlone(box) || (isTab(box) && aspectOf(box) > 6)), 'skim')
+  if (words.some(({ text }) => MOTORSPORT_WORDS.some((word) => likeness(text, word) >= SAME_WORD))) {
+    throw new ReadoutError('UNKNOWN_PAGE', 'This is a Forza Motorsport screen. The tunes are for Forza Horizon 5 and 6, so photograph one of those.')
+  }
+}

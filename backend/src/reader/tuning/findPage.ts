@@ -1,0 +1,101 @@
+import { aspectOf, type Box, centreY, heightOf, onSameLine, widthOf } from '@/reader/image/box'
+import { bestBy, median, span } from '@/reader/numbers'
+import type { Reading } from '@/reader/ocr/reading'
+import type { Screen } from '@/reader/screen'
+import { isLabel } from '@/reader/tuning/layouts'
+import { matchPage, type PageMatch } from '@/reader/tuning/matchPage'
+
+// Lengths are in text heights.
+const COLUMN_TOLERANCE = 0.6
+/** A heading may be indented from its rows, or they from it. */
+const MAX_INDENT = 1.5
+const MAX_LABEL_LENGTH = 12
+const MIN_LINE_PITCH = 1.1
+const MAX_LINE_PITCH = 3.5
+/** The room for a label that was not detected. */
+const GUESSED_LABEL_LENGTH = 5
+
+const PROBES_PER_COLUMN = 2
+/** The likeliest columns are probed first, and nearly always hold the labels. */
+const FIRST_COLUMNS = 2
+const MAX_MISSED_LINES = 3
+
+const byTop = (a: Box, b: Box) => a.top - b.top
+
+/** Groups boxes by their left edge. */
+const columnsOf = (boxes: Box[]): Box[][] => {
+  const columns: Box[][] = []
+  for (const box of boxes) {
+    const column = columns.find((others) => Math.abs(median(others.map(({ left }) => left)) - box.left) < COLUMN_TOLERANCE * heightOf(box))
+    if (column) {
+      column.push(box)
+    } else {
+      columns.push([box])
+    }
+  }
+  return columns
+}
+
+/** A slider's label has a long stretch without text after it, and then a value. */
+const roomAfter = (box: Box, boxes: Box[]): number => {
+  const gaps = boxes.filter((other) => other.left > box.right && onSameLine(box, other)).map(({ left }) => left - box.right)
+  return gaps.length ? Math.min(...gaps) : 0
+}
+
+const probesOf = (column: Box[], boxes: Box[]) =>
+  column.toSorted((a, b) => roomAfter(b, boxes) - roomAfter(a, boxes)).slice(0, PROBES_PER_COLUMN)
+
+/** Skims each box, and looks properly at those that gave no known word. */
+const readLabels = async (screen: Screen, boxes: Box[]): Promise<Reading[]> => Promise.all(
+  (await screen.read(boxes, 'skim')).map(async (skimmed) => isLabel(skimmed.text) ? skimmed : (await screen.read([skimmed.box]))[0]),
+)
+
+/** The leftmost box of each line that starts about where the seed does. */
+const linesAlong = (seed: Box, boxes: Box[]): Box[] => {
+  const near = boxes.filter((box) => Math.abs(box.left - seed.left) < MAX_INDENT * heightOf(seed) && heightOf(box) > heightOf(seed) / 2)
+  return near.filter((box) => !near.some((other) => other.left < box.left && onSameLine(box, other))).sort(byTop)
+}
+
+/** Detection misses short labels, so lines are added wherever the pitch of the known ones leaves room. */
+const missedLines = (known: Box[], all: Box[]): Box[] => {
+  const height = median(known.map(heightOf))
+  const gaps = known.slice(1).map((box, index) => centreY(box) - centreY(known[index]))
+  const pitches = gaps.filter((gap) => gap > MIN_LINE_PITCH * height && gap < MAX_LINE_PITCH * height)
+  const pitch = median(pitches.filter((gap) => gap < 1.5 * Math.min(...pitches)))
+  const between = gaps.flatMap((gap, index) => {
+    const steps = Math.round(gap / pitch)
+    return steps <= MAX_MISSED_LINES + 1 ? span(1, steps - 1).map((step) => centreY(known[index]) + gap * step / steps) : []
+  })
+  const left = median(known.map((box) => box.left))
+  return (pitch ? [centreY(known[0]) - pitch, ...between, centreY(known[known.length - 1]) + pitch] : [])
+    .map((y) => ({ left, right: left + GUESSED_LABEL_LENGTH * height, top: y - height / 2, bottom: y + height / 2 }))
+    .filter((guess) => !all.some((box) => onSameLine(guess, box)))
+}
+
+const matchColumn = async (screen: Screen, seed: Box, boxes: Box[]): Promise<PageMatch | undefined> => {
+  const lines = await readLabels(screen, linesAlong(seed, boxes))
+  for (let round = 0; round < MAX_MISSED_LINES; round++) {
+    const known = lines.filter(({ text }) => isLabel(text)).map(({ box }) => box)
+    lines.push(...await screen.read(missedLines(known, lines.map(({ box }) => box))))
+    lines.sort((a, b) => byTop(a.box, b.box))
+  }
+  return matchPage(lines)
+}
+
+/** Finds the column of slider labels, reading as little else as it can, and tells the page from it. */
+export const findPage = async (screen: Screen): Promise<PageMatch | undefined> => {
+  const boxes = screen.boxes.filter((box) => aspectOf(box) < MAX_LABEL_LENGTH && widthOf(box) > 0)
+  const probes = columnsOf(boxes)
+    .filter((column) => column.length > 1)
+    .map((column) => probesOf(column, screen.boxes))
+    .sort((a, b) => roomAfter(b[1], screen.boxes) - roomAfter(a[1], screen.boxes))
+  for (const wave of [probes.slice(0, FIRST_COLUMNS), probes.slice(FIRST_COLUMNS)]) {
+    const seeds = (await screen.read(wave.flat(), 'skim')).filter(({ text }) => isLabel(text))
+    const matches = await Promise.all(columnsOf(seeds.map(({ box }) => box)).map(([seed]) => matchColumn(screen, seed, boxes)))
+    const best = bestBy(matches, (match) => match?.score ?? 0)
+    if (best) {
+      return best
+    }
+  }
+  return undefined
+}

@@ -1,0 +1,68 @@
+import { type Fields, GEAR_KEYS, type NumberField, type Readout, scaleOf, SLIDERS, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { readTopGearSpeed } from '@/reader/graph'
+import { type Box, enclose } from '@/reader/image/box'
+import { refuseMotorsport } from '@/reader/refusal'
+import type { Screen } from '@/reader/screen'
+import { doubtRisingGears, weighValue } from '@/reader/tuning/evidence'
+import { findPage } from '@/reader/tuning/findPage'
+import { unitsFor } from '@/reader/tuning/formats'
+import { isLocked, readPrinted } from '@/reader/tuning/rowValue'
+import { readUnit } from '@/reader/tuning/sectionUnit'
+import { measureRows, type SliderRow } from '@/reader/tuning/sliderRows'
+import { readTopSpeed } from '@/reader/tuning/topSpeed'
+
+const readRow = async (screen: Screen, slider: SliderRow): Promise<NumberField | 'locked' | undefined> => {
+  const { key, heading } = slider.row
+  const printed = await readPrinted(screen, slider)
+  if (isLocked(slider, printed)) {
+    return 'locked'
+  }
+  const unit = printed && SLIDERS[key].quantity && await readUnit(screen, unitsFor(key), printed.readings, heading)
+  return printed && weighValue(key, printed, unit, slider.position)
+}
+
+const readSliders = async (screen: Screen, sliders: SliderRow[]): Promise<Pick<Readout, 'fields' | 'locked' | 'ranges'>> => {
+  const results = await Promise.all(sliders.map((slider) => readRow(screen, slider)))
+  const fields: Fields = {}
+  const ranges: Readout['ranges'] = {}
+  sliders.forEach(({ row: { key } }, index) => {
+    const result = results[index]
+    if (result && result !== 'locked') {
+      const { range } = scaleOf(key, result.unit)
+      fields[key] = result
+      Object.assign(ranges, range && { [key]: range })
+    }
+  })
+  return { fields: doubtRisingGears(fields), ranges, locked: sliders.filter((_, index) => results[index] === 'locked').map(({ row }) => row.key) }
+}
+
+const regionOf = (sliders: SliderRow[]): Box => enclose(sliders.flatMap(({ row, strip, marks, track }) =>
+  [row.heading?.box ?? row.label, row.label, ...[track, ...marks.slice(0, 1)].map(({ start, end }) => strip.toBox(start, end))]))
+
+const trusted = (field?: NumberField) => field && field.confidence >= TRUSTED_CONFIDENCE ? field : undefined
+
+/** The Gearing tab's two speeds. The graph needs to know the gears, unless the list has scrolled. */
+const readSpeeds = async (screen: Screen, sliders: SliderRow[], region: Box, ratios: Promise<Fields>): Promise<Fields> => {
+  const [topSpeed, fields] = await Promise.all([readTopSpeed(screen, region), ratios])
+  const keys = sliders.map(({ row }) => row.key).filter((key) => GEAR_KEYS.includes(key))
+  const gears = keys.every((key, index) => key === GEAR_KEYS[index]) ? keys.map((key) => trusted(fields[key])?.value) : []
+  const topGearSpeed = await readTopGearSpeed(screen, { sliders: region, gears, speedUnit: trusted(topSpeed)?.unit })
+  return { ...topSpeed && { topSpeed }, ...topGearSpeed && { topGearSpeed } }
+}
+
+/** Reads a tab of the Tune menu, or gives nothing if the screen is not one. */
+export const readTuning = async (screen: Screen): Promise<Readout | undefined> => {
+  const match = await findPage(screen)
+  const sliders = match ? measureRows(screen, match.rows) : []
+  if (!match || !sliders.length) {
+    return undefined
+  }
+  const region = regionOf(sliders)
+  const reading = readSliders(screen, sliders)
+  const [read, speeds] = await Promise.all([
+    reading,
+    match.page === 'gearing' ? readSpeeds(screen, sliders, region, reading.then(({ fields }) => fields)) : {},
+    refuseMotorsport(screen, region),
+  ])
+  return { pageType: match.page, ...read, fields: { ...read.fields, ...speeds }, candidates: [] }
+}

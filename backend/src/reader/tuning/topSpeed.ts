@@ -1,0 +1,57 @@
+import { type NumberField, type Range, type Unit, unitsOf } from '@ctc/contract'
+import { aspectOf, type Box, holds, onSameLine } from '@/reader/image/box'
+import { DOUBTFUL_CONFIDENCE, pool } from '@/reader/ocr/consensus'
+import { likeness } from '@/reader/ocr/words'
+import type { Screen } from '@/reader/screen'
+import { ALIKE } from '@/reader/tuning/layouts'
+import { decodeUnit, decodeValue, type Format } from '@/reader/tuning/printed'
+
+const LABEL = 'Top Speed'
+const LABEL_ASPECT: Range = { min: 2, max: 6.5 }
+const UNITS = unitsOf('speed')
+/** From a microcar in mph to a hypercar in km/h. */
+const FORMAT: Format = { decimals: 1, step: 0.1, range: { min: 20, max: 600 }, suffixes: UNITS }
+const MAX_MPH = 370
+/** Labels are skimmed a few at a time, so that the search can stop early. */
+const BATCH = 4
+
+interface Pair {
+  label: Box
+  value: Box
+}
+
+/** Boxes of the right length with a neighbour on their right, the longest neighbour first: the speed is the panel's longest figure. */
+const pairsBeside = (boxes: Box[], sliders: Box): Pair[] => {
+  const others = boxes.filter((box) => box.top >= sliders.top && !holds({ ...sliders, bottom: Infinity }, box))
+  return others
+    .filter((box) => aspectOf(box) >= LABEL_ASPECT.min && aspectOf(box) <= LABEL_ASPECT.max)
+    .flatMap((label) => {
+      const [value] = others.filter((box) => box.left > label.left && onSameLine(label, box)).sort((a, b) => a.left - b.left)
+      return value && value.left < sliders.left === label.left < sliders.left ? [{ label, value }] : []
+    })
+    .sort((a, b) => aspectOf(b.value) - aspectOf(a.value))
+}
+
+const readSpeed = async (screen: Screen, box: Box): Promise<NumberField | undefined> => {
+  const readings = (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
+  const speed = pool(readings.map((reading) => decodeValue(reading, [FORMAT]))).at(0)
+  const unit = pool<Unit>(readings.map((reading) => decodeUnit(reading, UNITS))).at(0)
+  if (!speed || !unit) {
+    return undefined
+  }
+  const isPlausible = unit.value !== 'mph' || speed.value <= MAX_MPH
+  return { value: speed.value, unit: unit.value, confidence: Math.min(speed.probability, unit.probability, isPlausible ? 1 : DOUBTFUL_CONFIDENCE) }
+}
+
+/** The Performance panel's top speed. There is none while the game is still simulating. */
+export const readTopSpeed = async (screen: Screen, sliders: Box): Promise<NumberField | undefined> => {
+  const pairs = pairsBeside(screen.boxes, sliders)
+  for (let first = 0; first < pairs.length; first += BATCH) {
+    const labels = await screen.read(pairs.slice(first, first + BATCH).map(({ label }) => label), 'skim')
+    const found = labels.findIndex(({ text }) => likeness(text, LABEL) >= ALIKE)
+    if (found >= 0) {
+      return readSpeed(screen, pairs[first + found].value)
+    }
+  }
+  return undefined
+}
