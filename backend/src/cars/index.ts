@@ -1,0 +1,20 @@
+import type { Game } from '@ctc/contract'
+import { readCars } from './lists'
+import { createMatcher } from './matcher'
+
+export type { Sighting } from './matcher'
+
+const cars = readCars()
+
+/** The cars of the bundled lists that a sighting most likely shows, best first. */
+export const matchCar = createMatcher(cars)
+
+/** The game that a car gives away: FH5's roster is final, so a car that it lacks is FH6's, and a stock PI differs between the two. */
+export const gameOfCar = (carId: string, piValue?: number): Game | undefined => {
+  const listings = cars.find((car) => car.carId === carId)?.listings ?? []
+  if (listings.length === 1) {
+    return listings[0].game === 'fh6' ? 'fh6' : undefined
+  }
+  const stockIn = listings.filter(({ stock }) => stock.piValue === piValue)
+  return stockIn.length === 1 ? stockIn[0].game : undefined
+}
