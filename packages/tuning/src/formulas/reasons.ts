@@ -1,0 +1,34 @@
+import type { Game, SliderKey } from '@ctc/contract'
+import type { Recipe } from '../styles/recipe'
+import { isTextKey, type TextKey, textKey } from '../text/english'
+
+/** The first pattern that matches a slider's key names its topic. */
+const TOPICS = [
+  [/^tirePressure/, 'pressure'],
+  [/^finalDrive/, 'finalDrive'],
+  [/^gear1$/, 'firstGear'],
+  [/^camber/, 'camber'],
+  [/^toe/, 'toe'],
+  [/^caster/, 'caster'],
+  [/^antiroll/, 'bars'],
+  [/^spring/, 'springs'],
+  [/^rideHeight/, 'height'],
+  [/^rebound/, 'rebound'],
+  [/^bump/, 'bump'],
+  [/^aero/, 'aero'],
+  [/^brakeBalance/, 'brakeBalance'],
+  [/^brakePressure/, 'brakePressure'],
+  [/Accel$/, 'accel'],
+  [/Decel$/, 'decel'],
+  [/^diffCenter/, 'center'],
+] as const
+
+/** Why a slider gets its value: the family's own line where it has one, else the general one. */
+export const reasonFor = (field: SliderKey, family: Recipe['family'], game: Game, topGear: SliderKey): TextKey => {
+  if (field === 'brakeBalance' && game === 'fh5') {
+    return 'REASON_FH5_BRAKE_BALANCE'
+  }
+  const topic = field === topGear ? 'finalDrive' : TOPICS.find(([pattern]) => pattern.test(field))?.[1] ?? 'gears'
+  const ofFamily = textKey(textKey('REASON', family), topic)
+  return isTextKey(ofFamily) ? ofFamily : textKey('REASON', topic)
+}

@@ -1,0 +1,61 @@
+import { DEFAULT_UNITS, type NumberField, SLIDER_KEYS, unitsOf } from '@ctc/contract'
+import { z } from 'zod'
+import { TUNE_STYLES, type TuneStyle } from '../styles/names'
+import type { CarFigures, Units } from '../types'
+import { demand, InputError } from './error'
+import { figureSchemas, type MeasureKey, measureSchema, quantityOf, stripSchema } from './fields'
+import { typedChoice } from './schemas'
+
+/** A car as typed into a file. What is left out can come from photos. */
+export interface TypedCar {
+  figures: Partial<CarFigures> & { name?: string }
+  measures: Partial<Record<MeasureKey, NumberField>>
+  units: Units
+}
+
+const MEASURE_KEYS: MeasureKey[] = [...SLIDER_KEYS, 'topSpeed', 'topGearSpeed']
+
+/** A null, as a tune prints for what it does not know, is the same as leaving the field out. */
+const withoutNulls = (raw: unknown): unknown =>
+  typeof raw === 'object' && raw !== null && !Array.isArray(raw) ? Object.fromEntries(Object.entries(raw).filter(([, value]) => value !== null)) : raw
+
+const byMeasure = z.preprocess(withoutNulls, z.strictObject(Object.fromEntries(MEASURE_KEYS.map((field) => [field, z.unknown().optional()]))))
+const carSchema = z.preprocess(withoutNulls, z.object({ ...figureSchemas('metric'), values: byMeasure, units: byMeasure }).partial())
+const styleSchema = typedChoice(TUNE_STYLES)
+
+const typedUnit = (field: MeasureKey, raw: unknown) => {
+  const quantity = quantityOf(field)
+  return quantity && raw !== undefined ? demand(typedChoice(unitsOf(quantity)), raw, `units.${field}`) : undefined
+}
+
+/** Checks a typed car. A value with no unit has that of the other axle, or else the imperial one. */
+export const parseCar = (json: unknown): TypedCar => {
+  const { values = {}, units: unitNames = {}, ...figures } = demand(carSchema, json, 'car')
+  const units: Units = {}
+  for (const field of MEASURE_KEYS) {
+    const [quantity, unit] = [quantityOf(field), typedUnit(field, unitNames[field])]
+    if (quantity && unit) {
+      units[quantity] ??= unit
+    }
+  }
+  const measures: TypedCar['measures'] = {}
+  for (const field of MEASURE_KEYS.filter((key) => values[key] !== undefined)) {
+    const quantity = quantityOf(field)
+    const unit = quantity && (typedUnit(field, unitNames[field]) ?? units[quantity] ?? DEFAULT_UNITS.imperial[quantity])
+    measures[field] = { value: demand(measureSchema(field, unit), values[field], field), confidence: 1, unit }
+  }
+  return { figures, measures, units }
+}
+
+/** Checks a typed style, and the strip length that custom drag needs and no other style takes. */
+export const parseStyle = (rawStyle: unknown, rawStrip?: unknown): { style: TuneStyle, stripM?: number } => {
+  const style = demand(styleSchema, rawStyle, 'style')
+  if (style !== 'dragCustom' && rawStrip === undefined) {
+    return { style }
+  }
+  const stripM = demand(stripSchema, rawStrip, 'stripM')
+  if (style !== 'dragCustom') {
+    throw new InputError('stripM', 'INPUT_STRIP_UNUSED')
+  }
+  return { style, stripM }
+}

@@ -1,0 +1,80 @@
+import {
+  DEFAULT_UNITS, DRIVETRAINS, type FieldKey, type Fields, FIGURE_RANGES, fromSi, GAMES, isSliderKey, KG_PER_LB, KW_PER_HP, PI_CLASSES, type Quantity,
+  type Range, scaleOf, type SliderKey, SLIDERS, type Unit, type UnitSystem,
+} from '@ctc/contract'
+import type { z } from 'zod'
+import { mapRange, roundTo } from '../numbers'
+import { STRIP_RANGE_M } from '../styles/names'
+import { check, type InputError } from './error'
+import { typedChoice, typedNumber, typedText } from './schemas'
+
+/** A number that has its unit in the game's settings, or none. */
+export type MeasureKey = SliderKey | 'topSpeed' | 'topGearSpeed'
+
+/** In SI units, well beyond any car in the game, where the ends differ from car to car. */
+const PLAUSIBLE: Record<Exclude<Quantity, 'pressure'>, Range> = {
+  springRate: { min: 1500, max: 2_500_000 },
+  height: { min: 0.01, max: 1.5 },
+  downforce: { min: 10, max: 40_000 },
+  speed: { min: 5, max: 300 },
+}
+
+const FIGURE_UNITS = {
+  powerKw: { metric: { label: 'kW', size: 1 }, imperial: { label: 'hp', size: KW_PER_HP } },
+  weightKg: { metric: { label: 'kg', size: 1 }, imperial: { label: 'lb', size: KG_PER_LB } },
+}
+
+/** The unit in which power or weight is typed and shown, with its size in kW or kg. */
+export const figureUnit = (field: keyof typeof FIGURE_UNITS, unitSystem: UnitSystem): { label: string, size: number } => FIGURE_UNITS[field][unitSystem]
+
+/** What a measure's unit measures, if it has one. */
+export const quantityOf = (field: MeasureKey): Quantity | undefined => isSliderKey(field) ? SLIDERS[field].quantity : 'speed'
+
+const figureSchema = (field: keyof typeof FIGURE_UNITS, unitSystem: UnitSystem) => {
+  const { label, size } = figureUnit(field, unitSystem)
+  const range = { min: Math.ceil(FIGURE_RANGES[field].min / size), max: Math.floor(FIGURE_RANGES[field].max / size) }
+  return typedNumber({ range, suffix: label }).transform((value) => size === 1 ? value : roundTo(value * size, 1))
+}
+
+/** The rules of every field but the measures. */
+export const figureSchemas = (unitSystem: UnitSystem) => ({
+  name: typedText,
+  powerKw: figureSchema('powerKw', unitSystem),
+  weightKg: figureSchema('weightKg', unitSystem),
+  frontWeightPct: typedNumber({ range: FIGURE_RANGES.frontWeightPct, suffix: '%' }),
+  drivetrain: typedChoice(DRIVETRAINS),
+  game: typedChoice(GAMES),
+  piClass: typedChoice(PI_CLASSES),
+  piValue: typedNumber({ range: FIGURE_RANGES.piValue, whole: true }),
+})
+
+export const stripSchema = typedNumber({ range: STRIP_RANGE_M, suffix: 'm' })
+
+/** The rule of a measure typed in a unit. */
+export const measureSchema = (field: MeasureKey, unit: Unit | undefined) => {
+  const quantity = quantityOf(field)
+  const fixed = isSliderKey(field) ? scaleOf(field, unit).range : undefined
+  const plausible = unit && quantity && quantity !== 'pressure' ? mapRange(PLAUSIBLE[quantity], (end) => roundTo(fromSi(end, unit), 1)) : undefined
+  const symbol = isSliderKey(field) ? SLIDERS[field].symbol : undefined
+  return typedNumber({ range: fixed ?? plausible ?? { min: 0, max: Infinity }, suffix: quantity ? unit : symbol })
+}
+
+type FieldValue<Key> = Key extends FieldKey ? NonNullable<Fields[Key]>['value'] : number
+
+const schemaOf = (field: FieldKey | 'stripM', unit: Unit | undefined, unitSystem: UnitSystem): z.ZodType => {
+  if (isSliderKey(field) || field === 'topSpeed' || field === 'topGearSpeed') {
+    const quantity = quantityOf(field)
+    return measureSchema(field, unit ?? (quantity && DEFAULT_UNITS[unitSystem][quantity]))
+  }
+  return field === 'stripM' ? stripSchema : figureSchemas(unitSystem)[field]
+}
+
+/**
+ * Checks one typed field. A measure is typed in `unit`, or else in the unit system's, and stays in it.
+ * Power and weight are typed in the unit system's units, and come back in kW and kg.
+ */
+export const parseField = <Key extends FieldKey | 'stripM'>(
+  field: Key,
+  raw: unknown,
+  { unit, unitSystem = 'metric' }: { unit?: Unit, unitSystem?: UnitSystem } = {},
+): { value: FieldValue<Key> } | { error: InputError } => check(schemaOf(field, unit, unitSystem) as z.ZodType<FieldValue<Key>>, raw, field)

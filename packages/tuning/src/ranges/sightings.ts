@@ -1,0 +1,33 @@
+import type { Range } from '@ctc/contract'
+import type { Sighting } from '../types'
+import { KNOB_AGREEMENT } from './springRule'
+
+/** Two knobs closer than this magnify a reading's error too much to give the ends. */
+const PINNING_DISTANCE = 0.5
+
+/** How well a knob is read from a photo, as a share of its track. */
+const KNOB_ERROR = 0.01
+
+/** Keeps the leftmost and the rightmost sighting. A new one replaces any that it repeats or contradicts. */
+export const addSighting = (sightings: Sighting[], latest: Sighting): Sighting[] => {
+  const fits = ({ si, knob }: Sighting) => Math.abs(knob - latest.knob) > KNOB_AGREEMENT && (knob - latest.knob) * (si - latest.si) > 0
+  const sorted = [...sightings.filter(fits), latest].sort((a, b) => a.knob - b.knob)
+  return sorted.filter((_, index) => index === 0 || index === sorted.length - 1)
+}
+
+/**
+ * The ends of the line through two sightings far enough apart, and the part of it that is on the slider
+ * even if both were read badly. `stepSi` is the slider's step, since a printed value is rounded.
+ */
+export const solveEnds = (sightings: Sighting[], stepSi: number): { range: Range, safe: Range } | undefined => {
+  const [left, right = left] = sightings
+  if (!left || right.knob - left.knob < PINNING_DISTANCE) {
+    return undefined
+  }
+  const distance = right.knob - left.knob
+  const span = (right.si - left.si) / distance
+  const range = { min: left.si - left.knob * span, max: right.si + (1 - right.knob) * span }
+  const errorAt = (beyond: number) => (stepSi / 2 + KNOB_ERROR * span) * (1 + 2 * beyond / distance)
+  const safe = { min: Math.min(left.si, range.min + errorAt(left.knob)), max: Math.max(right.si, range.max - errorAt(1 - right.knob)) }
+  return range.min > 0 ? { range, safe } : undefined
+}

@@ -1,0 +1,76 @@
+import { type Fields, GEAR_KEYS, type PageType, SLIDER_KEYS, type SliderKey, slidersOn } from '@ctc/contract'
+import type { TypedCar } from '../input/car'
+import { type PartKey, PARTS } from '../parts/catalog'
+import { springKindOf } from '../ranges/springRule'
+import { mergeReadouts, slidersShown } from '../shots/merge'
+import { editField } from '../shots/review'
+import { gearCountOf, highestGear, isSeen, slidersOf } from '../sliders'
+import type { MergedReadout, SetupState, SetupUpdate } from '../types'
+import { blankSetup, forgetSliders, retireBuild } from './build'
+import { figuresDiffer, figuresOf } from './figures'
+import { inUnits, sightingOf, unitsShown, withReadings } from './readings'
+import { withSpeeds } from './speeds'
+
+const differsFrom = (setup: SetupState, fields: Fields, sliders: SliderKey[]): boolean =>
+  sliders.some((field) => fields[field] && fields[field].value !== setup.values[field])
+
+/** Gears that start at first are the whole gearbox, unless they only repeat the top of a list that scrolls. */
+const gearCountShown = (setup: SetupState, merged: MergedReadout): number | undefined => {
+  const shown = slidersShown(merged)
+  const highest = highestGear(shown)
+  if (highest === 0) {
+    return setup.gearCount
+  }
+  const repeats = merged.fields.gear1 !== undefined && !differsFrom(setup, merged.fields, GEAR_KEYS)
+  return shown.includes('gear1') && !repeats ? highest : Math.max(highest, gearCountOf(setup))
+}
+
+/** The setup with what the readout shows of the car's parts: its padlocks, gears and kind of springs. */
+const withHardware = (setup: SetupState, merged: MergedReadout): SetupState => {
+  const gearCount = gearCountShown(setup, merged)
+  const sliders = slidersOf(setup.car.drivetrain, gearCount)
+  const locked = sliders.filter((field) => merged.locked.includes(field) || (setup.locked.includes(field) && !merged.fields[field]))
+  const front = sightingOf('springFront', merged.fields.springFront, setup.units)
+  const keptKind = locked.includes('springFront') ? undefined : setup.springKind
+  const springKind = front ? springKindOf(front, setup.car.weightKg) : keptKind
+  const isStillOn = (key: PartKey) => {
+    const part = PARTS[key]
+    return !part.unlocks?.some((field) => merged.locked.includes(field))
+      && (part.springKind ?? springKind) === (springKind ?? part.springKind)
+      && (part.drivetrain ?? setup.car.drivetrain) === setup.car.drivetrain
+  }
+  const gone = SLIDER_KEYS.filter((field) => locked.includes(field) || !sliders.includes(field))
+  return { ...forgetSliders(setup, gone), gearCount, locked, springKind, installed: setup.installed.filter(isStillOn) }
+}
+
+const partsDiffer = (old: SetupState, next: SetupState, { fields }: MergedReadout): boolean =>
+  next.locked.some((field) => isSeen(old, field))
+  || old.locked.some((field) => fields[field])
+  || (old.gearCount ?? next.gearCount) !== next.gearCount
+  || (old.springKind ?? next.springKind) !== (next.springKind ?? old.springKind)
+
+/** Makes a setup from reviewed fields, or updates `previous` with them. Throws an `InputError` for a missing or impossible figure. */
+export const confirmSetup = (merged: MergedReadout, previous?: SetupState): SetupUpdate => {
+  const figures = figuresOf(merged.fields, previous?.car)
+  const old = previous ?? blankSetup(figures)
+  const newFigures = figuresDiffer(old.car, figures)
+  const { powerKw, weightKg, frontWeightPct } = newFigures ? figures : old.car
+  const car = { ...figures, powerKw, weightKg, frontWeightPct }
+  const fitted = withHardware({ ...inUnits(old, unitsShown(merged, old.units)), car, beforeTicks: undefined }, merged)
+  const buildChanged = newFigures || partsDiffer(old, fitted, merged)
+  // A header's new PI, or a new padlock, means a new weight too.
+  const kept = buildChanged ? retireBuild(fitted, ['stats']) : fitted
+  const read = withSpeeds(withReadings(kept, merged, slidersOf(car.drivetrain, kept.gearCount)), merged.fields)
+  const isRenewed = (page: PageType) => page === 'stats' ? merged.fields.weightKg !== undefined : merged.pages.includes(page)
+  const ownGearing = differsFrom(old, merged.fields, slidersOn('gearing')) ? undefined : read.build.ownGearing
+  return { setup: { ...read, reshoot: read.reshoot.filter((page) => !isRenewed(page)), build: { ...read.build, ownGearing } }, buildChanged }
+}
+
+/** The setup of a typed car, over any shots of it. Typed values are newer than the shots, and typed units are the ones to print. */
+export const setupFromTyped = ({ figures, measures, units }: TypedCar, merged = mergeReadouts([])): SetupState => {
+  const figureKeys = Object.keys(figures) as (keyof typeof figures)[]
+  const { setup } = confirmSetup(figureKeys.reduce((edited, field) => editField(edited, field, figures[field]), merged))
+  // A tune's values include its locked sliders, so typing one in does not take a photographed padlock away.
+  const fields = Object.fromEntries(Object.entries(measures).filter(([field]) => !setup.locked.some((locked) => locked === field)))
+  return inUnits(confirmSetup({ ...mergeReadouts([]), fields }, setup).setup, units)
+}

@@ -1,0 +1,34 @@
+import { type Fields, piClassOf } from '@ctc/contract'
+import { demand } from '../input/error'
+import { figureSchemas } from '../input/fields'
+import type { CarFigures } from '../types'
+
+const SCHEMAS = figureSchemas('metric')
+
+/** The game rounds each figure in the unit that it prints, so the same build can read this differently. */
+const ROUNDING = { powerKw: 1, weightKg: 1, frontWeightPct: 0.5 }
+
+/** The car's figures from the fields, over those that it had. Throws for one that is missing or impossible. */
+export const figuresOf = (fields: Fields, old?: CarFigures): CarFigures => {
+  const figure = (field: keyof typeof ROUNDING) => demand(SCHEMAS[field], fields[field]?.value ?? old?.[field], field)
+  const game = fields.game?.value ?? old?.game ?? 'fh6'
+  const piValue = fields.piValue?.value ?? old?.piValue
+  const piClass = fields.piClass?.value ?? (piValue === undefined ? old?.piClass : piClassOf(game, piValue))
+  return {
+    powerKw: figure('powerKw'),
+    weightKg: figure('weightKg'),
+    frontWeightPct: figure('frontWeightPct'),
+    drivetrain: demand(SCHEMAS.drivetrain, fields.drivetrain?.value ?? old?.drivetrain, 'drivetrain'),
+    game,
+    ...(piClass && { piClass }),
+    ...(piValue !== undefined && { piValue }),
+  }
+}
+
+/** Whether two sets of figures are of different builds. */
+export const figuresDiffer = (a: CarFigures, b: CarFigures): boolean =>
+  Math.abs(a.powerKw - b.powerKw) > ROUNDING.powerKw
+  || Math.abs(a.weightKg - b.weightKg) > ROUNDING.weightKg
+  || Math.abs(a.frontWeightPct - b.frontWeightPct) > ROUNDING.frontWeightPct
+  || a.drivetrain !== b.drivetrain
+  || (a.piValue ?? b.piValue) !== (b.piValue ?? a.piValue)

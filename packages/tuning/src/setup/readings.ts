@@ -1,0 +1,68 @@
+import { convertUnit, DEFAULT_UNITS, type NumberField, scaleOf, SLIDER_KEYS, type SliderKey, SLIDERS, toSi, type Unit } from '@ctc/contract'
+import { roundTo } from '../numbers'
+import { addSighting } from '../ranges/sightings'
+import { unitOf } from '../sliders'
+import type { MergedReadout, SetupState, Sighting, Units } from '../types'
+
+const reprint = (field: SliderKey, value: number, from?: Unit, to?: Unit): number =>
+  from && to && from !== to ? roundTo(convertUnit(value, from, to), scaleOf(field, to).decimals) : value
+
+/** The setup as the game prints it after a change of its unit settings. */
+export const inUnits = (setup: SetupState, changed: Units): SetupState => {
+  const units = { ...setup.units, ...changed }
+  const values = { ...setup.values }
+  for (const field of SLIDER_KEYS) {
+    const value = values[field]
+    if (value !== undefined) {
+      values[field] = reprint(field, value, unitOf(setup.units, field), unitOf(units, field))
+    }
+  }
+  return { ...setup, units, values }
+}
+
+/** The units that the fields show. A value with none is in the unit seen before, or else in the imperial one. */
+export const unitsShown = ({ fields }: MergedReadout, before: Units): Units => {
+  const speed = fields.topSpeed?.unit ?? fields.topGearSpeed?.unit
+  const shown: Units = speed ? { speed } : {}
+  const assumed: Units = {}
+  for (const field of SLIDER_KEYS) {
+    const [{ quantity }, reading] = [SLIDERS[field], fields[field]]
+    if (quantity && reading?.unit) {
+      shown[quantity] ??= reading.unit
+    } else if (quantity && reading) {
+      assumed[quantity] = before[quantity] ?? DEFAULT_UNITS.imperial[quantity]
+    }
+  }
+  return { ...assumed, ...shown }
+}
+
+/** A reading as evidence of its slider's ends, where those differ from car to car and its knob was found. */
+export const sightingOf = (field: SliderKey, reading: NumberField | undefined, units: Units): Sighting | undefined => {
+  const unit = reading?.unit ?? unitOf(units, field)
+  return unit && reading?.position !== undefined && reading.value > 0 && !scaleOf(field, unit).range
+    ? { si: toSi(reading.value, unit), knob: reading.position }
+    : undefined
+}
+
+/** Takes the values and knobs of these sliders from the readout. The setup is already in the readout's units. */
+export const withReadings = (setup: SetupState, merged: MergedReadout, sliders: SliderKey[]): SetupState => {
+  const [values, knobs, sightings] = [{ ...setup.values }, { ...setup.knobs }, { ...setup.build.sightings }]
+  for (const field of sliders) {
+    const reading = merged.fields[field]
+    if (!reading) {
+      continue
+    }
+    const value = reprint(field, reading.value, reading.unit, unitOf(setup.units, field))
+    if (reading.position !== undefined) {
+      knobs[field] = reading.position
+    } else if (values[field] !== undefined && values[field] !== value) {
+      delete knobs[field]
+    }
+    values[field] = value
+    const seen = [...merged.earlier[field] ?? [], reading].flatMap((each) => sightingOf(field, each, setup.units) ?? [])
+    if (seen.length > 0) {
+      sightings[field] = seen.reduce(addSighting, sightings[field] ?? [])
+    }
+  }
+  return { ...setup, values, knobs, build: { ...setup.build, sightings } }
+}

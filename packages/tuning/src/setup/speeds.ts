@@ -1,0 +1,55 @@
+import { DEFAULT_UNITS, type Fields, type NumberField, toSi } from '@ctc/contract'
+import { USUAL_SPEED_PER_RATIO_MS } from '../gearing/plan'
+import { uncappedTopSpeedMs } from '../gearing/speeds'
+import { isNear } from '../numbers'
+import { isTrusted } from '../shots/identity'
+import { gearRatios } from '../sliders'
+import type { Build, SetupState } from '../types'
+
+/** Two readings of one graph agree this well. A newer one further off means that the older was wrong. */
+const GRAPH_AGREEMENT = 0.05
+/** A panel figure above top gear's speed by more than a reading's error means that the graph was misread. */
+const GRAPH_SHORTFALL = 0.95
+/** Stock top gears mostly reach the limiter a little beyond the top speed. */
+const USUAL_OVERDRIVE = 1.1
+
+type SpeedFacts = Pick<Build, 'speedPerRatioMs' | 'speedPerFinalDriveMs' | 'speedSource'>
+
+const speedMs = (setup: SetupState, field?: NumberField) => field && toSi(field.value, field.unit ?? setup.units.speed ?? DEFAULT_UNITS.imperial.speed)
+
+const speedFacts = ({ values, gearCount, locked }: SetupState, panelMs?: number, graphMs?: number): SpeedFacts | undefined => {
+  const gears = gearRatios(values)
+  const speedSource = graphMs ? 'graph' : 'assumed'
+  const topGearMs = graphMs ?? panelMs
+  if (values.finalDrive === undefined || !topGearMs) {
+    return undefined
+  }
+  if (gears.length === 0 && (graphMs || locked.includes('gear1'))) {
+    return { speedSource, speedPerFinalDriveMs: topGearMs * values.finalDrive * (graphMs ? 1 : USUAL_OVERDRIVE) }
+  }
+  if (gears.length !== gearCount) {
+    return undefined
+  }
+  // Without the graph, the panel gives only a lower bound, which is tight for a single gear: electric cars top out on the limiter.
+  const speedPerRatioMs = topGearMs * values.finalDrive * gears[gears.length - 1]
+  return { speedSource, speedPerRatioMs: graphMs || gears.length === 1 ? speedPerRatioMs : Math.max(speedPerRatioMs, USUAL_SPEED_PER_RATIO_MS) }
+}
+
+const speedOf = (facts: SpeedFacts) => facts.speedPerRatioMs ?? facts.speedPerFinalDriveMs ?? 0
+
+const improvesOn = (facts: SpeedFacts, kept: SpeedFacts): boolean =>
+  !kept.speedSource || (facts.speedSource === 'graph' && (kept.speedSource !== 'graph' || !isNear(speedOf(facts), speedOf(kept), GRAPH_AGREEMENT)))
+
+/**
+ * Takes the panel's and the graph's speeds, for the gears that the setup now has. Speed per ratio and the top speed
+ * stay as first found for the build, since a tune's own gearing and aero move the panel's figure.
+ */
+export const withSpeeds = (setup: SetupState, { topSpeed, topGearSpeed }: Fields): SetupState => {
+  const panelMs = speedMs(setup, topSpeed)
+  const readMs = speedMs(setup, topGearSpeed)
+  const graphMs = readMs && isTrusted(topGearSpeed) && readMs >= GRAPH_SHORTFALL * (panelMs ?? 0) ? readMs : undefined
+  const facts = speedFacts(setup, panelMs, graphMs)
+  const { speedPerRatioMs, speedPerFinalDriveMs, speedSource } = facts && improvesOn(facts, setup.build) ? facts : setup.build
+  const topSpeedMs = setup.build.topSpeedMs ?? (panelMs && uncappedTopSpeedMs(setup.car, panelMs, graphMs))
+  return { ...setup, panelTopSpeedMs: panelMs ?? setup.panelTopSpeedMs, build: { ...setup.build, speedPerRatioMs, speedPerFinalDriveMs, speedSource, topSpeedMs } }
+}

@@ -1,0 +1,60 @@
+import {
+  type BySlider, DEFAULT_UNITS, type Drivetrain, GEAR_KEYS, SLIDER_KEYS, type SliderKey, SLIDERS, slidersOn, type Unit, type UnitSystem,
+} from '@ctc/contract'
+import type { SetupState, Units } from './types'
+
+/** Most cars have six, so that is assumed until the Gearing page is seen. */
+const USUAL_GEAR_COUNT = 6
+
+const FRONT_DIFF: SliderKey[] = ['diffFrontAccel', 'diffFrontDecel']
+const REAR_DIFF: SliderKey[] = ['diffRearAccel', 'diffRearDecel']
+const DIFFS: Record<Drivetrain, SliderKey[]> = { FWD: FRONT_DIFF, RWD: REAR_DIFF, AWD: slidersOn('diff') }
+
+/** The sliders that such a car has, in the game's order. */
+export const slidersOf = (drivetrain: Drivetrain, gearCount = USUAL_GEAR_COUNT): SliderKey[] =>
+  SLIDER_KEYS.filter((field) => SLIDERS[field].page === 'diff' ? DIFFS[drivetrain].includes(field) : GEAR_KEYS.indexOf(field) < gearCount)
+
+/** How many gears the tune is for. */
+export const gearCountOf = (setup: SetupState): number => setup.gearCount ?? USUAL_GEAR_COUNT
+
+/** The number of the highest gear among these sliders, or 0. */
+export const highestGear = (fields: string[]): number => Math.max(0, ...GEAR_KEYS.map((gear, index) => fields.includes(gear) ? index + 1 : 0))
+
+/** The gears' ratios from first upward, as far as they are known without a gap. */
+export const gearRatios = (values: BySlider<number>): number[] => {
+  const ratios: number[] = []
+  for (const gear of GEAR_KEYS) {
+    const ratio = values[gear]
+    if (ratio === undefined) {
+      break
+    }
+    ratios.push(ratio)
+  }
+  return ratios
+}
+
+/** The padlocks to expect after a drivetrain swap: a differential that was locked is locked on the new axle too. */
+export const locksAfterSwap = (locked: SliderKey[], drivetrain: Drivetrain): SliderKey[] => {
+  const lockedRows = locked.filter((field) => SLIDERS[field].page === 'diff').map((field) => SLIDERS[field].row)
+  const isLocked = (field: SliderKey) => field === 'diffCenterBalance' ? lockedRows.length > 0 : lockedRows.includes(SLIDERS[field].row)
+  return [...locked.filter((field) => SLIDERS[field].page !== 'diff'), ...DIFFS[drivetrain].filter(isLocked)]
+}
+
+/** Whether a shot or the player has shown that the slider moves. */
+export const isSeen = (setup: SetupState, field: SliderKey): boolean => setup.values[field] !== undefined || setup.knobs[field] !== undefined
+
+/** The game's own units where they were seen, and those of Settings elsewhere. */
+export const resolveUnits = (units: Units, unitSystem: UnitSystem): Required<Units> => ({ ...DEFAULT_UNITS[unitSystem], ...units })
+
+/** A slider's unit, if it has one. */
+export const unitOf = (units: Units, field: SliderKey): Unit | undefined => {
+  const { quantity } = SLIDERS[field]
+  return quantity && units[quantity]
+}
+
+/** A copy with only the sliders that pass. */
+export const filterSliders = <T>(source: BySlider<T>, keep: (field: SliderKey) => boolean): BySlider<T> =>
+  Object.fromEntries(SLIDER_KEYS.filter((field) => source[field] !== undefined && keep(field)).map((field) => [field, source[field]]))
+
+/** Both lists as one, with nothing twice. */
+export const union = <T>(first: readonly T[], second: readonly T[]): T[] => Array.from(new Set(first.concat(second)))

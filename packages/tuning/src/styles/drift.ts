@@ -1,0 +1,62 @@
+import type { Recipe } from './recipe'
+
+/** An easy slide: hard rear tires let go early, the more so on a weak car. */
+export const DRIFT: Recipe = {
+  family: 'drift',
+  dials: {
+    tirePressureFront: { base: 30, heavy: 1.5, nose: 0.5 },
+    tirePressureRear: { base: 36, heavy: 1.5, power: -2, nose: -0.75 },
+    camberFront: { base: -4, heavy: -0.3 },
+    camberRear: { base: -0.9, power: 0.2 },
+    toeFront: 0.5,
+    toeRear: { base: -0.2, power: -0.1 },
+    caster: 7,
+    rideHeightFront: 0.1,
+    rideHeightRear: 0.1,
+    reboundFront: { base: 7, heavy: 0.7, nose: 1 },
+    reboundRear: { base: 6.5, heavy: 0.7, nose: -1 },
+    aeroFront: 0,
+    aeroRear: 0,
+    brakeBalance: { base: 70, nose: 1 },
+    brakePressure: { base: 90, heavy: 5 },
+    diffFrontAccel: { FWD: 80, AWD: { base: 20, power: 4 } },
+    diffFrontDecel: 0,
+    diffRearAccel: 100,
+    diffRearDecel: 10,
+    diffCenterBalance: { base: 85, power: -4 },
+  },
+  springs: { kind: 'race', frontHz: 1.8, rearHz: 1.7 },
+  bars: { total: { base: 16.5, heavy: 1.5 }, rearwardPct: { FWD: 20, RWD: 4, AWD: 8 } },
+  bumpShare: { front: 0.5, rear: 0.5 },
+  gearing: { topSpeedShare: 0.75, grip: 1, slideKmh: 130 },
+  required: ['rwdSwap', 'driftSprings', 'driftDiff', 'frontBar', 'rearBar', 'raceBrakes', 'raceTransmission'],
+  upgrades: ['driftTires', 'driftPower', 'weightReduction'],
+}
+
+/** More angle at more speed: more lock at the front, and more drive from the rear than an easy slide has. */
+export const COMPETITION_DRIFT: Recipe = {
+  ...DRIFT,
+  dials: {
+    ...DRIFT.dials,
+    tirePressureFront: { base: 29, heavy: 1.5, nose: 0.5 },
+    tirePressureRear: { base: 33, heavy: 1.5, power: -1, nose: -0.75 },
+    camberFront: -5,
+    camberRear: { base: -0.7, power: 0.15 },
+    toeFront: 1,
+    toeRear: { base: -0.4, power: -0.1 },
+    rideHeightFront: 0,
+    rideHeightRear: 0,
+    reboundFront: { base: 8.5, heavy: 0.7, nose: 1 },
+    reboundRear: { base: 10, heavy: 0.7, nose: -1 },
+    brakeBalance: { base: 74, nose: 1 },
+    brakePressure: { base: 75, heavy: 5 },
+    diffFrontAccel: { FWD: 80, AWD: { base: 14, power: 4 } },
+    diffRearDecel: { RWD: 60, AWD: 10 },
+    diffCenterBalance: { base: 95, power: -4 },
+  },
+  springs: { kind: 'race', frontHz: 2, rearHz: 1.9 },
+  bars: { ...DRIFT.bars, total: { base: 19, heavy: 1.5 } },
+  bumpShare: { front: 0.55, rear: 0.4 },
+  gearing: { topSpeedShare: 0.82, grip: 1, slideKmh: 150 },
+  upgrades: [...DRIFT.upgrades, 'widerRears'],
+}

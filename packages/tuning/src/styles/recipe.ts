@@ -1,0 +1,39 @@
+import type { Drivetrain, SliderKey } from '@ctc/contract'
+import type { PartKey } from '../parts/catalog'
+import type { SpringKind } from '../types'
+
+/** A value for the middling car, and how far it moves on the heaviest, the most powerful and the most nose-heavy. */
+export interface Dial {
+  base: number
+  heavy?: number
+  power?: number
+  nose?: number
+}
+
+/** The same for every drivetrain, or one for each that has the slider. */
+export type Setting = number | Dial | Partial<Record<Drivetrain, number | Dial>>
+
+/** The sliders whose value is a setting as it stands. Pressures are in psi; ride height and aero are knob positions. */
+export type DialKey = Exclude<SliderKey, 'finalDrive' | `${'gear' | 'antiroll' | 'spring' | 'bump'}${string}`>
+
+export interface Recipe {
+  /** Chooses the wording of the reasons. */
+  family: 'grip' | 'speed' | 'drag' | 'drift' | 'dirt'
+  /** A slider that is left out stays as it is. */
+  dials: Partial<Record<DialKey, Setting>>
+  springs: { kind: SpringKind, frontHz: number, rearHz: number, downforceStiffening?: number }
+  /** Both bars together, and by how many points the front bar's share is under the front weight. */
+  bars: { total: Setting, rearwardPct: Setting }
+  /** Bump as a share of the same axle's rebound. */
+  bumpShare: { front: Setting, rear: Setting }
+  gearing: {
+    /** Below 1 for a style that never reaches the car's top speed. */
+    topSpeedShare: number
+    /** What the style's tires and surface give at a launch, against street tires on tarmac. */
+    grip: number
+    /** The wheel speed that a slide needs. */
+    slideKmh?: number
+  }
+  required: PartKey[]
+  upgrades: PartKey[]
+}
