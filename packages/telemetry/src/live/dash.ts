@@ -1,7 +1,7 @@
 import { clamp } from '../maths'
 import { createLimiterWatch } from './limiter'
 import { hasDriftAngle, isForward, isSameCar, NEUTRAL, REVERSE, type Datagram, type Packet, type TelemetryCar } from './packet'
-import { FULL_THROTTLE, type Wheels } from './sample'
+import { isFloored, type Wheels } from './sample'
 
 export interface DashValues {
   speedMs: number
@@ -37,7 +37,7 @@ const createGauges = (car: TelemetryCar) => {
   let assumedRpm = Math.max(1, car.maxRpm * ASSUMED_LIMITER_SHARE)
 
   const read = ({ motion }: Packet): DashValues => {
-    if (motion.throttle >= FULL_THROTTLE && motion.torqueNm > 0) {
+    if (isFloored(motion) && motion.torqueNm > 0) {
       assumedRpm = Math.max(assumedRpm, motion.rpm)
     }
     const rpmShare = clamp(motion.rpm / (watchLimiter(motion) || assumedRpm), 0, 1)

@@ -31,7 +31,7 @@ export const COMMON = {
 
 /** Byte offsets within the dash block. */
 export const DASH = {
-  speed: 12, power: 16, torque: 20, lastLap: 56, raceTime: 64, racePosition: 70, throttle: 71, brake: 72, clutch: 73, handbrake: 74, gear: 75,
+  position: 0, speed: 12, power: 16, torque: 20, lastLap: 56, raceTime: 64, throttle: 71, brake: 72, clutch: 73, handbrake: 74, gear: 75,
 }
 
 /** Where the dash block starts, by packet length: Motorsport 7, Horizon, Motorsport (2023). Length is the only sign of the format. */
@@ -89,7 +89,8 @@ const readDriving = (view: DataView, dash: number): Datagram => {
     // The game's pitch is positive nose down.
     pitchRad: headsForward ? Math.atan2(upMs, forwardMs) - pitchRad : 0,
     driftDeg: headsForward ? Math.atan2(rightMs, forwardMs) * DEG_PER_RAD : 0,
-    racePosition: byte(DASH.racePosition),
+    mapXM: float(dash + DASH.position),
+    mapZM: float(dash + DASH.position + 8),
     lastLapS: float(dash + DASH.lastLap),
     slipRatio: wheels(COMMON.slipRatio),
     slipAngle: wheels(COMMON.slipAngle),

@@ -24,8 +24,9 @@ export interface Motion {
   pitchRad: number
   /** Between heading and travel, positive to the right. 0 at 5 m/s and below, and going backwards. */
   driftDeg: number
-  /** 0 outside a race. */
-  racePosition: number
+  /** On the game's map. */
+  mapXM: number
+  mapZM: number
   lastLapS: number
   /** The game's own scale for both kinds of slip: beyond ±1 the tire has let go. */
   slipRatio: Wheels
@@ -43,7 +44,7 @@ export interface Sample extends Motion {
 }
 
 /** From here up the pedal counts as floored. */
-export const FULL_THROTTLE = 250
+const FULL_THROTTLE = 250
 export const PEDAL_MAX = 255
 
 /** The mean of the front wheels. */
@@ -60,10 +61,16 @@ export const drivenOf = (wheels: Wheels, drivetrain: Drivetrain): number => {
   return drivetrain === 'FWD' ? frontOf(wheels) : rearOf(wheels)
 }
 
+/** The driven wheels' spin, on the scale where 1 is the limit of grip. */
+export const drivenSlip = (motion: Motion, drivetrain: Drivetrain): number => drivenOf(motion.slipRatio, drivetrain)
+
+/** Whether the throttle is floored with no other pedal or lever against it. */
+export const isFloored = (motion: Motion): boolean => motion.throttle >= FULL_THROTTLE && motion.clutch + motion.brake + motion.handbrake === 0
+
 /** The stored order of a sample's numbers. */
 const SCALARS = [
   'tMs', 'stint', 'speedMs', 'rpm', 'gear', 'throttle', 'brake', 'clutch', 'handbrake', 'powerKw', 'torqueNm',
-  'accelMs2', 'lateralMs2', 'pitchRad', 'driftDeg', 'racePosition', 'lastLapS',
+  'accelMs2', 'lateralMs2', 'pitchRad', 'driftDeg', 'mapXM', 'mapZM', 'lastLapS',
 ] as const
 const PER_WHEEL = ['slipRatio', 'slipAngle', 'wheelRadS', 'travel'] as const
 const FLOATS_PER_SAMPLE = SCALARS.length + PER_WHEEL.length * 4

@@ -1,0 +1,57 @@
+import type { CarHistory, RunRecord } from '../history'
+import type { RunSummary } from '../run/summary'
+import { nudged, undoesAdvice, type SymptomKey } from './advice'
+import { when, type Findings } from './findings'
+import { GOOD_ANGLE_DEG, GOOD_SLIDE_S, meanSlideDeg, SYMPTOMS } from './symptoms'
+
+/** Praise needs this much cornering, braking or driving behind it. */
+const MIN_CORNERING_S = 3
+const MIN_BRAKING_S = 1
+const MIN_MOVING_S = 5
+
+type IsFreeOf = (...keys: SymptomKey[]) => boolean
+
+const praiseRoad = ({ handling, pulls }: RunSummary, isFreeOf: IsFreeOf) => [
+  ...when(handling.cornering >= MIN_CORNERING_S && isFreeOf('UNDERSTEER', 'OVERSTEER'), { key: 'BALANCED' }),
+  ...when(handling.cornering >= MIN_CORNERING_S && isFreeOf('EXIT_SPIN'), { key: 'CLEAN_EXITS' }),
+  ...when(handling.braking >= MIN_BRAKING_S && isFreeOf('FRONT_LOCKS', 'REAR_LOCKS', 'BOTH_LOCK'), { key: 'STEADY_BRAKING' }),
+  ...when(handling.moving >= MIN_MOVING_S && isFreeOf('FRONT_BOTTOMS', 'REAR_BOTTOMS'), { key: 'NO_BOTTOMING' }),
+  ...when(pulls.engine.length > 0, { key: 'FED_DYNO' }),
+]
+
+const praiseDrift = (summary: RunSummary) => {
+  const caught = { ...summary, slides: summary.slides.filter(({ spun }) => !spun) }
+  if (caught.slides.length === 0) {
+    return []
+  }
+  const angleDeg = meanSlideDeg(caught)
+  const seconds = Math.max(...caught.slides.map(({ durationS }) => durationS))
+  return [
+    ...when(angleDeg > GOOD_ANGLE_DEG, { key: 'GOOD_ANGLE', angleDeg }),
+    ...when(seconds > GOOD_SLIDE_S, { key: 'LONG_SLIDE', seconds }),
+    ...when(caught.slides.length === summary.slides.length, { key: 'NO_SPINS' }),
+  ]
+}
+
+/** Judges a lap, drift or free run by its slip, angle and suspension travel. It claims no time gain. */
+export const judgeChassis = ({ type, summary }: RunRecord, history: CarHistory): Findings => {
+  const { setup } = history
+  const alike = history.runs.filter((run) => run.type === type)
+  const found = SYMPTOMS
+    .filter(({ types }) => types.includes(type))
+    .map(({ key, severity, cure }) => ({ key, severity: severity(summary, setup), values: nudged(history, cure(setup)) }))
+    .filter(({ severity }) => severity >= 1)
+    .sort((a, b) => b.severity - a.severity)
+  const curable = found.filter(({ values }) => Object.keys(values).length > 0 && !undoesAdvice(values, setup.values, alike))
+  const isFreeOf: IsFreeOf = (...keys) => !found.some(({ key }) => keys.includes(key))
+
+  return {
+    worked: type === 'drift' ? praiseDrift(summary) : praiseRoad(summary, isFreeOf),
+    tips: [
+      ...found.filter((symptom) => !curable.includes(symptom)).map(({ key }) => ({ key })),
+      ...when(type === 'drift' && summary.slides.length === 0, { key: 'NO_SLIDE' }),
+      ...when(type === 'lap' && summary.laps.length === 0, { key: 'NO_FULL_LAP' }),
+    ],
+    changes: curable.map(({ key, values }) => ({ key, values })),
+  }
+}

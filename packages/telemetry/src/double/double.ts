@@ -1,0 +1,80 @@
+import type { Range } from '@ctc/contract'
+import { stripOf, type CarHistory, type RunRecord } from '../history'
+import { median } from '../maths'
+import { lengthOf, type Pass } from '../run/passes'
+import { bestPassOf, calibrate } from './calibration'
+import { bestDriven, QUICK_SHIFT_S } from './drivers'
+import { mergeEngineBins } from './dyno'
+import { findGearbox, fromFirst, overallRatios, type Gearbox } from './gearbox'
+import { measureModel, missingRevs } from './model'
+import { advance, rpmPerMs, START_LINE, type CarModel } from './simulator'
+
+/** The virtual copy of a car. Plain JSON. */
+export interface Double {
+  model: CarModel
+  gearbox: Gearbox
+  /** What one of this player's shifts usually costs. */
+  shiftS: number
+  /** Whether it has been matched to a real standing pass. */
+  calibrated: boolean
+}
+
+/** What the player must still drive: full throttle at all, full throttle through some revs, or some gear. */
+export type Gap = { key: 'NO_DYNO' } | { key: 'MISSING_REVS', revs: Range[] } | { key: 'MISSING_GEAR', gear: number }
+
+export type DoubleOrGap = { double: Double, gap?: undefined } | { double?: undefined, gap: Gap }
+
+/** A pass with the run that it came from. */
+export interface RunPass {
+  run: RunRecord
+  pass: Pass
+}
+
+/** Every pass of some runs. */
+export const passesOf = (runs: RunRecord[]): RunPass[] => runs.flatMap((run) => run.summary.passes.map((pass) => ({ run, pass })))
+
+/** The gears that a run was driven on: those that it measured, and the gearbox's for the rest. */
+export const ratiosOfRun = ({ summary }: RunRecord, gearbox: Gearbox): number[] =>
+  fromFirst({ ...Object.fromEntries(overallRatios(gearbox.gearing).map((ratio, index) => [index + 1, ratio])), ...summary.readings.ratios })
+
+/** A gearbox known only from driving may have more gears than were driven, which matters if the known ones run out on the strip. */
+const runsOutOfGears = ({ model, gearbox }: Double, stripM: number) => {
+  const ratios = overallRatios(gearbox.gearing)
+  const unlimited = bestDriven(model, [...ratios, ratios[ratios.length - 1] * ASSUMED_STEP], QUICK_SHIFT_S)
+  return advance(unlimited, START_LINE, stripM).speedMs * rpmPerMs(model, ratios[ratios.length - 1]) > model.ceilingRpm
+}
+
+/** An ordinary step between two upper gears. */
+const ASSUMED_STEP = 0.8
+
+/** The car's virtual double, calibrated to its best real pass, or what must be driven first. */
+export const buildDouble = (history: CarHistory): DoubleOrGap => {
+  const summaries = history.runs.map(({ summary }) => summary)
+  const bins = mergeEngineBins(summaries)
+  if (bins.length === 0) {
+    return { gap: { key: 'NO_DYNO' } }
+  }
+  const gearbox = findGearbox(history)
+  if (!gearbox) {
+    return { gap: { key: 'MISSING_GEAR', gear: 1 } }
+  }
+  const ratios = overallRatios(gearbox.gearing)
+  const revs = missingRevs(bins, summaries, ratios)
+  if (revs.length > 0) {
+    return { gap: { key: 'MISSING_REVS', revs } }
+  }
+
+  const stripM = stripOf(history)
+  const passes = passesOf(history.runs)
+  const best = bestPassOf(passes, stripM)
+  const measured = measureModel(bins, summaries, history.setup.car.weightKg, best?.run.summary.readings.grip)
+  const shiftsS = passes.flatMap(({ pass }) => pass.shifts.map(({ lostS }) => lostS))
+  const double = {
+    model: best ? calibrate(measured, ratiosOfRun(best.run, gearbox), best.pass, stripM) : measured,
+    gearbox,
+    shiftS: shiftsS.length > 0 ? median(shiftsS) : QUICK_SHIFT_S,
+    calibrated: best !== undefined,
+  }
+  const allGearsKnown = !gearbox.measured || ratios.length === history.setup.gearCount || (best && lengthOf(best.pass) >= stripM)
+  return allGearsKnown || !runsOutOfGears(double, stripM) ? { double } : { gap: { key: 'MISSING_GEAR', gear: ratios.length + 1 } }
+}

@@ -1,0 +1,103 @@
+import { GEAR_KEYS, scaleOf, type BySlider, type Range, type SliderKey } from '@ctc/contract'
+import { gearRatios } from '@ctc/tuning'
+import type { CarHistory, RunRecord } from '../history'
+import { clamp, round } from '../maths'
+import { isSameRatio, type Ratios } from '../run/readings'
+
+/** `finalDrive` and `gear1` upward, as slider values. */
+export type Gearing = BySlider<number>
+
+export interface Gearbox {
+  gearing: Gearing
+  /** The sliders that can be moved. */
+  open: SliderKey[]
+  /**
+   * The values were worked out from driving, which shows only final drive × gear.
+   * They give the right ratios when set together, so a change must set them all.
+   */
+  measured: boolean
+}
+
+/** Any final drive would do to split measured ratios by; this one keeps ordinary gears well inside their sliders. */
+const USUAL_FINAL_DRIVE = 3.7
+
+const rangeOf = (key: SliderKey): Range => scaleOf(key).range ?? { min: 0, max: Infinity }
+export const FINAL_DRIVE_RANGE = rangeOf('finalDrive')
+const GEAR_RANGE = rangeOf('gear1')
+
+/** The nearest value that a gearing slider can take. */
+export const snapRatio = (key: SliderKey, value: number): number => {
+  const { min, max } = rangeOf(key)
+  return round(clamp(value, min, max), scaleOf(key).decimals)
+}
+
+/** Final drive × gear, from first up. */
+export const overallRatios = (gearing: Gearing): number[] => gearRatios(gearing).map((gear) => gear * (gearing.finalDrive ?? USUAL_FINAL_DRIVE))
+
+/** Slider values for some overall ratios. The final drive moves only if the gears would not fit their sliders. */
+export const toGearing = (ratios: number[], wantedFinalDrive = USUAL_FINAL_DRIVE): Gearing => {
+  const finalDrive = snapRatio('finalDrive', clamp(wantedFinalDrive, ratios[0] / GEAR_RANGE.max, ratios[ratios.length - 1] / GEAR_RANGE.min))
+  const gearing: Gearing = { finalDrive }
+  ratios.forEach((ratio, index) => {
+    gearing[GEAR_KEYS[index]] = snapRatio(GEAR_KEYS[index], ratio / finalDrive)
+  })
+  return gearing
+}
+
+/** The ratios from first gear up to the first that is unknown. */
+export const fromFirst = (ratios: Ratios): number[] => {
+  const known: number[] = []
+  for (let ratio = ratios[1]; ratio !== undefined; ratio = ratios[known.length + 1]) {
+    known.push(ratio)
+  }
+  return known
+}
+
+/** Ratios from first up, by gear number. */
+export const byGear = (ratios: number[]): Ratios => Object.fromEntries(ratios.map((ratio, index) => [index + 1, ratio]))
+
+/** Whether two sets of ratios agree in every gear that both have. */
+export const agree = (a: Ratios, b: Ratios): boolean => Object.entries(a).every(([gear, ratio]) => {
+  const other = b[Number(gear)]
+  return ratio === undefined || other === undefined || isSameRatio(ratio, other)
+})
+
+/** Whether two setups have the same gearing sliders. */
+const isSameGearing = (a: Gearing, b: Gearing) => a.finalDrive === b.finalDrive && GEAR_KEYS.every((key) => a[key] === b[key])
+
+/** The ratios last driven: the latest run's, filled in from earlier ones back to the last change of gearing. */
+export const drivenRatios = (runs: RunRecord[]): Ratios => {
+  let ratios: Ratios = {}
+  for (const { summary } of [...runs].reverse()) {
+    if (!agree(ratios, summary.readings.ratios)) {
+      break
+    }
+    ratios = { ...summary.readings.ratios, ...ratios }
+  }
+  return ratios
+}
+
+/** The gearbox as it is now: the setup's, unless that was not read or the latest run shows that the game has another. */
+export const findGearbox = ({ setup, runs }: CarHistory): Gearbox | undefined => {
+  const { values, locked } = setup
+  const lastValues = runs[runs.length - 1].values
+  const driven = drivenRatios(runs)
+  const read = values.finalDrive === undefined ? [] : overallRatios(values)
+  const isStale = isSameGearing(values, lastValues) && !agree(byGear(read), driven)
+  const measured = isStale || read.length < Math.max(1, fromFirst(driven).length)
+
+  // With the gears hidden, the final drive may have been moved since they were last driven.
+  const sinceDriven = values.finalDrive && lastValues.finalDrive ? values.finalDrive / lastValues.finalDrive : 1
+  const ratios = measured ? fromFirst(driven).map((ratio) => ratio * sinceDriven) : read
+  if (ratios.length === 0) {
+    return undefined
+  }
+  const gearsOpen = !GEAR_KEYS.some((key) => locked.includes(key))
+  const finalOpen = !locked.includes('finalDrive') && (gearsOpen || values.finalDrive !== undefined)
+  const open = [...finalOpen ? ['finalDrive' as const] : [], ...finalOpen && gearsOpen ? GEAR_KEYS.slice(0, ratios.length) : []]
+  return { gearing: toGearing(ratios, values.finalDrive), open, measured }
+}
+
+/** The slider values that take a gearbox to another gearing. */
+export const valuesFor = ({ gearing, open, measured }: Gearbox, wanted: Gearing): BySlider<number> =>
+  Object.fromEntries(open.filter((key) => measured || wanted[key] !== gearing[key]).map((key) => [key, wanted[key]]))

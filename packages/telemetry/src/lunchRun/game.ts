@@ -1,0 +1,59 @@
+import { bestDriven } from '../double/drivers'
+import { overallRatios, type Gearing } from '../double/gearbox'
+import { advance, START_LINE } from '../double/simulator'
+import { clamp, MS_PER_S } from '../maths'
+import type { Challenge } from './challenge'
+
+export interface LunchRunState {
+  /** STAGED until the first throttle starts the clock. BEATEN and MISSED are at the finish. */
+  status: 'STAGED' | 'RUNNING' | 'BEATEN' | 'MISSED' | 'TIMED_OUT'
+  timeMs: number
+  distanceM: number
+  speedMs: number
+  gear: number
+  rpm: number
+  /** The revs as a share of the limiter, 0 to 1. */
+  rpmShare: number
+  /** Past 1 the tires are spinning; 2 is the most. */
+  slip: number
+}
+
+/** A pass that takes this many times the target is called off. */
+const TIME_OUT_FACTOR = 3
+
+/**
+ * One attempt, from the release of the line lock. Shifts are automatic.
+ * Call it on every frame and every move of the slider, with any steady clock: the throttle (0 to 1) holds from that moment on.
+ * The car moves in fixed steps between those moments, so the frames make no difference to the result.
+ */
+export const startLunchRun = (challenge: Challenge, gearing: Gearing): (nowMs: number, throttle: number) => LunchRunState => {
+  const { model, shiftS, stripM, targetMs } = challenge
+  const timeOutS = targetMs * TIME_OUT_FACTOR / MS_PER_S
+  let pedal = 0
+  let startMs: number | undefined
+  let car = { ...START_LINE, rpm: model.launchRpm }
+  const best = bestDriven(model, overallRatios(gearing), shiftS)
+  const entry = { ...best, driver: { ...best.driver, throttleAt: () => pedal } }
+
+  const statusAt = (timeMs: number): LunchRunState['status'] => {
+    if (car.distanceM >= stripM) {
+      return timeMs <= targetMs ? 'BEATEN' : 'MISSED'
+    }
+    if (startMs === undefined) {
+      return 'STAGED'
+    }
+    return car.tS >= timeOutS ? 'TIMED_OUT' : 'RUNNING'
+  }
+
+  return (nowMs, throttle) => {
+    if (startMs === undefined) {
+      startMs = throttle > 0 ? nowMs : undefined
+    } else if (car.tS < timeOutS) {
+      car = advance(entry, car, stripM, Math.min((nowMs - startMs) / MS_PER_S, Math.ceil(timeOutS) + 1))
+    }
+    pedal = clamp(throttle, 0, 1)
+    const { tS, distanceM, speedMs, gear, rpm, slip } = car
+    const timeMs = Math.round(tS * MS_PER_S)
+    return { status: statusAt(timeMs), timeMs, distanceM, speedMs: tS > 0 ? speedMs : 0, gear, rpm, rpmShare: Math.min(1, rpm / model.ceilingRpm), slip }
+  }
+}

@@ -1,0 +1,73 @@
+import type { Drivetrain } from '@ctc/contract'
+import { drivenOf, drivenSlip, isFloored, type Sample } from '../live/sample'
+import { groupBy, interpolate, median, W_PER_KW } from '../maths'
+import { IMPACT_MS2, isSameRatio, levelAccelMs2, ratioOf, ROLLING_MS, STRAIGHT_DEG, type Ratios } from './readings'
+
+export const BIN_RPM = 250
+
+/** The middle of the samples in one bin of revs. */
+export interface EngineBin {
+  rpm: number
+  powerKw: number
+  count: number
+}
+
+/** The same for one gear, from the samples in which the tires gripped. */
+export interface WheelBin {
+  rpm: number
+  count: number
+  ratio: number
+  speedMs: number
+  /** As on a level road. */
+  accelMs2: number
+  /** The engine's torque through the gears, before losses. */
+  axleNm: number
+}
+
+/** A run's clean full-throttle driving, boiled down. */
+export interface Pulls {
+  engine: EngineBin[]
+  wheels: WheelBin[]
+}
+
+/** Boost, and the game's smoothed acceleration, take this long to recover from a lift, a shift or the limiter. */
+const SETTLE_MS = 400
+
+/** The centre of the bin that some revs fall in. */
+export const binOf = ({ rpm }: { rpm: number }): number => Math.round(rpm / BIN_RPM) * BIN_RPM
+
+/** Power at any revs. Past the measured ends it assumes no more torque below them and no more power above. */
+export const powerAt = (bins: EngineBin[], rpm: number): number =>
+  rpm < bins[0].rpm ? bins[0].powerKw * rpm / bins[0].rpm : interpolate(bins, 'rpm', rpm, 'powerKw')
+
+const cleanSamples = (samples: Sample[], drivetrain: Drivetrain, ratios: Ratios) => {
+  let upsetMs = 0
+  return samples.filter((sample, index) => {
+    const before = samples[index - 1] as Sample | undefined
+    if (!isFloored(sample) || sample.powerKw <= 0 || sample.gear !== before?.gear || sample.stint !== before.stint) {
+      upsetMs = sample.tMs
+    }
+    const ratio = ratios[sample.gear]
+    return sample.tMs - upsetMs >= SETTLE_MS && sample.speedMs > ROLLING_MS && ratio !== undefined && isSameRatio(ratioOf(sample, drivetrain), ratio)
+  })
+}
+
+const middle = (samples: Sample[], read: (sample: Sample) => number) => median(samples.map(read))
+
+/** Bins a run's full-throttle samples by revs, leaving out shifts, the limiter and clutch slip. */
+export const findPulls = (samples: Sample[], drivetrain: Drivetrain, ratios: Ratios): Pulls => {
+  const bins = [...groupBy(cleanSamples(samples, drivetrain, ratios), binOf).values()]
+  const grips = (sample: Sample) =>
+    drivenSlip(sample, drivetrain) < 1 && Math.abs(sample.driftDeg) < STRAIGHT_DEG && Math.abs(sample.accelMs2) < IMPACT_MS2
+
+  const engine = bins.map((bin) => ({ rpm: middle(bin, ({ rpm }) => rpm), powerKw: middle(bin, ({ powerKw }) => powerKw), count: bin.length }))
+  const wheels = bins.flatMap((bin) => [...groupBy(bin.filter(grips), ({ gear }) => gear).values()]).map((bin) => ({
+    rpm: middle(bin, ({ rpm }) => rpm),
+    count: bin.length,
+    ratio: ratioOf(bin[0], drivetrain),
+    speedMs: middle(bin, ({ speedMs }) => speedMs),
+    accelMs2: middle(bin, levelAccelMs2),
+    axleNm: middle(bin, ({ powerKw, wheelRadS }) => powerKw * W_PER_KW / drivenOf(wheelRadS, drivetrain)),
+  }))
+  return { engine: engine.sort((a, b) => a.rpm - b.rpm), wheels }
+}
