@@ -1,0 +1,82 @@
+import { FIGURE_RANGES, GAMES, piClassOf, type PiClass, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { locate } from '@/reader/header/lines'
+import { type Box, centreX, heightOf, widthOf } from '@/reader/image/box'
+import { DOUBTFUL_CONFIDENCE, pool } from '@/reader/ocr/consensus'
+import { decode, type Decoded, type Fold } from '@/reader/ocr/decode'
+import type { Reading } from '@/reader/ocr/reading'
+import type { Screen } from '@/reader/screen'
+
+/** A class and a PI, which the game prints side by side. */
+export interface Badge {
+  piValue: Decoded<number>
+  piClass?: Decoded<PiClass>
+}
+
+/** Three digits that end a short text, or are followed by the drivetrain. A comma or point before them makes a price. */
+const PI_DIGITS = /(?<=^[^.,]{0,3})[1-9][\dO]{2}(?=\D{0,5}$)/
+/** The middle of the class lies this many widths of the digits left of theirs. */
+const CLASS_OFFSET = 1.25
+const CLASS_HALF_WIDTH = 0.5
+/** The weight of "no class is printed here" against the classes that the PI allows. */
+const NO_CLASS = 0.04
+
+const LOOKALIKES: Record<string, string> = { O: '0', I: '1', L: '1', '|': '1', S: '5', $: '5' }
+const CLASS_SPELLINGS: Record<string, PiClass> = { D: 'D', C: 'C', B: 'B', 8: 'B', A: 'A', 51: 'S1', 52: 'S2', R: 'R', X: 'X' }
+
+const foldBadge: Fold = (character) => {
+  const upper = character.toUpperCase()
+  return LOOKALIKES[upper] ?? upper.replace(/[^A-Z\d]/, '')
+}
+
+const parsePi = (text: string): number | undefined => {
+  const piValue = Number(/^.{0,3}?(\d{3})\D?$/.exec(text)?.[1])
+  return piValue >= FIGURE_RANGES.piValue.min ? piValue : undefined
+}
+
+const parseClass = (text: string): PiClass | undefined => CLASS_SPELLINGS[text.replace(/\d{3}\D?$/, '')]
+
+const classesWith = (piValue: number): PiClass[] => [...new Set(GAMES.flatMap((game) => piClassOf(game, piValue) ?? []))]
+
+/** Where a PI's digits are in a reading, if it could be a badge. */
+export const locatePi = (reading: Reading): Box | undefined => locate(reading, PI_DIGITS)
+
+const readTwice = async (screen: Screen, box: Box): Promise<Reading[]> =>
+  (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
+
+/** The likeliest class, weighed against the others that were seen and against there being none. */
+const voteOnClass = (readings: Reading[], allowed: PiClass[]): Decoded<PiClass> | undefined => {
+  const votes = readings.flatMap((reading) => decode(reading, foldBadge, parseClass))
+  const shareOf = (isFor: (value: PiClass) => boolean) =>
+    votes.reduce((sum, { value, probability }) => sum + (isFor(value) ? probability : 0), 0) / readings.length
+  const total = shareOf(() => true) + NO_CLASS
+  return allowed
+    .map((value) => ({ value, probability: shareOf((voted) => voted === value) / total }))
+    .filter(({ probability }) => probability > 0)
+    .sort((a, b) => b.probability - a.probability)
+    .at(0)
+}
+
+/**
+ * Reads the badge whose digits are in this box. Its class is seldom detected, so is looked for where it must be.
+ * A PI is trusted only beside a class that allows it.
+ */
+export const readBadge = async (screen: Screen, digits: Box): Promise<Badge | undefined> => {
+  const width = (widthOf(digits) + heightOf(digits)) / 2
+  const classX = centreX(digits) - CLASS_OFFSET * width
+  const letter = { ...digits, left: classX - CLASS_HALF_WIDTH * width, right: classX + CLASS_HALF_WIDTH * width }
+  const whole = await readTwice(screen, { ...digits, left: letter.left })
+  const piValue = pool(whole.map((reading) => decode(reading, foldBadge, parsePi))).at(0)
+  if (!piValue) {
+    return undefined
+  }
+  const allowed = classesWith(piValue.value)
+  let piClass = voteOnClass(whole, allowed)
+  if (!piClass || piClass.probability < 0.9) {
+    piClass = voteOnClass([...whole, ...await readTwice(screen, letter)], allowed)
+  }
+  const isBacked = piClass && piClass.probability >= TRUSTED_CONFIDENCE
+  return {
+    piValue: isBacked ? piValue : { ...piValue, probability: Math.min(piValue.probability, DOUBTFUL_CONFIDENCE) },
+    piClass: piClass ?? (allowed.length === 1 ? { value: allowed[0], probability: DOUBTFUL_CONFIDENCE } : undefined),
+  }
+}

@@ -1,0 +1,76 @@
+import { TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { matchCar } from '@/cars'
+import { type Badge, locatePi, readBadge } from '@/reader/header/badge'
+import { badgeFields, type Clues, cluesFrom, identify, type Identity, type Naming, scoreOf } from '@/reader/header/identity'
+import { joinLines, locate } from '@/reader/header/lines'
+import { aspectOf, type Box, heightOf, onSameLine } from '@/reader/image/box'
+import type { Reading } from '@/reader/ocr/reading'
+import type { Screen } from '@/reader/screen'
+
+/** A year and then a word. The badge's digits can run into the year, so it is the last four digits that count. */
+const YEAR_AND_ON = /[12I][\dO]{3}[A-Z]{2}.*/i
+/** Sizes here are in heights of the name's box. */
+const WORD_GAP = 0.6
+const SHORTEST_NAME = 3.2
+const BADGE_WIDTH = 4.5
+/** The header is at the top of the screen, so only an overlay or a player's name can come before it. */
+const LINES_TRIED = 4
+
+/** The car that a screen's header names. */
+export interface Header {
+  name: Reading
+  badge?: Badge
+}
+
+const findName = async (screen: Screen, below: Box): Promise<Reading | undefined> => {
+  const lines = joinLines(screen.boxes.filter((box) => box.bottom < below.top), WORD_GAP).filter((line) => aspectOf(line) > SHORTEST_NAME)
+  const inReadingOrder = lines.sort((a, b) => onSameLine(a, b) ? a.left - b.left : a.top - b.top)
+  for (const line of inReadingOrder.slice(0, LINES_TRIED)) {
+    const [reading] = await screen.read([line], 'skim')
+    if (locate(reading, YEAR_AND_ON)) {
+      return reading
+    }
+  }
+}
+
+const findBadge = async (screen: Screen, name: Box): Promise<Badge | undefined> => {
+  const reach = BADGE_WIDTH * heightOf(name)
+  const before = { ...name, left: name.left - reach, right: name.left - heightOf(name) / 2 }
+  const detected = screen.boxes.filter((box) => onSameLine(box, name) && box.right > before.left && box.left < name.right + reach && aspectOf(box) < BADGE_WIDTH)
+  const beside = detected.filter((box) => box.right < name.left + heightOf(name) / 2).sort((a, b) => b.right - a.right)
+  const after = detected.filter((box) => box.left > name.right)
+  for (const box of [...beside.slice(0, 1), before, ...after]) {
+    const digits = locatePi((await screen.read([box], 'skim'))[0])
+    const badge = digits && await readBadge(screen, digits)
+    if (badge?.piClass) {
+      return badge
+    }
+  }
+}
+
+/** Finds the header above a region. A close-up has none. */
+export const findHeader = async (screen: Screen, below: Box): Promise<Header | undefined> => {
+  const name = await findName(screen, below)
+  return name && { name, badge: await findBadge(screen, locate(name, YEAR_AND_ON) ?? name.box) }
+}
+
+/** Matches the header's name, and reads it again with more care if the skim leaves a doubt. */
+export const nameHeader = async (screen: Screen, { name }: Header, clues: Clues): Promise<Naming> => {
+  const namingOf = (reading: Reading): Naming => {
+    const text = /[12I][\dO]{3}\s?[A-Z]{2}.*/i.exec(reading.text)?.[0] ?? reading.text
+    return { text, candidates: matchCar({ place: 'header', title: text, ...clues }) }
+  }
+  const skimmed = namingOf(name)
+  if (scoreOf(skimmed) >= TRUSTED_CONFIDENCE) {
+    return skimmed
+  }
+  const careful = namingOf((await screen.read([name.box]))[0])
+  return scoreOf(careful) >= scoreOf(skimmed) ? careful : skimmed
+}
+
+/** The name, class, PI and candidates in the header of a tuning page whose sliders are in `below`. */
+export const readHeader = async (screen: Screen, below: Box): Promise<Identity> => {
+  const header = await findHeader(screen, below)
+  const fields = badgeFields(header?.badge)
+  return identify(fields, header && await nameHeader(screen, header, cluesFrom(fields)))
+}

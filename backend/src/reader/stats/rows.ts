@@ -1,0 +1,52 @@
+import { KG_PER_LB, KW_PER_HP, KW_PER_PS } from '@ctc/contract'
+import { foldWords } from '@/reader/ocr/decode'
+import { likeness } from '@/reader/ocr/words'
+
+/** The rows of the panel's two modes, in order. In specs mode, the upgrade shop's PWR goes somewhere after Front. */
+export const PANEL_ROWS = {
+  specs: ['power', 'torque', 'weight', 'front', 'displacement', 'pwr'],
+  ratings: ['speed', 'handling', 'acceleration', 'launch', 'braking', 'offroad'],
+} as const
+
+export type Mode = keyof typeof PANEL_ROWS
+export type Row = typeof PANEL_ROWS[Mode][number]
+
+/** A panel has at least one of these. Its other words also stand on the tuning pages or the telemetry overlay. */
+export const TELLING_ROWS: Row[] = ['weight', 'displacement', 'handling', 'launch', 'offroad']
+
+const MIN_LIKENESS = 0.7
+
+/** Each unit as OCR spells it, and its size in kW, N·m, kg or per cent. */
+const UNITS = {
+  power: [[/^b?hp$/, KW_PER_HP], [/^kw$/, 1], [/^(p[s5]|cv|ch)$/, KW_PER_PS]],
+  torque: [[/^(ft.{0,2}b|[l1i]?b.?ft)s?$/, 1.3558], [/^n.?m$/, 1], [/^kgf?.?m$/, 9.8067]],
+  weight: [[/^k[g9]$/, 1], [/^[l1i|!]?bs?$/, KG_PER_LB]],
+  front: [[/^%$/, 1]],
+} satisfies Partial<Record<Row, [RegExp, number][]>>
+
+export type MeasuredRow = keyof typeof UNITS
+const MEASURED_ROWS = Object.keys(UNITS) as MeasuredRow[]
+
+/**
+ * A whole number, with or without a mark between its thousands, and then a unit. The "l" of "lb" often reads as a 1,
+ * which the unit takes before the number can, unless the mark shows that the number is a digit short.
+ */
+const AMOUNT = /^[^\da-z]?([1-9]\d?[.,']\d{3}|[1-9]\d{0,4}?(?=1bs?$)|[1-9]\d{0,4})(.+?)[^\da-z%]?$/
+
+/** The quantity that a row's text prints, in kW, N·m, kg or per cent. The text is in lower case and has no spaces. */
+export const parseAmount = (row: MeasuredRow, text: string): number | undefined => {
+  const [, digits, unit] = AMOUNT.exec(text.replace(/(?<=\d[.,]?)o+/g, (zeros) => '0'.repeat(zeros.length))) ?? []
+  const size = unit === undefined ? undefined : UNITS[row].find(([spelling]) => spelling.test(unit))?.[1]
+  return size && Number(digits.replace(/\D/g, '')) * size
+}
+
+/** Where a label ends and its value starts, when the two were detected as one. */
+export const VALUE_AFTER_LABEL = /(?<=^.{3,}?)\d[\d.,%].*/
+
+/** The row that a text is the label of or, by its unit, the value of. Units are the same in many languages. */
+export const rowOf = (text: string): { row: Row, isLabel: boolean } | undefined => {
+  const label = text.replace(VALUE_AFTER_LABEL, '')
+  const labelled = [...PANEL_ROWS.specs, ...PANEL_ROWS.ratings].find((row) => likeness(label, row) >= MIN_LIKENESS)
+  const row = labelled ?? MEASURED_ROWS.find((measured) => parseAmount(measured, [...text].map(foldWords).join('')))
+  return row && { row, isLabel: row === labelled }
+}
