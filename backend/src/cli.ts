@@ -1,17 +1,29 @@
 #!/usr/bin/env node
+import { InputError, TUNE_STYLES } from '@ctc/tuning'
 import { Command } from 'commander'
+import { tune } from '@/terminal/tuneCommand'
 import { UsageError } from '@/utils/UsageError'
 import { description, name, version } from '../../package.json'
 
 const program = new Command(name).description(description).version(version).showHelpAfterError('Add --help for the options.')
 
-// Each command loads its own code, so that neither waits for the other's libraries.
+program.command('tune')
+  .description('print the values to change, from photos, a typed car or both; with neither, from the sample pages')
+  .argument('[photos...]', 'the stats page and any tuning pages, in any order, or folders of them')
+  .option('--style <style>', TUNE_STYLES.join(', '), 'balanced')
+  .option('--strip <metres>', 'the length of the strip, for dragCustom')
+  .option('--car <file>', 'a JSON file with the car\'s figures and values, which win over the photos')
+  .option('--metric', 'use metric units where the photos and the file show none')
+  .option('--json', 'print JSON in place of the table')
+  .action(tune)
+
 program.command('serve')
   .description('run the photo reader, on CTC_HOST and CTC_PORT')
   .option('--web <folder>', 'also serve this web export of the app')
+  // Loaded here, so that `tune` does not wait for the server's libraries.
   .action(async ({ web }: { web?: string }) => (await import('@/index')).serve(web))
 
 program.parseAsync().catch((error: unknown) => {
-  console.error(error instanceof UsageError ? error.message : error)
+  console.error(error instanceof UsageError || error instanceof InputError ? error.message : error)
   process.exitCode = 1
 })

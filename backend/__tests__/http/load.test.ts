@@ -1,10 +1,9 @@
+import { CONCURRENT_READS } from '@/config/runtime.config'
 import { log } from '@/utils/log'
 import { heldRead, MB, PHOTO, rawRequest, READOUT, sendRaw, serveWith, until } from './harness'
 import { postPhoto } from './postPhoto'
 
 jest.setTimeout(60_000)
-
-const CONCURRENT_READS = 3
 
 const quickRead = async () => READOUT
 
@@ -148,6 +147,6 @@ test('a closing server answers the photos under way and takes no more', async ()
   await expect(postPhoto(url)).rejects.toThrow(/ECONNREFUSED/)
 
   const replies = await finishAll()
-  expect(replies.map(({ status }) => status)).toEqual([200, 200, 200])
+  expect(replies.map(({ status }) => status)).toEqual(Array(CONCURRENT_READS).fill(200))
   await closed
 })

@@ -2,6 +2,9 @@ import dotenv from 'dotenv'
 import { z } from 'zod'
 import { UsageError } from '@/utils/UsageError'
 
+/** One photo each in decoding, text detection and recognition. More would only add memory. */
+export const CONCURRENT_READS = 3
+
 const count = z.coerce.number().int().min(1)
 const seconds = z.coerce.number().positive()
 

@@ -1,15 +1,12 @@
 import { READOUT_PATH } from '@ctc/contract'
 import { Router } from 'express'
-import type { RuntimeConfig } from '@/config/runtime.config'
+import { CONCURRENT_READS, type RuntimeConfig } from '@/config/runtime.config'
 import * as readoutController from '@/controllers/readoutController'
 import { limitRate } from '@/middlewares/limitRate'
 import { logReply } from '@/middlewares/logReply'
 import { receivePhoto } from '@/middlewares/receivePhoto'
 import type { Reader } from '@/reader'
 import { createWorkQueue } from '@/services/workQueue'
-
-/** One photo each in decoding, text detection and recognition. More would only add memory. */
-const CONCURRENT_READS = 3
 
 /** The one endpoint. The cheapest refusals come first. */
 export const readoutRoutes = (reader: Reader, config: RuntimeConfig): Router => {
