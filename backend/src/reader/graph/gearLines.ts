@@ -1,4 +1,5 @@
 import { GEAR_KEYS } from '@ctc/contract'
+import { sum } from 'simple-statistics'
 import type { Plot } from '@/reader/graph/plot'
 
 /** One entry for each gear's row: its ratio, or undefined if it is locked or doubtful. Empty when the rows are not all in view. */
@@ -23,20 +24,20 @@ export interface TopGear {
 }
 
 const FIRST_GEAR_ENDS = { min: 0.04, max: 2.2 }
-/** One gear's end against the last one's. The sliders allow 12.5, but no gearbox has such a gap. */
+/** One gear's end against the last one's. Closer gears leave no line to see, and the sliders allow no wider gap. */
 const STEPS = { min: 1.03, max: 12.5 }
 const MIN_FIRST_CONTRAST = 18
 /** Against first gear's line. The grid stays well below this, and a selected gear's other colour above. */
 const MIN_CONTRAST_SHARE = 0.35
-/** The search's steps, as shares of the speed. */
-const COARSE_STEP = 0.015
+/** The search's steps, as shares of the speed, or of half the axis for a slower gear. */
+const COARSE_STEP = 0.016
 const FINE_STEP = 0.002
 /** A line that ends beyond this leaves too little room to show whether another follows. */
 const LAST_CLEAR_END = 0.95
 
 const bestEnd = (min: number, max: number, step: number, contrastAt: (end: number) => number | undefined): GearLine => {
   let best = { end: min, contrast: 0 }
-  for (let end = min; end <= max; end *= 1 + step) {
+  for (let end = min; end <= max; end += step * Math.max(end, 0.5)) {
     const contrast = contrastAt(end) ?? 0
     if (contrast > best.contrast) {
       best = { end, contrast }
@@ -48,15 +49,20 @@ const bestEnd = (min: number, max: number, step: number, contrastAt: (end: numbe
 const bestEndNear = (end: number, share: number, contrastAt: (end: number) => number | undefined) =>
   bestEnd(end / (1 + share), end * (1 + share), FINE_STEP, contrastAt)
 
+const lineFromOrigin = (plot: Plot, maxEnd: number) => bestEnd(FIRST_GEAR_ENDS.min, maxEnd, COARSE_STEP, (end) => plot.gearContrast(0, end))
+
 /** Picks the plot by first gear's line, the only one that starts at the origin. With no such line this is no gear graph. */
 export const anchorPlot = (plots: Plot[]): AnchoredPlot | undefined => {
-  const [best] = plots
-    .map((plot) => ({ plot, first: bestEnd(FIRST_GEAR_ENDS.min, FIRST_GEAR_ENDS.max, COARSE_STEP, (end) => plot.gearContrast(0, end)) }))
-    .sort((a, b) => b.first.contrast - a.first.contrast)
+  // The upper part of that line also fits a plot that ends at a grid line, so a longer fit counts for more.
+  const worth = ({ plot, first }: AnchoredPlot) => first.contrast * Math.sqrt(plot.depth)
+  const [best] = plots.map((plot) => ({ plot, first: lineFromOrigin(plot, FIRST_GEAR_ENDS.max) })).sort((a, b) => worth(b) - worth(a))
   if (!best || best.first.contrast < MIN_FIRST_CONTRAST) {
     return undefined
   }
-  return { plot: best.plot, first: bestEndNear(best.first.end, COARSE_STEP, (end) => best.plot.gearContrast(0, end)) }
+  // After a very short first gear, second gear's line is nearly as long and stands clearer of the axis.
+  const steeper = lineFromOrigin(best.plot, best.first.end / 2)
+  const { end } = steeper.contrast > best.first.contrast / 2 ? steeper : best.first
+  return { plot: best.plot, first: bestEndNear(end, 0.05, (nearEnd) => best.plot.gearContrast(0, nearEnd)) }
 }
 
 /** The line that starts at the speed where another gear ends, if there is one. */
@@ -82,11 +88,11 @@ const followLines = (anchored: AnchoredPlot, gears: Ratios): TopGear | undefined
 /** Every gear's end times its ratio is the same number, so the ratios place all the lines at once, even those out of view. */
 const fitRatios = (anchored: AnchoredPlot, ratios: number[]): TopGear | undefined => {
   const { plot, first } = anchored
-  const contrastsAt = (firstEnd: number) => ratios.flatMap((ratio, gear) =>
-    plot.gearContrast(gear ? firstEnd * ratios[0] / ratios[gear - 1] : 0, firstEnd * ratios[0] / ratio) ?? [])
-  const fit = bestEndNear(first.end, 0.1, (firstEnd) => contrastsAt(firstEnd).reduce((sum, contrast) => sum + contrast, 0))
-  const end = fit.end * ratios[0] / ratios[ratios.length - 1]
-  const isDrawn = contrastsAt(fit.end).every((contrast) => contrast >= MIN_CONTRAST_SHARE * first.contrast)
+  const topRatio = ratios[ratios.length - 1]
+  const contrastsAt = (topEnd: number) => ratios.flatMap((ratio, gear) =>
+    plot.gearContrast(gear ? topEnd * topRatio / ratios[gear - 1] : 0, topEnd * topRatio / ratio) ?? [])
+  const { end } = bestEndNear(first.end * ratios[0] / topRatio, 0.1, (topEnd) => sum(contrastsAt(topEnd)))
+  const isDrawn = contrastsAt(end).every((contrast) => contrast >= MIN_CONTRAST_SHARE * first.contrast)
   return isDrawn ? { end, isConfirmed: !lineAfter(anchored, end) } : undefined
 }
 

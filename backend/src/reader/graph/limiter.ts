@@ -16,12 +16,16 @@ export interface Limiter {
 
 /** Lengths are in heights of a line of text, which is the only scale that a photo gives. */
 const SEARCH = { margin: 10, columnsPerHeight: 3, rowsPerHeight: 12, maxRows: 1000, maxColumns: 500 }
-const TRACE = { columnsPerHeight: 16, rowsPerHeight: 20, reach: 12, halfHeight: 1 }
+const TRACE = { columnsPerHeight: 16, rowsPerHeight: 20, reach: 12, halfHeight: 0.8 }
 const LENGTH = { min: 3, max: 32 }
 /** How far from the line's middle its surroundings are sampled. */
 const CLEARANCE = 0.25
+const CLEARANCE_ROWS = CLEARANCE * TRACE.rowsPerHeight
+const HALF_LINE_ROWS = 1.2
 const RUN_COLUMNS = 4
 const MIN_CONTRAST = 35
+/** A TV's moiré passes the lower bar, and can join the limiter to its surroundings. */
+const VIVID_CONTRAST = 75
 /** The limiter is the one coloured line among white and grey ones, so hue counts for more than brightness. */
 const BRIGHTNESS_WEIGHT = 0.25
 /** The line ends where its contrast falls to this share. */
@@ -67,22 +71,29 @@ const findLevelLines = (screen: Screen, textHeight: number): Box[] => {
   const rows = Math.min(SEARCH.maxRows, heightOf(region) / textHeight * SEARCH.rowsPerHeight)
   const raster = screen.patch(region, columns, rows)
   const toScreen = chain(shift(region.left, region.top), scale(widthOf(region) / raster.width, heightOf(region) / raster.height))
-  return findBlobs(keepLongRuns(levelLineMap(raster, CLEARANCE * SEARCH.rowsPerHeight)), raster.width, MIN_CONTRAST)
-    .sort((a, b) => b.mass / widthOf(b) - a.mass / widthOf(a))
+  const map = keepLongRuns(levelLineMap(raster, CLEARANCE * SEARCH.rowsPerHeight))
+  return [VIVID_CONTRAST, MIN_CONTRAST]
+    .flatMap((threshold) => findBlobs(map, raster.width, threshold).sort((a, b) => b.mass / b.area - a.mass / a.area))
     .map((blob) => projectBox(toScreen, blob))
     .filter((line) => widthOf(line) >= LENGTH.min * textHeight && widthOf(line) <= LENGTH.max * textHeight && heightOf(line) < textHeight)
+    .filter((line, index, lines) => !lines.slice(0, index).some((likelier) => holds(grow(likelier, textHeight), line)))
 }
 
-/** The row of the line's middle at each column, from where it is strongest in each half of the columns that surely hold it. */
+/** Where, going down a column near the strip's middle, the colour first changes by half of its greatest change. */
+const upperEdgeRow = (strip: Raster, column: number): number => {
+  const firstRow = Math.floor(strip.height / 2) - 2 * CLEARANCE_ROWS
+  const above = firstRow * strip.width + column
+  const changes = Array.from({ length: 3 * CLEARANCE_ROWS }, (_, row) => colourDistance(strip, above + row * strip.width, above, BRIGHTNESS_WEIGHT))
+  const half = Math.max(...changes, 1) / 2
+  const row = changes.findIndex((change) => change >= half)
+  return row > 0 ? firstRow + row - (changes[row] - half) / (changes[row] - changes[row - 1]) : firstRow
+}
+
+/** The row of the line's middle at any column, from the two halves of the columns that surely hold it. */
 const fitRows = (strip: Raster, from: number, to: number) => {
-  const map = levelLineMap(strip, CLEARANCE * TRACE.rowsPerHeight)
-  const peakRows = Array.from({ length: to - from }, (_, index) => {
-    const column = Array.from({ length: strip.height }, (_, row) => map[row * strip.width + from + index])
-    const half = Math.max(...column) / 2
-    return median(column.flatMap((contrast, row) => contrast >= half ? row : []))
-  })
-  const halfLength = Math.floor(peakRows.length / 2)
-  const [leftRow, rightRow] = [median(peakRows.slice(0, halfLength)), median(peakRows.slice(halfLength))]
+  const rows = Array.from({ length: to - from }, (_, index) => upperEdgeRow(strip, from + index) + HALF_LINE_ROWS)
+  const halfLength = Math.floor(rows.length / 2)
+  const [leftRow, rightRow] = [median(rows.slice(0, halfLength)), median(rows.slice(halfLength))]
   return (column: number) => leftRow + (rightRow - leftRow) * ((column - from) / halfLength - 0.5)
 }
 
@@ -95,7 +106,7 @@ const trace = (screen: Screen, line: Box, textHeight: number): Limiter => {
   const rowAt = fitRows(strip, columnAt(line.left), columnAt(line.right))
   const contrasts = Array.from({ length: strip.width }, (_, column) => {
     const at = Math.round(rowAt(column)) * strip.width + column
-    return colourDistance(strip, at, at - CLEARANCE * TRACE.rowsPerHeight * strip.width, 1) || 0
+    return colourDistance(strip, at, at - CLEARANCE_ROWS * strip.width, 1) || 0
   })
 
   const floor = END_CONTRAST * median(contrasts.slice(columnAt(line.left), columnAt(line.right)))

@@ -10,15 +10,17 @@ const MARGIN_PX = 32
 const DEPTH_PX = { min: 0.25 * AXIS_PX, max: 1.4 * AXIS_PX }
 /** Just wider than a blurred line, and narrower than the gap between two gears. */
 const CLEARANCE_PX = 7
-const SAMPLE_STEP_PX = 3
+const SAMPLES = { stepPx: 3, min: 3, max: 32 }
 /** What straightening may leave of the plot's lean, at its foot. */
-const LEANS_PX = [-8, -4, 0, 4, 8]
+const LEANS_PX = [-4, 0, 4]
 const MAX_AXIS_CANDIDATES = 4
 
 /** One guess at how the plot lies under a limiter. Speeds in it are shares of the axis, and revs are shares of the limiter. */
 export interface Plot {
   /** The speed axis's height on the screen, at its middle. */
   axisY: number
+  /** From limiter to speed axis, as a share of the axis. */
+  depth: number
   /**
    * How well a line stands out along a gear that meets the limiter at `end` and is entered at speed `from`.
    * It is undefined when too little of that line would be in view.
@@ -61,7 +63,7 @@ const gearContrastIn = (ink: Uint8Array, width: number, slope: number, depthPx: 
     const [sideX, sideY] = [-runY / length * CLEARANCE_PX, runX / length * CLEARANCE_PX]
     const firstRevs = from / end
     const lastRevs = Math.min(1 - CLEARANCE_PX / depthPx, 1 / end)
-    const count = Math.floor((lastRevs - firstRevs) * length / SAMPLE_STEP_PX)
+    const count = Math.min(SAMPLES.max, Math.floor((lastRevs - firstRevs) * length / SAMPLES.stepPx))
     let sum = 0
     for (let sample = 0; sample < count; sample++) {
       const revs = firstRevs + (lastRevs - firstRevs) * (sample + 0.5) / count
@@ -69,7 +71,7 @@ const gearContrastIn = (ink: Uint8Array, width: number, slope: number, depthPx: 
       const middle = (at(x, y) + at(x + sideX / 4, y + sideY / 4) + at(x - sideX / 4, y - sideY / 4)) / 3
       sum += Math.max(0, middle - Math.max(at(x + sideX, y + sideY), at(x - sideX, y - sideY)))
     }
-    return count >= 3 ? sum / count : undefined
+    return count >= SAMPLES.min ? sum / count : undefined
   }
 }
 
@@ -82,6 +84,7 @@ export const guessPlots = (screen: Screen, { left, right, y, slope }: Limiter): 
   const inks = inkPlanes(raster)
   return findAxisDepths(raster, slope).flatMap((depthPx) => inks.flatMap((ink) => LEANS_PX.map((leanPx) => ({
     axisY: y + (depthPx + slope * AXIS_PX / 2) * step,
+    depth: depthPx / AXIS_PX,
     gearContrast: gearContrastIn(ink, width, slope, depthPx, leanPx),
   }))))
 }
