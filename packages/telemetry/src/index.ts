@@ -13,7 +13,7 @@ export { openDynoRoom, type DynoRoom, type GearedLane, type Lane, type PassChart
 export type { LaunchCoaching } from './dynoRoom/launchCoach'
 export type { TimeLoss } from './dynoRoom/timeLoss'
 export type { CarHistory, RunRecord } from './history'
-export { createConnection, type Connection, type ConnectionStatus } from './live/connection'
+export { createConnection, DEFAULT_PORT, type Connection, type ConnectionStatus } from './live/connection'
 export { createDash, DASH_AT_REST, MAX_DASH_SLIP, type DashValues } from './live/dash'
 export { parseDatagram, type Datagram, type TelemetryCar } from './live/packet'
 export { AUTO_STOP_MS, createRecorder, MAX_RUN_MS, type Recorder, type StopReason } from './live/recorder'

@@ -1,11 +1,13 @@
 import { bestPassOf } from '../double/calibration'
 import { buildDouble, passesOf, type Double, type Gap, type RunPass } from '../double/double'
 import { bestShiftRpm, QUICK_SHIFT_S } from '../double/drivers'
+import { timeOver, type Entry } from '../double/simulator'
 import { coachLaunch, spinningTimeS } from '../dynoRoom/launchCoach'
 import { findTimeLoss, optimumOf, type TimeLoss } from '../dynoRoom/timeLoss'
 import { stripOf, type CarHistory, type RunRecord } from '../history'
-import { maxBy, median, round } from '../maths'
-import { lengthOf } from '../run/passes'
+import { maxBy, median } from '../maths'
+import { lengthOf, timeAt } from '../run/passes'
+import type { Shift } from '../run/shifts'
 import { askCrewChief } from './crewChief'
 import { when, type Findings } from './findings'
 
@@ -20,39 +22,45 @@ const CLEAN_PHASE_S = 0.1
 /** Wheelspin or holding back that lasts this long is worth a word. */
 const NOTICEABLE_S = 0.4
 const SLOW_SHIFT_S = QUICK_SHIFT_S * 3
-/** A shift within this share of the best revs costs next to nothing. */
-const SHIFT_RPM_TOLERANCE = 0.06
+/** A shift point is worth a word when it is this far from the best revs, and simulating it costs this much. */
+const SHIFT_RPM_TOLERANCE = 0.04
+const SHIFT_POINT_COST_S = 0.02
+const TIP_STEP_RPM = 100
 
-const shiftTips = (double: Double, driven: RunPass, stripM: number): Findings['tips'] => {
-  const { model, ratios } = optimumOf(double, driven)
-  const { trace } = driven.pass
-  const finishS = trace.find(({ distanceM }) => distanceM >= stripM)?.tS ?? Infinity
-  const shifts = driven.pass.shifts.filter(({ tS, toGear }) => tS < finishS && toGear <= ratios.length)
-  const points = shifts.map(({ toGear, rpm }) => {
-    const bestRpm = bestShiftRpm(model, ratios[toGear - 2], ratios[toGear - 1])
-    return { gear: toGear - 1, rpm: round(bestRpm, -2), miss: rpm / bestRpm - 1 }
+const shiftPointTip = (optimum: Entry, shifts: Shift[], stripM: number): Findings['tips'] => {
+  const { model, ratios, driver } = optimum
+  const optimumS = timeOver(optimum, stripM)
+  const points = shifts.filter(({ toGear }) => toGear <= ratios.length).map(({ toGear, rpm, speedMs }) => {
+    const gear = toGear - 1
+    const bestRpm = bestShiftRpm(model, ratios[gear - 1], ratios[gear])
+    const asDriven = { shifts: driver.shifts.map((shift, index) => index === gear - 1 ? { ...shift, speedMs } : shift) }
+    return { gear, bestRpm, miss: rpm / bestRpm - 1, costS: timeOver({ ...optimum, driver: asDriven }, stripM) - optimumS }
   })
-  const worst = maxBy(points, ({ miss }) => Math.abs(miss))
+  const worst = maxBy(points.filter(({ miss, costS }) => Math.abs(miss) > SHIFT_RPM_TOLERANCE && costS > SHIFT_POINT_COST_S), ({ costS }) => costS)
   if (!worst) {
     return []
   }
-  const seconds = median(shifts.map(({ lostS }) => lostS))
-  return [
-    ...when(seconds >= SLOW_SHIFT_S, { key: 'SLOW_SHIFTS', seconds }),
-    ...when(Math.abs(worst.miss) > SHIFT_RPM_TOLERANCE, { key: worst.miss < 0 ? 'SHIFT_LATER' : 'SHIFT_SOONER', gear: worst.gear, rpm: worst.rpm }),
-  ]
+  // Rounded down, so that it is never the limiter itself.
+  const rpm = Math.ceil(worst.bestRpm / TIP_STEP_RPM - 1) * TIP_STEP_RPM
+  return [{ key: worst.miss < 0 ? 'SHIFT_LATER' : 'SHIFT_SOONER', gear: worst.gear, rpm }]
+}
+
+const shiftTips = (double: Double, driven: RunPass, stripM: number) => {
+  const shifts = driven.pass.shifts.filter(({ tS }) => tS < timeAt(driven.pass, stripM))
+  const seconds = shifts.length > 0 ? median(shifts.map(({ lostS }) => lostS)) : 0
+  return [...when(seconds >= SLOW_SHIFT_S, { key: 'SLOW_SHIFTS', seconds }), ...shiftPointTip(optimumOf(double, driven), shifts, stripM)]
 }
 
 const judgeAgainst = (double: Double, driven: RunPass, history: CarHistory): DragFindings => {
   const stripM = stripOf(history)
   const loss = findTimeLoss(double, driven, stripM)
   const changes = askCrewChief(double, history)
-  const { heldBackS } = coachLaunch(double, driven)
+  const { spinningS, heldBackS } = coachLaunch(double, driven)
   return {
     loss,
     changes,
     worked: [
-      ...when(loss.launchS < CLEAN_PHASE_S, { key: 'CLEAN_LAUNCH' }),
+      ...when(loss.launchS < CLEAN_PHASE_S && Math.max(spinningS, heldBackS) < NOTICEABLE_S, { key: 'CLEAN_LAUNCH' }),
       ...when(loss.shiftsS < CLEAN_PHASE_S && driven.pass.shifts.length > 0, { key: 'CLEAN_SHIFTS' }),
       ...when(loss.topEndS < CLEAN_PHASE_S && lengthOf(driven.pass) >= stripM, { key: 'STRONG_TOP_END' }),
       ...when(double.gearbox.open.length > 0 && changes.every(({ key }) => key === 'LAUNCH_PRESSURE'), { key: 'GEARING_SUITS' }),

@@ -32,4 +32,4 @@ export interface Findings {
 }
 
 /** A finding, as a list that is empty unless it holds. */
-export const when = <const K>(holds: boolean, finding: Finding<K>): Finding<K>[] => holds ? [finding] : []
+export const when = <K extends WorkedKey | TipKey>(holds: boolean, finding: Finding<K>): Finding<K>[] => holds ? [finding] : []

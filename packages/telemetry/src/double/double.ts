@@ -2,10 +2,10 @@ import type { Range } from '@ctc/contract'
 import { stripOf, type CarHistory, type RunRecord } from '../history'
 import { median } from '../maths'
 import { lengthOf, type Pass } from '../run/passes'
-import { bestPassOf, calibrate } from './calibration'
+import { bestPassOf, calibrate, drivenLengthOf } from './calibration'
 import { bestDriven, QUICK_SHIFT_S } from './drivers'
 import { mergeEngineBins } from './dyno'
-import { findGearbox, fromFirst, overallRatios, type Gearbox } from './gearbox'
+import { byGear, findGearbox, fromFirst, overallRatios, type Gearbox } from './gearbox'
 import { measureModel, missingRevs } from './model'
 import { advance, rpmPerMs, START_LINE, type CarModel } from './simulator'
 
@@ -30,12 +30,17 @@ export interface RunPass {
   pass: Pass
 }
 
+/** An ordinary step between two upper gears. */
+const ASSUMED_STEP = 0.8
+/** A shorter pass is all launch, and cannot tell a slow start from a weak engine. */
+const CALIBRATION_M = 150
+
 /** Every pass of some runs. */
 export const passesOf = (runs: RunRecord[]): RunPass[] => runs.flatMap((run) => run.summary.passes.map((pass) => ({ run, pass })))
 
 /** The gears that a run was driven on: those that it measured, and the gearbox's for the rest. */
 export const ratiosOfRun = ({ summary }: RunRecord, gearbox: Gearbox): number[] =>
-  fromFirst({ ...Object.fromEntries(overallRatios(gearbox.gearing).map((ratio, index) => [index + 1, ratio])), ...summary.readings.ratios })
+  fromFirst({ ...byGear(overallRatios(gearbox.gearing)), ...summary.readings.ratios })
 
 /** A gearbox known only from driving may have more gears than were driven, which matters if the known ones run out on the strip. */
 const runsOutOfGears = ({ model, gearbox }: Double, stripM: number) => {
@@ -43,9 +48,6 @@ const runsOutOfGears = ({ model, gearbox }: Double, stripM: number) => {
   const unlimited = bestDriven(model, [...ratios, ratios[ratios.length - 1] * ASSUMED_STEP], QUICK_SHIFT_S)
   return advance(unlimited, START_LINE, stripM).speedMs * rpmPerMs(model, ratios[ratios.length - 1]) > model.ceilingRpm
 }
-
-/** An ordinary step between two upper gears. */
-const ASSUMED_STEP = 0.8
 
 /** The car's virtual double, calibrated to its best real pass, or what must be driven first. */
 export const buildDouble = (history: CarHistory): DoubleOrGap => {
@@ -66,7 +68,7 @@ export const buildDouble = (history: CarHistory): DoubleOrGap => {
 
   const stripM = stripOf(history)
   const passes = passesOf(history.runs)
-  const best = bestPassOf(passes, stripM)
+  const best = bestPassOf(passes.filter(({ pass }) => pass.trace[0].gear === 1 && drivenLengthOf(pass) >= Math.min(stripM, CALIBRATION_M)), stripM)
   const measured = measureModel(bins, summaries, history.setup.car.weightKg, best?.run.summary.readings.grip)
   const shiftsS = passes.flatMap(({ pass }) => pass.shifts.map(({ lostS }) => lostS))
   const double = {

@@ -1,12 +1,11 @@
 import { interpolate } from '../maths'
 import type { Pass } from '../run/passes'
+import { isInShift } from '../run/shifts'
 import { accelPerNm, rpmPerMs, torqueAt, type CarModel, type Entry } from './simulator'
 
 /** What the game's automatic or a quick hand takes. */
 export const QUICK_SHIFT_S = 0.1
 const SEARCH_STEP_RPM = 100
-/** A lift this close to a shift is part of it, and already counted in what the shift cost. */
-const LIFT_REACH_S = 0.7
 
 /** The revs at which the next gear starts to pull harder, or the ceiling if it never does. */
 export const bestShiftRpm = (model: CarModel, ratio: number, nextRatio: number): number => {
@@ -22,20 +21,20 @@ export const bestShiftRpm = (model: CarModel, ratio: number, nextRatio: number):
 /** A car driven at the limit of grip and shifted at the best revs. */
 export const bestDriven = (model: CarModel, ratios: number[], shiftS: number): Entry => {
   const shifts = ratios.slice(1).map((next, index) =>
-    ({ speedMs: bestShiftRpm(model, ratios[index], next) / rpmPerMs(model, ratios[index]), lostS: shiftS }))
+    ({ speedMs: bestShiftRpm(model, ratios[index], next) / rpmPerMs(model, ratios[index]), fromS: 0, lostS: shiftS }))
   return { model, ratios, driver: { shifts } }
 }
 
-/** A car driven as a real pass was: its launch revs, its throttle, and its shifts at the same speeds and cost. */
+/** A car driven as a real pass was: its launch, its throttle, and its shifts at the same moments and cost. */
 export const drivenAs = (model: CarModel, ratios: number[], pass: Pass): Entry => {
   const shifts = ratios.slice(1).map((_, index) => {
     // A gear that the pass started above, or skipped, is left with the next real shift and costs nothing more.
     const shift = pass.shifts.find(({ toGear }) => toGear >= index + 2)
     const startsAbove = pass.trace[0].gear >= index + 2
-    return { speedMs: startsAbove ? 0 : shift?.speedMs ?? Infinity, lostS: shift?.toGear === index + 2 ? shift.lostS : 0 }
+    return { speedMs: 0, fromS: startsAbove ? 0 : shift?.tS ?? Infinity, lostS: shift?.toGear === index + 2 ? shift.lostS : 0 }
   })
-  const inShift = (tS: number) => pass.shifts.some((shift) => tS >= shift.tS && tS <= shift.tS + shift.lostS + LIFT_REACH_S)
-  const pedal = pass.trace.map(({ tS, throttle }) => ({ tS, throttle: inShift(tS) ? 1 : throttle }))
-  const throttleAt = (tS: number) => interpolate(pedal, 'tS', tS, 'throttle')
+  // A lift for a shift is already counted in what the shift cost.
+  const pedal = pass.trace.map(({ tS, throttle }) => ({ tS, throttle: isInShift(pass.shifts, tS) ? 1 : throttle }))
+  const throttleAt = (tS: number) => Math.min(interpolate(pedal, 'tS', tS, 'throttle'), interpolate(pass.spool, 'tS', tS, 'share'))
   return { model: { ...model, launchRpm: Math.min(pass.launchRpm, model.ceilingRpm) }, ratios, driver: { shifts, throttleAt } }
 }

@@ -7,9 +7,6 @@ import { drivenRatios } from './gearbox'
 import { gripOf, limiterOf } from './model'
 import { tireRadiusOf } from './roadLoad'
 
-/** The limiter lies at 89–98% of the dial, so this is never more than 5% out. */
-const USUAL_LIMITER_SHARE = 0.94
-
 /** What a build's runs measured, for the tune's gearing. A peak at the edge of the measured revs is left out, since the true one may lie beyond. */
 export const measureEngine = ({ setup, runs }: Pick<CarHistory, 'setup' | 'runs'>): EngineFacts => {
   const summaries = runs.map(({ summary }) => summary)
@@ -26,10 +23,9 @@ export const measureEngine = ({ setup, runs }: Pick<CarHistory, 'setup' | 'runs'
     const isTruePeak = (rpm: number) => rpm > points[0].rpm && (rpm < topRpm || reachesLimiter)
     facts.peakPowerRpm = isTruePeak(peaks.peakPower.rpm) ? peaks.peakPower.rpm : undefined
     facts.peakTorqueRpm = isTruePeak(peaks.peakTorque.rpm) ? peaks.peakTorque.rpm : undefined
-    facts.limiterRpm ??= Math.max(topRpm, summaries[0].car.maxRpm * USUAL_LIMITER_SHARE)
   }
-  if (facts.limiterRpm && tireRadiusM) {
-    facts.speedPerRatioMs = facts.limiterRpm * RAD_S_PER_RPM * tireRadiusM
+  if (limiterRpm && tireRadiusM) {
+    facts.speedPerRatioMs = limiterRpm * RAD_S_PER_RPM * tireRadiusM
     const topRatio = setup.gearCount && drivenRatios(runs)[setup.gearCount]
     const { finalDrive } = runs[runs.length - 1].values
     facts.speedPerFinalDriveMs = topRatio && finalDrive ? facts.speedPerRatioMs / topRatio * finalDrive : undefined

@@ -17,7 +17,7 @@ export interface TimedGearing {
 }
 
 /** Where first and top gear may run out, as shares of the speed at the finish. A top gear far past it is one left unused. */
-const FIRST_GEAR_REACH: Range = { min: 0.2, max: 0.6 }
+const FIRST_GEAR_REACH: Range = { min: 0.22, max: 0.8 }
 const TOP_GEAR_REACH: Range = { min: 0.95, max: 2.2 }
 /** Each step between gears is this share of the one before, as in the game's own gearboxes. */
 const STEP_TAPER = 0.85

@@ -14,8 +14,8 @@ const USUAL_GRIP_G: Record<Drivetrain, number> = { FWD: 0.65, RWD: 0.9, AWD: 1.3
 const GRIP_IN_HAND = 1.1
 /** Under the measured revs, torque is taken to fall to this share at zero, so that no gearing gains from revs never seen. */
 const TORQUE_AT_ZERO = 0.5
-/** A real standing start loses about 0.25 s to boost and the clutch, which a build-up this long gives. */
-const USUAL_BUILD_UP_S = 0.7
+/** Even a staged car takes a moment to load its tires. */
+const USUAL_BUILD_UP_S = 0.2
 
 /** An automatic shifts at about 92% of the limiter, and at 80% of the dial or more. */
 const NEEDED_SHARE_OF_LIMITER = 0.88
@@ -44,7 +44,7 @@ export const missingRevs = (bins: EngineBin[], summaries: RunSummary[], ratios: 
   const holes = revs.slice(1).map((max, index) => ({ min: revs[index], max })).filter(({ min, max }) => max - min > MAX_HOLE_RPM && max > neededLowRpm)
   const below = { min: binOf({ rpm: neededLowRpm }), max: revs[0] }
   const above = { min: revs[revs.length - 1], max: binOf({ rpm: topRpm }) }
-  return [...below.min < below.max ? [below] : [], ...holes, ...above.min < neededTopRpm ? [above] : []]
+  return [...below.max - below.min > BIN_RPM ? [below] : [], ...holes, ...above.min < neededTopRpm ? [above] : []]
 }
 
 const torqueTable = (bins: EngineBin[], ceilingRpm: number) => Array.from({ length: Math.ceil(ceilingRpm / BIN_RPM) + 2 }, (_, index) => {

@@ -1,5 +1,5 @@
 import { RAD_S_PER_RPM } from '../maths'
-import { FIRST_MOVEMENT_MS, TRACE_STEP_S, type TracePoint } from '../run/passes'
+import { CLUTCH_S, FIRST_MOVEMENT_MS, TRACE_STEP_S, type TracePoint } from '../run/passes'
 import { BIN_RPM } from '../run/pulls'
 import { SPIN_LOSS, SPINNING_SLIP } from '../run/readings'
 import { inertiaOf, type RoadLoad } from './roadLoad'
@@ -15,7 +15,7 @@ export interface CarModel extends RoadLoad {
   launchRpm: number
   /** The most that the tires give, as the car's acceleration. */
   gripMs2: number
-  /** How long boost and the clutch take to give full drive at a launch. Set by calibration. */
+  /** How long the clutch and the tires take to give full drive at a launch. Set by calibration. */
   buildUpS: number
   /** Scales all the drive. Set by calibration. */
   pace: number
@@ -24,8 +24,8 @@ export interface CarModel extends RoadLoad {
 export interface Driver {
   /** The pedal at a time, 0 to 1. Left out, it is as much as the tires can take. */
   throttleAt?: (tS: number) => number
-  /** For each gear from first: the speed to leave it at, if the ceiling does not come first, and what that costs. */
-  shifts: { speedMs: number, lostS: number }[]
+  /** For each gear from first: it is left at `speedMs` or at the ceiling, but not before `fromS`, and that costs `lostS` of drive. */
+  shifts: { speedMs: number, fromS: number, lostS: number }[]
 }
 
 /** A car with its gears and its driver. */
@@ -46,8 +46,7 @@ export interface CarState extends TracePoint {
 export const STEP_S = 0.01
 /** Longer than the slowest car takes over the longest strip. */
 export const GIVE_UP_S = 300
-/** The game's clutch holds launch revs for this long. After that it slips only to keep the engine above a share of its range. */
-const LAUNCH_HOLD_S = 1.2
+/** After the launch the clutch slips only to keep the engine above this share of its range. */
 const BOG_SHARE = 0.27
 /** A gripping tire turns up to this much faster than the road. */
 const CREEP_AT_LIMIT = 0.08
@@ -77,6 +76,7 @@ export const advance = ({ model, ratios, driver }: Entry, from: CarState, finish
   const { ceilingRpm, launchRpm, gripMs2, buildUpS, pace } = model
   const { throttleAt, shifts } = driver
   let { tS, distanceM, speedMs, rpm, gear, throttle, slip, cutS, gripUsed } = from
+  const bogRpm = ceilingRpm * BOG_SHARE
   const lastStepS = untilS - STEP_S / 2
 
   while (distanceM < finishM && tS < lastStepS) {
@@ -85,12 +85,13 @@ export const advance = ({ model, ratios, driver }: Entry, from: CarState, finish
     const pushPerNm = accelPerNm(model, ratio)
     const dragPerM = model.dragPerM / inertiaOf(ratio)
     const roadRpm = speedMs * revsPerMs
-    if (gear < ratios.length && (roadRpm >= ceilingRpm || speedMs >= shifts[gear - 1].speedMs)) {
-      cutS += shifts[gear - 1].lostS
+    const shift = shifts[gear - 1]
+    if (shift && (roadRpm >= ceilingRpm || speedMs >= shift.speedMs) && tS >= shift.fromS) {
+      cutS += shift.lostS
       gear++
       continue
     }
-    rpm = Math.max(roadRpm, tS < LAUNCH_HOLD_S ? launchRpm : ceilingRpm * BOG_SHARE)
+    rpm = Math.max(roadRpm, tS < CLUTCH_S ? launchRpm : 0, bogRpm)
     const fullMs2 = roadRpm < ceilingRpm ? torqueAt(model, rpm) * pushPerNm : 0
     throttle = throttleAt ? throttleAt(tS) : Math.min(1, gripMs2 / fullMs2)
 

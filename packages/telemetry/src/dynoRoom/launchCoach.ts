@@ -2,6 +2,7 @@ import { ratiosOfRun, type Double, type RunPass } from '../double/double'
 import { accelPerNm, torqueAt } from '../double/simulator'
 import { round, sum } from '../maths'
 import type { Pass, TracePoint } from '../run/passes'
+import { isInShift } from '../run/shifts'
 
 export interface LaunchCoaching {
   /** The player's throttle and the most that the tires could take, both 0 to 1. */
@@ -34,10 +35,9 @@ export const coachLaunch = ({ model, gearbox }: Double, { run, pass }: RunPass):
     return round(Math.min(1, model.gripMs2 / fullMs2), 2)
   }
   const launch = launchOf(pass).map((point) => ({ ...point, limit: limitAt(point) }))
-  const inShift = (tS: number) => pass.shifts.some((shift) => tS >= shift.tS && tS <= shift.tS + shift.lostS)
   return {
     points: launch.map(({ tS, throttle, limit }) => ({ tS, throttle, limit })),
     spinningS: spinningTimeS(pass),
-    heldBackS: secondsWhere(launch, ({ tS, throttle, limit, slip }) => slip < 1 && throttle < limit * HELD_BACK_SHARE && !inShift(tS)),
+    heldBackS: secondsWhere(launch, ({ tS, throttle, limit, slip }) => slip < 1 && throttle < limit * HELD_BACK_SHARE && !isInShift(pass.shifts, tS)),
   }
 }

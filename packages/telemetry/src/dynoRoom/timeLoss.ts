@@ -24,7 +24,7 @@ const peakPowerRpm = ({ torqueNm, ceilingRpm }: CarModel) => {
 
 /** Each shift lasts from when the drive fell away until the revs are back at peak power, or the next shift begins. */
 const shiftSpans = ({ shifts, trace }: Pass, peakRpm: number, endS: number) => shifts.map((shift, index) => {
-  const recovered = trace.find(({ tS, gear, rpm }) => tS > shift.tS + shift.lostS * 2 && gear === shift.toGear && rpm >= peakRpm)
+  const recovered = trace.find(({ tS, gear, rpm }) => tS >= shift.endS && gear === shift.toGear && rpm >= peakRpm)
   const toS = Math.min(recovered?.tS ?? endS, shifts[index + 1]?.tS ?? endS, endS)
   return { fromS: Math.max(shift.tS, LAUNCH_S), toS }
 }).filter(({ fromS, toS }) => fromS < toS)

@@ -1,7 +1,10 @@
 import { parseDatagram, type Datagram } from './packet'
 
+/** The port that most Data Out tools use. */
+export const DEFAULT_PORT = 5300
+
 /** After this long without a packet the light leaves green. */
-export const SILENCE_MS = 3000
+const SILENCE_MS = 3000
 
 const LIGHTS = { IDLE: 'GREY', NO_WIFI: 'GREY', WAITING: 'AMBER', WRONG_FORMAT: 'AMBER', RECEIVING: 'GREEN' } as const
 

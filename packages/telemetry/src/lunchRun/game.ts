@@ -28,7 +28,7 @@ const TIME_OUT_FACTOR = 3
  */
 export const startLunchRun = (challenge: Challenge, gearing: Gearing): (nowMs: number, throttle: number) => LunchRunState => {
   const { model, shiftS, stripM, targetMs } = challenge
-  const timeOutS = targetMs * TIME_OUT_FACTOR / MS_PER_S
+  const timeOutMs = Math.ceil(targetMs * TIME_OUT_FACTOR / MS_PER_S) * MS_PER_S
   let pedal = 0
   let startMs: number | undefined
   let car = { ...START_LINE, rpm: model.launchRpm }
@@ -42,14 +42,14 @@ export const startLunchRun = (challenge: Challenge, gearing: Gearing): (nowMs: n
     if (startMs === undefined) {
       return 'STAGED'
     }
-    return car.tS >= timeOutS ? 'TIMED_OUT' : 'RUNNING'
+    return timeMs >= timeOutMs ? 'TIMED_OUT' : 'RUNNING'
   }
 
   return (nowMs, throttle) => {
     if (startMs === undefined) {
       startMs = throttle > 0 ? nowMs : undefined
-    } else if (car.tS < timeOutS) {
-      car = advance(entry, car, stripM, Math.min((nowMs - startMs) / MS_PER_S, Math.ceil(timeOutS) + 1))
+    } else {
+      car = advance(entry, car, stripM, Math.min(nowMs - startMs, timeOutMs) / MS_PER_S)
     }
     pedal = clamp(throttle, 0, 1)
     const { tS, distanceM, speedMs, gear, rpm, slip } = car

@@ -3,7 +3,7 @@ import { STRIP_RANGE_M } from '@ctc/tuning'
 import { isForward } from '../live/packet'
 import { drivenSlip, isFloored, PEDAL_MAX, type Sample } from '../live/sample'
 import { interpolate, median, MS_PER_S, round } from '../maths'
-import type { EngineBin } from './pulls'
+import { driveShareOf, PULLING_SHARE, type EngineBin } from './pulls'
 import { findShifts, type Shift } from './shifts'
 
 /** One instant of a real or simulated pass. */
@@ -25,11 +25,15 @@ export interface Pass {
   shifts: Shift[]
   /** The revs held while the clutch took up. */
   launchRpm: number
+  /** The share of its power that the engine gave until it first had all of it. A launch from idle waits for boost; a staged one does not. */
+  spool: { tS: number, share: number }[]
 }
 
 /** The drag clock starts at first movement, which is this speed. */
 export const FIRST_MOVEMENT_MS = 0.5
 export const LAUNCH_S = 2
+/** The game's clutch holds the launch revs for about this long. */
+export const CLUTCH_S = 1.1
 /** A lift longer than any shift or any wait for the tires to bite ends a pass. */
 const MAX_LIFT_MS = 1500
 const LIGHT_PEDAL = PEDAL_MAX / 4
@@ -85,11 +89,19 @@ const traceOf = (samples: Sample[], drivetrain: Drivetrain) => {
   return trace
 }
 
+const spoolOf = (samples: Sample[], engine: EngineBin[]) => {
+  const points = samples
+    .filter(({ tMs }) => tMs - samples[0].tMs <= CLUTCH_S * MS_PER_S)
+    .map((sample) => ({ tS: round((sample.tMs - samples[0].tMs) / MS_PER_S, 3), share: round(driveShareOf(sample, engine), 2) }))
+  const full = points.find(({ share }) => share >= PULLING_SHARE) ?? points[points.length - 1]
+  return [...points.slice(0, points.indexOf(full)), { tS: full.tS, share: 1 }]
+}
+
 /** A stretch of samples as a pass, timed from the first of them. */
 export const toPass = (samples: Sample[], drivetrain: Drivetrain, engine: EngineBin[]): Pass => {
   const trace = traceOf(samples, drivetrain)
-  const launchRpm = median(trace.filter(({ tS }) => tS <= LAUNCH_S / 2).map(({ rpm }) => rpm))
-  return { trace, shifts: findShifts(samples, engine, samples[0].tMs), launchRpm }
+  const launchRpm = median(trace.filter(({ tS }) => tS <= CLUTCH_S).map(({ rpm }) => rpm))
+  return { trace, shifts: findShifts(samples, engine), launchRpm, spool: spoolOf(samples, engine) }
 }
 
 /** How far a pass went. */

@@ -1,4 +1,5 @@
 import type { Drivetrain } from '@ctc/contract'
+import { isForward } from '../live/packet'
 import { drivenOf, drivenSlip, isFloored, type Sample } from '../live/sample'
 import { groupBy, interpolate, median, W_PER_KW } from '../maths'
 import { IMPACT_MS2, isSameRatio, levelAccelMs2, ratioOf, ROLLING_MS, STRAIGHT_DEG, type Ratios } from './readings'
@@ -39,6 +40,17 @@ export const binOf = ({ rpm }: { rpm: number }): number => Math.round(rpm / BIN_
 /** Power at any revs. Past the measured ends it assumes no more torque below them and no more power above. */
 export const powerAt = (bins: EngineBin[], rpm: number): number =>
   rpm < bins[0].rpm ? bins[0].powerKw * rpm / bins[0].rpm : interpolate(bins, 'rpm', rpm, 'powerKw')
+
+/** From this share of the engine's power up, the car is pulling properly. */
+export const PULLING_SHARE = 0.9
+
+/** The share of the engine's full power that is driving the car. Without a curve, any power counts as full. */
+export const driveShareOf = ({ powerKw, rpm, clutch, gear }: Sample, engine: EngineBin[]): number => {
+  if (clutch > 0 || !isForward(gear) || powerKw <= 0) {
+    return 0
+  }
+  return engine.length > 0 ? Math.min(1, powerKw / powerAt(engine, Math.max(1, rpm))) : 1
+}
 
 const cleanSamples = (samples: Sample[], drivetrain: Drivetrain, ratios: Ratios) => {
   let upsetMs = 0
