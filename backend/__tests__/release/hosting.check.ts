@@ -2,7 +2,7 @@
 import { errorReplySchema, READOUT_PATH } from '@ctc/contract'
 import { type ReaderProcess, startReader } from '../../../__scripts/readerProcess'
 import { postForm, postPhoto } from '../http/postPhoto'
-import { samplePath } from '../http/samples'
+import { samplePath } from '../samples'
 import { startNginx } from './nginx'
 
 jest.setTimeout(120_000)

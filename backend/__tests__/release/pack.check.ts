@@ -5,7 +5,7 @@ import os from 'node:os'
 import path from 'node:path'
 import { startReader } from '../../../__scripts/readerProcess'
 import { postPhoto } from '../http/postPhoto'
-import { samplePath } from '../http/samples'
+import { samplePath } from '../samples'
 
 jest.setTimeout(600_000)
 

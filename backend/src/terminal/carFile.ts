@@ -9,14 +9,17 @@ const MAX_FILE_KB = 256
 
 const EXAMPLE = '{ "powerKw": 300, "weightKg": 1400, "frontWeightPct": 52.5, "drivetrain": "RWD" }'
 
+const notACar = (file: string, fault: string) => new UsageError(`${file} ${fault}. A car file looks like this: ${EXAMPLE}`)
+
 const parseText = (file: string, text: string): unknown => {
+  if (text.trim() === '') {
+    throw notACar(file, 'is empty')
+  }
   try {
     return JSON5.parse(text)
   } catch (error) {
     const { lineNumber, columnNumber } = error as { lineNumber: number, columnNumber: number }
-    throw new UsageError(
-      `${file} is not valid JSON at line ${lineNumber}, column ${columnNumber}. Use straight quotes and decimal points, as in\n${EXAMPLE}`,
-    )
+    throw notACar(file, `is not JSON at line ${lineNumber}, column ${columnNumber} (use straight quotes, and put a number with a comma in quotes)`)
   }
 }
 
@@ -24,7 +27,7 @@ const parseText = (file: string, text: string): unknown => {
 export const readCarFile = async (file: string): Promise<TypedCar> => {
   const bytes = await readUpTo(file, MAX_FILE_KB * 1024)
   if (bytes.length > MAX_FILE_KB * 1024) {
-    throw new UsageError(`${file} is over ${MAX_FILE_KB} KB. --car takes a small JSON file, such as\n${EXAMPLE}`)
+    throw notACar(file, `is over ${MAX_FILE_KB} KB`)
   }
   return parseCar(parseText(file, legacyHookDecode(bytes)))
 }

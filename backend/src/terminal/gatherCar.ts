@@ -1,10 +1,5 @@
 import { type FieldKey, TRUSTED_CONFIDENCE } from '@ctc/contract'
-import {
-  type FieldReview, fieldLabel, type MergedReadout, mergeReadouts, parseCar, reviewFields, setupFromTyped, type SetupState, type TypedCar,
-} from '@ctc/tuning'
-import { SAMPLES_DIR } from '@/paths'
-import { readCarFile } from '@/terminal/carFile'
-import { listPhotos } from '@/terminal/inputFiles'
+import { type FieldReview, fieldLabel, type MergedReadout, mergeReadouts, reviewFields, setupFromTyped, type SetupState, type TypedCar } from '@ctc/tuning'
 import type { PhotoBatch } from '@/terminal/readPhotos'
 import { fieldWarnings, nameWarnings, photoWarnings } from '@/terminal/warnings'
 import { UsageError } from '@/utils/UsageError'
@@ -16,12 +11,6 @@ export interface GatheredCar {
   /** Fields that were read with too little confidence, and not typed. */
   doubtful: FieldKey[]
   warnings: string[]
-}
-
-const readBatch = async (inputs: string[]): Promise<PhotoBatch> => {
-  const files = await listPhotos(inputs)
-  // A typed car starts much sooner without the OCR libraries.
-  return files.length === 0 ? { read: [], refused: [] } : (await import('@/terminal/readPhotos')).readPhotos(files)
 }
 
 const confidentLabel = ({ candidates: [best] }: MergedReadout) => best && best.score >= TRUSTED_CONFIDENCE ? best.label : undefined
@@ -53,15 +42,8 @@ const obstacleOf = ({ read, refused }: PhotoBatch, merged: MergedReadout, review
   return `A tune needs the car's ${labels.join(', ')}. ${statsAdvice(merged)}, or give ${missing.join(', ')} in a --car file.`
 }
 
-/** Reads the photos, or with no input at all the sample pages. What is typed in `carFile` wins over them. */
-export const gatherCar = async (photoInputs: string[], carFile?: string): Promise<GatheredCar> => {
-  const typed = carFile === undefined ? parseCar({}) : await readCarFile(carFile)
-  const hasInput = photoInputs.length > 0 || carFile !== undefined
-  if (!hasInput) {
-    console.error('No photos and no --car, so these are the sample pages.')
-  }
-
-  const batch = await readBatch(hasInput ? photoInputs : [SAMPLES_DIR])
+/** Makes one car of the photos and the typed values, which win over them. */
+export const gatherCar = (batch: PhotoBatch, typed: TypedCar): GatheredCar => {
   const merged = mergeReadouts(batch.read.map(({ readout }) => readout))
   const reviews = batch.read.length > 0 ? untypedFields(merged, typed) : []
   const obstacle = obstacleOf(batch, merged, reviews)

@@ -1,5 +1,9 @@
-import { generateTune, parseStyle, type TuneOptions } from '@ctc/tuning'
+import { generateTune, parseCar, parseStyle, type TuneOptions } from '@ctc/tuning'
+import { SAMPLES_DIR } from '@/paths'
+import { readCarFile } from '@/terminal/carFile'
 import { gatherCar } from '@/terminal/gatherCar'
+import { listPhotos } from '@/terminal/inputFiles'
+import type { PhotoBatch } from '@/terminal/readPhotos'
 import { tuneJson } from '@/terminal/tuneJson'
 import { tuneText } from '@/terminal/tuneText'
 
@@ -11,10 +15,22 @@ interface TuneFlags {
   json?: boolean
 }
 
+const readBatch = async (inputs: string[]): Promise<PhotoBatch> => {
+  const files = await listPhotos(inputs)
+  // A typed car starts much sooner without the OCR libraries.
+  return files.length === 0 ? { read: [], refused: [] } : (await import('@/terminal/readPhotos')).readPhotos(files)
+}
+
 /** The `tune` command. Only the tune goes to standard output. */
 export const tune = async (photos: string[], flags: TuneFlags): Promise<void> => {
   const options: TuneOptions = { ...parseStyle(flags.style, flags.strip), unitSystem: flags.metric ? 'metric' : 'imperial' }
-  const car = await gatherCar(photos, flags.car)
+  const typed = flags.car === undefined ? parseCar({}) : await readCarFile(flags.car)
+  const hasInput = photos.length > 0 || flags.car !== undefined
+  if (!hasInput) {
+    console.error('No photos and no --car, so these are the sample pages.')
+  }
+
+  const car = gatherCar(await readBatch(hasInput ? photos : [SAMPLES_DIR]), typed)
   const result = generateTune(car.setup, options)
 
   if (flags.json) {

@@ -1,0 +1,79 @@
+import fs from 'node:fs'
+import path from 'node:path'
+import type { Readout } from '@ctc/contract'
+import { generateTune, parseCar } from '@ctc/tuning'
+import { gatherCar } from '@/terminal/gatherCar'
+import { listPhotos } from '@/terminal/inputFiles'
+import { tuneText } from '@/terminal/tuneText'
+import { SCRATCH_DIR, scratchFile } from './scratch'
+
+const sure = <T>(value: T) => ({ value, confidence: 0.98 })
+const candidate = (model: string, score = 0.95) => ({ carId: model, label: `2005 BMW ${model}`, score, year: 2005, make: 'BMW', model, games: [] })
+
+const FIGURES = { powerKw: sure(248), weightKg: sure(1549), frontWeightPct: sure(50), drivetrain: sure('RWD' as const), game: sure('fh6' as const) }
+const PRESSURES = { tirePressureFront: { ...sure(50), unit: 'psi' as const }, tirePressureRear: { ...sure(51), unit: 'psi' as const } }
+
+const photo = (file: string, readout: Partial<Readout>) =>
+  ({ file, readout: { pageType: 'stats', fields: FIGURES, locked: [], ranges: {}, candidates: [candidate('M3')], ...readout } as Readout })
+const tires = (readout: Partial<Readout> = {}) => photo('tires.jpg', { pageType: 'tires', fields: PRESSURES, ...readout })
+const carOf = (read: ReturnType<typeof photo>[], typed = {}) => gatherCar({ read, refused: [] }, parseCar(typed))
+
+test('clean photos give the matched car and no warning', () => {
+  expect(carOf([tires(), photo('stats.jpg', {})])).toMatchObject({
+    label: '2005 BMW M3', setup: { values: { tirePressureFront: 50 } }, doubtful: [], warnings: [],
+  })
+})
+
+test('doubtful fields are marked where they are printed, and listed', () => {
+  const stats = photo('stats.jpg', { fields: { ...FIGURES, weightKg: { value: 1549, confidence: 0.5 } } })
+  const car = carOf([stats, tires({ fields: { ...PRESSURES, tirePressureRear: { value: 51, unit: 'psi', confidence: 0.69 } } })])
+  const options = { style: 'balanced', unitSystem: 'metric' } as const
+  const text = tuneText(car, options, generateTune(car.setup, options))
+
+  expect(car.doubtful).toEqual(['weightKg', 'tirePressureRear'])
+  expect(text).toContain('248 kW, 1549 kg (?), 50% front')
+  expect(text).toMatch(/50.0 psi +→.*\n.*51.0 psi \(\?\) +→/)
+  expect(text).toContain('Weight is doubtful: read as 1549 kg.')
+})
+
+test('a typed value settles a doubtful one', () => {
+  const stats = photo('stats.jpg', { fields: { ...FIGURES, weightKg: { value: 1849, confidence: 0.5 } } })
+  expect(carOf([stats], { weightKg: 1549 })).toMatchObject({ setup: { car: { weightKg: 1549 } }, doubtful: [], warnings: [] })
+})
+
+test('a slider or a game that the photos do not show is pointed out', () => {
+  const stats = photo('stats.jpg', { fields: { ...FIGURES, game: undefined } })
+  const { warnings } = carOf([stats, tires({ fields: { tirePressureFront: PRESSURES.tirePressureFront } })])
+  expect(warnings).toEqual([expect.stringContaining('Forza Horizon 6'), expect.stringMatching(/Rear tire pressure.*not found/)])
+})
+
+test('an uncertain match is not given as the car\'s name', () => {
+  const stats = photo('stats.jpg', { fields: { ...FIGURES, name: sure('M3 Touring') }, candidates: [candidate('M3', 0.4)] })
+  expect(carOf([stats])).toMatchObject({ label: 'M3 Touring', warnings: [expect.stringMatching(/not certain.*2005 BMW M3/)] })
+})
+
+test('a page of another car is left out, by name', () => {
+  const { setup, warnings } = carOf([photo('stats.jpg', {}), tires({ candidates: [candidate('Z4')] })])
+  expect(setup.values).toEqual({})
+  expect(warnings).toEqual([expect.stringMatching(/tires.jpg shows another car/)])
+})
+
+test.each([
+  ['no stats page', [tires()], /No photo shows the stats page/],
+  ['a ratings panel', [photo('stats.jpg', { panel: 'ratings', fields: { drivetrain: FIGURES.drivetrain } })], /shows ratings/],
+  ['a figure that was not read', [photo('stats.jpg', { fields: { ...FIGURES, powerKw: undefined } })], /car's power\. Photograph .* again/],
+  ['stats pages of two cars', [photo('a.jpg', {}), photo('b.jpg', { candidates: [candidate('Z4')] })], /different cars: .*a.jpg, .*b.jpg/],
+])('%s stops the tune', (_fault, photos, message) => {
+  expect(() => carOf(photos)).toThrow(message)
+})
+
+test('a folder stands for its photos, and one without any is refused', async () => {
+  const folder = path.join(SCRATCH_DIR, 'album')
+  fs.mkdirSync(folder)
+  await expect(listPhotos([folder])).rejects.toThrow(/no JPEG, PNG or WebP/)
+
+  for (const name of ['b.JPG', 'a.webp', '._b.JPG', 'Thumbs.db']) {
+    scratchFile(`album/${name}`, '')
+  }
+  expect(await listPhotos([folder])).toEqual([path.join(folder, 'a.webp'), path.join(folder, 'b.JPG')])
+})
