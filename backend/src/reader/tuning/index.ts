@@ -1,5 +1,6 @@
 import { type Fields, GEAR_KEYS, type NumberField, type Readout, scaleOf, SLIDERS, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { readTopGearSpeed } from '@/reader/graph'
+import { readHeader } from '@/reader/header'
 import { type Box, enclose } from '@/reader/image/box'
 import { refuseMotorsport } from '@/reader/refusal'
 import type { Screen } from '@/reader/screen'
@@ -59,10 +60,11 @@ export const readTuning = async (screen: Screen): Promise<Readout | undefined> =
   }
   const region = regionOf(sliders)
   const reading = readSliders(screen, sliders)
-  const [read, speeds] = await Promise.all([
+  const [read, header, speeds] = await Promise.all([
     reading,
+    readHeader(screen, region),
     match.page === 'gearing' ? readSpeeds(screen, sliders, region, reading.then(({ fields }) => fields)) : {},
     refuseMotorsport(screen, region),
   ])
-  return { pageType: match.page, ...read, fields: { ...read.fields, ...speeds }, candidates: [] }
+  return { pageType: match.page, ...read, fields: { ...header.fields, ...read.fields, ...speeds }, candidates: header.candidates }
 }
