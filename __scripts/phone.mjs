@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process'
 import { expoOptions, expoScript } from './setup/expo.mjs'
 import { ensureInstalled } from './setup/install.mjs'
+import { stopWithParent } from './setup/parent.mjs'
 import { fromRoot } from './setup/root.mjs'
 
 const EVERY_NETWORK = '0.0.0.0'
@@ -20,6 +21,7 @@ const children = [
 
 const stopBoth = () => children.forEach((child) => child.kill())
 
+stopWithParent()
 process.on('SIGINT', stopBoth).on('SIGTERM', stopBoth)
 for (const child of children) {
   child.once('exit', (code) => {

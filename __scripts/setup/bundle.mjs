@@ -2,6 +2,7 @@ import fs from 'node:fs'
 import { createRequire } from 'node:module'
 import path from 'node:path'
 import { buildIfStale } from './fingerprint.mjs'
+import { stopWithParent } from './parent.mjs'
 import { fromRoot } from './root.mjs'
 
 const BUNDLE_DIR = fromRoot('backend/dist')
@@ -38,6 +39,7 @@ export const ensureBundle = () =>
  * @param {string[]} args
  */
 export const runCli = async (args) => {
+  stopWithParent()
   await ensureBundle()
   // npm runs scripts from the root, but the user's paths start where the command was typed.
   process.chdir(process.env.INIT_CWD ?? '.')
