@@ -9,7 +9,7 @@ const BUILD_UP_RANGE_S: Range = { min: 0, max: 2 }
 const PACE_RANGE: Range = { min: 0.8, max: 1.25 }
 /** The launch has settled by here. */
 const LAUNCH_M = 40
-const HALVINGS = 9
+const HALVINGS = 8
 /** The two unknowns hardly affect each other, so two rounds settle both. */
 const ROUNDS = 2
 

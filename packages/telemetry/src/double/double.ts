@@ -5,7 +5,7 @@ import { lengthOf, type Pass } from '../run/passes'
 import { bestPassOf, calibrate, drivenLengthOf } from './calibration'
 import { bestDriven, QUICK_SHIFT_S } from './drivers'
 import { mergeEngineBins } from './dyno'
-import { byGear, findGearbox, fromFirst, overallRatios, type Gearbox } from './gearbox'
+import { byGear, findGearbox, fromFirst, overallRatios, USUAL_STEP, type Gearbox } from './gearbox'
 import { measureModel, missingRevs } from './model'
 import { advance, rpmPerMs, START_LINE, type CarModel } from './simulator'
 
@@ -30,8 +30,6 @@ export interface RunPass {
   pass: Pass
 }
 
-/** An ordinary step between two upper gears. */
-const ASSUMED_STEP = 0.8
 /** A shorter pass is all launch, and cannot tell a slow start from a weak engine. */
 const CALIBRATION_M = 150
 
@@ -45,7 +43,7 @@ export const ratiosOfRun = ({ summary }: RunRecord, gearbox: Gearbox): number[] 
 /** A gearbox known only from driving may have more gears than were driven, which matters if the known ones run out on the strip. */
 const runsOutOfGears = ({ model, gearbox }: Double, stripM: number) => {
   const ratios = overallRatios(gearbox.gearing)
-  const unlimited = bestDriven(model, [...ratios, ratios[ratios.length - 1] * ASSUMED_STEP], QUICK_SHIFT_S)
+  const unlimited = bestDriven(model, [...ratios, ratios[ratios.length - 1] * USUAL_STEP], QUICK_SHIFT_S)
   return advance(unlimited, START_LINE, stripM).speedMs * rpmPerMs(model, ratios[ratios.length - 1]) > model.ceilingRpm
 }
 

@@ -1,7 +1,7 @@
 import { interpolate } from '../maths'
-import type { Pass } from '../run/passes'
+import { CLUTCH_S, type Pass } from '../run/passes'
 import { isInShift } from '../run/shifts'
-import { accelPerNm, rpmPerMs, torqueAt, type CarModel, type Entry } from './simulator'
+import { accelPerNm, rpmPerMs, STEP_S, torqueAt, type CarModel, type Entry } from './simulator'
 
 /** What the game's automatic or a quick hand takes. */
 export const QUICK_SHIFT_S = 0.1
@@ -25,6 +25,19 @@ export const bestDriven = (model: CarModel, ratios: number[], shiftS: number): E
   return { model, ratios, driver: { shifts } }
 }
 
+/** A pass's throttle for each step, less what the engine had not yet spooled up to. A lift for a shift is counted with the shift. */
+const pedalOf = ({ trace, shifts, spool }: Pass) => {
+  const pedal: number[] = []
+  const points = trace.map(({ tS, throttle }) => ({ tS, throttle: isInShift(shifts, tS) ? 1 : throttle }))
+  points.forEach((point, index) => {
+    const span = points.slice(Math.max(0, index - 1), index + 1)
+    for (let tS = pedal.length * STEP_S; tS <= point.tS; tS = pedal.length * STEP_S) {
+      pedal.push(Math.min(interpolate(span, 'tS', tS, 'throttle'), tS < CLUTCH_S ? interpolate(spool, 'tS', tS, 'share') : 1))
+    }
+  })
+  return pedal
+}
+
 /** A car driven as a real pass was: its launch, its throttle, and its shifts at the same moments and cost. */
 export const drivenAs = (model: CarModel, ratios: number[], pass: Pass): Entry => {
   const shifts = ratios.slice(1).map((_, index) => {
@@ -33,8 +46,5 @@ export const drivenAs = (model: CarModel, ratios: number[], pass: Pass): Entry =
     const startsAbove = pass.trace[0].gear >= index + 2
     return { speedMs: 0, fromS: startsAbove ? 0 : shift?.tS ?? Infinity, lostS: shift?.toGear === index + 2 ? shift.lostS : 0 }
   })
-  // A lift for a shift is already counted in what the shift cost.
-  const pedal = pass.trace.map(({ tS, throttle }) => ({ tS, throttle: isInShift(pass.shifts, tS) ? 1 : throttle }))
-  const throttleAt = (tS: number) => Math.min(interpolate(pedal, 'tS', tS, 'throttle'), interpolate(pass.spool, 'tS', tS, 'share'))
-  return { model: { ...model, launchRpm: Math.min(pass.launchRpm, model.ceilingRpm) }, ratios, driver: { shifts, throttleAt } }
+  return { model: { ...model, launchRpm: Math.min(pass.launchRpm, model.ceilingRpm) }, ratios, driver: { shifts, pedal: pedalOf(pass) } }
 }

@@ -3,6 +3,7 @@ import { gearRatios } from '@ctc/tuning'
 import type { CarHistory, RunRecord } from '../history'
 import { clamp, round } from '../maths'
 import { isSameRatio, type Ratios } from '../run/readings'
+import { rpmPerMs, type CarModel } from './simulator'
 
 /** `finalDrive` and `gear1` upward, as slider values. */
 export type Gearing = BySlider<number>
@@ -16,10 +17,15 @@ export interface Gearbox {
    * They give the right ratios when set together, so a change must set them all.
    */
   measured: boolean
+  /** Open gears above the highest whose ratio is known. */
+  undriven: SliderKey[]
 }
 
 /** Any final drive would do to split measured ratios by; this one keeps ordinary gears well inside their sliders. */
 const USUAL_FINAL_DRIVE = 3.7
+
+/** An ordinary step between two upper gears. */
+export const USUAL_STEP = 0.82
 
 const rangeOf = (key: SliderKey): Range => scaleOf(key).range ?? { min: 0, max: Infinity }
 export const FINAL_DRIVE_RANGE = rangeOf('finalDrive')
@@ -33,6 +39,9 @@ export const snapRatio = (key: SliderKey, value: number): number => {
 
 /** Final drive × gear, from first up. */
 export const overallRatios = (gearing: Gearing): number[] => gearRatios(gearing).map((gear) => gear * (gearing.finalDrive ?? USUAL_FINAL_DRIVE))
+
+/** The speed at which each gear runs out, from first up. */
+export const gearSpeedsOf = (model: CarModel, gearing: Gearing): number[] => overallRatios(gearing).map((ratio) => model.ceilingRpm / rpmPerMs(model, ratio))
 
 /** Slider values for some overall ratios. The final drive moves only if the gears would not fit their sliders. */
 export const toGearing = (ratios: number[], wantedFinalDrive = USUAL_FINAL_DRIVE): Gearing => {
@@ -94,10 +103,21 @@ export const findGearbox = ({ setup, runs }: CarHistory): Gearbox | undefined =>
   }
   const gearsOpen = !GEAR_KEYS.some((key) => locked.includes(key))
   const finalOpen = !locked.includes('finalDrive') && (gearsOpen || values.finalDrive !== undefined)
-  const open = [...finalOpen ? ['finalDrive' as const] : [], ...finalOpen && gearsOpen ? GEAR_KEYS.slice(0, ratios.length) : []]
-  return { gearing: toGearing(ratios, values.finalDrive), open, measured }
+  const openGears = finalOpen && gearsOpen ? GEAR_KEYS : []
+  return {
+    gearing: toGearing(ratios, values.finalDrive),
+    open: [...finalOpen ? ['finalDrive' as const] : [], ...openGears.slice(0, ratios.length)],
+    measured,
+    undriven: openGears.slice(ratios.length, setup.gearCount ?? 0),
+  }
 }
 
-/** The slider values that take a gearbox to another gearing. */
-export const valuesFor = ({ gearing, open, measured }: Gearbox, wanted: Gearing): BySlider<number> =>
-  Object.fromEntries(open.filter((key) => measured || wanted[key] !== gearing[key]).map((key) => [key, wanted[key]]))
+/** The slider values that take a gearbox to another gearing. Gears that were never driven follow on, so that they stay in order. */
+export const valuesFor = ({ gearing, open, measured, undriven }: Gearbox, wanted: Gearing): BySlider<number> => {
+  const values: BySlider<number> = Object.fromEntries(open.filter((key) => measured || wanted[key] !== gearing[key]).map((key) => [key, wanted[key]]))
+  const topGear = Math.min(...gearRatios(wanted))
+  undriven.forEach((key, index) => {
+    values[key] = snapRatio(key, topGear * USUAL_STEP ** (index + 1))
+  })
+  return values
+}

@@ -12,7 +12,7 @@ import type { CarModel } from './simulator'
 const USUAL_GRIP_G: Record<Drivetrain, number> = { FWD: 0.65, RWD: 0.9, AWD: 1.3 }
 /** Tires that held a pull had at least this much more to give. */
 const GRIP_IN_HAND = 1.1
-/** Under the measured revs, torque is taken to fall to this share at zero, so that no gearing gains from revs never seen. */
+/** Under the measured revs, torque is taken to curve down to this share at zero, so that no gearing gains from revs never seen. */
 const TORQUE_AT_ZERO = 0.5
 /** Even a staged car takes a moment to load its tires. */
 const USUAL_BUILD_UP_S = 0.2
@@ -49,7 +49,7 @@ export const missingRevs = (bins: EngineBin[], summaries: RunSummary[], ratios: 
 
 const torqueTable = (bins: EngineBin[], ceilingRpm: number) => Array.from({ length: Math.ceil(ceilingRpm / BIN_RPM) + 2 }, (_, index) => {
   const rpm = Math.max(index * BIN_RPM, bins[0].rpm)
-  return torqueOf(powerAt(bins, rpm), rpm) * (TORQUE_AT_ZERO + (1 - TORQUE_AT_ZERO) * index * BIN_RPM / rpm)
+  return torqueOf(powerAt(bins, rpm), rpm) * (1 - (1 - TORQUE_AT_ZERO) * (1 - index * BIN_RPM / rpm) ** 2)
 })
 
 /** The car as its runs measured it, before calibration. */

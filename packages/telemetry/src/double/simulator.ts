@@ -22,8 +22,8 @@ export interface CarModel extends RoadLoad {
 }
 
 export interface Driver {
-  /** The pedal at a time, 0 to 1. Left out, it is as much as the tires can take. */
-  throttleAt?: (tS: number) => number
+  /** The throttle in each step, 0 to 1, with the last held to the end. Left out, it is as much as the tires can take. */
+  pedal?: number[]
   /** For each gear from first: it is left at `speedMs` or at the ceiling, but not before `fromS`, and that costs `lostS` of drive. */
   shifts: { speedMs: number, fromS: number, lostS: number }[]
 }
@@ -45,13 +45,17 @@ export interface CarState extends TracePoint {
 
 export const STEP_S = 0.01
 /** Longer than the slowest car takes over the longest strip. */
-export const GIVE_UP_S = 300
+const GIVE_UP_S = 300
 /** After the launch the clutch slips only to keep the engine above this share of its range. */
 const BOG_SHARE = 0.27
 /** A gripping tire turns up to this much faster than the road. */
 const CREEP_AT_LIMIT = 0.08
 /** Asking this much more than the tires can give has them spinning freely. */
 const OVERLOAD_TO_SPIN = 0.15
+
+/** The share of its drive that a car has as it first moves. */
+const FIRST_BITE = 1 / 3
+const NO_SHIFT = { speedMs: Infinity, fromS: Infinity, lostS: 0 }
 
 export const START_LINE: CarState = { tS: 0, distanceM: 0, speedMs: FIRST_MOVEMENT_MS, rpm: 0, gear: 1, throttle: 0, slip: 0, cutS: 0, gripUsed: 0 }
 
@@ -69,48 +73,60 @@ export const accelPerNm = (model: CarModel, ratio: number): number => model.effi
 export const rpmPerMs = (model: CarModel, ratio: number): number => ratio / model.tireRadiusM / RAD_S_PER_RPM
 
 /**
- * Moves a car on in fixed steps of 10 ms, until the step that passes `untilS` or the instant that it reaches `finishM`.
- * One loop over local variables, since a search for gears runs it a hundred times.
+ * Drives on in one gear until it is time to shift, the step that passes `lastStepS`, or the instant of the finish.
+ * A search for gears takes 100,000 of these steps, so the loop keeps to local numbers and calls nothing: Hermes inlines no calls.
  */
-export const advance = ({ model, ratios, driver }: Entry, from: CarState, finishM: number, untilS = GIVE_UP_S): CarState => {
-  const { ceilingRpm, launchRpm, gripMs2, buildUpS, pace } = model
-  const { throttleAt, shifts } = driver
-  let { tS, distanceM, speedMs, rpm, gear, throttle, slip, cutS, gripUsed } = from
+const driveInGear = ({ model, ratios, driver: { pedal, shifts } }: Entry, from: CarState, finishM: number, lastStepS: number): CarState => {
+  const { torqueNm, ceilingRpm, gripMs2, buildUpS, pace } = model
+  const ratio = ratios[from.gear - 1]
+  const revsPerMs = rpmPerMs(model, ratio)
+  const demandPerNm = accelPerNm(model, ratio) / gripMs2
+  const dragPerM = model.dragPerM / inertiaOf(ratio)
   const bogRpm = ceilingRpm * BOG_SHARE
-  const lastStepS = untilS - STEP_S / 2
+  const launchRpm = Math.max(bogRpm, model.launchRpm)
+  const { speedMs: shiftMs, fromS: shiftFromS, lostS } = shifts[from.gear - 1] ?? NO_SHIFT
+  let { tS, distanceM, speedMs, rpm, gear, throttle, slip, cutS, gripUsed } = from
 
   while (distanceM < finishM && tS < lastStepS) {
-    const ratio = ratios[gear - 1]
-    const revsPerMs = rpmPerMs(model, ratio) * (1 + CREEP_AT_LIMIT * gripUsed)
-    const pushPerNm = accelPerNm(model, ratio)
-    const dragPerM = model.dragPerM / inertiaOf(ratio)
-    const roadRpm = speedMs * revsPerMs
-    const shift = shifts[gear - 1]
-    if (shift && (roadRpm >= ceilingRpm || speedMs >= shift.speedMs) && tS >= shift.fromS) {
-      cutS += shift.lostS
+    const roadRpm = speedMs * revsPerMs * (1 + CREEP_AT_LIMIT * gripUsed)
+    if ((roadRpm >= ceilingRpm || speedMs >= shiftMs) && tS >= shiftFromS) {
+      cutS += lostS
       gear++
-      continue
+      break
     }
-    rpm = Math.max(roadRpm, tS < CLUTCH_S ? launchRpm : 0, bogRpm)
-    const fullMs2 = roadRpm < ceilingRpm ? torqueAt(model, rpm) * pushPerNm : 0
-    throttle = throttleAt ? throttleAt(tS) : Math.min(1, gripMs2 / fullMs2)
+    const clutchRpm = tS < CLUTCH_S ? launchRpm : bogRpm
+    rpm = roadRpm > clutchRpm ? roadRpm : clutchRpm
+    const bin = rpm / BIN_RPM | 0
+    // Demand is the share of the tires' grip that the engine asks for.
+    const fullDemand = roadRpm < ceilingRpm ? (torqueNm[bin] + (torqueNm[bin + 1] - torqueNm[bin]) * (rpm / BIN_RPM - bin)) * demandPerNm : 0
+    throttle = pedal ? pedal[tS / STEP_S + 0.5 | 0] ?? pedal[pedal.length - 1] : fullDemand > 1 ? 1 / fullDemand : 1
 
-    const demand = throttle * fullMs2 / gripMs2
-    const spin = demand > 1 ? Math.min(1, (demand - 1) / OVERLOAD_TO_SPIN) : 0
-    const cutShare = Math.min(1, cutS / STEP_S)
-    gripUsed = demand > 1 ? 1 - SPIN_LOSS * spin : demand
-    slip = cutShare > 0 ? 0 : Math.min(1, demand) + spin * (SPINNING_SLIP - 1)
+    const demand = throttle * fullDemand
+    const spin = demand > 1 + OVERLOAD_TO_SPIN ? 1 : (demand - 1) / OVERLOAD_TO_SPIN
+    const cutShare = cutS < STEP_S ? cutS / STEP_S : 1
+    gripUsed = spin > 0 ? 1 - SPIN_LOSS * spin : demand
+    slip = (spin > 0 ? 1 + spin * (SPINNING_SLIP - 1) : demand) * (1 - cutShare)
     cutS -= cutShare * STEP_S
 
-    const driveShare = (1 - cutShare) * (tS < buildUpS ? (1 + 2 * tS / buildUpS) / 3 : 1)
-    const gainedMs = (pace * driveShare * gripUsed * gripMs2 - dragPerM * speedMs * speedMs) * STEP_S
+    const builtUp = tS < buildUpS ? FIRST_BITE + (1 - FIRST_BITE) * tS / buildUpS : 1
+    const gainedMs = (pace * builtUp * (1 - cutShare) * gripUsed * gripMs2 - dragPerM * speedMs * speedMs) * STEP_S
     const movedM = (speedMs + gainedMs / 2) * STEP_S
-    const stepShare = Math.min(1, (finishM - distanceM) / movedM)
+    const stepShare = distanceM + movedM > finishM ? (finishM - distanceM) / movedM : 1
     distanceM = stepShare < 1 ? finishM : distanceM + movedM
     speedMs += gainedMs * stepShare
     tS += STEP_S * stepShare
   }
   return { tS, distanceM, speedMs, rpm, gear, throttle, slip, cutS, gripUsed }
+}
+
+/** Moves a car on in fixed steps of 10 ms, to the step nearest `untilS` or the instant that it reaches `finishM`. */
+export const advance = (entry: Entry, from: CarState, finishM: number, untilS = GIVE_UP_S): CarState => {
+  const lastStepS = untilS - STEP_S / 2
+  let state = from
+  while (state.distanceM < finishM && state.tS < lastStepS) {
+    state = driveInGear(entry, state, finishM, lastStepS)
+  }
+  return state
 }
 
 /** The time from a standing start to the finish. */
@@ -120,7 +136,7 @@ export const timeOver = (entry: Entry, finishM: number): number => advance(entry
 export const traceOver = (entry: Entry, finishM: number): TracePoint[] => {
   let state = { ...START_LINE, rpm: entry.model.launchRpm }
   const trace = [state]
-  while (state.distanceM < finishM && state.tS < GIVE_UP_S) {
+  while (state.distanceM < finishM && state.tS < GIVE_UP_S - TRACE_STEP_S) {
     state = advance(entry, state, finishM, state.tS + TRACE_STEP_S)
     trace.push(state)
   }

@@ -4,8 +4,8 @@ import { bestPassOf } from '../double/calibration'
 import { buildDouble, passesOf, type Double, type Gap, type RunPass } from '../double/double'
 import { bestDriven } from '../double/drivers'
 import { measureDyno, type Dyno } from '../double/dyno'
-import { overallRatios, type Gearing } from '../double/gearbox'
-import { rpmPerMs, traceOver } from '../double/simulator'
+import { gearSpeedsOf, overallRatios, type Gearing } from '../double/gearbox'
+import { traceOver } from '../double/simulator'
 import { stripOf, type CarHistory } from '../history'
 import { interpolate } from '../maths'
 import { lengthOf, timeAt, type Pass, type TracePoint } from '../run/passes'
@@ -74,14 +74,11 @@ const chartPass = (driven: RunPass, stripM: number, double?: Double): PassChart 
   }
 }
 
-const gearedLane = ({ model, shiftS }: Double, gearing: Gearing, stripM: number): GearedLane => {
-  const ratios = overallRatios(gearing)
-  return {
-    ...toLane({ trace: traceOver(bestDriven(model, ratios, shiftS), stripM) }, stripM),
-    gearing,
-    gearSpeedsMs: ratios.map((ratio) => model.ceilingRpm / rpmPerMs(model, ratio)),
-  }
-}
+const gearedLane = ({ model, shiftS }: Double, gearing: Gearing, stripM: number): GearedLane => ({
+  ...toLane({ trace: traceOver(bestDriven(model, overallRatios(gearing), shiftS), stripM) }, stripM),
+  gearing,
+  gearSpeedsMs: gearSpeedsOf(model, gearing),
+})
 
 /** Everything that the Dyno Room shows for one build. */
 export const openDynoRoom = (history: CarHistory): DynoRoom => {

@@ -32,8 +32,7 @@ export const startLunchRun = (challenge: Challenge, gearing: Gearing): (nowMs: n
   let pedal = 0
   let startMs: number | undefined
   let car = { ...START_LINE, rpm: model.launchRpm }
-  const best = bestDriven(model, overallRatios(gearing), shiftS)
-  const entry = { ...best, driver: { ...best.driver, throttleAt: () => pedal } }
+  const automatic = bestDriven(model, overallRatios(gearing), shiftS)
 
   const statusAt = (timeMs: number): LunchRunState['status'] => {
     if (car.distanceM >= stripM) {
@@ -49,6 +48,7 @@ export const startLunchRun = (challenge: Challenge, gearing: Gearing): (nowMs: n
     if (startMs === undefined) {
       startMs = throttle > 0 ? nowMs : undefined
     } else {
+      const entry = { ...automatic, driver: { ...automatic.driver, pedal: [pedal] } }
       car = advance(entry, car, stripM, Math.min(nowMs - startMs, timeOutMs) / MS_PER_S)
     }
     pedal = clamp(throttle, 0, 1)

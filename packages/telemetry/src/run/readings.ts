@@ -94,7 +94,8 @@ const measureGrip = (samples: Sample[], drivetrain: Drivetrain): Grip | undefine
 /** Measures the gears, the tire, the limiter and the grip, as far as the run shows them. */
 export const takeReadings = (samples: Sample[], { drivetrain, maxRpm }: TelemetryCar): Readings => {
   const rolling = samples.filter((sample) =>
-    sample.speedMs > ROLLING_MS && isForward(sample.gear) && sample.clutch + sample.handbrake === 0 && drivenOf(sample.wheelRadS, drivetrain) > 1)
+    sample.speedMs > ROLLING_MS && sample.rpm > 0 && isForward(sample.gear)
+    && sample.clutch + sample.handbrake === 0 && drivenOf(sample.wheelRadS, drivetrain) > 1)
   return {
     ratios: measureRatios(rolling, drivetrain),
     tireRadiusM: measureRadiusM(rolling, drivetrain),

@@ -49,17 +49,18 @@ const detectType = ({ laps, slides, passes, handling, distanceM }: Pick<RunSumma
   return passes.some((pass) => lengthOf(pass) >= Math.min(DRAG_PASS_M, distanceM / 2)) ? 'drag' : 'free'
 }
 
-/** Goes through a run's samples once and for all. */
-export const summariseRun = (samples: Sample[], car: TelemetryCar): RunSummary => {
+/** `summariseRun` in stages, so that a screen can draw between them while a long run is worked through. */
+export function* summariseInSteps(samples: Sample[], car: TelemetryCar): Generator<void, RunSummary> {
+  const { drivetrain } = car
   const readings = takeReadings(samples, car)
-  const pulls = findPulls(samples, car.drivetrain, readings.ratios)
-  const driving = {
-    distanceM: distanceOf(samples),
-    passes: findPasses(samples, car.drivetrain, pulls.engine),
-    slides: findSlides(samples, readings.limiterRpm),
-    laps: findLaps(samples),
-    handling: measureHandling(samples, car.drivetrain, readings.limiterRpm),
-  }
+  yield
+  const pulls = findPulls(samples, drivetrain, readings.ratios)
+  yield
+  const passes = findPasses(samples, drivetrain, pulls.engine)
+  yield
+  const handling = measureHandling(samples, drivetrain, readings.limiterRpm)
+  yield
+  const driving = { passes, handling, slides: findSlides(samples, readings.limiterRpm), laps: findLaps(samples), distanceM: distanceOf(samples) }
   const highest = (read: (sample: Sample) => number) => samples.reduce((top, sample) => Math.max(top, read(sample)), 0)
   return {
     car,
@@ -72,4 +73,14 @@ export const summariseRun = (samples: Sample[], car: TelemetryCar): RunSummary =
     pulls,
     ...driving,
   }
+}
+
+/** Goes through a run's samples once and for all. */
+export const summariseRun = (samples: Sample[], car: TelemetryCar): RunSummary => {
+  const steps = summariseInSteps(samples, car)
+  let step = steps.next()
+  while (!step.done) {
+    step = steps.next()
+  }
+  return step.value
 }
