@@ -32,8 +32,16 @@ export interface Look {
   track: { share: number, thickness: number, filled: boolean, valueGap: number }
   knob: 'ring' | 'disc' | 'bar'
   marksDefault: boolean
-  /** `banded` puts the axis numbers on solid bands, as the older games do. */
-  graph: { height: number, lineWidth: number, banded: boolean, selectedColour: string }
+  graph: {
+    height: number
+    lineWidth: number
+    /** The axis numbers on solid bands, as in the older games. */
+    banded: boolean
+    selectedColour: string
+    limiterColour: string
+    /** Under the sliders where they leave room, and not under the description. */
+    underSliders: boolean
+  }
 }
 
 const randomNumberMarks = (random: Random): Pick<Look, 'decimalMark' | 'thousandsMark'> => random.bool(0.65)
@@ -67,6 +75,8 @@ export const randomLook = (random: Random): Look => ({
     lineWidth: random.real(3, 5),
     banded: random.bool(0.25),
     selectedColour: random.pick(['#fa1e5a', '#fa1e5a', '#e0b400', '#19b4e0']),
+    limiterColour: random.pick(['#fa1e5a', '#fa1e5a', '#e02020', '#ff7a1a']),
+    underSliders: random.bool(0.4),
   },
 })
 

@@ -84,7 +84,7 @@ export const SAMPLE_LOOK: Look = {
   track: { share: 0.44, thickness: 7, filled: true, valueGap: 28 },
   knob: 'ring',
   marksDefault: true,
-  graph: { height: 250, lineWidth: 4, banded: false, selectedColour: PALETTES.harbour.highlight },
+  graph: { height: 250, lineWidth: 4, banded: false, selectedColour: PALETTES.harbour.highlight, limiterColour: '#fa1e5a', underSliders: false },
 }
 
 /** The truth of each file in mobile/assets/samples. */

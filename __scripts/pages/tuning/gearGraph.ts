@@ -1,8 +1,8 @@
 import { gearRatiosOf } from '../build'
+import type { Look } from '../look'
 import { type Box, inset, type Point } from '../pen'
 import type { Scene } from '../scene'
 
-const LIMITER_COLOUR = '#fa1e5a'
 const GRID_COLOUR = '#8888886e'
 const GRID_COLUMNS = 10
 /** The plot reaches this far above the limiter. */
@@ -45,14 +45,14 @@ const drawAxes = ({ pen, look, build }: Scene, plot: Box) => {
 }
 
 const drawGearLines = ({ pen, look, build }: Scene, plot: Box, selectedGear: number) => {
-  const { lineWidth, selectedColour } = look.graph
+  const { lineWidth, selectedColour, limiterColour } = look.graph
   const pointAt = (speed: number, limiterShare: number): Point =>
     [plot.x + plot.width * speed / build.axisEndSpeed, plot.y + plot.height * (1 - limiterShare / HEADROOM)]
   const ratios = gearRatiosOf(build)
   const endSpeeds = ratios.map((ratio) => build.topGearSpeed * ratios[ratios.length - 1] / ratio)
 
   pen.clipped(inset(plot, -1), () => {
-    pen.line([pointAt(0, 1), pointAt(build.axisEndSpeed, 1)], LIMITER_COLOUR, lineWidth)
+    pen.line([pointAt(0, 1), pointAt(build.axisEndSpeed, 1)], limiterColour, lineWidth)
     endSpeeds.forEach((endSpeed, gear) => {
       const shiftSpeed = endSpeeds[gear - 1] ?? 0
       const colour = gear === selectedGear ? selectedColour : look.palette.panel.ink
@@ -60,6 +60,9 @@ const drawGearLines = ({ pen, look, build }: Scene, plot: Box, selectedGear: num
     })
   })
 }
+
+/** The height that the graph takes, with its numbers and caption. */
+export const graphHeightOf = (look: Look): number => look.graph.height + ROOM.below
 
 /** Revs against speed for each gear, at the foot of the box. `selectedGear` counts from 0. */
 export const drawGearGraph = (scene: Scene, box: Box, selectedGear: number) => {

@@ -3,7 +3,7 @@ import { CONTENT, drawButtonHints, drawHeader, drawTabs } from '../chrome'
 import type { Look } from '../look'
 import { type Box, centreOf, FRAME, inset } from '../pen'
 import type { Scene } from '../scene'
-import { drawGearGraph } from './gearGraph'
+import { drawGearGraph, graphHeightOf } from './gearGraph'
 import { drawPerformancePanel } from './performancePanel'
 import { drawSliderRow, ROW_PADDING, rowColumns } from './sliderRow'
 import { DESCRIPTIONS, END_WORDS, LOCKED_NOTE, TAB_NAMES } from './wording'
@@ -11,6 +11,7 @@ import { DESCRIPTIONS, END_WORDS, LOCKED_NOTE, TAB_NAMES } from './wording'
 const COLUMN_GAP = 14
 const PANEL_PADDING = 16
 const PANEL_TITLE_HEIGHT = 42
+const WIDE_GRAPH_WIDTH = 680
 
 const spelled = (look: Look, text: string): string => text.replace('Tire', look.tireWord)
 
@@ -52,7 +53,8 @@ const drawSectionHeading = ({ pen, look, build }: Scene, key: SliderKey, [low, h
   }
 }
 
-const drawSliders = (scene: Scene, page: TuningPage, selected: SliderKey, column: Box) => {
+/** Draws a page's sections and rows, and returns the room left under them. */
+const drawSliders = (scene: Scene, page: TuningPage, selected: SliderKey, column: Box): Box => {
   const { rowHeight, rowGap, palette } = scene.look
   let rowCount = 0
   const nextRow = (): Box => ({ ...column, y: column.y + rowCount++ * (rowHeight + rowGap), height: rowHeight })
@@ -66,6 +68,18 @@ const drawSliders = (scene: Scene, page: TuningPage, selected: SliderKey, column
       drawSliderRow(scene, key, setting, nextRow(), key === selected ? palette.selectedRow : palette.row)
     }
   }
+  const y = nextRow().y + COLUMN_GAP
+  return { ...column, y, height: column.y + column.height - y }
+}
+
+/** Gives the graph a panel of its own in the room under the sliders, if the look puts it there and it fits. */
+const drawGraphPanel = ({ pen, look }: Scene, room: Box): Box | undefined => {
+  const panel = { ...room, width: Math.min(room.width, WIDE_GRAPH_WIDTH), height: graphHeightOf(look) + 2 * PANEL_PADDING }
+  if (!look.graph.underSliders || panel.height > room.height) {
+    return undefined
+  }
+  pen.fill(panel, look.palette.panel.fill)
+  return inset(panel, PANEL_PADDING)
 }
 
 /** One tab of the Tune menu: Performance, the sliders and Description. */
@@ -80,11 +94,11 @@ export const drawTuningPage = (scene: Scene, page: TuningPage) => {
   drawTabs(scene, TUNING_PAGES.map((tab) => spelled(look, TAB_NAMES[tab])), TUNING_PAGES.indexOf(page))
   drawButtonHints(scene, ['Apply', 'Back', 'Setup Manager', 'Reset to Default'])
   drawPerformancePanel(scene, drawSidePanel(scene, 'Performance', column(look.margin, look.performanceWidth)))
-  drawSliders(scene, page, selected, column(slidersX, descriptionX - COLUMN_GAP - slidersX))
+  const underSliders = drawSliders(scene, page, selected, column(slidersX, descriptionX - COLUMN_GAP - slidersX))
 
   const description = drawSidePanel(scene, 'Description', column(descriptionX, look.descriptionWidth))
   drawParagraph(scene, spelled(look, DESCRIPTIONS[page]) + (build.settings[selected]?.locked ? ` ${LOCKED_NOTE}` : ''), description)
   if (page === 'gearing') {
-    drawGearGraph(scene, description, GEAR_KEYS.indexOf(selected))
+    drawGearGraph(scene, drawGraphPanel(scene, underSliders) ?? description, GEAR_KEYS.indexOf(selected))
   }
 }

@@ -1,6 +1,6 @@
 import { GEAR_KEYS } from '@ctc/contract'
-import { sum } from 'simple-statistics'
 import type { Plot } from '@/reader/graph/plot'
+import { bestBy, mean } from '@/reader/numbers'
 
 /** One entry for each gear's row: its ratio, or undefined if it is locked or doubtful. Empty when the rows are not all in view. */
 export type Ratios = (number | undefined)[]
@@ -32,6 +32,9 @@ const MIN_CONTRAST_SHARE = 0.35
 /** The search's steps, as shares of the speed, or of half the axis for a slower gear. */
 const COARSE_STEP = 0.016
 const FINE_STEP = 0.002
+/** How far a fine search strays from a coarse one, and from where first gear alone puts top gear. */
+const REFINING_REACH = 0.05
+const RATIO_FIT_REACH = 0.1
 /** A line that ends beyond this leaves too little room to show whether another follows. */
 const LAST_CLEAR_END = 0.95
 
@@ -55,14 +58,14 @@ const lineFromOrigin = (plot: Plot, maxEnd: number) => bestEnd(FIRST_GEAR_ENDS.m
 export const anchorPlot = (plots: Plot[]): AnchoredPlot | undefined => {
   // The upper part of that line also fits a plot that ends at a grid line, so a longer fit counts for more.
   const worth = ({ plot, first }: AnchoredPlot) => first.contrast * Math.sqrt(plot.depth)
-  const [best] = plots.map((plot) => ({ plot, first: lineFromOrigin(plot, FIRST_GEAR_ENDS.max) })).sort((a, b) => worth(b) - worth(a))
+  const best = bestBy(plots.map((plot) => ({ plot, first: lineFromOrigin(plot, FIRST_GEAR_ENDS.max) })), worth)
   if (!best || best.first.contrast < MIN_FIRST_CONTRAST) {
     return undefined
   }
   // After a very short first gear, second gear's line is nearly as long and stands clearer of the axis.
   const steeper = lineFromOrigin(best.plot, best.first.end / 2)
   const { end } = steeper.contrast > best.first.contrast / 2 ? steeper : best.first
-  return { plot: best.plot, first: bestEndNear(end, 0.05, (nearEnd) => best.plot.gearContrast(0, nearEnd)) }
+  return { plot: best.plot, first: bestEndNear(end, REFINING_REACH, (nearEnd) => best.plot.gearContrast(0, nearEnd)) }
 }
 
 /** The line that starts at the speed where another gear ends, if there is one. */
@@ -91,7 +94,7 @@ const fitRatios = (anchored: AnchoredPlot, ratios: number[]): TopGear | undefine
   const topRatio = ratios[ratios.length - 1]
   const contrastsAt = (topEnd: number) => ratios.flatMap((ratio, gear) =>
     plot.gearContrast(gear ? topEnd * topRatio / ratios[gear - 1] : 0, topEnd * topRatio / ratio) ?? [])
-  const { end } = bestEndNear(first.end * ratios[0] / topRatio, 0.1, (topEnd) => sum(contrastsAt(topEnd)))
+  const { end } = bestEndNear(first.end * ratios[0] / topRatio, RATIO_FIT_REACH, (topEnd) => mean(contrastsAt(topEnd)))
   const isDrawn = contrastsAt(end).every((contrast) => contrast >= MIN_CONTRAST_SHARE * first.contrast)
   return isDrawn ? { end, isConfirmed: !lineAfter(anchored, end) } : undefined
 }

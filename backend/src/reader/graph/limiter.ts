@@ -1,8 +1,8 @@
-import { median } from 'simple-statistics'
 import { findBlobs } from '@/reader/image/blobs'
 import { type Box, centreX, centreY, enclose, grow, heightOf, holds, widthOf } from '@/reader/image/box'
 import { chain, projectBox, scale, shift } from '@/reader/image/projection'
 import { CHANNELS, type Raster } from '@/reader/image/raster'
+import { median } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 
 /** The line across the top of the gear graph, where the engine runs out of revs. It spans the whole speed axis. */

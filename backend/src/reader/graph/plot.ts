@@ -1,6 +1,6 @@
-import { median } from 'simple-statistics'
 import type { Limiter } from '@/reader/graph/limiter'
 import { CHANNELS, greyOf, type Raster } from '@/reader/image/raster'
+import { median, span } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 
 /** The speed axis is resampled to this length, whatever its size in the photo. */
@@ -13,6 +13,10 @@ const CLEARANCE_PX = 7
 const SAMPLES = { stepPx: 3, min: 3, max: 32 }
 /** What straightening may leave of the plot's lean, at its foot. */
 const LEANS_PX = [-4, 0, 4]
+/** Between the grid's upright lines, which divide the axis into tenths. */
+const PROBE_COLUMNS_PX = span(0, 19).map((column) => (column + 0.25) * AXIS_PX / 20)
+/** An edge is the change between these two distances from a row. */
+const EDGE_PX = { above: 4, below: 1 }
 const MAX_AXIS_CANDIDATES = 4
 
 /** One guess at how the plot lies under a limiter. Speeds in it are shares of the axis, and revs are shares of the limiter. */
@@ -42,14 +46,11 @@ const inkPlanes = ({ data }: Raster): Uint8Array[] => {
 const findAxisDepths = (raster: Raster, slope: number): number[] => {
   const grey = greyOf(raster)
   const at = (x: number, depth: number) => grey[Math.round(MARGIN_PX + depth + slope * x) * raster.width + MARGIN_PX + x]
-  const edges = Array.from({ length: DEPTH_PX.max - DEPTH_PX.min }, (_, index) => {
-    const depth = DEPTH_PX.min + index
-    const steps = Array.from({ length: 20 }, (_, column) => (column + 0.25) * AXIS_PX / 20).map((x) => at(x, depth + 1) - at(x, depth - 4))
-    return { depth, strength: Math.abs(median(steps)) }
-  })
+  const edges = span(DEPTH_PX.min, DEPTH_PX.max).map((depth) =>
+    ({ depth, strength: Math.abs(median(PROBE_COLUMNS_PX.map((x) => at(x, depth + EDGE_PX.below) - at(x, depth - EDGE_PX.above)))) }))
   // A line has two edges, of which the upper is wanted.
   const isPeak = ({ strength }: typeof edges[number], index: number) => edges
-    .slice(Math.max(0, index - 2 * CLEARANCE_PX), index + 3)
+    .slice(Math.max(0, index - 2 * CLEARANCE_PX), index + EDGE_PX.above)
     .every((other) => other.strength <= strength)
   return edges.filter(isPeak).sort((a, b) => b.strength - a.strength).slice(0, MAX_AXIS_CANDIDATES).map(({ depth }) => depth)
 }

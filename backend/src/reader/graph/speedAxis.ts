@@ -1,7 +1,7 @@
 import { type Unit, unitsOf } from '@ctc/contract'
-import { mean } from 'simple-statistics'
 import type { Limiter } from '@/reader/graph/limiter'
 import { type Box, holds } from '@/reader/image/box'
+import { mean } from '@/reader/numbers'
 import { decode, foldDigits } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import { skeletonOf } from '@/reader/ocr/words'
@@ -53,7 +53,7 @@ export const readSpeedAxis = async (screen: Screen, { left, right }: Limiter, ax
 
   const [endSpeeds, middleSpeeds] = [speedsIn(end), speedsIn(middle)]
   const endSpeed = endSpeeds.find((speed) => middleSpeeds.some((half) => Math.abs(speed - 2 * half) <= 1))
-  if (endSpeed === undefined || middle.characters.length === 0) {
+  if (endSpeed === undefined) {
     return undefined
   }
   const middleShare = (mean(middle.characters.map(({ x }) => x)) - left) / length
