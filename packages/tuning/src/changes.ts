@@ -65,7 +65,7 @@ export const reach = (setup: SetupState, field: SliderKey, track: Track, target:
     page: SLIDERS[field].page,
     from,
     to,
-    ...(track.unit && { unit: track.unit }),
+    unit: track.unit,
     fromPosition: fromPosition === null ? null : roundTo(fromPosition, 3),
     position: roundTo(clamp(position, TRACK), 3),
     flagged: byKnob || target.unsure === true,

@@ -1,6 +1,8 @@
-import type { Game, SliderKey } from '@ctc/contract'
+import type { BySlider, Game, SliderKey } from '@ctc/contract'
 import type { Recipe } from '../styles/recipe'
 import { isTextKey, type TextKey, textKey } from '../text/english'
+
+type Family = Recipe['family']
 
 /** The first pattern that matches a slider's key names its topic. */
 const TOPICS = [
@@ -23,12 +25,21 @@ const TOPICS = [
   [/^diffCenter/, 'center'],
 ] as const
 
-/** Why a slider gets its value: the family's own line where it has one, else the general one. */
-export const reasonFor = (field: SliderKey, family: Recipe['family'], game: Game, topGear: SliderKey): TextKey => {
+/** The family's own line where it has one, else the general one. */
+const lineFor = (family: Family, field: SliderKey): TextKey => {
+  const topic = TOPICS.find(([pattern]) => pattern.test(field))?.[1] ?? 'gears'
+  const ofFamily = textKey(textKey('REASON', family), topic)
+  return isTextKey(ofFamily) ? ofFamily : textKey('REASON', topic)
+}
+
+const lines: Partial<Record<Family, BySlider<TextKey>>> = {}
+
+/** Why a slider gets its value. Top gear has the final drive's reason, since the two set one speed. */
+export const reasonFor = (field: SliderKey, family: Family, game: Game, topGear: SliderKey): TextKey => {
   if (field === 'brakeBalance' && game === 'fh5') {
     return 'REASON_FH5_BRAKE_BALANCE'
   }
-  const topic = field === topGear ? 'finalDrive' : TOPICS.find(([pattern]) => pattern.test(field))?.[1] ?? 'gears'
-  const ofFamily = textKey(textKey('REASON', family), topic)
-  return isTextKey(ofFamily) ? ofFamily : textKey('REASON', topic)
+  const slider = field === topGear ? 'finalDrive' : field
+  const known = lines[family] ??= {}
+  return known[slider] ??= lineFor(family, slider)
 }

@@ -40,7 +40,7 @@ const gearsFrom = (top: number, count: number, { spread, widestStep }: Aim): num
 }
 
 const design = (overall: number, count: number, aim: Aim): Gearbox => {
-  const { finalDrive, top } = splitOverall(overall, aim.spread)
+  const { finalDrive, top } = splitOverall(overall, count, aim.spread)
   return { finalDrive, gears: gearsFrom(top, count, aim) }
 }
 
@@ -85,7 +85,7 @@ const planFinalDrive = ({ setup: { build, values }, stripM, engine }: GearingInp
   }
   const finalDrive = values.finalDrive !== undefined && isNear(values.finalDrive, scaled, TOLERANCE.measurement) ? values.finalDrive : snapFinalDrive(scaled)
   // The gears are what an open gearbox should get with this final drive.
-  const { top } = splitOverall(overall, aim.spread, finalDrive)
+  const { top } = splitOverall(overall, count, aim.spread, finalDrive)
   return { finalDrive, gears: gearsFrom(top, count, aim), aim, measured, hidden: true }
 }
 

@@ -69,8 +69,12 @@ export const shortestFirstGear = (top: number, count: number, widestStep: number
   return ratio
 }
 
-/** Splits an overall ratio into a final drive, `near` one if it can be, and a top gear, leaving room on the slider for a first gear `spread` times as short. */
-export const splitOverall = (overall: number, spread: number, near = USUAL_FINAL_DRIVE): { finalDrive: number, top: number } => {
-  const top = snap(overall / near, GEAR.step, { min: GEAR.range.min, max: GEAR.range.max / spread })
+/**
+ * Splits an overall ratio into a final drive, `near` one if it can be, and a top gear that leaves room for a first gear
+ * `spread` times as short. Where the sliders cannot give both, top gear's speed comes first.
+ */
+export const splitOverall = (overall: number, count: number, spread: number, near = USUAL_FINAL_DRIVE) => {
+  const shortest = clamp(overall / FINAL_DRIVE.range.max + GEAR.step, { min: GEAR.range.max / spread, max: GEAR.range.max / usableSpread(1, count) })
+  const top = snap(overall / near, GEAR.step, { min: GEAR.range.min, max: Math.max(GEAR.range.min, shortest) })
   return { finalDrive: snapFinalDrive(overall / top), top }
 }

@@ -1,4 +1,5 @@
 import type { Range } from '@ctc/contract'
+import { valueAt } from '../numbers'
 import type { Sighting } from '../types'
 import { KNOB_AGREEMENT } from './springRule'
 
@@ -7,13 +8,6 @@ const PINNING_DISTANCE = 0.5
 
 /** How well a knob is read from a photo, as a share of its track. */
 const KNOB_ERROR = 0.01
-
-/** Keeps the leftmost and the rightmost sighting. A new one replaces any that it repeats or contradicts. */
-export const addSighting = (sightings: Sighting[], latest: Sighting): Sighting[] => {
-  const fits = ({ si, knob }: Sighting) => Math.abs(knob - latest.knob) > KNOB_AGREEMENT && (knob - latest.knob) * (si - latest.si) > 0
-  const sorted = [...sightings.filter(fits), latest].sort((a, b) => a.knob - b.knob)
-  return sorted.filter((_, index) => index === 0 || index === sorted.length - 1)
-}
 
 /**
  * The ends of the line through two sightings far enough apart, and the part of it that is on the slider
@@ -30,4 +24,18 @@ export const solveEnds = (sightings: Sighting[], stepSi: number): { range: Range
   const errorAt = (beyond: number) => (stepSi / 2 + KNOB_ERROR * span) * (1 + 2 * beyond / distance)
   const safe = { min: Math.min(left.si, range.min + errorAt(left.knob)), max: Math.max(right.si, range.max - errorAt(1 - right.knob)) }
   return range.min > 0 ? { range, safe } : undefined
+}
+
+/**
+ * Keeps the leftmost and the rightmost sighting. A new one replaces any that it repeats or contradicts,
+ * but ends that are solved stay as they are while it agrees, so that a tune does not drift from shot to shot.
+ */
+export const addSighting = (sightings: Sighting[], latest: Sighting, stepSi: number): Sighting[] => {
+  const range = solveEnds(sightings, stepSi)?.range
+  if (range && Math.abs(valueAt(range, latest.knob) - latest.si) <= stepSi + KNOB_AGREEMENT * (range.max - range.min)) {
+    return sightings
+  }
+  const fits = ({ si, knob }: Sighting) => Math.abs(knob - latest.knob) > KNOB_AGREEMENT && (knob - latest.knob) * (si - latest.si) > 0
+  const sorted = [...sightings.filter(fits), latest].sort((a, b) => a.knob - b.knob)
+  return sorted.filter((_, index) => index === 0 || index === sorted.length - 1)
 }

@@ -1,5 +1,5 @@
 import type { Range, SliderKey } from '@ctc/contract'
-import { mapRange, positionIn } from '../numbers'
+import { clamp, mapRange, positionIn } from '../numbers'
 import type { Sighting, SpringKind } from '../types'
 
 /** A spring slider's ends in N/m for each kg of the built car, as players have recorded them. */
@@ -26,15 +26,10 @@ export const agreesWith = (range: Range, { si, knob }: Sighting): boolean => Mat
 export const springKindOf = (front: Sighting, weightKg: number): SpringKind | undefined =>
   (['race', 'rally'] as const).find((kind) => agreesWith(springRule(kind, 'springFront', weightKg), front))
 
-/**
- * A rally rear spring's ends, its floor solved from the knob, and the value under which that floor's error matters.
- * Undefined when no believable floor explains the knob.
- */
-export const solveRallyRear = ({ si, knob }: Sighting, weightKg: number): { range: Range, sureFrom: number } | undefined => {
-  const { max } = springRule('rally', 'springRear', weightKg)
-  const floors = mapRange(RALLY_REAR_FLOOR, (share) => share * max)
-  const floorAt = (position: number) => position < 1 ? (si - position * max) / (1 - position) : floors.min
-  const range = { min: Math.min(floors.max, Math.max(floors.min, floorAt(knob))), max }
-  const highestFloor = floorAt(knob - KNOB_AGREEMENT)
-  return agreesWith(range, { si, knob }) ? { range, sureFrom: Math.min(si, Math.max(range.min, highestFloor)) } : undefined
+/** A rally rear spring's ends, with the believable floor that best explains its knob, and the value under which that floor's error matters. */
+export const solveRallyRear = ({ si, knob }: Sighting, weightKg: number): { range: Range, sureFrom: number } => {
+  const rule = springRule('rally', 'springRear', weightKg)
+  const floors = mapRange(RALLY_REAR_FLOOR, (share) => share * rule.max)
+  const floorAt = (position: number) => position < 1 ? clamp((si - position * rule.max) / (1 - position), floors) : rule.min
+  return { range: { min: floorAt(knob), max: rule.max }, sureFrom: Math.min(si, floorAt(knob - KNOB_AGREEMENT)) }
 }

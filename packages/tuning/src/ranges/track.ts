@@ -1,10 +1,10 @@
 import { fromSi, type Range, scaleOf, type SliderKey, SLIDERS, toSi, type Unit } from '@ctc/contract'
-import { mapRange, roundTo, valueAt } from '../numbers'
-import { installedSpringKind } from '../parts/evidence'
+import { mapRange, roundTo } from '../numbers'
 import { unitOf } from '../sliders'
-import type { SetupState, Sighting, SpringKind, Units } from '../types'
+import type { SetupState, SpringKind, Units } from '../types'
+import { type Ends, scaledThrough } from './ends'
 import { solveEnds } from './sightings'
-import { agreesWith, solveRallyRear, springRule } from './springRule'
+import { springEnds } from './springEnds'
 
 /** Recorded ride height sliders span 1.2 to 4 in. */
 const USUAL_HEIGHT_SPAN_M = toSi(2, 'in')
@@ -12,18 +12,6 @@ const USUAL_HEIGHT_SPAN_M = toSi(2, 'in')
 const LOWEST_HEIGHT_SHARE = 0.5
 /** The minimum is 60% of the maximum on most recorded aero sliders. */
 const USUAL_AERO: Range = { min: 0.6, max: 1 }
-/** The weight rule was out by 0.6% on one recorded car. */
-const RULE_MARGIN = 0.01
-
-interface Ends {
-  /** `rule` is the weight rule with no knob to check it; `placed` is a usual span laid through one shot. */
-  source: 'certain' | 'rule' | 'placed' | 'unknown'
-  range?: Range
-  /** The part of the range that is surely on the slider. */
-  safe?: Range
-  /** A value under this may be off the slider, although the rest of the range is certain. */
-  sureFrom?: number
-}
 
 /** A slider on one car, in the unit that its game prints. */
 export interface Track extends Ends {
@@ -33,34 +21,6 @@ export interface Track extends Ends {
 }
 
 export type Tracks = (field: SliderKey) => Track
-
-const insideRule = ({ min, max }: Range): Range => ({ min: min * (1 + RULE_MARGIN), max: max * (1 - RULE_MARGIN) })
-
-const scaledThrough = (shape: Range, { si, knob }: Sighting): Ends => ({ source: 'placed', range: mapRange(shape, (end) => end * si / valueAt(shape, knob)) })
-
-/** With no knob to go by, a value that only one kind of spring can take settles the kind. */
-const kindByValue = (setup: SetupState, unit: Unit): SpringKind | undefined => {
-  const rates = [setup.values.springFront, setup.values.springRear].flatMap((value) => value === undefined ? [] : toSi(value, unit))
-  const ruleOf = (kind: SpringKind) => springRule(kind, 'springFront', setup.car.weightKg)
-  if (rates.some((rate) => rate > ruleOf('rally').max * (1 + RULE_MARGIN))) {
-    return 'race'
-  }
-  return rates.some((rate) => rate < ruleOf('race').min * (1 - RULE_MARGIN)) ? 'rally' : undefined
-}
-
-const springEnds = (setup: SetupState, field: SliderKey, unit: Unit, wanted: SpringKind): Ends => {
-  const [sighting] = setup.build.sightings[field] ?? []
-  const kind = installedSpringKind(setup) ?? (sighting ? 'race' : kindByValue(setup, unit)) ?? wanted
-  const rule = springRule(kind, field, setup.car.weightKg)
-  if (!sighting) {
-    return { source: 'rule', range: rule, safe: insideRule(rule) }
-  }
-  const solved = kind === 'rally' && field === 'springRear' ? solveRallyRear(sighting, setup.car.weightKg) : undefined
-  if (solved) {
-    return { source: 'certain', ...solved, safe: insideRule(solved.range) }
-  }
-  return agreesWith(rule, sighting) ? { source: 'certain', range: rule, safe: insideRule(rule) } : scaledThrough(rule, sighting)
-}
 
 const placedEnds = (setup: SetupState, field: SliderKey, unit: Unit): Ends => {
   const [value, knob] = [setup.values[field], setup.knobs[field]]
@@ -81,21 +41,19 @@ const endsOf = (setup: SetupState, field: SliderKey, unit: Unit, wanted: SpringK
   if (pinned) {
     return { source: 'certain', range: pinned }
   }
-  const solved = solveEnds(setup.build.sightings[field] ?? [], toSi(scaleOf(field, unit).step, unit))
-  if (solved) {
-    return { source: 'certain', ...solved }
-  }
-  return SLIDERS[field].quantity === 'springRate' ? springEnds(setup, field, unit, wanted) : placedEnds(setup, field, unit)
+  const usual = SLIDERS[field].quantity === 'springRate' ? springEnds(setup, field, unit, wanted) : placedEnds(setup, field, unit)
+  const solved = usual.source === 'certain' ? undefined : solveEnds(setup.build.sightings[field] ?? [], toSi(scaleOf(field, unit).step, unit))
+  return solved ? { source: 'certain', ...solved } : usual
 }
 
 /** The sliders of one car. `wanted` is the kind of springs to assume while the car's own is unknown. */
 export const tracksOf = (setup: SetupState, units: Required<Units>, wanted: SpringKind = 'race'): Tracks => (field) => {
   const unit = unitOf(units, field)
-  const scale = scaleOf(field, unit)
-  if (scale.range || !unit) {
-    return { ...scale, unit, source: 'certain' }
+  const { step, decimals, range: fixed } = scaleOf(field, unit)
+  if (fixed || !unit) {
+    return { step, decimals, unit, source: 'certain', range: fixed }
   }
   const { source, range, safe, sureFrom } = endsOf(setup, field, unit, wanted)
-  const printed = (si: number) => roundTo(fromSi(si, unit), scale.decimals)
-  return { ...scale, unit, source, range: range && mapRange(range, printed), safe: safe && mapRange(safe, printed), sureFrom: sureFrom && printed(sureFrom) }
+  const printed = (si: number) => roundTo(fromSi(si, unit), decimals)
+  return { step, decimals, unit, source, range: range && mapRange(range, printed), safe: safe && mapRange(safe, printed), sureFrom: sureFrom && printed(sureFrom) }
 }

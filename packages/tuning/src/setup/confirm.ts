@@ -4,8 +4,8 @@ import { type PartKey, PARTS } from '../parts/catalog'
 import { springKindOf } from '../ranges/springRule'
 import { mergeReadouts, slidersShown } from '../shots/merge'
 import { editField } from '../shots/review'
-import { gearCountOf, highestGear, isSeen, slidersOf } from '../sliders'
-import type { MergedReadout, SetupState, SetupUpdate } from '../types'
+import { gearCountOf, highestGear, isSeen, locksAfterSwap, slidersOf } from '../sliders'
+import type { CarFigures, MergedReadout, SetupState, SetupUpdate } from '../types'
 import { blankSetup, forgetSliders, retireBuild } from './build'
 import { figuresDiffer, figuresOf } from './figures'
 import { inUnits, sightingOf, unitsShown, withReadings } from './readings'
@@ -13,6 +13,14 @@ import { withSpeeds } from './speeds'
 
 const differsFrom = (setup: SetupState, fields: Fields, sliders: SliderKey[]): boolean =>
   sliders.some((field) => fields[field] && fields[field].value !== setup.values[field])
+
+/** Every differential row is kept, since a tune can be for a swap that the figures do not show yet. */
+const slidersKept = (gearCount?: number) => slidersOf('AWD', gearCount)
+
+/** Another drivetrain has another differential. */
+const withCar = (setup: SetupState, car: CarFigures): SetupState => car.drivetrain === setup.car.drivetrain
+  ? { ...setup, car }
+  : { ...forgetSliders(setup, slidersOn('diff')), car, locked: locksAfterSwap(setup.locked, car.drivetrain) }
 
 /** Gears that start at first are the whole gearbox, unless they only repeat the top of a list that scrolls. */
 const gearCountShown = (setup: SetupState, merged: MergedReadout): number | undefined => {
@@ -28,7 +36,7 @@ const gearCountShown = (setup: SetupState, merged: MergedReadout): number | unde
 /** The setup with what the readout shows of the car's parts: its padlocks, gears and kind of springs. */
 const withHardware = (setup: SetupState, merged: MergedReadout): SetupState => {
   const gearCount = gearCountShown(setup, merged)
-  const sliders = slidersOf(setup.car.drivetrain, gearCount)
+  const sliders = slidersKept(gearCount)
   const locked = sliders.filter((field) => merged.locked.includes(field) || (setup.locked.includes(field) && !merged.fields[field]))
   const front = sightingOf('springFront', merged.fields.springFront, setup.units)
   const keptKind = locked.includes('springFront') ? undefined : setup.springKind
@@ -56,14 +64,15 @@ export const confirmSetup = (merged: MergedReadout, previous?: SetupState): Setu
   const newFigures = figuresDiffer(old.car, figures)
   const { powerKw, weightKg, frontWeightPct } = newFigures ? figures : old.car
   const car = { ...figures, powerKw, weightKg, frontWeightPct }
-  const fitted = withHardware({ ...inUnits(old, unitsShown(merged, old.units)), car, beforeTicks: undefined }, merged)
+  const fitted = withHardware(withCar(inUnits(old, unitsShown(merged, old.units)), car), merged)
   const buildChanged = newFigures || partsDiffer(old, fitted, merged)
   // A header's new PI, or a new padlock, means a new weight too.
   const kept = buildChanged ? retireBuild(fitted, ['stats']) : fitted
-  const read = withSpeeds(withReadings(kept, merged, slidersOf(car.drivetrain, kept.gearCount)), merged.fields)
+  const read = withSpeeds(withReadings(kept, merged, slidersKept(kept.gearCount)), merged.fields)
   const isRenewed = (page: PageType) => page === 'stats' ? merged.fields.weightKg !== undefined : merged.pages.includes(page)
   const ownGearing = differsFrom(old, merged.fields, slidersOn('gearing')) ? undefined : read.build.ownGearing
-  return { setup: { ...read, reshoot: read.reshoot.filter((page) => !isRenewed(page)), build: { ...read.build, ownGearing } }, buildChanged }
+  const reshoot = read.reshoot.filter((page) => !isRenewed(page))
+  return { setup: { ...read, reshoot, build: { ...read.build, ownGearing }, beforeTicks: undefined }, buildChanged }
 }
 
 /** The setup of a typed car, over any shots of it. Typed values are newer than the shots, and typed units are the ones to print. */

@@ -52,7 +52,8 @@ export const withReadings = (setup: SetupState, merged: MergedReadout, sliders: 
     if (!reading) {
       continue
     }
-    const value = reprint(field, reading.value, reading.unit, unitOf(setup.units, field))
+    const unit = unitOf(setup.units, field)
+    const value = reprint(field, reading.value, reading.unit, unit)
     if (reading.position !== undefined) {
       knobs[field] = reading.position
     } else if (values[field] !== undefined && values[field] !== value) {
@@ -60,8 +61,9 @@ export const withReadings = (setup: SetupState, merged: MergedReadout, sliders: 
     }
     values[field] = value
     const seen = [...merged.earlier[field] ?? [], reading].flatMap((each) => sightingOf(field, each, setup.units) ?? [])
-    if (seen.length > 0) {
-      sightings[field] = seen.reduce(addSighting, sightings[field] ?? [])
+    if (unit && seen.length > 0) {
+      const stepSi = toSi(scaleOf(field, unit).step, unit)
+      sightings[field] = seen.reduce((kept, sighting) => addSighting(kept, sighting, stepSi), sightings[field] ?? [])
     }
   }
   return { ...setup, values, knobs, build: { ...setup.build, sightings } }

@@ -1,9 +1,9 @@
-import { DEFAULT_UNITS, type Fields, type NumberField, toSi } from '@ctc/contract'
+import { DEFAULT_UNITS, type Fields, GEAR_KEYS, type NumberField, toSi } from '@ctc/contract'
 import { USUAL_SPEED_PER_RATIO_MS } from '../gearing/plan'
 import { uncappedTopSpeedMs } from '../gearing/speeds'
 import { isNear } from '../numbers'
 import { isTrusted } from '../shots/identity'
-import { gearRatios } from '../sliders'
+import { gearCountOf, gearRatios } from '../sliders'
 import type { Build, SetupState } from '../types'
 
 /** Two readings of one graph agree this well. A newer one further off means that the older was wrong. */
@@ -15,7 +15,9 @@ const USUAL_OVERDRIVE = 1.1
 
 type SpeedFacts = Pick<Build, 'speedPerRatioMs' | 'speedPerFinalDriveMs' | 'speedSource'>
 
-const speedMs = (setup: SetupState, field?: NumberField) => field && toSi(field.value, field.unit ?? setup.units.speed ?? DEFAULT_UNITS.imperial.speed)
+/** A doubtful speed is left out, since it would be kept for the whole build. */
+const speedMs = (setup: SetupState, field?: NumberField) =>
+  field && isTrusted(field) ? toSi(field.value, field.unit ?? setup.units.speed ?? DEFAULT_UNITS.imperial.speed) : undefined
 
 const speedFacts = ({ values, gearCount, locked }: SetupState, panelMs?: number, graphMs?: number): SpeedFacts | undefined => {
   const gears = gearRatios(values)
@@ -44,10 +46,11 @@ const improvesOn = (facts: SpeedFacts, kept: SpeedFacts): boolean =>
  * Takes the panel's and the graph's speeds, for the gears that the setup now has. Speed per ratio and the top speed
  * stay as first found for the build, since a tune's own gearing and aero move the panel's figure.
  */
-export const withSpeeds = (setup: SetupState, { topSpeed, topGearSpeed }: Fields): SetupState => {
-  const panelMs = speedMs(setup, topSpeed)
-  const readMs = speedMs(setup, topGearSpeed)
-  const graphMs = readMs && isTrusted(topGearSpeed) && readMs >= GRAPH_SHORTFALL * (panelMs ?? 0) ? readMs : undefined
+export const withSpeeds = (setup: SetupState, fields: Fields): SetupState => {
+  const panelMs = speedMs(setup, fields.topSpeed)
+  const readMs = speedMs(setup, fields.topGearSpeed)
+  const areRatiosSure = [fields.finalDrive, fields[GEAR_KEYS[gearCountOf(setup) - 1]]].every((ratio) => !ratio || isTrusted(ratio))
+  const graphMs = readMs && areRatiosSure && readMs >= GRAPH_SHORTFALL * (panelMs ?? 0) ? readMs : undefined
   const facts = speedFacts(setup, panelMs, graphMs)
   const { speedPerRatioMs, speedPerFinalDriveMs, speedSource } = facts && improvesOn(facts, setup.build) ? facts : setup.build
   const topSpeedMs = setup.build.topSpeedMs ?? (panelMs && uncappedTopSpeedMs(setup.car, panelMs, graphMs))

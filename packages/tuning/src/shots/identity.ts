@@ -4,6 +4,8 @@ import { type Readout, TRUSTED_CONFIDENCE } from '@ctc/contract'
 export interface Identity {
   /** The cars that it may well be. */
   carIds: string[]
+  /** Those, and any that it only resembles. */
+  resembles: string[]
   piValue?: number
 }
 
@@ -13,6 +15,7 @@ export const isTrusted = (field?: { confidence: number }): boolean => (field?.co
 /** The car that a shot names. */
 export const identityOf = ({ candidates, fields: { piValue } }: Readout): Identity => ({
   carIds: candidates.filter(({ score }) => score >= TRUSTED_CONFIDENCE).map(({ carId }) => carId),
+  resembles: candidates.map(({ carId }) => carId),
   piValue: isTrusted(piValue) ? piValue?.value : undefined,
 })
 
@@ -21,7 +24,7 @@ export const mismatchOf = (shot: Identity, car: Identity): 'car' | 'pi' | undefi
   if (shot.piValue !== undefined && shot.piValue === car.piValue) {
     return undefined
   }
-  if (shot.carIds.length > 0 && car.carIds.length > 0 && !shot.carIds.some((carId) => car.carIds.includes(carId))) {
+  if (shot.carIds.length > 0 && car.carIds.length > 0 && !shot.resembles.some((carId) => car.carIds.includes(carId))) {
     return 'car'
   }
   return shot.piValue !== undefined && car.piValue !== undefined ? 'pi' : undefined

@@ -1,7 +1,12 @@
 import { type BySlider, type FieldKey, type Fields, gamesWithPi, GEAR_KEYS, type NumberField, PAGE_TYPES, type Readout, SLIDER_KEYS, type SliderKey } from '@ctc/contract'
-import { highestGear } from '../sliders'
+import { highestGear, union } from '../sliders'
 import type { MergedReadout } from '../types'
 import { type Identity, identityOf, isTrusted, mismatchOf } from './identity'
+
+interface KnownCar {
+  carId?: string
+  piValue?: number
+}
 
 type Sheet = Pick<Readout, 'fields' | 'locked'>
 
@@ -64,16 +69,19 @@ const earlierReadings = (shots: Readout[], fields: Fields): BySlider<NumberField
 
 const last = <T>(items: T[]): T | undefined => items[items.length - 1]
 
-/** Which car the shots should show: the newest stats page's, else the garage's, else the first header's. */
-const carInHand = (shots: Readout[], known?: { carId?: string, piValue?: number }): Identity => {
-  const named = shots.filter((shot) => identityOf(shot).carIds.length > 0 || identityOf(shot).piValue !== undefined)
-  const shot = last(named.filter(({ pageType }) => pageType === 'stats')) ?? (known ? undefined : named[0])
-  const { carIds = [], piValue = undefined } = shot ? identityOf(shot) : { piValue: known?.piValue }
-  return { carIds: known?.carId ? [known.carId] : carIds, piValue }
+/** Which car the shots should show: the newest stats page's if it can be the garage's, else the garage's, else the first header's. */
+const carInHand = (shots: Readout[], known?: KnownCar): Identity => {
+  const carIds = known?.carId ? [known.carId] : []
+  const garage: Identity = { carIds, resembles: carIds, piValue: known?.piValue }
+  const named = shots
+    .map((shot) => ({ ...identityOf(shot), isStats: shot.pageType === 'stats' }))
+    .filter((shot) => (shot.carIds.length > 0 || shot.piValue !== undefined) && mismatchOf(shot, garage) !== 'car')
+  const car = last(named.filter(({ isStats }) => isStats)) ?? (known ? garage : named[0] ?? garage)
+  return { ...car, carIds: union(carIds, car.carIds) }
 }
 
 /** Merges shots of any pages, oldest first, into one readout. `known` is the garage car that they should be of. */
-export const mergeReadouts = (readouts: Readout[], known?: { carId?: string, piValue?: number }): MergedReadout => {
+export const mergeReadouts = (readouts: Readout[], known?: KnownCar): MergedReadout => {
   const car = carInHand(readouts, known)
   const kinds = readouts.map((shot) => mismatchOf(identityOf(shot), car))
   const shots = readouts.filter((_, index) => kinds[index] !== 'car')

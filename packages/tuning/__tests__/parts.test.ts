@@ -1,0 +1,113 @@
+import { GEAR_KEYS, slidersOn } from '@ctc/contract'
+import { confirmSetup, mergeReadouts, noteText, parseCar, pinRange, setInGame, type SetupState, setupFromTyped, skipPart, tickPart, TUNE_STYLES, type TuneStyle, untickPart } from '../src'
+import { ALL_BUT_TIRES, changeOf, COUPE, gameCar, readout, setupOf, shoot, tune } from './game'
+
+const STOCK = setupOf(gameCar({}, { locked: ALL_BUT_TIRES }))
+const BUILT = setupOf(gameCar())
+
+const partsOf = (setup: SetupState, style: TuneStyle, kind = 'required') => tune(setup, style).parts.filter((part) => part.kind === kind).map(({ part }) => part)
+const notesOf = (setup: SetupState, style: TuneStyle) => tune(setup, style).notes.map((note) => noteText(note)).join('\n')
+
+describe('advice', () => {
+  test('a stock car needs the parts that open the style’s sliders', () => {
+    expect(partsOf(STOCK, 'balanced')).toEqual(['raceSprings', 'frontBar', 'rearBar', 'raceDiff', 'sportTransmission'])
+    expect(partsOf(STOCK, 'handling')).toEqual(expect.arrayContaining(['raceBrakes', 'frontAero', 'rearAero']))
+    expect(tune(STOCK, 'dragQuarter').parts.map(({ part }) => part).join()).not.toMatch(/Aero|Wing|Brakes/)
+  })
+
+  test.each(TUNE_STYLES)('%s has values for locked sliders, but no change and no note about them', (style) => {
+    const { values, changes, notes } = tune({ ...STOCK, car: { ...STOCK.car, game: 'fh5' } }, style)
+    expect(values).toMatchObject({ caster: expect.any(Number), springFront: expect.any(Number), gear6: expect.any(Number) })
+    expect(changes.filter(({ page }) => page !== 'tires')).toEqual([])
+    expect(notes.filter(({ topic }) => topic !== 'parts')).toEqual([])
+  })
+
+  test('never names a part that the shots show', () => {
+    expect(partsOf(BUILT, 'handling')).toEqual([])
+    expect(partsOf(BUILT, 'rally')).toEqual(['rallySprings'])
+    expect(partsOf(setupOf(gameCar({}, { springs: 'rally' })), 'rally')).toEqual([])
+    expect(partsOf(setupOf(gameCar({}, { springs: 'rally' })), 'balanced')).toEqual(['raceSprings'])
+    expect(partsOf(setupOf(gameCar({ drivetrain: 'AWD' })), 'rally', 'upgrade')).not.toContain('awdSwap')
+  })
+
+  test('a sport transmission and a sport differential are not enough for drag', () => {
+    const sport = setupOf(gameCar({}, { locked: [...GEAR_KEYS, 'diffRearDecel'] }))
+    expect(partsOf(sport, 'dragHalf')).toEqual(['raceTransmission', 'raceDiff'])
+    expect(partsOf(sport, 'balanced')).toEqual(['raceDiff'])
+  })
+
+  test('upgrades follow the car', () => {
+    expect(partsOf(setupOf(gameCar({ powerKw: 100, weightKg: 850, drivetrain: 'FWD' })), 'balanced', 'upgrade')).toEqual(['sportTires', 'widerFronts'])
+    expect(partsOf(setupOf(gameCar({ powerKw: 600 })), 'balanced', 'upgrade')).toEqual(['slicks', 'weightReduction', 'widerRears'])
+    expect(partsOf(setupOf(gameCar({}, { gears: 1, locked: ['gear1'] })), 'topSpeed')).toEqual([])
+  })
+
+  test('a FWD car gets its drift tune for the RWD swap', () => {
+    const hatch = setupOf(gameCar({ drivetrain: 'FWD' }))
+    expect(partsOf(hatch, 'drift')).toEqual(['rwdSwap', 'driftSprings'])
+    expect(tune(hatch, 'drift').changes.filter(({ page }) => page === 'diff')).toMatchObject([{ field: 'diffRearAccel', from: null, to: 100 }, { field: 'diffRearDecel' }])
+    expect(tickPart(hatch, 'rwdSwap').setup.car.drivetrain).toBe('RWD')
+    expect(tune(skipPart(hatch, 'rwdSwap').setup, 'drift').values).not.toHaveProperty('diffRearAccel')
+  })
+
+  test.each([
+    ['fh6', 680, 'Class A ends at 700, which leaves 20'], ['fh5', 680, 'Class B ends at 700, which leaves 20'], ['fh6', 905, 'Class R ends at 998'],
+    ['fh5', 905, 'Class S2 ends at 998'], ['fh6', 400, 'top of class D (400)'], ['fh6', 999, 'watch its class'],
+  ])('%s PI %d is told its class cap', (game, piValue, text) => {
+    expect(notesOf(setupFromTyped(parseCar({ ...COUPE, game, piValue, piClass: undefined })), 'balanced')).toContain(text)
+  })
+})
+
+describe('ticking a part', () => {
+  test('opens its sliders with no current value, and asks for new shots', () => {
+    const { setup, buildChanged } = tickPart(STOCK, 'raceSprings')
+    expect(buildChanged).toBe(true)
+    expect(changeOf(tune(setup, 'balanced').changes, 'camberFront')).toMatchObject({ from: null, to: -1.4 })
+    expect(tune(setup, 'balanced').parts[0]).toMatchObject({ part: 'raceSprings', state: 'installed', pages: ['stats', 'alignment', 'springs', 'damping'] })
+    expect(notesOf(setup, 'balanced')).toContain('Take new shots of: Stats, Alignment, Springs, Damping.')
+    expect(confirmSetup(mergeReadouts([shoot(gameCar(), 'stats'), shoot(gameCar(), 'springs')]), setup).setup.reshoot).toEqual(['alignment', 'damping'])
+  })
+
+  test('moves springs to the new kind’s range; until then the installed range holds', () => {
+    expect(tune(BUILT, 'rally').ranges.springFront).toEqual({ min: 319.8, max: 1598.8 })
+    expect(notesOf(BUILT, 'rally')).toContain('stay within the springs that are on the car')
+    expect(tune(tickPart(BUILT, 'rallySprings').setup, 'rally').ranges.springFront).toEqual({ min: 159.9, max: 799.4 })
+  })
+
+  test('retires pinned ranges and speed per ratio', () => {
+    const pinned = pinRange(BUILT, 'aeroFront', { min: 99, max: 166 }, 'lb')
+    expect(tickPart(pinned, 'weightReduction').setup).toMatchObject({ build: { pinned: {} }, reshoot: ['stats', 'gearing', 'springs'] })
+    expect(tickPart(pinned, 'weightReduction').setup.build).toEqual({ pinned: {}, sightings: {} })
+  })
+
+  test('replaces another of its slot', () => {
+    expect(tickPart(tickPart(STOCK, 'raceSprings').setup, 'rallySprings').setup.installed).toEqual(['rallySprings'])
+  })
+
+  test('by mistake loses nothing, in any order', () => {
+    const both = tickPart(tickPart(BUILT, 'rallySprings').setup, 'awdSwap').setup
+    expect(untickPart(both, 'rallySprings').setup).toEqual(tickPart(BUILT, 'awdSwap').setup)
+    expect(untickPart(untickPart(both, 'rallySprings').setup, 'awdSwap')).toEqual({ setup: BUILT, buildChanged: false })
+  })
+
+  test('and removing it later forgets what was set on it', () => {
+    const ticked = tickPart(STOCK, 'frontBar').setup
+    const { setup } = untickPart(setInGame(ticked, tune(ticked, 'balanced').changes), 'frontBar')
+    expect(setup.values).not.toHaveProperty('antirollFront')
+    expect(setup.values.tirePressureFront).toBe(30)
+    expect(partsOf(setup, 'balanced')).toContain('frontBar')
+  })
+
+  test('is overruled by a padlock in a new shot', () => {
+    const shot = readout('brakes', {}, { locked: slidersOn('brakes') })
+    expect(confirmSetup(mergeReadouts([shot]), tickPart(STOCK, 'raceBrakes').setup).setup.installed).toEqual([])
+  })
+})
+
+test('skipping a part drops its sliders from a page that was not shot, until it is taken back', () => {
+  const { setup } = skipPart(setupFromTyped(parseCar(COUPE)), 'rearAero')
+  const aeroOf = (each: SetupState) => tune(each, 'handling').changes.filter(({ page }) => page === 'aero').map(({ field }) => field)
+  expect(aeroOf(setup)).toEqual(['aeroFront'])
+  expect(tune(setup, 'handling').values.springRear).toBe(tune(setup, 'balanced').values.springRear)
+  expect(aeroOf(untickPart(setup, 'rearAero').setup)).toEqual(['aeroFront', 'aeroRear'])
+})

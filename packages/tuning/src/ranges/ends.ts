@@ -1,0 +1,18 @@
+import type { Range } from '@ctc/contract'
+import { mapRange, valueAt } from '../numbers'
+import type { Sighting } from '../types'
+
+/** What is known of a slider's ends. */
+export interface Ends {
+  /** `rule` is the weight rule with no knob to check it; `placed` is a usual span laid through one shot. */
+  source: 'certain' | 'rule' | 'placed' | 'unknown'
+  range?: Range
+  /** The part of the range that is surely on the slider. */
+  safe?: Range
+  /** A value under this may be off the slider, although the rest of the range is certain. */
+  sureFrom?: number
+}
+
+/** A range with the proportions of `shape` that puts the value under its knob. */
+export const scaledThrough = (shape: Range, { si, knob }: Sighting): Ends =>
+  ({ source: 'placed', range: mapRange(shape, (end) => end * si / valueAt(shape, knob)) })
