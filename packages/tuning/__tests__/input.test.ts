@@ -69,6 +69,11 @@ describe('a typed car', () => {
       .toMatchObject({ values: { ...values, tirePressureRear: 2.1 }, units: { springRate: 'kgf/mm', pressure: 'bar', downforce: 'kgf' } })
   })
 
+  test('takes keys in any case', () => {
+    expect(setupFor({ POWERKW: 248, weight_kg: 1549, FrontWeightPct: 50, Drivetrain: 'rwd', Game: 'FH5', Values: { SpringFront: 100 }, UNITS: { springfront: 'kgf/mm' } }))
+      .toMatchObject({ car: { powerKw: 248, weightKg: 1549, game: 'fh5' }, values: { springFront: 100 }, units: { springRate: 'kgf/mm' } })
+  })
+
   test('wins over photos, which give the rest', () => {
     expect(setupFromTyped(parseCar({ powerKw: 410, values: { caster: 6.5 } }), shootAll(gameCar())))
       .toMatchObject({ car: { powerKw: 410, weightKg: 1400 }, values: { caster: 6.5, camberFront: -2 } })
@@ -78,7 +83,9 @@ describe('a typed car', () => {
     [{ ...COUPE, weightKg: undefined }, 'weightKg', 'Weight (weightKg) is missing.'],
     [{ ...COUPE, frontWeightPct: 140 }, 'frontWeightPct', 'Front weight (frontWeightPct) must be from 20 to 80%.'],
     [{ ...COUPE, values: { camberFront: -9 } }, 'camberFront', 'Front camber (camberFront) must be from -5 to 5°.'],
-    [{ ...COUPE, values: { 'nitro\n': 1 } }, 'nitro\n', '"nitro\\n" is not a setting of the game.'],
+    [{ ...COUPE, values: { 'nitro\n': 1 } }, 'nitro\n', expect.stringContaining('"nitro\\n" is unknown here')],
+    [{ ...COUPE, springFront: 500 }, 'springFront', expect.stringContaining('Sliders go under "values"')],
+    [{ ...COUPE, value: { caster: 6 } }, 'value', expect.stringContaining('"value" is unknown here')],
     [{ ...COUPE, units: { springFront: 'psi' } }, 'units.springFront', '"units.springFront" must be one of: lb/in, kgf/mm, N/mm.'],
     [{ ...COUPE, values: [1] }, 'values', '"values" must be a JSON object.'],
     [null, 'car', '"car" must be a JSON object.'],
@@ -97,7 +104,7 @@ describe('a style', () => {
     ['dragCustom', 0, 'Strip length (stripM) must be from 50 to 5000 m.'],
     ['dragCustom', undefined, 'Strip length (stripM) is missing.'],
     ['rally', 800, 'Strip length (stripM) is only for the dragCustom style.'],
-    ['fast', undefined, 'Style (style) must be one of: dragQuarter, '],
+    ['fast', undefined, 'The style must be one of: dragQuarter, '],
   ])('%s with a strip of %j is refused', (style, strip, message) => {
     expect(() => parseStyle(style, strip)).toThrow(message)
   })

@@ -87,7 +87,7 @@ describe('ticking a part', () => {
   test('by mistake loses nothing, in any order', () => {
     const both = tickPart(tickPart(BUILT, 'rallySprings').setup, 'awdSwap').setup
     expect(untickPart(both, 'rallySprings').setup).toEqual(tickPart(BUILT, 'awdSwap').setup)
-    expect(untickPart(untickPart(both, 'rallySprings').setup, 'awdSwap')).toEqual({ setup: BUILT, buildChanged: false })
+    expect(untickPart(untickPart(both, 'rallySprings').setup, 'awdSwap')).toEqual({ setup: BUILT, buildChanged: true })
   })
 
   test('and removing it later forgets what was set on it', () => {

@@ -4,7 +4,7 @@ import { TUNE_STYLES, type TuneStyle } from '../styles/names'
 import type { CarFigures, Units } from '../types'
 import { demand, InputError } from './error'
 import { figureSchemas, type MeasureKey, measureSchema, quantityOf, stripSchema } from './fields'
-import { typedChoice } from './schemas'
+import { typedChoice, typedObject } from './schemas'
 
 /** A car as typed into a file. What is left out can come from photos. */
 export interface TypedCar {
@@ -15,12 +15,12 @@ export interface TypedCar {
 
 const MEASURE_KEYS: MeasureKey[] = [...SLIDER_KEYS, 'topSpeed', 'topGearSpeed']
 
-/** A null, as a tune prints for what it does not know, is the same as leaving the field out. */
-const withoutNulls = (raw: unknown): unknown =>
-  typeof raw === 'object' && raw !== null && !Array.isArray(raw) ? Object.fromEntries(Object.entries(raw).filter(([, value]) => value !== null)) : raw
+/** Other keys, such as a label, are harmless. These would be settings that the tune silently went without. */
+const MISPLACED = new RegExp(`^(value|unit|game)|^(${MEASURE_KEYS.join('|')})$`, 'i')
 
-const byMeasure = z.preprocess(withoutNulls, z.strictObject(Object.fromEntries(MEASURE_KEYS.map((field) => [field, z.unknown().optional()]))))
-const carSchema = z.preprocess(withoutNulls, z.object({ ...figureSchemas('metric'), values: byMeasure, units: byMeasure }).partial())
+const BY_MEASURE = Object.fromEntries(MEASURE_KEYS.map((field) => [field, z.unknown().optional()]))
+const byMeasure = typedObject(BY_MEASURE, () => true)
+const carSchema = typedObject(z.object({ ...figureSchemas('metric'), values: byMeasure, units: byMeasure }).partial().shape, (key) => MISPLACED.test(key))
 const styleSchema = typedChoice(TUNE_STYLES)
 
 const typedUnit = (field: MeasureKey, raw: unknown) => {

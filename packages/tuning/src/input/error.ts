@@ -9,15 +9,23 @@ const labelOf = (field: string, t: Translate): string | undefined => {
   return isTextKey(key) ? t(key) : undefined
 }
 
-/** Typed input that cannot be right. The English message names the field both as a player and as a `--car` file knows it. */
+/** A field both as a player and as a typed car's file knows it. */
+const fullName = (field: string): string => {
+  const label = labelOf(field, english)
+  if (!label) {
+    return JSON.stringify(field.slice(0, QUOTED_LENGTH))
+  }
+  return label.toLowerCase() === field ? `The ${field}` : `${label} (${field})`
+}
+
+/** Typed input that cannot be right, with an English message that names the field. */
 export class InputError extends Error {
   readonly field: string
   readonly key: TextKey
   readonly params: TextParams
 
   constructor(field: string, key: TextKey, params: TextParams = {}) {
-    const label = labelOf(field, english)
-    super(english(key, { ...params, field: label ? `${label} (${field})` : JSON.stringify(field.slice(0, QUOTED_LENGTH)) }))
+    super(english(key, { ...params, field: fullName(field) }))
     this.field = field
     this.key = key
     this.params = params

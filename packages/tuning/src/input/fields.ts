@@ -27,8 +27,15 @@ const FIGURE_UNITS = {
 /** The unit in which power or weight is typed and shown, with its size in kW or kg. */
 export const figureUnit = (field: keyof typeof FIGURE_UNITS, unitSystem: UnitSystem): { label: string, size: number } => FIGURE_UNITS[field][unitSystem]
 
-/** What a measure's unit measures, if it has one. */
-export const quantityOf = (field: MeasureKey): Quantity | undefined => isSliderKey(field) ? SLIDERS[field].quantity : 'speed'
+const isSpeedKey = (field: string) => field === 'topSpeed' || field === 'topGearSpeed'
+
+/** What a field measures, where the game's settings choose its unit. */
+export const quantityOf = (field: FieldKey): Quantity | undefined => {
+  if (isSliderKey(field)) {
+    return SLIDERS[field].quantity
+  }
+  return isSpeedKey(field) ? 'speed' : undefined
+}
 
 const figureSchema = (field: keyof typeof FIGURE_UNITS, unitSystem: UnitSystem) => {
   const { label, size } = figureUnit(field, unitSystem)
@@ -62,7 +69,7 @@ export const measureSchema = (field: MeasureKey, unit: Unit | undefined) => {
 type FieldValue<Key> = Key extends FieldKey ? NonNullable<Fields[Key]>['value'] : number
 
 const schemaOf = (field: FieldKey | 'stripM', unit: Unit | undefined, unitSystem: UnitSystem): z.ZodType => {
-  if (isSliderKey(field) || field === 'topSpeed' || field === 'topGearSpeed') {
+  if (isSliderKey(field) || isSpeedKey(field)) {
     const quantity = quantityOf(field)
     return measureSchema(field, unit ?? (quantity && DEFAULT_UNITS[unitSystem][quantity]))
   }

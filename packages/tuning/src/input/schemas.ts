@@ -64,3 +64,17 @@ export const typedChoice = <T extends string>(choices: readonly T[]) => z.unknow
 
 /** Text that is not blank. */
 export const typedText = z.unknown().transform((raw, context) => typeof raw === 'string' && !isBlank(raw) ? raw.trim() : refuse(context, 'INPUT_MISSING'))
+
+/**
+ * An object whose keys are matched as choices are. A null, which a tune prints for what it does not know, is the same as no key.
+ * An unknown key is dropped, unless it `isRefused`.
+ */
+export const typedObject = <Shape extends z.ZodRawShape>(shape: Shape, isRefused: (key: string) => boolean) => {
+  const keys = new Map(Object.keys(shape).map((key) => [fold(key), key]))
+  const respell = (raw: unknown): unknown => typeof raw === 'object' && raw !== null && !Array.isArray(raw)
+    ? Object.fromEntries(Object.entries(raw)
+        .filter(([key, value]) => value !== null && (keys.has(fold(key)) || isRefused(key)))
+        .map(([key, value]) => [keys.get(fold(key)) ?? key, value]))
+    : raw
+  return z.preprocess(respell, z.strictObject(shape))
+}

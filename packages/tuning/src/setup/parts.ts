@@ -38,7 +38,7 @@ export const untickPart = (setup: SetupState, key: PartKey): SetupUpdate => {
   }
   const stillTicked = installed.filter((other) => !before.installed.includes(other))
   const replayed = stillTicked.reduce((each, other) => tickPart(each, other).setup, before)
-  return { setup: { ...replayed, skipped }, buildChanged: stillTicked.length > 0 }
+  return { setup: { ...replayed, skipped }, buildChanged: true }
 }
 
 /** The player will do without the part, so the tune leaves its sliders alone. */

@@ -22,7 +22,7 @@ export const ADVICE_TEXT = {
   INPUT_OUT_OF_RANGE: '%{field} must be from %{min} to %{max}.',
   INPUT_NOT_A_CHOICE: '%{field} must be one of: %{choices}.',
   INPUT_NOT_AN_OBJECT: '%{field} must be a JSON object.',
-  INPUT_UNKNOWN_FIELD: '%{field} is not a setting of the game.',
+  INPUT_UNKNOWN_FIELD: '%{field} is unknown here. Sliders go under "values" and "units", with names such as springFront.',
   INPUT_STRIP_UNUSED: '%{field} is only for the dragCustom style.',
   INPUT_ENDS_REVERSED: '%{field}: the left end must be lower than the right end.',
   INPUT_ENDS_EXCLUDE: '%{field} is now %{value}, which is not between those ends.',
