@@ -9,6 +9,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import Toasts from '@/components/ui/Toasts'
 import { FONT_FILES, paperTheme } from '@/config/paper.config'
 import { PreferencesProvider } from '@/context/PreferencesContext'
+import { TelemetryProvider } from '@/context/TelemetryContext'
+import { ShotQueueProvider } from '@/context/ShotQueueContext'
 import { UnlockProvider } from '@/context/UnlockContext'
 import RootStack from '@/navigation/RootStack'
 
@@ -31,7 +33,11 @@ const App = () => {
           <StatusBar style="light" />
           <PreferencesProvider>
             <UnlockProvider>
-              <RootStack />
+              <TelemetryProvider>
+                <ShotQueueProvider>
+                  <RootStack />
+                </ShotQueueProvider>
+              </TelemetryProvider>
             </UnlockProvider>
           </PreferencesProvider>
         </PaperProvider>

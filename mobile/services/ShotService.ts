@@ -19,35 +19,35 @@ const unopenable = (): never => {
   throw new ReadFailure(t('READ_BAD_FILE'))
 }
 
-const storeFile = async ({ id, origin, sourceUri, localUri }: Shot) => {
-  if (!sourceUri) {
+const storeFile = async (id: string) => {
+  const shot = await find(id)
+  if (!shot?.sourceUri) {
     return
   }
-  if (await find(id)) {
-    await PhotoFileService.keep(await ImageService.reencode(sourceUri).catch(unopenable), localUri)
-    await change(id, { sourceUri: null })
-  }
-  if (origin !== 'sample') {
-    PhotoFileService.dropOriginal(sourceUri)
+  await PhotoFileService.keep(await ImageService.reencode(shot.sourceUri).catch(unopenable), shot.localUri)
+  await change(id, { sourceUri: null })
+  if (shot.origin !== 'sample') {
+    PhotoFileService.dropOriginal(shot.sourceUri)
   }
 }
 
-const send = async ({ id, localUri, hint }: Shot) => {
-  if (!await find(id)) {
-    // Removed while it waited, perhaps before its file was written.
+const send = async (id: string) => {
+  const shot = await find(id)
+  if (!shot) {
+    // Removed while it waited, perhaps just before its file was written.
     return PhotoService.removeOrphanFiles()
   }
-  const readout = await reader.readPage(await PhotoFileService.asFormPart(localUri).catch(unopenable), hint)
+  const readout = await reader.readPage(await PhotoFileService.asFormPart(shot.localUri).catch(unopenable), shot.hint)
   await change(id, { readout, readAt: new Date() })
 }
 
 /** Gives a function that stores a shot's photo, has it read and stores the readout. Shots take turns in the order given. */
-export const createShotQueue = (): ((shot: Shot) => Promise<void>) => {
+export const createShotQueue = (): ((shotId: string) => Promise<void>) => {
   // A decoded photo takes some 50 MB.
   const inTurnToEncode = pLimit(1)
   const inTurnToSend = pLimit(UPLOADS_AT_ONCE)
-  return async (shot) => {
-    await inTurnToEncode(storeFile, shot)
-    await inTurnToSend(send, shot)
+  return async (shotId) => {
+    await inTurnToEncode(storeFile, shotId)
+    await inTurnToSend(send, shotId)
   }
 }

@@ -1,0 +1,74 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import ActionButton from '@/components/ui/ActionButton'
+import { colors, sizes, space } from '@/config/theme.config'
+import { useCameraAccess } from '@/hooks/useCameraAccess'
+import type { Capture } from '@/hooks/useCapture'
+import type { OpenDraft } from '@/hooks/useDraft'
+import { useShutter } from '@/hooks/useShutter'
+import { t } from '@/lang/i18n'
+import * as PhotoService from '@/services/PhotoService'
+import AimHint from './AimHint'
+import NoCamera from './NoCamera'
+import PageStrip from './PageStrip'
+import ShutterBar from './ShutterBar'
+import StageOverlay from './StageOverlay'
+import Viewfinder from './Viewfinder'
+
+const PAGES_PER_ROW = { upright: 5, sideways: 10 }
+const RAIL_WIDTH = 236
+
+interface CaptureDeskProps {
+  draft: OpenDraft
+  capture: Capture
+  onReview: () => void
+}
+
+/** The pages, the picture and the shutter, which is under the thumb whichever way the phone is held. */
+const CaptureDesk = ({ draft, capture, onReview }: CaptureDeskProps) => {
+  const { width, height } = useWindowDimensions()
+  const access = useCameraAccess()
+  const shutter = useShutter(capture.addPicture)
+  const sideways = width > height
+  const obstacle = access.state === 'granted' ? shutter.state === 'broken' && 'broken' : access.state !== 'checking' && access.state
+
+  const ways = PhotoService.holdsWork(draft)
+    ? <ActionButton small={sideways} kind={capture.aim ? 'outline' : 'primary'} label={t('CAPTURE_REVIEW')} onPress={onReview} style={styles.way} />
+    : (
+        <>
+          {!draft.owned && <ActionButton small kind="text" label={t('TRY_SAMPLES')} onPress={capture.addSamples} style={styles.way} />}
+          <ActionButton small kind="text" label={t('TYPE_IT_IN')} onPress={onReview} style={styles.way} />
+        </>
+      )
+
+  return (
+    <View style={styles.fill}>
+      <PageStrip pages={capture.pages} aim={capture.aim} perRow={PAGES_PER_ROW[sideways ? 'sideways' : 'upright']} onSelect={capture.choose} />
+      <View style={[styles.fill, sideways && styles.sideBySide]}>
+        <View style={styles.fill}>
+          <AimHint page={capture.aim} again={capture.retaking} />
+          <View style={styles.fill}>
+            {obstacle && <NoCamera cause={obstacle} onRetry={obstacle === 'broken' ? shutter.restart : access.ask} />}
+            {!obstacle && access.state === 'granted' && <Viewfinder cameraProps={shutter.cameraProps} />}
+            <StageOverlay capture={capture} shots={draft.shots} onType={onReview} />
+          </View>
+        </View>
+        <View style={[styles.controls, sideways && styles.rail]}>
+          <ShutterBar onShoot={obstacle ? undefined : shutter.shoot} starting={shutter.state === 'starting'} onPick={capture.pick} onSkip={capture.skip} />
+          <View style={styles.ways}>{ways}</View>
+        </View>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  controls: { justifyContent: 'center', gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm, backgroundColor: colors.card },
+  rail: { width: RAIL_WIDTH },
+  // As tall as the Review button, so the shutter does not move after the first shot.
+  ways: { minHeight: sizes.button, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
+  way: { flexGrow: 1 },
+})
+
+export default CaptureDesk

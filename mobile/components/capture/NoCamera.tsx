@@ -1,0 +1,38 @@
+import { Platform, ScrollView, StyleSheet } from 'react-native'
+import * as Linking from 'expo-linking'
+import ActionButton from '@/components/ui/ActionButton'
+import AppText from '@/components/ui/AppText'
+import { colors, sizes, space } from '@/config/theme.config'
+import { t } from '@/lang/i18n'
+
+const REMEDIES = {
+  askable: { message: 'CAMERA_NOT_ASKED', action: 'CAMERA_ALLOW' },
+  blocked: { message: 'CAMERA_BLOCKED', action: 'CAMERA_OPEN_SETTINGS' },
+  broken: { message: 'CAMERA_BROKEN', action: 'TRY_AGAIN' },
+} as const
+
+interface NoCameraProps {
+  cause: keyof typeof REMEDIES
+  onRetry: () => unknown
+}
+
+/** Takes the picture's place, and says how to get the camera back. */
+const NoCamera = ({ cause, onRetry }: NoCameraProps) => {
+  const { message, action } = REMEDIES[cause]
+  // A page cannot open the browser's settings.
+  const noLink = cause === 'blocked' && Platform.OS === 'web'
+
+  return (
+    <ScrollView contentContainerStyle={styles.frame}>
+      <AppText variant="heading" centered>{t('CAMERA_OFF')}</AppText>
+      <AppText color={colors.muted} centered>{t(noLink ? 'CAMERA_BLOCKED_IN_BROWSER' : message)}</AppText>
+      {!noLink && <ActionButton small kind="outline" label={t(action)} onPress={cause === 'blocked' ? Linking.openSettings : onRetry} />}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 1, alignSelf: 'center', alignItems: 'center', justifyContent: 'center', maxWidth: sizes.content, gap: space.sm, padding: space.lg },
+})
+
+export default NoCamera

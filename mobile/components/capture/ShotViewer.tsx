@@ -1,0 +1,27 @@
+import ActionButton from '@/components/ui/ActionButton'
+import type { Shot } from '@/database/tables/drafts'
+import { t } from '@/lang/i18n'
+import * as PhotoService from '@/services/PhotoService'
+import { trySaving } from '@/utils/toasts'
+import PhotoViewer from './PhotoViewer'
+
+interface ShotViewerProps {
+  shot: Shot
+  onClose: () => void
+}
+
+/** A shot, with the way to take it out of the capture. */
+const ShotViewer = ({ shot, onClose }: ShotViewerProps) => {
+  const remove = () => {
+    onClose()
+    return trySaving(() => PhotoService.removeShot(shot))
+  }
+
+  return (
+    <PhotoViewer shot={shot} onClose={onClose}>
+      <ActionButton small kind="outline" icon="delete-outline" label={t('SHOT_REMOVE')} onPress={remove} />
+    </PhotoViewer>
+  )
+}
+
+export default ShotViewer

@@ -1,0 +1,48 @@
+import { useState } from 'react'
+import { Platform, StyleSheet, View } from 'react-native'
+import { useIsFocused } from '@react-navigation/native'
+import { CameraView } from 'expo-camera'
+import Svg, { Path } from 'react-native-svg'
+import { colors, space } from '@/config/theme.config'
+import type { Shutter } from '@/hooks/useShutter'
+import ZoomButtons from './ZoomButtons'
+
+/** Shares of the lens's range, which come to about 1×, 2×, 2.5× and 4×: enough for a TV across the room. */
+const ZOOM_LEVELS = [0, 0.15, 0.22, 0.3]
+
+/** The four corners of a 16:9 screen. */
+const GUIDE = 'M1 13V1h12M147 1h12v12M159 77v12h-12M13 89H1V77'
+
+interface ViewfinderProps {
+  cameraProps: Shutter['cameraProps']
+}
+
+const Viewfinder = ({ cameraProps }: ViewfinderProps) => {
+  const [level, setLevel] = useState(0)
+  // Only one screen may hold the camera, and it drains the battery behind another.
+  const focused = useIsFocused()
+
+  return (
+    <View style={styles.frame}>
+      {focused && <CameraView {...cameraProps} zoom={ZOOM_LEVELS[level]} responsiveOrientationWhenOrientationLocked style={StyleSheet.absoluteFill} />}
+      <View style={styles.guide} aria-hidden>
+        <Svg width="100%" height="100%" viewBox="0 0 160 90">
+          <Path d={GUIDE} fill="none" stroke={colors.onColor} strokeLinecap="round" strokeLinejoin="round" />
+        </Svg>
+      </View>
+      {Platform.OS !== 'web' && (
+        <View style={styles.zoom}>
+          <ZoomButtons onIn={() => setLevel(Math.min(level + 1, ZOOM_LEVELS.length - 1))} onOut={() => setLevel(Math.max(level - 1, 0))} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
+  guide: { position: 'absolute', inset: space.md, pointerEvents: 'none' },
+  zoom: { position: 'absolute', right: space.sm, bottom: space.sm },
+})
+
+export default Viewfinder

@@ -1,0 +1,57 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { fieldLabel } from '@ctc/tuning'
+import PhotoViewer from '@/components/capture/PhotoViewer'
+import ActionButton from '@/components/ui/ActionButton'
+import AppText from '@/components/ui/AppText'
+import Row from '@/components/ui/Row'
+import { colors, radius, space } from '@/config/theme.config'
+import { t } from '@/lang/i18n'
+import { printedOf } from '@/utils/fieldText'
+import { isUnanswered } from '@/utils/reviewSheet'
+import FieldEditor, { type FieldEditorProps } from './FieldEditor'
+
+/** A missing or doubtful field, highlighted until it is answered, with its photo one tap away. */
+const CheckRow = (editor: FieldEditorProps) => {
+  const [viewing, setViewing] = useState(false)
+  const { row, editing } = editor
+  const field = fieldLabel(row.field, t)
+  const shot = row.field === 'game' ? undefined : row.shot
+
+  const accept = () => {
+    setViewing(false)
+    editing.type(row, row.text)
+  }
+  const acceptButton = row.state === 'doubtful' && (
+    <ActionButton small icon="check" label={t('ACCEPT')} spokenLabel={t('ACCEPT_NAMED', { field })} onPress={accept} style={styles.button} />
+  )
+
+  return (
+    <View testID={`check-${row.field}`} style={[styles.frame, isUnanswered(row) && styles.unanswered]}>
+      <FieldEditor {...editor} />
+      {(shot ?? acceptButton) && (
+        <Row wrap>
+          {shot && (
+            <ActionButton small kind="outline" icon="image" label={t('SEE_PHOTO')} spokenLabel={t('SEE_PHOTO_NAMED', { field })} onPress={() => setViewing(true)} style={styles.button} />
+          )}
+          {acceptButton}
+        </Row>
+      )}
+      {viewing && shot && (
+        <PhotoViewer shot={shot} onClose={() => setViewing(false)}>
+          <AppText variant="heading" style={styles.caption}>{row.text ? t('FIELD_IS', { field, value: printedOf(row) }) : t('FIELD_FIND', { field })}</AppText>
+          {acceptButton}
+        </PhotoViewer>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: space.sm, padding: space.sm, borderWidth: 1, borderColor: colors.border, borderRadius: radius.card },
+  unanswered: { borderColor: colors.amber, backgroundColor: colors.cautionTint },
+  button: { flexGrow: 1 },
+  caption: { flexGrow: 1, flexShrink: 1 },
+})
+
+export default CheckRow

@@ -1,0 +1,65 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { fieldLabel } from '@ctc/tuning'
+import NumberField from '@/components/NumberField'
+import AppText from '@/components/ui/AppText'
+import Row from '@/components/ui/Row'
+import { colors, space } from '@/config/theme.config'
+import type { SheetEditing } from '@/hooks/useReviewSheet'
+import { t } from '@/lang/i18n'
+import { choicesOf, isConverted, isSigned, suffixOf } from '@/utils/fieldText'
+import type { SheetRow } from '@/utils/reviewSheet'
+import Chips from './Chips'
+import RowBadge from './RowBadge'
+import UnitChips from './UnitChips'
+
+export interface FieldEditorProps {
+  row: SheetRow
+  editing: SheetEditing
+  /** Once a save has been refused, every error shows at once. */
+  strict: boolean
+  autoFocus?: boolean
+}
+
+const FieldEditor = ({ row, editing, strict, autoFocus }: FieldEditorProps) => {
+  // Half of a number is often an impossible one, so an error waits until the player has left the field.
+  const [typing, setTyping] = useState(false)
+  const { field, text, unit } = row
+  const label = fieldLabel(field, t)
+  const error = strict || (text !== '' && !typing) ? row.error : undefined
+  const choices = choicesOf(field)
+
+  if (choices) {
+    return (
+      <View style={styles.choice}>
+        <Row spread>
+          <AppText variant="label">{label}</AppText>
+          <RowBadge row={row} />
+        </Row>
+        <Chips subject={label} options={choices} selected={text} onSelect={(value) => editing.type(row, value)} />
+        {error && <AppText variant="caption" role="alert" color={colors.error}>{error}</AppText>}
+      </View>
+    )
+  }
+
+  return (
+    <NumberField
+      label={label}
+      value={text}
+      error={error}
+      badge={<RowBadge row={row} />}
+      autoFocus={autoFocus}
+      signed={isSigned(field)}
+      {...unit || isConverted(field) ? { accessory: <UnitChips row={row} editing={editing} /> } : { unit: suffixOf(field, row) }}
+      onFocus={() => setTyping(true)}
+      onBlur={() => setTyping(false)}
+      onChangeText={(typed) => editing.type(row, typed)}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  choice: { gap: space.xs },
+})
+
+export default FieldEditor

@@ -1,0 +1,62 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { FieldKey, PageType } from '@ctc/contract'
+import Thumbnail from '@/components/capture/Thumbnail'
+import ActionButton from '@/components/ui/ActionButton'
+import AppText from '@/components/ui/AppText'
+import Panel from '@/components/ui/Panel'
+import Row from '@/components/ui/Row'
+import { sizes, space } from '@/config/theme.config'
+import type { Shot } from '@/database/tables/drafts'
+import { t } from '@/lang/i18n'
+import { pageName } from '@/utils/pageText'
+import type { SheetRow } from '@/utils/reviewSheet'
+import FieldEditor, { type FieldEditorProps } from './FieldEditor'
+import ReadRow from './ReadRow'
+
+interface PagePanelProps extends Omit<FieldEditorProps, 'row'> {
+  page: PageType
+  rows: SheetRow[]
+  shots: Shot[]
+}
+
+/** One page's photos and fields. Fields that no shot gave stay folded away until the player wants to type them. */
+const PagePanel = ({ page, rows, shots, ...editor }: PagePanelProps) => {
+  const [unfolded, setUnfolded] = useState(() => rows.some(({ state, confidence }) => state === 'entered' && confidence === undefined))
+  const [opened, setOpened] = useState<FieldKey[]>([])
+  const isFolded = ({ field, state, confidence }: SheetRow) => state === 'blank' && confidence === undefined && !unfolded && !opened.includes(field)
+  const isOneLine = ({ field, state }: SheetRow) => (state === 'trusted' || state === 'locked') && !opened.includes(field)
+  const shown = rows.filter((row) => !isFolded(row))
+  const name = pageName(page)
+
+  return (
+    <Panel style={styles.panel}>
+      <Row wrap style={styles.head}>
+        <AppText variant="heading" role="heading" style={styles.name}>{name}</AppText>
+        {shown.length < rows.length && (
+          <ActionButton
+            small
+            kind="text"
+            label={t(shown.length > 0 ? 'PAGE_TYPE_MORE' : 'PAGE_TYPE_IN')}
+            spokenLabel={t('PAGE_TYPE_IN_NAMED', { page: name })}
+            onPress={() => setUnfolded(true)}
+          />
+        )}
+        {shots.map((shot) => <Thumbnail key={shot.id} shot={shot} />)}
+      </Row>
+      {unfolded && page === 'gearing' && <AppText variant="caption">{t('GEARS_HELP')}</AppText>}
+      {shown.map((row) => isOneLine(row)
+        ? <ReadRow key={row.field} row={row} onEdit={() => setOpened([...opened, row.field])} />
+        : <View key={row.field} style={styles.editor}><FieldEditor row={row} autoFocus={opened.includes(row.field)} {...editor} /></View>)}
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 0, paddingVertical: 0 },
+  head: { minHeight: sizes.topBar, paddingVertical: space.xs },
+  name: { flexGrow: 1 },
+  editor: { paddingTop: space.xs, paddingBottom: space.md },
+})
+
+export default PagePanel

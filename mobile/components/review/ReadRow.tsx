@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native'
+import { fieldLabel } from '@ctc/tuning'
+import AppText from '@/components/ui/AppText'
+import Icon from '@/components/ui/Icon'
+import Tappable from '@/components/ui/Tappable'
+import { colors, space } from '@/config/theme.config'
+import { t } from '@/lang/i18n'
+import { percentOf, printedOf } from '@/utils/fieldText'
+import type { SheetRow } from '@/utils/reviewSheet'
+import RowBadge from './RowBadge'
+
+interface ReadRowProps {
+  row: SheetRow
+  onEdit: () => void
+}
+
+/** A field that needs no look, on one line. */
+const ReadRow = ({ row, onEdit }: ReadRowProps) => {
+  const field = fieldLabel(row.field, t)
+  const locked = row.state === 'locked'
+  const label = locked ? t('EDIT_LOCKED', { field }) : t('EDIT_READ', { field, value: printedOf(row), percent: percentOf(row.confidence ?? 0) })
+
+  return (
+    <Tappable label={label} onPress={onEdit} style={styles.row}>
+      <AppText style={styles.name}>{field}</AppText>
+      {!locked && <AppText variant="heading">{printedOf(row)}</AppText>}
+      <RowBadge row={row} />
+      <Icon name="edit" size={16} />
+    </Tappable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  name: { flex: 1 },
+})
+
+export default ReadRow

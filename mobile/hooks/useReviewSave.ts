@@ -1,0 +1,62 @@
+import { useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
+import { usePreferences } from '@/context/PreferencesContext'
+import type { GarageCar } from '@/database/tables/cars'
+import { t } from '@/lang/i18n'
+import type { Routes } from '@/navigation/routes'
+import type { Identity } from '@/services/GarageService'
+import * as ReviewService from '@/services/ReviewService'
+import type { ReviewSheet, SheetRow } from '@/utils/reviewSheet'
+import { complain, trySaving } from '@/utils/toasts'
+import type { OpenDraft } from './useDraft'
+
+/** What the player is asked between pressing Save and the save. */
+export type SaveQuestion
+  = | { kind: 'unchecked', rows: SheetRow[], answer: () => Promise<unknown> }
+    | { kind: 'build', builds: GarageCar[], answer: (carId: string | undefined) => Promise<unknown> }
+
+/** Saves a reviewed capture and opens the car's plan. A clean one takes one press. */
+export const useReviewSave = (draft: OpenDraft, { readout, toCheck, others }: ReviewSheet, identity: Identity | undefined) => {
+  const navigation = useNavigation<NativeStackNavigationProp<Routes>>()
+  const { unitSystem } = usePreferences()
+  const [refused, setRefused] = useState(false)
+  const [question, setQuestion] = useState<SaveQuestion>()
+  const [saved, setSaved] = useState(false)
+  const ownedId = draft.owned?.car.id
+
+  const store = (car: Identity, intoId: string | undefined) => trySaving(async () => {
+    setQuestion(undefined)
+    const carId = await ReviewService.saveCapture(ownedId, { carId: intoId, identity: car, readout, unitSystem }, draft.usable)
+    setSaved(true)
+    if (ownedId) {
+      navigation.popTo('CarPlan', { carId })
+    } else {
+      navigation.reset({ index: 1, routes: [{ name: 'Garage' }, { name: 'CarPlan', params: { carId } }] })
+    }
+  })
+
+  const askWhichBuild = (car: Identity) => trySaving(async () => {
+    const builds = ownedId ? [] : await ReviewService.findBuilds(car)
+    return builds.length > 0 ? setQuestion({ kind: 'build', builds, answer: (carId) => store(car, carId) }) : store(car, ownedId)
+  })
+
+  const refuse = (reason: string) => {
+    setRefused(true)
+    complain(reason)
+  }
+
+  const save = () => {
+    const error = [...toCheck, ...others].find((row) => row.error)?.error
+    if (!identity || error) {
+      return refuse(error ?? t('CAR_NEEDED'))
+    }
+    if (readout.pages.length === 0) {
+      return refuse(t('NOTHING_TO_SAVE'))
+    }
+    const rows = toCheck.filter(({ state }) => state === 'doubtful')
+    return rows.length > 0 ? setQuestion({ kind: 'unchecked', rows, answer: () => askWhichBuild(identity) }) : askWhichBuild(identity)
+  }
+
+  return { save, refused, saved, question, cancel: () => setQuestion(undefined) }
+}

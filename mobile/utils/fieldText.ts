@@ -1,0 +1,68 @@
+import { DRIVETRAINS, type FieldKey, GAMES, isSliderKey, PI_CLASSES, scaleOf, SLIDERS, type Unit, type UnitSystem } from '@ctc/contract'
+import { figureUnit } from '@ctc/tuning'
+import { t } from '@/lang/i18n'
+
+export interface Option<Value extends string = string> {
+  value: Value
+  label: string
+}
+
+/** The units in which a field is shown and typed. */
+export interface FieldUnits {
+  unit?: Unit
+  unitSystem: UnitSystem
+}
+
+const GAME_NAMES = { fh5: 'GAME_FH5', fh6: 'GAME_FH6' } as const
+
+/** Options that are their own labels. */
+export const plainOptions = <Value extends string>(values: readonly Value[]): Option<Value>[] => values.map((value) => ({ value, label: value }))
+
+/** What a field can be, if it is chosen rather than typed. */
+export const choicesOf = (field: FieldKey): Option[] | undefined => {
+  const choices: Partial<Record<FieldKey, Option[]>> = {
+    drivetrain: plainOptions(DRIVETRAINS),
+    piClass: plainOptions(PI_CLASSES),
+    game: GAMES.map((value) => ({ value, label: t(GAME_NAMES[value]) })),
+  }
+  return choices[field]
+}
+
+/** Power and weight are stored in kW and kg, and shown in a unit system's units. */
+export const isConverted = (field: FieldKey): field is 'powerKw' | 'weightKg' => field === 'powerKw' || field === 'weightKg'
+
+/** Whether a field can be below zero. */
+export const isSigned = (field: FieldKey): boolean => isSliderKey(field) && (SLIDERS[field].scale?.range?.min ?? 0) < 0
+
+/** A value as the player would type it: the digits that the game prints. */
+export const textOf = (field: FieldKey, value: string | number, { unit, unitSystem }: FieldUnits): string => {
+  if (typeof value === 'string') {
+    return value
+  }
+  if (isConverted(field)) {
+    return (value / figureUnit(field, unitSystem).size).toFixed(0)
+  }
+  return isSliderKey(field) ? value.toFixed(scaleOf(field, unit).decimals) : String(value)
+}
+
+/** The unit or symbol that follows a field's digits. */
+export const suffixOf = (field: FieldKey, { unit, unitSystem }: FieldUnits): string | undefined => {
+  if (isConverted(field)) {
+    return figureUnit(field, unitSystem).label
+  }
+  if (field === 'frontWeightPct') {
+    return '%'
+  }
+  return unit ?? (isSliderKey(field) ? SLIDERS[field].symbol : undefined)
+}
+
+/** A field's text as a player reads it, such as "412 hp" or "-1.5°". */
+export const printedOf = ({ field, text, ...units }: { field: FieldKey, text: string } & FieldUnits): string => {
+  const suffix = suffixOf(field, units) ?? ''
+  return choicesOf(field)?.find(({ value }) => value === text)?.label ?? `${text}${/^\w/.test(suffix) ? ' ' : ''}${suffix}`
+}
+
+/** A confidence or a score as a percentage. Rounding down keeps a doubtful field from showing the trusted 70. */
+export const percentOf = (share: number): number => Math.floor(Number((share * 100).toFixed(2)))
+
+export const quantityOf = (field: FieldKey) => isSliderKey(field) ? SLIDERS[field].quantity : field.startsWith('top') ? 'speed' as const : undefined
