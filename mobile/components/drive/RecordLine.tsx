@@ -1,0 +1,31 @@
+import AppText from '@/components/ui/AppText'
+import Row from '@/components/ui/Row'
+import Tag from '@/components/ui/Tag'
+import { usePreferences } from '@/context/PreferencesContext'
+import { t } from '@/lang/i18n'
+import type { CarRecord } from '@/services/RunService'
+import { courseText } from '@/utils/runText'
+import { formatTime } from '@/utils/times'
+import DeltaTag from './DeltaTag'
+
+interface RecordLineProps {
+  record?: CarRecord
+}
+
+/** A car's best time, and whether its last change made it faster. */
+const RecordLine = ({ record }: RecordLineProps) => {
+  const { unitSystem } = usePreferences()
+  if (!record) {
+    return <AppText variant="caption">{t('RECORD_NONE')}</AppText>
+  }
+
+  return (
+    <Row wrap>
+      <AppText variant="label">{t('RECORD_BEST', { course: courseText(record.best, unitSystem), time: formatTime(record.best.timeMs) })}</AppText>
+      {record.deltaMs !== undefined && <DeltaTag deltaMs={record.deltaMs} />}
+      {record.demo && <Tag tone="caution" label={t('DEMO_TAG')} />}
+    </Row>
+  )
+}
+
+export default RecordLine

@@ -1,0 +1,48 @@
+import { useCallback, useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import ActionButton from '@/components/ui/ActionButton'
+import LinkRow from '@/components/ui/LinkRow'
+import Panel from '@/components/ui/Panel'
+import Pending from '@/components/ui/Pending'
+import LatestVerdict from '@/components/verdict/LatestVerdict'
+import { useStored } from '@/hooks/useStored'
+import { t } from '@/lang/i18n'
+import * as RunService from '@/services/RunService'
+import GoDrive from './GoDrive'
+import RunLink from './RunLink'
+
+const RUNS_PER_PAGE = 20
+
+interface ReviewStepProps {
+  carId: string
+}
+
+const ReviewStep = ({ carId }: ReviewStepProps) => {
+  const navigation = useNavigation()
+  const [limit, setLimit] = useState(RUNS_PER_PAGE)
+  const { data, ...loading } = useStored(useCallback(() => RunService.review(carId, limit), [carId, limit]))
+  if (!data) {
+    return <Pending {...loading} />
+  }
+  const { latest, others, hasMore } = data
+  if (!latest && others.length === 0) {
+    return <GoDrive carId={carId} title={t('REVIEW_NO_RUNS')} message={t('REVIEW_NO_RUNS_HELP')} />
+  }
+
+  return (
+    <>
+      {latest && <LatestVerdict report={latest} />}
+      <Panel>
+        <LinkRow icon="show-chart" label={t('DYNO_ROOM')} detail={t('DYNO_ROOM_HINT')} onPress={() => navigation.navigate('DynoRoom', { carId })} />
+      </Panel>
+      {others.length > 0 && (
+        <Panel heading={t('REVIEW_OTHER_RUNS')}>
+          {others.map((run) => <RunLink key={run.id} run={run} />)}
+          {hasMore && <ActionButton small kind="text" label={t('REVIEW_MORE')} onPress={() => setLimit(limit + RUNS_PER_PAGE)} />}
+        </Panel>
+      )}
+    </>
+  )
+}
+
+export default ReviewStep

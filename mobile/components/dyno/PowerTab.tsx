@@ -1,0 +1,32 @@
+import GapPrompt from '@/components/drive/GapPrompt'
+import Stat from '@/components/drive/Stat'
+import AppText from '@/components/ui/AppText'
+import Panel from '@/components/ui/Panel'
+import Row from '@/components/ui/Row'
+import { t } from '@/lang/i18n'
+import { formatMeasure } from '@/utils/measures'
+import DynoChart from './DynoChart'
+import type { TabProps } from './tabProps'
+
+const PowerTab = ({ carId, room: { dyno }, unitSystem }: TabProps) => {
+  if (!dyno) {
+    return <GapPrompt carId={carId} />
+  }
+  const { peakPower, peakTorque, sampleCount } = dyno
+
+  return (
+    <>
+      <Panel>
+        <Row wrap>
+          <Stat label={t('POWER_PEAK')} value={formatMeasure(peakPower.powerKw, 'power', unitSystem)} detail={t('POWER_AT_REVS', { rpm: peakPower.rpm })} />
+          <Stat label={t('POWER_PEAK_TORQUE')} value={formatMeasure(peakTorque.torqueNm, 'torque', unitSystem)} detail={t('POWER_AT_REVS', { rpm: peakTorque.rpm })} />
+        </Row>
+      </Panel>
+      <Panel><DynoChart dyno={dyno} measure="power" /></Panel>
+      <Panel><DynoChart dyno={dyno} measure="torque" /></Panel>
+      <AppText variant="caption">{t('POWER_METHOD', { count: sampleCount })}</AppText>
+    </>
+  )
+}
+
+export default PowerTab

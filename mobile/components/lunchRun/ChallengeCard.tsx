@@ -1,0 +1,35 @@
+import Stat from '@/components/drive/Stat'
+import Panel from '@/components/ui/Panel'
+import Row from '@/components/ui/Row'
+import Tag from '@/components/ui/Tag'
+import { usePreferences } from '@/context/PreferencesContext'
+import { t } from '@/lang/i18n'
+import type { LunchDay } from '@/services/ChallengeService'
+import { stripText } from '@/utils/runText'
+import { formatTime } from '@/utils/times'
+
+interface ChallengeCardProps {
+  day: LunchDay
+}
+
+const ChallengeCard = ({ day: { challenge: { terms: { stripM, gripShare, targetMs }, bestMs }, demo } }: ChallengeCardProps) => {
+  const { unitSystem } = usePreferences()
+  const beaten = bestMs !== null && bestMs <= targetMs
+
+  return (
+    <Panel heading={t('LUNCH_TODAY', { strip: stripText(stripM, unitSystem), grip: Math.round(gripShare * 100) })}>
+      <Row wrap>
+        <Stat main label={t('LUNCH_TARGET')} value={formatTime(targetMs)} />
+        <Stat label={t('LUNCH_BEST')} value={bestMs === null ? t('LUNCH_NO_TIME') : formatTime(bestMs)} />
+      </Row>
+      {(beaten || demo) && (
+        <Row wrap>
+          {beaten && <Tag tone="success" icon="emoji-events" label={t('LUNCH_BEATEN_TAG')} />}
+          {demo && <Tag tone="caution" label={t('LUNCH_DEMO')} />}
+        </Row>
+      )}
+    </Panel>
+  )
+}
+
+export default ChallengeCard

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native'
+import { MAX_DASH_SLIP } from '@ctc/telemetry'
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated'
+import AppText from '@/components/ui/AppText'
+import Row from '@/components/ui/Row'
+import { colors, radius, sizes } from '@/config/theme.config'
+import type { StripGauges } from '@/hooks/useAttempt'
+import { t } from '@/lang/i18n'
+
+interface GripBarProps {
+  gauges: SharedValue<StripGauges>
+}
+
+/** How much of the tires' grip the throttle asks for. The line in the middle is all of it. */
+const GripBar = ({ gauges }: GripBarProps) => {
+  const fill = useAnimatedStyle(() => ({ transform: [{ scaleX: gauges.get().slip / MAX_DASH_SLIP }] }))
+  const alarm = useAnimatedStyle(() => ({ opacity: gauges.get().slip > 1 ? 1 : 0 }))
+
+  return (
+    <Row aria-hidden>
+      <View style={styles.track}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.fill, fill]} />
+        <View style={styles.limit} />
+        <Animated.View style={[StyleSheet.absoluteFill, styles.alarm, alarm]}>
+          <AppText variant="label" color={colors.onColor} allowFontScaling={false} centered>{t('LUNCH_WHEELSPIN')}</AppText>
+        </Animated.View>
+      </View>
+      <AppText variant="caption">{t('DASH_SLIP')}</AppText>
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  track: { flex: 1, height: sizes.icon, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.border },
+  fill: { backgroundColor: colors.success, transformOrigin: 'left' },
+  limit: { flex: 1, alignSelf: 'center', width: 2, backgroundColor: colors.text },
+  alarm: { justifyContent: 'center', backgroundColor: colors.error },
+})
+
+export default GripBar

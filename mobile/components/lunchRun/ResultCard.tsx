@@ -1,0 +1,40 @@
+import type { Challenge } from '@ctc/telemetry'
+import Stat from '@/components/drive/Stat'
+import AppText from '@/components/ui/AppText'
+import Notice from '@/components/ui/Notice'
+import Panel from '@/components/ui/Panel'
+import Row from '@/components/ui/Row'
+import Tag from '@/components/ui/Tag'
+import { usePreferences } from '@/context/PreferencesContext'
+import type { Outcome } from '@/hooks/useAttempt'
+import { t } from '@/lang/i18n'
+import { stripText } from '@/utils/runText'
+import { formatTime } from '@/utils/times'
+
+interface ResultCardProps {
+  terms: Challenge
+  outcome: Outcome
+  savable: boolean
+}
+
+const ResultCard = ({ terms: { targetMs, stripM }, outcome: { status, timeMs }, savable }: ResultCardProps) => {
+  const { unitSystem } = usePreferences()
+  const time = formatTime(Math.abs(timeMs - targetMs))
+  if (status === 'TIMED_OUT') {
+    return <Notice tone="caution" message={t('LUNCH_TIMED_OUT')} />
+  }
+
+  return (
+    <Panel>
+      <Stat main label={t('LUNCH_YOUR_TIME')} value={formatTime(timeMs)} />
+      <Row role="alert">
+        {status === 'BEATEN'
+          ? <Tag tone="success" icon="emoji-events" label={t('LUNCH_BEATEN', { time })} />
+          : <Tag tone="error" icon="timer" label={t('LUNCH_MISSED', { time })} />}
+      </Row>
+      {savable && <AppText variant="caption">{t('LUNCH_SAVE_HELP', { strip: stripText(stripM, unitSystem) })}</AppText>}
+    </Panel>
+  )
+}
+
+export default ResultCard

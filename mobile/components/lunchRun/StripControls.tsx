@@ -1,0 +1,35 @@
+import type { Gearing } from '@ctc/telemetry'
+import ActionButton from '@/components/ui/ActionButton'
+import type { Attempt } from '@/hooks/useAttempt'
+import { t } from '@/lang/i18n'
+import StageButton from './StageButton'
+import ThrottleSlider from './ThrottleSlider'
+
+interface StripControlsProps {
+  attempt: Attempt
+  gearing: Gearing
+  /** Left out where there is no gearing to save. */
+  onSave?: () => unknown
+}
+
+/** The footer at the strip: the throttle and the line lock, and after a pass what to do with it. */
+const StripControls = ({ attempt: { outcome, running, throttle, setThrottle, launch, reset }, gearing, onSave }: StripControlsProps) => {
+  if (!outcome) {
+    return (
+      <>
+        <ThrottleSlider throttle={throttle} onChange={setThrottle} />
+        {running ? <ActionButton kind="outline" label={t('LUNCH_CALL_OFF')} onPress={reset} /> : <StageButton onLaunch={() => launch(gearing)} />}
+      </>
+    )
+  }
+  const won = outcome.status === 'BEATEN' && onSave !== undefined
+
+  return (
+    <>
+      {onSave && <ActionButton small kind={won ? 'primary' : 'outline'} label={t('LUNCH_SAVE')} onPress={onSave} />}
+      <ActionButton kind={won ? 'outline' : 'primary'} icon="replay" label={t('LUNCH_AGAIN')} onPress={reset} />
+    </>
+  )
+}
+
+export default StripControls

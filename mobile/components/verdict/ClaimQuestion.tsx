@@ -1,0 +1,29 @@
+import ActionButton from '@/components/ui/ActionButton'
+import EmptyState from '@/components/ui/EmptyState'
+import Screen from '@/components/ui/Screen'
+import { t } from '@/lang/i18n'
+import * as RunService from '@/services/RunService'
+import type { RunReport } from '@/services/RunService'
+import { trySaving } from '@/utils/toasts'
+
+interface ClaimQuestionProps {
+  report: RunReport
+  onDiscard: () => Promise<void>
+}
+
+/** Asks before a run that may be another car's counts as this one's. Going back leaves the question open. */
+const ClaimQuestion = ({ report: { run, car, summary, doubt = 'OTHER_CAR' }, onDiscard }: ClaimQuestionProps) => (
+  <Screen
+    title={t('RUN_VERDICT')}
+    footer={(
+      <>
+        <ActionButton label={t('CLAIM_KEEP')} onPress={() => trySaving(() => RunService.keepAs(run.id, summary.detectedType))} />
+        <ActionButton small kind="outline" label={t('CLAIM_DISCARD')} onPress={onDiscard} />
+      </>
+    )}
+  >
+    <EmptyState icon="help-outline" title={t('CLAIM_QUESTION', { name: car.gameCarName })} message={t(`CLAIM_${doubt}`, { ...run.drivenCar })} />
+  </Screen>
+)
+
+export default ClaimQuestion

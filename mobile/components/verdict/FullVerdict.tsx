@@ -1,0 +1,78 @@
+import type { UnitSystem } from '@ctc/contract'
+import { combineAdvice } from '@ctc/telemetry'
+import { changesTo } from '@ctc/tuning'
+import { useNavigation } from '@react-navigation/native'
+import DynoChart from '@/components/dyno/DynoChart'
+import TimeLossPanel from '@/components/dyno/TimeLossPanel'
+import ActionButton from '@/components/ui/ActionButton'
+import LinkRow from '@/components/ui/LinkRow'
+import Notice from '@/components/ui/Notice'
+import Panel from '@/components/ui/Panel'
+import Screen from '@/components/ui/Screen'
+import { usePreferences } from '@/context/PreferencesContext'
+import { useApply } from '@/hooks/useProposal'
+import { t } from '@/lang/i18n'
+import type { JudgedReport } from '@/services/RunService'
+import { findingText } from '@/utils/runText'
+import Bullet from './Bullet'
+import DeleteRun from './DeleteRun'
+import RankedChanges, { type Standing } from './RankedChanges'
+import RunHeadline from './RunHeadline'
+import SplitTable from './SplitTable'
+import TypeCorrection from './TypeCorrection'
+
+interface FullVerdictProps {
+  report: JudgedReport
+  onDelete: () => Promise<void>
+}
+
+const standingOf = ({ verdict: { changes }, setup, current }: JudgedReport, unitSystem: UnitSystem): Standing => {
+  if (changes.length === 0) {
+    return 'NO_CHANGES'
+  }
+  if (current.buildKey !== setup.buildKey) {
+    return 'OTHER_BUILD'
+  }
+  return changesTo(current.state, { values: combineAdvice(changes), units: setup.state.units }, unitSystem).length > 0 ? 'OPEN' : 'ALREADY_SET'
+}
+
+const FullVerdict = ({ report, onDelete }: FullVerdictProps) => {
+  const { run: { id, carId }, verdict: { type, worked, tips, splits, loss, changes }, setup, dyno } = report
+  const navigation = useNavigation()
+  const { unitSystem } = usePreferences()
+  const apply = useApply(setup)
+  const standing = standingOf(report, unitSystem)
+
+  return (
+    <Screen
+      title={t('RUN_VERDICT')}
+      actions={<DeleteRun onDelete={onDelete} />}
+      footer={standing === 'OPEN' && <ActionButton label={t('VERDICT_APPLY')} onPress={() => apply(combineAdvice(changes))} />}
+    >
+      <Panel>
+        <RunHeadline report={report} />
+        <TypeCorrection runId={id} type={type} />
+      </Panel>
+      {report.provesLunchRun && <Notice tone="success" message={t('VERDICT_PROVES')} />}
+      {worked.length > 0 && (
+        <Panel heading={t('VERDICT_WORKED')}>
+          {worked.map((finding) => <Bullet key={finding.key} kind="worked" text={findingText(finding, unitSystem)} />)}
+        </Panel>
+      )}
+      {tips.length > 0 && (
+        <Panel heading={t('VERDICT_TIPS')}>
+          {tips.map((finding) => <Bullet key={finding.key} kind="tip" text={findingText(finding, unitSystem)} />)}
+        </Panel>
+      )}
+      <RankedChanges report={report} standing={standing} />
+      {splits.length > 0 && <SplitTable splits={splits} />}
+      {loss && <TimeLossPanel loss={loss} />}
+      <Panel>
+        {dyno && <DynoChart dyno={dyno} measure="power" />}
+        <LinkRow icon="show-chart" label={t('DYNO_ROOM')} detail={t('DYNO_ROOM_HINT')} onPress={() => navigation.navigate('DynoRoom', { carId })} />
+      </Panel>
+    </Screen>
+  )
+}
+
+export default FullVerdict

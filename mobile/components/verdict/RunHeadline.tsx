@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native'
+import type { UnitSystem } from '@ctc/contract'
+import type { RunSummary, Verdict } from '@ctc/telemetry'
+import DeltaTag from '@/components/drive/DeltaTag'
+import Stat from '@/components/drive/Stat'
+import AppText from '@/components/ui/AppText'
+import Row from '@/components/ui/Row'
+import Tag from '@/components/ui/Tag'
+import { usePreferences } from '@/context/PreferencesContext'
+import { t } from '@/lang/i18n'
+import type { JudgedReport } from '@/services/RunService'
+import { formatMeasure } from '@/utils/measures'
+import { stripText, typeText } from '@/utils/runText'
+import { formatMoment, formatTime } from '@/utils/times'
+
+interface RunHeadlineProps {
+  report: JudgedReport
+}
+
+const mainFigure = ({ type, result }: Verdict, { maxDriftDeg, topSpeedMs }: RunSummary, unitSystem: UnitSystem) => {
+  if (result) {
+    return { label: type === 'lap' ? t('VERDICT_BEST_LAP') : stripText(result.distanceM, unitSystem), value: formatTime(result.timeMs) }
+  }
+  return type === 'drift'
+    ? { label: t('VERDICT_MAX_ANGLE'), value: t('DEGREES', { angle: Math.round(maxDriftDeg) }) }
+    : { label: t('VERDICT_TOP_SPEED'), value: formatMeasure(topSpeedMs, 'speed', unitSystem) }
+}
+
+/** A run's one figure, its type, and how its setup compares with the one before. */
+const RunHeadline = ({ report: { run, verdict, summary, setup, record } }: RunHeadlineProps) => {
+  const { unitSystem } = usePreferences()
+
+  return (
+    <>
+      <Row wrap style={styles.top}>
+        <Stat main {...mainFigure(verdict, summary, unitSystem)} />
+        {run.demo && <Tag tone="caution" label={t('DEMO_TAG')} />}
+        <Tag tone="accent" label={typeText(verdict.type)} />
+      </Row>
+      {record?.deltaMs !== undefined && (
+        <Row wrap>
+          <AppText variant="caption">{t('RECORD_LAST_CHANGE')}</AppText>
+          <DeltaTag deltaMs={record.deltaMs} />
+        </Row>
+      )}
+      <AppText variant="caption">{t('VERDICT_DRIVEN', { when: formatMoment(run.startedAt), version: setup.version })}</AppText>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+})
+
+export default RunHeadline

@@ -1,0 +1,41 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+import { RUN_TYPES, type RunType } from '@ctc/telemetry'
+import ActionButton from '@/components/ui/ActionButton'
+import ChoiceRow from '@/components/ui/ChoiceRow'
+import Prompt from '@/components/ui/Prompt'
+import { t } from '@/lang/i18n'
+import * as RunService from '@/services/RunService'
+import { typeText } from '@/utils/runText'
+import { trySaving } from '@/utils/toasts'
+
+interface TypeCorrectionProps {
+  runId: string
+  type: RunType
+}
+
+/** Lets the player say what kind of run it really was. */
+const TypeCorrection = ({ runId, type }: TypeCorrectionProps) => {
+  const [chosen, setChosen] = useState<RunType>()
+
+  const confirm = async (corrected: RunType) => {
+    if (await trySaving(() => RunService.keepAs(runId, corrected))) {
+      setChosen(undefined)
+    }
+  }
+
+  return (
+    <>
+      <ActionButton small kind="text" icon="edit" label={t('RUN_TYPE_CHANGE')} onPress={() => setChosen(type)} />
+      {chosen && (
+        <Prompt title={t('RUN_TYPE_QUESTION')} confirmLabel={t('RUN_TYPE_CONFIRM')} onConfirm={() => confirm(chosen)} onCancel={() => setChosen(undefined)}>
+          <View role="radiogroup">
+            {RUN_TYPES.map((option) => <ChoiceRow key={option} label={typeText(option)} checked={option === chosen} onPress={() => setChosen(option)} />)}
+          </View>
+        </Prompt>
+      )}
+    </>
+  )
+}
+
+export default TypeCorrection

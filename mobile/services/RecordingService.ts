@@ -1,0 +1,59 @@
+import { createRecorder, type Datagram, packSamples, type Sample, type StopReason } from '@ctc/telemetry'
+import pLimit from 'p-limit'
+import { read, write } from '@/database/connection'
+import { runs, sampleChunks } from '@/database/tables/runs'
+import { newId } from '@/utils/newId'
+import * as SetupService from './SetupService'
+
+export interface Recording {
+  push: (datagram: Datagram, nowMs: number) => void
+  /** Why the run has ended by itself, if it has. */
+  stopReason: (nowMs: number) => StopReason | undefined
+  /** The driving time so far. Undefined until the car has been heard from. */
+  drivenMs: () => number | undefined
+  /** Stores the samples that came since the last call. Resolves to the run's id once it has any. After a failure they wait for the next call. */
+  flush: () => Promise<string | undefined>
+}
+
+/** Starts a run of a car, on the setup that is current. */
+export const start = (carId: string, demo: boolean): Recording => {
+  const recorder = createRecorder()
+  const startedAt = new Date()
+  const unsaved: Sample[] = []
+  const inTurn = pLimit(1)
+  let runId: string | undefined
+  let position = 0
+  let drivenMs: number | undefined
+
+  const save = async () => {
+    const drivenCar = recorder.car()
+    const count = unsaved.length
+    if (!drivenCar || count === 0) {
+      return runId
+    }
+    runId ??= await write(async (db) => {
+      const id = newId()
+      const setup = await SetupService.currentOf(db, carId)
+      await db.insert(runs).values({ id, carId, setupId: setup.id, status: 'recording', demo, drivenCar, startedAt })
+      return id
+    })
+    const chunk = { runId, position, samples: packSamples(unsaved.slice(0, count)) }
+    // One statement needs no transaction, and `write` would have the screens reload every second.
+    await read((db) => db.insert(sampleChunks).values(chunk))
+    unsaved.splice(0, count)
+    position++
+    return runId
+  }
+
+  return {
+    push: (datagram, nowMs) => {
+      for (const sample of recorder.push(datagram, nowMs)) {
+        unsaved.push(sample)
+        drivenMs = sample.tMs
+      }
+    },
+    stopReason: recorder.stopReason,
+    drivenMs: () => drivenMs,
+    flush: () => inTurn(save),
+  }
+}
