@@ -1,6 +1,6 @@
 import { GEAR_KEYS, slidersOn, toSi } from '@ctc/contract'
-import { confirmSetup, gearRatios, mergeReadouts, noteText, parseCar, setInGame, setupFromTyped, type TuneOptions, TUNE_STYLES, type TuneStyle } from '../src'
-import { changeOf, COUPE, follow, gameCar, type GameCar, GEAR_COUNTS, gearSpeedsKmh, readout, setupOf, tune } from './game'
+import { confirmSetup, editField, gearRatios, mergeReadouts, noteText, parseCar, setInGame, setupFromTyped, type TuneOptions, TUNE_STYLES, type TuneStyle } from '../src'
+import { changeOf, COUPE, follow, gameCar, type GameCar, GEAR_COUNTS, gearSpeedsKmh, readout, setupOf, shootAll, tune } from './game'
 
 /** Each gear's real speed at the limiter once the tune is set. */
 const speedsAfter = (car: GameCar, style: TuneStyle, more: Partial<TuneOptions> = {}) => gearSpeedsKmh(follow(car, tune(setupOf(car), style, more).changes))
@@ -32,6 +32,15 @@ describe('top gear', () => {
   test('is lower for dirt and drift', () => {
     const [road, ...loose] = (['balanced', 'rally', 'crossCountry', 'compDrift', 'drift'] as const).map((style) => topAfter(gameCar(), style))
     expect(loose.map((speed) => Math.round(20 * speed / road) / 20)).toEqual([0.85, 0.8, 0.85, 0.75])
+  })
+
+  test('needs only the final drive and top gear to have been read', () => {
+    for (const hasGraph of [true, false]) {
+      const car = gameCar({}, { hasGraph })
+      const whole = tune(setupOf(car), 'balanced').values
+      const { values } = tune(confirmSetup(editField(editField(shootAll(car), 'gear1', undefined), 'gear3', undefined)).setup, 'balanced')
+      expectWithin(values.finalDrive! * values.gear6!, whole.finalDrive! * whole.gear6!, 0.004)
+    }
   })
 
   test('follows telemetry over the graph', () => {

@@ -117,6 +117,12 @@ describe('another version’s values', () => {
     expect(changesTo(setup, { values: { tirePressureRear: 2 }, units: DEFAULT_UNITS.metric }, 'metric')).toMatchObject([{ from: 33, to: 29, unit: 'psi' }])
   })
 
+  test('keep their number where the range is unknown, and invent no knob', () => {
+    const bare = setupWith()
+    const after = setInGame(bare, changesTo(bare, { values: { rideHeightFront: 5.2 } }, 'imperial'))
+    expect([after.values, after.knobs]).toEqual([{ rideHeightFront: 5.2 }, {}])
+  })
+
   test('snap alone too', () => {
     expect([snapValue(setup, 'tirePressureFront', 30.3, 'metric'), snapValue(setup, 'gear1', 0.1, 'metric')]).toEqual([30.5, 0.48])
   })

@@ -17,6 +17,9 @@ export const slidersOf = (drivetrain: Drivetrain, gearCount = USUAL_GEAR_COUNT):
 /** How many gears the tune is for. */
 export const gearCountOf = (setup: SetupState): number => setup.gearCount ?? USUAL_GEAR_COUNT
 
+/** The slider of the car's top gear. */
+export const topGearOf = (setup: SetupState): SliderKey => GEAR_KEYS[gearCountOf(setup) - 1]
+
 /** The number of the highest gear among these sliders, or 0. */
 export const highestGear = (fields: string[]): number => Math.max(0, ...GEAR_KEYS.map((gear, index) => fields.includes(gear) ? index + 1 : 0))
 

@@ -7,7 +7,7 @@ import { parseStyle } from './input/car'
 import { chassisNotes, gearingNotes, partNotes } from './notes'
 import { adviseParts, carToTune } from './parts/advice'
 import { tracksOf } from './ranges/track'
-import { resolveUnits, slidersOf } from './sliders'
+import { resolveUnits, slidersOf, topGearOf } from './sliders'
 import { RECIPES } from './styles'
 import { stripLengthM } from './styles/names'
 import type { Change, Note, SetupState, Tune, TuneOptions } from './types'
@@ -43,7 +43,7 @@ export const generateTune = (current: SetupState, options: TuneOptions): Tune =>
   const changes: Change[] = []
   for (const field of slidersOf(setup.car.drivetrain, gearing.gears.length)) {
     const track = tracks(field)
-    const reason = reasonFor(field, recipe.family, setup.car.game, GEAR_KEYS[gearing.gears.length - 1])
+    const reason = reasonFor(field, recipe.family, setup.car.game, topGearOf(setup))
     const { value, change } = reach(setup, field, track, targets[field] ?? {}, reason)
     if (value !== null && track.range) {
       values[field] = value

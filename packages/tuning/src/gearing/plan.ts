@@ -1,6 +1,6 @@
 import { type BySlider, GEAR_KEYS, toSi } from '@ctc/contract'
 import { isNear } from '../numbers'
-import { gearCountOf, gearRatios } from '../sliders'
+import { gearCountOf } from '../sliders'
 import { type Aim, aimOf, type GearingInput } from './aim'
 import { type Gearbox, shortestFirstGear, snapFinalDrive, snapGear, spaceGears, splitOverall, usableSpread } from './spacing'
 
@@ -26,9 +26,10 @@ export interface GearingPlan extends Gearbox {
   hidden: boolean
 }
 
+/** The final drive and top gear are enough to go by. Another gear that was not read is 0, which matches no design. */
 const gearboxOf = (values: BySlider<number>, count: number): Gearbox | undefined => {
-  const gears = gearRatios(values)
-  return values.finalDrive !== undefined && gears.length === count ? { finalDrive: values.finalDrive, gears } : undefined
+  const gears = GEAR_KEYS.slice(0, count).map((gear) => values[gear] ?? 0)
+  return values.finalDrive !== undefined && gears[count - 1] > 0 ? { finalDrive: values.finalDrive, gears } : undefined
 }
 
 const topOf = ({ gears }: Gearbox) => gears[gears.length - 1]

@@ -8,13 +8,14 @@ import type { Change, SetupState } from '../types'
 import { forgetSliders } from './build'
 import { inUnits } from './readings'
 
-const setOne = (setup: SetupState, { field, to, unit, position, byKnob }: Change): SetupState => {
+const setOne = (setup: SetupState, { field, to, unit, position, flagged, byKnob }: Change): SetupState => {
   const { quantity } = SLIDERS[field]
   const cleared = forgetSliders(quantity && unit ? inUnits(setup, { [quantity]: unit }) : setup, [field])
   const knobs = { ...cleared.knobs, [field]: position }
-  return byKnob || to === null
-    ? { ...cleared, knobs, flagged: union(cleared.flagged, [field]) }
-    : { ...cleared, knobs, values: { ...cleared.values, [field]: to } }
+  if (byKnob || to === null) {
+    return { ...cleared, knobs, flagged: union(cleared.flagged, [field]) }
+  }
+  return { ...cleared, knobs: flagged ? cleared.knobs : knobs, values: { ...cleared.values, [field]: to } }
 }
 
 /** The setup once the player has made these changes in the game. Where a range was a guess, only the knob is known. */

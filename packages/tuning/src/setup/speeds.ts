@@ -1,9 +1,9 @@
-import { DEFAULT_UNITS, type Fields, GEAR_KEYS, type NumberField, toSi } from '@ctc/contract'
+import { DEFAULT_UNITS, type Fields, type NumberField, toSi } from '@ctc/contract'
 import { USUAL_SPEED_PER_RATIO_MS } from '../gearing/plan'
 import { uncappedTopSpeedMs } from '../gearing/speeds'
 import { isNear } from '../numbers'
 import { isTrusted } from '../shots/identity'
-import { gearCountOf, gearRatios } from '../sliders'
+import { topGearOf } from '../sliders'
 import type { Build, SetupState } from '../types'
 
 /** Two readings of one graph agree this well. A newer one further off means that the older was wrong. */
@@ -19,28 +19,28 @@ type SpeedFacts = Pick<Build, 'speedPerRatioMs' | 'speedPerFinalDriveMs' | 'spee
 const speedMs = (setup: SetupState, field?: NumberField) =>
   field && isTrusted(field) ? toSi(field.value, field.unit ?? setup.units.speed ?? DEFAULT_UNITS.imperial.speed) : undefined
 
-const speedFacts = ({ values, gearCount, locked }: SetupState, panelMs?: number, graphMs?: number): SpeedFacts | undefined => {
-  const gears = gearRatios(values)
+const speedFacts = (setup: SetupState, panelMs?: number, graphMs?: number): SpeedFacts | undefined => {
+  const { values, gearCount, locked } = setup
   const speedSource = graphMs ? 'graph' : 'assumed'
   const topGearMs = graphMs ?? panelMs
+  const topRatio = values[topGearOf(setup)]
   if (values.finalDrive === undefined || !topGearMs) {
     return undefined
   }
-  if (gears.length === 0 && (graphMs || locked.includes('gear1'))) {
-    return { speedSource, speedPerFinalDriveMs: topGearMs * values.finalDrive * (graphMs ? 1 : USUAL_OVERDRIVE) }
-  }
-  if (gears.length !== gearCount) {
-    return undefined
+  if (topRatio === undefined) {
+    const isHidden = locked.includes('gear1') || (graphMs !== undefined && gearCount === undefined)
+    return isHidden ? { speedSource, speedPerFinalDriveMs: topGearMs * values.finalDrive * (graphMs ? 1 : USUAL_OVERDRIVE) } : undefined
   }
   // Without the graph, the panel gives only a lower bound, which is tight for a single gear: electric cars top out on the limiter.
-  const speedPerRatioMs = topGearMs * values.finalDrive * gears[gears.length - 1]
-  return { speedSource, speedPerRatioMs: graphMs || gears.length === 1 ? speedPerRatioMs : Math.max(speedPerRatioMs, USUAL_SPEED_PER_RATIO_MS) }
+  const speedPerRatioMs = topGearMs * values.finalDrive * topRatio
+  return { speedSource, speedPerRatioMs: graphMs || gearCount === 1 ? speedPerRatioMs : Math.max(speedPerRatioMs, USUAL_SPEED_PER_RATIO_MS) }
 }
 
-const speedOf = (facts: SpeedFacts) => facts.speedPerRatioMs ?? facts.speedPerFinalDriveMs ?? 0
-
-const improvesOn = (facts: SpeedFacts, kept: SpeedFacts): boolean =>
-  !kept.speedSource || (facts.speedSource === 'graph' && (kept.speedSource !== 'graph' || !isNear(speedOf(facts), speedOf(kept), GRAPH_AGREEMENT)))
+const improvesOn = (facts: SpeedFacts, kept: SpeedFacts): boolean => {
+  const key = facts.speedPerRatioMs === undefined ? 'speedPerFinalDriveMs' : 'speedPerRatioMs'
+  const [found, old] = [facts[key] ?? 0, kept[key]]
+  return old === undefined || (facts.speedSource === 'graph' && (kept.speedSource !== 'graph' || !isNear(found, old, GRAPH_AGREEMENT)))
+}
 
 /**
  * Takes the panel's and the graph's speeds, for the gears that the setup now has. Speed per ratio and the top speed
@@ -49,7 +49,7 @@ const improvesOn = (facts: SpeedFacts, kept: SpeedFacts): boolean =>
 export const withSpeeds = (setup: SetupState, fields: Fields): SetupState => {
   const panelMs = speedMs(setup, fields.topSpeed)
   const readMs = speedMs(setup, fields.topGearSpeed)
-  const areRatiosSure = [fields.finalDrive, fields[GEAR_KEYS[gearCountOf(setup) - 1]]].every((ratio) => !ratio || isTrusted(ratio))
+  const areRatiosSure = [fields.finalDrive, fields[topGearOf(setup)]].every((ratio) => !ratio || isTrusted(ratio))
   const graphMs = readMs && areRatiosSure && readMs >= GRAPH_SHORTFALL * (panelMs ?? 0) ? readMs : undefined
   const facts = speedFacts(setup, panelMs, graphMs)
   const { speedPerRatioMs, speedPerFinalDriveMs, speedSource } = facts && improvesOn(facts, setup.build) ? facts : setup.build
