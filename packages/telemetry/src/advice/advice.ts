@@ -4,9 +4,9 @@ import type { CarHistory, RunRecord } from '../history'
 
 export type CrewChiefKey = 'GEAR_SET' | 'FINAL_DRIVE' | 'FIRST_GEAR' | 'LAUNCH_PRESSURE'
 
-export type SymptomKey =
-  | 'UNDERSTEER' | 'OVERSTEER' | 'EXIT_SPIN' | 'FRONT_LOCKS' | 'REAR_LOCKS' | 'BOTH_LOCK' | 'FRONT_BOTTOMS' | 'REAR_BOTTOMS' | 'OUT_OF_GEARS'
-  | 'SPINS' | 'SHALLOW_SLIDES' | 'SHORT_SLIDES' | 'LIMITER_IN_SLIDES'
+export type SymptomKey
+  = | 'UNDERSTEER' | 'OVERSTEER' | 'EXIT_SPIN' | 'FRONT_LOCKS' | 'REAR_LOCKS' | 'BOTH_LOCK' | 'FRONT_BOTTOMS' | 'REAR_BOTTOMS' | 'OUT_OF_GEARS'
+    | 'SPINS' | 'SHALLOW_SLIDES' | 'SHORT_SLIDES' | 'LIMITER_IN_SLIDES'
 
 /** A change to make. */
 export interface Advice {

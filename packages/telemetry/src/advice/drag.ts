@@ -17,8 +17,8 @@ export interface DragFindings extends Findings {
   gap?: Gap
 }
 
-/** A phase that lost less than this is within the model's error of the best. */
-const CLEAN_PHASE_S = 0.1
+/** A phase that lost less than this share of the pass's time is within the model's error of the best. */
+const CLEAN_SHARE = 0.015
 /** Wheelspin or holding back that lasts this long is worth a word. */
 const NOTICEABLE_S = 0.4
 const SLOW_SHIFT_S = QUICK_SHIFT_S * 3
@@ -54,15 +54,16 @@ const shiftTips = (double: Double, driven: RunPass, stripM: number) => {
 const judgeAgainst = (double: Double, driven: RunPass, history: CarHistory): DragFindings => {
   const stripM = stripOf(history)
   const loss = findTimeLoss(double, driven, stripM)
+  const cleanS = loss.optimumS * CLEAN_SHARE
   const changes = askCrewChief(double, history)
   const { spinningS, heldBackS } = coachLaunch(double, driven)
   return {
     loss,
     changes,
     worked: [
-      ...when(loss.launchS < CLEAN_PHASE_S && Math.max(spinningS, heldBackS) < NOTICEABLE_S, { key: 'CLEAN_LAUNCH' }),
-      ...when(loss.shiftsS < CLEAN_PHASE_S && driven.pass.shifts.length > 0, { key: 'CLEAN_SHIFTS' }),
-      ...when(loss.topEndS < CLEAN_PHASE_S && lengthOf(driven.pass) >= stripM, { key: 'STRONG_TOP_END' }),
+      ...when(loss.launchS < cleanS && Math.max(spinningS, heldBackS) < NOTICEABLE_S, { key: 'CLEAN_LAUNCH' }),
+      ...when(loss.shiftsS < cleanS && driven.pass.shifts.length > 0, { key: 'CLEAN_SHIFTS' }),
+      ...when(loss.topEndS < cleanS && lengthOf(driven.pass) >= stripM, { key: 'STRONG_TOP_END' }),
       ...when(double.gearbox.open.length > 0 && changes.every(({ key }) => key === 'LAUNCH_PRESSURE'), { key: 'GEARING_SUITS' }),
     ],
     tips: [...when(heldBackS >= NOTICEABLE_S, { key: 'HELD_BACK', seconds: heldBackS }), ...shiftTips(double, driven, stripM)],

@@ -1,13 +1,13 @@
 import type { Advice, SymptomKey } from './advice'
 
-export type WorkedKey =
-  | 'CLEAN_LAUNCH' | 'CLEAN_SHIFTS' | 'STRONG_TOP_END' | 'GEARING_SUITS' | 'NO_WHEELSPIN'
-  | 'BALANCED' | 'CLEAN_EXITS' | 'STEADY_BRAKING' | 'NO_BOTTOMING' | 'FED_DYNO'
-  | 'GOOD_ANGLE' | 'LONG_SLIDE' | 'NO_SPINS'
+export type WorkedKey
+  = | 'CLEAN_LAUNCH' | 'CLEAN_SHIFTS' | 'STRONG_TOP_END' | 'GEARING_SUITS' | 'NO_WHEELSPIN'
+    | 'BALANCED' | 'CLEAN_EXITS' | 'STEADY_BRAKING' | 'NO_BOTTOMING' | 'FED_DYNO'
+    | 'GOOD_ANGLE' | 'LONG_SLIDE' | 'NO_SPINS'
 
 /** A symptom comes as a tip when no slider can be moved for it. */
-export type TipKey =
-  | 'NO_PASS' | 'SHORT_PASS' | 'WHEELSPIN' | 'HELD_BACK' | 'SLOW_SHIFTS' | 'SHIFT_LATER' | 'SHIFT_SOONER' | 'NO_SLIDE' | 'NO_FULL_LAP' | SymptomKey
+export type TipKey
+  = | 'NO_PASS' | 'SHORT_PASS' | 'WHEELSPIN' | 'HELD_BACK' | 'SLOW_SHIFTS' | 'SHIFT_LATER' | 'SHIFT_SOONER' | 'NO_SLIDE' | 'NO_FULL_LAP' | SymptomKey
 
 /** Something to tell the player, with the figures that its key needs. */
 export interface Finding<K> {

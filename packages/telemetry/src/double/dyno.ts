@@ -27,7 +27,7 @@ const countOf = (bins: { count: number }[]) => sum(bins.map(({ count }) => count
 
 const asCurve = (bins: EngineBin[]) => bins.length >= MIN_BINS && countOf(bins) >= MIN_SAMPLES ? bins.sort((a, b) => a.rpm - b.rpm) : []
 
-/** The engine's bins over several runs, or none. Lag and traction control only ever take power away, so the best run stands for each bin. */
+/** The engine's bins over several runs, or none if they make no curve. As within a run, the strongest stands for each bin. */
 export const mergeEngineBins = (summaries: RunSummary[]): EngineBin[] => {
   const groups = groupBy(summaries.flatMap(({ pulls }) => pulls.engine), binOf)
   return asCurve([...groups.values()].map((bins) => ({ ...maxBy(bins, ({ powerKw }) => powerKw) ?? bins[0], count: countOf(bins) })))

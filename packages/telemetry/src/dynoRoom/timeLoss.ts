@@ -23,10 +23,10 @@ const peakPowerRpm = ({ torqueNm, ceilingRpm }: CarModel) => {
 }
 
 /** Each shift lasts from when the drive fell away until the revs are back at peak power, or the next shift begins. */
-const shiftSpans = ({ shifts, trace }: Pass, peakRpm: number, endS: number) => shifts.map((shift, index) => {
+const shiftSpans = ({ shifts, trace }: Pass, peakRpm: number, launchEndS: number, endS: number) => shifts.map((shift, index) => {
   const recovered = trace.find(({ tS, gear, rpm }) => tS >= shift.endS && gear === shift.toGear && rpm >= peakRpm)
   const toS = Math.min(recovered?.tS ?? endS, shifts[index + 1]?.tS ?? endS, endS)
-  return { fromS: Math.max(shift.tS, LAUNCH_S), toS }
+  return { fromS: Math.max(shift.tS, launchEndS), toS }
 }).filter(({ fromS, toS }) => fromS < toS)
 
 /**
@@ -46,8 +46,11 @@ export const findTimeLoss = (double: Double, driven: RunPass, stripM: number): T
     const speedMs = interpolate(pass.trace, 'tS', tS, 'speedMs')
     return advance(optimum, { ...START_LINE, tS, distanceM, speedMs, gear: Math.min(gear, optimum.ratios.length) }, finishM).tS
   }
-  const launchS = bestFinishFrom(Math.min(LAUNCH_S, realS)) - optimumS
-  const shiftsS = sum(shiftSpans(pass, peakPowerRpm(double.model), realS).map(({ fromS, toS }) => bestFinishFrom(toS) - bestFinishFrom(fromS)))
+  // A shift that is under way as the launch ends counts wholly as a shift.
+  const launchEndS = Math.min(realS, LAUNCH_S, ...pass.shifts.filter(({ endS }) => endS > LAUNCH_S).map(({ tS }) => tS))
+  const spans = shiftSpans(pass, peakPowerRpm(double.model), launchEndS, realS)
+  const launchS = bestFinishFrom(launchEndS) - optimumS
+  const shiftsS = sum(spans.map(({ fromS, toS }) => bestFinishFrom(toS) - bestFinishFrom(fromS)))
 
   // A slope or the model's own error can make a phase look like a gain, which is taken off the others.
   const losses = [launchS, shiftsS, realS - optimumS - launchS - shiftsS].map((lossS) => Math.max(0, lossS))

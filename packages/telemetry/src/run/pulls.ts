@@ -6,14 +6,14 @@ import { IMPACT_MS2, isSameRatio, levelAccelMs2, ratioOf, ROLLING_MS, STRAIGHT_D
 
 export const BIN_RPM = 250
 
-/** The middle of the samples in one bin of revs. */
+/** The sample that stands for one bin of revs. */
 export interface EngineBin {
   rpm: number
   powerKw: number
   count: number
 }
 
-/** The same for one gear, from the samples in which the tires gripped. */
+/** The middle of one gear's samples in a bin, of those in which the tires gripped. */
 export interface WheelBin {
   rpm: number
   count: number
@@ -33,6 +33,8 @@ export interface Pulls {
 
 /** Boost, and the game's smoothed acceleration, take this long to recover from a lift, a shift or the limiter. */
 const SETTLE_MS = 400
+/** Lag and traction control only ever take power away, so a bin's true power is in its upper part. */
+const TRUE_POWER_RANK = 0.75
 
 /** The centre of the bin that some revs fall in. */
 export const binOf = ({ rpm }: { rpm: number }): number => Math.round(rpm / BIN_RPM) * BIN_RPM
@@ -66,13 +68,17 @@ const cleanSamples = (samples: Sample[], drivetrain: Drivetrain, ratios: Ratios)
 
 const middle = (samples: Sample[], read: (sample: Sample) => number) => median(samples.map(read))
 
+const toEngineBin = (bin: Sample[]): EngineBin => {
+  const { rpm, powerKw } = [...bin].sort((a, b) => a.powerKw - b.powerKw)[Math.floor(bin.length * TRUE_POWER_RANK)]
+  return { rpm, powerKw, count: bin.length }
+}
+
 /** Bins a run's full-throttle samples by revs, leaving out shifts, the limiter and clutch slip. */
 export const findPulls = (samples: Sample[], drivetrain: Drivetrain, ratios: Ratios): Pulls => {
   const bins = [...groupBy(cleanSamples(samples, drivetrain, ratios), binOf).values()]
   const grips = (sample: Sample) =>
     drivenSlip(sample, drivetrain) < 1 && Math.abs(sample.driftDeg) < STRAIGHT_DEG && Math.abs(sample.accelMs2) < IMPACT_MS2
 
-  const engine = bins.map((bin) => ({ rpm: middle(bin, ({ rpm }) => rpm), powerKw: middle(bin, ({ powerKw }) => powerKw), count: bin.length }))
   const wheels = bins.flatMap((bin) => [...groupBy(bin.filter(grips), ({ gear }) => gear).values()]).map((bin) => ({
     rpm: middle(bin, ({ rpm }) => rpm),
     count: bin.length,
@@ -81,5 +87,5 @@ export const findPulls = (samples: Sample[], drivetrain: Drivetrain, ratios: Rat
     accelMs2: middle(bin, levelAccelMs2),
     axleNm: middle(bin, ({ powerKw, wheelRadS }) => powerKw * W_PER_KW / drivenOf(wheelRadS, drivetrain)),
   }))
-  return { engine: engine.sort((a, b) => a.rpm - b.rpm), wheels }
+  return { engine: bins.map(toEngineBin).sort((a, b) => a.rpm - b.rpm), wheels }
 }

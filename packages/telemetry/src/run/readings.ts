@@ -2,7 +2,7 @@ import type { Drivetrain } from '@ctc/contract'
 import { createLimiterWatch } from '../live/limiter'
 import { isForward, type TelemetryCar } from '../live/packet'
 import { drivenOf, drivenSlip, type Sample } from '../live/sample'
-import { GRAVITY_MS2, groupBy, median, quantile, RAD_S_PER_RPM } from '../maths'
+import { GRAVITY_MS2, groupBy, maxBy, median, quantile, RAD_S_PER_RPM } from '../maths'
 
 /** Engine turns for each turn of the wheels (final drive × gear), by gear number. */
 export type Ratios = Partial<Record<number, number>>
@@ -28,6 +28,9 @@ const MIN_SAMPLES = 4
 export const ROLLING_MS = 5
 /** A ratio repeats to 0.2% when the clutch is home. */
 const RATIO_TOLERANCE = 0.02
+/** A slipping clutch gives higher, ever-changing ratios, and in a tall gear it may slip most of the time. */
+const LIKELY_RANKS = [0.15, 0.5]
+const MIN_AGREEING_SHARE = 0.3
 /** A slip reading of 1 is a wheel turning 10–18% faster than the road. */
 const SPIN_PER_SLIP = 0.13
 /** Past this angle the car is sliding rather than driving straight. */
@@ -54,10 +57,10 @@ const measureRatios = (rolling: Sample[], drivetrain: Drivetrain): Ratios => {
   const ratios: Ratios = {}
   for (const [gear, samples] of groupBy(rolling, (sample) => sample.gear)) {
     const seen = samples.map((sample) => ratioOf(sample, drivetrain))
-    const middle = median(seen)
-    const agreeing = seen.filter((ratio) => isSameRatio(ratio, middle)).length
-    if (agreeing >= Math.max(MIN_SAMPLES, seen.length / 2)) {
-      ratios[gear] = middle
+    const clusters = LIKELY_RANKS.map((rank) => quantile(seen, rank)).map((likely) => seen.filter((ratio) => isSameRatio(ratio, likely)))
+    const agreeing = maxBy(clusters, ({ length }) => length) ?? []
+    if (agreeing.length >= Math.max(MIN_SAMPLES, seen.length * MIN_AGREEING_SHARE)) {
+      ratios[gear] = median(agreeing)
     }
   }
   return ratios

@@ -1,0 +1,152 @@
+import { GEAR_KEYS, scaleOf, type BySlider, type SliderKey } from '@ctc/contract'
+import { gearRatios } from '@ctc/tuning'
+import { combineAdvice, DEMO_CAR, judgeRun, openDynoRoom, type CarHistory } from '../src'
+import { drivenAs } from '../src/double/drivers'
+import { overallRatios } from '../src/double/gearbox'
+import { timeOver } from '../src/double/simulator'
+import { timeAt } from '../src/run/passes'
+import {
+  DEMO_GEARING, doubleOf, expectWithin, geared, historyOf, passOf, QUARTER_M, runOf, setupOf, TALL_GEARING, withTorque,
+} from './drives'
+
+const demo = passOf()
+const tall = passOf(geared(TALL_GEARING))
+const realS = (gearing: BySlider<number>) => timeAt(passOf(geared(gearing)).passes[0], QUARTER_M)
+
+describe('the simulator', () => {
+  test.each([
+    ['taller gears', geared(TALL_GEARING), {}],
+    ['a shorter final drive', geared({ ...DEMO_GEARING, finalDrive: 4.1 }), {}],
+    ['slow, early shifts', DEMO_CAR, { shiftS: 0.6, shiftRpm: 6200 }],
+    ['a timid launch', DEMO_CAR, { throttleAt: (tS: number) => tS < 2 ? 0.5 : 1 }],
+  ])('calibrated on one pass, it is within 2%% of another with %s', (_, rig, plan) => {
+    const [pass] = passOf(rig, plan).passes
+    expectWithin(0.02, timeOver(drivenAs(doubleOf(historyOf([demo])).model, rig.ratios, pass), QUARTER_M), timeAt(pass, QUARTER_M))
+  })
+
+  test('a wrong weight is absorbed', () => {
+    const timeWith = (weightKg: number) => openDynoRoom(historyOf([demo], setupOf(DEMO_GEARING, {}, { weightKg }))).race!.current.timeS
+    expectWithin(0.005, timeWith(1400), timeWith(DEMO_CAR.weightKg))
+  })
+
+  test('it is calibrated to the best pass, not the last', () => {
+    const slow = passOf(withTorque(0.8))
+    expectWithin(0.01, openDynoRoom(historyOf([demo, slow])).race!.current.timeS, openDynoRoom(historyOf([demo])).race!.current.timeS)
+  })
+
+  test('it takes the gears that were driven over a setup that is out of date, and the setup\'s once that has changed', () => {
+    const stale = historyOf([tall])
+    expectWithin(0.005, overallRatios(doubleOf(stale).gearbox.gearing)[0], 2.4 * 2.6)
+    const changed = { ...DEMO_GEARING, finalDrive: 3.9 }
+    expect(doubleOf({ ...stale, setup: setupOf(changed) }).gearbox).toMatchObject({ gearing: changed, measured: false })
+  })
+})
+
+describe('the crew chief', () => {
+  const tallHistory = (rest = {}, values: BySlider<number> = TALL_GEARING) => historyOf([tall], setupOf(values, rest))
+  const adviceFor = (history: CarHistory) => openDynoRoom(history).crewChief
+
+  test('it ranks by gain, and every gearing gain turns up when the change is driven', () => {
+    const advice = adviceFor(tallHistory())
+    const gains = advice.map(({ gainS }) => gainS!)
+    expect(advice.map(({ key }) => key).sort()).toEqual(['FINAL_DRIVE', 'FIRST_GEAR', 'GEAR_SET'])
+    expect(gains).toEqual([...gains].sort((a, b) => b - a))
+    for (const { values, gainS } of advice) {
+      expectWithin(0.35, realS(TALL_GEARING) - realS({ ...TALL_GEARING, ...values }), gainS!)
+    }
+  })
+
+  test.each([50, 402, 1609, 5000])('over %i m every value is on its slider, with the gears in order', (stripM) => {
+    const advice = adviceFor({ ...tallHistory(), style: 'dragCustom', stripM })
+    expect(advice.length).toBeGreaterThan(0)
+    for (const { values, gainS } of advice) {
+      expect(gainS).toBeGreaterThanOrEqual(0.01)
+      for (const [key, value] of Object.entries(values)) {
+        const { min, max } = scaleOf(key as SliderKey).range!
+        expect(value).toBe(Math.min(max, Math.max(min, Number(value.toFixed(2)))))
+      }
+      const gears = gearRatios({ ...TALL_GEARING, ...values })
+      expect(gears.slice(1).every((gear, index) => gear < gears[index])).toBe(true)
+    }
+  })
+
+  test('an electric car with one gear gets a final drive, and the gain is real', () => {
+    const electric = {
+      ...DEMO_CAR,
+      car: { ...DEMO_CAR.car, drivetrain: 'AWD' as const, maxRpm: 17_000 },
+      torque: [[0, 450], [6000, 450], [8000, 340], [12_000, 220], [17_000, 130]].map(([rpm, torqueNm]) => ({ rpm, torqueNm })),
+      limiterRpm: 16_000,
+    }
+    const gearing = { finalDrive: 5, gear1: 2.4 }
+    const timeOn = (values: BySlider<number>) => timeAt(passOf(geared({ ...gearing, ...values }, electric)).passes[0], QUARTER_M)
+    const advice = adviceFor(historyOf([passOf(geared(gearing, electric))], setupOf(gearing)))
+    expect(advice.map(({ key }) => key)).toEqual(['FINAL_DRIVE'])
+    expect(timeOn({}) - timeOn(advice[0].values)).toBeGreaterThan(advice[0].gainS! / 2)
+  })
+
+  test('it leaves locked sliders alone', () => {
+    const sport = adviceFor(tallHistory({ locked: GEAR_KEYS.slice(0, 6) }, { finalDrive: 2.4 }))
+    expect(sport.map(({ values }) => Object.keys(values))).toEqual([['finalDrive']])
+    expect(adviceFor(tallHistory({ locked: ['finalDrive', ...GEAR_KEYS.slice(0, 6)] }, {}))).toEqual([])
+  })
+
+  test('with no shot of the gearing page it sets the final drive and every gear, and the gain is real', () => {
+    const [{ values, gainS }] = adviceFor(tallHistory({ gearCount: 6 }, {}))
+    expect(Object.keys(values)).toEqual(Object.keys(TALL_GEARING))
+    expect(realS(TALL_GEARING) - realS(values)).toBeGreaterThan(gainS! / 2)
+  })
+
+  test('it lowers the driven tires\' pressure only for a car short of grip, in the game\'s unit', () => {
+    const setup = setupOf({ ...DEMO_GEARING, tirePressureFront: 2.2, tirePressureRear: 2.2 }, {}, { units: { tirePressureFront: 'bar', tirePressureRear: 'bar' } })
+    const pressureFor = (factor: number) => adviceFor(historyOf([passOf(withTorque(factor))], setup)).find(({ key }) => key === 'LAUNCH_PRESSURE')
+    expect(pressureFor(1.6)!.values).toEqual({ tirePressureRear: 1.9 })
+    expect(pressureFor(0.5)).toBeUndefined()
+  })
+
+  test.each([2.4, 3.42, 5])('from a final drive of %p, taking its advice settles and never goes back', (finalDrive) => {
+    let gearing: BySlider<number> = { ...DEMO_GEARING, finalDrive }
+    const history = historyOf([])
+    const seen = new Set<string>()
+    for (let round = 0; round < 6; round++) {
+      seen.add(JSON.stringify(gearing))
+      history.setup = setupOf(gearing)
+      const run = runOf(passOf(geared(gearing)), history.setup)
+      const { changes } = judgeRun(run, history)
+      if (changes.length === 0) {
+        return
+      }
+      history.runs.push({ ...run, advised: changes })
+      gearing = { ...gearing, ...combineAdvice(changes) }
+      expect(seen).not.toContain(JSON.stringify(gearing))
+    }
+    throw new Error('The advice never settled')
+  })
+})
+
+describe('the Dyno Room', () => {
+  test('every lane ends on the line, and the proposed gears win by the gain promised', () => {
+    const { race, crewChief, passes } = openDynoRoom(historyOf([tall], setupOf(TALL_GEARING)))
+    const { real, current, proposed } = race!
+    for (const { trace, timeS } of [real!, current, proposed!, passes[0]]) {
+      expect(trace.at(-1)).toMatchObject({ distanceM: QUARTER_M, tS: timeS })
+      expect(trace.length).toBeLessThanOrEqual(150)
+    }
+    expect(current.timeS - proposed!.timeS).toBeCloseTo(crewChief[0].gainS!, 2)
+    expect(current.timeS).toBeLessThan(real!.timeS)
+  })
+
+  test('the launch coach shows the throttle over the limit while the tires spin, and under it when held back', () => {
+    const coach = (throttle: number) => openDynoRoom(historyOf([demo, passOf(DEMO_CAR, { throttleAt: (tS) => tS < 2.5 ? throttle : 1 })])).passes[0].launch!
+    const floored = coach(1)
+    expect(floored.points.find(({ tS }) => tS > 1)!.limit).toBeLessThan(0.9)
+    expect(floored).toMatchObject({ heldBackS: 0 })
+    expect(floored.spinningS).toBeGreaterThan(0.5)
+    expect(coach(0.5).heldBackS).toBeGreaterThan(2)
+  })
+
+  test('without a dyno it still draws the passes, and says what to drive', () => {
+    const room = openDynoRoom(historyOf([{ ...demo, pulls: { engine: [], wheels: [] } }]))
+    expect(room).toMatchObject({ gap: { key: 'NO_DYNO' }, dyno: undefined, crewChief: [] })
+    expect(room.passes[0].shifts.map(({ toGear }) => toGear)).toEqual([2, 3, 4, 5])
+  })
+})

@@ -1,0 +1,98 @@
+import { GEAR_KEYS } from '@ctc/contract'
+import { createChallenge, DEMO_CAR, provesSetup, startLunchRun, valuesToSave, type Challenge, type Gearing, type LunchRunState } from '../src'
+import { bestGearing } from '../src/double/gearSearch'
+import { DEMO_GEARING, doubleOf, geared, historyOf, passOf, setupOf, TALL_GEARING, withTorque } from './drives'
+
+const demo = doubleOf(historyOf([passOf()]))
+const DATES = Array.from({ length: 8 }, (_, day) => `2027-02-${10 + day}`)
+const REACTION_MS = 300
+
+const isOver = ({ status }: LunchRunState) => status !== 'RUNNING' && status !== 'STAGED'
+
+const feather = (throttle: number, { slip }: LunchRunState) => Math.min(1, throttle + (slip > 1.2 ? -0.05 : slip > 0.9 ? 0 : 0.1))
+
+/** Plays to the end. The thumb moves once a reaction time, going by what the screen showed a reaction time before. */
+const play = (challenge: Challenge, gearing: Gearing, start: number, react = feather, frameMs = 16) => {
+  const step = startLunchRun(challenge, gearing)
+  let throttle = start
+  let seen = step(0, throttle)
+  for (let nowMs = 0; !isOver(seen); nowMs += REACTION_MS) {
+    for (let frame = nowMs + frameMs; frame < nowMs + REACTION_MS; frame += frameMs) {
+      step(frame, throttle)
+    }
+    throttle = nowMs === 0 ? throttle : react(throttle, seen)
+    seen = step(nowMs + REACTION_MS, throttle)
+  }
+  return seen
+}
+
+/** The best of a lunch break's attempts, each staged at another throttle. */
+const bestAttempt = (challenge: Challenge, gearing: Gearing) =>
+  [0.3, 0.45, 0.6, 0.75, 0.9].map((start) => play(challenge, gearing, start)).sort((a, b) => a.timeMs - b.timeMs)[0]
+
+describe('the challenge', () => {
+  test('the date decides the strip and the grip, and it survives being stored', () => {
+    const challenges = DATES.map((date) => createChallenge(demo, date))
+    expect(JSON.parse(JSON.stringify(challenges[0]))).toEqual(createChallenge(demo, DATES[0]))
+    expect(new Set(challenges.map(({ stripM }) => stripM)).size).toBe(4)
+    expect(new Set(challenges.map(({ gripShare }) => gripShare)).size).toBe(DATES.length)
+  })
+
+  test('the target is the optimum plus 3%', () => {
+    const challenge = createChallenge(demo, DATES[0])
+    expect(challenge.targetMs).toBe(Math.round(bestGearing(challenge, challenge.gearbox).timeS * 1030))
+  })
+
+  test('a locked gearbox sets a target that needs no gearing, and saves none', () => {
+    const locked = setupOf({}, { locked: ['finalDrive', ...GEAR_KEYS.slice(0, 6)] })
+    const challenge = createChallenge(doubleOf(historyOf([passOf(geared(TALL_GEARING))], locked)), DATES[0])
+    expect(bestAttempt(challenge, challenge.gearbox.gearing).status).toBe('BEATEN')
+    expect(valuesToSave(challenge, challenge.gearbox.gearing)).toEqual({})
+  })
+})
+
+describe('playing', () => {
+  const cars = {
+    'the demo car': DEMO_CAR,
+    'twice the power': withTorque(2),
+    'half the power, front-driven': { ...withTorque(0.5), gripG: 0.6, car: { ...DEMO_CAR.car, drivetrain: 'FWD' as const } },
+  }
+
+  test.each(Object.entries(cars))('with %s, good gears and a human thumb beat every day\'s target, and poor gears miss it', (_, rig) => {
+    const double = doubleOf(historyOf([passOf(rig)]))
+    for (const date of DATES) {
+      const challenge = createChallenge(double, date)
+      expect([date, bestAttempt(challenge, bestGearing(challenge, challenge.gearbox).gearing).status]).toEqual([date, 'BEATEN'])
+      expect(bestAttempt(challenge, { ...TALL_GEARING, finalDrive: 2.2, gear1: 1.5, gear2: 1.4 }).status).toBe('MISSED')
+    }
+  })
+
+  test('too much throttle spins the tires and costs time', () => {
+    const challenge = createChallenge(doubleOf(historyOf([passOf(withTorque(2))])), DATES[0])
+    const step = startLunchRun(challenge, DEMO_GEARING)
+    step(0, 1)
+    expect(step(800, 1).slip).toBe(2)
+    expect(play(challenge, DEMO_GEARING, 1, () => 1).timeMs).toBeGreaterThan(bestAttempt(challenge, DEMO_GEARING).timeMs + 50)
+  })
+
+  test('the frame rate makes no difference', () => {
+    const challenge = createChallenge(demo, DATES[1])
+    const [first, ...others] = [1000 / 120, 1000 / 60, 37, 299].map((frameMs) => play(challenge, DEMO_GEARING, 0.6, feather, frameMs))
+    expect(others).toEqual([first, first, first])
+  })
+
+  test('the clock waits for the throttle, and a car that stops short is called off', () => {
+    const step = startLunchRun(createChallenge(demo, DATES[0]), DEMO_GEARING)
+    expect([step(0, 0), step(5000, 0)]).toMatchObject([{ status: 'STAGED' }, { status: 'STAGED', timeMs: 0, speedMs: 0 }])
+    step(6000, 0.2)
+    expect(step(6100, 0)).toMatchObject({ status: 'RUNNING', timeMs: 100 })
+    expect(step(1e7, 0).status).toBe('TIMED_OUT')
+  })
+})
+
+test('a saved setup is proven by a whole pass on its gears, and by nothing less', () => {
+  const challenge = createChallenge(demo, DATES[0])
+  const saved = valuesToSave(challenge, { ...DEMO_GEARING, finalDrive: 3.8 })
+  const proves = (gearing: Gearing, share: number) => provesSetup(challenge, saved, passOf(geared(gearing), { distanceM: challenge.stripM * share }))
+  expect([proves(saved, 1.05), proves(saved, 0.8), proves(DEMO_GEARING, 1.05)]).toEqual([true, false, false])
+})

@@ -1,0 +1,119 @@
+import { AUTO_STOP_MS, carMismatch, createRecorder, DEMO_CAR, DEMO_PLAN, drivePass, MAX_RUN_MS, packSamples, summariseRun, unpackSamples } from '../src'
+import type { Packet } from '../src/live/packet'
+import { createSampler } from '../src/live/sampler'
+import { timeAt } from '../src/run/passes'
+import { packetAt, QUARTER_M, summaryOf } from './drives'
+
+const driving = (packet: Packet) => ({ kind: 'DRIVING' as const, packet })
+
+/** Each packet as [timestamp, race clock], and each sample as "stint:time". */
+const timeLine = (...clocks: [number, number][]) =>
+  clocks.map(([timestampMs, raceTimeMs]) => packetAt(0, {}, { timestampMs, raceTimeMs })).flatMap(createSampler()).map(({ stint, tMs }) => `${stint}:${tMs}`)
+
+describe('the time line', () => {
+  test('repeated timestamps lose nothing', () => {
+    expect(timeLine([0, 100], [0, 112], [16, 124], [16, 136])).toEqual(['0:0', '0:12', '0:24', '0:36'])
+  })
+
+  test('late and doubled packets are left out', () => {
+    expect(timeLine([0, 100], [20, 120], [60, 160], [40, 140], [60, 160], [80, 180])).toEqual(['0:0', '0:20', '0:60', '0:80'])
+  })
+
+  test('a pause that freezes the race clock leaves no mark', () => {
+    expect(timeLine([0, 100], [20, 120], [1000, 120], [2000, 120], [4000, 140])).toEqual(['0:0', '0:20', '0:40'])
+  })
+
+  test('a menu in which the race clock runs on adds no time', () => {
+    expect(timeLine([0, 100], [20, 120], [4000, 4100], [4020, 4120])).toEqual(['0:0', '0:20', '1:40', '1:60'])
+  })
+
+  test.each([300, 4000])('a rewind of %i ms starts a new stint, and time goes on', (backMs) => {
+    expect(timeLine([0, 9000], [20, 9020], [2000, 9020 - backMs], [2020, 9040 - backMs])).toEqual(['0:0', '0:20', '1:40', '1:60'])
+  })
+
+  test('a stale first packet and a stray one are shed', () => {
+    expect(timeLine([0, 100], [5000, 5100], [5020, 5120], [5030, 90_000], [5040, 5140])).toEqual(['0:0', '0:20', '0:40'])
+  })
+
+  test('with the race clock at zero the timestamp serves, across its wrap and until the clock starts', () => {
+    expect(timeLine([2 ** 32 - 20, 0], [0, 0], [0, 0], [20, 0], [40, 20])).toEqual(['0:0', '0:20', '0:40', '0:60'])
+  })
+})
+
+describe('a pass', () => {
+  const packets = drivePass(DEMO_CAR, DEMO_PLAN)
+  const quarterS = (some: Packet[]) => timeAt(summaryOf(some).passes[0], QUARTER_M)
+
+  test('its time survives reordering, loss and a pause', () => {
+    const rough = packets
+      .map((_, index) => packets[index % 10 === 3 ? index + 1 : index % 10 === 4 ? index - 1 : index] ?? packets[index])
+      .filter((_, index) => index % 7 > 0 && (index < 300 || index > 315))
+      .map((packet, index) => index > 400 ? { ...packet, timestampMs: packet.timestampMs + 3000 } : packet)
+    expect(quarterS(rough)).toBeCloseTo(quarterS(packets), 1)
+  })
+
+  test('a rewind ends it, so that no distance is counted twice', () => {
+    const again = packets.slice(300).map((packet) => ({ ...packet, timestampMs: packet.timestampMs + 6000 }))
+    const { passes } = summaryOf([...packets.slice(0, 450), ...again])
+    expect(passes).toHaveLength(1)
+    expect(passes[0].trace.at(-1)!.distanceM).toBeCloseTo(packets[449].motion.mapZM, -0.5)
+  })
+
+  test('saved in chunks and read back from unaligned bytes, it is the same pass', () => {
+    const samples = packets.flatMap(createSampler())
+    const chunks = [samples.slice(0, 100), samples.slice(100)].map((chunk) => Buffer.concat([Buffer.alloc(1), packSamples(chunk)]).subarray(1))
+    const restored = chunks.flatMap(unpackSamples)
+    expect(Object.keys(restored[0]).sort()).toEqual(Object.keys(samples[0]).sort())
+    expect(timeAt(summariseRun(restored, DEMO_CAR.car).passes[0], QUARTER_M)).toBeCloseTo(quarterS(packets), 2)
+  })
+})
+
+describe('stopping', () => {
+  const started = () => {
+    const recorder = createRecorder()
+    recorder.push(driving(packetAt(0)), 0)
+    expect(recorder.push(driving(packetAt(20)), 20)).toHaveLength(2)
+    return recorder
+  }
+
+  test('it waits for driving to begin', () => {
+    const recorder = createRecorder()
+    recorder.push({ kind: 'MENU' }, 0)
+    expect(recorder.stopReason(60_000)).toBeUndefined()
+  })
+
+  test.each([
+    ['silence', { kind: 'MALFORMED' as const }],
+    ['a menu', { kind: 'MENU' as const }],
+    ['a pause that still says it is racing', driving(packetAt(20))],
+  ])('5 s of %s end the run for good', (_, datagram) => {
+    const recorder = started()
+    recorder.push(datagram, 4000)
+    expect([AUTO_STOP_MS, AUTO_STOP_MS + 20].map(recorder.stopReason)).toEqual([undefined, 'NOT_RACING'])
+    expect(recorder.push(driving(packetAt(40)), 6000)).toEqual([])
+  })
+
+  test('another car ends the run and adds nothing to it', () => {
+    const recorder = started()
+    const car = { ...DEMO_CAR.car, piValue: 700 }
+    expect([40, 60, 80].flatMap((atMs) => recorder.push(driving(packetAt(atMs, {}, { car })), atMs))).toEqual([])
+    expect(recorder.stopReason(80)).toBe('CAR_CHANGED')
+    expect(recorder.car()).toEqual(DEMO_CAR.car)
+  })
+
+  test('it ends at its greatest length', () => {
+    const recorder = started()
+    let atMs = 0
+    while (!recorder.stopReason(atMs) && atMs < MAX_RUN_MS * 2) {
+      atMs += 500
+      recorder.push(driving(packetAt(atMs)), atMs)
+    }
+    expect([atMs, recorder.stopReason(atMs)]).toEqual([MAX_RUN_MS, 'MAX_LENGTH'])
+  })
+})
+
+test('the driven car is checked against as much as the garage knows', () => {
+  const check = (garage = {}) => carMismatch(DEMO_CAR.car, { drivetrain: 'RWD', ...garage })
+  expect([check(), check({ ordinal: 441, piValue: 684 }), check({ ordinal: 9, piValue: 700 }), check({ piValue: 700 }), check({ drivetrain: 'AWD' })])
+    .toEqual([undefined, undefined, 'OTHER_CAR', 'OTHER_PI', 'OTHER_DRIVETRAIN'])
+})
