@@ -2,7 +2,7 @@ import { greyOf, type Raster } from '@/reader/image/raster'
 
 const CELL_PX = 16
 /** Mean squared gradient below which a cell is blank wall or noise. */
-const MIN_ENERGY = 30
+const MIN_ENERGY = 15
 
 /** A small square of the image that has some contrast. */
 export interface Cell {
@@ -13,6 +13,8 @@ export interface Cell {
   /** 1 for one straight edge, near 0 for text or texture. */
   straightness: number
   energy: number
+  /** The share of the cell that its contrast covers: little for an edge, most of it for moiré. */
+  spread: number
 }
 
 /** Scharr's gradient, whose angle is true to a fraction of a degree, summed into a structure tensor. */
@@ -20,6 +22,7 @@ const measureCell = (grey: Float32Array, width: number, left: number, top: numbe
   let xx = 0
   let yy = 0
   let xy = 0
+  let squares = 0
   for (let y = top; y < top + CELL_PX; y++) {
     for (let at = y * width + left, end = at + CELL_PX; at < end; at++) {
       const falling = grey[at + width + 1] - grey[at - width - 1]
@@ -29,6 +32,7 @@ const measureCell = (grey: Float32Array, width: number, left: number, top: numbe
       xx += dx * dx
       yy += dy * dy
       xy += dx * dy
+      squares += (dx * dx + dy * dy) ** 2
     }
   }
   return {
@@ -37,6 +41,7 @@ const measureCell = (grey: Float32Array, width: number, left: number, top: numbe
     angle: Math.atan2(2 * xy, xx - yy) / 2 + Math.PI / 2,
     straightness: Math.hypot(xx - yy, 2 * xy) / (xx + yy),
     energy: (xx + yy) / CELL_PX ** 2,
+    spread: (xx + yy) ** 2 / squares / CELL_PX ** 2,
   }
 }
 

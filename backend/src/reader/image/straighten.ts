@@ -4,8 +4,14 @@ import type { Photo } from '@/reader/image/photo'
 import { chain, invert, project, type Projection, scale, shift, turn } from '@/reader/image/projection'
 
 const MIN_STRAIGHTNESS = 0.85
+const MAX_EDGE_SPREAD = 0.33
+/** How far rows may converge, as a change of slope across the photo, and how finely that is searched. */
+const MAX_CONVERGENCE = 0.7
+const CONVERGENCE_STEP = 0.05
+const MAX_TILT = 0.3
+const TILT_STEP = 0.01
 /** The fit forgets edges that miss it by more than these slopes, round after round. */
-const TOLERANCES = [0.2, 0.12, 0.08, 0.05, 0.03, 0.02, 0.015, 0.015]
+const TOLERANCES = [0.04, 0.03, 0.02, 0.015, 0.015]
 /** With few edges, these weights hold the fit to "no tilt, no perspective". */
 const TILT_PRIOR = 0.5
 const CONVERGENCE_PRIOR = 0.1
@@ -22,6 +28,12 @@ interface Edge {
   slope: number
 }
 
+/** Lines through one vanishing point obey slope = tilt + convergence × (slope × along − across). */
+interface VanishingPoint {
+  tilt: number
+  convergence: number
+}
+
 /** The screen's plane as the photo shows it. */
 export interface Plane {
   toPhoto: Projection
@@ -35,7 +47,26 @@ const rollOf = (cells: Cell[]): number => {
   return Math.atan2(sum(Math.sin), sum(Math.cos)) / 4
 }
 
-/** Lines through one vanishing point obey slope = tilt + convergence × (slope × along − across). */
+/** The rough vanishing point that most edges agree on, whatever else is in the room. */
+const voteOnVanishingPoint = (edges: Edge[]): VanishingPoint => {
+  const best = { tilt: 0, convergence: 0, votes: 0 }
+  for (let convergence = -MAX_CONVERGENCE; convergence <= MAX_CONVERGENCE; convergence += CONVERGENCE_STEP) {
+    const bins = new Float32Array(Math.round(2 * MAX_TILT / TILT_STEP) + 1)
+    for (const { along, across, slope } of edges) {
+      bins[Math.round((slope - convergence * (slope * along - across) + MAX_TILT) / TILT_STEP)]++
+    }
+    for (let bin = 1; bin < bins.length - 1; bin++) {
+      // Between equals, the milder perspective wins.
+      const votes = (bins[bin] + (bins[bin - 1] + bins[bin + 1]) / 2) * (1 - Math.abs(convergence) / 5)
+      if (votes > best.votes) {
+        Object.assign(best, { tilt: bin * TILT_STEP - MAX_TILT, convergence, votes })
+      }
+    }
+  }
+  return best
+}
+
+/** Refines the vote by weighted least squares. */
 const fitVanishingPoint = (edges: Edge[]) => TOLERANCES.reduce(({ tilt, convergence }, tolerance) => {
   const sums = { n: TILT_PRIOR, x: 0, y: 0, xx: CONVERGENCE_PRIOR, xy: 0 }
   for (const { along, across, slope } of edges) {
@@ -49,7 +80,7 @@ const fitVanishingPoint = (edges: Edge[]) => TOLERANCES.reduce(({ tilt, converge
   }
   const determinant = sums.n * sums.xx - sums.x ** 2
   return { tilt: (sums.y * sums.xx - sums.x * sums.xy) / determinant, convergence: (sums.n * sums.xy - sums.x * sums.y) / determinant }
-}, { tilt: 0, convergence: 0 })
+}, voteOnVanishingPoint(edges))
 
 /** The perspective that is left once the roll is taken out. */
 const fitPerspective = (cells: Cell[], toLevel: Projection, roll: number): Projection => {
@@ -72,7 +103,7 @@ const fitPerspective = (cells: Cell[], toLevel: Projection, roll: number): Proje
 /** Finds the screen's plane from the straight edges of its rows and panels. Its origin is the photo's centre. */
 export const straighten = ({ full, overview }: Photo): Plane => {
   const cells = findCells(overview)
-  const straight = cells.filter((cell) => cell.straightness >= MIN_STRAIGHTNESS)
+  const straight = cells.filter((cell) => cell.straightness >= MIN_STRAIGHTNESS && cell.spread <= MAX_EDGE_SPREAD)
   const roll = rollOf(straight)
   const longSidePx = Math.max(full.width, full.height)
   const toOverview = scale(overview.width / full.width)

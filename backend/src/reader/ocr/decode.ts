@@ -41,19 +41,26 @@ const advance = (paths: Path[], step: Step, fold: Fold): Path[] => {
   return [...next.values()].sort(byProbability).slice(0, BEAM_WIDTH)
 }
 
+/** Like `decode`, where `parse` also says how much of a text's probability its value keeps: less, if it had to be mended. */
+export const decodeWeighted = <T extends string | number>(reading: Reading, fold: Fold, parse: (text: string) => Decoded<T> | undefined): Decoded<T>[] => {
+  const paths = reading.steps.reduce((beam, step) => advance(beam, step, fold), [{ text: '', running: '', probability: 1 }])
+  const totals = new Map<T, number>()
+  for (const { text, probability } of paths) {
+    const parsed = parse(text)
+    if (parsed) {
+      totals.set(parsed.value, (totals.get(parsed.value) ?? 0) + probability * parsed.probability)
+    }
+  }
+  return [...totals].map(([value, probability]) => ({ value, probability: Math.min(1, probability) })).sort(byProbability)
+}
+
 /**
  * Decodes a reading under what a field may hold: every likely text is folded and offered to `parse`, which returns
  * undefined for one that the field cannot print. Values come likeliest first. Their probabilities are not rescaled,
  * so a box that holds something else scores near 0.
  */
-export const decode = <T extends string | number>(reading: Reading, fold: Fold, parse: (text: string) => T | undefined): Decoded<T>[] => {
-  const paths = reading.steps.reduce((beam, step) => advance(beam, step, fold), [{ text: '', running: '', probability: 1 }])
-  const totals = new Map<T, number>()
-  for (const { text, probability } of paths) {
+export const decode = <T extends string | number>(reading: Reading, fold: Fold, parse: (text: string) => T | undefined): Decoded<T>[] =>
+  decodeWeighted(reading, fold, (text) => {
     const value = parse(text)
-    if (value !== undefined) {
-      totals.set(value, (totals.get(value) ?? 0) + probability)
-    }
-  }
-  return [...totals].map(([value, probability]) => ({ value, probability: Math.min(1, probability) })).sort(byProbability)
-}
+    return value === undefined ? undefined : { value, probability: 1 }
+  })

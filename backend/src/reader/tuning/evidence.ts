@@ -30,7 +30,8 @@ export const weighValue = (key: SliderKey, printed: Printed, readUnit?: Decoded<
   const options = printed.values.map(({ value, probability }) => {
     const unit = settleUnit(key, value, readUnit)
     const { range } = scaleOf(key, unit.value)
-    const fitsSign = !range || range.min >= 0 || value === 0 || printed.hasDash === value < 0
+    // Near zero the knob cannot tell the sign.
+    const fitsSign = !range || range.min >= 0 || value === 0 || Math.abs(value) >= 1 || printed.hasDash === value < 0
     const fits = fitsKnob(value, range, position)
     return { value, unit, fits: fits && fitsSign, probability, weight: probability * (fits ? 1 : AGAINST_KNOB) * (fitsSign ? 1 : 0.3) }
   })

@@ -22,7 +22,7 @@ export const unitsFor = (key: SliderKey): Unit[] => {
 export const formatOf = (key: SliderKey, unit?: Unit): Format => {
   const scale = scaleOf(key, unit)
   const range = scale.range ?? (unit && PLAUSIBLE[unit]) ?? { min: 0, max: 0 }
-  return { ...scale, range, suffixes: [SLIDERS[key].symbol ?? unit ?? ''] }
+  return { ...scale, range, suffix: unit ? 'unit' : SLIDERS[key].symbol }
 }
 
 /** What a slider can print in any of its units. */

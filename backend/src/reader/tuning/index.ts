@@ -6,19 +6,18 @@ import { refuseMotorsport } from '@/reader/refusal'
 import type { Screen } from '@/reader/screen'
 import { doubtRisingGears, weighValue } from '@/reader/tuning/evidence'
 import { findPage } from '@/reader/tuning/findPage'
-import { unitsFor } from '@/reader/tuning/formats'
 import { isLocked, readPrinted } from '@/reader/tuning/rowValue'
 import { readUnit } from '@/reader/tuning/sectionUnit'
 import { measureRows, type SliderRow } from '@/reader/tuning/sliderRows'
 import { readTopSpeed } from '@/reader/tuning/topSpeed'
 
 const readRow = async (screen: Screen, slider: SliderRow): Promise<NumberField | 'locked' | undefined> => {
-  const { key, heading } = slider.row
+  const { key } = slider.row
   const printed = await readPrinted(screen, slider)
   if (isLocked(slider, printed)) {
     return 'locked'
   }
-  const unit = printed && SLIDERS[key].quantity && await readUnit(screen, unitsFor(key), printed.readings, heading)
+  const unit = printed && SLIDERS[key].quantity && await readUnit(screen, slider, printed.readings)
   return printed && weighValue(key, printed, unit, slider.position)
 }
 

@@ -2,7 +2,7 @@ import { bestBy, median, span } from '@/reader/numbers'
 import { type Run, smooth, within } from '@/reader/tuning/profile'
 import { type InkLine, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
 
-const MAX_RADIUS = px(0.42)
+const MAX_RADIUS = px(0.5)
 /** A knob's centre is on the track, give or take the error in finding its ends. */
 const OVERHANG = px(0.15)
 /** As a share of the label's ink, summed over the knob's height. */

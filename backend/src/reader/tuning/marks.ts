@@ -1,4 +1,4 @@
-import { mean, median, span } from '@/reader/numbers'
+import { bestBy, mean, span } from '@/reader/numbers'
 import { bridge, lengthOf, peakOf, type Run, runsWhere, within } from '@/reader/tuning/profile'
 import { inkBetween, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
 
@@ -8,10 +8,19 @@ const TEXT_REACH = px(0.25)
 const WORD_GAP = px(0.5)
 const MIN_MARK_WIDTH = px(0.12)
 /** A mark's strongest ink is at least this share of the label's. */
-const MIN_MARK_INK = 0.3
+const MIN_MARK_INK = 0.2
 /** A mark reaches as far as this share of its strongest ink. */
 const EDGE_INK = 0.3
-const PADLOCK_WIDTH = { min: px(0.35), max: px(1.2) }
+/** At least a quarter of a line is blank, and ink must stand this far above it. */
+const NOISE_MARGIN = 2
+const MIN_CHARACTER = { width: px(0.2), height: px(0.42) }
+const DASH = { width: px(0.17), height: px(0.33) }
+const ICON_REACH = px(0.6)
+const ICON_WIDTH = { min: px(0.35), max: px(1.3) }
+const BODY_FILL = 0.65
+const MIN_BODY_HEIGHT = px(0.22)
+const SHACKLE_HEIGHT = px(0.15)
+const SHACKLE_INK = 0.35
 
 /** The strongest ink of each column, at the height of the text. */
 export const textInkOf = (strip: Strip): Float32Array => inkBetween(strip, MIDDLE - TEXT_REACH, MIDDLE + TEXT_REACH)
@@ -19,29 +28,35 @@ export const textInkOf = (strip: Strip): Float32Array => inkBetween(strip, MIDDL
 /** The words and icons in a zone of a line, left to right. */
 export const findMarks = (strip: Strip, zone: Run, labelInk: number): Run[] => {
   const ink = textInkOf(strip)
-  const noise = Math.min(median(ink), labelInk / 4)
-  const strength = Math.max(MIN_MARK_INK * labelInk, 2 * noise)
-  const threshold = noise + EDGE_INK * (Math.min(labelInk, peakOf(within(ink, zone.start, zone.end))) - noise)
-  return bridge(runsWhere(zone, (x) => ink[x] > threshold), WORD_GAP)
-    .filter((run) => lengthOf(run) >= MIN_MARK_WIDTH && peakOf(within(ink, run.start, run.end)) > strength)
+  const noise = NOISE_MARGIN * ink.toSorted()[ink.length >> 2]
+  const isInked = (x: number) => ink[x] > noise && ink[x] > EDGE_INK * peakOf(within(ink, Math.max(zone.start, x - px(2)), Math.min(zone.end, x + px(2))))
+  const strokes = runsWhere(zone, isInked).filter((run) => peakOf(within(ink, run.start, run.end)) > MIN_MARK_INK * labelInk)
+  return bridge(strokes, WORD_GAP).filter((run) => lengthOf(run) >= MIN_MARK_WIDTH)
 }
 
 const rowsOfInk = ({ ink, width }: Strip, { start, end }: Run): Float32Array[] =>
-  span(MIDDLE - px(0.45), MIDDLE + px(0.45)).map((row) => ink.subarray(row * width + start, row * width + end))
+  span(MIDDLE - ICON_REACH, MIDDLE + ICON_REACH).map((row) => ink.subarray(row * width + start, row * width + end))
 
-/** Whether a mark is one compact shape that is filled from side to side for much of its height, as no character is. */
-export const isSolid = (strip: Strip, mark: Run): boolean => {
-  const rows = rowsOfInk(strip, mark)
-  const peak = Math.max(...rows.map(peakOf))
-  return isCompact(mark) && rows.filter((row) => mean(row) > 0.65 * peak).length >= px(0.25)
+/** How many rows of some columns have ink. */
+const inkedRows = (strip: Strip, columns: Run): number => {
+  const peaks = rowsOfInk(strip, columns).map(peakOf)
+  return peaks.filter((peak) => peak > Math.max(...peaks) / 2).length
 }
+
+/** Whether a mark is a character or an icon, and not the edge of a bar or the end of a track. */
+export const isTall = (strip: Strip, mark: Run): boolean => lengthOf(mark) >= MIN_CHARACTER.width && inkedRows(strip, mark) >= MIN_CHARACTER.height
 
 /** Whether a mark has about the width of an icon. */
-export const isCompact = (mark: Run): boolean => lengthOf(mark) >= PADLOCK_WIDTH.min && lengthOf(mark) <= PADLOCK_WIDTH.max
+export const isCompact = (mark: Run): boolean => lengthOf(mark) >= ICON_WIDTH.min && lengthOf(mark) <= ICON_WIDTH.max
+
+/** Whether a mark is a body that is filled from side to side, as no character is, under a lighter shackle. */
+export const isPadlock = (strip: Strip, mark: Run): boolean => {
+  const rows = rowsOfInk(strip, mark)
+  const peak = Math.max(...rows.map(peakOf))
+  const body = bestBy(runsWhere({ start: 0, end: rows.length }, (y) => mean(rows[y]) > BODY_FILL * peak), lengthOf)
+  const shackle = body && rows[body.start - SHACKLE_HEIGHT]
+  return isCompact(mark) && !!shackle && lengthOf(body) >= MIN_BODY_HEIGHT && peakOf(shackle) > SHACKLE_INK * peak
+}
 
 /** Whether a number opens with a short level stroke, judged without the recogniser. */
-export const opensWithDash = (strip: Strip, mark: Run): boolean => {
-  const heights = rowsOfInk(strip, { start: mark.start, end: mark.start + px(0.14) }).map(peakOf)
-  const peak = Math.max(...heights)
-  return heights.filter((ink) => ink > peak / 2).length <= px(0.24)
-}
+export const opensWithDash = (strip: Strip, { start }: Run): boolean => inkedRows(strip, { start, end: start + DASH.width }) <= DASH.height

@@ -1,66 +1,72 @@
 import { type Range, type Scale, type Unit } from '@ctc/contract'
 import { bestBy } from '@/reader/numbers'
-import { decode, type Decoded, foldDigits } from '@/reader/ocr/decode'
+import { decodeWeighted, type Decoded, type Fold, foldDigits } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
-import { ALIKE } from '@/reader/tuning/layouts'
 import { likeness } from '@/reader/ocr/words'
 
 /** What is left of a text's probability when it has to be mended: a lost point, other decimals, a stray mark. */
 const MENDED = 0.4
+const MIN_UNIT_LIKENESS = 0.5
 
 /** What a field may hold. */
 export interface Format extends Scale {
   range: Range
-  /** What may follow the number: a symbol or a unit. */
-  suffixes: string[]
+  suffix?: '°' | '%' | 'unit'
 }
 
-/** The unit that some text names, if it names one of these. */
-export const unitIn = (text: string, units: Unit[]): Unit | undefined => {
-  const unit = bestBy(units, (name) => likeness(text, name))
-  return unit && likeness(text, unit) >= ALIKE ? unit : undefined
+/** What each suffix looks like once folded. A degree sign comes out as almost any character, and a blurred % as 96. */
+const SUFFIXES = {
+  '°': { clean: '.?', blurred: '.{2}' },
+  '%': { clean: '%?', blurred: '[^%]{1,2}|.%' },
+  unit: { clean: '(?:1?[xb].*)?', blurred: '[^\\d.].*' },
+  none: { clean: '', blurred: '\\D' },
 }
 
-const isSuffix = (text: string, { suffixes }: Format) =>
-  !text || suffixes.some((suffix) => suffix === '°' ? text.length === 1 : text === suffix || (!/^\d*$/.test(text) && /\w/.test(suffix) && likeness(text, suffix) >= 0.5))
+/** Letters count only as "a unit follows", so that their many spellings do not crowd out the digits. The b is kept for "1b". */
+const foldValue: Fold = (character) => foldDigits(character).toLowerCase().replace(/[ac-z/]/, 'x')
 
 const isReachable = (value: number, { range, step }: Format) =>
   value >= range.min && value <= range.max && Math.abs(value / step - Math.round(value / step)) < 1e-6
 
-/** The value of a folded text, and how much of the text's probability it keeps. */
-const interpret = (text: string, format: Format): Decoded<number> | undefined => {
-  const whole = String.raw`-?(?:0|[1-9]\d{0,3}|[1-9]\.\d{3})`
-  const fraction = format.decimals ? String.raw`\.\d{${format.decimals}}` : ''
-  const forms = [
-    { pattern: `^(${whole}${fraction})(.*)$`, decimals: format.decimals, probability: 1 },
-    { pattern: `^[^\\d-]?(${whole}${fraction})(?:\\D{1,6})?()$`, decimals: format.decimals, probability: MENDED },
-    { pattern: String.raw`^(-?\d+\.\d)(\D*)$`, decimals: 1, probability: MENDED },
-    { pattern: String.raw`^(-?\d{${format.decimals + 1},5})(\D*)$`, decimals: format.decimals, probability: MENDED },
-    { pattern: String.raw`^(-?\d{${format.decimals + 1},4})(.+)$`, decimals: format.decimals, probability: MENDED / 2 },
+/** The ways in which a format's number may come out, cleanest first. The group is the number. */
+const formsOf = ({ decimals, suffix }: Format) => {
+  const { clean, blurred } = SUFFIXES[suffix ?? 'none']
+  const whole = String.raw`-?(?:[1-9]\.\d{3}|[1-9]\d{0,3}|0)`
+  const number = decimals ? String.raw`${whole}\.\d{${decimals}}` : whole
+  const pointless = String.raw`-?\d{${decimals + 1},5}`
+  return [
+    { pattern: `(${number})(?:${clean})`, decimals, probability: 1 },
+    { pattern: String.raw`[^\d-]?(${number})(?:${clean}|${blurred})`, decimals, probability: MENDED },
+    { pattern: String.raw`(-?\d+\.\d)(?:${clean})`, decimals: 1, probability: MENDED },
+    { pattern: `(${pointless})(?:${clean})`, decimals, probability: MENDED },
+    { pattern: `(${pointless}?)(?:${blurred})`, decimals, probability: MENDED },
+    { pattern: `(${pointless}?)(?:${clean})`, decimals, probability: MENDED },
   ]
-  for (const { pattern, decimals, probability } of forms) {
-    const [, number, suffix] = new RegExp(pattern).exec(text) ?? []
-    // Adding 0 turns the −0.0 that a toe slider can print into 0.
-    const value = Number(number?.replaceAll('.', '')) / 10 ** decimals + 0
-    if (number && isSuffix(suffix, format) && isReachable(value, format)) {
-      return { value, probability }
-    }
-  }
-  return undefined
 }
+
+/** The value of a folded text, and how much of the text's probability it keeps. */
+const interpret = (text: string, format: Format): Decoded<number> | undefined => formsOf(format)
+  .map(({ pattern, decimals, probability }) => {
+    const digits = new RegExp(`^${pattern}$`).exec(text.replace('1b', 'xb'))?.[1].replaceAll('.', '')
+    // Adding 0 turns the −0.0 that a toe slider can print into 0.
+    return { value: Number(digits) / 10 ** decimals + 0, probability }
+  })
+  .find(({ value }) => isReachable(value, format))
 
 /** The values that a reading may hold in any of these formats, likeliest first. */
-export const decodeValue = (reading: Reading, formats: Format[]): Decoded<number>[] => {
-  const totals = new Map<number, number>()
-  for (const text of decode(reading, foldDigits, (folded) => folded)) {
-    const found = bestBy(formats.map((format) => interpret(text.value, format)), (value) => value?.probability ?? 0)
-    if (found) {
-      totals.set(found.value, (totals.get(found.value) ?? 0) + found.probability * text.probability)
-    }
+export const decodeValue = (reading: Reading, formats: Format[]): Decoded<number>[] =>
+  decodeWeighted(reading, foldValue, (text) => bestBy(formats.map((format) => interpret(text, format)), (found) => found?.probability ?? 0))
+
+/** The unit that some text names: surely if it is spelt right, and less so the more it is like another of the units. */
+const unitIn = (text: string, units: Unit[]): Decoded<Unit> | undefined => {
+  const name = text.replace(/^.*[([]|^[\d.,O]*[\dO](?=\D{2}|1[BbNn])/, '')
+  const [best, next] = units.map((value) => ({ value, likeness: likeness(name, value) })).sort((a, b) => b.likeness - a.likeness)
+  if (best.likeness < MIN_UNIT_LIKENESS || !/[a-z]/i.test(name)) {
+    return undefined
   }
-  return [...totals].map(([value, probability]) => ({ value, probability })).sort((a, b) => b.probability - a.probability)
+  return { value: best.value, probability: best.likeness === 1 ? 1 : Math.min(1, MENDED + best.likeness - next.likeness) }
 }
 
-/** The unit after the number in a reading, and how likely it is. */
+/** The units that may stand in a reading, alone or after a number, likeliest first. */
 export const decodeUnit = (reading: Reading, units: Unit[]): Decoded<Unit>[] =>
-  decode(reading, (character) => character.trim(), (text) => unitIn(text.replace(/^.*[([]|^[\d.,O]*[\dO](?=\D{2}|1[BbNn])/, ''), units))
+  decodeWeighted(reading, (character) => character.trim(), (text) => unitIn(text, units))

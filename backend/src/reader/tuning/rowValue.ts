@@ -4,13 +4,14 @@ import type { Decoded } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 import { formatsOf } from '@/reader/tuning/formats'
-import { isCompact, isSolid, opensWithDash } from '@/reader/tuning/marks'
+import { isCompact, isPadlock, opensWithDash } from '@/reader/tuning/marks'
 import { decodeValue } from '@/reader/tuning/printed'
 import type { SliderRow } from '@/reader/tuning/sliderRows'
 
 const MAX_MARKS = 3
 /** Below this, a mark is not a number. */
 const MIN_PROBABILITY = 0.02
+const CLEAR_NUMBER = 0.5
 
 /** The number printed in a row. */
 export interface Printed {
@@ -22,16 +23,16 @@ export interface Printed {
   isCut: boolean
 }
 
-/** Whether a row has a padlock where its knob and value would be. */
-export const isLocked = ({ strip, position, marks }: SliderRow, printed?: Printed): boolean =>
-  position === undefined
-    ? marks.some((mark) => isSolid(strip, mark) || (!printed && isCompact(mark)))
-    : !printed && marks.some((mark) => isSolid(strip, mark))
+/** Whether a row has a padlock and no number. Without a knob any icon will do, since padlocks come in many styles. */
+export const isLocked = ({ strip, position, marks, hasTrack }: SliderRow, printed?: Printed): boolean => {
+  const isNumber = printed && (position !== undefined || printed.values[0].probability > CLEAR_NUMBER)
+  return !isNumber && marks.some((mark) => isPadlock(strip, mark) || (position === undefined && hasTrack && !printed && isCompact(mark)))
+}
 
 /** Reads the first mark beside the track that is a value of this slider, in two looks. */
-export const readPrinted = async (screen: Screen, { row, strip, marks }: SliderRow): Promise<Printed | undefined> => {
+export const readPrinted = async (screen: Screen, { row, strip, position, marks }: SliderRow): Promise<Printed | undefined> => {
   const formats = formatsOf(row.key)
-  for (const mark of marks.filter((run) => !isSolid(strip, run)).slice(0, MAX_MARKS)) {
+  for (const mark of marks.filter((run) => position !== undefined || !isPadlock(strip, run)).slice(0, MAX_MARKS)) {
     const ink = strip.toBox(mark.start, mark.end)
     const readings = (await Promise.all([screen.read([ink]), screen.read([ink], 'second')])).flat()
     const values = pool(readings.map((reading) => decodeValue(reading, formats)))

@@ -1,14 +1,16 @@
 import type { Unit } from '@ctc/contract'
-import { type Box, centreX, heightOf } from '@/reader/image/box'
+import { type Box, centreX } from '@/reader/image/box'
 import { pool } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
+import { unitsFor } from '@/reader/tuning/formats'
 import { findMarks } from '@/reader/tuning/marks'
 import { decodeUnit } from '@/reader/tuning/printed'
 import { lengthOf } from '@/reader/tuning/profile'
-import { sampleLine } from '@/reader/tuning/sliderRows'
-import { px } from '@/reader/tuning/strip'
+import { sampleLine, type SliderRow } from '@/reader/tuning/sliderRows'
+import { type Grid, px } from '@/reader/tuning/strip'
+import { fitLabels } from '@/reader/tuning/textLine'
 
 const MAX_UNIT_LENGTH = px(4.5)
 /** A heading holds two end words and the unit. */
@@ -19,8 +21,8 @@ const unitOf = (readings: Reading[], units: Unit[]): Decoded<Unit> | undefined =
   pool(readings.map((reading) => decodeUnit(reading, units))).find(({ probability }) => probability >= MIN_PROBABILITY)
 
 /** The short words on a heading's bar, starting with the one above the values. */
-const wordsBeside = (screen: Screen, heading: Box, value: Box): Box[] => {
-  const { strip, labelEnd, labelInk } = sampleLine(screen, heading, heading.left, heightOf(value))
+const wordsBeside = (screen: Screen, heading: Box, value: Box, grid: Grid): Box[] => {
+  const { strip, labelEnd, labelInk } = sampleLine(screen, fitLabels(screen, [heading])[0], grid)
   const distanceOf = (box: Box) => Math.abs(centreX(box) - centreX(value))
   return findMarks(strip, { start: labelEnd, end: strip.width }, labelInk)
     .filter((mark) => lengthOf(mark) <= MAX_UNIT_LENGTH)
@@ -30,12 +32,13 @@ const wordsBeside = (screen: Screen, heading: Box, value: Box): Box[] => {
 }
 
 /** A row's unit, which may follow its value, follow its heading or stand alone on the heading's bar. */
-export const readUnit = async (screen: Screen, units: Unit[], value: Reading[], heading?: Reading): Promise<Decoded<Unit> | undefined> => {
+export const readUnit = async (screen: Screen, { row: { key, heading }, grid }: SliderRow, value: Reading[]): Promise<Decoded<Unit> | undefined> => {
+  const units = unitsFor(key)
   const attached = unitOf(value, units) ?? (heading && unitOf([heading], units))
   if (attached || !heading) {
     return attached
   }
-  for (const box of wordsBeside(screen, heading.box, value[0].box)) {
+  for (const box of wordsBeside(screen, heading.box, value[0].box, grid)) {
     const readings = (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
     const unit = unitOf(readings, units)
     if (unit) {

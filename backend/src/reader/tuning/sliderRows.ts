@@ -1,11 +1,11 @@
 import { type Box, heightOf } from '@/reader/image/box'
-import { median } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 import { findKnob } from '@/reader/tuning/knob'
-import { findMarks, textInkOf } from '@/reader/tuning/marks'
+import { findMarks, isTall, textInkOf } from '@/reader/tuning/marks'
 import type { Row } from '@/reader/tuning/matchPage'
 import { lengthOf, peakOf, type Run, within } from '@/reader/tuning/profile'
-import { type InkLine, MIDDLE, px, sampleStrip, type Strip } from '@/reader/tuning/strip'
+import { type Grid, type InkLine, MIDDLE, px, sampleStrip, type Strip } from '@/reader/tuning/strip'
+import { fitLabels, gridOf } from '@/reader/tuning/textLine'
 import { agreeOnTrack } from '@/reader/tuning/track'
 import { findTrackLine } from '@/reader/tuning/trackLine'
 
@@ -13,14 +13,15 @@ const TRACK_MARGIN = px(0.12)
 /** A value starts no further than this from its track, and is no longer than this with its unit. */
 const MAX_VALUE_DISTANCE = px(9)
 const MAX_VALUE_LENGTH = px(7.5)
-/** Anything narrower is the edge of a bar or the end of a track. */
-const MIN_VALUE_LENGTH = px(0.2)
 
 /** What the pixels of a row show. */
 export interface SliderRow<T = Row> {
   row: T
+  grid: Grid
   strip: Strip
   track: Run
+  /** Whether this row's own track shows, or only the other rows'. */
+  hasTrack: boolean
   /** The knob's place on its track, from 0 to 1. */
   position?: number
   /** Whatever stands beside the track, nearest first: a value or a padlock. */
@@ -28,8 +29,8 @@ export interface SliderRow<T = Row> {
 }
 
 /** Samples the line of a label, and finds where the label's ink ends. */
-export const sampleLine = (screen: Screen, label: Box, left: number, textHeight: number): InkLine => {
-  const strip = sampleStrip(screen, label, left, textHeight)
+export const sampleLine = (screen: Screen, label: Box, grid: Grid): InkLine => {
+  const strip = sampleStrip(screen, label, grid)
   const zone = { start: strip.toColumn(label.left), end: strip.toColumn(label.right) }
   const labelInk = peakOf(within(textInkOf(strip), zone.start, zone.end))
   const words = findMarks(strip, { start: zone.start, end: zone.end + px(0.5) }, labelInk)
@@ -42,23 +43,23 @@ const marksBeside = ({ strip, labelEnd, labelInk }: InkLine, track: Run, knob?: 
   const before = findMarks(strip, { start: labelEnd, end: start }, labelInk)
   const after = findMarks(strip, { start: end, end: end + MAX_VALUE_DISTANCE + MAX_VALUE_LENGTH }, labelInk)
   // What follows the first mark on the right is most likely the Description.
-  const [first] = after.filter((mark) => mark.start < end + MAX_VALUE_DISTANCE && lengthOf(mark) >= MIN_VALUE_LENGTH)
-  return [...before.reverse(), first].filter((mark) => mark && lengthOf(mark) >= MIN_VALUE_LENGTH && lengthOf(mark) <= MAX_VALUE_LENGTH)
+  const [first] = after.filter((mark) => mark.start < end + MAX_VALUE_DISTANCE && isTall(strip, mark))
+  return [...before.reverse(), first].filter((mark) => mark && isTall(strip, mark) && lengthOf(mark) <= MAX_VALUE_LENGTH)
 }
 
 const positionOf = (knob: Run, track: Run) => Math.max(0, Math.min(1, ((knob.start + knob.end) / 2 - track.start) / lengthOf(track)))
 
 /** Finds each labelled row's knob and the marks beside its track. Rows without any track among them give nothing. */
 export const measureRows = <T extends { label: Box }>(screen: Screen, rows: T[]): SliderRow<T>[] => {
-  const textHeight = median(rows.map(({ label }) => heightOf(label)))
-  const left = Math.min(...rows.map(({ label }) => label.left))
-  const lines = rows.map(({ label }) => sampleLine(screen, label, left, textHeight)).map((line) => ({ line, track: findTrackLine(line) }))
+  const labels = fitLabels(screen, rows.map(({ label }) => label))
+  const grid = gridOf(labels)
+  const lines = labels.map((label) => sampleLine(screen, label, grid)).map((line) => ({ line, track: findTrackLine(line) }))
   const track = agreeOnTrack(lines)
   if (!track || lengthOf(track) <= 0) {
     return []
   }
   return lines.map(({ line, track: own }, index) => {
     const knob = findKnob(line, own?.row ?? MIDDLE, track)
-    return { row: rows[index], strip: line.strip, track, position: knob && positionOf(knob, track), marks: marksBeside(line, track, knob) }
+    return { row: rows[index], grid, strip: line.strip, track, hasTrack: !!own, position: knob && positionOf(knob, track), marks: marksBeside(line, track, knob) }
   })
 }

@@ -5,10 +5,10 @@ import type { Screen } from '@/reader/screen'
 /** Strips are sampled so that a text height is this many pixels, whatever the photo's size. */
 export const TEXT_PX = 24
 /** The strip's middle row. It has as many rows above that as below. */
-export const MIDDLE = 15
+export const MIDDLE = 19
 const STRIP_ROWS = 2 * MIDDLE + 1
-/** Rows that are clear of the text, yet inside the slider's bar. */
-const BACKGROUND_ROWS = [-14, -12, -11, 11, 13].map((offset) => MIDDLE + offset)
+/** The bar's colour is taken at these shares of its reach above and below the middle. */
+const BACKGROUND_AT = [-1, -0.9, -0.8, 0.85, 1]
 /** Colour tells a track from a bar of the same brightness, but moiré is mostly colour. */
 const COLOUR_WEIGHT = 0.3
 const MAX_LENGTH = 45
@@ -52,26 +52,35 @@ const toPlanes = (data: Uint8Array): Planes => {
 }
 
 /** The median of the background rows, column by column. */
-const backgroundOf = (plane: Float32Array, width: number): Float32Array => {
+const backgroundOf = (plane: Float32Array, width: number, rows: number[]): Float32Array => {
   const background = new Float32Array(width)
-  const samples = new Float32Array(BACKGROUND_ROWS.length)
+  const samples = new Float32Array(rows.length)
   for (let x = 0; x < width; x++) {
     for (let i = 0; i < samples.length; i++) {
-      samples[i] = plane[BACKGROUND_ROWS[i] * width + x]
+      samples[i] = plane[rows[i] * width + x]
     }
     background[x] = samples.sort()[samples.length >> 1]
   }
   return background
 }
 
-/** Samples the line that `label` is on, starting at `left`. */
-export const sampleStrip = (screen: Screen, label: Box, left: number, textHeight: number): Strip => {
+/** What a page's lines have in common, in screen units. */
+export interface Grid {
+  left: number
+  textHeight: number
+  /** From a line's middle to a level that is clear of its text and knob, yet inside its bar. */
+  reach: number
+}
+
+/** Samples the line that `label` is on. */
+export const sampleStrip = (screen: Screen, label: Box, { left, textHeight, reach }: Grid): Strip => {
   const unit = textHeight / TEXT_PX
   const width = Math.max(1, Math.min(px(MAX_LENGTH), Math.floor((screen.bounds.right - left) / unit)))
   const y = centreY(label)
   const region = { left, right: left + width * unit, top: y - STRIP_ROWS * unit / 2, bottom: y + STRIP_ROWS * unit / 2 }
   const difference = toPlanes(screen.patch(region, width, STRIP_ROWS).data)
-  const background = difference.map((plane) => backgroundOf(plane, width))
+  const backgroundRows = BACKGROUND_AT.map((share) => MIDDLE + Math.round(share * Math.min(MIDDLE, reach / unit)))
+  const background = difference.map((plane) => backgroundOf(plane, width, backgroundRows))
   const ink = new Float32Array(width * STRIP_ROWS)
   for (let at = 0; at < ink.length; at++) {
     for (let plane = 0; plane < difference.length; plane++) {

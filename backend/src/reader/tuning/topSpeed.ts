@@ -10,7 +10,7 @@ const LABEL = 'Top Speed'
 const LABEL_ASPECT: Range = { min: 2, max: 6.5 }
 const UNITS = unitsOf('speed')
 /** From a microcar in mph to a hypercar in km/h. */
-const FORMAT: Format = { decimals: 1, step: 0.1, range: { min: 20, max: 600 }, suffixes: UNITS }
+const FORMAT: Format = { decimals: 1, step: 0.1, range: { min: 20, max: 600 }, suffix: 'unit' }
 const MAX_MPH = 370
 /** Labels are skimmed a few at a time, so that the search can stop early. */
 const BATCH = 4
