@@ -1,3 +1,5 @@
+const { transform } = require('jest-expo/jest-preset')
+
 // Published as ES modules or with JSX, so Babel has to see them.
 const UNCOMPILED = [
   'react-native', '@react-native', 'expo', '@expo', '@react-navigation', 'standard-navigation', '@shopify/flash-list',
@@ -18,6 +20,7 @@ module.exports = {
     // The compiled copy trips a false worklet error.
     '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
+  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNCOMPILED.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',

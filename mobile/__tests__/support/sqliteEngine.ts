@@ -6,6 +6,8 @@ let database
 /** The SQLite database under the app, for tests that look at it or break it. */
 export const rawDatabase = () => database
 
+export const rowCount = (table: string): number => database.exec(`SELECT count(*) FROM "${table}"`)[0].values[0][0]
+
 class NativeStatement {
   prepared
 
