@@ -1,5 +1,5 @@
 import { useRef } from 'react'
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { colors, radius, sizes, space } from '@/config/theme.config'
 import AppText from './AppText'
 import Icon, { type IconName } from './Icon'
@@ -17,6 +17,8 @@ interface ActionButtonProps {
   label: string
   /** Spoken in place of the label, where that alone would not say what the button acts on. */
   spokenLabel?: string
+  /** A second, smaller line. */
+  detail?: string
   kind?: keyof typeof KINDS
   icon?: IconName
   small?: boolean
@@ -26,7 +28,7 @@ interface ActionButtonProps {
   onPress: () => unknown
 }
 
-const ActionButton = ({ label, spokenLabel, kind = 'primary', icon, small, disabled, style, onPress }: ActionButtonProps) => {
+const ActionButton = ({ label, spokenLabel, detail, kind = 'primary', icon, small, disabled, style, onPress }: ActionButtonProps) => {
   const { ground, edge, ink } = KINDS[kind]
   const working = useRef(false)
 
@@ -43,12 +45,16 @@ const ActionButton = ({ label, spokenLabel, kind = 'primary', icon, small, disab
   return (
     <Tappable
       label={spokenLabel ?? label}
+      accessibilityHint={detail}
       disabled={disabled}
       onPress={press}
       style={[styles.frame, !small && styles.large, { backgroundColor: ground, borderColor: edge }, style]}
     >
       {icon && <Icon name={icon} color={ink} size={small ? 20 : sizes.icon} />}
-      <AppText variant={small ? 'label' : 'heading'} color={ink} centered style={styles.words}>{label}</AppText>
+      <View style={styles.words}>
+        <AppText variant={small ? 'label' : 'heading'} color={ink} centered style={styles.label}>{label}</AppText>
+        {detail && <AppText variant="caption" color={ink} centered>{detail}</AppText>}
+      </View>
     </Tappable>
   )
 }
@@ -65,7 +71,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   large: { minHeight: sizes.button },
-  words: { flexShrink: 1, textTransform: 'uppercase' },
+  words: { flexShrink: 1 },
+  label: { textTransform: 'uppercase' },
 })
 
 export default ActionButton

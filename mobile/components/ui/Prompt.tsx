@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native'
 import { Dialog, Portal } from 'react-native-paper'
-import { sizes, space } from '@/config/theme.config'
+import { colors, sizes, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 import ActionButton from './ActionButton'
 import AppText from './AppText'
@@ -10,6 +10,7 @@ interface PromptProps {
   title: string
   message?: string
   confirmLabel: string
+  cancelLabel?: string
   destructive?: boolean
   /** Fields or choices under the message. They render outside the navigator, so they take props rather than hooks. */
   children?: ReactNode
@@ -18,7 +19,7 @@ interface PromptProps {
 }
 
 /** A dialog that asks before acting. It is open for as long as it is rendered. */
-const Prompt = ({ title, message, confirmLabel, destructive, children, onConfirm, onCancel }: PromptProps) => (
+const Prompt = ({ title, message, confirmLabel, cancelLabel = t('DIALOG_CANCEL'), destructive, children, onConfirm, onCancel }: PromptProps) => (
   <Portal>
     <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>
@@ -28,7 +29,7 @@ const Prompt = ({ title, message, confirmLabel, destructive, children, onConfirm
           {children}
         </ScrollView>
         <Dialog.Actions style={styles.actions}>
-          <ActionButton small kind="text" label={t('DIALOG_CANCEL')} onPress={onCancel} />
+          <ActionButton small kind="text" label={cancelLabel} onPress={onCancel} />
           <ActionButton small kind={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
         </Dialog.Actions>
       </Dialog>
@@ -39,7 +40,7 @@ const Prompt = ({ title, message, confirmLabel, destructive, children, onConfirm
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', width: '90%', maxWidth: sizes.content, maxHeight: '90%', marginHorizontal: 0 },
   content: { paddingHorizontal: space.xl, paddingBottom: space.lg, gap: space.md },
-  actions: { flexWrap: 'wrap' },
+  actions: { flexWrap: 'wrap', paddingTop: space.md, paddingBottom: space.md, borderTopWidth: 1, borderColor: colors.border },
 })
 
 export default Prompt

@@ -1,0 +1,68 @@
+import { render, screen, waitFor } from '@testing-library/react-native'
+import App from '@/App'
+import { openApp, press } from './support/app'
+import { addCar, CAR_NAME } from './support/cars'
+import { rawDatabase, rowCount } from './support/sqliteEngine'
+
+test('acceptance 1: a fresh install opens an empty Garage with Capture and 3 trial days', async () => {
+  render(<App />)
+  await press('Get started')
+
+  expect(await screen.findByText('Snap your first car')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Capture' })).toBeOnTheScreen()
+  expect(screen.getByText('Free trial: 3 days left')).toBeOnTheScreen()
+})
+
+test('a card shows the name, class, figures and style, in the player\'s units', async () => {
+  await addCar()
+  await openApp({ unitSystem: 'imperial' })
+
+  const card = await screen.findByRole('button', { name: CAR_NAME })
+  expect(card).toHaveTextContent(/333 hp · 3415 lb · RWD.*B.*554.*Balanced/)
+})
+
+test('two builds of one model are two cards', async () => {
+  await addCar()
+  await addCar({ figures: { powerKw: 500, drivetrain: 'AWD' } })
+  await openApp({ unitSystem: 'metric' })
+
+  expect(await screen.findByText('500 kW · 1549 kg · AWD')).toBeOnTheScreen()
+  expect(screen.getByText('248 kW · 1549 kg · RWD')).toBeOnTheScreen()
+})
+
+test('a name stays text, whatever it holds', async () => {
+  const name = '\'); DROP TABLE cars; -- <b>%{power}</b> $&'
+  await addCar({ name })
+  await openApp()
+  await press(`Delete ${name}`)
+
+  expect(await screen.findByText(`${name} goes for good, with its tunes, runs and photos.`)).toBeOnTheScreen()
+})
+
+test('deleting asks first, and takes only that car\'s rows', async () => {
+  await addCar()
+  await addCar({ name: '1998 Toyota Supra RZ' })
+  await openApp()
+
+  await press(`Delete ${CAR_NAME}`)
+  await press('Cancel')
+  expect(rowCount('cars')).toBe(2)
+
+  await press(`Delete ${CAR_NAME}`)
+  await press('Delete')
+  await waitFor(() => expect(screen.queryByText(CAR_NAME)).toBeNull())
+  expect(screen.getByText('1998 Toyota Supra RZ')).toBeOnTheScreen()
+  expect(['cars', 'plans', 'setups'].map(rowCount)).toEqual([1, 1, 2])
+})
+
+test('a Garage that cannot be read says so, and opens on a retry', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {})
+  await addCar()
+  rawDatabase().exec('ALTER TABLE plans RENAME TO hidden')
+  await openApp()
+  await screen.findByText('Could not open your data')
+
+  rawDatabase().exec('ALTER TABLE hidden RENAME TO plans')
+  await press('Try again')
+  expect(await screen.findByText(CAR_NAME)).toBeOnTheScreen()
+})

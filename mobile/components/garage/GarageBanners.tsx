@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native'
+import { useNavigation } from '@react-navigation/native'
+import LinkRow from '@/components/ui/LinkRow'
+import Panel from '@/components/ui/Panel'
+import { space } from '@/config/theme.config'
+import { useUnlock } from '@/context/UnlockContext'
+import { useStored } from '@/hooks/useStored'
+import { t } from '@/lang/i18n'
+import * as PhotoService from '@/services/PhotoService'
+import { trialStatus } from '@/utils/trial'
+
+/** Above the cars: the trial, and a capture that was left unfinished. */
+const GarageBanners = () => {
+  const navigation = useNavigation()
+  const { entitlement } = useUnlock()
+  const { data: hasCapture } = useStored(PhotoService.hasCaptureInProgress)
+
+  return (
+    <>
+      {!entitlement.unlocked && (
+        <Panel style={styles.banner}>
+          <LinkRow icon="schedule" label={trialStatus(entitlement)} onPress={() => navigation.navigate('Paywall')} />
+        </Panel>
+      )}
+      {hasCapture && (
+        <Panel style={styles.banner}>
+          <LinkRow icon="photo-camera" label={t('GARAGE_RESUME')} detail={t('GARAGE_RESUME_HELP')} onPress={() => navigation.navigate('Capture')} />
+        </Panel>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: space.md, paddingVertical: 0 },
+})
+
+export default GarageBanners

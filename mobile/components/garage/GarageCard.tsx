@@ -1,0 +1,67 @@
+import { useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { textKey } from '@ctc/tuning'
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
+import RecordLine from '@/components/drive/RecordLine'
+import AppText from '@/components/ui/AppText'
+import Icon from '@/components/ui/Icon'
+import IconAction from '@/components/ui/IconAction'
+import Panel from '@/components/ui/Panel'
+import Row from '@/components/ui/Row'
+import Tag from '@/components/ui/Tag'
+import Tappable from '@/components/ui/Tappable'
+import { colors, radius, space } from '@/config/theme.config'
+import { usePreferences } from '@/context/PreferencesContext'
+import { t } from '@/lang/i18n'
+import type { GarageEntry } from '@/services/GarageService'
+import { figuresText } from '@/utils/carText'
+import PiBadge from './PiBadge'
+
+interface GarageCardProps {
+  entry: GarageEntry
+  onOpen: () => void
+  onRemove: () => void
+}
+
+const renderBin = () => (
+  <View style={styles.bin}><Icon name="delete" color={colors.onColor} /></View>
+)
+
+const GarageCard = ({ entry: { car, style, record }, onOpen, onRemove }: GarageCardProps) => {
+  const { unitSystem } = usePreferences()
+  const swipeable = useRef<SwipeableMethods>(null)
+  const figures = figuresText(car, unitSystem)
+  const styleName = t(textKey('STYLE', style))
+
+  // The card springs back at once: the dialog decides, and the list reuses cards for other cars.
+  const askToRemove = () => {
+    swipeable.current?.close()
+    onRemove()
+  }
+
+  return (
+    <Swipeable ref={swipeable} renderRightActions={renderBin} overshootRight={false} onSwipeableOpen={askToRemove} containerStyle={styles.slot}>
+      <Panel style={styles.card}>
+        <Tappable label={car.gameCarName} accessibilityHint={`${figures}, ${styleName}`} onPress={onOpen} style={styles.summary}>
+          <AppText variant="heading">{car.gameCarName}</AppText>
+          <AppText variant="caption">{figures}</AppText>
+          <Row wrap>
+            <PiBadge car={car} />
+            <Tag tone="accent" label={styleName} />
+          </Row>
+          <RecordLine record={record} />
+        </Tappable>
+        <IconAction icon="delete-outline" color={colors.muted} label={t('REMOVE_CAR_NAMED', { name: car.gameCarName })} onPress={onRemove} />
+      </Panel>
+    </Swipeable>
+  )
+}
+
+const styles = StyleSheet.create({
+  slot: { marginBottom: space.md, borderRadius: radius.card },
+  card: { flexDirection: 'row', alignItems: 'flex-start', padding: 0, gap: 0 },
+  summary: { flex: 1, padding: space.md, paddingRight: 0, gap: space.sm - 2 },
+  bin: { width: 96, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.error },
+})
+
+export default GarageCard

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native'
+import { type PartAdvice, skipPart, tickPart, untickPart } from '@ctc/tuning'
+import ActionButton from '@/components/ui/ActionButton'
+import ChoiceRow from '@/components/ui/ChoiceRow'
+import Row from '@/components/ui/Row'
+import type { PlanActions } from '@/hooks/useCarPlan'
+import { t } from '@/lang/i18n'
+
+const SIDE_BUTTONS = {
+  open: { label: 'PART_SKIP', spoken: 'PART_SKIP_NAMED', change: skipPart },
+  skipped: { label: 'PART_UNSKIP', spoken: 'PART_UNSKIP_NAMED', change: untickPart },
+} as const
+
+interface PartRowProps {
+  advice: PartAdvice
+  revise: PlanActions['revise']
+}
+
+const PartRow = ({ advice: { part, kind, state, name, benefit }, revise }: PartRowProps) => {
+  const isInstalled = state === 'installed'
+  const side = kind === 'required' && !isInstalled && SIDE_BUTTONS[state]
+
+  return (
+    <Row style={styles.row}>
+      <View style={styles.choice}>
+        <ChoiceRow
+          role="checkbox"
+          label={t(name)}
+          detail={t(state === 'skipped' ? 'PART_SKIPPED' : benefit)}
+          checked={isInstalled}
+          onPress={() => revise((setup) => (isInstalled ? untickPart : tickPart)(setup, part).setup)}
+        />
+      </View>
+      {side && (
+        <ActionButton small kind="text" label={t(side.label)} spokenLabel={t(side.spoken, { name: t(name) })} onPress={() => revise((setup) => side.change(setup, part).setup)} />
+      )}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 0 },
+  choice: { flex: 1 },
+})
+
+export default PartRow

@@ -1,0 +1,79 @@
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { FlashList } from '@shopify/flash-list'
+import GarageBanners from '@/components/garage/GarageBanners'
+import GarageCard from '@/components/garage/GarageCard'
+import ActionButton from '@/components/ui/ActionButton'
+import EmptyState from '@/components/ui/EmptyState'
+import IconAction from '@/components/ui/IconAction'
+import Pending from '@/components/ui/Pending'
+import Prompt from '@/components/ui/Prompt'
+import Screen from '@/components/ui/Screen'
+import { space } from '@/config/theme.config'
+import type { GarageCar } from '@/database/tables/cars'
+import { useStored } from '@/hooks/useStored'
+import { t } from '@/lang/i18n'
+import type { ScreenPropsOf } from '@/navigation/routes'
+import * as GarageService from '@/services/GarageService'
+import { trySaving } from '@/utils/toasts'
+
+const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
+  const { data: entries, ...loading } = useStored(GarageService.listEntries)
+  const [carToRemove, setCarToRemove] = useState<GarageCar>()
+
+  const remove = (car: GarageCar) => {
+    setCarToRemove(undefined)
+    return trySaving(() => GarageService.removeCar(car.id))
+  }
+
+  const frame = {
+    title: t('GARAGE_TITLE'),
+    actions: <IconAction icon="settings" label={t('SETTINGS_TITLE')} onPress={() => navigation.navigate('Settings')} />,
+    footer: <ActionButton icon="photo-camera" label={t('GARAGE_CAPTURE')} onPress={() => navigation.navigate('Capture')} />,
+  }
+
+  if (!entries) {
+    return <Screen {...frame}><Pending {...loading} /></Screen>
+  }
+
+  if (entries.length === 0) {
+    return (
+      <Screen {...frame}>
+        <GarageBanners />
+        <EmptyState icon="directions-car" title={t('GARAGE_EMPTY')} message={t('GARAGE_EMPTY_HELP')} />
+      </Screen>
+    )
+  }
+
+  return (
+    <Screen {...frame} body="column">
+      <FlashList
+        data={entries}
+        keyExtractor={({ car }) => car.id}
+        ListHeaderComponent={GarageBanners}
+        contentContainerStyle={styles.list}
+        // Otherwise a new car lands above the view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <GarageCard entry={item} onOpen={() => navigation.navigate('CarPlan', { carId: item.car.id })} onRemove={() => setCarToRemove(item.car)} />
+        )}
+      />
+      {carToRemove && (
+        <Prompt
+          destructive
+          title={t('REMOVE_CAR_QUESTION')}
+          message={t('REMOVE_CAR_DETAIL', { name: carToRemove.gameCarName })}
+          confirmLabel={t('REMOVE_CAR')}
+          onConfirm={() => remove(carToRemove)}
+          onCancel={() => setCarToRemove(undefined)}
+        />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.md },
+})
+
+export default GarageScreen

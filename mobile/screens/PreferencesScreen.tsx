@@ -1,0 +1,65 @@
+import { useState } from 'react'
+import PortField from '@/components/PortField'
+import ActionButton from '@/components/ui/ActionButton'
+import AppText from '@/components/ui/AppText'
+import ChoiceRow from '@/components/ui/ChoiceRow'
+import Panel from '@/components/ui/Panel'
+import Prompt from '@/components/ui/Prompt'
+import Screen from '@/components/ui/Screen'
+import { usePreferences } from '@/context/PreferencesContext'
+import { useUnlock } from '@/context/UnlockContext'
+import { t } from '@/lang/i18n'
+import * as GarageService from '@/services/GarageService'
+import { announce, trySaving } from '@/utils/toasts'
+import { trialStatus } from '@/utils/trial'
+
+const UNIT_CHOICES = [
+  { system: 'metric', label: 'UNITS_METRIC', example: 'UNITS_METRIC_EXAMPLE' },
+  { system: 'imperial', label: 'UNITS_IMPERIAL', example: 'UNITS_IMPERIAL_EXAMPLE' },
+] as const
+
+const PreferencesScreen = () => {
+  const { unitSystem, update } = usePreferences()
+  const { entitlement, restore } = useUnlock()
+  const [askingToErase, setAskingToErase] = useState(false)
+
+  const erase = async () => {
+    setAskingToErase(false)
+    if (await trySaving(GarageService.removeEverything)) {
+      announce(t('ERASE_ALL_DONE'))
+    }
+  }
+
+  return (
+    <Screen title={t('SETTINGS_TITLE')}>
+      <Panel heading={t('UNITS_HEADING')}>
+        {UNIT_CHOICES.map(({ system, label, example }) => (
+          <ChoiceRow key={system} label={t(label)} detail={t(example)} checked={system === unitSystem} onPress={() => update({ unitSystem: system })} />
+        ))}
+        <AppText variant="caption">{t('UNITS_HELP')}</AppText>
+      </Panel>
+      <Panel><PortField /></Panel>
+      <Panel heading={t('PURCHASE_HEADING')}>
+        <AppText>{trialStatus(entitlement)}</AppText>
+        <ActionButton small kind="outline" label={t('PAYWALL_RESTORE')} onPress={restore} />
+      </Panel>
+      <Panel heading={t('DATA_HEADING')}>
+        <AppText variant="caption">{t('DATA_HELP')}</AppText>
+        <ActionButton small kind="danger" label={t('ERASE_ALL')} onPress={() => setAskingToErase(true)} />
+      </Panel>
+      <AppText variant="caption" centered>{t('INDEPENDENT')}</AppText>
+      {askingToErase && (
+        <Prompt
+          destructive
+          title={t('ERASE_ALL_QUESTION')}
+          message={t('ERASE_ALL_DETAIL')}
+          confirmLabel={t('ERASE_ALL_CONFIRM')}
+          onConfirm={erase}
+          onCancel={() => setAskingToErase(false)}
+        />
+      )}
+    </Screen>
+  )
+}
+
+export default PreferencesScreen
