@@ -43,23 +43,32 @@ export const chassisNotes = (setup: SetupState, recipe: Recipe): Note[] => {
   ]
 }
 
+const speedText = (speedMs: number, unit: Unit) => `${Math.round(fromSi(speedMs, unit))} ${unit}`
+
+/** Names the lowest gear that spins the tires fast enough for a slide, or else top gear. */
+const slideNotes = ({ gears, aim, measured, hidden }: GearingPlan, slideKmh: number | undefined, unit: Unit): Note[] => {
+  if (slideKmh === undefined || !measured || hidden) {
+    return []
+  }
+  const speeds = gears.map((ratio) => aim.limiterSpeedMs * gears[gears.length - 1] / ratio)
+  const tooShort = speeds.slice(0, -1).filter((speedMs) => speedMs < toSi(slideKmh, 'km/h')).length
+  return [{ key: 'NOTE_SLIDE_GEAR', topic: 'gearing', params: { gear: tooShort + 1, speed: speedText(speeds[tooShort], unit) } }]
+}
+
 /** How to check and use the gearing, where it can be set. */
-export const gearingNotes = ({ setup, recipe, stripM, engine }: GearingInput, { gears, aim, measured, hidden }: GearingPlan, unit: Unit): Note[] => {
+export const gearingNotes = ({ setup, recipe, stripM, engine }: GearingInput, plan: GearingPlan, unit: Unit): Note[] => {
   if (setup.locked.includes('finalDrive')) {
     return []
   }
-  const speed = (speedMs: number) => `${Math.round(fromSi(speedMs, unit))} ${unit}`
-  const speeds = gears.map((ratio) => aim.limiterSpeedMs * gears[gears.length - 1] / ratio)
-  const { slideKmh, topSpeedShare } = recipe.gearing
-  const slideGear = speeds.filter((speedMs) => speedMs < Math.min(toSi(slideKmh ?? 0, 'km/h'), aim.limiterSpeedMs - EPSILON)).length
+  const { gears, aim, measured, hidden } = plan
   const { limiterRpm = 0, peakPowerRpm = Infinity } = engine
-  const isForTopSpeed = stripM === undefined && topSpeedShare === 1
+  const isForTopSpeed = stripM === undefined && recipe.gearing.topSpeedShare === 1
+  const peaksEarly = peakPowerRpm < EARLY_PEAK_SHARE * limiterRpm
+  const check = isForTopSpeed ? 'NOTE_CHECK_TOP_SPEED' : 'NOTE_CHECK_GEARING'
   return [
-    ...when(!measured, { key: isForTopSpeed ? 'NOTE_CHECK_TOP_SPEED' : 'NOTE_CHECK_GEARING', topic: 'gearing', params: { speed: speed(aim.limiterSpeedMs) } }),
-    ...when(slideKmh !== undefined && measured && !hidden, {
-      key: 'NOTE_SLIDE_GEAR', topic: 'gearing', params: { gear: slideGear + 1, speed: speed(speeds[slideGear]) },
-    }),
+    ...when(!measured, { key: check, topic: 'gearing', params: { speed: speedText(aim.limiterSpeedMs, unit) } }),
+    ...slideNotes(plan, recipe.gearing.slideKmh, unit),
     ...when(!hidden && gears[0] / gears[1] > aim.widestStep + EPSILON, { key: 'NOTE_TORQUE_GAP', topic: 'gearing' }),
-    ...when(isForTopSpeed && peakPowerRpm < EARLY_PEAK_SHARE * limiterRpm, { key: 'NOTE_EARLY_PEAK', topic: 'gearing', params: { rpm: Math.round(peakPowerRpm) } }),
+    ...when(isForTopSpeed && peaksEarly, { key: 'NOTE_EARLY_PEAK', topic: 'gearing', params: { rpm: Math.round(peakPowerRpm) } }),
   ]
 }

@@ -20,7 +20,7 @@ const AXLES = [
 ] as const
 type Axle = typeof AXLES[number]
 
-export interface ChassisInput {
+interface ChassisInput {
   setup: SetupState
   recipe: Recipe
   units: Required<Units>

@@ -84,7 +84,8 @@ const planFinalDrive = ({ setup: { build, values }, stripM, engine }: GearingInp
   if (scaled === undefined) {
     return { ...design(overall, count, aim), aim, measured: false, hidden: true }
   }
-  const finalDrive = values.finalDrive !== undefined && isNear(values.finalDrive, scaled, TOLERANCE.measurement) ? values.finalDrive : snapFinalDrive(scaled)
+  const current = values.finalDrive ?? scaled
+  const finalDrive = snapFinalDrive(isNear(current, scaled, TOLERANCE.measurement) ? current : scaled)
   // The gears are what an open gearbox should get with this final drive.
   const { top } = splitOverall(overall, count, aim.spread, finalDrive)
   return { finalDrive, gears: gearsFrom(top, count, aim), aim, measured, hidden: true }

@@ -20,7 +20,8 @@ const MISPLACED = new RegExp(`^(value|unit|game)|^(${MEASURE_KEYS.join('|')})$`,
 
 const BY_MEASURE = Object.fromEntries(MEASURE_KEYS.map((field) => [field, z.unknown().optional()]))
 const byMeasure = typedObject(BY_MEASURE, () => true)
-const carSchema = typedObject(z.object({ ...figureSchemas('metric'), values: byMeasure, units: byMeasure }).partial().shape, (key) => MISPLACED.test(key))
+const CAR_SHAPE = z.object({ ...figureSchemas('metric'), values: byMeasure, units: byMeasure }).partial().shape
+const carSchema = typedObject(CAR_SHAPE, (key) => MISPLACED.test(key))
 const styleSchema = typedChoice(TUNE_STYLES)
 
 const typedUnit = (field: MeasureKey, raw: unknown) => {

@@ -33,7 +33,8 @@ export class InputError extends Error {
 }
 
 /** An input error for a player, with the field's label alone. */
-export const errorText = ({ field, key, params }: InputError, t: Translate = english): string => t(key, { ...params, field: labelOf(field, t) ?? field })
+export const errorText = ({ field, key, params }: InputError, t: Translate = english): string =>
+  t(key, { ...params, field: labelOf(field, t) ?? field })
 
 /** Reports a problem from inside a schema, as a line of the wording. */
 export const refuse = (context: z.RefinementCtx, key: TextKey, params?: TextParams): never => {
@@ -52,7 +53,11 @@ export const check = <T>(schema: z.ZodType<T>, raw: unknown, field: string): { v
   if (issue.code === 'unrecognized_keys') {
     return { error: new InputError(issue.keys[0], 'INPUT_UNKNOWN_FIELD') }
   }
-  return { error: issue.code === 'custom' && isTextKey(issue.message) ? new InputError(name, issue.message, issue.params) : new InputError(name, 'INPUT_NOT_AN_OBJECT') }
+  if (issue.code === 'custom' && isTextKey(issue.message)) {
+    return { error: new InputError(name, issue.message, issue.params) }
+  }
+  // Every field has a rule of its own, so all that is left for zod to refuse is a thing that should hold fields.
+  return { error: new InputError(name, 'INPUT_NOT_AN_OBJECT') }
 }
 
 /** The same as `check`, throwing the problem. */

@@ -25,7 +25,8 @@ const FIGURE_UNITS = {
 }
 
 /** The unit in which power or weight is typed and shown, with its size in kW or kg. */
-export const figureUnit = (field: keyof typeof FIGURE_UNITS, unitSystem: UnitSystem): { label: string, size: number } => FIGURE_UNITS[field][unitSystem]
+export const figureUnit = (field: keyof typeof FIGURE_UNITS, unitSystem: UnitSystem): { label: string, size: number } =>
+  FIGURE_UNITS[field][unitSystem]
 
 const isSpeedKey = (field: string) => field === 'topSpeed' || field === 'topGearSpeed'
 

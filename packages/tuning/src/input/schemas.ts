@@ -63,7 +63,8 @@ export const typedChoice = <T extends string>(choices: readonly T[]) => z.unknow
 })
 
 /** Text that is not blank. */
-export const typedText = z.unknown().transform((raw, context) => typeof raw === 'string' && !isBlank(raw) ? raw.trim() : refuse(context, 'INPUT_MISSING'))
+export const typedText = z.unknown().transform((raw, context) =>
+  typeof raw === 'string' && !isBlank(raw) ? raw.trim() : refuse(context, 'INPUT_MISSING'))
 
 /**
  * An object whose keys are matched as choices are. A null, which a tune prints for what it does not know, is the same as no key.

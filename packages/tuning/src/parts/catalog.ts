@@ -2,7 +2,7 @@ import { type Drivetrain, GEAR_KEYS, type SliderKey, slidersOn } from '@ctc/cont
 import { isSeen } from '../sliders'
 import type { SetupState, SpringKind } from '../types'
 
-export interface Part {
+interface Part {
   /** Parts of one slot replace each other. */
   slot?: 'springs' | 'transmission' | 'diff' | 'drivetrain' | 'tires' | 'wing'
   /** The sliders that it opens, at the game's starting values. */

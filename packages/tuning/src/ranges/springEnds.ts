@@ -36,8 +36,9 @@ export const springEnds = (setup: SetupState, field: SliderKey, unit: Unit, want
   if (!leftmost) {
     return { source: 'rule', range: rule, safe: insideRule(rule) }
   }
-  const { range, sureFrom } = kind === 'rally' && field === 'springRear' ? solveRallyRear(leftmost, setup.car.weightKg) : { range: rule, sureFrom: undefined }
+  const solved = kind === 'rally' && field === 'springRear' ? solveRallyRear(leftmost, setup.car.weightKg) : undefined
+  const range = solved?.range ?? rule
   return sightings.every((sighting) => agreesWith(range, sighting))
-    ? { source: 'certain', range, safe: insideRule(range), sureFrom }
+    ? { source: 'certain', range, safe: insideRule(range), sureFrom: solved?.sureFrom }
     : scaledThrough(rule, leftmost)
 }

@@ -55,5 +55,6 @@ export const tracksOf = (setup: SetupState, units: Required<Units>, wanted: Spri
   }
   const { source, range, safe, sureFrom } = endsOf(setup, field, unit, wanted)
   const printed = (si: number) => roundTo(fromSi(si, unit), decimals)
-  return { step, decimals, unit, source, range: range && mapRange(range, printed), safe: safe && mapRange(safe, printed), sureFrom: sureFrom && printed(sureFrom) }
+  const printedEnds = (ends?: Range) => ends && mapRange(ends, printed)
+  return { step, decimals, unit, source, range: printedEnds(range), safe: printedEnds(safe), sureFrom: sureFrom && printed(sureFrom) }
 }

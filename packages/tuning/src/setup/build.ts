@@ -1,4 +1,4 @@
-import { PAGE_TYPES, type PageType, type SliderKey, SLIDERS } from '@ctc/contract'
+import { PAGE_TYPES, type PageType, type SliderKey } from '@ctc/contract'
 import { filterSliders } from '../sliders'
 import type { Build, CarFigures, SetupState } from '../types'
 
@@ -17,6 +17,7 @@ export const forgetSliders = (setup: SetupState, fields: SliderKey[]): SetupStat
 /** Retires what held for the old build, and asks for the pages that would bring it back, along with `touched`. */
 export const retireBuild = (setup: SetupState, touched: PageType[] = []): SetupState => {
   const { sightings, speedSource } = setup.build
-  const stale = [...setup.reshoot, ...touched, ...sightings.springFront ? [SLIDERS.springFront.page] : [], ...speedSource === 'graph' ? [SLIDERS.finalDrive.page] : []]
-  return { ...setup, build: NEW_BUILD, panelTopSpeedMs: undefined, reshoot: PAGE_TYPES.filter((page) => stale.includes(page)) }
+  const gaveFacts: Partial<Record<PageType, boolean>> = { springs: sightings.springFront !== undefined, gearing: speedSource === 'graph' }
+  const reshoot = PAGE_TYPES.filter((page) => setup.reshoot.includes(page) || touched.includes(page) || gaveFacts[page])
+  return { ...setup, build: NEW_BUILD, panelTopSpeedMs: undefined, reshoot }
 }

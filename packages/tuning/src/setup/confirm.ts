@@ -2,12 +2,13 @@ import { type Fields, GEAR_KEYS, type PageType, SLIDER_KEYS, type SliderKey, sli
 import type { TypedCar } from '../input/car'
 import { type PartKey, PARTS } from '../parts/catalog'
 import { springKindOf } from '../ranges/springRule'
-import { mergeReadouts, slidersShown } from '../shots/merge'
+import { mergeReadouts } from '../shots/merge'
 import { editField } from '../shots/review'
+import { slidersShown } from '../shots/sheets'
 import { gearCountOf, highestGear, isSeen, locksAfterSwap, slidersOf } from '../sliders'
 import type { CarFigures, MergedReadout, SetupState, SetupUpdate } from '../types'
 import { blankSetup, forgetSliders, retireBuild } from './build'
-import { figuresDiffer, figuresOf } from './figures'
+import { conflict, figuresDiffer, figuresOf } from './figures'
 import { inUnits, sightingOf, unitsShown, withReadings } from './readings'
 import { withSpeeds } from './speeds'
 
@@ -41,12 +42,9 @@ const withHardware = (setup: SetupState, merged: MergedReadout): SetupState => {
   const front = sightingOf('springFront', merged.fields.springFront, setup.units)
   const keptKind = locked.includes('springFront') ? undefined : setup.springKind
   const springKind = front ? springKindOf(front, setup.car.weightKg) : keptKind
-  const isStillOn = (key: PartKey) => {
-    const part = PARTS[key]
-    return !part.unlocks?.some((field) => merged.locked.includes(field))
-      && (part.springKind ?? springKind) === (springKind ?? part.springKind)
-      && (part.drivetrain ?? setup.car.drivetrain) === setup.car.drivetrain
-  }
+  const isStillOn = (key: PartKey) => !PARTS[key].unlocks?.some((field) => merged.locked.includes(field))
+    && !conflict(PARTS[key].springKind, springKind)
+    && !conflict(PARTS[key].drivetrain, setup.car.drivetrain)
   const gone = SLIDER_KEYS.filter((field) => locked.includes(field) || !sliders.includes(field))
   return { ...forgetSliders(setup, gone), gearCount, locked, springKind, installed: setup.installed.filter(isStillOn) }
 }
@@ -54,8 +52,8 @@ const withHardware = (setup: SetupState, merged: MergedReadout): SetupState => {
 const partsDiffer = (old: SetupState, next: SetupState, { fields }: MergedReadout): boolean =>
   next.locked.some((field) => isSeen(old, field))
   || old.locked.some((field) => fields[field])
-  || (old.gearCount ?? next.gearCount) !== next.gearCount
-  || (old.springKind ?? next.springKind) !== (next.springKind ?? old.springKind)
+  || conflict(old.gearCount, next.gearCount)
+  || conflict(old.springKind, next.springKind)
 
 /** Makes a setup from reviewed fields, or updates `previous` with them. Throws an `InputError` for a missing or impossible figure. */
 export const confirmSetup = (merged: MergedReadout, previous?: SetupState): SetupUpdate => {

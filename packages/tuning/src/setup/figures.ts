@@ -25,10 +25,13 @@ export const figuresOf = (fields: Fields, old?: CarFigures): CarFigures => {
   }
 }
 
+/** Whether two facts are both known, and differ. */
+export const conflict = <T>(a: T | undefined, b: T | undefined): boolean => a !== undefined && b !== undefined && a !== b
+
 /** Whether two sets of figures are of different builds. */
 export const figuresDiffer = (a: CarFigures, b: CarFigures): boolean =>
   Math.abs(a.powerKw - b.powerKw) > ROUNDING.powerKw
   || Math.abs(a.weightKg - b.weightKg) > ROUNDING.weightKg
   || Math.abs(a.frontWeightPct - b.frontWeightPct) > ROUNDING.frontWeightPct
   || a.drivetrain !== b.drivetrain
-  || (a.piValue ?? b.piValue) !== (b.piValue ?? a.piValue)
+  || conflict(a.piValue, b.piValue)

@@ -1,8 +1,8 @@
-import { type FieldKey, type PageType, SLIDER_KEYS, type SliderKey, SLIDERS, isSliderKey, type Unit } from '@ctc/contract'
+import { type FieldKey, isSliderKey, type PageType, type SliderKey, SLIDERS, slidersOn, TUNING_PAGES, type Unit } from '@ctc/contract'
 import { highestGear, slidersOf } from '../sliders'
 import type { MergedReadout, SetupState } from '../types'
 import { isTrusted } from './identity'
-import { slidersShown } from './merge'
+import { GEARING_SPEEDS, slidersShown } from './sheets'
 
 export interface FieldReview {
   field: FieldKey
@@ -14,7 +14,7 @@ export interface FieldReview {
 
 const REQUIRED: FieldKey[] = ['powerKw', 'weightKg', 'frontWeightPct', 'drivetrain']
 const STATS: FieldKey[] = ['name', ...REQUIRED, 'piClass', 'piValue', 'game']
-const ORDER: FieldKey[] = [...STATS, ...SLIDER_KEYS.flatMap((field): FieldKey[] => field === 'gear10' ? [field, 'topSpeed', 'topGearSpeed'] : [field])]
+const ORDER: FieldKey[] = [...STATS, ...TUNING_PAGES.flatMap((page) => [...slidersOn(page), ...page === 'gearing' ? GEARING_SPEEDS : []])]
 const STATUS_RANKS = { missing: 0, doubtful: 1, trusted: 2 }
 
 const pageOf = (field: FieldKey): PageType => {

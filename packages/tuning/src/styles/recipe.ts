@@ -14,7 +14,7 @@ export interface Dial {
 export type Setting = number | Dial | Partial<Record<Drivetrain, number | Dial>>
 
 /** The sliders whose value is a setting as it stands. Pressures are in psi; ride height and aero are knob positions. */
-export type DialKey = Exclude<SliderKey, 'finalDrive' | `${'gear' | 'antiroll' | 'spring' | 'bump'}${string}`>
+type DialKey = Exclude<SliderKey, 'finalDrive' | `${'gear' | 'antiroll' | 'spring' | 'bump'}${string}`>
 
 export interface Recipe {
   /** Chooses the wording of the reasons. */

@@ -3,8 +3,16 @@ import type { Recipe } from './recipe'
 export const BALANCED: Recipe = {
   family: 'grip',
   dials: {
-    tirePressureFront: { FWD: { base: 30.5, heavy: 1.5, nose: 0.25 }, RWD: { base: 30, heavy: 1.5, nose: 0.75 }, AWD: { base: 30, heavy: 1.5, nose: 0.75 } },
-    tirePressureRear: { FWD: { base: 29, heavy: 1.5, nose: -0.25 }, RWD: { base: 29.5, heavy: 1.5, nose: -0.75 }, AWD: { base: 30, heavy: 1.5, nose: -0.75 } },
+    tirePressureFront: {
+      FWD: { base: 30.5, heavy: 1.5, nose: 0.25 },
+      RWD: { base: 30, heavy: 1.5, nose: 0.75 },
+      AWD: { base: 30, heavy: 1.5, nose: 0.75 },
+    },
+    tirePressureRear: {
+      FWD: { base: 29, heavy: 1.5, nose: -0.25 },
+      RWD: { base: 29.5, heavy: 1.5, nose: -0.75 },
+      AWD: { base: 30, heavy: 1.5, nose: -0.75 },
+    },
     camberFront: { base: -1.4, heavy: -0.15, nose: -0.15 },
     camberRear: { base: -0.9, heavy: -0.1, nose: 0.15 },
     toeFront: 0,
@@ -38,8 +46,16 @@ export const BALANCED: Recipe = {
 export const HANDLING: Recipe = {
   family: 'grip',
   dials: {
-    tirePressureFront: { FWD: { base: 31, heavy: 1.25, nose: 0.25 }, RWD: { base: 30.5, heavy: 1.25, nose: 0.5 }, AWD: { base: 30.5, heavy: 1.25, nose: 0.5 } },
-    tirePressureRear: { FWD: { base: 29.5, heavy: 1.25, nose: -0.25 }, RWD: { base: 30, heavy: 1.25, nose: -0.5 }, AWD: { base: 30.5, heavy: 1.25, nose: -0.5 } },
+    tirePressureFront: {
+      FWD: { base: 31, heavy: 1.25, nose: 0.25 },
+      RWD: { base: 30.5, heavy: 1.25, nose: 0.5 },
+      AWD: { base: 30.5, heavy: 1.25, nose: 0.5 },
+    },
+    tirePressureRear: {
+      FWD: { base: 29.5, heavy: 1.25, nose: -0.25 },
+      RWD: { base: 30, heavy: 1.25, nose: -0.5 },
+      AWD: { base: 30.5, heavy: 1.25, nose: -0.5 },
+    },
     camberFront: { base: -1.8, heavy: -0.1, nose: -0.1 },
     camberRear: { base: -1.2, heavy: -0.1, nose: 0.15 },
     toeFront: 0.1,
