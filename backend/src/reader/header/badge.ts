@@ -19,6 +19,8 @@ const CLASS_OFFSET = 1.25
 const CLASS_HALF_WIDTH = 0.5
 /** The weight of "no class is printed here" against the classes that the PI allows. */
 const NO_CLASS = 0.04
+/** Below this, the class is read again alone, which gives a pale letter all the contrast. */
+const SURE_CLASS = 0.9
 
 const LOOKALIKES: Record<string, string> = { O: '0', I: '1', L: '1', '|': '1', S: '5', $: '5' }
 const CLASS_SPELLINGS: Record<string, PiClass> = { D: 'D', C: 'C', B: 'B', 8: 'B', A: 'A', 51: 'S1', 52: 'S2', R: 'R', X: 'X' }
@@ -39,6 +41,19 @@ const classesWith = (piValue: number): PiClass[] => [...new Set(GAMES.flatMap((g
 
 /** Where a PI's digits are in a reading, if it could be a badge. */
 export const locatePi = (reading: Reading): Box | undefined => locate(reading, PI_DIGITS)
+
+/** The PIs that a badge may hold. */
+export const decodePi = (reading: Reading): Decoded<number>[] => decode(reading, foldBadge, parsePi)
+
+/** Weighs a badge against another place that prints the same car's PI. */
+export const checkBadge = (badge?: Badge, witness?: Decoded<number>): Badge | undefined => {
+  if (!badge || !witness || witness.probability < TRUSTED_CONFIDENCE) {
+    return badge
+  }
+  const { value, probability } = badge.piValue
+  const checked = witness.value === value ? Math.max(probability, witness.probability) : Math.min(probability, DOUBTFUL_CONFIDENCE)
+  return { ...badge, piValue: { value, probability: checked } }
+}
 
 const readTwice = async (screen: Screen, box: Box): Promise<Reading[]> =>
   (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
@@ -65,13 +80,13 @@ export const readBadge = async (screen: Screen, digits: Box): Promise<Badge | un
   const classX = centreX(digits) - CLASS_OFFSET * width
   const letter = { ...digits, left: classX - CLASS_HALF_WIDTH * width, right: classX + CLASS_HALF_WIDTH * width }
   const whole = await readTwice(screen, { ...digits, left: letter.left })
-  const piValue = pool(whole.map((reading) => decode(reading, foldBadge, parsePi))).at(0)
+  const piValue = pool(whole.map(decodePi)).at(0)
   if (!piValue) {
     return undefined
   }
   const allowed = classesWith(piValue.value)
   let piClass = voteOnClass(whole, allowed)
-  if (!piClass || piClass.probability < 0.9) {
+  if (!piClass || piClass.probability < SURE_CLASS) {
     piClass = voteOnClass([...whole, ...await readTwice(screen, letter)], allowed)
   }
   const isBacked = piClass && piClass.probability >= TRUSTED_CONFIDENCE

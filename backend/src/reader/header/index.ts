@@ -22,10 +22,15 @@ export interface Header {
   badge?: Badge
 }
 
+/** The first few long lines over a region, in reading order. The header's name and the screen's title are among them. */
+export const linesAbove = (screen: Screen, below: Box): Box[] =>
+  joinLines(screen.boxes.filter((box) => box.bottom < below.top), WORD_GAP)
+    .filter((line) => aspectOf(line) > SHORTEST_NAME)
+    .sort((a, b) => onSameLine(a, b) ? a.left - b.left : a.top - b.top)
+    .slice(0, LINES_TRIED)
+
 const findName = async (screen: Screen, below: Box): Promise<Reading | undefined> => {
-  const lines = joinLines(screen.boxes.filter((box) => box.bottom < below.top), WORD_GAP).filter((line) => aspectOf(line) > SHORTEST_NAME)
-  const inReadingOrder = lines.sort((a, b) => onSameLine(a, b) ? a.left - b.left : a.top - b.top)
-  for (const line of inReadingOrder.slice(0, LINES_TRIED)) {
+  for (const line of linesAbove(screen, below)) {
     const [reading] = await screen.read([line], 'skim')
     if (locate(reading, YEAR_AND_ON)) {
       return reading

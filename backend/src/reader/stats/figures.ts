@@ -1,11 +1,12 @@
-import { FIGURE_RANGES, type Fields, KG_PER_LB, KW_PER_HP, KW_PER_PS, type NumberField } from '@ctc/contract'
+import { FIGURE_RANGES, type Fields, type NumberField, type Range } from '@ctc/contract'
 import { toField } from '@/reader/header/identity'
 import { type Box, heightOf } from '@/reader/image/box'
 import { DOUBTFUL_CONFIDENCE, pool } from '@/reader/ocr/consensus'
 import { decode, type Decoded, foldWords } from '@/reader/ocr/decode'
+import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 import type { Panel } from '@/reader/stats/panel'
-import { type MeasuredRow, parseAmount } from '@/reader/stats/rows'
+import { parseAmount, parsePwr } from '@/reader/stats/rows'
 
 /** Beyond `usual`, a figure is far more often a lost or added digit than a real car's. */
 const FIGURES = [
@@ -13,59 +14,63 @@ const FIGURES = [
   { key: 'weightKg', row: 'weight', usual: { min: 350, max: 4600 } },
   { key: 'frontWeightPct', row: 'front', usual: { min: 30, max: 70 } },
 ] as const
+type Figure = typeof FIGURES[number]
 
-/** Peak power over peak torque gives revs. Racing trucks are at the low end and electric hypercars at the high. */
-const IMPLIED_RPM = { min: 1100, max: 16_000 }
-const RPM_PER_KW_PER_NM = 9549
-/** PWR is printed to two decimals. */
-const PWR_TOLERANCE = 0.011
-const PWR_UNITS: Record<string, number> = { hp: KW_PER_HP, kw: 1, ps: KW_PER_PS, kg: 1, lb: KG_PER_LB }
+const UNUSUAL_WEIGHT = 0.15
+/** Text that is no figure at all, such as one with a garbled unit, is a weaker rival than another figure. */
+const NONSENSE_WEIGHT = 0.45
 /** The second look starts this many box heights further left, where a leading 1 that the detector missed would be. */
 const LEAD_IN = 0.5
-const SURE = 0.9
 
-const isWithin = (value: number, { min, max }: { min: number, max: number }) => value >= min && value <= max
+/** Peak power over peak torque gives revs, from racing trucks' to electric hypercars'. A lost digit gives a tenth of them. */
+const IMPLIED_RPM = { min: 1100, max: 16_000 }
+const RPM_PER_KW_PER_NM = 9549
+/** Power of two digits may be three with a twin lost (776 as 76), so it needs the torque to bear it out. */
+const TWO_DIGIT_KW = 100
+/** In kW per kg: half of PWR's last digit in hp per lb, and a little for the rounding of the other two. */
+const PWR_TOLERANCE = 0.011
+/** How likely a checking row's value must be to count. Torque need only be of the right size. */
+const SURE_TORQUE = 0.1
+const SURE_PWR = 0.85
+
+const isWithin = (value: number, { min, max }: Range) => value >= min && value <= max
 
 const doubted = (field: NumberField): NumberField => ({ ...field, confidence: Math.min(field.confidence, DOUBTFUL_CONFIDENCE) })
 
-const readFigure = async (screen: Screen, box: Box, { key, row, usual }: typeof FIGURES[number]): Promise<NumberField | undefined> => {
-  const parse = (text: string) => {
-    const amount = parseAmount(row, text)
-    return amount && isWithin(amount, FIGURE_RANGES[key]) ? Number(amount.toFixed(1)) : undefined
+const decodeFigure = (reading: Reading, { key, row, usual }: Figure): Decoded<number>[] => {
+  const amounts = decode(reading, foldWords, (text) => parseAmount(row, text))
+    .filter(({ value }) => isWithin(value, FIGURE_RANGES[key]))
+    .map(({ value, probability }) => ({ value: Number(value.toFixed(1)), probability: probability * (isWithin(value, usual) ? 1 : UNUSUAL_WEIGHT) }))
+  const sense = amounts.reduce((sum, { probability }) => sum + probability, 0)
+  return amounts.map(({ value, probability }) => ({ value, probability: probability / (sense + NONSENSE_WEIGHT * Math.max(0, 1 - sense)) }))
+}
+
+const readFigure = async (screen: Screen, figure: Figure, box?: Box): Promise<NumberField | undefined> => {
+  if (!box) {
+    return undefined
   }
-  const readings = await Promise.all([screen.read([box]), screen.read([{ ...box, left: box.left - LEAD_IN * heightOf(box) }], 'second')])
-  const best = pool(readings.flat().map((reading) => decode(reading, foldWords, parse))).at(0)
-  return best && (isWithin(best.value, usual) ? toField(best) : doubted(toField(best)))
+  const withLeadIn = { ...box, left: box.left - LEAD_IN * heightOf(box) }
+  const readings = await Promise.all([screen.read([box]), screen.read([withLeadIn], 'second')])
+  const best = pool(readings.flat().map((reading) => decodeFigure(reading, figure))).at(0)
+  return best && (screen.shows({ ...withLeadIn, right: box.left }) ? toField(best) : doubted(toField(best)))
 }
 
-/** PWR in kW per kg, with its last digit's worth of play. */
-const parsePwr = (text: string): number | undefined => {
-  const [, ratio, power, weight] = /^(\d[.,]\d{2,3})(hp|kw|ps)\/(kg|[l1i]b)$/.exec(text) ?? []
-  return ratio ? Number(ratio.replace(',', '.')) * PWR_UNITS[power] / (PWR_UNITS[weight] ?? KG_PER_LB) : undefined
-}
-
-/** A row that only checks the others: it counts when a skim leaves no doubt about it. */
-const readWitness = async (screen: Screen, box: Box | undefined, parse: (text: string) => number | undefined): Promise<number | undefined> => {
-  const best: Decoded<number> | undefined = box && decode((await screen.read([box], 'skim'))[0], foldWords, parse).at(0)
-  return best && best.probability >= SURE ? best.value : undefined
+const readCheck = async (screen: Screen, box: Box | undefined, parse: (text: string) => number | undefined, sure: number) => {
+  const readings = await screen.read(box ? [box] : [], 'skim')
+  return readings.flatMap((reading) => decode(reading, foldWords, parse)).find(({ probability }) => probability >= sure)?.value
 }
 
 /** Power, weight and front weight from a panel in specs mode, checked against its torque and PWR. */
 export const readFigures = async (screen: Screen, { values }: Panel): Promise<Fields> => {
-  const readRow = async (figure: typeof FIGURES[number]) => {
-    const box = values[figure.row]
-    return box && readFigure(screen, box, figure)
-  }
-  const torque: MeasuredRow = 'torque'
   const [[power, weight, front], torqueNm, kwPerKg] = await Promise.all([
-    Promise.all(FIGURES.map(readRow)),
-    readWitness(screen, values.torque, (text) => parseAmount(torque, text)),
-    readWitness(screen, values.pwr, parsePwr),
+    Promise.all(FIGURES.map((figure) => readFigure(screen, figure, values[figure.row]))),
+    readCheck(screen, values.torque, (text) => parseAmount('torque', text), SURE_TORQUE),
+    readCheck(screen, values.pwr, parsePwr, SURE_PWR),
   ])
-  const defiesTorque = power && torqueNm && !isWithin(RPM_PER_KW_PER_NM * power.value / torqueNm, IMPLIED_RPM)
+  const fitsTorque = power && (torqueNm ? isWithin(RPM_PER_KW_PER_NM * power.value / torqueNm, IMPLIED_RPM) : power.value >= TWO_DIGIT_KW)
   const defiesPwr = power && weight && kwPerKg && Math.abs(power.value / weight.value - kwPerKg) > PWR_TOLERANCE
   return {
-    ...power && { powerKw: defiesTorque || defiesPwr ? doubted(power) : power },
+    ...power && { powerKw: fitsTorque && !defiesPwr ? power : doubted(power) },
     ...weight && { weightKg: defiesPwr ? doubted(weight) : weight },
     ...front && { frontWeightPct: front },
   }

@@ -17,6 +17,9 @@ const EDGE_TOLERANCE = 0.4
 /** Specs mode has these rows first, whatever follows them. */
 const FIXED_ROWS = 4
 
+/** The size of a pitch, in pixels, at which a closer look finds text best. */
+export const DETECTED_PITCH_PX = 44
+
 /** The table of a car's specs or ratings. */
 export interface Panel {
   mode: Mode

@@ -19,12 +19,12 @@ const MIN_LIKENESS = 0.7
 /** Each unit as OCR spells it, and its size in kW, N·m, kg or per cent. */
 const UNITS = {
   power: [[/^b?hp$/, KW_PER_HP], [/^kw$/, 1], [/^(p[s5]|cv|ch)$/, KW_PER_PS]],
-  torque: [[/^(ft.{0,2}b|[l1i]?b.?ft)s?$/, 1.3558], [/^n.?m$/, 1], [/^kgf?.?m$/, 9.8067]],
+  torque: [[/^(f.{1,3}b|[l1i]?b.?ft)s?$/, 1.3558], [/^n.?m$/, 1], [/^kgf?.?m$/, 9.8067]],
   weight: [[/^k[g9]$/, 1], [/^[l1i|!]?bs?$/, KG_PER_LB]],
   front: [[/^%$/, 1]],
 } satisfies Partial<Record<Row, [RegExp, number][]>>
 
-export type MeasuredRow = keyof typeof UNITS
+type MeasuredRow = keyof typeof UNITS
 const MEASURED_ROWS = Object.keys(UNITS) as MeasuredRow[]
 
 /**
@@ -33,11 +33,20 @@ const MEASURED_ROWS = Object.keys(UNITS) as MeasuredRow[]
  */
 const AMOUNT = /^[^\da-z]?([1-9]\d?[.,']\d{3}|[1-9]\d{0,4}?(?=1bs?$)|[1-9]\d{0,4})(.+?)[^\da-z%]?$/
 
+const sizeOf = (row: MeasuredRow, unit = ''): number | undefined => UNITS[row].find(([spelling]) => spelling.test(unit))?.[1]
+
 /** The quantity that a row's text prints, in kW, N·m, kg or per cent. The text is in lower case and has no spaces. */
 export const parseAmount = (row: MeasuredRow, text: string): number | undefined => {
   const [, digits, unit] = AMOUNT.exec(text.replace(/(?<=\d[.,]?)o+/g, (zeros) => '0'.repeat(zeros.length))) ?? []
-  const size = unit === undefined ? undefined : UNITS[row].find(([spelling]) => spelling.test(unit))?.[1]
+  const size = sizeOf(row, unit)
   return size && Number(digits.replace(/\D/g, '')) * size
+}
+
+/** The PWR row's power to weight, in kW per kg. */
+export const parsePwr = (text: string): number | undefined => {
+  const [, ratio, powerUnit, weightUnit] = /^(\d[.,]\d{2,3})(.+)\/(.+)$/.exec(text) ?? []
+  const [kw, kg] = [sizeOf('power', powerUnit), sizeOf('weight', weightUnit)]
+  return kw && kg && Number(ratio.replace(',', '.')) * kw / kg
 }
 
 /** Where a label ends and its value starts, when the two were detected as one. */

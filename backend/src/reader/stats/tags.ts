@@ -5,15 +5,13 @@ import { aspectOf, type Box, centreY, heightOf, holds } from '@/reader/image/box
 import { pool } from '@/reader/ocr/consensus'
 import { decode, type Decoded, foldWords } from '@/reader/ocr/decode'
 import type { Screen } from '@/reader/screen'
-import type { Panel } from '@/reader/stats/panel'
+import { DETECTED_PITCH_PX, type Panel } from '@/reader/stats/panel'
 
 /** How far the panel runs on from its rows, in pitches. */
 const REACH_BELOW = 9
 const REACH_ABOVE = 4
 const MAX_ASPECT = 7
 const MIN_HEIGHT = 0.35
-/** The size of a pitch in pixels at which text is detected best. */
-const DETECTED_PITCH_PX = 44
 const DRIVETRAIN_WORD = /[FRA]WD/i
 
 /** What stands in the panel besides its rows. */

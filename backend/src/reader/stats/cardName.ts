@@ -1,0 +1,62 @@
+import { TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { matchCar } from '@/cars'
+import { type Clues, type Naming, scoreOf } from '@/reader/header/identity'
+import type { Box } from '@/reader/image/box'
+import { DOUBTFUL_CONFIDENCE } from '@/reader/ocr/consensus'
+import type { Reading } from '@/reader/ocr/reading'
+import type { Look, Screen } from '@/reader/screen'
+
+/** Where a car's name stands on two lines: on a card, or at the top of an auction's panel. */
+export interface NameLines {
+  /** A scrolling title has two pieces, its tail and its head. */
+  title: Box[]
+  subtitle: Box
+}
+
+const CLEAR_CHARACTER = 0.8
+/** With a smaller share of clear characters, a faint line is noise and counts as missing. */
+const LEGIBLE_SHARE = 0.4
+
+interface Lines {
+  title: string
+  subtitle: string
+  hasClearDigits: boolean
+}
+
+const isLegible = ({ characters }: Reading): boolean =>
+  characters.filter(({ probability }) => probability >= CLEAR_CHARACTER).length > LEGIBLE_SHARE * characters.length
+
+const readLines = async (screen: Screen, lines: NameLines, look: Look): Promise<Lines> => {
+  const [subtitle, ...title] = await screen.read([lines.subtitle, ...lines.title], look)
+  const digits = [subtitle, ...title].flatMap(({ characters }) => characters).filter(({ character }) => /\d/.test(character))
+  return {
+    title: title.map(({ text }) => text).join(' '),
+    subtitle: isLegible(subtitle) ? subtitle.text : '',
+    hasClearDigits: digits.every(({ probability }) => probability >= CLEAR_CHARACTER),
+  }
+}
+
+const namingOf = (title: string, subtitle: string, clues: Clues): Naming => ({
+  text: `${subtitle.replace(/^\d{4}(?=\S)/, '$& ')} ${title}`.trim(),
+  candidates: matchCar({ place: 'card', title, subtitle, ...clues }),
+})
+
+/** The same candidates, none of them trusted. */
+export const doubtNaming = ({ text, candidates }: Naming): Naming =>
+  ({ text, candidates: candidates.map((candidate) => ({ ...candidate, score: Math.min(candidate.score, DOUBTFUL_CONFIDENCE) })) })
+
+/** Reads and matches a name. One digit can make it another car, so a doubt takes a second look, and two sure answers must agree. */
+export const readName = async (screen: Screen, lines: NameLines, clues: Clues): Promise<Naming> => {
+  const plain = await readLines(screen, lines, 'plain')
+  const first = namingOf(plain.title, plain.subtitle, clues)
+  if (scoreOf(first) >= TRUSTED_CONFIDENCE && plain.hasClearDigits) {
+    return first
+  }
+  const looks = [plain, await readLines(screen, lines, 'second')]
+  const subtitles = looks.map(({ subtitle }) => subtitle).filter(Boolean)
+  const [best, ...others] = looks
+    .flatMap(({ title }) => (subtitles.length ? subtitles : ['']).map((subtitle) => namingOf(title, subtitle, clues)))
+    .sort((a, b) => scoreOf(b) - scoreOf(a))
+  const isDisputed = others.some((other) => scoreOf(other) >= TRUSTED_CONFIDENCE && other.candidates[0].carId !== best.candidates[0].carId)
+  return isDisputed ? doubtNaming(best) : best
+}
