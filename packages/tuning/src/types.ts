@@ -58,7 +58,6 @@ export interface SetupState {
   flagged: SliderKey[]
   gearCount?: number
   springKind?: SpringKind
-  panelTopSpeedMs?: number
   installed: PartKey[]
   skipped: PartKey[]
   /** Pages that a new part or new figures have put out of date. */

@@ -19,5 +19,5 @@ export const retireBuild = (setup: SetupState, touched: PageType[] = []): SetupS
   const { sightings, speedSource } = setup.build
   const gaveFacts: Partial<Record<PageType, boolean>> = { springs: sightings.springFront !== undefined, gearing: speedSource === 'graph' }
   const reshoot = PAGE_TYPES.filter((page) => setup.reshoot.includes(page) || touched.includes(page) || gaveFacts[page])
-  return { ...setup, build: NEW_BUILD, panelTopSpeedMs: undefined, reshoot }
+  return { ...setup, build: NEW_BUILD, reshoot }
 }

@@ -54,6 +54,5 @@ export const withSpeeds = (setup: SetupState, fields: Fields): SetupState => {
   const facts = speedFacts(setup, panelMs, graphMs)
   const { speedPerRatioMs, speedPerFinalDriveMs, speedSource } = facts && improvesOn(facts, setup.build) ? facts : setup.build
   const topSpeedMs = setup.build.topSpeedMs ?? (panelMs && uncappedTopSpeedMs(setup.car, panelMs, graphMs))
-  const build = { ...setup.build, speedPerRatioMs, speedPerFinalDriveMs, speedSource, topSpeedMs }
-  return { ...setup, panelTopSpeedMs: panelMs ?? setup.panelTopSpeedMs, build }
+  return { ...setup, build: { ...setup.build, speedPerRatioMs, speedPerFinalDriveMs, speedSource, topSpeedMs } }
 }
