@@ -12,6 +12,8 @@ export interface Limiter {
   /** Its height at `left`, and what straightening left of its tilt. */
   y: number
   slope: number
+  /** The height of a line of text on its screen. */
+  textHeight: number
 }
 
 /** Lengths are in heights of a line of text, which is the only scale that a photo gives. */
@@ -119,6 +121,7 @@ const trace = (screen: Screen, line: Box, textHeight: number): Limiter => {
     right: region.left + last * stepX,
     y: region.top + (rowAt(first) + 0.5) * stepY,
     slope: (rowAt(1) - rowAt(0)) * stepY / stepX,
+    textHeight,
   }
 }
 

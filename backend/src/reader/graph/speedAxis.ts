@@ -1,6 +1,7 @@
 import { type Unit, unitsOf } from '@ctc/contract'
 import type { Limiter } from '@/reader/graph/limiter'
-import { type Box, holds } from '@/reader/image/box'
+import { type Box, enclose, grow, holds } from '@/reader/image/box'
+import { chain, projectBox, scale, shift } from '@/reader/image/projection'
 import { mean } from '@/reader/numbers'
 import { decode, foldDigits } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
@@ -15,15 +16,18 @@ export interface SpeedAxis {
   isConfirmed: boolean
 }
 
-/** Places are in lengths of the axis, from the origin. This one holds all the text under the axis that matters. */
-const STRIP = { left: 0.3, right: 1.15, top: 0, bottom: 0.3 }
-/** Where each text's centre may lie, and where it usually is, since detection misses short numbers in a blurred photo. */
-const PLACES = {
-  middle: { within: { left: 0.4, right: 0.6, top: 0, bottom: 0.12 }, usual: { left: 0.43, right: 0.57, top: 0.016, bottom: 0.088 } },
-  end: { within: { left: 0.8, right: 1.1, top: 0, bottom: 0.12 }, usual: { left: 0.85, right: 0.985, top: 0.016, bottom: 0.088 } },
-  caption: { within: { left: 0.4, right: 0.6, top: 0.12, bottom: 0.3 }, usual: { left: 0.42, right: 0.58, top: 0.11, bottom: 0.2 } },
+/** Where a text's centre may lie, and where it usually is, since detection misses short numbers in a blurred photo. */
+interface Place {
+  /** The point of the axis, from 0 to 1, from which both boxes are measured in heights of a line of text. */
+  along: number
+  within: Box
+  usual: Box
 }
-const DETECTION_AXIS_PX = 260
+
+const MIDDLE: Place = { along: 0.5, within: { left: -1.2, right: 1.2, top: 0, bottom: 1.25 }, usual: { left: -0.8, right: 0.8, top: 0.15, bottom: 1.05 } }
+const END: Place = { along: 1, within: { left: -2.2, right: 1, top: 0, bottom: 1.25 }, usual: { left: -1.7, right: -0.15, top: 0.15, bottom: 1.05 } }
+const CAPTION: Place = { along: 0.5, within: { left: -1.2, right: 1.2, top: 1.25, bottom: 3 }, usual: { left: -1, right: 1, top: 1.3, bottom: 2.3 } }
+const DETECTION_LINE_PX = 24
 const MIDDLE_TOLERANCE = 0.02
 /** A number need only be possible, since the other one checks it. The unit has no such check. */
 const MIN_NUMBER_PROBABILITY = 0.05
@@ -40,16 +44,14 @@ const readUnit = async (screen: Screen, caption: Box): Promise<Unit | undefined>
 }
 
 /** Reads the numbers at the axis's middle and end, which must agree, and its caption unless the unit is known. */
-export const readSpeedAxis = async (screen: Screen, { left, right }: Limiter, axisY: number, knownUnit?: Unit): Promise<SpeedAxis | undefined> => {
+export const readSpeedAxis = async (screen: Screen, limiter: Limiter, axisY: number, knownUnit?: Unit): Promise<SpeedAxis | undefined> => {
+  const { left, right, textHeight } = limiter
   const length = right - left
-  const onScreen = (place: Box): Box =>
-    ({ left: left + place.left * length, right: left + place.right * length, top: axisY + place.top * length, bottom: axisY + place.bottom * length })
-  const detected = await screen.findText(onScreen(STRIP), DETECTION_AXIS_PX / length)
-  const boxAt = ({ within, usual }: typeof PLACES.end) => detected.find((box) => holds(onScreen(within), box)) ?? onScreen(usual)
-  const [[end, middle], unit] = await Promise.all([
-    screen.read([boxAt(PLACES.end), boxAt(PLACES.middle)]),
-    knownUnit ?? readUnit(screen, boxAt(PLACES.caption)),
-  ])
+  const onScreen = (along: number, box: Box) => projectBox(chain(shift(left + along * length, axisY), scale(textHeight)), box)
+  const strip = enclose([MIDDLE, END, CAPTION].map(({ along, within }) => onScreen(along, grow(within, 1, 0))))
+  const detected = await screen.findText(strip, DETECTION_LINE_PX / textHeight)
+  const boxAt = ({ along, within, usual }: Place) => detected.find((box) => holds(onScreen(along, within), box)) ?? onScreen(along, usual)
+  const [[end, middle], unit] = await Promise.all([screen.read([boxAt(END), boxAt(MIDDLE)]), knownUnit ?? readUnit(screen, boxAt(CAPTION))])
 
   const [endSpeeds, middleSpeeds] = [speedsIn(end), speedsIn(middle)]
   const endSpeed = endSpeeds.find((speed) => middleSpeeds.some((half) => Math.abs(speed - 2 * half) <= 1))
@@ -57,5 +59,5 @@ export const readSpeedAxis = async (screen: Screen, { left, right }: Limiter, ax
     return undefined
   }
   const middleShare = (mean(middle.characters.map(({ x }) => x)) - left) / length
-  return { endSpeed, unit, isConfirmed: Math.abs(middleShare - 0.5) <= MIDDLE_TOLERANCE }
+  return { endSpeed, unit, isConfirmed: Math.abs(middleShare - MIDDLE.along) <= MIDDLE_TOLERANCE }
 }
