@@ -1,7 +1,8 @@
 import { findBlobs } from '@/reader/image/blobs'
 import { type Box, grow, heightOf, widthOf } from '@/reader/image/box'
 import { chain, projectBox, scale, shift } from '@/reader/image/projection'
-import { CHANNELS, type Raster } from '@/reader/image/raster'
+import { CHANNELS, greyOf, type Raster } from '@/reader/image/raster'
+import { sharpen } from '@/reader/image/sharpen'
 import type { Network } from '@/reader/ocr/network'
 import type { Screen } from '@/reader/screen'
 
@@ -12,17 +13,23 @@ const MIN_MEAN_CHANCE = 0.5
 const MIN_CORE_PX = 2
 /** The network marks a line's core, shrunk by about this many times its area over its perimeter. */
 const UNSHRINK = 1.5
+/** Moiré is mostly colour, and hides text from the network. */
+const SATURATION = 0.25
+/** The network overlooks blurred text that the recogniser can still read. */
+const SHARPEN_RADIUS_PX = 2
+const SHARPEN_AMOUNT = 1.2
 
 const toSide = (px: number) => Math.max(1, Math.round(px / SIDE_MULTIPLE_PX)) * SIDE_MULTIPLE_PX
 
 /** Blue, green and red planes from −1 to 1. */
-const toPlanes = ({ width, height, data }: Raster) => {
-  const size = width * height
-  const planes = new Float32Array(size * CHANNELS)
-  for (let i = 0, at = 0; i < size; i++, at += CHANNELS) {
-    planes[i] = data[at + 2] / 127.5 - 1
-    planes[size + i] = data[at + 1] / 127.5 - 1
-    planes[2 * size + i] = data[at] / 127.5 - 1
+const toPlanes = (image: Raster) => {
+  const grey = greyOf(image)
+  const crisp = sharpen(grey, image.width, SHARPEN_RADIUS_PX, SHARPEN_AMOUNT)
+  const planes = new Float32Array(grey.length * CHANNELS)
+  for (let plane = 0, out = 0; plane < CHANNELS; plane++) {
+    for (let i = 0, at = CHANNELS - 1 - plane; i < grey.length; i++, at += CHANNELS) {
+      planes[out++] = Math.max(0, Math.min(255, crisp[i] + SATURATION * (image.data[at] - grey[i]))) / 127.5 - 1
+    }
   }
   return planes
 }

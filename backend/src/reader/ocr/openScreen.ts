@@ -12,9 +12,12 @@ import type { Screen } from '@/reader/screen'
 const DETECTION_PIXELS = 1120 * 640
 const MAX_DETECTION_ZOOM = 1.5
 const WORD_ASPECT = 2
-const PROBED_WORDS = 4
+/** A few words show that a photo is upright. Turning it over takes more, and a clear lead. */
+const FIRST_PROBES = 3
+const ALL_PROBES = 10
+const CLEAR_LEAD = 0.05
 /** Upright words score above this, and upside-down ones well below. */
-const LEGIBLE = 0.85
+const LEGIBLE = 0.88
 
 const zoomFor = (region: Box) => Math.sqrt(DETECTION_PIXELS / (widthOf(region) * heightOf(region)))
 
@@ -55,12 +58,12 @@ const turned = ({ toPhoto, content }: Plane, quarters: number): Plane => ({
 const isSideways = (boxes: Box[]) =>
   boxes.filter((box) => aspectOf(box) < 1 / WORD_ASPECT).length > boxes.filter((box) => aspectOf(box) > WORD_ASPECT).length
 
-/** The mean probability of the characters of a few short words. */
-const legibilityOf = async (screen: Screen): Promise<number> => {
+/** The mean probability of the characters of some words of middling length. The shortest boxes are often icons. */
+const legibilityOf = async (screen: Screen, probes: number): Promise<number> => {
   const words = screen.boxes.filter((box) => aspectOf(box) > WORD_ASPECT).sort((a, b) => aspectOf(a) - aspectOf(b))
-  const readings = await screen.read(words.slice(words.length / 3).slice(0, PROBED_WORDS), 'skim')
+  const readings = await screen.read(words.slice(words.length / 3).slice(0, probes), 'skim')
   const characters = readings.flatMap((reading) => reading.characters)
-  return characters.reduce((sum, { probability }) => sum + probability, 0) / Math.max(PROBED_WORDS, characters.length)
+  return characters.reduce((sum, { probability }) => sum + probability, 0) / Math.max(probes, characters.length)
 }
 
 /** Straightens a photo, turns it upright and detects its text. Once `signal` aborts, the screen refuses further work. */
@@ -75,10 +78,10 @@ export const openScreen = async (models: Models, photo: Photo, signal?: AbortSig
     plane = turned(plane, 1)
     screen = await detect(plane)
   }
-  const legibility = await legibilityOf(screen)
-  if (legibility >= LEGIBLE) {
+  if (await legibilityOf(screen, FIRST_PROBES) >= LEGIBLE) {
     return screen
   }
   const flipped = { ...viewOf(models, photo, turned(plane, 2), signal), boxes: screen.boxes.map((box) => projectBox(turn(Math.PI), box)) }
-  return await legibilityOf(flipped) > legibility ? detect(turned(plane, 2)) : screen
+  const [asItIs, turnedOver] = await Promise.all([legibilityOf(screen, ALL_PROBES), legibilityOf(flipped, ALL_PROBES)])
+  return turnedOver > asItIs + CLEAR_LEAD ? detect(turned(plane, 2)) : screen
 }
