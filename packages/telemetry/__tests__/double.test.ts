@@ -40,6 +40,13 @@ describe('the simulator', () => {
     const changed = { ...DEMO_GEARING, finalDrive: 3.9 }
     expect(doubleOf({ ...stale, setup: setupOf(changed) }).gearbox).toMatchObject({ gearing: changed, measured: false })
   })
+
+  test('a run that never used a changed gear does not bring the old one back', () => {
+    const changed = setupOf({ ...DEMO_GEARING, gear1: 3.5 })
+    const rolling = { ...demo, passes: [], readings: { ratios: { 3: demo.readings.ratios[3] } } }
+    const runs = [runOf(demo), runOf(rolling, changed)]
+    expect(doubleOf({ ...historyOf([], changed), runs }).gearbox).toMatchObject({ gearing: { gear1: 3.5 }, measured: false })
+  })
 })
 
 describe('the crew chief', () => {

@@ -1,12 +1,12 @@
 import type { BySlider } from '@ctc/contract'
 import { parseCar, setupFromTyped, type SetupState } from '@ctc/tuning'
-import { buildDouble, DEMO_CAR, DEMO_PLAN, drivePass, toRecording, type CarHistory, type RunRecord, type RunSummary } from '../src'
+import { buildDouble, DEMO_CAR, DEMO_PLAN, drivePass, toRecording, type CarHistory, type RecordedDatagram, type RunRecord, type RunSummary } from '../src'
 import type { PassPlan } from '../src/demo/demoDrive'
 import type { RigCar } from '../src/demo/rig'
 import { overallRatios } from '../src/double/gearbox'
 import type { Packet } from '../src/live/packet'
 import type { Motion } from '../src/live/sample'
-import { readRecording } from '../src/run/analysis'
+import { readRecording } from '../src/analysis'
 
 export const QUARTER_M = 402.336
 
@@ -30,6 +30,14 @@ export const packetAt = (atMs: number, motion: Partial<Motion> = {}, rest: Parti
 /** Stretches of steady driving one after another, each as its seconds and what differs from cruising, at 50 packets a second. */
 export const stretches = (...parts: [number, Partial<Motion>][]): Packet[] =>
   parts.flatMap(([seconds, motion]) => Array(Math.round(seconds * 50)).fill(motion)).map((motion, index) => packetAt(index * 20, motion))
+
+/** A recording, before it is zipped. */
+export const encodeRecording = (datagrams: RecordedDatagram[]) => new Uint8Array(Buffer.concat(datagrams.flatMap(({ atMs, bytes }) => {
+  const header = Buffer.alloc(6)
+  header.writeUInt32LE(atMs)
+  header.writeUInt16LE(bytes.length, 4)
+  return [header, bytes]
+})))
 
 /** Through real bytes, as the app gets them. */
 export const summaryOf = (packets: Packet[]): RunSummary => readRecording(toRecording(packets)).summary!

@@ -1,7 +1,7 @@
 import { generateTune } from '@ctc/tuning'
 import { buildDouble, DEMO_CAR, DEMO_PLAN, drivePass, interpolate, measureDyno, measureEngine } from '../src'
 import type { Packet } from '../src/live/packet'
-import { DEMO_GEARING, expectWithin, geared, historyOf, passOf, setupOf, summaryOf, TALL_GEARING } from './drives'
+import { DEMO_GEARING, expectWithin, geared, historyOf, passOf, setupOf, summaryOf, TALL_GEARING, withTorque } from './drives'
 
 const packets = drivePass(DEMO_CAR, DEMO_PLAN)
 const dynoOf = (...runs: Packet[][]) => measureDyno(runs.map(summaryOf), DEMO_CAR.weightKg)
@@ -48,6 +48,11 @@ describe('the curves', () => {
     expect([engine[0].rpm, engine.at(-1)!.rpm]).toEqual([3250, 7500])
     expectWithin(0.01, peakTorque.torqueNm, 470)
   })
+
+  test('another car\'s run is not blended in', () => {
+    const other = drivePass({ ...withTorque(2), car: { ...DEMO_CAR.car, piValue: 800 } }, DEMO_PLAN)
+    expect(dynoOf(other, packets)).toEqual(dynoOf(packets))
+  })
 })
 
 describe('what is missing', () => {
@@ -78,6 +83,10 @@ describe('facts for the tune', () => {
     expectWithin(0.03, facts.launchGripG, DEMO_CAR.gripG)
     expectWithin(0.06, facts.peakTorqueRpm, 4750)
     expect(facts.peakPowerRpm).toBe(6750)
+  })
+
+  test('wheelspin that overshoots the limiter does not raise it', () => {
+    expectWithin(0.02, passOf(withTorque(2.5), { packetsPerS: 30 }).readings.limiterRpm, DEMO_CAR.limiterRpm)
   })
 
   test('what a run did not reach is not reported', () => {

@@ -6,7 +6,8 @@ import os from 'node:os'
 import path from 'node:path'
 import { promisify } from 'node:util'
 import { gzipSync } from 'node:zlib'
-import { demoDrive, encodeRecording } from '../src'
+import { demoDrive } from '../src'
+import { encodeRecording } from './drives'
 
 jest.setTimeout(60_000)
 

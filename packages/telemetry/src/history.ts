@@ -1,6 +1,7 @@
 import type { BySlider, UnitSystem } from '@ctc/contract'
 import { stripLengthM, type SetupState, type TuneStyle } from '@ctc/tuning'
 import type { Advice } from './advice/advice'
+import { isSameCar } from './live/packet'
 import type { RunSummary, RunType } from './run/summary'
 
 /** A stored run. */
@@ -27,6 +28,15 @@ export interface CarHistory {
 }
 
 export const MILE_M = 1609.344
+
+/** The summaries of the car that was driven last. A run saved in spite of a mismatch must not blend two engines into one curve. */
+export const ofLatestCar = (summaries: RunSummary[]): RunSummary[] => summaries.filter(({ car }) => isSameCar(car, summaries[summaries.length - 1].car))
+
+/** The runs of the car that was driven last. */
+export const runsOfLatestCar = (runs: RunRecord[]): RunRecord[] => {
+  const summaries = ofLatestCar(runs.map(({ summary }) => summary))
+  return runs.filter(({ summary }) => summaries.includes(summary))
+}
 
 /** The distance that a car's passes are timed over: its style's strip, or else the quarter mile. */
 export const stripOf = ({ style, stripM }: Pick<CarHistory, 'style' | 'stripM'>): number => (style && stripLengthM(style, stripM)) ?? MILE_M / 4

@@ -1,8 +1,9 @@
 import type { CarHistory, RunRecord } from '../history'
+import { meanSlideDeg } from '../run/slides'
 import type { RunSummary } from '../run/summary'
 import { nudged, undoesAdvice, type SymptomKey } from './advice'
 import { when, type Findings } from './findings'
-import { GOOD_ANGLE_DEG, GOOD_SLIDE_S, meanSlideDeg, SYMPTOMS } from './symptoms'
+import { GOOD_ANGLE_DEG, GOOD_SLIDE_S, SYMPTOMS } from './symptoms'
 
 /** Praise needs this much cornering, braking or driving behind it. */
 const MIN_CORNERING_S = 3
@@ -19,17 +20,17 @@ const praiseRoad = ({ handling, pulls }: RunSummary, isFreeOf: IsFreeOf) => [
   ...when(pulls.engine.length > 0, { key: 'FED_DYNO' }),
 ]
 
-const praiseDrift = (summary: RunSummary) => {
-  const caught = { ...summary, slides: summary.slides.filter(({ spun }) => !spun) }
-  if (caught.slides.length === 0) {
+const praiseDrift = ({ slides }: RunSummary) => {
+  const caught = slides.filter(({ spun }) => !spun)
+  if (caught.length === 0) {
     return []
   }
   const angleDeg = meanSlideDeg(caught)
-  const seconds = Math.max(...caught.slides.map(({ durationS }) => durationS))
+  const seconds = Math.max(...caught.map(({ durationS }) => durationS))
   return [
     ...when(angleDeg > GOOD_ANGLE_DEG, { key: 'GOOD_ANGLE', angleDeg }),
     ...when(seconds > GOOD_SLIDE_S, { key: 'LONG_SLIDE', seconds }),
-    ...when(caught.slides.length === summary.slides.length, { key: 'NO_SPINS' }),
+    ...when(caught.length === slides.length, { key: 'NO_SPINS' }),
   ]
 }
 

@@ -39,13 +39,10 @@ const lowerPressure = (course: Course, { gearbox }: Double, history: CarHistory)
   return { key: 'LAUNCH_PRESSURE' as const, values, timeS: timeGearing({ ...course, model }, gearbox.gearing).timeS }
 }
 
-/** The strip and the player's own shifts, which is what the crew chief gears for. */
-export const courseOf = ({ model, shiftS }: Double, history: CarHistory): Course => ({ model, shiftS, stripM: stripOf(history) })
-
 /** The changes that the double says are worth time over the car's strip, the largest first. */
 export const askCrewChief = (double: Double, history: CarHistory): Advice[] => {
-  const { gearbox } = double
-  const course = courseOf(double, history)
+  const { model, shiftS, gearbox } = double
+  const course = { model, shiftS, stripM: stripOf(history) }
   const todayS = timeGearing(course, gearbox.gearing).timeS
   const gearings = GEARING_CHANGES.flatMap(({ key, find }) => {
     const found = find(course, gearbox)

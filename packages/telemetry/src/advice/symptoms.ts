@@ -1,11 +1,12 @@
 import type { BySlider } from '@ctc/contract'
 import { gearRatios, type SetupState } from '@ctc/tuning'
 import { sum } from '../maths'
+import { meanSlideDeg, slidingS } from '../run/slides'
 import type { RunSummary, RunType } from '../run/summary'
 import type { Nudge, SymptomKey } from './advice'
 
 /** Something that a run can show, and what is done about it. */
-export interface Symptom {
+interface Symptom {
   key: SymptomKey
   types: RunType[]
   /** How far past its threshold the run is: from 1 up it is reported, the highest first. */
@@ -33,12 +34,6 @@ const times = (factor: number): Nudge => (value) => value * factor
 const plus = (amount: number): Nudge => (value) => value + amount
 
 const severityOf = (partS: number, wholeS: number, share: number) => partS < MIN_EVIDENCE_S ? 0 : partS / wholeS / share
-
-/** The time spent sliding. */
-export const slidingS = ({ slides }: RunSummary): number => sum(slides.map(({ durationS }) => durationS))
-
-/** The mean angle while sliding, in a run that slid. */
-export const meanSlideDeg = (summary: RunSummary): number => sum(summary.slides.map(({ meanDeg, durationS }) => meanDeg * durationS)) / slidingS(summary)
 
 const spinSeverity = ({ slides }: RunSummary) => slides.filter(({ spun }) => spun).length / Math.max(1, slides.length) / SPIN_SHARE
 
@@ -115,19 +110,19 @@ export const SYMPTOMS: Symptom[] = [
   {
     key: 'SHALLOW_SLIDES',
     types: DRIFT,
-    severity: (summary) => mayLoosen(summary) ? GOOD_ANGLE_DEG / meanSlideDeg(summary) : 0,
+    severity: (summary) => mayLoosen(summary) ? GOOD_ANGLE_DEG / meanSlideDeg(summary.slides) : 0,
     cure: () => ({ tirePressureRear: times(1.07), antirollRear: times(1.15) }),
   },
   {
     key: 'SHORT_SLIDES',
     types: DRIFT,
-    severity: (summary) => mayLoosen(summary) ? GOOD_SLIDE_S * summary.slides.length / slidingS(summary) : 0,
+    severity: (summary) => mayLoosen(summary) ? GOOD_SLIDE_S * summary.slides.length / slidingS(summary.slides) : 0,
     cure: () => ({ diffRearAccel: plus(15), diffCenterBalance: plus(5) }),
   },
   {
     key: 'LIMITER_IN_SLIDES',
     types: DRIFT,
-    severity: (summary) => severityOf(sum(summary.slides.map(({ limitedS }) => limitedS)), slidingS(summary), SLIDE_LIMITER_SHARE),
+    severity: ({ slides }) => severityOf(sum(slides.map(({ limitedS }) => limitedS)), slidingS(slides), SLIDE_LIMITER_SHARE),
     cure: () => ({ finalDrive: times(0.93) }),
   },
 ]

@@ -1,5 +1,5 @@
 import type { Range } from '@ctc/contract'
-import { stripOf, type CarHistory, type RunRecord } from '../history'
+import { runsOfLatestCar, stripOf, type CarHistory, type RunRecord } from '../history'
 import { median } from '../maths'
 import { lengthOf, type Pass } from '../run/passes'
 import { bestPassOf, calibrate, drivenLengthOf } from './calibration'
@@ -49,12 +49,13 @@ const runsOutOfGears = ({ model, gearbox }: Double, stripM: number) => {
 
 /** The car's virtual double, calibrated to its best real pass, or what must be driven first. */
 export const buildDouble = (history: CarHistory): DoubleOrGap => {
-  const summaries = history.runs.map(({ summary }) => summary)
+  const runs = runsOfLatestCar(history.runs)
+  const summaries = runs.map(({ summary }) => summary)
   const bins = mergeEngineBins(summaries)
   if (bins.length === 0) {
     return { gap: { key: 'NO_DYNO' } }
   }
-  const gearbox = findGearbox(history)
+  const gearbox = findGearbox(history.setup, runs)
   if (!gearbox) {
     return { gap: { key: 'MISSING_GEAR', gear: 1 } }
   }
@@ -65,7 +66,7 @@ export const buildDouble = (history: CarHistory): DoubleOrGap => {
   }
 
   const stripM = stripOf(history)
-  const passes = passesOf(history.runs)
+  const passes = passesOf(runs)
   const best = bestPassOf(passes.filter(({ pass }) => pass.trace[0].gear === 1 && drivenLengthOf(pass) >= Math.min(stripM, CALIBRATION_M)), stripM)
   const measured = measureModel(bins, summaries, history.setup.car.weightKg, best?.run.summary.readings.grip)
   const shiftsS = passes.flatMap(({ pass }) => pass.shifts.map(({ lostS }) => lostS))

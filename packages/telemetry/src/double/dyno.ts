@@ -1,3 +1,4 @@
+import { ofLatestCar } from '../history'
 import { groupBy, maxBy, RAD_S_PER_RPM, round, sum, W_PER_KW } from '../maths'
 import { binOf, powerAt, type EngineBin } from '../run/pulls'
 import type { RunSummary } from '../run/summary'
@@ -61,7 +62,8 @@ export const peaksOf = (points: DynoPoint[]): Pick<Dyno, 'peakPower' | 'peakTorq
 }
 
 /** Both curves from all the runs of one build, once there are 30 clean samples in 3 bins. */
-export const measureDyno = (summaries: RunSummary[], weightKg: number): Dyno | undefined => {
+export const measureDyno = (all: RunSummary[], weightKg: number): Dyno | undefined => {
+  const summaries = ofLatestCar(all)
   const bins = mergeEngineBins(summaries)
   const engine = toPoints(bins)
   const peaks = peaksOf(engine)

@@ -1,14 +1,15 @@
 import type { EngineFacts } from '@ctc/tuning'
-import type { CarHistory } from '../history'
+import { runsOfLatestCar, type CarHistory } from '../history'
 import { GRAVITY_MS2, RAD_S_PER_RPM } from '../maths'
 import { BIN_RPM } from '../run/pulls'
 import { mergeEngineBins, peaksOf, toPoints } from './dyno'
-import { drivenRatios } from './gearbox'
+import { lastDriven } from './gearbox'
 import { gripOf, limiterOf } from './model'
 import { tireRadiusOf } from './roadLoad'
 
 /** What a build's runs measured, for the tune's gearing. A peak at the edge of the measured revs is left out, since the true one may lie beyond. */
-export const measureEngine = ({ setup, runs }: Pick<CarHistory, 'setup' | 'runs'>): EngineFacts => {
+export const measureEngine = (history: Pick<CarHistory, 'setup' | 'runs'>): EngineFacts => {
+  const runs = runsOfLatestCar(history.runs)
   const summaries = runs.map(({ summary }) => summary)
   const points = toPoints(mergeEngineBins(summaries))
   const peaks = peaksOf(points)
@@ -26,8 +27,8 @@ export const measureEngine = ({ setup, runs }: Pick<CarHistory, 'setup' | 'runs'
   }
   if (limiterRpm && tireRadiusM) {
     facts.speedPerRatioMs = limiterRpm * RAD_S_PER_RPM * tireRadiusM
-    const topRatio = setup.gearCount && drivenRatios(runs)[setup.gearCount]
-    const { finalDrive } = runs[runs.length - 1].values
+    const { ratios, values: { finalDrive } } = lastDriven(runs)
+    const topRatio = ratios[history.setup.gearCount ?? 0]
     facts.speedPerFinalDriveMs = topRatio && finalDrive ? facts.speedPerRatioMs / topRatio * finalDrive : undefined
   }
   return facts

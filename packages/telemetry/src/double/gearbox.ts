@@ -1,6 +1,6 @@
 import { GEAR_KEYS, scaleOf, type BySlider, type Range, type SliderKey } from '@ctc/contract'
-import { gearRatios } from '@ctc/tuning'
-import type { CarHistory, RunRecord } from '../history'
+import { gearRatios, type SetupState } from '@ctc/tuning'
+import type { RunRecord } from '../history'
 import { clamp, round } from '../maths'
 import { isSameRatio, type Ratios } from '../run/readings'
 import { rpmPerMs, type CarModel } from './simulator'
@@ -74,23 +74,24 @@ export const agree = (a: Ratios, b: Ratios): boolean => Object.entries(a).every(
 /** Whether two setups have the same gearing sliders. */
 const isSameGearing = (a: Gearing, b: Gearing) => a.finalDrive === b.finalDrive && GEAR_KEYS.every((key) => a[key] === b[key])
 
-/** The ratios last driven: the latest run's, filled in from earlier ones back to the last change of gearing. */
-export const drivenRatios = (runs: RunRecord[]): Ratios => {
+/** The ratios last driven and the sliders of that time: the latest run's, filled in from earlier ones back to the last change of gearing. */
+export const lastDriven = (runs: RunRecord[]): { ratios: Ratios, values: Gearing } => {
+  const latestFirst = runs.filter(({ summary }) => Object.keys(summary.readings.ratios).length > 0).reverse()
+  const values = latestFirst.length > 0 ? latestFirst[0].values : {}
   let ratios: Ratios = {}
-  for (const { summary } of [...runs].reverse()) {
-    if (!agree(ratios, summary.readings.ratios)) {
+  for (const run of latestFirst) {
+    if (!isSameGearing(values, run.values) || !agree(ratios, run.summary.readings.ratios)) {
       break
     }
-    ratios = { ...summary.readings.ratios, ...ratios }
+    ratios = { ...run.summary.readings.ratios, ...ratios }
   }
-  return ratios
+  return { ratios, values }
 }
 
 /** The gearbox as it is now: the setup's, unless that was not read or the latest run shows that the game has another. */
-export const findGearbox = ({ setup, runs }: CarHistory): Gearbox | undefined => {
+export const findGearbox = (setup: SetupState, runs: RunRecord[]): Gearbox | undefined => {
   const { values, locked } = setup
-  const lastValues = runs[runs.length - 1].values
-  const driven = drivenRatios(runs)
+  const { ratios: driven, values: lastValues } = lastDriven(runs)
   const read = values.finalDrive === undefined ? [] : overallRatios(values)
   const isStale = isSameGearing(values, lastValues) && !agree(byGear(read), driven)
   const measured = isStale || read.length < Math.max(1, fromFirst(driven).length)

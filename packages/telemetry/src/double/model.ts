@@ -29,8 +29,9 @@ const MAX_HOLE_RPM = 1000
 /** The limiter over all runs, if any of them met it. */
 export const limiterOf = (summaries: RunSummary[]): number | undefined => settleLimiter(summaries.flatMap(({ readings }) => readings.limiterRpm ?? []))
 
-/** The best launch grip of some runs. */
-export const gripOf = (summaries: RunSummary[]): Grip | undefined => maxBy(summaries.flatMap(({ readings }) => readings.grip ?? []), ({ accelMs2 }) => accelMs2)
+/** The best launch grip of some runs. A pull that held counts only where it is clearly harder than any at which the tires let go. */
+export const gripOf = (summaries: RunSummary[]): Grip | undefined =>
+  maxBy(summaries.flatMap(({ readings }) => readings.grip ?? []), ({ accelMs2, reached }) => reached ? accelMs2 * GRIP_IN_HAND : accelMs2)
 
 /** The revs that a pass in these gears uses and that the curve lacks. */
 export const missingRevs = (bins: EngineBin[], summaries: RunSummary[], ratios: number[]): Range[] => {
@@ -52,8 +53,9 @@ const torqueTable = (bins: EngineBin[], ceilingRpm: number) => Array.from({ leng
   return torqueOf(powerAt(bins, rpm), rpm) * (1 - (1 - TORQUE_AT_ZERO) * (1 - index * BIN_RPM / rpm) ** 2)
 })
 
-/** The car as its runs measured it, before calibration. */
-export const measureModel = (bins: EngineBin[], summaries: RunSummary[], weightKg: number, grip = gripOf(summaries)): CarModel => {
+/** The car as its runs measured it, before calibration. The grip of the pass to calibrate on comes first, since roads differ. */
+export const measureModel = (bins: EngineBin[], summaries: RunSummary[], weightKg: number, passGrip?: Grip): CarModel => {
+  const grip = passGrip?.reached ? passGrip : gripOf(summaries)
   const ceilingRpm = Math.min(limiterOf(summaries) ?? Infinity, bins[bins.length - 1].rpm + BIN_RPM)
   const torqueNm = torqueTable(bins, ceilingRpm)
   const usualMs2 = USUAL_GRIP_G[summaries[0].car.drivetrain] * GRAVITY_MS2

@@ -6,7 +6,7 @@ import { bestDriven } from '../double/drivers'
 import { measureDyno, type Dyno } from '../double/dyno'
 import { gearSpeedsOf, overallRatios, type Gearing } from '../double/gearbox'
 import { traceOver } from '../double/simulator'
-import { stripOf, type CarHistory } from '../history'
+import { runsOfLatestCar, stripOf, type CarHistory } from '../history'
 import { interpolate } from '../maths'
 import { lengthOf, timeAt, type Pass, type TracePoint } from '../run/passes'
 import type { Shift } from '../run/shifts'
@@ -84,7 +84,7 @@ const gearedLane = ({ model, shiftS }: Double, gearing: Gearing, stripM: number)
 export const openDynoRoom = (history: CarHistory): DynoRoom => {
   const stripM = stripOf(history)
   const { double, gap } = buildDouble(history)
-  const driven = passesOf(history.runs.filter(({ type }) => type === 'drag'))
+  const driven = passesOf(runsOfLatestCar(history.runs).filter(({ type }) => type === 'drag'))
   const dyno = measureDyno(history.runs.map(({ summary }) => summary), history.setup.car.weightKg)
   const passes = driven.slice(-MAX_PASSES).reverse().map((pass) => chartPass(pass, stripM, double))
   if (!double) {

@@ -44,7 +44,8 @@ export const createLimiterWatch = (maxRpm: number): (motion: Motion) => number |
       pulling = motion
       cutRpm = 0
     } else if (pulling && rising && cutRpm === 0) {
-      cutRpm = Math.max(pulling.rpm, motion.rpm)
+      // The last revs that pulled, since spinning wheels carry the engine well past the cut.
+      cutRpm = pulling.rpm
     }
     // An engine that has pulled well past a cut was not at its limiter then.
     return limiterRpm !== undefined && highestRpm < limiterRpm * (1 + BOUNCE_SPREAD * 2) ? limiterRpm : undefined

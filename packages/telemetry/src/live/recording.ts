@@ -20,17 +20,3 @@ export const decodeRecording = (file: Uint8Array): RecordedDatagram[] => {
   }
   return datagrams
 }
-
-/** A recording, before it is zipped. */
-export const encodeRecording = (datagrams: RecordedDatagram[]): Uint8Array => {
-  const file = new Uint8Array(datagrams.reduce((size, { bytes }) => size + HEADER_BYTES + bytes.length, 0))
-  const view = new DataView(file.buffer)
-  let at = 0
-  for (const { atMs, bytes } of datagrams) {
-    view.setUint32(at, atMs, true)
-    view.setUint16(at + LENGTH_OFFSET, bytes.length, true)
-    file.set(bytes, at + HEADER_BYTES)
-    at += HEADER_BYTES + bytes.length
-  }
-  return file
-}

@@ -1,12 +1,11 @@
 import type { TelemetryCar } from '../live/packet'
 import type { Sample } from '../live/sample'
-import { sum } from '../maths'
 import { measureHandling, topGearOf, type Handling } from './handling'
 import { distanceOf, findLaps, type Lap } from './laps'
 import { findPasses, lengthOf, type Pass } from './passes'
 import { findPulls, type Pulls } from './pulls'
 import { takeReadings, type Readings } from './readings'
-import { findSlides, type Slide } from './slides'
+import { findSlides, slidingS, type Slide } from './slides'
 
 export const RUN_TYPES = ['drag', 'drift', 'lap', 'free'] as const
 export type RunType = typeof RUN_TYPES[number]
@@ -39,8 +38,7 @@ const MIN_CORNERING_S = 6
 const DRAG_PASS_M = 200
 
 const detectType = ({ laps, slides, passes, handling, distanceM }: Pick<RunSummary, 'laps' | 'slides' | 'passes' | 'handling' | 'distanceM'>): RunType => {
-  const slidingS = sum(slides.map(({ durationS }) => durationS))
-  if (slidingS >= Math.max(MIN_DRIFT_S, handling.moving * DRIFT_SHARE)) {
+  if (slidingS(slides) >= Math.max(MIN_DRIFT_S, handling.moving * DRIFT_SHARE)) {
     return 'drift'
   }
   if (laps.length > 0 || handling.cornering >= Math.max(MIN_CORNERING_S, handling.moving * CORNERING_SHARE)) {

@@ -1,11 +1,11 @@
-import { measureDyno, type DynoPoint } from '../double/dyno'
-import { createConnection } from '../live/connection'
-import { isSameCar, type TelemetryCar } from '../live/packet'
-import type { RecordedDatagram } from '../live/recording'
-import type { Sample } from '../live/sample'
-import { createSampler } from '../live/sampler'
-import { maxBy, round } from '../maths'
-import { summariseRun, type RunSummary } from './summary'
+import { measureDyno, type DynoPoint } from './double/dyno'
+import { createConnection } from './live/connection'
+import { isSameCar, type TelemetryCar } from './live/packet'
+import type { RecordedDatagram } from './live/recording'
+import type { Sample } from './live/sample'
+import { createSampler } from './live/sampler'
+import { maxBy, round } from './maths'
+import { summariseRun, type RunSummary } from './run/summary'
 
 export interface RecordingAnalysis {
   /** Those that were read, menus included, and those that were not. */
