@@ -3,6 +3,7 @@ import { PAGE_TYPES, type PageType } from '@ctc/contract'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
 import * as DraftService from '@/services/DraftService'
+import type { NewShot } from '@/services/DraftService'
 import * as PhotoService from '@/services/PhotoService'
 import * as PhotoSourceService from '@/services/PhotoSourceService'
 import { openPagesFrom, progressOf } from '@/utils/pageProgress'
@@ -37,22 +38,28 @@ const pickedUris = async (): Promise<string[]> => {
 export const useCapture = (draft: OpenDraft, asked: readonly PageType[]) => {
   const { unitSystem } = usePreferences()
   const [cursor, setCursor] = useState(START)
+  const [skipped, setSkipped] = useState<PageType[]>([])
   const [dismissed, setDismissed] = useState<string[]>([])
   const carId = draft.owned?.car.id
 
-  const pages = progressOf(asked, draft, buildSheet(draft, draft.entries, () => unitSystem))
+  const pages = progressOf(asked, skipped, draft, buildSheet(draft, draft.entries, unitSystem))
   const open = openPagesFrom(pages, cursor.page)
   const aim = cursor.chosen ? cursor.page : open.at(0)
   const hint = aim ?? cursor.page
   const aimedShot = draft.shots.findLast((shot) => pageOf(shot) === aim)
   const problems = draft.problems.filter(({ shot }) => !dismissed.includes(shot.id))
 
-  const moveOn = (save: () => Promise<void>) => trySaving(async () => {
-    await save()
-    setCursor({ page: hint, chosen: false })
+  const moveOn = () => setCursor({ page: hint, chosen: false })
+
+  const add = (shots: NewShot[] | Promise<NewShot[]>) => trySaving(async () => {
+    await DraftService.addShots(carId, await shots)
+    moveOn()
   })
 
-  const add = (shots: DraftService.NewShot[]) => moveOn(() => DraftService.addShots(carId, shots))
+  const skip = () => {
+    setSkipped([...skipped, hint])
+    moveOn()
+  }
 
   const pick = async () => {
     const uris = await pickedUris()
@@ -61,7 +68,8 @@ export const useCapture = (draft: OpenDraft, asked: readonly PageType[]) => {
     return uris.length > 0 && add(uris.map((sourceUri, index) => ({ origin, sourceUri, hint: hints[index % hints.length] })))
   }
 
-  const dismiss = ({ shot }: ShotProblem) => setDismissed([...dismissed, shot.id])
+  // Problems of one kind mostly share a cause, such as no network, so one tap clears them all.
+  const dismiss = ({ kind }: ShotProblem) => setDismissed([...dismissed, ...problems.filter((each) => each.kind === kind).map(({ shot }) => shot.id)])
 
   return {
     pages,
@@ -71,8 +79,8 @@ export const useCapture = (draft: OpenDraft, asked: readonly PageType[]) => {
     problem: problems.findLast(({ shot }) => pageOf(shot) === aim) ?? problems.at(-1),
     pick,
     addPicture: (sourceUri: string) => add([{ origin: 'camera', hint, sourceUri }]),
-    addSamples: () => moveOn(async () => DraftService.addShots(carId, await PhotoSourceService.sampleShots())),
-    skip: aim && (() => moveOn(() => DraftService.updateDraft(carId, { skipped: [...draft.skipped, aim] }))),
+    addSamples: () => add(PhotoSourceService.sampleShots()),
+    skip: aim && skip,
     choose: (page: PageType) => {
       setCursor({ page, chosen: true })
       setDismissed(dismissed.filter((id) => draft.shots.some((shot) => shot.id === id && pageOf(shot) !== page)))
@@ -85,6 +93,7 @@ export const useCapture = (draft: OpenDraft, asked: readonly PageType[]) => {
     startOver: async () => {
       await trySaving(() => PhotoService.discardCapture(carId))
       setCursor(START)
+      setSkipped([])
     },
   }
 }

@@ -5,7 +5,7 @@ import { newId } from '@/utils/newId'
 
 export type NewShot = Pick<Shot, 'origin' | 'hint'> & { sourceUri: string }
 
-const BLANK = { skipped: [], entries: {}, choice: null } satisfies Omit<Draft, 'shots'>
+const BLANK = { entries: {}, choice: null } satisfies Omit<Draft, 'shots'>
 
 /** A capture is filed under its car, so shots of one car never turn up in another's. */
 export const draftIdOf = (carId: string | undefined): string => carId ?? 'new'
@@ -19,7 +19,7 @@ export const loadDraft = (carId: string | undefined): Promise<Draft> => read(asy
   shots: await db.select().from(shots).where(eq(shots.draftId, draftIdOf(carId))).orderBy(sql`rowid`),
 }))
 
-/** Stores what the player has skipped, typed or chosen. */
+/** Stores what the player has typed or chosen. */
 export const updateDraft = (carId: string | undefined, changed: Partial<Omit<Draft, 'shots'>>): Promise<void> => write(async (db) => {
   await begin(db, carId)
   await db.update(drafts).set(changed).where(eq(drafts.id, draftIdOf(carId)))

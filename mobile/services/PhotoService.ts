@@ -35,7 +35,7 @@ export const discardCapture = async (carId?: string): Promise<void> => {
 
 /** Whether a capture holds anything that the player would miss. */
 export const holdsWork = ({ shots: taken, entries, choice }: Draft): boolean =>
-  taken.length > 0 || Boolean(choice?.typedName) || Object.values(entries).some(({ text }) => text !== '')
+  taken.length > 0 || Boolean(choice?.typedName) || Object.values(entries).some(({ text }) => text)
 
 /** Whether a garage car, or with no id a new car, has an unfinished capture. */
 export const hasCaptureInProgress = async (carId?: string): Promise<boolean> => holdsWork(await DraftService.loadDraft(carId))

@@ -1,9 +1,9 @@
-import { DRIVETRAINS, type FieldKey, GAMES, isSliderKey, PI_CLASSES, scaleOf, SLIDERS, type Unit, type UnitSystem } from '@ctc/contract'
+import { DRIVETRAINS, type FieldKey, GAMES, isSliderKey, PI_CLASSES, scaleOf, SLIDERS, type Unit, UNITS, unitsOf, type UnitSystem } from '@ctc/contract'
 import { figureUnit } from '@ctc/tuning'
 import { t } from '@/lang/i18n'
 
-export interface Option<Value extends string = string> {
-  value: Value
+export interface Option {
+  value: string
   label: string
 }
 
@@ -15,8 +15,7 @@ export interface FieldUnits {
 
 const GAME_NAMES = { fh5: 'GAME_FH5', fh6: 'GAME_FH6' } as const
 
-/** Options that are their own labels. */
-export const plainOptions = <Value extends string>(values: readonly Value[]): Option<Value>[] => values.map((value) => ({ value, label: value }))
+const plainOptions = (values: readonly string[]): Option[] => values.map((value) => ({ value, label: value }))
 
 /** What a field can be, if it is chosen rather than typed. */
 export const choicesOf = (field: FieldKey): Option[] | undefined => {
@@ -56,6 +55,15 @@ export const suffixOf = (field: FieldKey, { unit, unitSystem }: FieldUnits): str
   return unit ?? (isSliderKey(field) ? SLIDERS[field].symbol : undefined)
 }
 
+/** The next of the units that the game can print a field in, going round. */
+export const nextUnits = ({ unit, unitSystem }: FieldUnits): FieldUnits => {
+  if (!unit) {
+    return { unitSystem: unitSystem === 'metric' ? 'imperial' : 'metric' }
+  }
+  const units = unitsOf(UNITS[unit].quantity)
+  return { unit: units[(units.indexOf(unit) + 1) % units.length], unitSystem }
+}
+
 /** A field's text as a player reads it, such as "412 hp" or "-1.5°". */
 export const printedOf = ({ field, text, ...units }: { field: FieldKey, text: string } & FieldUnits): string => {
   const suffix = suffixOf(field, units) ?? ''
@@ -64,5 +72,3 @@ export const printedOf = ({ field, text, ...units }: { field: FieldKey, text: st
 
 /** A confidence or a score as a percentage. Rounding down keeps a doubtful field from showing the trusted 70. */
 export const percentOf = (share: number): number => Math.floor(Number((share * 100).toFixed(2)))
-
-export const quantityOf = (field: FieldKey) => isSliderKey(field) ? SLIDERS[field].quantity : field.startsWith('top') ? 'speed' as const : undefined

@@ -10,7 +10,7 @@ export interface PageProgress {
   status: PageStatus
 }
 
-const statusOf = (page: PageType, { merged, waiting, problems, skipped }: OpenDraft, { toCheck }: ReviewSheet): PageStatus => {
+const statusOf = (page: PageType, { merged, waiting, problems }: OpenDraft, { toCheck }: ReviewSheet): PageStatus | undefined => {
   const problem = problems.findLast(({ shot }) => pageOf(shot) === page)
   const isRead = merged.pages.includes(page)
   if (waiting.some(({ hint }) => hint === page)) {
@@ -23,14 +23,14 @@ const statusOf = (page: PageType, { merged, waiting, problems, skipped }: OpenDr
     // No retake would tell the game, so that question is no fault of the shot.
     return toCheck.some((row) => row.page === page && row.field !== 'game' && isUnanswered(row)) ? 'doubtful' : 'read'
   }
-  return skipped.includes(page) ? 'skipped' : 'open'
+  return undefined
 }
 
 /** How far each page is, for those that were asked for and any other that was shot. */
-export const progressOf = (asked: readonly PageType[], draft: OpenDraft, sheet: ReviewSheet): PageProgress[] =>
+export const progressOf = (asked: readonly PageType[], skipped: PageType[], draft: OpenDraft, sheet: ReviewSheet): PageProgress[] =>
   PAGE_TYPES
     .filter((page) => asked.includes(page) || draft.shots.some((shot) => pageOf(shot) === page))
-    .map((page) => ({ page, status: statusOf(page, draft, sheet) }))
+    .map((page) => ({ page, status: statusOf(page, draft, sheet) ?? (skipped.includes(page) ? 'skipped' : 'open') }))
 
 /** The pages that are still to shoot, from one page on and then round from the first. */
 export const openPagesFrom = (pages: PageProgress[], from: PageType): PageType[] => {

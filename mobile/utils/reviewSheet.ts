@@ -1,10 +1,10 @@
-import { DEFAULT_UNITS, type FieldKey, type NumberField, PAGE_TYPES, type PageType, slidersOn, TRUSTED_CONFIDENCE, type Unit, type UnitSystem } from '@ctc/contract'
-import { editField, fieldLabel, type FieldReview, type MergedReadout, reviewFields, type SetupState } from '@ctc/tuning'
+import { DEFAULT_UNITS, type FieldKey, type NumberField, PAGE_TYPES, type PageType, slidersOn, type Unit, type UnitSystem } from '@ctc/contract'
+import { editField, fieldLabel, type FieldReview, isTrusted, type MergedReadout, quantityOf, reviewFields, type SetupState } from '@ctc/tuning'
 import type { Entries, Shot } from '@/database/tables/drafts'
 import type { OpenDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import { applyEntries, type FieldErrors, standingEntries } from './entries'
-import { type FieldUnits, quantityOf, textOf } from './fieldText'
+import { type FieldUnits, textOf } from './fieldText'
 import { isPlaced, pageOf } from './shotProblems'
 
 /** One field, as Review shows it. */
@@ -36,7 +36,7 @@ interface Sources {
   readout: MergedReadout
   errors: FieldErrors
   required: FieldKey[]
-  systemOf: (field: FieldKey) => UnitSystem
+  unitSystem: UnitSystem
 }
 
 /** The name is left out, since choosing the car settles it. */
@@ -52,7 +52,7 @@ const fieldsOn = (page: PageType): FieldKey[] => {
   return page === 'gearing' ? [...slidersOn(page), 'topSpeed', 'topGearSpeed'] : slidersOn(page)
 }
 
-const unitOf = (field: FieldKey, page: PageType, { draft: { merged, owned }, entries, systemOf }: Sources): Unit | undefined => {
+const unitOf = (field: FieldKey, page: PageType, { draft: { merged, owned }, entries, unitSystem }: Sources): Unit | undefined => {
   const quantity = quantityOf(field)
   if (!quantity) {
     return undefined
@@ -60,7 +60,7 @@ const unitOf = (field: FieldKey, page: PageType, { draft: { merged, owned }, ent
   const alike = [field, ...fieldsOn(page).filter((other) => quantityOf(other) === quantity)]
   const [seen] = alike.flatMap((each) => entries[each]?.unit ?? (merged.fields[each] as NumberField | undefined)?.unit ?? [])
   // A reading that has no unit is saved as imperial.
-  return seen ?? owned?.setup.state.units[quantity] ?? DEFAULT_UNITS[merged.fields[field] ? 'imperial' : systemOf(field)][quantity]
+  return seen ?? owned?.setup.state.units[quantity] ?? DEFAULT_UNITS[merged.fields[field] ? 'imperial' : unitSystem][quantity]
 }
 
 /** The shot that a field's reading came from, or else the latest of its page. */
@@ -70,19 +70,19 @@ const shotOf = (field: FieldKey, page: PageType, { usable, merged }: OpenDraft):
 
 const stateOf = (field: FieldKey, { draft, entries, readout }: Sources): SheetRow['state'] => {
   const reading = readout.fields[field]
-  if (entries[field]?.text.trim() || (reading && reading !== draft.merged.fields[field])) {
+  if (entries[field]?.text?.trim() || (reading && reading.confidence !== draft.merged.fields[field]?.confidence)) {
     return 'entered'
   }
   if (!reading) {
     return readout.locked.some((locked) => locked === field) ? 'locked' : 'blank'
   }
-  return reading.confidence >= TRUSTED_CONFIDENCE ? 'trusted' : 'doubtful'
+  return isTrusted(reading) ? 'trusted' : 'doubtful'
 }
 
 const rowOf = (field: FieldKey, page: PageType, sources: Sources): SheetRow => {
   const { draft, entries, readout, errors, required } = sources
   const reading = readout.fields[field]
-  const units = { unit: unitOf(field, page, sources), unitSystem: entries[field]?.unitSystem ?? sources.systemOf(field) }
+  const units = { unit: unitOf(field, page, sources), unitSystem: entries[field]?.unitSystem ?? sources.unitSystem }
   return {
     field,
     page,
@@ -106,7 +106,7 @@ const reviewAsRead = (merged: MergedReadout, pages: readonly PageType[], edited:
 }
 
 /** Lays out a capture's fields with what the player has typed over them. */
-export const buildSheet = (draft: OpenDraft, typed: Entries, systemOf: Sources['systemOf']): ReviewSheet => {
+export const buildSheet = (draft: OpenDraft, typed: Entries, unitSystem: UnitSystem): ReviewSheet => {
   const { merged, usable, problems, owned } = draft
   const previous = owned?.setup.state
   const entries = standingEntries(typed, usable)
@@ -115,7 +115,7 @@ export const buildSheet = (draft: OpenDraft, typed: Entries, systemOf: Sources['
   const failedPages = problems.filter(({ kind, shot }) => kind === 'failed' && isPlaced(shot)).map(({ shot }) => pageOf(shot))
   const reviews = reviewAsRead(merged, [...merged.pages, ...failedPages], readout, previous)
   const required = reviews.filter((review) => review.required || (review.field === 'game' && !previous)).map(({ field }) => field)
-  const sources = { draft, entries, readout, errors, required, systemOf }
+  const sources = { draft, entries, readout, errors, required, unitSystem }
   const toCheck = ['missing', 'doubtful'].flatMap((status) => reviews.filter((review) => review.status === status))
 
   const possible = reviewAsRead(merged, PAGE_TYPES, readout, previous).map(({ field }) => field)

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import ActionButton from '@/components/ui/ActionButton'
 import { colors, sizes, space } from '@/config/theme.config'
 import { useCameraAccess } from '@/hooks/useCameraAccess'
@@ -15,7 +15,7 @@ import StageOverlay from './StageOverlay'
 import Viewfinder from './Viewfinder'
 
 const PAGES_PER_ROW = { upright: 5, sideways: 10 }
-const RAIL_WIDTH = 236
+const RAIL_WIDTH = 296
 
 interface CaptureDeskProps {
   draft: OpenDraft
@@ -32,29 +32,32 @@ const CaptureDesk = ({ draft, capture, onReview }: CaptureDeskProps) => {
   const obstacle = access.state === 'granted' ? shutter.state === 'broken' && 'broken' : access.state !== 'checking' && access.state
 
   const ways = PhotoService.holdsWork(draft)
-    ? <ActionButton small={sideways} kind={capture.aim ? 'outline' : 'primary'} label={t('CAPTURE_REVIEW')} onPress={onReview} style={styles.way} />
+    ? <ActionButton small={sideways} kind={capture.aim ? 'outline' : 'primary'} label={t('CAPTURE_REVIEW')} onPress={onReview} style={styles.grow} />
     : (
         <>
-          {!draft.owned && <ActionButton small kind="text" label={t('TRY_SAMPLES')} onPress={capture.addSamples} style={styles.way} />}
-          <ActionButton small kind="text" label={t('TYPE_IT_IN')} onPress={onReview} style={styles.way} />
+          {!draft.owned && <ActionButton small kind="text" label={t('TRY_SAMPLES')} onPress={capture.addSamples} style={styles.grow} />}
+          <ActionButton small kind="text" label={t('TYPE_IT_IN')} onPress={onReview} style={styles.grow} />
         </>
       )
+
+  const hint = <AimHint page={capture.aim} again={capture.retaking} />
 
   return (
     <View style={styles.fill}>
       <PageStrip pages={capture.pages} aim={capture.aim} perRow={PAGES_PER_ROW[sideways ? 'sideways' : 'upright']} onSelect={capture.choose} />
+      {!sideways && hint}
       <View style={[styles.fill, sideways && styles.sideBySide]}>
         <View style={styles.fill}>
-          <AimHint page={capture.aim} again={capture.retaking} />
-          <View style={styles.fill}>
-            {obstacle && <NoCamera cause={obstacle} onRetry={obstacle === 'broken' ? shutter.restart : access.ask} />}
-            {!obstacle && access.state === 'granted' && <Viewfinder cameraProps={shutter.cameraProps} />}
-            <StageOverlay capture={capture} shots={draft.shots} onType={onReview} />
-          </View>
+          {obstacle && <NoCamera cause={obstacle} onRetry={obstacle === 'broken' ? shutter.restart : access.ask} />}
+          {!obstacle && access.state === 'granted' && <Viewfinder cameraProps={shutter.cameraProps} />}
+          <StageOverlay capture={capture} shots={draft.shots} onType={onReview} />
         </View>
-        <View style={[styles.controls, sideways && styles.rail]}>
-          <ShutterBar onShoot={obstacle ? undefined : shutter.shoot} starting={shutter.state === 'starting'} onPick={capture.pick} onSkip={capture.skip} />
-          <View style={styles.ways}>{ways}</View>
+        <View style={sideways && styles.rail}>
+          {sideways && <ScrollView>{hint}</ScrollView>}
+          <View style={styles.controls}>
+            <ShutterBar onShoot={obstacle ? undefined : shutter.shoot} starting={shutter.state === 'starting'} onPick={capture.pick} onSkip={capture.skip} />
+            <View style={[styles.ways, !sideways && styles.tallWays]}>{ways}</View>
+          </View>
         </View>
       </View>
     </View>
@@ -63,12 +66,13 @@ const CaptureDesk = ({ draft, capture, onReview }: CaptureDeskProps) => {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   sideBySide: { flexDirection: 'row' },
-  controls: { justifyContent: 'center', gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm, backgroundColor: colors.card },
-  rail: { width: RAIL_WIDTH },
+  rail: { width: RAIL_WIDTH, backgroundColor: colors.tint },
+  controls: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm, backgroundColor: colors.card },
+  ways: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
   // As tall as the Review button, so the shutter does not move after the first shot.
-  ways: { minHeight: sizes.button, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
-  way: { flexGrow: 1 },
+  tallWays: { minHeight: sizes.button },
 })
 
 export default CaptureDesk

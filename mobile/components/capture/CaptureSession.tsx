@@ -12,11 +12,11 @@ import { t } from '@/lang/i18n'
 import * as PhotoService from '@/services/PhotoService'
 import CaptureDesk from './CaptureDesk'
 
-/** Shots left from before may be out of date: a new car's after an hour, and a garage car's at once, since its plan changes sliders. */
-const staleMessage = ({ shots, owned }: OpenDraft): string | undefined => {
-  const takenAt = shots.at(-1)?.takenAt
-  const isStale = takenAt && (owned || Date.now() - takenAt.getTime() > millisecondsInHour)
-  return isStale ? t('START_OVER_STALE', { age: formatDistanceToNowStrict(takenAt) }) : undefined
+/** A capture left from before may be out of date: a new car's after an hour, and a garage car's at once, since its plan changes sliders. */
+const staleMessage = (draft: OpenDraft): string | undefined => {
+  const leftAtMs = Math.max(...draft.shots.map(({ takenAt }) => takenAt.getTime()), ...Object.values(draft.entries).map(({ atMs }) => atMs))
+  const isStale = PhotoService.holdsWork(draft) && Number.isFinite(leftAtMs) && (draft.owned || Date.now() - leftAtMs > millisecondsInHour)
+  return isStale ? t('START_OVER_STALE', { age: formatDistanceToNowStrict(leftAtMs) }) : undefined
 }
 
 interface CaptureSessionProps {

@@ -2,6 +2,7 @@ import { Platform, ScrollView, StyleSheet } from 'react-native'
 import * as Linking from 'expo-linking'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
+import Icon from '@/components/ui/Icon'
 import { colors, sizes, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 
@@ -24,6 +25,7 @@ const NoCamera = ({ cause, onRetry }: NoCameraProps) => {
 
   return (
     <ScrollView contentContainerStyle={styles.frame}>
+      <Icon name="no-photography" color={colors.primary} size={32} />
       <AppText variant="heading" centered>{t('CAMERA_OFF')}</AppText>
       <AppText color={colors.muted} centered>{t(noLink ? 'CAMERA_BLOCKED_IN_BROWSER' : message)}</AppText>
       {!noLink && <ActionButton small kind="outline" label={t(action)} onPress={cause === 'blocked' ? Linking.openSettings : onRetry} />}
@@ -32,7 +34,7 @@ const NoCamera = ({ cause, onRetry }: NoCameraProps) => {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, alignSelf: 'center', alignItems: 'center', justifyContent: 'center', maxWidth: sizes.content, gap: space.sm, padding: space.lg },
+  frame: { flexGrow: 1, alignSelf: 'center', alignItems: 'center', justifyContent: 'center', maxWidth: sizes.content, gap: space.sm, padding: space.md },
 })
 
 export default NoCamera

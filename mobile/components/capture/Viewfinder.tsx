@@ -2,8 +2,9 @@ import { useState } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
 import { useIsFocused } from '@react-navigation/native'
 import { CameraView } from 'expo-camera'
-import Svg, { Path } from 'react-native-svg'
+import Svg, { G, Path } from 'react-native-svg'
 import { colors, space } from '@/config/theme.config'
+import { useFullResolution } from '@/hooks/useFullResolution'
 import type { Shutter } from '@/hooks/useShutter'
 import ZoomButtons from './ZoomButtons'
 
@@ -21,13 +22,17 @@ const Viewfinder = ({ cameraProps }: ViewfinderProps) => {
   const [level, setLevel] = useState(0)
   // Only one screen may hold the camera, and it drains the battery behind another.
   const focused = useIsFocused()
+  useFullResolution()
 
   return (
     <View style={styles.frame}>
       {focused && <CameraView {...cameraProps} zoom={ZOOM_LEVELS[level]} responsiveOrientationWhenOrientationLocked style={StyleSheet.absoluteFill} />}
       <View style={styles.guide} aria-hidden>
         <Svg width="100%" height="100%" viewBox="0 0 160 90">
-          <Path d={GUIDE} fill="none" stroke={colors.onColor} strokeLinecap="round" strokeLinejoin="round" />
+          <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+            <Path d={GUIDE} stroke={colors.backdrop} strokeWidth={2} strokeOpacity={0.5} />
+            <Path d={GUIDE} stroke={colors.onColor} />
+          </G>
         </Svg>
       </View>
       {Platform.OS !== 'web' && (

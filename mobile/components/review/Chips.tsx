@@ -7,17 +7,17 @@ import { colors, radius, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 import type { Option } from '@/utils/fieldText'
 
-interface ChipsProps<Value extends string> {
+interface ChipsProps {
   /** What is being chosen, which is spoken with each option. */
   subject: string
-  options: Option<Value>[]
-  selected: string | undefined
-  onSelect: (value: Value) => void
+  options: Option[]
+  selected: string
+  onSelect: (value: string) => void
 }
 
 /** A few short options side by side, of which one holds. */
-const Chips = <Value extends string>({ subject, options, selected, onSelect }: ChipsProps<Value>) => (
-  <Row wrap role="radiogroup" style={styles.row}>
+const Chips = ({ subject, options, selected, onSelect }: ChipsProps) => (
+  <Row wrap role="radiogroup">
     {options.map(({ value, label }) => {
       const checked = value === selected
       return (
@@ -38,13 +38,13 @@ const Chips = <Value extends string>({ subject, options, selected, onSelect }: C
 )
 
 const styles = StyleSheet.create({
-  row: { gap: space.xs },
   chip: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.button,

@@ -11,7 +11,7 @@ import { choicesOf, isConverted, isSigned, suffixOf } from '@/utils/fieldText'
 import type { SheetRow } from '@/utils/reviewSheet'
 import Chips from './Chips'
 import RowBadge from './RowBadge'
-import UnitChips from './UnitChips'
+import UnitButton from './UnitButton'
 
 export interface FieldEditorProps {
   row: SheetRow
@@ -42,6 +42,11 @@ const FieldEditor = ({ row, editing, strict, autoFocus }: FieldEditorProps) => {
     )
   }
 
+  const suffix = suffixOf(field, row)
+  const unitProps = suffix && (unit || isConverted(field))
+    ? { accessory: <UnitButton field={label} unit={suffix} onPress={() => editing.changeUnit(row)} /> }
+    : { unit: suffix }
+
   return (
     <NumberField
       label={label}
@@ -50,7 +55,7 @@ const FieldEditor = ({ row, editing, strict, autoFocus }: FieldEditorProps) => {
       badge={<RowBadge row={row} />}
       autoFocus={autoFocus}
       signed={isSigned(field)}
-      {...unit || isConverted(field) ? { accessory: <UnitChips row={row} editing={editing} /> } : { unit: suffixOf(field, row) }}
+      {...unitProps}
       onFocus={() => setTyping(true)}
       onBlur={() => setTyping(false)}
       onChangeText={(typed) => editing.type(row, typed)}

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { FieldKey, PageType } from '@ctc/contract'
+import { fieldLabel } from '@ctc/tuning'
 import Thumbnail from '@/components/capture/Thumbnail'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
@@ -25,19 +26,20 @@ const PagePanel = ({ page, rows, shots, ...editor }: PagePanelProps) => {
   const [unfolded, setUnfolded] = useState(() => rows.some(({ state, confidence }) => state === 'entered' && confidence === undefined))
   const [opened, setOpened] = useState<FieldKey[]>([])
   const isFolded = ({ field, state, confidence }: SheetRow) => state === 'blank' && confidence === undefined && !unfolded && !opened.includes(field)
-  const isOneLine = ({ field, state }: SheetRow) => (state === 'trusted' || state === 'locked') && !opened.includes(field)
+  const isOneLine = ({ field, state, error }: SheetRow) => (state === 'trusted' || state === 'locked') && !error && !opened.includes(field)
   const shown = rows.filter((row) => !isFolded(row))
+  const folded = rows.filter(isFolded)
   const name = pageName(page)
 
   return (
     <Panel style={styles.panel}>
       <Row wrap style={styles.head}>
         <AppText variant="heading" role="heading" style={styles.name}>{name}</AppText>
-        {shown.length < rows.length && (
+        {folded.length > 0 && (
           <ActionButton
             small
             kind="text"
-            label={t(shown.length > 0 ? 'PAGE_TYPE_MORE' : 'PAGE_TYPE_IN')}
+            label={folded.length === 1 ? t('PAGE_TYPE_ONE', { field: fieldLabel(folded[0].field, t) }) : t(shown.length > 0 ? 'PAGE_TYPE_MORE' : 'PAGE_TYPE_IN')}
             spokenLabel={t('PAGE_TYPE_IN_NAMED', { page: name })}
             onPress={() => setUnfolded(true)}
           />
@@ -54,7 +56,7 @@ const PagePanel = ({ page, rows, shots, ...editor }: PagePanelProps) => {
 
 const styles = StyleSheet.create({
   panel: { gap: 0, paddingVertical: 0 },
-  head: { minHeight: sizes.topBar, paddingVertical: space.xs },
+  head: { minHeight: sizes.button, alignContent: 'center', paddingVertical: space.xs },
   name: { flexGrow: 1 },
   editor: { paddingTop: space.xs, paddingBottom: space.md },
 })

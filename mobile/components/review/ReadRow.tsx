@@ -31,7 +31,7 @@ const ReadRow = ({ row, onEdit }: ReadRowProps) => {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   name: { flex: 1 },
 })
 

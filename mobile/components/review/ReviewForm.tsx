@@ -34,13 +34,17 @@ const ReviewForm = ({ draft }: ReviewFormProps) => {
     ? <ActionButton disabled label={t('REVIEW_READING', { count: waiting.length })} onPress={save} />
     : <ActionButton label={t(owned ? 'REVIEW_UPDATE' : 'REVIEW_SAVE')} onPress={save} />
 
-  const check = sheet.toCheck.length > 0 && <CheckPanel key="check" rows={sheet.toCheck} byHand={usable.length === 0} {...editor} />
-  const car = !owned && <CarPanel key="car" choosing={choosing} matched={merged.pages.length > 0} strict={refused} />
+  // While the stats may still be on their way, the player is not asked to type them.
+  const awaitsStats = waiting.length > 0 && !merged.pages.includes('stats')
+  const toCheck = sheet.toCheck.filter(({ page, state }) => !awaitsStats || page !== 'stats' || state !== 'blank')
+  const check = toCheck.length > 0 && <CheckPanel key="check" rows={toCheck} byHand={usable.length === 0} {...editor} />
+  const car = !owned && !awaitsStats && <CarPanel key="car" choosing={choosing} matched={merged.pages.length > 0} strict={refused} />
 
   const pages = PAGE_TYPES.map((page) => {
     const rows = sheet.others.filter((row) => row.page === page)
     const shots = usable.filter((shot) => isPlaced(shot) && pageOf(shot) === page)
-    return rows.length + shots.length > 0 && <PagePanel key={page} page={page} rows={rows} shots={shots} {...editor} />
+    const isAwaited = !merged.pages.includes(page) && waiting.some(({ hint }) => hint === page)
+    return !isAwaited && rows.length + shots.length > 0 && <PagePanel key={page} page={page} rows={rows} shots={shots} {...editor} />
   })
 
   return (

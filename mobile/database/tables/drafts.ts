@@ -4,7 +4,8 @@ import { cars } from './cars'
 
 /** A field as the player typed it, which may not be a value yet. */
 export interface Entry {
-  text: string
+  /** Undefined if only the unit was changed, which vouches for no digits. */
+  text?: string
   /** A slider's or a speed's unit. */
   unit?: Unit
   /** Decides the unit of power and weight. */
@@ -25,7 +26,6 @@ export interface CarChoice {
 export const drafts = sqliteTable('drafts', {
   id: text().primaryKey(),
   carId: text().references(() => cars.id, { onDelete: 'cascade' }),
-  skipped: text({ mode: 'json' }).$type<PageType[]>().notNull(),
   entries: text({ mode: 'json' }).$type<Entries>().notNull(),
   choice: text({ mode: 'json' }).$type<CarChoice>(),
 })
@@ -48,4 +48,4 @@ export const shots = sqliteTable('shots', {
 export type Shot = typeof shots.$inferSelect
 
 /** Its shots are oldest first. */
-export type Draft = Pick<typeof drafts.$inferSelect, 'skipped' | 'entries' | 'choice'> & { shots: Shot[] }
+export type Draft = Pick<typeof drafts.$inferSelect, 'entries' | 'choice'> & { shots: Shot[] }

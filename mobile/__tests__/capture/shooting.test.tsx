@@ -1,0 +1,275 @@
+import { openCapture, pick, save, seePage, shoot, withFullDisk } from './steps'
+import { act, render, screen, waitFor } from '@testing-library/react-native'
+import * as Linking from 'expo-linking'
+import App from '@/App'
+import { openApp, press, type } from '../support/app'
+import { rawDatabase, rowCount } from '../support/sqliteEngine'
+import { cachedOriginals, device, keptScenes } from './device'
+import { BUSY_MESSAGE, M3, standIn } from './standIn'
+
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }))
+
+const letOneThrough = () => act(async () => standIn.held.shift()())
+
+test('onboarding explains the trial, then asks for the camera, and leads to the Garage whatever the answer', async () => {
+  Object.assign(device, { permission: 'undetermined', answer: 'denied' })
+  render(<App />)
+  await screen.findByText(/free for 3 days/)
+  expect(device.asked).toBe(0)
+  await press('Get started')
+  await screen.findByText('Snap your first car')
+  expect(device.asked).toBe(1)
+})
+
+test('acceptance 2: a photographed stats page becomes a car in the Garage, with power, weight and drivetrain', async () => {
+  await openCapture()
+  await screen.findByText(/Current Car.*Toggle Stats/)
+  await shoot('stats')
+  await press('Review')
+  await screen.findByRole('radio', { name: M3.label, checked: true })
+  const { car } = await save()
+  expect(car).toMatchObject({ gameCarName: M3.label, listId: M3.carId, make: 'BMW', model: 'M3', year: 2005, game: 'fh6', piClass: 'B', piValue: 554 })
+
+  await press('Back')
+  await screen.findByText('248 kW · 1549 kg · RWD')
+  expect(screen.queryByText('Continue your capture')).toBeNull()
+  expect([rowCount('photos'), rowCount('shots'), keptScenes()]).toEqual([1, 0, ['stats']])
+})
+
+describe('shooting', () => {
+  test('the shutter moves on to the next page while the last is still being read', async () => {
+    standIn.slow = true
+    await openCapture()
+    await shoot('stats')
+    await seePage('Stats: waiting')
+    await seePage('Tires: not shot', true)
+    await letOneThrough()
+    await seePage('Stats: read')
+  })
+
+  test('a shot lands under the page that it shows, and the page that was asked for is asked again', async () => {
+    await openCapture()
+    await shoot('brakes')
+    await seePage('Brake: read')
+    await seePage('Stats: not shot', true)
+    expect(standIn.sent).toEqual([{ scene: 'brakes', pageType: 'stats' }])
+  })
+
+  test('pages can be skipped or jumped to, and the skipped are not asked for again', async () => {
+    await openCapture()
+    await press('Skip this page')
+    await seePage('Stats: skipped')
+    await press('Differential: not shot', 'tab')
+    await press('Skip this page')
+    await seePage('Tires: not shot', true)
+  })
+
+  test('a doubtful page is marked, and a retake clears it', async () => {
+    await openCapture()
+    await shoot('blurred stats')
+    await press('Stats: doubtful', 'tab')
+    await screen.findByText('Retake the Stats page')
+    await shoot('stats')
+    await seePage('Stats: read')
+  })
+
+  test('a photo is shrunk along its longer side, never enlarged, and its original is deleted', async () => {
+    await openCapture()
+    for (const [scene, page, size] of [['stats', 'Stats', [4032, 3024]], ['tires', 'Tires', [3024, 4032]], ['brakes', 'Brake', [1280, 720]]] as const) {
+      device.size = { width: size[0], height: size[1] }
+      await shoot(scene)
+      await seePage(`${page}: read`)
+    }
+    expect(device.encoded).toEqual([{ format: 'jpeg', width: 2560 }, { format: 'jpeg', height: 2560 }, { format: 'jpeg' }])
+    expect(cachedOriginals()).toEqual([])
+  })
+
+  test('picked photos upload two at a time, in order, and Save waits for them', async () => {
+    standIn.slow = true
+    await openCapture()
+    await pick('brakes', 'stats', 'tires', 'antiroll')
+    await waitFor(() => expect(keptScenes()).toHaveLength(4))
+    await press('Review')
+    await screen.findByRole('button', { name: 'Reading 4 photos…', disabled: true })
+    expect(standIn.sent.map(({ scene }) => scene)).toEqual(['brakes', 'stats'])
+
+    standIn.slow = false
+    await letOneThrough()
+    await screen.findByRole('button', { name: 'Reading 1 photo…' })
+    await letOneThrough()
+    expect((await save()).state.values).toMatchObject({ brakePressure: 100, tirePressureRear: 31.5, antirollFront: 24.6 })
+  })
+
+  test('too many picked photos are refused at once', async () => {
+    await openCapture()
+    await pick(...Array(21).fill('stats'))
+    await screen.findByText('Pick at most 20 photos at a time.')
+    expect(rowCount('shots')).toBe(0)
+  })
+
+  test('a removed photo takes its values and its file along', async () => {
+    await openCapture()
+    await shoot('stats')
+    await seePage('Stats: read')
+    await press('Stats photo: open')
+    await press('Remove photo')
+    await seePage('Stats: not shot')
+    await waitFor(() => expect(keptScenes()).toEqual([]))
+  })
+
+  test('starting over asks first, and photos that were still queued are never sent', async () => {
+    standIn.slow = true
+    await openCapture()
+    await pick('stats', 'tires', 'brakes')
+    await waitFor(() => expect(keptScenes()).toHaveLength(3))
+    await press('Start over')
+    await press('Discard')
+    await seePage('Stats: not shot', true)
+    await letOneThrough()
+    await letOneThrough()
+    await waitFor(() => expect(keptScenes()).toEqual([]))
+    expect([standIn.sent.length, rowCount('shots')]).toEqual([2, 0])
+  })
+})
+
+describe('a shot of the wrong thing', () => {
+  test('a ratings panel gets "press Toggle Stats"', async () => {
+    await openCapture()
+    await shoot('ratings')
+    await screen.findByText(/shows ratings.*press Toggle Stats/)
+    await press('Retake')
+    await seePage('Stats: doubtful', true)
+    await shoot('stats')
+    await seePage('Stats: read')
+    expect(screen.queryByText(/shows ratings/)).toBeNull()
+  })
+
+  test('a tuning page of another car gets a warning, and none of it is saved', async () => {
+    await openCapture()
+    await shoot('stats')
+    await shoot('tires of a Supra')
+    await screen.findByText(/Tires photo is of another car, the 1998 Toyota Supra RZ/)
+    await press('Review')
+    expect((await save()).state.values).toEqual({})
+    await waitFor(() => expect(keptScenes()).toEqual(['stats']))
+  })
+
+  test('a file that is no image is named as such, and the others are read', async () => {
+    await openCapture()
+    await pick('not an image', 'stats', 'tires')
+    await seePage('Stats: read')
+    await screen.findByText(/Picked photo not read. The file cannot be opened as a photo/)
+  })
+})
+
+describe('when reading fails', () => {
+  test.each([
+    ['timeout', 'did not answer within 20 seconds'],
+    [503, BUSY_MESSAGE],
+    ['offline', 'cannot be reached'],
+  ] as const)('%s: the cause is named, the photos are kept, and one Retry reads them all', async (failure, cause) => {
+    standIn.failure = failure
+    await openCapture()
+    await shoot('stats')
+    await seePage('Stats: failed')
+    await shoot('tires')
+    await seePage('Tires: failed')
+    await screen.findByText(cause, { exact: false })
+
+    standIn.failure = undefined
+    await press('Retry')
+    await seePage('Stats: read')
+    await seePage('Tires: read')
+    expect(keptScenes()).toEqual(['stats', 'tires'])
+  })
+
+  test('its values can be typed from the photo instead', async () => {
+    await openCapture()
+    await shoot('stats')
+    await seePage('Stats: read')
+    standIn.failure = 'timeout'
+    await shoot('tires')
+    await seePage('Tires: failed')
+    await press('Type it in')
+    await screen.findByRole('button', { name: 'See the photo of Front tire pressure' })
+    await type('Front tire pressure', '2,1')
+    expect((await save()).state).toMatchObject({ values: { tirePressureFront: 2.1 }, units: { pressure: 'bar' } })
+    expect(rawDatabase().exec('SELECT pageType, readAt IS NULL FROM photos')[0].values).toEqual([['stats', 0], ['tires', 1]])
+  })
+})
+
+describe('without a camera', () => {
+  test('denied permission offers the picker and the settings link', async () => {
+    device.permission = 'denied'
+    await openCapture()
+    await press('Open settings')
+    expect(Linking.openSettings).toHaveBeenCalled()
+    expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull()
+    await pick('stats')
+    await seePage('Stats: read')
+  })
+
+  test('permission that was never answered can be asked for', async () => {
+    device.permission = 'undetermined'
+    await openCapture()
+    await press('Allow camera')
+    await shoot('stats')
+    await seePage('Stats: read')
+  })
+
+  test('a camera that will not start can be tried again', async () => {
+    device.cameraStarts = false
+    await openCapture()
+    await screen.findByText(/It would not start/)
+    device.cameraStarts = true
+    await press('Try again')
+    await screen.findByRole('button', { name: 'Take photo', disabled: false })
+  })
+})
+
+describe('keeping a capture', () => {
+  test('it survives the app being killed, and only what was unread is sent again', async () => {
+    await openCapture()
+    await shoot('stats')
+    await seePage('Stats: read')
+    standIn.slow = true
+    await shoot('tires')
+    await waitFor(() => expect(standIn.held).toHaveLength(1))
+
+    standIn.slow = false
+    await openApp()
+    await press('Continue your capture')
+    await seePage('Tires: read')
+    expect(standIn.sent.map(({ scene }) => scene)).toEqual(['stats', 'tires', 'tires'])
+  })
+
+  test('shots from days ago are not carried on with unasked', async () => {
+    await openCapture()
+    await shoot('stats')
+    await seePage('Stats: read')
+    rawDatabase().exec('UPDATE shots SET takenAt = takenAt - 2 * 86400000')
+    await openCapture()
+    await screen.findByText(/left 2 days ago/)
+    await press('Keep')
+    await seePage('Stats: read')
+  })
+
+  test('a shot that cannot be stored says so, and the same page is asked for', async () => {
+    await openCapture()
+    await withFullDisk('INSERT ON shots', async () => {
+      await press('Take photo')
+      await screen.findByText(/could not be saved/)
+    })
+    await seePage('Stats: not shot', true)
+  })
+
+  test('a readout that cannot be stored fails the shot, and Retry recovers it', async () => {
+    await openCapture()
+    await withFullDisk('UPDATE OF readout ON shots', async () => {
+      await shoot('stats')
+      await screen.findByText(/Stats photo not read.*could not be saved/)
+    })
+    await press('Retry')
+    await seePage('Stats: read')
+  })
+})

@@ -1,0 +1,75 @@
+// The reader's stand-in: a fixed reply for each scene.
+import type { Readout } from '@ctc/contract'
+import { t } from '@/lang/i18n'
+import { type PageReader, reader, ReadFailure } from '@/services/ReaderService'
+import { sceneOf } from './device'
+
+const candidate = (year: number, make: string, model: string, score: number) =>
+  ({ carId: `${year}-${model}`, label: `${year} ${make} ${model}`, year, make, model, score, games: ['fh6' as const] })
+
+export const M3 = candidate(2005, 'BMW', 'M3', 0.97)
+const RIVALS = [candidate(2008, 'BMW', 'M3', 0.62), candidate(1997, 'BMW', 'M3', 0.55)]
+const SUPRA = candidate(1998, 'Toyota', 'Supra RZ', 0.98)
+
+const sure = (values: object, unit?: string) => Object.fromEntries(Object.entries(values).map(([key, value]) => [key, { value, confidence: 0.98, unit }]))
+const doubtful = (value: number, unit?: string) => ({ value, confidence: 0.5, unit })
+const reply = (pageType, fields, rest = {}): Readout => ({ pageType, fields, locked: [], ranges: {}, candidates: [], ...rest })
+
+const BADGE = sure({ name: '2005 BMW M3', drivetrain: 'RWD', piClass: 'B', piValue: 554 })
+const STATS = { ...BADGE, ...sure({ powerKw: 248, weightKg: 1549, frontWeightPct: 50 }) }
+const MATCHED = { candidates: [M3, ...RIVALS] }
+
+export const BUSY_MESSAGE = 'The reader is busy. Try again in a few seconds.'
+
+const REPLIES: Record<string, Readout> = {
+  stats: reply('stats', STATS, MATCHED),
+  'upgraded stats': reply('stats', { ...STATS, ...sure({ powerKw: 300, piValue: 590 }) }, MATCHED),
+  'blurred stats': reply('stats', { ...STATS, weightKg: doubtful(1649) }, MATCHED),
+  'stats with glare': reply('stats', { ...STATS, frontWeightPct: undefined, powerKw: doubtful(243) }, MATCHED),
+  'stats of no listed car': reply('stats', { ...STATS, ...sure({ name: 'KIT CAR' }) }),
+  'stats with a weak match': reply('stats', STATS, { candidates: RIVALS }),
+  'stats without a badge': reply('stats', { ...STATS, piClass: undefined, piValue: undefined }, MATCHED),
+  ratings: reply('stats', BADGE, { ...MATCHED, panel: 'ratings' }),
+  tires: reply('tires', sure({ tirePressureFront: 30, tirePressureRear: 31.5 }, 'psi')),
+  'changed tires': reply('tires', sure({ tirePressureFront: 28, tirePressureRear: 27 }, 'psi')),
+  'blurred tires': reply('tires', { ...sure({ tirePressureFront: 33 }, 'psi'), tirePressureRear: doubtful(37.5, 'psi') }),
+  'tires of a Supra': reply('tires', { ...sure({ tirePressureFront: 22, tirePressureRear: 22 }, 'psi'), ...sure({ piValue: 700 }) }, { candidates: [SUPRA] }),
+  antiroll: reply('antiroll', sure({ antirollFront: 24.6, antirollRear: 31.2 })),
+  brakes: reply('brakes', sure({ brakeBalance: 50, brakePressure: 100 })),
+  'locked aero': reply('aero', {}, { locked: ['aeroFront', 'aeroRear'] }),
+}
+
+const FAILURES = {
+  timeout: () => t('READ_TIMED_OUT', { seconds: 20 }),
+  503: () => BUSY_MESSAGE,
+  offline: () => t('READ_UNREACHABLE'),
+}
+
+const freshStandIn = () => ({
+  failure: undefined as keyof typeof FAILURES | undefined,
+  /** While set, replies wait in `held` until the test lets each go. */
+  slow: false,
+  held: [] as (() => void)[],
+  sent: [] as { scene: string, pageType: string }[],
+})
+
+export const standIn = freshStandIn()
+
+const readPage: PageReader['readPage'] = async (image: any, pageType) => {
+  const scene = sceneOf(image.uri)
+  standIn.sent.push({ scene, pageType })
+  if (standIn.slow) {
+    await new Promise<void>((resolve) => standIn.held.push(resolve))
+  }
+  if (standIn.failure) {
+    throw new ReadFailure(FAILURES[standIn.failure]())
+  }
+  return REPLIES[scene]
+}
+
+beforeEach(() => {
+  Object.assign(standIn, freshStandIn())
+  jest.spyOn(reader, 'readPage').mockImplementation(readPage)
+})
+
+afterEach(() => jest.restoreAllMocks())
