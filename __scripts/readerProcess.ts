@@ -7,7 +7,7 @@ import { createInterface } from 'node:readline'
 export const CLI_SCRIPT = path.join(__dirname, 'cli.mjs')
 
 /** Measurements and tests must not be turned away, however slow the machine. */
-const UNHURRIED = { CTC_RATE_LIMIT: '1000000', CTC_QUEUE_WAIT_SECONDS: '600', CTC_LOG_LEVEL: 'warn' }
+const UNHURRIED = { CTC_RATE_LIMIT: '1000000', CTC_QUEUE_WAIT_SECONDS: '600', CTC_REPLY_SECONDS: '600', CTC_LOG_LEVEL: 'warn' }
 
 interface ReaderProcessOptions {
   /** A web export of the app, to serve at the same address. */

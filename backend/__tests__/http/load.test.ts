@@ -27,7 +27,7 @@ afterEach(() => jest.restoreAllMocks())
 describe('the queue', () => {
   test('answers a burst of 100 with 200 or 503 alone, and is well afterwards', async () => {
     const { read, finish } = heldRead()
-    const { url } = await serveWith(read, { CTC_QUEUE_WAIT_SECONDS: '60' })
+    const { url } = await serveWith(read, { CTC_QUEUE_WAIT_SECONDS: '60', CTC_REPLY_SECONDS: '60' })
     const admitted = CONCURRENT_READS + 32
     const statuses: number[] = []
     const burst = sendMany(url, 100).map(async (reply) => statuses.push((await reply).status))
@@ -43,9 +43,17 @@ describe('the queue', () => {
 
   test('turns away a photo that has waited too long, and says when to retry', async () => {
     const { url, finishAll } = await occupiedServer({ CTC_QUEUE_WAIT_SECONDS: '0.05' })
-    const reply = await postPhoto(url).expect(503).expect('Retry-After', '1')
+    const reply = await postPhoto(url).expect(503).expect('Retry-After', '5')
     expect(reply.body.error.code).toBe('BUSY')
     await finishAll()
+  })
+
+  test('gives up on a reading that would come too late', async () => {
+    const { read, finish } = heldRead()
+    const { url } = await serveWith(read, { CTC_REPLY_SECONDS: '0.05' })
+    await postPhoto(url).expect(503).expect('Retry-After', '5')
+    await until(() => read.mock.calls[0][2]!.aborted)
+    finish()
   })
 
   test('never reads for a client that left while waiting', async () => {

@@ -6,7 +6,7 @@ import { UsageError } from '@/utils/UsageError'
 export const CONCURRENT_READS = 3
 
 const count = z.coerce.number().int().min(1)
-const seconds = z.coerce.number().positive()
+const seconds = z.coerce.number().positive().max(3600)
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])])
 
@@ -23,8 +23,9 @@ const configSchema = z.object({
   CTC_TRUST_PROXY: proxies.default(0),
   CTC_READER_THREADS: count.optional(),
   CTC_QUEUE_LENGTH: count.default(32),
-  // The app gives up at 20 s, which must also cover the upload and the reading itself.
   CTC_QUEUE_WAIT_SECONDS: seconds.default(10),
+  // The app gives up at 20 s, which must also cover the upload.
+  CTC_REPLY_SECONDS: seconds.default(17),
   CTC_UPLOAD_SECONDS: seconds.default(30),
   CTC_UPLOAD_MEMORY_MB: count.min(25).default(128),
   CTC_LOG_LEVEL: z.string().toLowerCase().pipe(z.enum(['error', 'warn', 'info'])).default('info'),

@@ -1,7 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import { PAGE_TYPES, type PageType, ReadoutError } from '@ctc/contract'
 import type { Request, RequestHandler } from 'express'
 import type { Reader } from '@/reader'
 import type { Enqueue } from '@/services/workQueue'
+import { BusyError } from '@/utils/BusyError'
 import { endSignalOf } from '@/utils/endSignal'
 
 const PAGE_CHOICES = `one of ${PAGE_TYPES.join(', ')}`
@@ -25,15 +27,20 @@ const hintOf = (request: Request): PageType => {
   return hint
 }
 
-/** Reads the uploaded photo in its turn, unless its sender has left by then. */
-export const readPhoto = (reader: Reader, enqueue: Enqueue): RequestHandler => async (request, response) => {
+const refuseAfter = async (ms: number, signal: AbortSignal): Promise<never> => {
+  await sleep(ms, undefined, { signal })
+  throw new BusyError()
+}
+
+/** Reads the uploaded photo in its turn. The work stops when its sender leaves, or when `maxReplyMs` have passed. */
+export const readPhoto = (reader: Reader, enqueue: Enqueue, maxReplyMs: number): RequestHandler => async (request, response) => {
   const photo = photoOf(request)
   const hint = hintOf(request)
-  const departure = endSignalOf(request)
+  const ended = endSignalOf(request)
   try {
-    response.json(await enqueue(() => reader.read(photo, hint, departure), departure))
+    response.json(await Promise.race([enqueue(() => reader.read(photo, hint, ended), ended), refuseAfter(maxReplyMs, ended)]))
   } catch (error) {
-    if (!departure.aborted) {
+    if (!ended.aborted) {
       throw error
     }
   }

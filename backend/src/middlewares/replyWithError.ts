@@ -1,7 +1,7 @@
 import { inspect } from 'node:util'
 import { ERROR_STATUSES, type ErrorReply, READOUT_PATH, ReadoutError } from '@ctc/contract'
 import type { ErrorRequestHandler, RequestHandler } from 'express'
-import { BusyError } from '@/utils/BusyError'
+import { BusyError, RETRY_AFTER_SECONDS } from '@/utils/BusyError'
 import { log } from '@/utils/log'
 
 /** Refuses whatever no route took. */
@@ -24,7 +24,7 @@ export const replyWithError: ErrorRequestHandler = (error: unknown, _request, re
     return
   }
   if (error instanceof BusyError) {
-    response.set('Retry-After', String(error.retryAfterSeconds))
+    response.set('Retry-After', String(RETRY_AFTER_SECONDS))
   }
   const { code, message } = toRefusal(error)
   response.status(ERROR_STATUSES[code]).json({ error: { code, message } } satisfies ErrorReply)

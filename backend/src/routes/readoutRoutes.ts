@@ -21,6 +21,6 @@ export const readoutRoutes = (reader: Reader, config: RuntimeConfig): Router => 
     logReply,
     limitRate(config.CTC_RATE_LIMIT),
     receivePhoto(config.CTC_UPLOAD_MEMORY_MB),
-    readoutController.readPhoto(reader, enqueue),
+    readoutController.readPhoto(reader, enqueue, config.CTC_REPLY_SECONDS * 1000),
   )
 }

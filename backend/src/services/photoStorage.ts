@@ -3,8 +3,6 @@ import type { StorageEngine } from 'multer'
 import { BusyError } from '@/utils/BusyError'
 import { endSignalOf } from '@/utils/endSignal'
 
-const RETRY_AFTER_SECONDS = 5
-
 interface Upload {
   chunks: Buffer[]
   bytes: number
@@ -33,7 +31,7 @@ export const createPhotoStorage = (maxBytes: number): StorageEngine => {
         return
       }
       release(upload)
-      upload.fail(new BusyError(RETRY_AFTER_SECONDS))
+      upload.fail(new BusyError())
     }
   }
 

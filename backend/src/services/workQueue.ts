@@ -14,9 +14,6 @@ export const createWorkQueue = ({ concurrency, maxWaiting, maxWaitMs }: QueueLim
   const waiting = new Set<() => void>()
   let running = 0
 
-  // By then, everything that waits now has been served or turned away.
-  const busy = () => new BusyError(Math.ceil(maxWaitMs / 1000))
-
   const waitForTurn = (signal: AbortSignal) => new Promise<void>((resolve, reject) => {
     const leaveQueue = () => {
       waiting.delete(takeTurn)
@@ -32,7 +29,7 @@ export const createWorkQueue = ({ concurrency, maxWaiting, maxWaitMs }: QueueLim
       reject(reason)
     }
     const onAbort = () => giveUp(signal.reason as Error)
-    const timer = setTimeout(() => giveUp(busy()), maxWaitMs)
+    const timer = setTimeout(() => giveUp(new BusyError()), maxWaitMs)
     signal.addEventListener('abort', onAbort)
     waiting.add(takeTurn)
   })
@@ -53,7 +50,7 @@ export const createWorkQueue = ({ concurrency, maxWaiting, maxWaitMs }: QueueLim
     } else if (waiting.size < maxWaiting) {
       await waitForTurn(signal)
     } else {
-      throw busy()
+      throw new BusyError()
     }
     try {
       return await work()

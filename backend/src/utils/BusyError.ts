@@ -1,11 +1,11 @@
 import { ReadoutError } from '@ctc/contract'
 
-/** The server has no room for this photo now. */
-export class BusyError extends ReadoutError {
-  readonly retryAfterSeconds: number
+/** About the time in which a few photos are read, so that the queue has moved. */
+export const RETRY_AFTER_SECONDS = 5
 
-  constructor(retryAfterSeconds: number) {
-    super('BUSY', `The reader is busy with other photos. Send this one again in ${retryAfterSeconds} s.`)
-    this.retryAfterSeconds = retryAfterSeconds
+/** The server has no room or time for this photo now. */
+export class BusyError extends ReadoutError {
+  constructor() {
+    super('BUSY', `The reader is busy with other photos. Send this one again in ${RETRY_AFTER_SECONDS} s.`)
   }
 }
