@@ -7,7 +7,7 @@ import type { Screen } from '@/reader/screen'
 const AXIS_PX = 400
 const MARGIN_PX = 32
 /** The plot's height, from limiter to speed axis. */
-const DEPTH_PX = { min: 0.25 * AXIS_PX, max: 1.4 * AXIS_PX }
+const DEPTH_PX = { min: 0.25 * AXIS_PX, max: 1.25 * AXIS_PX }
 /** Just wider than a blurred line, and narrower than the gap between two gears. */
 const CLEARANCE_PX = 7
 const SAMPLES = { stepPx: 3, min: 3, max: 32 }
