@@ -1,5 +1,5 @@
 import { FIGURE_RANGES, GAMES, piClassOf, type PiClass, TRUSTED_CONFIDENCE } from '@ctc/contract'
-import { locate } from '@/reader/header/lines'
+import { locate, readTwice } from '@/reader/header/lines'
 import { type Box, centreX, heightOf, widthOf } from '@/reader/image/box'
 import { DOUBTFUL_CONFIDENCE, pool } from '@/reader/ocr/consensus'
 import { decode, type Decoded, type Fold } from '@/reader/ocr/decode'
@@ -12,8 +12,8 @@ export interface Badge {
   piClass?: Decoded<PiClass>
 }
 
-/** Three digits that end a short text, or are followed by the drivetrain. A comma or point before them makes a price. */
-const PI_DIGITS = /(?<=^[^.,]{0,3})[1-9][\dO]{2}(?=\D{0,5}$)/
+/** Three digits that end a short text, or are followed by the drivetrain. A price has a comma, a point or CR. */
+const PI_DIGITS = /(?<=^[^.,]{0,3})(?<!CR)[1-9][\dO]{2}(?!CR)(?=\D{0,5}$)/
 /** The middle of the class lies this many widths of the digits left of theirs. */
 const CLASS_OFFSET = 1.25
 const CLASS_HALF_WIDTH = 0.5
@@ -54,9 +54,6 @@ export const checkBadge = (badge?: Badge, witness?: Decoded<number>): Badge | un
   const checked = witness.value === value ? Math.max(probability, witness.probability) : Math.min(probability, DOUBTFUL_CONFIDENCE)
   return { ...badge, piValue: { value, probability: checked } }
 }
-
-const readTwice = async (screen: Screen, box: Box): Promise<Reading[]> =>
-  (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
 
 /** The likeliest class, weighed against the others that were seen and against there being none. */
 const voteOnClass = (readings: Reading[], allowed: PiClass[]): Decoded<PiClass> | undefined => {

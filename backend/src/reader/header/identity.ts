@@ -16,7 +16,9 @@ export interface Naming {
 }
 
 /** A decoded value as a field of the reply. */
-export const toField = <T>({ value, probability }: Decoded<T>) => ({ value, confidence: Math.floor(probability * 100) / 100 })
+export const toField = <T>({ value, probability }: Decoded<T>) => ({ value, confidence: Number(probability.toFixed(2)) })
+
+const trusted = <T>(field?: { value: T, confidence: number }): T | undefined => field && field.confidence >= TRUSTED_CONFIDENCE ? field.value : undefined
 
 /** How well the best candidate fits. */
 export const scoreOf = (naming?: Naming): number => naming?.candidates.at(0)?.score ?? 0
@@ -38,7 +40,7 @@ export const badgeFields = (badge?: Badge): Fields => {
 
 /** What the fields read so far tell the matcher. */
 export const cluesFrom = ({ game, piValue, powerKw, weightKg, frontWeightPct }: Fields): Clues => ({
-  game: game && game.confidence >= TRUSTED_CONFIDENCE ? game.value : undefined,
+  game: trusted(game),
   figures: { piValue: piValue?.value, powerKw: powerKw?.value, weightKg: weightKg?.value, frontWeightPct: frontWeightPct?.value },
 })
 
@@ -53,6 +55,6 @@ export const identify = (fields: Fields, naming?: Naming): Identity => {
     return { fields: { name: { value: text, confidence }, ...fields }, candidates }
   }
   const [{ carId, label }] = candidates
-  const game = gameOfCar(carId, fields.piValue?.value)
+  const game = gameOfCar(carId, trusted(fields.piValue))
   return { fields: { name: { value: label, confidence }, ...game && { game: { value: game, confidence } }, ...fields }, candidates }
 }

@@ -8,8 +8,9 @@ import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 
 /** A year and then a word. The badge's digits can run into the year, so it is the last four digits that count. */
-const YEAR_AND_ON = /[12I][\dO]{3}[A-Z]{2}.*/i
-/** Sizes here are in heights of the name's box. */
+const YEAR_AND_ON = /[12I][\dO]{3}\s?[A-Z]{2}.*/i
+const LIKE_A_CAR = 0.4
+// Sizes are in heights of the name's box.
 const WORD_GAP = 0.6
 const SHORTEST_NAME = 3.2
 const BADGE_WIDTH = 4.5
@@ -29,13 +30,22 @@ export const linesAbove = (screen: Screen, below: Box): Box[] =>
     .sort((a, b) => onSameLine(a, b) ? a.left - b.left : a.top - b.top)
     .slice(0, LINES_TRIED)
 
+const namingOf = (reading: Reading, clues?: Clues): Naming => {
+  const text = YEAR_AND_ON.exec(reading.text)?.[0] ?? reading.text
+  return { text, candidates: matchCar({ place: 'header', title: text, ...clues }) }
+}
+
+/** The first line that is like a listed car's name, or else the first that has a year, for a car that is newer than the lists. */
 const findName = async (screen: Screen, below: Box): Promise<Reading | undefined> => {
+  const readings: Reading[] = []
   for (const line of linesAbove(screen, below)) {
     const [reading] = await screen.read([line], 'skim')
-    if (locate(reading, YEAR_AND_ON)) {
+    if (scoreOf(namingOf(reading)) >= LIKE_A_CAR) {
       return reading
     }
+    readings.push(reading)
   }
+  return readings.find(({ text }) => YEAR_AND_ON.test(text))
 }
 
 const findBadge = async (screen: Screen, name: Box): Promise<Badge | undefined> => {
@@ -61,15 +71,11 @@ export const findHeader = async (screen: Screen, below: Box): Promise<Header | u
 
 /** Matches the header's name, and reads it again with more care if the skim leaves a doubt. */
 export const nameHeader = async (screen: Screen, { name }: Header, clues: Clues): Promise<Naming> => {
-  const namingOf = (reading: Reading): Naming => {
-    const text = /[12I][\dO]{3}\s?[A-Z]{2}.*/i.exec(reading.text)?.[0] ?? reading.text
-    return { text, candidates: matchCar({ place: 'header', title: text, ...clues }) }
-  }
-  const skimmed = namingOf(name)
+  const skimmed = namingOf(name, clues)
   if (scoreOf(skimmed) >= TRUSTED_CONFIDENCE) {
     return skimmed
   }
-  const careful = namingOf((await screen.read([name.box]))[0])
+  const careful = namingOf((await screen.read([name.box]))[0], clues)
   return scoreOf(careful) >= scoreOf(skimmed) ? careful : skimmed
 }
 

@@ -1,5 +1,5 @@
 import { joinLines } from '@/reader/header/lines'
-import { type Box, centreX, centreY, enclose, grow, heightOf, holds, widthOf } from '@/reader/image/box'
+import { aspectOf, type Box, centreX, centreY, enclose, grow, heightOf, holds, widthOf } from '@/reader/image/box'
 import { bestBy } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 import type { NameLines } from '@/reader/stats/cardName'
@@ -11,9 +11,9 @@ const BORDER = 0.25
 const MIN_LINE_HEIGHT = 0.35
 const LINE_STEP = { min: 0.3, usual: 0.58, max: 1.2 }
 const SUBTITLE_HEIGHT = 0.62
-/** Titles are centred unless they scroll. */
-const OFF_CENTRE = 2
-const COLUMN_WIDTH = 3
+const HALF_CARD = 3.5
+/** In box heights. The icons on a card are squarer. */
+const SUBTITLE_ASPECT = 1.3
 /** In box heights. The gap in a scrolling title is wider. */
 const WORD_GAP = 0.3
 /** The share of the card's width that is read when no subtitle was detected. */
@@ -56,15 +56,15 @@ export const linesOnCard = async (screen: Screen, card: Box, pitch: number): Pro
   return { title, subtitle: closer.subtitle ?? grow(centre, SUBTITLE_WIDTH * widthOf(card) / 2, SUBTITLE_HEIGHT * pitch / 2) }
 }
 
-/** Every line that has another close under it, as a card's name has, column by column away from the panel. */
+/** Every line that has a title close over it, as on a card, column by column away from the panel. */
 export const linesInGrid = (boxes: Box[], { box: rows, pitch }: Panel): NameLines[] => {
-  const lines = joinLines(boxes, 0).filter((line) => heightOf(line) > MIN_LINE_HEIGHT * pitch)
+  const lines = boxes.filter((box) => heightOf(box) > MIN_LINE_HEIGHT * pitch).sort((a, b) => a.left - b.left)
   const distanceOf = ({ subtitle }: NameLines) => Math.abs(centreX(subtitle) - centreX(rows))
-  const isNear = (a: Box, b: Box) => Math.min(Math.abs(centreX(a) - centreX(b)), Math.abs(a.left - b.left)) < OFF_CENTRE * pitch
   return lines
-    .flatMap((title) => {
-      const subtitle = lines.find((line) => isUnder(title, line, pitch) && isNear(title, line))
-      return subtitle ? { title: [title], subtitle } : []
-    })
-    .sort((a, b) => Math.abs(distanceOf(a) - distanceOf(b)) > COLUMN_WIDTH * pitch ? distanceOf(a) - distanceOf(b) : a.subtitle.top - b.subtitle.top)
+    .map((subtitle) => ({
+      subtitle,
+      title: lines.filter((line) => isUnder(line, subtitle, pitch) && Math.abs(centreX(line) - centreX(subtitle)) < HALF_CARD * pitch),
+    }))
+    .filter(({ title, subtitle }) => title.length && aspectOf(subtitle) > SUBTITLE_ASPECT)
+    .sort((a, b) => Math.abs(distanceOf(a) - distanceOf(b)) > HALF_CARD * pitch ? distanceOf(a) - distanceOf(b) : a.subtitle.top - b.subtitle.top)
 }

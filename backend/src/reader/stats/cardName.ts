@@ -3,7 +3,7 @@ import { matchCar } from '@/cars'
 import { type Clues, type Naming, scoreOf } from '@/reader/header/identity'
 import type { Box } from '@/reader/image/box'
 import { DOUBTFUL_CONFIDENCE } from '@/reader/ocr/consensus'
-import type { Reading } from '@/reader/ocr/reading'
+import type { ReadCharacter, Reading } from '@/reader/ocr/reading'
 import type { Look, Screen } from '@/reader/screen'
 
 /** Where a car's name stands on two lines: on a card, or at the top of an auction's panel. */
@@ -14,6 +14,7 @@ export interface NameLines {
 }
 
 const CLEAR_CHARACTER = 0.8
+const NOISE = 0.5
 /** With a smaller share of clear characters, a faint line is noise and counts as missing. */
 const LEGIBLE_SHARE = 0.4
 
@@ -23,15 +24,20 @@ interface Lines {
   hasClearDigits: boolean
 }
 
-const isLegible = ({ characters }: Reading): boolean =>
-  characters.filter(({ probability }) => probability >= CLEAR_CHARACTER).length > LEGIBLE_SHARE * characters.length
+/** A faint line without the noise at its ends, where moiré reads as letters. */
+const faintText = ({ characters }: Reading): string => {
+  const isLetter = ({ probability }: ReadCharacter) => probability >= NOISE
+  const kept = characters.slice(characters.findIndex(isLetter), characters.findLastIndex(isLetter) + 1)
+  const isLegible = kept.filter(({ probability }) => probability >= CLEAR_CHARACTER).length > LEGIBLE_SHARE * kept.length
+  return isLegible ? kept.map(({ character }) => character).join('').trim() : ''
+}
 
 const readLines = async (screen: Screen, lines: NameLines, look: Look): Promise<Lines> => {
   const [subtitle, ...title] = await screen.read([lines.subtitle, ...lines.title], look)
   const digits = [subtitle, ...title].flatMap(({ characters }) => characters).filter(({ character }) => /\d/.test(character))
   return {
     title: title.map(({ text }) => text).join(' '),
-    subtitle: isLegible(subtitle) ? subtitle.text : '',
+    subtitle: faintText(subtitle),
     hasClearDigits: digits.every(({ probability }) => probability >= CLEAR_CHARACTER),
   }
 }
@@ -43,7 +49,7 @@ const namingOf = (title: string, subtitle: string, clues: Clues): Naming => ({
 
 /** The same candidates, none of them trusted. */
 export const doubtNaming = ({ text, candidates }: Naming): Naming =>
-  ({ text, candidates: candidates.map((candidate) => ({ ...candidate, score: Math.min(candidate.score, DOUBTFUL_CONFIDENCE) })) })
+  ({ text, candidates: candidates.map((candidate) => ({ ...candidate, score: Number((candidate.score * DOUBTFUL_CONFIDENCE).toFixed(2)) })) })
 
 /** Reads and matches a name. One digit can make it another car, so a doubt takes a second look, and two sure answers must agree. */
 export const readName = async (screen: Screen, lines: NameLines, clues: Clues): Promise<Naming> => {

@@ -1,5 +1,6 @@
 import { FIGURE_RANGES, type Fields, type NumberField, type Range } from '@ctc/contract'
 import { toField } from '@/reader/header/identity'
+import { readTwice } from '@/reader/header/lines'
 import { type Box, heightOf } from '@/reader/image/box'
 import { DOUBTFUL_CONFIDENCE, pool } from '@/reader/ocr/consensus'
 import { decode, type Decoded, foldWords } from '@/reader/ocr/decode'
@@ -50,8 +51,8 @@ const readFigure = async (screen: Screen, figure: Figure, box?: Box): Promise<Nu
     return undefined
   }
   const withLeadIn = { ...box, left: box.left - LEAD_IN * heightOf(box) }
-  const readings = await Promise.all([screen.read([box]), screen.read([withLeadIn], 'second')])
-  const best = pool(readings.flat().map((reading) => decodeFigure(reading, figure))).at(0)
+  const readings = await readTwice(screen, box, withLeadIn)
+  const best = pool(readings.map((reading) => decodeFigure(reading, figure))).at(0)
   return best && (screen.shows({ ...withLeadIn, right: box.left }) ? toField(best) : doubted(toField(best)))
 }
 

@@ -2,7 +2,7 @@ import type { Readout } from '@ctc/contract'
 import { toField } from '@/reader/header/identity'
 import type { Screen } from '@/reader/screen'
 import { readFigures } from '@/reader/stats/figures'
-import { findPanel } from '@/reader/stats/panel'
+import { findPanel } from '@/reader/stats/findPanel'
 import { findSubject } from '@/reader/stats/subject'
 import { readTags } from '@/reader/stats/tags'
 

@@ -2,14 +2,22 @@ import { KG_PER_LB, KW_PER_HP, KW_PER_PS } from '@ctc/contract'
 import { foldWords } from '@/reader/ocr/decode'
 import { likeness } from '@/reader/ocr/words'
 
-/** The rows of the panel's two modes, in order. In specs mode, the upgrade shop's PWR goes somewhere after Front. */
+export const MODES = ['specs', 'ratings'] as const
+export type Mode = typeof MODES[number]
+
+/** The rows of the panel's two modes, in order. */
 export const PANEL_ROWS = {
   specs: ['power', 'torque', 'weight', 'front', 'displacement', 'pwr'],
   ratings: ['speed', 'handling', 'acceleration', 'launch', 'braking', 'offroad'],
 } as const
 
-export type Mode = keyof typeof PANEL_ROWS
 export type Row = typeof PANEL_ROWS[Mode][number]
+
+/** This many rows are always there, and in this order. Only the upgrade shop has PWR, before or after Displacement. */
+export const FIXED_ROWS = 4
+
+/** A row's place in a mode from 0, or -1 if it is the other mode's. */
+export const placeOf = (mode: Mode, row: Row): number => PANEL_ROWS[mode].findIndex((listed) => listed === row)
 
 /** A panel has at least one of these. Its other words also stand on the tuning pages or the telemetry overlay. */
 export const TELLING_ROWS: Row[] = ['weight', 'displacement', 'handling', 'launch', 'offroad']

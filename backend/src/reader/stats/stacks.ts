@@ -1,7 +1,7 @@
-import { median } from 'simple-statistics'
 import { aspectOf, type Box, centreY, heightOf } from '@/reader/image/box'
+import { bestBy, median } from '@/reader/numbers'
 
-/** Sizes here are in box heights. */
+// Sizes are in box heights.
 const EDGE_TOLERANCE = 0.45
 const MIN_PITCH = 0.85
 const MAX_PITCH = 3.2
@@ -9,14 +9,21 @@ const MAX_PITCH = 3.2
 const MAX_ASPECT = 11
 const PITCH_TOLERANCE = 0.2
 const MIN_ROWS = 3
+const FULL_ROWS = 5
 
 /** Evenly spaced boxes that line up on one edge, top to bottom, as a table's column does. */
 export interface Stack {
   edge: 'left' | 'right'
   boxes: Box[]
+  pitch: number
 }
 
 const stepsOf = (boxes: Box[]): number[] => boxes.slice(1).map((box, index) => centreY(box) - centreY(boxes[index]))
+
+const pitchOf = (run: Box[]): number => {
+  const steps = stepsOf(run)
+  return median(steps.map((step) => step / Math.round(step / steps[0])))
+}
 
 /** The longest even run down from the first box. It steps over one row that was not detected. */
 const runFrom = (first: Box, aligned: Box[]): Box[] => {
@@ -31,7 +38,7 @@ const runFrom = (first: Box, aligned: Box[]): Box[] => {
     }
     return pitch < MAX_PITCH * median(run.map(heightOf)) ? run : []
   })
-  return runs.reduce((longest, run) => run.length > longest.length ? run : longest, [])
+  return bestBy(runs, (run) => run.length) ?? []
 }
 
 const stacksOn = (edge: Stack['edge'], boxes: Box[]): Stack[] => {
@@ -44,13 +51,13 @@ const stacksOn = (edge: Stack['edge'], boxes: Box[]): Stack[] => {
       return []
     }
     run.forEach((box) => taken.add(box))
-    return { edge, boxes: run }
+    return { edge, boxes: run, pitch: pitchOf(run) }
   })
 }
 
 /** The columns that could be a panel's labels or its values, found without reading. Labels come first, and longer columns before shorter. */
 export const findStacks = (boxes: Box[]): Stack[] => {
   const short = boxes.filter((box) => aspectOf(box) < MAX_ASPECT).sort((a, b) => centreY(a) - centreY(b))
-  const rank = ({ edge, boxes }: Stack) => Math.min(boxes.length, MIN_ROWS + 2) + (edge === 'left' ? 0.5 : 0)
+  const rank = ({ edge, boxes }: Stack) => Math.min(boxes.length, FULL_ROWS) + (edge === 'left' ? 0.5 : 0)
   return [...stacksOn('left', short), ...stacksOn('right', short)].sort((a, b) => rank(b) - rank(a))
 }

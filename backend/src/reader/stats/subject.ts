@@ -16,7 +16,7 @@ const SAME_WORD = 0.7
 /** How far over the rows the rarity banner and an auction's name can be, in pitches. */
 const BANNER_REACH = 2.2
 const AUCTION_REACH = 7
-/** A tile in a shop is outlined too. It is a car's card if it scores this, or has a year and a make. */
+/** A tile in a shop is outlined too. It is a car's card if it has a PI, scores this, or has a year and a make. */
 const SOME_CAR = 0.25
 const YEAR_AND_MAKE = /^[12][\dO]{3}\s?[A-Z]{2}/i
 /** Only FH5 prints a card as MODEL YEAR over MAKE. */
@@ -49,7 +49,7 @@ const fromCard: Source = async (reading) => {
   }
   const fields = { ...figures, ...badgeFields(checkBadge(badge, card.piValue)) }
   const naming = await readName(screen, card, { ...cluesFrom(fields), ...rarity })
-  if (scoreOf(naming) < SOME_CAR && !YEAR_AND_MAKE.test(naming.text) && !FH5_CARD.test(naming.text)) {
+  if (!card.piValue && scoreOf(naming) < SOME_CAR && !YEAR_AND_MAKE.test(naming.text) && !FH5_CARD.test(naming.text)) {
     return undefined
   }
   const isFh5 = naming.text.endsWith(String(naming.candidates.at(0)?.year)) && FH5_CARD.test(naming.text)

@@ -1,18 +1,22 @@
 import { type Drivetrain, DRIVETRAINS, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { type Badge, locatePi, readBadge } from '@/reader/header/badge'
-import { locate } from '@/reader/header/lines'
+import { locate, readTwice } from '@/reader/header/lines'
 import { aspectOf, type Box, centreY, heightOf, holds } from '@/reader/image/box'
 import { pool } from '@/reader/ocr/consensus'
 import { decode, type Decoded, foldWords } from '@/reader/ocr/decode'
 import type { Screen } from '@/reader/screen'
 import { DETECTED_PITCH_PX, type Panel } from '@/reader/stats/panel'
 
-/** How far the panel runs on from its rows, in pitches. */
+/** How far the panel runs on from its rows, and the least height of its text, in pitches. */
 const REACH_BELOW = 9
 const REACH_ABOVE = 4
-const MAX_ASPECT = 7
 const MIN_HEIGHT = 0.35
-const DRIVETRAIN_WORD = /[FRA]WD/i
+/** From a class's letter to the badge and the drivetrain in one box. */
+const ASPECT = { min: 1, max: 7 }
+/** The badge, the drivetrain and its icon come before the price and the button prompts. */
+const NEAREST_BOXES = 3
+/** The word with a badge before it or an icon after it, but not a part's name such as "AWD Drivetrain". */
+const DRIVETRAIN_WORD = /(?<=^.{0,6})[FRA]W[DO0](?=.{0,4}$)/i
 
 /** What stands in the panel besides its rows. */
 export interface Tags {
@@ -20,38 +24,36 @@ export interface Tags {
   drivetrain?: Decoded<Drivetrain>
 }
 
-const parseDrivetrain = (text: string): Drivetrain | undefined =>
-  DRIVETRAINS.find((drivetrain) => DRIVETRAIN_WORD.exec(text)?.[0].toUpperCase() === drivetrain)
-
-const readDrivetrain = async (screen: Screen, word: Box): Promise<Decoded<Drivetrain> | undefined> => {
-  const readings = await Promise.all([screen.read([word]), screen.read([word], 'second')])
-  return pool(readings.flat().map((reading) => decode(reading, foldWords, parseDrivetrain))).at(0)
+const parseDrivetrain = (text: string): Drivetrain | undefined => {
+  const axles = DRIVETRAIN_WORD.exec(text)?.[0][0].toUpperCase()
+  return DRIVETRAINS.find((drivetrain) => drivetrain[0] === axles)
 }
 
-const badgeSureness = (badge?: Badge): number => badge ? badge.piValue.probability + (badge.piClass?.probability ?? 0) : 0
+const readDrivetrain = async (screen: Screen, word: Box): Promise<Decoded<Drivetrain> | undefined> =>
+  pool((await readTwice(screen, word)).map((reading) => decode(reading, foldWords, parseDrivetrain))).at(0)
 
-const isSettled = ({ badge, drivetrain }: Tags): boolean =>
-  [badge?.piValue, drivetrain].every((decoded) => decoded && decoded.probability >= TRUSTED_CONFIDENCE)
+const isTrusted = (decoded?: Decoded<unknown>): boolean => (decoded?.probability ?? 0) >= TRUSTED_CONFIDENCE
 
-const surer = (a: Tags, b: Tags): Tags => ({
-  badge: badgeSureness(b.badge) > badgeSureness(a.badge) ? b.badge : a.badge,
-  drivetrain: (b.drivetrain?.probability ?? 0) > (a.drivetrain?.probability ?? 0) ? b.drivetrain : a.drivetrain,
-})
+const surenessOf = (badge?: Badge): number => (badge?.piValue.probability ?? 0) + (badge?.piClass?.probability ?? 0)
 
-const readAmong = async (screen: Screen, boxes: Box[]): Promise<Tags> => {
-  const readings = await screen.read(boxes, 'skim')
-  const word = readings.map((reading) => locate(reading, DRIVETRAIN_WORD)).find(Boolean)
-  const numbers = readings.flatMap((reading) => locatePi(reading) ?? [])
-  const readBest = async () => {
-    let best: Badge | undefined
-    for (const digits of numbers) {
-      const badge = best?.piClass ? undefined : await readBadge(screen, digits)
-      best = badgeSureness(badge) > badgeSureness(best) ? badge : best
-    }
-    return best
+const bestBadge = async (screen: Screen, numbers: Box[], known?: Badge): Promise<Badge | undefined> => {
+  let best = known
+  for (const digits of numbers) {
+    const badge = isTrusted(best?.piValue) ? undefined : await readBadge(screen, digits)
+    best = surenessOf(badge) > surenessOf(best) ? badge : best
   }
-  const [badge, drivetrain] = await Promise.all([readBest(), word && readDrivetrain(screen, word)])
-  return { badge, drivetrain }
+  return best
+}
+
+/** Improves on the tags that are known with those among these boxes. */
+const readAmong = async (screen: Screen, boxes: Box[], known: Tags): Promise<Tags> => {
+  const readings = await screen.read(boxes, 'skim')
+  const word = isTrusted(known.drivetrain) ? undefined : readings.map((reading) => locate(reading, DRIVETRAIN_WORD)).find(Boolean)
+  const [badge, drivetrain] = await Promise.all([
+    bestBadge(screen, readings.flatMap((reading) => locatePi(reading) ?? []), known.badge),
+    word && readDrivetrain(screen, word),
+  ])
+  return { badge, drivetrain: drivetrain && drivetrain.probability > (known.drivetrain?.probability ?? 0) ? drivetrain : known.drivetrain }
 }
 
 /** The PI badge and the drivetrain: under the rows in a garage or shop, and over them in an auction. */
@@ -59,18 +61,24 @@ export const readTags = async (screen: Screen, { box, pitch }: Panel): Promise<T
   const column = { left: box.left - pitch / 4, right: box.right + pitch / 4 }
   const below = { ...column, top: box.bottom, bottom: box.bottom + REACH_BELOW * pitch }
   const above = { ...column, top: box.top - REACH_ABOVE * pitch, bottom: box.top }
-  const likely = (boxes: Box[], region: Box) => boxes
-    .filter((found) => holds(region, found) && aspectOf(found) < MAX_ASPECT && heightOf(found) > MIN_HEIGHT * pitch)
+  const nearestIn = (region: Box, boxes: Box[]) => boxes
+    .filter((found) => holds(region, found) && aspectOf(found) > ASPECT.min && aspectOf(found) < ASPECT.max && heightOf(found) > MIN_HEIGHT * pitch)
     .sort((a, b) => Math.abs(centreY(a) - centreY(box)) - Math.abs(centreY(b) - centreY(box)))
+  const closerLook = async (region: Box) => nearestIn(region, await screen.findText(region, DETECTED_PITCH_PX / pitch))
 
+  const searches = [
+    () => nearestIn(below, screen.boxes).slice(0, NEAREST_BOXES),
+    () => nearestIn(below, screen.boxes).slice(NEAREST_BOXES),
+    () => nearestIn(above, screen.boxes),
+    () => closerLook(below),
+    () => closerLook(above),
+  ]
   let tags: Tags = {}
-  for (const detectsAgain of [false, true]) {
-    for (const region of [below, above]) {
-      if (!isSettled(tags)) {
-        const boxes = detectsAgain ? await screen.findText(region, DETECTED_PITCH_PX / pitch) : screen.boxes
-        tags = surer(tags, await readAmong(screen, likely(boxes, region)))
-      }
+  for (const search of searches) {
+    if (isTrusted(tags.badge?.piValue) && isTrusted(tags.drivetrain)) {
+      break
     }
+    tags = await readAmong(screen, await search(), tags)
   }
   return tags
 }
