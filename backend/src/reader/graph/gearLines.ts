@@ -21,11 +21,16 @@ export interface AnchoredPlot {
 export interface TopGear {
   end: number
   isConfirmed: boolean
+  /** The measured ratios of gears that are drawn but whose rows were not seen, such as under glare. */
+  unlistedRatios: number[]
 }
 
 const FIRST_GEAR_ENDS = { min: 0.04, max: 2.2 }
-/** One gear's end against the last one's. Closer gears leave no line to see, and the sliders allow no wider gap. */
-const STEPS = { min: 1.03, max: 12.5 }
+/**
+ * One gear's end against the last one's. Closer gears leave no line to see, and the sliders allow no wider gap.
+ * A line after so wide a gap is as flat as the grid, so it is believed only when the list has a gear for it.
+ */
+const STEPS = { min: 1.03, max: 12.5, maxUnlisted: 2 }
 const MIN_FIRST_CONTRAST = 18
 /** Against first gear's line. The grid stays well below this, and a selected gear's other colour above. */
 const MIN_CONTRAST_SHARE = 0.35
@@ -68,35 +73,40 @@ export const anchorPlot = (plots: Plot[]): AnchoredPlot | undefined => {
   return { plot: best.plot, first: bestEndNear(end, REFINING_REACH, (nearEnd) => best.plot.gearContrast(0, nearEnd)) }
 }
 
-/** The line that starts at the speed where another gear ends, if there is one. */
-const lineAfter = ({ plot, first }: AnchoredPlot, from: number): GearLine | undefined => {
-  const line = bestEnd(from * STEPS.min, from * STEPS.max, FINE_STEP, (end) => plot.gearContrast(from, end))
-  return line.contrast >= MIN_CONTRAST_SHARE * first.contrast ? line : undefined
+/** The ends of the lines that follow one another from a gear's end. `expected` is how many the list says there are. */
+const endsAfter = (anchored: AnchoredPlot, from: number, expected: number): number[] => {
+  const widestStep = expected > 0 ? STEPS.max : STEPS.maxUnlisted
+  const { end, contrast } = bestEnd(from * STEPS.min, from * widestStep, FINE_STEP, (nextEnd) => anchored.plot.gearContrast(from, nextEnd))
+  return contrast > MIN_CONTRAST_SHARE * anchored.first.contrast ? [end, ...endsAfter(anchored, end, expected - 1)] : []
 }
 
 /** Without all the ratios, follows the lines from first gear up. Only their number can confirm that the last is top gear. */
 const followLines = (anchored: AnchoredPlot, gears: Ratios): TopGear | undefined => {
-  const ends: number[] = []
-  for (let line: GearLine | undefined = anchored.first; line && ends.length < GEAR_KEYS.length; line = lineAfter(anchored, line.end)) {
-    ends.push(line.end)
-  }
+  const ends = [anchored.first.end, ...endsAfter(anchored, anchored.first.end, gears.length - 1)]
   const end = ends[ends.length - 1]
   if (ends.length >= gears.length) {
-    return { end, isConfirmed: gears.length ? ends.length === gears.length : end < LAST_CLEAR_END }
+    return { end, isConfirmed: gears.length ? ends.length === gears.length : end < LAST_CLEAR_END, unlistedRatios: [] }
   }
   const [lastSeenRatio, topRatio] = [gears[ends.length - 1], gears[gears.length - 1]]
-  return lastSeenRatio && topRatio ? { end: end * lastSeenRatio / topRatio, isConfirmed: false } : undefined
+  return lastSeenRatio && topRatio ? { end: end * lastSeenRatio / topRatio, isConfirmed: false, unlistedRatios: [] } : undefined
 }
 
 /** Every gear's end times its ratio is the same number, so the ratios place all the lines at once, even those out of view. */
 const fitRatios = (anchored: AnchoredPlot, ratios: number[]): TopGear | undefined => {
   const { plot, first } = anchored
-  const topRatio = ratios[ratios.length - 1]
-  const contrastsAt = (topEnd: number) => ratios.flatMap((ratio, gear) =>
-    plot.gearContrast(gear ? topEnd * topRatio / ratios[gear - 1] : 0, topEnd * topRatio / ratio) ?? [])
-  const { end } = bestEndNear(first.end * ratios[0] / topRatio, RATIO_FIT_REACH, (topEnd) => mean(contrastsAt(topEnd)))
-  const isDrawn = contrastsAt(end).every((contrast) => contrast >= MIN_CONTRAST_SHARE * first.contrast)
-  return isDrawn ? { end, isConfirmed: !lineAfter(anchored, end) } : undefined
+  const lastRatio = ratios[ratios.length - 1]
+  const contrastsAt = (lastEnd: number) => ratios.flatMap((ratio, gear) =>
+    plot.gearContrast(gear ? lastEnd * lastRatio / ratios[gear - 1] : 0, lastEnd * lastRatio / ratio) ?? [])
+  const { end } = bestEndNear(first.end * ratios[0] / lastRatio, RATIO_FIT_REACH, (lastEnd) => mean(contrastsAt(lastEnd)))
+  if (contrastsAt(end).some((contrast) => contrast < MIN_CONTRAST_SHARE * first.contrast)) {
+    return undefined
+  }
+  const unlistedEnds = endsAfter(anchored, end, 0).slice(0, GEAR_KEYS.length - ratios.length)
+  return {
+    end: unlistedEnds.at(-1) ?? end,
+    isConfirmed: unlistedEnds.length === 0,
+    unlistedRatios: unlistedEnds.map((unlistedEnd) => lastRatio * end / unlistedEnd),
+  }
 }
 
 /** Where top gear meets the limiter. There is no answer if that gear is out of view and has no ratio. */

@@ -1,4 +1,4 @@
-import type { NumberField, Unit } from '@ctc/contract'
+import { type Fields, GEAR_KEYS, scaleOf, type Unit } from '@ctc/contract'
 import { anchorPlot, findTopGear, type Ratios } from '@/reader/graph/gearLines'
 import { findLimiters } from '@/reader/graph/limiter'
 import { guessPlots } from '@/reader/graph/plot'
@@ -18,16 +18,25 @@ export interface GearingTab {
 /** A measured line is never as sure as a printed number. */
 const CONFIRMED_CONFIDENCE = 0.9
 
-/** Top gear's speed at the limiter, from the Gearing tab's graph. It is the only place where a photo ties ratios to speed. */
-export const readTopGearSpeed = async (screen: Screen, { sliders, gears, speedUnit }: GearingTab): Promise<NumberField | undefined> => {
+/** Gears that only the graph shows are given as doubtful, so that the page does not pass for a smaller gearbox. */
+const unlistedGears = (listedCount: number, ratios: number[]): Fields => Object.fromEntries(ratios.map((ratio, index) => {
+  const key = GEAR_KEYS[listedCount + index]
+  return [key, { value: Number(ratio.toFixed(scaleOf(key).decimals)), confidence: DOUBTFUL_CONFIDENCE }]
+}))
+
+/** Reads top gear's speed at the limiter from the Gearing tab's graph, the only place where a photo ties ratios to speed. */
+export const readGearGraph = async (screen: Screen, { sliders, gears, speedUnit }: GearingTab): Promise<Fields> => {
   for (const limiter of findLimiters(screen, sliders)) {
     const anchored = anchorPlot(guessPlots(screen, limiter))
     const axis = anchored && await readSpeedAxis(screen, limiter, anchored.plot.axisY, speedUnit)
-    if (axis?.unit && anchored) {
-      const topGear = findTopGear(anchored, gears)
-      const confidence = topGear?.isConfirmed && axis.isConfirmed ? CONFIRMED_CONFIDENCE : DOUBTFUL_CONFIDENCE
-      return topGear && { value: Math.round(topGear.end * axis.endSpeed), unit: axis.unit, confidence }
+    const topGear = axis && findTopGear(anchored, gears)
+    if (axis?.unit && topGear) {
+      const confidence = topGear.isConfirmed && axis.isConfirmed ? CONFIRMED_CONFIDENCE : DOUBTFUL_CONFIDENCE
+      const topGearSpeed = { value: Math.round(topGear.end * axis.endSpeed), unit: axis.unit, confidence }
+      return { topGearSpeed, ...unlistedGears(gears.length, topGear.unlistedRatios) }
     }
   }
-  return undefined
+  return {}
 }
+
+export const readTopGearSpeed = async (screen: Screen, tab: GearingTab) => (await readGearGraph(screen, tab)).topGearSpeed
