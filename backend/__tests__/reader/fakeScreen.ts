@@ -22,6 +22,7 @@ export const fakeScreen = (lines: FakeLine[]): Screen => {
       const found = within(box)
       return fakeReading({ box, text: found.map(({ text }) => text).join(' '), probability: found[0]?.probability })
     }),
+    shows: () => true,
     findText: async (region) => within(region).map(({ box }) => box),
     patch: (_region, wantedWidth, wantedHeight) => {
       const [width, height] = [wantedWidth, wantedHeight].map((side) => Math.max(1, Math.round(side)))

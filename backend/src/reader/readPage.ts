@@ -1,17 +1,30 @@
 import type { PageType, Readout } from '@ctc/contract'
+import { enclose, grow, widthOf } from '@/reader/image/box'
 import { refusalOf } from '@/reader/refusal'
 import type { Screen } from '@/reader/screen'
 import { readStats } from '@/reader/stats'
 import { readTuning } from '@/reader/tuning'
 
+/** A closer look takes in this share of the text's width on every side. */
+const CLOSER_MARGIN = 0.04
+const CLOSER_ZOOM = 2
+
+const parse = async (screen: Screen, hint?: PageType): Promise<Readout | undefined> => {
+  const [first, second] = hint === 'stats' ? [readStats, readTuning] : [readTuning, readStats]
+  return await first(screen) ?? second(screen)
+}
+
+/** The screen with its text detected again, larger. That finds small or blurred words, and a screen that is far off in a cluttered room. */
+const lookCloser = async (screen: Screen): Promise<Screen> => {
+  const text = enclose(screen.boxes)
+  return { ...screen, boxes: await screen.findText(grow(text, CLOSER_MARGIN * widthOf(text)), CLOSER_ZOOM) }
+}
+
 /** Finds which of the ten pages a screen shows, and reads it. */
 export const readPage = async (screen: Screen, hint?: PageType): Promise<Readout> => {
-  const parsers = [readTuning, readStats]
-  for (const parse of hint === 'stats' ? parsers.toReversed() : parsers) {
-    const readout = await parse(screen)
-    if (readout) {
-      return readout
-    }
+  const readout = screen.boxes.length > 0 && (await parse(screen, hint) ?? await parse(await lookCloser(screen), hint))
+  if (!readout) {
+    throw await refusalOf(screen)
   }
-  throw await refusalOf(screen)
+  return readout
 }

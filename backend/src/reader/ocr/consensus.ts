@@ -1,8 +1,15 @@
 import { TRUSTED_CONFIDENCE } from '@ctc/contract'
+import type { Box } from '@/reader/image/box'
 import type { Decoded } from '@/reader/ocr/decode'
+import type { Reading } from '@/reader/ocr/reading'
+import type { Screen } from '@/reader/screen'
 
 /** The most that a field scores once any evidence is against it. */
 export const DOUBTFUL_CONFIDENCE = TRUSTED_CONFIDENCE - 0.2
+
+/** A box in two independent looks. */
+export const readTwice = async (screen: Screen, box: Box): Promise<Reading[]> =>
+  (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
 
 /**
  * Pools independent readings of one field, best value first. A value's probability is the geometric mean of what

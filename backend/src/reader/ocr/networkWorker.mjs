@@ -4,6 +4,8 @@ import { InferenceSession, Tensor } from 'onnxruntime-node'
 
 const session = await InferenceSession.create(workerData.file, {
   intraOpNumThreads: workerData.threads,
+  // Inputs vary in size, so memory plans would only pile up.
+  enableMemPattern: false,
   // Idle threads would spin, and starve the other workers.
   extra: { session: { intra_op: { allow_spinning: '0' } } },
 })

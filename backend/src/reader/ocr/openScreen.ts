@@ -9,7 +9,9 @@ import { recogniseLine } from '@/reader/ocr/recognise'
 import type { Screen } from '@/reader/screen'
 
 /** Enough for text that is 1.5% of the screen's height. */
-const DETECTION_PIXELS = 1120 * 640
+const DETECTION_PIXELS = 960 * 544
+/** The most that a closer look may take, which bounds the detector's memory. */
+const MAX_DETECTION_PIXELS = 1216 * 704
 const MAX_DETECTION_ZOOM = 1.5
 const WORD_ASPECT = 2
 /** A few words show that a photo is upright. Turning it over takes more, and a clear lead. */
@@ -19,7 +21,7 @@ const CLEAR_LEAD = 0.05
 /** Upright words score above this, and upside-down ones well below. */
 const LEGIBLE = 0.88
 
-const zoomFor = (region: Box) => Math.sqrt(DETECTION_PIXELS / (widthOf(region) * heightOf(region)))
+const zoomFor = (region: Box, pixels: number) => Math.sqrt(pixels / (widthOf(region) * heightOf(region)))
 
 /** A screen whose text is yet to be detected. */
 const viewOf = (models: Models, photo: Photo, { toPhoto }: Plane, signal?: AbortSignal): Screen => {
@@ -36,7 +38,7 @@ const viewOf = (models: Models, photo: Photo, { toPhoto }: Plane, signal?: Abort
     },
     findText: async (region, zoom) => {
       signal?.throwIfAborted()
-      return detectText(models.detector, patch, region, Math.min(zoom, zoomFor(region)))
+      return detectText(models.detector, patch, region, Math.min(zoom, zoomFor(region, MAX_DETECTION_PIXELS)))
     },
     read: async (boxes, look = 'plain') => {
       signal?.throwIfAborted()
@@ -70,7 +72,8 @@ const legibilityOf = async (screen: Screen, probes: number): Promise<number> => 
 export const openScreen = async (models: Models, photo: Photo, signal?: AbortSignal): Promise<Screen> => {
   const detect = async (plane: Plane): Promise<Screen> => {
     const view = viewOf(models, photo, plane, signal)
-    return { ...view, boxes: plane.content ? await view.findText(plane.content, MAX_DETECTION_ZOOM) : [] }
+    const { content } = plane
+    return content ? { ...view, boxes: await view.findText(content, Math.min(MAX_DETECTION_ZOOM, zoomFor(content, DETECTION_PIXELS))) } : view
   }
   let plane = straighten(photo)
   let screen = await detect(plane)

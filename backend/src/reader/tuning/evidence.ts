@@ -36,7 +36,7 @@ export const weighValue = (key: SliderKey, printed: Printed, readUnit?: Decoded<
     return { value, unit, fits: fits && fitsSign, probability, weight: probability * (fits ? 1 : AGAINST_KNOB) * (fitsSign ? 1 : 0.3) }
   })
   const { value, unit, fits, probability } = bestBy(options, ({ weight }) => weight) ?? options[0]
-  const isSound = fits && !printed.isCut && position !== undefined
+  const isSound = fits && !printed.isSuspect && position !== undefined
   const confidence = Math.min(probability, unit.probability, isSound ? 1 : DOUBTFUL_CONFIDENCE)
   return { value, confidence, unit: unit.value, position }
 }

@@ -37,7 +37,7 @@ const readSliders = async (screen: Screen, sliders: SliderRow[]): Promise<Pick<R
 }
 
 const regionOf = (sliders: SliderRow[]): Box => enclose(sliders.flatMap(({ row, strip, marks, track }) =>
-  [row.heading?.box ?? row.label, row.label, ...[track, ...marks.slice(0, 1)].map(({ start, end }) => strip.toBox(start, end))]))
+  [row.heading?.box ?? row.label, row.label, ...(track ? [track, ...marks.slice(0, 1)] : []).map(({ start, end }) => strip.toBox(start, end))]))
 
 const trusted = (field?: NumberField) => field && field.confidence >= TRUSTED_CONFIDENCE ? field : undefined
 
@@ -53,10 +53,10 @@ const readSpeeds = async (screen: Screen, sliders: SliderRow[], region: Box, rat
 /** Reads a tab of the Tune menu, or gives nothing if the screen is not one. */
 export const readTuning = async (screen: Screen): Promise<Readout | undefined> => {
   const match = await findPage(screen)
-  const sliders = match ? measureRows(screen, match.rows) : []
-  if (!match || !sliders.length) {
+  if (!match) {
     return undefined
   }
+  const sliders = measureRows(screen, match.rows)
   const region = regionOf(sliders)
   const reading = readSliders(screen, sliders)
   const [read, header, speeds] = await Promise.all([
@@ -65,5 +65,7 @@ export const readTuning = async (screen: Screen): Promise<Readout | undefined> =
     match.page === 'gearing' ? readSpeeds(screen, sliders, region, reading.then(({ fields }) => fields)) : {},
     refuseMotorsport(screen, region),
   ])
-  return { pageType: match.page, ...read, fields: { ...header.fields, ...read.fields, ...speeds }, candidates: header.candidates }
+  const fields = { ...header.fields, ...read.fields, ...speeds }
+  const isEmpty = !read.locked.length && !Object.keys(read.fields).length
+  return isEmpty ? undefined : { pageType: match.page, ...read, fields, candidates: header.candidates }
 }

@@ -1,6 +1,6 @@
 import { bestBy, mean, span } from '@/reader/numbers'
 import { bridge, lengthOf, peakOf, type Run, runsWhere, within } from '@/reader/tuning/profile'
-import { inkBetween, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
+import { inkBetween, type InkLine, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
 
 /** Half the height of a digit. */
 const TEXT_REACH = px(0.25)
@@ -9,6 +9,7 @@ const WORD_GAP = px(0.5)
 const MIN_MARK_WIDTH = px(0.12)
 /** A mark's strongest ink is at least this share of the label's. */
 const MIN_MARK_INK = 0.2
+const CLEAR_INK = 0.55
 /** A mark reaches as far as this share of its strongest ink. */
 const EDGE_INK = 0.3
 /** At least a quarter of a line is blank, and ink must stand this far above it. */
@@ -45,6 +46,9 @@ const inkedRows = (strip: Strip, columns: Run): number => {
 
 /** Whether a mark is a character or an icon, and not the edge of a bar or the end of a track. */
 export const isTall = (strip: Strip, mark: Run): boolean => lengthOf(mark) >= MIN_CHARACTER.width && inkedRows(strip, mark) >= MIN_CHARACTER.height
+
+/** Whether a mark is about as strong as its line's label, which a moiré fringe is not. */
+export const isClear = ({ strip, labelInk }: InkLine, mark: Run): boolean => Math.max(...rowsOfInk(strip, mark).map(peakOf)) >= CLEAR_INK * labelInk
 
 /** Whether a mark has about the width of an icon. */
 export const isCompact = (mark: Run): boolean => lengthOf(mark) >= ICON_WIDTH.min && lengthOf(mark) <= ICON_WIDTH.max

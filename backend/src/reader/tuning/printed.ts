@@ -7,6 +7,8 @@ import { likeness } from '@/reader/ocr/words'
 /** What is left of a text's probability when it has to be mended: a lost point, other decimals, a stray mark. */
 const MENDED = 0.4
 const MIN_UNIT_LIKENESS = 0.5
+/** The words over a track's ends, which may stand so close to the unit that they are read with it. */
+const END_WORDS = /speed|cornering|soft|stiff|low|high/i
 
 /** What a field may hold. */
 export interface Format extends Scale {
@@ -59,7 +61,7 @@ export const decodeValue = (reading: Reading, formats: Format[]): Decoded<number
 
 /** The unit that some text names: surely if it is spelt right, and less so the more it is like another of the units. */
 const unitIn = (text: string, units: Unit[]): Decoded<Unit> | undefined => {
-  const name = text.replace(/^.*[([]|^[\d.,O]*[\dO](?=\D{2}|1[BbNn])/, '')
+  const name = text.replace(END_WORDS, '').replace(/^.*[([]|^[\d.,O]*[\dO](?=\D{2}|1[BbNn])/, '')
   const [best, next] = units.map((value) => ({ value, likeness: likeness(name, value) })).sort((a, b) => b.likeness - a.likeness)
   if (best.likeness < MIN_UNIT_LIKENESS || !/[a-z]/i.test(name)) {
     return undefined

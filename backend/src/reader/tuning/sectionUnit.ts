@@ -1,6 +1,7 @@
 import type { Unit } from '@ctc/contract'
 import { type Box, centreX } from '@/reader/image/box'
-import { pool } from '@/reader/ocr/consensus'
+import { bestBy } from '@/reader/numbers'
+import { readTwice } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
@@ -15,10 +16,15 @@ import { fitLabels } from '@/reader/tuning/textLine'
 const MAX_UNIT_LENGTH = px(4.5)
 /** A heading holds two end words and the unit. */
 const MAX_HEADING_MARKS = 4
-const MIN_PROBABILITY = 0.1
+const MIN_PROBABILITY = 0.25
 
-const unitOf = (readings: Reading[], units: Unit[]): Decoded<Unit> | undefined =>
-  pool(readings.map((reading) => decodeUnit(reading, units))).find(({ probability }) => probability >= MIN_PROBABILITY)
+/** A slider's units look nothing alike, so one clear reading is enough, as long as none says otherwise. */
+const unitOf = (readings: Reading[], units: Unit[]): Decoded<Unit> | undefined => {
+  const seen = readings.flatMap((reading) => decodeUnit(reading, units))
+  const best = bestBy(seen, ({ probability }) => probability)
+  const rival = Math.max(0, ...seen.filter(({ value }) => value !== best?.value).map(({ probability }) => probability))
+  return best && best.probability >= MIN_PROBABILITY ? { ...best, probability: best.probability * (1 - rival) } : undefined
+}
 
 /** The short words on a heading's bar, starting with the one above the values. */
 const wordsBeside = (screen: Screen, heading: Box, value: Box, grid: Grid): Box[] => {
@@ -39,7 +45,7 @@ export const readUnit = async (screen: Screen, { row: { key, heading }, grid }: 
     return attached
   }
   for (const box of wordsBeside(screen, heading.box, value[0].box, grid)) {
-    const readings = (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
+    const readings = await readTwice(screen, box)
     const unit = unitOf(readings, units)
     if (unit) {
       return unit

@@ -1,7 +1,7 @@
 import { type Box, heightOf } from '@/reader/image/box'
 import type { Screen } from '@/reader/screen'
 import { findKnob } from '@/reader/tuning/knob'
-import { findMarks, isTall, textInkOf } from '@/reader/tuning/marks'
+import { findMarks, isClear, isTall, textInkOf } from '@/reader/tuning/marks'
 import type { Row } from '@/reader/tuning/matchPage'
 import { lengthOf, peakOf, type Run, within } from '@/reader/tuning/profile'
 import { type Grid, type InkLine, MIDDLE, px, sampleStrip, type Strip } from '@/reader/tuning/strip'
@@ -15,11 +15,11 @@ const MAX_VALUE_DISTANCE = px(9)
 const MAX_VALUE_LENGTH = px(7.5)
 
 /** What the pixels of a row show. */
-export interface SliderRow<T = Row> {
+export interface SliderRow<T = Row> extends InkLine {
   row: T
   grid: Grid
-  strip: Strip
-  track: Run
+  /** The columns of the page's tracks, unless none could be made out. */
+  track?: Run
   /** Whether this row's own track shows, or only the other rows'. */
   hasTrack: boolean
   /** The knob's place on its track, from 0 to 1. */
@@ -37,29 +37,30 @@ export const sampleLine = (screen: Screen, label: Box, grid: Grid): InkLine => {
   return { strip, labelInk, labelEnd: (words.at(-1)?.end ?? zone.end) + px(0.3) }
 }
 
-const marksBeside = ({ strip, labelEnd, labelInk }: InkLine, track: Run, knob?: Run): Run[] => {
+const marksBeside = (line: InkLine, track: Run, knob?: Run): Run[] => {
+  const { strip, labelEnd, labelInk } = line
   const start = Math.min(track.start, knob?.start ?? Infinity) - TRACK_MARGIN
   const end = Math.max(track.end, knob?.end ?? 0) + TRACK_MARGIN
   const before = findMarks(strip, { start: labelEnd, end: start }, labelInk)
   const after = findMarks(strip, { start: end, end: end + MAX_VALUE_DISTANCE + MAX_VALUE_LENGTH }, labelInk)
-  // What follows the first mark on the right is most likely the Description.
-  const [first] = after.filter((mark) => mark.start < end + MAX_VALUE_DISTANCE && isTall(strip, mark))
-  return [...before.reverse(), first].filter((mark) => mark && isTall(strip, mark) && lengthOf(mark) <= MAX_VALUE_LENGTH)
+  const near = after.filter((mark) => mark.start < end + MAX_VALUE_DISTANCE && isTall(strip, mark))
+  // What follows the first clear mark on the right is most likely the Description.
+  const clear = near.findIndex((mark) => isClear(line, mark))
+  return [...before.filter((mark) => isTall(strip, mark)).reverse(), ...clear < 0 ? near : near.slice(0, clear + 1)]
+    .filter((mark) => lengthOf(mark) <= MAX_VALUE_LENGTH)
 }
 
 const positionOf = (knob: Run, track: Run) => Math.max(0, Math.min(1, ((knob.start + knob.end) / 2 - track.start) / lengthOf(track)))
 
-/** Finds each labelled row's knob and the marks beside its track. Rows without any track among them give nothing. */
+/** Finds each labelled row's knob and the marks beside its track. */
 export const measureRows = <T extends { label: Box }>(screen: Screen, rows: T[]): SliderRow<T>[] => {
   const labels = fitLabels(screen, rows.map(({ label }) => label))
   const grid = gridOf(labels)
   const lines = labels.map((label) => sampleLine(screen, label, grid)).map((line) => ({ line, track: findTrackLine(line) }))
   const track = agreeOnTrack(lines)
-  if (!track || lengthOf(track) <= 0) {
-    return []
-  }
   return lines.map(({ line, track: own }, index) => {
-    const knob = findKnob(line, own?.row ?? MIDDLE, track)
-    return { row: rows[index], grid, strip: line.strip, track, hasTrack: !!own, position: knob && positionOf(knob, track), marks: marksBeside(line, track, knob) }
+    const knob = track && findKnob(line, own?.row ?? MIDDLE, track)
+    const marks = track ? marksBeside(line, track, knob) : []
+    return { ...line, row: rows[index], grid, track, hasTrack: !!own, position: track && knob && positionOf(knob, track), marks }
   })
 }

@@ -1,6 +1,6 @@
 import { type NumberField, type Range, type Unit, unitsOf } from '@ctc/contract'
 import { aspectOf, type Box, holds, onSameLine } from '@/reader/image/box'
-import { DOUBTFUL_CONFIDENCE, pool } from '@/reader/ocr/consensus'
+import { DOUBTFUL_CONFIDENCE, pool, readTwice } from '@/reader/ocr/consensus'
 import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
 import { ALIKE } from '@/reader/tuning/layouts'
@@ -33,7 +33,7 @@ const pairsBeside = (boxes: Box[], sliders: Box): Pair[] => {
 }
 
 const readSpeed = async (screen: Screen, box: Box): Promise<NumberField | undefined> => {
-  const readings = (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
+  const readings = await readTwice(screen, box)
   const speed = pool(readings.map((reading) => decodeValue(reading, [FORMAT]))).at(0)
   const unit = pool<Unit>(readings.map((reading) => decodeUnit(reading, UNITS))).at(0)
   if (!speed || !unit) {

@@ -62,5 +62,6 @@ const agreeOn = (ends: End[], outwards: Outwards): number => {
 /** The columns that a page's tracks share, if any row has a track. */
 export const agreeOnTrack = (rows: { line: InkLine, track?: TrackLine }[]): Run | undefined => {
   const endsTo = (outwards: Outwards) => rows.flatMap(({ line, track }) => track ? [endOf(line, track, outwards)] : [])
-  return rows.some(({ track }) => track) ? { start: agreeOn(endsTo(-1), -1), end: agreeOn(endsTo(1), 1) } : undefined
+  const shared = rows.some(({ track }) => track) && { start: agreeOn(endsTo(-1), -1), end: agreeOn(endsTo(1), 1) }
+  return shared && shared.end > shared.start ? shared : undefined
 }

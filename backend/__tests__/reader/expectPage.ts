@@ -1,0 +1,19 @@
+import { isSliderKey, type Readout, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import type { Label } from '../../../__scripts/pages/label'
+
+/** A slow, loaded machine may need this long for a handful of photos. */
+export const READING_TIMEOUT_MS = 120_000
+
+/** Checks that a readout holds exactly a tuning page's sliders, units, knobs and padlocks, and trusts them. */
+export const expectPage = (readout: Readout, label: Label) => {
+  const keys = Object.keys(label.fields).filter(isSliderKey)
+  expect(readout.pageType).toBe(label.pageType)
+  expect(readout.locked).toEqual(label.locked)
+  expect(Object.keys(readout.fields).filter(isSliderKey)).toEqual(keys)
+  for (const key of keys) {
+    const { value, unit, position, confidence } = readout.fields[key]!
+    expect({ key, value, unit }).toEqual({ key, value: label.fields[key], unit: label.units[key] })
+    expect(Math.abs(position! - label.positions[key]!)).toBeLessThanOrEqual(0.02)
+    expect(confidence).toBeGreaterThanOrEqual(TRUSTED_CONFIDENCE)
+  }
+}

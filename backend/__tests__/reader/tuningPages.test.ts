@@ -1,0 +1,85 @@
+import fs from 'node:fs'
+import { type BySlider, TRUSTED_CONFIDENCE, TUNING_PAGES, type TuningPage } from '@ctc/contract'
+import sharp from 'sharp'
+import { createReader, type Reader } from '@/reader'
+import type { Setting } from '../../../__scripts/pages/build'
+import { drawPage } from '../../../__scripts/pages/drawPage'
+import { labelOf } from '../../../__scripts/pages/label'
+import type { Look } from '../../../__scripts/pages/look'
+import { randomPage } from '../../../__scripts/pages/randomFolder'
+import { SAMPLE_BUILD, SAMPLE_LABELS, SAMPLE_LOOK } from '../../../__scripts/pages/sample'
+import { samplePath } from '../samples'
+import { expectPage, READING_TIMEOUT_MS } from './expectPage'
+
+jest.setTimeout(READING_TIMEOUT_MS)
+
+let reader: Reader
+beforeAll(async () => {
+  reader = await createReader({ threads: 2 })
+})
+afterAll(() => reader.close())
+
+/** The sample car's page, with some settings and some of its look changed. */
+const variant = async (page: TuningPage, changes: BySlider<Partial<Setting> | null>, lookChanges: Partial<Look> = {}) => {
+  const settings = Object.entries(SAMPLE_BUILD.settings).flatMap(([key, setting]) => changes[key] === null ? [] : [[key, { ...setting, ...changes[key] }]])
+  const build = { ...SAMPLE_BUILD, settings: Object.fromEntries(settings) }
+  const look = { ...SAMPLE_LOOK, ...lookChanges }
+  return { image: await drawPage(build, look, page), label: labelOf(build, look, page, '') }
+}
+
+test.each(TUNING_PAGES)('reads the %s tab in a random look', async (page) => {
+  const { build, look } = randomPage(3, 1, page)
+  expectPage(await reader.read(await drawPage(build, look, page)), labelOf(build, look, page, ''))
+})
+
+describe('reads', () => {
+  const cases: [string, ...Parameters<typeof variant>][] = [
+    ['signs next to zero, with decimal commas', 'alignment', { toeFront: { value: 0.1 }, toeRear: { value: -0.1 } }, { decimalMark: ',' }],
+    ['knobs that all hide the same end', 'aero', { aeroFront: { value: 155 }, aeroRear: { value: 245 } }, { knob: 'disc' }],
+    ['values on the left, with their units', 'springs', { rideHeightFront: { value: 4.3 } }, { valueSide: 'left', unitPlace: 'value' }],
+    ['thousands set off by a point', 'springs', { springFront: { value: 1252.1 } }, { decimalMark: ',', thousandsMark: '.' }],
+    ['one padlock, on the left', 'antiroll', { antirollRear: { locked: true } }, { padlockSide: 'left' }],
+    ['a page of padlocks', 'brakes', { brakeBalance: { locked: true }, brakePressure: { locked: true } }],
+    ['a scrolled list of gears', 'gearing', { finalDrive: null, gear1: null, gear2: null }],
+    ['British spelling in capitals', 'tires', {}, { tireWord: 'Tyre', capitals: true }],
+  ]
+
+  test.each(cases)('%s', async (_name, ...change) => {
+    const { image, label } = await variant(...change)
+    expectPage(await reader.read(image), label)
+  })
+})
+
+test('gives the top speed, the header, and only the ranges that every car shares', async () => {
+  const [gearing, springs] = await Promise.all([reader.read(fs.readFileSync(samplePath('gearing'))), reader.read(fs.readFileSync(samplePath('springs')))])
+  expect(gearing.fields.topSpeed).toMatchObject({ value: 176.4, unit: 'mph' })
+  expect(gearing.candidates[0].label).toBe('2002 Nissan Silvia Spec-R')
+  expect(gearing.ranges).toEqual(SAMPLE_LABELS.gearing.trueRanges)
+  expect(springs.ranges).toEqual({})
+})
+
+test('doubts a value that its knob contradicts', async () => {
+  const { image } = await variant('antiroll', { antirollFront: { range: { min: 1, max: 30 } } })
+  const { fields } = await reader.read(image)
+  expect(fields.antirollFront?.value).toBe(24.6)
+  expect(fields.antirollFront?.confidence).toBeLessThan(TRUSTED_CONFIDENCE)
+  expect(fields.antirollRear?.confidence).toBeGreaterThanOrEqual(TRUSTED_CONFIDENCE)
+})
+
+describe('a close-up', () => {
+  const { margin, performanceWidth, descriptionWidth } = SAMPLE_LOOK
+  const sliders = { left: margin + performanceWidth, top: 205, width: 1920 - 2 * margin - performanceWidth - descriptionWidth, height: 260 }
+  const closeUp = (width: number) => sharp(samplePath('aero')).extract({ ...sliders, width }).resize(3000).jpeg().toBuffer()
+
+  test('of only the sliders reads, and names no car', async () => {
+    const readout = await reader.read(await closeUp(sliders.width))
+    expectPage(readout, SAMPLE_LABELS.aero)
+    expect(readout.candidates).toEqual([])
+  })
+
+  test.each([38, 44, 90])('that cuts %i px off the values trusts none of them, and invents no padlock', async (cutPx) => {
+    const { fields, locked } = await reader.read(await closeUp(sliders.width - cutPx))
+    expect(Math.max(fields.aeroFront?.confidence ?? 0, fields.aeroRear?.confidence ?? 0)).toBeLessThan(TRUSTED_CONFIDENCE)
+    expect(locked).toEqual([])
+  })
+})
