@@ -12,3 +12,6 @@ export const bestBy = <T>(items: readonly T[], scoreOf: (item: T) => number): T 
 
 /** The whole numbers from `first` to `last`, both included. */
 export const span = (first: number, last: number): number[] => Array.from({ length: last - first + 1 }, (_, index) => first + index)
+
+/** The nearest number within bounds. In a loop over pixels, comparing is several times as fast as `Math.min` and `Math.max`. */
+export const clamp = (number: number, min: number, max: number): number => number > min ? (number < max ? number : max) : min

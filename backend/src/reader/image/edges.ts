@@ -1,6 +1,8 @@
 import { greyOf, type Raster } from '@/reader/image/raster'
 
 const CELL_PX = 16
+/** Every other pixel, as on a chessboard. */
+const SAMPLES = CELL_PX ** 2 / 2
 /** Mean squared gradient below which a cell is blank wall or noise. */
 const MIN_ENERGY = 15
 
@@ -24,7 +26,7 @@ const measureCell = (grey: Float32Array, width: number, left: number, top: numbe
   let xy = 0
   let squares = 0
   for (let y = top; y < top + CELL_PX; y++) {
-    for (let at = y * width + left, end = at + CELL_PX; at < end; at++) {
+    for (let at = y * width + left + y % 2, end = at + CELL_PX; at < end; at += 2) {
       const falling = grey[at + width + 1] - grey[at - width - 1]
       const rising = grey[at - width + 1] - grey[at + width - 1]
       const dx = (3 * (falling + rising) + 10 * (grey[at + 1] - grey[at - 1])) / 32
@@ -32,7 +34,7 @@ const measureCell = (grey: Float32Array, width: number, left: number, top: numbe
       xx += dx * dx
       yy += dy * dy
       xy += dx * dy
-      squares += (dx * dx + dy * dy) ** 2
+      squares += (dx * dx + dy * dy) * (dx * dx + dy * dy)
     }
   }
   return {
@@ -40,8 +42,8 @@ const measureCell = (grey: Float32Array, width: number, left: number, top: numbe
     y: top + CELL_PX / 2,
     angle: Math.atan2(2 * xy, xx - yy) / 2 + Math.PI / 2,
     straightness: Math.hypot(xx - yy, 2 * xy) / (xx + yy),
-    energy: (xx + yy) / CELL_PX ** 2,
-    spread: (xx + yy) ** 2 / squares / CELL_PX ** 2,
+    energy: (xx + yy) / SAMPLES,
+    spread: (xx + yy) ** 2 / squares / SAMPLES,
   }
 }
 

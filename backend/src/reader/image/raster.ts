@@ -1,5 +1,6 @@
 import { type Box, heightOf, widthOf } from '@/reader/image/box'
-import type { Projection } from '@/reader/image/projection'
+import { chain, type Projection, scale, shift } from '@/reader/image/projection'
+import { clamp } from '@/reader/numbers'
 
 export const CHANNELS = 3
 
@@ -14,37 +15,46 @@ export interface Raster {
 export const greyOf = ({ width, height, data }: Raster): Float32Array => {
   const grey = new Float32Array(width * height)
   for (let i = 0, at = 0; i < grey.length; i++, at += CHANNELS) {
-    grey[i] = (data[at] + data[at + 1] + data[at + 2]) / CHANNELS
+    grey[i] = (data[at] + data[at + 1] + data[at + 2]) * (1 / CHANNELS)
   }
   return grey
 }
 
+/** Positions between pixels are whole numbers of 256ths, which keeps the blending in fast integer arithmetic. */
+const SUBPIXEL_BITS = 8
+const SUBPIXELS = 1 << SUBPIXEL_BITS
+const HALF_LEVEL = SUBPIXELS * SUBPIXELS / 2
+
+const blend = (pixels: Uint8Array, at: number, stride: number, partX: number, partY: number): number => {
+  const upper = pixels[at] * (SUBPIXELS - partX) + pixels[at + CHANNELS] * partX
+  const lower = pixels[at + stride] * (SUBPIXELS - partX) + pixels[at + stride + CHANNELS] * partX
+  return (upper * (SUBPIXELS - partY) + lower * partY + HALF_LEVEL) >> (2 * SUBPIXEL_BITS)
+}
+
+const warpRow = ({ width, height, data }: Raster, [a, b, c, d, e, f, g, h, i]: Projection, row: number, out: Uint8Array) => {
+  const stride = width * CHANNELS
+  const lastX = (width - 1) * SUBPIXELS - 1
+  const lastY = (height - 1) * SUBPIXELS - 1
+  for (let column = 0, to = 0; to < out.length; column++, to += CHANNELS) {
+    const depth = 1 / (g * column + h * row + i)
+    const x = clamp((a * column + b * row + c) * depth | 0, 0, lastX)
+    const y = clamp((d * column + e * row + f) * depth | 0, 0, lastY)
+    const from = (y >> SUBPIXEL_BITS) * stride + (x >> SUBPIXEL_BITS) * CHANNELS
+    const partX = x & (SUBPIXELS - 1)
+    const partY = y & (SUBPIXELS - 1)
+    out[to] = blend(data, from, stride, partX, partY)
+    out[to + 1] = blend(data, from + 1, stride, partX, partY)
+    out[to + 2] = blend(data, from + 2, stride, partX, partY)
+  }
+}
+
 /** Samples `region` of a plane that `projection` maps into the source. Beyond the source, its edge repeats. */
 export const warp = (source: Raster, projection: Projection, region: Box, width: number, height: number): Raster => {
-  const [a, b, c, d, e, f, g, h, i] = projection
-  const pixels = source.data
-  const stride = source.width * CHANNELS
-  const lastX = source.width - 1.001
-  const lastY = source.height - 1.001
-  const stepX = widthOf(region) / width
-  const stepY = heightOf(region) / height
+  const fromPatch = chain(shift(region.left, region.top), scale(widthOf(region) / width, heightOf(region) / height), shift(0.5, 0.5))
+  const toSubpixels = chain(scale(SUBPIXELS), shift(-0.5, -0.5), projection, fromPatch)
   const data = new Uint8Array(width * height * CHANNELS)
-  for (let row = 0, out = 0; row < height; row++) {
-    const v = region.top + (row + 0.5) * stepY
-    for (let column = 0; column < width; column++) {
-      const u = region.left + (column + 0.5) * stepX
-      const depth = 1 / (g * u + h * v + i)
-      const x = Math.max(0, Math.min(lastX, (a * u + b * v + c) * depth - 0.5))
-      const y = Math.max(0, Math.min(lastY, (d * u + e * v + f) * depth - 0.5))
-      const shareX = x - (x | 0)
-      const shareY = y - (y | 0)
-      const corner = (y | 0) * stride + (x | 0) * CHANNELS
-      for (let at = corner; at < corner + CHANNELS; at++) {
-        const upper = pixels[at] + (pixels[at + CHANNELS] - pixels[at]) * shareX
-        const lower = pixels[at + stride] + (pixels[at + stride + CHANNELS] - pixels[at + stride]) * shareX
-        data[out++] = upper + (lower - upper) * shareY + 0.5
-      }
-    }
+  for (let row = 0; row < height; row++) {
+    warpRow(source, toSubpixels, row, data.subarray(row * width * CHANNELS, (row + 1) * width * CHANNELS))
   }
   return { width, height, data }
 }

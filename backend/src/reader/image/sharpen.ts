@@ -1,22 +1,16 @@
-/** The mean of each pixel and its `radius` neighbours on each side, `stride` apart. */
-const blurAlong = (plane: Float32Array, stride: number, radius: number): Float32Array => {
-  const blurred = plane.slice()
-  const reach = radius * stride
-  for (let at = reach; at < plane.length - reach; at++) {
-    let sum = 0
-    for (let other = at - reach; other <= at + reach; other += stride) {
-      sum += plane[other]
-    }
-    blurred[at] = sum / (2 * radius + 1)
-  }
-  return blurred
-}
+/** The sum of each pixel and its two neighbours on each side, `stride` apart. */
+const sumOfFive = (plane: Float32Array, stride: number, at: number): number =>
+  plane[at - 2 * stride] + plane[at - stride] + plane[at] + plane[at + stride] + plane[at + 2 * stride]
 
-/** An unsharp mask: adds `amount` times each pixel's difference from the square around it. */
-export const sharpen = (grey: Float32Array, width: number, radius: number, amount: number): Float32Array => {
-  const result = blurAlong(blurAlong(grey, 1, radius), width, radius)
-  for (let at = 0; at < grey.length; at++) {
-    result[at] = grey[at] + amount * (grey[at] - result[at])
+/** An unsharp mask: what to add to each pixel is `amount` times its difference from the 5×5 square around it. */
+export const detailOf = (grey: Float32Array, width: number, amount: number): Float32Array => {
+  const across = new Float32Array(grey.length)
+  const detail = new Float32Array(grey.length)
+  for (let at = 2; at < grey.length - 2; at++) {
+    across[at] = sumOfFive(grey, 1, at)
   }
-  return result
+  for (let at = 3 * width; at < grey.length - 3 * width; at++) {
+    detail[at] = amount * (grey[at] - sumOfFive(across, width, at) / 25)
+  }
+  return detail
 }

@@ -2,7 +2,8 @@ import { findBlobs } from '@/reader/image/blobs'
 import { type Box, grow, heightOf, widthOf } from '@/reader/image/box'
 import { chain, projectBox, scale, shift } from '@/reader/image/projection'
 import { CHANNELS, greyOf, type Raster } from '@/reader/image/raster'
-import { sharpen } from '@/reader/image/sharpen'
+import { detailOf } from '@/reader/image/sharpen'
+import { clamp } from '@/reader/numbers'
 import type { Network } from '@/reader/ocr/network'
 import type { Screen } from '@/reader/screen'
 
@@ -16,20 +17,24 @@ const UNSHRINK = 1.5
 /** Moiré is mostly colour, and hides text from the network. */
 const SATURATION = 0.25
 /** The network overlooks blurred text that the recogniser can still read. */
-const SHARPEN_RADIUS_PX = 2
-const SHARPEN_AMOUNT = 1.2
+const SHARPENING = 1.2
 
 const toSide = (px: number) => Math.max(1, Math.round(px / SIDE_MULTIPLE_PX)) * SIDE_MULTIPLE_PX
+
+const toSigned = (level: number) => clamp(level * (2 / 255) - 1, -1, 1)
 
 /** Blue, green and red planes from −1 to 1. */
 const toPlanes = (image: Raster) => {
   const grey = greyOf(image)
-  const crisp = sharpen(grey, image.width, SHARPEN_RADIUS_PX, SHARPEN_AMOUNT)
-  const planes = new Float32Array(grey.length * CHANNELS)
-  for (let plane = 0, out = 0; plane < CHANNELS; plane++) {
-    for (let i = 0, at = CHANNELS - 1 - plane; i < grey.length; i++, at += CHANNELS) {
-      planes[out++] = Math.max(0, Math.min(255, crisp[i] + SATURATION * (image.data[at] - grey[i]))) / 127.5 - 1
-    }
+  const detail = detailOf(grey, image.width, SHARPENING)
+  const { data } = image
+  const size = grey.length
+  const planes = new Float32Array(size * CHANNELS)
+  for (let i = 0, at = 0; i < size; i++, at += CHANNELS) {
+    const base = (1 - SATURATION) * grey[i] + detail[i]
+    planes[i] = toSigned(base + SATURATION * data[at + 2])
+    planes[size + i] = toSigned(base + SATURATION * data[at + 1])
+    planes[2 * size + i] = toSigned(base + SATURATION * data[at])
   }
   return planes
 }

@@ -4,8 +4,8 @@ import { NETWORK_WORKER_FILE } from '@/paths'
 
 /** A neural network that runs off the main thread. */
 export interface Network {
-  /** Takes one image as three planes of the same size, and gives their memory away. */
-  run(planes: Float32Array<ArrayBuffer>, width: number, height: number): Promise<Float32Array>
+  /** Takes one image as three planes of the same size. */
+  run(planes: Float32Array, width: number, height: number): Promise<Float32Array>
   close(): Promise<void>
 }
 
@@ -27,7 +27,8 @@ export const loadNetwork = async (file: string, copies: number, threads: number)
   return {
     run: async (planes, width, height) => {
       const worker = await take()
-      worker.postMessage({ planes, width, height }, [planes.buffer])
+      // Copied, not transferred: one detached buffer makes V8 check every typed array in this thread from then on.
+      worker.postMessage({ planes, width, height })
       const [reply] = await once(worker, 'message') as [Reply]
       giveBack(worker)
       if ('error' in reply) {

@@ -1,5 +1,6 @@
 import { aspectOf, type Box, grow, heightOf } from '@/reader/image/box'
 import { CHANNELS, greyOf } from '@/reader/image/raster'
+import { clamp } from '@/reader/numbers'
 import type { Models } from '@/reader/ocr/models'
 import { type Reading, type Step, toReading } from '@/reader/ocr/reading'
 import type { Look, Screen } from '@/reader/screen'
@@ -53,7 +54,7 @@ export const recogniseLine = async ({ recogniser, alphabet }: Models, patch: Scr
   const { marginX, marginY, stretch, polarity } = LOOKS[look]
   const span = grow(box, marginX * heightOf(box), marginY * heightOf(box))
   const wantedPx = Math.round(aspectOf(span) * stretch * LINE_HEIGHT_PX / STEP_PX) * STEP_PX
-  const width = Math.min(MAX_WIDTH_PX, Math.max(MIN_WIDTH_PX, wantedPx || 0))
+  const width = clamp(wantedPx, MIN_WIDTH_PX, MAX_WIDTH_PX)
   const chances = await recogniser.run(toPlanes(greyOf(patch(span, width, LINE_HEIGHT_PX)), polarity), width, LINE_HEIGHT_PX)
   const steps = Array.from({ length: chances.length / alphabet.length }, (_, index) =>
     toStep(chances.subarray(index * alphabet.length, (index + 1) * alphabet.length), alphabet))

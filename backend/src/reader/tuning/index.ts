@@ -1,5 +1,4 @@
-import { type Fields, GEAR_KEYS, type NumberField, type Readout, scaleOf, SLIDERS, TRUSTED_CONFIDENCE } from '@ctc/contract'
-import { readTopGearSpeed } from '@/reader/graph'
+import { type Fields, type NumberField, type Readout, scaleOf, SLIDERS } from '@ctc/contract'
 import { readHeader } from '@/reader/header'
 import { type Box, enclose } from '@/reader/image/box'
 import { refuseMotorsport } from '@/reader/refusal'
@@ -9,7 +8,7 @@ import { findPage } from '@/reader/tuning/findPage'
 import { isLocked, readPrinted } from '@/reader/tuning/rowValue'
 import { readUnit } from '@/reader/tuning/sectionUnit'
 import { measureRows, type SliderRow } from '@/reader/tuning/sliderRows'
-import { readTopSpeed } from '@/reader/tuning/topSpeed'
+import { readSpeeds } from '@/reader/tuning/speeds'
 
 const readRow = async (screen: Screen, slider: SliderRow): Promise<NumberField | 'locked' | undefined> => {
   const { key } = slider.row
@@ -39,17 +38,6 @@ const readSliders = async (screen: Screen, sliders: SliderRow[]): Promise<Pick<R
 const regionOf = (sliders: SliderRow[]): Box => enclose(sliders.flatMap(({ row, strip, marks, track }) =>
   [row.heading?.box ?? row.label, row.label, ...(track ? [track, ...marks.slice(0, 1)] : []).map(({ start, end }) => strip.toBox(start, end))]))
 
-const trusted = (field?: NumberField) => field && field.confidence >= TRUSTED_CONFIDENCE ? field : undefined
-
-/** The Gearing tab's two speeds. The graph needs to know the gears, unless the list has scrolled. */
-const readSpeeds = async (screen: Screen, sliders: SliderRow[], region: Box, ratios: Promise<Fields>): Promise<Fields> => {
-  const [topSpeed, fields] = await Promise.all([readTopSpeed(screen, region), ratios])
-  const keys = sliders.map(({ row }) => row.key).filter((key) => GEAR_KEYS.includes(key))
-  const gears = keys.every((key, index) => key === GEAR_KEYS[index]) ? keys.map((key) => trusted(fields[key])?.value) : []
-  const topGearSpeed = await readTopGearSpeed(screen, { sliders: region, gears, speedUnit: trusted(topSpeed)?.unit })
-  return { ...topSpeed && { topSpeed }, ...topGearSpeed && { topGearSpeed } }
-}
-
 /** Reads a tab of the Tune menu, or gives nothing if the screen is not one. */
 export const readTuning = async (screen: Screen): Promise<Readout | undefined> => {
   const match = await findPage(screen)
@@ -62,7 +50,7 @@ export const readTuning = async (screen: Screen): Promise<Readout | undefined> =
   const [read, header, speeds] = await Promise.all([
     reading,
     readHeader(screen, region),
-    match.page === 'gearing' ? readSpeeds(screen, sliders, region, reading.then(({ fields }) => fields)) : {},
+    match.page === 'gearing' ? readSpeeds(screen, match.rows, region, reading.then(({ fields }) => fields)) : {},
     refuseMotorsport(screen, region),
   ])
   const fields = { ...header.fields, ...read.fields, ...speeds }

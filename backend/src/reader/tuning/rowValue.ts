@@ -33,7 +33,7 @@ export const isLocked = (slider: SliderRow, printed?: Printed): boolean => {
     return !printed && marks.some((mark) => isPadlock(strip, mark) && isClear(slider, mark))
   }
   const isNumber = printed && !printed.isSuspect && printed.values[0].probability > CLEAR_NUMBER
-  return !isNumber && marks.some((mark) => isPadlock(strip, mark) || (hasTrack && !printed && isCompact(mark)))
+  return !isNumber && marks.some((mark) => isPadlock(strip, mark) || (hasTrack && (!printed || printed.isSuspect) && isCompact(mark)))
 }
 
 const readNumber = async (screen: Screen, key: SliderKey, box: Box): Promise<Pick<Printed, 'values' | 'readings'> | undefined> => {

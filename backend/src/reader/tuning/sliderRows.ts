@@ -1,4 +1,5 @@
 import { type Box, heightOf } from '@/reader/image/box'
+import { clamp } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 import { findKnob } from '@/reader/tuning/knob'
 import { findMarks, isClear, isTall, textInkOf } from '@/reader/tuning/marks'
@@ -50,7 +51,7 @@ const marksBeside = (line: InkLine, track: Run, knob?: Run): Run[] => {
     .filter((mark) => lengthOf(mark) <= MAX_VALUE_LENGTH)
 }
 
-const positionOf = (knob: Run, track: Run) => Math.max(0, Math.min(1, ((knob.start + knob.end) / 2 - track.start) / lengthOf(track)))
+const positionOf = (knob: Run, track: Run) => clamp(((knob.start + knob.end) / 2 - track.start) / lengthOf(track), 0, 1)
 
 /** Finds each labelled row's knob and the marks beside its track. */
 export const measureRows = <T extends { label: Box }>(screen: Screen, rows: T[]): SliderRow<T>[] => {

@@ -1,5 +1,6 @@
 import { type Box, centreY } from '@/reader/image/box'
 import { CHANNELS } from '@/reader/image/raster'
+import { clamp } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 
 /** Strips are sampled so that a text height is this many pixels, whatever the photo's size. */
@@ -39,7 +40,8 @@ export interface InkLine {
 export const px = (textHeights: number): number => Math.round(textHeights * TEXT_PX)
 
 /** The length of the colour at one index. */
-export const sizeAt = ([a, b, c]: Planes, index: number): number => Math.sqrt(a[index] ** 2 + b[index] ** 2 + c[index] ** 2)
+export const sizeAt = (planes: Planes, index: number): number =>
+  Math.sqrt(planes[0][index] ** 2 + planes[1][index] ** 2 + planes[2][index] ** 2)
 
 const toPlanes = (data: Uint8Array): Planes => {
   const [brightness, redness, blueness] = [0, 1, 2].map(() => new Float32Array(data.length / CHANNELS))
@@ -51,17 +53,22 @@ const toPlanes = (data: Uint8Array): Planes => {
   return [brightness, redness, blueness]
 }
 
-/** The median of the background rows, column by column. */
-const backgroundOf = (plane: Float32Array, width: number, rows: number[]): Float32Array => {
-  const background = new Float32Array(width)
-  const samples = new Float32Array(rows.length)
+/** Without sorting, since it runs for every column: the lowest and the highest of any four cannot be the median. */
+const medianOfFive = (a: number, b: number, c: number, d: number, e: number): number => {
+  const one = Math.max(Math.min(a, b), Math.min(c, d))
+  const other = Math.min(Math.max(a, b), Math.max(c, d))
+  return clamp(e, Math.min(one, other), Math.max(one, other))
+}
+
+/** Takes from each pixel the median of its column's background rows. */
+const subtractBackground = (plane: Float32Array, width: number, rows: number[]) => {
+  const [first, second, third, fourth, fifth] = rows.map((row) => plane.slice(row * width, (row + 1) * width))
   for (let x = 0; x < width; x++) {
-    for (let i = 0; i < samples.length; i++) {
-      samples[i] = plane[rows[i] * width + x]
+    const background = medianOfFive(first[x], second[x], third[x], fourth[x], fifth[x])
+    for (let at = x; at < plane.length; at += width) {
+      plane[at] -= background
     }
-    background[x] = samples.sort()[samples.length >> 1]
   }
-  return background
 }
 
 /** What a page's lines have in common, in screen units. */
@@ -80,12 +87,9 @@ export const sampleStrip = (screen: Screen, label: Box, { left, textHeight, reac
   const region = { left, right: left + width * unit, top: y - STRIP_ROWS * unit / 2, bottom: y + STRIP_ROWS * unit / 2 }
   const difference = toPlanes(screen.patch(region, width, STRIP_ROWS).data)
   const backgroundRows = BACKGROUND_AT.map((share) => MIDDLE + Math.round(share * Math.min(MIDDLE, reach / unit)))
-  const background = difference.map((plane) => backgroundOf(plane, width, backgroundRows))
+  difference.forEach((plane) => subtractBackground(plane, width, backgroundRows))
   const ink = new Float32Array(width * STRIP_ROWS)
   for (let at = 0; at < ink.length; at++) {
-    for (let plane = 0; plane < difference.length; plane++) {
-      difference[plane][at] -= background[plane][at % width]
-    }
     ink[at] = sizeAt(difference, at)
   }
   return {
