@@ -42,9 +42,12 @@ test('tune takes a typed car', () => {
 test('serve reads a photo and stops cleanly', async () => {
   const packageDir = path.join(dir, 'node_modules', NAME)
   const reader = await startReader({ script: path.join(packageDir, manifestOf(packageDir).bin[NAME]) })
-  const reply = await postPhoto(reader.url, samplePath('stats')).ok(() => true).finally(reader.stop)
-  expect(reply.body).toMatchObject({ pageType: 'stats', candidates: expect.arrayContaining([expect.any(Object)]) })
-  expect(await reader.stop()).toBe(0)
+  try {
+    const reply = await postPhoto(reader.url, samplePath('stats')).expect(200)
+    expect(reply.body.candidates[0].label).toBe('2002 Nissan Silvia Spec-R')
+  } finally {
+    expect(await reader.stop()).toBe(0)
+  }
 })
 
 test('the phone app\'s dependencies are not installed', () => {
