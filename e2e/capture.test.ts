@@ -149,7 +149,9 @@ test('offline, a photo is kept through a reload and read once the reader is back
   await tap(page, 'Continue your capture')
   await seePage(page, 'Stats: read')
   await tap(page, 'Stats photo: open')
-  await expect(page.getByRole('img', { name: /^The photo/ }).first().waitFor()).resolves.toBeUndefined()
+  const photo = page.getByAltText(/^The photo/)
+  await photo.evaluate((image: HTMLImageElement) => image.decode())
+  expect(await photo.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBe((await sharp(samplePath('stats')).metadata()).width)
 })
 
 test('a photo of no page gets the reader\'s own reason', async () => {

@@ -7,13 +7,15 @@ import { t } from '@/lang/i18n'
 import type { Routes } from '@/navigation/routes'
 import type { Identity } from '@/services/GarageService'
 import * as ReviewService from '@/services/ReviewService'
-import type { ReviewSheet, SheetRow } from '@/utils/reviewSheet'
+import type { ReviewSheet } from '@/utils/reviewSheet'
+import { rowText } from '@/utils/sheetRows'
 import { complain, trySaving } from '@/utils/toasts'
+import { oddGearCount } from '@/utils/typedGears'
 import type { OpenDraft } from './useDraft'
 
 /** What the player is asked between pressing Save and the save. */
 export type SaveQuestion
-  = | { kind: 'unchecked', rows: SheetRow[], answer: () => Promise<unknown> }
+  = | { kind: 'unchecked', lines: string[], answer: () => Promise<unknown> }
     | { kind: 'build', builds: GarageCar[], answer: (carId: string | undefined) => Promise<unknown> }
 
 /** Saves a reviewed capture and opens the car's plan. A clean one takes one press. */
@@ -54,8 +56,9 @@ export const useReviewSave = (draft: OpenDraft, { readout, toCheck, others }: Re
     if (readout.pages.length === 0) {
       return refuse(t('NOTHING_TO_SAVE'))
     }
-    const rows = toCheck.filter(({ state }) => state === 'doubtful')
-    return rows.length > 0 ? setQuestion({ kind: 'unchecked', rows, answer: () => askWhichBuild(identity) }) : askWhichBuild(identity)
+    const count = oddGearCount(draft.merged, readout, draft.owned?.setup.state)
+    const lines = [...toCheck.filter(({ state }) => state === 'doubtful').map(rowText), ...count ? [t('GEAR_COUNT', { count })] : []]
+    return lines.length > 0 ? setQuestion({ kind: 'unchecked', lines, answer: () => askWhichBuild(identity) }) : askWhichBuild(identity)
   }
 
   return { save, refused, saved, question, cancel: () => setQuestion(undefined) }

@@ -1,8 +1,5 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator'
-
-/** The longest side at which the reader is as accurate as on the full photo. */
-const LONG_SIDE_PX = 2560
-const JPEG_QUALITY = 0.85
+import { JPEG_QUALITY, LONG_SIDE_PX } from '@/config/photo.config'
 
 const saveAsJpeg = async (image: ImageRef): Promise<string> => {
   try {

@@ -1,6 +1,7 @@
 import { PAGE_TYPES, type PageType } from '@ctc/contract'
 import type { OpenDraft } from '@/hooks/useDraft'
-import { isUnanswered, type ReviewSheet } from './reviewSheet'
+import type { ReviewSheet } from './reviewSheet'
+import { isUnanswered } from './sheetRows'
 import { isPlaced, pageOf } from './shotProblems'
 
 export type PageStatus = 'open' | 'skipped' | 'waiting' | 'read' | 'doubtful' | 'failed'

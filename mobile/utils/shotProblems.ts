@@ -35,7 +35,9 @@ const problemOf = (shot: Shot, shots: Shot[], merged: MergedReadout, failure: st
     return failure ? { kind: 'failed', message: t('PROBLEM_FAILED', { title: shotTitle(shot), cause: failure }) } : undefined
   }
   if (mismatched(shots, merged, 'car').includes(shot)) {
-    return { kind: 'otherCar', message: t('PROBLEM_OTHER_CAR', { page, car: readout.candidates[0]?.label ?? readout.fields.name?.value ?? '' }) }
+    // A stats panel describes the selected card, which is often not the car being driven.
+    const statsMayBeWrong = merged.pages.includes('stats') && readout.pageType !== 'stats'
+    return { kind: 'otherCar', message: t(statsMayBeWrong ? 'PROBLEM_NOT_AS_STATS' : 'PROBLEM_OTHER_CAR', { page, car: readout.candidates[0].label }) }
   }
   if (readout.panel === 'ratings' && merged.ratingsOnly) {
     return { kind: 'ratings', message: t('PROBLEM_RATINGS') }

@@ -193,6 +193,22 @@ test('a car can be entered wholly by hand, offline, in the units that its game p
   expect(standIn.sent).toEqual([])
 })
 
+test('a Gearing photo that failed asks for as many gears as are typed, and a gearbox that stops short is queried', async () => {
+  await review('stats')
+  await press('Back')
+  standIn.failure = 'offline'
+  await press('Gearing: not shot', 'tab')
+  await shoot('gearing')
+  await seePage('Gearing: failed')
+  await press('Type it in')
+  await type('6th gear', '0.8')
+  screen.getByTestId('check-gear7')
+  await type('6th gear', '')
+  await type('1st gear', '3.1')
+  await press('Save car')
+  await screen.findByText('The gearbox has 1 gear')
+})
+
 describe('keeping a review', () => {
   test('edits and the chosen car survive the app being killed', async () => {
     await review('blurred stats')

@@ -45,7 +45,13 @@ const PageStrip = ({ pages, aim, perRow, onSelect }: PageStripProps) => (
           style={[styles.cell, { width: `${100 / Math.min(perRow, pages.length)}%` }, aimed && styles.aimed]}
         >
           {mark ? <Icon {...mark} size={MARK_SIZE} /> : <ActivityIndicator color={color} aria-hidden />}
-          <AppText color={aimed ? colors.primaryText : colors.text} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={NAME_MAX_SCALE} style={styles.name}>
+          <AppText
+            color={aimed ? colors.primaryText : colors.text}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={NAME_MAX_SCALE}
+            style={styles.name}
+          >
             {t(PAGE_TEXT[page].short)}
           </AppText>
         </Tappable>

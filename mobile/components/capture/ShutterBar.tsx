@@ -43,7 +43,7 @@ const ShutterBar = ({ onShoot, starting, onPick, onSkip }: ShutterBarProps) => (
             </Tappable>
           </>
         )
-      : <ActionButton label={t('PICK_PHOTOS')} onPress={onPick} style={styles.pick} />}
+      : <ActionButton kind={onSkip ? 'primary' : 'outline'} label={t('PICK_PHOTOS')} onPress={onPick} style={styles.pick} />}
     <SideButton icon="redo" word={t('SKIP_SHORT')} label={t('SKIP_PAGE')} disabled={!onSkip} onPress={() => onSkip?.()} />
   </View>
 )

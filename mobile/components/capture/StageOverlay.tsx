@@ -37,7 +37,7 @@ const StageOverlay = ({ capture: { problem, shownShot, retake, dismiss }, shots,
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', left: space.sm, bottom: space.sm },
+  corner: { position: 'absolute', left: space.sm, top: space.sm },
   sheet: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%' },
   problem: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: space.xs },
 })

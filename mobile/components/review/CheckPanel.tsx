@@ -1,7 +1,7 @@
 import AppText from '@/components/ui/AppText'
 import Panel from '@/components/ui/Panel'
 import { t } from '@/lang/i18n'
-import { isUnanswered, type SheetRow } from '@/utils/reviewSheet'
+import { isUnanswered, type SheetRow } from '@/utils/sheetRows'
 import CheckRow from './CheckRow'
 import type { FieldEditorProps } from './FieldEditor'
 

@@ -7,8 +7,7 @@ import AppText from '@/components/ui/AppText'
 import Row from '@/components/ui/Row'
 import { colors, radius, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
-import { printedOf } from '@/utils/fieldText'
-import { isUnanswered } from '@/utils/reviewSheet'
+import { isUnanswered, rowText } from '@/utils/sheetRows'
 import FieldEditor, { type FieldEditorProps } from './FieldEditor'
 
 /** A missing or doubtful field, highlighted until it is answered, with its photo one tap away. */
@@ -32,14 +31,22 @@ const CheckRow = (editor: FieldEditorProps) => {
       {(shot ?? acceptButton) && (
         <Row wrap>
           {shot && (
-            <ActionButton small kind="outline" icon="image" label={t('SEE_PHOTO')} spokenLabel={t('SEE_PHOTO_NAMED', { field })} onPress={() => setViewing(true)} style={styles.button} />
+            <ActionButton
+              small
+              kind="outline"
+              icon="image"
+              label={t('SEE_PHOTO')}
+              spokenLabel={t('SEE_PHOTO_NAMED', { field })}
+              onPress={() => setViewing(true)}
+              style={styles.button}
+            />
           )}
           {acceptButton}
         </Row>
       )}
       {viewing && shot && (
         <PhotoViewer shot={shot} onClose={() => setViewing(false)}>
-          <AppText variant="heading" style={styles.caption}>{row.text ? t('FIELD_IS', { field, value: printedOf(row) }) : t('FIELD_FIND', { field })}</AppText>
+          <AppText variant="heading" style={styles.caption}>{row.text ? rowText(row) : t('FIELD_FIND', { field })}</AppText>
           {acceptButton}
         </PhotoViewer>
       )}

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { FieldKey, PageType } from '@ctc/contract'
 import { fieldLabel } from '@ctc/tuning'
@@ -11,9 +11,16 @@ import { sizes, space } from '@/config/theme.config'
 import type { Shot } from '@/database/tables/drafts'
 import { t } from '@/lang/i18n'
 import { pageName } from '@/utils/pageText'
-import type { SheetRow } from '@/utils/reviewSheet'
+import type { SheetRow } from '@/utils/sheetRows'
 import FieldEditor, { type FieldEditorProps } from './FieldEditor'
 import ReadRow from './ReadRow'
+
+const unfoldLabel = (folded: SheetRow[], shown: SheetRow[]): string => {
+  if (folded.length === 1) {
+    return t('PAGE_TYPE_ONE', { field: fieldLabel(folded[0].field, t) })
+  }
+  return t(shown.length > 0 ? 'PAGE_TYPE_MORE' : 'PAGE_TYPE_IN')
+}
 
 interface PagePanelProps extends Omit<FieldEditorProps, 'row'> {
   page: PageType
@@ -25,6 +32,7 @@ interface PagePanelProps extends Omit<FieldEditorProps, 'row'> {
 const PagePanel = ({ page, rows, shots, ...editor }: PagePanelProps) => {
   const [unfolded, setUnfolded] = useState(() => rows.some(({ state, confidence }) => state === 'entered' && confidence === undefined))
   const [opened, setOpened] = useState<FieldKey[]>([])
+  const open = useCallback((field: FieldKey) => setOpened((fields) => [...fields, field]), [])
   const isFolded = ({ field, state, confidence }: SheetRow) => state === 'blank' && confidence === undefined && !unfolded && !opened.includes(field)
   const isOneLine = ({ field, state, error }: SheetRow) => (state === 'trusted' || state === 'locked') && !error && !opened.includes(field)
   const shown = rows.filter((row) => !isFolded(row))
@@ -39,7 +47,7 @@ const PagePanel = ({ page, rows, shots, ...editor }: PagePanelProps) => {
           <ActionButton
             small
             kind="text"
-            label={folded.length === 1 ? t('PAGE_TYPE_ONE', { field: fieldLabel(folded[0].field, t) }) : t(shown.length > 0 ? 'PAGE_TYPE_MORE' : 'PAGE_TYPE_IN')}
+            label={unfoldLabel(folded, shown)}
             spokenLabel={t('PAGE_TYPE_IN_NAMED', { page: name })}
             onPress={() => setUnfolded(true)}
           />
@@ -48,7 +56,7 @@ const PagePanel = ({ page, rows, shots, ...editor }: PagePanelProps) => {
       </Row>
       {unfolded && page === 'gearing' && <AppText variant="caption">{t('GEARS_HELP')}</AppText>}
       {shown.map((row) => isOneLine(row)
-        ? <ReadRow key={row.field} row={row} onEdit={() => setOpened([...opened, row.field])} />
+        ? <ReadRow key={row.field} row={row} onEdit={open} />
         : <View key={row.field} style={styles.editor}><FieldEditor row={row} autoFocus={opened.includes(row.field)} {...editor} /></View>)}
     </Panel>
   )

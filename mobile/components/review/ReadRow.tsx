@@ -1,4 +1,6 @@
+import { memo } from 'react'
 import { StyleSheet } from 'react-native'
+import type { FieldKey } from '@ctc/contract'
 import { fieldLabel } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
 import Icon from '@/components/ui/Icon'
@@ -6,12 +8,12 @@ import Tappable from '@/components/ui/Tappable'
 import { colors, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 import { percentOf, printedOf } from '@/utils/fieldText'
-import type { SheetRow } from '@/utils/reviewSheet'
+import type { SheetRow } from '@/utils/sheetRows'
 import RowBadge from './RowBadge'
 
 interface ReadRowProps {
   row: SheetRow
-  onEdit: () => void
+  onEdit: (field: FieldKey) => void
 }
 
 /** A field that needs no look, on one line. */
@@ -21,7 +23,7 @@ const ReadRow = ({ row, onEdit }: ReadRowProps) => {
   const label = locked ? t('EDIT_LOCKED', { field }) : t('EDIT_READ', { field, value: printedOf(row), percent: percentOf(row.confidence ?? 0) })
 
   return (
-    <Tappable label={label} onPress={onEdit} style={styles.row}>
+    <Tappable label={label} onPress={() => onEdit(row.field)} style={styles.row}>
       <AppText style={styles.name}>{field}</AppText>
       {!locked && <AppText variant="heading">{printedOf(row)}</AppText>}
       <RowBadge row={row} />
@@ -31,8 +33,18 @@ const ReadRow = ({ row, onEdit }: ReadRowProps) => {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
   name: { flex: 1 },
 })
 
-export default ReadRow
+const SHOWN = ['field', 'text', 'unit', 'unitSystem', 'state', 'confidence'] as const
+
+// Every keystroke in Review makes all its rows anew, and drawing forty of them again would lag the keyboard.
+export default memo(ReadRow, (a, b) => a.onEdit === b.onEdit && SHOWN.every((key) => a.row[key] === b.row[key]))

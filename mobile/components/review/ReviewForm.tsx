@@ -40,7 +40,7 @@ const ReviewForm = ({ draft }: ReviewFormProps) => {
   const check = toCheck.length > 0 && <CheckPanel key="check" rows={toCheck} byHand={usable.length === 0} {...editor} />
   const car = !owned && !awaitsStats && <CarPanel key="car" choosing={choosing} matched={merged.pages.length > 0} strict={refused} />
 
-  const pages = PAGE_TYPES.map((page) => {
+  const pages = [...merged.pages, ...PAGE_TYPES.filter((page) => !merged.pages.includes(page))].map((page) => {
     const rows = sheet.others.filter((row) => row.page === page)
     const shots = usable.filter((shot) => isPlaced(shot) && pageOf(shot) === page)
     const isAwaited = !merged.pages.includes(page) && waiting.some(({ hint }) => hint === page)

@@ -1,7 +1,7 @@
 import Tag from '@/components/ui/Tag'
 import { t } from '@/lang/i18n'
 import { percentOf } from '@/utils/fieldText'
-import type { SheetRow } from '@/utils/reviewSheet'
+import type { SheetRow } from '@/utils/sheetRows'
 
 interface RowBadgeProps {
   row: SheetRow

@@ -1,5 +1,4 @@
 import { useState } from 'react'
-import { fieldLabel } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
 import ChoiceRow from '@/components/ui/ChoiceRow'
 import Prompt from '@/components/ui/Prompt'
@@ -7,7 +6,6 @@ import { usePreferences } from '@/context/PreferencesContext'
 import type { SaveQuestion } from '@/hooks/useReviewSave'
 import { t } from '@/lang/i18n'
 import { figuresText } from '@/utils/carText'
-import { printedOf } from '@/utils/fieldText'
 
 interface SavePromptProps {
   question: SaveQuestion
@@ -20,10 +18,14 @@ const SavePrompt = ({ question, onCancel }: SavePromptProps) => {
 
   if (question.kind === 'unchecked') {
     return (
-      <Prompt title={t('UNCHECKED_QUESTION')} message={t('UNCHECKED_DETAIL')} confirmLabel={t('UNCHECKED_CONFIRM')} onConfirm={question.answer} onCancel={onCancel}>
-        {question.rows.map((row) => (
-          <AppText key={row.field} variant="heading">{t('FIELD_IS', { field: fieldLabel(row.field, t), value: printedOf(row) })}</AppText>
-        ))}
+      <Prompt
+        title={t('UNCHECKED_QUESTION', { count: question.lines.length })}
+        message={t('UNCHECKED_DETAIL')}
+        confirmLabel={t('UNCHECKED_CONFIRM')}
+        onConfirm={question.answer}
+        onCancel={onCancel}
+      >
+        {question.lines.map((line) => <AppText key={line} variant="heading">{line}</AppText>)}
       </Prompt>
     )
   }
