@@ -23,6 +23,8 @@ const open = async (): Promise<Database> => {
   await migrate(sqlite)
   // Only after migrating: a step that rebuilds a table would otherwise cascade into its children.
   await sqlite.execAsync('PRAGMA foreign_keys = ON')
+  // What the player deletes must not linger in the file's free pages.
+  await sqlite.execAsync('PRAGMA secure_delete = ON')
   return drizzle(async (sql, params, method) => {
     const rows = await runStatement(sqlite, sql, params as SQLiteBindParams)
     return { rows: method === 'get' ? rows[0] : rows }

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { UNIT_SYSTEMS } from '@ctc/contract'
+import { DEFAULT_PORT } from '@ctc/telemetry'
 import { getLocales } from 'expo-localization'
 import { z } from 'zod'
 
 const STORAGE_KEY = 'preferences'
-const DEFAULT_PORT = 5300
 
 /** Phones keep the ports below 1024 for the system. */
 export const PORT_RANGE = { min: 1024, max: 65_535 }
