@@ -1,4 +1,4 @@
-import { aspectOf, type Box, centreY, heightOf, onSameLine, widthOf } from '@/reader/image/box'
+import { aspectOf, type Box, centreY, heightOf, onSameLine } from '@/reader/image/box'
 import { bestBy, median, span } from '@/reader/numbers'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
@@ -9,6 +9,7 @@ import { matchPage, type PageMatch } from '@/reader/tuning/matchPage'
 const COLUMN_TOLERANCE = 0.6
 /** A heading may be indented from its rows, or they from it. */
 const MAX_INDENT = 1.5
+const MAX_HEADING_INSET = 14
 const MAX_LABEL_LENGTH = 12
 const MIN_LINE_PITCH = 1.1
 const MAX_LINE_PITCH = 3.5
@@ -66,25 +67,39 @@ const missedLines = (known: Box[], all: Box[]): Box[] => {
     const steps = Math.round(gap / pitch)
     return steps <= MAX_MISSED_LINES + 1 ? span(1, steps - 1).map((step) => centreY(known[index]) + gap * step / steps) : []
   })
-  const left = median(known.map((box) => box.left))
+  const left = Math.min(...known.map((box) => box.left))
   return (pitch ? [centreY(known[0]) - pitch, ...between, centreY(known[known.length - 1]) + pitch] : [])
     .map((y) => ({ left, right: left + GUESSED_LABEL_LENGTH * height, top: y - height / 2, bottom: y + height / 2 }))
     .filter((guess) => !all.some((box) => onSameLine(guess, box)))
 }
 
+/** The boxes that could be headings set further in than their rows: first on their line, and just above a label. */
+const insetHeadings = (labels: Box[], boxes: Box[]): Box[] => labels.flatMap((label) => {
+  const height = heightOf(label)
+  const above = boxes.filter((box) => box.right > label.left && box.left < label.left + MAX_HEADING_INSET * height
+    && centreY(box) < centreY(label) - MIN_LINE_PITCH * height && centreY(box) > centreY(label) - MAX_LINE_PITCH * height)
+  const lowest = bestBy(above, centreY)
+  const first = bestBy(above.filter((box) => lowest && onSameLine(box, lowest)), ({ left }) => -left)
+  return first && first.left >= label.left + MAX_INDENT * height ? [first] : []
+})
+
 const matchColumn = async (screen: Screen, seed: Box, boxes: Box[]): Promise<PageMatch | undefined> => {
   const lines = await readLabels(screen, linesAlong(seed, boxes))
-  for (let round = 0; round < MAX_MISSED_LINES; round++) {
-    const known = lines.filter(({ text }) => isLabel(text)).map(({ box }) => box)
-    lines.push(...await screen.read(missedLines(known, lines.map(({ box }) => box))))
+  const known = () => lines.filter(({ text }) => isLabel(text)).map(({ box }) => box)
+  const add = (readings: Reading[]) => {
+    lines.push(...readings)
     lines.sort((a, b) => byTop(a.box, b.box))
+  }
+  add((await screen.read([...new Set(insetHeadings(known(), boxes))], 'skim')).filter(({ text }) => isLabel(text)))
+  for (let round = 0; round < MAX_MISSED_LINES; round++) {
+    add(await screen.read(missedLines(known(), lines.map(({ box }) => box))))
   }
   return matchPage(lines)
 }
 
 /** Finds the column of slider labels, reading as little else as it can, and tells the page from it. */
 export const findPage = async (screen: Screen): Promise<PageMatch | undefined> => {
-  const boxes = screen.boxes.filter((box) => aspectOf(box) < MAX_LABEL_LENGTH && widthOf(box) > 0)
+  const boxes = screen.boxes.filter((box) => aspectOf(box) < MAX_LABEL_LENGTH)
   const probes = columnsOf(boxes)
     .filter((column) => column.length > 1)
     .map((column) => probesOf(column, screen.boxes))

@@ -5,19 +5,19 @@ import { refuseMotorsport } from '@/reader/refusal'
 import type { Screen } from '@/reader/screen'
 import { doubtRisingGears, weighValue } from '@/reader/tuning/evidence'
 import { findPage } from '@/reader/tuning/findPage'
-import { isLocked, readPrinted } from '@/reader/tuning/rowValue'
+import { readRowValue } from '@/reader/tuning/rowValue'
 import { readUnit } from '@/reader/tuning/sectionUnit'
 import { measureRows, type SliderRow } from '@/reader/tuning/sliderRows'
 import { readSpeeds } from '@/reader/tuning/speeds'
 
 const readRow = async (screen: Screen, slider: SliderRow): Promise<NumberField | 'locked' | undefined> => {
   const { key } = slider.row
-  const printed = await readPrinted(screen, slider)
-  if (isLocked(slider, printed)) {
-    return 'locked'
+  const printed = await readRowValue(screen, slider)
+  if (!printed || printed === 'locked') {
+    return printed
   }
-  const unit = printed && SLIDERS[key].quantity && await readUnit(screen, slider, printed.readings)
-  return printed && weighValue(key, printed, unit, slider.position)
+  const unit = SLIDERS[key].quantity && await readUnit(screen, slider, printed.readings)
+  return weighValue(key, printed, unit, slider.position)
 }
 
 const readSliders = async (screen: Screen, sliders: SliderRow[]): Promise<Pick<Readout, 'fields' | 'locked' | 'ranges'>> => {

@@ -1,4 +1,4 @@
-import { type SliderKey, SLIDERS, slidersOn, TUNING_PAGES, type TuningPage } from '@ctc/contract'
+import { type SliderKey, SLIDERS, slidersOn, TUNING_PAGES, type TuningPage, UNIT_NAMES } from '@ctc/contract'
 import { likeness } from '@/reader/ocr/words'
 
 /** From this likeness up, text is taken to be the word. */
@@ -24,8 +24,11 @@ export const LAYOUTS = TUNING_PAGES.map((page) => ({ page, entries: entriesOf(pa
 
 const VOCABULARY = [...new Set(LAYOUTS.flatMap(({ entries }) => entries.map(({ words }) => words)))]
 
-/** How like an entry's words a label is. A unit in brackets may follow a heading. */
-export const likenessTo = (text: string, words: string): number => likeness(text.replace(/(?<=.{4})[([].*/, ''), words)
+/** A unit that follows a heading, in brackets or not. */
+const TRAILING_UNIT = new RegExp(String.raw`(?<=.{7})\s*(?:[([].*|${UNIT_NAMES.join('|')})$`, 'i')
+
+/** How like an entry's words a label is. */
+export const likenessTo = (text: string, words: string): number => likeness(text.replace(TRAILING_UNIT, ''), words)
 
 /** Whether the text is a heading or a row's label on some page. */
 export const isLabel = (text: string): boolean => VOCABULARY.some((words) => likenessTo(text, words) >= ALIKE)

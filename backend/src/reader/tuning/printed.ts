@@ -7,8 +7,10 @@ import { likeness } from '@/reader/ocr/words'
 /** What is left of a text's probability when it has to be mended: a lost point, other decimals, a stray mark. */
 const MENDED = 0.4
 const MIN_UNIT_LIKENESS = 0.5
-/** The words over a track's ends, which may stand so close to the unit that they are read with it. */
-const END_WORDS = /speed|cornering|soft|stiff|low|high/i
+/** What may be read along with a unit: a word over a track's end, the heading, or the number (but the 1 of "1b" is an l). */
+const END_WORD = /speed|cornering|soft|stiff|low|high/i
+const HEADING = /^.*(?:[([]|sure|ings|ght|orce)/i
+const NUMBER = /^[\d.,O]*[\dO](?=\D{2}|1[BbNn])/
 
 /** What a field may hold. */
 export interface Format extends Scale {
@@ -61,7 +63,7 @@ export const decodeValue = (reading: Reading, formats: Format[]): Decoded<number
 
 /** The unit that some text names: surely if it is spelt right, and less so the more it is like another of the units. */
 const unitIn = (text: string, units: Unit[]): Decoded<Unit> | undefined => {
-  const name = text.replace(END_WORDS, '').replace(/^.*[([]|^[\d.,O]*[\dO](?=\D{2}|1[BbNn])/, '')
+  const name = text.replace(END_WORD, '').replace(HEADING, '').replace(NUMBER, '')
   const [best, next] = units.map((value) => ({ value, likeness: likeness(name, value) })).sort((a, b) => b.likeness - a.likeness)
   if (best.likeness < MIN_UNIT_LIKENESS || !/[a-z]/i.test(name)) {
     return undefined

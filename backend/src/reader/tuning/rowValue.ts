@@ -1,20 +1,23 @@
 import type { SliderKey } from '@ctc/contract'
 import { aspectOf, type Box, grow, heightOf, onSameLine } from '@/reader/image/box'
+import { bestBy } from '@/reader/numbers'
 import { pool, readTwice } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 import { formatsOf } from '@/reader/tuning/formats'
 import { isClear, isCompact, isPadlock, opensWithDash } from '@/reader/tuning/marks'
-import type { Row } from '@/reader/tuning/matchPage'
 import { decodeValue } from '@/reader/tuning/printed'
+import type { Run } from '@/reader/tuning/profile'
 import type { SliderRow } from '@/reader/tuning/sliderRows'
 
-const MAX_MARKS = 3
+const MAX_MARKS = 4
 const MAX_VALUE_ASPECT = 6
-/** Below this, a mark is not a number. */
-const MIN_PROBABILITY = 0.02
+/** From the first up, a mark is worth showing as a number. From the second, it is surely one. */
+const MIN_PROBABILITY = 0.003
 const CLEAR_NUMBER = 0.5
+/** An icon can pass for a digit with its % or its point lost, but no better than this. */
+const ICON_AS_NUMBER = 0.4
 
 /** The number printed in a row. */
 export interface Printed {
@@ -26,38 +29,56 @@ export interface Printed {
   isSuspect: boolean
 }
 
-/** Whether a row has a padlock and no number. Without a knob any icon will do, since padlocks come in many styles. */
-export const isLocked = (slider: SliderRow, printed?: Printed): boolean => {
-  const { strip, position, marks, hasTrack } = slider
-  if (position !== undefined) {
-    return !printed && marks.some((mark) => isPadlock(strip, mark) && isClear(slider, mark))
-  }
-  const isNumber = printed && !printed.isSuspect && printed.values[0].probability > CLEAR_NUMBER
-  return !isNumber && marks.some((mark) => isPadlock(strip, mark) || (hasTrack && (!printed || printed.isSuspect) && isCompact(mark)))
+const probabilityOf = (printed?: Pick<Printed, 'values'>) => printed?.values.at(0)?.probability ?? 0
+
+const readNumber = async (screen: Screen, key: SliderKey, box: Box): Promise<Pick<Printed, 'values' | 'readings'>> => {
+  const readings = await readTwice(screen, box)
+  return { readings, values: pool(readings.map((reading) => decodeValue(reading, formatsOf(key)))) }
 }
 
-const readNumber = async (screen: Screen, key: SliderKey, box: Box): Promise<Pick<Printed, 'values' | 'readings'> | undefined> => {
-  const readings = await readTwice(screen, box)
-  const values = pool(readings.map((reading) => decodeValue(reading, formatsOf(key))))
-  return values[0]?.probability >= MIN_PROBABILITY ? { values, readings } : undefined
+const readMark = async (screen: Screen, { row, strip }: SliderRow, mark: Run): Promise<Printed> => {
+  const box = strip.toBox(mark.start, mark.end)
+  const isSuspect = !screen.shows(grow(box, heightOf(box) / 4, 0))
+  return { ...await readNumber(screen, row.key, box), hasDash: opensWithDash(strip, mark), isSuspect }
 }
 
 /** Where glare has washed out the track, detection may still have seen the value. */
-const detectedBeside = (screen: Screen, { label }: Row): Box[] => screen.boxes
-  .filter((box) => box.left > label.right && onSameLine(label, box) && aspectOf(box) < MAX_VALUE_ASPECT)
-  .sort((a, b) => a.left - b.left)
+const readDetected = async (screen: Screen, { row: { key, label } }: SliderRow): Promise<Printed | undefined> => {
+  const beside = screen.boxes.filter((box) => box.left > label.right && onSameLine(label, box) && aspectOf(box) < MAX_VALUE_ASPECT)
+  const nearest = bestBy(beside, ({ left }) => -left)
+  const number = nearest && await readNumber(screen, key, nearest)
+  return number && { ...number, hasDash: number.values[0]?.value < 0, isSuspect: true }
+}
 
-/** Reads the first mark beside the track that is a value of this slider. */
-export const readPrinted = async (screen: Screen, { row, strip, position, marks }: SliderRow): Promise<Printed | undefined> => {
-  const unlike = marks.filter((mark) => position !== undefined || !isPadlock(strip, mark))
-  for (const mark of unlike.slice(0, MAX_MARKS)) {
-    const box = strip.toBox(mark.start, mark.end)
-    const number = await readNumber(screen, row.key, box)
-    if (number) {
-      return { ...number, hasDash: opensWithDash(strip, mark), isSuspect: !screen.shows(grow(box, heightOf(box) / 4, 0)) }
-    }
+/** A padlock's shape, or, on a bare track, any icon that is no number, since padlocks come in many styles. */
+const isLock = (slider: SliderRow, mark: Run, asNumber: Printed): boolean => {
+  const isShaped = isPadlock(slider.strip, mark)
+  if (slider.knob) {
+    return isShaped && isClear(slider, mark) && probabilityOf(asNumber) < MIN_PROBABILITY
   }
-  const [detected] = unlike.length < marks.length ? [] : detectedBeside(screen, row)
-  const number = detected && await readNumber(screen, row.key, detected)
-  return number && { ...number, hasDash: number.values[0].value < 0, isSuspect: true }
+  return isShaped || (slider.hasTrack && isCompact(mark) && isClear(slider, mark) && probabilityOf(asNumber) <= ICON_AS_NUMBER)
+}
+
+/** What stands beside a row's track: a value of its slider, a padlock, or nothing legible. */
+export const readRowValue = async (screen: Screen, slider: SliderRow): Promise<Printed | 'locked' | undefined> => {
+  const found: (Printed | undefined)[] = []
+  for (const mark of slider.marks.slice(0, MAX_MARKS)) {
+    const printed = await readMark(screen, slider, mark)
+    if (isLock(slider, mark, printed)) {
+      return 'locked'
+    }
+    if (probabilityOf(printed) >= CLEAR_NUMBER) {
+      return printed
+    }
+    found.push(printed)
+  }
+  if (probabilityOf(bestBy(found, probabilityOf)) < MIN_PROBABILITY) {
+    found.push(await readDetected(screen, slider))
+  }
+  const best = bestBy(found, probabilityOf)
+  if (probabilityOf(best) >= MIN_PROBABILITY) {
+    return best
+  }
+  // A padlock on the track itself passes for the knob.
+  return slider.knob && isPadlock(slider.strip, slider.knob) ? 'locked' : undefined
 }

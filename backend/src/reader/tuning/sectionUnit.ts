@@ -13,7 +13,8 @@ import { sampleLine, type SliderRow } from '@/reader/tuning/sliderRows'
 import { type Grid, px } from '@/reader/tuning/strip'
 import { fitLabels } from '@/reader/tuning/textLine'
 
-const MAX_UNIT_LENGTH = px(4.5)
+/** In text heights. */
+const MAX_UNIT_LENGTH = 4.5
 /** A heading holds two end words and the unit. */
 const MAX_HEADING_MARKS = 4
 const MIN_PROBABILITY = 0.25
@@ -31,7 +32,7 @@ const wordsBeside = (screen: Screen, heading: Box, value: Box, grid: Grid): Box[
   const { strip, labelEnd, labelInk } = sampleLine(screen, fitLabels(screen, [heading])[0], grid)
   const distanceOf = (box: Box) => Math.abs(centreX(box) - centreX(value))
   return findMarks(strip, { start: labelEnd, end: strip.width }, labelInk)
-    .filter((mark) => lengthOf(mark) <= MAX_UNIT_LENGTH)
+    .filter((mark) => lengthOf(mark) <= px(MAX_UNIT_LENGTH))
     .map((mark) => strip.toBox(mark.start, mark.end))
     .sort((a, b) => distanceOf(a) - distanceOf(b))
     .slice(0, MAX_HEADING_MARKS)
@@ -41,10 +42,12 @@ const wordsBeside = (screen: Screen, heading: Box, value: Box, grid: Grid): Box[
 export const readUnit = async (screen: Screen, { row: { key, heading }, grid }: SliderRow, value: Reading[]): Promise<Decoded<Unit> | undefined> => {
   const units = unitsFor(key)
   const attached = unitOf(value, units) ?? (heading && unitOf([heading], units))
-  if (attached || !heading) {
+  if (attached) {
     return attached
   }
-  for (const box of wordsBeside(screen, heading.box, value[0].box, grid)) {
+  const { box: number } = value[0]
+  const afterNumber = { ...number, right: number.right + MAX_UNIT_LENGTH * grid.textHeight }
+  for (const box of [...heading ? wordsBeside(screen, heading.box, number, grid) : [], afterNumber]) {
     const readings = await readTwice(screen, box)
     const unit = unitOf(readings, units)
     if (unit) {

@@ -75,18 +75,16 @@ const subtractBackground = (plane: Float32Array, width: number, rows: number[]) 
 export interface Grid {
   left: number
   textHeight: number
-  /** From a line's middle to a level that is clear of its text and knob, yet inside its bar. */
-  reach: number
 }
 
-/** Samples the line that `label` is on. */
-export const sampleStrip = (screen: Screen, label: Box, { left, textHeight, reach }: Grid): Strip => {
+/** Samples the line that `label` is on. `reach` is how many text heights its bar extends above and below its middle. */
+export const sampleStrip = (screen: Screen, label: Box, { left, textHeight }: Grid, reach: number): Strip => {
   const unit = textHeight / TEXT_PX
   const width = Math.max(1, Math.min(px(MAX_LENGTH), Math.floor((screen.bounds.right - left) / unit)))
   const y = centreY(label)
   const region = { left, right: left + width * unit, top: y - STRIP_ROWS * unit / 2, bottom: y + STRIP_ROWS * unit / 2 }
   const difference = toPlanes(screen.patch(region, width, STRIP_ROWS).data)
-  const backgroundRows = BACKGROUND_AT.map((share) => MIDDLE + Math.round(share * Math.min(MIDDLE, reach / unit)))
+  const backgroundRows = BACKGROUND_AT.map((share) => MIDDLE + Math.round(share * Math.min(MIDDLE, px(reach))))
   difference.forEach((plane) => subtractBackground(plane, width, backgroundRows))
   const ink = new Float32Array(width * STRIP_ROWS)
   for (let at = 0; at < ink.length; at++) {

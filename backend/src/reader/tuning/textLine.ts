@@ -11,10 +11,12 @@ const CAPITALS_PER_TEXT_HEIGHT = 1.55
 /** A row of pixels is part of the letters if it has a stroke at least this share as sharp as the sharpest. */
 const STROKE_SHARE = 0.45
 const STROKE_PX = 3
-/** In text heights. Lines further apart than this have space or a heading between their bars. */
-const MAX_PITCH = 2.1
-const MIN_REACH = 0.55
-const REACH_OF_PITCH = 0.36
+/** In text heights from a line's middle: from just clear of its letters to as far as a knob can stand out. */
+const REACH = { min: 0.42, max: 0.75, step: 0.04 }
+/** The margin kept from the bar's blurred edge, in steps. */
+const EDGE_STEPS = 2
+const BAR_EDGE_CONTRAST = 20
+const BAR_SAMPLE = { length: 10, columns: 40 }
 
 /** The top and bottom of a box's letters. Detection's own are too loose to measure by. */
 const lettersOf = (screen: Screen, box: Box): Box => {
@@ -43,9 +45,17 @@ export const fitLabels = (screen: Screen, labels: Box[]): Box[] => {
   })
 }
 
-/** The grid of some fitted labels, top to bottom. */
-export const gridOf = (labels: Box[]): Grid => {
-  const textHeight = heightOf(labels[0])
-  const pitch = Math.min(...labels.slice(1).map((label, index) => centreY(label) - centreY(labels[index])), MAX_PITCH * textHeight)
-  return { left: Math.min(...labels.map(({ left }) => left)), textHeight, reach: Math.max(MIN_REACH * textHeight, REACH_OF_PITCH * pitch) }
+/** How far above and below a label's middle, in text heights, there is still only the bar that it is printed on. */
+export const reachOf = (screen: Screen, label: Box, { textHeight }: Grid): number => {
+  const levelAt = (offset: number) => {
+    const y = centreY(label) + offset * textHeight
+    return median(greyOf(screen.patch({ left: label.right, right: label.right + BAR_SAMPLE.length * textHeight, top: y, bottom: y }, BAR_SAMPLE.columns, 1)))
+  }
+  const inside = levelAt(-REACH.min + REACH.step)
+  const isEdge = (offset: number) => [offset, -offset].some((side) => Math.abs(levelAt(side) - inside) > BAR_EDGE_CONTRAST)
+  let reach = REACH.min
+  while (reach < REACH.max && !isEdge(reach + EDGE_STEPS * REACH.step)) {
+    reach += REACH.step
+  }
+  return reach
 }
