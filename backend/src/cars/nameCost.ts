@@ -46,7 +46,7 @@ const SUBTITLE_FORMS: LineForm[] = [
 const CUT = 0.16
 /** Too little is showing for a cut, so this is more likely an unlisted car with a shorter name. */
 const CUT_TOO_SHORT = 0.4
-const NOTHING_SHOWN = 0.25
+const NOTHING_SHOWN = 1
 /** A name that fits its box neither scrolls nor is cut. */
 const SHORTEST_CUT_NAME = 14
 const NO_YEAR = 0.1
@@ -66,7 +66,7 @@ const lineCost = (read: string, form: LineForm, listing: Listing): number => {
   }
   const tooFew = Math.max(0, 1 - read.length / form.shownWhenCut)
   const isLikelyCut = tooFew === 0 && name.letters.length >= SHORTEST_CUT_NAME
-  return Math.min(whole, sliceCost(read, name) + (isLikelyCut ? CUT : CUT_TOO_SHORT + tooFew * NOTHING_SHOWN))
+  return Math.min(whole, sliceCost(read, name) + (isLikelyCut ? CUT : CUT_TOO_SHORT + tooFew ** 2 * NOTHING_SHOWN))
 }
 
 const softened = (cost: number): number => WORST_SUBTITLE * Math.tanh(cost / WORST_SUBTITLE)

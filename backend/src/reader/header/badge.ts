@@ -1,4 +1,5 @@
 import { FIGURE_RANGES, GAMES, piClassOf, type PiClass, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { doubt } from '@/reader/header/identity'
 import { locate, readTwice } from '@/reader/header/lines'
 import { type Box, centreX, heightOf, widthOf } from '@/reader/image/box'
 import { DOUBTFUL_CONFIDENCE, pool } from '@/reader/ocr/consensus'
@@ -50,9 +51,9 @@ export const checkBadge = (badge?: Badge, witness?: Decoded<number>): Badge | un
   if (!badge || !witness || witness.probability < TRUSTED_CONFIDENCE) {
     return badge
   }
-  const { value, probability } = badge.piValue
-  const checked = witness.value === value ? Math.max(probability, witness.probability) : Math.min(probability, DOUBTFUL_CONFIDENCE)
-  return { ...badge, piValue: { value, probability: checked } }
+  const { piValue } = badge
+  const surer = witness.probability > piValue.probability ? witness : piValue
+  return { ...badge, piValue: witness.value === piValue.value ? surer : doubt(piValue) }
 }
 
 /** The likeliest class, weighed against the others that were seen and against there being none. */
@@ -88,7 +89,7 @@ export const readBadge = async (screen: Screen, digits: Box): Promise<Badge | un
   }
   const isBacked = piClass && piClass.probability >= TRUSTED_CONFIDENCE
   return {
-    piValue: isBacked ? piValue : { ...piValue, probability: Math.min(piValue.probability, DOUBTFUL_CONFIDENCE) },
+    piValue: isBacked ? piValue : doubt(piValue),
     piClass: piClass ?? (allowed.length === 1 ? { value: allowed[0], probability: DOUBTFUL_CONFIDENCE } : undefined),
   }
 }

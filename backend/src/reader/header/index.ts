@@ -4,6 +4,7 @@ import { type Badge, locatePi, readBadge } from '@/reader/header/badge'
 import { badgeFields, type Clues, cluesFrom, identify, type Identity, type Naming, scoreOf } from '@/reader/header/identity'
 import { joinLines, locate } from '@/reader/header/lines'
 import { aspectOf, type Box, heightOf, onSameLine } from '@/reader/image/box'
+import { bestBy } from '@/reader/numbers'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 
@@ -35,17 +36,18 @@ const namingOf = (reading: Reading, clues?: Clues): Naming => {
   return { text, candidates: matchCar({ place: 'header', title: text, ...clues }) }
 }
 
-/** The first line that is like a listed car's name, or else the first that has a year, for a car that is newer than the lists. */
+/** The first line that has a year and is like a listed name. One of the two will do if the year is misread or the car is new. */
 const findName = async (screen: Screen, below: Box): Promise<Reading | undefined> => {
   const readings: Reading[] = []
   for (const line of linesAbove(screen, below)) {
-    const [reading] = await screen.read([line], 'skim')
-    if (scoreOf(namingOf(reading)) >= LIKE_A_CAR) {
+    const [reading] = await screen.read([line])
+    if (YEAR_AND_ON.test(reading.text) && scoreOf(namingOf(reading)) >= LIKE_A_CAR) {
       return reading
     }
     readings.push(reading)
   }
-  return readings.find(({ text }) => YEAR_AND_ON.test(text))
+  const likely = readings.filter((reading) => YEAR_AND_ON.test(reading.text) || scoreOf(namingOf(reading)) >= LIKE_A_CAR)
+  return bestBy(likely, (reading) => scoreOf(namingOf(reading)))
 }
 
 const findBadge = async (screen: Screen, name: Box): Promise<Badge | undefined> => {
@@ -55,7 +57,7 @@ const findBadge = async (screen: Screen, name: Box): Promise<Badge | undefined> 
   const beside = detected.filter((box) => box.right < name.left + heightOf(name) / 2).sort((a, b) => b.right - a.right)
   const after = detected.filter((box) => box.left > name.right)
   for (const box of [...beside.slice(0, 1), before, ...after]) {
-    const digits = locatePi((await screen.read([box], 'skim'))[0])
+    const digits = locatePi((await screen.read([box]))[0])
     const badge = digits && await readBadge(screen, digits)
     if (badge?.piClass) {
       return badge
@@ -69,14 +71,14 @@ export const findHeader = async (screen: Screen, below: Box): Promise<Header | u
   return name && { name, badge: await findBadge(screen, locate(name, YEAR_AND_ON) ?? name.box) }
 }
 
-/** Matches the header's name, and reads it again with more care if the skim leaves a doubt. */
+/** Matches the header's name, and reads it again if that leaves a doubt. */
 export const nameHeader = async (screen: Screen, { name }: Header, clues: Clues): Promise<Naming> => {
-  const skimmed = namingOf(name, clues)
-  if (scoreOf(skimmed) >= TRUSTED_CONFIDENCE) {
-    return skimmed
+  const first = namingOf(name, clues)
+  if (scoreOf(first) >= TRUSTED_CONFIDENCE) {
+    return first
   }
-  const careful = namingOf((await screen.read([name.box]))[0], clues)
-  return scoreOf(careful) >= scoreOf(skimmed) ? careful : skimmed
+  const second = namingOf((await screen.read([name.box], 'second'))[0], clues)
+  return scoreOf(second) >= scoreOf(first) ? second : first
 }
 
 /** The name, class, PI and candidates in the header of a tuning page whose sliders are in `below`. */

@@ -1,8 +1,8 @@
 import { joinLines, locate } from '@/reader/header/lines'
-import { type Box, centreY, enclose, heightOf, onSameLine } from '@/reader/image/box'
+import { type Box, centreY, enclose, grow, heightOf, onSameLine } from '@/reader/image/box'
 import { bestBy, median } from '@/reader/numbers'
 import type { Cell, Column } from '@/reader/stats/cells'
-import { FIXED_ROWS, type Mode, PANEL_ROWS, placeOf, type Row, VALUE_AFTER_LABEL } from '@/reader/stats/rows'
+import { FEWEST_ROWS, type Mode, PANEL_ROWS, placeOf, type Row, VALUE_AFTER_LABEL } from '@/reader/stats/rows'
 
 /** The size of a pitch, in pixels, at which a closer look finds text best. */
 export const DETECTED_PITCH_PX = 44
@@ -11,6 +11,7 @@ export const DETECTED_PITCH_PX = 44
 export const USUAL_WIDTH = 6.2
 const MAX_WIDTH = 18
 const USUAL_VALUE_WIDTH = 2.4
+const MAX_TEXT_HEIGHT = 0.85
 const EDGE_TOLERANCE = 0.4
 /** In box heights: a number's thousands and its unit can be detected apart. */
 const WORD_GAP = 0.3
@@ -24,6 +25,9 @@ export interface Panel {
   pitch: number
   values: Partial<Record<Row, Box>>
 }
+
+/** Blurred text is detected with too much room around it, which shrinks it for the recogniser and lets the next row in. */
+export const withinRow = (box: Box, pitch: number): Box => grow(box, 0, Math.min(0, MAX_TEXT_HEIGHT * pitch - heightOf(box)) / 2)
 
 /** The text nearest to a cell on one side of it. */
 const beside = (boxes: Box[], cell: Box, side: 'left' | 'right', pitch: number): Box | undefined => {
@@ -71,9 +75,9 @@ export const layOutPanel = (boxes: Box[], { mode, cells }: Column, pitch: number
     const cell = cells.find((known) => known.row === row)
     const found = (cell && valueOf(boxes, cell, pitch)) ?? boxes.find((box) => onSameLine(box, place) && Math.abs(box.right - right) < EDGE_TOLERANCE * pitch)
     const isUsable = found && found.left < right && heightOf(found) > halfHeight
-    return isUsable ? { ...found, right: Math.max(right, Math.min(found.right, right + EDGE_TOLERANCE * pitch)) } : place
+    return isUsable ? { ...withinRow(found, pitch), right: Math.max(right, Math.min(found.right, right + EDGE_TOLERANCE * pitch)) } : place
   }
 
-  const rows = PANEL_ROWS[mode].filter((row, place) => place < FIXED_ROWS || cells.some((cell) => cell.row === row))
+  const rows = PANEL_ROWS[mode].filter((row, place) => place < FEWEST_ROWS || cells.some((cell) => cell.row === row))
   return { mode, pitch, box: { ...enclose(rows.map(expected)), left, right }, values: Object.fromEntries(rows.map((row) => [row, valueIn(row)])) }
 }

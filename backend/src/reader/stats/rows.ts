@@ -15,6 +15,8 @@ export type Row = typeof PANEL_ROWS[Mode][number]
 
 /** This many rows are always there, and in this order. Only the upgrade shop has PWR, before or after Displacement. */
 export const FIXED_ROWS = 4
+/** Neither mode has fewer, whether or not the fifth was read. */
+export const FEWEST_ROWS = 5
 
 /** A row's place in a mode from 0, or -1 if it is the other mode's. */
 export const placeOf = (mode: Mode, row: Row): number => PANEL_ROWS[mode].findIndex((listed) => listed === row)
@@ -22,7 +24,7 @@ export const placeOf = (mode: Mode, row: Row): number => PANEL_ROWS[mode].findIn
 /** A panel has at least one of these. Its other words also stand on the tuning pages or the telemetry overlay. */
 export const TELLING_ROWS: Row[] = ['weight', 'displacement', 'handling', 'launch', 'offroad']
 
-const MIN_LIKENESS = 0.7
+const MIN_LIKENESS = 0.6
 
 /** Each unit as OCR spells it, and its size in kW, N·m, kg or per cent. */
 const UNITS = {
@@ -39,7 +41,7 @@ const MEASURED_ROWS = Object.keys(UNITS) as MeasuredRow[]
  * A whole number, with or without a mark between its thousands, and then a unit. The "l" of "lb" often reads as a 1,
  * which the unit takes before the number can, unless the mark shows that the number is a digit short.
  */
-const AMOUNT = /^[^\da-z]?([1-9]\d?[.,']\d{3}|[1-9]\d{0,4}?(?=1bs?$)|[1-9]\d{0,4})(.+?)[^\da-z%]?$/
+const AMOUNT = /^[^\da-z]?([1-9]\d?[.,']\d{3}|[1-9]\d{0,4}?(?=1bs?$)|[1-9]\d{0,4})[.,]?(.+?)[^\da-z%]?$/
 
 const sizeOf = (row: MeasuredRow, unit = ''): number | undefined => UNITS[row].find(([spelling]) => spelling.test(unit))?.[1]
 

@@ -49,12 +49,13 @@ const readCardPi = async (screen: Screen, card: Box, pitch: number): Promise<Dec
 const isOtherPi = (printed?: Decoded<number>, piValue?: number): boolean =>
   printed !== undefined && piValue !== undefined && printed.value !== piValue && printed.probability >= TRUSTED_CONFIDENCE
 
-const cardByOutline = async (screen: Screen, grid: Box, { pitch }: Panel, piValue?: number): Promise<Card | undefined> => {
+const cardByOutline = async (screen: Screen, grid: Box, { box, pitch }: Panel, piValue?: number): Promise<Card | undefined> => {
   const outlined = await Promise.all(findOutlines(screen, grid, pitch).slice(0, OUTLINES_TRIED)
     .map(async (outline) => ({ outline, printed: await readCardPi(screen, outline, pitch) })))
   const agreeing = outlined.filter(({ printed }) => printed && printed.value === piValue)
   const possible = agreeing.length ? agreeing : outlined.filter(({ printed }) => !isOtherPi(printed, piValue))
-  const chosen = possible.at(0) ?? outlined.at(0)
+  const isBesidePanel = ({ outline }: { outline: Box }) => outline.left - box.right < CARD_MARGIN * pitch
+  const chosen = possible.find(isBesidePanel) ?? possible.at(0) ?? outlined.at(0)
   const lines = chosen && await linesOnCard(screen, chosen.outline, pitch)
   const isSure = possible.length === 1 && (agreeing.length === 1 || outlined.length === 1)
   return lines && { ...lines, piValue: chosen.printed, isSure }

@@ -1,5 +1,6 @@
 import { aspectOf, type Box, centreY, heightOf } from '@/reader/image/box'
 import { bestBy, median } from '@/reader/numbers'
+import { FEWEST_ROWS } from '@/reader/stats/rows'
 
 // Sizes are in box heights.
 const EDGE_TOLERANCE = 0.45
@@ -9,7 +10,6 @@ const MAX_PITCH = 3.2
 const MAX_ASPECT = 11
 const PITCH_TOLERANCE = 0.2
 const MIN_ROWS = 3
-const FULL_ROWS = 5
 
 /** Evenly spaced boxes that line up on one edge, top to bottom, as a table's column does. */
 export interface Stack {
@@ -58,6 +58,6 @@ const stacksOn = (edge: Stack['edge'], boxes: Box[]): Stack[] => {
 /** The columns that could be a panel's labels or its values, found without reading. Labels come first, and longer columns before shorter. */
 export const findStacks = (boxes: Box[]): Stack[] => {
   const short = boxes.filter((box) => aspectOf(box) < MAX_ASPECT).sort((a, b) => centreY(a) - centreY(b))
-  const rank = ({ edge, boxes }: Stack) => Math.min(boxes.length, FULL_ROWS) + (edge === 'left' ? 0.5 : 0)
+  const rank = ({ edge, boxes }: Stack) => Math.min(boxes.length, FEWEST_ROWS) + (edge === 'left' ? 0.5 : 0)
   return [...stacksOn('left', short), ...stacksOn('right', short)].sort((a, b) => rank(b) - rank(a))
 }

@@ -59,7 +59,7 @@ const fromCard: Source = async (reading) => {
 
 const fromAuction: Source = async (reading) => {
   const { screen, figures, badge } = reading
-  const lines = await screen.read(panelLinesOver(reading, AUCTION_REACH), 'skim')
+  const lines = await screen.read(panelLinesOver(reading, AUCTION_REACH))
   const index = lines.findLastIndex(({ text }) => YEAR_AND_MAKE.test(text))
   if (index < 1) {
     return undefined
@@ -70,7 +70,7 @@ const fromAuction: Source = async (reading) => {
 }
 
 const isUpgradeShop = async ({ screen, panel }: PanelReading): Promise<boolean> =>
-  panel.values.pwr !== undefined || (await screen.read(linesAbove(screen, panel.box), 'skim')).some(({ text }) => /^upgrade/i.test(text))
+  panel.values.pwr !== undefined || (await screen.read(linesAbove(screen, panel.box))).some(({ text }) => /^upgrade/i.test(text))
 
 /** The header names the car being driven. That is the panel's car in the upgrade shop, or wherever the two have one PI. */
 const fromHeader: Source = async (reading) => {

@@ -1,10 +1,10 @@
 import { type Drivetrain, DRIVETRAINS, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { type Badge, locatePi, readBadge } from '@/reader/header/badge'
 import { locate, readTwice } from '@/reader/header/lines'
-import { aspectOf, type Box, centreY, heightOf, holds } from '@/reader/image/box'
+import { aspectOf, type Box, centreX, centreY, heightOf, holds } from '@/reader/image/box'
 import { pool } from '@/reader/ocr/consensus'
 import { decode, type Decoded, foldWords } from '@/reader/ocr/decode'
-import type { Screen } from '@/reader/screen'
+import type { Look, Screen } from '@/reader/screen'
 import { DETECTED_PITCH_PX, type Panel } from '@/reader/stats/panel'
 
 /** How far the panel runs on from its rows, and the least height of its text, in pitches. */
@@ -22,6 +22,8 @@ const DRIVETRAIN_WORD = /(?<=^.{0,6})[FRA]W[DO0](?=.{0,4}$)/i
 export interface Tags {
   badge?: Badge
   drivetrain?: Decoded<Drivetrain>
+  /** Where either of them was seen. */
+  seenAt?: Box
 }
 
 const parseDrivetrain = (text: string): Drivetrain | undefined => {
@@ -46,14 +48,19 @@ const bestBadge = async (screen: Screen, numbers: Box[], known?: Badge): Promise
 }
 
 /** Improves on the tags that are known with those among these boxes. */
-const readAmong = async (screen: Screen, boxes: Box[], known: Tags): Promise<Tags> => {
-  const readings = await screen.read(boxes, 'skim')
+const readAmong = async (screen: Screen, boxes: Box[], look: Look, known: Tags): Promise<Tags> => {
+  const readings = await screen.read(boxes, look)
+  const numbers = readings.flatMap((reading) => locatePi(reading) ?? [])
   const word = isTrusted(known.drivetrain) ? undefined : readings.map((reading) => locate(reading, DRIVETRAIN_WORD)).find(Boolean)
   const [badge, drivetrain] = await Promise.all([
-    bestBadge(screen, readings.flatMap((reading) => locatePi(reading) ?? []), known.badge),
+    bestBadge(screen, numbers, known.badge),
     word && readDrivetrain(screen, word),
   ])
-  return { badge, drivetrain: drivetrain && drivetrain.probability > (known.drivetrain?.probability ?? 0) ? drivetrain : known.drivetrain }
+  return {
+    badge,
+    drivetrain: drivetrain && drivetrain.probability > (known.drivetrain?.probability ?? 0) ? drivetrain : known.drivetrain,
+    seenAt: known.seenAt ?? word ?? numbers.at(0),
+  }
 }
 
 /** The PI badge and the drivetrain: under the rows in a garage or shop, and over them in an auction. */
@@ -65,20 +72,22 @@ export const readTags = async (screen: Screen, { box, pitch }: Panel): Promise<T
     .filter((found) => holds(region, found) && aspectOf(found) > ASPECT.min && aspectOf(found) < ASPECT.max && heightOf(found) > MIN_HEIGHT * pitch)
     .sort((a, b) => Math.abs(centreY(a) - centreY(box)) - Math.abs(centreY(b) - centreY(box)))
   const closerLook = async (region: Box) => nearestIn(region, await screen.findText(region, DETECTED_PITCH_PX / pitch))
+  // In a garage the two share a line, so one that was not detected is found from the other.
+  const halvesOf = (line?: Box) => line ? [{ ...line, left: box.left, right: centreX(box) }, { ...line, left: centreX(box), right: box.right }] : []
 
-  const searches = [
-    () => nearestIn(below, screen.boxes).slice(0, NEAREST_BOXES),
-    () => nearestIn(below, screen.boxes).slice(NEAREST_BOXES),
+  const searches: ((known: Tags) => Box[] | Promise<Box[]>)[] = [
+    () => nearestIn(below, screen.boxes),
     () => nearestIn(above, screen.boxes),
+    ({ seenAt }) => halvesOf(seenAt),
     () => closerLook(below),
     () => closerLook(above),
   ]
-  let tags: Tags = {}
+  let tags = await readAmong(screen, nearestIn(below, screen.boxes).slice(0, NEAREST_BOXES), 'skim', {})
   for (const search of searches) {
     if (isTrusted(tags.badge?.piValue) && isTrusted(tags.drivetrain)) {
       break
     }
-    tags = await readAmong(screen, await search(), tags)
+    tags = await readAmong(screen, await search(tags), 'plain', tags)
   }
   return tags
 }
