@@ -38,5 +38,3 @@ export const readGearGraph = async (screen: Screen, { sliders, gears, speedUnit 
   }
   return {}
 }
-
-export const readTopGearSpeed = async (screen: Screen, tab: GearingTab) => (await readGearGraph(screen, tab)).topGearSpeed

@@ -29,6 +29,8 @@ const END: Place = { along: 1, within: { left: -2.2, right: 1, top: 0, bottom: 1
 const CAPTION: Place = { along: 0.5, within: { left: -1.2, right: 1.2, top: 1.25, bottom: 3 }, usual: { left: -1, right: 1, top: 1.3, bottom: 2.3 } }
 const DETECTION_LINE_PX = 24
 const MIDDLE_TOLERANCE = 0.02
+/** No car's axis is shorter, and 222 and 111 would still agree if each lost a doubled digit. */
+const MIN_END_SPEED = 30
 /** A number need only be possible, since the other one checks it. The unit has no such check. */
 const MIN_NUMBER_PROBABILITY = 0.05
 const MIN_UNIT_PROBABILITY = 0.5
@@ -54,7 +56,7 @@ export const readSpeedAxis = async (screen: Screen, limiter: Limiter, axisY: num
   const [[end, middle], unit] = await Promise.all([screen.read([boxAt(END), boxAt(MIDDLE)]), knownUnit ?? readUnit(screen, boxAt(CAPTION))])
 
   const [endSpeeds, middleSpeeds] = [speedsIn(end), speedsIn(middle)]
-  const endSpeed = endSpeeds.find((speed) => middleSpeeds.some((half) => Math.abs(speed - 2 * half) <= 1))
+  const endSpeed = endSpeeds.find((speed) => speed >= MIN_END_SPEED && middleSpeeds.some((half) => Math.abs(speed - 2 * half) <= 1))
   if (endSpeed === undefined) {
     return undefined
   }
