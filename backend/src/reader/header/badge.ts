@@ -2,6 +2,7 @@ import { FIGURE_RANGES, GAMES, piClassOf, type PiClass, TRUSTED_CONFIDENCE } fro
 import { doubt } from '@/reader/header/identity'
 import { locate, readTwice } from '@/reader/header/lines'
 import { type Box, centreX, heightOf, widthOf } from '@/reader/image/box'
+import { bestBy } from '@/reader/numbers'
 import { DOUBTFUL_CONFIDENCE, pool } from '@/reader/ocr/consensus'
 import { decode, type Decoded, type Fold } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
@@ -23,6 +24,8 @@ const NO_CLASS = 0.04
 /** Below this, the class is read again alone, which gives a pale letter all the contrast. */
 const SURE_CLASS = 0.9
 
+const NOT_A_PI = 0.15
+
 const LOOKALIKES: Record<string, string> = { O: '0', I: '1', L: '1', '|': '1', S: '5', $: '5' }
 const CLASS_SPELLINGS: Record<string, PiClass> = { D: 'D', C: 'C', B: 'B', 8: 'B', A: 'A', 51: 'S1', 52: 'S2', R: 'R', X: 'X' }
 
@@ -39,6 +42,10 @@ const parsePi = (text: string): number | undefined => {
 const parseClass = (text: string): PiClass | undefined => CLASS_SPELLINGS[text.replace(/\d{3}\D?$/, '')]
 
 const classesWith = (piValue: number): PiClass[] => [...new Set(GAMES.flatMap((game) => piClassOf(game, piValue) ?? []))]
+
+/** The surer of two readings of a badge, or the first of equals. */
+export const surerBadge = (a?: Badge, b?: Badge): Badge | undefined =>
+  bestBy([a, b], (badge) => (badge?.piValue.probability ?? 0) + (badge?.piClass?.probability ?? 0))
 
 /** Where a PI's digits are in a reading, if it could be a badge. */
 export const locatePi = (reading: Reading): Box | undefined => locate(reading, PI_DIGITS)
@@ -74,12 +81,12 @@ const voteOnClass = (readings: Reading[], allowed: PiClass[]): Decoded<PiClass> 
  * A PI is trusted only beside a class that allows it.
  */
 export const readBadge = async (screen: Screen, digits: Box): Promise<Badge | undefined> => {
-  const width = (widthOf(digits) + heightOf(digits)) / 2
+  const width = Math.max(widthOf(digits), heightOf(digits))
   const classX = centreX(digits) - CLASS_OFFSET * width
   const letter = { ...digits, left: classX - CLASS_HALF_WIDTH * width, right: classX + CLASS_HALF_WIDTH * width }
   const whole = await readTwice(screen, { ...digits, left: letter.left })
   const piValue = pool(whole.map(decodePi)).at(0)
-  if (!piValue) {
+  if (!piValue || piValue.probability < NOT_A_PI) {
     return undefined
   }
   const allowed = classesWith(piValue.value)

@@ -1,4 +1,5 @@
 import { KG_PER_LB, KW_PER_HP, KW_PER_PS } from '@ctc/contract'
+import { bestBy } from '@/reader/numbers'
 import { foldWords } from '@/reader/ocr/decode'
 import { likeness } from '@/reader/ocr/words'
 
@@ -65,7 +66,8 @@ export const VALUE_AFTER_LABEL = /(?<=^.{3,}?)\d[\d.,%].*/
 /** The row that a text is the label of or, by its unit, the value of. Units are the same in many languages. */
 export const rowOf = (text: string): { row: Row, isLabel: boolean } | undefined => {
   const label = text.replace(VALUE_AFTER_LABEL, '')
-  const labelled = [...PANEL_ROWS.specs, ...PANEL_ROWS.ratings].find((row) => likeness(label, row) >= MIN_LIKENESS)
+  const alike = [...PANEL_ROWS.specs, ...PANEL_ROWS.ratings].filter((row) => likeness(label, row) >= MIN_LIKENESS)
+  const labelled = bestBy(alike, (row) => likeness(label, row))
   const row = labelled ?? MEASURED_ROWS.find((measured) => parseAmount(measured, [...text].map(foldWords).join('')))
   return row && { row, isLabel: row === labelled }
 }

@@ -1,6 +1,6 @@
 import type { Fields } from '@ctc/contract'
 import { findHeader, linesAbove, nameHeader } from '@/reader/header'
-import { type Badge, checkBadge } from '@/reader/header/badge'
+import { type Badge, checkBadge, surerBadge } from '@/reader/header/badge'
 import { badgeFields, type Clues, cluesFrom, identify, type Identity, scoreOf } from '@/reader/header/identity'
 import { joinLines } from '@/reader/header/lines'
 import { type Box, heightOf, holds } from '@/reader/image/box'
@@ -79,12 +79,12 @@ const fromHeader: Source = async (reading) => {
   if (!header) {
     return undefined
   }
-  const samePi = badge && header.badge?.piValue.value === badge.piValue.value ? header.badge.piValue : undefined
+  const isSamePi = badge && header.badge?.piValue.value === badge.piValue.value
   const isShop = await isUpgradeShop(reading)
-  if (!isShop && !samePi) {
+  if (!isShop && !isSamePi) {
     return undefined
   }
-  const fields = { ...figures, ...badgeFields(checkBadge(badge, samePi) ?? header.badge) }
+  const fields = { ...figures, ...badgeFields(!badge || isSamePi ? surerBadge(badge, header.badge) : badge) }
   const naming = await nameHeader(screen, header, cluesFrom(fields))
   return identify(fields, isShop ? naming : doubtNaming(naming))
 }

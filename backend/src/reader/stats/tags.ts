@@ -1,5 +1,5 @@
 import { type Drivetrain, DRIVETRAINS, TRUSTED_CONFIDENCE } from '@ctc/contract'
-import { type Badge, locatePi, readBadge } from '@/reader/header/badge'
+import { type Badge, locatePi, readBadge, surerBadge } from '@/reader/header/badge'
 import { locate, readTwice } from '@/reader/header/lines'
 import { aspectOf, type Box, centreX, centreY, heightOf, holds } from '@/reader/image/box'
 import { pool } from '@/reader/ocr/consensus'
@@ -36,13 +36,10 @@ const readDrivetrain = async (screen: Screen, word: Box): Promise<Decoded<Drivet
 
 const isTrusted = (decoded?: Decoded<unknown>): boolean => (decoded?.probability ?? 0) >= TRUSTED_CONFIDENCE
 
-const surenessOf = (badge?: Badge): number => (badge?.piValue.probability ?? 0) + (badge?.piClass?.probability ?? 0)
-
 const bestBadge = async (screen: Screen, numbers: Box[], known?: Badge): Promise<Badge | undefined> => {
   let best = known
   for (const digits of numbers) {
-    const badge = isTrusted(best?.piValue) ? undefined : await readBadge(screen, digits)
-    best = surenessOf(badge) > surenessOf(best) ? badge : best
+    best = isTrusted(best?.piValue) ? best : surerBadge(best, await readBadge(screen, digits))
   }
   return best
 }
