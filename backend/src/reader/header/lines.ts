@@ -1,6 +1,5 @@
 import { type Box, enclose, heightOf, onSameLine } from '@/reader/image/box'
 import type { Reading } from '@/reader/ocr/reading'
-import type { Screen } from '@/reader/screen'
 
 /** Half a character's width, in box heights. */
 const HALF_CHARACTER = 0.25
@@ -18,10 +17,6 @@ export const joinLines = (boxes: Box[], gap: number): Box[] => {
   }
   return lines.sort((a, b) => a.top - b.top)
 }
-
-/** Two independent looks at a box. The second may be given a box of its own. */
-export const readTwice = async (screen: Screen, box: Box, secondBox = box): Promise<Reading[]> =>
-  (await Promise.all([screen.read([box]), screen.read([secondBox], 'second')])).flat()
 
 /** The part of a reading's box where a pattern matches its text, spaces aside. */
 export const locate = ({ box, characters }: Reading, pattern: RegExp): Box | undefined => {

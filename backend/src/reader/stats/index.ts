@@ -1,7 +1,7 @@
 import type { Readout } from '@ctc/contract'
 import { toField } from '@/reader/header/identity'
 import type { Screen } from '@/reader/screen'
-import { readFigures } from '@/reader/stats/figures'
+import { readSpecs } from '@/reader/stats/specs'
 import { findPanel } from '@/reader/stats/findPanel'
 import { findSubject } from '@/reader/stats/subject'
 import { readTags } from '@/reader/stats/tags'
@@ -12,7 +12,7 @@ export const readStats = async (screen: Screen): Promise<Readout | undefined> =>
   if (!panel) {
     return undefined
   }
-  const [specs, { badge, drivetrain }] = await Promise.all([readFigures(screen, panel), readTags(screen, panel)])
+  const [specs, { badge, drivetrain }] = await Promise.all([readSpecs(screen, panel), readTags(screen, panel)])
   const figures = { ...specs, ...drivetrain && { drivetrain: toField(drivetrain) } }
   return { pageType: 'stats', ...await findSubject({ screen, panel, figures, badge }), locked: [], ranges: {}, panel: panel.mode }
 }
