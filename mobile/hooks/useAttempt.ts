@@ -24,11 +24,13 @@ export interface Attempt {
   reset: () => void
 }
 
-const ON_THE_LINE: StripGauges = { status: 'STAGED', timeMs: 0, distanceM: 0, speedMs: 0, gear: '1', rpm: 0, rpmShare: 0, slip: 0, shiftLight: false }
+const toGauges = (state: LunchRunState): StripGauges => ({ ...state, gear: String(state.gear), shiftLight: false })
+
+const onTheLine = (challenge: Challenge) => toGauges(startLunchRun(challenge, challenge.gearbox.gearing)(0, 0))
 
 /** Plays passes of a challenge. The car moves in a shared value, so the frames cause no render. */
 export const useAttempt = (challenge: Challenge, onFinish: (outcome: Outcome) => void): Attempt => {
-  const gauges = useSharedValue(ON_THE_LINE)
+  const gauges = useSharedValue(onTheLine(challenge))
   const [throttle, setThrottle] = useState(FIRST_THROTTLE)
   // What the frames read, since state would reach them a render late.
   const pedal = useRef({ now: FIRST_THROTTLE, atLaunch: FIRST_THROTTLE })
@@ -48,7 +50,7 @@ export const useAttempt = (challenge: Challenge, onFinish: (outcome: Outcome) =>
     let gear = 1
     const advance = () => {
       const state = pass.step(performance.now(), pedal.current.now)
-      gauges.set({ ...state, gear: String(state.gear), shiftLight: false })
+      gauges.set(toGauges(state))
       if (state.gear > gear) {
         gear = state.gear
         buzz('shift')
@@ -83,7 +85,7 @@ export const useAttempt = (challenge: Challenge, onFinish: (outcome: Outcome) =>
     },
     reset: () => {
       press(pedal.current.atLaunch)
-      gauges.set(ON_THE_LINE)
+      gauges.set(onTheLine(challenge))
       setPass(undefined)
       setOutcome(undefined)
     },

@@ -13,8 +13,6 @@ import { announce, complain, trySaving } from '@/utils/toasts'
 /** A killed app loses at most this much of its run. */
 const SAVE_EVERY_MS = 1000
 
-export const MAX_RUN_MINUTES = MAX_RUN_MS / millisecondsInMinute
-
 interface RunRecorder {
   recording?: Recording
   start: () => void
@@ -51,7 +49,7 @@ export const useRunRecorder = (carId: string): RunRecorder => {
       return
     }
     if (reason) {
-      announce(t(`RUN_ENDED_${reason}`, { minutes: MAX_RUN_MINUTES }))
+      announce(t(`RUN_ENDED_${reason}`, { minutes: MAX_RUN_MS / millisecondsInMinute }))
     }
     navigation.navigate('RunVerdict', { runId })
   })

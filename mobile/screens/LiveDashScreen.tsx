@@ -17,6 +17,7 @@ const LiveDashScreen = ({ navigation, route: { params: { carId } } }: ScreenProp
   const sideways = width > height
   useScreenAwake()
 
+  const openSetup = () => navigation.navigate('TelemetrySetup', { carId })
   const button = recording
     ? <ActionButton small={sideways} kind="danger" icon="stop" label={t('RUN_STOP')} onPress={stop} />
     : <ActionButton small={sideways} icon="play-arrow" label={t('RUN_START')} onPress={start} />
@@ -25,11 +26,11 @@ const LiveDashScreen = ({ navigation, route: { params: { carId } } }: ScreenProp
     <Screen
       title={t('LIVE_DASH')}
       body={sideways ? 'full' : 'column'}
-      actions={<IconAction icon="wifi" label={t('TELEMETRY_SETUP')} onPress={() => navigation.navigate('TelemetrySetup', { carId })} />}
+      actions={<IconAction icon="wifi" label={t('TELEMETRY_SETUP')} onPress={openSetup} />}
       footer={!sideways && button}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        <DashStatus>
+        <DashStatus onSetUp={recording ? undefined : openSetup}>
           {recording && <RunClock recording={recording} />}
           {sideways && button}
         </DashStatus>

@@ -32,7 +32,7 @@ const TelemetrySetupScreen = ({ navigation, route: { params: { carId } } }: Scre
 }
 
 const styles = StyleSheet.create({
-  status: { padding: space.md },
+  status: { flexDirection: 'row', padding: space.md },
 })
 
 export default TelemetrySetupScreen

@@ -14,6 +14,8 @@ export interface OpenRoom extends DynoRoom {
   /** When each pass's run was driven. */
   runDates: Record<string, Date>
   demo: boolean
+  /** Whether the runs have measured what a tune needs for exact gearing. */
+  gearsTunes: boolean
 }
 
 const isBuild = (carId: string, buildKey: string) => and(eq(dynoCurves.carId, carId), eq(dynoCurves.buildKey, buildKey))
@@ -50,5 +52,6 @@ export const openRoom = (carId: string): Promise<OpenRoom> => read(async (db) =>
     setup,
     runDates: Object.fromEntries(history.runs.map(({ id, startedAt }) => [id, startedAt])),
     demo: history.runs.some(({ demo }) => demo),
+    gearsTunes: (await engineFactsOf(db, carId, setup.buildKey))?.speedPerRatioMs !== undefined,
   }
 })

@@ -1,16 +1,16 @@
-import { carMismatch, judgeRun, type Mismatch, provesSetup, type RunSummary, type RunType, type Sample, summariseRun, unpackSamples } from '@ctc/telemetry'
-import { and, eq, isNull } from 'drizzle-orm'
+import { carMismatch, judgeRun, type Mismatch, provesSetup, type RunSummary, type RunType, type Sample, summariseInSteps, unpackSamples } from '@ctc/telemetry'
+import { and, eq, gte, isNull } from 'drizzle-orm'
 import type { Database } from '@/database/connection'
 import { cars, type GarageCar } from '@/database/tables/cars'
 import { challenges } from '@/database/tables/challenges'
 import { type Run, runs, sampleChunks } from '@/database/tables/runs'
 import { type Setup, setups } from '@/database/tables/setups'
-import { breathe } from '@/utils/breathe'
+import { breathe, inBreaths } from '@/utils/breathe'
 import * as DynoService from './DynoService'
 import * as HistoryService from './HistoryService'
 
-/** Half a minute of driving, which unpacks within a few frames. */
-const CHUNKS_AT_ONCE = 30
+/** About ten seconds of driving, which unpacks within a frame or two. */
+const CHUNKS_AT_ONCE = 10
 
 export interface DrivenRun {
   run: Run
@@ -39,8 +39,11 @@ export const doubtAbout = ({ run, car, setup }: DrivenRun): Doubt | undefined =>
 
 const samplesOf = async (db: Database, runId: string) => {
   const samples: Sample[] = []
-  for (let offset = 0; ; offset += CHUNKS_AT_ONCE) {
-    const chunks = await db.select().from(sampleChunks).where(eq(sampleChunks.runId, runId)).orderBy(sampleChunks.position).limit(CHUNKS_AT_ONCE).offset(offset)
+  for (let first = 0; ; first += CHUNKS_AT_ONCE) {
+    const chunks = await db.select().from(sampleChunks)
+      .where(and(eq(sampleChunks.runId, runId), gte(sampleChunks.position, first)))
+      .orderBy(sampleChunks.position)
+      .limit(CHUNKS_AT_ONCE)
     if (chunks.length === 0) {
       return samples
     }
@@ -90,7 +93,7 @@ export const close = async (db: Database, driven: DrivenRun): Promise<void> => {
     await db.delete(runs).where(eq(runs.id, id))
     return
   }
-  const summary = summariseRun(samples, drivenCar)
+  const summary = await inBreaths(summariseInSteps(samples, drivenCar))
   const { detectedType: type, durationMs, maxDriftDeg } = summary
   await db.update(runs).set({ status: 'unclaimed', summary, type, durationMs, maxDriftDeg }).where(eq(runs.id, id))
   if (!doubtAbout(driven)) {

@@ -6,7 +6,7 @@ import Svg, { G, Line, Path } from 'react-native-svg'
 import AppText from '@/components/ui/AppText'
 import { colors, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
-import Axes from './Axes'
+import Axes, { Y_TICKS } from './Axes'
 import ChartText from './ChartText'
 import Legend from './Legend'
 import { type Axis, type Marker, PENS, type Series } from './series'
@@ -35,7 +35,7 @@ const LineChart = ({ x, y, series: offered, markers = [] }: LineChartProps) => {
   const series = offered.filter(({ points }) => points.length > 0)
   const lines = series.map(({ points }) => points.map(([across, up]): [number, number] => [across / (x.size ?? 1), up / (y.size ?? 1)]))
   const xScale = scaleFor(lines.flat().map(([across]) => across), x, [MARGIN.left, width - MARGIN.right])
-  const yScale = scaleFor(lines.flat().map(([, up]) => up), y, [HEIGHT - MARGIN.bottom, MARGIN.top]).nice(5)
+  const yScale = scaleFor(lines.flat().map(([, up]) => up), y, [HEIGHT - MARGIN.bottom, MARGIN.top]).nice(Y_TICKS)
   const toPath = line(([across]) => xScale(across), ([, up]) => yScale(up)).digits(1)
 
   return (

@@ -29,7 +29,7 @@ const ConnectionLight = ({ link: { state, light, dropped } }: ConnectionLightPro
 }
 
 const styles = StyleSheet.create({
-  line: { flexGrow: 1, flexShrink: 1 },
+  line: { flex: 1 },
   lamp: { width: LAMP_SIZE, height: LAMP_SIZE, borderRadius: radius.round },
   words: { flex: 1 },
 })

@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { GEAR_KEYS, type SliderKey, type UnitSystem } from '@ctc/contract'
 import type { GearedLane } from '@ctc/telemetry'
 import { fieldLabel, formatValue } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
 import Row from '@/components/ui/Row'
+import { colors, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 import { formatMeasure } from '@/utils/measures'
 import { formatSeconds } from '@/utils/times'
@@ -26,24 +27,24 @@ const rowsFor = (gearCount: number, unitSystem: UnitSystem): TableRow[] => [
   { label: t('GEARING_TRAP'), value: ({ trapSpeedMs }) => formatMeasure(trapSpeedMs, 'speed', unitSystem) },
   ratioRow('finalDrive'),
   ...GEAR_KEYS.slice(0, gearCount).map((key, index): TableRow =>
-    ({ ...ratioRow(key), detail: ({ gearSpeedsMs }) => ` ${formatMeasure(gearSpeedsMs[index], 'speed', unitSystem)}` })),
+    ({ ...ratioRow(key), detail: ({ gearSpeedsMs }) => t('GEAR_REACH', { speed: formatMeasure(gearSpeedsMs[index], 'speed', unitSystem) }) })),
 ]
 
 /** Gearings side by side. */
 const GearingTable = ({ columns, unitSystem }: GearingTableProps) => (
   <>
     <Row>
-      <AppText style={styles.name} />
+      <View style={styles.cell} />
       {columns.map(({ heading }) => <AppText key={heading} variant="caption" style={styles.cell}>{heading}</AppText>)}
     </Row>
     {rowsFor(columns[0].lane.gearSpeedsMs.length, unitSystem).map(({ label, value, detail }) => (
-      <Row key={label} accessible>
-        <AppText variant="caption" style={styles.name}>{label}</AppText>
+      <Row key={label} accessible style={styles.line}>
+        <AppText style={styles.cell}>{label}</AppText>
         {columns.map(({ heading, lane }) => (
-          <AppText key={heading} variant="label" style={styles.cell}>
-            {value(lane)}
+          <View key={heading} style={styles.cell}>
+            <AppText variant="heading">{value(lane)}</AppText>
             {detail && <AppText variant="caption">{detail(lane)}</AppText>}
-          </AppText>
+          </View>
         ))}
       </Row>
     ))}
@@ -51,8 +52,8 @@ const GearingTable = ({ columns, unitSystem }: GearingTableProps) => (
 )
 
 const styles = StyleSheet.create({
-  name: { flex: 3 },
-  cell: { flex: 4 },
+  line: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.border },
+  cell: { flex: 1 },
 })
 
 export default GearingTable

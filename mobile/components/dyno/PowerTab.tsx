@@ -1,6 +1,7 @@
 import GapPrompt from '@/components/drive/GapPrompt'
 import Stat from '@/components/drive/Stat'
 import AppText from '@/components/ui/AppText'
+import Notice from '@/components/ui/Notice'
 import Panel from '@/components/ui/Panel'
 import Row from '@/components/ui/Row'
 import { t } from '@/lang/i18n'
@@ -8,7 +9,7 @@ import { formatMeasure } from '@/utils/measures'
 import DynoChart from './DynoChart'
 import type { TabProps } from './tabProps'
 
-const PowerTab = ({ carId, room: { dyno }, unitSystem }: TabProps) => {
+const PowerTab = ({ carId, room: { dyno, demo, gearsTunes }, unitSystem }: TabProps) => {
   if (!dyno) {
     return <GapPrompt carId={carId} />
   }
@@ -22,6 +23,7 @@ const PowerTab = ({ carId, room: { dyno }, unitSystem }: TabProps) => {
           <Stat label={t('POWER_PEAK_TORQUE')} value={formatMeasure(peakTorque.torqueNm, 'torque', unitSystem)} detail={t('POWER_AT_REVS', { rpm: peakTorque.rpm })} />
         </Row>
       </Panel>
+      {!demo && !gearsTunes && <Notice message={t('POWER_NEEDS_LIMITER')} />}
       <Panel><DynoChart dyno={dyno} measure="power" /></Panel>
       <Panel><DynoChart dyno={dyno} measure="torque" /></Panel>
       <AppText variant="caption">{t('POWER_METHOD', { count: sampleCount })}</AppText>

@@ -1,4 +1,5 @@
 import { useCallback, useEffect } from 'react'
+import { interpolate, type Lane } from '@ctc/telemetry'
 import { millisecondsInSecond } from 'date-fns/constants'
 import { Easing, useSharedValue, withSequence, withTiming } from 'react-native-reanimated'
 import LineChart from '@/components/charts/LineChart'
@@ -17,6 +18,10 @@ const ENTRIES = [
   { key: 'current', label: 'RACE_CURRENT', pen: 'main' },
   { key: 'proposed', label: 'RACE_PROPOSED', pen: 'other' },
 ] as const
+
+/** The cars run too close together to tell apart on a chart of speed, so it shows the time between them. */
+const leadOver = (rival: Lane, { trace }: Lane) =>
+  trace.map(({ distanceM, tS }) => ({ distanceM, leadS: interpolate(rival.trace, 'distanceM', distanceM, 'tS') - tS }))
 
 const RaceTab = ({ carId, room: { race, gap, stripM }, unitSystem }: TabProps) => {
   const clockS = useSharedValue(0)
@@ -43,8 +48,8 @@ const RaceTab = ({ carId, room: { race, gap, stripM }, unitSystem }: TabProps) =
       <Panel>
         <LineChart
           x={measureAxis('distance', unitSystem)}
-          y={measureAxis('speed', unitSystem)}
-          series={entries.map(({ label, pen, lane }) => seriesOf(label, pen, lane.trace, 'distanceM', 'speedMs'))}
+          y={{ label: t('AXIS_LEAD') }}
+          series={entries.map(({ label, pen, lane }) => seriesOf(label, pen, leadOver(race.current, lane), 'distanceM', 'leadS'))}
         />
       </Panel>
       <AppText variant="caption">{t('DYNO_ESTIMATES', { strip: stripText(stripM, unitSystem) })}</AppText>

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react'
 import { useNavigation } from '@react-navigation/native'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
+import IconAction from '@/components/ui/IconAction'
 import Screen from '@/components/ui/Screen'
 import TabStrip from '@/components/ui/TabStrip'
 import { usePreferences } from '@/context/PreferencesContext'
@@ -40,8 +41,8 @@ const DailyChallenge = ({ day }: DailyChallengeProps) => {
   })
   const { outcome } = attempt
 
-  // On an iPhone, sliding the throttle to the right would also swipe the screen away.
-  useEffect(() => navigation.setOptions({ gestureEnabled: tab !== 'STRIP' }), [navigation, tab])
+  // Sideways, the controls would cover the gauges. On an iPhone, sliding the throttle to the right would also swipe the screen away.
+  useEffect(() => navigation.setOptions({ orientation: 'portrait', gestureEnabled: tab !== 'STRIP' }), [navigation, tab])
 
   const open = (wanted: typeof tab) => {
     if (Object.keys(form.errors).length > 0) {
@@ -61,10 +62,11 @@ const DailyChallenge = ({ day }: DailyChallengeProps) => {
   const footer = tab === 'GEARING'
     ? <ActionButton label={t('LUNCH_TO_STRIP')} onPress={() => open('STRIP')} />
     : <StripControls attempt={attempt} gearing={form.gearing} onSave={save} />
+  const callOff = attempt.running && <IconAction icon="replay" label={t('LUNCH_CALL_OFF')} onPress={attempt.reset} />
   const tabs = <TabStrip tabs={TABS.map((key) => ({ key, label: t(`LUNCH_TAB_${key}`) }))} selected={tab} onSelect={open} />
 
   return (
-    <Screen title={t('LUNCH_RUN')} subheader={tabs} scrollKey={tab} footer={footer}>
+    <Screen title={t('LUNCH_RUN')} actions={callOff} subheader={tabs} scrollKey={tab} footer={footer}>
       {tab === 'GEARING' && (
         <>
           <ChallengeCard day={day} />

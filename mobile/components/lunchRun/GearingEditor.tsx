@@ -20,7 +20,7 @@ interface GearingEditorProps {
 const GearingEditor = ({ terms: { model, gearbox: { open } }, form }: GearingEditorProps) => {
   const { unitSystem } = usePreferences()
   const reach = new Map(gearSpeedsOf(model, form.gearing).map((speedMs, index) =>
-    [GEAR_KEYS[index], t('LUNCH_GEAR_REACH', { speed: formatMeasure(speedMs, 'speed', unitSystem) })]))
+    [GEAR_KEYS[index], t('GEAR_REACH', { speed: formatMeasure(speedMs, 'speed', unitSystem) })]))
   if (open.length === 0) {
     return <Notice message={t('LUNCH_GEARS_LOCKED')} />
   }

@@ -7,6 +7,9 @@ import { colors, radius, sizes } from '@/config/theme.config'
 import type { StripGauges } from '@/hooks/useAttempt'
 import { t } from '@/lang/i18n'
 
+/** Ends the bar level with the rev bar above it. */
+const LABEL_WIDTH = 79
+
 interface GripBarProps {
   gauges: SharedValue<StripGauges>
 }
@@ -25,13 +28,14 @@ const GripBar = ({ gauges }: GripBarProps) => {
           <AppText variant="label" color={colors.onColor} allowFontScaling={false} centered>{t('LUNCH_WHEELSPIN')}</AppText>
         </Animated.View>
       </View>
-      <AppText variant="caption">{t('DASH_SLIP')}</AppText>
+      <AppText variant="caption" style={styles.label}>{t('DASH_SLIP')}</AppText>
     </Row>
   )
 }
 
 const styles = StyleSheet.create({
   track: { flex: 1, height: sizes.icon, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.border },
+  label: { minWidth: LABEL_WIDTH, textAlign: 'right' },
   fill: { backgroundColor: colors.success, transformOrigin: 'left' },
   limit: { flex: 1, alignSelf: 'center', width: 2, backgroundColor: colors.text },
   alarm: { justifyContent: 'center', backgroundColor: colors.error },

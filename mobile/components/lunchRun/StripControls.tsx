@@ -1,5 +1,8 @@
+import { StyleSheet, View } from 'react-native'
 import type { Gearing } from '@ctc/telemetry'
 import ActionButton from '@/components/ui/ActionButton'
+import AppText from '@/components/ui/AppText'
+import { sizes } from '@/config/theme.config'
 import type { Attempt } from '@/hooks/useAttempt'
 import { t } from '@/lang/i18n'
 import StageButton from './StageButton'
@@ -18,7 +21,9 @@ const StripControls = ({ attempt: { outcome, running, throttle, setThrottle, lau
     return (
       <>
         <ThrottleSlider throttle={throttle} onChange={setThrottle} />
-        {running ? <ActionButton kind="outline" label={t('LUNCH_CALL_OFF')} onPress={reset} /> : <StageButton onLaunch={() => launch(gearing)} />}
+        {running
+          ? <View style={styles.cue}><AppText variant="heading" centered>{t('LUNCH_GO')}</AppText></View>
+          : <StageButton onLaunch={() => launch(gearing)} />}
       </>
     )
   }
@@ -31,5 +36,10 @@ const StripControls = ({ attempt: { outcome, running, throttle, setThrottle, lau
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  // In the button's place and of its size, so that the throttle stays under the thumb.
+  cue: { minHeight: sizes.button, justifyContent: 'center' },
+})
 
 export default StripControls

@@ -1,6 +1,6 @@
 import { memo } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
-import type { Challenge } from '@ctc/telemetry'
+import { type Challenge, interpolate } from '@ctc/telemetry'
 import { millisecondsInSecond } from 'date-fns/constants'
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated'
 import LiveText from '@/components/drive/LiveText'
@@ -16,8 +16,8 @@ import { t } from '@/lang/i18n'
 import { formatTime } from '@/utils/times'
 import GripBar from './GripBar'
 
-/** The speed's size as a share of the window's height, which leaves the controls in view on a small phone. */
-const FIGURE_SHARE = 0.08
+/** The speed's size, from what leaves the controls in view on a small phone to what three digits fit in on a tall one. */
+const FIGURE_SIZES = [{ height: 568, size: 44 }, { height: 844, size: 96 }]
 const CLOCK_WIDTH = 90
 
 interface StripViewProps {
@@ -42,7 +42,7 @@ const StripView = ({ terms: { stripM, targetMs }, gauges }: StripViewProps) => {
         <AppText variant="caption">{t('LUNCH_TARGET_IS', { time: formatTime(targetMs) })}</AppText>
       </Row>
       <StripLane progress={progress} color={colors.primary} />
-      <SpeedAndGear gauges={gauges} fontSize={height * FIGURE_SHARE} />
+      <SpeedAndGear gauges={gauges} fontSize={interpolate(FIGURE_SIZES, 'height', height, 'size')} />
       <RevBar gauges={gauges} />
       <GripBar gauges={gauges} />
     </Panel>

@@ -57,8 +57,8 @@ const ThrottleSlider = ({ throttle, onChange }: ThrottleSliderProps) => {
 }
 
 const styles = StyleSheet.create({
-  line: { gap: 0, marginTop: space.xs, marginHorizontal: -space.sm },
-  track: { flex: 1, height: sizes.touch, overflow: 'hidden', borderRadius: radius.button, borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.page },
+  line: { marginTop: space.xs, marginHorizontal: -space.sm },
+  track: { flex: 1, cursor: 'pointer', height: sizes.touch, overflow: 'hidden', borderRadius: radius.button, borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.page },
   fill: { flex: 1, alignItems: 'flex-end', backgroundColor: colors.tint },
   knob: { flex: 1, width: KNOB_WIDTH, borderRadius: radius.card, backgroundColor: colors.primary },
 })

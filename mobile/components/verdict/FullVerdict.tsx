@@ -50,10 +50,10 @@ const FullVerdict = ({ report, onDelete }: FullVerdictProps) => {
       footer={standing === 'OPEN' && <ActionButton label={t('VERDICT_APPLY')} onPress={() => apply(combineAdvice(changes))} />}
     >
       <Panel>
-        <RunHeadline report={report} />
-        <TypeCorrection runId={id} type={type} />
+        <RunHeadline report={report}><TypeCorrection runId={id} type={type} /></RunHeadline>
       </Panel>
       {report.provesLunchRun && <Notice tone="success" message={t('VERDICT_PROVES')} />}
+      {splits.length > 0 && <SplitTable splits={splits} />}
       {worked.length > 0 && (
         <Panel heading={t('VERDICT_WORKED')}>
           {worked.map((finding) => <Bullet key={finding.key} kind="worked" text={findingText(finding, unitSystem)} />)}
@@ -65,7 +65,6 @@ const FullVerdict = ({ report, onDelete }: FullVerdictProps) => {
         </Panel>
       )}
       <RankedChanges report={report} standing={standing} />
-      {splits.length > 0 && <SplitTable splits={splits} />}
       {loss && <TimeLossPanel loss={loss} />}
       <Panel>
         {dyno && <DynoChart dyno={dyno} measure="power" />}

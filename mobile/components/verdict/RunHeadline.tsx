@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import type { ReactNode } from 'react'
 import type { UnitSystem } from '@ctc/contract'
 import type { RunSummary, Verdict } from '@ctc/telemetry'
 import DeltaTag from '@/components/drive/DeltaTag'
@@ -15,6 +15,8 @@ import { formatMoment, formatTime } from '@/utils/times'
 
 interface RunHeadlineProps {
   report: JudgedReport
+  /** Stands beside the type. */
+  children?: ReactNode
 }
 
 const mainFigure = ({ type, result }: Verdict, { maxDriftDeg, topSpeedMs }: RunSummary, unitSystem: UnitSystem) => {
@@ -27,16 +29,17 @@ const mainFigure = ({ type, result }: Verdict, { maxDriftDeg, topSpeedMs }: RunS
 }
 
 /** A run's one figure, its type, and how its setup compares with the one before. */
-const RunHeadline = ({ report: { run, verdict, summary, setup, record } }: RunHeadlineProps) => {
+const RunHeadline = ({ report: { run, verdict, summary, setup, record }, children }: RunHeadlineProps) => {
   const { unitSystem } = usePreferences()
 
   return (
     <>
-      <Row wrap style={styles.top}>
-        <Stat main {...mainFigure(verdict, summary, unitSystem)} />
-        {run.demo && <Tag tone="caution" label={t('DEMO_TAG')} />}
+      <Row>
         <Tag tone="accent" label={typeText(verdict.type)} />
+        {run.demo && <Tag tone="caution" label={t('DEMO_TAG')} />}
+        {children}
       </Row>
+      <Stat main {...mainFigure(verdict, summary, unitSystem)} />
       {record?.deltaMs !== undefined && (
         <Row wrap>
           <AppText variant="caption">{t('RECORD_LAST_CHANGE')}</AppText>
@@ -47,9 +50,5 @@ const RunHeadline = ({ report: { run, verdict, summary, setup, record } }: RunHe
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  top: { alignItems: 'flex-start' },
-})
 
 export default RunHeadline

@@ -1,9 +1,10 @@
 import { useState } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { RUN_TYPES, type RunType } from '@ctc/telemetry'
 import ActionButton from '@/components/ui/ActionButton'
 import ChoiceRow from '@/components/ui/ChoiceRow'
 import Prompt from '@/components/ui/Prompt'
+import { space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 import * as RunService from '@/services/RunService'
 import { typeText } from '@/utils/runText'
@@ -26,7 +27,7 @@ const TypeCorrection = ({ runId, type }: TypeCorrectionProps) => {
 
   return (
     <>
-      <ActionButton small kind="text" icon="edit" label={t('RUN_TYPE_CHANGE')} onPress={() => setChosen(type)} />
+      <ActionButton small kind="text" label={t('RUN_TYPE_CHANGE')} style={styles.button} onPress={() => setChosen(type)} />
       {chosen && (
         <Prompt title={t('RUN_TYPE_QUESTION')} confirmLabel={t('RUN_TYPE_CONFIRM')} onConfirm={() => confirm(chosen)} onCancel={() => setChosen(undefined)}>
           <View role="radiogroup">
@@ -37,5 +38,10 @@ const TypeCorrection = ({ runId, type }: TypeCorrectionProps) => {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  // It keeps a thumb's size, but takes only a tag's room.
+  button: { marginLeft: 'auto', marginRight: -space.md, marginVertical: -space.md },
+})
 
 export default TypeCorrection

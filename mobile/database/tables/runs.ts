@@ -1,10 +1,11 @@
 import type { RunResult, RunSummary, RunType, TelemetryCar, Verdict } from '@ctc/telemetry'
+import { fromByteArray, toByteArray } from 'base64-js'
 import { customType, index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { ownerCarId } from './cars'
 import { ownerSetupId } from './setups'
 
-/** Drizzle's own blob column needs Node's `Buffer`. */
-const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'blob' })
+/** Base64 and not a blob, since in a browser expo-sqlite lets each row's blob overwrite those before it. */
+const bytes = customType<{ data: Uint8Array, driverData: string }>({ dataType: () => 'text', toDriver: fromByteArray, fromDriver: toByteArray })
 
 /** One recorded drive. It has a summary once it is no longer `recording`, and a verdict once it is `saved`. */
 export const runs = sqliteTable('runs', {

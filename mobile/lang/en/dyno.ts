@@ -25,6 +25,7 @@ export const dyno = {
   AXIS_DISTANCE: 'Distance (%{unit})',
   AXIS_REVS: 'Revs (rpm)',
   AXIS_TIME: 'Time (s)',
+  AXIS_LEAD: 'Lead over current gears (s)',
   AXIS_THROTTLE: 'Throttle (%)',
 
   POWER_PEAK: 'Peak power',
@@ -32,6 +33,7 @@ export const dyno = {
   POWER_AT_REVS: 'at %{rpm} rpm',
   POWER_ENGINE: 'Engine',
   POWER_WHEELS: 'At the wheels',
+  POWER_NEEDS_LIMITER: 'Hold one gear until the limiter cuts in, just once. Your tunes can then gear this car from its measured speeds.',
   POWER_METHOD: 'From %{count} full-throttle samples. The engine line is the game\'s own figure. The wheel line is weight × acceleration × speed, with air drag and slope added back.',
 
   PASS_NEWER: 'Newer pass',
@@ -64,7 +66,7 @@ export const dyno = {
   GEARING_PROPOSED: 'Crew chief',
   GEARING_TIME: 'Time',
   GEARING_TRAP: 'At the line',
-  GEARING_REACH_HELP: 'Beside each ratio is the speed at which that gear runs out.',
+  GEAR_REACH: 'to %{speed}',
   GEARING_KEEP: 'The crew chief finds no quicker gearing among the open sliders.',
   GEARING_SET_UP: 'Set up these gears',
 }

@@ -12,7 +12,6 @@ export const lunchRun = {
 
   LUNCH_GEARING_HELP: 'Reach the line near the top of a gear, with a first gear that the tires can hold.',
   LUNCH_GEARS_LOCKED: 'This car\'s gearing is locked, so it is all down to your throttle.',
-  LUNCH_GEAR_REACH: 'to %{speed}',
   LUNCH_FIX_GEARING: 'Correct the marked ratio first.',
   LUNCH_TO_STRIP: 'Go to the strip',
 
@@ -25,7 +24,8 @@ export const lunchRun = {
   LUNCH_HOLD_LONGER: 'Hold longer to stage',
   LUNCH_STAGING: 'Line lock on…',
   LUNCH_RELEASE: 'Let go to launch',
-  LUNCH_CALL_OFF: 'Call it off',
+  LUNCH_GO: 'Go! Feed in the throttle.',
+  LUNCH_CALL_OFF: 'Back to the line',
   LUNCH_HOW: 'Set your launch throttle, hold to stage and let go. Then feed in more, keeping the tire slip just short of its line. Shifts are automatic.',
   LUNCH_CLOCK: 'Time',
   LUNCH_TARGET_IS: 'Target %{time}',

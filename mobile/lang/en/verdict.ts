@@ -9,7 +9,7 @@ export const verdict = {
   VERDICT_CHANGES: 'What to change',
   VERDICT_NO_CHANGES: 'This run shows no slider worth moving.',
   VERDICT_APPLY: 'Apply',
-  VERDICT_APPLY_HELP: 'Apply takes them together, with only the best of the gearing changes.',
+  VERDICT_APPLY_HELP: 'Apply takes them together. Where two overlap, the higher one wins.',
   VERDICT_ALREADY_SET: 'These changes are already set in the game.',
   VERDICT_OTHER_BUILD: 'The car has new parts or figures since this run, so its changes no longer apply. Drive it again.',
   VERDICT_PROVES: 'This pass proves your Lunch Run setup.',
