@@ -28,7 +28,10 @@ const CYRILLIC_LOOKALIKE = /[a-z][HTBMKN]{1,2}[a-z]{0,3}[HTBMKN]|[a-z][HT]b/
 
 /** Forza Motorsport's tuning screens have Horizon's headings, under this title and beside these tabs. */
 const MOTORSPORT_WORDS = ['Tune Setup', 'Suspension Geometry', 'Steering Wheel']
-const MOTORSPORT_WORD_ASPECT = 4.5
+const TITLE_ASPECT = { min: 4.5, max: 16 }
+/** Horizon's own tabs are nearly all shorter, and so need no reading. */
+const MIN_TAB_ASPECT = 6
+const MIN_TABS = 6
 
 const isForeign = ({ text, confidence }: Reading) =>
   (OTHER_SCRIPT.test(text) && confidence >= MIN_SCRIPT_CONFIDENCE)
@@ -48,10 +51,12 @@ export const refusalOf = async (screen: Screen): Promise<ReadoutError> => {
 
 /** Throws if the title or the tabs above a page's sliders are Forza Motorsport's, whose cars and ranges differ. */
 export const refuseMotorsport = async (screen: Screen, sliders: Box) => {
-  const above = screen.boxes.filter((box) => box.bottom < sliders.top && aspectOf(box) > MOTORSPORT_WORD_ASPECT && aspectOf(box) < 2 * MAX_WORD_ASPECT)
-  const isAlone = (box: Box) => !screen.boxes.some((other) => other !== box && onSameLine(box, other))
-  const isTab = (box: Box) => screen.boxes.filter((other) => onSameLine(box, other)).length > 5
-  const words = await screen.read(above.filter((box) => isAlone(box) || (isTab(box) && aspectOf(box) > 6)), 'skim')
+  const above = screen.boxes.filter((box) => box.bottom < sliders.top)
+  const isSuspect = (box: Box) => {
+    const onItsLine = above.filter((other) => onSameLine(box, other)).length
+    return aspectOf(box) < TITLE_ASPECT.max && (onItsLine === 1 ? aspectOf(box) > TITLE_ASPECT.min : onItsLine >= MIN_TABS && aspectOf(box) > MIN_TAB_ASPECT)
+  }
+  const words = await screen.read(above.filter(isSuspect), 'skim')
   if (words.some(({ text }) => MOTORSPORT_WORDS.some((word) => likeness(text, word) >= SAME_WORD))) {
     throw new ReadoutError('UNKNOWN_PAGE', 'This is a Forza Motorsport screen. The tunes are for Forza Horizon 5 and 6, so photograph one of those.')
   }

@@ -21,6 +21,9 @@ export const centreY = (box: Box): number => (box.top + box.bottom) / 2
 /** Width in heights: about half the number of characters in a line of text. */
 export const aspectOf = (box: Box): number => widthOf(box) / heightOf(box)
 
+/** A box of no size. */
+export const pointBox = (x: number, y: number): Box => ({ left: x, top: y, right: x, bottom: y })
+
 /** The box with a margin on every side. */
 export const grow = (box: Box, marginX: number, marginY = marginX): Box =>
   ({ left: box.left - marginX, top: box.top - marginY, right: box.right + marginX, bottom: box.bottom + marginY })

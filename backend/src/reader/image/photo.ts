@@ -7,6 +7,9 @@ import { CHANNELS, type Raster, warp } from '@/reader/image/raster'
 /** More pixels than this add time and memory, and no legibility. */
 const MAX_SIDE_PX = 4096
 const OVERVIEW_SIDE_PX = 1280
+/** Samples that are further apart than these, in each image's own pixels, come from the overview. */
+const MAX_FULL_STEP_PX = 1.5
+const MIN_OVERVIEW_STEP_PX = 0.75
 /** Smaller than this, an image holds no page. */
 const MIN_SIDE_PX = 32
 const FORMATS = ['jpeg', 'png', 'webp']
@@ -61,7 +64,7 @@ export const frameOf = ({ full }: Photo): Box => ({ left: 0, top: 0, right: full
 /** Samples a region of a plane that `projection` maps into the photo. Coarse sampling uses the overview, so that it does not alias. */
 export const samplePhoto = ({ full, overview }: Photo, projection: Projection, region: Box, width: number, height: number): Raster => {
   const step = Math.min(widthOf(region) / width, heightOf(region) / height)
-  const isCoarse = step >= 0.75 * full.width / overview.width && step > 1.5
+  const isCoarse = step >= Math.max(MAX_FULL_STEP_PX, MIN_OVERVIEW_STEP_PX * full.width / overview.width)
   return isCoarse
     ? warp(overview, chain(scale(overview.width / full.width, overview.height / full.height), projection), region, width, height)
     : warp(full, projection, region, width, height)

@@ -1,4 +1,4 @@
-import { type Box, enclose } from '@/reader/image/box'
+import { type Box, enclose, pointBox } from '@/reader/image/box'
 
 /** A perspective map between two planes: a 3×3 matrix, row by row. */
 export type Projection = readonly number[]
@@ -33,5 +33,5 @@ export const project = ([a, b, c, d, e, f, g, h, i]: Projection, x: number, y: n
 export const projectBox = (projection: Projection, box: Box): Box => enclose(
   [box.left, box.right]
     .flatMap((x) => [box.top, box.bottom].map((y) => project(projection, x, y)))
-    .map(([x, y]) => ({ left: x, top: y, right: x, bottom: y })),
+    .map(([x, y]) => pointBox(x, y)),
 )

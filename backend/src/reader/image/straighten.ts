@@ -1,13 +1,16 @@
-import { type Box, enclose, grow } from '@/reader/image/box'
+import { type Box, enclose, grow, pointBox } from '@/reader/image/box'
 import { type Cell, findCells } from '@/reader/image/edges'
 import type { Photo } from '@/reader/image/photo'
 import { chain, invert, project, type Projection, scale, shift, turn } from '@/reader/image/projection'
 
 const MIN_STRAIGHTNESS = 0.85
+/** Moiré fringes are straight too, but fill their cell. */
 const MAX_EDGE_SPREAD = 0.33
 /** How far rows may converge, as a change of slope across the photo, and how finely that is searched. */
 const MAX_CONVERGENCE = 0.7
 const CONVERGENCE_STEP = 0.05
+/** Between equals, the milder perspective wins. */
+const CONVERGENCE_COST = 0.2
 const MAX_TILT = 0.3
 const TILT_STEP = 0.01
 /** The fit forgets edges that miss it by more than these slopes, round after round. */
@@ -56,8 +59,7 @@ const voteOnVanishingPoint = (edges: Edge[]): VanishingPoint => {
       bins[Math.round((slope - convergence * (slope * along - across) + MAX_TILT) / TILT_STEP)]++
     }
     for (let bin = 1; bin < bins.length - 1; bin++) {
-      // Between equals, the milder perspective wins.
-      const votes = (bins[bin] + (bins[bin - 1] + bins[bin + 1]) / 2) * (1 - Math.abs(convergence) / 5)
+      const votes = (bins[bin] + (bins[bin - 1] + bins[bin + 1]) / 2) * (1 - CONVERGENCE_COST * Math.abs(convergence))
       if (votes > best.votes) {
         Object.assign(best, { tilt: bin * TILT_STEP - MAX_TILT, convergence, votes })
       }
@@ -100,13 +102,17 @@ const fitPerspective = (cells: Cell[], toLevel: Projection, roll: number): Proje
   return [1, column.tilt, 0, row.tilt, 1, 0, row.convergence, column.convergence, 1]
 }
 
-/** Finds the screen's plane from the straight edges of its rows and panels. Its origin is the photo's centre. */
-export const straighten = ({ full, overview }: Photo): Plane => {
-  const cells = findCells(overview)
+/**
+ * Finds the screen's plane from the straight edges of its rows and panels. Its origin is the photo's centre.
+ * Given where the screen is in the photo, it ignores the room around that.
+ */
+export const straighten = ({ full, overview }: Photo, isOnScreen: (x: number, y: number) => boolean = () => true): Plane => {
+  const zoom = overview.width / full.width
+  const cells = findCells(overview).filter(({ x, y }) => isOnScreen(x / zoom, y / zoom))
   const straight = cells.filter((cell) => cell.straightness >= MIN_STRAIGHTNESS && cell.spread <= MAX_EDGE_SPREAD)
   const roll = rollOf(straight)
   const longSidePx = Math.max(full.width, full.height)
-  const toOverview = scale(overview.width / full.width)
+  const toOverview = scale(zoom)
   const fromLevel = chain(shift(full.width / 2, full.height / 2), turn(roll), scale(longSidePx))
   const toPhoto = chain(fromLevel, fitPerspective(straight, invert(chain(toOverview, fromLevel)), roll), scale(1 / longSidePx))
 
@@ -114,6 +120,6 @@ export const straighten = ({ full, overview }: Photo): Plane => {
   const marks = cells
     .filter((cell) => cell.energy >= TEXT_ENERGY && cell.straightness <= MAX_TEXT_STRAIGHTNESS)
     .map((cell) => project(toPlane, cell.x, cell.y))
-    .map(([x, y]) => ({ left: x, top: y, right: x, bottom: y }))
+    .map(([x, y]) => pointBox(x, y))
   return { toPhoto, content: marks.length ? grow(enclose(marks), CONTENT_MARGIN * longSidePx) : undefined }
 }

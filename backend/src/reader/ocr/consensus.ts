@@ -7,9 +7,41 @@ import type { Screen } from '@/reader/screen'
 /** The most that a field scores once any evidence is against it. */
 export const DOUBTFUL_CONFIDENCE = TRUSTED_CONFIDENCE - 0.2
 
-/** A box in two independent looks. */
-export const readTwice = async (screen: Screen, box: Box): Promise<Reading[]> =>
-  (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
+const onesIn = ({ text }: Reading) => text.match(/[1Il|]/g)?.length ?? 0
+
+/**
+ * A box in two independent looks, to be pooled. In a narrow font both may take "11" for "1", since the recogniser
+ * needs a step of its own between twins. A wide look settles that, and outvotes them when it finds more ones.
+ */
+export const readTwice = async (screen: Screen, box: Box): Promise<Reading[]> => {
+  const looks = (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
+  if (!looks.some(({ text }) => text.includes('1'))) {
+    return looks
+  }
+  const [wide] = await screen.read([box], 'wide')
+  const [fewer, more] = looks.toSorted((a, b) => onesIn(a) - onesIn(b))
+  if (onesIn(wide) <= onesIn(fewer) || wide.text.replaceAll(' ', '').length <= fewer.text.replaceAll(' ', '').length) {
+    return looks
+  }
+  return onesIn(wide) === onesIn(more) ? [wide, more] : [wide, wide, more]
+}
+
+/** The recogniser merges twin ones often and doubles a lone one hardly ever, so a hint of twins counts this many times over. */
+const TWIN_ONES_ODDS = 6
+
+/** Moves probability to each number from the one that it becomes when its twin ones merge: to 311 from 31. */
+export const favourTwinOnes = (decoded: Decoded<number>[]): Decoded<number>[] => {
+  const values = decoded.map((one) => ({ ...one }))
+  for (const long of values.toSorted((a, b) => a.value - b.value)) {
+    const short = values.find(({ value }) => value !== long.value && value === Number(String(long.value).replace(/^(-?\d*)11/, (_, head: string) => `${head}1`)))
+    if (short) {
+      const moved = Math.min(short.probability, (TWIN_ONES_ODDS - 1) * long.probability)
+      short.probability -= moved
+      long.probability += moved
+    }
+  }
+  return values.sort((a, b) => b.probability - a.probability)
+}
 
 /**
  * Pools independent readings of one field, best value first. A value's probability is the geometric mean of what

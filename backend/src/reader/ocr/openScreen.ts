@@ -1,8 +1,9 @@
-import { aspectOf, type Box, heightOf, widthOf } from '@/reader/image/box'
+import { aspectOf, type Box, heightOf, holds, pointBox, widthOf } from '@/reader/image/box'
 import { frameOf, type Photo, samplePhoto } from '@/reader/image/photo'
-import { chain, invert, projectBox, turn } from '@/reader/image/projection'
+import { chain, invert, project, projectBox, turn } from '@/reader/image/projection'
 import { type Plane, straighten } from '@/reader/image/straighten'
 import { detectText } from '@/reader/ocr/detect'
+import { focusWithin } from '@/reader/ocr/focus'
 import type { Models } from '@/reader/ocr/models'
 import type { Reading } from '@/reader/ocr/reading'
 import { recogniseLine } from '@/reader/ocr/recognise'
@@ -68,23 +69,46 @@ const legibilityOf = async (screen: Screen, probes: number): Promise<number> => 
   return characters.reduce((sum, { probability }) => sum + probability, 0) / Math.max(probes, characters.length)
 }
 
+/** A plane, and the text found on it. */
+interface Sighting {
+  plane: Plane
+  screen: Screen
+}
+
+type Sight = (plane: Plane) => Promise<Sighting>
+
+/** In a cluttered room the whole frame has detail, and the screen's text comes out too small. */
+const closeIn = async (first: Sighting, photo: Photo, sight: Sight): Promise<Sighting> => {
+  const { plane, screen } = first
+  const focus = plane.content && focusWithin(plane.content, screen.boxes)
+  if (!focus) {
+    return first
+  }
+  const toPlane = invert(plane.toPhoto)
+  const closer = await sight(straighten(photo, (x, y) => holds(focus, pointBox(...project(toPlane, x, y)))))
+  const lost = screen.boxes.filter((box) => !holds(focus, box)).length
+  return closer.screen.boxes.length >= screen.boxes.length + lost ? closer : first
+}
+
+const isUpsideDown = async (screen: Screen, turnedOver: Screen): Promise<boolean> => {
+  if (await legibilityOf(screen, FIRST_PROBES) >= LEGIBLE) {
+    return false
+  }
+  const flipped = { ...turnedOver, boxes: screen.boxes.map((box) => projectBox(turn(Math.PI), box)) }
+  const [asItIs, otherWayUp] = await Promise.all([legibilityOf(screen, ALL_PROBES), legibilityOf(flipped, ALL_PROBES)])
+  return otherWayUp > asItIs + CLEAR_LEAD
+}
+
 /** Straightens a photo, turns it upright and detects its text. Once `signal` aborts, the screen refuses further work. */
 export const openScreen = async (models: Models, photo: Photo, signal?: AbortSignal): Promise<Screen> => {
-  const detect = async (plane: Plane): Promise<Screen> => {
+  const sight: Sight = async (plane) => {
     const view = viewOf(models, photo, plane, signal)
     const { content } = plane
-    return content ? { ...view, boxes: await view.findText(content, Math.min(MAX_DETECTION_ZOOM, zoomFor(content, DETECTION_PIXELS))) } : view
+    const boxes = content ? await view.findText(content, Math.min(MAX_DETECTION_ZOOM, zoomFor(content, DETECTION_PIXELS))) : []
+    return { plane, screen: { ...view, boxes } }
   }
-  let plane = straighten(photo)
-  let screen = await detect(plane)
-  if (isSideways(screen.boxes)) {
-    plane = turned(plane, 1)
-    screen = await detect(plane)
-  }
-  if (await legibilityOf(screen, FIRST_PROBES) >= LEGIBLE) {
-    return screen
-  }
-  const flipped = { ...viewOf(models, photo, turned(plane, 2), signal), boxes: screen.boxes.map((box) => projectBox(turn(Math.PI), box)) }
-  const [asItIs, turnedOver] = await Promise.all([legibilityOf(screen, ALL_PROBES), legibilityOf(flipped, ALL_PROBES)])
-  return turnedOver > asItIs + CLEAR_LEAD ? detect(turned(plane, 2)) : screen
+  const found = await closeIn(await sight(straighten(photo)), photo, sight)
+  const { plane, screen } = isSideways(found.screen.boxes) ? await sight(turned(found.plane, 1)) : found
+  const halfTurned = turned(plane, 2)
+  return await isUpsideDown(screen, viewOf(models, photo, halfTurned, signal)) ? (await sight(halfTurned)).screen : screen
 }

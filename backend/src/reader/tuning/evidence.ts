@@ -7,8 +7,9 @@ import type { Printed } from '@/reader/tuning/rowValue'
 
 /** How far a knob may be from where its value puts it, as a share of the track. */
 const KNOB_TOLERANCE = 0.035
-/** What is left of a value's probability when the knob is elsewhere. */
+/** What is left of a value's probability when the knob is elsewhere, or the pixels show the other sign. */
 const AGAINST_KNOB = 0.05
+const AGAINST_SIGN = 0.3
 
 const isWithin = (value: number, { min, max }: Range) => value >= min && value <= max
 
@@ -25,20 +26,21 @@ const settleUnit = (key: SliderKey, value: number, read?: Decoded<Unit>): Decode
   return { value: possible.at(0), probability: isImplied ? 1 : 0 }
 }
 
+/** From 1 up the knob tells the sign. Nearer to zero, the pixels must agree about the minus. */
+const fitsSign = (value: number, { hasDash }: Printed, range?: Range) =>
+  !range || range.min >= 0 || value === 0 || Math.abs(value) >= 1 || hasDash === (value < 0)
+
 /** Weighs the readings of a row's value against its unit, its knob and the shape of its sign. */
 export const weighValue = (key: SliderKey, printed: Printed, readUnit?: Decoded<Unit>, position?: number): NumberField => {
   const options = printed.values.map(({ value, probability }) => {
     const unit = settleUnit(key, value, readUnit)
     const { range } = scaleOf(key, unit.value)
-    // Near zero the knob cannot tell the sign.
-    const fitsSign = !range || range.min >= 0 || value === 0 || Math.abs(value) >= 1 || printed.hasDash === value < 0
-    const fits = fitsKnob(value, range, position)
-    return { value, unit, fits: fits && fitsSign, probability, weight: probability * (fits ? 1 : AGAINST_KNOB) * (fitsSign ? 1 : 0.3) }
+    const support = (fitsKnob(value, range, position) ? 1 : AGAINST_KNOB) * (fitsSign(value, printed, range) ? 1 : AGAINST_SIGN)
+    return { value, probability, unit, support }
   })
-  const { value, unit, fits, probability } = bestBy(options, ({ weight }) => weight) ?? options[0]
-  const isSound = fits && !printed.isSuspect && position !== undefined
-  const confidence = Math.min(probability, unit.probability, isSound ? 1 : DOUBTFUL_CONFIDENCE)
-  return { value, confidence, unit: unit.value, position }
+  const { value, probability, unit, support } = bestBy(options, (option) => option.probability * option.support) ?? options[0]
+  const isSound = support === 1 && !printed.isSuspect && position !== undefined
+  return { value, confidence: Math.min(probability, unit.probability, isSound ? 1 : DOUBTFUL_CONFIDENCE), unit: unit.value, position }
 }
 
 /** Each gear is taller than the one before. Where one is not, either may be misread. */

@@ -13,6 +13,8 @@ const MAX_HEADING_INSET = 14
 const MAX_LABEL_LENGTH = 12
 const MIN_LINE_PITCH = 1.1
 const MAX_LINE_PITCH = 3.5
+/** A gap this many times the smallest has a line missing from it. */
+const SAME_PITCH = 1.5
 /** The room for a label that was not detected. */
 const GUESSED_LABEL_LENGTH = 5
 
@@ -62,7 +64,7 @@ const missedLines = (known: Box[], all: Box[]): Box[] => {
   const height = median(known.map(heightOf))
   const gaps = known.slice(1).map((box, index) => centreY(box) - centreY(known[index]))
   const pitches = gaps.filter((gap) => gap > MIN_LINE_PITCH * height && gap < MAX_LINE_PITCH * height)
-  const pitch = median(pitches.filter((gap) => gap < 1.5 * Math.min(...pitches)))
+  const pitch = median(pitches.filter((gap) => gap < SAME_PITCH * Math.min(...pitches)))
   const between = gaps.flatMap((gap, index) => {
     const steps = Math.round(gap / pitch)
     return steps <= MAX_MISSED_LINES + 1 ? span(1, steps - 1).map((step) => centreY(known[index]) + gap * step / steps) : []

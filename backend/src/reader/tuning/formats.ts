@@ -1,15 +1,15 @@
-import { type Range, scaleOf, type SliderKey, SLIDERS, type Unit, unitsOf } from '@ctc/contract'
+import { scaleOf, type SliderKey, SLIDERS, type Unit, unitsOf } from '@ctc/contract'
 import type { Format } from '@/reader/tuning/printed'
 
 /** Where the ends differ from car to car: what any car could show, from a microcar to a lorry. */
-const PLAUSIBLE: Partial<Record<Unit, Range>> = {
-  'lb/in': { min: 10, max: 9999 },
-  'kgf/mm': { min: 2, max: 2000 },
-  'N/mm': { min: 20, max: 9999 },
-  in: { min: 0.5, max: 40 },
-  cm: { min: 1, max: 100 },
-  lb: { min: 0, max: 3000 },
-  kgf: { min: 0, max: 1400 },
+const PLAUSIBLE: Partial<Record<Unit, Pick<Format, 'range' | 'usualMin'>>> = {
+  'lb/in': { range: { min: 10, max: 9999 }, usualMin: 100 },
+  'kgf/mm': { range: { min: 2, max: 2000 }, usualMin: 20 },
+  'N/mm': { range: { min: 20, max: 9999 }, usualMin: 200 },
+  in: { range: { min: 0.5, max: 40 }, usualMin: 2 },
+  cm: { range: { min: 1, max: 100 }, usualMin: 5 },
+  lb: { range: { min: 0, max: 3000 }, usualMin: 40 },
+  kgf: { range: { min: 0, max: 1400 }, usualMin: 20 },
 }
 
 /** The units in which a slider can print. Most have none. */
@@ -20,9 +20,7 @@ export const unitsFor = (key: SliderKey): Unit[] => {
 
 /** What a slider can print in one unit. */
 export const formatOf = (key: SliderKey, unit?: Unit): Format => {
-  const scale = scaleOf(key, unit)
-  const range = scale.range ?? (unit && PLAUSIBLE[unit]) ?? { min: 0, max: 0 }
-  return { ...scale, range, suffix: unit ? 'unit' : SLIDERS[key].symbol }
+  return { range: { min: 0, max: 0 }, ...unit && PLAUSIBLE[unit], ...scaleOf(key, unit), suffix: unit ? 'unit' : SLIDERS[key].symbol }
 }
 
 /** What a slider can print in any of its units. */

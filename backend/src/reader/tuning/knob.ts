@@ -7,6 +7,12 @@ const MAX_RADIUS = px(0.5)
 const OVERHANG = px(0.15)
 /** As a share of the label's ink, summed over the knob's height. */
 const MIN_BULGE = 0.55
+/** Rows with more than this share of the track's ink are still the track. */
+const TRACK_ROW_INK = 0.7
+const SMOOTHING = px(0.15)
+/** A knob's edge is where its bulge falls to this share of the peak, for longer than a ring's hollow could explain. */
+const EDGE_BULGE = 0.3
+const MAX_HOLLOW = px(0.1)
 
 /**
  * How much more ink a column has above and below the track's middle than the track itself has there. Both sides
@@ -22,7 +28,7 @@ const bulgeOf = ({ ink, width }: Strip, row: number, track: Run): Float32Array =
     const both = above.map((value, x) => Math.min(value, below[x]))
     const usual = median(within(both, track.start, track.end))
     const trackShare = usual / Math.max(1, middleInk)
-    for (let x = 0; x < width && trackShare < 0.7; x++) {
+    for (let x = 0; x < width && trackShare < TRACK_ROW_INK; x++) {
       bulge[x] += Math.max(0, both[x] - Math.max(usual, trackShare * middle[x]))
     }
   }
@@ -32,16 +38,15 @@ const bulgeOf = ({ ink, width }: Strip, row: number, track: Run): Float32Array =
 /** The columns covered by a knob that has some part in `zone`. `row` is the track's middle. */
 export const knobAround = ({ strip, labelInk }: InkLine, row: number, track: Run, zone: Run): Run | undefined => {
   const bulge = bulgeOf(strip, row, track)
-  const broad = smooth(bulge, px(0.15))
+  const broad = smooth(bulge, SMOOTHING)
   const peak = bestBy(span(Math.max(0, Math.round(zone.start)), Math.round(zone.end)), (x) => broad[x] ?? 0) ?? 0
   if (!(broad[peak] >= MIN_BULGE * labelInk)) {
     return undefined
   }
-  // A ring is hollow, so the edges are the outermost strong columns, not the first weak ones.
   const edge = (outwards: number) => {
     let last = peak
-    for (let x = peak; Math.abs(x - last) <= px(0.1) && Math.abs(x - peak) <= 2 * MAX_RADIUS; x += outwards) {
-      last = bulge[x] >= 0.3 * broad[peak] ? x : last
+    for (let x = peak; Math.abs(x - last) <= MAX_HOLLOW && Math.abs(x - peak) <= 2 * MAX_RADIUS; x += outwards) {
+      last = bulge[x] >= EDGE_BULGE * broad[peak] ? x : last
     }
     return last
   }

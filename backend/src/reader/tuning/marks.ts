@@ -10,8 +10,9 @@ const MIN_MARK_WIDTH = px(0.12)
 /** A mark's strongest ink is at least this share of the label's. */
 const MIN_MARK_INK = 0.2
 const CLEAR_INK = 0.55
-/** A mark reaches as far as this share of its strongest ink. */
+/** A mark reaches as far as this share of the strongest ink nearby. */
 const EDGE_INK = 0.3
+const NEARBY = px(2)
 /** At least a quarter of a line is blank, and ink must stand this far above it. */
 const NOISE_MARGIN = 2
 const MIN_CHARACTER = { width: px(0.2), height: px(0.42) }
@@ -30,7 +31,7 @@ export const textInkOf = (strip: Strip): Float32Array => inkBetween(strip, MIDDL
 export const findMarks = (strip: Strip, zone: Run, labelInk: number): Run[] => {
   const ink = textInkOf(strip)
   const noise = NOISE_MARGIN * ink.toSorted()[ink.length >> 2]
-  const isInked = (x: number) => ink[x] > noise && ink[x] > EDGE_INK * peakOf(within(ink, Math.max(zone.start, x - px(2)), Math.min(zone.end, x + px(2))))
+  const isInked = (x: number) => ink[x] > noise && ink[x] > EDGE_INK * peakOf(within(ink, Math.max(zone.start, x - NEARBY), Math.min(zone.end, x + NEARBY)))
   const strokes = runsWhere(zone, isInked).filter((run) => peakOf(within(ink, run.start, run.end)) > MIN_MARK_INK * labelInk)
   return bridge(strokes, WORD_GAP).filter((run) => lengthOf(run) >= MIN_MARK_WIDTH)
 }

@@ -1,11 +1,13 @@
-import { type Range, type Scale, type Unit } from '@ctc/contract'
+import type { Range, Scale, Unit } from '@ctc/contract'
 import { bestBy } from '@/reader/numbers'
+import { favourTwinOnes } from '@/reader/ocr/consensus'
 import { decodeWeighted, type Decoded, type Fold, foldDigits } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import { likeness } from '@/reader/ocr/words'
 
 /** What is left of a text's probability when it has to be mended: a lost point, other decimals, a stray mark. */
 const MENDED = 0.4
+const UNUSUAL = 0.1
 const MIN_UNIT_LIKENESS = 0.5
 /** What may be read along with a unit: a word over a track's end, the heading, or the number (but the 1 of "1b" is an l). */
 const END_WORD = /speed|cornering|soft|stiff|low|high/i
@@ -15,6 +17,8 @@ const NUMBER = /^[\d.,O]*[\dO](?=\D{2}|1[BbNn])/
 /** What a field may hold. */
 export interface Format extends Scale {
   range: Range
+  /** Few cars go below this, so a lower value with a 1 in it has probably lost that 1's twin. */
+  usualMin?: number
   suffix?: '°' | '%' | 'unit'
 }
 
@@ -31,6 +35,8 @@ const foldValue: Fold = (character) => foldDigits(character).toLowerCase().repla
 
 const isReachable = (value: number, { range, step }: Format) =>
   value >= range.min && value <= range.max && Math.abs(value / step - Math.round(value / step)) < 1e-6
+
+const mayLackAOne = (value: number, { usualMin = -Infinity }: Format) => value < usualMin && String(Math.trunc(value)).includes('1')
 
 /** The ways in which a format's number may come out, cleanest first. The group is the number. */
 const formsOf = ({ decimals, suffix }: Format) => {
@@ -53,13 +59,14 @@ const interpret = (text: string, format: Format): Decoded<number> | undefined =>
   .map(({ pattern, decimals, probability }) => {
     const digits = new RegExp(`^${pattern}$`).exec(text.replace('1b', 'xb'))?.[1].replaceAll('.', '')
     // Adding 0 turns the −0.0 that a toe slider can print into 0.
-    return { value: Number(digits) / 10 ** decimals + 0, probability }
+    const value = Number(digits) / 10 ** decimals + 0
+    return { value, probability: probability * (mayLackAOne(value, format) ? UNUSUAL : 1) }
   })
   .find(({ value }) => isReachable(value, format))
 
 /** The values that a reading may hold in any of these formats, likeliest first. */
 export const decodeValue = (reading: Reading, formats: Format[]): Decoded<number>[] =>
-  decodeWeighted(reading, foldValue, (text) => bestBy(formats.map((format) => interpret(text, format)), (found) => found?.probability ?? 0))
+  favourTwinOnes(decodeWeighted(reading, foldValue, (text) => bestBy(formats.map((format) => interpret(text, format)), (found) => found?.probability ?? 0)))
 
 /** The unit that some text names: surely if it is spelt right, and less so the more it is like another of the units. */
 const unitIn = (text: string, units: Unit[]): Decoded<Unit> | undefined => {

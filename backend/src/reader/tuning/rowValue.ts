@@ -76,9 +76,5 @@ export const readRowValue = async (screen: Screen, slider: SliderRow): Promise<P
     found.push(await readDetected(screen, slider))
   }
   const best = bestBy(found, probabilityOf)
-  if (probabilityOf(best) >= MIN_PROBABILITY) {
-    return best
-  }
-  // A padlock on the track itself passes for the knob.
-  return slider.knob && isPadlock(slider.strip, slider.knob) ? 'locked' : undefined
+  return probabilityOf(best) >= MIN_PROBABILITY ? best : undefined
 }

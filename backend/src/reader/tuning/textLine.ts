@@ -5,12 +5,21 @@ import type { Screen } from '@/reader/screen'
 import { lengthOf, peakOf, runsWhere } from '@/reader/tuning/profile'
 import type { Grid } from '@/reader/tuning/strip'
 
-const SAMPLE_ROWS = 32
+const SAMPLE_ROWS = 44
+const MIN_LETTER_ROWS = 8
+/** A detected box may cut into its letters above or below, and take in the bar's end at its side. */
+const SLACK = 0.18
+const INSET_PX = 7
 /** A "text height" is this many capitals high, which is the size of box that the recogniser reads best. */
 const CAPITALS_PER_TEXT_HEIGHT = 1.55
 /** A row of pixels is part of the letters if it has a stroke at least this share as sharp as the sharpest. */
 const STROKE_SHARE = 0.45
 const STROKE_PX = 3
+/** Against the capitals' height: letters that measure outside this were not truly found. */
+const LETTER_HEIGHT = { min: 0.8, max: 1.4 }
+/** Labels with descenders measure tallest, so the tallest quarter is left out. */
+const PLAIN_LABELS = 0.75
+const MAX_GROWTH = 1.25
 /** In text heights from a line's middle: from just clear of its letters to as far as a knob can stand out. */
 const REACH = { min: 0.42, max: 0.75, step: 0.04 }
 /** The margin kept from the bar's blurred edge, in steps. */
@@ -19,9 +28,10 @@ const BAR_EDGE_CONTRAST = 20
 const BAR_SAMPLE = { length: 10, columns: 40 }
 
 /** The top and bottom of a box's letters. Detection's own are too loose to measure by. */
-const lettersOf = (screen: Screen, box: Box): Box => {
+const lettersOf = (screen: Screen, detected: Box): Box => {
+  const box = grow(detected, 0, SLACK * heightOf(detected))
   const unit = heightOf(box) / SAMPLE_ROWS
-  const patch = screen.patch(grow(box, -unit, 0), widthOf(box) / unit, SAMPLE_ROWS)
+  const patch = screen.patch(grow(box, -INSET_PX * unit, 0), widthOf(box) / unit, SAMPLE_ROWS)
   const grey = greyOf(patch)
   const strokes = new Float32Array(SAMPLE_ROWS).map((_, y) => {
     const row = grey.subarray(y * patch.width, (y + 1) * patch.width)
@@ -29,18 +39,19 @@ const lettersOf = (screen: Screen, box: Box): Box => {
   })
   const threshold = STROKE_SHARE * peakOf(strokes)
   const rows = bestBy(runsWhere({ start: 0, end: SAMPLE_ROWS }, (y) => strokes[y] > threshold), lengthOf)
-  return rows && lengthOf(rows) > SAMPLE_ROWS / 4 ? { ...box, top: box.top + rows.start * unit, bottom: box.top + rows.end * unit } : box
+  return rows && lengthOf(rows) > MIN_LETTER_ROWS ? { ...box, top: box.top + rows.start * unit, bottom: box.top + rows.end * unit } : detected
 }
 
 /** Gives labels of one size the same true text height, each centred on its own letters. */
 export const fitLabels = (screen: Screen, labels: Box[]): Box[] => {
   const letters = labels.map((label) => lettersOf(screen, label))
   const detected = median(labels.map(heightOf))
-  const capitals = median(letters.map(heightOf).toSorted((a, b) => a - b).slice(0, Math.ceil(letters.length * 0.75)))
-  const height = Math.min(CAPITALS_PER_TEXT_HEIGHT * capitals, 1.25 * detected)
+  const capitals = median(letters.map(heightOf).toSorted((a, b) => a - b).slice(0, Math.ceil(letters.length * PLAIN_LABELS)))
+  const height = Math.min(CAPITALS_PER_TEXT_HEIGHT * capitals, MAX_GROWTH * detected)
   return letters.map((box, index) => {
-    // A descender adds to the bottom only. Where the letters are much taller than the rest, they were not found.
-    const middle = heightOf(box) < 1.4 * capitals && heightOf(box) > 0.8 * capitals ? box.top + Math.min(capitals, heightOf(box)) / 2 : centreY(labels[index])
+    const isFound = heightOf(box) > LETTER_HEIGHT.min * capitals && heightOf(box) < LETTER_HEIGHT.max * capitals
+    // A descender adds to the bottom only.
+    const middle = isFound ? box.top + Math.min(capitals, heightOf(box)) / 2 : centreY(labels[index])
     return { ...box, top: middle - height / 2, bottom: middle + height / 2 }
   })
 }

@@ -1,6 +1,6 @@
 import { type NumberField, type Range, type Unit, unitsOf } from '@ctc/contract'
 import { aspectOf, type Box, holds, onSameLine } from '@/reader/image/box'
-import { DOUBTFUL_CONFIDENCE, pool, readTwice } from '@/reader/ocr/consensus'
+import { pool, readTwice } from '@/reader/ocr/consensus'
 import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
 import { ALIKE } from '@/reader/tuning/layouts'
@@ -9,9 +9,12 @@ import { decodeUnit, decodeValue, type Format } from '@/reader/tuning/printed'
 const LABEL = 'Top Speed'
 const LABEL_ASPECT: Range = { min: 2, max: 6.5 }
 const UNITS = unitsOf('speed')
-/** From a microcar in mph to a hypercar in km/h. */
-const FORMAT: Format = { decimals: 1, step: 0.1, range: { min: 20, max: 600 }, suffix: 'unit' }
-const MAX_MPH = 370
+const SPEED = { decimals: 1, step: 0.1, suffix: 'unit' } as const
+/** From a microcar to a hypercar. */
+const FORMATS: Partial<Record<Unit, Format>> = {
+  mph: { ...SPEED, range: { min: 15, max: 370 }, usualMin: 75 },
+  'km/h': { ...SPEED, range: { min: 25, max: 600 }, usualMin: 120 },
+}
 /** Labels are skimmed a few at a time, so that the search can stop early. */
 const BATCH = 4
 
@@ -23,24 +26,22 @@ interface Pair {
 /** Boxes of the right length with a neighbour on their right, the longest neighbour first: the speed is the panel's longest figure. */
 const pairsBeside = (boxes: Box[], sliders: Box): Pair[] => {
   const others = boxes.filter((box) => box.top >= sliders.top && !holds({ ...sliders, bottom: Infinity }, box))
+  const isLeft = (box: Box) => box.left < sliders.left
   return others
     .filter((box) => aspectOf(box) >= LABEL_ASPECT.min && aspectOf(box) <= LABEL_ASPECT.max)
     .flatMap((label) => {
       const [value] = others.filter((box) => box.left > label.left && onSameLine(label, box)).sort((a, b) => a.left - b.left)
-      return value && value.left < sliders.left === label.left < sliders.left ? [{ label, value }] : []
+      return value && isLeft(value) === isLeft(label) ? [{ label, value }] : []
     })
     .sort((a, b) => aspectOf(b.value) - aspectOf(a.value))
 }
 
 const readSpeed = async (screen: Screen, box: Box): Promise<NumberField | undefined> => {
   const readings = await readTwice(screen, box)
-  const speed = pool(readings.map((reading) => decodeValue(reading, [FORMAT]))).at(0)
   const unit = pool<Unit>(readings.map((reading) => decodeUnit(reading, UNITS))).at(0)
-  if (!speed || !unit) {
-    return undefined
-  }
-  const isPlausible = unit.value !== 'mph' || speed.value <= MAX_MPH
-  return { value: speed.value, unit: unit.value, confidence: Math.min(speed.probability, unit.probability, isPlausible ? 1 : DOUBTFUL_CONFIDENCE) }
+  const format = unit && FORMATS[unit.value]
+  const speed = format && pool(readings.map((reading) => decodeValue(reading, [format]))).at(0)
+  return unit && speed && { value: speed.value, unit: unit.value, confidence: Math.min(speed.probability, unit.probability) }
 }
 
 /** The Performance panel's top speed. There is none while the game is still simulating. */

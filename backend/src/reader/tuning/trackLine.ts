@@ -14,6 +14,8 @@ const BUSY_INK = 0.3
 const MIN_PIECE = px(0.6)
 const MAX_KNOB_GAP = px(1.4)
 const MIN_TRACK = px(3)
+/** A thick track is at least this share as strong on several rows, and its middle is among them. */
+const SAME_LINE = 0.7
 
 /** A long, thin, even line. */
 export interface TrackLine {
@@ -58,6 +60,6 @@ export const findTrackLine = ({ strip, labelEnd, labelInk }: InkLine): TrackLine
     return core && lengthOf(core) >= MIN_TRACK ? [{ row, core, ridge, strength: median(within(ridge, core.start, core.end)) * lengthOf(core) }] : []
   })
   const best = bestBy(lines, ({ strength }) => strength)
-  // A thick track is about as strong on several rows.
-  return best && { ...best, row: Math.round(mean(lines.filter(({ strength }) => strength > 0.7 * best.strength).map(({ row }) => row))) }
+  const alike = lines.filter(({ strength }) => best && strength > SAME_LINE * best.strength)
+  return best && { ...best, row: Math.round(mean(alike.map(({ row }) => row))) }
 }
