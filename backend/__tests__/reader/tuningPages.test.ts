@@ -38,6 +38,7 @@ describe('reads', () => {
     ['knobs that all hide the same end', 'aero', { aeroFront: { value: 155 }, aeroRear: { value: 245 } }, { knob: 'disc' }],
     ['values on the left, with their units', 'springs', { rideHeightFront: { value: 4.3 } }, { valueSide: 'left', unitPlace: 'value' }],
     ['thousands set off by a point', 'springs', { springFront: { value: 1252.1 } }, { decimalMark: ',', thousandsMark: '.' }],
+    ['thousands set off by a space', 'springs', { springFront: { value: 1111.1 } }, { thousandsMark: ' ', valueSide: 'left', font: 'lato' }],
     ['one padlock, on the left', 'antiroll', { antirollRear: { locked: true } }, { padlockSide: 'left' }],
     ['a page of padlocks', 'brakes', { brakeBalance: { locked: true }, brakePressure: { locked: true } }],
     ['a scrolled list of gears', 'gearing', { finalDrive: null, gear1: null, gear2: null }],
@@ -56,6 +57,14 @@ test('gives the top speed, the header, and only the ranges that every car shares
   expect(gearing.candidates[0].label).toBe('2002 Nissan Silvia Spec-R')
   expect(gearing.ranges).toEqual(SAMPLE_LABELS.gearing.trueRanges)
   expect(springs.ranges).toEqual({})
+})
+
+test('never trusts twin ones that merged in a narrow font', async () => {
+  const { image, label } = await variant('springs', { springFront: { value: 1111.1 }, springRear: { value: 311.7 } }, { font: 'barlow-condensed', boldValues: false, textSize: 22 })
+  const { fields } = await reader.read(await sharp(image).blur(0.8).toBuffer())
+  for (const key of ['springFront', 'springRear'] as const) {
+    expect(fields[key]!.value === label.fields[key] || fields[key]!.confidence < TRUSTED_CONFIDENCE).toBe(true)
+  }
 })
 
 test('doubts a value that its knob contradicts', async () => {

@@ -1,8 +1,9 @@
 import { type SliderKey, SLIDER_KEYS, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import fc from 'fast-check'
+import { favourTwinOnes } from '@/reader/ocr/consensus'
 import { decode, foldDigits } from '@/reader/ocr/decode'
 import { toReading } from '@/reader/ocr/reading'
-import { refusalOf } from '@/reader/refusal'
+import { refusalOf, refuseMotorsport } from '@/reader/refusal'
 import { doubtRisingGears, weighValue } from '@/reader/tuning/evidence'
 import { formatOf, formatsOf } from '@/reader/tuning/formats'
 import { matchPage } from '@/reader/tuning/matchPage'
@@ -21,6 +22,11 @@ test('decoding finds the likeliest text that the field can hold', () => {
   expect(decode(reading, foldDigits, (text) => /^\d+$/.test(text) ? Number(text) : undefined)).toEqual([{ value: 15, probability: expect.closeTo(0.4) }])
 })
 
+test('a hint of twin ones outweighs a lone one, and leaves other numbers alone', () => {
+  const decoded = favourTwinOnes([{ value: 31.7, probability: 0.7 }, { value: 311.7, probability: 0.1 }, { value: 37.7, probability: 0.05 }])
+  expect(decoded).toEqual([{ value: 311.7, probability: expect.closeTo(0.6) }, { value: 31.7, probability: expect.closeTo(0.2) }, { value: 37.7, probability: 0.05 }])
+})
+
 describe('a printed value', () => {
   test.each<[SliderKey, string, number]>([
     ['camberFront', '-1,5°', -1.5],
@@ -36,7 +42,7 @@ describe('a printed value', () => {
     expect(valuesOf(key, text)[0].probability).toBeGreaterThan(TRUSTED_CONFIDENCE)
   })
 
-  test.each<[SliderKey, string, number]>([['gear2', '258', 2.58], ['diffRearAccel', '4296', 42]])('%s "%s" is %d, in doubt', (key, text, value) => {
+  test.each<[SliderKey, string, number]>([['gear2', '258', 2.58], ['diffRearAccel', '4296', 42], ['aeroFront', '11', 11]])('%s "%s" is %d, in doubt', (key, text, value) => {
     expect(valuesOf(key, text)[0].value).toBe(value)
     expect(valuesOf(key, text)[0].probability).toBeLessThan(TRUSTED_CONFIDENCE)
   })
@@ -95,6 +101,7 @@ describe('a column of labels', () => {
     ['Forward Gears|Final Drive|4th|5th|6th', 'finalDrive gear4 gear5 gear6'],
     ['8th|9th|1Oth', 'gear8 gear9 gear10'],
     ['Bump Stiffness|Front|Rear', 'bumpFront bumpRear'],
+    ['DOWNFORCE KGF|FRONT|REAR', 'aeroFront aeroRear'],
     ['Front|Rear', undefined],
     ['Acceleration|Deceleration', undefined],
     ['Speed|Handling|Acceleration|Launch|Braking', undefined],
@@ -111,4 +118,11 @@ test.each([
   ['Settings|Audio|Video|Back', 'UNKNOWN_PAGE'],
 ])('a screen that says %s is refused as %s', async (words, code) => {
   expect((await refusalOf(fakeScreen(words.split('|').map(lineAt)))).code).toBe(code)
+})
+
+test('Forza Motorsport is told by its title', async () => {
+  const under = (title: string) =>
+    refuseMotorsport(fakeScreen([{ text: title, box: { left: 0, right: 200, top: 0, bottom: 30 } }]), { left: 0, right: 900, top: 200, bottom: 400 })
+  await expect(under('TUNE SETUP')).rejects.toThrow('Motorsport')
+  await expect(under('Tune')).resolves.toBeUndefined()
 })

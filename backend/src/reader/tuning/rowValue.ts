@@ -12,6 +12,7 @@ import type { Run } from '@/reader/tuning/profile'
 import type { SliderRow } from '@/reader/tuning/sliderRows'
 
 const MAX_MARKS = 4
+const MAX_DETECTED = 2
 const MAX_VALUE_ASPECT = 6
 /** From the first up, a mark is worth showing as a number. From the second, it is surely one. */
 const MIN_PROBABILITY = 0.003
@@ -42,26 +43,26 @@ const readMark = async (screen: Screen, { row, strip }: SliderRow, mark: Run): P
   return { ...await readNumber(screen, row.key, box), hasDash: opensWithDash(strip, mark), isSuspect }
 }
 
-/** Where glare has washed out the track, detection may still have seen the value. */
-const readDetected = async (screen: Screen, { row: { key, label } }: SliderRow): Promise<Printed | undefined> => {
-  const beside = screen.boxes.filter((box) => box.left > label.right && onSameLine(label, box) && aspectOf(box) < MAX_VALUE_ASPECT)
-  const nearest = bestBy(beside, ({ left }) => -left)
-  const number = nearest && await readNumber(screen, key, nearest)
-  return number && { ...number, hasDash: number.values[0]?.value < 0, isSuspect: true }
-}
+/** Where glare has washed out the track, detection may still have seen the value, though perhaps after the knob. */
+const readDetected = (screen: Screen, { row: { key, label } }: SliderRow): Promise<Printed[]> => Promise.all(screen.boxes
+  .filter((box) => box.left > label.right && onSameLine(label, box) && aspectOf(box) < MAX_VALUE_ASPECT)
+  .sort((a, b) => a.left - b.left)
+  .slice(0, MAX_DETECTED)
+  .map(async (box) => {
+    const number = await readNumber(screen, key, box)
+    return { ...number, hasDash: number.values[0]?.value < 0, isSuspect: true }
+  }))
 
-/** A padlock's shape, or, on a bare track, any icon that is no number, since padlocks come in many styles. */
-const isLock = (slider: SliderRow, mark: Run, asNumber: Printed): boolean => {
-  const isShaped = isPadlock(slider.strip, mark)
-  if (slider.knob) {
-    return isShaped && isClear(slider, mark) && probabilityOf(asNumber) < MIN_PROBABILITY
-  }
-  return isShaped || (slider.hasTrack && isCompact(mark) && isClear(slider, mark) && probabilityOf(asNumber) <= ICON_AS_NUMBER)
-}
+/** A row with a knob is seldom locked, so there a padlock must also be clear, and nothing like a number. */
+const isLock = (slider: SliderRow, mark: Run, asNumber: Printed): boolean =>
+  isPadlock(slider.strip, mark) && (!slider.knob || (isClear(slider, mark) && probabilityOf(asNumber) < MIN_PROBABILITY))
+
+/** Padlocks come in many styles, so any icon beside a bare track is one, if the row has no number. */
+const hasLoneIcon = (slider: SliderRow) => !slider.knob && slider.hasTrack && slider.marks.some((mark) => isCompact(mark) && isClear(slider, mark))
 
 /** What stands beside a row's track: a value of its slider, a padlock, or nothing legible. */
 export const readRowValue = async (screen: Screen, slider: SliderRow): Promise<Printed | 'locked' | undefined> => {
-  const found: (Printed | undefined)[] = []
+  const found: Printed[] = []
   for (const mark of slider.marks.slice(0, MAX_MARKS)) {
     const printed = await readMark(screen, slider, mark)
     if (isLock(slider, mark, printed)) {
@@ -72,9 +73,12 @@ export const readRowValue = async (screen: Screen, slider: SliderRow): Promise<P
     }
     found.push(printed)
   }
-  if (probabilityOf(bestBy(found, probabilityOf)) < MIN_PROBABILITY) {
-    found.push(await readDetected(screen, slider))
+  if (!slider.knob || found.every((printed) => probabilityOf(printed) < MIN_PROBABILITY)) {
+    found.push(...await readDetected(screen, slider))
   }
   const best = bestBy(found, probabilityOf)
+  if (hasLoneIcon(slider) && probabilityOf(best) <= ICON_AS_NUMBER) {
+    return 'locked'
+  }
   return probabilityOf(best) >= MIN_PROBABILITY ? best : undefined
 }
