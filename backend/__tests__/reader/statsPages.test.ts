@@ -5,7 +5,7 @@ import { createReader, type Reader } from '@/reader'
 import { drawPage } from '../../../__scripts/pages/drawPage'
 import { type Label, labelOf } from '../../../__scripts/pages/label'
 import { randomPage } from '../../../__scripts/pages/randomFolder'
-import { SAMPLE_LABELS } from '../../../__scripts/pages/sample'
+import { SAMPLE_BUILD, SAMPLE_LABELS, SAMPLE_LOOK } from '../../../__scripts/pages/sample'
 import { describeWithReference, referencePath } from '../../../__tests__/reference'
 import { samplePath } from '../samples'
 import { READING_TIMEOUT_MS } from './expectPage'
@@ -39,6 +39,19 @@ test.each(['garage', 'ratings', 'currentCar', 'upgradeShop', 'auction'] as const
   expectFields(readout, label)
   expectCar(readout, label)
   expect(readout.panel).toBe(statsScreen === 'ratings' ? 'ratings' : 'specs')
+})
+
+test('a grey photo of a garage names the selected car', async () => {
+  const { look } = randomPage(7, 1, 'stats')
+  const page = await drawPage(SAMPLE_BUILD, { ...look, statsScreen: 'garage' }, 'stats')
+  expectCar(await reader.read(await sharp(page).greyscale().jpeg().toBuffer(), 'stats'), SAMPLE_BUILD)
+})
+
+test('no 1 is lost from a row of them in a narrow font', async () => {
+  const build = { ...SAMPLE_BUILD, power: { ...SAMPLE_BUILD.power, value: 1114 } }
+  const look = { ...SAMPLE_LOOK, font: 'barlow-condensed', boldValues: false, thousandsMark: '' } as const
+  const { fields } = await reader.read(await drawPage(build, look, 'stats'), 'stats')
+  expect(fields.powerKw?.value).toBe(labelOf(build, look, 'stats', '').fields.powerKw)
 })
 
 test('a tuning page names its car as the stats screen does', async () => {

@@ -45,6 +45,11 @@ describe('the panel alone', () => {
     expect(trusted(await read(panel(rows)))).toEqual(M3)
   })
 
+  test('reads values that start in line, and tags beyond their ends', async () => {
+    const rows = SPECS.flatMap(([label, value], row) => [line(label, 200, 515 + row * 40), line(value, 420, 515 + row * 40)])
+    expect(trusted(await read([...rows, ...badge('B 554', 200, 825), line('RWD', 620, 825)]))).toEqual(M3)
+  })
+
   test('takes no other row\'s value for one that is hidden', async () => {
     const readout = await read([...panel(specsWith({ Weight: '' })), line('2,000 kg', 520, 595)])
     expect(readout?.fields.weightKg).toBeUndefined()
@@ -125,7 +130,7 @@ describe('the car that a panel describes', () => {
 
   test.each<[string, FakeLine[]]>([
     ['by its PWR row', panel([...SPECS, ['PWR', '0.10 hp/lb']])],
-    ['by its title, with the PI in the header only', [line('Upgrade Shop', 130, 130), ...table(SPECS), line('RWD', 330, 825)]],
+    ['by its title, with the PI in the header only', [line('Custom Upgrade', 130, 130), ...table(SPECS), line('RWD', 330, 825)]],
   ])('is the header\'s in the upgrade shop, known %s', async (_, lines) => {
     expect(trusted(await read([...header('B 554', '2005 BMW M3'), ...lines]))).toEqual({ ...M3, name: '2005 BMW M3' })
   })
@@ -156,6 +161,10 @@ describe('a tuning page\'s header', () => {
   test('is not confused by the player\'s name and level before it', async () => {
     const lines = [line('175', 60, 55), line('Rex_1999xx', 130, 55), ...badge('A 728', 400, 55), line('1998 TOYOTA SUPRA RZ', 520, 55)]
     expect(trusted(await readLines(lines))).toEqual({ name: '1998 Toyota Supra RZ', piClass: 'A', piValue: 728, game: 'fh5' })
+  })
+
+  test('is not a wide badge that resembles a short name', async () => {
+    expect(trusted(await readLines([line('S2  968  ', 60, 55), line('2008 Koenigsegg CCGT', 250, 55)])).name).toBe('2008 Koenigsegg CCGT')
   })
 
   test('is absent from a close-up', async () => {

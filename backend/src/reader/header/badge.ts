@@ -20,13 +20,14 @@ const PI_DIGITS = /(?<=^[^.,]{0,3})(?<!CR)[1-9][\dO]{2}(?!CR)(?=\D{0,5}$)/
 const CLASS_OFFSET = 1.25
 const CLASS_HALF_WIDTH = 0.5
 /** The weight of "no class is printed here" against the classes that the PI allows. */
-const NO_CLASS = 0.04
+const NO_CLASS = 0.08
 /** Below this, the class is read again alone, which gives a pale letter all the contrast. */
 const SURE_CLASS = 0.9
-
+/** Digits that are less likely than this are part of something else, such as a model's name. */
 const NOT_A_PI = 0.15
 
 const LOOKALIKES: Record<string, string> = { O: '0', I: '1', L: '1', '|': '1', S: '5', $: '5' }
+/** Each class once it is folded, which turns its S into a 5. */
 const CLASS_SPELLINGS: Record<string, PiClass> = { D: 'D', C: 'C', B: 'B', 8: 'B', A: 'A', 51: 'S1', 52: 'S2', R: 'R', X: 'X' }
 
 const foldBadge: Fold = (character) => {

@@ -50,7 +50,7 @@ export const cluesFrom = ({ game, piValue, powerKw, weightKg, frontWeightPct }: 
 
 /** Adds a name and its candidates to the fields. A sure match is spelled as listed; any other name stays as it was printed. */
 export const identify = (fields: Fields, naming?: Naming): Identity => {
-  if (!naming) {
+  if (!naming?.text) {
     return { fields, candidates: [] }
   }
   const { text, candidates } = naming

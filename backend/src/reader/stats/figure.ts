@@ -55,17 +55,16 @@ const weighClose = (close: Decoded<number>[], looks: Decoded<number>[][]): Decod
 const readValue = async (screen: Screen, figure: Figure, box: Box, withLeadIn: Box): Promise<Decoded<number> | undefined> => {
   const readings = (await Promise.all([screen.read([box]), screen.read([withLeadIn], 'second')])).flat()
   const looks = readings.map((reading) => decodeFigure(reading, figure))
-  const best = pool(looks).at(0)
-  const isSure = best && best.probability >= TRUSTED_CONFIDENCE
-  if (isSure && !(figure.row !== 'front' && mayLackAOne(readings[0]))) {
-    return best
+  const sure = pool(looks).find(({ probability }) => probability >= TRUSTED_CONFIDENCE)
+  if (sure && (figure.row === 'front' || !mayLackAOne(readings[0]))) {
+    return sure
   }
   const close = decodeFigure((await screen.read([grow(box, 0, -CLOSE_TRIM * heightOf(box))], 'second'))[0], figure)
-  const longer = isSure && close.find(({ value, probability }) => value > DIGIT_MORE * best.value && probability > 1 - TRUSTED_CONFIDENCE)
-  if (isSure) {
-    return longer ? doubt(longer) : best
+  if (!sure) {
+    return weighClose(close, looks)
   }
-  return weighClose(close, looks)
+  const longer = close.find(({ value, probability }) => value > DIGIT_MORE * sure.value && probability > 1 - TRUSTED_CONFIDENCE)
+  return longer ? doubt(longer) : sure
 }
 
 /** One of the panel's figures in kW, kg or per cent. It is doubted if its first digit could be outside the photo. */

@@ -1,6 +1,6 @@
 import { type Box, grow, heightOf, holds, widthOf } from '@/reader/image/box'
 import type { Screen } from '@/reader/screen'
-import { CORNER_PX, levelLines, type Plane, plumbLine, tintPlanes } from '@/reader/stats/thinLines'
+import { CORNER_PX, levelLines, type Plane, planeOf, plumbLine } from '@/reader/stats/thinLines'
 
 /** With this many pixels to the panel's pitch, an outline is one to four thick. */
 const PITCH_PX = 14
@@ -10,6 +10,11 @@ const MAX_PIXELS = 400_000
 const RIVAL_CONTRAST = 0.6
 /** A rectangle that holds one this much smaller goes round more than one card. */
 const PART_AREA = 0.65
+
+/** Weights that measure yellow, magenta and cyan, and their opposites. Black, white and glare count for nothing in any of them. */
+const TINTS = [[0.5, 0.5, -1], [0.5, -1, 0.5], [-1, 0.5, 0.5]].flatMap((tint) => [tint, tint.map((weight) => -weight)])
+/** Both games' outlines have a dark line, which is all that a grey photo keeps. Its weights are low, so that the paler gaps drop out. */
+const DARKNESS = [-0.1, -0.1, -0.1]
 
 interface Ring extends Box {
   contrast: number
@@ -49,7 +54,8 @@ const onePerCard = (rings: Ring[]): Ring[] => {
 export const findOutlines = (screen: Screen, region: Box, pitch: number): Box[] => {
   const zoom = Math.min(PITCH_PX / pitch, Math.sqrt(MAX_PIXELS / areaOf(region)))
   const patch = screen.patch(region, widthOf(region) * zoom, heightOf(region) * zoom)
-  const rings = onePerCard(tintPlanes(patch).flatMap(ringsIn))
+  const coloured = TINTS.flatMap((tint) => ringsIn(planeOf(patch, tint)))
+  const rings = onePerCard(coloured.length ? coloured : ringsIn(planeOf(patch, DARKNESS)))
   const toX = (x: number) => region.left + (x + 1) * widthOf(region) / patch.width
   const toY = (y: number) => region.top + (y + 1) * heightOf(region) / patch.height
   return rings

@@ -1,6 +1,6 @@
 import { joinLines, locate } from '@/reader/header/lines'
 import { type Box, centreY, enclose, grow, heightOf, onSameLine } from '@/reader/image/box'
-import { bestBy, median } from '@/reader/numbers'
+import { bestBy, clamp, median } from '@/reader/numbers'
 import type { Cell, Column } from '@/reader/stats/cells'
 import { FEWEST_ROWS, type Mode, PANEL_ROWS, placeOf, type Row, VALUE_AFTER_LABEL } from '@/reader/stats/rows'
 
@@ -11,6 +11,7 @@ export const DETECTED_PITCH_PX = 44
 export const USUAL_WIDTH = 6.2
 const MAX_WIDTH = 18
 const USUAL_VALUE_WIDTH = 2.4
+const RAGGED_WIDTH = 7
 const MAX_TEXT_HEIGHT = 0.85
 const EDGE_TOLERANCE = 0.4
 /** In box heights: a number's thousands and its unit can be detected apart. */
@@ -44,38 +45,44 @@ const valueOf = (boxes: Box[], { isLabel, reading }: Cell, pitch: number): Box |
   return merged ? { ...merged, right: reading.box.right } : beside(boxes, reading.box, 'right', pitch)
 }
 
-/** The edge that most of the boxes share. A row whose own text was missed offers a card's, which shares none. */
-const sharedEdge = (edges: number[], pitch: number): number | undefined => {
+/** The most edges that line up. A row whose own text was missed offers a card's, which lines up with none. */
+const linedUp = (edges: number[], pitch: number): number[] => {
   const groups = edges.toSorted((a, b) => a - b).map((edge) => edges.filter((other) => Math.abs(other - edge) < EDGE_TOLERANCE * pitch))
-  const largest = bestBy(groups, (group) => group.length) ?? []
-  return largest.length > 1 ? median(largest) : undefined
+  return bestBy(groups.filter((group) => group.length > 1), (group) => group.length) ?? []
 }
 
-const sidesOf = (boxes: Box[], cells: Cell[], pitch: number): Pick<Box, 'left' | 'right'> => {
+/** Values end at the panel's right side. Where they start in line instead, that side is some way beyond them. */
+const sidesOf = (boxes: Box[], cells: Cell[], pitch: number) => {
+  const values = cells.flatMap((cell) => valueOf(boxes, cell, pitch) ?? [])
+  const labels = cells.flatMap(({ isLabel, reading }) => isLabel ? reading.box : beside(boxes, reading.box, 'left', pitch) ?? [])
+  const [labelStarts, valueStarts, valueEnds] = [labels.map(({ left }) => left), values.map(({ left }) => left), values.map(({ right }) => right)]
+    .map((edges) => linedUp(edges, pitch))
   const known = enclose(cells.map(({ reading }) => reading.box))
-  const valueEnds = cells.flatMap((cell) => valueOf(boxes, cell, pitch)?.right ?? [])
-  const labelStarts = cells.flatMap(({ isLabel, reading }) => (isLabel ? reading.box : beside(boxes, reading.box, 'left', pitch))?.left ?? [])
-  const right = sharedEdge(valueEnds, pitch) ?? (valueEnds.length > 1 ? median(valueEnds) : known.left + USUAL_WIDTH * pitch)
-  return { left: sharedEdge(labelStarts, pitch) ?? Math.min(known.left, right - USUAL_WIDTH * pitch), right }
+  const isRagged = valueStarts.length > valueEnds.length
+  const valuesEnd = valueEnds.length ? median(valueEnds) : known.left + USUAL_WIDTH * pitch
+  const right = isRagged ? median(valueStarts) + RAGGED_WIDTH * pitch : valuesEnd
+  return { left: labelStarts.length ? median(labelStarts) : Math.min(known.left, right - USUAL_WIDTH * pitch), right, isRagged }
 }
 
 /** Lays the panel out around one of its columns. A value that was not detected gets the place where it must be. */
 export const layOutPanel = (boxes: Box[], { mode, cells }: Column, pitch: number): Panel => {
-  const { left, right } = sidesOf(boxes, cells, pitch)
+  const { left, right, isRagged } = sidesOf(boxes, cells, pitch)
   const halfHeight = median(cells.map(({ reading }) => heightOf(reading.box))) / 2
 
   const expected = (row: Row): Box => {
     const rowsFrom = (cell: Cell) => placeOf(mode, row) - placeOf(mode, cell.row)
     const nearest = cells.reduce((best, cell) => Math.abs(rowsFrom(cell)) < Math.abs(rowsFrom(best)) ? cell : best)
     const y = centreY(nearest.reading.box) + rowsFrom(nearest) * pitch
-    return { left: right - USUAL_VALUE_WIDTH * pitch, right, top: y - halfHeight, bottom: y + halfHeight }
+    return { left: right - (isRagged ? RAGGED_WIDTH : USUAL_VALUE_WIDTH) * pitch, right, top: y - halfHeight, bottom: y + halfHeight }
   }
   const valueIn = (row: Row): Box => {
     const place = expected(row)
     const cell = cells.find((known) => known.row === row)
     const found = (cell && valueOf(boxes, cell, pitch)) ?? boxes.find((box) => onSameLine(box, place) && Math.abs(box.right - right) < EDGE_TOLERANCE * pitch)
-    const isUsable = found && found.left < right && heightOf(found) > halfHeight
-    return isUsable ? { ...withinRow(found, pitch), right: Math.max(right, Math.min(found.right, right + EDGE_TOLERANCE * pitch)) } : place
+    if (!found || found.left > right || heightOf(found) < halfHeight) {
+      return place
+    }
+    return { ...withinRow(found, pitch), right: isRagged ? found.right : clamp(found.right, right, right + EDGE_TOLERANCE * pitch) }
   }
 
   const rows = PANEL_ROWS[mode].filter((row, place) => place < FEWEST_ROWS || cells.some((cell) => cell.row === row))

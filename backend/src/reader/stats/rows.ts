@@ -68,6 +68,7 @@ export const rowOf = (text: string): { row: Row, isLabel: boolean } | undefined 
   const label = text.replace(VALUE_AFTER_LABEL, '')
   const alike = [...PANEL_ROWS.specs, ...PANEL_ROWS.ratings].filter((row) => likeness(label, row) >= MIN_LIKENESS)
   const labelled = bestBy(alike, (row) => likeness(label, row))
-  const row = labelled ?? MEASURED_ROWS.find((measured) => parseAmount(measured, [...text].map(foldWords).join('')))
+  const value = [...text].map(foldWords).join('')
+  const row = labelled ?? (parsePwr(value) ? 'pwr' : MEASURED_ROWS.find((measured) => parseAmount(measured, value)))
   return row && { row, isLabel: row === labelled }
 }

@@ -14,6 +14,9 @@ const GRID_ABOVE_ROWS = 14
 const GRID_BELOW_ROWS = 16
 /** A card reaches this far beyond its text. */
 const CARD_MARGIN = 4
+const FIRST_COLUMN = 10
+/** The least room between a card's name and its badge. Its icons, which look like text, are nearer. */
+const PICTURE_HEIGHT = 2
 const BADGE_BAND = 1.4
 const BADGE_ASPECT = { min: 1, max: 4 }
 const OUTLINES_TRIED = 12
@@ -66,7 +69,7 @@ const cardByPi = async (screen: Screen, grid: Box, panel: Panel, piValue?: numbe
   const cards = linesInGrid(screen.boxes.filter((box) => holds(grid, box)), panel)
   const readings = piValue && cards.length ? await screen.read(badgesIn(screen, grid), 'skim') : []
   const cardOver = (badge: Box) => bestBy(
-    cards.filter(({ subtitle }) => subtitle.bottom < badge.top && centreX(subtitle) < badge.right),
+    cards.filter(({ subtitle }) => badge.top - subtitle.bottom > PICTURE_HEIGHT * panel.pitch && centreX(subtitle) < badge.right),
     ({ subtitle }) => -Math.hypot(badge.left - centreX(subtitle), badge.top - subtitle.top),
   )
   const owners = readings.filter((reading) => locatePi(reading) && decodePi(reading).at(0)?.value === piValue).map(({ box }) => cardOver(box))
@@ -78,10 +81,16 @@ const cardByPi = async (screen: Screen, grid: Box, panel: Panel, piValue?: numbe
 /** Finds the selected card by its outline, and by its PI where the outline is in doubt. */
 export const findSelectedCard = async (screen: Screen, panel: Panel, piValue?: number): Promise<Card | undefined> => {
   const grid = gridOf(screen, panel)
+  // The game keeps the selection beside the panel unless a mouse moves it, and one column is far quicker to search.
+  const firstColumn = { ...grid, right: Math.min(grid.right, grid.left + FIRST_COLUMN * panel.pitch) }
+  const beside = await cardByOutline(screen, firstColumn, panel, piValue)
+  if (beside?.isSure && piValue && beside.piValue?.value === piValue) {
+    return beside
+  }
   const outlined = await cardByOutline(screen, grid, panel, piValue)
   if (outlined?.isSure) {
     return outlined
   }
-  const priced = await cardByPi(screen, grid, panel, piValue)
-  return priced?.isSure ? priced : outlined ?? priced
+  const byPi = await cardByPi(screen, grid, panel, piValue)
+  return byPi?.isSure ? byPi : outlined ?? byPi
 }

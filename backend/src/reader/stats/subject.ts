@@ -65,12 +65,15 @@ const fromAuction: Source = async (reading) => {
     return undefined
   }
   const [title, subtitle] = [lines[index - 1].box, lines[index].box]
+  if (subtitle.top - title.bottom > heightOf(title)) {
+    return undefined
+  }
   const fields = { ...figures, ...badgeFields(badge) }
-  return subtitle.top - title.bottom < heightOf(title) ? identify(fields, await readName(screen, { title: [title], subtitle }, cluesFrom(fields))) : undefined
+  return identify(fields, await readName(screen, { title: [title], subtitle }, cluesFrom(fields)))
 }
 
 const isUpgradeShop = async ({ screen, panel }: PanelReading): Promise<boolean> =>
-  panel.values.pwr !== undefined || (await screen.read(linesAbove(screen, panel.box))).some(({ text }) => /^upgrade/i.test(text))
+  panel.values.pwr !== undefined || (await screen.read(linesAbove(screen, panel.box))).some(({ text }) => /upgrade/i.test(text))
 
 /** The header names the car being driven. That is the panel's car in the upgrade shop, or wherever the two have one PI. */
 const fromHeader: Source = async (reading) => {

@@ -12,9 +12,6 @@ const MIN_CONTRAST = 24
 const MIN_COVERAGE = 0.55
 const MAX_LINES = 40
 
-/** Red, green and blue weights that measure yellow, magenta and cyan. Their opposites measure blue, green and red. */
-const TINTS = [[0.5, 0.5, -1], [0.5, -1, 0.5], [-1, 0.5, 0.5]].flatMap((tint) => [tint, tint.map((weight) => -weight)])
-
 const { abs, max, min } = Math
 
 /** How much of one colour each pixel has. */
@@ -31,14 +28,14 @@ interface LevelLine {
   contrast: number
 }
 
-/** A plane for each of six colours. Black, white and glare count for nothing in any of them. */
-export const tintPlanes = ({ width, height, data }: Raster): Plane[] => TINTS.map(([red, green, blue]) => {
+/** Each pixel's red, green and blue, weighted and summed. */
+export const planeOf = ({ width, height, data }: Raster, [red, green, blue]: number[]): Plane => {
   const values = new Float32Array(width * height)
   for (let i = 0, at = 0; i < values.length; i++, at += CHANNELS) {
     values[i] = red * data[at] + green * data[at + 1] + blue * data[at + 2]
   }
   return { values, width, height }
-})
+}
 
 /** How far a pixel, or the next one, stands above both sides of a thin line. `step` leads across the line. */
 const ridgeAt = (values: Float32Array, at: number, step: number): number => {
