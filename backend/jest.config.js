@@ -1,5 +1,10 @@
+const node = require('../jest.node.config')
+
 module.exports = {
-  ...require('../jest.node.config'),
+  ...node,
   displayName: 'backend',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  // The queue is published as ES modules, so Babel has to see it.
+  transform: { ...node.transform, 'p-(queue|timeout)/.+\\.js$': node.transform['\\.ts$'] },
+  transformIgnorePatterns: ['/node_modules/(?!p-(queue|timeout)/)'],
 }

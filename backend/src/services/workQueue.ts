@@ -1,3 +1,4 @@
+import PQueue from 'p-queue'
 import { BusyError } from '@/utils/BusyError'
 
 interface QueueLimits {
@@ -11,51 +12,27 @@ export type Enqueue = <T>(work: () => Promise<T>, signal: AbortSignal) => Promis
 
 /** A first-come, first-served queue that is bounded in length and in waiting time. */
 export const createWorkQueue = ({ concurrency, maxWaiting, maxWaitMs }: QueueLimits): Enqueue => {
-  const waiting = new Set<() => void>()
-  let running = 0
-
-  const waitForTurn = (signal: AbortSignal) => new Promise<void>((resolve, reject) => {
-    const leaveQueue = () => {
-      waiting.delete(takeTurn)
-      clearTimeout(timer)
-      signal.removeEventListener('abort', onAbort)
-    }
-    const takeTurn = () => {
-      leaveQueue()
-      resolve()
-    }
-    const giveUp = (reason: Error) => {
-      leaveQueue()
-      reject(reason)
-    }
-    const onAbort = () => giveUp(signal.reason as Error)
-    const timer = setTimeout(() => giveUp(new BusyError()), maxWaitMs)
-    signal.addEventListener('abort', onAbort)
-    waiting.add(takeTurn)
-  })
-
-  const passTurnOn = () => {
-    const [next] = waiting
-    if (next) {
-      next()
-    } else {
-      running--
-    }
-  }
+  const queue = new PQueue({ concurrency })
 
   return async (work, signal) => {
     signal.throwIfAborted()
-    if (running < concurrency) {
-      running++
-    } else if (waiting.size < maxWaiting) {
-      await waitForTurn(signal)
-    } else {
+    if (queue.size >= maxWaiting) {
       throw new BusyError()
     }
-    try {
-      return await work()
-    } finally {
-      passTurnOn()
+
+    // Only the wait can be called off here. Work that has begun keeps its turn until it has really stopped.
+    const wait = new AbortController()
+    const leave = () => wait.abort(signal.reason)
+    const timer = setTimeout(() => wait.abort(new BusyError()), maxWaitMs)
+    const endWait = () => {
+      clearTimeout(timer)
+      signal.removeEventListener('abort', leave)
     }
+    signal.addEventListener('abort', leave)
+
+    return queue.add(() => {
+      endWait()
+      return work()
+    }, { signal: wait.signal }).finally(endWait)
   }
 }

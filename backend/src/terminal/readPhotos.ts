@@ -1,6 +1,7 @@
 import path from 'node:path'
 import { MAX_PHOTO_BYTES, type Readout, ReadoutError } from '@ctc/contract'
 import { english, textKey } from '@ctc/tuning'
+import PQueue from 'p-queue'
 import { CONCURRENT_READS, loadConfig } from '@/config/runtime.config'
 import { createReader, type Reader } from '@/reader'
 import { readUpTo } from '@/terminal/inputFiles'
@@ -36,23 +37,21 @@ const readOne = async (reader: Reader, file: string): Promise<ReadPhoto | Refuse
 /** Reads a few photos at a time, with progress on standard error. */
 export const readPhotos = async (files: string[]): Promise<PhotoBatch> => {
   const reader = await createReader({ threads: loadConfig().CTC_READER_THREADS })
-  const results: (ReadPhoto | RefusedPhoto)[] = []
-  const unread = files.entries()
   let doneCount = 0
 
-  const takeFiles = async () => {
-    for (const [index, file] of unread) {
-      const result = await readOne(reader, file)
-      results[index] = result
-      const outcome = 'readout' in result ? english(textKey('PAGE', result.readout.pageType)) : 'not read'
-      console.error(`[${++doneCount}/${files.length}] ${path.basename(file)}: ${outcome}`)
-    }
+  const readAndReport = async (file: string) => {
+    const result = await readOne(reader, file)
+    const outcome = 'readout' in result ? english(textKey('PAGE', result.readout.pageType)) : 'not read'
+    console.error(`[${++doneCount}/${files.length}] ${path.basename(file)}: ${outcome}`)
+    return result
   }
 
+  const queue = new PQueue({ concurrency: CONCURRENT_READS })
   try {
-    await Promise.all(Array.from({ length: CONCURRENT_READS }, takeFiles))
+    const results = await queue.addAll(files.map((file) => () => readAndReport(file)))
+    return { read: results.filter((result) => 'readout' in result), refused: results.filter((result) => 'refusal' in result) }
   } finally {
+    queue.clear()
     await reader.close()
   }
-  return { read: results.filter((result) => 'readout' in result), refused: results.filter((result) => 'refusal' in result) }
 }
