@@ -5,7 +5,7 @@ import type { Reading } from '@/reader/ocr/reading'
 /**
  * How a box is shown to the recogniser. `skim` squeezes it, which is cheaper and enough to find a known word.
  * `second` differs from `plain` in margin, width and tone, so the two seldom make the same mistake.
- * `wide` stretches it until the narrowest characters stand apart.
+ * `wide` enlarges it until the narrowest characters stand apart.
  */
 export type Look = 'skim' | 'plain' | 'second' | 'wide'
 

@@ -2,8 +2,9 @@ import { aspectOf, type Box, centreY, heightOf, onSameLine } from '@/reader/imag
 import { bestBy, median, span } from '@/reader/numbers'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
-import { isLabel } from '@/reader/tuning/layouts'
+import { isLabel, labelLikeness } from '@/reader/tuning/layouts'
 import { matchPage, type PageMatch } from '@/reader/tuning/matchPage'
+import { NEARLY_ALIKE, skimFor } from '@/reader/tuning/skim'
 
 // Lengths are in text heights.
 const COLUMN_TOLERANCE = 0.6
@@ -48,11 +49,6 @@ const roomAfter = (box: Box, boxes: Box[]): number => {
 const probesOf = (column: Box[], boxes: Box[]) =>
   column.toSorted((a, b) => roomAfter(b, boxes) - roomAfter(a, boxes)).slice(0, PROBES_PER_COLUMN)
 
-/** Skims each box, and looks properly at those that gave no known word. */
-const readLabels = async (screen: Screen, boxes: Box[]): Promise<Reading[]> => Promise.all(
-  (await screen.read(boxes, 'skim')).map(async (skimmed) => isLabel(skimmed.text) ? skimmed : (await screen.read([skimmed.box]))[0]),
-)
-
 /** The leftmost box of each line that starts about where the seed does. */
 const linesAlong = (seed: Box, boxes: Box[]): Box[] => {
   const near = boxes.filter((box) => Math.abs(box.left - seed.left) < MAX_INDENT * heightOf(seed) && heightOf(box) > heightOf(seed) / 2)
@@ -86,7 +82,8 @@ const insetHeadings = (labels: Box[], boxes: Box[]): Box[] => labels.flatMap((la
 })
 
 const matchColumn = async (screen: Screen, seed: Box, boxes: Box[]): Promise<PageMatch | undefined> => {
-  const lines = await readLabels(screen, linesAlong(seed, boxes))
+  // In this column every box may be a label, however its skim came out.
+  const lines = await skimFor(screen, linesAlong(seed, boxes), (text) => Math.max(NEARLY_ALIKE, labelLikeness(text)))
   const known = () => lines.filter(({ text }) => isLabel(text)).map(({ box }) => box)
   const add = (readings: Reading[]) => {
     lines.push(...readings)
@@ -107,7 +104,7 @@ export const findPage = async (screen: Screen): Promise<PageMatch | undefined> =
     .map((column) => probesOf(column, screen.boxes))
     .sort((a, b) => roomAfter(b[1], screen.boxes) - roomAfter(a[1], screen.boxes))
   for (const wave of [probes.slice(0, FIRST_COLUMNS), probes.slice(FIRST_COLUMNS)]) {
-    const seeds = (await screen.read(wave.flat(), 'skim')).filter(({ text }) => isLabel(text))
+    const seeds = (await skimFor(screen, wave.flat(), labelLikeness)).filter(({ text }) => isLabel(text))
     const matches = await Promise.all(columnsOf(seeds.map(({ box }) => box)).map(([seed]) => matchColumn(screen, seed, boxes)))
     const best = bestBy(matches, (match) => match?.score ?? 0)
     if (best) {

@@ -54,6 +54,6 @@ export const readTuning = async (screen: Screen): Promise<Readout | undefined> =
     refuseMotorsport(screen, region),
   ])
   const fields = { ...header.fields, ...read.fields, ...speeds }
-  const isEmpty = !read.locked.length && !Object.keys(read.fields).length
-  return isEmpty ? undefined : { pageType: match.page, ...read, fields, candidates: header.candidates }
+  const hasSliders = sliders.some(({ hasTrack }) => hasTrack) || Object.keys(read.fields).length > 0
+  return hasSliders ? { pageType: match.page, ...read, fields, candidates: header.candidates } : undefined
 }

@@ -30,5 +30,8 @@ const TRAILING_UNIT = new RegExp(String.raw`(?<=.{7})\s*(?:[([].*|${UNIT_NAMES.j
 /** How like an entry's words a label is. */
 export const likenessTo = (text: string, words: string): number => likeness(text.replace(TRAILING_UNIT, ''), words)
 
+/** How like the nearest heading or row's label, on any page, some text is. */
+export const labelLikeness = (text: string): number => Math.max(...VOCABULARY.map((words) => likenessTo(text, words)))
+
 /** Whether the text is a heading or a row's label on some page. */
-export const isLabel = (text: string): boolean => VOCABULARY.some((words) => likenessTo(text, words) >= ALIKE)
+export const isLabel = (text: string): boolean => labelLikeness(text) >= ALIKE

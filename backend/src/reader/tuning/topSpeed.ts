@@ -5,9 +5,10 @@ import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
 import { ALIKE } from '@/reader/tuning/layouts'
 import { decodeUnit, decodeValue, type Format } from '@/reader/tuning/printed'
+import { skimFor } from '@/reader/tuning/skim'
 
 const LABEL = 'Top Speed'
-const LABEL_ASPECT: Range = { min: 2, max: 6.5 }
+const LABEL_ASPECT: Range = { min: 1.4, max: 7.5 }
 const UNITS = unitsOf('speed')
 const SPEED = { decimals: 1, step: 0.1, suffix: 'unit' } as const
 /** From a microcar to a hypercar. */
@@ -48,7 +49,7 @@ const readSpeed = async (screen: Screen, box: Box): Promise<NumberField | undefi
 export const readTopSpeed = async (screen: Screen, sliders: Box): Promise<NumberField | undefined> => {
   const pairs = pairsBeside(screen.boxes, sliders)
   for (let first = 0; first < pairs.length; first += BATCH) {
-    const labels = await screen.read(pairs.slice(first, first + BATCH).map(({ label }) => label), 'skim')
+    const labels = await skimFor(screen, pairs.slice(first, first + BATCH).map(({ label }) => label), (text) => likeness(text, LABEL))
     const found = labels.findIndex(({ text }) => likeness(text, LABEL) >= ALIKE)
     if (found >= 0) {
       return readSpeed(screen, pairs[first + found].value)
