@@ -1,16 +1,13 @@
 import { StyleSheet, View } from 'react-native'
 import type { DashValues } from '@ctc/telemetry'
 import type { SharedValue } from 'react-native-reanimated'
-import AppText from '@/components/ui/AppText'
-import Panel from '@/components/ui/Panel'
-import { space, typography } from '@/config/theme.config'
+import { space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
-import LiveText from './LiveText'
+import GaugePanel from './GaugePanel'
 import TireGauge from './TireGauge'
 
 /** The front and rear wheel of each side, as the car is seen from above. */
 const SIDES = [[0, 2], [1, 3]]
-const MAX_HEIGHT = 130
 
 interface SlipGaugeProps {
   gauges: SharedValue<DashValues>
@@ -22,26 +19,18 @@ const formatSlip = ({ slip }: DashValues) => {
 }
 
 const SlipGauge = ({ gauges }: SlipGaugeProps) => (
-  <Panel style={styles.panel}>
-    <View style={styles.car}>
-      {SIDES.map((wheels, side) => (
-        <View key={side} style={styles.side}>
-          {wheels.map((wheel) => <TireGauge key={wheel} gauges={gauges} wheel={wheel} />)}
-        </View>
-      ))}
-    </View>
-    <View>
-      <LiveText label={t('DASH_SLIP')} source={gauges} format={formatSlip} style={styles.figure} />
-      <AppText variant="caption" centered>{t('DASH_SLIP')}</AppText>
-    </View>
-  </Panel>
+  <GaugePanel label={t('DASH_SLIP')} gauges={gauges} format={formatSlip} pictureStyle={styles.car}>
+    {SIDES.map((wheels, side) => (
+      <View key={side} style={styles.side}>
+        {wheels.map((wheel) => <TireGauge key={wheel} gauges={gauges} wheel={wheel} />)}
+      </View>
+    ))}
+  </GaugePanel>
 )
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, justifyContent: 'center' },
-  car: { flexGrow: 1, maxHeight: MAX_HEIGHT, flexDirection: 'row', justifyContent: 'center', gap: space.xl },
+  car: { flexDirection: 'row', gap: space.xl },
   side: { gap: space.sm },
-  figure: { fontSize: typography.title.fontSize },
 })
 
 export default SlipGauge
