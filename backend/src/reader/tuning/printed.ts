@@ -36,7 +36,10 @@ const foldValue: Fold = (character) => foldDigits(character).toLowerCase().repla
 const isReachable = (value: number, { range, step }: Format) =>
   value >= range.min && value <= range.max && Math.abs(value / step - Math.round(value / step)) < 1e-6
 
-const mayLackAOne = (value: number, { usualMin = -Infinity }: Format) => value < usualMin && String(Math.trunc(value)).includes('1')
+const mayLackAOne = (value: number, { usualMin = -Infinity, range }: Format) => {
+  const withTwin = Number(String(value).replace(/^\d*1/, (head) => `${head}1`))
+  return value < usualMin && withTwin !== value && withTwin <= range.max
+}
 
 /** The ways in which a format's number may come out, cleanest first. The group is the number. */
 const formsOf = ({ decimals, suffix }: Format) => {
