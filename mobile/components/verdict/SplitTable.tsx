@@ -27,7 +27,7 @@ const SplitTable = ({ splits }: SplitTableProps) => {
 
   return (
     <Panel heading={t('VERDICT_SPLITS')}>
-      {splits.map((split, index) => (
+      {splits.filter((split) => (split.unitSystem ?? unitSystem) === unitSystem).map((split, index) => (
         <Row key={index} accessible>
           <AppText style={styles.name}>{t(`SPLIT_${split.key}`, { number: index + 1 })}</AppText>
           <AppText variant="caption">{detailOf(split, unitSystem)}</AppText>

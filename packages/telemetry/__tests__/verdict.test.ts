@@ -27,12 +27,12 @@ describe('a drag run', () => {
     const { type, result, splits } = judge(summaryOf(packets))
     expect(type).toBe('drag')
     expect(Math.abs(result!.timeMs - (finish.raceTimeMs - moving.raceTimeMs))).toBeLessThan(5)
-    expect(keys(splits)).toEqual(['SIXTY_FEET', 'TO_60_MPH', 'EIGHTH_MILE', 'TO_100_MPH', 'THOUSAND_FEET', 'QUARTER_MILE'])
+    expect(keys(splits)).toEqual(['SIXTY_FEET', 'TO_60_MPH', 'TO_100_KMH', 'EIGHTH_MILE', 'TO_100_MPH', 'THOUSAND_FEET', 'QUARTER_MILE'])
     expect(splits.at(-1)!.timeMs).toBe(result!.timeMs)
   })
 
   test('a custom strip ends at its own line, and a pass that falls short has no time', () => {
-    expect(keys(judge(demo, { style: 'dragCustom', stripM: 150, unitSystem: 'metric' }).splits)).toEqual(['SIXTY_FEET', 'TO_100_KMH', 'FINISH'])
+    expect(keys(judge(demo, { style: 'dragCustom', stripM: 150 }).splits)).toEqual(['SIXTY_FEET', 'TO_60_MPH', 'TO_100_KMH', 'FINISH'])
     const short = judge(demo, { style: 'dragHalf' })
     expect(short.result).toBeUndefined()
     expect(short.tips[0]).toEqual({ key: 'SHORT_PASS', distanceM: expect.closeTo(441, -1) })

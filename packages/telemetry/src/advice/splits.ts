@@ -1,4 +1,4 @@
-import { toSi } from '@ctc/contract'
+import { toSi, UNIT_SYSTEMS, type UnitSystem } from '@ctc/contract'
 import { MILE_M } from '../history'
 import { interpolate, MS_PER_S } from '../maths'
 import { lengthOf, timeAt, type Pass } from '../run/passes'
@@ -20,6 +20,8 @@ export interface Split {
   /** FINISH is the end of a custom strip. LAP and SLIDE come once for each, in order. */
   key: keyof typeof DISTANCES_M | keyof typeof SPEEDS_MS.metric | keyof typeof SPEEDS_MS.imperial | 'FINISH' | 'LAP' | 'SLIDE'
   timeMs: number
+  /** Set on a speed mark, which is a round number in one system only. A verdict has both, since the player can switch. */
+  unitSystem?: UnitSystem
   /** At a distance. */
   speedMs?: number
   /** The mean over a slide. */
@@ -34,14 +36,15 @@ const marksOf = (table: Partial<Record<Split['key'], number>>) => Object.entries
 const toMs = (seconds: number) => Math.round(seconds * MS_PER_S)
 
 /** The marks of distance and speed that a pass reached on its strip, in the order that it reached them. */
-export const passSplits = (pass: Pass, stripM: number, unitSystem: keyof typeof SPEEDS_MS): Split[] => {
+export const passSplits = (pass: Pass, stripM: number): Split[] => {
   const endM = Math.min(stripM, lengthOf(pass))
   const trapMs = interpolate(pass.trace, 'distanceM', endM, 'speedMs')
   const beams = Object.values(DISTANCES_M).includes(stripM) ? DISTANCES_M : { ...DISTANCES_M, FINISH: stripM }
   const distances = marksOf(beams).filter(([, distanceM]) => distanceM <= endM).map(([key, distanceM]) =>
     ({ key, timeMs: toMs(timeAt(pass, distanceM)), speedMs: interpolate(pass.trace, 'distanceM', distanceM, 'speedMs') }))
-  const speeds = marksOf(SPEEDS_MS[unitSystem]).filter(([, speedMs]) => speedMs <= trapMs).map(([key, speedMs]) =>
-    ({ key, timeMs: toMs(interpolate(pass.trace, 'speedMs', speedMs, 'tS')) }))
+  const speeds = UNIT_SYSTEMS.flatMap((unitSystem) => marksOf(SPEEDS_MS[unitSystem])
+    .filter(([, speedMs]) => speedMs <= trapMs)
+    .map(([key, speedMs]) => ({ key, unitSystem, timeMs: toMs(interpolate(pass.trace, 'speedMs', speedMs, 'tS')) })))
   return [...distances, ...speeds].sort((a, b) => a.timeMs - b.timeMs)
 }
 

@@ -33,7 +33,7 @@ const timeRun = (run: RunRecord, history: CarHistory): Pick<Verdict, 'result' | 
   const finished = type === 'drag' && lengthOf(pass) >= stripM
   return {
     result: finished ? { timeMs: Math.round(timeAt(pass, stripM) * MS_PER_S), distanceM: stripM } : undefined,
-    splits: passSplits(pass, stripM, history.unitSystem),
+    splits: passSplits(pass, stripM),
   }
 }
 
