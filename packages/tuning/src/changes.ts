@@ -93,7 +93,7 @@ export const changesTo = (setup: SetupState, version: { values: BySlider<number>
     const printed = track.unit ? convertUnit(value, unitOf(version.units ?? {}, field) ?? track.unit, track.unit) : value
     // Without a range there is no knob position to lead with, and the version's own number is all there is.
     const known: Track = track.source === 'unknown' ? { ...track, source: 'certain' } : track
-    return reach(setup, field, known, { value: printed, unsure: known !== track }, 'REASON_VERSION').change ?? []
+    return reach(setup, field, known, { value: printed, unsure: known !== track }, 'REASON_DRIVEN').change ?? []
   })
 }
 
