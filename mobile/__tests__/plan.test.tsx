@@ -50,7 +50,8 @@ test('acceptance 4: Handling shows only the fields that differ, each within its 
 
   expect(screen.queryByRole('tab', { name: /^Brake/ })).toBeNull()
   const shown = []
-  for (const tab of screen.getAllByRole('tab', { name: /^(?!Step)/ }).map(({ props }) => props.accessibilityLabel)) {
+  const tabs = screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel).filter((label) => !label.startsWith('Step'))
+  for (const tab of tabs) {
     await openTab(tab)
     for (const field of shownFields()) {
       shown.push(field)

@@ -7,10 +7,9 @@ import { openApp, press } from '../support/app'
 import { addCar, CAR_NAME, VALUES } from '../support/cars'
 import { bound, flood, refusals } from '../support/udpSockets'
 
-jest.mock('react-native-udp', () => jest.requireActual('../support/udpSockets').library)
 jest.mock('expo-network', () => ({ getIpAddressAsync: jest.fn() }))
 
-// From here, so that the app loads after these mocks.
+// From here, so that the app loads after this mock.
 export { openApp, press, type } from '../support/app'
 
 export const PHONE_ADDRESS = '192.168.1.23'

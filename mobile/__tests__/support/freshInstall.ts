@@ -8,6 +8,8 @@ jest.setTimeout(240_000)
 configure({ asyncUtilTimeout: 20_000 })
 
 beforeEach(async () => {
+  // The database answers in its own time, as on a phone, and tests wait for what that puts on the screen.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
   await AsyncStorage.clear()
   await read(async () => {
     const [tables] = rawDatabase().exec('SELECT name FROM sqlite_master WHERE type = \'table\'')

@@ -50,10 +50,8 @@ class NativeDatabase {
   constructor(private path: string) {}
 
   async initAsync() {
-    this.engine = new (await initSqlJs()).Database()
-    if (this.path !== ':memory:') {
-      database = this.engine
-    }
+    const { Database } = await initSqlJs()
+    this.engine = this.path === ':memory:' ? new Database() : database ??= new Database()
   }
 
   async execAsync(sql) {

@@ -1,6 +1,6 @@
 import type { BySlider, TuningPage } from '@ctc/contract'
 import type { Change, Note, SetupState, TuneStyle, Units } from '@ctc/tuning'
-import { real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { ownerCarId } from './cars'
 import { ownerSetupId } from './setups'
 
@@ -29,6 +29,6 @@ export const plans = sqliteTable('plans', {
   changes: text({ mode: 'json' }).$type<Change[]>().notNull(),
   notes: text({ mode: 'json' }).$type<Note[]>().notNull(),
   setPages: text({ mode: 'json' }).$type<TuningPage[]>().notNull(),
-})
+}, (table) => [index('plansBySetup').on(table.setupId)])
 
 export type Plan = typeof plans.$inferSelect

@@ -2,6 +2,9 @@ import { TUNING_TEXT } from '@ctc/tuning'
 import { capture } from './capture'
 import { common } from './common'
 import { drive } from './drive'
+import { dyno } from './dyno'
 import { garage } from './garage'
+import { lunchRun } from './lunchRun'
+import { verdict } from './verdict'
 
-export const en = { ...TUNING_TEXT, ...common, ...garage, ...capture, ...drive }
+export const en = { ...TUNING_TEXT, ...common, ...garage, ...capture, ...drive, ...verdict, ...dyno, ...lunchRun }
