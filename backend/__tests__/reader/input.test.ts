@@ -2,7 +2,10 @@ import fs from 'node:fs'
 import { MAX_PHOTO_BYTES } from '@ctc/contract'
 import sharp, { type Sharp } from 'sharp'
 import { createReader, type Reader } from '@/reader'
+import { chain, shift, turn } from '@/reader/image/projection'
+import { warp } from '@/reader/image/raster'
 import { SAMPLE_LABELS } from '../../../__scripts/pages/sample'
+import { seeded } from '../../../__scripts/pages/seeded'
 import { samplePath } from '../samples'
 import { expectPage, READING_TIMEOUT_MS } from './expectPage'
 
@@ -36,6 +39,21 @@ describe('reads the same as a clean photo', () => {
 
   test.each(Object.keys(forms))('%s', async (form) => {
     expectPage(await reader.read(await forms[form](sharp(page)).toBuffer(), 'springs'), SAMPLE_LABELS.springs)
+  })
+
+  test('taken from the side', async () => {
+    const { data, info } = await sharp(page).removeAlpha().extend({ top: 4, right: 4, bottom: 4, left: 4 }).raw().toBuffer({ resolveWithObject: true })
+    const toScreen = chain(shift(info.width / 2, info.height / 2), [1, 0, 0, 0, 0.8, 0, -0.0002, 0, 1], turn(0.08))
+    const photo = warp({ ...info, data }, toScreen, { left: -1400, right: 1000, top: -900, bottom: 900 }, 2400, 1800)
+    expectPage(await reader.read(await sharp(photo.data, { raw: { ...photo, channels: 3 } }).jpeg().toBuffer()), SAMPLE_LABELS.springs)
+  })
+
+  test('far off in a cluttered room', async () => {
+    const random = seeded(1)
+    const things = Array.from({ length: 400 }, () =>
+      `<circle cx="${random.integer(0, 4000)}" cy="${random.integer(0, 3000)}" r="${random.integer(15, 120)}" fill="#${random.hex(3)}"/>`)
+    const room = sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="4000" height="3000">${things.join('')}</svg>`))
+    expectPage(await reader.read(await room.composite([{ input: page }]).jpeg().toBuffer()), SAMPLE_LABELS.springs)
   })
 
   test('under a wrong hint or none, side by side', async () => {

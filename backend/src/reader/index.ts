@@ -14,7 +14,7 @@ export interface Reader {
   close(): Promise<void>
 }
 
-export interface ReaderOptions {
+interface ReaderOptions {
   /** How many cores the networks may use. All of them by default. */
   threads?: number
 }

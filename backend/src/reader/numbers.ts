@@ -1,7 +1,9 @@
-/** The middle number, or the upper of the middle two. NaN for none. */
+// These two take typed arrays, and give NaN for an empty stretch of pixels where a statistics library would throw.
+
+/** The middle number, or the upper of the middle two. */
 export const median = (numbers: ArrayLike<number>): number => Float64Array.from(numbers).sort()[numbers.length >> 1] ?? NaN
 
-/** The average. NaN for none. */
+/** The average. */
 export const mean = (numbers: ArrayLike<number>): number => Float64Array.from(numbers).reduce((sum, number) => sum + number, 0) / numbers.length
 
 /** The first item with the highest score. */

@@ -4,7 +4,7 @@ import { clamp } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 
 /** Strips are sampled so that a text height is this many pixels, whatever the photo's size. */
-export const TEXT_PX = 24
+const TEXT_PX = 24
 /** The strip's middle row. It has as many rows above that as below. */
 export const MIDDLE = 19
 const STRIP_ROWS = 2 * MIDDLE + 1
