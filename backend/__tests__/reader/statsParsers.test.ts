@@ -107,6 +107,11 @@ describe('the car that a panel describes', () => {
     expect(trusted(readout).name).toBeUndefined()
   })
 
+  test('is not chosen by a PI that is in doubt', async () => {
+    const screen = outlinedScreen([...panel(SPECS, 'S2 549'), ...grid(['B 580', 'B 549', 'B 554'])], cardBox(2, 2))
+    expect(trusted(await readStats(screen)).name).toBe('2005 BMW M3')
+  })
+
   test('is the edition that the banner names', async () => {
     const lines = [...panel(), line('FORZA EDITION', 325, 460, 0.5), ...card(cardBox(0, 0), 'MUSTANG GT 2+2', '1968 FORD')]
     expect(trusted(await readStats(outlinedScreen(lines, cardBox(0, 0)))).name).toBe('1968 Ford Mustang GT 2+2 Fastback Forza Edition')

@@ -1,4 +1,4 @@
-import type { Fields } from '@ctc/contract'
+import { type Fields, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { findHeader, linesAbove, nameHeader } from '@/reader/header'
 import { type Badge, checkBadge, surerBadge } from '@/reader/header/badge'
 import { badgeFields, type Clues, cluesFrom, identify, type Identity, scoreOf } from '@/reader/header/identity'
@@ -43,7 +43,9 @@ const readRarity = async (reading: PanelReading): Promise<Clues> => {
 
 const fromCard: Source = async (reading) => {
   const { screen, panel, figures, badge } = reading
-  const [card, rarity] = await Promise.all([findSelectedCard(screen, panel, badge?.piValue.value), readRarity(reading)])
+  // A misread PI could be another card's.
+  const surePi = badge && badge.piValue.probability >= TRUSTED_CONFIDENCE ? badge.piValue.value : undefined
+  const [card, rarity] = await Promise.all([findSelectedCard(screen, panel, surePi), readRarity(reading)])
   if (!card) {
     return undefined
   }
