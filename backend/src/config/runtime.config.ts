@@ -2,8 +2,8 @@ import dotenv from 'dotenv'
 import { z } from 'zod'
 import { UsageError } from '@/utils/UsageError'
 
-/** One photo each in decoding, text detection and recognition. More would only add memory. */
-export const CONCURRENT_READS = 3
+/** While one photo is with the networks, the other has the main thread. A third would bring memory close to 1 GB. */
+export const CONCURRENT_READS = 2
 
 const count = z.coerce.number().int().min(1)
 const seconds = z.coerce.number().positive().max(3600)

@@ -1,4 +1,5 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, ReadoutError } from '@ctc/contract'
+import PQueue from 'p-queue'
 import sharp, { type Sharp } from 'sharp'
 import { type Box, heightOf, widthOf } from '@/reader/image/box'
 import { chain, type Projection, scale } from '@/reader/image/projection'
@@ -23,6 +24,9 @@ export interface Photo {
 
 // Each photo is decoded once, and must not linger in memory.
 sharp.cache(false)
+
+/** A large progressive JPEG or WebP is held whole while it is decoded, so photos take turns. */
+const decoding = new PQueue({ concurrency: 1 })
 
 const unreadable = (): never => {
   throw new ReadoutError('UNREADABLE_IMAGE', 'The file is not a whole JPEG, PNG or WebP image. Take or pick the photo again.')
@@ -53,7 +57,7 @@ const shrink = async (image: Sharp, sidePx: number): Promise<Raster> => {
 export const decodePhoto = async (file: Buffer): Promise<Photo> => {
   await checkSize(file)
   const image = sharp(file, { autoOrient: true, failOn: 'truncated' }).flatten().toColourspace('srgb')
-  const full = await shrink(image, MAX_SIDE_PX).catch(unreadable)
+  const full = await decoding.add(() => shrink(image, MAX_SIDE_PX)).catch(unreadable)
   const overview = await shrink(sharp(full.data, { raw: { width: full.width, height: full.height, channels: CHANNELS } }), OVERVIEW_SIDE_PX)
   return { full, overview }
 }
