@@ -4,6 +4,8 @@ const APP_ID = 'app.cartuningcalculator'
 const BRAND_ORANGE = '#c74f08'
 const CAMERA_REASON = 'The camera photographs the game\'s stats and tuning pages so that you need not type them.'
 
+const { CTC_READER_URL: readerUrl, CTC_PORT: readerPort } = process.env as Record<string, string | undefined>
+
 const config: ExpoConfig = {
   name: 'Car Tuning Calculator',
   slug: 'car-tuning-calculator',
@@ -36,7 +38,7 @@ const config: ExpoConfig = {
     'expo-localization',
     'expo-sqlite',
   ],
-  extra: { readerUrl: process.env.CTC_READER_URL, readerPort: process.env.CTC_PORT },
+  extra: { readerUrl, readerPort },
 }
 
 export default config

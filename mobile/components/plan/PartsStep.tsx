@@ -28,8 +28,8 @@ const PartsStep = ({ plan, parts, actions }: PartsStepProps) => {
             </Panel>
           )
         : <Notice tone="success" message={t('PARTS_NONE_REQUIRED')} />}
+      <PlanNotes carId={plan.carId} notes={plan.notes.filter(({ topic }) => topic === 'parts')} />
       {upgrades.length > 0 && <Panel heading={t('PARTS_UPGRADES')}>{upgrades}</Panel>}
-      <PlanNotes plan={plan} topic="parts" />
     </>
   )
 }
