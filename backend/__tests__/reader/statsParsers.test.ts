@@ -109,7 +109,9 @@ describe('the car that a panel describes', () => {
 
   test('is not chosen by a PI that is in doubt', async () => {
     const screen = outlinedScreen([...panel(SPECS, 'S2 549'), ...grid(['B 580', 'B 549', 'B 554'])], cardBox(2, 2))
-    expect(trusted(await readStats(screen)).name).toBe('2005 BMW M3')
+    const readout = await readStats(screen)
+    expect(readout?.candidates[0].label).toBe('2005 BMW M3')
+    expect(trusted(readout).name).toBeUndefined()
   })
 
   test('is the edition that the banner names', async () => {

@@ -21,7 +21,8 @@ const LONGEST_LINE = 100
 const HOPELESS_COST = 2.3
 /** Not decisive, since FH6 keeps gaining cars from FH5. */
 const OTHER_GAME = 0.15
-const WRONG_EDITION = 0.5
+/** Enough to settle a cut name, and not to overrule one that shows. */
+const WRONG_EDITION = 0.25
 /** Less than any fault in a name, since upgrades change every figure. */
 const FAR_FROM_STOCK = 0.1
 /** A figure this far off, as a share, says as little as any that is further. */

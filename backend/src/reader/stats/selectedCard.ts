@@ -60,7 +60,8 @@ const cardByOutline = async (screen: Screen, grid: Box, { box, pitch }: Panel, p
   const isBesidePanel = ({ outline }: { outline: Box }) => outline.left - box.right < CARD_MARGIN * pitch
   const chosen = possible.find(isBesidePanel) ?? possible.at(0) ?? outlined.at(0)
   const lines = chosen && await linesOnCard(screen, chosen.outline, pitch)
-  const isSure = possible.length === 1 && (agreeing.length === 1 || outlined.length === 1)
+  // A card that prints a PI must be borne out by it, since the gaps round one card can pass for an outline.
+  const isSure = agreeing.length === 1 || (outlined.length === 1 && !outlined[0].printed)
   return lines && { ...lines, piValue: chosen.printed, isSure }
 }
 
