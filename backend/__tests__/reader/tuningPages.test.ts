@@ -59,6 +59,11 @@ test('gives the top speed, the header, and only the ranges that every car shares
   expect(springs.ranges).toEqual({})
 })
 
+test('finds the top speed in the narrowest font', async () => {
+  const { image } = await variant('gearing', {}, { font: 'oswald', textSize: 22 })
+  expect((await reader.read(image)).fields.topSpeed).toMatchObject({ value: 176.4, unit: 'mph' })
+})
+
 test('never trusts twin ones that merged in a narrow font', async () => {
   const { image, label } = await variant('springs', { springFront: { value: 1111.1 }, springRear: { value: 311.7 } }, { font: 'barlow-condensed', boldValues: false, textSize: 22 })
   const { fields } = await reader.read(await sharp(image).blur(0.8).toBuffer())

@@ -1,9 +1,11 @@
-// These two take typed arrays, and give NaN for an empty stretch of pixels where a statistics library would throw.
+/** The number that `share` of them are below. NaN for none. */
+export const quantile = (numbers: ArrayLike<number>, share: number): number =>
+  Float64Array.from(numbers).sort()[Math.floor(numbers.length * share)] ?? NaN
 
 /** The middle number, or the upper of the middle two. */
-export const median = (numbers: ArrayLike<number>): number => Float64Array.from(numbers).sort()[numbers.length >> 1] ?? NaN
+export const median = (numbers: ArrayLike<number>): number => quantile(numbers, 0.5)
 
-/** The average. */
+/** The average. NaN for none. */
 export const mean = (numbers: ArrayLike<number>): number => Float64Array.from(numbers).reduce((sum, number) => sum + number, 0) / numbers.length
 
 /** The first item with the highest score. */

@@ -1,5 +1,5 @@
-import { quantile } from 'simple-statistics'
 import { type Box, grow, heightOf, widthOf } from '@/reader/image/box'
+import { quantile } from '@/reader/numbers'
 
 /** With fewer lines than this, the text may have been too small to detect. */
 const ENOUGH_LINES = 12

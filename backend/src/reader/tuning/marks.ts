@@ -1,4 +1,4 @@
-import { bestBy, mean, span } from '@/reader/numbers'
+import { bestBy, mean, quantile, span } from '@/reader/numbers'
 import { bridge, lengthOf, peakOf, type Run, runsWhere, within } from '@/reader/tuning/profile'
 import { inkBetween, type InkLine, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
 
@@ -13,7 +13,8 @@ const CLEAR_INK = 0.55
 /** A mark reaches as far as this share of the strongest ink nearby. */
 const EDGE_INK = 0.3
 const NEARBY = px(2)
-/** At least a quarter of a line is blank, and ink must stand this far above it. */
+/** At least this share of a line is blank, and ink must be this many times as strong. */
+const BLANK_SHARE = 0.25
 const NOISE_MARGIN = 2
 const MIN_CHARACTER = { width: px(0.2), height: px(0.42) }
 const DASH = { width: px(0.17), height: px(0.33) }
@@ -30,7 +31,7 @@ export const textInkOf = (strip: Strip): Float32Array => inkBetween(strip, MIDDL
 /** The words and icons in a zone of a line, left to right. */
 export const findMarks = (strip: Strip, zone: Run, labelInk: number): Run[] => {
   const ink = textInkOf(strip)
-  const noise = NOISE_MARGIN * ink.toSorted()[ink.length >> 2]
+  const noise = NOISE_MARGIN * quantile(ink, BLANK_SHARE)
   const isInked = (x: number) => ink[x] > noise && ink[x] > EDGE_INK * peakOf(within(ink, Math.max(zone.start, x - NEARBY), Math.min(zone.end, x + NEARBY)))
   const strokes = runsWhere(zone, isInked).filter((run) => peakOf(within(ink, run.start, run.end)) > MIN_MARK_INK * labelInk)
   return bridge(strokes, WORD_GAP).filter((run) => lengthOf(run) >= MIN_MARK_WIDTH)
