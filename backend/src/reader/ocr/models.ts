@@ -10,8 +10,8 @@ export const MODEL_FILES = {
   dictionary: path.join(ASSETS_DIR, 'ppocr_keys_v1.txt'),
 }
 
-/** Each copy costs memory, and a page has too few lines to keep more of them busy. */
-const MAX_RECOGNISERS = 4
+/** Each copy costs memory, and the main thread cannot prepare lines fast enough to keep more of them busy. */
+const MAX_RECOGNISERS = 3
 
 /** PaddleOCR's networks. */
 export interface Models {

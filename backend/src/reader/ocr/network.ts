@@ -11,8 +11,11 @@ export interface Network {
 
 type Reply = { data: Float32Array } | { error: Error }
 
+/** A small young heap is swept often, which frees each image soon after its run. */
+const WORKER_LIMITS = { maxYoungGenerationSizeMb: 1 }
+
 const startWorker = async (file: string, threads: number): Promise<Worker> => {
-  const worker = new Worker(NETWORK_WORKER_FILE, { workerData: { file, threads }, execArgv: [] })
+  const worker = new Worker(NETWORK_WORKER_FILE, { workerData: { file, threads }, execArgv: [], resourceLimits: WORKER_LIMITS })
   await once(worker, 'message')
   return worker
 }

@@ -10,9 +10,12 @@ const session = await InferenceSession.create(workerData.file, {
   extra: { session: { intra_op: { allow_spinning: '0' } } },
 })
 
+// Hands back what an unusually large image needed.
+const RUN_OPTIONS = { extra: { memory: { enable_memory_arena_shrinkage: 'cpu:0' } } }
+
 parentPort.on('message', async ({ planes, width, height }) => {
   try {
-    const outputs = await session.run({ x: new Tensor('float32', planes, [1, 3, height, width]) })
+    const outputs = await session.run({ x: new Tensor('float32', planes, [1, 3, height, width]) }, RUN_OPTIONS)
     const { data } = outputs[session.outputNames[0]]
     parentPort.postMessage({ data }, [data.buffer])
   } catch (error) {
