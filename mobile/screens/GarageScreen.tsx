@@ -1,15 +1,13 @@
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
-import { FlashList } from '@shopify/flash-list'
 import GarageBanners from '@/components/garage/GarageBanners'
 import GarageCard from '@/components/garage/GarageCard'
 import ActionButton from '@/components/ui/ActionButton'
+import CardList from '@/components/ui/CardList'
 import EmptyState from '@/components/ui/EmptyState'
 import IconAction from '@/components/ui/IconAction'
 import Pending from '@/components/ui/Pending'
 import Prompt from '@/components/ui/Prompt'
 import Screen from '@/components/ui/Screen'
-import { space } from '@/config/theme.config'
 import type { GarageCar } from '@/database/tables/cars'
 import { useStored } from '@/hooks/useStored'
 import { t } from '@/lang/i18n'
@@ -47,13 +45,10 @@ const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
 
   return (
     <Screen {...frame} body="column">
-      <FlashList
+      <CardList
         data={entries}
         keyExtractor={({ car }) => car.id}
         ListHeaderComponent={GarageBanners}
-        contentContainerStyle={styles.list}
-        // Otherwise a new car lands above the view.
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <GarageCard entry={item} onOpen={() => navigation.navigate('CarPlan', { carId: item.car.id })} onRemove={() => setCarToRemove(item.car)} />
         )}
@@ -71,9 +66,5 @@ const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  list: { padding: space.md },
-})
 
 export default GarageScreen

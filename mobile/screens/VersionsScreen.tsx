@@ -1,6 +1,6 @@
 import { useCallback } from 'react'
 import { StyleSheet } from 'react-native'
-import { FlashList } from '@shopify/flash-list'
+import CardList from '@/components/ui/CardList'
 import Panel from '@/components/ui/Panel'
 import Pending from '@/components/ui/Pending'
 import Screen from '@/components/ui/Screen'
@@ -19,10 +19,9 @@ const VersionsScreen = ({ navigation, route: { params: { carId } } }: ScreenProp
     <Screen title={t('VERSIONS_TITLE')} body="column">
       {versions
         ? (
-            <FlashList
+            <CardList
               data={versions}
               keyExtractor={({ setup }) => setup.id}
-              contentContainerStyle={styles.list}
               renderItem={({ item: { setup, currentSetupId } }) => (
                 <Tappable label={t('VERSION_NUMBER', { number: setup.version })} style={styles.slot} onPress={() => navigation.navigate('Version', { setupId: setup.id })}>
                   <Panel><VersionSummary setup={setup} isCurrent={setup.id === currentSetupId} /></Panel>
@@ -36,7 +35,6 @@ const VersionsScreen = ({ navigation, route: { params: { carId } } }: ScreenProp
 }
 
 const styles = StyleSheet.create({
-  list: { padding: space.md },
   slot: { marginBottom: space.md },
 })
 
