@@ -22,7 +22,10 @@ const gearbox = (ratios: number[], locked = false): Pick<Build, 'settings'> => (
   },
 })
 
-const gearingTab = (build: Partial<Build>, look: Partial<Look> = {}) => drawPage({ ...SAMPLE_BUILD, ...build }, { ...SAMPLE_LOOK, ...look }, 'gearing')
+const gearingTab = (build: Partial<Build>, look: Partial<Look> = {}) => {
+  const topSpeed = Math.min(Number(SAMPLE_BUILD.topSpeed), build.topGearSpeed ?? Infinity)
+  return drawPage({ ...SAMPLE_BUILD, topSpeed, ...build }, { ...SAMPLE_LOOK, ...look }, 'gearing')
+}
 
 let reader: Reader
 beforeAll(async () => {
@@ -49,6 +52,7 @@ describe('top gear\'s speed, on an axis that ends at 216', () => {
     ['a single gear', { ...gearbox([1.2]), topGearSpeed: 150 }, {}],
     ['a single locked gear that runs off', { ...gearbox([1.2], true), topGearSpeed: 270 }, {}],
     ['a very short first gear', { ...gearbox([6, 1.43, 0.48]), topGearSpeed: 245 }, {}],
+    ['a very short first gear, all locked', { ...gearbox([6, 1.56, 0.48], true), topGearSpeed: 198 }, { graph: { ...SAMPLE_LOOK.graph, banded: true } }],
     ['two top gears set alike', { ...gearbox([3, 2, 1.4, 1, 1]), topGearSpeed: 190 }, {}],
     ['dark lines on a light panel', { topGearSpeed: 180 }, { palette: PALETTES.paper, font: 'oswald' }],
     ['numbers on bands, at 720p', { topGearSpeed: 214 }, { palette: PALETTES.fiesta, screenHeightPx: 720, graph: { ...SAMPLE_LOOK.graph, banded: true } }],
@@ -57,6 +61,10 @@ describe('top gear\'s speed, on an axis that ends at 216', () => {
     ['the unit only in the caption', { speedUnit: 'km/h', topSpeed: 'SIMULATING...', topGearSpeed: 199 }, { capitals: true }],
   ])('%s', async (_name, build, look) => {
     await expectTrusted(await gearingTab(build, look), build.topGearSpeed!, build.speedUnit ?? 'mph')
+  })
+
+  test('is doubted when the panel says that the car goes far faster', async () => {
+    expect((await topGearSpeedOn(await gearingTab({ topGearSpeed: 120, topSpeed: 176.4 })))?.confidence).toBeLessThan(TRUSTED_CONFIDENCE)
   })
 
   test('is not guessed when a locked top gear is wholly off the axis', async () => {
@@ -90,7 +98,7 @@ describeWithReference('real gear graphs, each set into a Gearing tab with six lo
     ['fh3-gearing-01.jpg', 384, 'km/h'],
   ] as const)('%s', async (file, speed, speedUnit) => {
     const graph = await sharp(referencePath('screens/graphs', file)).resize(GRAPH.width, GRAPH.height, { fit: 'contain', background: '#333' }).toBuffer()
-    const tab = sharp(await gearingTab({ ...gearbox(SIX_GEARS, true), speedUnit }))
+    const tab = sharp(await gearingTab({ ...gearbox(SIX_GEARS, true), speedUnit, topGearSpeed: speed }))
     await expectTrusted(await tab.composite([{ input: graph, left: GRAPH.left, top: GRAPH.top }]).toBuffer(), speed, speedUnit)
   })
 })

@@ -36,6 +36,9 @@ describe('a printed value', () => {
     ['springFront', '1.050,8 N/MM', 1050.8],
     ['springFront', '1 050,8', 1050.8],
     ['aeroRear', '138 Ib', 138],
+    ['aeroRear', '131 lb', 131],
+    ['tirePressureFront', '2.1 BAR', 2.1],
+    ['tirePressureFront', '2,1bar', 2.1],
     ['brakePressure', '1OO%', 100],
   ])('%s "%s" is clearly %d', (key, text, value) => {
     expect(valuesOf(key, text)[0].value).toBe(value)

@@ -31,6 +31,8 @@ const FIRST_GEAR_ENDS = { min: 0.04, max: 2.2 }
  * A line after so wide a gap is as flat as the grid, so it is believed only when the list has a gear for it.
  */
 const STEPS = { min: 1.03, max: 12.5, maxUnlisted: 2 }
+/** About a line's thickness, as a share of the axis. A steep line found again within it is not another gear. */
+const MIN_GAP = 0.015
 const MIN_FIRST_CONTRAST = 18
 /** Against first gear's line. The grid stays well below this, and a selected gear's other colour above. */
 const MIN_CONTRAST_SHARE = 0.35
@@ -76,7 +78,8 @@ export const anchorPlot = (plots: Plot[]): AnchoredPlot | undefined => {
 /** The ends of the lines that follow one another from a gear's end. `expected` is how many the list says there are. */
 const endsAfter = (anchored: AnchoredPlot, from: number, expected: number): number[] => {
   const widestStep = expected > 0 ? STEPS.max : STEPS.maxUnlisted
-  const { end, contrast } = bestEnd(from * STEPS.min, from * widestStep, FINE_STEP, (nextEnd) => anchored.plot.gearContrast(from, nextEnd))
+  const nearest = Math.max(from * STEPS.min, from + MIN_GAP)
+  const { end, contrast } = bestEnd(nearest, from * widestStep, FINE_STEP, (nextEnd) => anchored.plot.gearContrast(from, nextEnd))
   return contrast > MIN_CONTRAST_SHARE * anchored.first.contrast ? [end, ...endsAfter(anchored, end, expected - 1)] : []
 }
 

@@ -14,6 +14,9 @@ const END_WORD = /speed|cornering|soft|stiff|low|high/i
 const HEADING = /^.*(?:[([]|sure|ings|ght|orce)/i
 const NUMBER = /^[\d.,O]*[\dO](?=\D{2}|1[BbNn])/
 
+/** "lb" folds to "1b", but right after a point the 1 is a digit, as in "2.1 bar". */
+const L_OF_LB = /(?<!\.)1(?=b)/
+
 /** What a field may hold. */
 export interface Format extends Scale {
   range: Range
@@ -60,7 +63,7 @@ const formsOf = ({ decimals, suffix }: Format) => {
 /** The value of a folded text, and how much of the text's probability it keeps. */
 const interpret = (text: string, format: Format): Decoded<number> | undefined => formsOf(format)
   .map(({ pattern, decimals, probability }) => {
-    const digits = new RegExp(`^${pattern}$`).exec(text.replace('1b', 'xb'))?.[1].replaceAll('.', '')
+    const digits = new RegExp(`^${pattern}$`).exec(text.replace(L_OF_LB, 'x'))?.[1].replaceAll('.', '')
     // Adding 0 turns the −0.0 that a toe slider can print into 0.
     const value = Number(digits) / 10 ** decimals + 0
     return { value, probability: probability * (mayLackAOne(value, format) ? UNUSUAL : 1) }
