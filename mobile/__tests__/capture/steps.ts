@@ -5,11 +5,6 @@ import * as GarageService from '@/services/GarageService'
 import { openApp, press } from '../support/app'
 import { rawDatabase, rowCount } from '../support/sqliteEngine'
 
-// Shots are read in the background, between a test's steps, which React would otherwise warn of each time.
-beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false
-})
-
 export const openCapture = async (unitSystem = 'metric') => {
   await openApp({ unitSystem })
   await press('Capture')

@@ -13,7 +13,7 @@ const openSetup = async (figures = {}) => {
   await openLink('Telemetry Setup')
 }
 
-const moveAppTo = (state: string) => act(() => {
+const moveAppTo = (state: string) => act(async () => {
   AppState.currentState = state as any
   jest.mocked(AppState.addEventListener).mock.calls.forEach(([event, listener]) => event === 'change' && listener(state as any))
 })

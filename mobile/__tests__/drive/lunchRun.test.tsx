@@ -18,7 +18,7 @@ const storedChallenges = () => read((db) => db.select().from(challenges))
 
 const speakAction = (element, actionName: string) => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } })
 
-const hold = (until: number) => act(() =>
+const hold = (until: number) => act(async () =>
   fireGestureHandler(getByGestureTestId('stage'), [{ state: State.BEGAN }, ...until === State.END ? [{ state: State.ACTIVE }] : [], { state: until }]))
 
 /** Puts the clock forward until the pass is over. */

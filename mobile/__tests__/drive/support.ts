@@ -73,7 +73,7 @@ export const openDash = async (preferences = {}) => {
   await listeningOn(5300)
 }
 
-export const receive = (datagrams: Uint8Array[]) => act(() => flood(datagrams))
+export const receive = (datagrams: Uint8Array[]) => act(async () => flood(datagrams))
 
 /** The lines of the chart with this label, once it has been given a width. */
 export const curvesOf = async (label: string) => {
