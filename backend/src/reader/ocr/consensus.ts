@@ -7,20 +7,35 @@ import type { Screen } from '@/reader/screen'
 /** The most that a field scores once any evidence is against it. */
 export const DOUBTFUL_CONFIDENCE = TRUSTED_CONFIDENCE - 0.2
 
+/** Two looks can share a slip, such as a blurred 6 taken for an 8, but not while being this sure. Below it, a third is taken. */
+export const CLEAR_PROBABILITY = 0.9
+
+const digitsIn = ({ text }: Reading) => text.replace(/\D/g, '')
+
+const hasClearDigits = ({ characters }: Reading) => characters.every(({ character, probability }) => !/\d/.test(character) || probability >= CLEAR_PROBABILITY)
+
+const disputes = (third: Reading, looks: Reading[]) =>
+  hasClearDigits(third) && looks.every((look) => digitsIn(look).length === digitsIn(third).length && digitsIn(look) !== digitsIn(third))
+
 const onesIn = ({ text }: Reading) => text.match(/[1Il|]/g)?.length ?? 0
 
 /**
  * A box in two independent looks, to be pooled. In a narrow font both may take "11" for "1", since the recogniser
  * needs a step of its own between twins. A wide look settles that, and outvotes them when it finds more ones.
+ * It joins the pool when it clearly reads another digit than they do.
  */
 export const readTwice = async (screen: Screen, box: Box): Promise<Reading[]> => {
   const looks = (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
-  if (!looks.some(({ text }) => text.includes('1'))) {
+  const hasOne = looks.some(({ text }) => text.includes('1'))
+  if (!hasOne && looks.every(hasClearDigits)) {
     return looks
   }
   const [wide] = await screen.read([box], 'wide')
+  if (disputes(wide, looks)) {
+    return [...looks, wide]
+  }
   const [fewer, more] = looks.toSorted((a, b) => onesIn(a) - onesIn(b))
-  if (onesIn(wide) <= onesIn(fewer) || wide.text.replaceAll(' ', '').length <= fewer.text.replaceAll(' ', '').length) {
+  if (!hasOne || onesIn(wide) <= onesIn(fewer) || wide.text.replaceAll(' ', '').length <= fewer.text.replaceAll(' ', '').length) {
     return looks
   }
   return onesIn(wide) === onesIn(more) ? [wide, more] : [wide, wide, more]

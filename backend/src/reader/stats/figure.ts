@@ -1,7 +1,7 @@
 import { FIGURE_RANGES, type Range, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { doubt } from '@/reader/header/identity'
 import { type Box, grow, heightOf } from '@/reader/image/box'
-import { pool } from '@/reader/ocr/consensus'
+import { CLEAR_PROBABILITY, pool } from '@/reader/ocr/consensus'
 import { decode, type Decoded, foldWords } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
@@ -56,7 +56,7 @@ const readValue = async (screen: Screen, figure: Figure, box: Box, withLeadIn: B
   const readings = (await Promise.all([screen.read([box]), screen.read([withLeadIn], 'second')])).flat()
   const looks = readings.map((reading) => decodeFigure(reading, figure))
   const sure = pool(looks).find(({ probability }) => probability >= TRUSTED_CONFIDENCE)
-  if (sure && (figure.row === 'front' || !mayLackAOne(readings[0]))) {
+  if (sure && sure.probability >= CLEAR_PROBABILITY && (figure.row === 'front' || !mayLackAOne(readings[0]))) {
     return sure
   }
   const close = decodeFigure((await screen.read([grow(box, 0, -CLOSE_TRIM * heightOf(box))], 'second'))[0], figure)
@@ -64,7 +64,9 @@ const readValue = async (screen: Screen, figure: Figure, box: Box, withLeadIn: B
     return weighClose(close, looks)
   }
   const longer = close.find(({ value, probability }) => value > DIGIT_MORE * sure.value && probability > 1 - TRUSTED_CONFIDENCE)
-  return longer ? doubt(longer) : sure
+  const rival = close.find(({ value, probability }) => value !== sure.value && value * DIGIT_MORE > sure.value && probability > CLEAR_RIVAL)
+  const other = longer ?? rival
+  return other ? doubt(other) : sure
 }
 
 /** One of the panel's figures in kW, kg or per cent. It is doubted if its first digit could be outside the photo. */
