@@ -5,7 +5,7 @@ import { Freeze } from 'react-freeze'
 import { space } from '@/config/theme.config'
 
 /** A screen's long list, which draws only the cards in view. */
-const CardList = <Item>(props: FlashListProps<Item>) => {
+const CardList = <Item extends object>(props: FlashListProps<Item>) => {
   // In a browser a covered screen's cards measure as zero, and the list would draw them all to fill itself.
   const isHidden = !useIsFocused() && Platform.OS === 'web'
 
