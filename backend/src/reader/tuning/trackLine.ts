@@ -13,6 +13,8 @@ const BUSY_INK = 0.3
 /** Longer than any minus sign. */
 const MIN_PIECE = px(0.6)
 const MAX_KNOB_GAP = px(1.4)
+/** Moiré can leave short streaks in line with a track, but none this strong, whether outright or as a share of the track. */
+const STREAK = { contrast: 2 * MIN_CONTRAST, share: 0.25 }
 const MIN_TRACK = px(3)
 /** A thick track is at least this share as strong on several rows, and its middle is among them. */
 const SAME_LINE = 0.7
@@ -50,13 +52,20 @@ const changesAcross = ({ ink, width }: Strip): Float32Array => {
   return changes
 }
 
+const withoutStreaks = (pieces: Run[], ridge: Float32Array): Run[] => {
+  const contrastOf = ({ start, end }: Run) => median(within(ridge, start, end))
+  const longest = bestBy(pieces, lengthOf)
+  const faint = Math.min(STREAK.contrast, longest ? STREAK.share * contrastOf(longest) : 0)
+  return pieces.filter((piece) => lengthOf(piece) > MAX_KNOB_GAP || contrastOf(piece) >= faint)
+}
+
 /** Finds the track in a row, right of its label. */
 export const findTrackLine = ({ strip, labelEnd, labelInk }: InkLine): TrackLine | undefined => {
   const changes = changesAcross(strip)
   const lines = span(MIDDLE - MAX_OFFSET, MIDDLE + MAX_OFFSET).flatMap((row) => {
     const ridge = ridgeAlong(strip, row)
     const pieces = runsWhere({ start: labelEnd, end: strip.width }, (x) => ridge[x] > MIN_CONTRAST && changes[x] < BUSY_INK * labelInk)
-    const core = bestBy(bridge(pieces.filter((run) => lengthOf(run) >= MIN_PIECE), MAX_KNOB_GAP), lengthOf)
+    const core = bestBy(bridge(withoutStreaks(pieces.filter((run) => lengthOf(run) >= MIN_PIECE), ridge), MAX_KNOB_GAP), lengthOf)
     return core && lengthOf(core) >= MIN_TRACK ? [{ row, core, ridge, strength: median(within(ridge, core.start, core.end)) * lengthOf(core) }] : []
   })
   const best = bestBy(lines, ({ strength }) => strength)
