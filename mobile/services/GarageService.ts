@@ -74,7 +74,7 @@ export const saveReadout = async (db: Database, { carId: ownedId, identity, read
 
 /** A car with its current setup. */
 export const loadCar = (carId: string): Promise<SetupService.CarWithSetup | undefined> =>
-  read(async (db) => (await SetupService.selectCarsWithSetup(db).where(eq(cars.id, carId)))[0])
+  read((db) => SetupService.findCar(db, carId))
 
 /** Every car, newest first. */
 export const listCars = (): Promise<GarageCar[]> => read((db) => db.select().from(cars).orderBy(desc(cars.createdAt)))

@@ -2,7 +2,6 @@ import type { TuningPage, UnitSystem } from '@ctc/contract'
 import { type PartAdvice, setInGame, type SetupState, type TuneStyle } from '@ctc/tuning'
 import { eq } from 'drizzle-orm'
 import { type Database, read, write } from '@/database/connection'
-import { cars } from '@/database/tables/cars'
 import { type Plan, PLAN_STEPS, plans, type PlanStep, type Wanted } from '@/database/tables/plans'
 import { partRecs, setups } from '@/database/tables/setups'
 import * as PlanWriter from './PlanWriter'
@@ -19,7 +18,7 @@ const partsOf = (db: Database, setupId: string) => db.select().from(partRecs).wh
 
 /** All that the Car Plan shows. */
 export const load = (carId: string): Promise<CarPlan | undefined> => read(async (db) => {
-  const [found] = await SetupService.selectCarsWithSetup(db).where(eq(cars.id, carId))
+  const found = await SetupService.findCar(db, carId)
   const plan = await planOf(db, carId)
   return found && { ...found, plan, parts: await partsOf(db, plan.setupId) }
 })

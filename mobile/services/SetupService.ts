@@ -19,13 +19,13 @@ export const buildKeyOf = ({ car, installed }: SetupState): string =>
 /** The columns of a car that mirror its current setup. */
 export const figuresOf = ({ car }: SetupState) => ({ ...car, piClass: car.piClass ?? null, piValue: car.piValue ?? null })
 
-/** A query for cars, each with its current setup. */
-export const selectCarsWithSetup = (db: Database) =>
-  db.select({ car: cars, setup: setups }).from(cars).innerJoin(setups, eq(setups.id, cars.currentSetupId))
+/** A car with its current setup, if it is in the garage. */
+export const findCar = async (db: Database, carId: string): Promise<CarWithSetup | undefined> =>
+  (await db.select({ car: cars, setup: setups }).from(cars).innerJoin(setups, eq(setups.id, cars.currentSetupId)).where(eq(cars.id, carId)))[0]
 
 /** The setup that is in the game now. */
 export const currentOf = async (db: Database, carId: string): Promise<Setup> => {
-  const found = await selectCarsWithSetup(db).where(eq(cars.id, carId)).get()
+  const found = await findCar(db, carId)
   if (!found) {
     throw new Error(`Car ${carId} is not in the garage`)
   }

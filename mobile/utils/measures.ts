@@ -1,7 +1,6 @@
-import { KG_PER_LB, KW_PER_HP, UNITS, type UnitSystem } from '@ctc/contract'
+import { FOOT_M, KG_PER_LB, KW_PER_HP, UNITS, type UnitSystem } from '@ctc/contract'
 
 const NM_PER_LB_FT = 1.355818
-const M_PER_FT = 0.3048
 
 /** For each measure, the unit shown and its size in the stored unit: kW, kg, N·m, m/s or m. */
 const MEASURES = {
@@ -9,7 +8,7 @@ const MEASURES = {
   weight: { metric: { unit: 'kg', size: 1 }, imperial: { unit: 'lb', size: KG_PER_LB } },
   torque: { metric: { unit: 'N·m', size: 1 }, imperial: { unit: 'lb·ft', size: NM_PER_LB_FT } },
   speed: { metric: { unit: 'km/h', size: UNITS['km/h'].si }, imperial: { unit: 'mph', size: UNITS.mph.si } },
-  distance: { metric: { unit: 'm', size: 1 }, imperial: { unit: 'ft', size: M_PER_FT } },
+  distance: { metric: { unit: 'm', size: 1 }, imperial: { unit: 'ft', size: FOOT_M } },
 }
 
 export type Measure = keyof typeof MEASURES

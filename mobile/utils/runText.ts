@@ -1,5 +1,5 @@
-import type { UnitSystem } from '@ctc/contract'
-import { type Finding, type Gap, MILE_M, type RunResult, type RunType, type TipKey, type WorkedKey } from '@ctc/telemetry'
+import { MILE_M, type UnitSystem } from '@ctc/contract'
+import { type Finding, type Gap, type RunResult, type RunType, type TipKey, type WorkedKey } from '@ctc/telemetry'
 import { t, type TextKey } from '@/lang/i18n'
 import { formatMeasure } from './measures'
 

@@ -1,3 +1,5 @@
+import type { Range } from '@ctc/contract'
+
 /** The number that `share` of them are below. NaN for none. */
 export const quantile = (numbers: ArrayLike<number>, share: number): number =>
   Float64Array.from(numbers).sort()[Math.floor(numbers.length * share)] ?? NaN
@@ -19,3 +21,6 @@ export const span = (first: number, last: number): number[] => Array.from({ leng
 
 /** The nearest number within bounds. In a loop over pixels, comparing is several times as fast as `Math.min` and `Math.max`. */
 export const clamp = (number: number, min: number, max: number): number => number > min ? (number < max ? number : max) : min
+
+/** Whether a value lies in a range, ends included. */
+export const isWithin = (value: number, { min, max }: Range): boolean => value >= min && value <= max

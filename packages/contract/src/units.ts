@@ -33,6 +33,9 @@ export const DEFAULT_UNITS: Record<UnitSystem, Record<Quantity, Unit>> = {
 export const KW_PER_HP = 0.7457
 export const KW_PER_PS = 0.7355
 export const KG_PER_LB = 0.45359237
+export const FOOT_M = 0.3048
+export const MILE_M = 1609.344
+export const GRAVITY_MS2 = 9.81
 
 /** The units in which the game can print a quantity. */
 export const unitsOf = (quantity: Quantity): Unit[] => UNIT_NAMES.filter((unit) => UNITS[unit].quantity === quantity)

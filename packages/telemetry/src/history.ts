@@ -1,4 +1,4 @@
-import type { BySlider, UnitSystem } from '@ctc/contract'
+import { type BySlider, MILE_M, type UnitSystem } from '@ctc/contract'
 import { stripLengthM, type SetupState, type TuneStyle } from '@ctc/tuning'
 import type { Advice } from './advice/advice'
 import { isSameCar } from './live/packet'
@@ -26,8 +26,6 @@ export interface CarHistory {
   /** Of this build only, oldest first. */
   runs: RunRecord[]
 }
-
-export const MILE_M = 1609.344
 
 /** The summaries of the car that was driven last. A run saved in spite of a mismatch must not blend two engines into one curve. */
 export const ofLatestCar = (summaries: RunSummary[]): RunSummary[] => summaries.filter(({ car }) => isSameCar(car, summaries[summaries.length - 1].car))

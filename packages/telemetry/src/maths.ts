@@ -1,4 +1,3 @@
-export const GRAVITY_MS2 = 9.81
 export const MS_PER_S = 1000
 export const W_PER_KW = 1000
 export const RAD_S_PER_RPM = Math.PI / 30

@@ -1,6 +1,7 @@
-import { FIGURE_RANGES, type Range, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { FIGURE_RANGES, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { doubt } from '@/reader/header/identity'
 import { type Box, grow, heightOf } from '@/reader/image/box'
+import { isWithin } from '@/reader/numbers'
 import { CLEAR_PROBABILITY, pool } from '@/reader/ocr/consensus'
 import { decode, type Decoded, foldWords } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
@@ -27,9 +28,6 @@ const MOST_DIGITS = 4
 /** A figure with one digit more is at least this many times as large. */
 const DIGIT_MORE = 4
 const CLEAR_RIVAL = 0.6
-
-/** Whether a value lies in a range, ends included. */
-export const isWithin = (value: number, { min, max }: Range) => value >= min && value <= max
 
 const decodeFigure = (reading: Reading, { key, row, usual }: Figure): Decoded<number>[] => {
   const amounts = decode(reading, foldWords, (text) => parseAmount(row, text))

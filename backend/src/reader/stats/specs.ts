@@ -1,9 +1,10 @@
 import type { Fields } from '@ctc/contract'
 import { doubt, toField } from '@/reader/header/identity'
 import type { Box } from '@/reader/image/box'
+import { isWithin } from '@/reader/numbers'
 import { decode, foldWords } from '@/reader/ocr/decode'
 import type { Screen } from '@/reader/screen'
-import { FIGURES, isWithin, readFigure } from '@/reader/stats/figure'
+import { FIGURES, readFigure } from '@/reader/stats/figure'
 import type { Panel } from '@/reader/stats/panel'
 import { parseAmount, parsePwr } from '@/reader/stats/rows'
 

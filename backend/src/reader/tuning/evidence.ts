@@ -1,5 +1,5 @@
 import { type Fields, GEAR_KEYS, type NumberField, type Range, scaleOf, type SliderKey, type Unit } from '@ctc/contract'
-import { bestBy } from '@/reader/numbers'
+import { bestBy, isWithin } from '@/reader/numbers'
 import { DOUBTFUL_CONFIDENCE } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
 import { formatOf, unitsFor } from '@/reader/tuning/formats'
@@ -10,8 +10,6 @@ const KNOB_TOLERANCE = 0.035
 /** What is left of a value's probability when the knob is elsewhere, or the pixels show the other sign. */
 const AGAINST_KNOB = 0.05
 const AGAINST_SIGN = 0.3
-
-const isWithin = (value: number, { min, max }: Range) => value >= min && value <= max
 
 const fitsKnob = (value: number, range?: Range, position?: number) =>
   !range || position === undefined || Math.abs((value - range.min) / (range.max - range.min) - position) <= KNOB_TOLERANCE

@@ -1,10 +1,7 @@
-import { toSi, UNIT_SYSTEMS, type UnitSystem } from '@ctc/contract'
-import { MILE_M } from '../history'
+import { FOOT_M, MILE_M, toSi, UNIT_SYSTEMS, type UnitSystem } from '@ctc/contract'
 import { interpolate, MS_PER_S } from '../maths'
 import { lengthOf, timeAt, type Pass } from '../run/passes'
 import type { RunSummary } from '../run/summary'
-
-const FOOT_M = 0.3048
 
 /** A drag strip's timing beams. */
 const DISTANCES_M = {

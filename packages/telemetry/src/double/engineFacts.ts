@@ -1,6 +1,7 @@
+import { GRAVITY_MS2 } from '@ctc/contract'
 import type { EngineFacts } from '@ctc/tuning'
 import { runsOfLatestCar, type CarHistory } from '../history'
-import { GRAVITY_MS2, RAD_S_PER_RPM } from '../maths'
+import { RAD_S_PER_RPM } from '../maths'
 import { BIN_RPM } from '../run/pulls'
 import { mergeEngineBins, peaksOf, toPoints } from './dyno'
 import { lastDriven } from './gearbox'

@@ -1,6 +1,6 @@
-import type { Drivetrain, Range } from '@ctc/contract'
+import { type Drivetrain, GRAVITY_MS2, type Range } from '@ctc/contract'
 import { settleLimiter } from '../live/limiter'
-import { GRAVITY_MS2, maxBy, median } from '../maths'
+import { maxBy, median } from '../maths'
 import { BIN_RPM, binOf, powerAt, type EngineBin } from '../run/pulls'
 import type { Grip } from '../run/readings'
 import type { RunSummary } from '../run/summary'

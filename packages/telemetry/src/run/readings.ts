@@ -1,8 +1,8 @@
-import type { Drivetrain } from '@ctc/contract'
+import { type Drivetrain, GRAVITY_MS2 } from '@ctc/contract'
 import { createLimiterWatch } from '../live/limiter'
 import { isForward, type TelemetryCar } from '../live/packet'
 import { drivenOf, drivenSlip, type Sample } from '../live/sample'
-import { GRAVITY_MS2, groupBy, maxBy, median, quantile, RAD_S_PER_RPM } from '../maths'
+import { groupBy, maxBy, median, quantile, RAD_S_PER_RPM } from '../maths'
 
 /** Engine turns for each turn of the wheels (final drive × gear), by gear number. */
 export type Ratios = Partial<Record<number, number>>

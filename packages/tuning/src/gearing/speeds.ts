@@ -1,7 +1,5 @@
-import { type Drivetrain, toSi } from '@ctc/contract'
+import { type Drivetrain, GRAVITY_MS2, toSi } from '@ctc/contract'
 import type { CarFigures } from '../types'
-
-const GRAVITY_MS2 = 9.81
 
 /** Stock cars top out at about 43 km/h × ∛kW, and nine in ten above 34. */
 const TOP_SPEED_PER_ROOT_KW = { usual: toSi(43, 'km/h'), low: toSi(34, 'km/h') }
