@@ -13,8 +13,15 @@ const restrictImports = (message, group) => ({ 'no-restricted-imports': ['error'
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'mobile/android/', 'mobile/ios/']),
   js.configs.recommended,
-  stylistic.configs.customize({ semi: false, quotes: 'single', jsx: true, braceStyle: '1tbs', arrowParens: true, quoteProps: 'as-needed' }),
-  { rules: { curly: 'error', eqeqeq: 'error' } },
+  stylistic.configs.customize({
+    semi: false,
+    quotes: 'single',
+    jsx: true,
+    braceStyle: '1tbs',
+    arrowParens: true,
+    quoteProps: 'as-needed',
+  }),
+  { rules: { curly: 'error', eqeqeq: 'error', '@stylistic/max-len': ['error', { code: 120 }] } },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],
@@ -31,11 +38,25 @@ export default defineConfig(
   {
     files: ['packages/*/src/**'],
     rules: restrictImports('Packages are pure: no React, Node, I/O, app or server.', [
-      'node:*', ...builtinModules.map((name) => `/${name}`), 'react*', 'expo*', '@ctc/mobile', '@ctc/backend', '**/mobile/**', '**/backend/**',
+      'node:*',
+      ...builtinModules.map((name) => `/${name}`),
+      'react*',
+      'expo*',
+      '@ctc/mobile',
+      '@ctc/backend',
+      '**/mobile/**',
+      '**/backend/**',
     ]),
   },
   {
     files: ['mobile/{screens,components,hooks}/**'],
-    rules: restrictImports('Go through a service.', ['axios', 'drizzle-orm*', 'expo-sqlite', 'expo-file-system', 'react-native-udp', '@react-native-async-storage/*']),
+    rules: restrictImports('Go through a service.', [
+      'axios',
+      'drizzle-orm*',
+      'expo-sqlite',
+      'expo-file-system',
+      'react-native-udp',
+      '@react-native-async-storage/*',
+    ]),
   },
 )

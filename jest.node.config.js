@@ -4,6 +4,9 @@ module.exports = {
   // Looking a global up through Jest's sandbox is so slow that it would dominate loops over pixels.
   sandboxInjectedGlobals: ['Math'],
   transform: {
-    '\\.ts$': ['babel-jest', { presets: ['@babel/preset-typescript'], plugins: ['@babel/plugin-transform-modules-commonjs'] }],
+    '\\.ts$': [
+      'babel-jest',
+      { presets: ['@babel/preset-typescript'], plugins: ['@babel/plugin-transform-modules-commonjs'] },
+    ],
   },
 }

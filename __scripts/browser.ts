@@ -6,7 +6,13 @@ import which from 'which'
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome']
 
 /** Chromium's own background traffic has no place in a test that watches the network. */
-const QUIET = ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic', '--no-first-run']
+const QUIET = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+  '--no-first-run',
+]
 
 const PATIENCE_MS = 90_000
 
@@ -15,7 +21,12 @@ export const SMALL_PHONE = { width: 320, height: 568 }
 
 /** The folder of an up-to-date web export. `CTC_WEB_DIR` names one that is already built. */
 export const webExport = (): string =>
-  process.env.CTC_WEB_DIR ?? execFileSync(process.execPath, [path.join(__dirname, 'exportWeb.mjs')], { encoding: 'utf8' }).trim().split('\n').at(-1) ?? ''
+  process.env.CTC_WEB_DIR
+  ?? execFileSync(process.execPath, [path.join(__dirname, 'exportWeb.mjs')], { encoding: 'utf8' })
+    .trim()
+    .split('\n')
+    .at(-1)
+    ?? ''
 
 /** Starts the Chromium that is on PATH, headless. */
 export const launchChromium = (args: string[] = []): Promise<Browser> => {
@@ -34,5 +45,8 @@ export const newPhone = async (browser: Browser, options: BrowserContextOptions 
 }
 
 /** Taps a control by its label, on the screen in front. */
-export const tap = (page: Page, name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button'): Promise<void> =>
-  page.getByRole(role, { name, exact: true }).click()
+export const tap = (
+  page: Page,
+  name: string | RegExp,
+  role: Parameters<Page['getByRole']>[0] = 'button',
+): Promise<void> => page.getByRole(role, { name, exact: true }).click()

@@ -14,11 +14,16 @@ const corner = (turn: number) => `<path d="M19 32V24q0-5 5-5h8" transform="rotat
 const drawing = (viewBox: string, ground: string) => Buffer.from(
   `<svg xmlns="http://www.w3.org/2000/svg" width="${SIZE}" height="${SIZE}" viewBox="${viewBox}">
     <rect width="100" height="100" fill="${ground}"/>
-    <g fill="none" stroke="${colors.onColor}" stroke-width="3.6" stroke-linecap="round">${[0, 1, 2, 3].map(corner).join('')}${KNOBS.map(slider).join('')}</g>
+    <g fill="none" stroke="${colors.onColor}" stroke-width="3.6" stroke-linecap="round">
+      ${[0, 1, 2, 3].map(corner).join('')}${KNOBS.map(slider).join('')}
+    </g>
   </svg>`,
 )
 
-const save = (svg: Buffer, name: string) => sharp(svg).png({ palette: true }).toFile(path.join(__dirname, '../mobile/assets', name))
+const save = (svg: Buffer, name: string) =>
+  sharp(svg)
+    .png({ palette: true })
+    .toFile(path.join(__dirname, '../mobile/assets', name))
 
 void save(drawing('0 0 100 100', colors.primary), 'icon.png')
 // Android masks the outer third of an adaptive icon, hence the margin.

@@ -16,7 +16,10 @@ process.env.CTC_HOST ||= EVERY_NETWORK
 
 const children = [
   spawn(process.execPath, [fromRoot('__scripts/cli.mjs'), 'serve'], { stdio: ['ignore', 'inherit', 'inherit'] }),
-  spawn(process.execPath, [expoScript(), 'start', '--dev-client', ...process.argv.slice(2)], { ...expoOptions(), stdio: 'inherit' }),
+  spawn(process.execPath, [expoScript(), 'start', '--dev-client', ...process.argv.slice(2)], {
+    ...expoOptions(),
+    stdio: 'inherit',
+  }),
 ]
 
 const stopBoth = () => children.forEach((child) => child.kill())

@@ -7,7 +7,12 @@ import { createInterface } from 'node:readline'
 export const CLI_SCRIPT = path.join(__dirname, 'cli.mjs')
 
 /** Measurements and tests must not be turned away, however slow the machine. */
-const UNHURRIED = { CTC_RATE_LIMIT: '1000000', CTC_QUEUE_WAIT_SECONDS: '600', CTC_REPLY_SECONDS: '600', CTC_LOG_LEVEL: 'warn' }
+const UNHURRIED = {
+  CTC_RATE_LIMIT: '1000000',
+  CTC_QUEUE_WAIT_SECONDS: '600',
+  CTC_REPLY_SECONDS: '600',
+  CTC_LOG_LEVEL: 'warn',
+}
 
 interface ReaderProcessOptions {
   /** A web export of the app, to serve at the same address. */
@@ -26,8 +31,12 @@ export interface ReaderProcess {
 }
 
 /** Starts the real server as a child process, on a free loopback port. */
-export const startReader = async ({ webDir, settings, script = CLI_SCRIPT }: ReaderProcessOptions = {}): Promise<ReaderProcess> => {
-  const child = spawn(process.execPath, [script, 'serve', ...webDir ? ['--web', path.resolve(webDir)] : []], {
+export const startReader = async ({
+  webDir,
+  settings,
+  script = CLI_SCRIPT,
+}: ReaderProcessOptions = {}): Promise<ReaderProcess> => {
+  const child = spawn(process.execPath, [script, 'serve', ...(webDir ? ['--web', path.resolve(webDir)] : [])], {
     env: { ...process.env, CTC_HOST: '127.0.0.1', CTC_PORT: '0', ...UNHURRIED, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   })

@@ -32,9 +32,11 @@ const numberIn = ({ min, max }: Range, isValid: (value: number) => boolean, kind
 const load = async (file: string) => {
   // npm runs scripts from the project's root, wherever it was called from.
   const zipped = await fs.readFile(path.resolve(process.env.INIT_CWD ?? '', file))
-  const bytes = await promisify(gunzip)(zipped, { maxOutputLength: MAX_RECORDING_MB * 2 ** 20 }).catch((error: Error) => {
-    throw new Error(`${file} is not a gzipped recording of at most ${MAX_RECORDING_MB} MB (${error.message}).`)
-  })
+  const bytes = await promisify(gunzip)(zipped, { maxOutputLength: MAX_RECORDING_MB * 2 ** 20 }).catch(
+    (error: Error) => {
+      throw new Error(`${file} is not a gzipped recording of at most ${MAX_RECORDING_MB} MB (${error.message}).`)
+    },
+  )
   return decodeRecording(bytes)
 }
 
@@ -75,9 +77,18 @@ program
   .description('Sends a telemetry recording as UDP at its own pace, or analyses it.')
   .argument('[file]', 'a .fdo.gz recording; without one, the demo drive')
   .option('--host <address>', 'where to send it', '127.0.0.1')
-  .option('--port <number>', 'the port that the app listens on', numberIn(PORTS, Number.isInteger, 'a whole number'), DEFAULT_PORT)
+  .option(
+    '--port <number>',
+    'the port that the app listens on',
+    numberIn(PORTS, Number.isInteger, 'a whole number'),
+    DEFAULT_PORT,
+  )
   .option('--analyse', 'print the app\'s analysis as JSON instead of sending')
-  .option('--weight <kg>', 'the car\'s weight, for --analyse', numberIn(FIGURE_RANGES.weightKg, Number.isFinite, 'a number'))
+  .option(
+    '--weight <kg>',
+    'the car\'s weight, for --analyse',
+    numberIn(FIGURE_RANGES.weightKg, Number.isFinite, 'a number'),
+  )
   .action(replay)
   .parseAsync()
   .catch((error: Error) => program.error(`error: ${error.message}`))

@@ -38,7 +38,10 @@ const takeTour = async (page: Page): Promise<Buffer[]> => {
   return shots
 }
 
-const sideBySide = (shots: Buffer[]): Promise<Buffer> => sharp(shots, { join: { across: shots.length, shim: GAP, background: '#0000' } }).png().toBuffer()
+const sideBySide = (shots: Buffer[]): Promise<Buffer> =>
+  sharp(shots, { join: { across: shots.length, shim: GAP, background: '#0000' } })
+    .png()
+    .toBuffer()
 
 const main = async () => {
   const [reader, browser] = await Promise.all([startReader({ webDir: webExport() }), launchChromium()])

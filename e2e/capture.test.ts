@@ -56,7 +56,10 @@ const handlingChanges = async (page: Page) => {
     await page.getByText(`Tune › ${await tab.getAttribute('aria-label')}`).waitFor()
     for (const card of await page.getByTestId(/^change-/).all()) {
       const field = (await card.getAttribute('data-testid')).replace('change-', '')
-      changes[field] = { from: await card.getByTestId('from').innerText(), to: await card.getByTestId('to').innerText() }
+      changes[field] = {
+        from: await card.getByTestId('from').innerText(),
+        to: await card.getByTestId('to').innerText(),
+      }
     }
   }
   return changes
@@ -90,7 +93,7 @@ test('through the camera: a stats page becomes a car, which is still there after
   expectOnlyReaderContacted(requests, url)
 })
 
-test('through the picker: ten pages in any order give the changed values, each from its true current value', async () => {
+test('through the picker: ten pages in any order give the changes, each from its true current value', async () => {
   const { page, requests, url } = await install()
   await openCapture(page)
   await pick(page, [...PAGE_TYPES].sort().map(samplePath))
@@ -151,7 +154,9 @@ test('offline, a photo is kept through a reload and read once the reader is back
   await tap(page, 'Stats photo: open')
   const photo = page.getByAltText(/^The photo/)
   await photo.evaluate((image: HTMLImageElement) => image.decode())
-  expect(await photo.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBe((await sharp(samplePath('stats')).metadata()).width)
+  expect(await photo.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBe(
+    (await sharp(samplePath('stats')).metadata()).width,
+  )
 })
 
 test('a photo of no page gets the reader\'s own reason', async () => {

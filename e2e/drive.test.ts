@@ -5,7 +5,8 @@ import { setUpStage } from './support/stage'
 
 const { install } = setUpStage()
 
-const see = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor()
+const see = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor()
 
 const figure = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
 
@@ -74,7 +75,10 @@ test('the demo drive gives a dyno curve, and a Lunch Run on it is played and sav
 test('the dash moves, fits a small phone both ways up, and keeps its run through a reload', async () => {
   const { page } = await install({ viewport: SMALL_PHONE })
   await startDemoRun(page)
-  await page.waitForFunction((speed: HTMLInputElement) => Number(speed.value) > 60, await figure(page, 'Speed').elementHandle())
+  await page.waitForFunction(
+    (speed: HTMLInputElement) => Number(speed.value) > 60,
+    await figure(page, 'Speed').elementHandle(),
+  )
 
   for (const viewport of [SMALL_PHONE, { width: SMALL_PHONE.height, height: SMALL_PHONE.width }]) {
     await page.setViewportSize(viewport)

@@ -19,10 +19,18 @@ const swipeLeft = async (page: Page, name: string) => {
 }
 
 /** Controls on the screen in front that are too small for a thumb or have no label. */
-const poorControls = (page: Page) => page.locator('[role=button], [role=tab], [role=radio], [role=checkbox], input').filter({ visible: true })
-  .evaluateAll((controls) => controls
-    .filter((control: HTMLElement) => Math.min(control.offsetWidth, control.offsetHeight) < 44 || !control.getAttribute('aria-label'))
-    .map((control) => control.outerHTML.slice(0, 200)))
+const poorControls = (page: Page) =>
+  page
+    .locator('[role=button], [role=tab], [role=radio], [role=checkbox], input')
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter(
+          (control: HTMLElement) =>
+            Math.min(control.offsetWidth, control.offsetHeight) < 44 || !control.getAttribute('aria-label'),
+        )
+        .map((control) => control.outerHTML.slice(0, 200)),
+    )
 
 test('a whole tune is set tab by tab on a small phone, then the car is swiped away', async () => {
   const { page } = await install({ viewport: SMALL_PHONE })

@@ -23,16 +23,29 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND_ORANGE },
     // Automatic backup would copy the garage to a cloud account.
     allowBackup: false,
-    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'ACCESS_MEDIA_LOCATION'].map((name) => `android.permission.${name}`),
+    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'ACCESS_MEDIA_LOCATION'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   web: { favicon: './assets/icon.png' },
   plugins: [
-    ['expo-camera', { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
-    ['expo-image-picker', {
-      cameraPermission: CAMERA_REASON,
-      photosPermission: 'Pick photos or screenshots of the game\'s stats and tuning pages.',
-      microphonePermission: false,
-    }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_REASON,
+        photosPermission: 'Pick photos or screenshots of the game\'s stats and tuning pages.',
+        microphonePermission: false,
+      },
+    ],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND_ORANGE }],
     'expo-font',
     'expo-localization',

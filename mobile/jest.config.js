@@ -18,7 +18,8 @@ module.exports = {
     // The browser build that Jest would pick resolves requests without sending them.
     '^axios$': require.resolve('axios'),
     // The compiled copy trips a false worklet error.
-    '^react-native-gesture-handler/ReanimatedSwipeable$': 'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [

@@ -44,7 +44,10 @@ const scoreLevel = async (run: Run, source: Source, folders: string[], level: Le
       tallies.push(await run.scorer.score(run.url, folders[index], seed, level))
     }
   }
-  const wholeCars = source === 'drawn' && level === 'steady' ? [await tuneWholeCars(run.scorer, folders[0], run.seeds, run.scratchDir)] : []
+  const wholeCars
+    = source === 'drawn' && level === 'steady'
+      ? [await tuneWholeCars(run.scorer, folders[0], run.seeds, run.scratchDir)]
+      : []
   return [...judge(sumTallies(tallies), level), ...wholeCars]
 }
 
@@ -86,10 +89,17 @@ const checkAccuracy = async ({ seeds, levels, sources, sets }: Options) => {
 
 void program
   .name('npm run accuracy --')
-  .description('Scores the real reader on labelled screens, and fails if a figure is under its floor. Misses go to standard error.')
+  .description(
+    'Scores the real reader on labelled screens, and fails if a figure is under its floor. '
+    + 'Misses go to standard error.',
+  )
   .option('--seeds <numbers...>', 'each gives other photos, and other random looks', ['1'])
   .addOption(new Option('--levels <levels...>', 'how the screens are photographed').choices(LEVELS).default(['steady']))
-  .addOption(new Option('--sources <sources...>', 'which screens to score').choices(Object.keys(SOURCES)).default(Object.keys(SOURCES)))
+  .addOption(
+    new Option('--sources <sources...>', 'which screens to score')
+      .choices(Object.keys(SOURCES))
+      .default(Object.keys(SOURCES)),
+  )
   .option('--sets <number>', 'random pages of each type, for each seed', Number, 3)
   .action(checkAccuracy)
   .parseAsync()

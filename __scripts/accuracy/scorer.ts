@@ -6,7 +6,21 @@ export const LEVELS = ['screenshot', 'steady', 'casual', 'rough'] as const
 export type Level = typeof LEVELS[number]
 
 const COUNTS = [
-  'fields', 'right', 'trusted', 'silentWrong', 'cars', 'top1', 'top3', 'others', 'refused', 'locks', 'locksSeen', 'knobs', 'knobsNear', 'graphs', 'graphsNear',
+  'fields',
+  'right',
+  'trusted',
+  'silentWrong',
+  'cars',
+  'top1',
+  'top3',
+  'others',
+  'refused',
+  'locks',
+  'locksSeen',
+  'knobs',
+  'knobsNear',
+  'graphs',
+  'graphsNear',
 ] as const
 
 /** What the scorer counts in a folder. */

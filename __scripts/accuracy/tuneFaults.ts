@@ -26,17 +26,24 @@ const sliderFault = (tune: PrintedTune, key: SliderKey, page: PageTruth): string
   if (change.from !== current) {
     return `${key} changes from ${change.from}, but is ${current}`
   }
-  return change.to !== null && !differ(change.to, current, step) ? `${key} is listed, but stays at ${current}` : undefined
+  return change.to !== null && !differ(change.to, current, step)
+    ? `${key} is listed, but stays at ${current}`
+    : undefined
 }
 
-/** Every way in which a tune fails to name the pages' car and list just the values that change, each from its true value. */
+/**
+ * Every way in which a tune fails to name the pages' car and list just the values that change, each from its true
+ * value.
+ */
 export const tuneFaults = (tune: PrintedTune, pages: PageTruth[]): string[] => {
   const { year, make, model } = pages[0].car
   const open = pages.flatMap((page) => Object.keys(page.fields).filter(isSliderKey).map((key) => ({ key, page })))
   return [
-    ...tune.car.label === `${year} ${make} ${model}` ? [] : [`the car is ${tune.car.label}`],
-    ...tune.changes.length > 0 ? [] : ['nothing changes'],
-    ...tune.changes.filter(({ field }) => !open.some(({ key }) => key === field)).map(({ field }) => `${field} changes, but is locked or absent`),
+    ...(tune.car.label === `${year} ${make} ${model}` ? [] : [`the car is ${tune.car.label}`]),
+    ...(tune.changes.length > 0 ? [] : ['nothing changes']),
+    ...tune.changes
+      .filter(({ field }) => !open.some(({ key }) => key === field))
+      .map(({ field }) => `${field} changes, but is locked or absent`),
     ...open.flatMap(({ key, page }) => sliderFault(tune, key, page) ?? []),
   ]
 }

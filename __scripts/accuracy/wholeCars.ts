@@ -9,7 +9,12 @@ import type { Scorer } from './scorer'
 import { type PageTruth, type PrintedTune, tuneFaults } from './tuneFaults'
 
 /** The pages as steady photos, under names that give nothing away. */
-const photographPages = async (scorer: Scorer, files: string[], seed: number, scratchDir: string): Promise<string[]> => {
+const photographPages = async (
+  scorer: Scorer,
+  files: string[],
+  seed: number,
+  scratchDir: string,
+): Promise<string[]> => {
   const photos: string[] = []
   for (const file of files) {
     const photo = path.join(scratchDir, `photo-${photos.length}.jpg`)
@@ -21,15 +26,29 @@ const photographPages = async (scorer: Scorer, files: string[], seed: number, sc
 
 const faultsOfTuning = async (photos: string[], pages: PageTruth[]): Promise<string[]> => {
   try {
-    const { stdout } = await promisify(execFile)(process.execPath, [CLI_SCRIPT, 'tune', '--style', 'handling', '--json', ...photos])
+    const { stdout } = await promisify(execFile)(process.execPath, [
+      CLI_SCRIPT,
+      'tune',
+      '--style',
+      'handling',
+      '--json',
+      ...photos,
+    ])
     return tuneFaults(JSON.parse(stdout) as PrintedTune, pages)
   } catch (error) {
     return [String(error)]
   }
 }
 
-/** Runs the whole job in the terminal for each car of a folder that keeps a car's ten pages in a folder of their own. */
-export const tuneWholeCars = async (scorer: Scorer, folder: string, seeds: number[], scratchDir: string): Promise<Result> => {
+/**
+ * Runs the whole job in the terminal for each car of a folder that keeps a car's ten pages in a folder of their own.
+ */
+export const tuneWholeCars = async (
+  scorer: Scorer,
+  folder: string,
+  seeds: number[],
+  scratchDir: string,
+): Promise<Result> => {
   const labels = JSON.parse(await fs.readFile(path.join(folder, 'labels.json'), 'utf8')) as PageTruth[]
   const cars = [...new Set(labels.map(({ file }) => path.dirname(file)))]
   let passed = 0
@@ -44,5 +63,9 @@ export const tuneWholeCars = async (scorer: Scorer, folder: string, seeds: numbe
     }
   }
   const runs = seeds.length * cars.length
-  return { name: 'Ten shuffled photos give the right changes', figure: `${passed}/${runs}`, shortfall: passed < runs ? 'must be all' : undefined }
+  return {
+    name: 'Ten shuffled photos give the right changes',
+    figure: `${passed}/${runs}`,
+    shortfall: passed < runs ? 'must be all' : undefined,
+  }
 }

@@ -1,4 +1,14 @@
-import { type BySlider, type Drivetrain, type Game, GEAR_KEYS, KG_PER_LB, KW_PER_HP, KW_PER_PS, type Range, type Unit } from '@ctc/contract'
+import {
+  type BySlider,
+  type Drivetrain,
+  type Game,
+  GEAR_KEYS,
+  KG_PER_LB,
+  KW_PER_HP,
+  KW_PER_PS,
+  type Range,
+  type Unit,
+} from '@ctc/contract'
 
 export interface CarName {
   year: number
@@ -47,7 +57,8 @@ export const weightKgOf = ({ weight }: Pick<Build, 'weight'>): number => weight.
 export const knobPositionOf = ({ value, range }: Setting): number => (value - range.min) / (range.max - range.min)
 
 /** First gear to top gear. */
-export const gearRatiosOf = ({ settings }: Pick<Build, 'settings'>): number[] => GEAR_KEYS.flatMap((key) => settings[key]?.value ?? [])
+export const gearRatiosOf = ({ settings }: Pick<Build, 'settings'>): number[] =>
+  GEAR_KEYS.flatMap((key) => settings[key]?.value ?? [])
 
 /** The number that would be printed with this many decimals. */
 export const roundTo = (value: number, decimals: number): number => Number(value.toFixed(decimals)) || 0

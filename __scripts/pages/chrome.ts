@@ -28,10 +28,17 @@ export const drawPlate = ({ pen }: Scene, text: string, box: Box, paint: Paint, 
 export const drawPiBadge = (scene: Scene, piValue: number, box: Box, scale = 1) => {
   const piClass = piClassOf(scene.build.game, piValue) ?? 'X'
   const classWidth = box.width * 0.42
-  const numberPaint = scene.build.game === 'fh5' ? { fill: '#ffffff', ink: '#20202a' } : { fill: '#000000', ink: '#ffffff' }
+  const numberPaint
+    = scene.build.game === 'fh5' ? { fill: '#ffffff', ink: '#20202a' } : { fill: '#000000', ink: '#ffffff' }
   scene.pen.fill(box, CLASS_COLOURS[piClass])
   drawPlate(scene, piClass, { ...box, width: classWidth }, { fill: CLASS_COLOURS[piClass], ink: '#ffffff' }, scale)
-  drawPlate(scene, String(piValue), { x: box.x + classWidth, y: box.y + 2, width: box.width - classWidth - 2, height: box.height - 4 }, numberPaint, scale)
+  drawPlate(
+    scene,
+    String(piValue),
+    { x: box.x + classWidth, y: box.y + 2, width: box.width - classWidth - 2, height: box.height - 4 },
+    numberPaint,
+    scale,
+  )
 }
 
 /** The backdrop, the page's title, and the header that names the car being driven. */
@@ -44,9 +51,19 @@ export const drawHeader = (scene: Scene, title: string, driven: { car: CarName, 
   const right = FRAME.width - look.margin
   pen.fade(FRAME, backdrop)
   drawPiBadge(scene, driven.piValue, { ...HEADER, x: look.margin, width: BADGE_WIDTH })
-  drawPlate(scene, name, { ...HEADER, x: look.margin + BADGE_WIDTH + 12, width: pen.measure(name, { ...panel, bold: true }) + 32 }, panel)
+  drawPlate(
+    scene,
+    name,
+    { ...HEADER, x: look.margin + BADGE_WIDTH + 12, width: pen.measure(name, { ...panel, bold: true }) + 32 },
+    panel,
+  )
   drawPlate(scene, String(random.integer(1, 999)), { ...HEADER, x: right - 320, width: 80 }, panel)
-  drawPlate(scene, `CR ${formatNumber(look, random.integer(1000, 40_000_000))}`, { ...HEADER, x: right - 230, width: 230 }, panel)
+  drawPlate(
+    scene,
+    `CR ${formatNumber(look, random.integer(1000, 40_000_000))}`,
+    { ...HEADER, x: right - 230, width: 230 },
+    panel,
+  )
   drawPlate(scene, title, { ...TITLE, x: look.margin }, panel, 1.3)
 }
 
@@ -78,7 +95,13 @@ export const drawButtonHints = ({ pen, look }: Scene, hints: string[]) => {
 /** A panel's line: the label on the left and the figure on the right. */
 export const drawFigureRow = ({ pen, look }: Scene, [label, figure]: [string, string], box: Box, scale = 1) => {
   const [, y] = centreOf(box)
-  const figureStyle = { ink: look.palette.panel.ink, scale, bold: look.boldValues, align: 'right', maxWidth: box.width * 0.55 } as const
+  const figureStyle = {
+    ink: look.palette.panel.ink,
+    scale,
+    bold: look.boldValues,
+    align: 'right',
+    maxWidth: box.width * 0.55,
+  } as const
   const figureWidth = Math.min(pen.measure(figure, figureStyle), figureStyle.maxWidth)
   pen.text(figure, [box.x + box.width, y], figureStyle)
   pen.text(label, [box.x, y], { ink: look.palette.panel.ink, scale, maxWidth: box.width - figureWidth - 20 })

@@ -9,5 +9,7 @@ void program
   .option('--seed <number>', 'the same seed draws the same pages', Number, 1)
   .option('--sets <number>', 'pages of each type', Number, 5)
   .addOption(new Option('--only <types...>', 'page types to draw').choices(PAGE_TYPES))
-  .action((folder: string, { seed, sets, only }: { seed: number, sets: number, only?: PageType[] }) => drawRandomFolder(folder, seed, sets, only))
+  .action((folder: string, { seed, sets, only }: { seed: number, sets: number, only?: PageType[] }) =>
+    drawRandomFolder(folder, seed, sets, only),
+  )
   .parseAsync()

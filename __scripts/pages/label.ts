@@ -1,4 +1,15 @@
-import { type BySlider, type FieldKey, type Game, type PageType, piClassOf, type Range, type SliderKey, slidersOn, type TuningPage, type Unit } from '@ctc/contract'
+import {
+  type BySlider,
+  type FieldKey,
+  type Game,
+  type PageType,
+  piClassOf,
+  type Range,
+  type SliderKey,
+  slidersOn,
+  type TuningPage,
+  type Unit,
+} from '@ctc/contract'
 import { type Build, type CarName, knobPositionOf, powerKwOf, roundTo, weightKgOf } from './build'
 import type { Look } from './look'
 
@@ -20,7 +31,12 @@ export interface Label {
 const statsFields = (build: Build, look: Look): Label['fields'] => {
   const { drivetrain, piValue, frontWeightPct } = build
   const specs = { powerKw: roundTo(powerKwOf(build), 1), weightKg: roundTo(weightKgOf(build), 1), frontWeightPct }
-  return { ...look.statsScreen === 'ratings' ? {} : specs, drivetrain, piClass: piClassOf(build.game, piValue), piValue }
+  return {
+    ...(look.statsScreen === 'ratings' ? {} : specs),
+    drivetrain,
+    piClass: piClassOf(build.game, piValue),
+    piValue,
+  }
 }
 
 const addSliders = (label: Label, build: Build, page: TuningPage) => {
@@ -48,7 +64,17 @@ const addSpeeds = (label: Label, build: Build) => {
 
 /** What a reader should find on a build's page. */
 export const labelOf = (build: Build, look: Look, pageType: PageType, file: string): Label => {
-  const label: Label = { file, pageType, game: build.game, car: build.car, fields: {}, units: {}, positions: {}, trueRanges: {}, locked: [] }
+  const label: Label = {
+    file,
+    pageType,
+    game: build.game,
+    car: build.car,
+    fields: {},
+    units: {},
+    positions: {},
+    trueRanges: {},
+    locked: [],
+  }
   if (pageType === 'stats') {
     label.fields = statsFields(build, look)
   } else {

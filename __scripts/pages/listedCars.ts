@@ -1,7 +1,9 @@
 import type { Game } from '@ctc/contract'
 import { labelOf, type Listing, readCars } from '@/cars/lists'
 
-const LISTINGS = readCars().flatMap((car) => car.listings).sort((a, b) => a.make.localeCompare(b.make, 'en') || labelOf(a).localeCompare(labelOf(b), 'en'))
+const LISTINGS = readCars()
+  .flatMap((car) => car.listings)
+  .sort((a, b) => a.make.localeCompare(b.make, 'en') || labelOf(a).localeCompare(labelOf(b), 'en'))
 
 /** One game's cars, by make, as its garage sorts them. */
 export const listedCars = (game: Game): Listing[] => LISTINGS.filter((listing) => listing.game === game)

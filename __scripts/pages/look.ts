@@ -67,7 +67,12 @@ export const randomLook = (random: Random): Look => ({
   valueSide: random.bool(0.7) ? 'right' : 'left',
   padlockSide: random.pick(SIDES),
   unitPlace: random.bool(0.75) ? 'heading' : 'value',
-  track: { share: random.real(0.36, 0.48), thickness: random.integer(4, 10), filled: random.bool(), valueGap: random.integer(16, 36) },
+  track: {
+    share: random.real(0.36, 0.48),
+    thickness: random.integer(4, 10),
+    filled: random.bool(),
+    valueGap: random.integer(16, 36),
+  },
   knob: random.pick(['ring', 'ring', 'disc', 'disc', 'bar'] as const),
   marksDefault: random.bool(0.75),
   graph: {

@@ -20,7 +20,10 @@ const WEIGHTS = { regular: 400, bold: 700 }
 
 for (const font of FONTS) {
   for (const weight of Object.values(WEIGHTS)) {
-    GlobalFonts.registerFromPath(require.resolve(`@fontsource/${font}/files/${font}-latin-${weight}-normal.woff2`), `${font}-${weight}`)
+    GlobalFonts.registerFromPath(
+      require.resolve(`@fontsource/${font}/files/${font}-latin-${weight}-normal.woff2`),
+      `${font}-${weight}`,
+    )
   }
 }
 
@@ -28,7 +31,12 @@ for (const font of FONTS) {
 export const centreOf = (box: Box): Point => [box.x + box.width / 2, box.y + box.height / 2]
 
 /** A box made smaller on every side, or larger by a negative amount. */
-export const inset = (box: Box, by: number): Box => ({ x: box.x + by, y: box.y + by, width: box.width - 2 * by, height: box.height - 2 * by })
+export const inset = (box: Box, by: number): Box => ({
+  x: box.x + by,
+  y: box.y + by,
+  width: box.width - 2 * by,
+  height: box.height - 2 * by,
+})
 
 /** Draws on one screen in a look's font, in the frame's coordinates whatever the screen's size. */
 export class Pen {

@@ -14,7 +14,12 @@ export const randomPage = (seed: number, set: number, pageType: PageType) => {
 }
 
 /** Writes `sets` pages of each type into the folder, with their labels.json. */
-export const drawRandomFolder = async (folder: string, seed: number, sets: number, pageTypes: readonly PageType[] = PAGE_TYPES) => {
+export const drawRandomFolder = async (
+  folder: string,
+  seed: number,
+  sets: number,
+  pageTypes: readonly PageType[] = PAGE_TYPES,
+) => {
   const labels: Label[] = []
   await fs.mkdir(folder, { recursive: true })
   for (let set = 1; set <= sets; set++) {

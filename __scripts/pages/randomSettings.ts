@@ -1,6 +1,19 @@
 import assert from 'node:assert'
 import {
-  type BySlider, type Drivetrain, fromSi, GEAR_KEYS, type Quantity, type Range, scaleOf, SLIDER_KEYS, type SliderKey, SLIDERS, slidersOn, type Unit, UNITS, unitsOf,
+  type BySlider,
+  type Drivetrain,
+  fromSi,
+  GEAR_KEYS,
+  type Quantity,
+  type Range,
+  scaleOf,
+  SLIDER_KEYS,
+  type SliderKey,
+  SLIDERS,
+  slidersOn,
+  type Unit,
+  UNITS,
+  unitsOf,
 } from '@ctc/contract'
 import type { Random } from 'random-js'
 import { roundTo, type Setting } from './build'
@@ -21,7 +34,11 @@ const LOCK_GROUPS: SliderKey[][] = [
 const LOCK_CHANCE = 0.14
 const END_OF_TRACK_CHANCE = 0.16
 const GEAR_COUNTS = [1, 2, 3, 4, 5, 5, 6, 6, 6, 7, 7, 8, 9, 10, 10]
-const MISSING_DIFF_ROWS: Record<Drivetrain, RegExp | undefined> = { FWD: /^diff(Rear|Center)/, RWD: /^diff(Front|Center)/, AWD: undefined }
+const MISSING_DIFF_ROWS: Record<Drivetrain, RegExp | undefined> = {
+  FWD: /^diff(Rear|Center)/,
+  RWD: /^diff(Front|Center)/,
+  AWD: undefined,
+}
 
 /** The ends, in SI, of the sliders that differ from car to car, within what players have recorded. */
 const randomCarRange = (random: Random, quantity: Quantity, weightKg: number): Range => {
@@ -49,7 +66,10 @@ const rangeOf = (random: Random, key: SliderKey, unit: Unit | undefined, weightK
 const randomValue = (random: Random, key: SliderKey, unit: Unit | undefined, { min, max }: Range): number => {
   const { step, decimals } = scaleOf(key, unit)
   const steps = Math.round((max - min) / step)
-  return roundTo(min + step * (random.bool(END_OF_TRACK_CHANCE) ? random.pick([0, steps]) : random.integer(0, steps)), decimals)
+  return roundTo(
+    min + step * (random.bool(END_OF_TRACK_CHANCE) ? random.pick([0, steps]) : random.integer(0, steps)),
+    decimals,
+  )
 }
 
 /** Ratios that fall from first to top, in steps that narrow as a real gearbox's do. */
@@ -58,7 +78,9 @@ const randomRatios = (random: Random): number[] => {
   const first = random.bool(0.1) ? 6 : random.real(2.4, 4.8)
   const top = random.bool(0.1) ? 0.48 : random.real(0.55, count < 4 ? 1.6 : 1.1)
   const narrowing = random.real(0.75, 1)
-  return Array.from({ length: count }, (_, gear) => roundTo(count === 1 ? top : first * (top / first) ** ((gear / (count - 1)) ** narrowing), 2))
+  return Array.from({ length: count }, (_, gear) =>
+    roundTo(count === 1 ? top : first * (top / first) ** ((gear / (count - 1)) ** narrowing), 2),
+  )
 }
 
 /** Every slider that a car has, anywhere on its track, with each quantity's unit chosen on its own. */
@@ -75,7 +97,12 @@ export const randomSettings = (random: Random, drivetrain: Drivetrain, weightKg:
     const { quantity } = SLIDERS[key]
     const unit = quantity && (units[quantity] ??= random.pick(unitsOf(quantity)))
     const range = rangeOf(random, key, unit, weightKg)
-    settings[key] = { value: ratios[gear] ?? randomValue(random, key, unit, range), unit, range, locked: locked.includes(key) }
+    settings[key] = {
+      value: ratios[gear] ?? randomValue(random, key, unit, range),
+      unit,
+      range,
+      locked: locked.includes(key),
+    }
   }
   return settings
 }

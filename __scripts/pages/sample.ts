@@ -1,5 +1,14 @@
 import assert from 'node:assert'
-import { type BySlider, DEFAULT_UNITS, PAGE_TYPES, type PageType, type Range, scaleOf, SLIDER_KEYS, SLIDERS } from '@ctc/contract'
+import {
+  type BySlider,
+  DEFAULT_UNITS,
+  PAGE_TYPES,
+  type PageType,
+  type Range,
+  scaleOf,
+  SLIDER_KEYS,
+  SLIDERS,
+} from '@ctc/contract'
 import type { Build, Setting } from './build'
 import { type Label, labelOf } from './label'
 import type { Look } from './look'
@@ -84,7 +93,14 @@ export const SAMPLE_LOOK: Look = {
   track: { share: 0.44, thickness: 7, filled: true, valueGap: 28 },
   knob: 'ring',
   marksDefault: true,
-  graph: { height: 250, lineWidth: 4, banded: false, selectedColour: PALETTES.harbour.highlight, limiterColour: '#fa1e5a', underSliders: false },
+  graph: {
+    height: 250,
+    lineWidth: 4,
+    banded: false,
+    selectedColour: PALETTES.harbour.highlight,
+    limiterColour: '#fa1e5a',
+    underSliders: false,
+  },
 }
 
 /** The truth of each file in mobile/assets/samples. */

@@ -32,7 +32,10 @@ const writeBundle = async () => {
 
 /** Brings the backend's bundle up to date. The checkout's commands and the packed package both run it. */
 export const ensureBundle = () =>
-  buildIfStale({ outputDir: BUNDLE_DIR, sources: ['backend/src', 'packages', 'package.json', '__scripts/setup/bundle.mjs'] }, writeBundle)
+  buildIfStale(
+    { outputDir: BUNDLE_DIR, sources: ['backend/src', 'packages', 'package.json', '__scripts/setup/bundle.mjs'] },
+    writeBundle,
+  )
 
 /**
  * Does in this process what the installed executable does.

@@ -9,7 +9,10 @@ export const WEB_DIR = fromRoot('mobile/dist/web')
 export const expoScript = () => createRequire(fromRoot('mobile/package.json')).resolve('expo/bin/cli')
 
 /** Runs Expo in the app's folder, with no account and no calls to Expo's servers. */
-export const expoOptions = () => ({ cwd: fromRoot('mobile'), env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } })
+export const expoOptions = () => ({
+  cwd: fromRoot('mobile'),
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+})
 
 const exportWebApp = () => {
   console.error('Building the app for the browser.')
@@ -18,4 +21,7 @@ const exportWebApp = () => {
 
 /** Brings the web export in `WEB_DIR` up to date. */
 export const ensureWebApp = () =>
-  buildIfStale({ outputDir: WEB_DIR, sources: ['mobile', 'packages', 'package-lock.json'], settings: process.env.CTC_READER_URL }, exportWebApp)
+  buildIfStale(
+    { outputDir: WEB_DIR, sources: ['mobile', 'packages', 'package-lock.json'], settings: process.env.CTC_READER_URL },
+    exportWebApp,
+  )

@@ -15,7 +15,10 @@ const describeFiles = (entry) => {
   if (!stats?.isDirectory()) {
     return [`${entry} ${stats?.size} ${stats?.mtimeMs}`]
   }
-  return fs.readdirSync(entry).filter((name) => !SKIPPED.has(name)).flatMap((name) => describeFiles(path.join(entry, name)))
+  return fs
+    .readdirSync(entry)
+    .filter((name) => !SKIPPED.has(name))
+    .flatMap((name) => describeFiles(path.join(entry, name)))
 }
 
 /**

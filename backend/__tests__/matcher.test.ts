@@ -18,8 +18,17 @@ describe('the car lists', () => {
 
   test('give a car that the games name differently one id, and the name that its game prints', () => {
     const [fh5] = matchCar({ place: 'card', title: 'SHELBY GT500 2013', subtitle: 'FORD', game: 'fh5' })
-    const [fh6, ...others] = matchCar({ place: 'card', title: 'MUSTANG SHELBY GT500', subtitle: '2013 FORD', game: 'fh6' })
-    expect(fh5).toMatchObject({ carId: '2013-ford-shelby-gt500', label: '2013 Ford Shelby GT500', games: ['fh5', 'fh6'] })
+    const [fh6, ...others] = matchCar({
+      place: 'card',
+      title: 'MUSTANG SHELBY GT500',
+      subtitle: '2013 FORD',
+      game: 'fh6',
+    })
+    expect(fh5).toMatchObject({
+      carId: '2013-ford-shelby-gt500',
+      label: '2013 Ford Shelby GT500',
+      games: ['fh5', 'fh6'],
+    })
     expect(fh6).toMatchObject({ carId: fh5.carId, label: '2013 Ford Mustang Shelby GT500', ordinal: fh5.ordinal })
     expect(others.map(({ carId }) => carId)).not.toContain(fh5.carId)
   })
@@ -41,21 +50,57 @@ describe('the game that a car gives away', () => {
 describe('matching a name', () => {
   test.each<[string, Sighting, string]>([
     ['a header', { place: 'header', title: '2022 Toyota GR86' }, '2022 Toyota GR86'],
-    ['a header without spaces', { place: 'header', title: '1986AUDI#2AUDISPORTQUATTROS1' }, '1986 Audi #2 Audi Sport quattro S1'],
+    [
+      'a header without spaces',
+      { place: 'header', title: '1986AUDI#2AUDISPORTQUATTROS1' },
+      '1986 Audi #2 Audi Sport quattro S1',
+    ],
     ['a card', { place: 'card', title: 'M3', subtitle: '2005 BMW' }, '2005 BMW M3'],
     ['an FH5 card', { place: 'card', title: 'TRIDENT 1965', subtitle: 'PEEL' }, '1965 Peel Trident'],
     ['a model of one letter', { place: 'card', title: 'E', subtitle: '2022 HONDA' }, '2022 Honda e'],
-    ['a model that looks like a year', { place: 'card', title: '2002 TURBO', subtitle: '1973 BMW' }, '1973 BMW 2002 Turbo'],
-    ['a tail and then a head', { place: 'card', title: 'NTERCEPTOR   CRO', subtitle: '2010 FORD' }, '2010 Ford Crown Victoria Police Interceptor'],
-    ['cut letters at both ends', { place: 'card', title: ')RIA POLICE INTERCEPTOF', subtitle: '2010 FORD' }, '2010 Ford Crown Victoria Police Interceptor'],
+    [
+      'a model that looks like a year',
+      { place: 'card', title: '2002 TURBO', subtitle: '1973 BMW' },
+      '1973 BMW 2002 Turbo',
+    ],
+    [
+      'a tail and then a head',
+      { place: 'card', title: 'NTERCEPTOR   CRO', subtitle: '2010 FORD' },
+      '2010 Ford Crown Victoria Police Interceptor',
+    ],
+    [
+      'cut letters at both ends',
+      { place: 'card', title: ')RIA POLICE INTERCEPTOF', subtitle: '2010 FORD' },
+      '2010 Ford Crown Victoria Police Interceptor',
+    ],
     ['a missing year line', { place: 'card', title: 'GIULIA QUADRIFOGLIO' }, '2017 Alfa Romeo Giulia Quadrifoglio'],
     ['look-alike characters', { place: 'card', title: 'GRB6', subtitle: '2O22 T0Y0TA' }, '2022 Toyota GR86'],
-    ['lost accents', { place: 'card', title: 'HURACAN STO', subtitle: '2020 LAMBORGHINI' }, '2020 Lamborghini Huracán STO'],
-    ['a short name', { place: 'card', title: 'LAMBO SESTO FE', subtitle: '2011 LAMBORGHINI' }, '2011 Lamborghini Sesto Elemento Forza Edition'],
+    [
+      'lost accents',
+      { place: 'card', title: 'HURACAN STO', subtitle: '2020 LAMBORGHINI' },
+      '2020 Lamborghini Huracán STO',
+    ],
+    [
+      'a short name',
+      { place: 'card', title: 'LAMBO SESTO FE', subtitle: '2011 LAMBORGHINI' },
+      '2011 Lamborghini Sesto Elemento Forza Edition',
+    ],
     ['a plain car that has editions', { place: 'header', title: '1998 TOYOTA SUPRA RZ' }, '1998 Toyota Supra RZ'],
-    ['an edition', { place: 'header', title: '2023 Ford F-150 Raptor R \'Welcome Pack\'' }, '2023 Ford F-150 Raptor R Welcome Pack'],
-    ['an edition told by its banner', { place: 'card', title: 'MUSTANG GT 2+2', subtitle: '1968 FORD', isForzaEdition: true }, '1968 Ford Mustang GT 2+2 Fastback Forza Edition'],
-    ['a plain car told by its banner', { place: 'card', title: 'MUSTANG GT 2+2', subtitle: '1968 FORD', isForzaEdition: false }, '1968 Ford Mustang GT 2+2 Fastback'],
+    [
+      'an edition',
+      { place: 'header', title: '2023 Ford F-150 Raptor R \'Welcome Pack\'' },
+      '2023 Ford F-150 Raptor R Welcome Pack',
+    ],
+    [
+      'an edition told by its banner',
+      { place: 'card', title: 'MUSTANG GT 2+2', subtitle: '1968 FORD', isForzaEdition: true },
+      '1968 Ford Mustang GT 2+2 Fastback Forza Edition',
+    ],
+    [
+      'a plain car told by its banner',
+      { place: 'card', title: 'MUSTANG GT 2+2', subtitle: '1968 FORD', isForzaEdition: false },
+      '1968 Ford Mustang GT 2+2 Fastback',
+    ],
   ])('is sure of %s', (_, sighting, label) => {
     const [first] = matchCar(sighting)
     expect(first.label).toBe(label)
@@ -63,7 +108,9 @@ describe('matching a name', () => {
   })
 
   test('offers a car whose listed year is not the printed one', () => {
-    expect(firstLabel({ place: 'card', title: 'GIULIA QUADRIFOGLIO', subtitle: '2020 ALFA ROMEO' })).toBe('2017 Alfa Romeo Giulia Quadrifoglio')
+    expect(firstLabel({ place: 'card', title: 'GIULIA QUADRIFOGLIO', subtitle: '2020 ALFA ROMEO' })).toBe(
+      '2017 Alfa Romeo Giulia Quadrifoglio',
+    )
   })
 
   test('is sure of none of several cars that fit equally', () => {
@@ -81,7 +128,10 @@ describe('matching a name', () => {
   test('lets the game break a tie', () => {
     const sighting: Sighting = { place: 'card', title: 'BRZ', subtitle: 'SUBARU' }
     const [older, newer] = cars.filter(({ listings }) => listings[0].model === 'BRZ')
-    const match = createMatcher([{ ...older, listings: [older.listings[0]] }, { ...newer, listings: [newer.listings[1]] }])
+    const match = createMatcher([
+      { ...older, listings: [older.listings[0]] },
+      { ...newer, listings: [newer.listings[1]] },
+    ])
     expect(match({ ...sighting, game: 'fh5' })[0].carId).toBe(older.carId)
     expect(match({ ...sighting, game: 'fh6' })[0].carId).toBe(newer.carId)
   })
@@ -92,7 +142,9 @@ describe('matching a name', () => {
   ])('is sure of no car for the unlisted %s', (title) => {
     const [year, make, ...model] = title.split(' ')
     expect(matchCar({ place: 'header', title }).filter(isTrusted)).toEqual([])
-    expect(matchCar({ place: 'card', title: model.join(' '), subtitle: `${year} ${make}` }).filter(isTrusted)).toEqual([])
+    expect(matchCar({ place: 'card', title: model.join(' '), subtitle: `${year} ${make}` }).filter(isTrusted)).toEqual(
+      [],
+    )
   })
 
   test.each(['', '...', 'Jump to Manufacturer', '我的车辆'])('offers nothing for "%s"', (title) => {
@@ -111,12 +163,28 @@ describe('matching a name', () => {
 
 describe('every listed car', () => {
   const CARD_WIDTH = 20
-  const SLIPS = { O: '0', 0: 'O', I: 'l', 1: 'I', S: '5', 5: 'S', B: '8', E: 'F', M: 'N', R: 'P', C: 'G', T: '7', 3: '8', 9: '0' }
+  const SLIPS = {
+    O: '0',
+    0: 'O',
+    I: 'l',
+    1: 'I',
+    S: '5',
+    5: 'S',
+    B: '8',
+    E: 'F',
+    M: 'N',
+    R: 'P',
+    C: 'G',
+    T: '7',
+    3: '8',
+    9: '0',
+  }
   const diceArbitrary = fc.infiniteStream(fc.noBias(fc.integer({ min: 0, max: 9999 })))
 
   /** A card or header as a camera catches it: scrolled or cut, with slips, and sometimes without its faint line. */
   const damaged = (listing: Listing, roll: () => number): Sighting => {
-    const misread = (line: string, rate: number) => [...line.toUpperCase()].map((char) => roll() < rate ? SLIPS[char] ?? '' : char).join('')
+    const misread = (line: string, rate: number) =>
+      [...line.toUpperCase()].map((char) => (roll() < rate ? (SLIPS[char] ?? '') : char)).join('')
     const scrolled = (line: string) => {
       const start = Math.floor(roll() * (line.length + 4))
       return line.length <= CARD_WIDTH ? line : `${line}    ${line}`.slice(start, start + CARD_WIDTH)
@@ -126,10 +194,18 @@ describe('every listed car', () => {
     if (screen < 0.2) {
       return { place: 'header', title: misread(labelOf(listing).slice(0, 40), 0.05), game }
     }
-    const [title, subtitle] = screen < 0.3 && shortName
-      ? [shortName, `${year} ${make}`]
-      : game === 'fh5' ? [scrolled(`${model} ${year}`), make] : [scrolled(model), `${year} ${make}`]
-    return { place: 'card', title: misread(title, 0.05), subtitle: roll() < 0.1 ? undefined : misread(subtitle, 0.1), game }
+    const [title, subtitle]
+      = screen < 0.3 && shortName
+        ? [shortName, `${year} ${make}`]
+        : game === 'fh5'
+          ? [scrolled(`${model} ${year}`), make]
+          : [scrolled(model), `${year} ${make}`]
+    return {
+      place: 'card',
+      title: misread(title, 0.05),
+      subtitle: roll() < 0.1 ? undefined : misread(subtitle, 0.1),
+      game,
+    }
   }
 
   test('comes first, and is trusted, under its own header', () => {
@@ -158,8 +234,13 @@ describe('every listed car', () => {
     const FOLDS = 7
     const mistaken = Array.from({ length: FOLDS }).flatMap((_, fold) => {
       const match = createMatcher(cars.filter((_, index) => index % FOLDS !== fold))
-      return cars.filter((_, index) => index % FOLDS === fold).flatMap(({ listings: [listing] }) =>
-        match({ place: 'header', title: labelOf(listing) }).filter(isTrusted).map(({ label }) => `${labelOf(listing)} as ${label}`))
+      return cars
+        .filter((_, index) => index % FOLDS === fold)
+        .flatMap(({ listings: [listing] }) =>
+          match({ place: 'header', title: labelOf(listing) })
+            .filter(isTrusted)
+            .map(({ label }) => `${labelOf(listing)} as ${label}`),
+        )
     })
     expect(mistaken).toEqual([])
   }, 60_000)

@@ -5,7 +5,10 @@ import { tune } from '@/terminal/tuneCommand'
 import { UsageError } from '@/utils/UsageError'
 import { description, name, version } from '../../package.json'
 
-const program = new Command(name).description(description).version(version).showHelpAfterError('Add --help for the options.')
+const program = new Command(name)
+  .description(description)
+  .version(version)
+  .showHelpAfterError('Add --help for the options.')
 
 program.command('tune')
   .description('print the values to change, from photos, a typed car or both; with neither, from the sample pages')

@@ -50,7 +50,10 @@ test('acceptance 4: Handling shows only the fields that differ, each within its 
 
   expect(screen.queryByRole('tab', { name: /^Brake/ })).toBeNull()
   const shown = []
-  const tabs = screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel).filter((label) => !label.startsWith('Step'))
+  const tabs = screen
+    .getAllByRole('tab')
+    .map(({ props }) => props.accessibilityLabel)
+    .filter((label) => !label.startsWith('Step'))
   for (const tab of tabs) {
     await openTab(tab)
     for (const field of shownFields()) {
@@ -204,7 +207,9 @@ test('a save that fails is shown, stays on its tab and changes nothing', async (
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {})
   const carId = await openPlan()
   await goTo('Setup')
-  rawDatabase().exec('CREATE TRIGGER full BEFORE UPDATE ON plans BEGIN SELECT RAISE(ABORT, \'database or disk is full\'); END')
+  rawDatabase().exec(
+    'CREATE TRIGGER full BEFORE UPDATE ON plans BEGIN SELECT RAISE(ABORT, \'database or disk is full\'); END',
+  )
   await press('Set in game')
 
   await screen.findByText(/could not be saved/)

@@ -60,7 +60,10 @@ test.each(FORMATS)('what was stored at format %i opens whole', async (format) =>
 })
 
 describe('migrating', () => {
-  const STEPS = ['CREATE TABLE notes (text); INSERT INTO notes VALUES (\'kept\');', 'ALTER TABLE notes ADD done DEFAULT 0;']
+  const STEPS = [
+    'CREATE TABLE notes (text); INSERT INTO notes VALUES (\'kept\');',
+    'ALTER TABLE notes ADD done DEFAULT 0;',
+  ]
 
   test('takes only the missing steps, and a step that fails changes nothing', async () => {
     const sqlite = await openDatabaseAsync(':memory:')

@@ -17,13 +17,16 @@ const percent = (share: number) => `${share * 100}%` as const
 const SliderPicture = ({ from, to }: SliderPictureProps) => (
   <View style={styles.frame} aria-hidden>
     <View style={styles.track} />
-    {from !== null && <View style={[styles.travel, { left: percent(Math.min(from, to)), width: percent(Math.abs(to - from)) }]} />}
+    {from !== null && (
+      <View style={[styles.travel, { left: percent(Math.min(from, to)), width: percent(Math.abs(to - from)) }]} />
+    )}
     {from !== null && <View style={[styles.oldKnob, { left: percent(from) }]} />}
     <View style={[styles.knob, { left: percent(to) }]} />
   </View>
 )
 
-const disc = (size: number) => ({ position: 'absolute', width: size, height: size, marginLeft: -size / 2, borderRadius: radius.round } as const)
+const disc = (size: number) =>
+  ({ position: 'absolute', width: size, height: size, marginLeft: -size / 2, borderRadius: radius.round }) as const
 
 const styles = StyleSheet.create({
   frame: { height: KNOB, marginHorizontal: KNOB / 2, justifyContent: 'center' },

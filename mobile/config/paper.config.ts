@@ -4,7 +4,11 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons'
 import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper'
 import { colors, fonts } from './theme.config'
 
-export const FONT_FILES = { [fonts.regular]: Roboto_400Regular, [fonts.semibold]: Roboto_600SemiBold, ...MaterialIcons.font }
+export const FONT_FILES = {
+  [fonts.regular]: Roboto_400Regular,
+  [fonts.semibold]: Roboto_600SemiBold,
+  ...MaterialIcons.font,
+}
 
 export const paperTheme: MD3Theme = {
   ...MD3LightTheme,

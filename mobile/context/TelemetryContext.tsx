@@ -20,7 +20,10 @@ interface TelemetryValue {
 
 const TelemetryContext = createContext<TelemetryValue | undefined>(undefined)
 
-/** Holds the app's one socket, and finishes any run that a kill cut short. Datagrams go straight to the listeners, never through React's state. */
+/**
+ * Holds the app's one socket, and finishes any run that a kill cut short. Datagrams go straight to the listeners, never
+ * through React's state.
+ */
 export const TelemetryProvider = ({ children }: { children: ReactNode }) => {
   const { port } = usePreferences()
   const foreground = useForeground()
@@ -51,7 +54,10 @@ export const TelemetryProvider = ({ children }: { children: ReactNode }) => {
     }
   }, [listeners])
 
-  const value = useMemo(() => ({ socket, connection, subscribe, reopen: () => setConnection(createConnection()) }), [socket, connection, subscribe])
+  const value = useMemo(
+    () => ({ socket, connection, subscribe, reopen: () => setConnection(createConnection()) }),
+    [socket, connection, subscribe],
+  )
 
   return <TelemetryContext value={value}>{children}</TelemetryContext>
 }

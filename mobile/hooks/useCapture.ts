@@ -65,11 +65,14 @@ export const useCapture = (draft: OpenDraft, asked: readonly PageType[]) => {
     const uris = await pickedUris()
     const origin = uris.length > 1 ? 'batch' : 'pick'
     const hints = [hint, ...open.filter((page) => page !== hint)]
-    return uris.length > 0 && add(uris.map((sourceUri, index) => ({ origin, sourceUri, hint: hints[index % hints.length] })))
+    return (
+      uris.length > 0 && add(uris.map((sourceUri, index) => ({ origin, sourceUri, hint: hints[index % hints.length] })))
+    )
   }
 
   // Problems of one kind mostly share a cause, such as no network, so one tap clears them all.
-  const dismiss = ({ kind }: ShotProblem) => setDismissed([...dismissed, ...problems.filter((each) => each.kind === kind).map(({ shot }) => shot.id)])
+  const dismiss = ({ kind }: ShotProblem) =>
+    setDismissed([...dismissed, ...problems.filter((each) => each.kind === kind).map(({ shot }) => shot.id)])
 
   return {
     pages,

@@ -24,7 +24,8 @@ export const useCarChoice = ({ merged: { candidates, fields }, choice: stored, o
   const isTyped = candidates.length === 0 || (choice !== null && !choice.listId)
   const chosen = isTyped
     ? undefined
-    : candidates.find(({ carId }) => carId === choice?.listId) ?? candidates.find(({ score }) => score >= TRUSTED_CONFIDENCE)
+    : (candidates.find(({ carId }) => carId === choice?.listId)
+      ?? candidates.find(({ score }) => score >= TRUSTED_CONFIDENCE))
   const name = owned?.car.gameCarName ?? (isTyped ? text.trim() : chosen?.label)
 
   const change = (next: CarChoice) => {

@@ -35,8 +35,10 @@ export const useCarPlan = (carId: string) => {
     }),
     goToStep: (step: PlanStep) => trySaving(() => PlanService.goToStep(carId, step)),
     markTab: (page: TuningPage, isSet: boolean) => trySaving(() => PlanService.markTab(carId, page, isSet)),
-    chooseStyle: (style: TuneStyle, stripM: number | null) => paid(() => trySaving(() => PlanService.chooseStyle(carId, style, stripM, unitSystem))),
-    revise: (change: (state: SetupState) => SetupState) => paid(() => trySaving(() => PlanService.revise(carId, change, unitSystem))),
+    chooseStyle: (style: TuneStyle, stripM: number | null) =>
+      paid(() => trySaving(() => PlanService.chooseStyle(carId, style, stripM, unitSystem))),
+    revise: (change: (state: SetupState) => SetupState) =>
+      paid(() => trySaving(() => PlanService.revise(carId, change, unitSystem))),
   }
 
   return { ...stored, actions }

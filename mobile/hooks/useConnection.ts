@@ -34,13 +34,27 @@ export const useConnection = (): Link => {
 
   useFocusEffect(useCallback(() => repeat(() => void source.wifiAddress().then(setAddress), ADDRESS_EVERY_MS), []))
 
-  useFocusEffect(useCallback(() => repeat(() => {
-    const network = { listening: socket === 'LISTENING' && address !== null, hasWifi: source.demo || address !== undefined }
-    const status = connection.status(network, performance.now())
-    setState(status.state)
-    setLight(status.light)
-    setDropped(status.dropped)
-  }, LIGHT_EVERY_MS), [connection, socket, address]))
+  useFocusEffect(
+    useCallback(
+      () =>
+        repeat(() => {
+          const network = {
+            listening: socket === 'LISTENING' && address !== null,
+            hasWifi: source.demo || address !== undefined,
+          }
+          const status = connection.status(network, performance.now())
+          setState(status.state)
+          setLight(status.light)
+          setDropped(status.dropped)
+        }, LIGHT_EVERY_MS),
+      [connection, socket, address],
+    ),
+  )
 
-  return { state: socket === 'PORT_IN_USE' || socket === 'FAILED' ? socket : state, light, dropped, address: address ?? undefined }
+  return {
+    state: socket === 'PORT_IN_USE' || socket === 'FAILED' ? socket : state,
+    light,
+    dropped,
+    address: address ?? undefined,
+  }
 }

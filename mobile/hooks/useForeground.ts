@@ -7,4 +7,5 @@ const subscribe = (onChange: () => void) => {
 }
 
 /** Whether the app is on screen. Under a system sheet or a notification it still is. */
-export const useForeground = (): boolean => useSyncExternalStore(subscribe, () => AppState.currentState !== 'background')
+export const useForeground = (): boolean =>
+  useSyncExternalStore(subscribe, () => AppState.currentState !== 'background')

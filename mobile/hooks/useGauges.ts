@@ -10,7 +10,10 @@ const STALE_MS = 1000
 /** Bouncing off the limiter flickers the light, which should buzz once. */
 const BUZZ_GAP_MS = 600
 
-/** What the dash shows, moved once a frame however fast the packets come, and with no render. It buzzes when it is time to shift. */
+/**
+ * What the dash shows, moved once a frame however fast the packets come, and with no render. It buzzes when it is time
+ * to shift.
+ */
 export const useGauges = (): SharedValue<DashValues> => {
   const { subscribe } = useTelemetry()
   const gauges = useSharedValue(DASH_AT_REST)

@@ -22,5 +22,8 @@ export const useSaveToPlan = (carId: string) => {
 export const useApply = ({ carId, state: { units } }: Setup) => {
   const { unitSystem } = usePreferences()
   const saveToPlan = useSaveToPlan(carId)
-  return (values: BySlider<number>) => saveToPlan(() => write((db) => PlanService.proposeValues(db, { carId, source: 'applied', values, units, unitSystem })))
+  return (values: BySlider<number>) =>
+    saveToPlan(() =>
+      write((db) => PlanService.proposeValues(db, { carId, source: 'applied', values, units, unitSystem })),
+    )
 }

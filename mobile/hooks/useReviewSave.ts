@@ -19,7 +19,11 @@ export type SaveQuestion
     | { kind: 'build', builds: GarageCar[], answer: (carId: string | undefined) => Promise<unknown> }
 
 /** Saves a reviewed capture and opens the car's plan. A clean one takes one press. */
-export const useReviewSave = (draft: OpenDraft, { readout, toCheck, others }: ReviewSheet, identity: Identity | undefined) => {
+export const useReviewSave = (
+  draft: OpenDraft,
+  { readout, toCheck, others }: ReviewSheet,
+  identity: Identity | undefined,
+) => {
   const navigation = useNavigation<NativeStackNavigationProp<Routes>>()
   const { unitSystem } = usePreferences()
   const [refused, setRefused] = useState(false)
@@ -27,21 +31,29 @@ export const useReviewSave = (draft: OpenDraft, { readout, toCheck, others }: Re
   const [saved, setSaved] = useState(false)
   const ownedId = draft.owned?.car.id
 
-  const store = (car: Identity, intoId: string | undefined) => trySaving(async () => {
-    setQuestion(undefined)
-    const carId = await ReviewService.saveCapture(ownedId, { carId: intoId, identity: car, readout, unitSystem }, draft.usable)
-    setSaved(true)
-    if (ownedId) {
-      navigation.popTo('CarPlan', { carId })
-    } else {
-      navigation.reset({ index: 1, routes: [{ name: 'Garage' }, { name: 'CarPlan', params: { carId } }] })
-    }
-  })
+  const store = (car: Identity, intoId: string | undefined) =>
+    trySaving(async () => {
+      setQuestion(undefined)
+      const carId = await ReviewService.saveCapture(
+        ownedId,
+        { carId: intoId, identity: car, readout, unitSystem },
+        draft.usable,
+      )
+      setSaved(true)
+      if (ownedId) {
+        navigation.popTo('CarPlan', { carId })
+      } else {
+        navigation.reset({ index: 1, routes: [{ name: 'Garage' }, { name: 'CarPlan', params: { carId } }] })
+      }
+    })
 
-  const askWhichBuild = (car: Identity) => trySaving(async () => {
-    const builds = ownedId ? [] : await ReviewService.findBuilds(car)
-    return builds.length > 0 ? setQuestion({ kind: 'build', builds, answer: (carId) => store(car, carId) }) : store(car, ownedId)
-  })
+  const askWhichBuild = (car: Identity) =>
+    trySaving(async () => {
+      const builds = ownedId ? [] : await ReviewService.findBuilds(car)
+      return builds.length > 0
+        ? setQuestion({ kind: 'build', builds, answer: (carId) => store(car, carId) })
+        : store(car, ownedId)
+    })
 
   const refuse = (reason: string) => {
     setRefused(true)
@@ -57,8 +69,13 @@ export const useReviewSave = (draft: OpenDraft, { readout, toCheck, others }: Re
       return refuse(t('NOTHING_TO_SAVE'))
     }
     const count = oddGearCount(draft.merged, readout, draft.owned?.setup.state)
-    const lines = [...toCheck.filter(({ state }) => state === 'doubtful').map(rowText), ...count ? [t('GEAR_COUNT', { count })] : []]
-    return lines.length > 0 ? setQuestion({ kind: 'unchecked', lines, answer: () => askWhichBuild(identity) }) : askWhichBuild(identity)
+    const lines = [
+      ...toCheck.filter(({ state }) => state === 'doubtful').map(rowText),
+      ...(count ? [t('GEAR_COUNT', { count })] : []),
+    ]
+    return lines.length > 0
+      ? setQuestion({ kind: 'unchecked', lines, answer: () => askWhichBuild(identity) })
+      : askWhichBuild(identity)
   }
 
   return { save, refused, saved, question, cancel: () => setQuestion(undefined) }

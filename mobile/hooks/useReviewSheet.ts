@@ -15,8 +15,13 @@ export interface SheetEditing {
   changeUnit: (row: SheetRow) => void
 }
 
-const entryOf = ({ text, state, unit, unitSystem }: SheetRow, changed: Partial<Entry>): Entry =>
-  ({ text: state === 'entered' || state === 'blank' ? text : undefined, unit, unitSystem, atMs: Date.now(), ...changed })
+const entryOf = ({ text, state, unit, unitSystem }: SheetRow, changed: Partial<Entry>): Entry => ({
+  text: state === 'entered' || state === 'blank' ? text : undefined,
+  unit,
+  unitSystem,
+  atMs: Date.now(),
+  ...changed,
+})
 
 /** A capture's fields, and the ways to correct them. Each keystroke is stored, and shows without waiting for that. */
 export const useReviewSheet = (draft: OpenDraft) => {
@@ -34,7 +39,10 @@ export const useReviewSheet = (draft: OpenDraft) => {
     type: (row, text) => enter([row], { text }),
     changeUnit: (row) => {
       const quantity = quantityOf(row.field)
-      enter(quantity ? [...sheet.toCheck, ...sheet.others].filter(({ field }) => quantityOf(field) === quantity) : [row], nextUnits(row))
+      enter(
+        quantity ? [...sheet.toCheck, ...sheet.others].filter(({ field }) => quantityOf(field) === quantity) : [row],
+        nextUnits(row),
+      )
     },
   }
 

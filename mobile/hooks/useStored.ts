@@ -9,7 +9,10 @@ export interface Stored<T> {
   reload: () => void
 }
 
-/** Stored data for a screen, loaded again after every save and on coming back. `load` must keep its identity between renders. */
+/**
+ * Stored data for a screen, loaded again after every save and on coming back. `load` must keep its identity between
+ * renders.
+ */
 export const useStored = <T>(load: () => Promise<T>): Stored<T> => {
   const [state, setState] = useState<{ data?: T, failed: boolean }>({ failed: false })
   const focused = useIsFocused()

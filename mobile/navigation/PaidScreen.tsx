@@ -8,7 +8,9 @@ interface PaidScreenProps {
   children: ReactNode
 }
 
-/** Shows the Paywall in a screen's place. It checks on each arrival, so a trial that ends mid-run cuts nothing short. */
+/**
+ * Shows the Paywall in a screen's place. It checks on each arrival, so a trial that ends mid-run cuts nothing short.
+ */
 const PaidScreen = ({ children }: PaidScreenProps) => {
   const { entitlement } = useUnlock()
   const [locked, setLocked] = useState(() => isLocked(entitlement))

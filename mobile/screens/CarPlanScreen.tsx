@@ -10,7 +10,15 @@ const CarPlanScreen = ({ route }: ScreenPropsOf<'CarPlan'>) => {
   const { data, actions, ...loading } = useCarPlan(route.params.carId)
   useScreenAwake()
 
-  return data ? <PlanStepper {...data} actions={actions} /> : <Screen title={t('PLAN_TITLE')}><Pending {...loading} /></Screen>
+  return data
+    ? (
+        <PlanStepper {...data} actions={actions} />
+      )
+    : (
+        <Screen title={t('PLAN_TITLE')}>
+          <Pending {...loading} />
+        </Screen>
+      )
 }
 
 export default CarPlanScreen

@@ -15,7 +15,14 @@ import { t } from '@/lang/i18n'
 import type { ScreenPropsOf } from '@/navigation/routes'
 import * as DynoService from '@/services/DynoService'
 
-const TABS = { POWER: PowerTab, PASSES: PassesTab, CREW_CHIEF: CrewChiefTab, LAUNCH: LaunchTab, RACE: RaceTab, GEARING: GearingTab }
+const TABS = {
+  POWER: PowerTab,
+  PASSES: PassesTab,
+  CREW_CHIEF: CrewChiefTab,
+  LAUNCH: LaunchTab,
+  RACE: RaceTab,
+  GEARING: GearingTab,
+}
 
 type TabKey = keyof typeof TABS
 
@@ -27,7 +34,11 @@ const DynoRoomScreen = ({ route: { params: { carId } } }: ScreenPropsOf<'DynoRoo
   const Tab = TABS[selected]
 
   return (
-    <Screen title={t('DYNO_ROOM')} scrollKey={selected} subheader={<TabStrip tabs={tabs} selected={selected} onSelect={select} />}>
+    <Screen
+      title={t('DYNO_ROOM')}
+      scrollKey={selected}
+      subheader={<TabStrip tabs={tabs} selected={selected} onSelect={select} />}
+    >
       {room?.demo && <Notice tone="caution" icon="info-outline" message={t('DEMO_FIGURES')} />}
       {room ? <Tab carId={carId} room={room} unitSystem={unitSystem} /> : <Pending {...loading} />}
     </Screen>

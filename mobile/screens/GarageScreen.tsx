@@ -27,7 +27,9 @@ const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
   const frame = {
     title: t('GARAGE_TITLE'),
     actions: <IconAction icon="settings" label={t('SETTINGS_TITLE')} onPress={() => navigation.navigate('Settings')} />,
-    footer: <ActionButton icon="photo-camera" label={t('GARAGE_CAPTURE')} onPress={() => navigation.navigate('Capture')} />,
+    footer: (
+      <ActionButton icon="photo-camera" label={t('GARAGE_CAPTURE')} onPress={() => navigation.navigate('Capture')} />
+    ),
   }
 
   if (!entries) {
@@ -50,7 +52,11 @@ const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
         keyExtractor={({ car }) => car.id}
         ListHeaderComponent={GarageBanners}
         renderItem={({ item }) => (
-          <GarageCard entry={item} onOpen={() => navigation.navigate('CarPlan', { carId: item.car.id })} onRemove={() => setCarToRemove(item.car)} />
+          <GarageCard
+            entry={item}
+            onOpen={() => navigation.navigate('CarPlan', { carId: item.car.id })}
+            onRemove={() => setCarToRemove(item.car)}
+          />
         )}
       />
       {carToRemove && (

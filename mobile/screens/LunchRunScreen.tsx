@@ -19,7 +19,9 @@ const LunchRunScreen = ({ route: { params: { carId } } }: ScreenPropsOf<'LunchRu
   if (data && 'challenge' in data) {
     return <DailyChallenge day={data} />
   }
-  return <Screen title={t('LUNCH_RUN')}>{data ? <GapPrompt carId={carId} gap={data} /> : <Pending {...loading} />}</Screen>
+  return (
+    <Screen title={t('LUNCH_RUN')}>{data ? <GapPrompt carId={carId} gap={data} /> : <Pending {...loading} />}</Screen>
+  )
 }
 
 export default LunchRunScreen

@@ -34,7 +34,13 @@ const PreferencesScreen = () => {
     <Screen title={t('SETTINGS_TITLE')}>
       <Panel heading={t('UNITS_HEADING')}>
         {UNIT_CHOICES.map(({ system, label, example }) => (
-          <ChoiceRow key={system} label={t(label)} detail={t(example)} checked={system === unitSystem} onPress={() => update({ unitSystem: system })} />
+          <ChoiceRow
+            key={system}
+            label={t(label)}
+            detail={t(example)}
+            checked={system === unitSystem}
+            onPress={() => update({ unitSystem: system })}
+          />
         ))}
         <AppText variant="caption">{t('UNITS_HELP')}</AppText>
       </Panel>

@@ -22,11 +22,23 @@ const RunVerdictScreen = ({ navigation, route: { params: { runId } } }: ScreenPr
   if (!report) {
     return (
       <Screen title={t('RUN_VERDICT')}>
-        {report === null ? <EmptyState icon="timer-off" title={t('VERDICT_GONE')} message={t('VERDICT_GONE_HELP')} /> : <Pending {...loading} />}
+        {report === null
+          ? (
+              <EmptyState icon="timer-off" title={t('VERDICT_GONE')} message={t('VERDICT_GONE_HELP')} />
+            )
+          : (
+              <Pending {...loading} />
+            )}
       </Screen>
     )
   }
-  return RunService.isJudged(report) ? <FullVerdict report={report} onDelete={remove} /> : <ClaimQuestion report={report} onDiscard={remove} />
+  return RunService.isJudged(report)
+    ? (
+        <FullVerdict report={report} onDelete={remove} />
+      )
+    : (
+        <ClaimQuestion report={report} onDiscard={remove} />
+      )
 }
 
 export default RunVerdictScreen

@@ -20,9 +20,15 @@ const VersionScreen = ({ route: { params: { setupId } } }: ScreenPropsOf<'Versio
 
   return (
     <Screen title={t('VERSION_NUMBER', { number: data.setup.version })}>
-      <Panel><VersionSummary {...data} /></Panel>
-      {Object.keys(data.setup.values).length === 0 && <EmptyState icon="tune" title={t('VERSION_EMPTY')} message={t('VERSION_EMPTY_HELP')} />}
-      {TUNING_PAGES.map((page) => <VersionPage key={page} page={page} {...data} />)}
+      <Panel>
+        <VersionSummary {...data} />
+      </Panel>
+      {Object.keys(data.setup.values).length === 0 && (
+        <EmptyState icon="tune" title={t('VERSION_EMPTY')} message={t('VERSION_EMPTY_HELP')} />
+      )}
+      {TUNING_PAGES.map((page) => (
+        <VersionPage key={page} page={page} {...data} />
+      ))}
     </Screen>
   )
 }

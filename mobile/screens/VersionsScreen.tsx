@@ -23,13 +23,21 @@ const VersionsScreen = ({ navigation, route: { params: { carId } } }: ScreenProp
               data={versions}
               keyExtractor={({ setup }) => setup.id}
               renderItem={({ item: { setup, currentSetupId } }) => (
-                <Tappable label={t('VERSION_NUMBER', { number: setup.version })} style={styles.slot} onPress={() => navigation.navigate('Version', { setupId: setup.id })}>
-                  <Panel><VersionSummary setup={setup} isCurrent={setup.id === currentSetupId} /></Panel>
+                <Tappable
+                  label={t('VERSION_NUMBER', { number: setup.version })}
+                  style={styles.slot}
+                  onPress={() => navigation.navigate('Version', { setupId: setup.id })}
+                >
+                  <Panel>
+                    <VersionSummary setup={setup} isCurrent={setup.id === currentSetupId} />
+                  </Panel>
                 </Tappable>
               )}
             />
           )
-        : <Pending {...loading} />}
+        : (
+            <Pending {...loading} />
+          )}
     </Screen>
   )
 }

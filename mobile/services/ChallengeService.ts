@@ -45,18 +45,34 @@ const findOrSet = async (db: Database, day: Day): Promise<StoredChallenge | Gap>
     return gap
   }
   await breathe()
-  const fresh = { buildKey: setup.buildKey, terms: createChallenge(double, day.date), bestMs: null, bestGearing: null, savedGearing: null, savedSetupId: null, provenRunId: null }
-  await db.insert(challenges).values({ ...day, ...fresh }).onConflictDoUpdate({ target: [challenges.carId, challenges.date], set: fresh })
+  const fresh = {
+    buildKey: setup.buildKey,
+    terms: createChallenge(double, day.date),
+    bestMs: null,
+    bestGearing: null,
+    savedGearing: null,
+    savedSetupId: null,
+    provenRunId: null,
+  }
+  await db
+    .insert(challenges)
+    .values({ ...day, ...fresh })
+    .onConflictDoUpdate({ target: [challenges.carId, challenges.date], set: fresh })
   return { ...day, ...fresh }
 }
 
 /** A car's challenge for a day, set on the first visit, or what must be driven before there can be one. */
-export const open = (day: Day): Promise<LunchDay | Gap> => read(async (db) => {
-  const challenge = await findOrSet(db, day)
-  return 'key' in challenge
-    ? challenge
-    : { challenge, saved: await savedSetups(db, challenge), demo: await db.$count(runs, and(eq(runs.carId, day.carId), eq(runs.demo, true))) > 0 }
-})
+export const open = (day: Day): Promise<LunchDay | Gap> =>
+  read(async (db) => {
+    const challenge = await findOrSet(db, day)
+    return 'key' in challenge
+      ? challenge
+      : {
+          challenge,
+          saved: await savedSetups(db, challenge),
+          demo: (await db.$count(runs, and(eq(runs.carId, day.carId), eq(runs.demo, true)))) > 0,
+        }
+  })
 
 /** Keeps a finished attempt if it is the day's best. */
 export const recordAttempt = (day: Day, timeMs: number, gearing: Gearing) => write((db) => db
@@ -65,8 +81,14 @@ export const recordAttempt = (day: Day, timeMs: number, gearing: Gearing) => wri
   .where(and(isDay(day), or(isNull(challenges.bestMs), gt(challenges.bestMs, timeMs)))))
 
 /** Makes a pending version of the gearing that was played, which a later real pass can prove. */
-export const saveSetup = (challenge: StoredChallenge, gearing: Gearing, unitSystem: UnitSystem) => write(async (db) => {
-  const values = valuesToSave(challenge.terms, gearing)
-  const savedSetupId = await PlanService.proposeValues(db, { carId: challenge.carId, source: 'lunchRun', values, unitSystem })
-  await db.update(challenges).set({ savedSetupId, savedGearing: values, provenRunId: null }).where(isDay(challenge))
-})
+export const saveSetup = (challenge: StoredChallenge, gearing: Gearing, unitSystem: UnitSystem) =>
+  write(async (db) => {
+    const values = valuesToSave(challenge.terms, gearing)
+    const savedSetupId = await PlanService.proposeValues(db, {
+      carId: challenge.carId,
+      source: 'lunchRun',
+      values,
+      unitSystem,
+    })
+    await db.update(challenges).set({ savedSetupId, savedGearing: values, provenRunId: null }).where(isDay(challenge))
+  })

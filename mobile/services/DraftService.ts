@@ -20,10 +20,14 @@ export const loadDraft = (carId: string | undefined): Promise<Draft> => read(asy
 }))
 
 /** Stores what the player has typed or chosen. */
-export const updateDraft = (carId: string | undefined, changed: Partial<Omit<Draft, 'shots'>>): Promise<void> => write(async (db) => {
-  await begin(db, carId)
-  await db.update(drafts).set(changed).where(eq(drafts.id, draftIdOf(carId)))
-})
+export const updateDraft = (carId: string | undefined, changed: Partial<Omit<Draft, 'shots'>>): Promise<void> =>
+  write(async (db) => {
+    await begin(db, carId)
+    await db
+      .update(drafts)
+      .set(changed)
+      .where(eq(drafts.id, draftIdOf(carId)))
+  })
 
 /** Lists new shots, still unread. This is quick, so the shutter is free again at once. */
 export const addShots = (carId: string | undefined, added: NewShot[]): Promise<void> => write(async (db) => {

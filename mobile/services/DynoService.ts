@@ -21,8 +21,15 @@ export interface OpenRoom extends DynoRoom {
 const isBuild = (carId: string, buildKey: string) => and(eq(dynoCurves.carId, carId), eq(dynoCurves.buildKey, buildKey))
 
 /** What the player's own runs measured on a build, for its tune. */
-export const engineFactsOf = async (db: Database, carId: string, buildKey: string): Promise<EngineFacts | undefined> => {
-  const [stored] = await db.select({ engineFacts: dynoCurves.engineFacts }).from(dynoCurves).where(isBuild(carId, buildKey))
+export const engineFactsOf = async (
+  db: Database,
+  carId: string,
+  buildKey: string,
+): Promise<EngineFacts | undefined> => {
+  const [stored] = await db
+    .select({ engineFacts: dynoCurves.engineFacts })
+    .from(dynoCurves)
+    .where(isBuild(carId, buildKey))
   return stored?.engineFacts ?? undefined
 }
 
@@ -33,13 +40,20 @@ export const dynoOf = async (db: Database, { carId, buildKey }: Setup): Promise<
 }
 
 /** Measures a build afresh from its runs, after one was added or deleted. */
-export const remeasure = async (db: Database, { carId, buildKey }: Setup, { setup, runs }: BuildHistory): Promise<void> => {
+export const remeasure = async (
+  db: Database,
+  { carId, buildKey }: Setup,
+  { setup, runs }: BuildHistory,
+): Promise<void> => {
   const own = runs.filter(({ demo }) => !demo)
   const measured = {
     engineFacts: own.length > 0 ? measureEngine({ setup, runs: own }) : null,
     dyno: measureDyno(runs.map(({ summary }) => summary), setup.car.weightKg) ?? null,
   }
-  await db.insert(dynoCurves).values({ carId, buildKey, ...measured }).onConflictDoUpdate({ target: [dynoCurves.carId, dynoCurves.buildKey], set: measured })
+  await db
+    .insert(dynoCurves)
+    .values({ carId, buildKey, ...measured })
+    .onConflictDoUpdate({ target: [dynoCurves.carId, dynoCurves.buildKey], set: measured })
 }
 
 /** All six tabs, for the build that is in the game now. */

@@ -42,15 +42,26 @@ const identityColumns = ({ name, candidate }: Identity) => ({
 const addCar = async (db: Database, identity: Identity, state: SetupState): Promise<string> => {
   const id = newId()
   // The car and its first setup refer to each other, so the same transaction fills this link in afterwards.
-  await db.insert(cars).values({ id, ...identityColumns(identity), ...SetupService.figuresOf(state), currentSetupId: '', createdAt: new Date() })
+  await db
+    .insert(cars)
+    .values({
+      id,
+      ...identityColumns(identity),
+      ...SetupService.figuresOf(state),
+      currentSetupId: '',
+      createdAt: new Date(),
+    })
   return id
 }
 
 /** Makes a reviewed readout the car's current setup, and plans from it. Resolves to the car's id. */
-export const saveReadout = async (db: Database, { carId: ownedId, identity, readout, unitSystem }: ConfirmedReadout): Promise<string> => {
+export const saveReadout = async (
+  db: Database,
+  { carId: ownedId, identity, readout, unitSystem }: ConfirmedReadout,
+): Promise<string> => {
   const before = ownedId ? await SetupService.currentOf(db, ownedId) : undefined
   const { setup: state, buildChanged } = confirmSetup(readout, before?.state)
-  const carId = ownedId ?? await addCar(db, identity, state)
+  const carId = ownedId ?? (await addCar(db, identity, state))
   const [intent = PlanWriter.FIRST_INTENT] = await db.select().from(plans).where(eq(plans.carId, carId))
 
   await PlanWriter.dropPreview(db, carId)
@@ -80,11 +91,16 @@ export const loadCar = (carId: string): Promise<SetupService.CarWithSetup | unde
 export const listCars = (): Promise<GarageCar[]> => read((db) => db.select().from(cars).orderBy(desc(cars.createdAt)))
 
 /** What the Garage's cards show, newest first. */
-export const listEntries = (): Promise<GarageEntry[]> => read(async (db) => {
-  const rows = await db.select({ car: cars, style: plans.style }).from(cars).innerJoin(plans, eq(plans.carId, cars.id)).orderBy(desc(cars.createdAt))
-  const records = await RunService.recordsByCar(db)
-  return rows.map((row) => ({ ...row, record: records.get(row.car.id) }))
-})
+export const listEntries = (): Promise<GarageEntry[]> =>
+  read(async (db) => {
+    const rows = await db
+      .select({ car: cars, style: plans.style })
+      .from(cars)
+      .innerJoin(plans, eq(plans.carId, cars.id))
+      .orderBy(desc(cars.createdAt))
+    const records = await RunService.recordsByCar(db)
+    return rows.map((row) => ({ ...row, record: records.get(row.car.id) }))
+  })
 
 /** Deletes a car with its photos, setups and runs. */
 export const removeCar = async (carId: string): Promise<void> => {

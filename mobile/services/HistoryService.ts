@@ -22,7 +22,14 @@ export interface CarRecord extends Progress {
 /** A setup with every saved run of its build, oldest first. */
 export const historyOf = async (db: Database, setup: Setup): Promise<BuildHistory> => {
   const rows = await db
-    .select({ id: runs.id, demo: runs.demo, startedAt: runs.startedAt, summary: runs.summary, verdict: runs.verdict, state: setups.state })
+    .select({
+      id: runs.id,
+      demo: runs.demo,
+      startedAt: runs.startedAt,
+      summary: runs.summary,
+      verdict: runs.verdict,
+      state: setups.state,
+    })
     .from(runs)
     .innerJoin(setups, eq(setups.id, runs.setupId))
     .where(and(eq(runs.carId, setup.carId), eq(runs.status, 'saved'), eq(setups.buildKey, setup.buildKey)))
@@ -34,14 +41,21 @@ export const historyOf = async (db: Database, setup: Setup): Promise<BuildHistor
     stripM: setup.stripM ?? undefined,
     unitSystem: (await PreferencesService.load()).unitSystem,
     runs: rows.flatMap(({ summary, verdict, state, ...run }) =>
-      summary && verdict ? { ...run, type: verdict.type, summary, values: state.values, advised: verdict.changes } : []),
+      summary && verdict ? { ...run, type: verdict.type, summary, values: state.values, advised: verdict.changes } : [],
+    ),
   }
 }
 
 /** Each car's best time and what its last change did, from the timed runs that meet a condition. */
 export const recordsByCar = async (db: Database, condition?: SQL): Promise<Map<string, CarRecord>> => {
   const rows = await db
-    .select({ carId: runs.carId, setupId: runs.setupId, demo: runs.demo, timeMs: runs.resultTimeMs, course: runs.course })
+    .select({
+      carId: runs.carId,
+      setupId: runs.setupId,
+      demo: runs.demo,
+      timeMs: runs.resultTimeMs,
+      course: runs.course,
+    })
     .from(runs)
     .where(and(isNotNull(runs.resultTimeMs), condition))
     .orderBy(runs.startedAt)
@@ -51,7 +65,12 @@ export const recordsByCar = async (db: Database, condition?: SQL): Promise<Map<s
 
   const records = new Map<string, CarRecord>()
   byCar.forEach((timed, carId) => {
-    const progress = progressOf(timed.map(({ setupId, timeMs, course }) => ({ setupId, result: timeMs && course ? { ...course, timeMs } : undefined })))
+    const progress = progressOf(
+      timed.map(({ setupId, timeMs, course }) => ({
+        setupId,
+        result: timeMs && course ? { ...course, timeMs } : undefined,
+      })),
+    )
     if (progress) {
       records.set(carId, { ...progress, demo: timed.some(({ demo }) => demo) })
     }

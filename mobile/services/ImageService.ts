@@ -9,7 +9,9 @@ const saveAsJpeg = async (image: ImageRef): Promise<string> => {
   }
 }
 
-/** Draws any photo anew as an upright JPEG no larger than the reader needs. Only pixels carry over, so no location does. */
+/**
+ * Draws any photo anew as an upright JPEG no larger than the reader needs. Only pixels carry over, so no location does.
+ */
 export const reencode = async (uri: string): Promise<string> => {
   const context = ImageManipulator.manipulate(uri)
   try {
@@ -20,7 +22,9 @@ export const reencode = async (uri: string): Promise<string> => {
       return await saveAsJpeg(full)
     }
     full.release()
-    return await saveAsJpeg(await context.resize(width > height ? { width: LONG_SIDE_PX } : { height: LONG_SIDE_PX }).renderAsync())
+    return await saveAsJpeg(
+      await context.resize(width > height ? { width: LONG_SIDE_PX } : { height: LONG_SIDE_PX }).renderAsync(),
+    )
   } finally {
     context.release()
   }

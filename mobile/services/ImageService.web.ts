@@ -1,7 +1,9 @@
 // In a browser expo-image-manipulator resizes in JavaScript, which freezes the page for over a second a photo.
 import { JPEG_QUALITY, LONG_SIDE_PX } from '@/config/photo.config'
 
-/** Draws any photo anew as an upright JPEG no larger than the reader needs. Only pixels carry over, so no location does. */
+/**
+ * Draws any photo anew as an upright JPEG no larger than the reader needs. Only pixels carry over, so no location does.
+ */
 export const reencode = async (uri: string): Promise<string> => {
   const full = await createImageBitmap(await (await fetch(uri)).blob())
   const scale = Math.min(1, LONG_SIDE_PX / Math.max(full.width, full.height))

@@ -20,10 +20,18 @@ export const dropOriginal = (uri: string): void => {
 export const uriOf = (name: string): Promise<string> => Promise.resolve(new File(folder(), name).uri)
 
 /** A kept photo as a part of a form. React Native sends the file that the `uri` names. */
-export const asFormPart = async (name: string): Promise<Blob> => ({ uri: await uriOf(name), name, type: 'image/jpeg' }) as unknown as Blob
+export const asFormPart = async (name: string): Promise<Blob> =>
+  ({ uri: await uriOf(name), name, type: 'image/jpeg' }) as unknown as Blob
 
 /** The names of all kept photos. */
-export const list = (): Promise<string[]> => Promise.resolve(folder().exists ? folder().list().map((file) => file.name) : [])
+export const list = (): Promise<string[]> =>
+  Promise.resolve(
+    folder().exists
+      ? folder()
+          .list()
+          .map((file) => file.name)
+      : [],
+  )
 
 /** Deletes a kept photo. */
 export const remove = (name: string): Promise<void> => Promise.resolve(new File(folder(), name).delete())

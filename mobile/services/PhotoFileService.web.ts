@@ -30,7 +30,8 @@ export const uriOf = async (name: string): Promise<string> => {
 }
 
 /** The names of all kept photos. */
-export const list = async (): Promise<string[]> => (await (await folder()).keys()).map(({ url }) => url.slice(url.lastIndexOf('/') + 1))
+export const list = async (): Promise<string[]> =>
+  (await (await folder()).keys()).map(({ url }) => url.slice(url.lastIndexOf('/') + 1))
 
 /** Deletes a kept photo. */
 export const remove = async (name: string): Promise<void> => {

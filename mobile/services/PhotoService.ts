@@ -38,4 +38,5 @@ export const holdsWork = ({ shots: taken, entries, choice }: Draft): boolean =>
   taken.length > 0 || Boolean(choice?.typedName) || Object.values(entries).some(({ text }) => text)
 
 /** Whether a garage car, or with no id a new car, has an unfinished capture. */
-export const hasCaptureInProgress = async (carId?: string): Promise<boolean> => holdsWork(await DraftService.loadDraft(carId))
+export const hasCaptureInProgress = async (carId?: string): Promise<boolean> =>
+  holdsWork(await DraftService.loadDraft(carId))

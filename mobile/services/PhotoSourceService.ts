@@ -13,7 +13,18 @@ import stats from '@/assets/samples/stats.png'
 import tires from '@/assets/samples/tires.png'
 import type { NewShot } from './DraftService'
 
-const SAMPLES: Record<PageType, number> = { stats, tires, gearing, alignment, antiroll, springs, damping, aero, brakes, diff }
+const SAMPLES: Record<PageType, number> = {
+  stats,
+  tires,
+  gearing,
+  alignment,
+  antiroll,
+  springs,
+  damping,
+  aero,
+  brakes,
+  diff,
+}
 
 /** Two of every page. */
 export const MAX_PICKED = PAGE_TYPES.length * 2

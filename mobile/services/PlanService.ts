@@ -12,9 +12,11 @@ export interface CarPlan extends SetupService.CarWithSetup {
   parts: PartAdvice[]
 }
 
-const planOf = async (db: Database, carId: string): Promise<Plan> => (await db.select().from(plans).where(eq(plans.carId, carId)))[0]
+const planOf = async (db: Database, carId: string): Promise<Plan> =>
+  (await db.select().from(plans).where(eq(plans.carId, carId)))[0]
 
-const partsOf = (db: Database, setupId: string) => db.select().from(partRecs).where(eq(partRecs.setupId, setupId)).orderBy(partRecs.id)
+const partsOf = (db: Database, setupId: string) =>
+  db.select().from(partRecs).where(eq(partRecs.setupId, setupId)).orderBy(partRecs.id)
 
 /** All that the Car Plan shows. */
 export const load = (carId: string): Promise<CarPlan | undefined> => read(async (db) => {
@@ -24,9 +26,12 @@ export const load = (carId: string): Promise<CarPlan | undefined> => read(async 
 })
 
 /** Remembers the step, so that the plan reopens there. */
-export const goToStep = (carId: string, step: PlanStep) => write((db) => db.update(plans).set({ step }).where(eq(plans.carId, carId)))
+export const goToStep = (carId: string, step: PlanStep) =>
+  write((db) => db.update(plans).set({ step }).where(eq(plans.carId, carId)))
 
-/** Moves on by one step, counted in storage so that quick presses all count. Resolves to whether that finished the plan. */
+/**
+ * Moves on by one step, counted in storage so that quick presses all count. Resolves to whether that finished the plan.
+ */
 export const advance = (carId: string): Promise<boolean> => write(async (db) => {
   const next = PLAN_STEPS.at(PLAN_STEPS.indexOf((await planOf(db, carId)).step) + 1)
   await db.update(plans).set({ step: next ?? PLAN_STEPS[0] }).where(eq(plans.carId, carId))
@@ -45,22 +50,29 @@ export const refresh = (carId: string, unitSystem: UnitSystem) => write(async (d
 })
 
 /** Generates the tune for a style. */
-export const chooseStyle = (carId: string, style: TuneStyle, stripM: number | null, unitSystem: UnitSystem) => write(async (db) => {
-  const { step } = await planOf(db, carId)
-  await PlanWriter.replan(db, await SetupService.currentOf(db, carId), { step, style, stripM, wanted: null }, unitSystem)
-})
+export const chooseStyle = (carId: string, style: TuneStyle, stripM: number | null, unitSystem: UnitSystem) =>
+  write(async (db) => {
+    const { step } = await planOf(db, carId)
+    await PlanWriter.replan(
+      db,
+      await SetupService.currentOf(db, carId),
+      { step, style, stripM, wanted: null },
+      unitSystem,
+    )
+  })
 
 /** Changes what is known of the car, by a part or a pinned range, and plans again. */
-export const revise = (carId: string, change: (state: SetupState) => SetupState, unitSystem: UnitSystem) => write(async (db) => {
-  const plan = await planOf(db, carId)
-  const before = await SetupService.currentOf(db, carId)
-  const state = change(before.state)
-  const buildKey = SetupService.buildKeyOf(state)
-  const buildChanged = buildKey !== SetupService.buildKeyOf(before.state)
-  await PlanWriter.dropPreview(db, carId)
-  const current = await SetupService.makeCurrent(db, before, state, buildChanged ? buildKey : before.buildKey)
-  await PlanWriter.replan(db, current, { ...plan, wanted: buildChanged ? null : plan.wanted }, unitSystem)
-})
+export const revise = (carId: string, change: (state: SetupState) => SetupState, unitSystem: UnitSystem) =>
+  write(async (db) => {
+    const plan = await planOf(db, carId)
+    const before = await SetupService.currentOf(db, carId)
+    const state = change(before.state)
+    const buildKey = SetupService.buildKeyOf(state)
+    const buildChanged = buildKey !== SetupService.buildKeyOf(before.state)
+    await PlanWriter.dropPreview(db, carId)
+    const current = await SetupService.makeCurrent(db, before, state, buildChanged ? buildKey : before.buildKey)
+    await PlanWriter.replan(db, current, { ...plan, wanted: buildChanged ? null : plan.wanted }, unitSystem)
+  })
 
 /** Records that one tab's changes are now set in the game, or undoes that. */
 export const markTab = (carId: string, page: TuningPage, isSet: boolean) => write(async (db) => {
@@ -81,5 +93,10 @@ interface Proposal extends Wanted {
 /** Makes a pending version of these values, and opens the plan at Setup. Resolves to the version's id. */
 export const proposeValues = async (db: Database, { carId, unitSystem, ...wanted }: Proposal): Promise<string> => {
   const { style, stripM } = await planOf(db, carId)
-  return PlanWriter.replan(db, await SetupService.currentOf(db, carId), { step: 'setup', style, stripM, wanted }, unitSystem)
+  return PlanWriter.replan(
+    db,
+    await SetupService.currentOf(db, carId),
+    { step: 'setup', style, stripM, wanted },
+    unitSystem,
+  )
 }

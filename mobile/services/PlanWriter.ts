@@ -16,7 +16,12 @@ const bySlider = (changes: Change[], pick: (change: Change) => number | null): B
   Object.fromEntries(changes.filter((change) => pick(change) !== null).map((change) => [change.field, pick(change)]))
 
 /** The tune for an intent, and the changes that lead to it from the current setup. */
-export const draft = async (db: Database, current: Setup, { style, stripM, wanted }: Intent, unitSystem: UnitSystem) => {
+export const draft = async (
+  db: Database,
+  current: Setup,
+  { style, stripM, wanted }: Intent,
+  unitSystem: UnitSystem,
+) => {
   const engine = await DynoService.engineFactsOf(db, current.carId, current.buildKey)
   const tune = generateTune(current.state, { style, stripM: stripM ?? undefined, unitSystem, engine })
   if (!wanted) {
@@ -35,7 +40,9 @@ export const storeParts = async (db: Database, setupId: string, parts: PartAdvic
   }
 }
 
-/** A generated version that was never set is only a preview, so browsing styles leaves no trail. Its plan goes with it. */
+/**
+ * A generated version that was never set is only a preview, so browsing styles leaves no trail. Its plan goes with it.
+ */
 export const dropPreview = (db: Database, carId: string) =>
   db.delete(setups).where(and(eq(setups.carId, carId), eq(setups.source, 'generated'), isNull(setups.setAt)))
 
@@ -48,11 +55,24 @@ export const replan = async (db: Database, current: Setup, intent: Intent, unitS
   await dropPreview(db, carId)
 
   const isInGame = changes.length === 0
-  const isCurrentVersion = isInGame && current.style === style && current.stripM === stripM && (!wanted || current.source === source)
-  const knobs = bySlider(changes, ({ byKnob, position }) => byKnob ? position : null)
+  const isCurrentVersion
+    = isInGame && current.style === style && current.stripM === stripM && (!wanted || current.source === source)
+  const knobs = bySlider(changes, ({ byKnob, position }) => (byKnob ? position : null))
   const version = isCurrentVersion
     ? current
-    : await SetupService.addVersion(db, { carId, source, style, stripM, buildKey, values, knobs, units, ranges, state, setAt: null })
+    : await SetupService.addVersion(db, {
+        carId,
+        source,
+        style,
+        stripM,
+        buildKey,
+        values,
+        knobs,
+        units,
+        ranges,
+        state,
+        setAt: null,
+      })
   if (isInGame && !isCurrentVersion) {
     await SetupService.makeCurrent(db, version, state)
   }

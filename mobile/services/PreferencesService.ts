@@ -34,4 +34,5 @@ export const load = async (): Promise<Preferences> =>
   preferencesSchema.parse(JSON.parse(await AsyncStorage.getItem(STORAGE_KEY) ?? '{}'))
 
 /** Stores all the preferences. */
-export const save = (preferences: Preferences): Promise<void> => AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(preferences))
+export const save = (preferences: Preferences): Promise<void> =>
+  AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(preferences))

@@ -25,7 +25,9 @@ const post = async (form: FormData): Promise<AxiosResponse<unknown>> => {
   try {
     return await axios.postForm(READOUT_PATH, form, { baseURL, signal: deadline.signal, validateStatus: null })
   } catch {
-    throw new ReadFailure(deadline.signal.aborted ? t('READ_TIMED_OUT', { seconds: TIMEOUT_SECONDS }) : t('READ_UNREACHABLE'))
+    throw new ReadFailure(
+      deadline.signal.aborted ? t('READ_TIMED_OUT', { seconds: TIMEOUT_SECONDS }) : t('READ_UNREACHABLE'),
+    )
   } finally {
     clearTimeout(timer)
   }

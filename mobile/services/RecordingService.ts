@@ -11,7 +11,10 @@ export interface Recording {
   stopReason: (nowMs: number) => StopReason | undefined
   /** The driving time so far. Undefined until the car has been heard from. */
   drivenMs: () => number | undefined
-  /** Stores the samples that came since the last call. Resolves to the run's id once it has any. After a failure they wait for the next call. */
+  /**
+   * Stores the samples that came since the last call. Resolves to the run's id once it has any. After a failure they
+   * wait for the next call.
+   */
   flush: () => Promise<string | undefined>
 }
 

@@ -16,11 +16,17 @@ export const findBuilds = async ({ name, candidate }: GarageService.Identity): P
     listId === candidate?.carId || gameCarName.toLowerCase() === name.toLowerCase())
 
 /** Turns the capture of `draftCarId` into a car's setup and photos, all or nothing. Resolves to the car's id. */
-export const saveCapture = async (draftCarId: string | undefined, confirmed: Confirmed, shots: Shot[]): Promise<string> => {
+export const saveCapture = async (
+  draftCarId: string | undefined,
+  confirmed: Confirmed,
+  shots: Shot[],
+): Promise<string> => {
   const savedId = await write(async (db) => {
     const carId = await GarageService.saveReadout(db, confirmed)
     for (const shot of shots.filter((each) => isPlaced(each) && !each.sourceUri)) {
-      await db.insert(photos).values({ id: shot.id, carId, pageType: pageOf(shot), localUri: shot.localUri, readAt: shot.readAt })
+      await db
+        .insert(photos)
+        .values({ id: shot.id, carId, pageType: pageOf(shot), localUri: shot.localUri, readAt: shot.readAt })
     }
     await db.delete(drafts).where(eq(drafts.id, DraftService.draftIdOf(draftCarId)))
     return carId

@@ -53,7 +53,9 @@ export const finish = async (runId: string): Promise<void> => {
 
 /** Finishes the runs that were being recorded when the app was last killed. */
 export const finishInterrupted = async (): Promise<void> => {
-  for (const { id } of await read((db) => db.select({ id: runs.id }).from(runs).where(isRecording).orderBy(runs.startedAt))) {
+  for (const { id } of await read((db) =>
+    db.select({ id: runs.id }).from(runs).where(isRecording).orderBy(runs.startedAt),
+  )) {
     await finish(id)
   }
 }

@@ -13,7 +13,8 @@ const UPLOADS_AT_ONCE = 2
 
 const find = (id: string) => read((db) => db.select().from(shots).where(eq(shots.id, id)).get())
 
-const change = (id: string, changed: Partial<Shot>) => write((db) => db.update(shots).set(changed).where(eq(shots.id, id)))
+const change = (id: string, changed: Partial<Shot>) =>
+  write((db) => db.update(shots).set(changed).where(eq(shots.id, id)))
 
 const unopenable = (): never => {
   throw new ReadFailure(t('READ_BAD_FILE'))
@@ -41,7 +42,9 @@ const send = async (id: string) => {
   await change(id, { readout, readAt: new Date() })
 }
 
-/** Gives a function that stores a shot's photo, has it read and stores the readout. Shots take turns in the order given. */
+/**
+ * Gives a function that stores a shot's photo, has it read and stores the readout. Shots take turns in the order given.
+ */
 export const createShotQueue = (): ((shotId: string) => Promise<void>) => {
   // A decoded photo takes some 50 MB.
   const inTurnToEncode = pLimit(1)

@@ -1,4 +1,14 @@
-import { carMismatch, judgeRun, type Mismatch, provesSetup, type RunSummary, type RunType, type Sample, summariseInSteps, unpackSamples } from '@ctc/telemetry'
+import {
+  carMismatch,
+  judgeRun,
+  type Mismatch,
+  provesSetup,
+  type RunSummary,
+  type RunType,
+  type Sample,
+  summariseInSteps,
+  unpackSamples,
+} from '@ctc/telemetry'
 import { and, eq, gte, isNull } from 'drizzle-orm'
 import type { Database } from '@/database/connection'
 import { cars, type GarageCar } from '@/database/tables/cars'
@@ -54,7 +64,12 @@ const samplesOf = async (db: Database, runId: string) => {
 const proveChallenges = async (db: Database, { run, setup }: DrivenRun, summary: RunSummary) => {
   const ofCar = eq(challenges.carId, run.carId)
   const waiting = await db
-    .select({ date: challenges.date, terms: challenges.terms, savedGearing: challenges.savedGearing, savedAt: setups.createdAt })
+    .select({
+      date: challenges.date,
+      terms: challenges.terms,
+      savedGearing: challenges.savedGearing,
+      savedAt: setups.createdAt,
+    })
     .from(challenges)
     .innerJoin(setups, eq(setups.id, challenges.savedSetupId))
     .where(and(ofCar, eq(challenges.buildKey, setup.buildKey), isNull(challenges.provenRunId)))
@@ -77,7 +92,10 @@ export const judge = async (db: Database, driven: DrivenRun, summary: RunSummary
   const verdict = judgeRun(judged, { ...history, runs: earlier })
   const { result } = verdict
   const course = result ? { distanceM: result.distanceM, lineM: result.lineM } : null
-  await db.update(runs).set({ status: 'saved', type, verdict, resultTimeMs: result?.timeMs ?? null, course }).where(eq(runs.id, id))
+  await db
+    .update(runs)
+    .set({ status: 'saved', type, verdict, resultTimeMs: result?.timeMs ?? null, course })
+    .where(eq(runs.id, id))
 
   await DynoService.remeasure(db, setup, { ...history, runs: [...earlier, judged, ...others.slice(earlier.length)] })
   if (!demo) {

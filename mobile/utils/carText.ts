@@ -5,4 +5,8 @@ import { formatMeasure } from './measures'
 
 /** Power, weight and drivetrain on one line, which is what tells two builds of a model apart. */
 export const figuresText = ({ powerKw, weightKg, drivetrain }: GarageCar, unitSystem: UnitSystem): string =>
-  t('CAR_FIGURES', { power: formatMeasure(powerKw, 'power', unitSystem), weight: formatMeasure(weightKg, 'weight', unitSystem), drivetrain })
+  t('CAR_FIGURES', {
+    power: formatMeasure(powerKw, 'power', unitSystem),
+    weight: formatMeasure(weightKg, 'weight', unitSystem),
+    drivetrain,
+  })

@@ -7,7 +7,10 @@ export type FieldErrors = Partial<Record<FieldKey, string>>
 
 const listOf = (entries: Entries) => Object.entries(entries) as [FieldKey, Entry][]
 
-/** Typed text yields to a sure reading from a later shot. An emptied field or a changed unit yields to any reading that the player had not seen. */
+/**
+ * Typed text yields to a sure reading from a later shot. An emptied field or a changed unit yields to any reading that
+ * the player had not seen.
+ */
 const isReplaced = (field: FieldKey, { text, atMs }: Entry, { readout, takenAt, readAt }: Shot): boolean => !text
   ? readout?.fields[field] !== undefined && Number(readAt) > atMs
   : isTrusted(readout?.fields[field]) && Number(takenAt) > atMs
@@ -31,7 +34,10 @@ const withUnit = (readout: MergedReadout, field: FieldKey, unit: Unit | undefine
     return { readout }
   }
   const parsed = parseField(field, reading.value, { unit })
-  return { readout: { ...readout, fields: { ...readout.fields, [field]: { ...reading, unit } } }, ...'error' in parsed && parsed }
+  return {
+    readout: { ...readout, fields: { ...readout.fields, [field]: { ...reading, unit } } },
+    ...('error' in parsed && parsed),
+  }
 }
 
 const withEntry = (readout: MergedReadout, field: FieldKey, { text, unit, unitSystem }: Entry): Applied => {
@@ -39,11 +45,16 @@ const withEntry = (readout: MergedReadout, field: FieldKey, { text, unit, unitSy
     return withUnit(readout, field, unit)
   }
   const parsed = text.trim() === '' ? { value: undefined } : parseField(field, text, { unit, unitSystem })
-  return 'error' in parsed ? { readout: editField(readout, field, undefined), ...parsed } : { readout: editField(readout, field, parsed.value, unit) }
+  return 'error' in parsed
+    ? { readout: editField(readout, field, undefined), ...parsed }
+    : { readout: editField(readout, field, parsed.value, unit) }
 }
 
 /** The readout as the player has corrected it. A field whose text is empty or impossible is left without a value. */
-export const applyEntries = (merged: MergedReadout, entries: Entries): { readout: MergedReadout, errors: FieldErrors } => {
+export const applyEntries = (
+  merged: MergedReadout,
+  entries: Entries,
+): { readout: MergedReadout, errors: FieldErrors } => {
   const errors: FieldErrors = {}
   let readout = merged
   for (const [field, entry] of listOf(entries)) {

@@ -1,4 +1,16 @@
-import { DRIVETRAINS, type FieldKey, GAMES, isSliderKey, PI_CLASSES, scaleOf, SLIDERS, type Unit, UNITS, unitsOf, type UnitSystem } from '@ctc/contract'
+import {
+  DRIVETRAINS,
+  type FieldKey,
+  GAMES,
+  isSliderKey,
+  PI_CLASSES,
+  scaleOf,
+  SLIDERS,
+  type Unit,
+  UNITS,
+  unitsOf,
+  type UnitSystem,
+} from '@ctc/contract'
 import { figureUnit } from '@ctc/tuning'
 import { t } from '@/lang/i18n'
 
@@ -28,7 +40,8 @@ export const choicesOf = (field: FieldKey): Option[] | undefined => {
 }
 
 /** Power and weight are stored in kW and kg, and shown in a unit system's units. */
-export const isConverted = (field: FieldKey): field is 'powerKw' | 'weightKg' => field === 'powerKw' || field === 'weightKg'
+export const isConverted = (field: FieldKey): field is 'powerKw' | 'weightKg' =>
+  field === 'powerKw' || field === 'weightKg'
 
 /** Whether a field can be below zero. */
 export const isSigned = (field: FieldKey): boolean => isSliderKey(field) && (SLIDERS[field].scale?.range?.min ?? 0) < 0
@@ -67,7 +80,9 @@ export const nextUnits = ({ unit, unitSystem }: FieldUnits): FieldUnits => {
 /** A field's text as a player reads it, such as "412 hp" or "-1.5°". */
 export const printedOf = ({ field, text, ...units }: { field: FieldKey, text: string } & FieldUnits): string => {
   const suffix = suffixOf(field, units) ?? ''
-  return choicesOf(field)?.find(({ value }) => value === text)?.label ?? `${text}${/^\w/.test(suffix) ? ' ' : ''}${suffix}`
+  return (
+    choicesOf(field)?.find(({ value }) => value === text)?.label ?? `${text}${/^\w/.test(suffix) ? ' ' : ''}${suffix}`
+  )
 }
 
 /** A confidence or a score as a percentage. Rounding down keeps a doubtful field from showing the trusted 70. */

@@ -14,7 +14,8 @@ const MEASURES = {
 export type Measure = keyof typeof MEASURES
 
 /** The player's unit for a measure. A stored value divided by `size` is in that unit. */
-export const shownUnit = (measure: Measure, system: UnitSystem): { unit: string, size: number } => MEASURES[measure][system]
+export const shownUnit = (measure: Measure, system: UnitSystem): { unit: string, size: number } =>
+  MEASURES[measure][system]
 
 /** A stored value as a whole number in the player's unit, such as "333 hp". */
 export const formatMeasure = (value: number, measure: Measure, system: UnitSystem): string => {

@@ -11,7 +11,11 @@ export interface PageProgress {
   status: PageStatus
 }
 
-const statusOf = (page: PageType, { merged, waiting, problems }: OpenDraft, { toCheck }: ReviewSheet): PageStatus | undefined => {
+const statusOf = (
+  page: PageType,
+  { merged, waiting, problems }: OpenDraft,
+  { toCheck }: ReviewSheet,
+): PageStatus | undefined => {
   const problem = problems.findLast(({ shot }) => pageOf(shot) === page)
   const isRead = merged.pages.includes(page)
   if (waiting.some(({ hint }) => hint === page)) {
@@ -28,10 +32,15 @@ const statusOf = (page: PageType, { merged, waiting, problems }: OpenDraft, { to
 }
 
 /** How far each page is, for those that were asked for and any other that was shot. */
-export const progressOf = (asked: readonly PageType[], skipped: PageType[], draft: OpenDraft, sheet: ReviewSheet): PageProgress[] =>
-  PAGE_TYPES
-    .filter((page) => asked.includes(page) || draft.shots.some((shot) => pageOf(shot) === page))
-    .map((page) => ({ page, status: statusOf(page, draft, sheet) ?? (skipped.includes(page) ? 'skipped' : 'open') }))
+export const progressOf = (
+  asked: readonly PageType[],
+  skipped: PageType[],
+  draft: OpenDraft,
+  sheet: ReviewSheet,
+): PageProgress[] =>
+  PAGE_TYPES.filter((page) => asked.includes(page) || draft.shots.some((shot) => pageOf(shot) === page)).map(
+    (page) => ({ page, status: statusOf(page, draft, sheet) ?? (skipped.includes(page) ? 'skipped' : 'open') }),
+  )
 
 /** The pages that are still to shoot, from one page on and then round from the first. */
 export const openPagesFrom = (pages: PageProgress[], from: PageType): PageType[] => {

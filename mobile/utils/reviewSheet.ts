@@ -20,7 +20,12 @@ export interface ReviewSheet {
 const NOT_TYPED: FieldKey[] = ['piClass', 'topGearSpeed']
 
 /** The fields of these pages as they were read, but with the differential of the drivetrain that the player chose. */
-const reviewAsRead = (merged: MergedReadout, pages: readonly PageType[], edited: MergedReadout, previous?: SetupState): FieldReview[] => {
+const reviewAsRead = (
+  merged: MergedReadout,
+  pages: readonly PageType[],
+  edited: MergedReadout,
+  previous?: SetupState,
+): FieldReview[] => {
   const asRead = { ...merged, pages: [...pages] }
   const swapped = editField(asRead, 'drivetrain', edited.fields.drivetrain?.value)
   return [
@@ -31,7 +36,9 @@ const reviewAsRead = (merged: MergedReadout, pages: readonly PageType[], edited:
 
 /** The missing fields, then the doubtful. All of a page whose photo failed are missing. */
 const fieldsToCheck = ({ merged, problems, owned }: OpenDraft, edited: MergedReadout): FieldKey[] => {
-  const failedPages = problems.filter(({ kind, shot }) => kind === 'failed' && isPlaced(shot)).map(({ shot }) => pageOf(shot))
+  const failedPages = problems
+    .filter(({ kind, shot }) => kind === 'failed' && isPlaced(shot))
+    .map(({ shot }) => pageOf(shot))
   const reviews = reviewAsRead(merged, [...merged.pages, ...failedPages], edited, owned?.setup.state)
   return ['missing', 'doubtful']
     .flatMap((status) => reviews.filter((review) => review.status === status))
@@ -44,11 +51,14 @@ export const buildSheet = (draft: OpenDraft, typed: Entries, unitSystem: UnitSys
   const entries = standingEntries(typed, usable)
   const { readout, errors } = applyEntries(merged, entries)
   const possible = reviewAsRead(merged, PAGE_TYPES, readout, owned?.setup.state)
-  const required = possible.filter((review) => review.required || (review.field === 'game' && !owned)).map(({ field }) => field)
+  const required = possible
+    .filter((review) => review.required || (review.field === 'game' && !owned))
+    .map(({ field }) => field)
   const rows = allRows({ draft, entries, readout, errors, required, unitSystem })
 
   const toCheck = fieldsToCheck(draft, readout)
-  const canBeTyped = ({ field, page }: SheetRow) => page === 'diff' ? possible.some((review) => review.field === field) : !NOT_TYPED.includes(field)
+  const canBeTyped = ({ field, page }: SheetRow) =>
+    page === 'diff' ? possible.some((review) => review.field === field) : !NOT_TYPED.includes(field)
   const isListed = (row: SheetRow) => row.state !== 'blank' || row.confidence !== undefined || canBeTyped(row)
   const isTypedOn = (page: PageType) => rows.some((row) => row.page === page && row.state === 'entered')
 

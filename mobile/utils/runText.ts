@@ -4,7 +4,10 @@ import { t, type TextKey } from '@/lang/i18n'
 import { formatMeasure } from './measures'
 
 const NAMED_STRIPS = new Map<number, TextKey>([
-  [MILE_M / 8, 'SPLIT_EIGHTH_MILE'], [MILE_M / 4, 'SPLIT_QUARTER_MILE'], [MILE_M / 2, 'SPLIT_HALF_MILE'], [MILE_M, 'SPLIT_MILE'],
+  [MILE_M / 8, 'SPLIT_EIGHTH_MILE'],
+  [MILE_M / 4, 'SPLIT_QUARTER_MILE'],
+  [MILE_M / 2, 'SPLIT_HALF_MILE'],
+  [MILE_M, 'SPLIT_MILE'],
 ])
 
 /** A strip by its name, or else by its length. */
@@ -21,8 +24,17 @@ export const courseText = ({ distanceM, lineM }: Omit<RunResult, 'timeMs'>, unit
 export const typeText = (type: RunType): string => t(`RUN_TYPE_${type.toUpperCase() as Uppercase<RunType>}`)
 
 /** Something that worked, or a tip, as a sentence. */
-export const findingText = ({ key, seconds = 0, distanceM = 0, angleDeg = 0, gear = 0, rpm = 0 }: Finding<WorkedKey | TipKey>, unitSystem: UnitSystem): string =>
-  t(`FOUND_${key}`, { seconds: seconds.toFixed(1), distance: formatMeasure(distanceM, 'distance', unitSystem), angle: Math.round(angleDeg), gear, rpm })
+export const findingText = (
+  { key, seconds = 0, distanceM = 0, angleDeg = 0, gear = 0, rpm = 0 }: Finding<WorkedKey | TipKey>,
+  unitSystem: UnitSystem,
+): string =>
+  t(`FOUND_${key}`, {
+    seconds: seconds.toFixed(1),
+    distance: formatMeasure(distanceM, 'distance', unitSystem),
+    angle: Math.round(angleDeg),
+    gear,
+    rpm,
+  })
 
 /** What to drive so that the car can be simulated. */
 export const gapText = (gap: Gap): string => {

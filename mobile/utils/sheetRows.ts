@@ -1,4 +1,13 @@
-import { DEFAULT_UNITS, type FieldKey, type NumberField, PAGE_TYPES, type PageType, slidersOn, type Unit, type UnitSystem } from '@ctc/contract'
+import {
+  DEFAULT_UNITS,
+  type FieldKey,
+  type NumberField,
+  PAGE_TYPES,
+  type PageType,
+  slidersOn,
+  type Unit,
+  type UnitSystem,
+} from '@ctc/contract'
 import { fieldLabel, isTrusted, type MergedReadout, quantityOf } from '@ctc/tuning'
 import type { Entries, Shot } from '@/database/tables/drafts'
 import type { OpenDraft } from '@/hooks/useDraft'
@@ -41,15 +50,25 @@ const fieldsOn = (page: PageType): FieldKey[] => {
   return page === 'gearing' ? [...slidersOn(page), 'topSpeed', 'topGearSpeed'] : slidersOn(page)
 }
 
-const unitOf = (field: FieldKey, page: PageType, { draft: { merged, owned }, entries, unitSystem }: Sources): Unit | undefined => {
+const unitOf = (
+  field: FieldKey,
+  page: PageType,
+  { draft: { merged, owned }, entries, unitSystem }: Sources,
+): Unit | undefined => {
   const quantity = quantityOf(field)
   if (!quantity) {
     return undefined
   }
   const alike = [field, ...fieldsOn(page).filter((other) => quantityOf(other) === quantity)]
-  const [seen] = alike.flatMap((each) => entries[each]?.unit ?? (merged.fields[each] as NumberField | undefined)?.unit ?? [])
+  const [seen] = alike.flatMap(
+    (each) => entries[each]?.unit ?? (merged.fields[each] as NumberField | undefined)?.unit ?? [],
+  )
   // A reading that has no unit is saved as imperial.
-  return seen ?? owned?.setup.state.units[quantity] ?? DEFAULT_UNITS[merged.fields[field] ? 'imperial' : unitSystem][quantity]
+  return (
+    seen
+    ?? owned?.setup.state.units[quantity]
+    ?? DEFAULT_UNITS[merged.fields[field] ? 'imperial' : unitSystem][quantity]
+  )
 }
 
 /** The shot that a field's reading came from, or else the latest of its page. */
@@ -79,16 +98,21 @@ const rowOf = (field: FieldKey, page: PageType, sources: Sources): SheetRow => {
     text: entries[field]?.text ?? (reading ? textOf(field, reading.value, units) : ''),
     state: stateOf(field, sources),
     confidence: draft.merged.fields[field]?.confidence,
-    error: errors[field] ?? (!reading && required.includes(field) ? t('FIELD_NEEDED', { field: fieldLabel(field, t) }) : undefined),
+    error:
+      errors[field]
+      ?? (!reading && required.includes(field) ? t('FIELD_NEEDED', { field: fieldLabel(field, t) }) : undefined),
     shot: shotOf(field, page, draft),
   }
 }
 
 /** A row for every field that a car can have, in the game's order. */
-export const allRows = (sources: Sources): SheetRow[] => PAGE_TYPES.flatMap((page) => fieldsOn(page).map((field) => rowOf(field, page, sources)))
+export const allRows = (sources: Sources): SheetRow[] =>
+  PAGE_TYPES.flatMap((page) => fieldsOn(page).map((field) => rowOf(field, page, sources)))
 
 /** Whether a row to check still waits for the player. */
-export const isUnanswered = ({ state, error }: SheetRow): boolean => state === 'blank' || state === 'doubtful' || error !== undefined
+export const isUnanswered = ({ state, error }: SheetRow): boolean =>
+  state === 'blank' || state === 'doubtful' || error !== undefined
 
 /** A row in one line, such as "Weight: 1549 kg". */
-export const rowText = (row: SheetRow): string => t('FIELD_IS', { field: fieldLabel(row.field, t), value: printedOf(row) })
+export const rowText = (row: SheetRow): string =>
+  t('FIELD_IS', { field: fieldLabel(row.field, t), value: printedOf(row) })

@@ -10,7 +10,8 @@ export const formatSeconds = (seconds: number): string => {
   if (rounded < secondsInMinute) {
     return t('TIME_SECONDS', { seconds: rounded.toFixed(DECIMALS) })
   }
-  return `${Math.floor(rounded / secondsInMinute)}:${(rounded % secondsInMinute).toFixed(DECIMALS).padStart('00.00'.length, '0')}`
+  const minutes = Math.floor(rounded / secondsInMinute)
+  return `${minutes}:${(rounded % secondsInMinute).toFixed(DECIMALS).padStart('00.00'.length, '0')}`
 }
 
 /** The same, from a stored time. */

@@ -7,7 +7,8 @@ const PROBLEM_VISIBLE_MS = 7000
 export const announce = (message: string): void => Toast.show({ type: 'success', text1: message })
 
 /** Says what went wrong, for long enough to read what to do. */
-export const complain = (message: string): void => Toast.show({ type: 'error', text1: message, visibilityTime: PROBLEM_VISIBLE_MS })
+export const complain = (message: string): void =>
+  Toast.show({ type: 'error', text1: message, visibilityTime: PROBLEM_VISIBLE_MS })
 
 /** Runs a save, and tells the player if it fails. Resolves to whether it worked. */
 export const trySaving = async (save: () => Promise<unknown>): Promise<boolean> => {

@@ -4,7 +4,8 @@ import { t } from '@/lang/i18n'
 
 export const TRIAL_DAYS = 3
 
-const msLeft = ({ trialStart }: Entitlement): number => TRIAL_DAYS * millisecondsInDay - (Date.now() - trialStart.getTime())
+const msLeft = ({ trialStart }: Entitlement): number =>
+  TRIAL_DAYS * millisecondsInDay - (Date.now() - trialStart.getTime())
 
 /** The one check behind every locked action. */
 export const isLocked = (entitlement: Entitlement): boolean => !entitlement.unlocked && msLeft(entitlement) < 0

@@ -7,7 +7,16 @@ const CARD = { fill: '#ffffff', ink: '#16141c', faintInk: '#8e8e94' }
 const BODY_COLOURS = ['#c8242c', '#1e56b0', '#e0a81c', '#2a2c30', '#a8adb4', '#1c8a5a']
 const RARITIES = [['COMMON', '#2a9e2a'], ['RARE', '#0aa0d0'], ['EPIC', '#b03ce0'], ['LEGENDARY', '#e88410']]
 /** A coupé from the side, in shares of its length from its middle. */
-const BODY_OUTLINE: Point[] = [[-0.5, 0.1], [-0.49, -0.01], [-0.2, -0.05], [-0.06, -0.16], [0.2, -0.16], [0.36, -0.06], [0.5, -0.04], [0.5, 0.1]]
+const BODY_OUTLINE: Point[] = [
+  [-0.5, 0.1],
+  [-0.49, -0.01],
+  [-0.2, -0.05],
+  [-0.06, -0.16],
+  [0.2, -0.16],
+  [0.36, -0.06],
+  [0.5, -0.04],
+  [0.5, 0.1],
+]
 const SCROLL_GAP = 60
 
 /** The lists hold no rarity, so the year stands in for it. */
@@ -32,12 +41,20 @@ const drawName = ({ pen, random }: Scene, name: string, line: Box, style: TextSt
     const x = line.x - random.real(0, width)
     pen.clipped(line, () => [x, x + width + SCROLL_GAP].forEach((start) => pen.text(name, [start, y], style)))
   } else {
-    pen.text(`${name.slice(0, Math.floor(name.length * line.width / width) - 2)}...`, [line.x, y], { ...style, maxWidth: line.width })
+    pen.text(`${name.slice(0, Math.floor((name.length * line.width) / width) - 2)}...`, [line.x, y], {
+      ...style,
+      maxWidth: line.width,
+    })
   }
 }
 
 /** One car of the garage. FH6 prints MODEL over YEAR MAKE with a PI; FH5 prints MODEL YEAR over MAKE. */
-export const drawCard = (scene: Scene, { car, piValue }: { car: CarName, piValue: number }, box: Box, selected: boolean) => {
+export const drawCard = (
+  scene: Scene,
+  { car, piValue }: { car: CarName, piValue: number },
+  box: Box,
+  selected: boolean,
+) => {
   const { pen, look, build } = scene
   const inner = inset(box, 10)
   const isFh6 = build.game === 'fh6'
@@ -52,7 +69,13 @@ export const drawCard = (scene: Scene, { car, piValue }: { car: CarName, piValue
   }
   pen.fill(box, CARD.fill, 6)
   drawName(scene, title.toUpperCase(), { ...inner, height: 30 }, { ink: CARD.ink, bold: true }, selected)
-  drawName(scene, subtitle.toUpperCase(), { ...inner, y: inner.y + 28, height: 26 }, { ink: isFh6 ? CARD.faintInk : CARD.ink, scale: 0.85 }, false)
+  drawName(
+    scene,
+    subtitle.toUpperCase(),
+    { ...inner, y: inner.y + 28, height: 26 },
+    { ink: isFh6 ? CARD.faintInk : CARD.ink, scale: 0.85 },
+    false,
+  )
   drawCarPicture(scene, [centreX, centreY + 14], box.width * 0.7)
   pen.fill(foot, rarityColour)
   pen.text(rarity, [foot.x + 8, centreOf(foot)[1]], { ink: CARD.fill, scale: 0.7, bold: true })

@@ -26,10 +26,14 @@ export const specRows = ({ look, build }: Scene): Row[] => {
 }
 
 /** The panel's other mode, which has no power or weight. */
-export const ratingRows = ({ look, random }: Scene): Row[] => RATINGS.map((label) => [label, formatNumber(look, random.real(1, 10), 1)])
+export const ratingRows = ({ look, random }: Scene): Row[] =>
+  RATINGS.map((label) => [label, formatNumber(look, random.real(1, 10), 1)])
 
 /** The upgrade shop's extra row. */
-export const powerToWeightRow = ({ look, build }: Scene): Row => ['PWR', `${formatNumber(look, powerKwOf(build) / weightKgOf(build), 2)} kW/kg`]
+export const powerToWeightRow = ({ look, build }: Scene): Row => [
+  'PWR',
+  `${formatNumber(look, powerKwOf(build) / weightKgOf(build), 2)} kW/kg`,
+]
 
 /** Ruled rows from the top of the box, with the PI and the drivetrain at its foot. */
 export const drawFigures = (scene: Scene, rows: Row[], box: Box) => {

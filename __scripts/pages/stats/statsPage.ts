@@ -15,14 +15,22 @@ const TAB_COUNT = 6
 const PRICE_PAINT = { fill: '#ffe81c', ink: '#16141c' }
 const CONTENT_HEIGHT = CONTENT.bottom - CONTENT.top
 
-const anyOtherCar = ({ build, random }: Scene) => ({ car: random.pick(listedCars(build.game)), piValue: random.integer(100, 998) })
+const anyOtherCar = ({ build, random }: Scene) => ({
+  car: random.pick(listedCars(build.game)),
+  piValue: random.integer(100, 998),
+})
 
 const drawPrice = (scene: Scene, box: Box) =>
   drawPlate(scene, `CR ${formatNumber(scene.look, scene.random.integer(5, 900) * 1000)}`, box, PRICE_PAINT, 1.2)
 
 const drawGaragePanel = (scene: Scene) => {
   const { pen, look } = scene
-  const band = (top: number, height: number): Box => ({ x: look.margin, y: CONTENT.top + top, width: PANEL_WIDTH, height })
+  const band = (top: number, height: number): Box => ({
+    x: look.margin,
+    y: CONTENT.top + top,
+    width: PANEL_WIDTH,
+    height,
+  })
   pen.fill(band(0, CONTENT_HEIGHT), look.palette.panel.fill)
   pen.disc(centreOf(band(0, 210)), 64, look.palette.accent)
   pen.disc(centreOf(band(0, 210)), 48, look.palette.panel.fill)
@@ -51,7 +59,9 @@ const drawGarage = (scene: Scene) => {
   const isCurrent = look.statsScreen === 'currentCar'
   const makes = [...new Set(listedCars(build.game).map(({ make }) => make))]
   const firstTab = Math.max(0, makes.indexOf(build.car.make) - 1)
-  const tabs = isCurrent ? ['Current Car', ...makes.slice(0, TAB_COUNT - 1)] : makes.slice(firstTab, firstTab + TAB_COUNT)
+  const tabs = isCurrent
+    ? ['Current Car', ...makes.slice(0, TAB_COUNT - 1)]
+    : makes.slice(firstTab, firstTab + TAB_COUNT)
   drawHeader(scene, build.game === 'fh6' ? 'My Cars' : 'Car Select', isCurrent ? build : anyOtherCar(scene))
   drawTabs(scene, tabs, isCurrent ? 0 : tabs.indexOf(build.car.make))
   drawGaragePanel(scene)
@@ -61,12 +71,33 @@ const drawGarage = (scene: Scene) => {
 
 const drawUpgradeShop = (scene: Scene) => {
   const { pen, look, build } = scene
-  const panel = { x: FRAME.width - look.margin - look.descriptionWidth, y: CONTENT.top, width: look.descriptionWidth, height: 350 }
+  const panel = {
+    x: FRAME.width - look.margin - look.descriptionWidth,
+    y: CONTENT.top,
+    width: look.descriptionWidth,
+    height: 350,
+  }
   drawHeader(scene, 'Upgrade Shop', build)
-  drawTabs(scene, ['Engine', 'Platform and Handling', 'Drivetrain', `${look.tireWord}s and Rims`, 'Aero and Appearance', 'Conversion'], 1)
+  drawTabs(
+    scene,
+    [
+      'Engine',
+      'Platform and Handling',
+      'Drivetrain',
+      `${look.tireWord}s and Rims`,
+      'Aero and Appearance',
+      'Conversion',
+    ],
+    1,
+  )
   drawCarPicture(scene, [760, 520], 900)
   for (const [index, part] of ['Brakes', 'Springs and Dampers', 'Front Antiroll Bars', 'Weight Reduction'].entries()) {
-    drawPlate(scene, part, { x: look.margin + index * 330, y: CONTENT.bottom - 150, width: 318, height: 150 }, look.palette.row)
+    drawPlate(
+      scene,
+      part,
+      { x: look.margin + index * 330, y: CONTENT.bottom - 150, width: 318, height: 150 },
+      look.palette.row,
+    )
   }
   pen.fill(panel, look.palette.panel.fill)
   drawFigures(scene, [...specRows(scene), powerToWeightRow(scene)], inset(panel, 18))
@@ -81,8 +112,18 @@ const drawAuction = (scene: Scene) => {
   drawHeader(scene, 'Auction Details', anyOtherCar(scene))
   drawCarPicture(scene, [1240, 600], 1000)
   pen.fill(band(0, 420), panel.fill)
-  pen.text(build.car.model.toUpperCase(), [name.x, name.y + 18], { ink: panel.ink, scale: 1.25, bold: true, maxWidth: name.width })
-  pen.text(`${build.car.year} ${build.car.make.toUpperCase()}`, [name.x, name.y + 56], { ink: look.palette.track, scale: 1.1, bold: true, maxWidth: name.width })
+  pen.text(build.car.model.toUpperCase(), [name.x, name.y + 18], {
+    ink: panel.ink,
+    scale: 1.25,
+    bold: true,
+    maxWidth: name.width,
+  })
+  pen.text(`${build.car.year} ${build.car.make.toUpperCase()}`, [name.x, name.y + 56], {
+    ink: look.palette.track,
+    scale: 1.1,
+    bold: true,
+    maxWidth: name.width,
+  })
   drawFigures(scene, specRows(scene), inset(band(100, 320), 18))
   drawPrice(scene, band(432, 62))
   drawButtonHints(scene, ['Place Bid', 'Back', 'Change Camera', 'Auction Options'])

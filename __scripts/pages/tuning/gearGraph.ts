@@ -38,7 +38,10 @@ const drawAxes = ({ pen, look, build }: Scene, plot: Box) => {
   pen.text(String(thousands), [numbersX, bottom - plot.height / HEADROOM], style)
   pen.text(String(Math.floor(thousands / 2)), [numbersX, plot.y + plot.height / 2], style)
   pen.text('0', [numbersX, numbersY], style)
-  pen.text(String(Math.floor(build.axisEndSpeed / 2)), [plot.x + plot.width / 2, numbersY], { ...style, align: 'center' })
+  pen.text(String(Math.floor(build.axisEndSpeed / 2)), [plot.x + plot.width / 2, numbersY], {
+    ...style,
+    align: 'center',
+  })
   pen.text(String(build.axisEndSpeed), [right - 6, numbersY], style)
   pen.text(build.speedUnit, [plot.x + plot.width / 2, numbersY + ROOM.band], captionStyle)
   pen.textUpwards('RPM (x1000)', [plot.x - 52, plot.y + plot.height / 2], captionStyle)
@@ -67,7 +70,12 @@ export const graphHeightOf = (look: Look): number => look.graph.height + ROOM.be
 /** Revs against speed for each gear, at the foot of the box. `selectedGear` counts from 0. */
 export const drawGearGraph = (scene: Scene, box: Box, selectedGear: number) => {
   const { height } = scene.look.graph
-  const plot = { x: box.x + ROOM.left, y: box.y + box.height - ROOM.below - height, width: box.width - ROOM.left - ROOM.right, height }
+  const plot = {
+    x: box.x + ROOM.left,
+    y: box.y + box.height - ROOM.below - height,
+    width: box.width - ROOM.left - ROOM.right,
+    height,
+  }
   drawGrid(scene, plot)
   drawAxes(scene, plot)
   drawGearLines(scene, plot, selectedGear)

@@ -47,7 +47,12 @@ export const drawPerformancePanel = (scene: Scene, box: Box) => {
   panelLines(scene).forEach((line, index) => {
     const row = { ...box, y: box.y + index * LINE_HEIGHT, height: LINE_HEIGHT }
     if (typeof line === 'string') {
-      scene.pen.text(line, [row.x, row.y + LINE_HEIGHT / 2], { ink: scene.look.palette.highlight, scale: TEXT_SCALE, bold: true, maxWidth: row.width })
+      scene.pen.text(line, [row.x, row.y + LINE_HEIGHT / 2], {
+        ink: scene.look.palette.highlight,
+        scale: TEXT_SCALE,
+        bold: true,
+        maxWidth: row.width,
+      })
     } else {
       drawFigureRow(scene, line, row, TEXT_SCALE)
     }

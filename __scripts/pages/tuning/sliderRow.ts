@@ -40,7 +40,9 @@ const drawKnob = ({ pen, look }: Scene, [x, y]: Point, paint: Paint) => {
 
 const printedValue = (look: Look, key: SliderKey, { value, unit }: Setting): string => {
   const number = formatNumber(look, value, scaleOf(key, unit).decimals)
-  return unit && look.unitPlace === 'value' ? `${number} ${unit.toUpperCase()}` : `${number}${SLIDERS[key].symbol ?? ''}`
+  return unit && look.unitPlace === 'value'
+    ? `${number} ${unit.toUpperCase()}`
+    : `${number}${SLIDERS[key].symbol ?? ''}`
 }
 
 /** One slider: its label and track, then a knob and a value, or a padlock. */
@@ -51,14 +53,22 @@ export const drawSliderRow = (scene: Scene, key: SliderKey, setting: Setting, ro
   const xAt = (position: number) => trackStart + position * (trackEnd - trackStart)
   const drawTrack = (position: number, colour: string) => {
     const { thickness } = look.track
-    pen.fill({ x: trackStart, y: y - thickness / 2, width: xAt(position) - trackStart, height: thickness }, colour, thickness / 2)
+    pen.fill(
+      { x: trackStart, y: y - thickness / 2, width: xAt(position) - trackStart, height: thickness },
+      colour,
+      thickness / 2,
+    )
   }
 
   pen.fill(row, paint.fill)
   pen.text(SLIDERS[key].row, [row.x + ROW_PADDING, y], { ink: paint.ink })
   drawTrack(1, look.palette.track)
   if (setting.locked) {
-    drawPadlock(scene, [look.padlockSide === 'left' ? trackStart - PADLOCK_OFFSET : row.x + row.width - PADLOCK_OFFSET, y], paint)
+    drawPadlock(
+      scene,
+      [look.padlockSide === 'left' ? trackStart - PADLOCK_OFFSET : row.x + row.width - PADLOCK_OFFSET, y],
+      paint,
+    )
     return
   }
   const position = knobPositionOf(setting)

@@ -44,7 +44,11 @@ const drawSectionHeading = ({ pen, look, build }: Scene, key: SliderKey, [low, h
   const unit = build.settings[key]?.unit
   const right = row.x + row.width - ROW_PADDING / 2
   pen.fill(row, fill)
-  pen.text(spelled(look, SLIDERS[key].section), [row.x + ROW_PADDING, y], { ink, bold: true, maxWidth: trackStart - row.x - 2.5 * ROW_PADDING })
+  pen.text(spelled(look, SLIDERS[key].section), [row.x + ROW_PADDING, y], {
+    ink,
+    bold: true,
+    maxWidth: trackStart - row.x - 2.5 * ROW_PADDING,
+  })
   pen.text(low, [trackStart, y], { ink, scale: 0.8 })
   pen.text(high, [trackEnd, y], { ink, scale: 0.8, align: 'right' })
   if (unit && look.unitPlace === 'heading') {
@@ -74,7 +78,11 @@ const drawSliders = (scene: Scene, page: TuningPage, selected: SliderKey, column
 
 /** Gives the graph a panel of its own in the room under the sliders, if the look puts it there and it fits. */
 const drawGraphPanel = ({ pen, look }: Scene, room: Box): Box | undefined => {
-  const panel = { ...room, width: Math.min(room.width, WIDE_GRAPH_WIDTH), height: graphHeightOf(look) + 2 * PANEL_PADDING }
+  const panel = {
+    ...room,
+    width: Math.min(room.width, WIDE_GRAPH_WIDTH),
+    height: graphHeightOf(look) + 2 * PANEL_PADDING,
+  }
   if (!look.graph.underSliders || panel.height > room.height) {
     return undefined
   }
@@ -97,7 +105,11 @@ export const drawTuningPage = (scene: Scene, page: TuningPage) => {
   const underSliders = drawSliders(scene, page, selected, column(slidersX, descriptionX - COLUMN_GAP - slidersX))
 
   const description = drawSidePanel(scene, 'Description', column(descriptionX, look.descriptionWidth))
-  drawParagraph(scene, spelled(look, DESCRIPTIONS[page]) + (build.settings[selected]?.locked ? ` ${LOCKED_NOTE}` : ''), description)
+  drawParagraph(
+    scene,
+    spelled(look, DESCRIPTIONS[page]) + (build.settings[selected]?.locked ? ` ${LOCKED_NOTE}` : ''),
+    description,
+  )
   if (page === 'gearing') {
     drawGearGraph(scene, drawGraphPanel(scene, underSliders) ?? description, GEAR_KEYS.indexOf(selected))
   }

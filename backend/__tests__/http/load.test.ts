@@ -7,7 +7,8 @@ jest.setTimeout(60_000)
 
 const quickRead = async () => READOUT
 
-const sendMany = (url: string, count: number, photo = PHOTO) => Array.from({ length: count }, () => postPhoto(url, photo).then((reply) => reply))
+const sendMany = (url: string, count: number, photo = PHOTO) =>
+  Array.from({ length: count }, () => postPhoto(url, photo).then((reply) => reply))
 
 /** A server all of whose turns are taken until `finish`. */
 const occupiedServer = async (settings = {}) => {
@@ -141,12 +142,15 @@ describe('the rate limit', () => {
     expect(reply.body.error).toEqual({ code: 'TOO_MANY_REQUESTS', message: expect.stringMatching(/in \d+ s/) })
   })
 
-  test.each(['1', 'loopback', '10.0.0.0/8, 127.0.0.1'])('counts each client behind the trusted proxy %j', async (proxy) => {
-    const { url } = await serveWith(quickRead, { CTC_RATE_LIMIT: '1', CTC_TRUST_PROXY: proxy })
-    await from(url, '192.0.2.1').expect(200)
-    await from(url, '192.0.2.2').expect(200)
-    await from(url, '192.0.2.9, 192.0.2.1').expect(429)
-  })
+  test.each(['1', 'loopback', '10.0.0.0/8, 127.0.0.1'])(
+    'counts each client behind the trusted proxy %j',
+    async (proxy) => {
+      const { url } = await serveWith(quickRead, { CTC_RATE_LIMIT: '1', CTC_TRUST_PROXY: proxy })
+      await from(url, '192.0.2.1').expect(200)
+      await from(url, '192.0.2.2').expect(200)
+      await from(url, '192.0.2.9, 192.0.2.1').expect(429)
+    },
+  )
 })
 
 test('a closing server answers the photos under way and takes no more', async () => {

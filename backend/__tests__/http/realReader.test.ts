@@ -10,7 +10,8 @@ jest.setTimeout(120_000)
 
 let reader: ReaderProcess
 
-const plainImage = (width: number, height: number) => sharp({ create: { width, height, channels: 3, background: '#c8c0b0' }, limitInputPixels: false })
+const plainImage = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: '#c8c0b0' }, limitInputPixels: false })
 
 /** A small JPEG whose header claims another size, so that only a check before decoding can call it too large. */
 const claimingSize = async (sidePx: number) => {
@@ -28,13 +29,21 @@ beforeAll(async () => {
 afterAll(() => reader.stop())
 
 test('a stats page gives the car and its figures', async () => {
-  const { fields, candidates } = readoutSchema.parse((await postPhoto(reader.url, samplePath('stats'), 'stats').expect(200)).body)
+  const { fields, candidates } = readoutSchema.parse(
+    (await postPhoto(reader.url, samplePath('stats'), 'stats').expect(200)).body,
+  )
   expect(candidates[0].label).toBe('2002 Nissan Silvia Spec-R')
-  expect(fields).toMatchObject({ powerKw: { value: expect.closeTo(307, 0) }, weightKg: { value: expect.closeTo(1185, 0) }, drivetrain: { value: 'RWD' } })
+  expect(fields).toMatchObject({
+    powerKw: { value: expect.closeTo(307, 0) },
+    weightKg: { value: expect.closeTo(1185, 0) },
+    drivetrain: { value: 'RWD' },
+  })
 })
 
 test('a tuning page gives its values, whatever page it was said to be', async () => {
-  const { pageType, fields } = readoutSchema.parse((await postPhoto(reader.url, samplePath('springs'), 'Brakes').expect(200)).body)
+  const { pageType, fields } = readoutSchema.parse(
+    (await postPhoto(reader.url, samplePath('springs'), 'Brakes').expect(200)).body,
+  )
   expect(pageType).toBe('springs')
   expect(fields.springFront).toMatchObject({ value: SAMPLE_LABELS.springs.fields.springFront, unit: 'lb/in' })
 })

@@ -5,11 +5,16 @@ import { parseConfig } from '@/config/runtime.config'
 import { READOUT, serveWith } from './harness'
 
 test('by default the server listens on loopback and trusts no proxy', () => {
-  expect(parseConfig({ CTC_HOST: '', CTC_TRUST_PROXY: ' ' })).toMatchObject({ CTC_HOST: '127.0.0.1', CTC_TRUST_PROXY: 0 })
+  expect(parseConfig({ CTC_HOST: '', CTC_TRUST_PROXY: ' ' })).toMatchObject({
+    CTC_HOST: '127.0.0.1',
+    CTC_TRUST_PROXY: 0,
+  })
 })
 
 test('the example file lists every setting with its default', () => {
-  const example = dotenv.parse(fs.readFileSync(path.join(__dirname, '../../.env.example'), 'utf8').replaceAll('# CTC_', 'CTC_'))
+  const example = dotenv.parse(
+    fs.readFileSync(path.join(__dirname, '../../.env.example'), 'utf8').replaceAll('# CTC_', 'CTC_'),
+  )
   expect(parseConfig(example)).toEqual(parseConfig({}))
   expect(Object.keys(example).sort()).toEqual(Object.keys(parseConfig({ CTC_READER_THREADS: '1' })).sort())
 })

@@ -18,7 +18,9 @@ const GRAPH = { left: 1400, top: 580, width: 440, height: 404 }
 const gearbox = (ratios: number[], locked = false): Pick<Build, 'settings'> => ({
   settings: {
     finalDrive: SAMPLE_BUILD.settings.finalDrive,
-    ...Object.fromEntries(ratios.map((value, gear) => [GEAR_KEYS[gear], { value, range: scaleOf('gear1').range, locked }])),
+    ...Object.fromEntries(
+      ratios.map((value, gear) => [GEAR_KEYS[gear], { value, range: scaleOf('gear1').range, locked }]),
+    ),
   },
 })
 
@@ -52,19 +54,37 @@ describe('top gear\'s speed, on an axis that ends at 216', () => {
     ['a single gear', { ...gearbox([1.2]), topGearSpeed: 150 }, {}],
     ['a single locked gear that runs off', { ...gearbox([1.2], true), topGearSpeed: 270 }, {}],
     ['a very short first gear', { ...gearbox([6, 1.43, 0.48]), topGearSpeed: 245 }, {}],
-    ['a very short first gear, all locked', { ...gearbox([6, 1.56, 0.48], true), topGearSpeed: 198 }, { graph: { ...SAMPLE_LOOK.graph, banded: true } }],
+    [
+      'a very short first gear, all locked',
+      { ...gearbox([6, 1.56, 0.48], true), topGearSpeed: 198 },
+      { graph: { ...SAMPLE_LOOK.graph, banded: true } },
+    ],
     ['two top gears set alike', { ...gearbox([3, 2, 1.4, 1, 1]), topGearSpeed: 190 }, {}],
     ['dark lines on a light panel', { topGearSpeed: 180 }, { palette: PALETTES.paper, font: 'oswald' }],
-    ['numbers on bands, at 720p', { topGearSpeed: 214 }, { palette: PALETTES.fiesta, screenHeightPx: 720, graph: { ...SAMPLE_LOOK.graph, banded: true } }],
-    ['a wide graph under the sliders', { ...gearbox([3, 2, 1.4, 1]), topGearSpeed: 190 }, { graph: { ...SAMPLE_LOOK.graph, underSliders: true } }],
+    [
+      'numbers on bands, at 720p',
+      { topGearSpeed: 214 },
+      { palette: PALETTES.fiesta, screenHeightPx: 720, graph: { ...SAMPLE_LOOK.graph, banded: true } },
+    ],
+    [
+      'a wide graph under the sliders',
+      { ...gearbox([3, 2, 1.4, 1]), topGearSpeed: 190 },
+      { graph: { ...SAMPLE_LOOK.graph, underSliders: true } },
+    ],
     ['a green limiter', { topGearSpeed: 160 }, { graph: { ...SAMPLE_LOOK.graph, limiterColour: '#30d060' } }],
-    ['the unit only in the caption', { speedUnit: 'km/h', topSpeed: 'SIMULATING...', topGearSpeed: 199 }, { capitals: true }],
+    [
+      'the unit only in the caption',
+      { speedUnit: 'km/h', topSpeed: 'SIMULATING...', topGearSpeed: 199 },
+      { capitals: true },
+    ],
   ])('%s', async (_name, build, look) => {
     await expectTrusted(await gearingTab(build, look), build.topGearSpeed!, build.speedUnit ?? 'mph')
   })
 
   test('is doubted when the panel says that the car goes far faster', async () => {
-    expect((await topGearSpeedOn(await gearingTab({ topGearSpeed: 120, topSpeed: 176.4 })))?.confidence).toBeLessThan(TRUSTED_CONFIDENCE)
+    expect((await topGearSpeedOn(await gearingTab({ topGearSpeed: 120, topSpeed: 176.4 })))?.confidence).toBeLessThan(
+      TRUSTED_CONFIDENCE,
+    )
   })
 
   test('is not guessed when a locked top gear is wholly off the axis', async () => {
@@ -73,7 +93,11 @@ describe('top gear\'s speed, on an axis that ends at 216', () => {
 
   test('is doubted when the last rows are lost to glare, and their gears are measured from the graph', async () => {
     const glare = { create: { width: 940, height: 124, channels: 3, background: 'white' } } as const
-    const { fields } = await reader.read(await sharp(await gearingTab({})).composite([{ input: glare, left: 460, top: 594 }]).toBuffer())
+    const { fields } = await reader.read(
+      await sharp(await gearingTab({}))
+        .composite([{ input: glare, left: 460, top: 594 }])
+        .toBuffer(),
+    )
     expect(fields.gear4).toMatchObject({ value: 1.33 })
     expect(fields.gear5?.value).toBeCloseTo(1, 1)
     expect(fields.gear6?.value).toBeCloseTo(0.8, 1)
@@ -84,7 +108,11 @@ describe('top gear\'s speed, on an axis that ends at 216', () => {
   })
 
   test('is absent from a shot without the graph', async () => {
-    const { fields } = await reader.read(await sharp(await gearingTab({})).extract({ left: 0, top: 0, width: GRAPH.left, height: 1080 }).toBuffer())
+    const { fields } = await reader.read(
+      await sharp(await gearingTab({}))
+        .extract({ left: 0, top: 0, width: GRAPH.left, height: 1080 })
+        .toBuffer(),
+    )
     expect(fields.gear6?.value).toBe(0.8)
     expect(fields.topGearSpeed).toBeUndefined()
   })
@@ -97,8 +125,14 @@ describeWithReference('real gear graphs, each set into a Gearing tab with six lo
     ['fh4-gearing-03.jpg', 143, 'mph'],
     ['fh3-gearing-01.jpg', 384, 'km/h'],
   ] as const)('%s', async (file, speed, speedUnit) => {
-    const graph = await sharp(referencePath('screens/graphs', file)).resize(GRAPH.width, GRAPH.height, { fit: 'contain', background: '#333' }).toBuffer()
+    const graph = await sharp(referencePath('screens/graphs', file))
+      .resize(GRAPH.width, GRAPH.height, { fit: 'contain', background: '#333' })
+      .toBuffer()
     const tab = sharp(await gearingTab({ ...gearbox(SIX_GEARS, true), speedUnit, topGearSpeed: speed }))
-    await expectTrusted(await tab.composite([{ input: graph, left: GRAPH.left, top: GRAPH.top }]).toBuffer(), speed, speedUnit)
+    await expectTrusted(
+      await tab.composite([{ input: graph, left: GRAPH.left, top: GRAPH.top }]).toBuffer(),
+      speed,
+      speedUnit,
+    )
   })
 })

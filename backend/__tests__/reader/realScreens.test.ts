@@ -15,13 +15,23 @@ const screenshot = (file: string) => fs.readFileSync(referencePath('screens/real
 describeWithReference('the sliders of the game\'s settings pages', () => {
   test.each<[string, Record<string, number>]>([
     ['fh6-other-05.png', { 'HUD Safe Frame Horizontal': 0.072, 'HUD Safe Frame Vertical': 0.371 }],
-    ['fh5-other-01.png', { 'Cockpit Drift Camera Sensitivity': 0.5, 'Cockpit Drift Camera Look Speed': 0.25, 'Cockpit Drift Camera Range': 1 }],
+    [
+      'fh5-other-01.png',
+      {
+        'Cockpit Drift Camera Sensitivity': 0.5,
+        'Cockpit Drift Camera Look Speed': 0.25,
+        'Cockpit Drift Camera Range': 1,
+      },
+    ],
   ])('%s has its knobs found and its values set apart', async (file, positions) => {
     const models = await loadModels(2)
     try {
       const screen = await openScreen(models, await decodePhoto(screenshot(file)))
       const lines = await screen.read(screen.boxes, 'skim')
-      const rows = Object.entries(positions).map(([words, position]) => ({ position, label: lines.find(({ text }) => likeness(text, words) > 0.85)!.box }))
+      const rows = Object.entries(positions).map(([words, position]) => ({
+        position,
+        label: lines.find(({ text }) => likeness(text, words) > 0.85)!.box,
+      }))
       const sliders = measureRows(screen, rows)
       expect(sliders).toHaveLength(rows.length)
       for (const { row, position, strip, marks } of sliders) {

@@ -17,8 +17,19 @@ const text = fc.oneof(
   fc.string({ unit: 'grapheme', maxLength: 12 }),
 )
 const coordinate = fc.integer({ min: -200, max: 1900 })
-const strayLine = fc.record({ text, x: coordinate, y: coordinate, height: fc.integer({ min: 1, max: 200 }), probability: fc.double({ min: 0, max: 1, noNaN: true }) })
-  .map(({ text, x, y, height, probability }): FakeLine => ({ text, probability, box: { ...line(text, x, y).box, top: y, bottom: y + height } }))
+const strayLine = fc
+  .record({
+    text,
+    x: coordinate,
+    y: coordinate,
+    height: fc.integer({ min: 1, max: 200 }),
+    probability: fc.double({ min: 0, max: 1, noNaN: true }),
+  })
+  .map(({ text, x, y, height, probability }): FakeLine => ({
+    text,
+    probability,
+    box: { ...line(text, x, y).box, top: y, bottom: y + height },
+  }))
 
 /** A real layout in which a few lines say something else, or are gone. */
 const damaged = (lines: FakeLine[]) => fc.tuple(...lines.map((kept) => fc.oneof(
@@ -27,10 +38,17 @@ const damaged = (lines: FakeLine[]) => fc.tuple(...lines.map((kept) => fc.oneof(
   { weight: 1, arbitrary: fc.constant([]) },
 ))).map((parts) => parts.flat())
 
-const screens = fc.tuple(
-  fc.oneof(fc.constant([]), ...[SPECS, [...SPECS, ['PWR', '0.10 hp/lb']], RATINGS].map((rows) => damaged([...GARAGE, ...panel(rows as typeof SPECS)]))),
-  fc.array(strayLine, { maxLength: 20 }),
-).map((parts) => fakeScreen(parts.flat()))
+const screens = fc
+  .tuple(
+    fc.oneof(
+      fc.constant([]),
+      ...[SPECS, [...SPECS, ['PWR', '0.10 hp/lb']], RATINGS].map((rows) =>
+        damaged([...GARAGE, ...panel(rows as typeof SPECS)]),
+      ),
+    ),
+    fc.array(strayLine, { maxLength: 20 }),
+  )
+  .map((parts) => fakeScreen(parts.flat()))
 
 const expectSound = ({ fields, candidates }: Pick<Readout, 'fields' | 'candidates'>) => {
   readoutSchema.parse({ pageType: 'stats', fields, candidates, locked: [], ranges: {} })

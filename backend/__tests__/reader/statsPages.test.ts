@@ -22,7 +22,10 @@ const plain = (text: string) => text.toLowerCase().replace(/[^a-z0-9]/g, '')
 
 const expectFields = (readout: Readout, { fields }: Pick<Label, 'fields'>) => {
   for (const [key, truth] of Object.entries(fields)) {
-    expect({ key, ...readout.fields[key] }).toMatchObject({ key, value: typeof truth === 'number' ? expect.closeTo(truth, 0) : truth })
+    expect({ key, ...readout.fields[key] }).toMatchObject({
+      key,
+      value: typeof truth === 'number' ? expect.closeTo(truth, 0) : truth,
+    })
     expect(readout.fields[key].confidence).toBeGreaterThanOrEqual(TRUSTED_CONFIDENCE)
   }
 }
@@ -32,14 +35,17 @@ const expectCar = ({ candidates: [first] }: Readout, { car }: Pick<Label, 'car'>
   expect(first.score).toBeGreaterThanOrEqual(TRUSTED_CONFIDENCE)
 }
 
-test.each(['garage', 'ratings', 'currentCar', 'upgradeShop', 'auction'] as const)('a drawn %s screen in a random look', async (statsScreen) => {
-  const { build, look } = randomPage(7, statsScreen.length, 'stats')
-  const label = labelOf(build, { ...look, statsScreen }, 'stats', '')
-  const readout = await reader.read(await drawPage(build, { ...look, statsScreen }, 'stats'), 'stats')
-  expectFields(readout, label)
-  expectCar(readout, label)
-  expect(readout.panel).toBe(statsScreen === 'ratings' ? 'ratings' : 'specs')
-})
+test.each(['garage', 'ratings', 'currentCar', 'upgradeShop', 'auction'] as const)(
+  'a drawn %s screen in a random look',
+  async (statsScreen) => {
+    const { build, look } = randomPage(7, statsScreen.length, 'stats')
+    const label = labelOf(build, { ...look, statsScreen }, 'stats', '')
+    const readout = await reader.read(await drawPage(build, { ...look, statsScreen }, 'stats'), 'stats')
+    expectFields(readout, label)
+    expectCar(readout, label)
+    expect(readout.panel).toBe(statsScreen === 'ratings' ? 'ratings' : 'specs')
+  },
+)
 
 test('a grey photo of a garage names the selected car', async () => {
   const { look } = randomPage(7, 1, 'stats')
@@ -63,7 +69,8 @@ test('a tuning page names its car as the stats screen does', async () => {
 
 describeWithReference('the game\'s own stats screens', () => {
   const path = (file: string) => referencePath('screens/real', file)
-  const labelFor = (file: string): Label => JSON.parse(fs.readFileSync(path('labels.json'), 'utf8')).find((label: Label) => label.file === file)
+  const labelFor = (file: string): Label =>
+    JSON.parse(fs.readFileSync(path('labels.json'), 'utf8')).find((label: Label) => label.file === file)
 
   test.each([
     ['a Forza Edition whose name is cut', 'fh6-stats-01.jpg'],
@@ -79,15 +86,30 @@ describeWithReference('the game\'s own stats screens', () => {
 
   test('the selected card in another row and column', async () => {
     const file = 'fh6-stats-09.jpg'
-    const places = [{ left: 346, top: 181 }, { left: 573, top: 525 }]
-    const cards = await Promise.all(places.map((place) => sharp(path(file)).extract({ ...place, width: 232, height: 177 }).toBuffer()))
-    const swapped = await sharp(path(file)).composite(cards.map((input, index) => ({ input, ...places[1 - index] }))).png().toBuffer()
+    const places = [
+      { left: 346, top: 181 },
+      { left: 573, top: 525 },
+    ]
+    const cards = await Promise.all(
+      places.map((place) =>
+        sharp(path(file))
+          .extract({ ...place, width: 232, height: 177 })
+          .toBuffer(),
+      ),
+    )
+    const swapped = await sharp(path(file))
+      .composite(cards.map((input, index) => ({ input, ...places[1 - index] })))
+      .png()
+      .toBuffer()
     expectCar(await reader.read(swapped, 'stats'), labelFor(file))
   })
 
   test('a close-up of the panel', async () => {
     const file = 'fh6-stats-10.jpg'
-    const readout = await reader.read(await sharp(path(file)).extract({ left: 140, top: 325, width: 215, height: 330 }).resize(860).toBuffer(), 'stats')
+    const readout = await reader.read(
+      await sharp(path(file)).extract({ left: 140, top: 325, width: 215, height: 330 }).resize(860).toBuffer(),
+      'stats',
+    )
     expectFields(readout, labelFor(file))
     expect(readout.candidates).toEqual([])
   })

@@ -2,18 +2,43 @@ import { type FieldKey, type Readout, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { readHeader } from '@/reader/header'
 import { readStats } from '@/reader/stats'
 import { type FakeLine, fakeScreen } from './fakeScreen'
-import { badge, card, cardBox, header, line, outlinedScreen, panel, RATINGS, type Rows, SPECS, table } from './statsScreens'
+import {
+  badge,
+  card,
+  cardBox,
+  header,
+  line,
+  outlinedScreen,
+  panel,
+  RATINGS,
+  type Rows,
+  SPECS,
+  table,
+} from './statsScreens'
 
-const M3 = { powerKw: 248.3, weightKg: 1549, frontWeightPct: 50, drivetrain: 'RWD', piClass: 'B', piValue: 554, game: 'fh6' }
+const M3 = {
+  powerKw: 248.3,
+  weightKg: 1549,
+  frontWeightPct: 50,
+  drivetrain: 'RWD',
+  piClass: 'B',
+  piValue: 554,
+  game: 'fh6',
+}
 const OTHER_CAR = header('S2 898', '1998 Subaru Impreza 22B-STi Version')
 
 const read = (lines: FakeLine[]) => readStats(fakeScreen(lines))
 
 /** The values that the player is not asked to check. */
-const trusted = (readout?: Pick<Readout, 'fields'>): Partial<Record<FieldKey, unknown>> => Object.fromEntries(
-  Object.entries(readout?.fields ?? {}).filter(([, field]) => field.confidence >= TRUSTED_CONFIDENCE).map(([key, field]) => [key, field.value]))
+const trusted = (readout?: Pick<Readout, 'fields'>): Partial<Record<FieldKey, unknown>> =>
+  Object.fromEntries(
+    Object.entries(readout?.fields ?? {})
+      .filter(([, field]) => field.confidence >= TRUSTED_CONFIDENCE)
+      .map(([key, field]) => [key, field.value]),
+  )
 
-const specsWith = (values: Record<string, string>): Rows => SPECS.map(([label, value]) => [label, values[label] ?? value])
+const specsWith = (values: Record<string, string>): Rows =>
+  SPECS.map(([label, value]) => [label, values[label] ?? value])
 
 describe('the panel alone', () => {
   test('gives its figures and names no car', async () => {
@@ -29,24 +54,46 @@ describe('the panel alone', () => {
   })
 
   test.each([
-    ['Power', '248 kW', 248], ['Power', '338 PS', 248.6], ['Power', '333 BHP', 248.3], ['Power', '1,136 hp', 847.1], ['Power', '1.136 HP', 847.1],
-    ['Weight', '1,549 kg', 1549], ['Weight', '1.549 KG', 1549], ['Weight', '1 549 kg', 1549], ['Weight', '1549kg', 1549], ['Weight', '946 kg', 946],
-    ['Weight', '3,415 LBS', 1549], ['Weight', '3,4151b', 1549], ['Weight', '34151b', 1549], ['Weight', '2,391b', 1084.5], ['Weight', '3,O15 Ib', 1367.6],
+    ['Power', '248 kW', 248],
+    ['Power', '338 PS', 248.6],
+    ['Power', '333 BHP', 248.3],
+    ['Power', '1,136 hp', 847.1],
+    ['Power', '1.136 HP', 847.1],
+    ['Weight', '1,549 kg', 1549],
+    ['Weight', '1.549 KG', 1549],
+    ['Weight', '1 549 kg', 1549],
+    ['Weight', '1549kg', 1549],
+    ['Weight', '946 kg', 946],
+    ['Weight', '3,415 LBS', 1549],
+    ['Weight', '3,4151b', 1549],
+    ['Weight', '34151b', 1549],
+    ['Weight', '2,391b', 1084.5],
+    ['Weight', '3,O15 Ib', 1367.6],
   ])('reads %s of "%s"', async (label, text, value) => {
-    expect(trusted(await read(panel(specsWith({ Torque: '700 N.m', [label]: text }))))[label === 'Power' ? 'powerKw' : 'weightKg']).toBe(value)
+    expect(
+      trusted(await read(panel(specsWith({ Torque: '700 N.m', [label]: text }))))[
+        label === 'Power' ? 'powerKw' : 'weightKg'
+      ],
+    ).toBe(value)
   })
 
   test.each<[string, Rows]>([
     ['in capitals', SPECS.map(([label, value]) => [label.toUpperCase(), value.toUpperCase()])],
     ['with a label missed', SPECS.map(([label, value]) => [label === 'Weight' ? '' : label, value])],
     ['with every label missed', SPECS.map(([, value]) => ['', value])],
-    ['in German', SPECS.map(([, value], row) => [['Leistung', 'Drehmoment', 'Gewicht', 'Vorne', 'Hubraum'][row], value])],
+    [
+      'in German',
+      SPECS.map(([, value], row) => [['Leistung', 'Drehmoment', 'Gewicht', 'Vorne', 'Hubraum'][row], value]),
+    ],
   ])('reads the same %s', async (_, rows) => {
     expect(trusted(await read(panel(rows)))).toEqual(M3)
   })
 
   test('reads values that start in line, and tags beyond their ends', async () => {
-    const rows = SPECS.flatMap(([label, value], row) => [line(label, 200, 515 + row * 40), line(value, 420, 515 + row * 40)])
+    const rows = SPECS.flatMap(([label, value], row) => [
+      line(label, 200, 515 + row * 40),
+      line(value, 420, 515 + row * 40),
+    ])
     expect(trusted(await read([...rows, ...badge('B 554', 200, 825), line('RWD', 620, 825)]))).toEqual(M3)
   })
 
@@ -62,7 +109,11 @@ describe('the panel alone', () => {
     ['weight that has lost a digit', 'weightKg', panel(specsWith({ Weight: '341 lb' }))],
     ['weight that does not fit PWR', 'weightKg', panel([...SPECS, ['PWR', '0.15 hp/lb']])],
     ['a PI that its class does not allow', 'piValue', panel(SPECS, 'B 854')],
-    ['a PI that the selected card contradicts', 'piValue', [...panel(), ...card(cardBox(0, 0), 'M3', '2005 BMW', 'B 564')]],
+    [
+      'a PI that the selected card contradicts',
+      'piValue',
+      [...panel(), ...card(cardBox(0, 0), 'M3', '2005 BMW', 'B 564')],
+    ],
   ])('doubts %s', async (_, key, lines) => {
     const readout = await readStats(outlinedScreen(lines, cardBox(0, 0)))
     expect(readout?.fields[key]?.confidence).toBeLessThan(TRUSTED_CONFIDENCE)
@@ -91,13 +142,23 @@ describe('the car that a panel describes', () => {
     ...card(cardBox(2, 2), 'M3', '2005 BMW', pis[2]),
   ]
 
-  test.each([['lime', [200, 255, 0]], ['pink', [255, 0, 150]], ['blue', [30, 90, 255]]])('is on the card with a %s outline, wherever that is', async (_, colour) => {
-    const screen = outlinedScreen([...OTHER_CAR, ...panel(), ...grid(['B 554', 'B 554', 'B 554'])], cardBox(2, 2), colour)
+  test.each([
+    ['lime', [200, 255, 0]],
+    ['pink', [255, 0, 150]],
+    ['blue', [30, 90, 255]],
+  ])('is on the card with a %s outline, wherever that is', async (_, colour) => {
+    const screen = outlinedScreen(
+      [...OTHER_CAR, ...panel(), ...grid(['B 554', 'B 554', 'B 554'])],
+      cardBox(2, 2),
+      colour,
+    )
     expect(trusted(await readStats(screen))).toEqual({ ...M3, name: '2005 BMW M3' })
   })
 
   test('is on the one card with the same PI, when no outline shows', async () => {
-    expect(trusted(await read([...OTHER_CAR, ...panel(), ...grid(['B 580', 'B 549', 'B 554'])])).name).toBe('2005 BMW M3')
+    expect(trusted(await read([...OTHER_CAR, ...panel(), ...grid(['B 580', 'B 549', 'B 554'])])).name).toBe(
+      '2005 BMW M3',
+    )
   })
 
   test('is only a suggestion when nothing tells the cards apart', async () => {
@@ -115,29 +176,51 @@ describe('the car that a panel describes', () => {
   })
 
   test('is the edition that the banner names', async () => {
-    const lines = [...panel(), line('FORZA EDITION', 325, 460, 0.5), ...card(cardBox(0, 0), 'MUSTANG GT 2+2', '1968 FORD')]
-    expect(trusted(await readStats(outlinedScreen(lines, cardBox(0, 0)))).name).toBe('1968 Ford Mustang GT 2+2 Fastback Forza Edition')
+    const lines = [
+      ...panel(),
+      line('FORZA EDITION', 325, 460, 0.5),
+      ...card(cardBox(0, 0), 'MUSTANG GT 2+2', '1968 FORD'),
+    ]
+    expect(trusted(await readStats(outlinedScreen(lines, cardBox(0, 0)))).name).toBe(
+      '1968 Ford Mustang GT 2+2 Fastback Forza Edition',
+    )
   })
 
   test('is in FH5 when its card has that game\'s form', async () => {
     const lines = [...panel(RATINGS, 'D 100'), ...card(cardBox(0, 1), 'TRIDENT 1965', 'PEEL')]
-    expect(trusted(await readStats(outlinedScreen(lines, cardBox(0, 1))))).toMatchObject({ name: '1965 Peel Trident', game: 'fh5' })
+    expect(trusted(await readStats(outlinedScreen(lines, cardBox(0, 1))))).toMatchObject({
+      name: '1965 Peel Trident',
+      game: 'fh5',
+    })
   })
 
   test('keeps its printed name when it is in neither list', async () => {
-    const readout = await readStats(outlinedScreen([...panel(), ...card(cardBox(0, 0), 'MODEL S PLAID', '2021 TESLA', 'B 554')], cardBox(0, 0)))
+    const readout = await readStats(
+      outlinedScreen([...panel(), ...card(cardBox(0, 0), 'MODEL S PLAID', '2021 TESLA', 'B 554')], cardBox(0, 0)),
+    )
     expect(readout?.fields.name?.value).toBe('2021 TESLA MODEL S PLAID')
     expect(trusted(readout).name).toBeUndefined()
   })
 
   test('is named over the rows in an auction', async () => {
-    const top = [line('BMW M3 \'05', 200, 330), line('2005 BMW', 200, 366), line('COMMON', 200, 415), ...badge('B 554', 300, 415)]
-    expect(trusted(await read([...OTHER_CAR, ...top, ...table([['Drivetrain', 'RWD'], ...SPECS], 475)]))).toEqual({ ...M3, name: '2005 BMW M3' })
+    const top = [
+      line('BMW M3 \'05', 200, 330),
+      line('2005 BMW', 200, 366),
+      line('COMMON', 200, 415),
+      ...badge('B 554', 300, 415),
+    ]
+    expect(trusted(await read([...OTHER_CAR, ...top, ...table([['Drivetrain', 'RWD'], ...SPECS], 475)]))).toEqual({
+      ...M3,
+      name: '2005 BMW M3',
+    })
   })
 
   test.each<[string, FakeLine[]]>([
     ['by its PWR row', panel([...SPECS, ['PWR', '0.10 hp/lb']])],
-    ['by its title, with the PI in the header only', [line('Custom Upgrade', 130, 130), ...table(SPECS), line('RWD', 330, 825)]],
+    [
+      'by its title, with the PI in the header only',
+      [line('Custom Upgrade', 130, 130), ...table(SPECS), line('RWD', 330, 825)],
+    ],
   ])('is the header\'s in the upgrade shop, known %s', async (_, lines) => {
     expect(trusted(await read([...header('B 554', '2005 BMW M3'), ...lines]))).toEqual({ ...M3, name: '2005 BMW M3' })
   })
@@ -148,9 +231,32 @@ describe('the car that a panel describes', () => {
 })
 
 test.each<[string, Rows]>([
-  ['the telemetry overlay', [['Power', '75 hp'], ['Torque', '89 ft.lb'], ['Boost', '0.0'], ['Throttle', '50%']]],
-  ['the Tune menu\'s performance panel', [['Braking', '2.4'], ['Acceleration', '4.7'], ['Speed', '5.3'], ['Front', '50%']]],
-  ['the Aero tab', [['Front', '118 LB'], ['Rear', '196 LB'], ['Balance', '50%']]],
+  [
+    'the telemetry overlay',
+    [
+      ['Power', '75 hp'],
+      ['Torque', '89 ft.lb'],
+      ['Boost', '0.0'],
+      ['Throttle', '50%'],
+    ],
+  ],
+  [
+    'the Tune menu\'s performance panel',
+    [
+      ['Braking', '2.4'],
+      ['Acceleration', '4.7'],
+      ['Speed', '5.3'],
+      ['Front', '50%'],
+    ],
+  ],
+  [
+    'the Aero tab',
+    [
+      ['Front', '118 LB'],
+      ['Rear', '196 LB'],
+      ['Balance', '50%'],
+    ],
+  ],
 ])('%s is no stats panel', async (_, rows) => {
   expect(await read(table(rows))).toBeUndefined()
 })
@@ -161,20 +267,40 @@ describe('a tuning page\'s header', () => {
 
   test('gives the car, its class and PI, and the game', async () => {
     const identity = await readLines([line('FPS 160 GPU 64%', 1700, 10), ...OTHER_CAR])
-    expect(trusted(identity)).toEqual({ name: '1998 Subaru Impreza 22B-STi Version', piClass: 'S2', piValue: 898, game: 'fh6' })
+    expect(trusted(identity)).toEqual({
+      name: '1998 Subaru Impreza 22B-STi Version',
+      piClass: 'S2',
+      piValue: 898,
+      game: 'fh6',
+    })
     expect(identity.candidates[0].games).toEqual(['fh5', 'fh6'])
   })
 
   test('is not confused by the player\'s name and level before it', async () => {
-    const lines = [line('175', 60, 55), line('Rex_1999xx', 130, 55), ...badge('A 728', 400, 55), line('1998 TOYOTA SUPRA RZ', 520, 55)]
-    expect(trusted(await readLines(lines))).toEqual({ name: '1998 Toyota Supra RZ', piClass: 'A', piValue: 728, game: 'fh5' })
+    const lines = [
+      line('175', 60, 55),
+      line('Rex_1999xx', 130, 55),
+      ...badge('A 728', 400, 55),
+      line('1998 TOYOTA SUPRA RZ', 520, 55),
+    ]
+    expect(trusted(await readLines(lines))).toEqual({
+      name: '1998 Toyota Supra RZ',
+      piClass: 'A',
+      piValue: 728,
+      game: 'fh5',
+    })
   })
 
   test('is not a wide badge that resembles a short name', async () => {
-    expect(trusted(await readLines([line('S2  968  ', 60, 55), line('2008 Koenigsegg CCGT', 250, 55)])).name).toBe('2008 Koenigsegg CCGT')
+    expect(trusted(await readLines([line('S2  968  ', 60, 55), line('2008 Koenigsegg CCGT', 250, 55)])).name).toBe(
+      '2008 Koenigsegg CCGT',
+    )
   })
 
   test('is absent from a close-up', async () => {
-    expect(await readLines([line('Tire Pressure', 400, 200), line('2005 BMW M3', 400, 500)])).toEqual({ fields: {}, candidates: [] })
+    expect(await readLines([line('Tire Pressure', 400, 200), line('2005 BMW M3', 400, 500)])).toEqual({
+      fields: {},
+      candidates: [],
+    })
   })
 })

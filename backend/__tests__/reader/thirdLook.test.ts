@@ -7,7 +7,10 @@ import { fakeReading, fakeScreen } from './fakeScreen'
 
 const BOX = { left: 300, right: 400, top: 300, bottom: 330 }
 
-/** A screen whose first two looks see `blurred`, with some doubt of its third character, and whose next sees `enlarged` clearly. */
+/**
+ * A screen whose first two looks see `blurred`, with some doubt of its third character, and whose next sees `enlarged`
+ * clearly.
+ */
 const screenSeeing = (blurred: string, enlarged: string) => {
   let looks = 0
   const read = async () => {
@@ -23,7 +26,11 @@ const screenSeeing = (blurred: string, enlarged: string) => {
 }
 
 const spring = async (enlarged: string) =>
-  pool((await readTwice(screenSeeing('478.5', enlarged), BOX)).map((reading) => decodeValue(reading, formatsOf('springFront'))))[0]
+  pool(
+    (await readTwice(screenSeeing('478.5', enlarged), BOX)).map((reading) =>
+      decodeValue(reading, formatsOf('springFront')),
+    ),
+  )[0]
 
 const power = (enlarged: string) => readFigure(screenSeeing('478kW', enlarged), FIGURES[0], BOX)
 

@@ -10,15 +10,20 @@ import { type FakeLine, fakeScreen } from './fakeScreen'
 const PITCH = 60
 const TRACK = { left: 700, right: 1100 }
 
-const rectangle = (left: number, middle: number, width: number, height: number): Box =>
-  ({ left, right: left + width, top: middle - height / 2, bottom: middle + height / 2 })
+const rectangle = (left: number, middle: number, width: number, height: number): Box => ({
+  left,
+  right: left + width,
+  top: middle - height / 2,
+  bottom: middle + height / 2,
+})
 
 /** A screen whose pixels are white on these rectangles and black elsewhere. */
 const inked = (screen: Screen, shapes: Box[]): Screen => ({
   ...screen,
   patch: (region, wantedWidth, wantedHeight) => {
     const patch = screen.patch(region, wantedWidth, wantedHeight)
-    const toPixel = (at: number, from: number, to: number, size: number) => Math.max(0, Math.min(size, Math.round((at - from) / (to - from) * size)))
+    const toPixel = (at: number, from: number, to: number, size: number) =>
+      Math.max(0, Math.min(size, Math.round(((at - from) / (to - from)) * size)))
     for (const shape of shapes) {
       const [left, right] = [shape.left, shape.right].map((x) => toPixel(x, region.left, region.right, patch.width))
       const [top, bottom] = [shape.top, shape.bottom].map((y) => toPixel(y, region.top, region.bottom, patch.height))
@@ -31,46 +36,69 @@ const inked = (screen: Screen, shapes: Box[]): Screen => ({
 })
 
 const strokesOf = ({ box }: FakeLine) =>
-  Array.from({ length: (box.right - box.left) / 8 }, (_, index) => rectangle(box.left + 8 * index, (box.top + box.bottom) / 2, 3, 0.64 * (box.bottom - box.top)))
+  Array.from({ length: (box.right - box.left) / 8 }, (_, index) =>
+    rectangle(box.left + 8 * index, (box.top + box.bottom) / 2, 3, 0.64 * (box.bottom - box.top)),
+  )
 
-const number = fc.tuple(fc.integer({ min: -99, max: 999 }), fc.constantFrom(0, 1, 2), fc.constantFrom('', '', '%', '°', ' lb', ' PSI'))
+const number = fc
+  .tuple(fc.integer({ min: -99, max: 999 }), fc.constantFrom(0, 1, 2), fc.constantFrom('', '', '%', '°', ' lb', ' PSI'))
   .map(([digits, decimals, suffix]) => (digits / 10 ** decimals).toFixed(decimals) + suffix)
-const word = fc.oneof(number, fc.string({ unit: 'grapheme', maxLength: 8 }), fc.constantFrom('Top Speed', 'Front', 'Power', 'LB/IN', '3rd', '2005 BMW M3'))
+const word = fc.oneof(
+  number,
+  fc.string({ unit: 'grapheme', maxLength: 8 }),
+  fc.constantFrom('Top Speed', 'Front', 'Power', 'LB/IN', '3rd', '2005 BMW M3'),
+)
 const stray = fc.record({
   text: word,
-  box: fc.tuple(fc.nat(1900), fc.nat(1060), fc.integer({ min: 1, max: 400 }), fc.integer({ min: 1, max: 80 })).map((sizes) => rectangle(...sizes)),
+  box: fc
+    .tuple(fc.nat(1900), fc.nat(1060), fc.integer({ min: 1, max: 400 }), fc.integer({ min: 1, max: 80 }))
+    .map((sizes) => rectangle(...sizes)),
 })
-const row = fc.record({ value: number, knob: fc.integer({ min: TRACK.left, max: TRACK.right }), garble: word, isGarbled: fc.nat(9).map((roll) => roll === 5) })
+const row = fc.record({
+  value: number,
+  knob: fc.integer({ min: TRACK.left, max: TRACK.right }),
+  garble: word,
+  isGarbled: fc.nat(9).map((roll) => roll === 5),
+})
 
 /** A page's lines with random values and knobs, a few garbled labels, and stray text all over it. */
-const screens = fc.tuple(fc.constantFrom(...LAYOUTS), fc.array(row, { minLength: 12, maxLength: 12 }), fc.array(stray, { maxLength: 12 })).map(([{ entries }, rows, strays]) => {
-  const lines: FakeLine[] = [...strays]
-  const shapes: Box[] = []
-  entries.forEach(({ words, key }, index) => {
-    const { value, knob, garble, isGarbled } = rows[index]
-    const y = 200 + PITCH * index
-    lines.push({ text: isGarbled ? garble : words, box: rectangle(400, y, 120, 30) })
-    if (key) {
-      lines.push({ text: value, box: rectangle(TRACK.right + 60, y, 64, 30) })
-      shapes.push(rectangle(TRACK.left, y, TRACK.right - TRACK.left, 6), rectangle(knob - 9, y, 18, 18))
-    }
+const screens = fc
+  .tuple(
+    fc.constantFrom(...LAYOUTS),
+    fc.array(row, { minLength: 12, maxLength: 12 }),
+    fc.array(stray, { maxLength: 12 }),
+  )
+  .map(([{ entries }, rows, strays]) => {
+    const lines: FakeLine[] = [...strays]
+    const shapes: Box[] = []
+    entries.forEach(({ words, key }, index) => {
+      const { value, knob, garble, isGarbled } = rows[index]
+      const y = 200 + PITCH * index
+      lines.push({ text: isGarbled ? garble : words, box: rectangle(400, y, 120, 30) })
+      if (key) {
+        lines.push({ text: value, box: rectangle(TRACK.right + 60, y, 64, 30) })
+        shapes.push(rectangle(TRACK.left, y, TRACK.right - TRACK.left, 6), rectangle(knob - 9, y, 18, 18))
+      }
+    })
+    return inked(fakeScreen(lines), [...shapes, ...lines.flatMap(strokesOf)])
   })
-  return inked(fakeScreen(lines), [...shapes, ...lines.flatMap(strokesOf)])
-})
 
 test('random screens give a well-formed readout within bounds, or a refusal', async () => {
   let valuesRead = 0
-  await fc.assert(fc.asyncProperty(screens, async (screen) => {
-    const readout = await readPage(screen).catch((error) => expect(error).toBeInstanceOf(ReadoutError))
-    const { fields, locked, pageType } = readoutSchema.optional().parse(readout) ?? { fields: {}, locked: [] }
-    for (const key of Object.keys(fields).filter(isSliderKey)) {
-      const { min, max } = formatOf(key, fields[key].unit).range
-      expect(fields[key].value).toBeGreaterThanOrEqual(min)
-      expect(fields[key].value).toBeLessThanOrEqual(max)
-      expect(SLIDERS[key].page).toBe(pageType)
-      expect(locked).not.toContain(key)
-      valuesRead++
-    }
-  }), { seed: 5, numRuns: 60 })
+  await fc.assert(
+    fc.asyncProperty(screens, async (screen) => {
+      const readout = await readPage(screen).catch((error) => expect(error).toBeInstanceOf(ReadoutError))
+      const { fields, locked, pageType } = readoutSchema.optional().parse(readout) ?? { fields: {}, locked: [] }
+      for (const key of Object.keys(fields).filter(isSliderKey)) {
+        const { min, max } = formatOf(key, fields[key].unit).range
+        expect(fields[key].value).toBeGreaterThanOrEqual(min)
+        expect(fields[key].value).toBeLessThanOrEqual(max)
+        expect(SLIDERS[key].page).toBe(pageType)
+        expect(locked).not.toContain(key)
+        valuesRead++
+      }
+    }),
+    { seed: 5, numRuns: 60 },
+  )
   expect(valuesRead).toBeGreaterThan(20)
 }, 120_000)

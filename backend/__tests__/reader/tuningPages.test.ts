@@ -20,8 +20,14 @@ beforeAll(async () => {
 afterAll(() => reader.close())
 
 /** The sample car's page, with some settings and some of its look changed. */
-const variant = async (page: TuningPage, changes: BySlider<Partial<Setting> | null>, lookChanges: Partial<Look> = {}) => {
-  const settings = Object.entries(SAMPLE_BUILD.settings).flatMap(([key, setting]) => changes[key] === null ? [] : [[key, { ...setting, ...changes[key] }]])
+const variant = async (
+  page: TuningPage,
+  changes: BySlider<Partial<Setting> | null>,
+  lookChanges: Partial<Look> = {},
+) => {
+  const settings = Object.entries(SAMPLE_BUILD.settings).flatMap(([key, setting]) =>
+    changes[key] === null ? [] : [[key, { ...setting, ...changes[key] }]],
+  )
   const build = { ...SAMPLE_BUILD, settings: Object.fromEntries(settings) }
   const look = { ...SAMPLE_LOOK, ...lookChanges }
   return { image: await drawPage(build, look, page), label: labelOf(build, look, page, '') }
@@ -34,11 +40,36 @@ test.each(TUNING_PAGES)('reads the %s tab in a random look', async (page) => {
 
 describe('reads', () => {
   const cases: [string, ...Parameters<typeof variant>][] = [
-    ['signs next to zero, with decimal commas', 'alignment', { toeFront: { value: 0.1 }, toeRear: { value: -0.1 } }, { decimalMark: ',' }],
-    ['knobs that all hide the same end', 'aero', { aeroFront: { value: 155 }, aeroRear: { value: 245 } }, { knob: 'disc' }],
-    ['values on the left, with their units', 'springs', { rideHeightFront: { value: 4.3 } }, { valueSide: 'left', unitPlace: 'value' }],
-    ['thousands set off by a point', 'springs', { springFront: { value: 1252.1 } }, { decimalMark: ',', thousandsMark: '.' }],
-    ['thousands set off by a space', 'springs', { springFront: { value: 1111.1 } }, { thousandsMark: ' ', valueSide: 'left', font: 'lato' }],
+    [
+      'signs next to zero, with decimal commas',
+      'alignment',
+      { toeFront: { value: 0.1 }, toeRear: { value: -0.1 } },
+      { decimalMark: ',' },
+    ],
+    [
+      'knobs that all hide the same end',
+      'aero',
+      { aeroFront: { value: 155 }, aeroRear: { value: 245 } },
+      { knob: 'disc' },
+    ],
+    [
+      'values on the left, with their units',
+      'springs',
+      { rideHeightFront: { value: 4.3 } },
+      { valueSide: 'left', unitPlace: 'value' },
+    ],
+    [
+      'thousands set off by a point',
+      'springs',
+      { springFront: { value: 1252.1 } },
+      { decimalMark: ',', thousandsMark: '.' },
+    ],
+    [
+      'thousands set off by a space',
+      'springs',
+      { springFront: { value: 1111.1 } },
+      { thousandsMark: ' ', valueSide: 'left', font: 'lato' },
+    ],
     ['one padlock, on the left', 'antiroll', { antirollRear: { locked: true } }, { padlockSide: 'left' }],
     ['a page of padlocks', 'brakes', { brakeBalance: { locked: true }, brakePressure: { locked: true } }],
     ['a scrolled list of gears', 'gearing', { finalDrive: null, gear1: null, gear2: null }],
@@ -52,7 +83,10 @@ describe('reads', () => {
 })
 
 test('gives the top speed, the header, and only the ranges that every car shares', async () => {
-  const [gearing, springs] = await Promise.all([reader.read(fs.readFileSync(samplePath('gearing'))), reader.read(fs.readFileSync(samplePath('springs')))])
+  const [gearing, springs] = await Promise.all([
+    reader.read(fs.readFileSync(samplePath('gearing'))),
+    reader.read(fs.readFileSync(samplePath('springs'))),
+  ])
   expect(gearing.fields.topSpeed).toMatchObject({ value: 176.4, unit: 'mph' })
   expect(gearing.candidates[0].label).toBe('2002 Nissan Silvia Spec-R')
   expect(gearing.ranges).toEqual(SAMPLE_LABELS.gearing.trueRanges)
@@ -65,7 +99,11 @@ test('finds the top speed in the narrowest font', async () => {
 })
 
 test('never trusts twin ones that merged in a narrow font', async () => {
-  const { image, label } = await variant('springs', { springFront: { value: 1111.1 }, springRear: { value: 311.7 } }, { font: 'barlow-condensed', boldValues: false, textSize: 22 })
+  const { image, label } = await variant(
+    'springs',
+    { springFront: { value: 1111.1 }, springRear: { value: 311.7 } },
+    { font: 'barlow-condensed', boldValues: false, textSize: 22 },
+  )
   const { fields } = await reader.read(await sharp(image).blur(0.8).toBuffer())
   for (const key of ['springFront', 'springRear'] as const) {
     expect(fields[key]!.value === label.fields[key] || fields[key]!.confidence < TRUSTED_CONFIDENCE).toBe(true)
@@ -82,8 +120,18 @@ test('doubts a value that its knob contradicts', async () => {
 
 describe('a close-up', () => {
   const { margin, performanceWidth, descriptionWidth } = SAMPLE_LOOK
-  const sliders = { left: margin + performanceWidth, top: 205, width: 1920 - 2 * margin - performanceWidth - descriptionWidth, height: 260 }
-  const closeUp = (width: number) => sharp(samplePath('aero')).extract({ ...sliders, width }).resize(3000).jpeg().toBuffer()
+  const sliders = {
+    left: margin + performanceWidth,
+    top: 205,
+    width: 1920 - 2 * margin - performanceWidth - descriptionWidth,
+    height: 260,
+  }
+  const closeUp = (width: number) =>
+    sharp(samplePath('aero'))
+      .extract({ ...sliders, width })
+      .resize(3000)
+      .jpeg()
+      .toBuffer()
 
   test('of only the sliders reads, and names no car', async () => {
     const readout = await reader.read(await closeUp(sliders.width))
@@ -91,9 +139,14 @@ describe('a close-up', () => {
     expect(readout.candidates).toEqual([])
   })
 
-  test.each([38, 44, 90])('that cuts %i px off the values trusts none of them, and invents no padlock', async (cutPx) => {
-    const { fields, locked } = await reader.read(await closeUp(sliders.width - cutPx))
-    expect(Math.max(fields.aeroFront?.confidence ?? 0, fields.aeroRear?.confidence ?? 0)).toBeLessThan(TRUSTED_CONFIDENCE)
-    expect(locked).toEqual([])
-  })
+  test.each([38, 44, 90])(
+    'that cuts %i px off the values trusts none of them, and invents no padlock',
+    async (cutPx) => {
+      const { fields, locked } = await reader.read(await closeUp(sliders.width - cutPx))
+      expect(Math.max(fields.aeroFront?.confidence ?? 0, fields.aeroRear?.confidence ?? 0)).toBeLessThan(
+        TRUSTED_CONFIDENCE,
+      )
+      expect(locked).toEqual([])
+    },
+  )
 })

@@ -10,7 +10,10 @@ import { matchPage } from '@/reader/tuning/matchPage'
 import { decodeUnit, decodeValue } from '@/reader/tuning/printed'
 import { fakeReading, fakeScreen } from './fakeScreen'
 
-const lineAt = (text: string, index = 0) => ({ text, box: { left: 0, right: 120, top: 60 * index, bottom: 60 * index + 30 } })
+const lineAt = (text: string, index = 0) => ({
+  text,
+  box: { left: 0, right: 120, top: 60 * index, bottom: 60 * index + 30 },
+})
 const readingOf = (text: string, index = 0) => fakeReading(lineAt(text, index))
 const valuesOf = (key: SliderKey, text: string) => decodeValue(readingOf(text), formatsOf(key))
 const weigh = (key: SliderKey, text: string, position?: number, hasDash = text.startsWith('-')) =>
@@ -19,12 +22,22 @@ const weigh = (key: SliderKey, text: string, position?: number, hasDash = text.s
 test('decoding finds the likeliest text that the field can hold', () => {
   const reading = toReading(lineAt('').box, [[['1', 1]], [['1', 0.9], ['', 0.1]], [['S', 0.6], ['5', 0.4]]])
   expect(reading.text).toBe('1S')
-  expect(decode(reading, foldDigits, (text) => /^\d+$/.test(text) ? Number(text) : undefined)).toEqual([{ value: 15, probability: expect.closeTo(0.4) }])
+  expect(decode(reading, foldDigits, (text) => (/^\d+$/.test(text) ? Number(text) : undefined))).toEqual([
+    { value: 15, probability: expect.closeTo(0.4) },
+  ])
 })
 
 test('a hint of twin ones outweighs a lone one, and leaves other numbers alone', () => {
-  const decoded = favourTwinOnes([{ value: 31.7, probability: 0.7 }, { value: 311.7, probability: 0.1 }, { value: 37.7, probability: 0.05 }])
-  expect(decoded).toEqual([{ value: 311.7, probability: expect.closeTo(0.6) }, { value: 31.7, probability: expect.closeTo(0.2) }, { value: 37.7, probability: 0.05 }])
+  const decoded = favourTwinOnes([
+    { value: 31.7, probability: 0.7 },
+    { value: 311.7, probability: 0.1 },
+    { value: 37.7, probability: 0.05 },
+  ])
+  expect(decoded).toEqual([
+    { value: 311.7, probability: expect.closeTo(0.6) },
+    { value: 31.7, probability: expect.closeTo(0.2) },
+    { value: 37.7, probability: 0.05 },
+  ])
 })
 
 describe('a printed value', () => {
@@ -45,14 +58,21 @@ describe('a printed value', () => {
     expect(valuesOf(key, text)[0].probability).toBeGreaterThan(TRUSTED_CONFIDENCE)
   })
 
-  test.each<[SliderKey, string, number]>([['gear2', '258', 2.58], ['diffRearAccel', '4296', 42], ['aeroFront', '11', 11]])('%s "%s" is %d, in doubt', (key, text, value) => {
+  test.each<[SliderKey, string, number]>([
+    ['gear2', '258', 2.58],
+    ['diffRearAccel', '4296', 42],
+    ['aeroFront', '11', 11],
+  ])('%s "%s" is %d, in doubt', (key, text, value) => {
     expect(valuesOf(key, text)[0].value).toBe(value)
     expect(valuesOf(key, text)[0].probability).toBeLessThan(TRUSTED_CONFIDENCE)
   })
 
-  test.each<[SliderKey, string]>([['tirePressureFront', '30.2'], ['reboundFront', '-3.5'], ['gear1', '8.10'], ['aeroFront', 'Front and rear']])(
-    '%s cannot be "%s"', (key, text) => expect(valuesOf(key, text)).toEqual([]),
-  )
+  test.each<[SliderKey, string]>([
+    ['tirePressureFront', '30.2'],
+    ['reboundFront', '-3.5'],
+    ['gear1', '8.10'],
+    ['aeroFront', 'Front and rear'],
+  ])('%s cannot be "%s"', (key, text) => expect(valuesOf(key, text)).toEqual([]))
 
   test('has a unit only if letters follow it', () => {
     expect(decodeUnit(readingOf('111'), ['lb', 'kgf'])).toEqual([])
@@ -78,18 +98,30 @@ describe('evidence', () => {
   })
 
   test('doubts both gears where the ratio rises', () => {
-    const { gear1, gear2, gear3 } = doubtRisingGears({ gear1: { value: 3, confidence: 1 }, gear2: { value: 1.2, confidence: 1 }, gear3: { value: 1.7, confidence: 1 } })
+    const { gear1, gear2, gear3 } = doubtRisingGears({
+      gear1: { value: 3, confidence: 1 },
+      gear2: { value: 1.2, confidence: 1 },
+      gear3: { value: 1.7, confidence: 1 },
+    })
     expect([gear1, gear2, gear3].map((gear) => gear!.confidence >= TRUSTED_CONFIDENCE)).toEqual([true, false, false])
   })
 
   test('never yields a value outside its bounds, whatever the text', () => {
     const texts = fc.string({ unit: fc.constantFrom(...'0123456789012345.,-%°lb O'), maxLength: 7 })
-    fc.assert(fc.property(fc.constantFrom(...SLIDER_KEYS), texts, fc.double({ min: 0, max: 1, noNaN: true }), (key, text, position) => {
-      fc.pre(valuesOf(key, text).length > 0)
-      const { value, unit } = weigh(key, text, position)
-      const { min, max } = formatOf(key, unit).range
-      return value >= min && value <= max
-    }), { seed: 11, numRuns: 300 })
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...SLIDER_KEYS),
+        texts,
+        fc.double({ min: 0, max: 1, noNaN: true }),
+        (key, text, position) => {
+          fc.pre(valuesOf(key, text).length > 0)
+          const { value, unit } = weigh(key, text, position)
+          const { min, max } = formatOf(key, unit).range
+          return value >= min && value <= max
+        },
+      ),
+      { seed: 11, numRuns: 300 },
+    )
   })
 })
 
@@ -125,7 +157,12 @@ test.each([
 
 test('Forza Motorsport is told by its title', async () => {
   const under = (title: string) =>
-    refuseMotorsport(fakeScreen([{ text: title, box: { left: 0, right: 200, top: 0, bottom: 30 } }]), { left: 0, right: 900, top: 200, bottom: 400 })
+    refuseMotorsport(fakeScreen([{ text: title, box: { left: 0, right: 200, top: 0, bottom: 30 } }]), {
+      left: 0,
+      right: 900,
+      top: 200,
+      bottom: 400,
+    })
   await expect(under('TUNE SETUP')).rejects.toThrow('Motorsport')
   await expect(under('Tune')).resolves.toBeUndefined()
 })

@@ -1,4 +1,5 @@
-// `npm run check:hosting`: two real readers behind the shipped nginx configuration, on loopback. Needs nginx and openssl.
+// `npm run check:hosting`: two real readers behind the shipped nginx configuration, on loopback. Needs nginx and
+// openssl.
 import { errorReplySchema, READOUT_PATH } from '@ctc/contract'
 import { type ReaderProcess, startReader } from '../../../__scripts/readerProcess'
 import { postForm, postPhoto } from '../http/postPhoto'

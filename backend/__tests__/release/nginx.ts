@@ -24,7 +24,11 @@ const isListening = async (port: number) => {
 
 const makeCertificate = (dir: string) => {
   const subject = ['-subj', '/CN=reader', '-addext', 'subjectAltName=IP:127.0.0.1']
-  execFileSync('openssl', ['req', '-x509', '-newkey', 'rsa:2048', '-nodes', '-keyout', 'privkey.pem', '-out', 'fullchain.pem', ...subject], { cwd: dir, stdio: 'pipe' })
+  execFileSync(
+    'openssl',
+    ['req', '-x509', '-newkey', 'rsa:2048', '-nodes', '-keyout', 'privkey.pem', '-out', 'fullchain.pem', ...subject],
+    { cwd: dir, stdio: 'pipe' },
+  )
   return fs.readFileSync(path.join(dir, 'fullchain.pem'))
 }
 

@@ -34,7 +34,10 @@ test('tune reads the bundled sample pages', () => {
 })
 
 test('tune takes a typed car', () => {
-  fs.writeFileSync(path.join(dir, 'car.json'), '{ "powerKw": 300, "weightKg": 1400, "frontWeightPct": 52, "drivetrain": "RWD" }')
+  fs.writeFileSync(
+    path.join(dir, 'car.json'),
+    '{ "powerKw": 300, "weightKg": 1400, "frontWeightPct": 52, "drivetrain": "RWD" }',
+  )
   const tune = JSON.parse(run(`npm exec --no -- ${NAME} tune --style drift --json --car car.json`))
   expect(tune.values.diffRearAccel).toBe(100)
 })
@@ -52,7 +55,9 @@ test('serve reads a photo and stops cleanly', async () => {
 
 test('the phone app\'s dependencies are not installed', () => {
   const shared = manifestOf(ROOT_DIR).dependencies
-  const appOnly = Object.keys(manifestOf(path.join(ROOT_DIR, 'mobile')).dependencies).filter((name) => !(name in shared))
+  const appOnly = Object.keys(manifestOf(path.join(ROOT_DIR, 'mobile')).dependencies).filter(
+    (name) => !(name in shared),
+  )
   expect(appOnly).toContain('expo')
   expect(appOnly.filter((name) => fs.existsSync(path.join(dir, 'node_modules', name)))).toEqual([])
 })

@@ -30,7 +30,8 @@ describe('checking a tune against its pages', () => {
     values: { tirePressureFront: 28, tirePressureRear: 31.5 },
     changes: [{ field: 'tirePressureFront', from: 30, to: 28 }],
   }
-  const faultsWith = (patch: Partial<PrintedTune>) => tuneFaults({ ...tune, ...patch }, [SAMPLE_LABELS.stats, SAMPLE_LABELS.tires])
+  const faultsWith = (patch: Partial<PrintedTune>) =>
+    tuneFaults({ ...tune, ...patch }, [SAMPLE_LABELS.stats, SAMPLE_LABELS.tires])
 
   test('passes a right one', () => {
     expect(faultsWith({})).toEqual([])
@@ -39,9 +40,15 @@ describe('checking a tune against its pages', () => {
   test.each<[string, Partial<PrintedTune>]>([
     ['the car is 1994 Nissan Silvia', { car: { label: '1994 Nissan Silvia' } }],
     ['tirePressureFront changes from 38, but is 30', { changes: [{ field: 'tirePressureFront', from: 38, to: 28 }] }],
-    ['tirePressureRear is listed, but stays at 31.5', { changes: [...tune.changes, { field: 'tirePressureRear', from: 31.5, to: 31.5 }] }],
+    [
+      'tirePressureRear is listed, but stays at 31.5',
+      { changes: [...tune.changes, { field: 'tirePressureRear', from: 31.5, to: 31.5 }] },
+    ],
     ['tirePressureRear should change from 31.5 to 29', { values: { ...tune.values, tirePressureRear: 29 } }],
-    ['aeroRear changes, but is locked or absent', { changes: [...tune.changes, { field: 'aeroRear', from: null, to: 200 }] }],
+    [
+      'aeroRear changes, but is locked or absent',
+      { changes: [...tune.changes, { field: 'aeroRear', from: null, to: 200 }] },
+    ],
   ])('finds that %s', (fault, patch) => {
     expect(faultsWith(patch)).toEqual([fault])
   })
@@ -49,5 +56,12 @@ describe('checking a tune against its pages', () => {
 
 test('without the reference material, the check says that it was skipped', () => {
   const env = { ...process.env, CTC_REFERENCE_DIR: path.join(__dirname, 'missing') }
-  expect(execFileSync('npm', ['run', '-s', 'accuracy'], { cwd: path.join(__dirname, '../../..'), env, encoding: 'utf8', shell: true })).toMatch(/^Skipped/)
+  expect(
+    execFileSync('npm', ['run', '-s', 'accuracy'], {
+      cwd: path.join(__dirname, '../../..'),
+      env,
+      encoding: 'utf8',
+      shell: true,
+    }),
+  ).toMatch(/^Skipped/)
 }, 120_000)

@@ -60,8 +60,13 @@ describe('the bundled samples', () => {
   const MAX_GREY_DIFFERENCE = 100
 
   test.each(PAGE_TYPES)('%s is what `npm run samples` draws today', async (pageType) => {
-    const sources = [path.join(SAMPLES_DIR, SAMPLE_LABELS[pageType].file), await drawPage(SAMPLE_BUILD, SAMPLE_LOOK, pageType)]
-    const [bundled, drawn] = await Promise.all(sources.map((source) => sharp(source).removeAlpha().greyscale().resize(960).raw().toBuffer()))
+    const sources = [
+      path.join(SAMPLES_DIR, SAMPLE_LABELS[pageType].file),
+      await drawPage(SAMPLE_BUILD, SAMPLE_LOOK, pageType),
+    ]
+    const [bundled, drawn] = await Promise.all(
+      sources.map((source) => sharp(source).removeAlpha().greyscale().resize(960).raw().toBuffer()),
+    )
     expect(bundled.findIndex((grey, at) => Math.abs(grey - drawn[at]) > MAX_GREY_DIFFERENCE)).toBe(-1)
   })
 })

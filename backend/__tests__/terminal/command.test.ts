@@ -8,7 +8,10 @@ import { CAR, SCRATCH_DIR, scratchFile } from './scratch'
 
 /** The command as npm runs it for a user who is in the scratch folder. */
 const run = (args: string[], nodeArgs: string[] = []) =>
-  spawnSync(process.execPath, [...nodeArgs, CLI_SCRIPT, 'tune', ...args], { encoding: 'utf8', env: { ...process.env, INIT_CWD: SCRATCH_DIR } })
+  spawnSync(process.execPath, [...nodeArgs, CLI_SCRIPT, 'tune', ...args], {
+    encoding: 'utf8',
+    env: { ...process.env, INIT_CWD: SCRATCH_DIR },
+  })
 
 const tuneOf = (...args: string[]) => {
   const { status, stdout, stderr } = run(['--json', ...args])
@@ -56,8 +59,23 @@ describe('with a typed car', () => {
   })
 
   test('the JSON has the published shape', () => {
-    const { car, values, ranges, changes, parts } = tuneOf('--style', 'dragCustom', '--strip', '600', '--metric', '--car', 'car.json')
-    const change = { field: 'tirePressureFront', from: null, to: values.tirePressureFront, unit: 'bar', position: expect.any(Number), flagged: false }
+    const { car, values, ranges, changes, parts } = tuneOf(
+      '--style',
+      'dragCustom',
+      '--strip',
+      '600',
+      '--metric',
+      '--car',
+      'car.json',
+    )
+    const change = {
+      field: 'tirePressureFront',
+      from: null,
+      to: values.tirePressureFront,
+      unit: 'bar',
+      position: expect.any(Number),
+      flagged: false,
+    }
 
     expect(car).toMatchObject({ label: expect.any(String), ...CAR })
     expect(ranges.tirePressureFront).toEqual({ min: 1, max: 3.8 })
@@ -76,7 +94,10 @@ describe('with a typed car', () => {
     ['with a byte-order mark and CRLF', `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
     ['as UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le')],
     ['as big-endian UTF-16', Buffer.from(`\ufeff${CLEAN}`, 'utf16le').swap16()],
-    ['loosely', '// My car\n{ powerKw: "300 kW", weightKg: "1,400", frontWeightPct: "52,5", drivetrain: \'rwd\', game: "FH5", }'],
+    [
+      'loosely',
+      '// My car\n{ powerKw: "300 kW", weightKg: "1,400", frontWeightPct: "52,5", drivetrain: \'rwd\', game: "FH5", }',
+    ],
   ])('a file saved %s gives the same car', (_form, content) => {
     expect(tuneOf('--car', scratchFile('variant.json', content)).car).toMatchObject({ ...CAR, game: 'fh5' })
   })
@@ -90,8 +111,16 @@ test.each<[string, () => string[], RegExp]>([
   ['an empty car file', () => ['--car', scratchFile('bad.json', '\n')], /bad.json is empty/],
   ['a bare decimal comma', () => ['--car', scratchFile('bad.json', '{\n"frontWeightPct": 52,5 }')], /line 2.*comma/],
   ['a huge car file', () => ['--car', scratchFile('bad.json', Buffer.alloc(1_000_000))], /over 256 KB/],
-  ['no weight', () => ['--car', scratchFile('bad.json', JSON.stringify({ ...CAR, weightKg: undefined }))], /weightKg.*missing/],
+  [
+    'no weight',
+    () => ['--car', scratchFile('bad.json', JSON.stringify({ ...CAR, weightKg: undefined }))],
+    /weightKg.*missing/,
+  ],
 ])('%s fails with one line that names it', (_fault, args, message) => {
   const { status, stdout, stderr } = run(['--json', ...args()])
-  expect({ status, stdout, lines: stderr.trim().split('\n') }).toEqual({ status: 1, stdout: '', lines: [expect.stringMatching(message)] })
+  expect({ status, stdout, lines: stderr.trim().split('\n') }).toEqual({
+    status: 1,
+    stdout: '',
+    lines: [expect.stringMatching(message)],
+  })
 })

@@ -8,14 +8,41 @@ import { tuneText } from '@/terminal/tuneText'
 import { SCRATCH_DIR, scratchFile } from './scratch'
 
 const sure = <T>(value: T) => ({ value, confidence: 0.98 })
-const candidate = (model: string, score = 0.95) => ({ carId: model, label: `2005 BMW ${model}`, score, year: 2005, make: 'BMW', model, games: [] })
+const candidate = (model: string, score = 0.95) => ({
+  carId: model,
+  label: `2005 BMW ${model}`,
+  score,
+  year: 2005,
+  make: 'BMW',
+  model,
+  games: [],
+})
 
-const FIGURES = { powerKw: sure(248), weightKg: sure(1549), frontWeightPct: sure(50), drivetrain: sure('RWD' as const), game: sure('fh6' as const) }
-const PRESSURES = { tirePressureFront: { ...sure(50), unit: 'psi' as const }, tirePressureRear: { ...sure(51), unit: 'psi' as const } }
+const FIGURES = {
+  powerKw: sure(248),
+  weightKg: sure(1549),
+  frontWeightPct: sure(50),
+  drivetrain: sure('RWD' as const),
+  game: sure('fh6' as const),
+}
+const PRESSURES = {
+  tirePressureFront: { ...sure(50), unit: 'psi' as const },
+  tirePressureRear: { ...sure(51), unit: 'psi' as const },
+}
 
-const photo = (file: string, readout: Partial<Readout>) =>
-  ({ file, readout: { pageType: 'stats', fields: FIGURES, locked: [], ranges: {}, candidates: [candidate('M3')], ...readout } as Readout })
-const tires = (readout: Partial<Readout> = {}) => photo('tires.jpg', { pageType: 'tires', fields: PRESSURES, ...readout })
+const photo = (file: string, readout: Partial<Readout>) => ({
+  file,
+  readout: {
+    pageType: 'stats',
+    fields: FIGURES,
+    locked: [],
+    ranges: {},
+    candidates: [candidate('M3')],
+    ...readout,
+  } as Readout,
+})
+const tires = (readout: Partial<Readout> = {}) =>
+  photo('tires.jpg', { pageType: 'tires', fields: PRESSURES, ...readout })
 const carOf = (read: ReturnType<typeof photo>[], typed = {}) => gatherCar({ read, refused: [] }, parseCar(typed))
 
 test('clean photos give the matched car and no warning', () => {
@@ -26,7 +53,10 @@ test('clean photos give the matched car and no warning', () => {
 
 test('doubtful fields are marked where they are printed, and listed', () => {
   const stats = photo('stats.jpg', { fields: { ...FIGURES, weightKg: { value: 1549, confidence: 0.5 } } })
-  const car = carOf([stats, tires({ fields: { ...PRESSURES, tirePressureRear: { value: 51, unit: 'psi', confidence: 0.69 } } })])
+  const car = carOf([
+    stats,
+    tires({ fields: { ...PRESSURES, tirePressureRear: { value: 51, unit: 'psi', confidence: 0.69 } } }),
+  ])
   const options = { style: 'balanced', unitSystem: 'metric' } as const
   const text = tuneText(car, options, generateTune(car.setup, options))
 
@@ -38,18 +68,31 @@ test('doubtful fields are marked where they are printed, and listed', () => {
 
 test('a typed value settles a doubtful one', () => {
   const stats = photo('stats.jpg', { fields: { ...FIGURES, weightKg: { value: 1849, confidence: 0.5 } } })
-  expect(carOf([stats], { weightKg: 1549 })).toMatchObject({ setup: { car: { weightKg: 1549 } }, doubtful: [], warnings: [] })
+  expect(carOf([stats], { weightKg: 1549 })).toMatchObject({
+    setup: { car: { weightKg: 1549 } },
+    doubtful: [],
+    warnings: [],
+  })
 })
 
 test('a slider or a game that the photos do not show is pointed out', () => {
   const stats = photo('stats.jpg', { fields: { ...FIGURES, game: undefined } })
   const { warnings } = carOf([stats, tires({ fields: { tirePressureFront: PRESSURES.tirePressureFront } })])
-  expect(warnings).toEqual([expect.stringContaining('Forza Horizon 6'), expect.stringMatching(/Rear tire pressure.*not found/)])
+  expect(warnings).toEqual([
+    expect.stringContaining('Forza Horizon 6'),
+    expect.stringMatching(/Rear tire pressure.*not found/),
+  ])
 })
 
 test('an uncertain match is not given as the car\'s name', () => {
-  const stats = photo('stats.jpg', { fields: { ...FIGURES, name: sure('M3 Touring') }, candidates: [candidate('M3', 0.4)] })
-  expect(carOf([stats])).toMatchObject({ label: 'M3 Touring', warnings: [expect.stringMatching(/not certain.*2005 BMW M3/)] })
+  const stats = photo('stats.jpg', {
+    fields: { ...FIGURES, name: sure('M3 Touring') },
+    candidates: [candidate('M3', 0.4)],
+  })
+  expect(carOf([stats])).toMatchObject({
+    label: 'M3 Touring',
+    warnings: [expect.stringMatching(/not certain.*2005 BMW M3/)],
+  })
 })
 
 test('a page of another car is left out, by name', () => {
@@ -60,9 +103,21 @@ test('a page of another car is left out, by name', () => {
 
 test.each([
   ['no stats page', [tires()], /No photo shows the stats page/],
-  ['a ratings panel', [photo('stats.jpg', { panel: 'ratings', fields: { drivetrain: FIGURES.drivetrain } })], /shows ratings/],
-  ['a figure that was not read', [photo('stats.jpg', { fields: { ...FIGURES, powerKw: undefined } })], /car's power\. Photograph .* again/],
-  ['stats pages of two cars', [photo('a.jpg', {}), photo('b.jpg', { candidates: [candidate('Z4')] })], /different cars: .*a.jpg, .*b.jpg/],
+  [
+    'a ratings panel',
+    [photo('stats.jpg', { panel: 'ratings', fields: { drivetrain: FIGURES.drivetrain } })],
+    /shows ratings/,
+  ],
+  [
+    'a figure that was not read',
+    [photo('stats.jpg', { fields: { ...FIGURES, powerKw: undefined } })],
+    /car's power\. Photograph .* again/,
+  ],
+  [
+    'stats pages of two cars',
+    [photo('a.jpg', {}), photo('b.jpg', { candidates: [candidate('Z4')] })],
+    /different cars: .*a.jpg, .*b.jpg/,
+  ],
 ])('%s stops the tune', (_fault, photos, message) => {
   expect(() => carOf(photos)).toThrow(message)
 })

@@ -9,7 +9,10 @@ const cars = readCars()
 /** The cars of the bundled lists that a sighting most likely shows, best first. */
 export const matchCar = createMatcher(cars)
 
-/** The game that a car gives away: FH5's roster is final, so a car that it lacks is FH6's, and a stock PI differs between the two. */
+/**
+ * The game that a car gives away: FH5's roster is final, so a car that it lacks is FH6's, and a stock PI differs
+ * between the two.
+ */
 export const gameOfCar = (carId: string, piValue?: number): Game | undefined => {
   const listings = cars.find((car) => car.carId === carId)?.listings ?? []
   if (listings.length === 1) {

@@ -31,7 +31,9 @@ export interface ListedCar {
 const numberOrBlank = (cell: string): number | undefined => cell ? Number(cell) : undefined
 
 const readList = (game: Game): Listing[] => {
-  const rows = parse<Record<string, string>>(fs.readFileSync(path.join(CAR_LISTS_DIR, `${game}.csv`)), { columns: true })
+  const rows = parse<Record<string, string>>(fs.readFileSync(path.join(CAR_LISTS_DIR, `${game}.csv`)), {
+    columns: true,
+  })
   return rows.map((row) => ({
     game,
     year: Number(row.year),
@@ -60,7 +62,9 @@ export const readCars = (): ListedCar[] => {
   const cars: ListedCar[] = []
   for (const listing of GAMES.flatMap(readList)) {
     const keys = keysOf(listing)
-    const known = keys.map((key) => carsByKey.get(key)).find((car) => car?.listings.every(({ game }) => game !== listing.game))
+    const known = keys
+      .map((key) => carsByKey.get(key))
+      .find((car) => car?.listings.every(({ game }) => game !== listing.game))
     if (known) {
       known.listings.push(listing)
     } else {

@@ -73,10 +73,18 @@ export const createMatcher = (cars: ListedCar[]): Matcher => {
   const shortlist = createShortlist(cars)
   return (sighting) => {
     const [title, subtitle] = [sighting.title, sighting.subtitle ?? ''].map((line) => fold(line.slice(0, LONGEST_LINE)))
-    const fitOf = (car: ListedCar): Fit => car.listings
-      .map((listing) => ({ car, listing, cost: nameCost({ place: sighting.place, title, subtitle }, listing) + contextCost(sighting, listing) }))
-      .reduce((best, fit) => fit.cost <= best.cost ? fit : best)
-    const ranked = shortlist([title, subtitle]).map(fitOf).filter(({ cost }) => cost < HOPELESS_COST).sort(byCost)
+    const fitOf = (car: ListedCar): Fit =>
+      car.listings
+        .map((listing) => ({
+          car,
+          listing,
+          cost: nameCost({ place: sighting.place, title, subtitle }, listing) + contextCost(sighting, listing),
+        }))
+        .reduce((best, fit) => (fit.cost <= best.cost ? fit : best))
+    const ranked = shortlist([title, subtitle])
+      .map(fitOf)
+      .filter(({ cost }) => cost < HOPELESS_COST)
+      .sort(byCost)
     return ranked.slice(0, MAX_CANDIDATES).map((fit) => toCandidate(fit, ranked))
   }
 }

@@ -51,7 +51,9 @@ const NOTHING_SHOWN = 1
 const SHORTEST_CUT_NAME = 14
 const NO_YEAR = 0.1
 const NO_MAKE = 0.05
-/** The second line is faint, and the lists have some years wrong, so it can count against a car but never rule it out. */
+/**
+ * The second line is faint, and the lists have some years wrong, so it can count against a car but never rule it out.
+ */
 const WORST_SUBTITLE = 1.6
 
 const lineCost = (read: string, form: LineForm, listing: Listing): number => {
@@ -77,8 +79,14 @@ export const nameCost = ({ place, title, subtitle }: PrintedName, listing: Listi
   const subtitles = subtitle
     ? SUBTITLE_FORMS.map((form) => ({ form, cost: softened(lineCost(subtitle, form, listing)) }))
     : [{ form: undefined, cost: 0 }]
-  return Math.min(...titles.flatMap((first) => subtitles.map((second) => {
-    const unseen = (first.form.hasYear || second.form?.hasYear ? 0 : NO_YEAR) + (first.form.hasMake || second.form?.hasMake ? 0 : NO_MAKE)
-    return first.cost + second.cost + unseen
-  })))
+  return Math.min(
+    ...titles.flatMap((first) =>
+      subtitles.map((second) => {
+        const unseen
+          = (first.form.hasYear || second.form?.hasYear ? 0 : NO_YEAR)
+            + (first.form.hasMake || second.form?.hasMake ? 0 : NO_MAKE)
+        return first.cost + second.cost + unseen
+      }),
+    ),
+  )
 }

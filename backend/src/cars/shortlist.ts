@@ -22,7 +22,9 @@ const pairsOf = (lines: string[]): Set<string> => {
 const linesOf = (car: ListedCar): string[] =>
   car.listings.flatMap(({ year, make, model, shortName = '' }) => [model, `${year} ${make}`, shortName]).map(fold)
 
-/** Indexes the cars, and returns a quick search for the few that are worth comparing with folded lines letter by letter. */
+/**
+ * Indexes the cars, and returns a quick search for the few that are worth comparing with folded lines letter by letter.
+ */
 export const createShortlist = (cars: ListedCar[]): (lines: string[]) => ListedCar[] => {
   const carsByPair = new Map<string, number[]>()
   const handicaps = cars.map((car, index) => {

@@ -1,7 +1,9 @@
 /** Characters that OCR mixes up, each with the one that stands for both. */
 const LOOKALIKES: Record<string, string> = { O: '0', Q: '0', I: '1', L: '1', Z: '2', S: '5', G: '6', B: '8' }
 
-/** From this length, a word with one wrong letter is still that word. A short word or a number becomes another model. */
+/**
+ * From this length, a word with one wrong letter is still that word. A short word or a number becomes another model.
+ */
 const LONG_WORD = /^[A-Z]{5,}$/
 
 // Costs add up, and e^-cost is the match's score: one slip in a short word takes it below the trusted level.
@@ -20,8 +22,13 @@ export interface Spelling {
 export const plainWords = (text: string): string[] =>
   text.normalize('NFKD').replace(/\p{M}/gu, '').toUpperCase().match(/[A-Z0-9]+/g) ?? []
 
-/** A text without all that OCR cannot be relied on for: case, accents, spaces, punctuation and look-alike characters. */
-export const fold = (text: string): string => plainWords(text).join('').replace(/[A-Z]/g, (letter) => LOOKALIKES[letter] ?? letter)
+/**
+ * A text without all that OCR cannot be relied on for: case, accents, spaces, punctuation and look-alike characters.
+ */
+export const fold = (text: string): string =>
+  plainWords(text)
+    .join('')
+    .replace(/[A-Z]/g, (letter) => LOOKALIKES[letter] ?? letter)
 
 const spellings = new Map<string, Spelling>()
 
@@ -29,7 +36,9 @@ const spellings = new Map<string, Spelling>()
 export const spell = (name: string): Spelling => {
   const spelling = spellings.get(name) ?? {
     letters: fold(name),
-    slipCosts: plainWords(name).flatMap((word) => [...word].map(() => LONG_WORD.test(word) ? SLIP_IN_LONG_WORD : SLIP_IN_SHORT_WORD)),
+    slipCosts: plainWords(name).flatMap((word) =>
+      [...word].map(() => (LONG_WORD.test(word) ? SLIP_IN_LONG_WORD : SLIP_IN_SHORT_WORD)),
+    ),
   }
   spellings.set(name, spelling)
   return spelling
@@ -37,7 +46,10 @@ export const spell = (name: string): Spelling => {
 
 const { min } = Math
 
-/** Weighted edit distance. `costs[j]` comes in as the cost of starting after j listed letters, and goes out as that of ending there. */
+/**
+ * Weighted edit distance. `costs[j]` comes in as the cost of starting after j listed letters, and goes out as that of
+ * ending there.
+ */
 const align = (read: string, { letters, slipCosts }: Spelling, costs: number[], edgeCost: number): number[] => {
   for (let i = 0; i < read.length; i++) {
     const ceiling = i === 0 || i === read.length - 1 ? edgeCost : SLIP_IN_SHORT_WORD
@@ -66,8 +78,14 @@ export const wholeCost = (read: string, name: Spelling): number => {
   return compounded(align(read, name, skipped, SLIP_IN_SHORT_WORD)[name.letters.length])
 }
 
-/** How badly folded text fits the best slice of a name. A scrolling name wraps, so a slice can be its tail and then its head. */
+/**
+ * How badly folded text fits the best slice of a name. A scrolling name wraps, so a slice can be its tail and then its
+ * head.
+ */
 export const sliceCost = (read: string, { letters, slipCosts }: Spelling): number => {
-  const looped = { letters: letters + letters.slice(0, read.length), slipCosts: slipCosts.concat(slipCosts.slice(0, read.length)) }
+  const looped = {
+    letters: letters + letters.slice(0, read.length),
+    slipCosts: slipCosts.concat(slipCosts.slice(0, read.length)),
+  }
   return compounded(min(...align(read, looped, [0, ...looped.slipCosts].fill(0), CUT_LETTER)))
 }

@@ -8,7 +8,13 @@ export const CONCURRENT_READS = 2
 const count = z.coerce.number().int().min(1)
 const seconds = z.coerce.number().positive().max(3600)
 
-const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])])
+const proxyAddress = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+])
 
 /** The two forms of Express's `trust proxy` that a client cannot abuse. */
 const proxies = z.union([
@@ -38,7 +44,9 @@ export const parseConfig = (variables: NodeJS.ProcessEnv): RuntimeConfig => {
   const given = Object.fromEntries(Object.entries(variables).map(([name, value]) => [name, value?.trim() || undefined]))
   const result = configSchema.safeParse(given)
   if (!result.success) {
-    const faults = result.error.issues.map(({ path: [name], message }) => `${String(name)} cannot be "${given[String(name)]}". ${message}.`)
+    const faults = result.error.issues.map(
+      ({ path: [name], message }) => `${String(name)} cannot be "${given[String(name)]}". ${message}.`,
+    )
     throw new UsageError(faults.join('\n'))
   }
   return result.data

@@ -10,7 +10,10 @@ const PAGE_CHOICES = `one of ${PAGE_TYPES.join(', ')}`
 
 const photoOf = ({ file }: Request): Buffer => {
   if (!file) {
-    throw new ReadoutError('MISSING_PART', 'The request has no photo. Send multipart/form-data with the image as a file named "photo".')
+    throw new ReadoutError(
+      'MISSING_PART',
+      'The request has no photo. Send multipart/form-data with the image as a file named "photo".',
+    )
   }
   return file.buffer
 }
@@ -33,15 +36,19 @@ const refuseAfter = async (ms: number, signal: AbortSignal): Promise<never> => {
 }
 
 /** Reads the uploaded photo in its turn. The work stops when its sender leaves, or when `maxReplyMs` have passed. */
-export const readPhoto = (reader: Reader, enqueue: Enqueue, maxReplyMs: number): RequestHandler => async (request, response) => {
-  const photo = photoOf(request)
-  const hint = hintOf(request)
-  const ended = endSignalOf(request)
-  try {
-    response.json(await Promise.race([enqueue(() => reader.read(photo, hint, ended), ended), refuseAfter(maxReplyMs, ended)]))
-  } catch (error) {
-    if (!ended.aborted) {
-      throw error
+export const readPhoto
+  = (reader: Reader, enqueue: Enqueue, maxReplyMs: number): RequestHandler =>
+    async (request, response) => {
+      const photo = photoOf(request)
+      const hint = hintOf(request)
+      const ended = endSignalOf(request)
+      try {
+        response.json(
+          await Promise.race([enqueue(() => reader.read(photo, hint, ended), ended), refuseAfter(maxReplyMs, ended)]),
+        )
+      } catch (error) {
+        if (!ended.aborted) {
+          throw error
+        }
+      }
     }
-  }
-}

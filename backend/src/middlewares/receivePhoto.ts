@@ -10,7 +10,11 @@ const FORM_OVERHEAD_BYTES = 64 * 1024
 
 const FORM_LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 16, fieldSize: 1024, fieldNestingDepth: 0 }
 
-const tooLarge = () => new ReadoutError('TOO_LARGE', `The photo is over ${MAX_PHOTO_BYTES / MB} MB. Send a smaller copy; 12 megapixels is plenty.`)
+const tooLarge = () =>
+  new ReadoutError(
+    'TOO_LARGE',
+    `The photo is over ${MAX_PHOTO_BYTES / MB} MB. Send a smaller copy; 12 megapixels is plenty.`,
+  )
 
 const toRefusal = (error: unknown): ReadoutError => {
   if (error instanceof ReadoutError) {
@@ -22,13 +26,22 @@ const toRefusal = (error: unknown): ReadoutError => {
     case 'LIMIT_UNEXPECTED_FILE':
       return new ReadoutError('MISSING_PART', 'The file is in a part with another name. Call that part "photo".')
     case 'LIMIT_FILE_COUNT':
-      return new ReadoutError('MALFORMED_REQUEST', 'The request has more than one file. Send each photo in a request of its own.')
+      return new ReadoutError(
+        'MALFORMED_REQUEST',
+        'The request has more than one file. Send each photo in a request of its own.',
+      )
     default:
-      return new ReadoutError('MALFORMED_REQUEST', 'The form is cut short or malformed. Send multipart/form-data with a file "photo" and a text "pageType".')
+      return new ReadoutError(
+        'MALFORMED_REQUEST',
+        'The form is cut short or malformed. Send multipart/form-data with a file "photo" and a text "pageType".',
+      )
   }
 }
 
-/** Reads the form into `request.file` and `request.body`. A declared size that is too large is refused before the upload. */
+/**
+ * Reads the form into `request.file` and `request.body`. A declared size that is too large is refused before the
+ * upload.
+ */
 export const receivePhoto = (memoryMb: number): RequestHandler => {
   const parseForm = multer({ storage: createPhotoStorage(memoryMb * MB), limits: FORM_LIMITS }).single('photo')
 

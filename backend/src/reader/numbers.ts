@@ -8,7 +8,8 @@ export const quantile = (numbers: ArrayLike<number>, share: number): number =>
 export const median = (numbers: ArrayLike<number>): number => quantile(numbers, 0.5)
 
 /** The average. NaN for none. */
-export const mean = (numbers: ArrayLike<number>): number => Float64Array.from(numbers).reduce((sum, number) => sum + number, 0) / numbers.length
+export const mean = (numbers: ArrayLike<number>): number =>
+  Float64Array.from(numbers).reduce((sum, number) => sum + number, 0) / numbers.length
 
 /** The first item with the highest score. */
 export const bestBy = <T>(items: readonly T[], scoreOf: (item: T) => number): T | undefined => {
@@ -17,10 +18,15 @@ export const bestBy = <T>(items: readonly T[], scoreOf: (item: T) => number): T 
 }
 
 /** The whole numbers from `first` to `last`, both included. */
-export const span = (first: number, last: number): number[] => Array.from({ length: last - first + 1 }, (_, index) => first + index)
+export const span = (first: number, last: number): number[] =>
+  Array.from({ length: last - first + 1 }, (_, index) => first + index)
 
-/** The nearest number within bounds. In a loop over pixels, comparing is several times as fast as `Math.min` and `Math.max`. */
-export const clamp = (number: number, min: number, max: number): number => number > min ? (number < max ? number : max) : min
+/**
+ * The nearest number within bounds. In a loop over pixels, comparing is several times as fast as `Math.min` and
+ * `Math.max`.
+ */
+export const clamp = (number: number, min: number, max: number): number =>
+  number > min ? (number < max ? number : max) : min
 
 /** Whether a value lies in a range, ends included. */
 export const isWithin = (value: number, { min, max }: Range): boolean => value >= min && value <= max

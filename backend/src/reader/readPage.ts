@@ -14,7 +14,10 @@ const parse = async (screen: Screen, hint?: PageType): Promise<Readout | undefin
   return await first(screen) ?? second(screen)
 }
 
-/** The screen with its text detected again, larger. That finds small or blurred words, and a screen that is far off in a cluttered room. */
+/**
+ * The screen with its text detected again, larger. That finds small or blurred words, and a screen that is far off in a
+ * cluttered room.
+ */
 const lookCloser = async (screen: Screen): Promise<Screen> => {
   const text = enclose(screen.boxes)
   return { ...screen, boxes: await screen.findText(grow(text, CLOSER_MARGIN * widthOf(text)), CLOSER_ZOOM) }

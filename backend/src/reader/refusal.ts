@@ -14,9 +14,13 @@ const MIN_SCRIPT_CONFIDENCE = 0.6
 
 /** Words for power, weight, front, rear, tires, springs and so on, none of which is English too. */
 const FOREIGN_WORDS = Object.values({
-  german: 'Leistung Drehmoment Gewicht Hubraum Vorne Hinten Reifen Getriebe Federn Dämpfung Bremse Beschreibung Beschleunigung Zurück Tempo',
+  german:
+    'Leistung Drehmoment Gewicht Hubraum Vorne Hinten Reifen Getriebe Federn Dämpfung Bremse Beschreibung '
+    + 'Beschleunigung Zurück Tempo',
   french: 'Puissance Poids Cylindrée Avant Arrière Pneus Ressorts Amortissement Freins Freinage Vitesse Retour',
-  spanish: 'Potencia Peso Cilindrada Delantero Trasero Neumáticos Llantas Muelles Resortes Frenos Frenado Velocidad Aceleración Atrás',
+  spanish:
+    'Potencia Peso Cilindrada Delantero Trasero Neumáticos Llantas Muelles Resortes Frenos Frenado Velocidad '
+    + 'Aceleración Atrás',
   italian: 'Potenza Coppia Anteriore Posteriore Gomme Molle Freni Frenata Velocità Indietro Descrizione',
   portuguese: 'Dianteira Traseira Molas Freios Frenagem Voltar Descrição',
   polish: 'Moc Masa Przód Tył Opony Sprężyny Hamulce Prędkość Wstecz',
@@ -40,13 +44,23 @@ const isForeign = ({ text, confidence }: Reading) =>
 
 /** Why a screen that is none of the ten pages was refused. */
 export const refusalOf = async (screen: Screen): Promise<ReadoutError> => {
-  const words = await screen.read(screen.boxes.filter((box) => aspectOf(box) < MAX_WORD_ASPECT).slice(0, MAX_WORDS), 'skim')
+  const words = await screen.read(
+    screen.boxes.filter((box) => aspectOf(box) < MAX_WORD_ASPECT).slice(0, MAX_WORDS),
+    'skim',
+  )
   if (words.filter(isForeign).length >= MIN_FOREIGN_WORDS) {
-    return new ReadoutError('UNSUPPORTED_LANGUAGE', 'The game\'s menus are not in English. Switch the game to English for the photos, or type the values.')
+    return new ReadoutError(
+      'UNSUPPORTED_LANGUAGE',
+      'The game\'s menus are not in English. Switch the game to English for the photos, or type the values.',
+    )
   }
-  return new ReadoutError('UNKNOWN_PAGE', words.length
-    ? 'This is not a car\'s stats or a tab of the Tune menu in English. Open one of those, fill the frame with the screen, and try again.'
-    : 'No text was found in the photo. Point the camera at the game\'s screen, hold still, and try again.')
+  return new ReadoutError(
+    'UNKNOWN_PAGE',
+    words.length
+      ? 'This is not a car\'s stats or a tab of the Tune menu in English. '
+      + 'Open one of those, fill the frame with the screen, and try again.'
+      : 'No text was found in the photo. Point the camera at the game\'s screen, hold still, and try again.',
+  )
 }
 
 /** Throws if the title or the tabs above a page's sliders are Forza Motorsport's, whose cars and ranges differ. */
@@ -54,10 +68,16 @@ export const refuseMotorsport = async (screen: Screen, sliders: Box) => {
   const above = screen.boxes.filter((box) => box.bottom < sliders.top)
   const isSuspect = (box: Box) => {
     const onItsLine = above.filter((other) => onSameLine(box, other)).length
-    return aspectOf(box) < TITLE_ASPECT.max && (onItsLine === 1 ? aspectOf(box) > TITLE_ASPECT.min : onItsLine >= MIN_TABS && aspectOf(box) > MIN_TAB_ASPECT)
+    return (
+      aspectOf(box) < TITLE_ASPECT.max
+      && (onItsLine === 1 ? aspectOf(box) > TITLE_ASPECT.min : onItsLine >= MIN_TABS && aspectOf(box) > MIN_TAB_ASPECT)
+    )
   }
   const words = await screen.read(above.filter(isSuspect), 'skim')
   if (words.some(({ text }) => MOTORSPORT_WORDS.some((word) => likeness(text, word) >= SAME_WORD))) {
-    throw new ReadoutError('UNKNOWN_PAGE', 'This is a Forza Motorsport screen. The tunes are for Forza Horizon 5 and 6, so photograph one of those.')
+    throw new ReadoutError(
+      'UNKNOWN_PAGE',
+      'This is a Forza Motorsport screen. The tunes are for Forza Horizon 5 and 6, so photograph one of those.',
+    )
   }
 }

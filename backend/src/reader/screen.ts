@@ -11,7 +11,8 @@ export type Look = 'skim' | 'plain' | 'second' | 'wide'
 
 /**
  * A photographed screen, turned upright and straightened so that its rows are level and its columns plumb.
- * Coordinates are about the size of the photo's pixels, from its centre. This is all that a page's parser knows of the photo.
+ * Coordinates are about the size of the photo's pixels, from its centre. This is all that a page's parser knows of the
+ * photo.
  */
 export interface Screen {
   bounds: Box

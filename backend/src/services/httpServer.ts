@@ -39,7 +39,9 @@ export const listen = async (app: http.RequestListener, config: RuntimeConfig): 
   try {
     await once(server.listen(port, host), 'listening')
   } catch (error) {
-    throw new UsageError(`Cannot listen on ${host}, port ${port} (${(error as Error).message}). Set another CTC_PORT or CTC_HOST.`)
+    throw new UsageError(
+      `Cannot listen on ${host}, port ${port} (${(error as Error).message}). Set another CTC_PORT or CTC_HOST.`,
+    )
   }
 
   return {

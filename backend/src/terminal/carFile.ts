@@ -9,7 +9,8 @@ const MAX_FILE_KB = 256
 
 const EXAMPLE = '{ "powerKw": 300, "weightKg": 1400, "frontWeightPct": 52.5, "drivetrain": "RWD" }'
 
-const notACar = (file: string, fault: string) => new UsageError(`${file} ${fault}. A car file looks like this: ${EXAMPLE}`)
+const notACar = (file: string, fault: string) =>
+  new UsageError(`${file} ${fault}. A car file looks like this: ${EXAMPLE}`)
 
 const parseText = (file: string, text: string): unknown => {
   if (text.trim() === '') {
@@ -19,7 +20,11 @@ const parseText = (file: string, text: string): unknown => {
     return JSON5.parse(text)
   } catch (error) {
     const { lineNumber, columnNumber } = error as { lineNumber: number, columnNumber: number }
-    throw notACar(file, `is not JSON at line ${lineNumber}, column ${columnNumber} (use straight quotes, and put a number with a comma in quotes)`)
+    throw notACar(
+      file,
+      `is not JSON at line ${lineNumber}, column ${columnNumber} (use straight quotes, and put a number with a comma `
+      + 'in quotes)',
+    )
   }
 }
 

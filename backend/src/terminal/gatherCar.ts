@@ -1,5 +1,14 @@
 import { type FieldKey, TRUSTED_CONFIDENCE } from '@ctc/contract'
-import { type FieldReview, fieldLabel, type MergedReadout, mergeReadouts, reviewFields, setupFromTyped, type SetupState, type TypedCar } from '@ctc/tuning'
+import {
+  type FieldReview,
+  fieldLabel,
+  type MergedReadout,
+  mergeReadouts,
+  reviewFields,
+  setupFromTyped,
+  type SetupState,
+  type TypedCar,
+} from '@ctc/tuning'
 import type { PhotoBatch } from '@/terminal/readPhotos'
 import { fieldWarnings, nameWarnings, photoWarnings } from '@/terminal/warnings'
 import { UsageError } from '@/utils/UsageError'
@@ -13,7 +22,8 @@ export interface GatheredCar {
   warnings: string[]
 }
 
-const confidentLabel = ({ candidates: [best] }: MergedReadout) => best && best.score >= TRUSTED_CONFIDENCE ? best.label : undefined
+const confidentLabel = ({ candidates: [best] }: MergedReadout) =>
+  best && best.score >= TRUSTED_CONFIDENCE ? best.label : undefined
 
 const untypedFields = (merged: MergedReadout, { figures, measures }: TypedCar): FieldReview[] =>
   reviewFields(merged).filter(({ field }) => !(field in figures) && !(field in measures))
@@ -22,11 +32,17 @@ const statsAdvice = ({ pages, ratingsOnly }: MergedReadout): string => {
   if (ratingsOnly) {
     return 'The stats panel shows ratings. Switch it to the view with power and weight, and photograph it again'
   }
-  return pages.includes('stats') ? 'Photograph the stats panel again, closer and without glare' : 'No photo shows the stats page. Add one'
+  return pages.includes('stats')
+    ? 'Photograph the stats panel again, closer and without glare'
+    : 'No photo shows the stats page. Add one'
 }
 
 /** What makes a tune from these photos impossible, or a guess. */
-const obstacleOf = ({ read, refused }: PhotoBatch, merged: MergedReadout, reviews: FieldReview[]): string | undefined => {
+const obstacleOf = (
+  { read, refused }: PhotoBatch,
+  merged: MergedReadout,
+  reviews: FieldReview[],
+): string | undefined => {
   if (read.length === 0) {
     return refused.length > 0 ? 'No photo could be read.' : undefined
   }
@@ -39,7 +55,8 @@ const obstacleOf = ({ read, refused }: PhotoBatch, merged: MergedReadout, review
     return undefined
   }
   const labels = missing.map((field) => fieldLabel(field).toLowerCase())
-  return `A tune needs the car's ${labels.join(', ')}. ${statsAdvice(merged)}, or give ${missing.join(', ')} in a --car file.`
+  return `A tune needs the car's ${labels.join(', ')}. ${statsAdvice(merged)}, or give ${missing.join(', ')} in a `
+    + '--car file.'
 }
 
 /** Makes one car of the photos and the typed values, which win over them. */
@@ -56,6 +73,10 @@ export const gatherCar = (batch: PhotoBatch, typed: TypedCar): GatheredCar => {
     label: sureLabel ?? merged.fields.name?.value ?? 'Your car',
     setup: setupFromTyped(typed, merged),
     doubtful: reviews.filter(({ status }) => status === 'doubtful').map(({ field }) => field),
-    warnings: [...photoWarnings(batch, merged), ...sureLabel ? [] : nameWarnings(merged), ...fieldWarnings(reviews, merged)],
+    warnings: [
+      ...photoWarnings(batch, merged),
+      ...(sureLabel ? [] : nameWarnings(merged)),
+      ...fieldWarnings(reviews, merged),
+    ],
   }
 }

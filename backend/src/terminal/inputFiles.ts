@@ -30,4 +30,5 @@ const photosAt = async (input: string): Promise<string[]> => {
 }
 
 /** The given files, with each folder replaced by the photos in it. */
-export const listPhotos = async (inputs: string[]): Promise<string[]> => (await Promise.all(inputs.map(photosAt))).flat()
+export const listPhotos = async (inputs: string[]): Promise<string[]> =>
+  (await Promise.all(inputs.map(photosAt))).flat()

@@ -49,7 +49,10 @@ export const readPhotos = async (files: string[]): Promise<PhotoBatch> => {
   const queue = new PQueue({ concurrency: CONCURRENT_READS })
   try {
     const results = await queue.addAll(files.map((file) => () => readAndReport(file)))
-    return { read: results.filter((result) => 'readout' in result), refused: results.filter((result) => 'refusal' in result) }
+    return {
+      read: results.filter((result) => 'readout' in result),
+      refused: results.filter((result) => 'refusal' in result),
+    }
   } finally {
     queue.clear()
     await reader.close()

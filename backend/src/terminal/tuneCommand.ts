@@ -23,7 +23,10 @@ const readBatch = async (inputs: string[]): Promise<PhotoBatch> => {
 
 /** The `tune` command. Only the tune goes to standard output. */
 export const tune = async (photos: string[], flags: TuneFlags): Promise<void> => {
-  const options: TuneOptions = { ...parseStyle(flags.style, flags.strip), unitSystem: flags.metric ? 'metric' : 'imperial' }
+  const options: TuneOptions = {
+    ...parseStyle(flags.style, flags.strip),
+    unitSystem: flags.metric ? 'metric' : 'imperial',
+  }
   const typed = flags.car === undefined ? parseCar({}) : await readCarFile(flags.car)
   const hasInput = photos.length > 0 || flags.car !== undefined
   if (!hasInput) {

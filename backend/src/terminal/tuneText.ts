@@ -1,6 +1,15 @@
 import type { FieldKey } from '@ctc/contract'
 import {
-  type Change, english, fieldLabel, formatValue, noteText, type PartAdvice, targetText, textKey, type Tune, type TuneOptions,
+  type Change,
+  english,
+  fieldLabel,
+  formatValue,
+  noteText,
+  type PartAdvice,
+  targetText,
+  textKey,
+  type Tune,
+  type TuneOptions,
 } from '@ctc/tuning'
 import type { GatheredCar } from '@/terminal/gatherCar'
 
@@ -15,34 +24,43 @@ const heading = ({ label, setup: { car } }: GatheredCar, { style, stripM }: Tune
     ...car.piClass && car.piValue ? [mark(`${car.piClass} ${car.piValue}`, 'piClass', 'piValue')] : [],
     mark(car.game.toUpperCase(), 'game'),
   ]
-  return [label, figures.join(', '), `Style: ${english(textKey('STYLE', style))}${stripM ? `, ${stripM} m` : ''}`].join('\n')
+  return [label, figures.join(', '), `Style: ${english(textKey('STYLE', style))}${stripM ? `, ${stripM} m` : ''}`].join(
+    '\n',
+  )
 }
 
 /** Each page is a block of rows. A reason follows the rows that share it, so the table fits a narrow terminal. */
 const changeTable = (changes: Change[], mark: MarkDoubt): string => {
-  const currentText = ({ field, from, unit }: Change) => from === null ? 'unknown' : mark(formatValue(field, from, unit), field)
+  const currentText = ({ field, from, unit }: Change) =>
+    from === null ? 'unknown' : mark(formatValue(field, from, unit), field)
   const labelWidth = Math.max(...changes.map(({ field }) => fieldLabel(field).length))
   const currentWidth = Math.max(...changes.map((change) => currentText(change).length))
 
-  return changes.flatMap((change, index) => {
-    const startsPage = change.page !== changes[index - 1]?.page
-    const endsReason = change.reason !== changes[index + 1]?.reason
-    return [
-      ...startsPage ? ['', english(textKey('PAGE', change.page))] : [],
-      `  ${fieldLabel(change.field).padEnd(labelWidth)}  ${currentText(change).padStart(currentWidth)}  →  ${targetText(change)}`,
-      ...endsReason ? [`      ${english(change.reason)}`] : [],
-    ]
-  }).join('\n').trimStart()
+  return changes
+    .flatMap((change, index) => {
+      const startsPage = change.page !== changes[index - 1]?.page
+      const endsReason = change.reason !== changes[index + 1]?.reason
+      return [
+        ...(startsPage ? ['', english(textKey('PAGE', change.page))] : []),
+        `  ${fieldLabel(change.field).padEnd(labelWidth)}  ${currentText(change).padStart(currentWidth)}  →  `
+        + `${targetText(change)}`,
+        ...(endsReason ? [`      ${english(change.reason)}`] : []),
+      ]
+    })
+    .join('\n')
+    .trimStart()
 }
 
-const list = (title: string, lines: string[]): string[] => lines.length === 0 ? [] : [[title, ...lines.map((line) => `  - ${line}`)].join('\n')]
+const list = (title: string, lines: string[]): string[] =>
+  lines.length === 0 ? [] : [[title, ...lines.map((line) => `  - ${line}`)].join('\n')]
 
 const partLines = (parts: PartAdvice[], wanted: PartAdvice['kind']): string[] =>
   parts.filter(({ kind }) => kind === wanted).map(({ name, benefit }) => `${english(name)}. ${english(benefit)}`)
 
 /** The tune for a person to read. Warnings come last, where a terminal leaves them in view. */
 export const tuneText = (car: GatheredCar, options: TuneOptions, { changes, parts, notes }: Tune): string => {
-  const mark: MarkDoubt = (text, ...fields) => fields.some((field) => car.doubtful.includes(field)) ? `${text} (?)` : text
+  const mark: MarkDoubt = (text, ...fields) =>
+    fields.some((field) => car.doubtful.includes(field)) ? `${text} (?)` : text
   return [
     heading(car, options, mark),
     ...list('Required parts', partLines(parts, 'required')),

@@ -27,18 +27,25 @@ export const photoWarnings = ({ read, refused }: PhotoBatch, { mismatches }: Mer
 ]
 
 /** For a car with no confident match. */
-export const nameWarnings = ({ candidates }: MergedReadout): string[] => candidates.length === 0
-  ? []
-  : [`The car is not certain. The nearest in the lists: ${candidates.map(({ label }) => label).join('; ')}. The tune does not depend on it.`]
+export const nameWarnings = ({ candidates }: MergedReadout): string[] =>
+  candidates.length === 0
+    ? []
+    : [
+        `The car is not certain. The nearest in the lists: ${candidates.map(({ label }) => label).join('; ')}. `
+        + 'The tune does not depend on it.',
+      ]
 
 /** A line for each field that is doubtful or was not found, with its key for a `--car` file. */
-export const fieldWarnings = (reviews: FieldReview[], { fields }: MergedReadout): string[] => reviews
-  .filter(({ field, status }) => status !== 'trusted' && field !== 'name')
-  .map(({ field, status }) => {
-    if (status === 'doubtful') {
-      return `${fieldLabel(field)} is doubtful: read as ${readingText(field, fields)}. If that is wrong, retake the photo or give ${field} in a --car file.`
-    }
-    return field === 'game'
-      ? 'The photos do not show which game this is, so the tune is for Forza Horizon 6. Otherwise, give "game": "fh5" in a --car file.'
-      : `${fieldLabel(field)} (${field}) was not found in its photo.`
-  })
+export const fieldWarnings = (reviews: FieldReview[], { fields }: MergedReadout): string[] =>
+  reviews
+    .filter(({ field, status }) => status !== 'trusted' && field !== 'name')
+    .map(({ field, status }) => {
+      if (status === 'doubtful') {
+        return `${fieldLabel(field)} is doubtful: read as ${readingText(field, fields)}. `
+          + `If that is wrong, retake the photo or give ${field} in a --car file.`
+      }
+      return field === 'game'
+        ? 'The photos do not show which game this is, so the tune is for Forza Horizon 6. '
+        + 'Otherwise, give "game": "fh5" in a --car file.'
+        : `${fieldLabel(field)} (${field}) was not found in its photo.`
+    })

@@ -1,5 +1,5 @@
-// A phone's camera, picker and image tools. A "photo" is a file in Expo's in-memory file system that holds a scene's name.
-// Import this before the app, so that the app gets these.
+// A phone's camera, picker and image tools. A "photo" is a file in Expo's in-memory file system that holds a scene's
+// name. Import this before the app, so that the app gets these.
 import { Image } from 'react-native'
 import { Directory, File, Paths } from 'expo-file-system'
 
@@ -39,8 +39,12 @@ export const cachedOriginals = () => scenesIn(new Directory(Paths.cache, 'origin
 
 beforeEach(() => {
   Object.assign(mockDevice, freshDevice())
-  jest.spyOn(Image, 'getSize').mockImplementation((_, measured) => measured(mockDevice.size.width, mockDevice.size.height))
-  for (const folder of [new Directory(Paths.document, 'photos'), new Directory(Paths.cache, 'originals')].filter(({ exists }) => exists)) {
+  jest
+    .spyOn(Image, 'getSize')
+    .mockImplementation((_, measured) => measured(mockDevice.size.width, mockDevice.size.height))
+  for (const folder of [new Directory(Paths.document, 'photos'), new Directory(Paths.cache, 'originals')].filter(
+    ({ exists }) => exists,
+  )) {
     folder.delete()
   }
 })
@@ -68,7 +72,9 @@ jest.mock('expo-camera', () => {
 })
 
 jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: async () => ({ assets: mockDevice.picked.length > 0 ? mockDevice.picked.map((scene) => ({ uri: mockCacheFile(scene) })) : null }),
+  launchImageLibraryAsync: async () => ({
+    assets: mockDevice.picked.length > 0 ? mockDevice.picked.map((scene) => ({ uri: mockCacheFile(scene) })) : null,
+  }),
 }))
 
 jest.mock('expo-image-manipulator', () => {

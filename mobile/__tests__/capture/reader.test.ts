@@ -11,9 +11,17 @@ jest.mock('expo-constants', () => ({ __esModule: true, default: {} }))
 const configure = (expoConfig: object) => Object.assign(Constants, { expoConfig })
 
 test.each([
-  ['a configured address wins', { extra: { readerUrl: 'https://reader.example.com' }, hostUri: '192.168.1.7:8081' }, 'https://reader.example.com'],
+  [
+    'a configured address wins',
+    { extra: { readerUrl: 'https://reader.example.com' }, hostUri: '192.168.1.7:8081' },
+    'https://reader.example.com',
+  ],
   ['a development build uses its computer', { extra: {}, hostUri: '192.168.1.7:8081' }, 'http://192.168.1.7:4730'],
-  ['on the configured port', { extra: { readerUrl: '', readerPort: '5000' }, hostUri: 'desk.local:8081' }, 'http://desk.local:5000'],
+  [
+    'on the configured port',
+    { extra: { readerUrl: '', readerPort: '5000' }, hostUri: 'desk.local:8081' },
+    'http://desk.local:5000',
+  ],
   ['a release build has no default', { extra: {} }, undefined],
 ])('the reader\'s address: %s', (_, expoConfig, expected) => {
   configure(expoConfig)
@@ -21,7 +29,13 @@ test.each([
 })
 
 describe('readPage over HTTP', () => {
-  const READOUT = { pageType: 'brakes', fields: { brakeBalance: { value: 50, confidence: 0.5 } }, locked: [], ranges: {}, candidates: [] }
+  const READOUT = {
+    pageType: 'brakes',
+    fields: { brakeBalance: { value: 50, confidence: 0.5 } },
+    locked: [],
+    ranges: {},
+    candidates: [],
+  }
   let server: Server
 
   const serve = async (listener: RequestListener) => {

@@ -40,7 +40,10 @@ describe('fields', () => {
     screen.getByRole('button', { name: 'Front downforce: locked. Edit' })
     await press('Front antiroll bar: 24.60, 98% sure. Edit')
     await type('Front antiroll bar', '24,8')
-    expect((await save()).state).toMatchObject({ values: { antirollFront: 24.8, antirollRear: 31.2 }, locked: ['aeroFront', 'aeroRear'] })
+    expect((await save()).state).toMatchObject({
+      values: { antirollFront: 24.8, antirollRear: 31.2 },
+      locked: ['aeroFront', 'aeroRear'],
+    })
   })
 
   test('a doubtful value is saved only once the player has vouched for it', async () => {
@@ -50,7 +53,10 @@ describe('fields', () => {
     await screen.findByText('Weight: 1649 kg')
     expect(screen.queryByText('Rear tire pressure: 37.5 psi')).toBeNull()
     expect(rowCount('cars')).toBe(0)
-    expect((await save('Yes, save')).state).toMatchObject({ car: { weightKg: 1649 }, values: { tirePressureRear: 37.5 } })
+    expect((await save('Yes, save')).state).toMatchObject({
+      car: { weightKg: 1649 },
+      values: { tirePressureRear: 37.5 },
+    })
   })
 
   test('an impossible or missing value is named, and nothing is saved', async () => {
@@ -93,7 +99,7 @@ describe('fields', () => {
     expect(screen.getByTestId('check-weightKg')).toHaveStyle(HIGHLIGHT)
   })
 
-  test('a misread unit changes on both axles, vouches for no digits, and is refused if they cannot be in it', async () => {
+  test('a misread unit changes on both axles, vouches for no digits, and is refused if they misfit it', async () => {
     await review('stats', 'blurred tires')
     await press('Rear tire pressure is in psi. Change unit')
     await press('Save car')
@@ -187,13 +193,19 @@ test('a car can be entered wholly by hand, offline, in the units that its game p
   expect(screen.queryByLabelText('Rear acceleration')).toBeNull()
 
   const { car, state } = await save()
-  expect(car).toMatchObject({ gameCarName: 'Project car', powerKw: 298.3, weightKg: 1200, frontWeightPct: 52.5, drivetrain: 'FWD' })
+  expect(car).toMatchObject({
+    gameCarName: 'Project car',
+    powerKw: 298.3,
+    weightKg: 1200,
+    frontWeightPct: 52.5,
+    drivetrain: 'FWD',
+  })
   expect(state.values).toEqual({ springRear: 95.5, camberFront: -1.5, diffFrontAccel: 30 })
   expect(state.units).toEqual({ springRate: 'kgf/mm' })
   expect(standIn.sent).toEqual([])
 })
 
-test('a Gearing photo that failed asks for as many gears as are typed, and a gearbox that stops short is queried', async () => {
+test('a failed Gearing photo asks for as many gears as are typed, and a short gearbox is queried', async () => {
   await review('stats')
   await press('Back')
   standIn.failure = 'offline'
@@ -228,7 +240,12 @@ describe('keeping a review', () => {
       await press('Save car')
       await screen.findByText(/could not be saved/)
     })
-    expect([rowCount('cars'), rowCount('setups'), rowCount('shots'), keptScenes()]).toEqual([0, 0, 1, ['blurred stats']])
+    expect([rowCount('cars'), rowCount('setups'), rowCount('shots'), keptScenes()]).toEqual([
+      0,
+      0,
+      1,
+      ['blurred stats'],
+    ])
     expect((await save()).car.weightKg).toBe(1555)
   })
 

@@ -11,7 +11,7 @@ jest.mock('expo-linking', () => ({ openSettings: jest.fn() }))
 
 const letOneThrough = () => act(async () => standIn.held.shift()())
 
-test('onboarding explains the trial, then asks for the camera, and leads to the Garage whatever the answer', async () => {
+test('onboarding explains the trial, asks for the camera, and leads to the Garage either way', async () => {
   Object.assign(device, { permission: 'undetermined', answer: 'denied' })
   render(<App />)
   await screen.findByText(/free for 3 days/)
@@ -21,14 +21,23 @@ test('onboarding explains the trial, then asks for the camera, and leads to the 
   expect(device.asked).toBe(1)
 })
 
-test('acceptance 2: a photographed stats page becomes a car in the Garage, with power, weight and drivetrain', async () => {
+test('acceptance 2: a photographed stats page becomes a car with power, weight and drivetrain', async () => {
   await openCapture()
   await screen.findByText(/Current Car.*Toggle Stats/)
   await shoot('stats')
   await press('Review')
   await screen.findByRole('radio', { name: M3.label, checked: true })
   const { car } = await save()
-  expect(car).toMatchObject({ gameCarName: M3.label, listId: M3.carId, make: 'BMW', model: 'M3', year: 2005, game: 'fh6', piClass: 'B', piValue: 554 })
+  expect(car).toMatchObject({
+    gameCarName: M3.label,
+    listId: M3.carId,
+    make: 'BMW',
+    model: 'M3',
+    year: 2005,
+    game: 'fh6',
+    piClass: 'B',
+    piValue: 554,
+  })
 
   await press('Back')
   await screen.findByText('248 kW · 1549 kg · RWD')
@@ -75,12 +84,20 @@ describe('shooting', () => {
 
   test('a photo is shrunk along its longer side, never enlarged, and its original is deleted', async () => {
     await openCapture()
-    for (const [scene, page, size] of [['stats', 'Stats', [4032, 3024]], ['tires', 'Tires', [3024, 4032]], ['brakes', 'Brake', [1280, 720]]] as const) {
+    for (const [scene, page, size] of [
+      ['stats', 'Stats', [4032, 3024]],
+      ['tires', 'Tires', [3024, 4032]],
+      ['brakes', 'Brake', [1280, 720]],
+    ] as const) {
       device.size = { width: size[0], height: size[1] }
       await shoot(scene)
       await seePage(`${page}: read`)
     }
-    expect(device.encoded).toEqual([{ format: 'jpeg', width: 2560 }, { format: 'jpeg', height: 2560 }, { format: 'jpeg' }])
+    expect(device.encoded).toEqual([
+      { format: 'jpeg', width: 2560 },
+      { format: 'jpeg', height: 2560 },
+      { format: 'jpeg' },
+    ])
     expect(cachedOriginals()).toEqual([])
   })
 
@@ -97,7 +114,11 @@ describe('shooting', () => {
     await letOneThrough()
     await screen.findByRole('button', { name: 'Reading 1 photo…' })
     await letOneThrough()
-    expect((await save()).state.values).toMatchObject({ brakePressure: 100, tirePressureRear: 31.5, antirollFront: 24.6 })
+    expect((await save()).state.values).toMatchObject({
+      brakePressure: 100,
+      tirePressureRear: 31.5,
+      antirollFront: 24.6,
+    })
   })
 
   test('too many picked photos are refused at once', async () => {
@@ -194,7 +215,10 @@ describe('when reading fails', () => {
     await screen.findByRole('button', { name: 'See the photo of Front tire pressure' })
     await type('Front tire pressure', '2,1')
     expect((await save()).state).toMatchObject({ values: { tirePressureFront: 2.1 }, units: { pressure: 'bar' } })
-    expect(rawDatabase().exec('SELECT pageType, readAt IS NULL FROM photos')[0].values).toEqual([['stats', 0], ['tires', 1]])
+    expect(rawDatabase().exec('SELECT pageType, readAt IS NULL FROM photos')[0].values).toEqual([
+      ['stats', 0],
+      ['tires', 1],
+    ])
   })
 })
 

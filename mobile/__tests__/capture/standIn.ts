@@ -11,9 +11,17 @@ export const M3 = candidate(2005, 'BMW', 'M3', 0.97)
 const RIVALS = [candidate(2008, 'BMW', 'M3', 0.62), candidate(1997, 'BMW', 'M3', 0.55)]
 const SUPRA = candidate(1998, 'Toyota', 'Supra RZ', 0.98)
 
-const sure = (values: object, unit?: string) => Object.fromEntries(Object.entries(values).map(([key, value]) => [key, { value, confidence: 0.98, unit }]))
+const sure = (values: object, unit?: string) =>
+  Object.fromEntries(Object.entries(values).map(([key, value]) => [key, { value, confidence: 0.98, unit }]))
 const doubtful = (value: number, unit?: string) => ({ value, confidence: 0.5, unit })
-const reply = (pageType, fields, rest = {}): Readout => ({ pageType, fields, locked: [], ranges: {}, candidates: [], ...rest })
+const reply = (pageType, fields, rest = {}): Readout => ({
+  pageType,
+  fields,
+  locked: [],
+  ranges: {},
+  candidates: [],
+  ...rest,
+})
 
 const BADGE = sure({ name: '2005 BMW M3', drivetrain: 'RWD', piClass: 'B', piValue: 554 })
 const STATS = { ...BADGE, ...sure({ powerKw: 248, weightKg: 1549, frontWeightPct: 50 }) }
@@ -32,8 +40,15 @@ const REPLIES: Record<string, Readout> = {
   ratings: reply('stats', BADGE, { ...MATCHED, panel: 'ratings' }),
   tires: reply('tires', sure({ tirePressureFront: 30, tirePressureRear: 31.5 }, 'psi')),
   'changed tires': reply('tires', sure({ tirePressureFront: 28, tirePressureRear: 27 }, 'psi')),
-  'blurred tires': reply('tires', { ...sure({ tirePressureFront: 33 }, 'psi'), tirePressureRear: doubtful(37.5, 'psi') }),
-  'tires of a Supra': reply('tires', { ...sure({ tirePressureFront: 22, tirePressureRear: 22 }, 'psi'), ...sure({ piValue: 700 }) }, { candidates: [SUPRA] }),
+  'blurred tires': reply('tires', {
+    ...sure({ tirePressureFront: 33 }, 'psi'),
+    tirePressureRear: doubtful(37.5, 'psi'),
+  }),
+  'tires of a Supra': reply(
+    'tires',
+    { ...sure({ tirePressureFront: 22, tirePressureRear: 22 }, 'psi'), ...sure({ piValue: 700 }) },
+    { candidates: [SUPRA] },
+  ),
   antiroll: reply('antiroll', sure({ antirollFront: 24.6, antirollRear: 31.2 })),
   brakes: reply('brakes', sure({ brakeBalance: 50, brakePressure: 100 })),
   'locked aero': reply('aero', {}, { locked: ['aeroFront', 'aeroRear'] }),

@@ -49,7 +49,9 @@ export const save = async (button = 'Save car') => {
 /** Makes the database refuse a statement such as "INSERT ON photos", as a full disk would, while `during` runs. */
 export const withFullDisk = async (statement: string, during: () => Promise<unknown>) => {
   jest.spyOn(console, 'warn').mockImplementation(() => {})
-  rawDatabase().exec(`CREATE TRIGGER fullDisk BEFORE ${statement} BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`)
+  rawDatabase().exec(
+    `CREATE TRIGGER fullDisk BEFORE ${statement} BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
+  )
   try {
     await during()
   } finally {

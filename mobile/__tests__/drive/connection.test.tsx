@@ -2,7 +2,17 @@ import { AppState } from 'react-native'
 import { encodePacket } from '@ctc/telemetry'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { ANDROID_PORT_IN_USE, androidError, bound, refusals, sendDatagram } from '../support/udpSockets'
-import { addDrivenCar, giveAddress, listeningOn, openLink, passPackets, PHONE_ADDRESS, press, receive, type } from './support'
+import {
+  addDrivenCar,
+  giveAddress,
+  listeningOn,
+  openLink,
+  passPackets,
+  PHONE_ADDRESS,
+  press,
+  receive,
+  type,
+} from './support'
 
 const [PACKET] = passPackets()
 
@@ -13,10 +23,13 @@ const openSetup = async (figures = {}) => {
   await openLink('Telemetry Setup')
 }
 
-const moveAppTo = (state: string) => act(async () => {
-  AppState.currentState = state as any
-  jest.mocked(AppState.addEventListener).mock.calls.forEach(([event, listener]) => event === 'change' && listener(state as any))
-})
+const moveAppTo = (state: string) =>
+  act(async () => {
+    AppState.currentState = state as any
+    jest
+      .mocked(AppState.addEventListener)
+      .mock.calls.forEach(([event, listener]) => event === 'change' && listener(state as any))
+  })
 
 test('acceptance 7: packets to port 5300 turn the light green, and it is amber 3 s after they stop', async () => {
   await openSetup()
@@ -73,7 +86,10 @@ test('FH5 stays on port 5300', async () => {
   expect(screen.queryByRole('button', { name: 'Use 5301' })).toBeNull()
 })
 
-test.each([['Android', ANDROID_PORT_IN_USE], ['iOS', 'Error in bind() function']])('on %s a port in use is named, and works once it is free', async (_, error) => {
+test.each([
+  ['Android', ANDROID_PORT_IN_USE],
+  ['iOS', 'Error in bind() function'],
+])('on %s a port in use is named, and works once it is free', async (_, error) => {
   refusals.set(5300, error)
   await openSetup()
   await screen.findByText('Port 5300 is in use')

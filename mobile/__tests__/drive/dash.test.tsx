@@ -6,14 +6,30 @@ import { read } from '@/database/connection'
 import { runs } from '@/database/tables/runs'
 import * as RunService from '@/services/RunService'
 import { rawDatabase, rowCount } from '../support/sqliteEngine'
-import { addDrivenCar, curvesOf, liveText, MENU_PACKET, openApp, openDash, passDatagrams, passPackets, press, receive, recordOnly } from './support'
+import {
+  addDrivenCar,
+  curvesOf,
+  liveText,
+  MENU_PACKET,
+  openApp,
+  openDash,
+  passDatagrams,
+  passPackets,
+  press,
+  receive,
+  recordOnly,
+} from './support'
 
-jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), impactAsync: jest.fn(async () => undefined) }))
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+}))
 
 const QUARTER_MILE_TIME = /^1[12]\.\d\d s$/
 const [STANDING] = passPackets()
 
-const moving = (motion) => encodePacket({ ...STANDING, motion: { ...STANDING.motion, speedMs: 26.8, gear: 3, rpm: 5010, ...motion } })
+const moving = (motion) =>
+  encodePacket({ ...STANDING, motion: { ...STANDING.motion, speedMs: 26.8, gear: 3, rpm: 5010, ...motion } })
 
 /** Keeps sending until the dash shows a figure, since it falls to rest in silence. */
 const showsWhileSending = (bytes: Uint8Array, figures: Record<string, string>) => waitFor(async () => {
@@ -114,7 +130,9 @@ describe('a run', () => {
     await receive([...passDatagrams(), ...passDatagrams({ car: { ...DEMO_CAR.car, ordinal: 7 } })])
 
     await screen.findByRole('heading', { name: 'Splits' })
-    expect(await storedRuns()).toMatchObject([{ status: 'saved', summary: { car: DEMO_CAR.car, passes: [expect.anything()] } }])
+    expect(await storedRuns()).toMatchObject([
+      { status: 'saved', summary: { car: DEMO_CAR.car, passes: [expect.anything()] } },
+    ])
   })
 
   test('with no driving in it is not kept', async () => {
@@ -148,7 +166,9 @@ describe('a run', () => {
   test('that cannot be stored says so, and is whole once there is room', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation()
     await startRun()
-    rawDatabase().exec('CREATE TEMP TRIGGER full BEFORE INSERT ON sampleChunks BEGIN SELECT RAISE(ABORT, \'disk full\'); END')
+    rawDatabase().exec(
+      'CREATE TEMP TRIGGER full BEFORE INSERT ON sampleChunks BEGIN SELECT RAISE(ABORT, \'disk full\'); END',
+    )
     await receive(passDatagrams())
     await press('Stop run')
     await screen.findByText(/could not be saved/)

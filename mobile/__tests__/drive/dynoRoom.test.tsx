@@ -80,7 +80,13 @@ test('the crew chief ranks by gain, and a button sets up that change alone', asy
   await addRun(carId)
   await openLink('Dyno Room')
   await press('Crew chief', 'tab')
-  const gains = (await screen.findAllByTestId('advice')).map((card) => Number.parseFloat(within(card).getByText(/quicker/).props.children.slice('About '.length)))
+  const gains = (await screen.findAllByTestId('advice')).map((card) =>
+    Number.parseFloat(
+      within(card)
+        .getByText(/quicker/)
+        .props.children.slice('About '.length),
+    ),
+  )
   expect(gains.length).toBeGreaterThan(1)
   expect(gains).toEqual([...gains].sort((a, b) => b - a))
   expect(Math.min(...gains)).toBeGreaterThanOrEqual(0.01)

@@ -16,10 +16,17 @@ jest.spyOn(performance, 'now').mockImplementation(() => Date.now() + skippedMs)
 
 const storedChallenges = () => read((db) => db.select().from(challenges))
 
-const speakAction = (element, actionName: string) => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } })
+const speakAction = (element, actionName: string) =>
+  fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } })
 
-const hold = (until: number) => act(async () =>
-  fireGestureHandler(getByGestureTestId('stage'), [{ state: State.BEGAN }, ...until === State.END ? [{ state: State.ACTIVE }] : [], { state: until }]))
+const hold = (until: number) =>
+  act(async () =>
+    fireGestureHandler(getByGestureTestId('stage'), [
+      { state: State.BEGAN },
+      ...(until === State.END ? [{ state: State.ACTIVE }] : []),
+      { state: until },
+    ]),
+  )
 
 /** Puts the clock forward until the pass is over. */
 const skipToResult = async () => {
@@ -55,12 +62,17 @@ test('a pass is staged, driven, kept as the day\'s best, and its gears are saved
   await hold(State.END)
   await skipToResult()
   expect(screen.getByText(/^Target missed by/)).toBeOnTheScreen()
-  await waitFor(async () => expect(await storedChallenges()).toMatchObject([{ bestMs: expect.any(Number), bestGearing: { finalDrive: 3.9 } }]))
+  await waitFor(async () =>
+    expect(await storedChallenges()).toMatchObject([{ bestMs: expect.any(Number), bestGearing: { finalDrive: 3.9 } }]),
+  )
 
   await press('Save setup')
   await screen.findByTestId('change-finalDrive')
   const { plan } = await PlanService.load(carId)
-  expect(plan).toMatchObject({ wanted: { source: 'lunchRun' }, changes: [{ field: 'finalDrive', from: 3.42, to: 3.9 }] })
+  expect(plan).toMatchObject({
+    wanted: { source: 'lunchRun' },
+    changes: [{ field: 'finalDrive', from: 3.42, to: 3.9 }],
+  })
   expect(await storedChallenges()).toMatchObject([{ savedSetupId: plan.setupId, provenRunId: null }])
 })
 
@@ -116,15 +128,23 @@ describe('a day\'s challenge', () => {
       await ChallengeService.recordAttempt(day, timeMs, { finalDrive: timeMs / 4000 })
     }
 
-    expect(await ChallengeService.open(day)).toMatchObject({ challenge: { terms: challenge.terms, bestMs: 14_000, bestGearing: { finalDrive: 3.5 } } })
-    const { challenge: tomorrow } = await ChallengeService.open({ ...day, date: '2030-05-18' }) as ChallengeService.LunchDay
+    expect(await ChallengeService.open(day)).toMatchObject({
+      challenge: { terms: challenge.terms, bestMs: 14_000, bestGearing: { finalDrive: 3.5 } },
+    })
+    const { challenge: tomorrow } = (await ChallengeService.open({
+      ...day,
+      date: '2030-05-18',
+    })) as ChallengeService.LunchDay
     expect(tomorrow.terms.targetMs).not.toBe(challenge.terms.targetMs)
   })
 
   test('is proven only by a later real pass on the saved gears', async () => {
     const { day, challenge } = await openDay()
     const gearing = { ...challenge.terms.gearbox.gearing, finalDrive: 3.9 }
-    const regeared = passDatagrams({ ratios: GEAR_KEYS.slice(0, 6).map((key) => gearing[key] * 3.9) }, { distanceM: 850 })
+    const regeared = passDatagrams(
+      { ratios: GEAR_KEYS.slice(0, 6).map((key) => gearing[key] * 3.9) },
+      { distanceM: 850 },
+    )
     await ChallengeService.saveSetup(challenge, gearing, 'imperial')
 
     await addRun(day.carId, passDatagrams({}, { distanceM: 850 }))

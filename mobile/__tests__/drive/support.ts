@@ -78,8 +78,14 @@ export const receive = (datagrams: Uint8Array[]) => act(async () => flood(datagr
 /** The lines of the chart with this label, once it has been given a width. */
 export const curvesOf = async (label: string) => {
   const chart = await screen.findByRole('img', { name: label })
-  fireEvent(chart.find(({ props }) => props.testID === 'plot'), 'layout', { nativeEvent: { layout: { width: 340 } } })
-  return chart.findAll(({ type, props }) => typeof type === 'string' && props.testID === 'curve').map(({ props }) => props.d as string)
+  fireEvent(
+    chart.find(({ props }) => props.testID === 'plot'),
+    'layout',
+    { nativeEvent: { layout: { width: 340 } } },
+  )
+  return chart
+    .findAll(({ type, props }) => typeof type === 'string' && props.testID === 'curve')
+    .map(({ props }) => props.d as string)
 }
 
 /** What a figure that Reanimated drives is showing. */

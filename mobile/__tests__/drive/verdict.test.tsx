@@ -89,7 +89,9 @@ test('deleting a run takes its samples, its curve and its measurements along', a
 
 describe('another car\'s run', () => {
   const addForeignRun = async (car) => {
-    const carId = await addDrivenCar({ candidate: { carId: 'silvia', label: CAR_NAME, score: 1, ordinal: DEMO_CAR.car.ordinal } })
+    const carId = await addDrivenCar({
+      candidate: { carId: 'silvia', label: CAR_NAME, score: 1, ordinal: DEMO_CAR.car.ordinal },
+    })
     await addRun(carId, passDatagrams({ car: { ...DEMO_CAR.car, ...car } }))
     await openStep('Review')
     await press(/^Not saved yet/)

@@ -1,11 +1,28 @@
-import { type BySlider, type PageType, type Readout, scaleOf, SLIDERS, slidersOn, TUNING_PAGES, type Unit } from '@ctc/contract'
+import {
+  type BySlider,
+  type PageType,
+  type Readout,
+  scaleOf,
+  SLIDERS,
+  slidersOn,
+  TUNING_PAGES,
+  type Unit,
+} from '@ctc/contract'
 import { gearRatios, mergeReadouts } from '@ctc/tuning'
 import { write } from '@/database/connection'
 import * as GarageService from '@/services/GarageService'
 
 export const CAR_NAME = '2005 BMW M3'
 
-export const FIGURES = { powerKw: 248, weightKg: 1549, frontWeightPct: 50, drivetrain: 'RWD', game: 'fh6', piClass: 'B', piValue: 554 }
+export const FIGURES = {
+  powerKw: 248,
+  weightKg: 1549,
+  frontWeightPct: 50,
+  drivetrain: 'RWD',
+  game: 'fh6',
+  piClass: 'B',
+  piValue: 554,
+}
 
 export const VALUES: BySlider<number> = {
   tirePressureFront: 36, tirePressureRear: 24,
@@ -36,21 +53,58 @@ export const rangeOf = (key) => TRUE_RANGES[key] ?? scaleOf(key, UNITS[SLIDERS[k
 /** What the gear graph shows for these gears. */
 export const topGearMph = (values) => 565 / (values.finalDrive * gearRatios(values).at(-1))
 
-const readoutOf = (pageType: PageType, fields, locked = []): Readout => ({ pageType, fields, locked, ranges: {}, candidates: [] })
+const readoutOf = (pageType: PageType, fields, locked = []): Readout => ({
+  pageType,
+  fields,
+  locked,
+  ranges: {},
+  candidates: [],
+})
 
 const tuningReadout = (page, values, locked) => {
   const open = slidersOn(page).filter((key) => key in values && !locked.includes(key))
-  const fields = Object.fromEntries(open.map((key) => {
-    const { min, max } = rangeOf(key)
-    return [key, { value: values[key], confidence: 1, unit: UNITS[SLIDERS[key].quantity], position: (values[key] - min) / (max - min) }]
-  }))
-  const speeds = page === 'gearing' && { topSpeed: { value: 168, confidence: 1, unit: 'mph' }, topGearSpeed: { value: topGearMph(values), confidence: 1, unit: 'mph' } }
-  return readoutOf(page, { ...fields, ...speeds }, locked.filter((key) => SLIDERS[key].page === page))
+  const fields = Object.fromEntries(
+    open.map((key) => {
+      const { min, max } = rangeOf(key)
+      return [
+        key,
+        {
+          value: values[key],
+          confidence: 1,
+          unit: UNITS[SLIDERS[key].quantity],
+          position: (values[key] - min) / (max - min),
+        },
+      ]
+    }),
+  )
+  const speeds = page === 'gearing' && {
+    topSpeed: { value: 168, confidence: 1, unit: 'mph' },
+    topGearSpeed: { value: topGearMph(values), confidence: 1, unit: 'mph' },
+  }
+  return readoutOf(
+    page,
+    { ...fields, ...speeds },
+    locked.filter((key) => SLIDERS[key].page === page),
+  )
 }
 
 /** Stores a car as if its ten pages had been shot and confirmed. With `carId`, these are new shots of that car. */
-export const addCar = ({ name = CAR_NAME, figures = {}, values = VALUES, locked = [], carId = undefined, candidate = undefined } = {}): Promise<string> => {
-  const stats = readoutOf('stats', Object.fromEntries(Object.entries({ ...FIGURES, ...figures }).map(([key, value]) => [key, { value, confidence: 1 }])))
+export const addCar = ({
+  name = CAR_NAME,
+  figures = {},
+  values = VALUES,
+  locked = [],
+  carId = undefined,
+  candidate = undefined,
+} = {}): Promise<string> => {
+  const stats = readoutOf(
+    'stats',
+    Object.fromEntries(
+      Object.entries({ ...FIGURES, ...figures }).map(([key, value]) => [key, { value, confidence: 1 }]),
+    ),
+  )
   const readout = mergeReadouts([stats, ...TUNING_PAGES.map((page) => tuningReadout(page, values, locked))])
-  return write((db) => GarageService.saveReadout(db, { carId, identity: { name, candidate }, readout, unitSystem: 'imperial' }))
+  return write((db) =>
+    GarageService.saveReadout(db, { carId, identity: { name, candidate }, readout, unitSystem: 'imperial' }),
+  )
 }

@@ -63,4 +63,9 @@ class NativeDatabase {
   }
 }
 
-export default { NativeDatabase, NativeStatement, defaultDatabaseDirectory: '/', ensureDatabasePathExistsAsync: async () => {} }
+export default {
+  NativeDatabase,
+  NativeStatement,
+  defaultDatabaseDirectory: '/',
+  ensureDatabasePathExistsAsync: async () => {},
+}

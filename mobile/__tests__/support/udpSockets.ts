@@ -16,7 +16,12 @@ export const androidError = (message: string) => ({ code: 'socketAlreadyBoundErr
 export const ANDROID_PORT_IN_USE = androidError('bind failed: EADDRINUSE (Address already in use)')
 
 const emit = (id: number, bytes: Uint8Array) =>
-  DeviceEventEmitter.emit(`udp-${id}-data`, { data: Buffer.from(bytes).toString('base64'), address: LOOPBACK, port: 0, ts: '0' })
+  DeviceEventEmitter.emit(`udp-${id}-data`, {
+    data: Buffer.from(bytes).toString('base64'),
+    address: LOOPBACK,
+    port: 0,
+    ts: '0',
+  })
 
 NativeModules.UdpSockets = {
   createSocket: () => undefined,
@@ -56,4 +61,5 @@ export const sendDatagram = (bytes: Uint8Array, port: number) => new Promise<voi
 })
 
 /** Hands datagrams to the library all at once, which a real socket's buffer would not hold. */
-export const flood = (datagrams: Uint8Array[]) => bound.forEach((_, id) => datagrams.forEach((bytes) => emit(id, bytes)))
+export const flood = (datagrams: Uint8Array[]) =>
+  bound.forEach((_, id) => datagrams.forEach((bytes) => emit(id, bytes)))

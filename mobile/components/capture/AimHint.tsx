@@ -20,13 +20,21 @@ const AimHint = ({ page, again }: AimHintProps) => (
     <AppText variant="heading" role="heading" color={colors.primaryText} maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {page ? t(again ? 'AIM_AGAIN' : 'AIM_AT', { page: pageName(page) }) : t('AIM_DONE')}
     </AppText>
-    <AppText variant="caption" color={colors.text} maxFontSizeMultiplier={MAX_FONT_SCALE}>{t(page ? PAGE_TEXT[page].hint : 'AIM_DONE_HINT')}</AppText>
+    <AppText variant="caption" color={colors.text} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      {t(page ? PAGE_TEXT[page].hint : 'AIM_DONE_HINT')}
+    </AppText>
   </View>
 )
 
 const styles = StyleSheet.create({
   // As tall as two lines of hint, so the picture holds still from page to page.
-  frame: { minHeight: 76, justifyContent: 'center', paddingHorizontal: space.md, paddingVertical: space.sm, backgroundColor: colors.tint },
+  frame: {
+    minHeight: 76,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    backgroundColor: colors.tint,
+  },
 })
 
 export default AimHint

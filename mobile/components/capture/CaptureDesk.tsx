@@ -29,13 +29,24 @@ const CaptureDesk = ({ draft, capture, onReview }: CaptureDeskProps) => {
   const access = useCameraAccess()
   const shutter = useShutter(capture.addPicture)
   const sideways = width > height
-  const obstacle = access.state === 'granted' ? shutter.state === 'broken' && 'broken' : access.state !== 'checking' && access.state
+  const obstacle
+    = access.state === 'granted' ? shutter.state === 'broken' && 'broken' : access.state !== 'checking' && access.state
 
   const ways = PhotoService.holdsWork(draft)
-    ? <ActionButton small={sideways} kind={capture.aim ? 'outline' : 'primary'} label={t('CAPTURE_REVIEW')} onPress={onReview} style={styles.grow} />
+    ? (
+        <ActionButton
+          small={sideways}
+          kind={capture.aim ? 'outline' : 'primary'}
+          label={t('CAPTURE_REVIEW')}
+          onPress={onReview}
+          style={styles.grow}
+        />
+      )
     : (
         <>
-          {!draft.owned && <ActionButton small kind="text" label={t('TRY_SAMPLES')} onPress={capture.addSamples} style={styles.grow} />}
+          {!draft.owned && (
+            <ActionButton small kind="text" label={t('TRY_SAMPLES')} onPress={capture.addSamples} style={styles.grow} />
+          )}
           <ActionButton small kind="text" label={t('TYPE_IT_IN')} onPress={onReview} style={styles.grow} />
         </>
       )
@@ -44,7 +55,12 @@ const CaptureDesk = ({ draft, capture, onReview }: CaptureDeskProps) => {
 
   return (
     <View style={styles.fill}>
-      <PageStrip pages={capture.pages} aim={capture.aim} perRow={PAGES_PER_ROW[sideways ? 'sideways' : 'upright']} onSelect={capture.choose} />
+      <PageStrip
+        pages={capture.pages}
+        aim={capture.aim}
+        perRow={PAGES_PER_ROW[sideways ? 'sideways' : 'upright']}
+        onSelect={capture.choose}
+      />
       {!sideways && hint}
       <View style={[styles.fill, sideways && styles.sideBySide]}>
         <View style={styles.fill}>
@@ -55,7 +71,12 @@ const CaptureDesk = ({ draft, capture, onReview }: CaptureDeskProps) => {
         <View style={sideways && styles.rail}>
           {sideways && <ScrollView>{hint}</ScrollView>}
           <View style={styles.controls}>
-            <ShutterBar onShoot={obstacle ? undefined : shutter.shoot} starting={shutter.state === 'starting'} onPick={capture.pick} onSkip={capture.skip} />
+            <ShutterBar
+              onShoot={obstacle ? undefined : shutter.shoot}
+              starting={shutter.state === 'starting'}
+              onPick={capture.pick}
+              onSkip={capture.skip}
+            />
             <View style={[styles.ways, !sideways && styles.tallWays]}>{ways}</View>
           </View>
         </View>

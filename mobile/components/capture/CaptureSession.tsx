@@ -12,10 +12,19 @@ import { t } from '@/lang/i18n'
 import * as PhotoService from '@/services/PhotoService'
 import CaptureDesk from './CaptureDesk'
 
-/** A capture left from before may be out of date: a new car's after an hour, and a garage car's at once, since its plan changes sliders. */
+/**
+ * A capture left from before may be out of date: a new car's after an hour, and a garage car's at once, since its plan
+ * changes sliders.
+ */
 const staleMessage = (draft: OpenDraft): string | undefined => {
-  const leftAtMs = Math.max(...draft.shots.map(({ takenAt }) => takenAt.getTime()), ...Object.values(draft.entries).map(({ atMs }) => atMs))
-  const isStale = PhotoService.holdsWork(draft) && Number.isFinite(leftAtMs) && (draft.owned || Date.now() - leftAtMs > millisecondsInHour)
+  const leftAtMs = Math.max(
+    ...draft.shots.map(({ takenAt }) => takenAt.getTime()),
+    ...Object.values(draft.entries).map(({ atMs }) => atMs),
+  )
+  const isStale
+    = PhotoService.holdsWork(draft)
+      && Number.isFinite(leftAtMs)
+      && (draft.owned || Date.now() - leftAtMs > millisecondsInHour)
   return isStale ? t('START_OVER_STALE', { age: formatDistanceToNowStrict(leftAtMs) }) : undefined
 }
 
@@ -39,9 +48,17 @@ const CaptureSession = ({ draft, asked }: CaptureSessionProps) => {
     <Screen
       title={car ? t('CAPTURE_TITLE_OF', { car: car.gameCarName }) : t('CAPTURE_TITLE')}
       body="full"
-      actions={PhotoService.holdsWork(draft) && <IconAction icon="delete-sweep" label={t('START_OVER')} onPress={() => setQuestion(t('START_OVER_DETAIL'))} />}
+      actions={
+        PhotoService.holdsWork(draft) && (
+          <IconAction icon="delete-sweep" label={t('START_OVER')} onPress={() => setQuestion(t('START_OVER_DETAIL'))} />
+        )
+      }
     >
-      <CaptureDesk draft={draft} capture={capture} onReview={() => navigation.navigate('ReviewReadout', { carId: car?.id })} />
+      <CaptureDesk
+        draft={draft}
+        capture={capture}
+        onReview={() => navigation.navigate('ReviewReadout', { carId: car?.id })}
+      />
       {question && (
         <Prompt
           destructive

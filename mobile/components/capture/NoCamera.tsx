@@ -26,15 +26,34 @@ const NoCamera = ({ cause, onRetry }: NoCameraProps) => {
   return (
     <ScrollView contentContainerStyle={styles.frame}>
       <Icon name="no-photography" color={colors.primary} size={32} />
-      <AppText variant="heading" centered>{t('CAMERA_OFF')}</AppText>
-      <AppText color={colors.muted} centered>{t(noLink ? 'CAMERA_BLOCKED_IN_BROWSER' : message)}</AppText>
-      {!noLink && <ActionButton small kind="outline" label={t(action)} onPress={cause === 'blocked' ? Linking.openSettings : onRetry} />}
+      <AppText variant="heading" centered>
+        {t('CAMERA_OFF')}
+      </AppText>
+      <AppText color={colors.muted} centered>
+        {t(noLink ? 'CAMERA_BLOCKED_IN_BROWSER' : message)}
+      </AppText>
+      {!noLink && (
+        <ActionButton
+          small
+          kind="outline"
+          label={t(action)}
+          onPress={cause === 'blocked' ? Linking.openSettings : onRetry}
+        />
+      )}
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, alignSelf: 'center', alignItems: 'center', justifyContent: 'center', maxWidth: sizes.content, gap: space.sm, padding: space.md },
+  frame: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: sizes.content,
+    gap: space.sm,
+    padding: space.md,
+  },
 })
 
 export default NoCamera

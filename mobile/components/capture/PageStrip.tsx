@@ -34,7 +34,10 @@ const PageStrip = ({ pages, aim, perRow, onSelect }: PageStripProps) => (
     {pages.map(({ page, status }) => {
       const aimed = page === aim
       const { word, color, icon } = MARKS[status]
-      const mark = aimed && status === 'open' ? { name: 'photo-camera', color: colors.primary } as const : icon && { name: icon, color }
+      const mark
+        = aimed && status === 'open'
+          ? ({ name: 'photo-camera', color: colors.primary } as const)
+          : icon && { name: icon, color }
       return (
         <Tappable
           key={page}
@@ -62,7 +65,13 @@ const PageStrip = ({ pages, aim, perRow, onSelect }: PageStripProps) => (
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', padding: space.xs, backgroundColor: colors.card },
-  cell: { alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderColor: 'transparent', borderRadius: radius.card },
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.card,
+  },
   aimed: { backgroundColor: colors.tint, borderColor: colors.primary },
   name: { fontSize: 12, lineHeight: 16 },
 })

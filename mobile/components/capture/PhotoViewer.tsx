@@ -30,10 +30,17 @@ const Picture = ({ uri }: { uri: string }) => {
       {resolution && (
         <ResumableZoom ref={zoom} maxScale={MAX_ZOOM} extendGestures>
           {/* Android would otherwise decode it at the fitted size, and the zoom would show only blur. */}
-          <Image source={{ uri }} aria-label={t('PHOTO_ITSELF')} resizeMethod="none" style={fitContainer(resolution.width / resolution.height, frame)} />
+          <Image
+            source={{ uri }}
+            aria-label={t('PHOTO_ITSELF')}
+            resizeMethod="none"
+            style={fitContainer(resolution.width / resolution.height, frame)}
+          />
         </ResumableZoom>
       )}
-      <View style={styles.zoomButtons}><ZoomButtons onIn={() => zoomBy(ZOOM_STEP)} onOut={() => zoomBy(1 / ZOOM_STEP)} /></View>
+      <View style={styles.zoomButtons}>
+        <ZoomButtons onIn={() => zoomBy(ZOOM_STEP)} onOut={() => zoomBy(1 / ZOOM_STEP)} />
+      </View>
     </View>
   )
 }
@@ -51,10 +58,18 @@ const PhotoViewer = ({ shot, children, onClose }: PhotoViewerProps) => {
 
   // A modal is a window of its own, which the app's gesture and safe-area roots do not reach.
   return (
-    <Modal supportedOrientations={['portrait', 'landscape']} statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView style={styles.page}>
         <SafeAreaProvider>
-          <TopBar title={shotTitle(shot)} actions={<IconAction icon="close" label={t('PHOTO_CLOSE')} onPress={onClose} />} />
+          <TopBar
+            title={shotTitle(shot)}
+            actions={<IconAction icon="close" label={t('PHOTO_CLOSE')} onPress={onClose} />}
+          />
           {uri ? <Picture uri={uri} /> : <View style={styles.picture} />}
           <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.footer}>
             <Row wrap style={styles.footerRow}>{children}</Row>

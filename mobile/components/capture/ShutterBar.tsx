@@ -39,20 +39,48 @@ const ShutterBar = ({ onShoot, starting, onPick, onSkip }: ShutterBarProps) => (
           <>
             <SideButton icon="photo-library" word={t('PICK_SHORT')} label={t('PICK_PHOTOS')} onPress={onPick} />
             <Tappable label={t('SHUTTER')} disabled={starting} onPress={onShoot} style={styles.ring}>
-              <View style={styles.disc}><Icon name="photo-camera" color={colors.onColor} size={32} /></View>
+              <View style={styles.disc}>
+                <Icon name="photo-camera" color={colors.onColor} size={32} />
+              </View>
             </Tappable>
           </>
         )
-      : <ActionButton kind={onSkip ? 'primary' : 'outline'} label={t('PICK_PHOTOS')} onPress={onPick} style={styles.pick} />}
-    <SideButton icon="redo" word={t('SKIP_SHORT')} label={t('SKIP_PAGE')} disabled={!onSkip} onPress={() => onSkip?.()} />
+      : (
+          <ActionButton
+            kind={onSkip ? 'primary' : 'outline'}
+            label={t('PICK_PHOTOS')}
+            onPress={onPick}
+            style={styles.pick}
+          />
+        )}
+    <SideButton
+      icon="redo"
+      word={t('SKIP_SHORT')}
+      label={t('SKIP_PAGE')}
+      disabled={!onSkip}
+      onPress={() => onSkip?.()}
+    />
   </View>
 )
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   side: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  ring: { width: SHUTTER_SIZE, height: SHUTTER_SIZE, padding: 3, borderWidth: 3, borderColor: colors.primary, borderRadius: radius.round },
-  disc: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, backgroundColor: colors.primary },
+  ring: {
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
+    padding: 3,
+    borderWidth: 3,
+    borderColor: colors.primary,
+    borderRadius: radius.round,
+  },
+  disc: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
   pick: { flex: 4 },
 })
 

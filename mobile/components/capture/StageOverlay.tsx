@@ -26,10 +26,17 @@ const StageOverlay = ({ capture: { problem, shownShot, retake, dismiss }, shots,
           ? (
               <>
                 <ActionButton small kind="outline" label={t('TYPE_IT_IN')} onPress={onType} />
-                <IconAction icon="photo-camera" color={colors.primaryText} label={t('SHOT_RETAKE')} onPress={() => retake(problem)} />
+                <IconAction
+                  icon="photo-camera"
+                  color={colors.primaryText}
+                  label={t('SHOT_RETAKE')}
+                  onPress={() => retake(problem)}
+                />
               </>
             )
-          : <ActionButton small label={t('SHOT_RETAKE')} onPress={() => retake(problem)} />}
+          : (
+              <ActionButton small label={t('SHOT_RETAKE')} onPress={() => retake(problem)} />
+            )}
         <IconAction icon="close" color={colors.text} label={t('PROBLEM_DISMISS')} onPress={() => dismiss(problem)} />
       </ProblemNotice>
     </ScrollView>

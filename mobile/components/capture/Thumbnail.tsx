@@ -19,7 +19,11 @@ const Thumbnail = ({ shot }: ThumbnailProps) => {
 
   return (
     <>
-      <Tappable label={t('PHOTO_OPEN', { title: shotTitle(shot) })} onPress={() => setOpenId(shot.id)} style={styles.frame}>
+      <Tappable
+        label={t('PHOTO_OPEN', { title: shotTitle(shot) })}
+        onPress={() => setOpenId(shot.id)}
+        style={styles.frame}
+      >
         {uri && <Image source={{ uri }} resizeMethod="resize" style={styles.image} />}
       </Tappable>
       {openId === shot.id && <ShotViewer shot={shot} onClose={() => setOpenId(undefined)} />}
@@ -28,7 +32,15 @@ const Thumbnail = ({ shot }: ThumbnailProps) => {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: 64, height: sizes.touch, overflow: 'hidden', borderWidth: 1, borderColor: colors.border, borderRadius: radius.card, backgroundColor: colors.text },
+  frame: {
+    width: 64,
+    height: sizes.touch,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+  },
   image: { flex: 1 },
 })
 

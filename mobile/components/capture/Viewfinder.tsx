@@ -26,7 +26,14 @@ const Viewfinder = ({ cameraProps }: ViewfinderProps) => {
 
   return (
     <View style={styles.frame}>
-      {focused && <CameraView {...cameraProps} zoom={ZOOM_LEVELS[level]} responsiveOrientationWhenOrientationLocked style={StyleSheet.absoluteFill} />}
+      {focused && (
+        <CameraView
+          {...cameraProps}
+          zoom={ZOOM_LEVELS[level]}
+          responsiveOrientationWhenOrientationLocked
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <View style={styles.guide} aria-hidden>
         <Svg width="100%" height="100%" viewBox="0 0 160 90">
           <G fill="none" strokeLinecap="round" strokeLinejoin="round">
@@ -37,7 +44,10 @@ const Viewfinder = ({ cameraProps }: ViewfinderProps) => {
       </View>
       {Platform.OS !== 'web' && (
         <View style={styles.zoom}>
-          <ZoomButtons onIn={() => setLevel(Math.min(level + 1, ZOOM_LEVELS.length - 1))} onOut={() => setLevel(Math.max(level - 1, 0))} />
+          <ZoomButtons
+            onIn={() => setLevel(Math.min(level + 1, ZOOM_LEVELS.length - 1))}
+            onOut={() => setLevel(Math.max(level - 1, 0))}
+          />
         </View>
       )}
     </View>

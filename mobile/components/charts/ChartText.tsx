@@ -12,7 +12,9 @@ interface ChartTextProps {
 }
 
 const ChartText = ({ x, y, anchor, children }: ChartTextProps) => (
-  <Text x={x} y={y} textAnchor={anchor} fill={colors.muted} fontFamily={fonts.regular} fontSize={FONT_SIZE}>{children}</Text>
+  <Text x={x} y={y} textAnchor={anchor} fill={colors.muted} fontFamily={fonts.regular} fontSize={FONT_SIZE}>
+    {children}
+  </Text>
 )
 
 export default ChartText

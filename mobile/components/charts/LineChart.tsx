@@ -33,10 +33,23 @@ const scaleFor = (values: number[], { fromZero = true }: Axis, range: number[]) 
 const LineChart = ({ x, y, series: offered, markers = [] }: LineChartProps) => {
   const [width, setWidth] = useState(0)
   const series = offered.filter(({ points }) => points.length > 0)
-  const lines = series.map(({ points }) => points.map(([across, up]): [number, number] => [across / (x.size ?? 1), up / (y.size ?? 1)]))
-  const xScale = scaleFor(lines.flat().map(([across]) => across), x, [MARGIN.left, width - MARGIN.right])
-  const yScale = scaleFor(lines.flat().map(([, up]) => up), y, [HEIGHT - MARGIN.bottom, MARGIN.top]).nice(Y_TICKS)
-  const toPath = line(([across]) => xScale(across), ([, up]) => yScale(up)).digits(1)
+  const lines = series.map(({ points }) =>
+    points.map(([across, up]): [number, number] => [across / (x.size ?? 1), up / (y.size ?? 1)]),
+  )
+  const xScale = scaleFor(
+    lines.flat().map(([across]) => across),
+    x,
+    [MARGIN.left, width - MARGIN.right],
+  )
+  const yScale = scaleFor(
+    lines.flat().map(([, up]) => up),
+    y,
+    [HEIGHT - MARGIN.bottom, MARGIN.top],
+  ).nice(Y_TICKS)
+  const toPath = line(
+    ([across]) => xScale(across),
+    ([, up]) => yScale(up),
+  ).digits(1)
 
   return (
     <View style={styles.frame}>
@@ -52,7 +65,9 @@ const LineChart = ({ x, y, series: offered, markers = [] }: LineChartProps) => {
                   <ChartText x={0} y={MARGIN.top - MARKER_LABEL_RISE} anchor="middle">{label}</ChartText>
                 </G>
               ))}
-              {series.map(({ pen }, index) => <Path key={index} testID="curve" d={toPath(lines[index]) ?? ''} {...PENS[pen]} />)}
+              {series.map(({ pen }, index) => (
+                <Path key={index} testID="curve" d={toPath(lines[index]) ?? ''} {...PENS[pen]} />
+              ))}
             </Svg>
           )}
         </View>

@@ -33,10 +33,20 @@ export interface Marker {
 }
 
 /** One line from two fields of some rows. */
-export const seriesOf = <Key extends string>(label: TextKey, pen: Series['pen'], rows: Record<NoInfer<Key>, number>[], x: Key, y: Key): Series =>
-  ({ label: t(label), pen, points: rows.map((row) => [row[x], row[y]]) })
+export const seriesOf = <Key extends string>(
+  label: TextKey,
+  pen: Series['pen'],
+  rows: Record<NoInfer<Key>, number>[],
+  x: Key,
+  y: Key,
+): Series => ({ label: t(label), pen, points: rows.map((row) => [row[x], row[y]]) })
 
-const AXIS_NAMES = { power: 'AXIS_POWER', torque: 'AXIS_TORQUE', speed: 'AXIS_SPEED', distance: 'AXIS_DISTANCE' } satisfies Partial<Record<Measure, TextKey>>
+const AXIS_NAMES = {
+  power: 'AXIS_POWER',
+  torque: 'AXIS_TORQUE',
+  speed: 'AXIS_SPEED',
+  distance: 'AXIS_DISTANCE',
+} satisfies Partial<Record<Measure, TextKey>>
 
 /** An axis in the player's unit. */
 export const measureAxis = (measure: keyof typeof AXIS_NAMES, system: UnitSystem): Axis => {

@@ -19,7 +19,12 @@ const ConnectionLight = ({ link: { state, light, dropped } }: ConnectionLightPro
 
   return (
     <Row aria-live="polite" style={styles.line}>
-      <View accessible role="img" aria-label={t(`LIGHT_${light}`)} style={[styles.lamp, { backgroundColor: LAMPS[light] }]} />
+      <View
+        accessible
+        role="img"
+        aria-label={t(`LIGHT_${light}`)}
+        style={[styles.lamp, { backgroundColor: LAMPS[light] }]}
+      />
       <View style={styles.words}>
         <AppText variant="label">{t(source.demo ? 'LINK_DEMO' : `LINK_${state}`, { port })}</AppText>
         {dropped > 0 && <AppText variant="caption" aria-live="off">{t('LINK_DROPPED', { count: dropped })}</AppText>}

@@ -24,7 +24,9 @@ const DashStatus = ({ children, onSetUp }: DashStatusProps) => {
     <View style={styles.status}>
       <Row style={styles.line}>
         <ConnectionLight link={link} />
-        {onSetUp && link.state === 'WAITING' && !source.demo && <ActionButton small kind="text" label={t('LINK_SET_UP')} onPress={onSetUp} />}
+        {onSetUp && link.state === 'WAITING' && !source.demo && (
+          <ActionButton small kind="text" label={t('LINK_SET_UP')} onPress={onSetUp} />
+        )}
         {children}
       </Row>
       <ConnectionHelp state={link.state} />

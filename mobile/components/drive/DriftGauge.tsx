@@ -32,7 +32,13 @@ const styles = StyleSheet.create({
   road: { alignItems: 'center' },
   path: { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: colors.border },
   car: { ...CAR, paddingTop: 15, alignItems: 'center', borderRadius: radius.button, backgroundColor: colors.primary },
-  windscreen: { width: '74%', height: 10, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card, backgroundColor: colors.tint },
+  windscreen: {
+    width: '74%',
+    height: 10,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.tint,
+  },
 })
 
 export default DriftGauge

@@ -25,7 +25,10 @@ const Gauges = ({ sideways }: GaugesProps) => {
     <View style={[styles.board, sideways && styles.across]}>
       <Panel style={sideways ? styles.wide : styles.tall}>
         <RevBar gauges={gauges} />
-        <SpeedAndGear gauges={gauges} fontSize={Math.min(MAX_FIGURE_SIZE, width * share.width, height * share.height)} />
+        <SpeedAndGear
+          gauges={gauges}
+          fontSize={Math.min(MAX_FIGURE_SIZE, width * share.width, height * share.height)}
+        />
       </Panel>
       <View style={[styles.board, styles.across, sideways && styles.narrow]}>
         <SlipGauge gauges={gauges} />

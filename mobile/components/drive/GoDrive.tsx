@@ -16,7 +16,11 @@ const GoDrive = ({ carId, title, message }: GoDriveProps) => {
 
   return (
     <EmptyState icon="speed" title={title} message={message}>
-      <ActionButton kind="outline" label={t('OPEN_LIVE_DASH')} onPress={() => navigation.navigate('LiveDash', { carId }, { pop: true })} />
+      <ActionButton
+        kind="outline"
+        label={t('OPEN_LIVE_DASH')}
+        onPress={() => navigation.navigate('LiveDash', { carId }, { pop: true })}
+      />
     </EmptyState>
   )
 }

@@ -14,7 +14,11 @@ interface GuideStepProps {
 
 const GuideStep = ({ number, title, children }: GuideStepProps) => (
   <Panel style={styles.step}>
-    <View style={styles.badge}><AppText variant="label" color={colors.primaryText} allowFontScaling={false}>{number}</AppText></View>
+    <View style={styles.badge}>
+      <AppText variant="label" color={colors.primaryText} allowFontScaling={false}>
+        {number}
+      </AppText>
+    </View>
     <View style={styles.words}>
       <AppText variant="heading" role="heading">{title}</AppText>
       {children}
@@ -24,7 +28,14 @@ const GuideStep = ({ number, title, children }: GuideStepProps) => (
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: space.md },
-  badge: { width: BADGE_SIZE, height: BADGE_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, backgroundColor: colors.tint },
+  badge: {
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.tint,
+  },
   words: { flex: 1, gap: space.xs, paddingTop: 3 },
 })
 

@@ -12,14 +12,26 @@ interface LiveTextProps<Value> {
   style?: StyleProp<TextStyle>
 }
 
-/** A figure that changes with no render. It is a read-only input, since Reanimated can set an input's text and not a label's. */
+/**
+ * A figure that changes with no render. It is a read-only input, since Reanimated can set an input's text and not a
+ * label's.
+ */
 const LiveText = <Value extends object>({ label, source, format, style }: LiveTextProps<Value>) => {
   const animatedProps = useAnimatedProps<TextInputProps & { text: string }>(() => {
     const text = format(source.get())
     return { text, defaultValue: text }
   })
 
-  return <AnimatedInput readOnly aria-label={label} tabIndex={-1} allowFontScaling={false} animatedProps={animatedProps} style={[styles.figure, style]} />
+  return (
+    <AnimatedInput
+      readOnly
+      aria-label={label}
+      tabIndex={-1}
+      allowFontScaling={false}
+      animatedProps={animatedProps}
+      style={[styles.figure, style]}
+    />
+  )
 }
 
 const styles = StyleSheet.create({

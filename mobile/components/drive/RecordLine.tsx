@@ -21,7 +21,9 @@ const RecordLine = ({ record }: RecordLineProps) => {
 
   return (
     <Row wrap>
-      <AppText variant="label">{t('RECORD_BEST', { course: courseText(record.best, unitSystem), time: formatTime(record.best.timeMs) })}</AppText>
+      <AppText variant="label">
+        {t('RECORD_BEST', { course: courseText(record.best, unitSystem), time: formatTime(record.best.timeMs) })}
+      </AppText>
       {record.deltaMs !== undefined && <DeltaTag deltaMs={record.deltaMs} />}
       {record.demo && <Tag tone="caution" label={t('DEMO_TAG')} />}
     </Row>

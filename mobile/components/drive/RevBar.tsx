@@ -32,7 +32,9 @@ const RevBar = <Value extends Revs>({ gauges }: RevBarProps<Value>) => {
       <View style={styles.track} aria-hidden>
         <Animated.View style={[StyleSheet.absoluteFill, styles.fill, fill]} />
         <Animated.View testID="shift-light" style={[StyleSheet.absoluteFill, styles.light, light]}>
-          <AppText variant="heading" color={colors.onColor} allowFontScaling={false} centered>{t('DASH_SHIFT')}</AppText>
+          <AppText variant="heading" color={colors.onColor} allowFontScaling={false} centered>
+            {t('DASH_SHIFT')}
+          </AppText>
         </Animated.View>
       </View>
       <LiveText label={t('DASH_REVS')} source={gauges} format={formatRpm} style={styles.figure} />

@@ -33,12 +33,21 @@ const ReviewStep = ({ carId }: ReviewStepProps) => {
     <>
       {latest && <LatestVerdict report={latest} />}
       <Panel>
-        <LinkRow icon="show-chart" label={t('DYNO_ROOM')} detail={t('DYNO_ROOM_HINT')} onPress={() => navigation.navigate('DynoRoom', { carId })} />
+        <LinkRow
+          icon="show-chart"
+          label={t('DYNO_ROOM')}
+          detail={t('DYNO_ROOM_HINT')}
+          onPress={() => navigation.navigate('DynoRoom', { carId })}
+        />
       </Panel>
       {others.length > 0 && (
         <Panel heading={t('REVIEW_OTHER_RUNS')}>
-          {others.map((run) => <RunLink key={run.id} run={run} />)}
-          {hasMore && <ActionButton small kind="text" label={t('REVIEW_MORE')} onPress={() => setLimit(limit + RUNS_PER_PAGE)} />}
+          {others.map((run) => (
+            <RunLink key={run.id} run={run} />
+          ))}
+          {hasMore && (
+            <ActionButton small kind="text" label={t('REVIEW_MORE')} onPress={() => setLimit(limit + RUNS_PER_PAGE)} />
+          )}
         </Panel>
       )}
     </>

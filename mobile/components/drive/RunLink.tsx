@@ -15,7 +15,10 @@ const titleOf = ({ status, type, demo, resultTimeMs, course }: ListedRun, unitSy
   if (status !== 'saved' || !type) {
     return t(status === 'unclaimed' ? 'REVIEW_UNCLAIMED' : 'REVIEW_UNFINISHED')
   }
-  const result = resultTimeMs && course ? t('PASS_RESULT', { strip: courseText(course, unitSystem), time: formatTime(resultTimeMs) }) : undefined
+  const result
+    = resultTimeMs && course
+      ? t('PASS_RESULT', { strip: courseText(course, unitSystem), time: formatTime(resultTimeMs) })
+      : undefined
   return [typeText(type), result, demo && t('DEMO_TAG')].filter(Boolean).join(' · ')
 }
 

@@ -26,15 +26,26 @@ const SetupGuide = ({ address, isFh6 }: SetupGuideProps) => {
         <AppText>{t('GUIDE_SWITCH_ON_HOW')}</AppText>
       </GuideStep>
       <GuideStep number={2} title={t('GUIDE_ADDRESS')}>
-        <AppText>{t(address ? 'GUIDE_ADDRESS_HOW' : source.demo ? 'GUIDE_ADDRESS_BROWSER' : 'GUIDE_ADDRESS_NONE')}</AppText>
-        {address && <AppText variant="figure" color={colors.primaryText} selectable style={styles.address}>{address}</AppText>}
+        <AppText>
+          {t(address ? 'GUIDE_ADDRESS_HOW' : source.demo ? 'GUIDE_ADDRESS_BROWSER' : 'GUIDE_ADDRESS_NONE')}
+        </AppText>
+        {address && (
+          <AppText variant="figure" color={colors.primaryText} selectable style={styles.address}>
+            {address}
+          </AppText>
+        )}
       </GuideStep>
       <GuideStep number={3} title={t('GUIDE_PORT')}>
         <PortField />
         {isFh6 && port >= FH6_OWN_PORTS.min && port <= FH6_OWN_PORTS.max && (
           <>
             <AppText variant="caption">{t('GUIDE_FH6_PORT', FH6_OWN_PORTS)}</AppText>
-            <ActionButton small kind="outline" label={t('GUIDE_USE_PORT', { port: FH6_PORT })} onPress={() => update({ port: FH6_PORT })} />
+            <ActionButton
+              small
+              kind="outline"
+              label={t('GUIDE_USE_PORT', { port: FH6_PORT })}
+              onPress={() => update({ port: FH6_PORT })}
+            />
           </>
         )}
       </GuideStep>

@@ -34,8 +34,15 @@ const SpeedAndGear = <Value extends Motion>({ gauges, fontSize }: SpeedAndGearPr
         <AppText variant="caption" centered>{unit}</AppText>
       </View>
       <View style={styles.gear}>
-        <LiveText label={t('DASH_GEAR')} source={gauges} format={formatGear} style={{ fontSize, color: colors.primary }} />
-        <AppText variant="caption" centered>{t('DASH_GEAR')}</AppText>
+        <LiveText
+          label={t('DASH_GEAR')}
+          source={gauges}
+          format={formatGear}
+          style={{ fontSize, color: colors.primary }}
+        />
+        <AppText variant="caption" centered>
+          {t('DASH_GEAR')}
+        </AppText>
       </View>
     </View>
   )

@@ -29,9 +29,23 @@ const StripLane = ({ progress, color }: StripLaneProps) => {
 
 const styles = StyleSheet.create({
   lane: { flexDirection: 'row' },
-  tarmac: { flex: 1, height: sizes.icon, justifyContent: 'center', overflow: 'hidden', paddingRight: CAR.width, borderRadius: radius.card, backgroundColor: colors.page },
+  tarmac: {
+    flex: 1,
+    height: sizes.icon,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    paddingRight: CAR.width,
+    borderRadius: radius.card,
+    backgroundColor: colors.page,
+  },
   car: { ...CAR, alignItems: 'flex-end', justifyContent: 'center', paddingRight: 7, borderRadius: radius.card },
-  windscreen: { width: 4, height: 10, borderTopRightRadius: 3, borderBottomRightRadius: 3, backgroundColor: colors.card },
+  windscreen: {
+    width: 4,
+    height: 10,
+    borderTopRightRadius: 3,
+    borderBottomRightRadius: 3,
+    backgroundColor: colors.card,
+  },
 })
 
 export default StripLane

@@ -17,7 +17,10 @@ interface TireGaugeProps {
 const TireGauge = ({ gauges, wheel }: TireGaugeProps) => {
   const fill = useAnimatedStyle(() => {
     const slip = gauges.get().slip[wheel]
-    return { transform: [{ scaleY: slip / MAX_DASH_SLIP }], backgroundColor: slip > GRIP_LIMIT ? colors.error : colors.success }
+    return {
+      transform: [{ scaleY: slip / MAX_DASH_SLIP }],
+      backgroundColor: slip > GRIP_LIMIT ? colors.error : colors.success,
+    }
   })
 
   return (
@@ -29,9 +32,23 @@ const TireGauge = ({ gauges, wheel }: TireGaugeProps) => {
 }
 
 const styles = StyleSheet.create({
-  tire: { flex: 1, width: WIDTH, minHeight: MIN_HEIGHT, overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.border },
+  tire: {
+    flex: 1,
+    width: WIDTH,
+    minHeight: MIN_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.border,
+  },
   fill: { transformOrigin: 'bottom' },
-  limit: { position: 'absolute', left: 0, right: 0, bottom: `${100 * GRIP_LIMIT / MAX_DASH_SLIP}%`, height: 2, backgroundColor: colors.text },
+  limit: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: `${(100 * GRIP_LIMIT) / MAX_DASH_SLIP}%`,
+    height: 2,
+    backgroundColor: colors.text,
+  },
 })
 
 export default TireGauge

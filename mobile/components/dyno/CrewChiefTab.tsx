@@ -18,7 +18,9 @@ const CrewChiefTab = ({ carId, room: { gap, crewChief, setup, stripM }, unitSyst
   return (
     <>
       <AppText variant="caption">{t('DYNO_ESTIMATES', { strip })}</AppText>
-      {crewChief.map((advice, index) => <AdviceCard key={advice.key} applicable advice={advice} rank={index + 1} setup={setup} />)}
+      {crewChief.map((advice, index) => (
+        <AdviceCard key={advice.key} applicable advice={advice} rank={index + 1} setup={setup} />
+      ))}
     </>
   )
 }

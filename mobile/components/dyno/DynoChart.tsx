@@ -15,7 +15,10 @@ const DynoChart = ({ dyno: { engine, wheels }, measure }: DynoChartProps) => (
   <LineChart
     x={{ label: t('AXIS_REVS'), fromZero: false }}
     y={measureAxis(measure, usePreferences().unitSystem)}
-    series={[seriesOf('POWER_ENGINE', 'main', engine, 'rpm', FIELDS[measure]), seriesOf('POWER_WHEELS', 'other', wheels, 'rpm', FIELDS[measure])]}
+    series={[
+      seriesOf('POWER_ENGINE', 'main', engine, 'rpm', FIELDS[measure]),
+      seriesOf('POWER_WHEELS', 'other', wheels, 'rpm', FIELDS[measure]),
+    ]}
   />
 )
 

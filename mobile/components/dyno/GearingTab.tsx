@@ -35,7 +35,10 @@ const GearingTab = ({ carId, room: { race, gap, crewChief, setup, stripM }, unit
         />
       </Panel>
       <Panel>
-        <GearingTable columns={compared.map(({ label, lane }) => ({ heading: t(label), lane }))} unitSystem={unitSystem} />
+        <GearingTable
+          columns={compared.map(({ label, lane }) => ({ heading: t(label), lane }))}
+          unitSystem={unitSystem}
+        />
         {proposed && <ActionButton small kind="outline" label={t('GEARING_SET_UP')} onPress={regear} />}
       </Panel>
       <AppText variant="caption">{t('DYNO_ESTIMATES', { strip: stripText(stripM, unitSystem) })}</AppText>

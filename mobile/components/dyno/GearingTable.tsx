@@ -20,14 +20,19 @@ interface TableRow {
   detail?: (lane: GearedLane) => string
 }
 
-const ratioRow = (key: SliderKey): TableRow => ({ label: fieldLabel(key, t), value: ({ gearing }) => formatValue(key, gearing[key] ?? 0) })
+const ratioRow = (key: SliderKey): TableRow => ({
+  label: fieldLabel(key, t),
+  value: ({ gearing }) => formatValue(key, gearing[key] ?? 0),
+})
 
 const rowsFor = (gearCount: number, unitSystem: UnitSystem): TableRow[] => [
   { label: t('GEARING_TIME'), value: ({ timeS }) => formatSeconds(timeS) },
   { label: t('GEARING_TRAP'), value: ({ trapSpeedMs }) => formatMeasure(trapSpeedMs, 'speed', unitSystem) },
   ratioRow('finalDrive'),
-  ...GEAR_KEYS.slice(0, gearCount).map((key, index): TableRow =>
-    ({ ...ratioRow(key), detail: ({ gearSpeedsMs }) => t('GEAR_REACH', { speed: formatMeasure(gearSpeedsMs[index], 'speed', unitSystem) }) })),
+  ...GEAR_KEYS.slice(0, gearCount).map((key, index): TableRow => ({
+    ...ratioRow(key),
+    detail: ({ gearSpeedsMs }) => t('GEAR_REACH', { speed: formatMeasure(gearSpeedsMs[index], 'speed', unitSystem) }),
+  })),
 ]
 
 /** Gearings side by side. */

@@ -14,22 +14,28 @@ const ONE_PERCENT = 0.01
 
 const LaunchTab = (props: TabProps) => (
   <PassPicker {...props}>
-    {({ launch }) => launch
-      ? (
-          <Panel>
-            <Row wrap>
-              <Stat label={t('LAUNCH_SPINNING')} value={formatSeconds(launch.spinningS)} />
-              <Stat label={t('LAUNCH_HELD_BACK')} value={formatSeconds(launch.heldBackS)} />
-            </Row>
-            <LineChart
-              x={{ label: t('AXIS_TIME') }}
-              y={{ label: t('AXIS_THROTTLE'), size: ONE_PERCENT }}
-              series={[seriesOf('LAUNCH_THROTTLE', 'main', launch.points, 'tS', 'throttle'), seriesOf('LAUNCH_LIMIT', 'other', launch.points, 'tS', 'limit')]}
-            />
-            <AppText variant="caption">{t('LAUNCH_HELP')}</AppText>
-          </Panel>
-        )
-      : <GapPrompt carId={props.carId} gap={props.room.gap} />}
+    {({ launch }) =>
+      launch
+        ? (
+            <Panel>
+              <Row wrap>
+                <Stat label={t('LAUNCH_SPINNING')} value={formatSeconds(launch.spinningS)} />
+                <Stat label={t('LAUNCH_HELD_BACK')} value={formatSeconds(launch.heldBackS)} />
+              </Row>
+              <LineChart
+                x={{ label: t('AXIS_TIME') }}
+                y={{ label: t('AXIS_THROTTLE'), size: ONE_PERCENT }}
+                series={[
+                  seriesOf('LAUNCH_THROTTLE', 'main', launch.points, 'tS', 'throttle'),
+                  seriesOf('LAUNCH_LIMIT', 'other', launch.points, 'tS', 'limit'),
+                ]}
+              />
+              <AppText variant="caption">{t('LAUNCH_HELP')}</AppText>
+            </Panel>
+          )
+        : (
+            <GapPrompt carId={props.carId} gap={props.room.gap} />
+          )}
   </PassPicker>
 )
 

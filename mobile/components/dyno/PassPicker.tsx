@@ -19,7 +19,13 @@ interface PassPickerProps extends TabProps {
 const PassPicker = ({ carId, room: { passes, runDates, stripM }, unitSystem, children }: PassPickerProps) => {
   const [wanted, setWanted] = useState(0)
   if (passes.length === 0) {
-    return <GoDrive carId={carId} title={t('GAP_NO_PASS_TITLE')} message={t('GAP_NO_PASS', { strip: stripText(stripM, unitSystem) })} />
+    return (
+      <GoDrive
+        carId={carId}
+        title={t('GAP_NO_PASS_TITLE')}
+        message={t('GAP_NO_PASS', { strip: stripText(stripM, unitSystem) })}
+      />
+    )
   }
   const back = Math.min(wanted, passes.length - 1)
   const pass = passes[back]
@@ -27,14 +33,32 @@ const PassPicker = ({ carId, room: { passes, runDates, stripM }, unitSystem, chi
   return (
     <>
       <Panel style={styles.picker}>
-        <IconAction icon="chevron-left" color={colors.primary} label={t('PASS_OLDER')} disabled={back === passes.length - 1} onPress={() => setWanted(back + 1)} />
+        <IconAction
+          icon="chevron-left"
+          color={colors.primary}
+          label={t('PASS_OLDER')}
+          disabled={back === passes.length - 1}
+          onPress={() => setWanted(back + 1)}
+        />
         <View style={styles.words} aria-live="polite">
-          <AppText variant="heading" centered>{t('PASS_RESULT', { strip: stripText(pass.distanceM, unitSystem), time: formatSeconds(pass.timeS) })}</AppText>
+          <AppText variant="heading" centered>
+            {t('PASS_RESULT', { strip: stripText(pass.distanceM, unitSystem), time: formatSeconds(pass.timeS) })}
+          </AppText>
           <AppText variant="caption" centered>
-            {t('PASS_PLACE', { when: formatMoment(runDates[pass.runId]), number: passes.length - back, total: passes.length })}
+            {t('PASS_PLACE', {
+              when: formatMoment(runDates[pass.runId]),
+              number: passes.length - back,
+              total: passes.length,
+            })}
           </AppText>
         </View>
-        <IconAction icon="chevron-right" color={colors.primary} label={t('PASS_NEWER')} disabled={back === 0} onPress={() => setWanted(back - 1)} />
+        <IconAction
+          icon="chevron-right"
+          color={colors.primary}
+          label={t('PASS_NEWER')}
+          disabled={back === 0}
+          onPress={() => setWanted(back - 1)}
+        />
       </Panel>
       {children(pass)}
     </>

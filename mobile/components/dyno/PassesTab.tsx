@@ -12,12 +12,23 @@ import TimeLossPanel from './TimeLossPanel'
 const PassesTab = (props: TabProps) => (
   <PassPicker {...props}>
     {({ trace, shifts, loss }) => {
-      const shared = { x: { label: t('AXIS_TIME') }, markers: shifts.map(({ tS, toGear }) => ({ at: tS, label: String(toGear) })) }
+      const shared = {
+        x: { label: t('AXIS_TIME') },
+        markers: shifts.map(({ tS, toGear }) => ({ at: tS, label: String(toGear) })),
+      }
       return (
         <>
           <Panel>
-            <LineChart {...shared} y={measureAxis('speed', props.unitSystem)} series={[seriesOf('PASS_YOURS', 'main', trace, 'tS', 'speedMs')]} />
-            <LineChart {...shared} y={{ label: t('AXIS_REVS') }} series={[seriesOf('PASS_YOURS', 'main', trace, 'tS', 'rpm')]} />
+            <LineChart
+              {...shared}
+              y={measureAxis('speed', props.unitSystem)}
+              series={[seriesOf('PASS_YOURS', 'main', trace, 'tS', 'speedMs')]}
+            />
+            <LineChart
+              {...shared}
+              y={{ label: t('AXIS_REVS') }}
+              series={[seriesOf('PASS_YOURS', 'main', trace, 'tS', 'rpm')]}
+            />
             {shifts.length > 0 && <AppText variant="caption">{t('PASS_SHIFTS_HELP')}</AppText>}
           </Panel>
           {loss && <TimeLossPanel loss={loss} />}

@@ -19,8 +19,16 @@ const PowerTab = ({ carId, room: { dyno, demo, gearsTunes }, unitSystem }: TabPr
     <>
       <Panel>
         <Row wrap>
-          <Stat label={t('POWER_PEAK')} value={formatMeasure(peakPower.powerKw, 'power', unitSystem)} detail={t('POWER_AT_REVS', { rpm: peakPower.rpm })} />
-          <Stat label={t('POWER_PEAK_TORQUE')} value={formatMeasure(peakTorque.torqueNm, 'torque', unitSystem)} detail={t('POWER_AT_REVS', { rpm: peakTorque.rpm })} />
+          <Stat
+            label={t('POWER_PEAK')}
+            value={formatMeasure(peakPower.powerKw, 'power', unitSystem)}
+            detail={t('POWER_AT_REVS', { rpm: peakPower.rpm })}
+          />
+          <Stat
+            label={t('POWER_PEAK_TORQUE')}
+            value={formatMeasure(peakTorque.torqueNm, 'torque', unitSystem)}
+            detail={t('POWER_AT_REVS', { rpm: peakTorque.rpm })}
+          />
         </Row>
       </Panel>
       {!demo && !gearsTunes && <Notice message={t('POWER_NEEDS_LIMITER')} />}

@@ -32,7 +32,12 @@ const RaceTab = ({ carId, room: { race, gap, stripM }, unitSystem }: TabProps) =
   const lastS = Math.max(0, ...entries.map(({ lane }) => lane.timeS))
 
   const run = useCallback(() => {
-    clockS.set(withSequence(withTiming(0, { duration: 0 }), withTiming(lastS, { duration: lastS * millisecondsInSecond, easing: Easing.linear })))
+    clockS.set(
+      withSequence(
+        withTiming(0, { duration: 0 }),
+        withTiming(lastS, { duration: lastS * millisecondsInSecond, easing: Easing.linear }),
+      ),
+    )
   }, [clockS, lastS])
   useEffect(run, [run])
 
@@ -42,14 +47,18 @@ const RaceTab = ({ carId, room: { race, gap, stripM }, unitSystem }: TabProps) =
   return (
     <>
       <Panel>
-        {entries.map(({ key, label, pen, lane }) => <RaceLane key={key} label={t(label)} color={PENS[pen].stroke} lane={lane} stripM={stripM} clockS={clockS} />)}
+        {entries.map(({ key, label, pen, lane }) => (
+          <RaceLane key={key} label={t(label)} color={PENS[pen].stroke} lane={lane} stripM={stripM} clockS={clockS} />
+        ))}
         <ActionButton small kind="outline" icon="replay" label={t('RACE_AGAIN')} onPress={run} />
       </Panel>
       <Panel>
         <LineChart
           x={measureAxis('distance', unitSystem)}
           y={{ label: t('AXIS_LEAD') }}
-          series={entries.map(({ label, pen, lane }) => seriesOf(label, pen, leadOver(race.current, lane), 'distanceM', 'leadS'))}
+          series={entries.map(({ label, pen, lane }) =>
+            seriesOf(label, pen, leadOver(race.current, lane), 'distanceM', 'leadS'),
+          )}
         />
       </Panel>
       <AppText variant="caption">{t('DYNO_ESTIMATES', { strip: stripText(stripM, unitSystem) })}</AppText>

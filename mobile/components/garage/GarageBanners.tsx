@@ -24,7 +24,12 @@ const GarageBanners = () => {
       )}
       {hasCapture && (
         <Panel style={styles.banner}>
-          <LinkRow icon="photo-camera" label={t('GARAGE_RESUME')} detail={t('GARAGE_RESUME_HELP')} onPress={() => navigation.navigate('Capture')} />
+          <LinkRow
+            icon="photo-camera"
+            label={t('GARAGE_RESUME')}
+            detail={t('GARAGE_RESUME_HELP')}
+            onPress={() => navigation.navigate('Capture')}
+          />
         </Panel>
       )}
     </>

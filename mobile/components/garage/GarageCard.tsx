@@ -40,9 +40,20 @@ const GarageCard = ({ entry: { car, style, record }, onOpen, onRemove }: GarageC
   }
 
   return (
-    <Swipeable ref={swipeable} renderRightActions={renderBin} overshootRight={false} onSwipeableOpen={askToRemove} containerStyle={styles.slot}>
+    <Swipeable
+      ref={swipeable}
+      renderRightActions={renderBin}
+      overshootRight={false}
+      onSwipeableOpen={askToRemove}
+      containerStyle={styles.slot}
+    >
       <Panel style={styles.card}>
-        <Tappable label={car.gameCarName} accessibilityHint={`${figures}, ${styleName}`} onPress={onOpen} style={styles.summary}>
+        <Tappable
+          label={car.gameCarName}
+          accessibilityHint={`${figures}, ${styleName}`}
+          onPress={onOpen}
+          style={styles.summary}
+        >
           <AppText variant="heading">{car.gameCarName}</AppText>
           <AppText variant="caption">{figures}</AppText>
           <Row wrap>
@@ -51,7 +62,12 @@ const GarageCard = ({ entry: { car, style, record }, onOpen, onRemove }: GarageC
           </Row>
           <RecordLine record={record} />
         </Tappable>
-        <IconAction icon="delete-outline" color={colors.muted} label={t('REMOVE_CAR_NAMED', { name: car.gameCarName })} onPress={onRemove} />
+        <IconAction
+          icon="delete-outline"
+          color={colors.muted}
+          label={t('REMOVE_CAR_NAMED', { name: car.gameCarName })}
+          onPress={onRemove}
+        />
       </Panel>
     </Swipeable>
   )

@@ -12,7 +12,15 @@ interface ChallengeCardProps {
   day: LunchDay
 }
 
-const ChallengeCard = ({ day: { challenge: { terms: { stripM, gripShare, targetMs }, bestMs }, demo } }: ChallengeCardProps) => {
+const ChallengeCard = ({
+  day: {
+    challenge: {
+      terms: { stripM, gripShare, targetMs },
+      bestMs,
+    },
+    demo,
+  },
+}: ChallengeCardProps) => {
   const { unitSystem } = usePreferences()
   const beaten = bestMs !== null && bestMs <= targetMs
 

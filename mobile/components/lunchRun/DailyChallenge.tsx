@@ -41,8 +41,12 @@ const DailyChallenge = ({ day }: DailyChallengeProps) => {
   })
   const { outcome } = attempt
 
-  // Sideways, the controls would cover the gauges. On an iPhone, sliding the throttle to the right would also swipe the screen away.
-  useEffect(() => navigation.setOptions({ orientation: 'portrait', gestureEnabled: tab !== 'STRIP' }), [navigation, tab])
+  // Sideways, the controls would cover the gauges. On an iPhone, sliding the throttle to the right would also swipe the
+  // screen away.
+  useEffect(
+    () => navigation.setOptions({ orientation: 'portrait', gestureEnabled: tab !== 'STRIP' }),
+    [navigation, tab],
+  )
 
   const open = (wanted: typeof tab) => {
     if (Object.keys(form.errors).length > 0) {
@@ -63,7 +67,9 @@ const DailyChallenge = ({ day }: DailyChallengeProps) => {
     ? <ActionButton label={t('LUNCH_TO_STRIP')} onPress={() => open('STRIP')} />
     : <StripControls attempt={attempt} gearing={form.gearing} onSave={save} />
   const callOff = attempt.running && <IconAction icon="replay" label={t('LUNCH_CALL_OFF')} onPress={attempt.reset} />
-  const tabs = <TabStrip tabs={TABS.map((key) => ({ key, label: t(`LUNCH_TAB_${key}`) }))} selected={tab} onSelect={open} />
+  const tabs = (
+    <TabStrip tabs={TABS.map((key) => ({ key, label: t(`LUNCH_TAB_${key}`) }))} selected={tab} onSelect={open} />
+  )
 
   return (
     <Screen title={t('LUNCH_RUN')} actions={callOff} subheader={tabs} scrollKey={tab} footer={footer}>

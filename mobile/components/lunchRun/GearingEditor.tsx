@@ -31,7 +31,13 @@ const GearingEditor = ({ terms: { model, gearbox: { open } }, form }: GearingEdi
       <View style={styles.grid}>
         {open.map((key) => (
           <View key={key} style={[styles.cell, key === 'finalDrive' && styles.wide]}>
-            <NumberField label={fieldLabel(key, t)} help={reach.get(key)} error={form.errors[key]} value={form.textOf(key)} onChangeText={(text) => form.type(key, text)} />
+            <NumberField
+              label={fieldLabel(key, t)}
+              help={reach.get(key)}
+              error={form.errors[key]}
+              value={form.textOf(key)}
+              onChangeText={(text) => form.type(key, text)}
+            />
           </View>
         ))}
       </View>

@@ -25,7 +25,9 @@ const GripBar = ({ gauges }: GripBarProps) => {
         <Animated.View style={[StyleSheet.absoluteFill, styles.fill, fill]} />
         <View style={styles.limit} />
         <Animated.View style={[StyleSheet.absoluteFill, styles.alarm, alarm]}>
-          <AppText variant="label" color={colors.onColor} allowFontScaling={false} centered>{t('LUNCH_WHEELSPIN')}</AppText>
+          <AppText variant="label" color={colors.onColor} allowFontScaling={false} centered>
+            {t('LUNCH_WHEELSPIN')}
+          </AppText>
         </Animated.View>
       </View>
       <AppText variant="caption" style={styles.label}>{t('DASH_SLIP')}</AppText>

@@ -15,15 +15,25 @@ interface SavedSetupsProps {
 const SavedSetups = ({ saved }: SavedSetupsProps) => {
   const { unitSystem } = usePreferences()
 
-  return saved.length > 0 && (
-    <Panel heading={t('LUNCH_SAVED_HEADING')}>
-      {saved.map(({ date, stripM, provenRunId }) => (
-        <Row key={date} accessible spread wrap>
-          <AppText>{t('LUNCH_SAVED_ON', { day: format(parseISO(date), 'MMM d'), strip: stripText(stripM, unitSystem) })}</AppText>
-          {provenRunId ? <Tag tone="success" icon="verified" label={t('LUNCH_PROVEN')} /> : <Tag label={t('LUNCH_UNPROVEN')} />}
-        </Row>
-      ))}
-    </Panel>
+  return (
+    saved.length > 0 && (
+      <Panel heading={t('LUNCH_SAVED_HEADING')}>
+        {saved.map(({ date, stripM, provenRunId }) => (
+          <Row key={date} accessible spread wrap>
+            <AppText>
+              {t('LUNCH_SAVED_ON', { day: format(parseISO(date), 'MMM d'), strip: stripText(stripM, unitSystem) })}
+            </AppText>
+            {provenRunId
+              ? (
+                  <Tag tone="success" icon="verified" label={t('LUNCH_PROVEN')} />
+                )
+              : (
+                  <Tag label={t('LUNCH_UNPROVEN')} />
+                )}
+          </Row>
+        ))}
+      </Panel>
+    )
   )
 }
 

@@ -13,19 +13,34 @@ const HOLD_MS = 800
 const WANDER = 200
 const ACTIONS = [{ name: 'activate' }]
 
-const LABELS = { fresh: 'LUNCH_HOLD', holding: 'LUNCH_STAGING', staged: 'LUNCH_RELEASE', dropped: 'LUNCH_HOLD_LONGER' } as const
+const LABELS = {
+  fresh: 'LUNCH_HOLD',
+  holding: 'LUNCH_STAGING',
+  staged: 'LUNCH_RELEASE',
+  dropped: 'LUNCH_HOLD_LONGER',
+} as const
 
 interface StageButtonProps {
   onLaunch: () => void
 }
 
-/** The line lock: hold until the car is staged, and let go to launch. A screen reader or a keyboard launches with one press. */
+/**
+ * The line lock: hold until the car is staged, and let go to launch. A screen reader or a keyboard launches with one
+ * press.
+ */
 const StageButton = ({ onLaunch }: StageButtonProps) => {
   const [phase, setPhase] = useState<keyof typeof LABELS>('fresh')
   const held = phase === 'holding' || phase === 'staged'
-  const fill = useAnimatedStyle(() => ({ transform: [{ scaleX: withTiming(held ? 1 : 0, { duration: held ? HOLD_MS : 0, easing: Easing.linear }) }] }))
+  const fill = useAnimatedStyle(() => ({
+    transform: [{ scaleX: withTiming(held ? 1 : 0, { duration: held ? HOLD_MS : 0, easing: Easing.linear }) }],
+  }))
 
-  const hold = Gesture.LongPress().withTestId('stage').runOnJS(true).minDuration(HOLD_MS).maxDistance(WANDER).shouldCancelWhenOutside(false)
+  const hold = Gesture.LongPress()
+    .withTestId('stage')
+    .runOnJS(true)
+    .minDuration(HOLD_MS)
+    .maxDistance(WANDER)
+    .shouldCancelWhenOutside(false)
     .onBegin(() => setPhase('holding'))
     .onStart(() => {
       setPhase('staged')
@@ -52,7 +67,13 @@ const StageButton = ({ onLaunch }: StageButtonProps) => {
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.button, justifyContent: 'center', overflow: 'hidden', borderRadius: radius.button, backgroundColor: colors.primary },
+  button: {
+    minHeight: sizes.button,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.button,
+    backgroundColor: colors.primary,
+  },
   fill: { backgroundColor: colors.success, transformOrigin: 'left' },
   words: { textTransform: 'uppercase' },
 })

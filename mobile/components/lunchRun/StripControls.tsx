@@ -16,7 +16,11 @@ interface StripControlsProps {
 }
 
 /** The footer at the strip: the throttle and the line lock, and after a pass what to do with it. */
-const StripControls = ({ attempt: { outcome, running, throttle, setThrottle, launch, reset }, gearing, onSave }: StripControlsProps) => {
+const StripControls = ({
+  attempt: { outcome, running, throttle, setThrottle, launch, reset },
+  gearing,
+  onSave,
+}: StripControlsProps) => {
   if (!outcome) {
     return (
       <>

@@ -16,7 +16,9 @@ import { t } from '@/lang/i18n'
 import { formatTime } from '@/utils/times'
 import GripBar from './GripBar'
 
-/** The speed's size, from what leaves the controls in view on a small phone to what three digits fit in on a tall one. */
+/**
+ * The speed's size, from what leaves the controls in view on a small phone to what three digits fit in on a tall one.
+ */
 const FIGURE_SIZES = [{ height: 568, size: 44 }, { height: 844, size: 96 }]
 const CLOCK_WIDTH = 90
 

@@ -33,7 +33,12 @@ const ThrottleSlider = ({ throttle, onChange }: ThrottleSliderProps) => {
     <View>
       <AppText variant="label" centered aria-hidden>{t('LUNCH_THROTTLE_AT', { percent })}</AppText>
       <Row style={styles.line}>
-        <IconAction icon="remove" color={colors.primary} label={t('LUNCH_THROTTLE_LESS')} onPress={() => setPercent(percent - STEP_PERCENT)} />
+        <IconAction
+          icon="remove"
+          color={colors.primary}
+          label={t('LUNCH_THROTTLE_LESS')}
+          onPress={() => setPercent(percent - STEP_PERCENT)}
+        />
         <GestureDetector gesture={slide}>
           <View
             accessible
@@ -47,10 +52,17 @@ const ThrottleSlider = ({ throttle, onChange }: ThrottleSliderProps) => {
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
             style={styles.track}
           >
-            <View style={[styles.fill, { width: KNOB_WIDTH + throttle * Math.max(0, width - KNOB_WIDTH) }]}><View style={styles.knob} /></View>
+            <View style={[styles.fill, { width: KNOB_WIDTH + throttle * Math.max(0, width - KNOB_WIDTH) }]}>
+              <View style={styles.knob} />
+            </View>
           </View>
         </GestureDetector>
-        <IconAction icon="add" color={colors.primary} label={t('LUNCH_THROTTLE_MORE')} onPress={() => setPercent(percent + STEP_PERCENT)} />
+        <IconAction
+          icon="add"
+          color={colors.primary}
+          label={t('LUNCH_THROTTLE_MORE')}
+          onPress={() => setPercent(percent + STEP_PERCENT)}
+        />
       </Row>
     </View>
   )
@@ -58,7 +70,16 @@ const ThrottleSlider = ({ throttle, onChange }: ThrottleSliderProps) => {
 
 const styles = StyleSheet.create({
   line: { marginTop: space.xs, marginHorizontal: -space.sm },
-  track: { flex: 1, cursor: 'pointer', height: sizes.touch, overflow: 'hidden', borderRadius: radius.button, borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.page },
+  track: {
+    flex: 1,
+    cursor: 'pointer',
+    height: sizes.touch,
+    overflow: 'hidden',
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.page,
+  },
   fill: { flex: 1, alignItems: 'flex-end', backgroundColor: colors.tint },
   knob: { flex: 1, width: KNOB_WIDTH, borderRadius: radius.card, backgroundColor: colors.primary },
 })

@@ -17,9 +17,15 @@ interface ChangeRowProps {
 /** One slider: current → new. Where its range is a guess, the new side is a place for the knob. */
 const ChangeRow = ({ change, onPin }: ChangeRowProps) => {
   const { field, unit, byKnob, nearest } = change
-  const [from, to] = [change.from, change.to].map((value) => value === null ? undefined : formatValue(field, value, unit, t))
+  const [from, to] = [change.from, change.to].map((value) =>
+    value === null ? undefined : formatValue(field, value, unit, t),
+  )
   const label = fieldLabel(field, t)
-  const spoken = t(from ? 'CHANGE_SPOKEN' : 'CHANGE_SPOKEN_UNREAD', { field: label, from: from ?? '', to: targetText(change, t) })
+  const spoken = t(from ? 'CHANGE_SPOKEN' : 'CHANGE_SPOKEN_UNREAD', {
+    field: label,
+    from: from ?? '',
+    to: targetText(change, t),
+  })
   // The digits get the large type, and their unit or "(out)" follows in small.
   const [digits, ...suffix] = to?.split(' ') ?? []
   const [lead, aside] = byKnob
@@ -31,7 +37,9 @@ const ChangeRow = ({ change, onPin }: ChangeRowProps) => {
       <Row spread wrap accessible role="group" aria-label={spoken} style={styles.line}>
         <AppText variant="label">{label}</AppText>
         <Row wrap style={styles.values}>
-          <AppText variant={from ? 'heading' : 'caption'} color={colors.muted} testID="from">{from ?? t('CHANGE_SET_TO')}</AppText>
+          <AppText variant={from ? 'heading' : 'caption'} color={colors.muted} testID="from">
+            {from ?? t('CHANGE_SET_TO')}
+          </AppText>
           {from && <Icon name="arrow-forward" size={20} />}
           <AppText variant={byKnob ? 'title' : 'figure'} color={colors.primaryText} testID="to">{lead}</AppText>
           {!!aside && <AppText variant="caption">{aside}</AppText>}
@@ -41,7 +49,16 @@ const ChangeRow = ({ change, onPin }: ChangeRowProps) => {
       {change.flagged && (
         <Row spread wrap style={styles.line}>
           <Tag tone="caution" icon="flag" label={t(byKnob ? 'FLAG_RANGE' : 'FLAG_GEARING')} />
-          {byKnob && <ActionButton small kind="text" icon="push-pin" label={t('PIN_RANGE')} spokenLabel={t('PIN_RANGE_NAMED', { field: label })} onPress={onPin} />}
+          {byKnob && (
+            <ActionButton
+              small
+              kind="text"
+              icon="push-pin"
+              label={t('PIN_RANGE')}
+              spokenLabel={t('PIN_RANGE_NAMED', { field: label })}
+              onPress={onPin}
+            />
+          )}
         </Row>
       )}
     </View>

@@ -32,7 +32,13 @@ const PartRow = ({ advice: { part, kind, state, name, benefit }, revise }: PartR
         />
       </View>
       {side && (
-        <ActionButton small kind="text" label={t(side.label)} spokenLabel={t(side.spoken, { name: t(name) })} onPress={() => revise((setup) => side.change(setup, part).setup)} />
+        <ActionButton
+          small
+          kind="text"
+          label={t(side.label)}
+          spokenLabel={t(side.spoken, { name: t(name) })}
+          onPress={() => revise((setup) => side.change(setup, part).setup)}
+        />
       )}
     </Row>
   )

@@ -14,7 +14,9 @@ interface PartsStepProps extends CarPlan {
 
 const PartsStep = ({ plan, parts, actions }: PartsStepProps) => {
   const rowsOf = (kind: PartAdvice['kind']) =>
-    parts.filter((advice) => advice.kind === kind).map((advice) => <PartRow key={advice.part} advice={advice} revise={actions.revise} />)
+    parts
+      .filter((advice) => advice.kind === kind)
+      .map((advice) => <PartRow key={advice.part} advice={advice} revise={actions.revise} />)
   const required = rowsOf('required')
   const upgrades = rowsOf('upgrade')
 

@@ -45,7 +45,13 @@ const PinRangePrompt = ({ field, unit, state, onPinned, onShoot, onCancel }: Pin
   }
 
   return (
-    <Prompt title={fieldLabel(field, t)} message={t('PIN_HELP')} confirmLabel={t('PIN_SAVE')} onConfirm={save} onCancel={onCancel}>
+    <Prompt
+      title={fieldLabel(field, t)}
+      message={t('PIN_HELP')}
+      confirmLabel={t('PIN_SAVE')}
+      onConfirm={save}
+      onCancel={onCancel}
+    >
       <NumberField label={t('PIN_LEFT')} unit={unit} value={left} error={leftError} onChangeText={edit(setLeft)} />
       <NumberField label={t('PIN_RIGHT')} unit={unit} value={right} error={rightError} onChangeText={edit(setRight)} />
       {problem && !leftError && !rightError && <Notice tone="error" message={problem} />}

@@ -18,7 +18,13 @@ interface PlanFooterProps {
 const PlanFooter = ({ step, tabs, markTab, onNext }: PlanFooterProps) => {
   const { open, left, isOpenSet } = tabs
   if (step !== 'setup' || !open) {
-    return <ActionButton label={t('PLAN_NEXT')} detail={step === 'review' ? t('PLAN_NEXT_GARAGE') : undefined} onPress={onNext} />
+    return (
+      <ActionButton
+        label={t('PLAN_NEXT')}
+        detail={step === 'review' ? t('PLAN_NEXT_GARAGE') : undefined}
+        onPress={onNext}
+      />
+    )
   }
 
   const set = async (page: TuningPage) => {
@@ -30,8 +36,18 @@ const PlanFooter = ({ step, tabs, markTab, onNext }: PlanFooterProps) => {
   return (
     <Row style={styles.row}>
       {isOpenSet
-        ? <ActionButton kind="outline" icon="undo" label={t('SETUP_UNDO')} style={styles.main} onPress={() => markTab(open, false)} />
-        : <ActionButton label={t('SETUP_SET')} style={styles.main} onPress={() => set(open)} />}
+        ? (
+            <ActionButton
+              kind="outline"
+              icon="undo"
+              label={t('SETUP_UNDO')}
+              style={styles.main}
+              onPress={() => markTab(open, false)}
+            />
+          )
+        : (
+            <ActionButton label={t('SETUP_SET')} style={styles.main} onPress={() => set(open)} />
+          )}
       <ActionButton
         kind={left.length > 0 ? 'outline' : 'primary'}
         label={t('PLAN_NEXT')}

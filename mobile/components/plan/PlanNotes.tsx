@@ -16,7 +16,13 @@ const PlanNotes = ({ carId, notes }: PlanNotesProps) => {
   return notes.map((note) => (
     <Notice key={noteText(note, t)} message={noteText(note, t)}>
       {note.pages && (
-        <ActionButton small kind="outline" icon="photo-camera" label={t('PLAN_SHOOT_PAGES')} onPress={() => navigation.navigate('Capture', { carId, pages: note.pages })} />
+        <ActionButton
+          small
+          kind="outline"
+          icon="photo-camera"
+          label={t('PLAN_SHOOT_PAGES')}
+          onPress={() => navigation.navigate('Capture', { carId, pages: note.pages })}
+        />
       )}
     </Notice>
   ))

@@ -26,8 +26,16 @@ const PlanStepper = (props: PlanStepperProps) => {
 
   const barActions = (
     <>
-      <IconAction icon="add-a-photo" label={t('PLAN_NEW_SHOTS')} onPress={() => navigation.navigate('Capture', { carId })} />
-      <IconAction icon="history" label={t('VERSIONS_TITLE')} onPress={() => navigation.navigate('Versions', { carId })} />
+      <IconAction
+        icon="add-a-photo"
+        label={t('PLAN_NEW_SHOTS')}
+        onPress={() => navigation.navigate('Capture', { carId })}
+      />
+      <IconAction
+        icon="history"
+        label={t('VERSIONS_TITLE')}
+        onPress={() => navigation.navigate('Versions', { carId })}
+      />
     </>
   )
 
@@ -36,7 +44,11 @@ const PlanStepper = (props: PlanStepperProps) => {
       <StepBar current={step} onSelect={actions.goToStep} />
       {step === 'setup' && tabs.open && (
         <TabStrip
-          tabs={tabs.pages.map((page) => ({ key: page, label: t(textKey('PAGE', page)), icon: tabs.left.includes(page) ? undefined : 'check' }))}
+          tabs={tabs.pages.map((page) => ({
+            key: page,
+            label: t(textKey('PAGE', page)),
+            icon: tabs.left.includes(page) ? undefined : 'check',
+          }))}
           selected={tabs.open}
           onSelect={tabs.select}
         />

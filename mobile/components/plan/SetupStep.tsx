@@ -49,14 +49,27 @@ const SetupStep = ({ plan, parts, setup, tabs: { open, left, isOpenSet }, action
   return (
     <>
       {isOpenSet
-        ? <Notice tone="success" message={t(left.length > 0 ? 'SETUP_TAB_SET' : 'SETUP_ALL_SET')} />
-        : <AppText variant="caption">{t('SETUP_GAME_PATH', { page: t(textKey('PAGE', open)), count: changes.length })}</AppText>}
+        ? (
+            <Notice tone="success" message={t(left.length > 0 ? 'SETUP_TAB_SET' : 'SETUP_ALL_SET')} />
+          )
+        : (
+            <AppText variant="caption">
+              {t('SETUP_GAME_PATH', { page: t(textKey('PAGE', open)), count: changes.length })}
+            </AppText>
+          )}
       <PlanNotes carId={plan.carId} notes={plan.notes.filter(({ topic }) => topic === open)} />
       <ChangeList changes={changes} onPin={setPinning} />
       <PlanNotes carId={plan.carId} notes={plan.notes.filter(({ pages }) => pages?.includes(open))} />
       {partsNotice}
       {pinning?.unit && (
-        <PinRangePrompt field={pinning.field} unit={pinning.unit} state={setup.state} onPinned={pin} onShoot={shootAgain} onCancel={() => setPinning(undefined)} />
+        <PinRangePrompt
+          field={pinning.field}
+          unit={pinning.unit}
+          state={setup.state}
+          onPinned={pin}
+          onShoot={shootAgain}
+          onCancel={() => setPinning(undefined)}
+        />
       )}
     </>
   )

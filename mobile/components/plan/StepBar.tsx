@@ -5,7 +5,13 @@ import { colors, radius, space } from '@/config/theme.config'
 import { PLAN_STEPS, type PlanStep } from '@/database/tables/plans'
 import { t } from '@/lang/i18n'
 
-const NAMES = { style: 'PLAN_STYLE', parts: 'PLAN_PARTS', setup: 'PLAN_SETUP', drive: 'PLAN_DRIVE', review: 'PLAN_REVIEW' } as const
+const NAMES = {
+  style: 'PLAN_STYLE',
+  parts: 'PLAN_PARTS',
+  setup: 'PLAN_SETUP',
+  drive: 'PLAN_DRIVE',
+  review: 'PLAN_REVIEW',
+} as const
 
 interface StepBarProps {
   current: PlanStep

@@ -30,13 +30,16 @@ interface StyleStepProps extends CarPlan {
 
 const StyleStep = ({ car, plan, actions }: StyleStepProps) => {
   const { unitSystem } = usePreferences()
-  const choose = (style: TuneStyle) => actions.chooseStyle(style, style === 'dragCustom' ? plan.stripM ?? FIRST_STRIP_M : null)
+  const choose = (style: TuneStyle) =>
+    actions.chooseStyle(style, style === 'dragCustom' ? (plan.stripM ?? FIRST_STRIP_M) : null)
 
   return (
     <>
       <Row wrap>
         <PiBadge car={car} />
-        <AppText variant="caption">{`${figuresText(car, unitSystem)} · ${t('CAR_FRONT_WEIGHT', { percent: car.frontWeightPct })}`}</AppText>
+        <AppText variant="caption">
+          {`${figuresText(car, unitSystem)} · ${t('CAR_FRONT_WEIGHT', { percent: car.frontWeightPct })}`}
+        </AppText>
       </Row>
       {plan.wanted && <Notice message={t(WANTED_NOTICES[plan.wanted.source])} />}
       {GROUPS.map(({ heading, styles }) => (

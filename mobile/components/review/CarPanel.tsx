@@ -18,7 +18,11 @@ interface CarPanelProps {
 }
 
 /** The best three matches, or a name of the player's own. */
-const CarPanel = ({ choosing: { candidates, chosen, typedName, identity, choose, type }, matched, strict }: CarPanelProps) => {
+const CarPanel = ({
+  choosing: { candidates, chosen, typedName, identity, choose, type },
+  matched,
+  strict,
+}: CarPanelProps) => {
   const error = strict && !identity ? t('CAR_NEEDED') : undefined
 
   return (
@@ -32,9 +36,17 @@ const CarPanel = ({ choosing: { candidates, chosen, typedName, identity, choose,
           onPress={() => choose(candidate)}
         />
       ))}
-      {candidates.length > 0 && <ChoiceRow label={t('CAR_OTHER')} checked={typedName !== undefined} onPress={() => type()} />}
+      {candidates.length > 0 && (
+        <ChoiceRow label={t('CAR_OTHER')} checked={typedName !== undefined} onPress={() => type()} />
+      )}
       {typedName === undefined
-        ? error && <AppText variant="caption" role="alert" color={colors.error}>{error}</AppText>
+        ? (
+            error && (
+              <AppText variant="caption" role="alert" color={colors.error}>
+                {error}
+              </AppText>
+            )
+          )
         : (
             <Field
               label={t('FIELD_NAME')}

@@ -22,7 +22,14 @@ const CheckRow = (editor: FieldEditorProps) => {
     editing.type(row, row.text)
   }
   const acceptButton = row.state === 'doubtful' && (
-    <ActionButton small icon="check" label={t('ACCEPT')} spokenLabel={t('ACCEPT_NAMED', { field })} onPress={accept} style={styles.button} />
+    <ActionButton
+      small
+      icon="check"
+      label={t('ACCEPT')}
+      spokenLabel={t('ACCEPT_NAMED', { field })}
+      onPress={accept}
+      style={styles.button}
+    />
   )
 
   return (
@@ -46,7 +53,9 @@ const CheckRow = (editor: FieldEditorProps) => {
       )}
       {viewing && shot && (
         <PhotoViewer shot={shot} onClose={() => setViewing(false)}>
-          <AppText variant="heading" style={styles.caption}>{row.text ? rowText(row) : t('FIELD_FIND', { field })}</AppText>
+          <AppText variant="heading" style={styles.caption}>
+            {row.text ? rowText(row) : t('FIELD_FIND', { field })}
+          </AppText>
           {acceptButton}
         </PhotoViewer>
       )}

@@ -30,11 +30,15 @@ interface PagePanelProps extends Omit<FieldEditorProps, 'row'> {
 
 /** One page's photos and fields. Fields that no shot gave stay folded away until the player wants to type them. */
 const PagePanel = ({ page, rows, shots, ...editor }: PagePanelProps) => {
-  const [unfolded, setUnfolded] = useState(() => rows.some(({ state, confidence }) => state === 'entered' && confidence === undefined))
+  const [unfolded, setUnfolded] = useState(() =>
+    rows.some(({ state, confidence }) => state === 'entered' && confidence === undefined),
+  )
   const [opened, setOpened] = useState<FieldKey[]>([])
   const open = useCallback((field: FieldKey) => setOpened((fields) => [...fields, field]), [])
-  const isFolded = ({ field, state, confidence }: SheetRow) => state === 'blank' && confidence === undefined && !unfolded && !opened.includes(field)
-  const isOneLine = ({ field, state, error }: SheetRow) => (state === 'trusted' || state === 'locked') && !error && !opened.includes(field)
+  const isFolded = ({ field, state, confidence }: SheetRow) =>
+    state === 'blank' && confidence === undefined && !unfolded && !opened.includes(field)
+  const isOneLine = ({ field, state, error }: SheetRow) =>
+    (state === 'trusted' || state === 'locked') && !error && !opened.includes(field)
   const shown = rows.filter((row) => !isFolded(row))
   const folded = rows.filter(isFolded)
   const name = pageName(page)
@@ -55,9 +59,17 @@ const PagePanel = ({ page, rows, shots, ...editor }: PagePanelProps) => {
         {shots.map((shot) => <Thumbnail key={shot.id} shot={shot} />)}
       </Row>
       {unfolded && page === 'gearing' && <AppText variant="caption">{t('GEARS_HELP')}</AppText>}
-      {shown.map((row) => isOneLine(row)
-        ? <ReadRow key={row.field} row={row} onEdit={open} />
-        : <View key={row.field} style={styles.editor}><FieldEditor row={row} autoFocus={opened.includes(row.field)} {...editor} /></View>)}
+      {shown.map((row) =>
+        isOneLine(row)
+          ? (
+              <ReadRow key={row.field} row={row} onEdit={open} />
+            )
+          : (
+              <View key={row.field} style={styles.editor}>
+                <FieldEditor row={row} autoFocus={opened.includes(row.field)} {...editor} />
+              </View>
+            ),
+      )}
     </Panel>
   )
 }

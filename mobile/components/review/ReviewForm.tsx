@@ -38,13 +38,18 @@ const ReviewForm = ({ draft }: ReviewFormProps) => {
   const awaitsStats = waiting.length > 0 && !merged.pages.includes('stats')
   const toCheck = sheet.toCheck.filter(({ page, state }) => !awaitsStats || page !== 'stats' || state !== 'blank')
   const check = toCheck.length > 0 && <CheckPanel key="check" rows={toCheck} byHand={usable.length === 0} {...editor} />
-  const car = !owned && !awaitsStats && <CarPanel key="car" choosing={choosing} matched={merged.pages.length > 0} strict={refused} />
+  const car = !owned && !awaitsStats && (
+    <CarPanel key="car" choosing={choosing} matched={merged.pages.length > 0} strict={refused} />
+  )
 
   const pages = [...merged.pages, ...PAGE_TYPES.filter((page) => !merged.pages.includes(page))].map((page) => {
     const rows = sheet.others.filter((row) => row.page === page)
     const shots = usable.filter((shot) => isPlaced(shot) && pageOf(shot) === page)
     const isAwaited = !merged.pages.includes(page) && waiting.some(({ hint }) => hint === page)
-    return !isAwaited && rows.length + shots.length > 0 && <PagePanel key={page} page={page} rows={rows} shots={shots} {...editor} />
+    return (
+      !isAwaited
+      && rows.length + shots.length > 0 && <PagePanel key={page} page={page} rows={rows} shots={shots} {...editor} />
+    )
   })
 
   return (

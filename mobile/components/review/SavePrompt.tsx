@@ -31,7 +31,13 @@ const SavePrompt = ({ question, onCancel }: SavePromptProps) => {
   }
 
   return (
-    <Prompt title={t('BUILD_QUESTION')} message={t('BUILD_DETAIL')} confirmLabel={t('BUILD_CONFIRM')} onConfirm={() => question.answer(carId)} onCancel={onCancel}>
+    <Prompt
+      title={t('BUILD_QUESTION')}
+      message={t('BUILD_DETAIL')}
+      confirmLabel={t('BUILD_CONFIRM')}
+      onConfirm={() => question.answer(carId)}
+      onCancel={onCancel}
+    >
       <ChoiceRow label={t('BUILD_NEW')} checked={carId === undefined} onPress={() => setCarId(undefined)} />
       {question.builds.map((car) => (
         <ChoiceRow

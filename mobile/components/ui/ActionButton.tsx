@@ -28,7 +28,17 @@ interface ActionButtonProps {
   onPress: () => unknown
 }
 
-const ActionButton = ({ label, spokenLabel, detail, kind = 'primary', icon, small, disabled, style, onPress }: ActionButtonProps) => {
+const ActionButton = ({
+  label,
+  spokenLabel,
+  detail,
+  kind = 'primary',
+  icon,
+  small,
+  disabled,
+  style,
+  onPress,
+}: ActionButtonProps) => {
   const { ground, edge, ink } = KINDS[kind]
   const working = useRef(false)
 

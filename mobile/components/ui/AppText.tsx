@@ -9,7 +9,12 @@ interface AppTextProps extends TextProps {
 
 const AppText = ({ variant = 'body', color, centered, style, ...rest }: AppTextProps) => (
   <Text
-    style={[typography[variant], { color: color ?? (variant === 'caption' ? colors.muted : colors.text) }, centered && { textAlign: 'center' }, style]}
+    style={[
+      typography[variant],
+      { color: color ?? (variant === 'caption' ? colors.muted : colors.text) },
+      centered && { textAlign: 'center' },
+      style,
+    ]}
     {...rest}
   />
 )

@@ -18,7 +18,14 @@ interface ChoiceRowProps {
 }
 
 const ChoiceRow = ({ label, detail, role = 'radio', checked, onPress }: ChoiceRowProps) => (
-  <Tappable role={role} aria-checked={checked} label={label} accessibilityHint={detail} onPress={onPress} style={[styles.row, checked && styles.checked]}>
+  <Tappable
+    role={role}
+    aria-checked={checked}
+    label={label}
+    accessibilityHint={detail}
+    onPress={onPress}
+    style={[styles.row, checked && styles.checked]}
+  >
     <Icon name={checked ? MARKS[role].on : MARKS[role].off} color={checked ? colors.primary : colors.muted} />
     <View style={styles.words}>
       <AppText>{label}</AppText>

@@ -32,7 +32,15 @@ const Field = ({ label, badge, unit, help, error, accessory, style, ...input }: 
       {unit && <AppText color={colors.muted}>{unit}</AppText>}
       {accessory}
     </Row>
-    {error ? <AppText variant="caption" role="alert" color={colors.error}>{error}</AppText> : help && <AppText variant="caption">{help}</AppText>}
+    {error
+      ? (
+          <AppText variant="caption" role="alert" color={colors.error}>
+            {error}
+          </AppText>
+        )
+      : (
+          help && <AppText variant="caption">{help}</AppText>
+        )}
   </View>
 )
 

@@ -4,7 +4,13 @@ import { radius, space, type Tone, tones } from '@/config/theme.config'
 import AppText from './AppText'
 import Icon, { type IconName } from './Icon'
 
-const ICONS: Record<Tone, IconName> = { neutral: 'info-outline', accent: 'info-outline', success: 'check-circle', caution: 'warning', error: 'error' }
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'info-outline',
+  accent: 'info-outline',
+  success: 'check-circle',
+  caution: 'warning',
+  error: 'error',
+}
 
 interface NoticeProps {
   message: string

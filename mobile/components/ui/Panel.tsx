@@ -19,7 +19,14 @@ const Panel = ({ heading, style, testID, children }: PanelProps) => (
 )
 
 const styles = StyleSheet.create({
-  card: { padding: space.md, gap: space.sm, backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border, borderRadius: radius.card },
+  card: {
+    padding: space.md,
+    gap: space.sm,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+  },
 })
 
 export default Panel

@@ -19,7 +19,16 @@ interface PromptProps {
 }
 
 /** A dialog that asks before acting. It is open for as long as it is rendered. */
-const Prompt = ({ title, message, confirmLabel, cancelLabel = t('DIALOG_CANCEL'), destructive, children, onConfirm, onCancel }: PromptProps) => (
+const Prompt = ({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = t('DIALOG_CANCEL'),
+  destructive,
+  children,
+  onConfirm,
+  onCancel,
+}: PromptProps) => (
   <Portal>
     <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>
@@ -40,7 +49,13 @@ const Prompt = ({ title, message, confirmLabel, cancelLabel = t('DIALOG_CANCEL')
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', width: '90%', maxWidth: sizes.content, maxHeight: '90%', marginHorizontal: 0 },
   content: { paddingHorizontal: space.xl, paddingBottom: space.lg, gap: space.md },
-  actions: { flexWrap: 'wrap', paddingTop: space.md, paddingBottom: space.md, borderTopWidth: 1, borderColor: colors.border },
+  actions: {
+    flexWrap: 'wrap',
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 })
 
 export default Prompt

@@ -29,14 +29,24 @@ const Screen = ({ title, actions, subheader, footer, body = 'scroll', scrollKey,
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <TopBar title={title} actions={actions} onBack={isFirst ? undefined : () => navigation.goBack()} />
       <SafeAreaView edges={footer ? ['left', 'right'] : ['left', 'right', 'bottom']} style={styles.fill}>
-        {subheader && <View style={styles.subheader}><View style={styles.column}>{subheader}</View></View>}
+        {subheader && (
+          <View style={styles.subheader}>
+            <View style={styles.column}>{subheader}</View>
+          </View>
+        )}
         {body === 'scroll'
           ? (
-              <ScrollView key={scrollKey} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>
+              <ScrollView
+                key={scrollKey}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.column, styles.content]}
+              >
                 {children}
               </ScrollView>
             )
-          : <View style={[styles.fill, body === 'column' && styles.column]}>{children}</View>}
+          : (
+              <View style={[styles.fill, body === 'column' && styles.column]}>{children}</View>
+            )}
       </SafeAreaView>
       {footer && (
         <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.footer}>

@@ -48,7 +48,14 @@ const TabStrip = <Key extends string>({ tabs, selected, onSelect }: TabStripProp
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
-  tab: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.md, borderBottomWidth: 3, borderColor: 'transparent' },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
   selected: { borderColor: colors.primary },
 })
 

@@ -17,7 +17,15 @@ const Tag = ({ label, tone = 'neutral', icon }: TagProps) => (
 )
 
 const styles = StyleSheet.create({
-  tag: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: space.xs, paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.card },
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.card,
+  },
   words: { flexShrink: 1 },
 })
 

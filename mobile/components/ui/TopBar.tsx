@@ -16,7 +16,13 @@ const TopBar = ({ title, actions, onBack }: TopBarProps) => (
   <SafeAreaView edges={['top', 'left', 'right']} style={styles.ground}>
     <View style={styles.bar}>
       {onBack && <IconAction icon="arrow-back" label={t('GO_BACK')} onPress={onBack} />}
-      <AppText variant="heading" role="heading" color={colors.onColor} numberOfLines={2} style={[styles.title, !onBack && styles.inset]}>
+      <AppText
+        variant="heading"
+        role="heading"
+        color={colors.onColor}
+        numberOfLines={2}
+        style={[styles.title, !onBack && styles.inset]}
+      >
         {title}
       </AppText>
       {actions}
@@ -26,7 +32,13 @@ const TopBar = ({ title, actions, onBack }: TopBarProps) => (
 
 const styles = StyleSheet.create({
   ground: { backgroundColor: colors.primary },
-  bar: { minHeight: sizes.topBar, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  bar: {
+    minHeight: sizes.topBar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
   title: { flex: 1 },
   inset: { marginLeft: space.md },
 })

@@ -32,19 +32,33 @@ const AdviceCard = ({ advice: { key, values, gainS }, rank, setup, applicable }:
 
   return (
     <Panel testID="advice" heading={t('ADVICE_RANKED', { rank, change: title })}>
-      {gainS !== undefined && <Row><Tag tone="success" icon="timer" label={t('ADVICE_GAIN', { time: formatSeconds(gainS) })} /></Row>}
+      {gainS !== undefined && (
+        <Row>
+          <Tag tone="success" icon="timer" label={t('ADVICE_GAIN', { time: formatSeconds(gainS) })} />
+        </Row>
+      )}
       {changesTo(setup.state, { values }, unitSystem).map(({ field, from, to, unit }) => (
         <Row key={field} accessible wrap style={styles.line}>
           <AppText style={styles.field}>{fieldLabel(field, t)}</AppText>
           <Row>
             {from !== null && <AppText color={colors.muted}>{formatValue(field, from, unit, t)}</AppText>}
             <Icon name="arrow-forward" size={ARROW_SIZE} />
-            {to !== null && <AppText variant="heading" color={colors.primaryText}>{formatValue(field, to, unit, t)}</AppText>}
+            {to !== null && (
+              <AppText variant="heading" color={colors.primaryText}>
+                {formatValue(field, to, unit, t)}
+              </AppText>
+            )}
           </Row>
         </Row>
       ))}
       {applicable && (
-        <ActionButton small kind="outline" label={t('ADVICE_SET_UP')} spokenLabel={t('ADVICE_SET_UP_NAMED', { change: title })} onPress={() => apply(values)} />
+        <ActionButton
+          small
+          kind="outline"
+          label={t('ADVICE_SET_UP')}
+          spokenLabel={t('ADVICE_SET_UP_NAMED', { change: title })}
+          onPress={() => apply(values)}
+        />
       )}
     </Panel>
   )

@@ -17,12 +17,19 @@ const ClaimQuestion = ({ report: { run, car, summary, doubt = 'OTHER_CAR' }, onD
     title={t('RUN_VERDICT')}
     footer={(
       <>
-        <ActionButton label={t('CLAIM_KEEP')} onPress={() => trySaving(() => RunService.keepAs(run.id, summary.detectedType))} />
+        <ActionButton
+          label={t('CLAIM_KEEP')}
+          onPress={() => trySaving(() => RunService.keepAs(run.id, summary.detectedType))}
+        />
         <ActionButton small kind="outline" label={t('CLAIM_DISCARD')} onPress={onDiscard} />
       </>
     )}
   >
-    <EmptyState icon="help-outline" title={t('CLAIM_QUESTION', { name: car.gameCarName })} message={t(`CLAIM_${doubt}`, { ...run.drivenCar })} />
+    <EmptyState
+      icon="help-outline"
+      title={t('CLAIM_QUESTION', { name: car.gameCarName })}
+      message={t(`CLAIM_${doubt}`, { ...run.drivenCar })}
+    />
   </Screen>
 )
 

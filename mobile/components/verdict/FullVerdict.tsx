@@ -33,7 +33,9 @@ const standingOf = ({ verdict: { changes }, setup, current }: JudgedReport, unit
   if (current.buildKey !== setup.buildKey) {
     return 'OTHER_BUILD'
   }
-  return changesTo(current.state, { values: combineAdvice(changes), units: setup.state.units }, unitSystem).length > 0 ? 'OPEN' : 'ALREADY_SET'
+  return changesTo(current.state, { values: combineAdvice(changes), units: setup.state.units }, unitSystem).length > 0
+    ? 'OPEN'
+    : 'ALREADY_SET'
 }
 
 const FullVerdict = ({ report, onDelete }: FullVerdictProps) => {
@@ -47,7 +49,9 @@ const FullVerdict = ({ report, onDelete }: FullVerdictProps) => {
     <Screen
       title={t('RUN_VERDICT')}
       actions={<DeleteRun onDelete={onDelete} />}
-      footer={standing === 'OPEN' && <ActionButton label={t('VERDICT_APPLY')} onPress={() => apply(combineAdvice(changes))} />}
+      footer={
+        standing === 'OPEN' && <ActionButton label={t('VERDICT_APPLY')} onPress={() => apply(combineAdvice(changes))} />
+      }
     >
       <Panel>
         <RunHeadline report={report}><TypeCorrection runId={id} type={type} /></RunHeadline>
@@ -68,7 +72,12 @@ const FullVerdict = ({ report, onDelete }: FullVerdictProps) => {
       {loss && <TimeLossPanel loss={loss} />}
       <Panel>
         {dyno && <DynoChart dyno={dyno} measure="power" />}
-        <LinkRow icon="show-chart" label={t('DYNO_ROOM')} detail={t('DYNO_ROOM_HINT')} onPress={() => navigation.navigate('DynoRoom', { carId })} />
+        <LinkRow
+          icon="show-chart"
+          label={t('DYNO_ROOM')}
+          detail={t('DYNO_ROOM_HINT')}
+          onPress={() => navigation.navigate('DynoRoom', { carId })}
+        />
       </Panel>
     </Screen>
   )

@@ -24,7 +24,12 @@ const LatestVerdict = ({ report }: LatestVerdictProps) => {
       {worked && <Bullet kind="worked" text={findingText(worked, unitSystem)} />}
       {tip && <Bullet kind="tip" text={findingText(tip, unitSystem)} />}
       {change && <Bullet kind="change" text={t('REVIEW_NEXT_CHANGE', { change: t(`ADVICE_${change.key}`) })} />}
-      <ActionButton small kind="outline" label={t('REVIEW_OPEN')} onPress={() => navigation.navigate('RunVerdict', { runId: report.run.id })} />
+      <ActionButton
+        small
+        kind="outline"
+        label={t('REVIEW_OPEN')}
+        onPress={() => navigation.navigate('RunVerdict', { runId: report.run.id })}
+      />
     </Panel>
   )
 }

@@ -18,7 +18,9 @@ const RankedChanges = ({ report: { verdict: { changes, gap }, setup }, standing 
     <AppText variant="heading" role="heading">{t('VERDICT_CHANGES')}</AppText>
     {standing !== 'OPEN' && <Notice message={gap ? gapText(gap) : t(`VERDICT_${standing}`)} />}
     {standing === 'OPEN' && changes.length > 1 && <AppText variant="caption">{t('VERDICT_APPLY_HELP')}</AppText>}
-    {changes.map((advice, index) => <AdviceCard key={advice.key} advice={advice} rank={index + 1} setup={setup} applicable={standing === 'OPEN'} />)}
+    {changes.map((advice, index) => (
+      <AdviceCard key={advice.key} advice={advice} rank={index + 1} setup={setup} applicable={standing === 'OPEN'} />
+    ))}
   </>
 )
 

@@ -21,7 +21,10 @@ interface RunHeadlineProps {
 
 const mainFigure = ({ type, result }: Verdict, { maxDriftDeg, topSpeedMs }: RunSummary, unitSystem: UnitSystem) => {
   if (result) {
-    return { label: type === 'lap' ? t('VERDICT_BEST_LAP') : stripText(result.distanceM, unitSystem), value: formatTime(result.timeMs) }
+    return {
+      label: type === 'lap' ? t('VERDICT_BEST_LAP') : stripText(result.distanceM, unitSystem),
+      value: formatTime(result.timeMs),
+    }
   }
   return type === 'drift'
     ? { label: t('VERDICT_MAX_ANGLE'), value: t('DEGREES', { angle: Math.round(maxDriftDeg) }) }
@@ -46,7 +49,9 @@ const RunHeadline = ({ report: { run, verdict, summary, setup, record }, childre
           <DeltaTag deltaMs={record.deltaMs} />
         </Row>
       )}
-      <AppText variant="caption">{t('VERDICT_DRIVEN', { when: formatMoment(run.startedAt), version: setup.version })}</AppText>
+      <AppText variant="caption">
+        {t('VERDICT_DRIVEN', { when: formatMoment(run.startedAt), version: setup.version })}
+      </AppText>
     </>
   )
 }

@@ -27,11 +27,29 @@ const TypeCorrection = ({ runId, type }: TypeCorrectionProps) => {
 
   return (
     <>
-      <ActionButton small kind="text" label={t('RUN_TYPE_CHANGE')} style={styles.button} onPress={() => setChosen(type)} />
+      <ActionButton
+        small
+        kind="text"
+        label={t('RUN_TYPE_CHANGE')}
+        style={styles.button}
+        onPress={() => setChosen(type)}
+      />
       {chosen && (
-        <Prompt title={t('RUN_TYPE_QUESTION')} confirmLabel={t('RUN_TYPE_CONFIRM')} onConfirm={() => confirm(chosen)} onCancel={() => setChosen(undefined)}>
+        <Prompt
+          title={t('RUN_TYPE_QUESTION')}
+          confirmLabel={t('RUN_TYPE_CONFIRM')}
+          onConfirm={() => confirm(chosen)}
+          onCancel={() => setChosen(undefined)}
+        >
           <View role="radiogroup">
-            {RUN_TYPES.map((option) => <ChoiceRow key={option} label={typeText(option)} checked={option === chosen} onPress={() => setChosen(option)} />)}
+            {RUN_TYPES.map((option) => (
+              <ChoiceRow
+                key={option}
+                label={typeText(option)}
+                checked={option === chosen}
+                onPress={() => setChosen(option)}
+              />
+            ))}
           </View>
         </Prompt>
       )}

@@ -13,7 +13,10 @@ interface VersionPageProps {
   isCurrent: boolean
 }
 
-const settingText = ({ values, knobs, units }: Pick<SetupState, 'values' | 'knobs' | 'units'>, field: SliderKey): string | undefined => {
+const settingText = (
+  { values, knobs, units }: Pick<SetupState, 'values' | 'knobs' | 'units'>,
+  field: SliderKey,
+): string | undefined => {
   const { quantity } = SLIDERS[field]
   if (values[field] !== undefined) {
     return formatValue(field, values[field], quantity && units[quantity], t)
@@ -24,21 +27,29 @@ const settingText = ({ values, knobs, units }: Pick<SetupState, 'values' | 'knob
 /** One tab's values in a version. For the current version it also shows where the game still differs. */
 const VersionPage = ({ page, setup, isCurrent }: VersionPageProps) => {
   const rows = slidersOn(page)
-    .map((field) => ({ field, setting: settingText(setup, field), inGame: isCurrent ? settingText(setup.state, field) : undefined }))
+    .map((field) => ({
+      field,
+      setting: settingText(setup, field),
+      inGame: isCurrent ? settingText(setup.state, field) : undefined,
+    }))
     .filter(({ setting }) => setting !== undefined)
 
-  return rows.length > 0 && (
-    <Panel heading={t(textKey('PAGE', page))}>
-      {rows.map(({ field, setting, inGame }) => (
-        <Row key={field} accessible>
-          <AppText style={styles.label}>{fieldLabel(field, t)}</AppText>
-          <View style={styles.values}>
-            <AppText variant="heading">{setting}</AppText>
-            {inGame && inGame !== setting && <AppText variant="caption">{t('VERSION_IN_GAME', { value: inGame })}</AppText>}
-          </View>
-        </Row>
-      ))}
-    </Panel>
+  return (
+    rows.length > 0 && (
+      <Panel heading={t(textKey('PAGE', page))}>
+        {rows.map(({ field, setting, inGame }) => (
+          <Row key={field} accessible>
+            <AppText style={styles.label}>{fieldLabel(field, t)}</AppText>
+            <View style={styles.values}>
+              <AppText variant="heading">{setting}</AppText>
+              {inGame && inGame !== setting && (
+                <AppText variant="caption">{t('VERSION_IN_GAME', { value: inGame })}</AppText>
+              )}
+            </View>
+          </Row>
+        ))}
+      </Panel>
+    )
   )
 }
 

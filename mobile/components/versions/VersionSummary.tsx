@@ -6,14 +6,22 @@ import Tag from '@/components/ui/Tag'
 import type { Setup } from '@/database/tables/setups'
 import { t } from '@/lang/i18n'
 
-const SOURCES = { photo: 'VERSION_PHOTO', generated: 'VERSION_GENERATED', applied: 'VERSION_APPLIED', lunchRun: 'VERSION_LUNCH_RUN' } as const
+const SOURCES = {
+  photo: 'VERSION_PHOTO',
+  generated: 'VERSION_GENERATED',
+  applied: 'VERSION_APPLIED',
+  lunchRun: 'VERSION_LUNCH_RUN',
+} as const
 
 interface VersionSummaryProps {
   setup: Setup
   isCurrent: boolean
 }
 
-const VersionSummary = ({ setup: { version, source, style, stripM, setAt, createdAt }, isCurrent }: VersionSummaryProps) => (
+const VersionSummary = ({
+  setup: { version, source, style, stripM, setAt, createdAt },
+  isCurrent,
+}: VersionSummaryProps) => (
   <>
     <Row spread wrap>
       <AppText variant="heading">{t(SOURCES[source], { style: t(textKey('STYLE', style)) })}</AppText>
@@ -21,7 +29,9 @@ const VersionSummary = ({ setup: { version, source, style, stripM, setAt, create
       {!setAt && <Tag label={t('VERSION_PENDING')} />}
     </Row>
     <AppText variant="caption">
-      {[t('VERSION_NUMBER', { number: version }), stripM && `${stripM} m`, format(createdAt, 'PPp')].filter(Boolean).join(' · ')}
+      {[t('VERSION_NUMBER', { number: version }), stripM && `${stripM} m`, format(createdAt, 'PPp')]
+        .filter(Boolean)
+        .join(' · ')}
     </AppText>
   </>
 )

@@ -24,7 +24,9 @@ export const plans = sqliteTable('plans', {
   wanted: text({ mode: 'json' }).$type<Wanted>(),
   /** The version that the changes lead to. */
   setupId: ownerSetupId(),
-  /** The setup that the changes start from. The current one is this with `setPages` applied, which is how undo works. */
+  /**
+   * The setup that the changes start from. The current one is this with `setPages` applied, which is how undo works.
+   */
   base: text({ mode: 'json' }).$type<SetupState>().notNull(),
   changes: text({ mode: 'json' }).$type<Change[]>().notNull(),
   notes: text({ mode: 'json' }).$type<Note[]>().notNull(),

@@ -5,7 +5,11 @@ import { ownerCarId } from './cars'
 import { ownerSetupId } from './setups'
 
 /** Base64 and not a blob, since in a browser expo-sqlite lets each row's blob overwrite those before it. */
-const bytes = customType<{ data: Uint8Array, driverData: string }>({ dataType: () => 'text', toDriver: fromByteArray, fromDriver: toByteArray })
+const bytes = customType<{ data: Uint8Array, driverData: string }>({
+  dataType: () => 'text',
+  toDriver: fromByteArray,
+  fromDriver: toByteArray,
+})
 
 /** One recorded drive. It has a summary once it is no longer `recording`, and a verdict once it is `saved`. */
 export const runs = sqliteTable('runs', {

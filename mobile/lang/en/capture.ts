@@ -68,7 +68,8 @@ export const capture = {
   CAMERA_OFF: 'The camera is off',
   CAMERA_NOT_ASKED: 'Allow it to shoot the TV, or pick photos that you already have.',
   CAMERA_BLOCKED: 'Allow it in the phone\'s settings, or pick photos that you already have.',
-  CAMERA_BLOCKED_IN_BROWSER: 'Allow it in the browser\'s settings for this site and reload, or pick photos that you already have.',
+  CAMERA_BLOCKED_IN_BROWSER:
+    'Allow it in the browser\'s settings for this site and reload, or pick photos that you already have.',
   CAMERA_BROKEN: 'It would not start. Close other apps that use it, or pick photos that you already have.',
   CAMERA_ALLOW: 'Allow camera',
   CAMERA_OPEN_SETTINGS: 'Open settings',
@@ -83,11 +84,19 @@ export const capture = {
   SHOT_REMOVE: 'Remove photo',
   PROBLEM_DISMISS: 'Dismiss',
   PROBLEM_FAILED: '%{title} not read. %{cause}',
-  PROBLEM_AND_MORE: { zero: '%{message}', one: '%{message} 1 more photo was not read.', other: '%{message} %{count} more photos were not read.' },
-  PROBLEM_RATINGS: 'The Stats photo shows ratings. In the game, press Toggle Stats until Power and Weight show, then retake it.',
+  PROBLEM_AND_MORE: {
+    zero: '%{message}',
+    one: '%{message} 1 more photo was not read.',
+    other: '%{message} %{count} more photos were not read.',
+  },
+  PROBLEM_RATINGS:
+    'The Stats photo shows ratings. In the game, press Toggle Stats until Power and Weight show, then retake it.',
   PROBLEM_OTHER_CAR: 'The %{page} photo is of another car, the %{car}, so it is left out.',
-  PROBLEM_NOT_AS_STATS: 'The %{page} photo is of another car, the %{car}, so it is left out. To tune that car, retake Stats on Current Car.',
-  PROBLEM_OTHER_PI: 'The %{page} photo shows another PI, %{pi}. If parts have changed, shoot Stats and this page as they are now.',
+  PROBLEM_NOT_AS_STATS:
+    'The %{page} photo is of another car, the %{car}, so it is left out. '
+    + 'To tune that car, retake Stats on Current Car.',
+  PROBLEM_OTHER_PI:
+    'The %{page} photo shows another PI, %{pi}. If parts have changed, shoot Stats and this page as they are now.',
   READ_NO_ADDRESS: 'This build of the app has no address for the reader.',
   READ_TIMED_OUT: 'The reader did not answer within %{seconds} seconds.',
   READ_UNREACHABLE: 'The reader cannot be reached. Check your connection.',
@@ -99,7 +108,10 @@ export const capture = {
   REVIEW_UPDATE: 'Update car',
   REVIEW_READING: { one: 'Reading 1 photo…', other: 'Reading %{count} photos…' },
   REVIEW_WAITING: 'Values appear as their photos are read.',
-  REVIEW_CLEAN: { one: '1 page read, and every value is clear.', other: '%{count} pages read, and every value is clear.' },
+  REVIEW_CLEAN: {
+    one: '1 page read, and every value is clear.',
+    other: '%{count} pages read, and every value is clear.',
+  },
   REVIEW_FOOTNOTE: 'Tuning pages are optional. For one that is left out, the tune gives every value to set.',
   REVIEW_FOOTNOTE_UPDATE: 'Pages that are left out keep the values that they have.',
   NOTHING_TO_SAVE: 'There is nothing of this car to save yet. Shoot a page, or type a value.',

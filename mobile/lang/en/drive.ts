@@ -15,14 +15,19 @@ export const drive = {
   LINK_RECEIVING: 'Connected',
   LINK_DEMO: 'Demo drive: a browser gets no telemetry',
   LINK_WRONG_FORMAT: 'The game sends the wrong format',
-  LINK_WRONG_FORMAT_HELP: 'The Sled format has no gear, throttle or power. In the game, set Data Out Packet Format to Dash.',
+  LINK_WRONG_FORMAT_HELP:
+    'The Sled format has no gear, throttle or power. In the game, set Data Out Packet Format to Dash.',
   LINK_PORT_IN_USE: 'Port %{port} is in use',
-  LINK_PORT_IN_USE_HELP: 'Another app on this phone holds the port. Close it, or choose another port in Telemetry Setup and in the game.',
+  LINK_PORT_IN_USE_HELP:
+    'Another app on this phone holds the port. Close it, or choose another port in Telemetry Setup and in the game.',
   LINK_FAILED: 'Could not listen on port %{port}',
-  LINK_FAILED_HELP: 'The phone refused the connection. Allow this app on the local network in the phone\'s settings, or choose another port.',
+  LINK_FAILED_HELP:
+    'The phone refused the connection. Allow this app on the local network in the phone\'s settings, or choose another '
+    + 'port.',
   LINK_DROPPED: { one: '1 unreadable packet dropped', other: '%{count} unreadable packets dropped' },
 
-  DEMO_IN_BROWSER: 'A browser cannot receive the game\'s telemetry, so it plays a demo drive. Use the phone app to record your own.',
+  DEMO_IN_BROWSER:
+    'A browser cannot receive the game\'s telemetry, so it plays a demo drive. Use the phone app to record your own.',
   GUIDE_SWITCH_ON: 'Switch on Data Out',
   GUIDE_SWITCH_ON_HOW: 'In the game, open Settings, then HUD and Gameplay, and set Data Out to On.',
   GUIDE_ADDRESS: 'Enter this phone\'s address',
@@ -34,7 +39,9 @@ export const drive = {
   GUIDE_USE_PORT: 'Use %{port}',
   GUIDE_DRIVE: 'Drive',
   GUIDE_DRIVE_HOW: 'Leave the menu and drive. The light above turns green.',
-  GUIDE_TROUBLE: 'Still amber? Restart the game, check that both are on the same network, and turn off any VPN. Cloud gaming cannot reach your phone.',
+  GUIDE_TROUBLE:
+    'Still amber? Restart the game, check that both are on the same network, and turn off any VPN. '
+    + 'Cloud gaming cannot reach your phone.',
 
   DASH_SPEED: 'Speed',
   DASH_GEAR: 'Gear',

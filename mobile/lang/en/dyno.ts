@@ -11,9 +11,11 @@ export const dyno = {
 
   GAP_TITLE: 'Drive first',
   GAP_TITLE_MORE: 'Drive a little more',
-  GAP_NO_DYNO: 'This build has no dyno curve yet. Record a run at full throttle, from a standstill up through the gears.',
+  GAP_NO_DYNO:
+    'This build has no dyno curve yet. Record a run at full throttle, from a standstill up through the gears.',
   GAP_MISSING_GEAR: 'Record a run that pulls at full throttle in gear %{gear}, so that its ratio can be measured.',
-  GAP_MISSING_REVS: 'The dyno curve lacks some revs that a pass uses. Hold full throttle in third gear through %{revs}.',
+  GAP_MISSING_REVS:
+    'The dyno curve lacks some revs that a pass uses. Hold full throttle in third gear through %{revs}.',
   GAP_REV_RANGE: '%{min}–%{max} rpm',
   GAP_NO_PASS_TITLE: 'No drag pass yet',
   GAP_NO_PASS: 'Start a run with the car standing still, then launch and hold full throttle for %{strip}.',
@@ -33,8 +35,11 @@ export const dyno = {
   POWER_AT_REVS: 'at %{rpm} rpm',
   POWER_ENGINE: 'Engine',
   POWER_WHEELS: 'At the wheels',
-  POWER_NEEDS_LIMITER: 'Hold one gear until the limiter cuts in, just once. Your tunes can then gear this car from its measured speeds.',
-  POWER_METHOD: 'From %{count} full-throttle samples. The engine line is the game\'s own figure. The wheel line is weight × acceleration × speed, with air drag and slope added back.',
+  POWER_NEEDS_LIMITER:
+    'Hold one gear until the limiter cuts in, just once. Your tunes can then gear this car from its measured speeds.',
+  POWER_METHOD:
+    'From %{count} full-throttle samples. The engine line is the game\'s own figure. '
+    + 'The wheel line is weight × acceleration × speed, with air drag and slope added back.',
 
   PASS_NEWER: 'Newer pass',
   PASS_OLDER: 'Older pass',

@@ -26,7 +26,9 @@ export const lunchRun = {
   LUNCH_RELEASE: 'Let go to launch',
   LUNCH_GO: 'Go! Feed in the throttle.',
   LUNCH_CALL_OFF: 'Back to the line',
-  LUNCH_HOW: 'Set your launch throttle, hold to stage and let go. Then feed in more, keeping the tire slip just short of its line. Shifts are automatic.',
+  LUNCH_HOW:
+    'Set your launch throttle, hold to stage and let go. '
+    + 'Then feed in more, keeping the tire slip just short of its line. Shifts are automatic.',
   LUNCH_CLOCK: 'Time',
   LUNCH_TARGET_IS: 'Target %{time}',
   LUNCH_WHEELSPIN: 'WHEELSPIN',

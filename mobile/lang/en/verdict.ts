@@ -11,7 +11,8 @@ export const verdict = {
   VERDICT_APPLY: 'Apply',
   VERDICT_APPLY_HELP: 'Apply takes them together. Where two overlap, the higher one wins.',
   VERDICT_ALREADY_SET: 'These changes are already set in the game.',
-  VERDICT_OTHER_BUILD: 'The car has new parts or figures since this run, so its changes no longer apply. Drive it again.',
+  VERDICT_OTHER_BUILD:
+    'The car has new parts or figures since this run, so its changes no longer apply. Drive it again.',
   VERDICT_PROVES: 'This pass proves your Lunch Run setup.',
   VERDICT_TOP_SPEED: 'Top speed',
   VERDICT_MAX_ANGLE: 'Largest angle',
@@ -34,10 +35,17 @@ export const verdict = {
   DEMO_TAG: 'Demo',
   DEMO_FIGURES: 'These figures come from the demo drive, not from your car.',
   CLAIM_QUESTION: 'Save this run to %{name}?',
-  CLAIM_DEMO: 'This was the demo drive, not your car. If you save it, it is marked as a demo, and the tunes that you generate take nothing from it.',
-  CLAIM_OTHER_CAR: 'The game says that another model was driven. Saving the run would mix it into this car\'s dyno curve and times.',
-  CLAIM_OTHER_DRIVETRAIN: 'The game says that the car driven was %{drivetrain}, and this one is not. If you have swapped its drivetrain, take new shots first.',
-  CLAIM_OTHER_PI: 'The game says that the car driven had PI %{piValue}, and this one has another. If you have fitted parts, take new shots first.',
+  CLAIM_DEMO:
+    'This was the demo drive, not your car. If you save it, it is marked as a demo, and the tunes that you generate '
+    + 'take nothing from it.',
+  CLAIM_OTHER_CAR:
+    'The game says that another model was driven. Saving the run would mix it into this car\'s dyno curve and times.',
+  CLAIM_OTHER_DRIVETRAIN:
+    'The game says that the car driven was %{drivetrain}, and this one is not. '
+    + 'If you have swapped its drivetrain, take new shots first.',
+  CLAIM_OTHER_PI:
+    'The game says that the car driven had PI %{piValue}, and this one has another. '
+    + 'If you have fitted parts, take new shots first.',
   CLAIM_KEEP: 'Save to this car',
   CLAIM_DISCARD: 'Discard run',
 

@@ -19,7 +19,10 @@ const fieldOf = <T extends z.ZodType>(value: T) => z.object({ value, confidence:
 const numberField = fieldOf(z.number()).extend({ unit: z.enum(UNIT_NAMES).optional(), position: share.optional() })
 export type NumberField = z.infer<typeof numberField>
 
-const sliderFields = Object.fromEntries(SLIDER_KEYS.map((key) => [key, numberField])) as Record<SliderKey, typeof numberField>
+const sliderFields = Object.fromEntries(SLIDER_KEYS.map((key) => [key, numberField])) as Record<
+  SliderKey,
+  typeof numberField
+>
 
 const fieldsSchema = z.object({
   name: fieldOf(z.string()),

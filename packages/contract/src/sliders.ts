@@ -25,7 +25,11 @@ export interface Slider {
   symbol?: '°' | '%'
 }
 
-const scale = (min: number, max: number, step: number, decimals: number): Scale => ({ range: { min, max }, step, decimals })
+const scale = (min: number, max: number, step: number, decimals: number): Scale => ({
+  range: { min, max },
+  step,
+  decimals,
+})
 
 const UNIT_SCALES: Partial<Record<Unit, Scale>> = {
   psi: scale(15, 55, 0.5, 1),

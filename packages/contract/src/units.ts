@@ -47,4 +47,5 @@ export const toSi = (value: number, unit: Unit): number => value * UNITS[unit].s
 export const fromSi = (value: number, unit: Unit): number => value / UNITS[unit].si
 
 /** A printed value in another unit of the same quantity, before rounding. */
-export const convertUnit = (value: number, from: Unit, to: Unit): number => from === to ? value : fromSi(toSi(value, from), to)
+export const convertUnit = (value: number, from: Unit, to: Unit): number =>
+  from === to ? value : fromSi(toSi(value, from), to)

@@ -21,20 +21,29 @@ describe('the simulator', () => {
     ['a timid launch', DEMO_CAR, { throttleAt: (tS: number) => tS < 2 ? 0.5 : 1 }],
   ])('calibrated on one pass, it is within 2%% of another with %s', (_, rig, plan) => {
     const [pass] = passOf(rig, plan).passes
-    expectWithin(0.02, timeOver(drivenAs(doubleOf(historyOf([demo])).model, rig.ratios, pass), QUARTER_M), timeAt(pass, QUARTER_M))
+    expectWithin(
+      0.02,
+      timeOver(drivenAs(doubleOf(historyOf([demo])).model, rig.ratios, pass), QUARTER_M),
+      timeAt(pass, QUARTER_M),
+    )
   })
 
   test('a wrong weight is absorbed', () => {
-    const timeWith = (weightKg: number) => openDynoRoom(historyOf([demo], setupOf(DEMO_GEARING, {}, { weightKg }))).race!.current.timeS
+    const timeWith = (weightKg: number) =>
+      openDynoRoom(historyOf([demo], setupOf(DEMO_GEARING, {}, { weightKg }))).race!.current.timeS
     expectWithin(0.005, timeWith(1400), timeWith(DEMO_CAR.weightKg))
   })
 
   test('it is calibrated to the best pass, not the last', () => {
     const slow = passOf(withTorque(0.8))
-    expectWithin(0.01, openDynoRoom(historyOf([demo, slow])).race!.current.timeS, openDynoRoom(historyOf([demo])).race!.current.timeS)
+    expectWithin(
+      0.01,
+      openDynoRoom(historyOf([demo, slow])).race!.current.timeS,
+      openDynoRoom(historyOf([demo])).race!.current.timeS,
+    )
   })
 
-  test('it takes the gears that were driven over a setup that is out of date, and the setup\'s once that has changed', () => {
+  test('it takes the gears driven over an outdated setup, and the setup\'s once that has changed', () => {
     const stale = historyOf([tall])
     expectWithin(0.005, overallRatios(doubleOf(stale).gearbox.gearing)[0], 2.4 * 2.6)
     const changed = { ...DEMO_GEARING, finalDrive: 3.9 }
@@ -45,7 +54,10 @@ describe('the simulator', () => {
     const changed = setupOf({ ...DEMO_GEARING, gear1: 3.5 })
     const rolling = { ...demo, passes: [], readings: { ratios: { 3: demo.readings.ratios[3] } } }
     const runs = [runOf(demo), runOf(rolling, changed)]
-    expect(doubleOf({ ...historyOf([], changed), runs }).gearbox).toMatchObject({ gearing: { gear1: 3.5 }, measured: false })
+    expect(doubleOf({ ...historyOf([], changed), runs }).gearbox).toMatchObject({
+      gearing: { gear1: 3.5 },
+      measured: false,
+    })
   })
 })
 
@@ -81,11 +93,18 @@ describe('the crew chief', () => {
     const electric = {
       ...DEMO_CAR,
       car: { ...DEMO_CAR.car, drivetrain: 'AWD' as const, maxRpm: 17_000 },
-      torque: [[0, 450], [6000, 450], [8000, 340], [12_000, 220], [17_000, 130]].map(([rpm, torqueNm]) => ({ rpm, torqueNm })),
+      torque: [
+        [0, 450],
+        [6000, 450],
+        [8000, 340],
+        [12_000, 220],
+        [17_000, 130],
+      ].map(([rpm, torqueNm]) => ({ rpm, torqueNm })),
       limiterRpm: 16_000,
     }
     const gearing = { finalDrive: 5, gear1: 2.4 }
-    const timeOn = (values: BySlider<number>) => timeAt(passOf(geared({ ...gearing, ...values }, electric)).passes[0], QUARTER_M)
+    const timeOn = (values: BySlider<number>) =>
+      timeAt(passOf(geared({ ...gearing, ...values }, electric)).passes[0], QUARTER_M)
     const advice = adviceFor(historyOf([passOf(geared(gearing, electric))], setupOf(gearing)))
     expect(advice.map(({ key }) => key)).toEqual(['FINAL_DRIVE'])
     expect(timeOn({}) - timeOn(advice[0].values)).toBeGreaterThan(advice[0].gainS! / 2)
@@ -104,8 +123,13 @@ describe('the crew chief', () => {
   })
 
   test('it lowers the driven tires\' pressure only for a car short of grip, in the game\'s unit', () => {
-    const setup = setupOf({ ...DEMO_GEARING, tirePressureFront: 2.2, tirePressureRear: 2.2 }, {}, { units: { tirePressureFront: 'bar', tirePressureRear: 'bar' } })
-    const pressureFor = (factor: number) => adviceFor(historyOf([passOf(withTorque(factor))], setup)).find(({ key }) => key === 'LAUNCH_PRESSURE')
+    const setup = setupOf(
+      { ...DEMO_GEARING, tirePressureFront: 2.2, tirePressureRear: 2.2 },
+      {},
+      { units: { tirePressureFront: 'bar', tirePressureRear: 'bar' } },
+    )
+    const pressureFor = (factor: number) =>
+      adviceFor(historyOf([passOf(withTorque(factor))], setup)).find(({ key }) => key === 'LAUNCH_PRESSURE')
     expect(pressureFor(1.6)!.values).toEqual({ tirePressureRear: 1.9 })
     expect(pressureFor(0.5)).toBeUndefined()
   })
@@ -143,7 +167,9 @@ describe('the Dyno Room', () => {
   })
 
   test('the launch coach shows the throttle over the limit while the tires spin, and under it when held back', () => {
-    const coach = (throttle: number) => openDynoRoom(historyOf([demo, passOf(DEMO_CAR, { throttleAt: (tS) => tS < 2.5 ? throttle : 1 })])).passes[0].launch!
+    const coach = (throttle: number) =>
+      openDynoRoom(historyOf([demo, passOf(DEMO_CAR, { throttleAt: (tS) => (tS < 2.5 ? throttle : 1) })])).passes[0]
+        .launch!
     const floored = coach(1)
     expect(floored.points.find(({ tS }) => tS > 1)!.limit).toBeLessThan(0.9)
     expect(floored).toMatchObject({ heldBackS: 0 })

@@ -1,23 +1,37 @@
 import { generateTune } from '@ctc/tuning'
 import { buildDouble, DEMO_CAR, DEMO_PLAN, drivePass, interpolate, measureDyno, measureEngine } from '../src'
 import type { Packet } from '../src/live/packet'
-import { DEMO_GEARING, expectWithin, geared, historyOf, passOf, setupOf, summaryOf, TALL_GEARING, withTorque } from './drives'
+import {
+  DEMO_GEARING,
+  expectWithin,
+  geared,
+  historyOf,
+  passOf,
+  setupOf,
+  summaryOf,
+  TALL_GEARING,
+  withTorque,
+} from './drives'
 
 const packets = drivePass(DEMO_CAR, DEMO_PLAN)
 const dynoOf = (...runs: Packet[][]) => measureDyno(runs.map(summaryOf), DEMO_CAR.weightKg)
-const inThird = (from: number, to: number) => packets.filter(({ motion }) => motion.gear === 3 && motion.rpm >= from && motion.rpm < to)
+const inThird = (from: number, to: number) =>
+  packets.filter(({ motion }) => motion.gear === 3 && motion.rpm >= from && motion.rpm < to)
 const tallPackets = drivePass(geared(TALL_GEARING), DEMO_PLAN)
 
 describe('the curves', () => {
-  test.each([30, 60, 168])('at %i packets a second the engine curve is the engine\'s, in spite of shifts, wheelspin and the limiter', (packetsPerS) => {
-    const { engine } = dynoOf(drivePass(DEMO_CAR, { ...DEMO_PLAN, packetsPerS }))!
-    expect(engine.length).toBeGreaterThan(10)
-    for (const { rpm, torqueNm, powerKw } of engine) {
-      expect(rpm % 250).toBe(0)
-      expectWithin(0.03, torqueNm, interpolate(DEMO_CAR.torque, 'rpm', rpm, 'torqueNm'))
-      expectWithin(0.002, powerKw, torqueNm * rpm / 9549.3)
-    }
-  })
+  test.each([30, 60, 168])(
+    'at %i packets a second the engine curve is the engine\'s, in spite of shifts, wheelspin and the limiter',
+    (packetsPerS) => {
+      const { engine } = dynoOf(drivePass(DEMO_CAR, { ...DEMO_PLAN, packetsPerS }))!
+      expect(engine.length).toBeGreaterThan(10)
+      for (const { rpm, torqueNm, powerKw } of engine) {
+        expect(rpm % 250).toBe(0)
+        expectWithin(0.03, torqueNm, interpolate(DEMO_CAR.torque, 'rpm', rpm, 'torqueNm'))
+        expectWithin(0.002, powerKw, (torqueNm * rpm) / 9549.3)
+      }
+    },
+  )
 
   test('with drag added back, the wheel curve is the engine\'s less its losses', () => {
     const { engine, wheels } = dynoOf(tallPackets)!
@@ -29,21 +43,30 @@ describe('the curves', () => {
 
   test('a slope is added back too', () => {
     const pitchRad = 0.08
-    const uphill = tallPackets.map((packet) =>
-      ({ ...packet, motion: { ...packet.motion, pitchRad, accelMs2: packet.motion.accelMs2 - 9.81 * Math.sin(pitchRad) } }))
-    dynoOf(uphill)!.wheels.forEach(({ powerKw }, index) => expectWithin(0.005, powerKw, dynoOf(tallPackets)!.wheels[index].powerKw))
+    const uphill = tallPackets.map((packet) => ({
+      ...packet,
+      motion: { ...packet.motion, pitchRad, accelMs2: packet.motion.accelMs2 - 9.81 * Math.sin(pitchRad) },
+    }))
+    dynoOf(uphill)!.wheels.forEach(({ powerKw }, index) =>
+      expectWithin(0.005, powerKw, dynoOf(tallPackets)!.wheels[index].powerKw),
+    )
   })
 
   test('it needs full throttle, 30 samples and 3 bins', () => {
     expect(dynoOf(drivePass(DEMO_CAR, { ...DEMO_PLAN, throttleAt: () => 249 / 255 }))).toBeUndefined()
     expect(dynoOf(inThird(5000, 8000).filter((_, index) => index % 6 === 0))).toBeUndefined()
-    expect(dynoOf(tallPackets.filter(({ motion }) => motion.gear === 2 && motion.rpm > 5900 && motion.rpm < 6350))).toBeUndefined()
+    expect(
+      dynoOf(tallPackets.filter(({ motion }) => motion.gear === 2 && motion.rpm > 5900 && motion.rpm < 6350)),
+    ).toBeUndefined()
     expect(dynoOf(inThird(5000, 8000))).toBeDefined()
   })
 
   test('runs fill in each other\'s revs, and a weak one does not pull the curve down', () => {
     const low = tallPackets.filter(({ motion }) => motion.gear === 1 && motion.rpm < 6000)
-    const weak = low.map((packet) => ({ ...packet, motion: { ...packet.motion, powerKw: packet.motion.powerKw * 0.7 } }))
+    const weak = low.map((packet) => ({
+      ...packet,
+      motion: { ...packet.motion, powerKw: packet.motion.powerKw * 0.7 },
+    }))
     const { engine, peakTorque } = dynoOf(weak, low, inThird(5000, 8000))!
     expect([engine[0].rpm, engine.at(-1)!.rpm]).toEqual([3250, 7500])
     expectWithin(0.01, peakTorque.torqueNm, 470)
@@ -69,8 +92,18 @@ describe('what is missing', () => {
   })
 
   test('a gear, if the gearing page was never shot', () => {
-    expect(gapOf(packets.filter(({ motion }) => motion.gear > 1), setupOf({}))).toEqual({ key: 'MISSING_GEAR', gear: 1 })
-    expect(gapOf(packets.filter(({ motion }) => motion.gear <= 3), setupOf({}))).toEqual({ key: 'MISSING_GEAR', gear: 4 })
+    expect(
+      gapOf(
+        packets.filter(({ motion }) => motion.gear > 1),
+        setupOf({}),
+      ),
+    ).toEqual({ key: 'MISSING_GEAR', gear: 1 })
+    expect(
+      gapOf(
+        packets.filter(({ motion }) => motion.gear <= 3),
+        setupOf({}),
+      ),
+    ).toEqual({ key: 'MISSING_GEAR', gear: 4 })
     expect(gapOf(packets.filter(({ motion }) => motion.gear > 1))).toBeUndefined()
   })
 })
@@ -94,7 +127,9 @@ describe('facts for the tune', () => {
   })
 
   test('with the gears hidden, top gear gives the speed per final drive', () => {
-    const facts = measureEngine(historyOf([passOf(DEMO_CAR, { distanceM: 2500 })], setupOf({ finalDrive: 3.42 }, { gearCount: 6 })))
+    const facts = measureEngine(
+      historyOf([passOf(DEMO_CAR, { distanceM: 2500 })], setupOf({ finalDrive: 3.42 }, { gearCount: 6 })),
+    )
     expectWithin(0.01, facts.speedPerFinalDriveMs, facts.speedPerRatioMs! / DEMO_GEARING.gear6)
   })
 

@@ -1,5 +1,14 @@
 import { GEAR_KEYS } from '@ctc/contract'
-import { createChallenge, DEMO_CAR, provesSetup, startLunchRun, valuesToSave, type Challenge, type Gearing, type LunchRunState } from '../src'
+import {
+  createChallenge,
+  DEMO_CAR,
+  provesSetup,
+  startLunchRun,
+  valuesToSave,
+  type Challenge,
+  type Gearing,
+  type LunchRunState,
+} from '../src'
 import { bestGearing } from '../src/double/gearSearch'
 import { DEMO_GEARING, doubleOf, geared, historyOf, passOf, setupOf, TALL_GEARING, withTorque } from './drives'
 
@@ -9,7 +18,8 @@ const REACTION_MS = 300
 
 const isOver = ({ status }: LunchRunState) => status !== 'RUNNING' && status !== 'STAGED'
 
-const feather = (throttle: number, { slip }: LunchRunState) => Math.min(1, throttle + (slip > 1.2 ? -0.05 : slip > 0.9 ? 0 : 0.1))
+const feather = (throttle: number, { slip }: LunchRunState) =>
+  Math.min(1, throttle + (slip > 1.2 ? -0.05 : slip > 0.9 ? 0 : 0.1))
 
 /** Plays to the end. The thumb moves once a reaction time, going by what the screen showed a reaction time before. */
 const play = (challenge: Challenge, gearing: Gearing, start: number, react = feather, frameMs = 16) => {
@@ -55,35 +65,54 @@ describe('playing', () => {
   const cars = {
     'the demo car': DEMO_CAR,
     'twice the power': withTorque(2),
-    'half the power, front-driven': { ...withTorque(0.5), gripG: 0.6, car: { ...DEMO_CAR.car, drivetrain: 'FWD' as const } },
+    'half the power, front-driven': {
+      ...withTorque(0.5),
+      gripG: 0.6,
+      car: { ...DEMO_CAR.car, drivetrain: 'FWD' as const },
+    },
   }
 
-  test.each(Object.entries(cars))('with %s, good gears and a human thumb beat every day\'s target, and poor gears miss it', (_, rig) => {
-    const double = doubleOf(historyOf([passOf(rig)]))
-    for (const date of DATES) {
-      const challenge = createChallenge(double, date)
-      expect([date, bestAttempt(challenge, bestGearing(challenge, challenge.gearbox).gearing).status]).toEqual([date, 'BEATEN'])
-      expect(bestAttempt(challenge, { ...TALL_GEARING, finalDrive: 2.2, gear1: 1.5, gear2: 1.4 }).status).toBe('MISSED')
-    }
-  })
+  test.each(Object.entries(cars))(
+    'with %s, good gears and a human thumb beat every day\'s target, and poor gears miss it',
+    (_, rig) => {
+      const double = doubleOf(historyOf([passOf(rig)]))
+      for (const date of DATES) {
+        const challenge = createChallenge(double, date)
+        expect([date, bestAttempt(challenge, bestGearing(challenge, challenge.gearbox).gearing).status]).toEqual([
+          date,
+          'BEATEN',
+        ])
+        expect(bestAttempt(challenge, { ...TALL_GEARING, finalDrive: 2.2, gear1: 1.5, gear2: 1.4 }).status).toBe(
+          'MISSED',
+        )
+      }
+    },
+  )
 
   test('too much throttle spins the tires and costs time', () => {
     const challenge = createChallenge(doubleOf(historyOf([passOf(withTorque(2))])), DATES[0])
     const step = startLunchRun(challenge, DEMO_GEARING)
     step(0, 1)
     expect(step(800, 1).slip).toBe(2)
-    expect(play(challenge, DEMO_GEARING, 1, () => 1).timeMs).toBeGreaterThan(bestAttempt(challenge, DEMO_GEARING).timeMs + 50)
+    expect(play(challenge, DEMO_GEARING, 1, () => 1).timeMs).toBeGreaterThan(
+      bestAttempt(challenge, DEMO_GEARING).timeMs + 50,
+    )
   })
 
   test('the frame rate makes no difference', () => {
     const challenge = createChallenge(demo, DATES[1])
-    const [first, ...others] = [1000 / 120, 1000 / 60, 37, 299].map((frameMs) => play(challenge, DEMO_GEARING, 0.6, feather, frameMs))
+    const [first, ...others] = [1000 / 120, 1000 / 60, 37, 299].map((frameMs) =>
+      play(challenge, DEMO_GEARING, 0.6, feather, frameMs),
+    )
     expect(others).toEqual([first, first, first])
   })
 
   test('the clock waits for the throttle, and a car that stops short is called off', () => {
     const step = startLunchRun(createChallenge(demo, DATES[0]), DEMO_GEARING)
-    expect([step(0, 0), step(5000, 0)]).toMatchObject([{ status: 'STAGED' }, { status: 'STAGED', timeMs: 0, speedMs: 0 }])
+    expect([step(0, 0), step(5000, 0)]).toMatchObject([
+      { status: 'STAGED' },
+      { status: 'STAGED', timeMs: 0, speedMs: 0 },
+    ])
     step(6000, 0.2)
     expect(step(6100, 0)).toMatchObject({ status: 'RUNNING', timeMs: 100 })
     expect(step(1e7, 0).status).toBe('TIMED_OUT')
@@ -93,6 +122,7 @@ describe('playing', () => {
 test('a saved setup is proven by a whole pass on its gears, and by nothing less', () => {
   const challenge = createChallenge(demo, DATES[0])
   const saved = valuesToSave(challenge, { ...DEMO_GEARING, finalDrive: 3.8 })
-  const proves = (gearing: Gearing, share: number) => provesSetup(challenge, saved, passOf(geared(gearing), { distanceM: challenge.stripM * share }))
+  const proves = (gearing: Gearing, share: number) =>
+    provesSetup(challenge, saved, passOf(geared(gearing), { distanceM: challenge.stripM * share }))
   expect([proves(saved, 1.05), proves(saved, 0.8), proves(DEMO_GEARING, 1.05)]).toEqual([true, false, false])
 })

@@ -1,5 +1,14 @@
 import fc from 'fast-check'
-import { createConnection, decodeRecording, DEMO_CAR, DEMO_PLAN, drivePass, encodePacket, parseDatagram, toRecording } from '../src'
+import {
+  createConnection,
+  decodeRecording,
+  DEMO_CAR,
+  DEMO_PLAN,
+  drivePass,
+  encodePacket,
+  parseDatagram,
+  toRecording,
+} from '../src'
 import { readRecording } from '../src/analysis'
 import { encodeRecording, nonFinite, packetAt } from './drives'
 import { everythingFrom } from './everything'
@@ -45,7 +54,9 @@ describe('parsing', () => {
 
   test('a packet is read from the middle of a larger buffer', () => {
     const packet = laidOut(324, 244)
-    expect(parseDatagram(Buffer.concat([Buffer.alloc(3), packet, Buffer.alloc(9)]).subarray(3, 327))).toEqual(parseDatagram(packet))
+    expect(parseDatagram(Buffer.concat([Buffer.alloc(3), packet, Buffer.alloc(9)]).subarray(3, 327))).toEqual(
+      parseDatagram(packet),
+    )
   })
 
   test('the Sled format and menus are told from malformed packets', () => {
@@ -62,13 +73,18 @@ describe('parsing', () => {
 
 describe('fuzzing', () => {
   test('any bytes give a finite packet or none', () => {
-    const noise = fc.constantFrom(232, 311, 324, 331, 40).chain((length) => fc.uint8Array({ minLength: length, maxLength: length }))
+    const noise = fc
+      .constantFrom(232, 311, 324, 331, 40)
+      .chain((length) => fc.uint8Array({ minLength: length, maxLength: length }))
     const damaged = fc.array(fc.tuple(fc.nat(323), fc.nat(255)), { maxLength: 12 }).map((hits) => {
       const bytes = encodePacket(packetAt(0))
       hits.forEach(([at, value]) => bytes.set([value], at))
       return bytes
     })
-    fc.assert(fc.property(fc.oneof(noise, damaged), (bytes) => nonFinite(parseDatagram(bytes)).length === 0), { seed: 6, numRuns: 2000 })
+    fc.assert(
+      fc.property(fc.oneof(noise, damaged), (bytes) => nonFinite(parseDatagram(bytes)).length === 0),
+      { seed: 6, numRuns: 2000 },
+    )
   })
 
   const pass = drivePass(DEMO_CAR, { ...DEMO_PLAN, packetsPerS: 15 })
@@ -85,7 +101,10 @@ describe('fuzzing', () => {
   test('a drive in which one field is stuck gives finite results', () => {
     for (const [field, real] of Object.entries(pass[0].motion)) {
       for (const value of [0, -7, 1e-20, 900]) {
-        const stuck = pass.map((packet) => ({ ...packet, motion: { ...packet.motion, [field]: Array.isArray(real) ? real.map(() => value) : value } }))
+        const stuck = pass.map((packet) => ({
+          ...packet,
+          motion: { ...packet.motion, [field]: Array.isArray(real) ? real.map(() => value) : value },
+        }))
         const { summary } = readRecording(toRecording(stuck))
         expect(nonFinite(summary && everythingFrom(summary), `${field}=${value}`)).toEqual([])
       }

@@ -1,4 +1,15 @@
-import { AUTO_STOP_MS, carMismatch, createRecorder, DEMO_CAR, DEMO_PLAN, drivePass, MAX_RUN_MS, packSamples, summariseRun, unpackSamples } from '../src'
+import {
+  AUTO_STOP_MS,
+  carMismatch,
+  createRecorder,
+  DEMO_CAR,
+  DEMO_PLAN,
+  drivePass,
+  MAX_RUN_MS,
+  packSamples,
+  summariseRun,
+  unpackSamples,
+} from '../src'
 import type { Packet } from '../src/live/packet'
 import { createSampler } from '../src/live/sampler'
 import { timeAt } from '../src/run/passes'
@@ -8,7 +19,10 @@ const driving = (packet: Packet) => ({ kind: 'DRIVING' as const, packet })
 
 /** Each packet as [timestamp, race clock], and each sample as "stint:time". */
 const timeLine = (...clocks: [number, number][]) =>
-  clocks.map(([timestampMs, raceTimeMs]) => packetAt(0, {}, { timestampMs, raceTimeMs })).flatMap(createSampler()).map(({ stint, tMs }) => `${stint}:${tMs}`)
+  clocks
+    .map(([timestampMs, raceTimeMs]) => packetAt(0, {}, { timestampMs, raceTimeMs }))
+    .flatMap(createSampler())
+    .map(({ stint, tMs }) => `${stint}:${tMs}`)
 
 describe('the time line', () => {
   test('repeated timestamps lose nothing', () => {
@@ -16,7 +30,12 @@ describe('the time line', () => {
   })
 
   test('late and doubled packets are left out', () => {
-    expect(timeLine([0, 100], [20, 120], [60, 160], [40, 140], [60, 160], [80, 180])).toEqual(['0:0', '0:20', '0:60', '0:80'])
+    expect(timeLine([0, 100], [20, 120], [60, 160], [40, 140], [60, 160], [80, 180])).toEqual([
+      '0:0',
+      '0:20',
+      '0:60',
+      '0:80',
+    ])
   })
 
   test('a pause that freezes the race clock leaves no mark', () => {
@@ -28,11 +47,20 @@ describe('the time line', () => {
   })
 
   test.each([300, 4000])('a rewind of %i ms starts a new stint, and time goes on', (backMs) => {
-    expect(timeLine([0, 9000], [20, 9020], [2000, 9020 - backMs], [2020, 9040 - backMs])).toEqual(['0:0', '0:20', '1:40', '1:60'])
+    expect(timeLine([0, 9000], [20, 9020], [2000, 9020 - backMs], [2020, 9040 - backMs])).toEqual([
+      '0:0',
+      '0:20',
+      '1:40',
+      '1:60',
+    ])
   })
 
   test('a stale first packet and a stray one are shed', () => {
-    expect(timeLine([0, 100], [5000, 5100], [5020, 5120], [5030, 90_000], [5040, 5140])).toEqual(['0:0', '0:20', '0:40'])
+    expect(timeLine([0, 100], [5000, 5100], [5020, 5120], [5030, 90_000], [5040, 5140])).toEqual([
+      '0:0',
+      '0:20',
+      '0:40',
+    ])
   })
 
   test('with the race clock at zero the timestamp serves, across its wrap and until the clock starts', () => {
@@ -61,7 +89,9 @@ describe('a pass', () => {
 
   test('saved in chunks and read back from unaligned bytes, it is the same pass', () => {
     const samples = packets.flatMap(createSampler())
-    const chunks = [samples.slice(0, 100), samples.slice(100)].map((chunk) => Buffer.concat([Buffer.alloc(1), packSamples(chunk)]).subarray(1))
+    const chunks = [samples.slice(0, 100), samples.slice(100)].map((chunk) =>
+      Buffer.concat([Buffer.alloc(1), packSamples(chunk)]).subarray(1),
+    )
     const restored = chunks.flatMap(unpackSamples)
     expect(Object.keys(restored[0]).sort()).toEqual(Object.keys(samples[0]).sort())
     expect(timeAt(summariseRun(restored, DEMO_CAR.car).passes[0], QUARTER_M)).toBeCloseTo(quarterS(packets), 2)
@@ -114,6 +144,11 @@ describe('stopping', () => {
 
 test('the driven car is checked against as much as the garage knows', () => {
   const check = (garage = {}) => carMismatch(DEMO_CAR.car, { drivetrain: 'RWD', ...garage })
-  expect([check(), check({ ordinal: 441, piValue: 684 }), check({ ordinal: 9, piValue: 700 }), check({ piValue: 700 }), check({ drivetrain: 'AWD' })])
-    .toEqual([undefined, undefined, 'OTHER_CAR', 'OTHER_PI', 'OTHER_DRIVETRAIN'])
+  expect([
+    check(),
+    check({ ordinal: 441, piValue: 684 }),
+    check({ ordinal: 9, piValue: 700 }),
+    check({ piValue: 700 }),
+    check({ drivetrain: 'AWD' }),
+  ]).toEqual([undefined, undefined, 'OTHER_CAR', 'OTHER_PI', 'OTHER_DRIVETRAIN'])
 })

@@ -18,9 +18,13 @@ const WEIGHT_KG = 1400
 describeWithReference('real recordings', () => {
   const index = JSON.parse(fs.readFileSync(referencePath('captures/index.json'), 'utf8'))
   const entries: [string, any][] = index.map((entry: any) => [entry.file.replace('.fdo.gz', ''), entry])
-  const load = (name: string) => decodeRecording(gunzipSync(fs.readFileSync(referencePath('captures', `${name}.fdo.gz`))))
+  const load = (name: string) =>
+    decodeRecording(gunzipSync(fs.readFileSync(referencePath('captures', `${name}.fdo.gz`))))
   const summaryOf = (name: string) => readRecording(load(name)).summary!
-  const packetsOf = (name: string) => load(name).map(({ bytes }) => parseDatagram(bytes)).flatMap((datagram) => datagram.kind === 'DRIVING' ? datagram.packet : [])
+  const packetsOf = (name: string) =>
+    load(name)
+      .map(({ bytes }) => parseDatagram(bytes))
+      .flatMap((datagram) => (datagram.kind === 'DRIVING' ? datagram.packet : []))
   const setup = setupOf({}, {}, { weightKg: WEIGHT_KG, drivetrain: 'AWD' })
 
   test.each(entries)('%s goes through with every packet counted and every number finite', (name, entry) => {
@@ -32,10 +36,17 @@ describeWithReference('real recordings', () => {
 
   // The others have no full throttle, or traction control holding the engine back.
   const withoutCleanPull = /partial-race|menus-car-change|fwd-pull|three-raw|sled/
-  test.each(entries.filter(([name]) => !withoutCleanPull.test(name)))('%s peaks within 2%% of its packets\' power', (name) => {
-    const peakOf = (points: { powerKw: number }[]) => Math.max(...points.map(({ powerKw }) => powerKw))
-    expectWithin(0.02, peakOf(analyseRecording(load(name), WEIGHT_KG).dyno), peakOf(packetsOf(name).map(({ motion }) => motion)))
-  })
+  test.each(entries.filter(([name]) => !withoutCleanPull.test(name)))(
+    '%s peaks within 2%% of its packets\' power',
+    (name) => {
+      const peakOf = (points: { powerKw: number }[]) => Math.max(...points.map(({ powerKw }) => powerKw))
+      expectWithin(
+        0.02,
+        peakOf(analyseRecording(load(name), WEIGHT_KG).dyno),
+        peakOf(packetsOf(name).map(({ motion }) => motion)),
+      )
+    },
+  )
 
   test.each([
     ['fh5-rolling-pass-ps5', 1.4, 22.3, QUARTER_M],
@@ -49,7 +60,9 @@ describeWithReference('real recordings', () => {
   ])('uncalibrated, the simulator is within 3%% of %s from %p s to %p s over %i m', (name, fromS, toS, distanceM) => {
     const summary = summaryOf(name)
     const bins = mergeEngineBins([summary])
-    const samples = packetsOf(name).flatMap(createSampler()).filter(({ tMs }) => tMs >= fromS * 1000 && tMs <= toS * 1000)
+    const samples = packetsOf(name)
+      .flatMap(createSampler())
+      .filter(({ tMs }) => tMs >= fromS * 1000 && tMs <= toS * 1000)
     const pass = { ...toPass(samples, summary.car.drivetrain, bins), launchRpm: 0 }
     const ratios = Array.from({ length: summary.topGear }, (_, gear) => summary.readings.ratios[gear + 1] ?? NaN)
     const entry = drivenAs({ ...measureModel(bins, [summary], WEIGHT_KG), buildUpS: 0 }, ratios, pass)
@@ -64,12 +77,19 @@ describeWithReference('real recordings', () => {
     const { model } = doubleOf(historyOf([summaryOf(known)], setup))
     const { passes: [pass], readings } = summaryOf(other)
     for (const distanceM of [QUARTER_M / 2, QUARTER_M]) {
-      expectWithin(0.02, timeOver(drivenAs(model, Object.values(readings.ratios) as number[], pass), distanceM), timeAt(pass, distanceM))
+      expectWithin(
+        0.02,
+        timeOver(drivenAs(model, Object.values(readings.ratios) as number[], pass), distanceM),
+        timeAt(pass, distanceM),
+      )
     }
   })
 
   test('a pass with slow manual shifts loses most of its time in them', () => {
-    const { type, result, loss, tips } = judgeRun(runOf(summaryOf('fh5-drag-launch-control'), setup), historyOf([], setup))
+    const { type, result, loss, tips } = judgeRun(
+      runOf(summaryOf('fh5-drag-launch-control'), setup),
+      historyOf([], setup),
+    )
     expect(type).toBe('drag')
     expectWithin(0.01, result!.timeMs, 10_880)
     expect(loss!.shiftsS).toBeGreaterThan(loss!.launchS + loss!.topEndS)
@@ -77,19 +97,31 @@ describeWithReference('real recordings', () => {
   })
 
   test.each([
-    ['fh5-drag-three-launches', 'drag'], ['fh5-awd-drift', 'drift'], ['fm7-lap-laguna-seca', 'lap'], ['fh5-partial-race', 'lap'],
-    ['fh6-race-start-pause', 'lap'], ['fh5-dyno-sweeps', 'free'], ['fh5-rolling-pass-ps5', 'free'],
+    ['fh5-drag-three-launches', 'drag'],
+    ['fh5-awd-drift', 'drift'],
+    ['fm7-lap-laguna-seca', 'lap'],
+    ['fh5-partial-race', 'lap'],
+    ['fh6-race-start-pause', 'lap'],
+    ['fh5-dyno-sweeps', 'free'],
+    ['fh5-rolling-pass-ps5', 'free'],
   ])('%s is a %s run', (name, type) => {
     expect(summaryOf(name).detectedType).toBe(type)
   })
 
-  test.each([['fh5-awd-drift', 31], ['fh6-wheelspin-slides-menus', 38], ['fh5-partial-race', 33]])('%s slides to %i°', (name, angleDeg) => {
+  test.each([
+    ['fh5-awd-drift', 31],
+    ['fh6-wheelspin-slides-menus', 38],
+    ['fh5-partial-race', 33],
+  ])('%s slides to %i°', (name, angleDeg) => {
     expect(summaryOf(name).maxDriftDeg).toBeCloseTo(angleDeg, 0)
   })
 
   test('stale first rows, pauses and trimmed holes add no time', () => {
-    expect(['fh4-rwd-drift-topspeed', 'fh6-race-start-pause', 'fh6-third-gear-pull'].map((name) => Math.round(summaryOf(name).durationMs / 1000)))
-      .toEqual([54, 34, 2])
+    expect(
+      ['fh4-rwd-drift-topspeed', 'fh6-race-start-pause', 'fh6-third-gear-pull'].map((name) =>
+        Math.round(summaryOf(name).durationMs / 1000),
+      ),
+    ).toEqual([54, 34, 2])
   })
 
   test('a limiter is found where one was met, and not in an automatic\'s shifts', () => {

@@ -20,7 +20,9 @@ const save = (name: string, bytes: Uint8Array) => {
 }
 
 const replay = (...args: string[]) =>
-  promisify(execFile)(process.execPath, ['--import', 'tsx', '__scripts/replay.ts', ...args], { cwd: path.join(__dirname, '../../..') })
+  promisify(execFile)(process.execPath, ['--import', 'tsx', '__scripts/replay.ts', ...args], {
+    cwd: path.join(__dirname, '../../..'),
+  })
 
 test('it prints a recording\'s analysis', async () => {
   const drive = demoDrive()
@@ -42,9 +44,14 @@ test('it sends a recording to loopback, byte for byte', async () => {
   const socket = dgram.createSocket('udp4').bind(0, '127.0.0.1')
   await once(socket, 'listening')
   const received: Uint8Array[] = []
-  const all = new Promise((resolve) => socket.on('message', (bytes) => received.push(new Uint8Array(bytes)) === datagrams.length && resolve(null)))
+  const all = new Promise((resolve) =>
+    socket.on('message', (bytes) => received.push(new Uint8Array(bytes)) === datagrams.length && resolve(null)),
+  )
   try {
-    await Promise.all([all, replay(save('short.fdo.gz', gzipSync(encodeRecording(datagrams))), '--port', String(socket.address().port))])
+    await Promise.all([
+      all,
+      replay(save('short.fdo.gz', gzipSync(encodeRecording(datagrams))), '--port', String(socket.address().port)),
+    ])
   } finally {
     socket.close()
   }
@@ -53,7 +60,9 @@ test('it sends a recording to loopback, byte for byte', async () => {
 
 test('bad input is refused by name', async () => {
   const refusal = (text: string) => ({ code: 1, stdout: '', stderr: expect.stringContaining(text) })
-  await expect(replay(save('notes.txt', Buffer.from('no packets here')), '--analyse', '--weight', '1200')).rejects.toMatchObject(refusal('not a gzipped recording'))
+  await expect(
+    replay(save('notes.txt', Buffer.from('no packets here')), '--analyse', '--weight', '1200'),
+  ).rejects.toMatchObject(refusal('not a gzipped recording'))
   await expect(replay('--analyse')).rejects.toMatchObject(refusal('needs --weight'))
   await expect(replay('--analyse', '--weight', '5')).rejects.toMatchObject(refusal('from 100 to 10000'))
 })

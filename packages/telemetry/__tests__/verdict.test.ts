@@ -1,10 +1,28 @@
 import type { BySlider } from '@ctc/contract'
-import { combineAdvice, DEMO_CAR, DEMO_PLAN, drivePass, interpolate, judgeRun, progressOf, type CarHistory, type RunSummary, type RunType } from '../src'
+import {
+  combineAdvice,
+  DEMO_CAR,
+  DEMO_PLAN,
+  drivePass,
+  interpolate,
+  judgeRun,
+  progressOf,
+  type CarHistory,
+  type RunSummary,
+  type RunType,
+} from '../src'
 import type { Motion } from '../src/live/sample'
 import { DEMO_GEARING, historyOf, passOf, QUARTER_M, runOf, setupOf, stretches, summaryOf } from './drives'
 
 const VALUES = {
-  ...DEMO_GEARING, antirollFront: 30, antirollRear: 30, brakeBalance: 50, brakePressure: 100, bumpRear: 7, diffRearAccel: 60, tirePressureRear: 30,
+  ...DEMO_GEARING,
+  antirollFront: 30,
+  antirollRear: 30,
+  brakeBalance: 50,
+  brakePressure: 100,
+  bumpRear: 7,
+  diffRearAccel: 60,
+  tirePressureRear: 30,
 }
 
 /** Just inside the demo car's grip through first gear. */
@@ -27,12 +45,25 @@ describe('a drag run', () => {
     const { type, result, splits } = judge(summaryOf(packets))
     expect(type).toBe('drag')
     expect(Math.abs(result!.timeMs - (finish.raceTimeMs - moving.raceTimeMs))).toBeLessThan(5)
-    expect(keys(splits)).toEqual(['SIXTY_FEET', 'TO_60_MPH', 'TO_100_KMH', 'EIGHTH_MILE', 'TO_100_MPH', 'THOUSAND_FEET', 'QUARTER_MILE'])
+    expect(keys(splits)).toEqual([
+      'SIXTY_FEET',
+      'TO_60_MPH',
+      'TO_100_KMH',
+      'EIGHTH_MILE',
+      'TO_100_MPH',
+      'THOUSAND_FEET',
+      'QUARTER_MILE',
+    ])
     expect(splits.at(-1)!.timeMs).toBe(result!.timeMs)
   })
 
   test('a custom strip ends at its own line, and a pass that falls short has no time', () => {
-    expect(keys(judge(demo, { style: 'dragCustom', stripM: 150 }).splits)).toEqual(['SIXTY_FEET', 'TO_60_MPH', 'TO_100_KMH', 'FINISH'])
+    expect(keys(judge(demo, { style: 'dragCustom', stripM: 150 }).splits)).toEqual([
+      'SIXTY_FEET',
+      'TO_60_MPH',
+      'TO_100_KMH',
+      'FINISH',
+    ])
     const short = judge(demo, { style: 'dragHalf' })
     expect(short.result).toBeUndefined()
     expect(short.tips[0]).toEqual({ key: 'SHORT_PASS', distanceM: expect.closeTo(441, -1) })
@@ -54,7 +85,9 @@ describe('a drag run', () => {
   })
 
   test('a lift near the line is lost in the top end', () => {
-    const { loss } = judge(passOf(DEMO_CAR, { ...tidy, throttleAt: (tS) => tS > 9 && tS < 10.3 ? 0.05 : tidy.throttleAt(tS) }))
+    const { loss } = judge(
+      passOf(DEMO_CAR, { ...tidy, throttleAt: (tS) => (tS > 9 && tS < 10.3 ? 0.05 : tidy.throttleAt(tS)) }),
+    )
     const flatOut = judge(passOf(DEMO_CAR, tidy)).loss!
     expect(loss!.topEndS - flatOut.topEndS).toBeGreaterThan(0.1)
     expect(loss!.launchS).toBeCloseTo(flatOut.launchS, 1)
@@ -74,18 +107,36 @@ describe('a drag run', () => {
 })
 
 describe('a lap', () => {
-  const corner = (front: number, rear: number): Partial<Motion> => ({ lateralMs2: 9, slipAngle: [front, front, rear, rear] })
-  const braking = (front: number, rear: number): Partial<Motion> => ({ throttle: 0, brake: 255, slipRatio: [front, front, rear, rear] })
-  const lapWith = (fault: Partial<Motion>) => summaryOf(stretches([8, corner(0.7, 0.6)], [2, braking(-1.2, -0.8)], [3, fault]))
+  const corner = (front: number, rear: number): Partial<Motion> => ({
+    lateralMs2: 9,
+    slipAngle: [front, front, rear, rear],
+  })
+  const braking = (front: number, rear: number): Partial<Motion> => ({
+    throttle: 0,
+    brake: 255,
+    slipRatio: [front, front, rear, rear],
+  })
+  const lapWith = (fault: Partial<Motion>) =>
+    summaryOf(stretches([8, corner(0.7, 0.6)], [2, braking(-1.2, -0.8)], [3, fault]))
 
   test('it is timed by the game, and only when it was seen whole', () => {
-    const verdict = judge(summaryOf(stretches([4, {}], [20, { lastLapS: 21.5 }], [19, { lastLapS: 20 }], [1, { lastLapS: 19 }])))
-    expect(verdict).toMatchObject({ type: 'lap', result: { timeMs: 19_000 }, splits: [{ timeMs: 20_000 }, { timeMs: 19_000 }] })
+    const verdict = judge(
+      summaryOf(stretches([4, {}], [20, { lastLapS: 21.5 }], [19, { lastLapS: 20 }], [1, { lastLapS: 19 }])),
+    )
+    expect(verdict).toMatchObject({
+      type: 'lap',
+      result: { timeMs: 19_000 },
+      splits: [{ timeMs: 20_000 }, { timeMs: 19_000 }],
+    })
   })
 
   test('a clean one is praised and changes nothing', () => {
     const { type, worked, changes } = judge(lapWith({}))
-    expect([type, keys(worked), changes]).toEqual(['lap', ['BALANCED', 'CLEAN_EXITS', 'STEADY_BRAKING', 'NO_BOTTOMING'], []])
+    expect([type, keys(worked), changes]).toEqual([
+      'lap',
+      ['BALANCED', 'CLEAN_EXITS', 'STEADY_BRAKING', 'NO_BOTTOMING'],
+      [],
+    ])
   })
 
   test.each<[string, Partial<Motion>, BySlider<number>]>([
@@ -123,9 +174,23 @@ describe('a lap', () => {
   })
 
   test('the limiter asks for a taller final drive in top gear only', () => {
-    const bouncing = (gear: number) => summaryOf(stretches(...Array(20).fill([[7500, 300], [7560, 300], [7600, -200]]).flat()
-      .map(([rpm, torqueNm]): [number, Partial<Motion>] => [0.02, { gear, rpm, torqueNm, throttle: 255 }])))
-    expect(judge(bouncing(6))).toMatchObject({ type: 'free', changes: [{ key: 'OUT_OF_GEARS', values: { finalDrive: 3.25 } }] })
+    const bouncing = (gear: number) =>
+      summaryOf(
+        stretches(
+          ...Array(20)
+            .fill([
+              [7500, 300],
+              [7560, 300],
+              [7600, -200],
+            ])
+            .flat()
+            .map(([rpm, torqueNm]): [number, Partial<Motion>] => [0.02, { gear, rpm, torqueNm, throttle: 255 }]),
+        ),
+      )
+    expect(judge(bouncing(6))).toMatchObject({
+      type: 'free',
+      changes: [{ key: 'OUT_OF_GEARS', values: { finalDrive: 3.25 } }],
+    })
     expect(judge(bouncing(4)).changes).toEqual([])
   })
 })
@@ -133,18 +198,28 @@ describe('a lap', () => {
 describe('a drift run', () => {
   test('a held slide, linked through a transition, is praised', () => {
     const verdict = judge(summaryOf(stretches([2, {}], [2, { driftDeg: 30 }], [0.3, {}], [2, { driftDeg: -30 }])))
-    expect(verdict).toMatchObject({ type: 'drift', changes: [], splits: [{ key: 'SLIDE', angleDeg: expect.closeTo(30) }] })
+    expect(verdict).toMatchObject({
+      type: 'drift',
+      changes: [],
+      splits: [{ key: 'SLIDE', angleDeg: expect.closeTo(30) }],
+    })
     expect(keys(verdict.worked)).toEqual(['GOOD_ANGLE', 'LONG_SLIDE', 'NO_SPINS'])
   })
 
   test('shallow slides loosen the rear, and spins settle it', () => {
-    expect(judge(summaryOf(stretches([4, { driftDeg: 13 }]))).changes).toEqual([{ key: 'SHALLOW_SLIDES', values: { tirePressureRear: 32, antirollRear: 34.5 } }])
-    expect(judge(summaryOf(stretches([4, { driftDeg: 13 }], [0.2, { driftDeg: 85 }]))).changes)
-      .toEqual([{ key: 'SPINS', values: { tirePressureRear: 28, antirollRear: 25.5 } }])
+    expect(judge(summaryOf(stretches([4, { driftDeg: 13 }]))).changes).toEqual([
+      { key: 'SHALLOW_SLIDES', values: { tirePressureRear: 32, antirollRear: 34.5 } },
+    ])
+    expect(judge(summaryOf(stretches([4, { driftDeg: 13 }], [0.2, { driftDeg: 85 }]))).changes).toEqual([
+      { key: 'SPINS', values: { tirePressureRear: 28, antirollRear: 25.5 } },
+    ])
   })
 
   test('reversing is no drift', () => {
-    expect(summaryOf(stretches([5, { gear: 0, driftDeg: 175 }]))).toMatchObject({ detectedType: 'free', maxDriftDeg: 0 })
+    expect(summaryOf(stretches([5, { gear: 0, driftDeg: 175 }]))).toMatchObject({
+      detectedType: 'free',
+      maxDriftDeg: 0,
+    })
   })
 })
 
@@ -159,16 +234,36 @@ test('applied together, changes keep one gearing and the first claim on each sli
 
 describe('progress', () => {
   const drag = (setupId: string, timeMs: number, distanceM = 400) => ({ setupId, result: { timeMs, distanceM } })
-  const lap = (setupId: string, timeMs: number, distanceM: number, x: number) => ({ setupId, result: { timeMs, distanceM, lineM: [x, 0] as [number, number] } })
+  const lap = (setupId: string, timeMs: number, distanceM: number, x: number) => ({
+    setupId,
+    result: { timeMs, distanceM, lineM: [x, 0] as [number, number] },
+  })
 
   test('it compares the best of the last two setups', () => {
-    expect(progressOf([drag('a', 10_900), drag('b', 11_500), drag('b', 11_900), drag('c', 11_200), drag('c', 11_400), { setupId: 'd' }]))
-      .toEqual({ best: { timeMs: 10_900, distanceM: 400 }, deltaMs: -300 })
+    expect(
+      progressOf([
+        drag('a', 10_900),
+        drag('b', 11_500),
+        drag('b', 11_900),
+        drag('c', 11_200),
+        drag('c', 11_400),
+        { setupId: 'd' },
+      ]),
+    ).toEqual({ best: { timeMs: 10_900, distanceM: 400 }, deltaMs: -300 })
     expect(progressOf([{ setupId: 'a' }])).toBeUndefined()
   })
 
   test('another strip or another track is not compared', () => {
-    expect(progressOf([drag('a', 7000, 200), lap('a', 9000, 400, 0), drag('b', 11_000)])).toEqual({ best: { timeMs: 11_000, distanceM: 400 } })
-    expect(progressOf([lap('a', 81_000, 3600, 5), lap('a', 70_000, 3600, 900), lap('a', 60_000, 2500, 0), lap('b', 82_000, 3580, 0)])!.deltaMs).toBe(1000)
+    expect(progressOf([drag('a', 7000, 200), lap('a', 9000, 400, 0), drag('b', 11_000)])).toEqual({
+      best: { timeMs: 11_000, distanceM: 400 },
+    })
+    expect(
+      progressOf([
+        lap('a', 81_000, 3600, 5),
+        lap('a', 70_000, 3600, 900),
+        lap('a', 60_000, 2500, 0),
+        lap('b', 82_000, 3580, 0),
+      ])!.deltaMs,
+    ).toBe(1000)
   })
 })

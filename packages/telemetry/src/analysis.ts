@@ -18,7 +18,9 @@ export interface RecordingAnalysis {
 }
 
 /** A whole recording as one run, however long its menus. Of several cars it takes the one driven most. */
-export const readRecording = (datagrams: RecordedDatagram[]): { packets: number, dropped: number, summary?: RunSummary } => {
+export const readRecording = (
+  datagrams: RecordedDatagram[],
+): { packets: number, dropped: number, summary?: RunSummary } => {
   const connection = createConnection()
   const drives: { car: TelemetryCar, sample: ReturnType<typeof createSampler>, samples: Sample[] }[] = []
   for (const { bytes, atMs } of datagrams) {

@@ -27,8 +27,12 @@ export interface CarHistory {
   runs: RunRecord[]
 }
 
-/** The summaries of the car that was driven last. A run saved in spite of a mismatch must not blend two engines into one curve. */
-export const ofLatestCar = (summaries: RunSummary[]): RunSummary[] => summaries.filter(({ car }) => isSameCar(car, summaries[summaries.length - 1].car))
+/**
+ * The summaries of the car that was driven last. A run saved in spite of a mismatch must not blend two engines into one
+ * curve.
+ */
+export const ofLatestCar = (summaries: RunSummary[]): RunSummary[] =>
+  summaries.filter(({ car }) => isSameCar(car, summaries[summaries.length - 1].car))
 
 /** The runs of the car that was driven last. */
 export const runsOfLatestCar = (runs: RunRecord[]): RunRecord[] => {
@@ -37,4 +41,5 @@ export const runsOfLatestCar = (runs: RunRecord[]): RunRecord[] => {
 }
 
 /** The distance that a car's passes are timed over: its style's strip, or else the quarter mile. */
-export const stripOf = ({ style, stripM }: Pick<CarHistory, 'style' | 'stripM'>): number => (style && stripLengthM(style, stripM)) ?? MILE_M / 4
+export const stripOf = ({ style, stripM }: Pick<CarHistory, 'style' | 'stripM'>): number =>
+  (style && stripLengthM(style, stripM)) ?? MILE_M / 4

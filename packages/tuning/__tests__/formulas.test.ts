@@ -1,15 +1,31 @@
 import { DEFAULT_UNITS, DRIVETRAINS, SLIDER_KEYS, type SliderKey, slidersOn, toSi } from '@ctc/contract'
-import { english, formatValue, noteText, parseCar, setupFromTyped, targetText, TUNE_STYLES, type TuneStyle } from '../src'
+import {
+  english,
+  formatValue,
+  noteText,
+  parseCar,
+  setupFromTyped,
+  targetText,
+  TUNE_STYLES,
+  type TuneStyle,
+} from '../src'
 import { changeOf, COUPE, gameCar, setupOf, trueRange, tune } from './game'
 
-const valuesFor = (style: TuneStyle, figures = {}) => tune(setupFromTyped(parseCar({ ...COUPE, ...figures })), style).values
+const valuesFor = (style: TuneStyle, figures = {}) =>
+  tune(setupFromTyped(parseCar({ ...COUPE, ...figures })), style).values
 
 /** The frequency that the spring formula was given. */
 const hzOf = (lbPerIn: number, cornerKg: number) => Math.sqrt(toSi(lbPerIn, 'lb/in') / 2.25 / cornerKg) / (2 * Math.PI)
 
 describe('springs', () => {
   test.each<[TuneStyle, number, number]>([
-    ['balanced', 2, 2], ['topSpeed', 2, 2], ['dragQuarter', 1.6, 2.4], ['drift', 1.8, 1.7], ['compDrift', 2, 1.9], ['rally', 1.6, 1.6], ['crossCountry', 1.45, 1.45],
+    ['balanced', 2, 2],
+    ['topSpeed', 2, 2],
+    ['dragQuarter', 1.6, 2.4],
+    ['drift', 1.8, 1.7],
+    ['compDrift', 2, 1.9],
+    ['rally', 1.6, 1.6],
+    ['crossCountry', 1.45, 1.45],
   ])('%s is %d Hz front and %d Hz rear', (style, front, rear) => {
     const { springFront, springRear } = valuesFor(style)
     expect(hzOf(springFront!, 1400 * 0.52 / 2)).toBeCloseTo(front, 2)
@@ -25,15 +41,31 @@ describe('springs', () => {
   })
 
   test('grip springs sit a third along the slider, not on its floor', () => {
-    const car = gameCar({ weightKg: 1431, frontWeightPct: 50 }, { units: DEFAULT_UNITS.metric, settings: { springFront: 220_000 } })
+    const car = gameCar(
+      { weightKg: 1431, frontWeightPct: 50 },
+      { units: DEFAULT_UNITS.metric, settings: { springFront: 220_000 } },
+    )
     const { ranges, changes } = tune(setupOf(car), 'balanced')
     expect(ranges.springFront).toEqual({ min: 58.4, max: 291.8 })
-    expect(changeOf(changes, 'springFront')).toMatchObject({ to: 129.6, unit: 'kgf/mm', position: 0.305, flagged: false })
+    expect(changeOf(changes, 'springFront')).toMatchObject({
+      to: 129.6,
+      unit: 'kgf/mm',
+      position: 0.305,
+      flagged: false,
+    })
   })
 
   test('metric units print ten times the physical rate', () => {
     const printed = (springRate: 'lb/in' | 'kgf/mm' | 'N/mm') =>
-      tune(setupOf(gameCar({ weightKg: 1183, frontWeightPct: 50 }, { units: { ...DEFAULT_UNITS.metric, springRate }, settings: { springFront: 200_000 } })), 'balanced').values.springFront
+      tune(
+        setupOf(
+          gameCar(
+            { weightKg: 1183, frontWeightPct: 50 },
+            { units: { ...DEFAULT_UNITS.metric, springRate }, settings: { springFront: 200_000 } },
+          ),
+        ),
+        'balanced',
+      ).values.springFront
     expect([printed('lb/in'), printed('kgf/mm'), printed('N/mm')]).toEqual([600, 107.2, 1050.8])
   })
 
@@ -43,20 +75,36 @@ describe('springs', () => {
     expect(ranges.springFront).toEqual(trueRange(car, 'springFront'))
     expect(changeOf(changes, 'springFront')!.position).toBeGreaterThan(0.3)
     expect(changeOf(changes, 'springRear')!.to).toBeGreaterThan(trueRange(car, 'springRear').min)
-    expect(targetText(changeOf(changes, 'rideHeightFront')!)).toMatch(style === 'rally' ? /^three quarters along/ : /^all the way right/)
+    expect(targetText(changeOf(changes, 'rideHeightFront')!)).toMatch(
+      style === 'rally' ? /^three quarters along/ : /^all the way right/,
+    )
   })
 })
 
 describe('signs and units', () => {
   test('a steadying rear toe is negative, and is worded as in', () => {
     const { toeFront, toeRear } = valuesFor('handling')
-    expect([formatValue('toeFront', toeFront!), formatValue('toeRear', toeRear!), formatValue('toeRear', 0)]).toEqual(['0.1° (out)', '-0.1° (in)', '0.0°'])
+    expect([formatValue('toeFront', toeFront!), formatValue('toeRear', toeRear!), formatValue('toeRear', 0)]).toEqual([
+      '0.1° (out)',
+      '-0.1° (in)',
+      '0.0°',
+    ])
   })
 
   test('the photo’s units win, and Settings’ serve the pages that were not shot', () => {
-    const setup = setupFromTyped(parseCar({ ...COUPE, values: { tirePressureFront: 2.3 }, units: { tirePressureFront: 'bar' } }))
-    expect(tune(setup, 'balanced', { unitSystem: 'imperial' }).units).toMatchObject({ pressure: 'bar', springRate: 'lb/in', height: 'in' })
-    expect(tune(setup, 'balanced', { unitSystem: 'metric' }).units).toMatchObject({ pressure: 'bar', springRate: 'kgf/mm', height: 'cm' })
+    const setup = setupFromTyped(
+      parseCar({ ...COUPE, values: { tirePressureFront: 2.3 }, units: { tirePressureFront: 'bar' } }),
+    )
+    expect(tune(setup, 'balanced', { unitSystem: 'imperial' }).units).toMatchObject({
+      pressure: 'bar',
+      springRate: 'lb/in',
+      height: 'in',
+    })
+    expect(tune(setup, 'balanced', { unitSystem: 'metric' }).units).toMatchObject({
+      pressure: 'bar',
+      springRate: 'kgf/mm',
+      height: 'cm',
+    })
     expect(tune(setup, 'balanced').values.tirePressureRear).toBe(2)
   })
 
@@ -67,50 +115,111 @@ describe('signs and units', () => {
   })
 
   test('drag leaves the brakes as they are', () => {
-    const { changes, values } = tune(setupOf(gameCar({}, { settings: { brakeBalance: 56, brakePressure: 120 } })), 'dragHalf')
+    const { changes, values } = tune(
+      setupOf(gameCar({}, { settings: { brakeBalance: 56, brakePressure: 120 } })),
+      'dragHalf',
+    )
     expect(changes.filter(({ page }) => page === 'brakes')).toEqual([])
     expect(values).toMatchObject({ brakeBalance: 56, brakePressure: 120 })
   })
 })
 
 describe('styles', () => {
-  const CARS = DRIVETRAINS.flatMap((drivetrain) => [[60, 700], [600, 700], [250, 1400], [150, 2800], [1400, 2200]].flatMap(([powerKw, weightKg]) =>
-    [38, 50, 64].map((frontWeightPct) => ({ drivetrain, powerKw, weightKg, frontWeightPct }))))
+  const CARS = DRIVETRAINS.flatMap((drivetrain) =>
+    [
+      [60, 700],
+      [600, 700],
+      [250, 1400],
+      [150, 2800],
+      [1400, 2200],
+    ].flatMap(([powerKw, weightKg]) =>
+      [38, 50, 64].map((frontWeightPct) => ({ drivetrain, powerKw, weightKg, frontWeightPct })),
+    ),
+  )
 
   type Bands = Partial<Record<SliderKey, [number, number]>>
   const GRIP: Bands = {
-    tirePressureFront: [27, 33], tirePressureRear: [27, 33], camberFront: [-2, -1], camberRear: [-1.5, -0.5], toeFront: [0, 0.1], toeRear: [-0.2, 0], caster: [5.5, 7],
-    reboundFront: [8, 14], reboundRear: [8, 14], bumpFront: [4, 8], bumpRear: [4, 8], brakeBalance: [48, 56], brakePressure: [85, 125], diffCenterBalance: [60, 85],
+    tirePressureFront: [27, 33],
+    tirePressureRear: [27, 33],
+    camberFront: [-2, -1],
+    camberRear: [-1.5, -0.5],
+    toeFront: [0, 0.1],
+    toeRear: [-0.2, 0],
+    caster: [5.5, 7],
+    reboundFront: [8, 14],
+    reboundRear: [8, 14],
+    bumpFront: [4, 8],
+    bumpRear: [4, 8],
+    brakeBalance: [48, 56],
+    brakePressure: [85, 125],
+    diffCenterBalance: [60, 85],
   }
-  const SLIDE: Bands = { tirePressureFront: [26, 36], tirePressureRear: [30, 42], camberFront: [-5, -3], camberRear: [-1.5, 0], toeFront: [0.2, 1.2], toeRear: [-0.5, -0.1], caster: [7, 7], brakeBalance: [68, 75] }
-  const DIRT: Bands = { camberFront: [-1.3, -0.5], camberRear: [-0.9, -0.5], reboundFront: [6, 9], reboundRear: [6, 9], bumpFront: [1, 3.5], bumpRear: [1, 3.5], diffCenterBalance: [50, 75] }
+  const SLIDE: Bands = {
+    tirePressureFront: [26, 36],
+    tirePressureRear: [30, 42],
+    camberFront: [-5, -3],
+    camberRear: [-1.5, 0],
+    toeFront: [0.2, 1.2],
+    toeRear: [-0.5, -0.1],
+    caster: [7, 7],
+    brakeBalance: [68, 75],
+  }
+  const DIRT: Bands = {
+    camberFront: [-1.3, -0.5],
+    camberRear: [-0.9, -0.5],
+    reboundFront: [6, 9],
+    reboundRear: [6, 9],
+    bumpFront: [1, 3.5],
+    bumpRear: [1, 3.5],
+    diffCenterBalance: [50, 75],
+  }
 
   test.each<[TuneStyle, Bands]>([
     ['balanced', GRIP],
     ['handling', GRIP],
     ['topSpeed', { tirePressureFront: [33, 40], tirePressureRear: [33, 40], camberFront: [-0.5, 0], toeRear: [0, 0] }],
-    ['dragQuarter', { camberFront: [-0.5, 0.5], toeFront: [0, 0], diffFrontAccel: [85, 100], diffRearAccel: [85, 100], diffCenterBalance: [70, 80] }],
+    [
+      'dragQuarter',
+      {
+        camberFront: [-0.5, 0.5],
+        toeFront: [0, 0],
+        diffFrontAccel: [85, 100],
+        diffRearAccel: [85, 100],
+        diffCenterBalance: [70, 80],
+      },
+    ],
     ['drift', { ...SLIDE, diffRearAccel: [100, 100], diffCenterBalance: [78, 90] }],
     ['compDrift', { ...SLIDE, diffRearAccel: [100, 100], diffCenterBalance: [90, 100] }],
     ['rally', { ...DIRT, tirePressureFront: [24, 30], tirePressureRear: [24, 30] }],
     ['crossCountry', { ...DIRT, tirePressureFront: [15.5, 21], tirePressureRear: [15.5, 21] }],
   ])('%s stays within what tuning guides give, on any car', (style, bands) => {
-    const outside = CARS.flatMap((car) => Object.entries(valuesFor(style, car))
-      .filter(([field, value]) => value < (bands[field as SliderKey]?.[0] ?? -Infinity) || value > (bands[field as SliderKey]?.[1] ?? Infinity))
-      .map((entry) => [car, entry]))
+    const outside = CARS.flatMap((car) =>
+      Object.entries(valuesFor(style, car))
+        .filter(
+          ([field, value]) =>
+            value < (bands[field as SliderKey]?.[0] ?? -Infinity)
+            || value > (bands[field as SliderKey]?.[1] ?? Infinity),
+        )
+        .map((entry) => [car, entry]),
+    )
     expect(outside).toEqual([])
   })
 
   test.each(['drift', 'compDrift'] as const)('%s has more rear pressure than balanced, in either unit', (style) => {
     for (const car of CARS) {
       for (const unitSystem of ['metric', 'imperial'] as const) {
-        const rear = (each: TuneStyle) => tune(setupFromTyped(parseCar(car)), each, { unitSystem }).values.tirePressureRear!
+        const rear = (each: TuneStyle) =>
+          tune(setupFromTyped(parseCar(car)), each, { unitSystem }).values.tirePressureRear!
         expect(rear(style)).toBeGreaterThan(rear('balanced'))
       }
     }
   })
 
-  test.each<[TuneStyle, TuneStyle]>([['balanced', 'handling'], ['drift', 'compDrift'], ['rally', 'crossCountry']])('%s and %s differ on most sliders', (a, b) => {
+  test.each<[TuneStyle, TuneStyle]>([
+    ['balanced', 'handling'],
+    ['drift', 'compDrift'],
+    ['rally', 'crossCountry'],
+  ])('%s and %s differ on most sliders', (a, b) => {
     expect(SLIDER_KEYS.filter((field) => valuesFor(a)[field] !== valuesFor(b)[field]).length).toBeGreaterThan(15)
   })
 
@@ -124,19 +233,33 @@ describe('styles', () => {
   })
 
   test('weight and power move the values', () => {
-    expect(valuesFor('balanced', { weightKg: 2200 }).tirePressureFront).toBeGreaterThan(valuesFor('balanced', { weightKg: 900 }).tirePressureFront!)
-    expect(valuesFor('balanced', { powerKw: 700 }).diffRearAccel).toBeGreaterThan(valuesFor('balanced', { powerKw: 150 }).diffRearAccel!)
+    expect(valuesFor('balanced', { weightKg: 2200 }).tirePressureFront).toBeGreaterThan(
+      valuesFor('balanced', { weightKg: 900 }).tirePressureFront!,
+    )
+    expect(valuesFor('balanced', { powerKw: 700 }).diffRearAccel).toBeGreaterThan(
+      valuesFor('balanced', { powerKw: 150 }).diffRearAccel!,
+    )
   })
 
   test('drag softens the driven tires', () => {
-    expect(valuesFor('dragMile', { drivetrain: 'RWD' })).toMatchObject({ tirePressureFront: 50, tirePressureRear: 19.5 })
-    expect(valuesFor('dragMile', { drivetrain: 'FWD' })).toMatchObject({ tirePressureFront: 19.5, tirePressureRear: 50 })
+    expect(valuesFor('dragMile', { drivetrain: 'RWD' })).toMatchObject({
+      tirePressureFront: 50,
+      tirePressureRear: 19.5,
+    })
+    expect(valuesFor('dragMile', { drivetrain: 'FWD' })).toMatchObject({
+      tirePressureFront: 19.5,
+      tirePressureRear: 50,
+    })
   })
 
   test('figures alone give every slider a value or a knob position, and a reason', () => {
     const { changes } = tune(setupFromTyped(parseCar({ ...COUPE, drivetrain: 'AWD' })), 'handling')
     expect(changes.map(({ field }) => field)).toEqual(SLIDER_KEYS.filter((field) => !/^gear(7|8|9|10)$/.test(field)))
-    expect(changes.filter(({ to }) => to === null).map(({ field }) => field)).toEqual(['rideHeightFront', 'rideHeightRear', ...slidersOn('aero')])
+    expect(changes.filter(({ to }) => to === null).map(({ field }) => field)).toEqual([
+      'rideHeightFront',
+      'rideHeightRear',
+      ...slidersOn('aero'),
+    ])
     expect(english(changeOf(changes, 'bumpRear')!.reason)).toMatch(/^Softer than rebound/)
     expect(changeOf(changes, 'gear6')!.reason).toBe(changeOf(changes, 'finalDrive')!.reason)
   })

@@ -1,10 +1,35 @@
 import {
-  type BySlider, DEFAULT_UNITS, fromSi, GEAR_KEYS, type PageType, type Range, type Readout, scaleOf, SLIDER_KEYS, type SliderKey, SLIDERS, slidersOn, toSi,
+  type BySlider,
+  DEFAULT_UNITS,
+  fromSi,
+  GEAR_KEYS,
+  type PageType,
+  type Range,
+  type Readout,
+  scaleOf,
+  SLIDER_KEYS,
+  type SliderKey,
+  SLIDERS,
+  slidersOn,
+  toSi,
   TUNING_PAGES,
 } from '@ctc/contract'
-import { type CarFigures, type Change, confirmSetup, generateTune, mergeReadouts, type SetupState, type TuneOptions, type TuneStyle, type Units } from '../src'
+import {
+  type CarFigures,
+  type Change,
+  confirmSetup,
+  generateTune,
+  mergeReadouts,
+  type SetupState,
+  type TuneOptions,
+  type TuneStyle,
+  type Units,
+} from '../src'
 
-/** A stand-in for the game: a car whose true slider ends and speeds are known, and the readouts that shots of it would give. */
+/**
+ * A stand-in for the game: a car whose true slider ends and speeds are known, and the readouts that shots of it would
+ * give.
+ */
 export interface GameCar {
   figures: CarFigures
   units: Required<Units>
@@ -17,9 +42,24 @@ export interface GameCar {
   hasGraph: boolean
 }
 
-export const COUPE: CarFigures = { powerKw: 300, weightKg: 1400, frontWeightPct: 52, drivetrain: 'RWD', game: 'fh6', piClass: 'A', piValue: 680 }
+export const COUPE: CarFigures = {
+  powerKw: 300,
+  weightKg: 1400,
+  frontWeightPct: 52,
+  drivetrain: 'RWD',
+  game: 'fh6',
+  piClass: 'A',
+  piValue: 680,
+}
 
-const STOCK_GEARS = { 1: [1.1], 2: [2, 1], 4: [2.89, 1.99, 1.35, 1], 6: [4.14, 2.67, 1.82, 1.33, 1, 0.8], 7: [4.17, 2.89, 2.17, 1.66, 1.32, 1.07, 0.85], 10: [4, 2.9, 2.29, 1.85, 1.51, 1.25, 1.04, 0.87, 0.74, 0.62] }
+const STOCK_GEARS = {
+  1: [1.1],
+  2: [2, 1],
+  4: [2.89, 1.99, 1.35, 1],
+  6: [4.14, 2.67, 1.82, 1.33, 1, 0.8],
+  7: [4.17, 2.89, 2.17, 1.66, 1.32, 1.07, 0.85],
+  10: [4, 2.9, 2.29, 1.85, 1.51, 1.25, 1.04, 0.87, 0.74, 0.62],
+}
 export const GEAR_COUNTS = [1, 2, 4, 6, 7, 10] as const
 
 const DIFFS = {
@@ -28,7 +68,10 @@ const DIFFS = {
   AWD: { diffFrontAccel: 30, diffFrontDecel: 10, diffRearAccel: 55, diffRearDecel: 13, diffCenterBalance: 60 },
 }
 
-export const gameCar = (figures: Partial<CarFigures> = {}, more: Partial<GameCar> & { gears?: keyof typeof STOCK_GEARS } = {}): GameCar => {
+export const gameCar = (
+  figures: Partial<CarFigures> = {},
+  more: Partial<GameCar> & { gears?: keyof typeof STOCK_GEARS } = {},
+): GameCar => {
   const car = { ...COUPE, ...figures }
   const springRate = car.weightKg * (more.springs === 'rally' ? 65 : 95)
   return {
@@ -43,10 +86,27 @@ export const gameCar = (figures: Partial<CarFigures> = {}, more: Partial<GameCar
     settings: {
       tirePressureFront: toSi(33, 'psi'), tirePressureRear: toSi(33, 'psi'), finalDrive: 3.4,
       ...Object.fromEntries(STOCK_GEARS[more.gears ?? 6].map((ratio, gear) => [GEAR_KEYS[gear], ratio])),
-      camberFront: -2, camberRear: -1.5, toeFront: 0, toeRear: 0, caster: 5, antirollFront: 39.2, antirollRear: 28.8,
-      springFront: springRate, springRear: springRate, rideHeightFront: toSi(5.4, 'in'), rideHeightRear: toSi(5.4, 'in'),
-      reboundFront: 12.1, reboundRear: 11.3, bumpFront: 7.6, bumpRear: 7.1, aeroFront: toSi(140, 'lb'), aeroRear: toSi(210, 'lb'),
-      brakeBalance: 50, brakePressure: 100, ...DIFFS[car.drivetrain], ...more.settings,
+      camberFront: -2,
+      camberRear: -1.5,
+      toeFront: 0,
+      toeRear: 0,
+      caster: 5,
+      antirollFront: 39.2,
+      antirollRear: 28.8,
+      springFront: springRate,
+      springRear: springRate,
+      rideHeightFront: toSi(5.4, 'in'),
+      rideHeightRear: toSi(5.4, 'in'),
+      reboundFront: 12.1,
+      reboundRear: 11.3,
+      bumpFront: 7.6,
+      bumpRear: 7.1,
+      aeroFront: toSi(140, 'lb'),
+      aeroRear: toSi(210, 'lb'),
+      brakeBalance: 50,
+      brakePressure: 100,
+      ...DIFFS[car.drivetrain],
+      ...more.settings,
     },
   }
 }
@@ -66,17 +126,26 @@ export const trueRange = (car: GameCar, field: SliderKey): Range => {
   }[field as string] ?? []
   const unit = unitFor(car, field)
   const { range, decimals } = scaleOf(field, unit)
-  return range ?? { min: Number(fromSi(min, unit!).toFixed(decimals)), max: Number(fromSi(max, unit!).toFixed(decimals)) }
+  return (
+    range ?? { min: Number(fromSi(min, unit!).toFixed(decimals)), max: Number(fromSi(max, unit!).toFixed(decimals)) }
+  )
 }
 
 const gearsOf = (car: GameCar) => GEAR_KEYS.flatMap((gear) => car.settings[gear] ?? [])
 
 /** Each gear's speed at the limiter. */
-export const gearSpeedsKmh = (car: GameCar) => gearsOf(car).map((ratio) => car.speedPerRatioKmh / ratio / car.settings.finalDrive!)
+export const gearSpeedsKmh = (car: GameCar) =>
+  gearsOf(car).map((ratio) => car.speedPerRatioKmh / ratio / car.settings.finalDrive!)
 
 export const readout = (pageType: PageType, values: Record<string, unknown>, more: Partial<Readout> = {}): Readout => ({
   pageType,
-  fields: Object.fromEntries(Object.entries(values).flatMap(([key, value]) => value === undefined ? [] : [[key, typeof value === 'object' ? { confidence: 1, ...value } : { value, confidence: 1 }]])),
+  fields: Object.fromEntries(
+    Object.entries(values).flatMap(([key, value]) =>
+      value === undefined
+        ? []
+        : [[key, typeof value === 'object' ? { confidence: 1, ...value } : { value, confidence: 1 }]],
+    ),
+  ),
   locked: [],
   ranges: {},
   candidates: [],
@@ -94,10 +163,17 @@ export const shoot = (car: GameCar, page: PageType): Readout => {
     const exact = unit ? fromSi(car.settings[field]!, unit) : car.settings[field]!
     const { step } = scaleOf(field, unit)
     const { min, max } = trueRange(car, field)
-    fields[field] = { value: Number((Math.round(exact / step) * step).toFixed(2)), unit, position: Math.min(1, Math.max(0, Number(((exact - min) / (max - min)).toFixed(3)))) }
+    fields[field] = {
+      value: Number((Math.round(exact / step) * step).toFixed(2)),
+      unit,
+      position: Math.min(1, Math.max(0, Number(((exact - min) / (max - min)).toFixed(3)))),
+    }
   }
   if (page === 'gearing') {
-    const speed = (kmh: number) => ({ value: Number(fromSi(toSi(kmh, 'km/h'), car.units.speed).toFixed(1)), unit: car.units.speed })
+    const speed = (kmh: number) => ({
+      value: Number(fromSi(toSi(kmh, 'km/h'), car.units.speed).toFixed(1)),
+      unit: car.units.speed,
+    })
     const limiterKmh = gearSpeedsKmh(car).at(-1)!
     fields.topSpeed = speed(Math.min(car.topSpeedKmh, limiterKmh))
     fields.topGearSpeed = car.hasGraph ? speed(limiterKmh) : undefined
@@ -105,7 +181,8 @@ export const shoot = (car: GameCar, page: PageType): Readout => {
   return readout(page, fields, { locked: rows.filter((field) => car.locked.includes(field)) })
 }
 
-export const shootAll = (car: GameCar) => mergeReadouts((['stats', ...TUNING_PAGES] as const).map((page) => shoot(car, page)))
+export const shootAll = (car: GameCar) =>
+  mergeReadouts((['stats', ...TUNING_PAGES] as const).map((page) => shoot(car, page)))
 
 export const setupOf = (car: GameCar, previous?: SetupState) => confirmSetup(shootAll(car), previous).setup
 

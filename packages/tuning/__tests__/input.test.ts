@@ -1,5 +1,14 @@
 import fc from 'fast-check'
-import { errorText, generateTune, InputError, parseCar, parseField, parseStyle, setupFromTyped, stripLengthM } from '../src'
+import {
+  errorText,
+  generateTune,
+  InputError,
+  parseCar,
+  parseField,
+  parseStyle,
+  setupFromTyped,
+  stripLengthM,
+} from '../src'
 import { COUPE, gameCar, shootAll } from './game'
 
 const outcome = (...args: Parameters<typeof parseField>) => {
@@ -32,7 +41,12 @@ describe('one field', () => {
   })
 
   test.each<[...Parameters<typeof parseField>, string]>([
-    ['powerKw', '1,234', {}, 'Power could be 1.234 or 1234. Type it without a thousands separator, or with fewer decimals.'],
+    [
+      'powerKw',
+      '1,234',
+      {},
+      'Power could be 1.234 or 1234. Type it without a thousands separator, or with fewer decimals.',
+    ],
     ['frontWeightPct', 140, {}, 'Front weight must be from 20 to 80%.'],
     ['weightKg', '50', { unitSystem: 'imperial' }, 'Weight must be from 221 to 22046 lb.'],
     ['tirePressureFront', '32', { unit: 'bar' }, 'Front tire pressure must be from 1 to 3.8 bar.'],
@@ -43,14 +57,24 @@ describe('one field', () => {
     expect(outcome(field, raw, options)).toBe(message)
   })
 
-  test.each(['1e3', '0x500', '14 00', '1,2,3', '1400 lb', '--1400', NaN, true, [1400], '1'.repeat(1e6)])('is no number: %#', (raw) => {
-    expect(outcome('weightKg', raw)).toBe('Weight must be a number.')
-  })
+  test.each(['1e3', '0x500', '14 00', '1,2,3', '1400 lb', '--1400', NaN, true, [1400], '1'.repeat(1e6)])(
+    'is no number: %#',
+    (raw) => {
+      expect(outcome('weightKg', raw)).toBe('Weight must be a number.')
+    },
+  )
 
   test('a number reads the same as any locale writes it', () => {
-    fc.assert(fc.property(fc.integer({ min: 1000, max: 100_000 }), fc.constantFrom('en', 'de', 'fr', 'de-CH', 'sv'), (tenths, locale) => {
-      expect(outcome('weightKg', (tenths / 10).toLocaleString(locale))).toBe(tenths / 10)
-    }), { seed: 4 })
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 1000, max: 100_000 }),
+        fc.constantFrom('en', 'de', 'fr', 'de-CH', 'sv'),
+        (tenths, locale) => {
+          expect(outcome('weightKg', (tenths / 10).toLocaleString(locale))).toBe(tenths / 10)
+        },
+      ),
+      { seed: 4 },
+    )
   })
 })
 
@@ -58,20 +82,58 @@ describe('a typed car', () => {
   const setupFor = (json: unknown) => setupFromTyped(parseCar(json))
 
   test('is FH6, imperial and six gears unless told', () => {
-    const setup = setupFor({ powerKw: '248', weightKg: '1 549', frontWeightPct: 50, drivetrain: 'rwd', label: 'ignored', values: { tirePressureFront: '31,5', aeroFront: null } })
-    expect(setup).toMatchObject({ car: { powerKw: 248, weightKg: 1549, drivetrain: 'RWD', game: 'fh6' }, values: { tirePressureFront: 31.5 }, units: { pressure: 'psi' } })
+    const setup = setupFor({
+      powerKw: '248',
+      weightKg: '1 549',
+      frontWeightPct: 50,
+      drivetrain: 'rwd',
+      label: 'ignored',
+      values: { tirePressureFront: '31,5', aeroFront: null },
+    })
+    expect(setup).toMatchObject({
+      car: { powerKw: 248, weightKg: 1549, drivetrain: 'RWD', game: 'fh6' },
+      values: { tirePressureFront: 31.5 },
+      units: { pressure: 'psi' },
+    })
     expect(generateTune(setup, { style: 'balanced', unitSystem: 'imperial' }).values).toHaveProperty('gear6')
   })
 
   test('takes units in any case, for both axles, and converts a mix', () => {
     const values = { springFront: 120, springRear: 110, tirePressureFront: 2, tirePressureRear: 30.5 }
-    expect(setupFor({ ...COUPE, values, units: { springRear: 'KGF/MM', tirePressureFront: 'Bar', tirePressureRear: 'PSI', aeroRear: 'kgf', caster: '°' } }))
-      .toMatchObject({ values: { ...values, tirePressureRear: 2.1 }, units: { springRate: 'kgf/mm', pressure: 'bar', downforce: 'kgf' } })
+    expect(
+      setupFor({
+        ...COUPE,
+        values,
+        units: {
+          springRear: 'KGF/MM',
+          tirePressureFront: 'Bar',
+          tirePressureRear: 'PSI',
+          aeroRear: 'kgf',
+          caster: '°',
+        },
+      }),
+    ).toMatchObject({
+      values: { ...values, tirePressureRear: 2.1 },
+      units: { springRate: 'kgf/mm', pressure: 'bar', downforce: 'kgf' },
+    })
   })
 
   test('takes keys in any case', () => {
-    expect(setupFor({ POWERKW: 248, weight_kg: 1549, FrontWeightPct: 50, Drivetrain: 'rwd', Game: 'FH5', Values: { SpringFront: 100 }, UNITS: { springfront: 'kgf/mm' } }))
-      .toMatchObject({ car: { powerKw: 248, weightKg: 1549, game: 'fh5' }, values: { springFront: 100 }, units: { springRate: 'kgf/mm' } })
+    expect(
+      setupFor({
+        POWERKW: 248,
+        weight_kg: 1549,
+        FrontWeightPct: 50,
+        Drivetrain: 'rwd',
+        Game: 'FH5',
+        Values: { SpringFront: 100 },
+        UNITS: { springfront: 'kgf/mm' },
+      }),
+    ).toMatchObject({
+      car: { powerKw: 248, weightKg: 1549, game: 'fh5' },
+      values: { springFront: 100 },
+      units: { springRate: 'kgf/mm' },
+    })
   })
 
   test('wins over photos, which give the rest', () => {
@@ -86,7 +148,11 @@ describe('a typed car', () => {
     [{ ...COUPE, values: { 'nitro\n': 1 } }, 'nitro\n', expect.stringContaining('"nitro\\n" is unknown here')],
     [{ ...COUPE, springFront: 500 }, 'springFront', expect.stringContaining('Sliders go under "values"')],
     [{ ...COUPE, value: { caster: 6 } }, 'value', expect.stringContaining('"value" is unknown here')],
-    [{ ...COUPE, units: { springFront: 'psi' } }, 'units.springFront', '"units.springFront" must be one of: lb/in, kgf/mm, N/mm.'],
+    [
+      { ...COUPE, units: { springFront: 'psi' } },
+      'units.springFront',
+      '"units.springFront" must be one of: lb/in, kgf/mm, N/mm.',
+    ],
     [{ ...COUPE, values: [1] }, 'values', '"values" must be a JSON object.'],
     [null, 'car', '"car" must be a JSON object.'],
   ])('names what is impossible: %#', (json, field, message) => {
@@ -97,7 +163,10 @@ describe('a typed car', () => {
 
 describe('a style', () => {
   test('is taken in any case', () => {
-    expect([parseStyle('Cross-Country'), parseStyle('DRAGCUSTOM', '800,5')]).toEqual([{ style: 'crossCountry' }, { style: 'dragCustom', stripM: 800.5 }])
+    expect([parseStyle('Cross-Country'), parseStyle('DRAGCUSTOM', '800,5')]).toEqual([
+      { style: 'crossCountry' },
+      { style: 'dragCustom', stripM: 800.5 },
+    ])
   })
 
   test.each([
@@ -110,10 +179,16 @@ describe('a style', () => {
   })
 
   test('is checked by the tune too', () => {
-    expect(() => generateTune(setupFromTyped(parseCar(COUPE)), { style: 'dragCustom', stripM: 0, unitSystem: 'metric' })).toThrow('stripM')
+    expect(() =>
+      generateTune(setupFromTyped(parseCar(COUPE)), { style: 'dragCustom', stripM: 0, unitSystem: 'metric' }),
+    ).toThrow('stripM')
   })
 
   test('has a strip only for drag', () => {
-    expect([stripLengthM('dragQuarter', 800), stripLengthM('dragCustom', 800), stripLengthM('rally', 800)]).toEqual([402.336, 800, undefined])
+    expect([stripLengthM('dragQuarter', 800), stripLengthM('dragCustom', 800), stripLengthM('rally', 800)]).toEqual([
+      402.336,
+      800,
+      undefined,
+    ])
   })
 })

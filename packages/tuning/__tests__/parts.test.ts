@@ -1,12 +1,32 @@
 import { GEAR_KEYS, slidersOn } from '@ctc/contract'
-import { confirmSetup, mergeReadouts, noteText, parseCar, pinRange, setInGame, type SetupState, setupFromTyped, skipPart, tickPart, TUNE_STYLES, type TuneStyle, untickPart } from '../src'
+import {
+  confirmSetup,
+  mergeReadouts,
+  noteText,
+  parseCar,
+  pinRange,
+  setInGame,
+  type SetupState,
+  setupFromTyped,
+  skipPart,
+  tickPart,
+  TUNE_STYLES,
+  type TuneStyle,
+  untickPart,
+} from '../src'
 import { ALL_BUT_TIRES, changeOf, COUPE, gameCar, readout, setupOf, shoot, tune } from './game'
 
 const STOCK = setupOf(gameCar({}, { locked: ALL_BUT_TIRES }))
 const BUILT = setupOf(gameCar())
 
-const partsOf = (setup: SetupState, style: TuneStyle, kind = 'required') => tune(setup, style).parts.filter((part) => part.kind === kind).map(({ part }) => part)
-const notesOf = (setup: SetupState, style: TuneStyle) => tune(setup, style).notes.map((note) => noteText(note)).join('\n')
+const partsOf = (setup: SetupState, style: TuneStyle, kind = 'required') =>
+  tune(setup, style)
+    .parts.filter((part) => part.kind === kind)
+    .map(({ part }) => part)
+const notesOf = (setup: SetupState, style: TuneStyle) =>
+  tune(setup, style)
+    .notes.map((note) => noteText(note))
+    .join('\n')
 
 describe('advice', () => {
   test('a stock car needs the parts that open the style’s sliders', () => {
@@ -17,7 +37,11 @@ describe('advice', () => {
 
   test.each(TUNE_STYLES)('%s has values for locked sliders, but no change and no note about them', (style) => {
     const { values, changes, notes } = tune({ ...STOCK, car: { ...STOCK.car, game: 'fh5' } }, style)
-    expect(values).toMatchObject({ caster: expect.any(Number), springFront: expect.any(Number), gear6: expect.any(Number) })
+    expect(values).toMatchObject({
+      caster: expect.any(Number),
+      springFront: expect.any(Number),
+      gear6: expect.any(Number),
+    })
     expect(changes.filter(({ page }) => page !== 'tires')).toEqual([])
     expect(notes.filter(({ topic }) => topic !== 'parts')).toEqual([])
   })
@@ -37,24 +61,39 @@ describe('advice', () => {
   })
 
   test('upgrades follow the car', () => {
-    expect(partsOf(setupOf(gameCar({ powerKw: 100, weightKg: 850, drivetrain: 'FWD' })), 'balanced', 'upgrade')).toEqual(['sportTires', 'widerFronts'])
-    expect(partsOf(setupOf(gameCar({ powerKw: 600 })), 'balanced', 'upgrade')).toEqual(['slicks', 'weightReduction', 'widerRears'])
+    expect(
+      partsOf(setupOf(gameCar({ powerKw: 100, weightKg: 850, drivetrain: 'FWD' })), 'balanced', 'upgrade'),
+    ).toEqual(['sportTires', 'widerFronts'])
+    expect(partsOf(setupOf(gameCar({ powerKw: 600 })), 'balanced', 'upgrade')).toEqual([
+      'slicks',
+      'weightReduction',
+      'widerRears',
+    ])
     expect(partsOf(setupOf(gameCar({}, { gears: 1, locked: ['gear1'] })), 'topSpeed')).toEqual([])
   })
 
   test('a FWD car gets its drift tune for the RWD swap', () => {
     const hatch = setupOf(gameCar({ drivetrain: 'FWD' }))
     expect(partsOf(hatch, 'drift')).toEqual(['rwdSwap', 'driftSprings'])
-    expect(tune(hatch, 'drift').changes.filter(({ page }) => page === 'diff')).toMatchObject([{ field: 'diffRearAccel', from: null, to: 100 }, { field: 'diffRearDecel' }])
+    expect(tune(hatch, 'drift').changes.filter(({ page }) => page === 'diff')).toMatchObject([
+      { field: 'diffRearAccel', from: null, to: 100 },
+      { field: 'diffRearDecel' },
+    ])
     expect(tickPart(hatch, 'rwdSwap').setup.car.drivetrain).toBe('RWD')
     expect(tune(skipPart(hatch, 'rwdSwap').setup, 'drift').values).not.toHaveProperty('diffRearAccel')
   })
 
   test.each([
-    ['fh6', 680, 'Class A ends at 700, which leaves 20'], ['fh5', 680, 'Class B ends at 700, which leaves 20'], ['fh6', 905, 'Class R ends at 998'],
-    ['fh5', 905, 'Class S2 ends at 998'], ['fh6', 400, 'top of class D (400)'], ['fh6', 999, 'watch its class'],
+    ['fh6', 680, 'Class A ends at 700, which leaves 20'],
+    ['fh5', 680, 'Class B ends at 700, which leaves 20'],
+    ['fh6', 905, 'Class R ends at 998'],
+    ['fh5', 905, 'Class S2 ends at 998'],
+    ['fh6', 400, 'top of class D (400)'],
+    ['fh6', 999, 'watch its class'],
   ])('%s PI %d is told its class cap', (game, piValue, text) => {
-    expect(notesOf(setupFromTyped(parseCar({ ...COUPE, game, piValue, piClass: undefined })), 'balanced')).toContain(text)
+    expect(notesOf(setupFromTyped(parseCar({ ...COUPE, game, piValue, piClass: undefined })), 'balanced')).toContain(
+      text,
+    )
   })
 })
 
@@ -63,9 +102,15 @@ describe('ticking a part', () => {
     const { setup, buildChanged } = tickPart(STOCK, 'raceSprings')
     expect(buildChanged).toBe(true)
     expect(changeOf(tune(setup, 'balanced').changes, 'camberFront')).toMatchObject({ from: null, to: -1.4 })
-    expect(tune(setup, 'balanced').parts[0]).toMatchObject({ part: 'raceSprings', state: 'installed', pages: ['stats', 'alignment', 'springs', 'damping'] })
+    expect(tune(setup, 'balanced').parts[0]).toMatchObject({
+      part: 'raceSprings',
+      state: 'installed',
+      pages: ['stats', 'alignment', 'springs', 'damping'],
+    })
     expect(notesOf(setup, 'balanced')).toContain('Take new shots of: Stats, Alignment, Springs, Damping.')
-    expect(confirmSetup(mergeReadouts([shoot(gameCar(), 'stats'), shoot(gameCar(), 'springs')]), setup).setup.reshoot).toEqual(['alignment', 'damping'])
+    expect(
+      confirmSetup(mergeReadouts([shoot(gameCar(), 'stats'), shoot(gameCar(), 'springs')]), setup).setup.reshoot,
+    ).toEqual(['alignment', 'damping'])
   })
 
   test('moves springs to the new kind’s range; until then the installed range holds', () => {
@@ -76,7 +121,10 @@ describe('ticking a part', () => {
 
   test('retires pinned ranges and speed per ratio', () => {
     const pinned = pinRange(BUILT, 'aeroFront', { min: 99, max: 166 }, 'lb')
-    expect(tickPart(pinned, 'weightReduction').setup).toMatchObject({ build: { pinned: {} }, reshoot: ['stats', 'gearing', 'springs'] })
+    expect(tickPart(pinned, 'weightReduction').setup).toMatchObject({
+      build: { pinned: {} },
+      reshoot: ['stats', 'gearing', 'springs'],
+    })
     expect(tickPart(pinned, 'weightReduction').setup.build).toEqual({ pinned: {}, sightings: {} })
   })
 
@@ -106,7 +154,10 @@ describe('ticking a part', () => {
 
 test('skipping a part drops its sliders from a page that was not shot, until it is taken back', () => {
   const { setup } = skipPart(setupFromTyped(parseCar(COUPE)), 'rearAero')
-  const aeroOf = (each: SetupState) => tune(each, 'handling').changes.filter(({ page }) => page === 'aero').map(({ field }) => field)
+  const aeroOf = (each: SetupState) =>
+    tune(each, 'handling')
+      .changes.filter(({ page }) => page === 'aero')
+      .map(({ field }) => field)
   expect(aeroOf(setup)).toEqual(['aeroFront'])
   expect(tune(setup, 'handling').values.springRear).toBe(tune(setup, 'balanced').values.springRear)
   expect(aeroOf(untickPart(setup, 'rearAero').setup)).toEqual(['aeroFront', 'aeroRear'])

@@ -1,15 +1,45 @@
 import fs from 'node:fs'
 import path from 'node:path'
-import { DEFAULT_UNITS, DRIVETRAINS, GAMES, GEAR_KEYS, scaleOf, type SliderKey, SLIDERS, toSi, unitsOf } from '@ctc/contract'
+import {
+  DEFAULT_UNITS,
+  DRIVETRAINS,
+  GAMES,
+  GEAR_KEYS,
+  scaleOf,
+  type SliderKey,
+  SLIDERS,
+  toSi,
+  unitsOf,
+} from '@ctc/contract'
 import { parse } from 'csv-parse/sync'
 import fc from 'fast-check'
-import { type CarFigures, confirmSetup, gearRatios, parseCar, setInGame, setupFromTyped, stripLengthM, type Tune, TUNE_STYLES, type TuneStyle } from '../src'
+import {
+  type CarFigures,
+  confirmSetup,
+  gearRatios,
+  parseCar,
+  setInGame,
+  setupFromTyped,
+  stripLengthM,
+  type Tune,
+  TUNE_STYLES,
+  type TuneStyle,
+} from '../src'
 import { ALL_BUT_TIRES, follow, gameCar, type GameCar, GEAR_COUNTS, setupOf, shootAll, trueRange, tune } from './game'
 
 const LISTED: CarFigures[] = GAMES.flatMap((game) =>
-  parse<Record<string, string>>(fs.readFileSync(path.join(__dirname, `../../../backend/assets/cars/${game}.csv`)), { columns: true })
+  parse<Record<string, string>>(fs.readFileSync(path.join(__dirname, `../../../backend/assets/cars/${game}.csv`)), {
+    columns: true,
+  })
     .filter((row) => row.weightKg && row.drivetrain)
-    .map((row) => ({ game, powerKw: +row.powerKw, weightKg: +row.weightKg, frontWeightPct: +row.frontWeightPct, drivetrain: row.drivetrain as CarFigures['drivetrain'] })))
+    .map((row) => ({
+      game,
+      powerKw: +row.powerKw,
+      weightKg: +row.weightKg,
+      frontWeightPct: +row.frontWeightPct,
+      drivetrain: row.drivetrain as CarFigures['drivetrain'],
+    })),
+)
 
 const METRIC_SETS = [DEFAULT_UNITS.metric, { ...DEFAULT_UNITS.metric, springRate: 'N/mm' as const }]
 
@@ -23,45 +53,76 @@ const faultsOf = (car: GameCar, style: TuneStyle, result: Tune): string[] => {
   for (const [field, value] of Object.entries(values) as [SliderKey, number][]) {
     const { step } = scaleOf(field, unitIn(result, field))
     demand(value >= ranges[field]!.min && value <= ranges[field]!.max, `${field} is out of range`)
-    demand(Math.abs(value / step - Math.round(value / step)) < 1e-6 && !Object.is(value, -0), `${field} is off its step`)
+    demand(
+      Math.abs(value / step - Math.round(value / step)) < 1e-6 && !Object.is(value, -0),
+      `${field} is off its step`,
+    )
   }
   for (const { field, from, to, unit, flagged, position } of changes) {
     const { min, max } = trueRange(car, field)
-    demand(from === null || to === null || Math.abs(to - from) > scaleOf(field, unit).step - 1e-6, `${field} changes by under a step`)
+    demand(
+      from === null || to === null || Math.abs(to - from) > scaleOf(field, unit).step - 1e-6,
+      `${field} changes by under a step`,
+    )
     demand(flagged || (to! >= min && to! <= max), `${field} is off the real slider`)
     demand(position >= 0 && position <= 1 && to === (values[field] ?? null), `${field} disagrees with its value`)
     demand(!car.locked.includes(field), `${field} is locked`)
   }
   const gears = gearRatios(values)
-  demand(gears.length === gearRatios(car.settings).length && gears.every((ratio, gear) => gear === 0 || ratio < gears[gear - 1]), 'gears do not fall')
-  demand(stripLengthM(style, 1) !== undefined || (values.bumpFront! < values.reboundFront! && values.bumpRear! < values.reboundRear!), 'bump is over rebound')
+  demand(
+    gears.length === gearRatios(car.settings).length
+    && gears.every((ratio, gear) => gear === 0 || ratio < gears[gear - 1]),
+    'gears do not fall',
+  )
+  demand(
+    stripLengthM(style, 1) !== undefined
+    || (values.bumpFront! < values.reboundFront! && values.bumpRear! < values.reboundRear!),
+    'bump is over rebound',
+  )
   const driven = car.figures.drivetrain === 'FWD' && /drift/i.test(style) ? 'RWD' : car.figures.drivetrain
-  demand('diffFrontAccel' in values === (driven !== 'RWD') && 'diffRearAccel' in values === (driven !== 'FWD') && 'diffCenterBalance' in values === (driven === 'AWD'), 'wrong differential')
+  demand(
+    'diffFrontAccel' in values === (driven !== 'RWD')
+    && 'diffRearAccel' in values === (driven !== 'FWD')
+    && 'diffCenterBalance' in values === (driven === 'AWD'),
+    'wrong differential',
+  )
   return faults
 }
 
 /** The sliders whose values differ by more than their two units' rounding. */
-const unitFaults = (a: Tune, b: Tune): string[] => (Object.keys(a.values) as SliderKey[]).filter((field) => {
-  const [unitA, unitB] = [unitIn(a, field), unitIn(b, field)]
-  if (SLIDERS[field].page === 'gearing') {
-    return field !== 'finalDrive' && Math.abs(a.values.finalDrive! * a.values[field]! / (b.values.finalDrive! * b.values[field]!) - 1) > 0.03
-  }
-  if (!unitA || !unitB) {
-    return a.values[field] !== b.values[field]
-  }
-  const [si, rounding] = [toSi(a.values[field]!, unitA), toSi(scaleOf(field, unitA).step, unitA) + toSi(scaleOf(field, unitB).step, unitB)]
-  return Math.abs(si - toSi(b.values[field]!, unitB)) > Math.max(rounding, (unitB === 'cm' ? 0.03 : 0.015) * si)
-})
+const unitFaults = (a: Tune, b: Tune): string[] =>
+  (Object.keys(a.values) as SliderKey[]).filter((field) => {
+    const [unitA, unitB] = [unitIn(a, field), unitIn(b, field)]
+    if (SLIDERS[field].page === 'gearing') {
+      return (
+        field !== 'finalDrive'
+        && Math.abs((a.values.finalDrive! * a.values[field]!) / (b.values.finalDrive! * b.values[field]!) - 1) > 0.03
+      )
+    }
+    if (!unitA || !unitB) {
+      return a.values[field] !== b.values[field]
+    }
+    const [si, rounding] = [
+      toSi(a.values[field]!, unitA),
+      toSi(scaleOf(field, unitA).step, unitA) + toSi(scaleOf(field, unitB).step, unitB),
+    ]
+    return Math.abs(si - toSi(b.values[field]!, unitB)) > Math.max(rounding, (unitB === 'cm' ? 0.03 : 0.015) * si)
+  })
 
 test('every listed car gets a sound tune in every style, and the same one in every unit', () => {
   expect(LISTED.length).toBeGreaterThan(1400)
   const faults = LISTED.flatMap((figures, index) => {
     const build = { gears: GEAR_COUNTS[index % GEAR_COUNTS.length], springs: index % 5 ? 'race' : 'rally' } as const
-    const cars = [DEFAULT_UNITS.imperial, METRIC_SETS[index % 7 % 2]].map((units) => gameCar(figures, { ...build, units }))
+    const cars = [DEFAULT_UNITS.imperial, METRIC_SETS[(index % 7) % 2]].map((units) =>
+      gameCar(figures, { ...build, units }),
+    )
     const setups = cars.map((car) => setupOf(car))
     return TUNE_STYLES.flatMap((style) => {
       const tunes = setups.map((setup) => tune(setup, style))
-      const found = tunes.flatMap((each, units) => [...faultsOf(cars[units], style, each), ...units ? unitFaults(tunes[0], each) : []])
+      const found = tunes.flatMap((each, units) => [
+        ...faultsOf(cars[units], style, each),
+        ...(units ? unitFaults(tunes[0], each) : []),
+      ])
       return found.map((fault) => `${index} ${JSON.stringify(figures)} ${style}: ${fault}`)
     })
   })
@@ -78,14 +139,32 @@ const anyFigures = fc.record({
   game: fc.constantFrom(...GAMES),
 })
 
-const carsOf = (figures: fc.Arbitrary<CarFigures>) => fc.tuple(figures, fc.record({
-  units: fc.record({ pressure: unitChoice('pressure'), springRate: unitChoice('springRate'), height: unitChoice('height'), downforce: unitChoice('downforce'), speed: unitChoice('speed') }),
-  gears: fc.constantFrom(...GEAR_COUNTS),
-  springs: fc.constantFrom('race' as const, 'rally' as const),
-  speedPerRatioKmh: fc.integer({ min: 700, max: 1250 }),
-  hasGraph: fc.boolean(),
-  locked: fc.constantFrom<SliderKey[]>([], [], GEAR_KEYS, ['aeroRear', 'antirollFront', 'diffFrontDecel', 'diffRearDecel'], ALL_BUT_TIRES),
-})).map(([car, more]) => gameCar(car, more))
+const carsOf = (figures: fc.Arbitrary<CarFigures>) =>
+  fc
+    .tuple(
+      figures,
+      fc.record({
+        units: fc.record({
+          pressure: unitChoice('pressure'),
+          springRate: unitChoice('springRate'),
+          height: unitChoice('height'),
+          downforce: unitChoice('downforce'),
+          speed: unitChoice('speed'),
+        }),
+        gears: fc.constantFrom(...GEAR_COUNTS),
+        springs: fc.constantFrom('race' as const, 'rally' as const),
+        speedPerRatioKmh: fc.integer({ min: 700, max: 1250 }),
+        hasGraph: fc.boolean(),
+        locked: fc.constantFrom<SliderKey[]>(
+          [],
+          [],
+          GEAR_KEYS,
+          ['aeroRear', 'antirollFront', 'diffFrontDecel', 'diffRearDecel'],
+          ALL_BUT_TIRES,
+        ),
+      }),
+    )
+    .map(([car, more]) => gameCar(car, more))
 
 const anyCar = carsOf(fc.oneof(anyFigures, fc.constantFrom(...LISTED)))
 const anyStyle = fc.constantFrom(...TUNE_STYLES)
@@ -116,16 +195,29 @@ test('a tune that was set changes nothing, also after storage and after new shot
 
 const typedBack = (figures: CarFigures, result: Tune) => {
   const fields = Object.keys(result.values) as SliderKey[]
-  return parseCar({ ...figures, values: result.values, units: Object.fromEntries(fields.map((field) => [field, unitIn(result, field)])) })
+  return parseCar({
+    ...figures,
+    values: result.values,
+    units: Object.fromEntries(fields.map((field) => [field, unitIn(result, field)])),
+  })
 }
 
 test('a typed car’s tune, typed back in, changes nothing', () => {
-  fc.assert(fc.property(anyFigures, anyStyle, anyStrip, fc.constantFrom('metric' as const, 'imperial' as const), (figures, style, stripM, unitSystem) => {
-    const first = tune(setupFromTyped(parseCar(figures)), style, { stripM, unitSystem })
-    const again = tune(setupFromTyped(typedBack(figures, first)), style, { stripM })
-    expect(again.changes).toEqual([])
-    expect(again.values).toEqual(first.values)
-  }), RUNS)
+  fc.assert(
+    fc.property(
+      anyFigures,
+      anyStyle,
+      anyStrip,
+      fc.constantFrom('metric' as const, 'imperial' as const),
+      (figures, style, stripM, unitSystem) => {
+        const first = tune(setupFromTyped(parseCar(figures)), style, { stripM, unitSystem })
+        const again = tune(setupFromTyped(typedBack(figures, first)), style, { stripM })
+        expect(again.changes).toEqual([])
+        expect(again.values).toEqual(first.values)
+      },
+    ),
+    RUNS,
+  )
 }, 60_000)
 
 test('a photographed car’s tune, typed over the same shots, changes nothing', () => {

@@ -4,9 +4,16 @@ import { confirmSetup, editField, gearRatios, mergeReadouts, reviewFields } from
 import { COUPE, gameCar, readout, setupOf, shoot, shootAll } from './game'
 
 const STATS = readout('stats', { ...COUPE })
-const named = (carId: string, score = 0.95) => ({ candidates: [{ carId, label: carId, score, year: 2020, make: 'Make', model: carId, games: ['fh6' as const] }] })
-const gears = (from: number, ratios: number[]) => readout('gearing', { ...from === 1 && { finalDrive: 3.5 }, ...Object.fromEntries(ratios.map((ratio, i) => [GEAR_KEYS[from - 1 + i], ratio])) })
-const ratiosOf = (...shots: ReturnType<typeof readout>[]) => gearRatios(confirmSetup(mergeReadouts([STATS, ...shots])).setup.values)
+const named = (carId: string, score = 0.95) => ({
+  candidates: [{ carId, label: carId, score, year: 2020, make: 'Make', model: carId, games: ['fh6' as const] }],
+})
+const gears = (from: number, ratios: number[]) =>
+  readout('gearing', {
+    ...(from === 1 && { finalDrive: 3.5 }),
+    ...Object.fromEntries(ratios.map((ratio, i) => [GEAR_KEYS[from - 1 + i], ratio])),
+  })
+const ratiosOf = (...shots: ReturnType<typeof readout>[]) =>
+  gearRatios(confirmSetup(mergeReadouts([STATS, ...shots])).setup.values)
 
 describe('merging', () => {
   test('pages in any order give the same readout', () => {
@@ -18,12 +25,21 @@ describe('merging', () => {
 
   test('the newer reading wins unless it is doubtful', () => {
     const older = readout('antiroll', { antirollFront: 20, antirollRear: 30 })
-    const newer = readout('antiroll', { antirollFront: { value: 25, confidence: 0.75 }, antirollRear: { value: 38, confidence: 0.5 } })
-    expect(mergeReadouts([older, newer]).fields).toMatchObject({ antirollFront: { value: 25 }, antirollRear: { value: 30 } })
+    const newer = readout('antiroll', {
+      antirollFront: { value: 25, confidence: 0.75 },
+      antirollRear: { value: 38, confidence: 0.5 },
+    })
+    expect(mergeReadouts([older, newer]).fields).toMatchObject({
+      antirollFront: { value: 25 },
+      antirollRear: { value: 30 },
+    })
   })
 
   test('a new padlock drops the value, and a new value the padlock', () => {
-    const merged = mergeReadouts([readout('aero', { aeroFront: 100 }, { locked: ['aeroRear'] }), readout('aero', { aeroRear: 200 }, { locked: ['aeroFront'] })])
+    const merged = mergeReadouts([
+      readout('aero', { aeroFront: 100 }, { locked: ['aeroRear'] }),
+      readout('aero', { aeroRear: 200 }, { locked: ['aeroFront'] }),
+    ])
     expect([Object.keys(merged.fields), merged.locked]).toEqual([['aeroRear'], ['aeroFront']])
   })
 
@@ -40,12 +56,21 @@ describe('merging', () => {
   })
 
   test('a graph does not outlive the gears that it drew', () => {
-    expect(mergeReadouts([shoot(gameCar(), 'gearing'), gears(1, [3, 2.2, 1.7, 1.3, 1.1, 0.9])]).fields).not.toHaveProperty('topGearSpeed')
+    expect(
+      mergeReadouts([shoot(gameCar(), 'gearing'), gears(1, [3, 2.2, 1.7, 1.3, 1.1, 0.9])]).fields,
+    ).not.toHaveProperty('topGearSpeed')
   })
 
   test('the stats page’s name, PI and candidates outrank a header’s', () => {
-    const merged = mergeReadouts([readout('stats', { name: 'Coupe GT', piValue: 680 }, named('coupe', 0.8)), readout('tires', { name: 'Coupe', piValue: 655 }, named('coupe', 1))])
-    expect(merged).toMatchObject({ fields: { name: { value: 'Coupe GT' }, piValue: { value: 680 } }, candidates: [{ score: 0.8 }], mismatches: [{ index: 1, kind: 'pi' }] })
+    const merged = mergeReadouts([
+      readout('stats', { name: 'Coupe GT', piValue: 680 }, named('coupe', 0.8)),
+      readout('tires', { name: 'Coupe', piValue: 655 }, named('coupe', 1)),
+    ])
+    expect(merged).toMatchObject({
+      fields: { name: { value: 'Coupe GT' }, piValue: { value: 680 } },
+      candidates: [{ score: 0.8 }],
+      mismatches: [{ index: 1, kind: 'pi' }],
+    })
   })
 
   test('a badge settles the game', () => {
@@ -55,7 +80,10 @@ describe('merging', () => {
 
   test('a ratings panel is reported until a shot has the figures', () => {
     const ratings = readout('stats', { piValue: 680 }, { panel: 'ratings' })
-    expect([mergeReadouts([ratings]).ratingsOnly, mergeReadouts([{ ...STATS, panel: 'specs' }, ratings]).ratingsOnly]).toEqual([true, false])
+    expect([
+      mergeReadouts([ratings]).ratingsOnly,
+      mergeReadouts([{ ...STATS, panel: 'specs' }, ratings]).ratingsOnly,
+    ]).toEqual([true, false])
   })
 })
 
@@ -69,7 +97,10 @@ describe('a shot of another car', () => {
   })
 
   test('cannot overwrite the garage car, even as a stats page', () => {
-    const merged = mergeReadouts([readout('stats', { weightKg: 2400, piValue: 512 }, named('van')), other], { carId: 'coupe', piValue: 680 })
+    const merged = mergeReadouts([readout('stats', { weightKg: 2400, piValue: 512 }, named('van')), other], {
+      carId: 'coupe',
+      piValue: 680,
+    })
     expect(merged).toMatchObject({ pages: [], mismatches: [{ kind: 'car' }, { kind: 'car' }] })
   })
 
@@ -87,23 +118,41 @@ describe('review', () => {
   ])
 
   test('lists the missing first, then the doubtful, and only what the shot pages have', () => {
-    expect(reviewFields(merged).map(({ field, status, required }) => `${field} ${status}${required ? '!' : ''}`)).toEqual([
-      'weightKg missing!', 'diffRearDecel missing', 'frontWeightPct doubtful!', 'diffRearAccel doubtful', 'powerKw trusted!', 'drivetrain trusted!', 'game trusted',
+    expect(
+      reviewFields(merged).map(({ field, status, required }) => `${field} ${status}${required ? '!' : ''}`),
+    ).toEqual([
+      'weightKg missing!',
+      'diffRearDecel missing',
+      'frontWeightPct doubtful!',
+      'diffRearAccel doubtful',
+      'powerKw trusted!',
+      'drivetrain trusted!',
+      'game trusted',
     ])
   })
 
   test('asks nothing again of a car being updated', () => {
-    expect(reviewFields(mergeReadouts([shoot(gameCar(), 'diff')]), setupOf(gameCar())).map(({ status }) => status)).toEqual(['trusted', 'trusted'])
+    expect(
+      reviewFields(mergeReadouts([shoot(gameCar(), 'diff')]), setupOf(gameCar())).map(({ status }) => status),
+    ).toEqual(['trusted', 'trusted'])
   })
 
   test('an edit is trusted and keeps the knob', () => {
-    expect(editField(merged, 'diffRearAccel', 55).fields.diffRearAccel).toEqual({ value: 55, confidence: 1, position: 0.55 })
+    expect(editField(merged, 'diffRearAccel', 55).fields.diffRearAccel).toEqual({
+      value: 55,
+      confidence: 1,
+      position: 0.55,
+    })
     expect(editField(merged, 'diffRearAccel', undefined).fields).not.toHaveProperty('diffRearAccel')
   })
 
   test('saving names the figure that is missing', () => {
     expect(() => confirmSetup(merged)).toThrow('Weight (weightKg) is missing.')
-    expect(confirmSetup(editField(merged, 'weightKg', 1400)).setup).toMatchObject({ car: { weightKg: 1400 }, values: { diffRearAccel: 35 }, locked: ['aeroFront', 'aeroRear'] })
+    expect(confirmSetup(editField(merged, 'weightKg', 1400)).setup).toMatchObject({
+      car: { weightKg: 1400 },
+      values: { diffRearAccel: 35 },
+      locked: ['aeroFront', 'aeroRear'],
+    })
   })
 })
 
@@ -112,9 +161,17 @@ describe('updating a car', () => {
   const update = (...shots: ReturnType<typeof readout>[]) => confirmSetup(mergeReadouts(shots), setup)
 
   test('keeps the build through other units and their rounding', () => {
-    const { setup: next, buildChanged } = update(readout('stats', { powerKw: 299.8, weightKg: 1400.4 }), readout('tires', { tirePressureFront: { value: 2.1, unit: 'bar' } }))
+    const { setup: next, buildChanged } = update(
+      readout('stats', { powerKw: 299.8, weightKg: 1400.4 }),
+      readout('tires', { tirePressureFront: { value: 2.1, unit: 'bar' } }),
+    )
     expect(buildChanged).toBe(false)
-    expect(next).toMatchObject({ car: COUPE, build: setup.build, units: { ...DEFAULT_UNITS.imperial, pressure: 'bar' }, values: { tirePressureFront: 2.1, tirePressureRear: 2.3 } })
+    expect(next).toMatchObject({
+      car: COUPE,
+      build: setup.build,
+      units: { ...DEFAULT_UNITS.imperial, pressure: 'bar' },
+      values: { tirePressureFront: 2.1, tirePressureRear: 2.3 },
+    })
   })
 
   test.each([
@@ -129,7 +186,10 @@ describe('updating a car', () => {
   })
 
   test('takes a new gearbox whole', () => {
-    const { setup: next, buildChanged } = confirmSetup(shootAll(gameCar({}, { gears: 4, speedPerRatioKmh: 900 })), setup)
+    const { setup: next, buildChanged } = confirmSetup(
+      shootAll(gameCar({}, { gears: 4, speedPerRatioKmh: 900 })),
+      setup,
+    )
     expect([buildChanged, next.gearCount, gearRatios(next.values)]).toEqual([true, 4, [2.89, 1.99, 1.35, 1]])
     expect(next.build.speedPerRatioMs).toBeCloseTo(250, 0)
   })

@@ -1,4 +1,13 @@
-import { type BySlider, convertUnit, type Range, SLIDER_KEYS, type SliderKey, SLIDERS, type Unit, type UnitSystem } from '@ctc/contract'
+import {
+  type BySlider,
+  convertUnit,
+  type Range,
+  SLIDER_KEYS,
+  type SliderKey,
+  SLIDERS,
+  type Unit,
+  type UnitSystem,
+} from '@ctc/contract'
 import { clamp, EPSILON, positionIn, roundTo, snap, TRACK, valueAt } from './numbers'
 import { type Track, tracksOf } from './ranges/track'
 import { resolveUnits, slidersOf, unitOf } from './sliders'
@@ -49,7 +58,9 @@ const mustMove = (change: Change, track: Track, wasSetByKnob: boolean): boolean 
   if (from !== null && to !== null && Math.abs(to - from) < smallestChange(field, track) - EPSILON) {
     return false
   }
-  return !(byKnob || wasSetByKnob) || fromPosition === null || Math.abs(position - fromPosition) >= KNOB_TOLERANCE - EPSILON
+  return (
+    !(byKnob || wasSetByKnob) || fromPosition === null || Math.abs(position - fromPosition) >= KNOB_TOLERANCE - EPSILON
+  )
 }
 
 /** Clamps a target to its slider, puts it on a step, and filters out a change too small to make. */
@@ -80,17 +91,25 @@ export const reach = (setup: SetupState, field: SliderKey, track: Track, target:
 }
 
 /** The changes from the current setup to another version's values, clamped and filtered as a tune's are. */
-export const changesTo = (setup: SetupState, version: { values: BySlider<number>, units?: Units }, unitSystem: UnitSystem): Change[] => {
+export const changesTo = (
+  setup: SetupState,
+  version: { values: BySlider<number>, units?: Units },
+  unitSystem: UnitSystem,
+): Change[] => {
   const units = resolveUnits({ ...version.units, ...setup.units }, unitSystem)
   const tracks = tracksOf(setup, units)
-  const open = slidersOf(setup.car.drivetrain, setup.gearCount ?? SLIDER_KEYS.length).filter((field) => !setup.locked.includes(field))
+  const open = slidersOf(setup.car.drivetrain, setup.gearCount ?? SLIDER_KEYS.length).filter(
+    (field) => !setup.locked.includes(field),
+  )
   return open.flatMap((field) => {
     const value = version.values[field]
     if (value === undefined) {
       return []
     }
     const track = tracks(field)
-    const printed = track.unit ? convertUnit(value, unitOf(version.units ?? {}, field) ?? track.unit, track.unit) : value
+    const printed = track.unit
+      ? convertUnit(value, unitOf(version.units ?? {}, field) ?? track.unit, track.unit)
+      : value
     // Without a range there is no knob position to lead with, and the version's own number is all there is.
     const known: Track = track.source === 'unknown' ? { ...track, source: 'certain' } : track
     return reach(setup, field, known, { value: printed, unsure: known !== track }, 'REASON_DRIVEN').change ?? []

@@ -18,7 +18,11 @@ const piNote = ({ game, piValue }: CarFigures): Note => {
   if (!piClass || !cap || !piValue || piClass === 'X') {
     return { key: 'NOTE_PI_RISES', topic: 'parts' }
   }
-  return { key: cap === piValue ? 'NOTE_PI_AT_CAP' : 'NOTE_PI_HEADROOM', topic: 'parts', params: { piClass, cap, points: cap - piValue } }
+  return {
+    key: cap === piValue ? 'NOTE_PI_AT_CAP' : 'NOTE_PI_HEADROOM',
+    topic: 'parts',
+    params: { piClass, cap, points: cap - piValue },
+  }
 }
 
 /** What parts cost, and which pages are out of date or were never seen. */
@@ -46,17 +50,31 @@ export const chassisNotes = (setup: SetupState, recipe: Recipe): Note[] => {
 const speedText = (speedMs: number, unit: Unit) => `${Math.round(fromSi(speedMs, unit))} ${unit}`
 
 /** Names the lowest gear that spins the tires fast enough for a slide, or else top gear. */
-const slideNotes = ({ gears, aim, measured, hidden }: GearingPlan, slideKmh: number | undefined, unit: Unit): Note[] => {
+const slideNotes = (
+  { gears, aim, measured, hidden }: GearingPlan,
+  slideKmh: number | undefined,
+  unit: Unit,
+): Note[] => {
   if (slideKmh === undefined || !measured || hidden) {
     return []
   }
   const speeds = gears.map((ratio) => aim.limiterSpeedMs * gears[gears.length - 1] / ratio)
   const tooShort = speeds.slice(0, -1).filter((speedMs) => speedMs < toSi(slideKmh, 'km/h')).length
-  return [{ key: 'NOTE_SLIDE_GEAR', topic: 'gearing', params: { gear: tooShort + 1, speed: speedText(speeds[tooShort], unit) } }]
+  return [
+    {
+      key: 'NOTE_SLIDE_GEAR',
+      topic: 'gearing',
+      params: { gear: tooShort + 1, speed: speedText(speeds[tooShort], unit) },
+    },
+  ]
 }
 
 /** How to check and use the gearing, where it can be set. */
-export const gearingNotes = ({ setup, recipe, stripM, engine }: GearingInput, plan: GearingPlan, unit: Unit): Note[] => {
+export const gearingNotes = (
+  { setup, recipe, stripM, engine }: GearingInput,
+  plan: GearingPlan,
+  unit: Unit,
+): Note[] => {
   if (setup.locked.includes('finalDrive')) {
     return []
   }
@@ -69,6 +87,10 @@ export const gearingNotes = ({ setup, recipe, stripM, engine }: GearingInput, pl
     ...when(!measured, { key: check, topic: 'gearing', params: { speed: speedText(aim.limiterSpeedMs, unit) } }),
     ...slideNotes(plan, recipe.gearing.slideKmh, unit),
     ...when(!hidden && gears[0] / gears[1] > aim.widestStep + EPSILON, { key: 'NOTE_TORQUE_GAP', topic: 'gearing' }),
-    ...when(isForTopSpeed && peaksEarly, { key: 'NOTE_EARLY_PEAK', topic: 'gearing', params: { rpm: Math.round(peakPowerRpm) } }),
+    ...when(isForTopSpeed && peaksEarly, {
+      key: 'NOTE_EARLY_PEAK',
+      topic: 'gearing',
+      params: { rpm: Math.round(peakPowerRpm) },
+    }),
   ]
 }

@@ -9,12 +9,15 @@ export const TRACK: Range = { min: 0, max: 1 }
 export const clamp = (value: number, { min, max }: Range): number => Math.min(max, Math.max(min, value))
 
 /** Rounds to a number of decimals, never giving −0. */
-export const roundTo = (value: number, decimals: number): number => Math.round(value * 10 ** decimals) / 10 ** decimals + 0
+export const roundTo = (value: number, decimals: number): number =>
+  Math.round(value * 10 ** decimals) / 10 ** decimals + 0
 
 /** The nearest multiple of the step that lies in the range. */
 export const snap = (value: number, step: number, range?: Range): number => {
   const steps = Math.round(value / step)
-  const inside = range ? clamp(steps, { min: Math.ceil(range.min / step - EPSILON), max: Math.floor(range.max / step + EPSILON) }) : steps
+  const inside = range
+    ? clamp(steps, { min: Math.ceil(range.min / step - EPSILON), max: Math.floor(range.max / step + EPSILON) })
+    : steps
   return roundTo(inside * step, 2)
 }
 
@@ -25,7 +28,11 @@ export const positionIn = ({ min, max }: Range, value: number): number => (value
 export const valueAt = ({ min, max }: Range, position: number): number => min + position * (max - min)
 
 /** Applies a conversion to both ends. */
-export const mapRange = ({ min, max }: Range, convert: (end: number) => number): Range => ({ min: convert(min), max: convert(max) })
+export const mapRange = ({ min, max }: Range, convert: (end: number) => number): Range => ({
+  min: convert(min),
+  max: convert(max),
+})
 
 /** Whether a value is within a share of another. */
-export const isNear = (value: number, other: number, share: number): boolean => Math.abs(value - other) <= share * Math.abs(other)
+export const isNear = (value: number, other: number, share: number): boolean =>
+  Math.abs(value - other) <= share * Math.abs(other)

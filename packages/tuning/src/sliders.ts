@@ -1,5 +1,14 @@
 import {
-  type BySlider, DEFAULT_UNITS, type Drivetrain, GEAR_KEYS, SLIDER_KEYS, type SliderKey, SLIDERS, slidersOn, type Unit, type UnitSystem,
+  type BySlider,
+  DEFAULT_UNITS,
+  type Drivetrain,
+  GEAR_KEYS,
+  SLIDER_KEYS,
+  type SliderKey,
+  SLIDERS,
+  slidersOn,
+  type Unit,
+  type UnitSystem,
 } from '@ctc/contract'
 import type { SetupState, Units } from './types'
 
@@ -12,7 +21,9 @@ const DIFFS: Record<Drivetrain, SliderKey[]> = { FWD: FRONT_DIFF, RWD: REAR_DIFF
 
 /** The sliders that such a car has, in the game's order. */
 export const slidersOf = (drivetrain: Drivetrain, gearCount = USUAL_GEAR_COUNT): SliderKey[] =>
-  SLIDER_KEYS.filter((field) => SLIDERS[field].page === 'diff' ? DIFFS[drivetrain].includes(field) : GEAR_KEYS.indexOf(field) < gearCount)
+  SLIDER_KEYS.filter((field) =>
+    SLIDERS[field].page === 'diff' ? DIFFS[drivetrain].includes(field) : GEAR_KEYS.indexOf(field) < gearCount,
+  )
 
 /** How many gears the tune is for. */
 export const gearCountOf = (setup: SetupState): number => setup.gearCount ?? USUAL_GEAR_COUNT
@@ -21,7 +32,8 @@ export const gearCountOf = (setup: SetupState): number => setup.gearCount ?? USU
 export const topGearOf = (setup: SetupState): SliderKey => GEAR_KEYS[gearCountOf(setup) - 1]
 
 /** The number of the highest gear among these sliders, or 0. */
-export const highestGear = (fields: string[]): number => Math.max(0, ...GEAR_KEYS.map((gear, index) => fields.includes(gear) ? index + 1 : 0))
+export const highestGear = (fields: string[]): number =>
+  Math.max(0, ...GEAR_KEYS.map((gear, index) => (fields.includes(gear) ? index + 1 : 0)))
 
 /** The gears' ratios from first upward, as far as they are known without a gap. */
 export const gearRatios = (values: BySlider<number>): number[] => {
@@ -39,15 +51,20 @@ export const gearRatios = (values: BySlider<number>): number[] => {
 /** The padlocks to expect after a drivetrain swap: a differential that was locked is locked on the new axle too. */
 export const locksAfterSwap = (locked: SliderKey[], drivetrain: Drivetrain): SliderKey[] => {
   const lockedRows = locked.filter((field) => SLIDERS[field].page === 'diff').map((field) => SLIDERS[field].row)
-  const isLocked = (field: SliderKey) => field === 'diffCenterBalance' ? lockedRows.length > 0 : lockedRows.includes(SLIDERS[field].row)
+  const isLocked = (field: SliderKey) =>
+    field === 'diffCenterBalance' ? lockedRows.length > 0 : lockedRows.includes(SLIDERS[field].row)
   return [...locked.filter((field) => SLIDERS[field].page !== 'diff'), ...DIFFS[drivetrain].filter(isLocked)]
 }
 
 /** Whether a shot or the player has shown that the slider moves. */
-export const isSeen = (setup: SetupState, field: SliderKey): boolean => setup.values[field] !== undefined || setup.knobs[field] !== undefined
+export const isSeen = (setup: SetupState, field: SliderKey): boolean =>
+  setup.values[field] !== undefined || setup.knobs[field] !== undefined
 
 /** The game's own units where they were seen, and those of Settings elsewhere. */
-export const resolveUnits = (units: Units, unitSystem: UnitSystem): Required<Units> => ({ ...DEFAULT_UNITS[unitSystem], ...units })
+export const resolveUnits = (units: Units, unitSystem: UnitSystem): Required<Units> => ({
+  ...DEFAULT_UNITS[unitSystem],
+  ...units,
+})
 
 /** A slider's unit, if it has one. */
 export const unitOf = (units: Units, field: SliderKey): Unit | undefined => {
@@ -57,7 +74,9 @@ export const unitOf = (units: Units, field: SliderKey): Unit | undefined => {
 
 /** A copy with only the sliders that pass. */
 export const filterSliders = <T>(source: BySlider<T>, keep: (field: SliderKey) => boolean): BySlider<T> =>
-  Object.fromEntries(SLIDER_KEYS.filter((field) => source[field] !== undefined && keep(field)).map((field) => [field, source[field]]))
+  Object.fromEntries(
+    SLIDER_KEYS.filter((field) => source[field] !== undefined && keep(field)).map((field) => [field, source[field]]),
+  )
 
 /** Both lists as one, with nothing twice. */
 export const union = <T>(first: readonly T[], second: readonly T[]): T[] => Array.from(new Set(first.concat(second)))

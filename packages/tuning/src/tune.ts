@@ -22,13 +22,22 @@ const gearingTargets = ({ finalDrive, gears, measured }: GearingPlan): BySlider<
  * values are this tune's, the car has the tune, and those sliders get a reminder in place of a change.
  */
 const isTypedCopy = (setup: SetupState, changes: Change[]): boolean =>
-  Object.keys(setup.knobs).length === 0 && Object.keys(setup.values).length > 0 && changes.every(({ to }) => to === null)
+  Object.keys(setup.knobs).length === 0
+  && Object.keys(setup.values).length > 0
+  && changes.every(({ to }) => to === null)
 
-const knobReminder = ({ field, page, position }: Change): Note => ({ key: 'NOTE_CHECK_KNOB', topic: page, slider: { field, position } })
+const knobReminder = ({ field, page, position }: Change): Note => ({
+  key: 'NOTE_CHECK_KNOB',
+  topic: page,
+  slider: { field, position },
+})
 
 /** The tune of a style for a car, and what must change to get there from its current setup. */
 export const generateTune = (current: SetupState, options: TuneOptions): Tune => {
-  const { style, stripM: customM } = parseStyle(options.style, options.style === 'dragCustom' ? options.stripM : undefined)
+  const { style, stripM: customM } = parseStyle(
+    options.style,
+    options.style === 'dragCustom' ? options.stripM : undefined,
+  )
   const recipe = RECIPES[style]
   const parts = adviseParts(current, recipe)
   const setup = carToTune(current, parts)
@@ -54,7 +63,11 @@ export const generateTune = (current: SetupState, options: TuneOptions): Tune =>
     }
   }
 
-  const notes = [...partNotes(current, parts), ...gearingNotes(gearingInput, gearing, units.speed), ...chassisNotes(setup, recipe)]
+  const notes = [
+    ...partNotes(current, parts),
+    ...gearingNotes(gearingInput, gearing, units.speed),
+    ...chassisNotes(setup, recipe),
+  ]
   return isTypedCopy(setup, changes)
     ? { values, units, ranges, changes: [], parts, notes: [...notes, ...changes.map(knobReminder)] }
     : { values, units, ranges, changes, parts, notes }

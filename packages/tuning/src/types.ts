@@ -1,5 +1,18 @@
 import type {
-  BySlider, Candidate, Drivetrain, Fields, Game, NumberField, PageType, PiClass, Quantity, Range, SliderKey, TuningPage, Unit, UnitSystem,
+  BySlider,
+  Candidate,
+  Drivetrain,
+  Fields,
+  Game,
+  NumberField,
+  PageType,
+  PiClass,
+  Quantity,
+  Range,
+  SliderKey,
+  TuningPage,
+  Unit,
+  UnitSystem,
 } from '@ctc/contract'
 import type { PartKey } from './parts/catalog'
 import type { TuneStyle } from './styles/names'

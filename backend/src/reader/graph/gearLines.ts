@@ -2,7 +2,10 @@ import { GEAR_KEYS } from '@ctc/contract'
 import type { Plot } from '@/reader/graph/plot'
 import { bestBy, mean } from '@/reader/numbers'
 
-/** One entry for each gear's row: its ratio, or undefined if it is locked or doubtful. Empty when the rows are not all in view. */
+/**
+ * One entry for each gear's row: its ratio, or undefined if it is locked or doubtful. Empty when the rows are not all
+ * in view.
+ */
 export type Ratios = (number | undefined)[]
 
 /** One gear's line. `end` is its speed at the limiter as a share of the axis, above 1 when it runs off. */
@@ -59,9 +62,12 @@ const bestEnd = (min: number, max: number, step: number, contrastAt: (end: numbe
 const bestEndNear = (end: number, share: number, contrastAt: (end: number) => number | undefined) =>
   bestEnd(end / (1 + share), end * (1 + share), FINE_STEP, contrastAt)
 
-const lineFromOrigin = (plot: Plot, maxEnd: number) => bestEnd(FIRST_GEAR_ENDS.min, maxEnd, COARSE_STEP, (end) => plot.gearContrast(0, end))
+const lineFromOrigin = (plot: Plot, maxEnd: number) =>
+  bestEnd(FIRST_GEAR_ENDS.min, maxEnd, COARSE_STEP, (end) => plot.gearContrast(0, end))
 
-/** Picks the plot by first gear's line, the only one that starts at the origin. With no such line this is no gear graph. */
+/**
+ * Picks the plot by first gear's line, the only one that starts at the origin. With no such line this is no gear graph.
+ */
 export const anchorPlot = (plots: Plot[]): AnchoredPlot | undefined => {
   // The upper part of that line also fits a plot that ends at a grid line, so a longer fit counts for more.
   const worth = ({ plot, first }: AnchoredPlot) => first.contrast * Math.sqrt(plot.depth)
@@ -79,11 +85,16 @@ export const anchorPlot = (plots: Plot[]): AnchoredPlot | undefined => {
 const endsAfter = (anchored: AnchoredPlot, from: number, expected: number): number[] => {
   const widestStep = expected > 0 ? STEPS.max : STEPS.maxUnlisted
   const nearest = Math.max(from * STEPS.min, from + MIN_GAP)
-  const { end, contrast } = bestEnd(nearest, from * widestStep, FINE_STEP, (nextEnd) => anchored.plot.gearContrast(from, nextEnd))
+  const { end, contrast } = bestEnd(nearest, from * widestStep, FINE_STEP, (nextEnd) =>
+    anchored.plot.gearContrast(from, nextEnd),
+  )
   return contrast > MIN_CONTRAST_SHARE * anchored.first.contrast ? [end, ...endsAfter(anchored, end, expected - 1)] : []
 }
 
-/** Without all the ratios, follows the lines from first gear up. Only their number can confirm that the last is top gear. */
+/**
+ * Without all the ratios, follows the lines from first gear up. Only their number can confirm that the last is top
+ * gear.
+ */
 const followLines = (anchored: AnchoredPlot, gears: Ratios): TopGear | undefined => {
   const ends = [anchored.first.end, ...endsAfter(anchored, anchored.first.end, gears.length - 1)]
   const end = ends[ends.length - 1]
@@ -91,16 +102,26 @@ const followLines = (anchored: AnchoredPlot, gears: Ratios): TopGear | undefined
     return { end, isConfirmed: gears.length ? ends.length === gears.length : end < LAST_CLEAR_END, unlistedRatios: [] }
   }
   const [lastSeenRatio, topRatio] = [gears[ends.length - 1], gears[gears.length - 1]]
-  return lastSeenRatio && topRatio ? { end: end * lastSeenRatio / topRatio, isConfirmed: false, unlistedRatios: [] } : undefined
+  return lastSeenRatio && topRatio
+    ? { end: (end * lastSeenRatio) / topRatio, isConfirmed: false, unlistedRatios: [] }
+    : undefined
 }
 
-/** Every gear's end times its ratio is the same number, so the ratios place all the lines at once, even those out of view. */
+/**
+ * Every gear's end times its ratio is the same number, so the ratios place all the lines at once, even those out of
+ * view.
+ */
 const fitRatios = (anchored: AnchoredPlot, ratios: number[]): TopGear | undefined => {
   const { plot, first } = anchored
   const lastRatio = ratios[ratios.length - 1]
-  const contrastsAt = (lastEnd: number) => ratios.flatMap((ratio, gear) =>
-    plot.gearContrast(gear ? lastEnd * lastRatio / ratios[gear - 1] : 0, lastEnd * lastRatio / ratio) ?? [])
-  const { end } = bestEndNear(first.end * ratios[0] / lastRatio, RATIO_FIT_REACH, (lastEnd) => mean(contrastsAt(lastEnd)))
+  const contrastsAt = (lastEnd: number) =>
+    ratios.flatMap(
+      (ratio, gear) =>
+        plot.gearContrast(gear ? (lastEnd * lastRatio) / ratios[gear - 1] : 0, (lastEnd * lastRatio) / ratio) ?? [],
+    )
+  const { end } = bestEndNear((first.end * ratios[0]) / lastRatio, RATIO_FIT_REACH, (lastEnd) =>
+    mean(contrastsAt(lastEnd)),
+  )
   if (contrastsAt(end).some((contrast) => contrast < MIN_CONTRAST_SHARE * first.contrast)) {
     return undefined
   }

@@ -19,12 +19,18 @@ export interface GearingTab {
 const CONFIRMED_CONFIDENCE = 0.9
 
 /** Gears that only the graph shows are given as doubtful, so that the page does not pass for a smaller gearbox. */
-const unlistedGears = (listedCount: number, ratios: number[]): Fields => Object.fromEntries(ratios.map((ratio, index) => {
-  const key = GEAR_KEYS[listedCount + index]
-  return [key, { value: Number(ratio.toFixed(scaleOf(key).decimals)), confidence: DOUBTFUL_CONFIDENCE }]
-}))
+const unlistedGears = (listedCount: number, ratios: number[]): Fields =>
+  Object.fromEntries(
+    ratios.map((ratio, index) => {
+      const key = GEAR_KEYS[listedCount + index]
+      return [key, { value: Number(ratio.toFixed(scaleOf(key).decimals)), confidence: DOUBTFUL_CONFIDENCE }]
+    }),
+  )
 
-/** Reads top gear's speed at the limiter from the Gearing tab's graph, the only place where a photo ties ratios to speed. */
+/**
+ * Reads top gear's speed at the limiter from the Gearing tab's graph, the only place where a photo ties ratios to
+ * speed.
+ */
 export const readGearGraph = async (screen: Screen, { sliders, gears, speedUnit }: GearingTab): Promise<Fields> => {
   for (const limiter of findLimiters(screen, sliders)) {
     const anchored = anchorPlot(guessPlots(screen, limiter))

@@ -18,11 +18,20 @@ const VIVID_CONTRAST = 75
 const BRIGHTNESS_WEIGHT = 0.25
 
 /** How far apart two of a raster's pixels are in hue, plus a share of how far in brightness. */
-export const colourDistance = ({ data }: Raster, first: number, second: number, brightnessWeight = BRIGHTNESS_WEIGHT): number => {
+export const colourDistance = (
+  { data }: Raster,
+  first: number,
+  second: number,
+  brightnessWeight = BRIGHTNESS_WEIGHT,
+): number => {
   const red = data[first * CHANNELS] - data[second * CHANNELS]
   const green = data[first * CHANNELS + 1] - data[second * CHANNELS + 1]
   const blue = data[first * CHANNELS + 2] - data[second * CHANNELS + 2]
-  return Math.max(red, green, blue) - Math.min(red, green, blue) + brightnessWeight * Math.abs(red + green + blue) / CHANNELS
+  return (
+    Math.max(red, green, blue)
+    - Math.min(red, green, blue)
+    + (brightnessWeight * Math.abs(red + green + blue)) / CHANNELS
+  )
 }
 
 /** How much each pixel differs from both the pixel `rows` above it and the one `rows` below. */
@@ -36,7 +45,10 @@ const levelLineMap = (raster: Raster, rows: number): Float32Array => {
   return map.fill(0, -offset)
 }
 
-/** Keeps what runs level for some way. That drops the gears' slanting lines, and closes the gaps where they lie over the limiter. */
+/**
+ * Keeps what runs level for some way. That drops the gears' slanting lines, and closes the gaps where they lie over the
+ * limiter.
+ */
 const keepLongRuns = (map: Float32Array): Float32Array => {
   const kept = new Float32Array(map.length)
   for (let at = RUN_COLUMNS; at < map.length - RUN_COLUMNS; at++) {
@@ -55,11 +67,19 @@ export const findLevelLines = (screen: Screen, textHeight: number): Box[] => {
   const columns = Math.min(SEARCH.maxColumns, widthOf(region) / textHeight * SEARCH.columnsPerHeight)
   const rows = Math.min(SEARCH.maxRows, heightOf(region) / textHeight * SEARCH.rowsPerHeight)
   const raster = screen.patch(region, columns, rows)
-  const toScreen = chain(shift(region.left, region.top), scale(widthOf(region) / raster.width, heightOf(region) / raster.height))
+  const toScreen = chain(
+    shift(region.left, region.top),
+    scale(widthOf(region) / raster.width, heightOf(region) / raster.height),
+  )
   const map = keepLongRuns(levelLineMap(raster, CLEARANCE * SEARCH.rowsPerHeight))
   return [VIVID_CONTRAST, MIN_CONTRAST]
     .flatMap((threshold) => findBlobs(map, raster.width, threshold).sort((a, b) => b.mass / b.area - a.mass / a.area))
     .map((blob) => projectBox(toScreen, blob))
-    .filter((line) => widthOf(line) >= LINE_LENGTH.min * textHeight && widthOf(line) <= LINE_LENGTH.max * textHeight && heightOf(line) < textHeight)
+    .filter(
+      (line) =>
+        widthOf(line) >= LINE_LENGTH.min * textHeight
+        && widthOf(line) <= LINE_LENGTH.max * textHeight
+        && heightOf(line) < textHeight,
+    )
     .filter((line, index, lines) => !lines.slice(0, index).some((likelier) => holds(grow(likelier, textHeight), line)))
 }

@@ -30,7 +30,9 @@ const MAX_CANDIDATES = 4
 const upperEdgeRow = (strip: Raster, column: number): number => {
   const firstRow = Math.floor(strip.height / 2) - 2 * CLEARANCE_ROWS
   const above = firstRow * strip.width + column
-  const changes = Array.from({ length: 3 * CLEARANCE_ROWS }, (_, row) => colourDistance(strip, above + row * strip.width, above))
+  const changes = Array.from({ length: 3 * CLEARANCE_ROWS }, (_, row) =>
+    colourDistance(strip, above + row * strip.width, above),
+  )
   const half = Math.max(...changes, 1) / 2
   const row = changes.findIndex((change) => change >= half)
   return row > 0 ? firstRow + row - (changes[row] - half) / (changes[row] - changes[row - 1]) : firstRow
@@ -44,9 +46,16 @@ const fitRows = (strip: Raster, from: number, to: number) => {
   return (column: number) => leftRow + (rightRow - leftRow) * ((column - from) / halfLength - 0.5)
 }
 
-/** Follows a roughly found line to both its ends. Only what is above it counts, since the gears' lines crowd it from below. */
+/**
+ * Follows a roughly found line to both its ends. Only what is above it counts, since the gears' lines crowd it from
+ * below.
+ */
 const trace = (screen: Screen, line: Box, textHeight: number): Limiter => {
-  const region = grow({ ...line, top: centreY(line), bottom: centreY(line) }, TRACE.reach * textHeight, TRACE.halfHeight * textHeight)
+  const region = grow(
+    { ...line, top: centreY(line), bottom: centreY(line) },
+    TRACE.reach * textHeight,
+    TRACE.halfHeight * textHeight,
+  )
   const [stepX, stepY] = [textHeight / TRACE.columnsPerHeight, textHeight / TRACE.rowsPerHeight]
   const strip = screen.patch(region, widthOf(region) / stepX, heightOf(region) / stepY)
   const columnAt = (x: number) => Math.round((x - region.left) / stepX)
@@ -76,7 +85,9 @@ export function* findLimiters(screen: Screen, sliders: Box): Generator<Limiter> 
     return
   }
   const textHeight = median(screen.boxes.map(heightOf))
-  for (const line of findLevelLines(screen, textHeight).filter((found) => !holds(sliders, found)).slice(0, MAX_CANDIDATES)) {
+  for (const line of findLevelLines(screen, textHeight)
+    .filter((found) => !holds(sliders, found))
+    .slice(0, MAX_CANDIDATES)) {
     const limiter = trace(screen, line, textHeight)
     if (limiter.right - limiter.left >= LINE_LENGTH.min * textHeight) {
       yield limiter

@@ -19,7 +19,10 @@ const PROBE_COLUMNS_PX = span(0, 19).map((column) => (column + 0.25) * AXIS_PX /
 const EDGE_PX = { above: 4, below: 1 }
 const MAX_AXIS_CANDIDATES = 4
 
-/** One guess at how the plot lies under a limiter. Speeds in it are shares of the axis, and revs are shares of the limiter. */
+/**
+ * One guess at how the plot lies under a limiter. Speeds in it are shares of the axis, and revs are shares of the
+ * limiter.
+ */
 export interface Plot {
   /** The speed axis's height on the screen, at its middle. */
   axisY: number
@@ -45,17 +48,33 @@ const inkPlanes = ({ data }: Raster): Uint8Array[] => {
 /** The depths of the strongest edges that run the plot's whole width. One of them is the speed axis. */
 const findAxisDepths = (raster: Raster, slope: number): number[] => {
   const grey = greyOf(raster)
-  const at = (x: number, depth: number) => grey[Math.round(MARGIN_PX + depth + slope * x) * raster.width + MARGIN_PX + x]
-  const edges = span(DEPTH_PX.min, DEPTH_PX.max).map((depth) =>
-    ({ depth, strength: Math.abs(median(PROBE_COLUMNS_PX.map((x) => at(x, depth + EDGE_PX.below) - at(x, depth - EDGE_PX.above)))) }))
+  const at = (x: number, depth: number) =>
+    grey[Math.round(MARGIN_PX + depth + slope * x) * raster.width + MARGIN_PX + x]
+  const edges = span(DEPTH_PX.min, DEPTH_PX.max).map((depth) => ({
+    depth,
+    strength: Math.abs(
+      median(PROBE_COLUMNS_PX.map((x) => at(x, depth + EDGE_PX.below) - at(x, depth - EDGE_PX.above))),
+    ),
+  }))
   // A line has two edges, of which the upper is wanted.
-  const isPeak = ({ strength }: typeof edges[number], index: number) => edges
-    .slice(Math.max(0, index - 2 * CLEARANCE_PX), index + EDGE_PX.above)
-    .every((other) => other.strength <= strength)
-  return edges.filter(isPeak).sort((a, b) => b.strength - a.strength).slice(0, MAX_AXIS_CANDIDATES).map(({ depth }) => depth)
+  const isPeak = ({ strength }: (typeof edges)[number], index: number) =>
+    edges
+      .slice(Math.max(0, index - 2 * CLEARANCE_PX), index + EDGE_PX.above)
+      .every((other) => other.strength <= strength)
+  return edges
+    .filter(isPeak)
+    .sort((a, b) => b.strength - a.strength)
+    .slice(0, MAX_AXIS_CANDIDATES)
+    .map(({ depth }) => depth)
 }
 
-const gearContrastIn = (ink: Uint8Array, width: number, slope: number, depthPx: number, leanPx: number): Plot['gearContrast'] => {
+const gearContrastIn = (
+  ink: Uint8Array,
+  width: number,
+  slope: number,
+  depthPx: number,
+  leanPx: number,
+): Plot['gearContrast'] => {
   const at = (x: number, y: number) => ink[Math.round(MARGIN_PX + y + slope * x) * width + Math.round(MARGIN_PX + x)]
   return (from, end) => {
     // Every gear's line points at the origin, since speed is in proportion to revs.
@@ -81,7 +100,11 @@ export const guessPlots = (screen: Screen, { left, right, y, slope }: Limiter): 
   const step = (right - left) / AXIS_PX
   const [width, height] = [AXIS_PX + 2 * MARGIN_PX, DEPTH_PX.max + 2 * MARGIN_PX]
   const corner = { left: left - (MARGIN_PX + 0.5) * step, top: y - (MARGIN_PX + 0.5) * step }
-  const raster = screen.patch({ ...corner, right: corner.left + width * step, bottom: corner.top + height * step }, width, height)
+  const raster = screen.patch(
+    { ...corner, right: corner.left + width * step, bottom: corner.top + height * step },
+    width,
+    height,
+  )
   const inks = inkPlanes(raster)
   return findAxisDepths(raster, slope).flatMap((depthPx) => inks.flatMap((ink) => LEANS_PX.map((leanPx) => ({
     axisY: y + (depthPx + slope * AXIS_PX / 2) * step,

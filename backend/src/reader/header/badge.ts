@@ -28,7 +28,17 @@ const NOT_A_PI = 0.15
 
 const LOOKALIKES: Record<string, string> = { O: '0', I: '1', L: '1', '|': '1', S: '5', $: '5' }
 /** Each class once it is folded, which turns its S into a 5. */
-const CLASS_SPELLINGS: Record<string, PiClass> = { D: 'D', C: 'C', B: 'B', 8: 'B', A: 'A', 51: 'S1', 52: 'S2', R: 'R', X: 'X' }
+const CLASS_SPELLINGS: Record<string, PiClass> = {
+  D: 'D',
+  C: 'C',
+  B: 'B',
+  8: 'B',
+  A: 'A',
+  51: 'S1',
+  52: 'S2',
+  R: 'R',
+  X: 'X',
+}
 
 const foldBadge: Fold = (character) => {
   const upper = character.toUpperCase()
@@ -42,7 +52,9 @@ const parsePi = (text: string): number | undefined => {
 
 const parseClass = (text: string): PiClass | undefined => CLASS_SPELLINGS[text.replace(/\d{3}\D?$/, '')]
 
-const classesWith = (piValue: number): PiClass[] => [...new Set(GAMES.flatMap((game) => piClassOf(game, piValue) ?? []))]
+const classesWith = (piValue: number): PiClass[] => [
+  ...new Set(GAMES.flatMap((game) => piClassOf(game, piValue) ?? [])),
+]
 
 /** The surer of two readings of a badge, or the first of equals. */
 export const surerBadge = (a?: Badge, b?: Badge): Badge | undefined =>

@@ -17,12 +17,19 @@ export interface Naming {
 }
 
 /** A decoded value as a field of the reply. */
-export const toField = <T>({ value, probability }: Decoded<T>) => ({ value, confidence: Number(probability.toFixed(2)) })
+export const toField = <T>({ value, probability }: Decoded<T>) => ({
+  value,
+  confidence: Number(probability.toFixed(2)),
+})
 
 /** The same value, now that some evidence is against it. */
-export const doubt = <T>({ value, probability }: Decoded<T>): Decoded<T> => ({ value, probability: Math.min(probability, DOUBTFUL_CONFIDENCE) })
+export const doubt = <T>({ value, probability }: Decoded<T>): Decoded<T> => ({
+  value,
+  probability: Math.min(probability, DOUBTFUL_CONFIDENCE),
+})
 
-const trusted = <T>(field?: { value: T, confidence: number }): T | undefined => field && field.confidence >= TRUSTED_CONFIDENCE ? field.value : undefined
+const trusted = <T>(field?: { value: T, confidence: number }): T | undefined =>
+  field && field.confidence >= TRUSTED_CONFIDENCE ? field.value : undefined
 
 /** How well the best candidate fits. */
 export const scoreOf = (naming?: Naming): number => naming?.candidates.at(0)?.score ?? 0
@@ -45,10 +52,18 @@ export const badgeFields = (badge?: Badge): Fields => {
 /** What the fields read so far tell the matcher. */
 export const cluesFrom = ({ game, piValue, powerKw, weightKg, frontWeightPct }: Fields): Clues => ({
   game: trusted(game),
-  figures: { piValue: piValue?.value, powerKw: powerKw?.value, weightKg: weightKg?.value, frontWeightPct: frontWeightPct?.value },
+  figures: {
+    piValue: piValue?.value,
+    powerKw: powerKw?.value,
+    weightKg: weightKg?.value,
+    frontWeightPct: frontWeightPct?.value,
+  },
 })
 
-/** Adds a name and its candidates to the fields. A sure match is spelled as listed; any other name stays as it was printed. */
+/**
+ * Adds a name and its candidates to the fields. A sure match is spelled as listed; any other name stays as it was
+ * printed.
+ */
 export const identify = (fields: Fields, naming?: Naming): Identity => {
   if (!naming?.text) {
     return { fields, candidates: [] }
@@ -60,5 +75,8 @@ export const identify = (fields: Fields, naming?: Naming): Identity => {
   }
   const [{ carId, label }] = candidates
   const game = gameOfCar(carId, trusted(fields.piValue))
-  return { fields: { name: { value: label, confidence }, ...game && { game: { value: game, confidence } }, ...fields }, candidates }
+  return {
+    fields: { name: { value: label, confidence }, ...(game && { game: { value: game, confidence } }), ...fields },
+    candidates,
+  }
 }

@@ -1,7 +1,15 @@
 import { TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { matchCar } from '@/cars'
 import { type Badge, locatePi, readBadge } from '@/reader/header/badge'
-import { badgeFields, type Clues, cluesFrom, identify, type Identity, type Naming, scoreOf } from '@/reader/header/identity'
+import {
+  badgeFields,
+  type Clues,
+  cluesFrom,
+  identify,
+  type Identity,
+  type Naming,
+  scoreOf,
+} from '@/reader/header/identity'
 import { joinLines, locate } from '@/reader/header/lines'
 import { aspectOf, type Box, heightOf, onSameLine } from '@/reader/image/box'
 import { bestBy } from '@/reader/numbers'
@@ -24,7 +32,9 @@ export interface Header {
   badge?: Badge
 }
 
-/** The first few long lines over a region, in reading order. The header's name and the screen's title are among them. */
+/**
+ * The first few long lines over a region, in reading order. The header's name and the screen's title are among them.
+ */
 export const linesAbove = (screen: Screen, below: Box): Box[] =>
   joinLines(screen.boxes.filter((box) => box.bottom < below.top), WORD_GAP)
     .filter((line) => aspectOf(line) > SHORTEST_NAME)
@@ -36,7 +46,10 @@ const namingOf = (reading: Reading, clues?: Clues): Naming => {
   return { text, candidates: matchCar({ place: 'header', title: text, ...clues }) }
 }
 
-/** The first line that has a year and is like a listed name. One of the two will do if the year is misread or the car is new. */
+/**
+ * The first line that has a year and is like a listed name. One of the two will do if the year is misread or the car is
+ * new.
+ */
 const findName = async (screen: Screen, below: Box): Promise<Reading | undefined> => {
   const readings: Reading[] = []
   for (const line of linesAbove(screen, below)) {
@@ -46,14 +59,19 @@ const findName = async (screen: Screen, below: Box): Promise<Reading | undefined
     }
     readings.push(reading)
   }
-  const likely = readings.filter((reading) => YEAR_AND_ON.test(reading.text) || scoreOf(namingOf(reading)) >= LIKE_A_CAR)
+  const likely = readings.filter(
+    (reading) => YEAR_AND_ON.test(reading.text) || scoreOf(namingOf(reading)) >= LIKE_A_CAR,
+  )
   return bestBy(likely, (reading) => scoreOf(namingOf(reading)))
 }
 
 const findBadge = async (screen: Screen, name: Box): Promise<Badge | undefined> => {
   const reach = BADGE_WIDTH * heightOf(name)
   const before = { ...name, left: name.left - reach, right: name.left - heightOf(name) / 2 }
-  const detected = screen.boxes.filter((box) => onSameLine(box, name) && box.right > before.left && box.left < name.right + reach && aspectOf(box) < BADGE_WIDTH)
+  const detected = screen.boxes.filter(
+    (box) =>
+      onSameLine(box, name) && box.right > before.left && box.left < name.right + reach && aspectOf(box) < BADGE_WIDTH,
+  )
   const beside = detected.filter((box) => box.right < name.left + heightOf(name) / 2).sort((a, b) => b.right - a.right)
   const after = detected.filter((box) => box.left > name.right)
   for (const box of [...beside.slice(0, 1), before, ...after]) {

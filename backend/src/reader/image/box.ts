@@ -38,7 +38,11 @@ export const enclose = (boxes: Box[]): Box => ({
 
 /** Whether the second box's centre lies in the first. */
 export const holds = (region: Box, box: Box): boolean =>
-  centreX(box) >= region.left && centreX(box) <= region.right && centreY(box) >= region.top && centreY(box) <= region.bottom
+  centreX(box) >= region.left
+  && centreX(box) <= region.right
+  && centreY(box) >= region.top
+  && centreY(box) <= region.bottom
 
 /** Whether two boxes sit on one line of text. */
-export const onSameLine = (a: Box, b: Box): boolean => Math.abs(centreY(a) - centreY(b)) < Math.max(heightOf(a), heightOf(b)) / 2
+export const onSameLine = (a: Box, b: Box): boolean =>
+  Math.abs(centreY(a) - centreY(b)) < Math.max(heightOf(a), heightOf(b)) / 2

@@ -29,14 +29,19 @@ sharp.cache(false)
 const decoding = new PQueue({ concurrency: 1 })
 
 const unreadable = (): never => {
-  throw new ReadoutError('UNREADABLE_IMAGE', 'The file is not a whole JPEG, PNG or WebP image. Take or pick the photo again.')
+  throw new ReadoutError(
+    'UNREADABLE_IMAGE',
+    'The file is not a whole JPEG, PNG or WebP image. Take or pick the photo again.',
+  )
 }
 
 const checkSize = async (file: Buffer) => {
   if (file.length > MAX_PHOTO_BYTES) {
     throw new ReadoutError('TOO_LARGE', `The photo is over ${MAX_PHOTO_BYTES / BYTES_PER_MB} MB. Send a smaller one.`)
   }
-  const { format, width, height } = file.length ? await sharp(file, { limitInputPixels: false }).metadata().catch(unreadable) : unreadable()
+  const { format, width, height } = file.length
+    ? await sharp(file, { limitInputPixels: false }).metadata().catch(unreadable)
+    : unreadable()
   if (!FORMATS.includes(format)) {
     unreadable()
   }
@@ -49,7 +54,10 @@ const checkSize = async (file: Buffer) => {
 }
 
 const shrink = async (image: Sharp, sidePx: number): Promise<Raster> => {
-  const { data, info } = await image.resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true }).raw().toBuffer({ resolveWithObject: true })
+  const { data, info } = await image
+    .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true })
+    .raw()
+    .toBuffer({ resolveWithObject: true })
   return { width: info.width, height: info.height, data }
 }
 
@@ -58,18 +66,36 @@ export const decodePhoto = async (file: Buffer): Promise<Photo> => {
   await checkSize(file)
   const image = sharp(file, { autoOrient: true, failOn: 'truncated' }).flatten().toColourspace('srgb')
   const full = await decoding.add(() => shrink(image, MAX_SIDE_PX)).catch(unreadable)
-  const overview = await shrink(sharp(full.data, { raw: { width: full.width, height: full.height, channels: CHANNELS } }), OVERVIEW_SIDE_PX)
+  const overview = await shrink(
+    sharp(full.data, { raw: { width: full.width, height: full.height, channels: CHANNELS } }),
+    OVERVIEW_SIDE_PX,
+  )
   return { full, overview }
 }
 
 /** The photo's own rectangle. */
 export const frameOf = ({ full }: Photo): Box => ({ left: 0, top: 0, right: full.width, bottom: full.height })
 
-/** Samples a region of a plane that `projection` maps into the photo. Coarse sampling uses the overview, so that it does not alias. */
-export const samplePhoto = ({ full, overview }: Photo, projection: Projection, region: Box, width: number, height: number): Raster => {
+/**
+ * Samples a region of a plane that `projection` maps into the photo. Coarse sampling uses the overview, so that it does
+ * not alias.
+ */
+export const samplePhoto = (
+  { full, overview }: Photo,
+  projection: Projection,
+  region: Box,
+  width: number,
+  height: number,
+): Raster => {
   const step = Math.min(widthOf(region) / width, heightOf(region) / height)
   const isCoarse = step >= Math.max(MAX_FULL_STEP_PX, MIN_OVERVIEW_STEP_PX * full.width / overview.width)
   return isCoarse
-    ? warp(overview, chain(scale(overview.width / full.width, overview.height / full.height), projection), region, width, height)
+    ? warp(
+        overview,
+        chain(scale(overview.width / full.width, overview.height / full.height), projection),
+        region,
+        width,
+        height,
+      )
     : warp(full, projection, region, width, height)
 }

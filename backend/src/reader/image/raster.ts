@@ -31,7 +31,12 @@ const blend = (pixels: Uint8Array, at: number, stride: number, partX: number, pa
   return (upper * (SUBPIXELS - partY) + lower * partY + HALF_LEVEL) >> (2 * SUBPIXEL_BITS)
 }
 
-const warpRow = ({ width, height, data }: Raster, [a, b, c, d, e, f, g, h, i]: Projection, row: number, out: Uint8Array) => {
+const warpRow = (
+  { width, height, data }: Raster,
+  [a, b, c, d, e, f, g, h, i]: Projection,
+  row: number,
+  out: Uint8Array,
+) => {
   const stride = width * CHANNELS
   const lastX = (width - 1) * SUBPIXELS - 1
   const lastY = (height - 1) * SUBPIXELS - 1
@@ -50,7 +55,11 @@ const warpRow = ({ width, height, data }: Raster, [a, b, c, d, e, f, g, h, i]: P
 
 /** Samples `region` of a plane that `projection` maps into the source. Beyond the source, its edge repeats. */
 export const warp = (source: Raster, projection: Projection, region: Box, width: number, height: number): Raster => {
-  const fromPatch = chain(shift(region.left, region.top), scale(widthOf(region) / width, heightOf(region) / height), shift(0.5, 0.5))
+  const fromPatch = chain(
+    shift(region.left, region.top),
+    scale(widthOf(region) / width, heightOf(region) / height),
+    shift(0.5, 0.5),
+  )
   const toSubpixels = chain(scale(SUBPIXELS), shift(-0.5, -0.5), projection, fromPatch)
   const data = new Uint8Array(width * height * CHANNELS)
   for (let row = 0; row < height; row++) {

@@ -69,20 +69,24 @@ const voteOnVanishingPoint = (edges: Edge[]): VanishingPoint => {
 }
 
 /** Refines the vote by weighted least squares. */
-const fitVanishingPoint = (edges: Edge[]) => TOLERANCES.reduce(({ tilt, convergence }, tolerance) => {
-  const sums = { n: TILT_PRIOR, x: 0, y: 0, xx: CONVERGENCE_PRIOR, xy: 0 }
-  for (const { along, across, slope } of edges) {
-    const x = slope * along - across
-    const weight = Math.max(0, 1 - ((slope - tilt - convergence * x) / tolerance) ** 2) ** 2
-    sums.n += weight
-    sums.x += weight * x
-    sums.y += weight * slope
-    sums.xx += weight * x * x
-    sums.xy += weight * x * slope
-  }
-  const determinant = sums.n * sums.xx - sums.x ** 2
-  return { tilt: (sums.y * sums.xx - sums.x * sums.xy) / determinant, convergence: (sums.n * sums.xy - sums.x * sums.y) / determinant }
-}, voteOnVanishingPoint(edges))
+const fitVanishingPoint = (edges: Edge[]) =>
+  TOLERANCES.reduce(({ tilt, convergence }, tolerance) => {
+    const sums = { n: TILT_PRIOR, x: 0, y: 0, xx: CONVERGENCE_PRIOR, xy: 0 }
+    for (const { along, across, slope } of edges) {
+      const x = slope * along - across
+      const weight = Math.max(0, 1 - ((slope - tilt - convergence * x) / tolerance) ** 2) ** 2
+      sums.n += weight
+      sums.x += weight * x
+      sums.y += weight * slope
+      sums.xx += weight * x * x
+      sums.xy += weight * x * slope
+    }
+    const determinant = sums.n * sums.xx - sums.x ** 2
+    return {
+      tilt: (sums.y * sums.xx - sums.x * sums.xy) / determinant,
+      convergence: (sums.n * sums.xy - sums.x * sums.y) / determinant,
+    }
+  }, voteOnVanishingPoint(edges))
 
 /** The perspective that is left once the roll is taken out. */
 const fitPerspective = (cells: Cell[], toLevel: Projection, roll: number): Projection => {
@@ -106,7 +110,10 @@ const fitPerspective = (cells: Cell[], toLevel: Projection, roll: number): Proje
  * Finds the screen's plane from the straight edges of its rows and panels. Its origin is the photo's centre.
  * Given where the screen is in the photo, it ignores the room around that.
  */
-export const straighten = ({ full, overview }: Photo, isOnScreen: (x: number, y: number) => boolean = () => true): Plane => {
+export const straighten = (
+  { full, overview }: Photo,
+  isOnScreen: (x: number, y: number) => boolean = () => true,
+): Plane => {
   const zoom = overview.width / full.width
   const cells = findCells(overview).filter(({ x, y }) => isOnScreen(x / zoom, y / zoom))
   const straight = cells.filter((cell) => cell.straightness >= MIN_STRAIGHTNESS && cell.spread <= MAX_EDGE_SPREAD)
@@ -114,7 +121,11 @@ export const straighten = ({ full, overview }: Photo, isOnScreen: (x: number, y:
   const longSidePx = Math.max(full.width, full.height)
   const toOverview = scale(zoom)
   const fromLevel = chain(shift(full.width / 2, full.height / 2), turn(roll), scale(longSidePx))
-  const toPhoto = chain(fromLevel, fitPerspective(straight, invert(chain(toOverview, fromLevel)), roll), scale(1 / longSidePx))
+  const toPhoto = chain(
+    fromLevel,
+    fitPerspective(straight, invert(chain(toOverview, fromLevel)), roll),
+    scale(1 / longSidePx),
+  )
 
   const toPlane = invert(chain(toOverview, toPhoto))
   const marks = cells

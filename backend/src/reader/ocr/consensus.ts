@@ -7,15 +7,20 @@ import type { Screen } from '@/reader/screen'
 /** The most that a field scores once any evidence is against it. */
 export const DOUBTFUL_CONFIDENCE = TRUSTED_CONFIDENCE - 0.2
 
-/** Two looks can share a slip, such as a blurred 6 taken for an 8, but not while being this sure. Below it, a third is taken. */
+/**
+ * Two looks can share a slip, such as a blurred 6 taken for an 8, but not while being this sure. Below it, a third is
+ * taken.
+ */
 export const CLEAR_PROBABILITY = 0.9
 
 const digitsIn = ({ text }: Reading) => text.replace(/\D/g, '')
 
-const hasClearDigits = ({ characters }: Reading) => characters.every(({ character, probability }) => !/\d/.test(character) || probability >= CLEAR_PROBABILITY)
+const hasClearDigits = ({ characters }: Reading) =>
+  characters.every(({ character, probability }) => !/\d/.test(character) || probability >= CLEAR_PROBABILITY)
 
 const disputes = (third: Reading, looks: Reading[]) =>
-  hasClearDigits(third) && looks.every((look) => digitsIn(look).length === digitsIn(third).length && digitsIn(look) !== digitsIn(third))
+  hasClearDigits(third)
+  && looks.every((look) => digitsIn(look).length === digitsIn(third).length && digitsIn(look) !== digitsIn(third))
 
 const onesIn = ({ text }: Reading) => text.match(/[1Il|]/g)?.length ?? 0
 
@@ -35,20 +40,31 @@ export const readTwice = async (screen: Screen, box: Box): Promise<Reading[]> =>
     return [...looks, wide]
   }
   const [fewer, more] = looks.toSorted((a, b) => onesIn(a) - onesIn(b))
-  if (!hasOne || onesIn(wide) <= onesIn(fewer) || wide.text.replaceAll(' ', '').length <= fewer.text.replaceAll(' ', '').length) {
+  if (
+    !hasOne
+    || onesIn(wide) <= onesIn(fewer)
+    || wide.text.replaceAll(' ', '').length <= fewer.text.replaceAll(' ', '').length
+  ) {
     return looks
   }
   return onesIn(wide) === onesIn(more) ? [wide, more] : [wide, wide, more]
 }
 
-/** The recogniser merges twin ones often and doubles a lone one hardly ever, so a hint of twins counts this many times over. */
+/**
+ * The recogniser merges twin ones often and doubles a lone one hardly ever, so a hint of twins counts this many times
+ * over.
+ */
 const TWIN_ONES_ODDS = 6
 
 /** Moves probability to each number from the one that it becomes when its twin ones merge: to 311 from 31. */
 export const favourTwinOnes = (decoded: Decoded<number>[]): Decoded<number>[] => {
   const values = decoded.map((one) => ({ ...one }))
   for (const long of values.toSorted((a, b) => a.value - b.value)) {
-    const short = values.find(({ value }) => value !== long.value && value === Number(String(long.value).replace(/^(-?\d*)11/, (_, head: string) => `${head}1`)))
+    const short = values.find(
+      ({ value }) =>
+        value !== long.value
+        && value === Number(String(long.value).replace(/^(-?\d*)11/, (_, head: string) => `${head}1`)),
+    )
     if (short) {
       const moved = Math.min(short.probability, (TWIN_ONES_ODDS - 1) * long.probability)
       short.probability -= moved
@@ -66,6 +82,12 @@ export const pool = <T extends string | number>(looks: Decoded<T>[][]): Decoded<
   const unseen = 0.001
   const values = new Set(looks.flat().map(({ value }) => value))
   const probabilityOf = (value: T) =>
-    looks.reduce((product, look) => product * (look.find((decoded) => decoded.value === value)?.probability ?? unseen), 1) ** (1 / looks.length)
-  return [...values].map((value) => ({ value, probability: probabilityOf(value) })).sort((a, b) => b.probability - a.probability)
+    looks.reduce(
+      (product, look) => product * (look.find((decoded) => decoded.value === value)?.probability ?? unseen),
+      1,
+    )
+    ** (1 / looks.length)
+  return [...values]
+    .map((value) => ({ value, probability: probabilityOf(value) }))
+    .sort((a, b) => b.probability - a.probability)
 }

@@ -41,9 +41,19 @@ const advance = (paths: Path[], step: Step, fold: Fold): Path[] => {
   return [...next.values()].sort(byProbability).slice(0, BEAM_WIDTH)
 }
 
-/** Like `decode`, where `parse` also says how much of a text's probability its value keeps: less, if it had to be mended. */
-export const decodeWeighted = <T extends string | number>(reading: Reading, fold: Fold, parse: (text: string) => Decoded<T> | undefined): Decoded<T>[] => {
-  const paths = reading.steps.reduce((beam, step) => advance(beam, step, fold), [{ text: '', running: '', probability: 1 }])
+/**
+ * Like `decode`, where `parse` also says how much of a text's probability its value keeps: less, if it had to be
+ * mended.
+ */
+export const decodeWeighted = <T extends string | number>(
+  reading: Reading,
+  fold: Fold,
+  parse: (text: string) => Decoded<T> | undefined,
+): Decoded<T>[] => {
+  const paths = reading.steps.reduce(
+    (beam, step) => advance(beam, step, fold),
+    [{ text: '', running: '', probability: 1 }],
+  )
   const totals = new Map<T, number>()
   for (const { text, probability } of paths) {
     const parsed = parse(text)
@@ -51,7 +61,9 @@ export const decodeWeighted = <T extends string | number>(reading: Reading, fold
       totals.set(parsed.value, (totals.get(parsed.value) ?? 0) + probability * parsed.probability)
     }
   }
-  return [...totals].map(([value, probability]) => ({ value, probability: Math.min(1, probability) })).sort(byProbability)
+  return [...totals]
+    .map(([value, probability]) => ({ value, probability: Math.min(1, probability) }))
+    .sort(byProbability)
 }
 
 /**
@@ -59,7 +71,11 @@ export const decodeWeighted = <T extends string | number>(reading: Reading, fold
  * undefined for one that the field cannot print. Values come likeliest first. Their probabilities are not rescaled,
  * so a box that holds something else scores near 0.
  */
-export const decode = <T extends string | number>(reading: Reading, fold: Fold, parse: (text: string) => T | undefined): Decoded<T>[] =>
+export const decode = <T extends string | number>(
+  reading: Reading,
+  fold: Fold,
+  parse: (text: string) => T | undefined,
+): Decoded<T>[] =>
   decodeWeighted(reading, fold, (text) => {
     const value = parse(text)
     return value === undefined ? undefined : { value, probability: 1 }

@@ -39,15 +39,23 @@ const toPlanes = (image: Raster) => {
   return planes
 }
 
-const unshrink = (core: Box): Box => grow(core, UNSHRINK * widthOf(core) * heightOf(core) / (2 * (widthOf(core) + heightOf(core))))
+const unshrink = (core: Box): Box =>
+  grow(core, (UNSHRINK * widthOf(core) * heightOf(core)) / (2 * (widthOf(core) + heightOf(core))))
 
 /** The lines of text in a region that is sampled at `zoom` pixels to a unit, top to bottom. */
-export const detectText = async (detector: Network, patch: Screen['patch'], region: Box, zoom: number): Promise<Box[]> => {
+export const detectText = async (
+  detector: Network,
+  patch: Screen['patch'],
+  region: Box,
+  zoom: number,
+): Promise<Box[]> => {
   const width = toSide(widthOf(region) * zoom)
   const height = toSide(heightOf(region) * zoom)
   const chances = await detector.run(toPlanes(patch(region, width, height)), width, height)
   const toScreen = chain(shift(region.left, region.top), scale(widthOf(region) / width, heightOf(region) / height))
   return findBlobs(chances, width, CORE_THRESHOLD)
-    .filter((blob) => blob.mass / blob.area >= MIN_MEAN_CHANCE && Math.min(widthOf(blob), heightOf(blob)) >= MIN_CORE_PX)
+    .filter(
+      (blob) => blob.mass / blob.area >= MIN_MEAN_CHANCE && Math.min(widthOf(blob), heightOf(blob)) >= MIN_CORE_PX,
+    )
     .map((blob) => projectBox(toScreen, unshrink(blob)))
 }

@@ -20,8 +20,17 @@ export const focusWithin = (searched: Box, boxes: Box[]): Box | undefined => {
   if (boxes.length < ENOUGH_LINES) {
     return growBy(searched, -FRAME_MARGIN)
   }
-  const edge = (side: keyof Box, share: number) => quantile(boxes.map((box) => box[side]), share)
-  const text = { left: edge('left', STRAYS), top: edge('top', STRAYS), right: edge('right', 1 - STRAYS), bottom: edge('bottom', 1 - STRAYS) }
+  const edge = (side: keyof Box, share: number) =>
+    quantile(
+      boxes.map((box) => box[side]),
+      share,
+    )
+  const text = {
+    left: edge('left', STRAYS),
+    top: edge('top', STRAYS),
+    right: edge('right', 1 - STRAYS),
+    bottom: edge('bottom', 1 - STRAYS),
+  }
   const focus = growBy(text, TEXT_MARGIN)
   return areaOf(focus) < MAX_AREA_SHARE * areaOf(searched) ? focus : undefined
 }

@@ -15,7 +15,11 @@ type Reply = { data: Float32Array } | { error: Error }
 const WORKER_LIMITS = { maxYoungGenerationSizeMb: 1 }
 
 const startWorker = async (file: string, threads: number): Promise<Worker> => {
-  const worker = new Worker(NETWORK_WORKER_FILE, { workerData: { file, threads }, execArgv: [], resourceLimits: WORKER_LIMITS })
+  const worker = new Worker(NETWORK_WORKER_FILE, {
+    workerData: { file, threads },
+    execArgv: [],
+    resourceLimits: WORKER_LIMITS,
+  })
   await once(worker, 'message')
   return worker
 }

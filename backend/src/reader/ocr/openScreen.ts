@@ -59,7 +59,8 @@ const turned = ({ toPhoto, content }: Plane, quarters: number): Plane => ({
 })
 
 const isSideways = (boxes: Box[]) =>
-  boxes.filter((box) => aspectOf(box) < 1 / WORD_ASPECT).length > boxes.filter((box) => aspectOf(box) > WORD_ASPECT).length
+  boxes.filter((box) => aspectOf(box) < 1 / WORD_ASPECT).length
+  > boxes.filter((box) => aspectOf(box) > WORD_ASPECT).length
 
 /** The mean probability of the characters of some words of middling length. The shortest boxes are often icons. */
 const legibilityOf = async (screen: Screen, probes: number): Promise<number> => {
@@ -99,16 +100,22 @@ const isUpsideDown = async (screen: Screen, turnedOver: Screen): Promise<boolean
   return otherWayUp > asItIs + CLEAR_LEAD
 }
 
-/** Straightens a photo, turns it upright and detects its text. Once `signal` aborts, the screen refuses further work. */
+/**
+ * Straightens a photo, turns it upright and detects its text. Once `signal` aborts, the screen refuses further work.
+ */
 export const openScreen = async (models: Models, photo: Photo, signal?: AbortSignal): Promise<Screen> => {
   const sight: Sight = async (plane) => {
     const view = viewOf(models, photo, plane, signal)
     const { content } = plane
-    const boxes = content ? await view.findText(content, Math.min(MAX_DETECTION_ZOOM, zoomFor(content, DETECTION_PIXELS))) : []
+    const boxes = content
+      ? await view.findText(content, Math.min(MAX_DETECTION_ZOOM, zoomFor(content, DETECTION_PIXELS)))
+      : []
     return { plane, screen: { ...view, boxes } }
   }
   const found = await closeIn(await sight(straighten(photo)), photo, sight)
   const { plane, screen } = isSideways(found.screen.boxes) ? await sight(turned(found.plane, 1)) : found
   const halfTurned = turned(plane, 2)
-  return await isUpsideDown(screen, viewOf(models, photo, halfTurned, signal)) ? (await sight(halfTurned)).screen : screen
+  return (await isUpsideDown(screen, viewOf(models, photo, halfTurned, signal)))
+    ? (await sight(halfTurned)).screen
+    : screen
 }

@@ -22,7 +22,10 @@ export interface Reading {
   steps: Step[]
 }
 
-/** Takes the likeliest character of each step, the steps being spread evenly over `span`. A run of one character counts once. */
+/**
+ * Takes the likeliest character of each step, the steps being spread evenly over `span`. A run of one character counts
+ * once.
+ */
 export const toReading = (box: Box, steps: Step[], span: Box = box): Reading => {
   const characters: ReadCharacter[] = []
   steps.forEach(([[character, probability]], index) => {

@@ -51,12 +51,21 @@ const toStep = (chances: Float32Array, alphabet: string[]): Step => {
 }
 
 /** Reads the one line of text in a box. */
-export const recogniseLine = async ({ recogniser, alphabet }: Models, patch: Screen['patch'], box: Box, look: Look): Promise<Reading> => {
+export const recogniseLine = async (
+  { recogniser, alphabet }: Models,
+  patch: Screen['patch'],
+  box: Box,
+  look: Look,
+): Promise<Reading> => {
   const { marginX, marginY, stretch, polarity } = LOOKS[look]
   const span = grow(box, marginX * heightOf(box), marginY * heightOf(box))
   const wantedPx = Math.round(aspectOf(span) * stretch * LINE_HEIGHT_PX / STEP_PX) * STEP_PX
   const width = clamp(wantedPx, MIN_WIDTH_PX, MAX_WIDTH_PX)
-  const chances = await recogniser.run(toPlanes(greyOf(patch(span, width, LINE_HEIGHT_PX)), polarity), width, LINE_HEIGHT_PX)
+  const chances = await recogniser.run(
+    toPlanes(greyOf(patch(span, width, LINE_HEIGHT_PX)), polarity),
+    width,
+    LINE_HEIGHT_PX,
+  )
   const steps = Array.from({ length: chances.length / alphabet.length }, (_, index) =>
     toStep(chances.subarray(index * alphabet.length, (index + 1) * alphabet.length), alphabet))
   return toReading(box, steps, span)

@@ -30,7 +30,10 @@ const nameOn = (card: Box, boxes: Box[], pitch: number): Partial<NameLines> => {
   if (!first) {
     return {}
   }
-  const title = joinLines(lines.filter((box) => centreY(box) - centreY(first) <= LINE_STEP.min * pitch), WORD_GAP).sort((a, b) => a.left - b.left)
+  const title = joinLines(
+    lines.filter((box) => centreY(box) - centreY(first) <= LINE_STEP.min * pitch),
+    WORD_GAP,
+  ).sort((a, b) => a.left - b.left)
   const pieces = lines.filter((box) => isUnder(first, box, pitch))
   const widest = bestBy(pieces, widthOf)
   if (!widest) {
@@ -42,18 +45,30 @@ const nameOn = (card: Box, boxes: Box[], pitch: number): Partial<NameLines> => {
   return { title, subtitle: { ...widest, left: centreX(card) - reach, right: centreX(card) + reach } }
 }
 
-/** The name on a card whose outline is known. The faint second line is read where it must be, even if it was not detected. */
+/**
+ * The name on a card whose outline is known. The faint second line is read where it must be, even if it was not
+ * detected.
+ */
 export const linesOnCard = async (screen: Screen, card: Box, pitch: number): Promise<NameLines | undefined> => {
   const band = { ...card, bottom: card.top + NAME_BAND * pitch }
-  const detected = nameOn(card, screen.boxes.filter((box) => holds(band, box) && widthOf(box) < widthOf(card) + pitch), pitch)
-  const closer = detected.subtitle ? detected : nameOn(card, await screen.findText(band, DETECTED_PITCH_PX / pitch), pitch)
+  const detected = nameOn(
+    card,
+    screen.boxes.filter((box) => holds(band, box) && widthOf(box) < widthOf(card) + pitch),
+    pitch,
+  )
+  const closer = detected.subtitle
+    ? detected
+    : nameOn(card, await screen.findText(band, DETECTED_PITCH_PX / pitch), pitch)
   const title = closer.title ?? detected.title
   if (!title) {
     return undefined
   }
   const y = centreY(title[0]) + LINE_STEP.usual * pitch
   const centre = { left: centreX(card), right: centreX(card), top: y, bottom: y }
-  return { title, subtitle: closer.subtitle ?? grow(centre, SUBTITLE_WIDTH * widthOf(card) / 2, SUBTITLE_HEIGHT * pitch / 2) }
+  return {
+    title,
+    subtitle: closer.subtitle ?? grow(centre, (SUBTITLE_WIDTH * widthOf(card)) / 2, (SUBTITLE_HEIGHT * pitch) / 2),
+  }
 }
 
 /** Every line that has a title close over it, as on a card, column by column away from the panel. */
@@ -63,8 +78,14 @@ export const linesInGrid = (boxes: Box[], { box: rows, pitch }: Panel): NameLine
   return lines
     .map((subtitle) => ({
       subtitle,
-      title: lines.filter((line) => isUnder(line, subtitle, pitch) && Math.abs(centreX(line) - centreX(subtitle)) < HALF_CARD * pitch),
+      title: lines.filter(
+        (line) => isUnder(line, subtitle, pitch) && Math.abs(centreX(line) - centreX(subtitle)) < HALF_CARD * pitch,
+      ),
     }))
     .filter(({ title, subtitle }) => title.length && aspectOf(subtitle) > SUBTITLE_ASPECT)
-    .sort((a, b) => Math.abs(distanceOf(a) - distanceOf(b)) > HALF_CARD * pitch ? distanceOf(a) - distanceOf(b) : a.subtitle.top - b.subtitle.top)
+    .sort((a, b) =>
+      Math.abs(distanceOf(a) - distanceOf(b)) > HALF_CARD * pitch
+        ? distanceOf(a) - distanceOf(b)
+        : a.subtitle.top - b.subtitle.top,
+    )
 }

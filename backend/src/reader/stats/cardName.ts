@@ -28,13 +28,21 @@ interface Lines {
 const faintText = ({ characters }: Reading): string => {
   const isLetter = ({ probability }: ReadCharacter) => probability >= NOISE
   const kept = characters.slice(characters.findIndex(isLetter), characters.findLastIndex(isLetter) + 1)
-  const isLegible = kept.filter(({ probability }) => probability >= CLEAR_CHARACTER).length > LEGIBLE_SHARE * kept.length
-  return isLegible ? kept.map(({ character }) => character).join('').trim() : ''
+  const isLegible
+    = kept.filter(({ probability }) => probability >= CLEAR_CHARACTER).length > LEGIBLE_SHARE * kept.length
+  return isLegible
+    ? kept
+        .map(({ character }) => character)
+        .join('')
+        .trim()
+    : ''
 }
 
 const readLines = async (screen: Screen, lines: NameLines, look: Look): Promise<Lines> => {
   const [subtitle, ...title] = await screen.read([lines.subtitle, ...lines.title], look)
-  const digits = [subtitle, ...title].flatMap(({ characters }) => characters).filter(({ character }) => /\d/.test(character))
+  const digits = [subtitle, ...title]
+    .flatMap(({ characters }) => characters)
+    .filter(({ character }) => /\d/.test(character))
   return {
     title: title.map(({ text }) => text).join(' '),
     subtitle: faintText(subtitle),
@@ -48,10 +56,18 @@ const namingOf = (title: string, subtitle: string, clues: Clues): Naming => ({
 })
 
 /** The same candidates, none of them trusted. */
-export const doubtNaming = ({ text, candidates }: Naming): Naming =>
-  ({ text, candidates: candidates.map((candidate) => ({ ...candidate, score: Number((candidate.score * DOUBTFUL_CONFIDENCE).toFixed(2)) })) })
+export const doubtNaming = ({ text, candidates }: Naming): Naming => ({
+  text,
+  candidates: candidates.map((candidate) => ({
+    ...candidate,
+    score: Number((candidate.score * DOUBTFUL_CONFIDENCE).toFixed(2)),
+  })),
+})
 
-/** Reads and matches a name. One digit can make it another car, so a doubt takes a second look, and two sure answers must agree. */
+/**
+ * Reads and matches a name. One digit can make it another car, so a doubt takes a second look, and two sure answers
+ * must agree.
+ */
 export const readName = async (screen: Screen, lines: NameLines, clues: Clues): Promise<Naming> => {
   const plain = await readLines(screen, lines, 'plain')
   const first = namingOf(plain.title, plain.subtitle, clues)
@@ -63,6 +79,8 @@ export const readName = async (screen: Screen, lines: NameLines, clues: Clues): 
   const [best, ...others] = looks
     .flatMap(({ title }) => (subtitles.length ? subtitles : ['']).map((subtitle) => namingOf(title, subtitle, clues)))
     .sort((a, b) => scoreOf(b) - scoreOf(a))
-  const isDisputed = others.some((other) => scoreOf(other) >= TRUSTED_CONFIDENCE && other.candidates[0].carId !== best.candidates[0].carId)
+  const isDisputed = others.some(
+    (other) => scoreOf(other) >= TRUSTED_CONFIDENCE && other.candidates[0].carId !== best.candidates[0].carId,
+  )
   return isDisputed ? doubtNaming(best) : best
 }

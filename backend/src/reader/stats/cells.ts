@@ -33,7 +33,9 @@ export const recogniseColumn = (readings: Reading[], pitch: number): Column | un
     const found = rowOf(reading.text)
     return found ? { ...found, reading } : []
   })
-  return MODES
-    .map((mode) => ({ mode, cells: inStep(named, mode, pitch) }))
-    .find(({ cells }) => new Set(cells.map(({ row }) => row)).size >= MIN_KNOWN_ROWS && cells.some(({ row }) => TELLING_ROWS.includes(row)))
+  return MODES.map((mode) => ({ mode, cells: inStep(named, mode, pitch) })).find(
+    ({ cells }) =>
+      new Set(cells.map(({ row }) => row)).size >= MIN_KNOWN_ROWS
+        && cells.some(({ row }) => TELLING_ROWS.includes(row)),
+  )
 }

@@ -22,7 +22,9 @@ type Figure = typeof FIGURES[number]
 const UNUSUAL_WEIGHT = 0.15
 /** Text that is no figure at all, such as one with a garbled unit, is a weaker rival than another figure. */
 const NONSENSE_WEIGHT = 0.45
-/** Cutting this share from a box's top and bottom enlarges its text, which parts narrow 1s that otherwise read as one. */
+/**
+ * Cutting this share from a box's top and bottom enlarges its text, which parts narrow 1s that otherwise read as one.
+ */
 const CLOSE_TRIM = 0.2
 const MOST_DIGITS = 4
 /** A figure with one digit more is at least this many times as large. */
@@ -32,9 +34,15 @@ const CLEAR_RIVAL = 0.6
 const decodeFigure = (reading: Reading, { key, row, usual }: Figure): Decoded<number>[] => {
   const amounts = decode(reading, foldWords, (text) => parseAmount(row, text))
     .filter(({ value }) => isWithin(value, FIGURE_RANGES[key]))
-    .map(({ value, probability }) => ({ value: Number(value.toFixed(1)), probability: probability * (isWithin(value, usual) ? 1 : UNUSUAL_WEIGHT) }))
+    .map(({ value, probability }) => ({
+      value: Number(value.toFixed(1)),
+      probability: probability * (isWithin(value, usual) ? 1 : UNUSUAL_WEIGHT),
+    }))
   const sense = amounts.reduce((sum, { probability }) => sum + probability, 0)
-  return amounts.map(({ value, probability }) => ({ value, probability: probability / (sense + NONSENSE_WEIGHT * Math.max(0, 1 - sense)) }))
+  return amounts.map(({ value, probability }) => ({
+    value,
+    probability: probability / (sense + NONSENSE_WEIGHT * Math.max(0, 1 - sense)),
+  }))
 }
 
 const mayLackAOne = ({ text }: Reading): boolean => {
@@ -42,15 +50,26 @@ const mayLackAOne = ({ text }: Reading): boolean => {
   return digits.includes('1') && digits.length < MOST_DIGITS
 }
 
-/** Weighs a close look against the first two. A value needs it and one of them, and no clear rival but itself less a digit. */
+/**
+ * Weighs a close look against the first two. A value needs it and one of them, and no clear rival but itself less a
+ * digit.
+ */
 const weighClose = (close: Decoded<number>[], looks: Decoded<number>[][]): Decoded<number> | undefined => {
   const earlier = looks.flat().sort((a, b) => b.probability - a.probability)
   const best = pool([close, earlier]).at(0)
-  const hasRival = earlier.some(({ value, probability }) => best && value !== best.value && value * DIGIT_MORE > best.value && probability > CLEAR_RIVAL)
+  const hasRival = earlier.some(
+    ({ value, probability }) =>
+      best && value !== best.value && value * DIGIT_MORE > best.value && probability > CLEAR_RIVAL,
+  )
   return best && hasRival ? doubt(best) : best
 }
 
-const readValue = async (screen: Screen, figure: Figure, box: Box, withLeadIn: Box): Promise<Decoded<number> | undefined> => {
+const readValue = async (
+  screen: Screen,
+  figure: Figure,
+  box: Box,
+  withLeadIn: Box,
+): Promise<Decoded<number> | undefined> => {
   const readings = (await Promise.all([screen.read([box]), screen.read([withLeadIn], 'second')])).flat()
   const looks = readings.map((reading) => decodeFigure(reading, figure))
   const sure = pool(looks).find(({ probability }) => probability >= TRUSTED_CONFIDENCE)
@@ -61,8 +80,12 @@ const readValue = async (screen: Screen, figure: Figure, box: Box, withLeadIn: B
   if (!sure) {
     return weighClose(close, looks)
   }
-  const longer = close.find(({ value, probability }) => value > DIGIT_MORE * sure.value && probability > 1 - TRUSTED_CONFIDENCE)
-  const rival = close.find(({ value, probability }) => value !== sure.value && value * DIGIT_MORE > sure.value && probability > CLEAR_RIVAL)
+  const longer = close.find(
+    ({ value, probability }) => value > DIGIT_MORE * sure.value && probability > 1 - TRUSTED_CONFIDENCE,
+  )
+  const rival = close.find(
+    ({ value, probability }) => value !== sure.value && value * DIGIT_MORE > sure.value && probability > CLEAR_RIVAL,
+  )
   const other = longer ?? rival
   return other ? doubt(other) : sure
 }

@@ -37,6 +37,8 @@ const lookCloser = async (screen: Screen): Promise<Panel | undefined> => {
   }
 }
 
-/** Finds the panel by its column of labels or, failing that, of values. A skim is enough unless the photo is blurred. */
+/**
+ * Finds the panel by its column of labels or, failing that, of values. A skim is enough unless the photo is blurred.
+ */
 export const findPanel = async (screen: Screen): Promise<Panel | undefined> =>
   await findAmong(screen, screen.boxes, 'skim') ?? await findAmong(screen, screen.boxes, 'plain') ?? lookCloser(screen)

@@ -13,6 +13,12 @@ export const readStats = async (screen: Screen): Promise<Readout | undefined> =>
     return undefined
   }
   const [specs, { badge, drivetrain }] = await Promise.all([readSpecs(screen, panel), readTags(screen, panel)])
-  const figures = { ...specs, ...drivetrain && { drivetrain: toField(drivetrain) } }
-  return { pageType: 'stats', ...await findSubject({ screen, panel, figures, badge }), locked: [], ranges: {}, panel: panel.mode }
+  const figures = { ...specs, ...(drivetrain && { drivetrain: toField(drivetrain) }) }
+  return {
+    pageType: 'stats',
+    ...(await findSubject({ screen, panel, figures, badge })),
+    locked: [],
+    ranges: {},
+    panel: panel.mode,
+  }
 }

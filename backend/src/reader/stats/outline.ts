@@ -11,9 +11,15 @@ const RIVAL_CONTRAST = 0.6
 /** A rectangle that holds one this much smaller goes round more than one card. */
 const PART_AREA = 0.65
 
-/** Weights that measure yellow, magenta and cyan, and their opposites. Black, white and glare count for nothing in any of them. */
+/**
+ * Weights that measure yellow, magenta and cyan, and their opposites. Black, white and glare count for nothing in any
+ * of them.
+ */
 const TINTS = [[0.5, 0.5, -1], [0.5, -1, 0.5], [-1, 0.5, 0.5]].flatMap((tint) => [tint, tint.map((weight) => -weight)])
-/** Both games' outlines have a dark line, which is all that a grey photo keeps. Its weights are low, so that the paler gaps drop out. */
+/**
+ * Both games' outlines have a dark line, which is all that a grey photo keeps. Its weights are low, so that the paler
+ * gaps drop out.
+ */
 const DARKNESS = [-0.1, -0.1, -0.1]
 
 interface Ring extends Box {
@@ -42,9 +48,14 @@ const ringsIn = (plane: Plane): Ring[] => {
 /** One ring for each card: the clearest of those that go round it alone. */
 const onePerCard = (rings: Ring[]): Ring[] => {
   const isAroundSeveral = (ring: Ring) =>
-    rings.some((part) => holds(ring, part) && areaOf(part) < PART_AREA * areaOf(ring) && part.contrast > RIVAL_CONTRAST * ring.contrast)
+    rings.some(
+      (part) =>
+        holds(ring, part) && areaOf(part) < PART_AREA * areaOf(ring) && part.contrast > RIVAL_CONTRAST * ring.contrast,
+    )
   const single = rings.filter((ring) => !isAroundSeveral(ring)).sort((a, b) => b.contrast - a.contrast)
-  return single.filter((ring, index) => !single.slice(0, index).some((clearer) => holds(grow(clearer, -CORNER_PX), ring)))
+  return single.filter(
+    (ring, index) => !single.slice(0, index).some((clearer) => holds(grow(clearer, -CORNER_PX), ring)),
+  )
 }
 
 /**

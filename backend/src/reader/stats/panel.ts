@@ -27,13 +27,19 @@ export interface Panel {
   values: Partial<Record<Row, Box>>
 }
 
-/** Blurred text is detected with too much room around it, which shrinks it for the recogniser and lets the next row in. */
-export const withinRow = (box: Box, pitch: number): Box => grow(box, 0, Math.min(0, MAX_TEXT_HEIGHT * pitch - heightOf(box)) / 2)
+/**
+ * Blurred text is detected with too much room around it, which shrinks it for the recogniser and lets the next row in.
+ */
+export const withinRow = (box: Box, pitch: number): Box =>
+  grow(box, 0, Math.min(0, MAX_TEXT_HEIGHT * pitch - heightOf(box)) / 2)
 
 /** The text nearest to a cell on one side of it. */
 const beside = (boxes: Box[], cell: Box, side: 'left' | 'right', pitch: number): Box | undefined => {
-  const gapTo = (box: Box) => side === 'right' ? box.left - cell.right : cell.left - box.right
-  const inRow = boxes.filter((box) => Math.abs(centreY(box) - centreY(cell)) < pitch / 3 && gapTo(box) > -pitch / 2 && gapTo(box) < MAX_WIDTH * pitch)
+  const gapTo = (box: Box) => (side === 'right' ? box.left - cell.right : cell.left - box.right)
+  const inRow = boxes.filter(
+    (box) =>
+      Math.abs(centreY(box) - centreY(cell)) < pitch / 3 && gapTo(box) > -pitch / 2 && gapTo(box) < MAX_WIDTH * pitch,
+  )
   return bestBy(joinLines(inRow, WORD_GAP), (box) => -gapTo(box))
 }
 
@@ -47,21 +53,37 @@ const valueOf = (boxes: Box[], { isLabel, reading }: Cell, pitch: number): Box |
 
 /** The most edges that line up. A row whose own text was missed offers a card's, which lines up with none. */
 const linedUp = (edges: number[], pitch: number): number[] => {
-  const groups = edges.toSorted((a, b) => a - b).map((edge) => edges.filter((other) => Math.abs(other - edge) < EDGE_TOLERANCE * pitch))
-  return bestBy(groups.filter((group) => group.length > 1), (group) => group.length) ?? []
+  const groups = edges
+    .toSorted((a, b) => a - b)
+    .map((edge) => edges.filter((other) => Math.abs(other - edge) < EDGE_TOLERANCE * pitch))
+  return (
+    bestBy(
+      groups.filter((group) => group.length > 1),
+      (group) => group.length,
+    ) ?? []
+  )
 }
 
 /** Values end at the panel's right side. Where they start in line instead, that side is some way beyond them. */
 const sidesOf = (boxes: Box[], cells: Cell[], pitch: number) => {
   const values = cells.flatMap((cell) => valueOf(boxes, cell, pitch) ?? [])
-  const labels = cells.flatMap(({ isLabel, reading }) => isLabel ? reading.box : beside(boxes, reading.box, 'left', pitch) ?? [])
-  const [labelStarts, valueStarts, valueEnds] = [labels.map(({ left }) => left), values.map(({ left }) => left), values.map(({ right }) => right)]
-    .map((edges) => linedUp(edges, pitch))
+  const labels = cells.flatMap(({ isLabel, reading }) =>
+    isLabel ? reading.box : (beside(boxes, reading.box, 'left', pitch) ?? []),
+  )
+  const [labelStarts, valueStarts, valueEnds] = [
+    labels.map(({ left }) => left),
+    values.map(({ left }) => left),
+    values.map(({ right }) => right),
+  ].map((edges) => linedUp(edges, pitch))
   const known = enclose(cells.map(({ reading }) => reading.box))
   const isRagged = valueStarts.length > valueEnds.length
   const valuesEnd = valueEnds.length ? median(valueEnds) : known.left + USUAL_WIDTH * pitch
   const right = isRagged ? median(valueStarts) + RAGGED_WIDTH * pitch : valuesEnd
-  return { left: labelStarts.length ? median(labelStarts) : Math.min(known.left, right - USUAL_WIDTH * pitch), right, isRagged }
+  return {
+    left: labelStarts.length ? median(labelStarts) : Math.min(known.left, right - USUAL_WIDTH * pitch),
+    right,
+    isRagged,
+  }
 }
 
 /** Lays the panel out around one of its columns. A value that was not detected gets the place where it must be. */
@@ -73,18 +95,33 @@ export const layOutPanel = (boxes: Box[], { mode, cells }: Column, pitch: number
     const rowsFrom = (cell: Cell) => placeOf(mode, row) - placeOf(mode, cell.row)
     const nearest = cells.reduce((best, cell) => Math.abs(rowsFrom(cell)) < Math.abs(rowsFrom(best)) ? cell : best)
     const y = centreY(nearest.reading.box) + rowsFrom(nearest) * pitch
-    return { left: right - (isRagged ? RAGGED_WIDTH : USUAL_VALUE_WIDTH) * pitch, right, top: y - halfHeight, bottom: y + halfHeight }
+    return {
+      left: right - (isRagged ? RAGGED_WIDTH : USUAL_VALUE_WIDTH) * pitch,
+      right,
+      top: y - halfHeight,
+      bottom: y + halfHeight,
+    }
   }
   const valueIn = (row: Row): Box => {
     const place = expected(row)
     const cell = cells.find((known) => known.row === row)
-    const found = (cell && valueOf(boxes, cell, pitch)) ?? boxes.find((box) => onSameLine(box, place) && Math.abs(box.right - right) < EDGE_TOLERANCE * pitch)
+    const found
+      = (cell && valueOf(boxes, cell, pitch))
+        ?? boxes.find((box) => onSameLine(box, place) && Math.abs(box.right - right) < EDGE_TOLERANCE * pitch)
     if (!found || found.left > right || heightOf(found) < halfHeight) {
       return place
     }
-    return { ...withinRow(found, pitch), right: isRagged ? found.right : clamp(found.right, right, right + EDGE_TOLERANCE * pitch) }
+    return {
+      ...withinRow(found, pitch),
+      right: isRagged ? found.right : clamp(found.right, right, right + EDGE_TOLERANCE * pitch),
+    }
   }
 
   const rows = PANEL_ROWS[mode].filter((row, place) => place < FEWEST_ROWS || cells.some((cell) => cell.row === row))
-  return { mode, pitch, box: { ...enclose(rows.map(expected)), left, right }, values: Object.fromEntries(rows.map((row) => [row, valueIn(row)])) }
+  return {
+    mode,
+    pitch,
+    box: { ...enclose(rows.map(expected)), left, right },
+    values: Object.fromEntries(rows.map((row) => [row, valueIn(row)])),
+  }
 }

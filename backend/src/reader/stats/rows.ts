@@ -44,7 +44,8 @@ const MEASURED_ROWS = Object.keys(UNITS) as MeasuredRow[]
  */
 const AMOUNT = /^[^\da-z]?([1-9]\d?[.,']\d{3}|[1-9]\d{0,4}?(?=1bs?$)|[1-9]\d{0,4})[.,]?(.+?)[^\da-z%]?$/
 
-const sizeOf = (row: MeasuredRow, unit = ''): number | undefined => UNITS[row].find(([spelling]) => spelling.test(unit))?.[1]
+const sizeOf = (row: MeasuredRow, unit = ''): number | undefined =>
+  UNITS[row].find(([spelling]) => spelling.test(unit))?.[1]
 
 /** The quantity that a row's text prints, in kW, N·m, kg or per cent. The text is in lower case and has no spaces. */
 export const parseAmount = (row: MeasuredRow, text: string): number | undefined => {

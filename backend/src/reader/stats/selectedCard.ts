@@ -45,16 +45,29 @@ const badgesIn = ({ boxes }: Screen, region: Box): Box[] =>
   boxes.filter((box) => holds(region, box) && aspectOf(box) > BADGE_ASPECT.min && aspectOf(box) < BADGE_ASPECT.max)
 
 const readCardPi = async (screen: Screen, card: Box, pitch: number): Promise<Decoded<number> | undefined> => {
-  const readings = await screen.read(badgesIn(screen, { ...card, left: centreX(card), top: card.bottom - BADGE_BAND * pitch }))
+  const readings = await screen.read(
+    badgesIn(screen, { ...card, left: centreX(card), top: card.bottom - BADGE_BAND * pitch }),
+  )
   return readings.filter(locatePi).flatMap(decodePi).at(0)
 }
 
 const isOtherPi = (printed?: Decoded<number>, piValue?: number): boolean =>
-  printed !== undefined && piValue !== undefined && printed.value !== piValue && printed.probability >= TRUSTED_CONFIDENCE
+  printed !== undefined
+  && piValue !== undefined
+  && printed.value !== piValue
+  && printed.probability >= TRUSTED_CONFIDENCE
 
-const cardByOutline = async (screen: Screen, grid: Box, { box, pitch }: Panel, piValue?: number): Promise<Card | undefined> => {
-  const outlined = await Promise.all(findOutlines(screen, grid, pitch).slice(0, OUTLINES_TRIED)
-    .map(async (outline) => ({ outline, printed: await readCardPi(screen, outline, pitch) })))
+const cardByOutline = async (
+  screen: Screen,
+  grid: Box,
+  { box, pitch }: Panel,
+  piValue?: number,
+): Promise<Card | undefined> => {
+  const outlined = await Promise.all(
+    findOutlines(screen, grid, pitch)
+      .slice(0, OUTLINES_TRIED)
+      .map(async (outline) => ({ outline, printed: await readCardPi(screen, outline, pitch) })),
+  )
   const agreeing = outlined.filter(({ printed }) => printed && printed.value === piValue)
   const possible = agreeing.length ? agreeing : outlined.filter(({ printed }) => !isOtherPi(printed, piValue))
   const isBesidePanel = ({ outline }: { outline: Box }) => outline.left - box.right < CARD_MARGIN * pitch
@@ -65,15 +78,26 @@ const cardByOutline = async (screen: Screen, grid: Box, { box, pitch }: Panel, p
   return lines && { ...lines, piValue: chosen.printed, isSure }
 }
 
-/** The cards over a badge that repeats the panel's PI, or else the first card, which is where the game scrolls the selection to. */
+/**
+ * The cards over a badge that repeats the panel's PI, or else the first card, which is where the game scrolls the
+ * selection to.
+ */
 const cardByPi = async (screen: Screen, grid: Box, panel: Panel, piValue?: number): Promise<Card | undefined> => {
-  const cards = linesInGrid(screen.boxes.filter((box) => holds(grid, box)), panel)
-  const readings = piValue && cards.length ? await screen.read(badgesIn(screen, grid), 'skim') : []
-  const cardOver = (badge: Box) => bestBy(
-    cards.filter(({ subtitle }) => badge.top - subtitle.bottom > PICTURE_HEIGHT * panel.pitch && centreX(subtitle) < badge.right),
-    ({ subtitle }) => -Math.hypot(badge.left - centreX(subtitle), badge.top - subtitle.top),
+  const cards = linesInGrid(
+    screen.boxes.filter((box) => holds(grid, box)),
+    panel,
   )
-  const owners = readings.filter((reading) => locatePi(reading) && decodePi(reading).at(0)?.value === piValue).map(({ box }) => cardOver(box))
+  const readings = piValue && cards.length ? await screen.read(badgesIn(screen, grid), 'skim') : []
+  const cardOver = (badge: Box) =>
+    bestBy(
+      cards.filter(
+        ({ subtitle }) => badge.top - subtitle.bottom > PICTURE_HEIGHT * panel.pitch && centreX(subtitle) < badge.right,
+      ),
+      ({ subtitle }) => -Math.hypot(badge.left - centreX(subtitle), badge.top - subtitle.top),
+    )
+  const owners = readings
+    .filter((reading) => locatePi(reading) && decodePi(reading).at(0)?.value === piValue)
+    .map(({ box }) => cardOver(box))
   const agreeing = cards.filter((card) => owners.includes(card))
   const card = agreeing.at(0) ?? cards.at(0)
   return card && { ...card, isSure: agreeing.length === 1 }

@@ -8,7 +8,10 @@ import { FIGURES, readFigure } from '@/reader/stats/figure'
 import type { Panel } from '@/reader/stats/panel'
 import { parseAmount, parsePwr } from '@/reader/stats/rows'
 
-/** Peak power over peak torque gives revs, from racing trucks' to electric hypercars'. A lost digit gives a tenth of them. */
+/**
+ * Peak power over peak torque gives revs, from racing trucks' to electric hypercars'. A lost digit gives a tenth of
+ * them.
+ */
 const IMPLIED_RPM = { min: 1100, max: 16_000 }
 const RPM_PER_KW_PER_NM = 9549
 /** Power of two digits may be three with a twin lost (776 as 76), so it needs the torque to bear it out. */
@@ -20,13 +23,23 @@ const LIKELY_TORQUE = 0.15
 const SURE_PWR = 0.85
 
 /** The values that a checking row may well hold. */
-const readCheck = async (screen: Screen, box: Box | undefined, parse: (text: string) => number | undefined, least: number): Promise<number[]> => {
+const readCheck = async (
+  screen: Screen,
+  box: Box | undefined,
+  parse: (text: string) => number | undefined,
+  least: number,
+): Promise<number[]> => {
   const readings = await screen.read(box ? [box] : [])
-  return readings.flatMap((reading) => decode(reading, foldWords, parse)).filter(({ probability }) => probability >= least).map(({ value }) => value)
+  return readings
+    .flatMap((reading) => decode(reading, foldWords, parse))
+    .filter(({ probability }) => probability >= least)
+    .map(({ value }) => value)
 }
 
 const fitsTorque = (powerKw: number, torquesNm: number[]): boolean =>
-  torquesNm.length ? torquesNm.some((torqueNm) => isWithin(RPM_PER_KW_PER_NM * powerKw / torqueNm, IMPLIED_RPM)) : powerKw >= TWO_DIGIT_KW
+  torquesNm.length
+    ? torquesNm.some((torqueNm) => isWithin((RPM_PER_KW_PER_NM * powerKw) / torqueNm, IMPLIED_RPM))
+    : powerKw >= TWO_DIGIT_KW
 
 /** Power, weight and front weight from a panel in specs mode, checked against its torque and PWR. */
 export const readSpecs = async (screen: Screen, { values }: Panel): Promise<Fields> => {
@@ -38,7 +51,8 @@ export const readSpecs = async (screen: Screen, { values }: Panel): Promise<Fiel
     readCheck(screen, values.torque, (text) => parseAmount('torque', text), LIKELY_TORQUE),
     readCheck(screen, values.pwr, parsePwr, SURE_PWR),
   ])
-  const fitsPwr = power && weight && pwrs.length ? Math.abs(power.value / weight.value - pwrs[0]) <= PWR_TOLERANCE : undefined
+  const fitsPwr
+    = power && weight && pwrs.length ? Math.abs(power.value / weight.value - pwrs[0]) <= PWR_TOLERANCE : undefined
   return {
     ...power && { powerKw: toField(fitsPwr ?? fitsTorque(power.value, torquesNm) ? power : doubt(power)) },
     ...weight && { weightKg: toField(fitsPwr === false ? doubt(weight) : weight) },

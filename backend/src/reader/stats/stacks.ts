@@ -45,7 +45,8 @@ const stacksOn = (edge: Stack['edge'], boxes: Box[]): Stack[] => {
   const taken = new Set<Box>()
   return boxes.flatMap((first) => {
     const isAligned = (box: Box) =>
-      Math.abs(box[edge] - first[edge]) < EDGE_TOLERANCE * heightOf(first) && centreY(box) - centreY(first) > MIN_PITCH * heightOf(first)
+      Math.abs(box[edge] - first[edge]) < EDGE_TOLERANCE * heightOf(first)
+      && centreY(box) - centreY(first) > MIN_PITCH * heightOf(first)
     const run = taken.has(first) ? [] : runFrom(first, boxes.filter(isAligned))
     if (run.length < MIN_ROWS) {
       return []
@@ -55,7 +56,10 @@ const stacksOn = (edge: Stack['edge'], boxes: Box[]): Stack[] => {
   })
 }
 
-/** The columns that could be a panel's labels or its values, found without reading. Labels come first, and longer columns before shorter. */
+/**
+ * The columns that could be a panel's labels or its values, found without reading. Labels come first, and longer
+ * columns before shorter.
+ */
 export const findStacks = (boxes: Box[]): Stack[] => {
   const short = boxes.filter((box) => aspectOf(box) < MAX_ASPECT).sort((a, b) => centreY(a) - centreY(b))
   const rank = ({ edge, boxes }: Stack) => Math.min(boxes.length, FEWEST_ROWS) + (edge === 'left' ? 0.5 : 0)

@@ -75,9 +75,12 @@ const fromAuction: Source = async (reading) => {
 }
 
 const isUpgradeShop = async ({ screen, panel }: PanelReading): Promise<boolean> =>
-  panel.values.pwr !== undefined || (await screen.read(linesAbove(screen, panel.box))).some(({ text }) => /upgrade/i.test(text))
+  panel.values.pwr !== undefined
+  || (await screen.read(linesAbove(screen, panel.box))).some(({ text }) => /upgrade/i.test(text))
 
-/** The header names the car being driven. That is the panel's car in the upgrade shop, or wherever the two have one PI. */
+/**
+ * The header names the car being driven. That is the panel's car in the upgrade shop, or wherever the two have one PI.
+ */
 const fromHeader: Source = async (reading) => {
   const { screen, panel, figures, badge } = reading
   const header = await findHeader(screen, panel.box)
@@ -97,7 +100,9 @@ const fromHeader: Source = async (reading) => {
 /** The panel's fields with the car that it describes. The panel holds no name, and a close-up shows none. */
 export const findSubject = async (reading: PanelReading): Promise<Identity> => {
   let identity: Identity | undefined
-  for (const source of reading.panel.values.pwr ? [fromHeader, fromCard, fromAuction] : [fromCard, fromAuction, fromHeader]) {
+  for (const source of reading.panel.values.pwr
+    ? [fromHeader, fromCard, fromAuction]
+    : [fromCard, fromAuction, fromHeader]) {
     identity ??= await source(reading)
   }
   return identity ?? identify({ ...reading.figures, ...badgeFields(reading.badge) })

@@ -48,14 +48,17 @@ const bestBadge = async (screen: Screen, numbers: Box[], known?: Badge): Promise
 const readAmong = async (screen: Screen, boxes: Box[], look: Look, known: Tags): Promise<Tags> => {
   const readings = await screen.read(boxes, look)
   const numbers = readings.flatMap((reading) => locatePi(reading) ?? [])
-  const word = isTrusted(known.drivetrain) ? undefined : readings.map((reading) => locate(reading, DRIVETRAIN_WORD)).find(Boolean)
+  const word = isTrusted(known.drivetrain)
+    ? undefined
+    : readings.map((reading) => locate(reading, DRIVETRAIN_WORD)).find(Boolean)
   const [badge, drivetrain] = await Promise.all([
     bestBadge(screen, numbers, known.badge),
     word && readDrivetrain(screen, word),
   ])
   return {
     badge,
-    drivetrain: drivetrain && drivetrain.probability > (known.drivetrain?.probability ?? 0) ? drivetrain : known.drivetrain,
+    drivetrain:
+      drivetrain && drivetrain.probability > (known.drivetrain?.probability ?? 0) ? drivetrain : known.drivetrain,
     seenAt: known.seenAt ?? word ?? numbers.at(0),
   }
 }
@@ -65,12 +68,25 @@ export const readTags = async (screen: Screen, { box, pitch }: Panel): Promise<T
   const column = { left: box.left - pitch / 4, right: box.right + pitch / 4 }
   const below = { ...column, top: box.bottom, bottom: box.bottom + REACH_BELOW * pitch }
   const above = { ...column, top: box.top - REACH_ABOVE * pitch, bottom: box.top }
-  const nearestIn = (region: Box, boxes: Box[]) => boxes
-    .filter((found) => holds(region, found) && aspectOf(found) > ASPECT.min && aspectOf(found) < ASPECT.max && heightOf(found) > MIN_HEIGHT * pitch)
-    .sort((a, b) => Math.abs(centreY(a) - centreY(box)) - Math.abs(centreY(b) - centreY(box)))
+  const nearestIn = (region: Box, boxes: Box[]) =>
+    boxes
+      .filter(
+        (found) =>
+          holds(region, found)
+          && aspectOf(found) > ASPECT.min
+          && aspectOf(found) < ASPECT.max
+          && heightOf(found) > MIN_HEIGHT * pitch,
+      )
+      .sort((a, b) => Math.abs(centreY(a) - centreY(box)) - Math.abs(centreY(b) - centreY(box)))
   const closerLook = async (region: Box) => nearestIn(region, await screen.findText(region, DETECTED_PITCH_PX / pitch))
   // In a garage the two share a line, so one that was not detected is found from the other.
-  const halvesOf = (line?: Box) => line ? [{ ...line, left: box.left, right: centreX(box) }, { ...line, left: centreX(box), right: box.right }] : []
+  const halvesOf = (line?: Box) =>
+    line
+      ? [
+          { ...line, left: box.left, right: centreX(box) },
+          { ...line, left: centreX(box), right: box.right },
+        ]
+      : []
 
   const searches: ((known: Tags) => Box[] | Promise<Box[]>)[] = [
     () => nearestIn(below, screen.boxes),

@@ -3,7 +3,10 @@ import { CHANNELS, type Raster } from '@/reader/image/raster'
 
 /** A rounded corner ends a side this far short of the next one. */
 export const CORNER_PX = 8
-/** Wider than the gap between two cards, so that gaps run on across the grid and only an outline ends at a card's corners. */
+/**
+ * Wider than the gap between two cards, so that gaps run on across the grid and only an outline ends at a card's
+ * corners.
+ */
 const BRIDGED_PX = 8
 /** How far a line's sides are looked for. */
 const REACH_PX = 4
@@ -68,17 +71,29 @@ const linesInRow = ({ values, width }: Plane, y: number, length: Range): LevelLi
   return lines
 }
 
-const isSameLine = (a: LevelLine, b: LevelLine): boolean => abs(a.y - b.y) < REACH_PX && max(abs(a.left - b.left), abs(a.right - b.right)) < CORNER_PX
+const isSameLine = (a: LevelLine, b: LevelLine): boolean =>
+  abs(a.y - b.y) < REACH_PX && max(abs(a.left - b.left), abs(a.right - b.right)) < CORNER_PX
 
 /** The clearest thin level lines of a given length. */
 export const levelLines = (plane: Plane, length: Range): LevelLine[] => {
-  const rows = Array.from({ length: plane.height - 2 * REACH_PX }, (_, row) => linesInRow(plane, row + REACH_PX, length))
+  const rows = Array.from({ length: plane.height - 2 * REACH_PX }, (_, row) =>
+    linesInRow(plane, row + REACH_PX, length),
+  )
   const lines = rows.flat().sort((a, b) => b.contrast - a.contrast)
-  return lines.filter((line, index) => lines.findIndex((other) => isSameLine(line, other)) === index).slice(0, MAX_LINES)
+  return lines
+    .filter((line, index) => lines.findIndex((other) => isSameLine(line, other)) === index)
+    .slice(0, MAX_LINES)
 }
 
-/** The clearest thin plumb line from `top` to `bottom` within a corner's reach of `nearX`. With none, its contrast is 0. */
-export const plumbLine = ({ values, width }: Plane, nearX: number, top: number, bottom: number): { x: number, contrast: number } => {
+/**
+ * The clearest thin plumb line from `top` to `bottom` within a corner's reach of `nearX`. With none, its contrast is 0.
+ */
+export const plumbLine = (
+  { values, width }: Plane,
+  nearX: number,
+  top: number,
+  bottom: number,
+): { x: number, contrast: number } => {
   let best = { x: nearX, contrast: 0 }
   for (let x = max(REACH_PX, nearX - CORNER_PX); x <= min(width - REACH_PX - 1, nearX + CORNER_PX); x++) {
     let count = 0

@@ -12,9 +12,14 @@ const AGAINST_KNOB = 0.05
 const AGAINST_SIGN = 0.3
 
 const fitsKnob = (value: number, range?: Range, position?: number) =>
-  !range || position === undefined || Math.abs((value - range.min) / (range.max - range.min) - position) <= KNOB_TOLERANCE
+  !range
+  || position === undefined
+  || Math.abs((value - range.min) / (range.max - range.min) - position) <= KNOB_TOLERANCE
 
-/** The unit that was read, if the value can be in it; else the first that it can be in, which is certain if it is the only one. */
+/**
+ * The unit that was read, if the value can be in it; else the first that it can be in, which is certain if it is the
+ * only one.
+ */
 const settleUnit = (key: SliderKey, value: number, read?: Decoded<Unit>): Decoded<Unit | undefined> => {
   const possible = unitsFor(key).filter((unit) => isWithin(value, formatOf(key, unit).range))
   if (read && possible.includes(read.value)) {
@@ -29,16 +34,28 @@ const fitsSign = (value: number, { hasDash }: Printed, range?: Range) =>
   !range || range.min >= 0 || value === 0 || Math.abs(value) >= 1 || hasDash === (value < 0)
 
 /** Weighs the readings of a row's value against its unit, its knob and the shape of its sign. */
-export const weighValue = (key: SliderKey, printed: Printed, readUnit?: Decoded<Unit>, position?: number): NumberField => {
+export const weighValue = (
+  key: SliderKey,
+  printed: Printed,
+  readUnit?: Decoded<Unit>,
+  position?: number,
+): NumberField => {
   const options = printed.values.map(({ value, probability }) => {
     const unit = settleUnit(key, value, readUnit)
     const { range } = scaleOf(key, unit.value)
-    const support = (fitsKnob(value, range, position) ? 1 : AGAINST_KNOB) * (fitsSign(value, printed, range) ? 1 : AGAINST_SIGN)
+    const support
+      = (fitsKnob(value, range, position) ? 1 : AGAINST_KNOB) * (fitsSign(value, printed, range) ? 1 : AGAINST_SIGN)
     return { value, probability, unit, support }
   })
-  const { value, probability, unit, support } = bestBy(options, (option) => option.probability * option.support) ?? options[0]
+  const { value, probability, unit, support }
+    = bestBy(options, (option) => option.probability * option.support) ?? options[0]
   const isSound = support === 1 && !printed.isSuspect && position !== undefined
-  return { value, confidence: Math.min(probability, unit.probability, isSound ? 1 : DOUBTFUL_CONFIDENCE), unit: unit.value, position }
+  return {
+    value,
+    confidence: Math.min(probability, unit.probability, isSound ? 1 : DOUBTFUL_CONFIDENCE),
+    unit: unit.value,
+    position,
+  }
 }
 
 /** Each gear is taller than the one before. Where one is not, either may be misread. */

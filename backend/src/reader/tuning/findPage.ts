@@ -30,7 +30,9 @@ const byTop = (a: Box, b: Box) => a.top - b.top
 const columnsOf = (boxes: Box[]): Box[][] => {
   const columns: Box[][] = []
   for (const box of boxes) {
-    const column = columns.find((others) => Math.abs(median(others.map(({ left }) => left)) - box.left) < COLUMN_TOLERANCE * heightOf(box))
+    const column = columns.find(
+      (others) => Math.abs(median(others.map(({ left }) => left)) - box.left) < COLUMN_TOLERANCE * heightOf(box),
+    )
     if (column) {
       column.push(box)
     } else {
@@ -42,7 +44,9 @@ const columnsOf = (boxes: Box[]): Box[][] => {
 
 /** A slider's label has a long stretch without text after it, and then a value. */
 const roomAfter = (box: Box, boxes: Box[]): number => {
-  const gaps = boxes.filter((other) => other.left > box.right && onSameLine(box, other)).map(({ left }) => left - box.right)
+  const gaps = boxes
+    .filter((other) => other.left > box.right && onSameLine(box, other))
+    .map(({ left }) => left - box.right)
   return gaps.length ? Math.min(...gaps) : 0
 }
 
@@ -51,7 +55,9 @@ const probesOf = (column: Box[], boxes: Box[]) =>
 
 /** The leftmost box of each line that starts about where the seed does. */
 const linesAlong = (seed: Box, boxes: Box[]): Box[] => {
-  const near = boxes.filter((box) => Math.abs(box.left - seed.left) < MAX_INDENT * heightOf(seed) && heightOf(box) > heightOf(seed) / 2)
+  const near = boxes.filter(
+    (box) => Math.abs(box.left - seed.left) < MAX_INDENT * heightOf(seed) && heightOf(box) > heightOf(seed) / 2,
+  )
   return near.filter((box) => !near.some((other) => other.left < box.left && onSameLine(box, other))).sort(byTop)
 }
 
@@ -63,7 +69,9 @@ const missedLines = (known: Box[], all: Box[]): Box[] => {
   const pitch = median(pitches.filter((gap) => gap < SAME_PITCH * Math.min(...pitches)))
   const between = gaps.flatMap((gap, index) => {
     const steps = Math.round(gap / pitch)
-    return steps <= MAX_MISSED_LINES + 1 ? span(1, steps - 1).map((step) => centreY(known[index]) + gap * step / steps) : []
+    return steps <= MAX_MISSED_LINES + 1
+      ? span(1, steps - 1).map((step) => centreY(known[index]) + (gap * step) / steps)
+      : []
   })
   const left = Math.min(...known.map((box) => box.left))
   return (pitch ? [centreY(known[0]) - pitch, ...between, centreY(known[known.length - 1]) + pitch] : [])
@@ -72,14 +80,23 @@ const missedLines = (known: Box[], all: Box[]): Box[] => {
 }
 
 /** The boxes that could be headings set further in than their rows: first on their line, and just above a label. */
-const insetHeadings = (labels: Box[], boxes: Box[]): Box[] => labels.flatMap((label) => {
-  const height = heightOf(label)
-  const above = boxes.filter((box) => box.right > label.left && box.left < label.left + MAX_HEADING_INSET * height
-    && centreY(box) < centreY(label) - MIN_LINE_PITCH * height && centreY(box) > centreY(label) - MAX_LINE_PITCH * height)
-  const lowest = bestBy(above, centreY)
-  const first = bestBy(above.filter((box) => lowest && onSameLine(box, lowest)), ({ left }) => -left)
-  return first && first.left >= label.left + MAX_INDENT * height ? [first] : []
-})
+const insetHeadings = (labels: Box[], boxes: Box[]): Box[] =>
+  labels.flatMap((label) => {
+    const height = heightOf(label)
+    const above = boxes.filter(
+      (box) =>
+        box.right > label.left
+        && box.left < label.left + MAX_HEADING_INSET * height
+        && centreY(box) < centreY(label) - MIN_LINE_PITCH * height
+        && centreY(box) > centreY(label) - MAX_LINE_PITCH * height,
+    )
+    const lowest = bestBy(above, centreY)
+    const first = bestBy(
+      above.filter((box) => lowest && onSameLine(box, lowest)),
+      ({ left }) => -left,
+    )
+    return first && first.left >= label.left + MAX_INDENT * height ? [first] : []
+  })
 
 const matchColumn = async (screen: Screen, seed: Box, boxes: Box[]): Promise<PageMatch | undefined> => {
   // In this column every box may be a label, however its skim came out.
@@ -105,7 +122,9 @@ export const findPage = async (screen: Screen): Promise<PageMatch | undefined> =
     .sort((a, b) => roomAfter(b[1], screen.boxes) - roomAfter(a[1], screen.boxes))
   for (const wave of [probes.slice(0, FIRST_COLUMNS), probes.slice(FIRST_COLUMNS)]) {
     const seeds = (await skimFor(screen, wave.flat(), labelLikeness)).filter(({ text }) => isLabel(text))
-    const matches = await Promise.all(columnsOf(seeds.map(({ box }) => box)).map(([seed]) => matchColumn(screen, seed, boxes)))
+    const matches = await Promise.all(
+      columnsOf(seeds.map(({ box }) => box)).map(([seed]) => matchColumn(screen, seed, boxes)),
+    )
     const best = bestBy(matches, (match) => match?.score ?? 0)
     if (best) {
       return best

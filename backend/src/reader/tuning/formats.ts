@@ -20,7 +20,12 @@ export const unitsFor = (key: SliderKey): Unit[] => {
 
 /** What a slider can print in one unit. */
 export const formatOf = (key: SliderKey, unit?: Unit): Format => {
-  return { range: { min: 0, max: 0 }, ...unit && PLAUSIBLE[unit], ...scaleOf(key, unit), suffix: unit ? 'unit' : SLIDERS[key].symbol }
+  return {
+    range: { min: 0, max: 0 },
+    ...(unit && PLAUSIBLE[unit]),
+    ...scaleOf(key, unit),
+    suffix: unit ? 'unit' : SLIDERS[key].symbol,
+  }
 }
 
 /** What a slider can print in any of its units. */

@@ -20,7 +20,10 @@ const readRow = async (screen: Screen, slider: SliderRow): Promise<NumberField |
   return weighValue(key, printed, unit, slider.position)
 }
 
-const readSliders = async (screen: Screen, sliders: SliderRow[]): Promise<Pick<Readout, 'fields' | 'locked' | 'ranges'>> => {
+const readSliders = async (
+  screen: Screen,
+  sliders: SliderRow[],
+): Promise<Pick<Readout, 'fields' | 'locked' | 'ranges'>> => {
   const results = await Promise.all(sliders.map((slider) => readRow(screen, slider)))
   const fields: Fields = {}
   const ranges: Readout['ranges'] = {}
@@ -32,11 +35,21 @@ const readSliders = async (screen: Screen, sliders: SliderRow[]): Promise<Pick<R
       Object.assign(ranges, range && { [key]: range })
     }
   })
-  return { fields: doubtRisingGears(fields), ranges, locked: sliders.filter((_, index) => results[index] === 'locked').map(({ row }) => row.key) }
+  return {
+    fields: doubtRisingGears(fields),
+    ranges,
+    locked: sliders.filter((_, index) => results[index] === 'locked').map(({ row }) => row.key),
+  }
 }
 
-const regionOf = (sliders: SliderRow[]): Box => enclose(sliders.flatMap(({ row, strip, marks, track }) =>
-  [row.heading?.box ?? row.label, row.label, ...(track ? [track, ...marks.slice(0, 1)] : []).map(({ start, end }) => strip.toBox(start, end))]))
+const regionOf = (sliders: SliderRow[]): Box =>
+  enclose(
+    sliders.flatMap(({ row, strip, marks, track }) => [
+      row.heading?.box ?? row.label,
+      row.label,
+      ...(track ? [track, ...marks.slice(0, 1)] : []).map(({ start, end }) => strip.toBox(start, end)),
+    ]),
+  )
 
 /** Reads a tab of the Tune menu, or gives nothing if the screen is not one. */
 export const readTuning = async (screen: Screen): Promise<Readout | undefined> => {

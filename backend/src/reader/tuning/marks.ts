@@ -32,8 +32,12 @@ export const textInkOf = (strip: Strip): Float32Array => inkBetween(strip, MIDDL
 export const findMarks = (strip: Strip, zone: Run, labelInk: number): Run[] => {
   const ink = textInkOf(strip)
   const noise = NOISE_MARGIN * quantile(ink, BLANK_SHARE)
-  const isInked = (x: number) => ink[x] > noise && ink[x] > EDGE_INK * peakOf(within(ink, Math.max(zone.start, x - NEARBY), Math.min(zone.end, x + NEARBY)))
-  const strokes = runsWhere(zone, isInked).filter((run) => peakOf(within(ink, run.start, run.end)) > MIN_MARK_INK * labelInk)
+  const isInked = (x: number) =>
+    ink[x] > noise
+    && ink[x] > EDGE_INK * peakOf(within(ink, Math.max(zone.start, x - NEARBY), Math.min(zone.end, x + NEARBY)))
+  const strokes = runsWhere(zone, isInked).filter(
+    (run) => peakOf(within(ink, run.start, run.end)) > MIN_MARK_INK * labelInk,
+  )
   return bridge(strokes, WORD_GAP).filter((run) => lengthOf(run) >= MIN_MARK_WIDTH)
 }
 
@@ -47,10 +51,12 @@ const inkedRows = (strip: Strip, columns: Run): number => {
 }
 
 /** Whether a mark is a character or an icon, and not the edge of a bar or the end of a track. */
-export const isTall = (strip: Strip, mark: Run): boolean => lengthOf(mark) >= MIN_CHARACTER.width && inkedRows(strip, mark) >= MIN_CHARACTER.height
+export const isTall = (strip: Strip, mark: Run): boolean =>
+  lengthOf(mark) >= MIN_CHARACTER.width && inkedRows(strip, mark) >= MIN_CHARACTER.height
 
 /** Whether a mark is about as strong as its line's label, which a moiré fringe is not. */
-export const isClear = ({ strip, labelInk }: InkLine, mark: Run): boolean => Math.max(...rowsOfInk(strip, mark).map(peakOf)) >= CLEAR_INK * labelInk
+export const isClear = ({ strip, labelInk }: InkLine, mark: Run): boolean =>
+  Math.max(...rowsOfInk(strip, mark).map(peakOf)) >= CLEAR_INK * labelInk
 
 /** Whether a mark has about the width of an icon. */
 export const isCompact = (mark: Run): boolean => lengthOf(mark) >= ICON_WIDTH.min && lengthOf(mark) <= ICON_WIDTH.max
@@ -65,4 +71,5 @@ export const isPadlock = (strip: Strip, mark: Run): boolean => {
 }
 
 /** Whether a number opens with a short level stroke, judged without the recogniser. */
-export const opensWithDash = (strip: Strip, { start }: Run): boolean => inkedRows(strip, { start, end: start + DASH.width }) <= DASH.height
+export const opensWithDash = (strip: Strip, { start }: Run): boolean =>
+  inkedRows(strip, { start, end: start + DASH.width }) <= DASH.height

@@ -48,11 +48,16 @@ const follows = (above: Pairing, line: number, entry: number) => above.line === 
 /** The best-scoring way to pair lines with entries in order. */
 const align = (lines: Reading[], entries: Entry[]): Pairing | undefined => {
   const pairings: Pairing[] = []
-  lines.forEach((reading, line) => entries.forEach((wanted, entry) => {
-    const carriedBy = (above: Pairing) => above.score + (follows(above, line, entry) ? 0 : BREAK_SCORE)
-    const previous = bestBy(pairings.filter((above) => above.line < line && above.entry < entry && carriedBy(above) > 0), carriedBy)
-    pairings.push({ line, entry, previous, score: scoreOf(reading, wanted) + (previous ? carriedBy(previous) : 0) })
-  }))
+  lines.forEach((reading, line) =>
+    entries.forEach((wanted, entry) => {
+      const carriedBy = (above: Pairing) => above.score + (follows(above, line, entry) ? 0 : BREAK_SCORE)
+      const previous = bestBy(
+        pairings.filter((above) => above.line < line && above.entry < entry && carriedBy(above) > 0),
+        carriedBy,
+      )
+      pairings.push({ line, entry, previous, score: scoreOf(reading, wanted) + (previous ? carriedBy(previous) : 0) })
+    }),
+  )
   return bestBy(pairings, ({ score }) => score)
 }
 
@@ -66,7 +71,9 @@ const runsOf = (last: Pairing): Pairing[][] => {
 
 /** "Front" and "Acceleration" are on many pages, so a run counts only with a legible heading, or with gears. */
 const rowsOf = (run: Pairing[], lines: Reading[], entries: Entry[]): Row[] => {
-  const legible = run.filter(({ line, entry }) => scoreOf(lines[line], entries[entry]) > 0).map(({ entry }) => entries[entry])
+  const legible = run
+    .filter(({ line, entry }) => scoreOf(lines[line], entries[entry]) > 0)
+    .map(({ entry }) => entries[entry])
   if (!legible.some((entry) => !entry.key || entry.key === 'finalDrive') && legible.filter(isOrdinal).length < 2) {
     return []
   }
@@ -82,7 +89,11 @@ const rowsOf = (run: Pairing[], lines: Reading[], entries: Entry[]): Row[] => {
 export const matchPage = (lines: Reading[]): PageMatch | undefined => {
   const matches = LAYOUTS.map(({ page, entries }) => {
     const last = align(lines, entries)
-    return { page, score: last?.score ?? 0, rows: last ? runsOf(last).flatMap((run) => rowsOf(run, lines, entries)) : [] }
+    return {
+      page,
+      score: last?.score ?? 0,
+      rows: last ? runsOf(last).flatMap((run) => rowsOf(run, lines, entries)) : [],
+    }
   })
   return bestBy(matches.filter(({ score, rows }) => score >= MIN_PAGE_SCORE && rows.length), ({ score }) => score)
 }

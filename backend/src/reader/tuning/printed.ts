@@ -9,7 +9,10 @@ import { likeness } from '@/reader/ocr/words'
 const MENDED = 0.4
 const UNUSUAL = 0.1
 const MIN_UNIT_LIKENESS = 0.5
-/** What may be read along with a unit: a word over a track's end, the heading, or the number (but the 1 of "1b" is an l). */
+/**
+ * What may be read along with a unit: a word over a track's end, the heading, or the number (but the 1 of "1b" is an
+ * l).
+ */
 const END_WORD = /speed|cornering|soft|stiff|low|high/i
 const HEADING = /^.*(?:[([]|sure|ings|ght|orce)/i
 const NUMBER = /^[\d.,O]*[\dO](?=\D{2}|1[BbNn])/
@@ -33,7 +36,10 @@ const SUFFIXES = {
   none: { clean: '', blurred: '\\D' },
 }
 
-/** Letters count only as "a unit follows", so that their many spellings do not crowd out the digits. The b is kept for "1b". */
+/**
+ * Letters count only as "a unit follows", so that their many spellings do not crowd out the digits. The b is kept for
+ * "1b".
+ */
 const foldValue: Fold = (character) => foldDigits(character).toLowerCase().replace(/[ac-z/]/, 'x')
 
 const isReachable = (value: number, { range, step }: Format) =>
@@ -72,16 +78,28 @@ const interpret = (text: string, format: Format): Decoded<number> | undefined =>
 
 /** The values that a reading may hold in any of these formats, likeliest first. */
 export const decodeValue = (reading: Reading, formats: Format[]): Decoded<number>[] =>
-  favourTwinOnes(decodeWeighted(reading, foldValue, (text) => bestBy(formats.map((format) => interpret(text, format)), (found) => found?.probability ?? 0)))
+  favourTwinOnes(
+    decodeWeighted(reading, foldValue, (text) =>
+      bestBy(
+        formats.map((format) => interpret(text, format)),
+        (found) => found?.probability ?? 0,
+      ),
+    ),
+  )
 
 /** The unit that some text names: surely if it is spelt right, and less so the more it is like another of the units. */
 const unitIn = (text: string, units: Unit[]): Decoded<Unit> | undefined => {
   const name = text.replace(END_WORD, '').replace(HEADING, '').replace(NUMBER, '')
-  const [best, next] = units.map((value) => ({ value, likeness: likeness(name, value) })).sort((a, b) => b.likeness - a.likeness)
+  const [best, next] = units
+    .map((value) => ({ value, likeness: likeness(name, value) }))
+    .sort((a, b) => b.likeness - a.likeness)
   if (best.likeness < MIN_UNIT_LIKENESS || !/[a-z]/i.test(name)) {
     return undefined
   }
-  return { value: best.value, probability: best.likeness === 1 ? 1 : Math.min(1, MENDED + best.likeness - next.likeness) }
+  return {
+    value: best.value,
+    probability: best.likeness === 1 ? 1 : Math.min(1, MENDED + best.likeness - next.likeness),
+  }
 }
 
 /** The units that may stand in a reading, alone or after a number, likeliest first. */

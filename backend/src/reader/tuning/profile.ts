@@ -44,7 +44,10 @@ export const runsWhere = (zone: Run, test: (x: number) => boolean): Run[] => {
 }
 
 /** Joins runs that are at most `gap` apart. */
-export const bridge = (runs: Run[], gap: number): Run[] => runs.reduce<Run[]>((joined, run) => {
-  const last = joined.at(-1)
-  return last && run.start - last.end <= gap ? [...joined.slice(0, -1), { start: last.start, end: run.end }] : [...joined, run]
-}, [])
+export const bridge = (runs: Run[], gap: number): Run[] =>
+  runs.reduce<Run[]>((joined, run) => {
+    const last = joined.at(-1)
+    return last && run.start - last.end <= gap
+      ? [...joined.slice(0, -1), { start: last.start, end: run.end }]
+      : [...joined, run]
+  }, [])

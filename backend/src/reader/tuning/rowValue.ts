@@ -44,21 +44,26 @@ const readMark = async (screen: Screen, { row, strip }: SliderRow, mark: Run): P
 }
 
 /** Where glare has washed out the track, detection may still have seen the value, though perhaps after the knob. */
-const readDetected = (screen: Screen, { row: { key, label } }: SliderRow): Promise<Printed[]> => Promise.all(screen.boxes
-  .filter((box) => box.left > label.right && onSameLine(label, box) && aspectOf(box) < MAX_VALUE_ASPECT)
-  .sort((a, b) => a.left - b.left)
-  .slice(0, MAX_DETECTED)
-  .map(async (box) => {
-    const number = await readNumber(screen, key, box)
-    return { ...number, hasDash: number.values[0]?.value < 0, isSuspect: true }
-  }))
+const readDetected = (screen: Screen, { row: { key, label } }: SliderRow): Promise<Printed[]> =>
+  Promise.all(
+    screen.boxes
+      .filter((box) => box.left > label.right && onSameLine(label, box) && aspectOf(box) < MAX_VALUE_ASPECT)
+      .sort((a, b) => a.left - b.left)
+      .slice(0, MAX_DETECTED)
+      .map(async (box) => {
+        const number = await readNumber(screen, key, box)
+        return { ...number, hasDash: number.values[0]?.value < 0, isSuspect: true }
+      }),
+  )
 
 /** A row with a knob is seldom locked, so there a padlock must also be clear, and nothing like a number. */
 const isLock = (slider: SliderRow, mark: Run, asNumber: Printed): boolean =>
-  isPadlock(slider.strip, mark) && (!slider.knob || (isClear(slider, mark) && probabilityOf(asNumber) < MIN_PROBABILITY))
+  isPadlock(slider.strip, mark)
+  && (!slider.knob || (isClear(slider, mark) && probabilityOf(asNumber) < MIN_PROBABILITY))
 
 /** Padlocks come in many styles, so any icon beside a bare track is one, if the row has no number. */
-const hasLoneIcon = (slider: SliderRow) => !slider.knob && slider.hasTrack && slider.marks.some((mark) => isCompact(mark) && isClear(slider, mark))
+const hasLoneIcon = (slider: SliderRow) =>
+  !slider.knob && slider.hasTrack && slider.marks.some((mark) => isCompact(mark) && isClear(slider, mark))
 
 /** What stands beside a row's track: a value of its slider, a padlock, or nothing legible. */
 export const readRowValue = async (screen: Screen, slider: SliderRow): Promise<Printed | 'locked' | undefined> => {

@@ -24,7 +24,9 @@ const unitOf = (readings: Reading[], units: Unit[]): Decoded<Unit> | undefined =
   const seen = readings.flatMap((reading) => decodeUnit(reading, units))
   const best = bestBy(seen, ({ probability }) => probability)
   const rival = Math.max(0, ...seen.filter(({ value }) => value !== best?.value).map(({ probability }) => probability))
-  return best && best.probability >= MIN_PROBABILITY ? { ...best, probability: best.probability * (1 - rival) } : undefined
+  return best && best.probability >= MIN_PROBABILITY
+    ? { ...best, probability: best.probability * (1 - rival) }
+    : undefined
 }
 
 /** The short words on a heading's bar, starting with the one above the values. */
@@ -39,7 +41,11 @@ const wordsBeside = (screen: Screen, heading: Box, value: Box, grid: Grid): Box[
 }
 
 /** A row's unit, which may follow its value, follow its heading or stand alone on the heading's bar. */
-export const readUnit = async (screen: Screen, { row: { key, heading }, grid }: SliderRow, value: Reading[]): Promise<Decoded<Unit> | undefined> => {
+export const readUnit = async (
+  screen: Screen,
+  { row: { key, heading }, grid }: SliderRow,
+  value: Reading[],
+): Promise<Decoded<Unit> | undefined> => {
   const units = unitsFor(key)
   const attached = unitOf(value, units) ?? (heading && unitOf([heading], units))
   if (attached) {

@@ -48,20 +48,28 @@ export const sampleLine = (screen: Screen, label: Box, grid: Grid): InkLine => {
 
 /** The words and icons in a zone. A lone digit stays with the number that follows it, as in "1 050". */
 const charactersIn = (line: InkLine, zone: Run): Run[] =>
-  findMarks(line.strip, zone, line.labelInk).filter((mark) => isTall(line.strip, mark)).reduce<Run[]>((marks, mark) => {
-    const last = marks.at(-1)
-    const isThousands = last && lengthOf(last) <= MAX_DIGIT_LENGTH && mark.start - last.end <= MAX_THOUSANDS_GAP && isClear(line, last)
-    return isThousands ? [...marks.slice(0, -1), { start: last.start, end: mark.end }] : [...marks, mark]
-  }, [])
+  findMarks(line.strip, zone, line.labelInk)
+    .filter((mark) => isTall(line.strip, mark))
+    .reduce<Run[]>((marks, mark) => {
+      const last = marks.at(-1)
+      const isThousands
+        = last && lengthOf(last) <= MAX_DIGIT_LENGTH && mark.start - last.end <= MAX_THOUSANDS_GAP
+          && isClear(line, last)
+      return isThousands ? [...marks.slice(0, -1), { start: last.start, end: mark.end }] : [...marks, mark]
+    }, [])
 
 const marksBeside = (line: InkLine, track: Run, knob?: Run): Run[] => {
   const start = Math.min(track.start, knob?.start ?? Infinity) - TRACK_MARGIN
   const end = Math.max(track.end, knob?.end ?? 0) + TRACK_MARGIN
   const before = charactersIn(line, { start: line.labelEnd, end: start })
-  const after = charactersIn(line, { start: end, end: end + MAX_VALUE_DISTANCE + MAX_VALUE_LENGTH }).filter((mark) => mark.start < end + MAX_VALUE_DISTANCE)
+  const after = charactersIn(line, { start: end, end: end + MAX_VALUE_DISTANCE + MAX_VALUE_LENGTH }).filter(
+    (mark) => mark.start < end + MAX_VALUE_DISTANCE,
+  )
   // What follows the first clear mark on the right is most likely the Description.
   const clear = after.findIndex((mark) => isClear(line, mark) && lengthOf(mark) > MAX_ARROW_LENGTH)
-  return [...before.reverse(), ...after.slice(0, clear < 0 ? undefined : clear + 1)].filter((mark) => lengthOf(mark) <= MAX_VALUE_LENGTH)
+  return [...before.reverse(), ...after.slice(0, clear < 0 ? undefined : clear + 1)].filter(
+    (mark) => lengthOf(mark) <= MAX_VALUE_LENGTH,
+  )
 }
 
 const positionOf = (knob: Run, track: Run) => clamp(((knob.start + knob.end) / 2 - track.start) / lengthOf(track), 0, 1)
@@ -70,11 +78,22 @@ const positionOf = (knob: Run, track: Run) => clamp(((knob.start + knob.end) / 2
 export const measureRows = <T extends { label: Box }>(screen: Screen, rows: T[]): SliderRow<T>[] => {
   const labels = fitLabels(screen, rows.map(({ label }) => label))
   const grid = { left: Math.min(...labels.map(({ left }) => left)), textHeight: heightOf(labels[0]) }
-  const lines = labels.map((label) => sampleLine(screen, label, grid)).map((line) => ({ line, track: findTrackLine(line) }))
+  const lines = labels
+    .map((label) => sampleLine(screen, label, grid))
+    .map((line) => ({ line, track: findTrackLine(line) }))
   const track = agreeOnTrack(lines)
   return lines.map(({ line, track: own }, index) => {
     const knob = track && findKnob(line, own?.row ?? MIDDLE, track)
     const marks = track ? marksBeside(line, track, knob) : []
-    return { ...line, row: rows[index], grid, track, hasTrack: !!own, knob, position: track && knob && positionOf(knob, track), marks }
+    return {
+      ...line,
+      row: rows[index],
+      grid,
+      track,
+      hasTrack: !!own,
+      knob,
+      position: track && knob && positionOf(knob, track),
+      marks,
+    }
   })
 }

@@ -14,17 +14,39 @@ const trusted = (field?: NumberField) => field && field.confidence >= TRUSTED_CO
 /** Whether the list starts at first gear, and the photo shows that no row follows its last. */
 const showsEveryGear = (screen: Screen, gears: Row[]): boolean => {
   const last = gears.at(-1)?.label
-  return !!last && gears.every(({ key }, index) => key === GEAR_KEYS[index]) && screen.shows({ ...last, bottom: last.bottom + 2 * heightOf(last) })
+  return (
+    !!last
+    && gears.every(({ key }, index) => key === GEAR_KEYS[index])
+    && screen.shows({ ...last, bottom: last.bottom + 2 * heightOf(last) })
+  )
 }
 
 const checkedAgainst = (topGearSpeed: NumberField, topSpeed?: NumberField): NumberField =>
-  topSpeed && topGearSpeed.value < MIN_SHARE_OF_TOP_SPEED * topSpeed.value ? { ...topGearSpeed, confidence: DOUBTFUL_CONFIDENCE } : topGearSpeed
+  topSpeed && topGearSpeed.value < MIN_SHARE_OF_TOP_SPEED * topSpeed.value
+    ? { ...topGearSpeed, confidence: DOUBTFUL_CONFIDENCE }
+    : topGearSpeed
 
-/** What the Gearing tab shows beside its sliders: the panel's top speed and the graph. `ratios` are the sliders' own fields. */
-export const readSpeeds = async (screen: Screen, rows: Row[], sliders: Box, ratios: Promise<Fields>): Promise<Fields> => {
+/**
+ * What the Gearing tab shows beside its sliders: the panel's top speed and the graph. `ratios` are the sliders' own
+ * fields.
+ */
+export const readSpeeds = async (
+  screen: Screen,
+  rows: Row[],
+  sliders: Box,
+  ratios: Promise<Fields>,
+): Promise<Fields> => {
   const [topSpeed, fields] = await Promise.all([readTopSpeed(screen, sliders), ratios])
   const gearRows = rows.filter(({ key }) => GEAR_KEYS.includes(key))
   const gears = showsEveryGear(screen, gearRows) ? gearRows.map(({ key }) => trusted(fields[key])?.value) : []
-  const { topGearSpeed, ...unlistedGears } = await readGearGraph(screen, { sliders, gears, speedUnit: trusted(topSpeed)?.unit })
-  return { ...topSpeed && { topSpeed }, ...topGearSpeed && { topGearSpeed: checkedAgainst(topGearSpeed, trusted(topSpeed)) }, ...unlistedGears }
+  const { topGearSpeed, ...unlistedGears } = await readGearGraph(screen, {
+    sliders,
+    gears,
+    speedUnit: trusted(topSpeed)?.unit,
+  })
+  return {
+    ...(topSpeed && { topSpeed }),
+    ...(topGearSpeed && { topGearSpeed: checkedAgainst(topGearSpeed, trusted(topSpeed)) }),
+    ...unlistedGears,
+  }
 }

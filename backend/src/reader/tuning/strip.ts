@@ -95,7 +95,12 @@ export const sampleStrip = (screen: Screen, label: Box, { left, textHeight }: Gr
     difference,
     ink,
     toColumn: (screenX) => Math.round((screenX - left) / unit),
-    toBox: (from, to) => ({ left: left + from * unit, right: left + to * unit, top: y - textHeight / 2, bottom: y + textHeight / 2 }),
+    toBox: (from, to) => ({
+      left: left + from * unit,
+      right: left + to * unit,
+      top: y - textHeight / 2,
+      bottom: y + textHeight / 2,
+    }),
   }
 }
 

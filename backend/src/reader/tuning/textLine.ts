@@ -38,15 +38,25 @@ const lettersOf = (screen: Screen, detected: Box): Box => {
     return peakOf(row.subarray(STROKE_PX).map((value, x) => Math.abs(value - row[x])))
   })
   const threshold = STROKE_SHARE * peakOf(strokes)
-  const rows = bestBy(runsWhere({ start: 0, end: SAMPLE_ROWS }, (y) => strokes[y] > threshold), lengthOf)
-  return rows && lengthOf(rows) > MIN_LETTER_ROWS ? { ...box, top: box.top + rows.start * unit, bottom: box.top + rows.end * unit } : detected
+  const rows = bestBy(
+    runsWhere({ start: 0, end: SAMPLE_ROWS }, (y) => strokes[y] > threshold),
+    lengthOf,
+  )
+  return rows && lengthOf(rows) > MIN_LETTER_ROWS
+    ? { ...box, top: box.top + rows.start * unit, bottom: box.top + rows.end * unit }
+    : detected
 }
 
 /** Gives labels of one size the same true text height, each centred on its own letters. */
 export const fitLabels = (screen: Screen, labels: Box[]): Box[] => {
   const letters = labels.map((label) => lettersOf(screen, label))
   const detected = median(labels.map(heightOf))
-  const capitals = median(letters.map(heightOf).toSorted((a, b) => a - b).slice(0, Math.ceil(letters.length * PLAIN_LABELS)))
+  const capitals = median(
+    letters
+      .map(heightOf)
+      .toSorted((a, b) => a - b)
+      .slice(0, Math.ceil(letters.length * PLAIN_LABELS)),
+  )
   const height = Math.min(CAPITALS_PER_TEXT_HEIGHT * capitals, MAX_GROWTH * detected)
   return letters.map((box, index) => {
     const isFound = heightOf(box) > LETTER_HEIGHT.min * capitals && heightOf(box) < LETTER_HEIGHT.max * capitals
@@ -60,10 +70,19 @@ export const fitLabels = (screen: Screen, labels: Box[]): Box[] => {
 export const reachOf = (screen: Screen, label: Box, { textHeight }: Grid): number => {
   const levelAt = (offset: number) => {
     const y = centreY(label) + offset * textHeight
-    return median(greyOf(screen.patch({ left: label.right, right: label.right + BAR_SAMPLE.length * textHeight, top: y, bottom: y }, BAR_SAMPLE.columns, 1)))
+    return median(
+      greyOf(
+        screen.patch(
+          { left: label.right, right: label.right + BAR_SAMPLE.length * textHeight, top: y, bottom: y },
+          BAR_SAMPLE.columns,
+          1,
+        ),
+      ),
+    )
   }
   const inside = levelAt(-REACH.min + REACH.step)
-  const isEdge = (offset: number) => [offset, -offset].some((side) => Math.abs(levelAt(side) - inside) > BAR_EDGE_CONTRAST)
+  const isEdge = (offset: number) =>
+    [offset, -offset].some((side) => Math.abs(levelAt(side) - inside) > BAR_EDGE_CONTRAST)
   let reach = REACH.min
   while (reach < REACH.max && !isEdge(reach + EDGE_STEPS * REACH.step)) {
     reach += REACH.step

@@ -24,14 +24,19 @@ interface Pair {
   value: Box
 }
 
-/** Boxes of the right length with a neighbour on their right, the longest neighbour first: the speed is the panel's longest figure. */
+/**
+ * Boxes of the right length with a neighbour on their right, the longest neighbour first: the speed is the panel's
+ * longest figure.
+ */
 const pairsBeside = (boxes: Box[], sliders: Box): Pair[] => {
   const others = boxes.filter((box) => box.top >= sliders.top && !holds({ ...sliders, bottom: Infinity }, box))
   const isLeft = (box: Box) => box.left < sliders.left
   return others
     .filter((box) => aspectOf(box) >= LABEL_ASPECT.min && aspectOf(box) <= LABEL_ASPECT.max)
     .flatMap((label) => {
-      const [value] = others.filter((box) => box.left > label.left && onSameLine(label, box)).sort((a, b) => a.left - b.left)
+      const [value] = others
+        .filter((box) => box.left > label.left && onSameLine(label, box))
+        .sort((a, b) => a.left - b.left)
       return value && isLeft(value) === isLeft(label) ? [{ label, value }] : []
     })
     .sort((a, b) => aspectOf(b.value) - aspectOf(a.value))
@@ -42,14 +47,20 @@ const readSpeed = async (screen: Screen, box: Box): Promise<NumberField | undefi
   const unit = pool<Unit>(readings.map((reading) => decodeUnit(reading, UNITS))).at(0)
   const format = unit && FORMATS[unit.value]
   const speed = format && pool(readings.map((reading) => decodeValue(reading, [format]))).at(0)
-  return unit && speed && { value: speed.value, unit: unit.value, confidence: Math.min(speed.probability, unit.probability) }
+  return (
+    unit && speed && { value: speed.value, unit: unit.value, confidence: Math.min(speed.probability, unit.probability) }
+  )
 }
 
 /** The Performance panel's top speed. There is none while the game is still simulating. */
 export const readTopSpeed = async (screen: Screen, sliders: Box): Promise<NumberField | undefined> => {
   const pairs = pairsBeside(screen.boxes, sliders)
   for (let first = 0; first < pairs.length; first += BATCH) {
-    const labels = await skimFor(screen, pairs.slice(first, first + BATCH).map(({ label }) => label), (text) => likeness(text, LABEL))
+    const labels = await skimFor(
+      screen,
+      pairs.slice(first, first + BATCH).map(({ label }) => label),
+      (text) => likeness(text, LABEL),
+    )
     const found = labels.findIndex(({ text }) => likeness(text, LABEL) >= ALIKE)
     if (found >= 0) {
       return readSpeed(screen, pairs[first + found].value)

@@ -29,7 +29,11 @@ const clearEnd = ({ ridge, core }: TrackLine, outwards: Outwards): number => {
   const rough = edgeOf(core, outwards)
   const inside = rough - outwards * 3 * SMOOTHING
   const height = median(within(ridge, inside - SMOOTHING, inside + SMOOTHING))
-  return span(-SMOOTHING, 3 * SMOOTHING).map((step) => rough - outwards * step).find((x) => ridge[x] >= height / 2) ?? rough
+  return (
+    span(-SMOOTHING, 3 * SMOOTHING)
+      .map((step) => rough - outwards * step)
+      .find((x) => ridge[x] >= height / 2) ?? rough
+  )
 }
 
 /** Where a knob is near an end, the track ends with the stub that shows beyond it, or else under its centre. */
@@ -44,10 +48,13 @@ const hiddenEnd = ({ strip }: InkLine, { row, core }: TrackLine, knob: Run, outw
 const endOf = (line: InkLine, track: TrackLine, outwards: Outwards): End => {
   const edge = edgeOf(track.core, outwards)
   const inner = findKnob(line, track.row, { start: track.core.start + KNOB_REACH, end: track.core.end - KNOB_REACH })
-  const knob = inner && Math.abs(edgeOf(inner, outwards) - edge) > KNOB_REACH
-    ? undefined
-    : knobAround(line, track.row, track.core, { start: edge - KNOB_REACH, end: edge + KNOB_REACH })
-  return knob ? { x: hiddenEnd(line, track, knob, outwards), isClear: false } : { x: clearEnd(track, outwards), isClear: true }
+  const knob
+    = inner && Math.abs(edgeOf(inner, outwards) - edge) > KNOB_REACH
+      ? undefined
+      : knobAround(line, track.row, track.core, { start: edge - KNOB_REACH, end: edge + KNOB_REACH })
+  return knob
+    ? { x: hiddenEnd(line, track, knob, outwards), isClear: false }
+    : { x: clearEnd(track, outwards), isClear: true }
 }
 
 /** Glare shortens a track and a knob hides its end, so the rows vote, and the outermost wins a tie. */

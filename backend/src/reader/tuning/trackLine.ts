@@ -8,12 +8,17 @@ const CLEARANCE = px(0.27)
 /** Averaging along the track cancels moiré and noise. */
 export const SMOOTHING = px(0.3)
 const MIN_CONTRAST = 7
-/** A change of ink from column to column, as a share of the label's ink, that a character makes and a track does not. */
+/**
+ * A change of ink from column to column, as a share of the label's ink, that a character makes and a track does not.
+ */
 const BUSY_INK = 0.3
 /** Longer than any minus sign. */
 const MIN_PIECE = px(0.6)
 const MAX_KNOB_GAP = px(1.4)
-/** Moiré can leave short streaks in line with a track, but none this strong, whether outright or as a share of the track. */
+/**
+ * Moiré can leave short streaks in line with a track, but none this strong, whether outright or as a share of the
+ * track.
+ */
 const STREAK = { contrast: 2 * MIN_CONTRAST, share: 0.25 }
 const MIN_TRACK = px(3)
 /** A thick track is at least this share as strong on several rows, and its middle is among them. */
@@ -41,7 +46,9 @@ const ridgeAlong = ({ difference, width }: Strip, row: number): Float32Array => 
   return planes[0].map((_, x) => sizeAt(planes, x))
 }
 
-/** The sharpest change of ink across each column. The lowest rows are left out, because the default's marker is there. */
+/**
+ * The sharpest change of ink across each column. The lowest rows are left out, because the default's marker is there.
+ */
 const changesAcross = ({ ink, width }: Strip): Float32Array => {
   const changes = new Float32Array(width)
   for (let y = MIDDLE - CLEARANCE; y <= MIDDLE + CLEARANCE / 2; y++) {
@@ -64,9 +71,23 @@ export const findTrackLine = ({ strip, labelEnd, labelInk }: InkLine): TrackLine
   const changes = changesAcross(strip)
   const lines = span(MIDDLE - MAX_OFFSET, MIDDLE + MAX_OFFSET).flatMap((row) => {
     const ridge = ridgeAlong(strip, row)
-    const pieces = runsWhere({ start: labelEnd, end: strip.width }, (x) => ridge[x] > MIN_CONTRAST && changes[x] < BUSY_INK * labelInk)
-    const core = bestBy(bridge(withoutStreaks(pieces.filter((run) => lengthOf(run) >= MIN_PIECE), ridge), MAX_KNOB_GAP), lengthOf)
-    return core && lengthOf(core) >= MIN_TRACK ? [{ row, core, ridge, strength: median(within(ridge, core.start, core.end)) * lengthOf(core) }] : []
+    const pieces = runsWhere(
+      { start: labelEnd, end: strip.width },
+      (x) => ridge[x] > MIN_CONTRAST && changes[x] < BUSY_INK * labelInk,
+    )
+    const core = bestBy(
+      bridge(
+        withoutStreaks(
+          pieces.filter((run) => lengthOf(run) >= MIN_PIECE),
+          ridge,
+        ),
+        MAX_KNOB_GAP,
+      ),
+      lengthOf,
+    )
+    return core && lengthOf(core) >= MIN_TRACK
+      ? [{ row, core, ridge, strength: median(within(ridge, core.start, core.end)) * lengthOf(core) }]
+      : []
   })
   const best = bestBy(lines, ({ strength }) => strength)
   const alike = lines.filter(({ strength }) => best && strength > SAME_LINE * best.strength)

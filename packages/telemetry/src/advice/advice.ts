@@ -5,8 +5,19 @@ import type { CarHistory, RunRecord } from '../history'
 export type CrewChiefKey = 'GEAR_SET' | 'FINAL_DRIVE' | 'FIRST_GEAR' | 'LAUNCH_PRESSURE'
 
 export type SymptomKey
-  = | 'UNDERSTEER' | 'OVERSTEER' | 'EXIT_SPIN' | 'FRONT_LOCKS' | 'REAR_LOCKS' | 'BOTH_LOCK' | 'FRONT_BOTTOMS' | 'REAR_BOTTOMS' | 'OUT_OF_GEARS'
-    | 'SPINS' | 'SHALLOW_SLIDES' | 'SHORT_SLIDES' | 'LIMITER_IN_SLIDES'
+  = | 'UNDERSTEER'
+    | 'OVERSTEER'
+    | 'EXIT_SPIN'
+    | 'FRONT_LOCKS'
+    | 'REAR_LOCKS'
+    | 'BOTH_LOCK'
+    | 'FRONT_BOTTOMS'
+    | 'REAR_BOTTOMS'
+    | 'OUT_OF_GEARS'
+    | 'SPINS'
+    | 'SHALLOW_SLIDES'
+    | 'SHORT_SLIDES'
+    | 'LIMITER_IN_SLIDES'
 
 /** A change to make. */
 export interface Advice {
@@ -28,7 +39,12 @@ export const nudged = ({ setup, unitSystem }: CarHistory, nudges: BySlider<Nudge
   for (const key of keysOf(nudges)) {
     const from = setup.values[key]
     const wanted = from === undefined ? undefined : nudges[key]?.(from)
-    if (from === undefined || wanted === undefined || setup.locked.includes(key) || sliderRange(setup, key, unitSystem).flagged) {
+    if (
+      from === undefined
+      || wanted === undefined
+      || setup.locked.includes(key)
+      || sliderRange(setup, key, unitSystem).flagged
+    ) {
       continue
     }
     const to = snapValue(setup, key, wanted, unitSystem)
@@ -39,19 +55,33 @@ export const nudged = ({ setup, unitSystem }: CarHistory, nudges: BySlider<Nudge
   return values
 }
 
-const direction = (key: SliderKey, from: BySlider<number>, to: BySlider<number>) => Math.sign((to[key] ?? NaN) - (from[key] ?? NaN))
+const direction = (key: SliderKey, from: BySlider<number>, to: BySlider<number>) =>
+  Math.sign((to[key] ?? NaN) - (from[key] ?? NaN))
 
 /** Whether some values would move a slider back against advice that the player took after one of these runs. */
 export const undoesAdvice = (values: BySlider<number>, current: BySlider<number>, runs: RunRecord[]): boolean =>
-  runs.some((run) => run.advised?.some((earlier) => keysOf(values).some((key) => {
-    const advised = direction(key, run.values, earlier.values)
-    return advised !== 0 && direction(key, run.values, current) === advised && direction(key, current, values) === -advised
-  })))
+  runs.some((run) =>
+    run.advised?.some((earlier) =>
+      keysOf(values).some((key) => {
+        const advised = direction(key, run.values, earlier.values)
+        return (
+          advised !== 0
+          && direction(key, run.values, current) === advised
+          && direction(key, current, values) === -advised
+        )
+      }),
+    ),
+  )
 
 const isGearing = ({ values }: Advice) => keysOf(values).some((key) => SLIDERS[key].page === 'gearing')
 
-/** Ranked changes as one set of values. Gearing changes are alternatives, so only the first counts, as does the first claim on any slider. */
+/**
+ * Ranked changes as one set of values. Gearing changes are alternatives, so only the first counts, as does the first
+ * claim on any slider.
+ */
 export const combineAdvice = (changes: Advice[]): BySlider<number> => {
   const gearing = changes.find(isGearing)
-  return changes.filter((advice) => advice === gearing || !isGearing(advice)).reduce((all, { values }) => ({ ...values, ...all }), {})
+  return changes
+    .filter((advice) => advice === gearing || !isGearing(advice))
+    .reduce((all, { values }) => ({ ...values, ...all }), {})
 }

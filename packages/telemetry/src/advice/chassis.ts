@@ -15,7 +15,9 @@ type IsFreeOf = (...keys: SymptomKey[]) => boolean
 const praiseRoad = ({ handling, pulls }: RunSummary, isFreeOf: IsFreeOf) => [
   ...when(handling.cornering >= MIN_CORNERING_S && isFreeOf('UNDERSTEER', 'OVERSTEER'), { key: 'BALANCED' }),
   ...when(handling.cornering >= MIN_CORNERING_S && isFreeOf('EXIT_SPIN'), { key: 'CLEAN_EXITS' }),
-  ...when(handling.braking >= MIN_BRAKING_S && isFreeOf('FRONT_LOCKS', 'REAR_LOCKS', 'BOTH_LOCK'), { key: 'STEADY_BRAKING' }),
+  ...when(handling.braking >= MIN_BRAKING_S && isFreeOf('FRONT_LOCKS', 'REAR_LOCKS', 'BOTH_LOCK'), {
+    key: 'STEADY_BRAKING',
+  }),
   ...when(handling.moving >= MIN_MOVING_S && isFreeOf('FRONT_BOTTOMS', 'REAR_BOTTOMS'), { key: 'NO_BOTTOMING' }),
   ...when(pulls.engine.length > 0, { key: 'FED_DYNO' }),
 ]
@@ -38,12 +40,17 @@ const praiseDrift = ({ slides }: RunSummary) => {
 export const judgeChassis = ({ type, summary }: RunRecord, history: CarHistory): Findings => {
   const { setup } = history
   const alike = history.runs.filter((run) => run.type === type)
-  const found = SYMPTOMS
-    .filter(({ types }) => types.includes(type))
-    .map(({ key, severity, cure }) => ({ key, severity: severity(summary, setup), values: nudged(history, cure(setup)) }))
+  const found = SYMPTOMS.filter(({ types }) => types.includes(type))
+    .map(({ key, severity, cure }) => ({
+      key,
+      severity: severity(summary, setup),
+      values: nudged(history, cure(setup)),
+    }))
     .filter(({ severity }) => severity >= 1)
     .sort((a, b) => b.severity - a.severity)
-  const curable = found.filter(({ values }) => Object.keys(values).length > 0 && !undoesAdvice(values, setup.values, alike))
+  const curable = found.filter(
+    ({ values }) => Object.keys(values).length > 0 && !undoesAdvice(values, setup.values, alike),
+  )
   const isFreeOf: IsFreeOf = (...keys) => !found.some(({ key }) => keys.includes(key))
 
   return {

@@ -31,10 +31,12 @@ const GRIP_PER_PSI = 0.004
 const lowerPressure = (course: Course, { gearbox }: Double, history: CarHistory) => {
   const { car, units, values: current } = history.setup
   const psiPerUnit = convertUnit(1, units.pressure ?? 'psi', 'psi')
-  const letDown = (value: number) => Math.min(value, Math.max(PRESSURE_FLOOR_PSI, value * psiPerUnit - PRESSURE_STEP_PSI) / psiPerUnit)
+  const letDown = (value: number) =>
+    Math.min(value, Math.max(PRESSURE_FLOOR_PSI, value * psiPerUnit - PRESSURE_STEP_PSI) / psiPerUnit)
   const tires = DRIVEN_TIRES[car.drivetrain]
   const values = nudged(history, Object.fromEntries(tires.map((key) => [key, letDown])))
-  const dropPsi = sum(tires.map((key) => (current[key] ?? 0) - (values[key] ?? current[key] ?? 0))) / tires.length * psiPerUnit
+  const dropPsi
+    = (sum(tires.map((key) => (current[key] ?? 0) - (values[key] ?? current[key] ?? 0))) / tires.length) * psiPerUnit
   const model = { ...course.model, gripMs2: course.model.gripMs2 * (1 + GRIP_PER_PSI * dropPsi) }
   return { key: 'LAUNCH_PRESSURE' as const, values, timeS: timeGearing({ ...course, model }, gearbox.gearing).timeS }
 }
@@ -51,6 +53,8 @@ export const askCrewChief = (double: Double, history: CarHistory): Advice[] => {
   return [...gearings, lowerPressure(course, double, history)]
     .map(({ key, values, timeS }) => ({ key, values, gainS: round(todayS - timeS, 3) }))
     .filter(({ gainS }) => gainS >= MIN_GAIN_S)
-    .filter(({ gainS, values }) => gainS > todayS * MODEL_NOISE || !undoesAdvice(values, history.setup.values, history.runs))
+    .filter(
+      ({ gainS, values }) => gainS > todayS * MODEL_NOISE || !undoesAdvice(values, history.setup.values, history.runs),
+    )
     .sort((a, b) => b.gainS - a.gainS)
 }

@@ -30,13 +30,25 @@ const TIP_STEP_RPM = 100
 const shiftPointTip = (optimum: Entry, shifts: Shift[], stripM: number): Findings['tips'] => {
   const { model, ratios, driver } = optimum
   const optimumS = timeOver(optimum, stripM)
-  const points = shifts.filter(({ toGear }) => toGear <= ratios.length).map(({ toGear, rpm, speedMs }) => {
-    const gear = toGear - 1
-    const bestRpm = bestShiftRpm(model, ratios[gear - 1], ratios[gear])
-    const asDriven = { shifts: driver.shifts.map((shift, index) => index === gear - 1 ? { ...shift, speedMs } : shift) }
-    return { gear, bestRpm, miss: rpm / bestRpm - 1, costS: timeOver({ ...optimum, driver: asDriven }, stripM) - optimumS }
-  })
-  const worst = maxBy(points.filter(({ miss, costS }) => Math.abs(miss) > SHIFT_RPM_TOLERANCE && costS > SHIFT_POINT_COST_S), ({ costS }) => costS)
+  const points = shifts
+    .filter(({ toGear }) => toGear <= ratios.length)
+    .map(({ toGear, rpm, speedMs }) => {
+      const gear = toGear - 1
+      const bestRpm = bestShiftRpm(model, ratios[gear - 1], ratios[gear])
+      const asDriven = {
+        shifts: driver.shifts.map((shift, index) => (index === gear - 1 ? { ...shift, speedMs } : shift)),
+      }
+      return {
+        gear,
+        bestRpm,
+        miss: rpm / bestRpm - 1,
+        costS: timeOver({ ...optimum, driver: asDriven }, stripM) - optimumS,
+      }
+    })
+  const worst = maxBy(
+    points.filter(({ miss, costS }) => Math.abs(miss) > SHIFT_RPM_TOLERANCE && costS > SHIFT_POINT_COST_S),
+    ({ costS }) => costS,
+  )
   if (!worst) {
     return []
   }
@@ -48,7 +60,10 @@ const shiftPointTip = (optimum: Entry, shifts: Shift[], stripM: number): Finding
 const shiftTips = (double: Double, driven: RunPass, stripM: number) => {
   const shifts = driven.pass.shifts.filter(({ tS }) => tS < timeAt(driven.pass, stripM))
   const seconds = shifts.length > 0 ? median(shifts.map(({ lostS }) => lostS)) : 0
-  return [...when(seconds >= SLOW_SHIFT_S, { key: 'SLOW_SHIFTS', seconds }), ...shiftPointTip(optimumOf(double, driven), shifts, stripM)]
+  return [
+    ...when(seconds >= SLOW_SHIFT_S, { key: 'SLOW_SHIFTS', seconds }),
+    ...shiftPointTip(optimumOf(double, driven), shifts, stripM),
+  ]
 }
 
 const judgeAgainst = (double: Double, driven: RunPass, history: CarHistory): DragFindings => {
@@ -64,9 +79,14 @@ const judgeAgainst = (double: Double, driven: RunPass, history: CarHistory): Dra
       ...when(loss.launchS < cleanS && Math.max(spinningS, heldBackS) < NOTICEABLE_S, { key: 'CLEAN_LAUNCH' }),
       ...when(loss.shiftsS < cleanS && driven.pass.shifts.length > 0, { key: 'CLEAN_SHIFTS' }),
       ...when(loss.topEndS < cleanS && lengthOf(driven.pass) >= stripM, { key: 'STRONG_TOP_END' }),
-      ...when(double.gearbox.open.length > 0 && changes.every(({ key }) => key === 'LAUNCH_PRESSURE'), { key: 'GEARING_SUITS' }),
+      ...when(double.gearbox.open.length > 0 && changes.every(({ key }) => key === 'LAUNCH_PRESSURE'), {
+        key: 'GEARING_SUITS',
+      }),
     ],
-    tips: [...when(heldBackS >= NOTICEABLE_S, { key: 'HELD_BACK', seconds: heldBackS }), ...shiftTips(double, driven, stripM)],
+    tips: [
+      ...when(heldBackS >= NOTICEABLE_S, { key: 'HELD_BACK', seconds: heldBackS }),
+      ...shiftTips(double, driven, stripM),
+    ],
   }
 }
 
@@ -85,6 +105,10 @@ export const judgeDrag = (run: RunRecord, earlier: CarHistory): DragFindings => 
   return {
     ...judged,
     worked: [...judged.worked, ...when(seconds < NOTICEABLE_S, { key: 'NO_WHEELSPIN' })],
-    tips: [...when(distanceM < stripM, { key: 'SHORT_PASS', distanceM }), ...when(seconds >= NOTICEABLE_S, { key: 'WHEELSPIN', seconds }), ...judged.tips],
+    tips: [
+      ...when(distanceM < stripM, { key: 'SHORT_PASS', distanceM }),
+      ...when(seconds >= NOTICEABLE_S, { key: 'WHEELSPIN', seconds }),
+      ...judged.tips,
+    ],
   }
 }

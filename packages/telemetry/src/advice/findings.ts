@@ -7,7 +7,16 @@ export type WorkedKey
 
 /** A symptom comes as a tip when no slider can be moved for it. */
 export type TipKey
-  = | 'NO_PASS' | 'SHORT_PASS' | 'WHEELSPIN' | 'HELD_BACK' | 'SLOW_SHIFTS' | 'SHIFT_LATER' | 'SHIFT_SOONER' | 'NO_SLIDE' | 'NO_FULL_LAP' | SymptomKey
+  = | 'NO_PASS'
+    | 'SHORT_PASS'
+    | 'WHEELSPIN'
+    | 'HELD_BACK'
+    | 'SLOW_SHIFTS'
+    | 'SHIFT_LATER'
+    | 'SHIFT_SOONER'
+    | 'NO_SLIDE'
+    | 'NO_FULL_LAP'
+    | SymptomKey
 
 /** Something to tell the player, with the figures that its key needs. */
 export interface Finding<K> {
@@ -32,4 +41,5 @@ export interface Findings {
 }
 
 /** A finding, as a list that is empty unless it holds. */
-export const when = <K extends WorkedKey | TipKey>(holds: boolean, finding: Finding<K>): Finding<K>[] => holds ? [finding] : []
+export const when = <K extends WorkedKey | TipKey>(holds: boolean, finding: Finding<K>): Finding<K>[] =>
+  holds ? [finding] : []

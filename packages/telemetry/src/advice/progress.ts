@@ -25,7 +25,10 @@ const isSameCourse = (a: RunResult, b: RunResult) => {
     && Math.hypot(a.lineM[0] - b.lineM[0], a.lineM[1] - b.lineM[1]) < LINE_TOLERANCE_M
 }
 
-/** A car's best time, and whether its last change made it faster, from its runs oldest first. Only times over one course are compared. */
+/**
+ * A car's best time, and whether its last change made it faster, from its runs oldest first. Only times over one course
+ * are compared.
+ */
 export const progressOf = (runs: { setupId: string, result?: RunResult }[]): Progress | undefined => {
   const timed = runs.flatMap(({ setupId, result }) => result ? [{ setupId, result }] : []).reverse()
   if (timed.length === 0) {
@@ -33,7 +36,8 @@ export const progressOf = (runs: { setupId: string, result?: RunResult }[]): Pro
   }
   const [latest] = timed
   const alike = timed.filter(({ result }) => isSameCourse(result, latest.result))
-  const bestMsOn = (id: string) => Math.min(...alike.filter(({ setupId }) => setupId === id).map(({ result }) => result.timeMs))
+  const bestMsOn = (id: string) =>
+    Math.min(...alike.filter(({ setupId }) => setupId === id).map(({ result }) => result.timeMs))
   const before = alike.find(({ setupId }) => setupId !== latest.setupId)
   return {
     best: alike.map(({ result }) => result).reduce((best, result) => result.timeMs < best.timeMs ? result : best),

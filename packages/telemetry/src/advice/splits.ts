@@ -5,7 +5,12 @@ import type { RunSummary } from '../run/summary'
 
 /** A drag strip's timing beams. */
 const DISTANCES_M = {
-  SIXTY_FEET: 60 * FOOT_M, EIGHTH_MILE: MILE_M / 8, THOUSAND_FEET: 1000 * FOOT_M, QUARTER_MILE: MILE_M / 4, HALF_MILE: MILE_M / 2, MILE: MILE_M,
+  SIXTY_FEET: 60 * FOOT_M,
+  EIGHTH_MILE: MILE_M / 8,
+  THOUSAND_FEET: 1000 * FOOT_M,
+  QUARTER_MILE: MILE_M / 4,
+  HALF_MILE: MILE_M / 2,
+  MILE: MILE_M,
 }
 
 const SPEEDS_MS = {
@@ -15,9 +20,17 @@ const SPEEDS_MS = {
 
 export interface Split {
   /** FINISH is the end of a custom strip. LAP and SLIDE come once for each, in order. */
-  key: keyof typeof DISTANCES_M | keyof typeof SPEEDS_MS.metric | keyof typeof SPEEDS_MS.imperial | 'FINISH' | 'LAP' | 'SLIDE'
+  key:
+    | keyof typeof DISTANCES_M
+    | keyof typeof SPEEDS_MS.metric
+    | keyof typeof SPEEDS_MS.imperial
+    | 'FINISH'
+    | 'LAP'
+    | 'SLIDE'
   timeMs: number
-  /** Set on a speed mark, which is a round number in one system only. A verdict has both, since the player can switch. */
+  /**
+   * Set on a speed mark, which is a round number in one system only. A verdict has both, since the player can switch.
+   */
   unitSystem?: UnitSystem
   /** At a distance. */
   speedMs?: number
@@ -37,11 +50,18 @@ export const passSplits = (pass: Pass, stripM: number): Split[] => {
   const endM = Math.min(stripM, lengthOf(pass))
   const trapMs = interpolate(pass.trace, 'distanceM', endM, 'speedMs')
   const beams = Object.values(DISTANCES_M).includes(stripM) ? DISTANCES_M : { ...DISTANCES_M, FINISH: stripM }
-  const distances = marksOf(beams).filter(([, distanceM]) => distanceM <= endM).map(([key, distanceM]) =>
-    ({ key, timeMs: toMs(timeAt(pass, distanceM)), speedMs: interpolate(pass.trace, 'distanceM', distanceM, 'speedMs') }))
-  const speeds = UNIT_SYSTEMS.flatMap((unitSystem) => marksOf(SPEEDS_MS[unitSystem])
-    .filter(([, speedMs]) => speedMs <= trapMs)
-    .map(([key, speedMs]) => ({ key, unitSystem, timeMs: toMs(interpolate(pass.trace, 'speedMs', speedMs, 'tS')) })))
+  const distances = marksOf(beams)
+    .filter(([, distanceM]) => distanceM <= endM)
+    .map(([key, distanceM]) => ({
+      key,
+      timeMs: toMs(timeAt(pass, distanceM)),
+      speedMs: interpolate(pass.trace, 'distanceM', distanceM, 'speedMs'),
+    }))
+  const speeds = UNIT_SYSTEMS.flatMap((unitSystem) =>
+    marksOf(SPEEDS_MS[unitSystem])
+      .filter(([, speedMs]) => speedMs <= trapMs)
+      .map(([key, speedMs]) => ({ key, unitSystem, timeMs: toMs(interpolate(pass.trace, 'speedMs', speedMs, 'tS')) })),
+  )
   return [...distances, ...speeds].sort((a, b) => a.timeMs - b.timeMs)
 }
 
@@ -51,5 +71,7 @@ export const lapSplits = ({ laps }: RunSummary): Split[] => laps.map(({ timeMs }
 /** A run's longest slides. */
 export const slideSplits = ({ slides }: RunSummary): Split[] => {
   const longest = [...slides].sort((a, b) => b.durationS - a.durationS).slice(0, MAX_SLIDES)
-  return slides.filter((slide) => longest.includes(slide)).map(({ durationS, meanDeg }) => ({ key: 'SLIDE', timeMs: toMs(durationS), angleDeg: meanDeg }))
+  return slides
+    .filter((slide) => longest.includes(slide))
+    .map(({ durationS, meanDeg }) => ({ key: 'SLIDE', timeMs: toMs(durationS), angleDeg: meanDeg }))
 }

@@ -35,13 +35,17 @@ const plus = (amount: number): Nudge => (value) => value + amount
 
 const severityOf = (partS: number, wholeS: number, share: number) => partS < MIN_EVIDENCE_S ? 0 : partS / wholeS / share
 
-const spinSeverity = ({ slides }: RunSummary) => slides.filter(({ spun }) => spun).length / Math.max(1, slides.length) / SPIN_SHARE
+const spinSeverity = ({ slides }: RunSummary) =>
+  slides.filter(({ spun }) => spun).length / Math.max(1, slides.length) / SPIN_SHARE
 
 /** A car that spins is not loosened further, whatever its other slides looked like. */
 const mayLoosen = (summary: RunSummary) => summary.slides.length > 0 && spinSeverity(summary) < 1
 
 /** FH5's balance slider is reported to be labelled backwards, so it is left alone. */
-const moveBrakes = (forwardPct: number) => ({ car }: SetupState) => car.game === 'fh5' ? {} : { brakeBalance: plus(forwardPct) }
+const moveBrakes
+  = (forwardPct: number) =>
+    ({ car }: SetupState) =>
+      car.game === 'fh5' ? {} : { brakeBalance: plus(forwardPct) }
 
 /** Opposite symptoms move the same sliders, so that the second is seen to undo the first. */
 export const SYMPTOMS: Symptom[] = [
@@ -79,7 +83,8 @@ export const SYMPTOMS: Symptom[] = [
   {
     key: 'BOTH_LOCK',
     types: ROAD,
-    severity: ({ handling }) => severityOf(Math.min(handling.frontLocked, handling.rearLocked), handling.braking, BRAKING_SHARE),
+    severity: ({ handling }) =>
+      severityOf(Math.min(handling.frontLocked, handling.rearLocked), handling.braking, BRAKING_SHARE),
     cure: () => ({ brakePressure: times(0.9) }),
   },
   {
@@ -98,7 +103,9 @@ export const SYMPTOMS: Symptom[] = [
     key: 'OUT_OF_GEARS',
     types: ROAD,
     severity: ({ handling, topGear }, setup) =>
-      topGear === (setup.gearCount ?? gearRatios(setup.values).length) ? severityOf(handling.limitedOnTop, handling.moving, TOP_GEAR_SHARE) : 0,
+      topGear === (setup.gearCount ?? gearRatios(setup.values).length)
+        ? severityOf(handling.limitedOnTop, handling.moving, TOP_GEAR_SHARE)
+        : 0,
     cure: () => ({ finalDrive: times(0.95) }),
   },
   {
@@ -122,7 +129,8 @@ export const SYMPTOMS: Symptom[] = [
   {
     key: 'LIMITER_IN_SLIDES',
     types: DRIFT,
-    severity: ({ slides }) => severityOf(sum(slides.map(({ limitedS }) => limitedS)), slidingS(slides), SLIDE_LIMITER_SHARE),
+    severity: ({ slides }) =>
+      severityOf(sum(slides.map(({ limitedS }) => limitedS)), slidingS(slides), SLIDE_LIMITER_SHARE),
     cure: () => ({ finalDrive: times(0.93) }),
   },
 ]

@@ -37,7 +37,10 @@ const timeRun = (run: RunRecord, history: CarHistory): Pick<Verdict, 'result' | 
   }
 }
 
-/** The verdict on a run as its `type`. The history holds the setup that it was driven on, and the build's runs before it. */
+/**
+ * The verdict on a run as its `type`. The history holds the setup that it was driven on, and the build's runs before
+ * it.
+ */
 export const judgeRun = (run: RunRecord, earlier: CarHistory): Verdict => ({
   type: run.type,
   ...timeRun(run, earlier),

@@ -29,7 +29,8 @@ const bisect = ({ min, max }: Range, isTooHigh: (value: number) => boolean) => {
 }
 
 /** How far a pass went before the last lift. */
-export const drivenLengthOf = ({ trace }: Pass): number => trace.filter(({ throttle }) => throttle > 1 / 2).pop()?.distanceM ?? 0
+export const drivenLengthOf = ({ trace }: Pass): number =>
+  trace.filter(({ throttle }) => throttle > 1 / 2).pop()?.distanceM ?? 0
 
 /** The quickest pass over a strip or, if none got that far, the longest. */
 export const bestPassOf = <T extends { pass: Pass }>(candidates: T[], stripM: number): T | undefined =>

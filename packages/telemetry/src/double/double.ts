@@ -34,13 +34,17 @@ export interface RunPass {
 const CALIBRATION_M = 150
 
 /** Every pass of some runs. */
-export const passesOf = (runs: RunRecord[]): RunPass[] => runs.flatMap((run) => run.summary.passes.map((pass) => ({ run, pass })))
+export const passesOf = (runs: RunRecord[]): RunPass[] =>
+  runs.flatMap((run) => run.summary.passes.map((pass) => ({ run, pass })))
 
 /** The gears that a run was driven on: those that it measured, and the gearbox's for the rest. */
 export const ratiosOfRun = ({ summary }: RunRecord, gearbox: Gearbox): number[] =>
   fromFirst({ ...byGear(overallRatios(gearbox.gearing)), ...summary.readings.ratios })
 
-/** A gearbox known only from driving may have more gears than were driven, which matters if the known ones run out on the strip. */
+/**
+ * A gearbox known only from driving may have more gears than were driven, which matters if the known ones run out on
+ * the strip.
+ */
 const runsOutOfGears = ({ model, gearbox }: Double, stripM: number) => {
   const ratios = overallRatios(gearbox.gearing)
   const unlimited = bestDriven(model, [...ratios, ratios[ratios.length - 1] * USUAL_STEP], QUICK_SHIFT_S)
@@ -67,7 +71,10 @@ export const buildDouble = (history: CarHistory): DoubleOrGap => {
 
   const stripM = stripOf(history)
   const passes = passesOf(runs)
-  const best = bestPassOf(passes.filter(({ pass }) => pass.trace[0].gear === 1 && drivenLengthOf(pass) >= Math.min(stripM, CALIBRATION_M)), stripM)
+  const best = bestPassOf(
+    passes.filter(({ pass }) => pass.trace[0].gear === 1 && drivenLengthOf(pass) >= Math.min(stripM, CALIBRATION_M)),
+    stripM,
+  )
   const measured = measureModel(bins, summaries, history.setup.car.weightKg, best?.run.summary.readings.grip)
   const shiftsS = passes.flatMap(({ pass }) => pass.shifts.map(({ lostS }) => lostS))
   const double = {
@@ -76,6 +83,9 @@ export const buildDouble = (history: CarHistory): DoubleOrGap => {
     shiftS: shiftsS.length > 0 ? median(shiftsS) : QUICK_SHIFT_S,
     calibrated: best !== undefined,
   }
-  const allGearsKnown = !gearbox.measured || ratios.length === history.setup.gearCount || (best && lengthOf(best.pass) >= stripM)
-  return allGearsKnown || !runsOutOfGears(double, stripM) ? { double } : { gap: { key: 'MISSING_GEAR', gear: ratios.length + 1 } }
+  const allGearsKnown
+    = !gearbox.measured || ratios.length === history.setup.gearCount || (best && lengthOf(best.pass) >= stripM)
+  return allGearsKnown || !runsOutOfGears(double, stripM)
+    ? { double }
+    : { gap: { key: 'MISSING_GEAR', gear: ratios.length + 1 } }
 }

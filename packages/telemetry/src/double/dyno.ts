@@ -26,12 +26,24 @@ const MIN_BINS = 3
 
 const countOf = (bins: { count: number }[]) => sum(bins.map(({ count }) => count))
 
-const asCurve = (bins: EngineBin[]) => bins.length >= MIN_BINS && countOf(bins) >= MIN_SAMPLES ? bins.sort((a, b) => a.rpm - b.rpm) : []
+const asCurve = (bins: EngineBin[]) =>
+  bins.length >= MIN_BINS && countOf(bins) >= MIN_SAMPLES ? bins.sort((a, b) => a.rpm - b.rpm) : []
 
-/** The engine's bins over several runs, or none if they make no curve. As within a run, the strongest stands for each bin. */
+/**
+ * The engine's bins over several runs, or none if they make no curve. As within a run, the strongest stands for each
+ * bin.
+ */
 export const mergeEngineBins = (summaries: RunSummary[]): EngineBin[] => {
-  const groups = groupBy(summaries.flatMap(({ pulls }) => pulls.engine), binOf)
-  return asCurve([...groups.values()].map((bins) => ({ ...maxBy(bins, ({ powerKw }) => powerKw) ?? bins[0], count: countOf(bins) })))
+  const groups = groupBy(
+    summaries.flatMap(({ pulls }) => pulls.engine),
+    binOf,
+  )
+  return asCurve(
+    [...groups.values()].map((bins) => ({
+      ...(maxBy(bins, ({ powerKw }) => powerKw) ?? bins[0]),
+      count: countOf(bins),
+    })),
+  )
 }
 
 const mergeWheelBins = (summaries: RunSummary[], weightKg: number) => {
@@ -39,7 +51,9 @@ const mergeWheelBins = (summaries: RunSummary[], weightKg: number) => {
   const groups = groupBy(summaries.flatMap(({ pulls }) => pulls.wheels), binOf)
   const merged = [...groups.values()].map((bins) => {
     const count = countOf(bins)
-    const watts = sum(bins.map((bin) => bin.count * weightKg * (bin.accelMs2 + dragPerM * bin.speedMs ** 2) * bin.speedMs))
+    const watts = sum(
+      bins.map((bin) => bin.count * weightKg * (bin.accelMs2 + dragPerM * bin.speedMs ** 2) * bin.speedMs),
+    )
     return { rpm: sum(bins.map((bin) => bin.count * bin.rpm)) / count, powerKw: watts / count / W_PER_KW, count }
   })
   return asCurve(merged.filter(({ powerKw }) => powerKw > 0))
@@ -67,5 +81,7 @@ export const measureDyno = (all: RunSummary[], weightKg: number): Dyno | undefin
   const bins = mergeEngineBins(summaries)
   const engine = toPoints(bins)
   const peaks = peaksOf(engine)
-  return peaks && { engine, wheels: toPoints(mergeWheelBins(summaries, weightKg)), sampleCount: countOf(bins), ...peaks }
+  return (
+    peaks && { engine, wheels: toPoints(mergeWheelBins(summaries, weightKg)), sampleCount: countOf(bins), ...peaks }
+  )
 }

@@ -8,7 +8,10 @@ import { lastDriven } from './gearbox'
 import { gripOf, limiterOf } from './model'
 import { tireRadiusOf } from './roadLoad'
 
-/** What a build's runs measured, for the tune's gearing. A peak at the edge of the measured revs is left out, since the true one may lie beyond. */
+/**
+ * What a build's runs measured, for the tune's gearing. A peak at the edge of the measured revs is left out, since the
+ * true one may lie beyond.
+ */
 export const measureEngine = (history: Pick<CarHistory, 'setup' | 'runs'>): EngineFacts => {
   const runs = runsOfLatestCar(history.runs)
   const summaries = runs.map(({ summary }) => summary)

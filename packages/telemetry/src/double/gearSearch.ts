@@ -16,7 +16,10 @@ export interface TimedGearing {
   timeS: number
 }
 
-/** Where first and top gear may run out, as shares of the speed at the finish. A top gear far past it is one left unused. */
+/**
+ * Where first and top gear may run out, as shares of the speed at the finish. A top gear far past it is one left
+ * unused.
+ */
 const FIRST_GEAR_REACH: Range = { min: 0.22, max: 0.8 }
 const TOP_GEAR_REACH: Range = { min: 0.95, max: 2.2 }
 /** Each step between gears is this share of the one before, as in the game's own gearboxes. */
@@ -34,20 +37,28 @@ export const timeGearing = ({ model, shiftS, stripM }: Course, gearing: Gearing)
 /** The quickest of some timed gearings, the first on a tie. */
 const quickest = <T extends TimedGearing>(trials: T[]) => maxBy(trials, ({ timeS }) => -timeS) ?? trials[0]
 
-/** Tries a grid over some ranges, since each number of shifts has a valley of its own, and then closes in on the best. */
+/**
+ * Tries a grid over some ranges, since each number of shifts has a valley of its own, and then closes in on the best.
+ */
 const search = (course: Course, ranges: Range[], build: (point: number[]) => Gearing): TimedGearing => {
   const attempt = (place: number[]) =>
     ({ place, ...timeGearing(course, build(ranges.map(({ min, max }, axis) => min * (max / min) ** place[axis]))) })
   const points = ranges.length === 1 ? GRID_POINTS * 2 : GRID_POINTS
   const marks = Array.from({ length: points }, (_, index) => (index + 1 / 2) / points)
-  const grid = ranges.reduce<number[][]>((places) => places.flatMap((place) => marks.map((mark) => [...place, mark])), [[]])
+  const grid = ranges.reduce<number[][]>(
+    (places) => places.flatMap((place) => marks.map((mark) => [...place, mark])),
+    [[]],
+  )
 
   let best = quickest(grid.map(attempt))
   for (let round = 1; round <= REFINEMENTS; round++) {
     const step = 1 / points / 2 ** round
     for (let axis = 0; axis < ranges.length; axis++) {
       const { place } = best
-      best = quickest([best, ...[-step, step].map((move) => attempt(place.map((at, index) => index === axis ? at + move : at)))])
+      best = quickest([
+        best,
+        ...[-step, step].map((move) => attempt(place.map((at, index) => (index === axis ? at + move : at)))),
+      ])
     }
   }
   return best
@@ -81,9 +92,14 @@ export const bestGearSet = (course: Course, { gearing, open }: Gearbox): TimedGe
   const finishMs = (ratios: number[]) => advance(bestDriven(model, ratios, shiftS), START_LINE, stripM).speedMs
   const todayMs = finishMs(overallRatios(gearing))
   const trapMs = Math.max(todayMs, finishMs(spread(todayMs / 2, todayMs * 2)))
-  return search(course, [FIRST_GEAR_REACH, TOP_GEAR_REACH], ([first, top]) => toGearing(spread(first * trapMs, top * trapMs), gearing.finalDrive))
+  return search(course, [FIRST_GEAR_REACH, TOP_GEAR_REACH], ([first, top]) =>
+    toGearing(spread(first * trapMs, top * trapMs), gearing.finalDrive),
+  )
 }
 
 /** The quickest gearing within reach of the open sliders, which may be today's. */
 export const bestGearing = (course: Course, gearbox: Gearbox): TimedGearing =>
-  quickest([timeGearing(course, gearbox.gearing), ...[bestFinalDrive, bestGearSet].flatMap((find) => find(course, gearbox) ?? [])])
+  quickest([
+    timeGearing(course, gearbox.gearing),
+    ...[bestFinalDrive, bestGearSet].flatMap((find) => find(course, gearbox) ?? []),
+  ])

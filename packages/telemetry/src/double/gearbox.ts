@@ -38,14 +38,19 @@ export const snapRatio = (key: SliderKey, value: number): number => {
 }
 
 /** Final drive × gear, from first up. */
-export const overallRatios = (gearing: Gearing): number[] => gearRatios(gearing).map((gear) => gear * (gearing.finalDrive ?? USUAL_FINAL_DRIVE))
+export const overallRatios = (gearing: Gearing): number[] =>
+  gearRatios(gearing).map((gear) => gear * (gearing.finalDrive ?? USUAL_FINAL_DRIVE))
 
 /** The speed at which each gear runs out, from first up. */
-export const gearSpeedsOf = (model: CarModel, gearing: Gearing): number[] => overallRatios(gearing).map((ratio) => model.ceilingRpm / rpmPerMs(model, ratio))
+export const gearSpeedsOf = (model: CarModel, gearing: Gearing): number[] =>
+  overallRatios(gearing).map((ratio) => model.ceilingRpm / rpmPerMs(model, ratio))
 
 /** Slider values for some overall ratios. The final drive moves only if the gears would not fit their sliders. */
 export const toGearing = (ratios: number[], wantedFinalDrive = USUAL_FINAL_DRIVE): Gearing => {
-  const finalDrive = snapRatio('finalDrive', clamp(wantedFinalDrive, ratios[0] / GEAR_RANGE.max, ratios[ratios.length - 1] / GEAR_RANGE.min))
+  const finalDrive = snapRatio(
+    'finalDrive',
+    clamp(wantedFinalDrive, ratios[0] / GEAR_RANGE.max, ratios[ratios.length - 1] / GEAR_RANGE.min),
+  )
   const gearing: Gearing = { finalDrive }
   ratios.forEach((ratio, index) => {
     gearing[GEAR_KEYS[index]] = snapRatio(GEAR_KEYS[index], ratio / finalDrive)
@@ -72,9 +77,13 @@ export const agree = (a: Ratios, b: Ratios): boolean => Object.entries(a).every(
 })
 
 /** Whether two setups have the same gearing sliders. */
-const isSameGearing = (a: Gearing, b: Gearing) => a.finalDrive === b.finalDrive && GEAR_KEYS.every((key) => a[key] === b[key])
+const isSameGearing = (a: Gearing, b: Gearing) =>
+  a.finalDrive === b.finalDrive && GEAR_KEYS.every((key) => a[key] === b[key])
 
-/** The ratios last driven and the sliders of that time: the latest run's, filled in from earlier ones back to the last change of gearing. */
+/**
+ * The ratios last driven and the sliders of that time: the latest run's, filled in from earlier ones back to the last
+ * change of gearing.
+ */
 export const lastDriven = (runs: RunRecord[]): { ratios: Ratios, values: Gearing } => {
   const latestFirst = runs.filter(({ summary }) => Object.keys(summary.readings.ratios).length > 0).reverse()
   const values = latestFirst.length > 0 ? latestFirst[0].values : {}
@@ -88,7 +97,9 @@ export const lastDriven = (runs: RunRecord[]): { ratios: Ratios, values: Gearing
   return { ratios, values }
 }
 
-/** The gearbox as it is now: the setup's, unless that was not read or the latest run shows that the game has another. */
+/**
+ * The gearbox as it is now: the setup's, unless that was not read or the latest run shows that the game has another.
+ */
 export const findGearbox = (setup: SetupState, runs: RunRecord[]): Gearbox | undefined => {
   const { values, locked } = setup
   const { ratios: driven, values: lastValues } = lastDriven(runs)
@@ -113,9 +124,14 @@ export const findGearbox = (setup: SetupState, runs: RunRecord[]): Gearbox | und
   }
 }
 
-/** The slider values that take a gearbox to another gearing. Gears that were never driven follow on, so that they stay in order. */
+/**
+ * The slider values that take a gearbox to another gearing. Gears that were never driven follow on, so that they stay
+ * in order.
+ */
 export const valuesFor = ({ gearing, open, measured, undriven }: Gearbox, wanted: Gearing): BySlider<number> => {
-  const values: BySlider<number> = Object.fromEntries(open.filter((key) => measured || wanted[key] !== gearing[key]).map((key) => [key, wanted[key]]))
+  const values: BySlider<number> = Object.fromEntries(
+    open.filter((key) => measured || wanted[key] !== gearing[key]).map((key) => [key, wanted[key]]),
+  )
   const topGear = Math.min(...gearRatios(wanted))
   undriven.forEach((key, index) => {
     values[key] = snapRatio(key, topGear * USUAL_STEP ** (index + 1))

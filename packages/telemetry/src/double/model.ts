@@ -8,11 +8,17 @@ import { torqueOf } from './dyno'
 import { fitRoadLoad } from './roadLoad'
 import type { CarModel } from './simulator'
 
-/** Launch grip on tarmac, for a car whose tires have never been seen to let go. Weight leaves the front wheels at a launch. */
+/**
+ * Launch grip on tarmac, for a car whose tires have never been seen to let go. Weight leaves the front wheels at a
+ * launch.
+ */
 const USUAL_GRIP_G: Record<Drivetrain, number> = { FWD: 0.65, RWD: 0.9, AWD: 1.3 }
 /** Tires that held a pull had at least this much more to give. */
 const GRIP_IN_HAND = 1.1
-/** Under the measured revs, torque is taken to curve down to this share at zero, so that no gearing gains from revs never seen. */
+/**
+ * Under the measured revs, torque is taken to curve down to this share at zero, so that no gearing gains from revs
+ * never seen.
+ */
 const TORQUE_AT_ZERO = 0.5
 /** Even a staged car takes a moment to load its tires. */
 const USUAL_BUILD_UP_S = 0.2
@@ -27,34 +33,57 @@ const SINGLE_GEAR_SHARE = 0.5
 const MAX_HOLE_RPM = 1000
 
 /** The limiter over all runs, if any of them met it. */
-export const limiterOf = (summaries: RunSummary[]): number | undefined => settleLimiter(summaries.flatMap(({ readings }) => readings.limiterRpm ?? []))
+export const limiterOf = (summaries: RunSummary[]): number | undefined =>
+  settleLimiter(summaries.flatMap(({ readings }) => readings.limiterRpm ?? []))
 
-/** The best launch grip of some runs. A pull that held counts only where it is clearly harder than any at which the tires let go. */
+/**
+ * The best launch grip of some runs. A pull that held counts only where it is clearly harder than any at which the
+ * tires let go.
+ */
 export const gripOf = (summaries: RunSummary[]): Grip | undefined =>
-  maxBy(summaries.flatMap(({ readings }) => readings.grip ?? []), ({ accelMs2, reached }) => reached ? accelMs2 * GRIP_IN_HAND : accelMs2)
+  maxBy(
+    summaries.flatMap(({ readings }) => readings.grip ?? []),
+    ({ accelMs2, reached }) => (reached ? accelMs2 * GRIP_IN_HAND : accelMs2),
+  )
 
 /** The revs that a pass in these gears uses and that the curve lacks. */
 export const missingRevs = (bins: EngineBin[], summaries: RunSummary[], ratios: number[]): Range[] => {
   const limiterRpm = limiterOf(summaries)
   const topRpm = limiterRpm ?? summaries[0].car.maxRpm
   const neededTopRpm = topRpm * (limiterRpm ? NEEDED_SHARE_OF_LIMITER : NEEDED_SHARE_OF_DIAL)
-  const drop = ratios.length > 1 ? median(ratios.slice(1).map((ratio, index) => ratio / ratios[index])) : SINGLE_GEAR_SHARE
-  const neededLowRpm = Math.min(Math.max(neededTopRpm, bins[bins.length - 1].rpm) * drop * SETTLING_ALLOWANCE, neededTopRpm)
+  const drop
+    = ratios.length > 1 ? median(ratios.slice(1).map((ratio, index) => ratio / ratios[index])) : SINGLE_GEAR_SHARE
+  const neededLowRpm = Math.min(
+    Math.max(neededTopRpm, bins[bins.length - 1].rpm) * drop * SETTLING_ALLOWANCE,
+    neededTopRpm,
+  )
 
   const revs = bins.map(binOf)
-  const holes = revs.slice(1).map((max, index) => ({ min: revs[index], max })).filter(({ min, max }) => max - min > MAX_HOLE_RPM && max > neededLowRpm)
+  const holes = revs
+    .slice(1)
+    .map((max, index) => ({ min: revs[index], max }))
+    .filter(({ min, max }) => max - min > MAX_HOLE_RPM && max > neededLowRpm)
   const below = { min: binOf({ rpm: neededLowRpm }), max: revs[0] }
   const above = { min: revs[revs.length - 1], max: binOf({ rpm: topRpm }) }
   return [...below.max - below.min > BIN_RPM ? [below] : [], ...holes, ...above.min < neededTopRpm ? [above] : []]
 }
 
-const torqueTable = (bins: EngineBin[], ceilingRpm: number) => Array.from({ length: Math.ceil(ceilingRpm / BIN_RPM) + 2 }, (_, index) => {
-  const rpm = Math.max(index * BIN_RPM, bins[0].rpm)
-  return torqueOf(powerAt(bins, rpm), rpm) * (1 - (1 - TORQUE_AT_ZERO) * (1 - index * BIN_RPM / rpm) ** 2)
-})
+const torqueTable = (bins: EngineBin[], ceilingRpm: number) =>
+  Array.from({ length: Math.ceil(ceilingRpm / BIN_RPM) + 2 }, (_, index) => {
+    const rpm = Math.max(index * BIN_RPM, bins[0].rpm)
+    return torqueOf(powerAt(bins, rpm), rpm) * (1 - (1 - TORQUE_AT_ZERO) * (1 - (index * BIN_RPM) / rpm) ** 2)
+  })
 
-/** The car as its runs measured it, before calibration. The grip of the pass to calibrate on comes first, since roads differ. */
-export const measureModel = (bins: EngineBin[], summaries: RunSummary[], weightKg: number, passGrip?: Grip): CarModel => {
+/**
+ * The car as its runs measured it, before calibration. The grip of the pass to calibrate on comes first, since roads
+ * differ.
+ */
+export const measureModel = (
+  bins: EngineBin[],
+  summaries: RunSummary[],
+  weightKg: number,
+  passGrip?: Grip,
+): CarModel => {
   const grip = passGrip?.reached ? passGrip : gripOf(summaries)
   const ceilingRpm = Math.min(limiterOf(summaries) ?? Infinity, bins[bins.length - 1].rpm + BIN_RPM)
   const torqueNm = torqueTable(bins, ceilingRpm)

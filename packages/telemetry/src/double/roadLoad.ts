@@ -27,7 +27,10 @@ const INERTIA_PER_RATIO2 = 0.001
 /** How much heavier the spinning engine makes the car in a gear. */
 export const inertiaOf = (ratio: number): number => 1 + INERTIA_PER_RATIO2 * ratio * ratio
 
-/** Least squares, drawn toward the usual car so that one slow pull cannot give nonsense, and with knocks and dirt weighted down. */
+/**
+ * Least squares, drawn toward the usual car so that one slow pull cannot give nonsense, and with knocks and dirt
+ * weighted down.
+ */
 const refit = (bins: WheelBin[], weightKg: number, guess: RoadLoad, noiseMs2: number): RoadLoad => {
   const usualDragPerM = USUAL_DRAG_KG_M / weightKg
   let pushPush = EFFICIENCY_SPREAD ** -2
@@ -62,7 +65,11 @@ export const tireRadiusOf = (summaries: RunSummary[]): number | undefined => {
 /** Fits the losses and the air drag to a build's full-throttle driving. */
 export const fitRoadLoad = (summaries: RunSummary[], weightKg: number): RoadLoad => {
   const bins = summaries.flatMap(({ pulls }) => pulls.wheels)
-  let load = { tireRadiusM: tireRadiusOf(summaries) ?? USUAL_TIRE_RADIUS_M, efficiency: USUAL_EFFICIENCY, dragPerM: USUAL_DRAG_KG_M / weightKg }
+  let load = {
+    tireRadiusM: tireRadiusOf(summaries) ?? USUAL_TIRE_RADIUS_M,
+    efficiency: USUAL_EFFICIENCY,
+    dragPerM: USUAL_DRAG_KG_M / weightKg,
+  }
   for (let round = FIT_ROUNDS - 1; round >= 0; round--) {
     load = refit(bins, weightKg, load, ROAD_NOISE_MS2 * 2 ** round)
   }

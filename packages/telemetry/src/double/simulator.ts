@@ -22,9 +22,14 @@ export interface CarModel extends RoadLoad {
 }
 
 export interface Driver {
-  /** The throttle in each step, 0 to 1, with the last held to the end. Left out, it is as much as the tires can take. */
+  /**
+   * The throttle in each step, 0 to 1, with the last held to the end. Left out, it is as much as the tires can take.
+   */
   pedal?: number[]
-  /** For each gear from first: it is left at `speedMs` or at the ceiling, but not before `fromS`, and that costs `lostS` of drive. */
+  /**
+   * For each gear from first: it is left at `speedMs` or at the ceiling, but not before `fromS`, and that costs `lostS`
+   * of drive.
+   */
   shifts: { speedMs: number, fromS: number, lostS: number }[]
 }
 
@@ -57,7 +62,17 @@ const OVERLOAD_TO_SPIN = 0.15
 const FIRST_BITE = 1 / 3
 const NO_SHIFT = { speedMs: Infinity, fromS: Infinity, lostS: 0 }
 
-export const START_LINE: CarState = { tS: 0, distanceM: 0, speedMs: FIRST_MOVEMENT_MS, rpm: 0, gear: 1, throttle: 0, slip: 0, cutS: 0, gripUsed: 0 }
+export const START_LINE: CarState = {
+  tS: 0,
+  distanceM: 0,
+  speedMs: FIRST_MOVEMENT_MS,
+  rpm: 0,
+  gear: 1,
+  throttle: 0,
+  slip: 0,
+  cutS: 0,
+  gripUsed: 0,
+}
 
 /** The engine's torque at some revs, level beyond the table. */
 export const torqueAt = ({ torqueNm }: CarModel, rpm: number): number => {
@@ -67,16 +82,23 @@ export const torqueAt = ({ torqueNm }: CarModel, rpm: number): number => {
 }
 
 /** The acceleration that each N·m gives in a gear, before drag. */
-export const accelPerNm = (model: CarModel, ratio: number): number => model.efficiency * ratio / model.tireRadiusM / model.weightKg / inertiaOf(ratio)
+export const accelPerNm = (model: CarModel, ratio: number): number =>
+  (model.efficiency * ratio) / model.tireRadiusM / model.weightKg / inertiaOf(ratio)
 
 /** The revs for each m/s in a gear, with no slip. */
 export const rpmPerMs = (model: CarModel, ratio: number): number => ratio / model.tireRadiusM / RAD_S_PER_RPM
 
 /**
  * Drives on in one gear until it is time to shift, the step that passes `lastStepS`, or the instant of the finish.
- * A search for gears takes 100,000 of these steps, so the loop keeps to local numbers and calls nothing: Hermes inlines no calls.
+ * A search for gears takes 100,000 of these steps, so the loop keeps to local numbers and calls nothing: Hermes inlines
+ * no calls.
  */
-const driveInGear = ({ model, ratios, driver: { pedal, shifts } }: Entry, from: CarState, finishM: number, lastStepS: number): CarState => {
+const driveInGear = (
+  { model, ratios, driver: { pedal, shifts } }: Entry,
+  from: CarState,
+  finishM: number,
+  lastStepS: number,
+): CarState => {
   const { torqueNm, ceilingRpm, gripMs2, buildUpS, pace } = model
   const ratio = ratios[from.gear - 1]
   const revsPerMs = rpmPerMs(model, ratio)
@@ -98,8 +120,11 @@ const driveInGear = ({ model, ratios, driver: { pedal, shifts } }: Entry, from: 
     rpm = roadRpm > clutchRpm ? roadRpm : clutchRpm
     const bin = rpm / BIN_RPM | 0
     // Demand is the share of the tires' grip that the engine asks for.
-    const fullDemand = roadRpm < ceilingRpm ? (torqueNm[bin] + (torqueNm[bin + 1] - torqueNm[bin]) * (rpm / BIN_RPM - bin)) * demandPerNm : 0
-    throttle = pedal ? pedal[tS / STEP_S + 0.5 | 0] ?? pedal[pedal.length - 1] : fullDemand > 1 ? 1 / fullDemand : 1
+    const fullDemand
+      = roadRpm < ceilingRpm
+        ? (torqueNm[bin] + (torqueNm[bin + 1] - torqueNm[bin]) * (rpm / BIN_RPM - bin)) * demandPerNm
+        : 0
+    throttle = pedal ? (pedal[(tS / STEP_S + 0.5) | 0] ?? pedal[pedal.length - 1]) : fullDemand > 1 ? 1 / fullDemand : 1
 
     const demand = throttle * fullDemand
     const spin = demand > 1 + OVERLOAD_TO_SPIN ? 1 : (demand - 1) / OVERLOAD_TO_SPIN

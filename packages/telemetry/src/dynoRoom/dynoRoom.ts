@@ -44,7 +44,10 @@ export interface DynoRoom {
   passes: PassChart[]
   gap?: Gap
   crewChief: Advice[]
-  /** The best real pass over the whole strip, the double on today's gears, and the double on the crew chief's if it has better. */
+  /**
+   * The best real pass over the whole strip, the double on today's gears, and the double on the crew chief's if it has
+   * better.
+   */
   race?: { real?: Lane, current: GearedLane, proposed?: GearedLane }
 }
 
@@ -98,7 +101,8 @@ export const openDynoRoom = (history: CarHistory): DynoRoom => {
   const race = {
     real: best && toLane(best.pass, stripM),
     current: gearedLane(double, gearing, stripM),
-    proposed: regearing.length > 0 ? gearedLane(double, { ...gearing, ...combineAdvice(regearing) }, stripM) : undefined,
+    proposed:
+      regearing.length > 0 ? gearedLane(double, { ...gearing, ...combineAdvice(regearing) }, stripM) : undefined,
   }
   return { stripM, dyno, passes, crewChief, race }
 }

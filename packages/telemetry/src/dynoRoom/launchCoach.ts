@@ -38,6 +38,9 @@ export const coachLaunch = ({ model, gearbox }: Double, { run, pass }: RunPass):
   return {
     points: launch.map(({ tS, throttle, limit }) => ({ tS, throttle, limit })),
     spinningS: spinningTimeS(pass),
-    heldBackS: secondsWhere(launch, ({ tS, throttle, limit, slip }) => slip < 1 && throttle < limit * HELD_BACK_SHARE && !isInShift(pass.shifts, tS)),
+    heldBackS: secondsWhere(
+      launch,
+      ({ tS, throttle, limit, slip }) => slip < 1 && throttle < limit * HELD_BACK_SHARE && !isInShift(pass.shifts, tS),
+    ),
   }
 }

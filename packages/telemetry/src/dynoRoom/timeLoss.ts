@@ -23,11 +23,14 @@ const peakPowerRpm = ({ torqueNm, ceilingRpm }: CarModel) => {
 }
 
 /** Each shift lasts from when the drive fell away until the revs are back at peak power, or the next shift begins. */
-const shiftSpans = ({ shifts, trace }: Pass, peakRpm: number, launchEndS: number, endS: number) => shifts.map((shift, index) => {
-  const recovered = trace.find(({ tS, gear, rpm }) => tS >= shift.endS && gear === shift.toGear && rpm >= peakRpm)
-  const toS = Math.min(recovered?.tS ?? endS, shifts[index + 1]?.tS ?? endS, endS)
-  return { fromS: Math.max(shift.tS, launchEndS), toS }
-}).filter(({ fromS, toS }) => fromS < toS)
+const shiftSpans = ({ shifts, trace }: Pass, peakRpm: number, launchEndS: number, endS: number) =>
+  shifts
+    .map((shift, index) => {
+      const recovered = trace.find(({ tS, gear, rpm }) => tS >= shift.endS && gear === shift.toGear && rpm >= peakRpm)
+      const toS = Math.min(recovered?.tS ?? endS, shifts[index + 1]?.tS ?? endS, endS)
+      return { fromS: Math.max(shift.tS, launchEndS), toS }
+    })
+    .filter(({ fromS, toS }) => fromS < toS)
 
 /**
  * Splits a pass's loss over the strip, or as far as it got.
@@ -44,7 +47,11 @@ export const findTimeLoss = (double: Double, driven: RunPass, stripM: number): T
     const gear = pass.shifts.filter((shift) => shift.tS < tS).pop()?.toGear ?? pass.trace[0].gear
     const distanceM = interpolate(pass.trace, 'tS', tS, 'distanceM')
     const speedMs = interpolate(pass.trace, 'tS', tS, 'speedMs')
-    return advance(optimum, { ...START_LINE, tS, distanceM, speedMs, gear: Math.min(gear, optimum.ratios.length) }, finishM).tS
+    return advance(
+      optimum,
+      { ...START_LINE, tS, distanceM, speedMs, gear: Math.min(gear, optimum.ratios.length) },
+      finishM,
+    ).tS
   }
   // A shift that is under way as the launch ends counts wholly as a shift.
   const launchEndS = Math.min(realS, LAUNCH_S, ...pass.shifts.filter(({ endS }) => endS > LAUNCH_S).map(({ tS }) => tS))

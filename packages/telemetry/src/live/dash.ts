@@ -1,6 +1,15 @@
 import { clamp } from '../maths'
 import { createLimiterWatch } from './limiter'
-import { hasDriftAngle, isForward, isSameCar, NEUTRAL, REVERSE, type Datagram, type Packet, type TelemetryCar } from './packet'
+import {
+  hasDriftAngle,
+  isForward,
+  isSameCar,
+  NEUTRAL,
+  REVERSE,
+  type Datagram,
+  type Packet,
+  type TelemetryCar,
+} from './packet'
 import { isFloored, type Wheels } from './sample'
 
 export interface DashValues {
@@ -21,7 +30,15 @@ export interface DashValues {
 export const MAX_DASH_SLIP = 2
 
 /** What the dash shows in menus and without packets. */
-export const DASH_AT_REST: DashValues = { speedMs: 0, gear: 'N', rpm: 0, rpmShare: 0, shiftLight: false, slip: [0, 0, 0, 0], driftDeg: null }
+export const DASH_AT_REST: DashValues = {
+  speedMs: 0,
+  gear: 'N',
+  rpm: 0,
+  rpmShare: 0,
+  shiftLight: false,
+  slip: [0, 0, 0, 0],
+  driftDeg: null,
+}
 
 /** Until the limiter is met it is taken at the low end of where limiters lie, so that the light does come on. */
 const ASSUMED_LIMITER_SHARE = 0.89
@@ -55,7 +72,9 @@ const createGauges = (car: TelemetryCar) => {
   return { car, read }
 }
 
-/** Turns each datagram into what the dash shows. It learns each car's limiter, and a dropped datagram changes nothing. */
+/**
+ * Turns each datagram into what the dash shows. It learns each car's limiter, and a dropped datagram changes nothing.
+ */
 export const createDash = (): (datagram: Datagram) => DashValues => {
   let gauges: ReturnType<typeof createGauges> | undefined
   let values = DASH_AT_REST

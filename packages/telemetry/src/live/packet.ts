@@ -31,10 +31,23 @@ export const COMMON = {
 
 /** Byte offsets within the dash block. */
 export const DASH = {
-  position: 0, speed: 12, power: 16, torque: 20, lastLap: 56, raceTime: 64, throttle: 71, brake: 72, clutch: 73, handbrake: 74, gear: 75,
+  position: 0,
+  speed: 12,
+  power: 16,
+  torque: 20,
+  lastLap: 56,
+  raceTime: 64,
+  throttle: 71,
+  brake: 72,
+  clutch: 73,
+  handbrake: 74,
+  gear: 75,
 }
 
-/** Where the dash block starts, by packet length: Motorsport 7, Horizon, Motorsport (2023). Length is the only sign of the format. */
+/**
+ * Where the dash block starts, by packet length: Motorsport 7, Horizon, Motorsport (2023). Length is the only sign of
+ * the format.
+ */
 export const DASH_OFFSETS: Partial<Record<number, number>> = { 311: 232, 324: 244, 331: 232 }
 
 export const REVERSE = 0
@@ -43,7 +56,9 @@ export const NEUTRAL = 11
 const SLED_LENGTH = 232
 /** Below this speed the direction of travel is noise. */
 const DRIFT_MIN_SPEED_MS = 5
-/** No field of a real packet comes near this, and anything under it is safe to square and to store as a 32-bit float. */
+/**
+ * No field of a real packet comes near this, and anything under it is safe to square and to store as a 32-bit float.
+ */
 const MAX_MAGNITUDE = 1e9
 /** Several times what any car in the games reaches. */
 const MAX_RPM = 100_000
@@ -103,7 +118,12 @@ const readDriving = (view: DataView, dash: number): Datagram => {
     drivetrain: DRIVETRAINS[view.getInt32(COMMON.drivetrain, true)],
     maxRpm: Math.round(float(COMMON.maxRpm, MAX_RPM)),
   }
-  const packet = { timestampMs: view.getUint32(COMMON.timestamp, true), raceTimeMs: float(dash + DASH.raceTime) * MS_PER_S, car, motion }
+  const packet = {
+    timestampMs: view.getUint32(COMMON.timestamp, true),
+    raceTimeMs: float(dash + DASH.raceTime) * MS_PER_S,
+    car,
+    motion,
+  }
   return sane && car.drivetrain && gear <= NEUTRAL ? { kind: 'DRIVING', packet } : { kind: 'MALFORMED' }
 }
 

@@ -8,7 +8,10 @@ export interface RecordedDatagram {
 const HEADER_BYTES = 6
 const LENGTH_OFFSET = 4
 
-/** The datagrams of an unzipped recording. One that the file's end cuts short comes back short, so it is dropped like any other. */
+/**
+ * The datagrams of an unzipped recording. One that the file's end cuts short comes back short, so it is dropped like
+ * any other.
+ */
 export const decodeRecording = (file: Uint8Array): RecordedDatagram[] => {
   const view = new DataView(file.buffer, file.byteOffset, file.length)
   const datagrams: RecordedDatagram[] = []

@@ -65,7 +65,8 @@ export const drivenOf = (wheels: Wheels, drivetrain: Drivetrain): number => {
 export const drivenSlip = (motion: Motion, drivetrain: Drivetrain): number => drivenOf(motion.slipRatio, drivetrain)
 
 /** Whether the throttle is floored with no other pedal or lever against it. */
-export const isFloored = (motion: Motion): boolean => motion.throttle >= FULL_THROTTLE && motion.clutch + motion.brake + motion.handbrake === 0
+export const isFloored = (motion: Motion): boolean =>
+  motion.throttle >= FULL_THROTTLE && motion.clutch + motion.brake + motion.handbrake === 0
 
 /** The stored order of a sample's numbers. */
 const SCALARS = [

@@ -17,7 +17,9 @@ const sentApartMs = (from: Packet, to: Packet) => (to.timestampMs - from.timesta
 const stepMs = (from: Packet, to: Packet) =>
   from.raceTimeMs === 0 && to.raceTimeMs === 0 ? sentApartMs(from, to) : to.raceTimeMs - from.raceTimeMs
 
-/** How a packet stands to the last one kept. SKIP is one that came late, twice, too soon or while the game stood still. */
+/**
+ * How a packet stands to the last one kept. SKIP is one that came late, twice, too soon or while the game stood still.
+ */
 const relate = (from: Packet, to: Packet): 'NEXT' | 'SKIP' | 'BREAK' => {
   const step = stepMs(from, to)
   if (!isSameCar(from.car, to.car) || Math.abs(step) > MAX_STEP_MS) {

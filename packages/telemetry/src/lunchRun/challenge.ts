@@ -35,14 +35,28 @@ export const createChallenge = ({ model, gearbox }: Double, date: string): Chall
     shiftS: QUICK_SHIFT_S,
     stripM: STRIPS_M[Math.floor(drawFor(date, GOLDEN_RATIO) * STRIPS_M.length)],
   }
-  return { ...course, date, gripShare, gearbox, targetMs: Math.round(bestGearing(course, gearbox).timeS * TARGET_MARGIN * MS_PER_S) }
+  return {
+    ...course,
+    date,
+    gripShare,
+    gearbox,
+    targetMs: Math.round(bestGearing(course, gearbox).timeS * TARGET_MARGIN * MS_PER_S),
+  }
 }
 
 /** The slider values to save for the gearing that was played. */
-export const valuesToSave = ({ gearbox }: Challenge, gearing: Gearing): BySlider<number> => valuesFor({ ...gearbox, measured: true }, gearing)
+export const valuesToSave = ({ gearbox }: Challenge, gearing: Gearing): BySlider<number> =>
+  valuesFor({ ...gearbox, measured: true }, gearing)
 
-/** Whether a run made after saving proves the setup: a standing pass over the whole strip, on those gears by the packets' own account. */
-export const provesSetup = ({ stripM, gearbox }: Challenge, saved: Gearing, { passes, readings }: RunSummary): boolean =>
+/**
+ * Whether a run made after saving proves the setup: a standing pass over the whole strip, on those gears by the
+ * packets' own account.
+ */
+export const provesSetup = (
+  { stripM, gearbox }: Challenge,
+  saved: Gearing,
+  { passes, readings }: RunSummary,
+): boolean =>
   passes.some((pass) => lengthOf(pass) >= stripM)
   && Object.keys(readings.ratios).length > 0
   && agree(readings.ratios, byGear(overallRatios({ ...gearbox.gearing, ...saved })))

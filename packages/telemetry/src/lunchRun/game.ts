@@ -23,10 +23,13 @@ const TIME_OUT_FACTOR = 3
 
 /**
  * One attempt, from the release of the line lock. Shifts are automatic.
- * Call it on every frame and every move of the slider, with any steady clock: the throttle (0 to 1) holds from that moment on.
- * The car moves in fixed steps between those moments, so the frames make no difference to the result.
+ * Call it on every frame and every move of the slider, with any steady clock: the throttle (0 to 1) holds from that
+ * moment on. The car moves in fixed steps between those moments, so the frames make no difference to the result.
  */
-export const startLunchRun = (challenge: Challenge, gearing: Gearing): (nowMs: number, throttle: number) => LunchRunState => {
+export const startLunchRun = (
+  challenge: Challenge,
+  gearing: Gearing,
+): ((nowMs: number, throttle: number) => LunchRunState) => {
   const { model, shiftS, stripM, targetMs } = challenge
   const timeOutMs = Math.ceil(targetMs * TIME_OUT_FACTOR / MS_PER_S) * MS_PER_S
   let pedal = 0
@@ -54,6 +57,15 @@ export const startLunchRun = (challenge: Challenge, gearing: Gearing): (nowMs: n
     pedal = clamp(throttle, 0, 1)
     const { tS, distanceM, speedMs, gear, rpm, slip } = car
     const timeMs = Math.round(tS * MS_PER_S)
-    return { status: statusAt(timeMs), timeMs, distanceM, speedMs: tS > 0 ? speedMs : 0, gear, rpm, rpmShare: Math.min(1, rpm / model.ceilingRpm), slip }
+    return {
+      status: statusAt(timeMs),
+      timeMs,
+      distanceM,
+      speedMs: tS > 0 ? speedMs : 0,
+      gear,
+      rpm,
+      rpmShare: Math.min(1, rpm / model.ceilingRpm),
+      slip,
+    }
   }
 }

@@ -32,10 +32,12 @@ const FIRM_PEDAL = PEDAL_MAX / 3
 const LIMITER_BAND = 0.985
 
 /** Whether the engine is held against its limiter. */
-export const isLimited = (sample: Sample, limiterRpm = Infinity): boolean => isFloored(sample) && sample.rpm >= limiterRpm * LIMITER_BAND
+export const isLimited = (sample: Sample, limiterRpm = Infinity): boolean =>
+  isFloored(sample) && sample.rpm >= limiterRpm * LIMITER_BAND
 
 /** The highest forward gear in some samples, or 0. */
-export const topGearOf = (samples: Sample[]): number => samples.reduce((top, { gear }) => isForward(gear) ? Math.max(top, gear) : top, 0)
+export const topGearOf = (samples: Sample[]): number =>
+  samples.reduce((top, { gear }) => (isForward(gear) ? Math.max(top, gear) : top), 0)
 
 const addCorner = (seconds: Handling, sample: Sample, stepS: number, drivetrain: Drivetrain) => {
   const front = Math.abs(frontOf(sample.slipAngle))
@@ -56,7 +58,17 @@ const isBottomed = (travel: Wheels, left: number) => Math.max(travel[left], trav
 /** Adds up how the tires, brakes and suspension spent a run. */
 export const measureHandling = (samples: Sample[], drivetrain: Drivetrain, limiterRpm?: number): Handling => {
   const seconds: Handling = {
-    moving: 0, frontBottomed: 0, rearBottomed: 0, limitedOnTop: 0, cornering: 0, understeer: 0, oversteer: 0, exitSpin: 0, braking: 0, frontLocked: 0, rearLocked: 0,
+    moving: 0,
+    frontBottomed: 0,
+    rearBottomed: 0,
+    limitedOnTop: 0,
+    cornering: 0,
+    understeer: 0,
+    oversteer: 0,
+    exitSpin: 0,
+    braking: 0,
+    frontLocked: 0,
+    rearLocked: 0,
   }
   const topGear = topGearOf(samples)
   for (let index = 1; index < samples.length; index++) {
@@ -68,7 +80,8 @@ export const measureHandling = (samples: Sample[], drivetrain: Drivetrain, limit
     seconds.moving += stepS
     seconds.frontBottomed += isBottomed(sample.travel, 0) ? stepS : 0
     seconds.rearBottomed += isBottomed(sample.travel, 2) ? stepS : 0
-    seconds.limitedOnTop += sample.gear === topGear && isLimited(sample, limiterRpm) && drivenSlip(sample, drivetrain) < 1 ? stepS : 0
+    seconds.limitedOnTop
+      += sample.gear === topGear && isLimited(sample, limiterRpm) && drivenSlip(sample, drivetrain) < 1 ? stepS : 0
     if (Math.abs(sample.lateralMs2) > CORNER_MS2) {
       addCorner(seconds, sample, stepS, drivetrain)
     }

@@ -14,7 +14,11 @@ const START_SLACK_MS = 2000
 
 /** The distance driven over some samples. */
 export const distanceOf = (samples: Sample[]): number =>
-  samples.reduce((totalM, sample, index) => totalM + Math.abs(sample.speedMs) * (sample.tMs - samples[Math.max(0, index - 1)].tMs) / MS_PER_S, 0)
+  samples.reduce(
+    (totalM, sample, index) =>
+      totalM + (Math.abs(sample.speedMs) * (sample.tMs - samples[Math.max(0, index - 1)].tMs)) / MS_PER_S,
+    0,
+  )
 
 /** The laps that the game timed and that the run holds whole, with no rewind in them. */
 export const findLaps = (samples: Sample[]): Lap[] => {

@@ -4,7 +4,10 @@ import type { TelemetryCar } from '../live/packet'
 export type Mismatch = 'OTHER_CAR' | 'OTHER_PI' | 'OTHER_DRIVETRAIN'
 
 /** The plainest way in which the packets' car is not the garage's, as far as the garage knows it. */
-export const carMismatch = (driven: TelemetryCar, garage: { ordinal?: number, piValue?: number, drivetrain: Drivetrain }): Mismatch | undefined => {
+export const carMismatch = (
+  driven: TelemetryCar,
+  garage: { ordinal?: number, piValue?: number, drivetrain: Drivetrain },
+): Mismatch | undefined => {
   if (driven.ordinal !== (garage.ordinal ?? driven.ordinal)) {
     return 'OTHER_CAR'
   }

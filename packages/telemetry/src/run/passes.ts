@@ -25,7 +25,10 @@ export interface Pass {
   shifts: Shift[]
   /** The revs held while the clutch took up. */
   launchRpm: number
-  /** The share of its power that the engine gave until it first had all of it. A launch from idle waits for boost; a staged one does not. */
+  /**
+   * The share of its power that the engine gave until it first had all of it. A launch from idle waits for boost; a
+   * staged one does not.
+   */
   spool: { tS: number, share: number }[]
 }
 
@@ -55,7 +58,8 @@ const endOfPass = (samples: Sample[], start: number) => {
     pressedMs = throttle > LIGHT_PEDAL ? tMs : pressedMs
     fastestMs = Math.max(fastestMs, speedMs)
     const braking = brake > LIGHT_PEDAL && throttle <= LIGHT_PEDAL
-    const upset = speedMs < Math.max(FIRST_MOVEMENT_MS, fastestMs - MAX_SPEED_LOSS_MS) || Math.abs(driftDeg) > MAX_ANGLE_DEG
+    const upset
+      = speedMs < Math.max(FIRST_MOVEMENT_MS, fastestMs - MAX_SPEED_LOSS_MS) || Math.abs(driftDeg) > MAX_ANGLE_DEG
     if (stint !== first.stint || braking || upset || tMs - pressedMs > MAX_LIFT_MS) {
       return index
     }
@@ -92,7 +96,10 @@ const traceOf = (samples: Sample[], drivetrain: Drivetrain) => {
 const spoolOf = (samples: Sample[], engine: EngineBin[]) => {
   const points = samples
     .filter(({ tMs }) => tMs - samples[0].tMs <= CLUTCH_S * MS_PER_S)
-    .map((sample) => ({ tS: round((sample.tMs - samples[0].tMs) / MS_PER_S, 3), share: round(driveShareOf(sample, engine), 2) }))
+    .map((sample) => ({
+      tS: round((sample.tMs - samples[0].tMs) / MS_PER_S, 3),
+      share: round(driveShareOf(sample, engine), 2),
+    }))
   const full = points.find(({ share }) => share >= PULLING_SHARE) ?? points[points.length - 1]
   return [...points.slice(0, points.indexOf(full)), { tS: full.tS, share: 1 }]
 }
@@ -108,7 +115,8 @@ export const toPass = (samples: Sample[], drivetrain: Drivetrain, engine: Engine
 export const lengthOf = ({ trace }: Pick<Pass, 'trace'>): number => trace[trace.length - 1].distanceM
 
 /** The time at which a pass reached a distance that it covers. */
-export const timeAt = ({ trace }: Pick<Pass, 'trace'>, distanceM: number): number => interpolate(trace, 'distanceM', distanceM, 'tS')
+export const timeAt = ({ trace }: Pick<Pass, 'trace'>, distanceM: number): number =>
+  interpolate(trace, 'distanceM', distanceM, 'tS')
 
 /** Every standing start that went on into hard acceleration. */
 export const findPasses = (samples: Sample[], drivetrain: Drivetrain, engine: EngineBin[]): Pass[] => {

@@ -62,7 +62,12 @@ const cleanSamples = (samples: Sample[], drivetrain: Drivetrain, ratios: Ratios)
       upsetMs = sample.tMs
     }
     const ratio = ratios[sample.gear]
-    return sample.tMs - upsetMs >= SETTLE_MS && sample.speedMs > ROLLING_MS && ratio !== undefined && isSameRatio(ratioOf(sample, drivetrain), ratio)
+    return (
+      sample.tMs - upsetMs >= SETTLE_MS
+      && sample.speedMs > ROLLING_MS
+      && ratio !== undefined
+      && isSameRatio(ratioOf(sample, drivetrain), ratio)
+    )
   })
 }
 
@@ -77,7 +82,9 @@ const toEngineBin = (bin: Sample[]): EngineBin => {
 export const findPulls = (samples: Sample[], drivetrain: Drivetrain, ratios: Ratios): Pulls => {
   const bins = [...groupBy(cleanSamples(samples, drivetrain, ratios), binOf).values()]
   const grips = (sample: Sample) =>
-    drivenSlip(sample, drivetrain) < 1 && Math.abs(sample.driftDeg) < STRAIGHT_DEG && Math.abs(sample.accelMs2) < IMPACT_MS2
+    drivenSlip(sample, drivetrain) < 1
+    && Math.abs(sample.driftDeg) < STRAIGHT_DEG
+    && Math.abs(sample.accelMs2) < IMPACT_MS2
 
   const wheels = bins.flatMap((bin) => [...groupBy(bin.filter(grips), ({ gear }) => gear).values()]).map((bin) => ({
     rpm: middle(bin, ({ rpm }) => rpm),

@@ -48,7 +48,8 @@ export const IMPACT_MS2 = 2.5 * GRAVITY_MS2
 export const levelAccelMs2 = (sample: Sample): number => sample.accelMs2 + GRAVITY_MS2 * Math.sin(sample.pitchRad)
 
 /** Engine speed over wheel speed at one instant. */
-export const ratioOf = (sample: Sample, drivetrain: Drivetrain): number => sample.rpm * RAD_S_PER_RPM / drivenOf(sample.wheelRadS, drivetrain)
+export const ratioOf = (sample: Sample, drivetrain: Drivetrain): number =>
+  (sample.rpm * RAD_S_PER_RPM) / drivenOf(sample.wheelRadS, drivetrain)
 
 /** Whether two ratios are the same gear. */
 export const isSameRatio = (a: number, b: number): boolean => Math.abs(a / b - 1) < RATIO_TOLERANCE
@@ -57,7 +58,9 @@ const measureRatios = (rolling: Sample[], drivetrain: Drivetrain): Ratios => {
   const ratios: Ratios = {}
   for (const [gear, samples] of groupBy(rolling, (sample) => sample.gear)) {
     const seen = samples.map((sample) => ratioOf(sample, drivetrain))
-    const clusters = LIKELY_RANKS.map((rank) => quantile(seen, rank)).map((likely) => seen.filter((ratio) => isSameRatio(ratio, likely)))
+    const clusters = LIKELY_RANKS.map((rank) => quantile(seen, rank)).map((likely) =>
+      seen.filter((ratio) => isSameRatio(ratio, likely)),
+    )
     const agreeing = maxBy(clusters, ({ length }) => length) ?? []
     if (agreeing.length >= Math.max(MIN_SAMPLES, seen.length * MIN_AGREEING_SHARE)) {
       ratios[gear] = median(agreeing)
@@ -70,13 +73,23 @@ const measureRatios = (rolling: Sample[], drivetrain: Drivetrain): Ratios => {
 const measureRadiusM = (rolling: Sample[], drivetrain: Drivetrain) => {
   const gripping = rolling
     .filter((sample) => Math.abs(sample.driftDeg) < STRAIGHT_DEG)
-    .map((sample) => ({ slip: drivenOf(sample.slipRatio, drivetrain), radiusM: sample.speedMs / drivenOf(sample.wheelRadS, drivetrain) }))
+    .map((sample) => ({
+      slip: drivenOf(sample.slipRatio, drivetrain),
+      radiusM: sample.speedMs / drivenOf(sample.wheelRadS, drivetrain),
+    }))
     .filter(({ slip }) => Math.abs(slip) < 1)
   if (gripping.length < MIN_SAMPLES) {
     return undefined
   }
-  const calmSlip = quantile(gripping.map(({ slip }) => Math.abs(slip)), 1 / 3)
-  return median(gripping.filter(({ slip }) => Math.abs(slip) <= calmSlip).map(({ slip, radiusM }) => radiusM * (1 + SPIN_PER_SLIP * slip)))
+  const calmSlip = quantile(
+    gripping.map(({ slip }) => Math.abs(slip)),
+    1 / 3,
+  )
+  return median(
+    gripping
+      .filter(({ slip }) => Math.abs(slip) <= calmSlip)
+      .map(({ slip, radiusM }) => radiusM * (1 + SPIN_PER_SLIP * slip)),
+  )
 }
 
 const measureGrip = (samples: Sample[], drivetrain: Drivetrain): Grip | undefined => {

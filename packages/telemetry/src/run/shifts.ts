@@ -34,7 +34,8 @@ const upshiftIndices = (samples: Sample[]) => {
 }
 
 /** Whether an instant of a pass lies within one of its shifts. */
-export const isInShift = (shifts: Shift[], tS: number): boolean => shifts.some((shift) => tS >= shift.tS && tS <= shift.endS)
+export const isInShift = (shifts: Shift[], tS: number): boolean =>
+  shifts.some((shift) => tS >= shift.tS && tS <= shift.endS)
 
 /** The upshifts in one stretch of acceleration, timed from its start. */
 export const findShifts = (samples: Sample[], engine: EngineBin[]): Shift[] => {
@@ -44,7 +45,10 @@ export const findShifts = (samples: Sample[], engine: EngineBin[]): Shift[] => {
   let earliest = 0
   return upshiftIndices(samples).map((at) => {
     const isUpset = (index: number) =>
-      index > earliest && index < samples.length - 1 && Math.abs(samples[index].tMs - samples[at].tMs) < REACH_MS && driveShare(index) < PULLING_SHARE
+      index > earliest
+      && index < samples.length - 1
+      && Math.abs(samples[index].tMs - samples[at].tMs) < REACH_MS
+      && driveShare(index) < PULLING_SHARE
     let first = Math.max(earliest, at - 1)
     let last = Math.max(earliest, at)
     while (isUpset(first)) {
@@ -59,6 +63,13 @@ export const findShifts = (samples: Sample[], engine: EngineBin[]): Shift[] => {
     }
     earliest = last
     const { speedMs, rpm } = samples[first]
-    return { tS: secondsAt(first), speedMs, rpm, endS: secondsAt(last), toGear: samples[at].gear, lostS: lostMs / MS_PER_S }
+    return {
+      tS: secondsAt(first),
+      speedMs,
+      rpm,
+      endS: secondsAt(last),
+      toGear: samples[at].gear,
+      lostS: lostMs / MS_PER_S,
+    }
   })
 }

@@ -37,7 +37,8 @@ const toSlide = (samples: Sample[], limiterRpm?: number): Slide => {
 export const slidingS = (slides: Slide[]): number => sum(slides.map(({ durationS }) => durationS))
 
 /** The mean angle of one or more slides. */
-export const meanSlideDeg = (slides: Slide[]): number => sum(slides.map(({ meanDeg, durationS }) => meanDeg * durationS)) / slidingS(slides)
+export const meanSlideDeg = (slides: Slide[]): number =>
+  sum(slides.map(({ meanDeg, durationS }) => meanDeg * durationS)) / slidingS(slides)
 
 /** Every slide of a run, with linked ones counted as one. */
 export const findSlides = (samples: Sample[], limiterRpm?: number): Slide[] => {

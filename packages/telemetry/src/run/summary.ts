@@ -37,7 +37,13 @@ const MIN_CORNERING_S = 6
 /** A shorter pass is only pulling away, unless it is most of the run. */
 const DRAG_PASS_M = 200
 
-const detectType = ({ laps, slides, passes, handling, distanceM }: Pick<RunSummary, 'laps' | 'slides' | 'passes' | 'handling' | 'distanceM'>): RunType => {
+const detectType = ({
+  laps,
+  slides,
+  passes,
+  handling,
+  distanceM,
+}: Pick<RunSummary, 'laps' | 'slides' | 'passes' | 'handling' | 'distanceM'>): RunType => {
   if (slidingS(slides) >= Math.max(MIN_DRIFT_S, handling.moving * DRIFT_SHARE)) {
     return 'drift'
   }
@@ -58,7 +64,13 @@ export function* summariseInSteps(samples: Sample[], car: TelemetryCar): Generat
   yield
   const handling = measureHandling(samples, drivetrain, readings.limiterRpm)
   yield
-  const driving = { passes, handling, slides: findSlides(samples, readings.limiterRpm), laps: findLaps(samples), distanceM: distanceOf(samples) }
+  const driving = {
+    passes,
+    handling,
+    slides: findSlides(samples, readings.limiterRpm),
+    laps: findLaps(samples),
+    distanceM: distanceOf(samples),
+  }
   const highest = (read: (sample: Sample) => number) => samples.reduce((top, sample) => Math.max(top, read(sample)), 0)
   return {
     car,

@@ -8,14 +8,24 @@ import type { Recipe } from '../styles/recipe'
 import type { CarFigures, SetupState, Units } from '../types'
 import { turnDial } from './dials'
 
-/** The textbook (2π)² puts every car at the bottom of the game's slider; this much more lands among the game's own defaults. */
+/**
+ * The textbook (2π)² puts every car at the bottom of the game's slider; this much more lands among the game's own
+ * defaults.
+ */
 const SPRING_CONSTANT = 2.25 * (2 * Math.PI) ** 2
 
 /** What race brakes start from. FH5's balance label is reported to be reversed, and the middle is right either way. */
 const STOCK_BRAKES = { brakeBalance: 50, brakePressure: 100 }
 
 const AXLES = [
-  { side: 'front', spring: 'springFront', rebound: 'reboundFront', bump: 'bumpFront', aero: 'aeroFront', wing: 'frontAero' },
+  {
+    side: 'front',
+    spring: 'springFront',
+    rebound: 'reboundFront',
+    bump: 'bumpFront',
+    aero: 'aeroFront',
+    wing: 'frontAero',
+  },
   { side: 'rear', spring: 'springRear', rebound: 'reboundRear', bump: 'bumpRear', aero: 'aeroRear', wing: 'rearAero' },
 ] as const
 type Axle = typeof AXLES[number]
@@ -49,8 +59,10 @@ const springTarget = (axle: Axle, { setup, recipe, units, tracks }: ChassisInput
   const { car } = setup
   const { kind, frontHz, rearHz, downforceStiffening = 0 } = recipe.springs
   const [weightPct, hz] = axle.side === 'front' ? [car.frontWeightPct, frontHz] : [100 - car.frontWeightPct, rearHz]
-  const cornerKg = car.weightKg * weightPct / 100 / 2
-  const downforce = setup.skipped.includes(axle.wing) ? 0 : nearestStop(turnDial(recipe.dials[axle.aero] ?? 0, car)).position
+  const cornerKg = (car.weightKg * weightPct) / 100 / 2
+  const downforce = setup.skipped.includes(axle.wing)
+    ? 0
+    : nearestStop(turnDial(recipe.dials[axle.aero] ?? 0, car)).position
   const rateNPerM = SPRING_CONSTANT * cornerKg * hz ** 2 * (1 + downforceStiffening * downforce)
   // A spring that breaks the weight rule is on some other scale, so only the knob's position carries over.
   return tracks(axle.spring).source === 'placed'
@@ -73,7 +85,9 @@ export const chassisTargets = (input: ChassisInput): BySlider<Target> => {
   }
   for (const axle of AXLES) {
     targets[axle.spring] = springTarget(axle, input)
-    targets[axle.bump] = { value: turnDial(recipe.dials[axle.rebound] ?? 0, car) * turnDial(recipe.bumpShare[axle.side], car) }
+    targets[axle.bump] = {
+      value: turnDial(recipe.dials[axle.rebound] ?? 0, car) * turnDial(recipe.bumpShare[axle.side], car),
+    }
   }
   if (car.game === 'fh5') {
     targets.brakeBalance = { ...targets.brakeBalance, value: STOCK_BRAKES.brakeBalance }

@@ -3,7 +3,9 @@ import { clamp } from '../numbers'
 import type { Setting } from '../styles/recipe'
 import type { CarFigures } from '../types'
 
-/** The middling car, and the distance from it at which a dial has moved all the way. Nine cars in ten lie within that. */
+/**
+ * The middling car, and the distance from it at which a dial has moved all the way. Nine cars in ten lie within that.
+ */
 const WEIGHT_KG = { middle: 1400, reach: 700 }
 const FRONT_WEIGHT_PCT = { middle: 50, reach: 12 }
 /** Power is felt in ratios, so its reach is a factor: 0.10 to 0.60 kW/kg. */

@@ -12,7 +12,10 @@ const LOOSE_TOP_SPEED_MS = toSi(330, 'km/h')
 /** They also keep a car under its panel figure, when that is low for its power. */
 const LOOSE_SHARE_OF_PANEL = 0.92
 
-/** Away from a strip, first gear must also pull out of a hairpin, so it is at least this many times as short as top gear. */
+/**
+ * Away from a strip, first gear must also pull out of a hairpin, so it is at least this many times as short as top
+ * gear.
+ */
 const LEAST_CORNERING_SPREAD = 2.8
 
 /** An engine whose torque peaks at the limiter would otherwise ask for gears that are all the same. */
@@ -57,7 +60,11 @@ export const aimOf = (input: GearingInput, count: number): Aim => {
   const limiterSpeedMs = targetSpeedMs(input, launchG) / TARGET_SHARE_OF_LIMITER
   return {
     limiterSpeedMs,
-    spread: usableSpread(Math.max(limiterSpeedMs / firstGearSpeedMs(car, launchG), isDrag ? 1 : LEAST_CORNERING_SPREAD), count),
-    widestStep: isDrag && limiterRpm && peakTorqueRpm ? Math.max(NARROWEST_TORQUE_STEP, limiterRpm / peakTorqueRpm) : Infinity,
+    spread: usableSpread(
+      Math.max(limiterSpeedMs / firstGearSpeedMs(car, launchG), isDrag ? 1 : LEAST_CORNERING_SPREAD),
+      count,
+    ),
+    widestStep:
+      isDrag && limiterRpm && peakTorqueRpm ? Math.max(NARROWEST_TORQUE_STEP, limiterRpm / peakTorqueRpm) : Infinity,
   }
 }

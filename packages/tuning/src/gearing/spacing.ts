@@ -11,7 +11,10 @@ const FINAL_DRIVE = ratioScale('finalDrive')
 /** Near the middle of its slider, so that the player can move it either way. */
 const USUAL_FINAL_DRIVE = 3.7
 
-/** The first shift drops this many times the revs of the last, as in the game's own gearboxes: air drag leaves less to spare at speed. */
+/**
+ * The first shift drops this many times the revs of the last, as in the game's own gearboxes: air drag leaves less to
+ * spare at speed.
+ */
 const TAPER = 1.7
 
 /** The mean step between two gears: closer is not worth a shift, and wider falls out of any power band. */
@@ -30,7 +33,10 @@ export const snapGear = (ratio: number): number => snap(ratio, GEAR.step, GEAR.r
 
 /** The nearest ratio of first gear to top gear that this many gears can cover well. */
 export const usableSpread = (spread: number, count: number): number =>
-  clamp(spread, { min: MEAN_STEP.min ** (count - 1), max: Math.min(MEAN_STEP.max ** (count - 1), GEAR.range.max / GEAR.range.min) })
+  clamp(spread, {
+    min: MEAN_STEP.min ** (count - 1),
+    max: Math.min(MEAN_STEP.max ** (count - 1), GEAR.range.max / GEAR.range.min),
+  })
 
 /** The share of the way from first to top gear, in logarithms, that each gear has come. */
 const taperedShares = (count: number): number[] => {
@@ -51,11 +57,17 @@ export const spaceGears = (first: number, top: number, count: number, widestStep
   }
   const gears = taperedShares(count).map((share) => snapGear(first * (top / first) ** share))
   for (let gear = 1; gear < count - 1; gear++) {
-    gears[gear] = Math.max(gears[gear], snap(gears[gear], GEAR.step, { min: gears[gear - 1] / widestStep, max: GEAR.range.max }))
+    gears[gear] = Math.max(
+      gears[gear],
+      snap(gears[gear], GEAR.step, { min: gears[gear - 1] / widestStep, max: GEAR.range.max }),
+    )
   }
   for (let gear = count - 2; gear > 0; gear--) {
     const next = gears[gear + 1]
-    gears[gear] = Math.max(snapGear(next + GEAR.step), snap(gears[gear], GEAR.step, { min: next, max: next * widestStep }))
+    gears[gear] = Math.max(
+      snapGear(next + GEAR.step),
+      snap(gears[gear], GEAR.step, { min: next, max: next * widestStep }),
+    )
   }
   return gears
 }
@@ -74,7 +86,10 @@ export const shortestFirstGear = (top: number, count: number, widestStep: number
  * `spread` times as short. Where the sliders cannot give both, top gear's speed comes first.
  */
 export const splitOverall = (overall: number, count: number, spread: number, near = USUAL_FINAL_DRIVE) => {
-  const shortest = clamp(overall / FINAL_DRIVE.range.max + GEAR.step, { min: GEAR.range.max / spread, max: GEAR.range.max / usableSpread(1, count) })
+  const shortest = clamp(overall / FINAL_DRIVE.range.max + GEAR.step, {
+    min: GEAR.range.max / spread,
+    max: GEAR.range.max / usableSpread(1, count),
+  })
   const top = snap(overall / near, GEAR.step, { min: GEAR.range.min, max: Math.max(GEAR.range.min, shortest) })
   return { finalDrive: snapFinalDrive(overall / top), top }
 }

@@ -1,6 +1,22 @@
 import {
-  DEFAULT_UNITS, DRIVETRAINS, type FieldKey, type Fields, FIGURE_RANGES, fromSi, GAMES, isSliderKey, KG_PER_LB, KW_PER_HP, PI_CLASSES, type Quantity,
-  type Range, scaleOf, type SliderKey, SLIDERS, type Unit, type UnitSystem,
+  DEFAULT_UNITS,
+  DRIVETRAINS,
+  type FieldKey,
+  type Fields,
+  FIGURE_RANGES,
+  fromSi,
+  GAMES,
+  isSliderKey,
+  KG_PER_LB,
+  KW_PER_HP,
+  PI_CLASSES,
+  type Quantity,
+  type Range,
+  scaleOf,
+  type SliderKey,
+  SLIDERS,
+  type Unit,
+  type UnitSystem,
 } from '@ctc/contract'
 import type { z } from 'zod'
 import { mapRange, roundTo } from '../numbers'
@@ -62,7 +78,10 @@ export const stripSchema = typedNumber({ range: STRIP_RANGE_M, suffix: 'm' })
 export const measureSchema = (field: MeasureKey, unit: Unit | undefined) => {
   const quantity = quantityOf(field)
   const fixed = isSliderKey(field) ? scaleOf(field, unit).range : undefined
-  const plausible = unit && quantity && quantity !== 'pressure' ? mapRange(PLAUSIBLE[quantity], (end) => roundTo(fromSi(end, unit), 1)) : undefined
+  const plausible
+    = unit && quantity && quantity !== 'pressure'
+      ? mapRange(PLAUSIBLE[quantity], (end) => roundTo(fromSi(end, unit), 1))
+      : undefined
   const symbol = isSliderKey(field) ? SLIDERS[field].symbol : undefined
   return typedNumber({ range: fixed ?? plausible ?? { min: 0, max: Infinity }, suffix: quantity ? unit : symbol })
 }
@@ -85,4 +104,5 @@ export const parseField = <Key extends FieldKey | 'stripM'>(
   field: Key,
   raw: unknown,
   { unit, unitSystem = 'metric' }: { unit?: Unit, unitSystem?: UnitSystem } = {},
-): { value: FieldValue<Key> } | { error: InputError } => check(schemaOf(field, unit, unitSystem) as z.ZodType<FieldValue<Key>>, raw, field)
+): { value: FieldValue<Key> } | { error: InputError } =>
+  check(schemaOf(field, unit, unitSystem) as z.ZodType<FieldValue<Key>>, raw, field)

@@ -32,43 +32,51 @@ interface NumberRules {
 }
 
 /** A number as people type it. One that can be read two ways is taken only when the range leaves a single reading. */
-export const typedNumber = ({ range: { min, max }, suffix = '', whole }: NumberRules) => z.unknown().transform((raw, context) => {
-  if (isBlank(raw)) {
-    return refuse(context, 'INPUT_MISSING')
-  }
-  const typed = typeof raw === 'string' && raw.length <= LONGEST_INPUT ? readingsOf(raw, suffix.toLowerCase()) : []
-  const readings = typeof raw === 'number' && !Number.isNaN(raw) ? [raw] : typed
-  if (readings.length === 0) {
-    return refuse(context, 'INPUT_NOT_A_NUMBER')
-  }
-  const [value, other] = readings.filter((reading) => reading >= min && reading <= max)
-  if (value === undefined) {
-    return refuse(context, 'INPUT_OUT_OF_RANGE', { min, max: /^[a-z]/i.test(suffix) ? `${max} ${suffix}` : `${max}${suffix}` })
-  }
-  if (other !== undefined) {
-    return refuse(context, 'INPUT_AMBIGUOUS', { small: value, large: other })
-  }
-  return whole && !Number.isInteger(value) ? refuse(context, 'INPUT_NOT_WHOLE') : value
-})
+export const typedNumber = ({ range: { min, max }, suffix = '', whole }: NumberRules) =>
+  z.unknown().transform((raw, context) => {
+    if (isBlank(raw)) {
+      return refuse(context, 'INPUT_MISSING')
+    }
+    const typed = typeof raw === 'string' && raw.length <= LONGEST_INPUT ? readingsOf(raw, suffix.toLowerCase()) : []
+    const readings = typeof raw === 'number' && !Number.isNaN(raw) ? [raw] : typed
+    if (readings.length === 0) {
+      return refuse(context, 'INPUT_NOT_A_NUMBER')
+    }
+    const [value, other] = readings.filter((reading) => reading >= min && reading <= max)
+    if (value === undefined) {
+      return refuse(context, 'INPUT_OUT_OF_RANGE', {
+        min,
+        max: /^[a-z]/i.test(suffix) ? `${max} ${suffix}` : `${max}${suffix}`,
+      })
+    }
+    if (other !== undefined) {
+      return refuse(context, 'INPUT_AMBIGUOUS', { small: value, large: other })
+    }
+    return whole && !Number.isInteger(value) ? refuse(context, 'INPUT_NOT_WHOLE') : value
+  })
 
 const fold = (text: string) => text.toLowerCase().replace(/[\s_/-]/g, '')
 
 /** One of a list, in any letter case and with or without spaces, hyphens and slashes. */
-export const typedChoice = <T extends string>(choices: readonly T[]) => z.unknown().transform((raw, context) => {
-  if (isBlank(raw)) {
-    return refuse(context, 'INPUT_MISSING')
-  }
-  const choice = typeof raw === 'string' && raw.length <= LONGEST_INPUT ? choices.find((each) => fold(each) === fold(raw)) : undefined
-  return choice ?? refuse(context, 'INPUT_NOT_A_CHOICE', { choices: choices.join(', ') })
-})
+export const typedChoice = <T extends string>(choices: readonly T[]) =>
+  z.unknown().transform((raw, context) => {
+    if (isBlank(raw)) {
+      return refuse(context, 'INPUT_MISSING')
+    }
+    const choice
+      = typeof raw === 'string' && raw.length <= LONGEST_INPUT
+        ? choices.find((each) => fold(each) === fold(raw))
+        : undefined
+    return choice ?? refuse(context, 'INPUT_NOT_A_CHOICE', { choices: choices.join(', ') })
+  })
 
 /** Text that is not blank. */
 export const typedText = z.unknown().transform((raw, context) =>
   typeof raw === 'string' && !isBlank(raw) ? raw.trim() : refuse(context, 'INPUT_MISSING'))
 
 /**
- * An object whose keys are matched as choices are. A null, which a tune prints for what it does not know, is the same as no key.
- * An unknown key is dropped, unless it `isRefused`.
+ * An object whose keys are matched as choices are. A null, which a tune prints for what it does not know, is the same
+ * as no key. An unknown key is dropped, unless it `isRefused`.
  */
 export const typedObject = <Shape extends z.ZodRawShape>(shape: Shape, isRefused: (key: string) => boolean) => {
   const keys = new Map(Object.keys(shape).map((key) => [fold(key), key]))

@@ -25,7 +25,8 @@ const stateOf = (setup: SetupState, key: PartKey): PartAdvice['state'] => {
 
 /** The style's parts that this car lacks, and those already ticked, so that a tick can be taken back. */
 export const adviseParts = (setup: SetupState, recipe: Recipe): PartAdvice[] => {
-  const isWorthNaming = (key: PartKey) => setup.installed.includes(key) || (!evidentlyHas(setup, key) && (PARTS[key].suits?.(setup) ?? true))
+  const isWorthNaming = (key: PartKey) =>
+    setup.installed.includes(key) || (!evidentlyHas(setup, key) && (PARTS[key].suits?.(setup) ?? true))
   return [...recipe.required, ...recipe.upgrades].filter(isWorthNaming).map((key) => ({
     part: key,
     kind: recipe.required.includes(key) ? 'required' : 'upgrade',
@@ -36,11 +37,16 @@ export const adviseParts = (setup: SetupState, recipe: Recipe): PartAdvice[] => 
   }))
 }
 
-/** The car that the tune is for: with the drivetrain swap that the style needs, and without the sliders of parts that were skipped. */
+/**
+ * The car that the tune is for: with the drivetrain swap that the style needs, and without the sliders of parts that
+ * were skipped.
+ */
 export const carToTune = (setup: SetupState, parts: PartAdvice[]): SetupState => {
   const swap = parts.find(({ part, kind, state }) => kind === 'required' && state === 'open' && PARTS[part].drivetrain)
   const drivetrain = swap && PARTS[swap.part].drivetrain
-  const withheld = parts.flatMap(({ part, state }) => state === 'skipped' ? PARTS[part].unlocks ?? [] : []).filter((field) => !isOpen(setup, field))
+  const withheld = parts
+    .flatMap(({ part, state }) => (state === 'skipped' ? (PARTS[part].unlocks ?? []) : []))
+    .filter((field) => !isOpen(setup, field))
   const locked = union(drivetrain ? locksAfterSwap(setup.locked, drivetrain) : setup.locked, withheld)
   return { ...setup, locked, car: { ...setup.car, drivetrain: drivetrain ?? setup.car.drivetrain } }
 }

@@ -33,7 +33,10 @@ const STRIPPED_KG = 900
 const kwPerKg = ({ car }: SetupState) => car.powerKw / car.weightKg
 const hasGears = ({ gearCount }: SetupState) => gearCount !== 1
 
-const SUSPENSION = { slot: 'springs', unlocks: [...slidersOn('alignment'), ...slidersOn('springs'), ...slidersOn('damping')] } satisfies Part
+const SUSPENSION = {
+  slot: 'springs',
+  unlocks: [...slidersOn('alignment'), ...slidersOn('springs'), ...slidersOn('damping')],
+} satisfies Part
 const DIFFERENTIAL = { slot: 'diff', unlocks: slidersOn('diff') } satisfies Part
 const SWAP = { slot: 'drivetrain', resets: [...slidersOn('gearing'), ...slidersOn('diff')] } satisfies Part
 const TIRES = { slot: 'tires', resets: slidersOn('tires') } satisfies Part
@@ -47,7 +50,10 @@ const TABLE = {
   rearBar: { unlocks: ['antirollRear'] },
   sportTransmission: { slot: 'transmission', unlocks: ['finalDrive'] },
   raceTransmission: {
-    slot: 'transmission', unlocks: slidersOn('gearing'), shownBy: GEAR_KEYS, suits: (setup) => hasGears(setup) || !isSeen(setup, 'finalDrive'),
+    slot: 'transmission',
+    unlocks: slidersOn('gearing'),
+    shownBy: GEAR_KEYS,
+    suits: (setup) => hasGears(setup) || !isSeen(setup, 'finalDrive'),
   },
   raceDiff: DIFFERENTIAL,
   driftDiff: DIFFERENTIAL,
@@ -58,7 +64,11 @@ const TABLE = {
   rearAero: { slot: 'wing', unlocks: ['aeroRear'] },
   stockWing: { slot: 'wing', locks: ['aeroRear'], suits: (setup) => isSeen(setup, 'aeroRear') },
   rwdSwap: { ...SWAP, drivetrain: 'RWD', suits: ({ car }) => car.drivetrain === 'FWD' },
-  awdSwap: { ...SWAP, drivetrain: 'AWD', suits: (setup) => hasGears(setup) && (kwPerKg(setup) >= WHEELSPIN_FROM || setup.car.drivetrain === 'FWD') },
+  awdSwap: {
+    ...SWAP,
+    drivetrain: 'AWD',
+    suits: (setup) => hasGears(setup) && (kwPerKg(setup) >= WHEELSPIN_FROM || setup.car.drivetrain === 'FWD'),
+  },
   sportTires: { ...TIRES, suits: (setup) => kwPerKg(setup) < SEMI_SLICK_FROM },
   semiSlicks: { ...TIRES, suits: (setup) => kwPerKg(setup) >= SEMI_SLICK_FROM && kwPerKg(setup) < SLICK_FROM },
   slicks: { ...TIRES, suits: (setup) => kwPerKg(setup) >= SLICK_FROM },

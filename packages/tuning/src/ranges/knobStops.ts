@@ -29,4 +29,6 @@ const KNOB_STOPS: KnobStop[] = [
 
 /** The place with a name that is nearest to a knob position. */
 export const nearestStop = (position: number): KnobStop =>
-  KNOB_STOPS.reduce((best, stop) => Math.abs(stop.position - position) < Math.abs(best.position - position) ? stop : best)
+  KNOB_STOPS.reduce((best, stop) =>
+    Math.abs(stop.position - position) < Math.abs(best.position - position) ? stop : best,
+  )

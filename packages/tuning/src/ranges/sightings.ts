@@ -21,8 +21,11 @@ export const solveEnds = (sightings: Sighting[], stepSi: number): { range: Range
   const distance = right.knob - left.knob
   const span = (right.si - left.si) / distance
   const range = { min: left.si - left.knob * span, max: right.si + (1 - right.knob) * span }
-  const errorAt = (beyond: number) => (stepSi / 2 + KNOB_ERROR * span) * (1 + 2 * beyond / distance)
-  const safe = { min: Math.min(left.si, range.min + errorAt(left.knob)), max: Math.max(right.si, range.max - errorAt(1 - right.knob)) }
+  const errorAt = (beyond: number) => (stepSi / 2 + KNOB_ERROR * span) * (1 + (2 * beyond) / distance)
+  const safe = {
+    min: Math.min(left.si, range.min + errorAt(left.knob)),
+    max: Math.max(right.si, range.max - errorAt(1 - right.knob)),
+  }
   return range.min > 0 ? { range, safe } : undefined
 }
 
@@ -35,7 +38,8 @@ export const addSighting = (sightings: Sighting[], latest: Sighting, stepSi: num
   if (range && Math.abs(valueAt(range, latest.knob) - latest.si) <= stepSi + KNOB_AGREEMENT * (range.max - range.min)) {
     return sightings
   }
-  const fits = ({ si, knob }: Sighting) => Math.abs(knob - latest.knob) > KNOB_AGREEMENT && (knob - latest.knob) * (si - latest.si) > 0
+  const fits = ({ si, knob }: Sighting) =>
+    Math.abs(knob - latest.knob) > KNOB_AGREEMENT && (knob - latest.knob) * (si - latest.si) > 0
   const sorted = [...sightings.filter(fits), latest].sort((a, b) => a.knob - b.knob)
   return sorted.filter((_, index) => index === 0 || index === sorted.length - 1)
 }

@@ -9,10 +9,18 @@ const RULE_MARGIN = 0.01
 
 const insideRule = ({ min, max }: Range): Range => ({ min: min * (1 + RULE_MARGIN), max: max * (1 - RULE_MARGIN) })
 
-/** With no knob to go by, a value that only one kind can take shows that kind, and so does one that a tune held at a kind's end. */
+/**
+ * With no knob to go by, a value that only one kind can take shows that kind, and so does one that a tune held at a
+ * kind's end.
+ */
 const kindByValue = ({ values, car }: SetupState, unit: Unit): SpringKind | undefined => {
-  const rates = [values.springFront, values.springRear].flatMap((value) => value === undefined ? [] : toSi(value, unit))
-  const [race, rally] = [springRule('race', 'springFront', car.weightKg), springRule('rally', 'springFront', car.weightKg)]
+  const rates = [values.springFront, values.springRear].flatMap((value) =>
+    value === undefined ? [] : toSi(value, unit),
+  )
+  const [race, rally] = [
+    springRule('race', 'springFront', car.weightKg),
+    springRule('rally', 'springFront', car.weightKg),
+  ]
   const halfStep = toSi(scaleOf('springFront', unit).step / 2, unit)
   const isAt = (end: number) => rates.some((rate) => Math.abs(rate - end) <= halfStep)
   if (Math.max(...rates) > rally.max * (1 + RULE_MARGIN)) {

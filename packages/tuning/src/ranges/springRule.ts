@@ -20,16 +20,21 @@ export const springRule = (kind: SpringKind, field: SliderKey, weightKg: number)
 }
 
 /** Whether a range puts the value where its knob was seen. */
-export const agreesWith = (range: Range, { si, knob }: Sighting): boolean => Math.abs(positionIn(range, si) - knob) <= KNOB_AGREEMENT
+export const agreesWith = (range: Range, { si, knob }: Sighting): boolean =>
+  Math.abs(positionIn(range, si) - knob) <= KNOB_AGREEMENT
 
 /** The kind of springs that a front spring's value and knob show, unless they follow neither rule. */
 export const springKindOf = (front: Sighting, weightKg: number): SpringKind | undefined =>
   (['race', 'rally'] as const).find((kind) => agreesWith(springRule(kind, 'springFront', weightKg), front))
 
-/** A rally rear spring's ends, with the believable floor that best explains its knob, and the value under which that floor's error matters. */
+/**
+ * A rally rear spring's ends, with the believable floor that best explains its knob, and the value under which that
+ * floor's error matters.
+ */
 export const solveRallyRear = ({ si, knob }: Sighting, weightKg: number): { range: Range, sureFrom: number } => {
   const rule = springRule('rally', 'springRear', weightKg)
   const floors = mapRange(RALLY_REAR_FLOOR, (share) => share * rule.max)
-  const floorAt = (position: number) => position < 1 ? clamp((si - position * rule.max) / (1 - position), floors) : rule.min
+  const floorAt = (position: number) =>
+    position < 1 ? clamp((si - position * rule.max) / (1 - position), floors) : rule.min
   return { range: { min: floorAt(knob), max: rule.max }, sureFrom: Math.min(si, floorAt(knob - KNOB_AGREEMENT)) }
 }

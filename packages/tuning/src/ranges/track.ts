@@ -24,15 +24,19 @@ export type Tracks = (field: SliderKey) => Track
 
 const placedEnds = (setup: SetupState, field: SliderKey, unit: Unit): Ends => {
   const [value, knob] = [setup.values[field], setup.knobs[field]]
-  const sighting = value !== undefined && knob !== undefined ? { si: toSi(value, unit), knob } : setup.build.sightings[field]?.[0]
+  const sighting
+    = value !== undefined && knob !== undefined ? { si: toSi(value, unit), knob } : setup.build.sightings[field]?.[0]
   if (!sighting || sighting.si <= 0) {
     return { source: 'unknown' }
   }
   if (SLIDERS[field].quantity === 'downforce') {
     return scaledThrough(USUAL_AERO, sighting)
   }
-  const span = Math.min(USUAL_HEIGHT_SPAN_M, sighting.si * LOWEST_HEIGHT_SHARE / sighting.knob)
-  return { source: 'placed', range: { min: sighting.si - sighting.knob * span, max: sighting.si + (1 - sighting.knob) * span } }
+  const span = Math.min(USUAL_HEIGHT_SPAN_M, (sighting.si * LOWEST_HEIGHT_SHARE) / sighting.knob)
+  return {
+    source: 'placed',
+    range: { min: sighting.si - sighting.knob * span, max: sighting.si + (1 - sighting.knob) * span },
+  }
 }
 
 /** In SI units, from the best evidence that there is. */
@@ -41,20 +45,34 @@ const endsOf = (setup: SetupState, field: SliderKey, unit: Unit, wanted: SpringK
   if (pinned) {
     return { source: 'certain', range: pinned }
   }
-  const usual = SLIDERS[field].quantity === 'springRate' ? springEnds(setup, field, unit, wanted) : placedEnds(setup, field, unit)
-  const solved = usual.source === 'certain' ? undefined : solveEnds(setup.build.sightings[field] ?? [], toSi(scaleOf(field, unit).step, unit))
+  const usual
+    = SLIDERS[field].quantity === 'springRate' ? springEnds(setup, field, unit, wanted) : placedEnds(setup, field, unit)
+  const solved
+    = usual.source === 'certain'
+      ? undefined
+      : solveEnds(setup.build.sightings[field] ?? [], toSi(scaleOf(field, unit).step, unit))
   return solved ? { source: 'certain', ...solved } : usual
 }
 
 /** The sliders of one car. `wanted` is the kind of springs to assume while the car's own is unknown. */
-export const tracksOf = (setup: SetupState, units: Required<Units>, wanted: SpringKind = 'race'): Tracks => (field) => {
-  const unit = unitOf(units, field)
-  const { step, decimals, range: fixed } = scaleOf(field, unit)
-  if (fixed || !unit) {
-    return { step, decimals, unit, source: 'certain', range: fixed }
-  }
-  const { source, range, safe, sureFrom } = endsOf(setup, field, unit, wanted)
-  const printed = (si: number) => roundTo(fromSi(si, unit), decimals)
-  const printedEnds = (ends?: Range) => ends && mapRange(ends, printed)
-  return { step, decimals, unit, source, range: printedEnds(range), safe: printedEnds(safe), sureFrom: sureFrom && printed(sureFrom) }
-}
+export const tracksOf
+  = (setup: SetupState, units: Required<Units>, wanted: SpringKind = 'race'): Tracks =>
+    (field) => {
+      const unit = unitOf(units, field)
+      const { step, decimals, range: fixed } = scaleOf(field, unit)
+      if (fixed || !unit) {
+        return { step, decimals, unit, source: 'certain', range: fixed }
+      }
+      const { source, range, safe, sureFrom } = endsOf(setup, field, unit, wanted)
+      const printed = (si: number) => roundTo(fromSi(si, unit), decimals)
+      const printedEnds = (ends?: Range) => ends && mapRange(ends, printed)
+      return {
+        step,
+        decimals,
+        unit,
+        source,
+        range: printedEnds(range),
+        safe: printedEnds(safe),
+        sureFrom: sureFrom && printed(sureFrom),
+      }
+    }

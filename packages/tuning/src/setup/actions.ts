@@ -21,12 +21,22 @@ const setOne = (setup: SetupState, { field, to, unit, position, flagged, byKnob 
 /** The setup once the player has made these changes in the game. Where a range was a guess, only the knob is known. */
 export const setInGame = (setup: SetupState, changes: Change[]): SetupState => {
   const regears = changes.some(({ page }) => page === 'gearing')
-  const ownGearing = setup.build.ownGearing ?? (regears ? filterSliders(setup.values, (field) => SLIDERS[field].page === 'gearing') : undefined)
+  const ownGearing
+    = setup.build.ownGearing
+      ?? (regears ? filterSliders(setup.values, (field) => SLIDERS[field].page === 'gearing') : undefined)
   return { ...changes.reduce(setOne, setup), beforeTicks: undefined, build: { ...setup.build, ownGearing } }
 }
 
-/** Pins a slider's range to the ends that the player typed, in `unit`. Throws an `InputError` for ends that cannot be its own. */
-export const pinRange = (setup: SetupState, field: SliderKey, ends: { min: unknown, max: unknown }, unit: Unit): SetupState => {
+/**
+ * Pins a slider's range to the ends that the player typed, in `unit`. Throws an `InputError` for ends that cannot be
+ * its own.
+ */
+export const pinRange = (
+  setup: SetupState,
+  field: SliderKey,
+  ends: { min: unknown, max: unknown },
+  unit: Unit,
+): SetupState => {
   const schema = measureSchema(field, unit)
   const range: Range = { min: demand(schema, ends.min, field), max: demand(schema, ends.max, field) }
   if (range.min >= range.max) {

@@ -38,7 +38,9 @@ const gearCountShown = (setup: SetupState, merged: MergedReadout): number | unde
 const withHardware = (setup: SetupState, merged: MergedReadout): SetupState => {
   const gearCount = gearCountShown(setup, merged)
   const sliders = slidersKept(gearCount)
-  const locked = sliders.filter((field) => merged.locked.includes(field) || (setup.locked.includes(field) && !merged.fields[field]))
+  const locked = sliders.filter(
+    (field) => merged.locked.includes(field) || (setup.locked.includes(field) && !merged.fields[field]),
+  )
   const front = sightingOf('springFront', merged.fields.springFront, setup.units)
   const keptKind = locked.includes('springFront') ? undefined : setup.springKind
   const springKind = front ? springKindOf(front, setup.car.weightKg) : keptKind
@@ -55,7 +57,10 @@ const partsDiffer = (old: SetupState, next: SetupState, { fields }: MergedReadou
   || conflict(old.gearCount, next.gearCount)
   || conflict(old.springKind, next.springKind)
 
-/** Makes a setup from reviewed fields, or updates `previous` with them. Throws an `InputError` for a missing or impossible figure. */
+/**
+ * Makes a setup from reviewed fields, or updates `previous` with them. Throws an `InputError` for a missing or
+ * impossible figure.
+ */
 export const confirmSetup = (merged: MergedReadout, previous?: SetupState): SetupUpdate => {
   const figures = figuresOf(merged.fields, previous?.car)
   const old = previous ?? blankSetup(figures)
@@ -67,17 +72,23 @@ export const confirmSetup = (merged: MergedReadout, previous?: SetupState): Setu
   // A header's new PI, or a new padlock, means a new weight too.
   const kept = buildChanged ? retireBuild(fitted, ['stats']) : fitted
   const read = withSpeeds(withReadings(kept, merged, slidersKept(kept.gearCount)), merged.fields)
-  const isRenewed = (page: PageType) => page === 'stats' ? merged.fields.weightKg !== undefined : merged.pages.includes(page)
+  const isRenewed = (page: PageType) =>
+    page === 'stats' ? merged.fields.weightKg !== undefined : merged.pages.includes(page)
   const ownGearing = differsFrom(old, merged.fields, slidersOn('gearing')) ? undefined : read.build.ownGearing
   const reshoot = read.reshoot.filter((page) => !isRenewed(page))
   return { setup: { ...read, reshoot, build: { ...read.build, ownGearing }, beforeTicks: undefined }, buildChanged }
 }
 
-/** The setup of a typed car, over any shots of it. Typed values are newer than the shots, and typed units are the ones to print. */
+/**
+ * The setup of a typed car, over any shots of it. Typed values are newer than the shots, and typed units are the ones
+ * to print.
+ */
 export const setupFromTyped = ({ figures, measures, units }: TypedCar, merged = mergeReadouts([])): SetupState => {
   const figureKeys = Object.keys(figures) as (keyof typeof figures)[]
   const { setup } = confirmSetup(figureKeys.reduce((edited, field) => editField(edited, field, figures[field]), merged))
   // A tune's values include its locked sliders, so typing one in does not take a photographed padlock away.
-  const fields = Object.fromEntries(Object.entries(measures).filter(([field]) => !setup.locked.some((locked) => locked === field)))
+  const fields = Object.fromEntries(
+    Object.entries(measures).filter(([field]) => !setup.locked.some((locked) => locked === field)),
+  )
   return inUnits(confirmSetup({ ...mergeReadouts([]), fields }, setup).setup, units)
 }

@@ -26,7 +26,8 @@ export const figuresOf = (fields: Fields, old?: CarFigures): CarFigures => {
 }
 
 /** Whether two facts are both known, and differ. */
-export const conflict = <T>(a: T | undefined, b: T | undefined): boolean => a !== undefined && b !== undefined && a !== b
+export const conflict = <T>(a: T | undefined, b: T | undefined): boolean =>
+  a !== undefined && b !== undefined && a !== b
 
 /** Whether two sets of figures are of different builds. */
 export const figuresDiffer = (a: CarFigures, b: CarFigures): boolean =>

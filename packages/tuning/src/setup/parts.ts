@@ -23,7 +23,9 @@ export const tickPart = (setup: SetupState, key: PartKey): SetupUpdate => setup.
   ? { setup, buildChanged: false }
   : { setup: { ...install(setup, key), beforeTicks: setup.beforeTicks ?? setup }, buildChanged: true }
 
-/** Takes back a tick or a skip. Until the next shot or change in the game, that restores all that the tick had dropped. */
+/**
+ * Takes back a tick or a skip. Until the next shot or change in the game, that restores all that the tick had dropped.
+ */
 export const untickPart = (setup: SetupState, key: PartKey): SetupUpdate => {
   const skipped = setup.skipped.filter((other) => other !== key)
   if (!setup.installed.includes(key)) {

@@ -1,4 +1,14 @@
-import { convertUnit, DEFAULT_UNITS, type NumberField, scaleOf, SLIDER_KEYS, type SliderKey, SLIDERS, toSi, type Unit } from '@ctc/contract'
+import {
+  convertUnit,
+  DEFAULT_UNITS,
+  type NumberField,
+  scaleOf,
+  SLIDER_KEYS,
+  type SliderKey,
+  SLIDERS,
+  toSi,
+  type Unit,
+} from '@ctc/contract'
 import { roundTo } from '../numbers'
 import { addSighting } from '../ranges/sightings'
 import { unitOf } from '../sliders'

@@ -17,7 +17,9 @@ type SpeedFacts = Pick<Build, 'speedPerRatioMs' | 'speedPerFinalDriveMs' | 'spee
 
 /** A doubtful speed is left out, since it would be kept for the whole build. */
 const speedMs = (setup: SetupState, field?: NumberField) =>
-  field && isTrusted(field) ? toSi(field.value, field.unit ?? setup.units.speed ?? DEFAULT_UNITS.imperial.speed) : undefined
+  field && isTrusted(field)
+    ? toSi(field.value, field.unit ?? setup.units.speed ?? DEFAULT_UNITS.imperial.speed)
+    : undefined
 
 const speedFacts = (setup: SetupState, panelMs?: number, graphMs?: number): SpeedFacts | undefined => {
   const { values, gearCount, locked } = setup
@@ -29,17 +31,26 @@ const speedFacts = (setup: SetupState, panelMs?: number, graphMs?: number): Spee
   }
   if (topRatio === undefined) {
     const isHidden = locked.includes('gear1') || (graphMs !== undefined && gearCount === undefined)
-    return isHidden ? { speedSource, speedPerFinalDriveMs: topGearMs * values.finalDrive * (graphMs ? 1 : USUAL_OVERDRIVE) } : undefined
+    return isHidden
+      ? { speedSource, speedPerFinalDriveMs: topGearMs * values.finalDrive * (graphMs ? 1 : USUAL_OVERDRIVE) }
+      : undefined
   }
-  // Without the graph, the panel gives only a lower bound, which is tight for a single gear: electric cars top out on the limiter.
+  // Without the graph, the panel gives only a lower bound, which is tight for a single gear: electric cars top out on
+  // the limiter.
   const speedPerRatioMs = topGearMs * values.finalDrive * topRatio
-  return { speedSource, speedPerRatioMs: graphMs || gearCount === 1 ? speedPerRatioMs : Math.max(speedPerRatioMs, USUAL_SPEED_PER_RATIO_MS) }
+  return {
+    speedSource,
+    speedPerRatioMs: graphMs || gearCount === 1 ? speedPerRatioMs : Math.max(speedPerRatioMs, USUAL_SPEED_PER_RATIO_MS),
+  }
 }
 
 const improvesOn = (facts: SpeedFacts, kept: SpeedFacts): boolean => {
   const key = facts.speedPerRatioMs === undefined ? 'speedPerFinalDriveMs' : 'speedPerRatioMs'
   const [found, old] = [facts[key] ?? 0, kept[key]]
-  return old === undefined || (facts.speedSource === 'graph' && (kept.speedSource !== 'graph' || !isNear(found, old, GRAPH_AGREEMENT)))
+  return (
+    old === undefined
+    || (facts.speedSource === 'graph' && (kept.speedSource !== 'graph' || !isNear(found, old, GRAPH_AGREEMENT)))
+  )
 }
 
 /**
@@ -52,7 +63,8 @@ export const withSpeeds = (setup: SetupState, fields: Fields): SetupState => {
   const areRatiosSure = [fields.finalDrive, fields[topGearOf(setup)]].every((ratio) => !ratio || isTrusted(ratio))
   const graphMs = readMs && areRatiosSure && readMs >= GRAPH_SHORTFALL * (panelMs ?? 0) ? readMs : undefined
   const facts = speedFacts(setup, panelMs, graphMs)
-  const { speedPerRatioMs, speedPerFinalDriveMs, speedSource } = facts && improvesOn(facts, setup.build) ? facts : setup.build
+  const { speedPerRatioMs, speedPerFinalDriveMs, speedSource }
+    = facts && improvesOn(facts, setup.build) ? facts : setup.build
   const topSpeedMs = setup.build.topSpeedMs ?? (panelMs && uncappedTopSpeedMs(setup.car, panelMs, graphMs))
   return { ...setup, build: { ...setup.build, speedPerRatioMs, speedPerFinalDriveMs, speedSource, topSpeedMs } }
 }

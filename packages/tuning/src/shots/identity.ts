@@ -19,7 +19,10 @@ export const identityOf = ({ candidates, fields: { piValue } }: Readout): Identi
   piValue: isTrusted(piValue) ? piValue?.value : undefined,
 })
 
-/** How a shot differs from the car in hand, if it does. The same PI outweighs a name, which a header shortens and a card cuts. */
+/**
+ * How a shot differs from the car in hand, if it does. The same PI outweighs a name, which a header shortens and a card
+ * cuts.
+ */
 export const mismatchOf = (shot: Identity, car: Identity): 'car' | 'pi' | undefined => {
   if (shot.piValue !== undefined && shot.piValue === car.piValue) {
     return undefined

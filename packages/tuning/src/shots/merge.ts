@@ -1,4 +1,13 @@
-import { type BySlider, type Candidate, type Fields, gamesWithPi, type NumberField, PAGE_TYPES, type Readout, SLIDER_KEYS } from '@ctc/contract'
+import {
+  type BySlider,
+  type Candidate,
+  type Fields,
+  gamesWithPi,
+  type NumberField,
+  PAGE_TYPES,
+  type Readout,
+  SLIDER_KEYS,
+} from '@ctc/contract'
 import { union } from '../sliders'
 import type { MergedReadout } from '../types'
 import { type Identity, identityOf, isTrusted, mismatchOf } from './identity'
@@ -26,7 +35,9 @@ const earlierReadings = (shots: Readout[], fields: Fields): BySlider<NumberField
   const ofBuild = shots.filter((shot) => (identityOf(shot).piValue ?? latestPi) === latestPi)
   const earlier: BySlider<NumberField[]> = {}
   for (const field of SLIDER_KEYS) {
-    const readings = ofBuild.flatMap((shot) => shot.fields[field] ?? []).filter((reading) => reading !== fields[field] && isTrusted(reading))
+    const readings = ofBuild
+      .flatMap((shot) => shot.fields[field] ?? [])
+      .filter((reading) => reading !== fields[field] && isTrusted(reading))
     if (readings.length > 0) {
       earlier[field] = readings
     }
@@ -36,9 +47,15 @@ const earlierReadings = (shots: Readout[], fields: Fields): BySlider<NumberField
 
 /** The candidates of the shot that matched best. */
 const bestCandidates = (shots: Readout[]): Candidate[] =>
-  shots.reduce<Candidate[]>((best, { candidates }) => (candidates[0]?.score ?? 0) >= (best[0]?.score ?? 0) ? candidates : best, [])
+  shots.reduce<Candidate[]>(
+    (best, { candidates }) => ((candidates[0]?.score ?? 0) >= (best[0]?.score ?? 0) ? candidates : best),
+    [],
+  )
 
-/** Which car the shots should show: the newest stats page's if it can be the garage's, else the garage's, else the first header's. */
+/**
+ * Which car the shots should show: the newest stats page's if it can be the garage's, else the garage's, else the first
+ * header's.
+ */
 const carInHand = (shots: Readout[], known?: KnownCar): Identity => {
   const carIds = known?.carId ? [known.carId] : []
   const garage: Identity = { carIds, resembles: carIds, piValue: known?.piValue }

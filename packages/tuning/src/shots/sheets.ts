@@ -9,7 +9,8 @@ type Sheet = Pick<Readout, 'fields' | 'locked'>
 export const GEARING_SPEEDS: FieldKey[] = ['topSpeed', 'topGearSpeed']
 
 /** The sliders that a shot shows, open or locked. */
-export const slidersShown = ({ fields, locked }: Sheet): SliderKey[] => SLIDER_KEYS.filter((field) => fields[field] || locked.includes(field))
+export const slidersShown = ({ fields, locked }: Sheet): SliderKey[] =>
+  SLIDER_KEYS.filter((field) => fields[field] || locked.includes(field))
 
 const keysOf = (fields: Fields) => Object.keys(fields) as FieldKey[]
 
@@ -18,7 +19,9 @@ const without = (fields: Fields, dropped: FieldKey[]): Fields =>
 
 /** The newer reading wins, unless it is doubtful and the older is surer. */
 export const overlay = (older: Fields, newer: Fields): Fields => {
-  const outranked = keysOf(newer).filter((key) => !isTrusted(newer[key]) && (older[key]?.confidence ?? 0) > (newer[key]?.confidence ?? 0))
+  const outranked = keysOf(newer).filter(
+    (key) => !isTrusted(newer[key]) && (older[key]?.confidence ?? 0) > (newer[key]?.confidence ?? 0),
+  )
   return { ...older, ...without(newer, outranked) }
 }
 
@@ -27,10 +30,14 @@ const ratiosDiffer = (older: Sheet, newer: Sheet, fields: SliderKey[]) => fields
   return isTrusted(before) && isTrusted(after) && before?.value !== after?.value
 })
 
-/** The gears that a newer shot shows to be gone. `unscrolledGears` is how many the last shot from the top of the list had. */
+/**
+ * The gears that a newer shot shows to be gone. `unscrolledGears` is how many the last shot from the top of the list
+ * had.
+ */
 const goneGears = (merged: Sheet, shot: Sheet, unscrolledGears: number): SliderKey[] => {
   const shown = slidersShown(shot)
-  const isAnotherGearbox = shown.includes('gear1') && (highestGear(shown) < unscrolledGears || ratiosDiffer(merged, shot, GEAR_KEYS))
+  const isAnotherGearbox
+    = shown.includes('gear1') && (highestGear(shown) < unscrolledGears || ratiosDiffer(merged, shot, GEAR_KEYS))
   return isAnotherGearbox ? GEAR_KEYS.slice(highestGear(shown)) : []
 }
 
@@ -40,7 +47,10 @@ export const mergeSheets = (shots: Sheet[]): Sheet => {
   let unscrolledGears = 0
   for (const shot of shots) {
     const gone = goneGears(merged, shot, unscrolledGears)
-    const staleSpeeds = gone.some((gear) => merged.fields[gear]) || ratiosDiffer(merged, shot, ['finalDrive', ...GEAR_KEYS]) ? GEARING_SPEEDS : []
+    const staleSpeeds
+      = gone.some((gear) => merged.fields[gear]) || ratiosDiffer(merged, shot, ['finalDrive', ...GEAR_KEYS])
+        ? GEARING_SPEEDS
+        : []
     const stillLocked = merged.locked.filter((field) => !shot.fields[field] && !gone.includes(field))
     merged = {
       fields: overlay(without(merged.fields, [...gone, ...staleSpeeds, ...shot.locked]), shot.fields),

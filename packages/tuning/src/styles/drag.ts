@@ -37,5 +37,14 @@ export const DRAG: Recipe = {
   bumpShare: { front: { FWD: 0.35, RWD: 2.75, AWD: 2.75 }, rear: { FWD: 2.75, RWD: 0.35, AWD: 0.35 } },
   gearing: { topSpeedShare: 1, grip: 1.3 },
   required: ['raceTransmission', 'raceDiff', 'raceSprings', 'frontBar', 'rearBar'],
-  upgrades: ['dragTires', 'widerRears', 'widerFronts', 'awdSwap', 'enginePower', 'weightReduction', 'raceDriveline', 'stockWing'],
+  upgrades: [
+    'dragTires',
+    'widerRears',
+    'widerFronts',
+    'awdSwap',
+    'enginePower',
+    'weightReduction',
+    'raceDriveline',
+    'stockWing',
+  ],
 }

@@ -23,7 +23,11 @@ export const BALANCED: Recipe = {
     reboundFront: { base: 10.5, heavy: 0.7, nose: 1.8 },
     reboundRear: { base: 10.5, heavy: 0.7, nose: -1.8 },
     aeroFront: { base: 0.7, power: 0.1 },
-    aeroRear: { FWD: { base: 0.25, power: 0.1 }, RWD: { base: 0.5, power: 0.2, nose: -0.1 }, AWD: { base: 0.35, power: 0.15, nose: -0.1 } },
+    aeroRear: {
+      FWD: { base: 0.25, power: 0.1 },
+      RWD: { base: 0.5, power: 0.2, nose: -0.1 },
+      AWD: { base: 0.35, power: 0.15, nose: -0.1 },
+    },
     brakeBalance: { base: 52, nose: 2 },
     brakePressure: { base: 100, heavy: 5 },
     diffFrontAccel: { FWD: { base: 23, power: 6 }, AWD: { base: 28, power: 8 } },
@@ -40,7 +44,16 @@ export const BALANCED: Recipe = {
   bumpShare: { front: 0.55, rear: 0.55 },
   gearing: { topSpeedShare: 1, grip: 1 },
   required: ['raceSprings', 'frontBar', 'rearBar', 'raceDiff', 'sportTransmission'],
-  upgrades: ['sportTires', 'semiSlicks', 'slicks', 'weightReduction', 'widerRears', 'widerFronts', 'raceBrakes', 'raceTransmission'],
+  upgrades: [
+    'sportTires',
+    'semiSlicks',
+    'slicks',
+    'weightReduction',
+    'widerRears',
+    'widerFronts',
+    'raceBrakes',
+    'raceTransmission',
+  ],
 }
 
 export const HANDLING: Recipe = {
@@ -66,7 +79,11 @@ export const HANDLING: Recipe = {
     reboundFront: { base: 11.5, heavy: 0.7, nose: 1.8 },
     reboundRear: { base: 11.5, heavy: 0.7, nose: -1.8 },
     aeroFront: { base: 0.95, power: 0.15 },
-    aeroRear: { FWD: { base: 0.45, power: 0.1 }, RWD: { base: 0.75, power: 0.2, nose: -0.1 }, AWD: { base: 0.6, power: 0.15, nose: -0.1 } },
+    aeroRear: {
+      FWD: { base: 0.45, power: 0.1 },
+      RWD: { base: 0.75, power: 0.2, nose: -0.1 },
+      AWD: { base: 0.6, power: 0.15, nose: -0.1 },
+    },
     brakeBalance: { base: 51, nose: 2 },
     brakePressure: { base: 110, heavy: 8 },
     diffFrontAccel: { FWD: { base: 26, power: 4 }, AWD: { base: 34, power: 8 } },
@@ -83,7 +100,16 @@ export const HANDLING: Recipe = {
   bumpShare: { front: 0.57, rear: 0.57 },
   gearing: { topSpeedShare: 1, grip: 1.15 },
   required: [...BALANCED.required, 'raceBrakes', 'frontAero', 'rearAero'],
-  upgrades: ['sportTires', 'semiSlicks', 'slicks', 'widerRears', 'widerFronts', 'trackWidth', 'weightReduction', 'raceTransmission'],
+  upgrades: [
+    'sportTires',
+    'semiSlicks',
+    'slicks',
+    'widerRears',
+    'widerFronts',
+    'trackWidth',
+    'weightReduction',
+    'raceTransmission',
+  ],
 }
 
 export const TOP_SPEED: Recipe = {

@@ -2,27 +2,40 @@
 export const ADVICE_TEXT = {
   NOTE_PI_RISES: 'Most parts raise the car’s PI, so watch its class.',
   NOTE_PI_HEADROOM: 'Most parts raise the car’s PI. Class %{piClass} ends at %{cap}, which leaves %{points} to spend.',
-  NOTE_PI_AT_CAP: 'The car is at the top of class %{piClass} (%{cap}), so any part that raises its PI moves it up a class.',
+  NOTE_PI_AT_CAP:
+    'The car is at the top of class %{piClass} (%{cap}), so any part that raises its PI moves it up a class.',
   NOTE_RESHOOT: 'The car has changed. Take new shots of: %{pages}.',
   NOTE_NOT_SHOT: 'Not seen yet: %{pages}. Their values are targets; skip any slider that has a padlock.',
-  NOTE_OTHER_SPRINGS: 'These values stay within the springs that are on the car. The style’s own springs would suit it better.',
+  NOTE_OTHER_SPRINGS:
+    'These values stay within the springs that are on the car. The style’s own springs would suit it better.',
   NOTE_FH5_BRAKES: 'Players report that Forza Horizon 5 labels brake balance backward, so it stays at 50%.',
-  NOTE_FH5_DRIFT_BRAKES: 'Players report that Forza Horizon 5 labels brake balance backward, so it stays at 50%. For more front braking in a slide, try it toward Rear.',
-  NOTE_CHECK_TOP_SPEED: 'The gearing is an estimate. Move the final drive until the panel’s Top Speed is at its highest, or shoot the Gearing page with its graph.',
-  NOTE_CHECK_GEARING: 'The gearing is an estimate. Move the final drive until top gear ends at about %{speed} on the graph, or shoot the Gearing page with its graph.',
+  NOTE_FH5_DRIFT_BRAKES:
+    'Players report that Forza Horizon 5 labels brake balance backward, so it stays at 50%. '
+    + 'For more front braking in a slide, try it toward Rear.',
+  NOTE_CHECK_TOP_SPEED:
+    'The gearing is an estimate. Move the final drive until the panel’s Top Speed is at its highest, or shoot the '
+    + 'Gearing page with its graph.',
+  NOTE_CHECK_GEARING:
+    'The gearing is an estimate. Move the final drive until top gear ends at about %{speed} on the graph, or shoot the '
+    + 'Gearing page with its graph.',
   NOTE_SLIDE_GEAR: 'Slide in gear %{gear}: it spins the tires up to %{speed} before the limiter.',
-  NOTE_TORQUE_GAP: 'The first shift drops below peak torque, since a taller first gear would bog. A transmission with more gears closes the gap.',
-  NOTE_EARLY_PEAK: 'Power peaks at %{rpm} rpm, well before the limiter, so a slightly lower final drive may add top speed.',
+  NOTE_TORQUE_GAP:
+    'The first shift drops below peak torque, since a taller first gear would bog. '
+    + 'A transmission with more gears closes the gap.',
+  NOTE_EARLY_PEAK:
+    'Power peaks at %{rpm} rpm, well before the limiter, so a slightly lower final drive may add top speed.',
   NOTE_CHECK_KNOB: '%{field}: check that the knob is %{knob}.',
 
   INPUT_MISSING: '%{field} is missing.',
   INPUT_NOT_A_NUMBER: '%{field} must be a number.',
   INPUT_NOT_WHOLE: '%{field} must be a whole number.',
-  INPUT_AMBIGUOUS: '%{field} could be %{small} or %{large}. Type it without a thousands separator, or with fewer decimals.',
+  INPUT_AMBIGUOUS:
+    '%{field} could be %{small} or %{large}. Type it without a thousands separator, or with fewer decimals.',
   INPUT_OUT_OF_RANGE: '%{field} must be from %{min} to %{max}.',
   INPUT_NOT_A_CHOICE: '%{field} must be one of: %{choices}.',
   INPUT_NOT_AN_OBJECT: '%{field} must be a JSON object.',
-  INPUT_UNKNOWN_FIELD: '%{field} is unknown here. Sliders go under "values" and "units", with names such as springFront.',
+  INPUT_UNKNOWN_FIELD:
+    '%{field} is unknown here. Sliders go under "values" and "units", with names such as springFront.',
   INPUT_STRIP_UNUSED: '%{field} is only for the dragCustom style.',
   INPUT_ENDS_REVERSED: '%{field}: the left end must be lower than the right end.',
   INPUT_ENDS_EXCLUDE: '%{field} is now %{value}, which is not between those ends.',

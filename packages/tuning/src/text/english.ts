@@ -14,7 +14,10 @@ type UpperSnake<S extends string> = S extends `${infer Head}${infer Tail}`
   ? `${Head extends Lowercase<Head> ? Uppercase<Head> : `_${Head}`}${UpperSnake<Tail>}`
   : ''
 
-/** The key of a thing's line: `textKey('STYLE', 'topSpeed')` is `STYLE_TOP_SPEED`. The compiler checks that the line exists. */
+/**
+ * The key of a thing's line: `textKey('STYLE', 'topSpeed')` is `STYLE_TOP_SPEED`. The compiler checks that the line
+ * exists.
+ */
 export const textKey = <Prefix extends string, Name extends string>(prefix: Prefix, name: Name) =>
   `${prefix}_${name.replace(/[A-Z]/g, '_$&').toUpperCase()}` as `${Prefix}_${UpperSnake<Name>}`
 
@@ -22,4 +25,5 @@ export const textKey = <Prefix extends string, Name extends string>(prefix: Pref
 export const isTextKey = (key: string): key is TextKey => key in TUNING_TEXT
 
 /** A line in English, with its placeholders filled. */
-export const english: Translate = (key, params = {}) => TUNING_TEXT[key].replace(/%\{(\w+)\}/g, (_, name: string) => String(params[name]))
+export const english: Translate = (key, params = {}) =>
+  TUNING_TEXT[key].replace(/%\{(\w+)\}/g, (_, name: string) => String(params[name]))

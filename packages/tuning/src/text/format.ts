@@ -4,14 +4,17 @@ import type { Change, Note } from '../types'
 import { english, textKey, type Translate } from './english'
 
 /** A field's name for a player. */
-export const fieldLabel = (field: FieldKey | 'stripM' | 'style', t: Translate = english): string => t(textKey('FIELD', field))
+export const fieldLabel = (field: FieldKey | 'stripM' | 'style', t: Translate = english): string =>
+  t(textKey('FIELD', field))
 
 /** A slider's value as the game prints it. Toe also says in or out, since guides disagree on its sign. */
 export const formatValue = (field: SliderKey, value: number, unit?: Unit, t: Translate = english): string => {
   const { symbol = '', quantity, section } = SLIDERS[field]
   const digits = quantity && !unit ? String(value) : value.toFixed(scaleOf(field, unit).decimals)
   const printed = quantity && unit ? `${digits} ${unit}` : `${digits}${symbol}`
-  return section === 'Toe' && value !== 0 ? t(value < 0 ? 'VALUE_TOE_IN' : 'VALUE_TOE_OUT', { value: printed }) : printed
+  return section === 'Toe' && value !== 0
+    ? t(value < 0 ? 'VALUE_TOE_IN' : 'VALUE_TOE_OUT', { value: printed })
+    : printed
 }
 
 /** Where to put a knob, in words. */
