@@ -3,6 +3,8 @@ module.exports = {
   testMatch: ['**/*.test.ts'],
   // Looking a global up through Jest's sandbox is so slow that it would dominate loops over pixels.
   sandboxInjectedGlobals: ['Math'],
+  // Jest cannot load its ES modules, so it gets the same code as one script.
+  moduleNameMapper: { '^d3-array$': require.resolve('d3-array').replace(/mjs$/, 'js') },
   transform: {
     '\\.ts$': [
       'babel-jest',

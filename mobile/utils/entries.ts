@@ -1,5 +1,5 @@
-import { type FieldKey, piClassOf, type Unit } from '@ctc/contract'
-import { editField, errorText, type InputError, isTrusted, type MergedReadout, parseField } from '@ctc/tuning'
+import { type FieldKey, isTrusted, piClassOf, type Unit } from '@ctc/contract'
+import { editField, errorText, type InputError, type MergedReadout, parseField } from '@ctc/tuning'
 import type { Entries, Entry, Shot } from '@/database/tables/drafts'
 import { t } from '@/lang/i18n'
 

@@ -1,6 +1,7 @@
 import {
   DEFAULT_UNITS,
   type FieldKey,
+  isTrusted,
   type NumberField,
   PAGE_TYPES,
   type PageType,
@@ -8,7 +9,7 @@ import {
   type Unit,
   type UnitSystem,
 } from '@ctc/contract'
-import { fieldLabel, isTrusted, type MergedReadout, quantityOf } from '@ctc/tuning'
+import { fieldLabel, type MergedReadout, quantityOf } from '@ctc/tuning'
 import type { Entries, Shot } from '@/database/tables/drafts'
 import type { OpenDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'

@@ -6,6 +6,13 @@ export type Game = typeof GAMES[number]
 export const DRIVETRAINS = ['FWD', 'RWD', 'AWD'] as const
 export type Drivetrain = typeof DRIVETRAINS[number]
 
+/** The compounds that the Ratings view names. It shows none for stock and street tires. */
+export const SHOWN_TIRES = [
+  'vintage', 'sport', 'semiSlick', 'slick', 'drift', 'rally', 'offroad', 'snow', 'drag',
+] as const
+export const TIRES = ['street', ...SHOWN_TIRES] as const
+export type Tires = typeof TIRES[number]
+
 export const PI_CLASSES = ['D', 'C', 'B', 'A', 'S1', 'S2', 'R', 'X'] as const
 export type PiClass = typeof PI_CLASSES[number]
 

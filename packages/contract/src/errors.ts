@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { CAUSES } from './causes'
 
 /** Every way in which the reader can refuse, with its HTTP status. */
 export const ERROR_STATUSES = {
@@ -18,7 +19,11 @@ export const ERROR_STATUSES = {
 export type ErrorCode = keyof typeof ERROR_STATUSES
 
 export const errorReplySchema = z.object({
-  error: z.object({ code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]), message: z.string() }),
+  error: z.object({
+    code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
+    message: z.string(),
+    cause: z.enum(CAUSES).optional(),
+  }),
 })
 export type ErrorReply = z.infer<typeof errorReplySchema>
 

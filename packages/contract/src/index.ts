@@ -1,4 +1,5 @@
 export * from './cars'
+export * from './causes'
 export * from './errors'
 export * from './pages'
 export * from './readout'

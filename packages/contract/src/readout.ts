@@ -1,5 +1,6 @@
 import { z } from 'zod'
-import { DRIVETRAINS, GAMES, PI_CLASSES } from './cars'
+import { DRIVETRAINS, GAMES, PI_CLASSES, TIRES } from './cars'
+import { CAUSES } from './causes'
 import { PAGE_TYPES } from './pages'
 import { SLIDER_KEYS, type SliderKey } from './sliders'
 import { UNIT_NAMES } from './units'
@@ -9,15 +10,29 @@ export const READOUT_PATH = '/v1/readout'
 /** From this confidence up, the player need not look at a field. */
 export const TRUSTED_CONFIDENCE = 0.7
 
+/** Whether a field was read well enough that the player need not look. */
+export const isTrusted = (field?: { confidence: number }): boolean => (field?.confidence ?? 0) >= TRUSTED_CONFIDENCE
+
 export const MAX_PHOTO_BYTES = 25 * 1024 * 1024
 export const MAX_PHOTO_PIXELS = 120_000_000
 
 const share = z.number().min(0).max(1)
-const fieldOf = <T extends z.ZodType>(value: T) => z.object({ value, confidence: share })
+const fieldOf = <T extends z.ZodType>(value: T) => z.object({
+  value,
+  confidence: share,
+  /** The value's left, top, right and bottom, as shares of the upright photo. */
+  box: z.tuple([share, share, share, share]).optional(),
+  /** Why it is doubtful, where that is known. */
+  cause: z.enum(CAUSES).optional(),
+})
 
 /** `position` is the knob's place on its track. */
 const numberField = fieldOf(z.number()).extend({ unit: z.enum(UNIT_NAMES).optional(), position: share.optional() })
 export type NumberField = z.infer<typeof numberField>
+
+/** A figure in kW or kg, with the number and the unit that the screen printed. */
+const figureField = <U extends string>(units: [U, ...U[]]) =>
+  numberField.extend({ printed: z.object({ value: z.number(), unit: z.enum(units) }).optional() })
 
 const sliderFields = Object.fromEntries(SLIDER_KEYS.map((key) => [key, numberField])) as Record<
   SliderKey,
@@ -26,19 +41,35 @@ const sliderFields = Object.fromEntries(SLIDER_KEYS.map((key) => [key, numberFie
 
 const fieldsSchema = z.object({
   name: fieldOf(z.string()),
-  powerKw: numberField,
-  weightKg: numberField,
+  powerKw: figureField(['hp', 'PS', 'kW']),
+  weightKg: figureField(['lb', 'kg']),
   frontWeightPct: numberField,
   drivetrain: fieldOf(z.enum(DRIVETRAINS)),
   piClass: fieldOf(z.enum(PI_CLASSES)),
   piValue: numberField,
   game: fieldOf(z.enum(GAMES)),
+  tires: fieldOf(z.enum(TIRES)),
   topSpeed: numberField,
   topGearSpeed: numberField,
+  graphEndSpeed: numberField,
+  mechBalance: numberField,
   ...sliderFields,
 }).partial()
 export type Fields = z.infer<typeof fieldsSchema>
 export type FieldKey = keyof Fields
+
+/** A car as one game sells it. The lists lack some of these for some cars. */
+const stockSchema = z.object({
+  piValue: z.number(),
+  drivetrain: z.enum(DRIVETRAINS),
+  powerKw: z.number(),
+  weightKg: z.number(),
+  frontWeightPct: z.number(),
+  topSpeedKmh: z.number(),
+  gears: z.number(),
+  electric: z.boolean(),
+}).partial()
+export type Stock = z.infer<typeof stockSchema>
 
 const candidateSchema = z.object({
   carId: z.string(),
@@ -50,6 +81,7 @@ const candidateSchema = z.object({
   model: z.string(),
   /** The games whose list has this car. */
   games: z.array(z.enum(GAMES)),
+  stock: z.partialRecord(z.enum(GAMES), stockSchema).optional(),
 })
 export type Candidate = z.infer<typeof candidateSchema>
 
@@ -61,5 +93,7 @@ export const readoutSchema = z.object({
   candidates: z.array(candidateSchema).max(3),
   /** On a stats page: which of its two modes the panel was in. Ratings has no power or weight. */
   panel: z.enum(['specs', 'ratings']).optional(),
+  /** Why fields are missing or doubtful, where the photo shows it. */
+  cause: z.enum(CAUSES).optional(),
 })
 export type Readout = z.infer<typeof readoutSchema>

@@ -12,7 +12,7 @@ import { clamp, EPSILON, positionIn, roundTo, snap, TRACK, valueAt } from './num
 import { type Track, tracksOf } from './ranges/track'
 import { resolveUnits, slidersOf, unitOf } from './sliders'
 import type { TextKey } from './text/english'
-import type { Change, SetupState, Units } from './types'
+import type { Change, SetupState, Units } from './setup/types'
 
 /** A knob is set by eye to about this share of its track. */
 const KNOB_TOLERANCE = 0.05

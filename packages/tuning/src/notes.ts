@@ -5,7 +5,8 @@ import { EPSILON } from './numbers'
 import { installedSpringKind } from './parts/evidence'
 import { isSeen } from './sliders'
 import type { Recipe } from './styles/recipe'
-import type { CarFigures, Note, PartAdvice, SetupState } from './types'
+import type { CarFigures, SetupState } from './setup/types'
+import type { Note, PartAdvice } from './types'
 
 /** Power that peaks under this share of the limiter has faded by the time top gear meets its target. */
 const EARLY_PEAK_SHARE = 0.9

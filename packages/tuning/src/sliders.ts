@@ -10,7 +10,7 @@ import {
   type Unit,
   type UnitSystem,
 } from '@ctc/contract'
-import type { SetupState, Units } from './types'
+import type { SetupState, Units } from './setup/types'
 
 /** Most cars have six, so that is assumed until the Gearing page is seen. */
 const USUAL_GEAR_COUNT = 6

@@ -10,7 +10,8 @@ import { tracksOf } from './ranges/track'
 import { resolveUnits, slidersOf, topGearOf } from './sliders'
 import { RECIPES } from './styles'
 import { stripLengthM } from './styles/names'
-import type { Change, Note, SetupState, Tune, TuneOptions } from './types'
+import type { Change, SetupState } from './setup/types'
+import type { Note, Tune, TuneOptions } from './types'
 
 const gearingTargets = ({ finalDrive, gears, measured }: GearingPlan): BySlider<Target> => ({
   finalDrive: { value: finalDrive, unsure: !measured },

@@ -5,7 +5,7 @@ import { nearestStop } from '../ranges/knobStops'
 import { springRule } from '../ranges/springRule'
 import type { Tracks } from '../ranges/track'
 import type { Recipe } from '../styles/recipe'
-import type { CarFigures, SetupState, Units } from '../types'
+import type { CarFigures, SetupState, Units } from '../setup/types'
 import { turnDial } from './dials'
 
 /**

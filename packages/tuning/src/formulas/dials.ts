@@ -1,7 +1,7 @@
 import type { Range } from '@ctc/contract'
 import { clamp } from '../numbers'
 import type { Setting } from '../styles/recipe'
-import type { CarFigures } from '../types'
+import type { CarFigures } from '../setup/types'
 
 /**
  * The middling car, and the distance from it at which a dial has moved all the way. Nine cars in ten lie within that.

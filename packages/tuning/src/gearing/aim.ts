@@ -1,6 +1,7 @@
 import { toSi } from '@ctc/contract'
 import type { Recipe } from '../styles/recipe'
-import type { EngineFacts, SetupState } from '../types'
+import type { SetupState } from '../setup/types'
+import type { EngineFacts } from '../types'
 import { usableSpread } from './spacing'
 import { estimateLaunchG, estimateTopSpeedMs, firstGearSpeedMs, trapSpeedMs } from './speeds'
 

@@ -1,5 +1,5 @@
 import { type Drivetrain, GRAVITY_MS2, toSi } from '@ctc/contract'
-import type { CarFigures } from '../types'
+import type { CarFigures } from '../setup/types'
 
 /** Stock cars top out at about 43 km/h × ∛kW, and nine in ten above 34. */
 const TOP_SPEED_PER_ROOT_KW = { usual: toSi(43, 'km/h'), low: toSi(34, 'km/h') }

@@ -1,7 +1,7 @@
 import { DEFAULT_UNITS, type NumberField, SLIDER_KEYS, unitsOf } from '@ctc/contract'
 import { z } from 'zod'
 import { TUNE_STYLES, type TuneStyle } from '../styles/names'
-import type { CarFigures, Units } from '../types'
+import type { CarFigures, Units } from '../setup/types'
 import { demand, InputError } from './error'
 import { figureSchemas, type MeasureKey, measureSchema, quantityOf, stripSchema } from './fields'
 import { typedChoice, typedObject } from './schemas'

@@ -15,6 +15,7 @@ import {
   scaleOf,
   type SliderKey,
   SLIDERS,
+  TIRES,
   type Unit,
   type UnitSystem,
 } from '@ctc/contract'
@@ -25,7 +26,7 @@ import { check, type InputError } from './error'
 import { typedChoice, typedNumber, typedText } from './schemas'
 
 /** A number that has its unit in the game's settings, or none. */
-export type MeasureKey = SliderKey | 'topSpeed' | 'topGearSpeed'
+export type MeasureKey = SliderKey | 'topSpeed' | 'topGearSpeed' | 'graphEndSpeed'
 
 /** In SI units, well beyond any car in the game, where the ends differ from car to car. */
 const PLAUSIBLE: Record<Exclude<Quantity, 'pressure'>, Range> = {
@@ -44,7 +45,7 @@ const FIGURE_UNITS = {
 export const figureUnit = (field: keyof typeof FIGURE_UNITS, unitSystem: UnitSystem): { label: string, size: number } =>
   FIGURE_UNITS[field][unitSystem]
 
-const isSpeedKey = (field: string) => field === 'topSpeed' || field === 'topGearSpeed'
+const isSpeedKey = (field: string) => field === 'topSpeed' || field === 'topGearSpeed' || field === 'graphEndSpeed'
 
 /** What a field measures, where the game's settings choose its unit. */
 export const quantityOf = (field: FieldKey): Quantity | undefined => {
@@ -68,6 +69,8 @@ export const figureSchemas = (unitSystem: UnitSystem) => ({
   frontWeightPct: typedNumber({ range: FIGURE_RANGES.frontWeightPct, suffix: '%' }),
   drivetrain: typedChoice(DRIVETRAINS),
   game: typedChoice(GAMES),
+  tires: typedChoice(TIRES),
+  mechBalance: typedNumber({ range: { min: 0, max: 1 } }),
   piClass: typedChoice(PI_CLASSES),
   piValue: typedNumber({ range: FIGURE_RANGES.piValue, whole: true }),
 })

@@ -2,7 +2,8 @@ import { PAGE_TYPES, type PageType, type SliderKey, SLIDERS } from '@ctc/contrac
 import { locksAfterSwap, union } from '../sliders'
 import type { Recipe } from '../styles/recipe'
 import { textKey } from '../text/english'
-import type { PartAdvice, SetupState } from '../types'
+import type { SetupState } from '../setup/types'
+import type { PartAdvice } from '../types'
 import { type PartKey, PARTS } from './catalog'
 import { evidentlyHas, isOpen } from './evidence'
 

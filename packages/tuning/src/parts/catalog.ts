@@ -1,6 +1,6 @@
 import { type Drivetrain, GEAR_KEYS, type SliderKey, slidersOn } from '@ctc/contract'
 import { isSeen } from '../sliders'
-import type { SetupState, SpringKind } from '../types'
+import type { SetupState, SpringKind } from '../setup/types'
 
 interface Part {
   /** Parts of one slot replace each other. */

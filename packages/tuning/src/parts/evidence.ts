@@ -1,6 +1,6 @@
 import type { SliderKey } from '@ctc/contract'
 import { isSeen } from '../sliders'
-import type { SetupState, SpringKind } from '../types'
+import type { SetupState, SpringKind } from '../setup/types'
 import { type PartKey, PARTS } from './catalog'
 
 /** The kind of springs on the car, from a photo or else from a ticked part. */

@@ -1,6 +1,6 @@
 import type { Range } from '@ctc/contract'
 import { mapRange, valueAt } from '../numbers'
-import type { Sighting } from '../types'
+import type { Sighting } from '../setup/types'
 
 /** What is known of a slider's ends. */
 export interface Ends {

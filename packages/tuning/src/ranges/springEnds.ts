@@ -1,6 +1,6 @@
 import { type Range, scaleOf, type SliderKey, toSi, type Unit } from '@ctc/contract'
 import { installedSpringKind } from '../parts/evidence'
-import type { SetupState, SpringKind } from '../types'
+import type { SetupState, SpringKind } from '../setup/types'
 import { type Ends, scaledThrough } from './ends'
 import { agreesWith, solveRallyRear, springRule } from './springRule'
 

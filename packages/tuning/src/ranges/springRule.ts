@@ -1,6 +1,6 @@
 import type { Range, SliderKey } from '@ctc/contract'
 import { clamp, mapRange, positionIn } from '../numbers'
-import type { Sighting, SpringKind } from '../types'
+import type { Sighting, SpringKind } from '../setup/types'
 
 /** A spring slider's ends in N/m for each kg of the built car, as players have recorded them. */
 const RACE: Range = { min: 40, max: 200 }

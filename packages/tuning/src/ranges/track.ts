@@ -1,7 +1,7 @@
 import { fromSi, type Range, scaleOf, type SliderKey, SLIDERS, toSi, type Unit } from '@ctc/contract'
 import { mapRange, roundTo } from '../numbers'
 import { unitOf } from '../sliders'
-import type { SetupState, SpringKind, Units } from '../types'
+import type { SetupState, SpringKind, Units } from '../setup/types'
 import { type Ends, scaledThrough } from './ends'
 import { solveEnds } from './sightings'
 import { springEnds } from './springEnds'

@@ -4,7 +4,7 @@ import { measureSchema } from '../input/fields'
 import { mapRange } from '../numbers'
 import { filterSliders, union, unitOf } from '../sliders'
 import { formatValue } from '../text/format'
-import type { Change, SetupState } from '../types'
+import type { Change, SetupState } from './types'
 import { forgetSliders } from './build'
 import { inUnits } from './readings'
 

@@ -1,6 +1,6 @@
 import { PAGE_TYPES, type PageType, type SliderKey } from '@ctc/contract'
 import { filterSliders } from '../sliders'
-import type { Build, CarFigures, SetupState } from '../types'
+import type { Build, CarFigures, SetupState } from './types'
 
 const NEW_BUILD: Build = { pinned: {}, sightings: {} }
 

@@ -1,7 +1,7 @@
 import { type Fields, piClassOf } from '@ctc/contract'
 import { demand } from '../input/error'
 import { figureSchemas } from '../input/fields'
-import type { CarFigures } from '../types'
+import type { CarFigures } from './types'
 
 const SCHEMAS = figureSchemas('metric')
 

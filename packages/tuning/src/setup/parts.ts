@@ -1,7 +1,7 @@
 import { pagesTouchedBy, slidersResetBy } from '../parts/advice'
 import { type PartKey, PARTS } from '../parts/catalog'
 import { locksAfterSwap, union } from '../sliders'
-import type { SetupState, SetupUpdate } from '../types'
+import type { SetupState, SetupUpdate } from './types'
 import { forgetSliders, retireBuild } from './build'
 
 const install = (setup: SetupState, key: PartKey): SetupState => {

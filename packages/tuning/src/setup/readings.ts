@@ -12,7 +12,8 @@ import {
 import { roundTo } from '../numbers'
 import { addSighting } from '../ranges/sightings'
 import { unitOf } from '../sliders'
-import type { MergedReadout, SetupState, Sighting, Units } from '../types'
+import type { SetupState, Sighting, Units } from './types'
+import type { MergedReadout } from '../shots/types'
 
 const reprint = (field: SliderKey, value: number, from?: Unit, to?: Unit): number =>
   from && to && from !== to ? roundTo(convertUnit(value, from, to), scaleOf(field, to).decimals) : value

@@ -1,10 +1,9 @@
-import { DEFAULT_UNITS, type Fields, type NumberField, toSi } from '@ctc/contract'
+import { DEFAULT_UNITS, type Fields, isTrusted, type NumberField, toSi } from '@ctc/contract'
 import { USUAL_SPEED_PER_RATIO_MS } from '../gearing/plan'
 import { uncappedTopSpeedMs } from '../gearing/speeds'
 import { isNear } from '../numbers'
-import { isTrusted } from '../shots/identity'
 import { topGearOf } from '../sliders'
-import type { Build, SetupState } from '../types'
+import type { Build, SetupState } from './types'
 
 /** Two readings of one graph agree this well. A newer one further off means that the older was wrong. */
 const GRAPH_AGREEMENT = 0.05

@@ -1,4 +1,4 @@
-import { type Readout, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { isTrusted, type Readout, TRUSTED_CONFIDENCE } from '@ctc/contract'
 
 /** What is known of which car this is. */
 export interface Identity {
@@ -8,9 +8,6 @@ export interface Identity {
   resembles: string[]
   piValue?: number
 }
-
-/** Whether a field was read well enough that the player need not look. */
-export const isTrusted = (field?: { confidence: number }): boolean => (field?.confidence ?? 0) >= TRUSTED_CONFIDENCE
 
 /** The car that a shot names. */
 export const identityOf = ({ candidates, fields: { piValue } }: Readout): Identity => ({

@@ -3,14 +3,15 @@ import {
   type Candidate,
   type Fields,
   gamesWithPi,
+  isTrusted,
   type NumberField,
   PAGE_TYPES,
   type Readout,
   SLIDER_KEYS,
 } from '@ctc/contract'
 import { union } from '../sliders'
-import type { MergedReadout } from '../types'
-import { type Identity, identityOf, isTrusted, mismatchOf } from './identity'
+import type { MergedReadout } from './types'
+import { type Identity, identityOf, mismatchOf } from './identity'
 import { mergeSheets, overlay } from './sheets'
 
 interface KnownCar {

@@ -1,6 +1,7 @@
 import {
   type FieldKey,
   isSliderKey,
+  isTrusted,
   type PageType,
   type SliderKey,
   SLIDERS,
@@ -9,8 +10,8 @@ import {
   type Unit,
 } from '@ctc/contract'
 import { highestGear, slidersOf } from '../sliders'
-import type { MergedReadout, SetupState } from '../types'
-import { isTrusted } from './identity'
+import type { SetupState } from '../setup/types'
+import type { MergedReadout } from './types'
 import { GEARING_SPEEDS, slidersShown } from './sheets'
 
 export interface FieldReview {

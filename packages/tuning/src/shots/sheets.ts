@@ -1,6 +1,13 @@
-import { type FieldKey, type Fields, GEAR_KEYS, type Readout, SLIDER_KEYS, type SliderKey } from '@ctc/contract'
+import {
+  type FieldKey,
+  type Fields,
+  GEAR_KEYS,
+  isTrusted,
+  type Readout,
+  SLIDER_KEYS,
+  type SliderKey,
+} from '@ctc/contract'
 import { highestGear } from '../sliders'
-import { isTrusted } from './identity'
 
 /** What one shot, or several laid together, show. */
 type Sheet = Pick<Readout, 'fields' | 'locked'>

@@ -1,6 +1,6 @@
 import type { Drivetrain, SliderKey } from '@ctc/contract'
 import type { PartKey } from '../parts/catalog'
-import type { SpringKind } from '../types'
+import type { SpringKind } from '../setup/types'
 
 /** A value for the middling car, and how far it moves on the heaviest, the most powerful and the most nose-heavy. */
 export interface Dial {

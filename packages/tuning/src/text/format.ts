@@ -1,6 +1,7 @@
 import { type FieldKey, scaleOf, type SliderKey, SLIDERS, type Unit } from '@ctc/contract'
 import { nearestStop } from '../ranges/knobStops'
-import type { Change, Note } from '../types'
+import type { Change } from '../setup/types'
+import type { Note } from '../types'
 import { english, textKey, type Translate } from './english'
 
 /** A field's name for a player. */

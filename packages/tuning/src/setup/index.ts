@@ -1,0 +1,5 @@
+export { changesTo, sliderRange, snapValue } from '../changes'
+export { pinRange, setInGame } from './actions'
+export { confirmSetup, setupFromTyped } from './confirm'
+export { skipPart, tickPart, untickPart } from './parts'
+export type * from './types'

@@ -1,0 +1,3 @@
+export { mergeReadouts } from './merge'
+export { editField, type FieldReview, reviewFields } from './review'
+export type * from './types'
