@@ -11,12 +11,6 @@ export const median = (numbers: ArrayLike<number>): number => quantile(numbers, 
 export const mean = (numbers: ArrayLike<number>): number =>
   Float64Array.from(numbers).reduce((sum, number) => sum + number, 0) / numbers.length
 
-/** The first item with the highest score. */
-export const bestBy = <T>(items: readonly T[], scoreOf: (item: T) => number): T | undefined => {
-  const scores = items.map(scoreOf)
-  return items[scores.indexOf(Math.max(...scores))]
-}
-
 /** The whole numbers from `first` to `last`, both included. */
 export const span = (first: number, last: number): number[] =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index)
@@ -25,7 +19,7 @@ export const span = (first: number, last: number): number[] =>
  * The nearest number within bounds. In a loop over pixels, comparing is several times as fast as `Math.min` and
  * `Math.max`.
  */
-export const clamp = (number: number, min: number, max: number): number =>
+export const clampFast = (number: number, min: number, max: number): number =>
   number > min ? (number < max ? number : max) : min
 
 /** Whether a value lies in a range, ends included. */

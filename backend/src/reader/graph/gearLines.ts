@@ -1,6 +1,6 @@
 import { GEAR_KEYS } from '@ctc/contract'
+import { maxBy, mean } from 'es-toolkit'
 import type { Plot } from '@/reader/graph/plot'
-import { bestBy, mean } from '@/reader/numbers'
 
 /**
  * One entry for each gear's row: its ratio, or undefined if it is locked or doubtful. Empty when the rows are not all
@@ -71,7 +71,7 @@ const lineFromOrigin = (plot: Plot, maxEnd: number) =>
 export const anchorPlot = (plots: Plot[]): AnchoredPlot | undefined => {
   // The upper part of that line also fits a plot that ends at a grid line, so a longer fit counts for more.
   const worth = ({ plot, first }: AnchoredPlot) => first.contrast * Math.sqrt(plot.depth)
-  const best = bestBy(plots.map((plot) => ({ plot, first: lineFromOrigin(plot, FIRST_GEAR_ENDS.max) })), worth)
+  const best = maxBy(plots.map((plot) => ({ plot, first: lineFromOrigin(plot, FIRST_GEAR_ENDS.max) })), worth)
   if (!best || best.first.contrast < MIN_FIRST_CONTRAST) {
     return undefined
   }

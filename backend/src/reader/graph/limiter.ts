@@ -1,7 +1,7 @@
+import { median } from 'es-toolkit'
 import { CLEARANCE, colourDistance, findLevelLines, LINE_LENGTH } from '@/reader/graph/levelLines'
 import { type Box, centreX, centreY, grow, heightOf, holds, widthOf } from '@/reader/image/box'
 import type { Raster } from '@/reader/image/raster'
-import { median } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 
 /** The line across the top of the gear graph, where the engine runs out of revs. It spans the whole speed axis. */

@@ -1,6 +1,6 @@
+import { median, range } from 'es-toolkit'
 import type { Limiter } from '@/reader/graph/limiter'
 import { CHANNELS, greyOf, type Raster } from '@/reader/image/raster'
-import { median, span } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 
 /** The speed axis is resampled to this length, whatever its size in the photo. */
@@ -14,7 +14,7 @@ const SAMPLES = { stepPx: 3, min: 3, max: 32 }
 /** What straightening may leave of the plot's lean, at its foot. */
 const LEANS_PX = [-4, 0, 4]
 /** Between the grid's upright lines, which divide the axis into tenths. */
-const PROBE_COLUMNS_PX = span(0, 19).map((column) => (column + 0.25) * AXIS_PX / 20)
+const PROBE_COLUMNS_PX = range(20).map((column) => (column + 0.25) * AXIS_PX / 20)
 /** An edge is the change between these two distances from a row. */
 const EDGE_PX = { above: 4, below: 1 }
 const MAX_AXIS_CANDIDATES = 4
@@ -50,7 +50,7 @@ const findAxisDepths = (raster: Raster, slope: number): number[] => {
   const grey = greyOf(raster)
   const at = (x: number, depth: number) =>
     grey[Math.round(MARGIN_PX + depth + slope * x) * raster.width + MARGIN_PX + x]
-  const edges = span(DEPTH_PX.min, DEPTH_PX.max).map((depth) => ({
+  const edges = range(DEPTH_PX.min, DEPTH_PX.max + 1).map((depth) => ({
     depth,
     strength: Math.abs(
       median(PROBE_COLUMNS_PX.map((x) => at(x, depth + EDGE_PX.below) - at(x, depth - EDGE_PX.above))),

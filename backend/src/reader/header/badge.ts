@@ -1,8 +1,8 @@
 import { FIGURE_RANGES, GAMES, piClassOf, type PiClass, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { maxBy } from 'es-toolkit'
 import { doubt } from '@/reader/header/identity'
 import { locate } from '@/reader/header/lines'
 import { type Box, centreX, heightOf, widthOf } from '@/reader/image/box'
-import { bestBy } from '@/reader/numbers'
 import { DOUBTFUL_CONFIDENCE, pool, readTwice } from '@/reader/ocr/consensus'
 import { decode, type Decoded, type Fold } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
@@ -58,7 +58,7 @@ const classesWith = (piValue: number): PiClass[] => [
 
 /** The surer of two readings of a badge, or the first of equals. */
 export const surerBadge = (a?: Badge, b?: Badge): Badge | undefined =>
-  bestBy([a, b], (badge) => (badge?.piValue.probability ?? 0) + (badge?.piClass?.probability ?? 0))
+  maxBy([a, b], (badge) => (badge?.piValue.probability ?? 0) + (badge?.piClass?.probability ?? 0))
 
 /** Where a PI's digits are in a reading, if it could be a badge. */
 export const locatePi = (reading: Reading): Box | undefined => locate(reading, PI_DIGITS)

@@ -1,4 +1,5 @@
 import { TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { maxBy } from 'es-toolkit'
 import { matchCar } from '@/cars'
 import { type Badge, locatePi, readBadge } from '@/reader/header/badge'
 import {
@@ -12,7 +13,6 @@ import {
 } from '@/reader/header/identity'
 import { joinLines, locate } from '@/reader/header/lines'
 import { aspectOf, type Box, heightOf, onSameLine } from '@/reader/image/box'
-import { bestBy } from '@/reader/numbers'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 
@@ -62,7 +62,7 @@ const findName = async (screen: Screen, below: Box): Promise<Reading | undefined
   const likely = readings.filter(
     (reading) => YEAR_AND_ON.test(reading.text) || scoreOf(namingOf(reading)) >= LIKE_A_CAR,
   )
-  return bestBy(likely, (reading) => scoreOf(namingOf(reading)))
+  return maxBy(likely, (reading) => scoreOf(namingOf(reading)))
 }
 
 const findBadge = async (screen: Screen, name: Box): Promise<Badge | undefined> => {

@@ -1,6 +1,6 @@
 import { type Box, heightOf, widthOf } from '@/reader/image/box'
 import { chain, type Projection, scale, shift } from '@/reader/image/projection'
-import { clamp } from '@/reader/numbers'
+import { clampFast } from '@/reader/numbers'
 
 export const CHANNELS = 3
 
@@ -42,8 +42,8 @@ const warpRow = (
   const lastY = (height - 1) * SUBPIXELS - 1
   for (let column = 0, to = 0; to < out.length; column++, to += CHANNELS) {
     const depth = 1 / (g * column + h * row + i)
-    const x = clamp((a * column + b * row + c) * depth | 0, 0, lastX)
-    const y = clamp((d * column + e * row + f) * depth | 0, 0, lastY)
+    const x = clampFast((a * column + b * row + c) * depth | 0, 0, lastX)
+    const y = clampFast((d * column + e * row + f) * depth | 0, 0, lastY)
     const from = (y >> SUBPIXEL_BITS) * stride + (x >> SUBPIXEL_BITS) * CHANNELS
     const partX = x & (SUBPIXELS - 1)
     const partY = y & (SUBPIXELS - 1)

@@ -3,7 +3,7 @@ import { type Box, grow, heightOf, widthOf } from '@/reader/image/box'
 import { chain, projectBox, scale, shift } from '@/reader/image/projection'
 import { CHANNELS, greyOf, type Raster } from '@/reader/image/raster'
 import { detailOf } from '@/reader/image/sharpen'
-import { clamp } from '@/reader/numbers'
+import { clampFast } from '@/reader/numbers'
 import type { Network } from '@/reader/ocr/network'
 import type { Screen } from '@/reader/screen'
 
@@ -21,7 +21,7 @@ const SHARPENING = 1.2
 
 const toSide = (px: number) => Math.max(1, Math.round(px / SIDE_MULTIPLE_PX)) * SIDE_MULTIPLE_PX
 
-const toSigned = (level: number) => clamp(level * (2 / 255) - 1, -1, 1)
+const toSigned = (level: number) => clampFast(level * (2 / 255) - 1, -1, 1)
 
 /** Blue, green and red planes from −1 to 1. */
 const toPlanes = (image: Raster) => {

@@ -1,6 +1,6 @@
+import { clamp } from 'es-toolkit'
 import { aspectOf, type Box, grow, heightOf } from '@/reader/image/box'
 import { CHANNELS, greyOf } from '@/reader/image/raster'
-import { clamp } from '@/reader/numbers'
 import type { Models } from '@/reader/ocr/models'
 import { type Reading, type Step, toReading } from '@/reader/ocr/reading'
 import type { Look, Screen } from '@/reader/screen'

@@ -1,6 +1,6 @@
+import { maxBy } from 'es-toolkit'
 import { joinLines } from '@/reader/header/lines'
 import { aspectOf, type Box, centreX, centreY, enclose, grow, heightOf, holds, widthOf } from '@/reader/image/box'
-import { bestBy } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 import type { NameLines } from '@/reader/stats/cardName'
 import { DETECTED_PITCH_PX, type Panel } from '@/reader/stats/panel'
@@ -26,7 +26,7 @@ const isUnder = (title: Box, box: Box, pitch: number): boolean => {
 
 const nameOn = (card: Box, boxes: Box[], pitch: number): Partial<NameLines> => {
   const lines = boxes.filter((box) => heightOf(box) > MIN_LINE_HEIGHT * pitch)
-  const first = bestBy(lines, (box) => -centreY(box))
+  const first = maxBy(lines, (box) => -centreY(box))
   if (!first) {
     return {}
   }
@@ -35,7 +35,7 @@ const nameOn = (card: Box, boxes: Box[], pitch: number): Partial<NameLines> => {
     WORD_GAP,
   ).sort((a, b) => a.left - b.left)
   const pieces = lines.filter((box) => isUnder(first, box, pitch))
-  const widest = bestBy(pieces, widthOf)
+  const widest = maxBy(pieces, widthOf)
   if (!widest) {
     return { title }
   }

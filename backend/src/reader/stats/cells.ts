@@ -1,5 +1,5 @@
+import { maxBy } from 'es-toolkit'
 import { centreY } from '@/reader/image/box'
-import { bestBy } from '@/reader/numbers'
 import type { Reading } from '@/reader/ocr/reading'
 import { FIXED_ROWS, type Mode, MODES, placeOf, type Row, rowOf, TELLING_ROWS } from '@/reader/stats/rows'
 
@@ -24,7 +24,7 @@ const inStep = (cells: Cell[], mode: Mode, pitch: number): Cell[] => {
   const fixed = ours.filter(({ row }) => placeOf(mode, row) < FIXED_ROWS)
   const firstRowY = ({ row, reading }: Cell) => centreY(reading.box) - placeOf(mode, row) * pitch
   const groups = fixed.map((cell) => fixed.filter((other) => Math.abs(firstRowY(other) - firstRowY(cell)) < pitch / 2))
-  return [...bestBy(groups, (group) => group.length) ?? [], ...ours.filter((cell) => !fixed.includes(cell))]
+  return [...maxBy(groups, (group) => group.length) ?? [], ...ours.filter((cell) => !fixed.includes(cell))]
 }
 
 /** The panel's column that these evenly spaced readings are, if enough of them name a row of one mode. */

@@ -1,6 +1,6 @@
+import { clamp, maxBy, median } from 'es-toolkit'
 import { joinLines, locate } from '@/reader/header/lines'
 import { type Box, centreY, enclose, grow, heightOf, onSameLine } from '@/reader/image/box'
-import { bestBy, clamp, median } from '@/reader/numbers'
 import type { Cell, Column } from '@/reader/stats/cells'
 import { FEWEST_ROWS, type Mode, PANEL_ROWS, placeOf, type Row, VALUE_AFTER_LABEL } from '@/reader/stats/rows'
 
@@ -40,7 +40,7 @@ const beside = (boxes: Box[], cell: Box, side: 'left' | 'right', pitch: number):
     (box) =>
       Math.abs(centreY(box) - centreY(cell)) < pitch / 3 && gapTo(box) > -pitch / 2 && gapTo(box) < MAX_WIDTH * pitch,
   )
-  return bestBy(joinLines(inRow, WORD_GAP), (box) => -gapTo(box))
+  return maxBy(joinLines(inRow, WORD_GAP), (box) => -gapTo(box))
 }
 
 const valueOf = (boxes: Box[], { isLabel, reading }: Cell, pitch: number): Box | undefined => {
@@ -57,7 +57,7 @@ const linedUp = (edges: number[], pitch: number): number[] => {
     .toSorted((a, b) => a - b)
     .map((edge) => edges.filter((other) => Math.abs(other - edge) < EDGE_TOLERANCE * pitch))
   return (
-    bestBy(
+    maxBy(
       groups.filter((group) => group.length > 1),
       (group) => group.length,
     ) ?? []

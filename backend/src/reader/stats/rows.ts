@@ -1,5 +1,5 @@
 import { KG_PER_LB, KW_PER_HP, KW_PER_PS } from '@ctc/contract'
-import { bestBy } from '@/reader/numbers'
+import { maxBy } from 'es-toolkit'
 import { foldWords } from '@/reader/ocr/decode'
 import { likeness } from '@/reader/ocr/words'
 
@@ -68,7 +68,7 @@ export const VALUE_AFTER_LABEL = /(?<=^.{3,}?)\d[\d.,%].*/
 export const rowOf = (text: string): { row: Row, isLabel: boolean } | undefined => {
   const label = text.replace(VALUE_AFTER_LABEL, '')
   const alike = [...PANEL_ROWS.specs, ...PANEL_ROWS.ratings].filter((row) => likeness(label, row) >= MIN_LIKENESS)
-  const labelled = bestBy(alike, (row) => likeness(label, row))
+  const labelled = maxBy(alike, (row) => likeness(label, row))
   const value = [...text].map(foldWords).join('')
   const row = labelled ?? (parsePwr(value) ? 'pwr' : MEASURED_ROWS.find((measured) => parseAmount(measured, value)))
   return row && { row, isLabel: row === labelled }

@@ -1,7 +1,7 @@
 import { TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { maxBy } from 'es-toolkit'
 import { decodePi, locatePi } from '@/reader/header/badge'
 import { aspectOf, type Box, centreX, enclose, grow, holds } from '@/reader/image/box'
-import { bestBy } from '@/reader/numbers'
 import type { Decoded } from '@/reader/ocr/decode'
 import type { Screen } from '@/reader/screen'
 import { linesInGrid, linesOnCard } from '@/reader/stats/cardLines'
@@ -89,7 +89,7 @@ const cardByPi = async (screen: Screen, grid: Box, panel: Panel, piValue?: numbe
   )
   const readings = piValue && cards.length ? await screen.read(badgesIn(screen, grid), 'skim') : []
   const cardOver = (badge: Box) =>
-    bestBy(
+    maxBy(
       cards.filter(
         ({ subtitle }) => badge.top - subtitle.bottom > PICTURE_HEIGHT * panel.pitch && centreX(subtitle) < badge.right,
       ),

@@ -1,5 +1,5 @@
+import { maxBy, median } from 'es-toolkit'
 import { aspectOf, type Box, centreY, heightOf } from '@/reader/image/box'
-import { bestBy, median } from '@/reader/numbers'
 import { FEWEST_ROWS } from '@/reader/stats/rows'
 
 // Sizes are in box heights.
@@ -38,7 +38,7 @@ const runFrom = (first: Box, aligned: Box[]): Box[] => {
     }
     return pitch < MAX_PITCH * median(run.map(heightOf)) ? run : []
   })
-  return bestBy(runs, (run) => run.length) ?? []
+  return maxBy(runs, (run) => run.length) ?? []
 }
 
 const stacksOn = (edge: Stack['edge'], boxes: Box[]): Stack[] => {

@@ -1,5 +1,6 @@
 import { type Fields, GEAR_KEYS, type NumberField, type Range, scaleOf, type SliderKey, type Unit } from '@ctc/contract'
-import { bestBy, isWithin } from '@/reader/numbers'
+import { maxBy } from 'es-toolkit'
+import { isWithin } from '@/reader/numbers'
 import { DOUBTFUL_CONFIDENCE } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
 import { formatOf, unitsFor } from '@/reader/tuning/formats'
@@ -48,7 +49,7 @@ export const weighValue = (
     return { value, probability, unit, support }
   })
   const { value, probability, unit, support }
-    = bestBy(options, (option) => option.probability * option.support) ?? options[0]
+    = maxBy(options, (option) => option.probability * option.support) ?? options[0]
   const isSound = support === 1 && !printed.isSuspect && position !== undefined
   return {
     value,

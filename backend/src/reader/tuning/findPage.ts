@@ -1,5 +1,6 @@
+import { maxBy, median } from 'es-toolkit'
 import { aspectOf, type Box, centreY, heightOf, onSameLine } from '@/reader/image/box'
-import { bestBy, median, span } from '@/reader/numbers'
+import { span } from '@/reader/numbers'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 import { isLabel, labelLikeness } from '@/reader/tuning/layouts'
@@ -90,8 +91,8 @@ const insetHeadings = (labels: Box[], boxes: Box[]): Box[] =>
         && centreY(box) < centreY(label) - MIN_LINE_PITCH * height
         && centreY(box) > centreY(label) - MAX_LINE_PITCH * height,
     )
-    const lowest = bestBy(above, centreY)
-    const first = bestBy(
+    const lowest = maxBy(above, centreY)
+    const first = maxBy(
       above.filter((box) => lowest && onSameLine(box, lowest)),
       ({ left }) => -left,
     )
@@ -125,7 +126,7 @@ export const findPage = async (screen: Screen): Promise<PageMatch | undefined> =
     const matches = await Promise.all(
       columnsOf(seeds.map(({ box }) => box)).map(([seed]) => matchColumn(screen, seed, boxes)),
     )
-    const best = bestBy(matches, (match) => match?.score ?? 0)
+    const best = maxBy(matches, (match) => match?.score ?? 0)
     if (best) {
       return best
     }

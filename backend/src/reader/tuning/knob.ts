@@ -1,4 +1,5 @@
-import { bestBy, median, span } from '@/reader/numbers'
+import { maxBy } from 'es-toolkit'
+import { median, span } from '@/reader/numbers'
 import { type Run, smooth, within } from '@/reader/tuning/profile'
 import { type InkLine, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
 
@@ -39,7 +40,7 @@ const bulgeOf = ({ ink, width }: Strip, row: number, track: Run): Float32Array =
 export const knobAround = ({ strip, labelInk }: InkLine, row: number, track: Run, zone: Run): Run | undefined => {
   const bulge = bulgeOf(strip, row, track)
   const broad = smooth(bulge, SMOOTHING)
-  const peak = bestBy(span(Math.max(0, Math.round(zone.start)), Math.round(zone.end)), (x) => broad[x] ?? 0) ?? 0
+  const peak = maxBy(span(Math.max(0, Math.round(zone.start)), Math.round(zone.end)), (x) => broad[x] ?? 0) ?? 0
   if (!(broad[peak] >= MIN_BULGE * labelInk)) {
     return undefined
   }

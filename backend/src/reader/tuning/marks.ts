@@ -1,4 +1,5 @@
-import { bestBy, mean, quantile, span } from '@/reader/numbers'
+import { maxBy } from 'es-toolkit'
+import { mean, quantile, span } from '@/reader/numbers'
 import { bridge, lengthOf, peakOf, type Run, runsWhere, within } from '@/reader/tuning/profile'
 import { inkBetween, type InkLine, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
 
@@ -65,7 +66,7 @@ export const isCompact = (mark: Run): boolean => lengthOf(mark) >= ICON_WIDTH.mi
 export const isPadlock = (strip: Strip, mark: Run): boolean => {
   const rows = rowsOfInk(strip, mark)
   const peak = Math.max(...rows.map(peakOf))
-  const body = bestBy(runsWhere({ start: 0, end: rows.length }, (y) => mean(rows[y]) > BODY_FILL * peak), lengthOf)
+  const body = maxBy(runsWhere({ start: 0, end: rows.length }, (y) => mean(rows[y]) > BODY_FILL * peak), lengthOf)
   const shackle = body && rows[body.start - SHACKLE_HEIGHT]
   return isCompact(mark) && !!shackle && lengthOf(body) >= MIN_BODY_HEIGHT && peakOf(shackle) > SHACKLE_INK * peak
 }

@@ -1,6 +1,6 @@
 import type { SliderKey, TuningPage } from '@ctc/contract'
+import { maxBy } from 'es-toolkit'
 import type { Box } from '@/reader/image/box'
-import { bestBy } from '@/reader/numbers'
 import type { Reading } from '@/reader/ocr/reading'
 import { ALIKE, type Entry, isLabel, LAYOUTS, likenessTo } from '@/reader/tuning/layouts'
 
@@ -51,14 +51,14 @@ const align = (lines: Reading[], entries: Entry[]): Pairing | undefined => {
   lines.forEach((reading, line) =>
     entries.forEach((wanted, entry) => {
       const carriedBy = (above: Pairing) => above.score + (follows(above, line, entry) ? 0 : BREAK_SCORE)
-      const previous = bestBy(
+      const previous = maxBy(
         pairings.filter((above) => above.line < line && above.entry < entry && carriedBy(above) > 0),
         carriedBy,
       )
       pairings.push({ line, entry, previous, score: scoreOf(reading, wanted) + (previous ? carriedBy(previous) : 0) })
     }),
   )
-  return bestBy(pairings, ({ score }) => score)
+  return maxBy(pairings, ({ score }) => score)
 }
 
 /** Splits a chain of pairings into its unbroken runs, top to bottom. */
@@ -95,5 +95,5 @@ export const matchPage = (lines: Reading[]): PageMatch | undefined => {
       rows: last ? runsOf(last).flatMap((run) => rowsOf(run, lines, entries)) : [],
     }
   })
-  return bestBy(matches.filter(({ score, rows }) => score >= MIN_PAGE_SCORE && rows.length), ({ score }) => score)
+  return maxBy(matches.filter(({ score, rows }) => score >= MIN_PAGE_SCORE && rows.length), ({ score }) => score)
 }

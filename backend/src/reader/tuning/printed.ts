@@ -1,5 +1,5 @@
 import type { Range, Scale, Unit } from '@ctc/contract'
-import { bestBy } from '@/reader/numbers'
+import { maxBy } from 'es-toolkit'
 import { favourTwinOnes } from '@/reader/ocr/consensus'
 import { decodeWeighted, type Decoded, type Fold, foldDigits } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
@@ -80,7 +80,7 @@ const interpret = (text: string, format: Format): Decoded<number> | undefined =>
 export const decodeValue = (reading: Reading, formats: Format[]): Decoded<number>[] =>
   favourTwinOnes(
     decodeWeighted(reading, foldValue, (text) =>
-      bestBy(
+      maxBy(
         formats.map((format) => interpret(text, format)),
         (found) => found?.probability ?? 0,
       ),

@@ -1,6 +1,6 @@
 import type { SliderKey } from '@ctc/contract'
+import { maxBy } from 'es-toolkit'
 import { aspectOf, type Box, grow, heightOf, onSameLine } from '@/reader/image/box'
-import { bestBy } from '@/reader/numbers'
 import { pool, readTwice } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
@@ -81,7 +81,7 @@ export const readRowValue = async (screen: Screen, slider: SliderRow): Promise<P
   if (!slider.knob || found.every((printed) => probabilityOf(printed) < MIN_PROBABILITY)) {
     found.push(...await readDetected(screen, slider))
   }
-  const best = bestBy(found, probabilityOf)
+  const best = maxBy(found, probabilityOf)
   if (hasLoneIcon(slider) && probabilityOf(best) <= ICON_AS_NUMBER) {
     return 'locked'
   }

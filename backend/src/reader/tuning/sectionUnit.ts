@@ -1,6 +1,6 @@
 import type { Unit } from '@ctc/contract'
+import { maxBy } from 'es-toolkit'
 import { type Box, centreX } from '@/reader/image/box'
-import { bestBy } from '@/reader/numbers'
 import { readTwice } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
@@ -22,7 +22,7 @@ const MIN_PROBABILITY = 0.25
 /** A slider's units look nothing alike, so one clear reading is enough, as long as none says otherwise. */
 const unitOf = (readings: Reading[], units: Unit[]): Decoded<Unit> | undefined => {
   const seen = readings.flatMap((reading) => decodeUnit(reading, units))
-  const best = bestBy(seen, ({ probability }) => probability)
+  const best = maxBy(seen, ({ probability }) => probability)
   const rival = Math.max(0, ...seen.filter(({ value }) => value !== best?.value).map(({ probability }) => probability))
   return best && best.probability >= MIN_PROBABILITY
     ? { ...best, probability: best.probability * (1 - rival) }

@@ -1,5 +1,5 @@
+import { clamp } from 'es-toolkit'
 import { type Box, heightOf } from '@/reader/image/box'
-import { clamp } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 import { findKnob } from '@/reader/tuning/knob'
 import { findMarks, isClear, isTall, textInkOf } from '@/reader/tuning/marks'

@@ -1,6 +1,6 @@
 import { type Box, centreY } from '@/reader/image/box'
 import { CHANNELS } from '@/reader/image/raster'
-import { clamp } from '@/reader/numbers'
+import { clampFast } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 
 /** Strips are sampled so that a text height is this many pixels, whatever the photo's size. */
@@ -57,7 +57,7 @@ const toPlanes = (data: Uint8Array): Planes => {
 const medianOfFive = (a: number, b: number, c: number, d: number, e: number): number => {
   const one = Math.max(Math.min(a, b), Math.min(c, d))
   const other = Math.min(Math.max(a, b), Math.max(c, d))
-  return clamp(e, Math.min(one, other), Math.max(one, other))
+  return clampFast(e, Math.min(one, other), Math.max(one, other))
 }
 
 /** Takes from each pixel the median of its column's background rows. */

@@ -1,6 +1,7 @@
+import { maxBy } from 'es-toolkit'
 import { type Box, centreY, grow, heightOf, widthOf } from '@/reader/image/box'
 import { greyOf } from '@/reader/image/raster'
-import { bestBy, median } from '@/reader/numbers'
+import { median } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 import { lengthOf, peakOf, runsWhere } from '@/reader/tuning/profile'
 import type { Grid } from '@/reader/tuning/strip'
@@ -38,7 +39,7 @@ const lettersOf = (screen: Screen, detected: Box): Box => {
     return peakOf(row.subarray(STROKE_PX).map((value, x) => Math.abs(value - row[x])))
   })
   const threshold = STROKE_SHARE * peakOf(strokes)
-  const rows = bestBy(
+  const rows = maxBy(
     runsWhere({ start: 0, end: SAMPLE_ROWS }, (y) => strokes[y] > threshold),
     lengthOf,
   )

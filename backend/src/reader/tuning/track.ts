@@ -1,4 +1,5 @@
-import { bestBy, median, span } from '@/reader/numbers'
+import { maxBy } from 'es-toolkit'
+import { median, span } from '@/reader/numbers'
 import { findKnob, knobAround } from '@/reader/tuning/knob'
 import { type Run, within } from '@/reader/tuning/profile'
 import { type InkLine, px } from '@/reader/tuning/strip'
@@ -61,7 +62,7 @@ const endOf = (line: InkLine, track: TrackLine, outwards: Outwards): End => {
 const agreeOn = (ends: End[], outwards: Outwards): number => {
   const near = (end: End) => ends.filter((other) => Math.abs(other.x - end.x) <= SAME_END)
   const votesFor = (end: End) => near(end).reduce((votes, { isClear }) => votes + (isClear ? 1 : HIDDEN_END_VOTE), 0)
-  const winners = near(bestBy(ends.toSorted((a, b) => outwards * (b.x - a.x)), votesFor) ?? ends[0])
+  const winners = near(maxBy(ends.toSorted((a, b) => outwards * (b.x - a.x)), votesFor) ?? ends[0])
   const clear = winners.filter(({ isClear }) => isClear)
   return median((clear.length ? clear : winners).map(({ x }) => x))
 }

@@ -1,4 +1,5 @@
-import { bestBy, mean, median, span } from '@/reader/numbers'
+import { maxBy } from 'es-toolkit'
+import { mean, median, span } from '@/reader/numbers'
 import { bridge, lengthOf, type Run, runsWhere, smooth, within } from '@/reader/tuning/profile'
 import { type InkLine, MIDDLE, px, sizeAt, type Strip } from '@/reader/tuning/strip'
 
@@ -61,7 +62,7 @@ const changesAcross = ({ ink, width }: Strip): Float32Array => {
 
 const withoutStreaks = (pieces: Run[], ridge: Float32Array): Run[] => {
   const contrastOf = ({ start, end }: Run) => median(within(ridge, start, end))
-  const longest = bestBy(pieces, lengthOf)
+  const longest = maxBy(pieces, lengthOf)
   const faint = Math.min(STREAK.contrast, longest ? STREAK.share * contrastOf(longest) : 0)
   return pieces.filter((piece) => lengthOf(piece) > MAX_KNOB_GAP || contrastOf(piece) >= faint)
 }
@@ -75,7 +76,7 @@ export const findTrackLine = ({ strip, labelEnd, labelInk }: InkLine): TrackLine
       { start: labelEnd, end: strip.width },
       (x) => ridge[x] > MIN_CONTRAST && changes[x] < BUSY_INK * labelInk,
     )
-    const core = bestBy(
+    const core = maxBy(
       bridge(
         withoutStreaks(
           pieces.filter((run) => lengthOf(run) >= MIN_PIECE),
@@ -89,7 +90,7 @@ export const findTrackLine = ({ strip, labelEnd, labelInk }: InkLine): TrackLine
       ? [{ row, core, ridge, strength: median(within(ridge, core.start, core.end)) * lengthOf(core) }]
       : []
   })
-  const best = bestBy(lines, ({ strength }) => strength)
+  const best = maxBy(lines, ({ strength }) => strength)
   const alike = lines.filter(({ strength }) => best && strength > SAME_LINE * best.strength)
   return best && { ...best, row: Math.round(mean(alike.map(({ row }) => row))) }
 }
