@@ -1,6 +1,6 @@
 import { type Box, holds } from '@/reader/image/box'
 import { type Reading, type Step, toReading } from '@/reader/ocr/reading'
-import type { Screen } from '@/reader/screen'
+import type { Finding, Screen } from '@/reader/screen'
 
 export interface FakeLine {
   box: Box
@@ -15,6 +15,8 @@ export const fakeReading = ({ box, text, probability = 0.99 }: FakeLine): Readin
 /** A blank screen with these lines on it. A box reads as the lines whose centres it holds. */
 export const fakeScreen = (lines: FakeLine[]): Screen => {
   const within = (region: Box) => lines.filter(({ box }) => holds(region, box)).sort((a, b) => a.box.left - b.box.left)
+  const findings: Finding[] = []
+  const share = (px: number, side: number) => Math.min(1, Math.max(0, px / side))
   return {
     bounds: { left: 0, top: 0, right: 1920, bottom: 1080 },
     boxes: lines.map(({ box }) => box).sort((a, b) => a.top - b.top),
@@ -23,6 +25,10 @@ export const fakeScreen = (lines: FakeLine[]): Screen => {
       return fakeReading({ box, text: found.map(({ text }) => text).join(' '), probability: found[0]?.probability })
     }),
     shows: () => true,
+    placeInPhoto: (box) =>
+      [share(box.left, 1920), share(box.top, 1080), share(box.right, 1920), share(box.bottom, 1080)],
+    findings,
+    note: (finding) => findings.push(finding),
     findText: async (region) => within(region).map(({ box }) => box),
     patch: (_region, wantedWidth, wantedHeight) => {
       const [width, height] = [wantedWidth, wantedHeight].map((side) => Math.max(1, Math.round(side)))

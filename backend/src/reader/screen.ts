@@ -1,3 +1,4 @@
+import type { PhotoBox } from '@ctc/contract'
 import type { Box } from '@/reader/image/box'
 import type { Raster } from '@/reader/image/raster'
 import type { Reading } from '@/reader/ocr/reading'
@@ -8,6 +9,13 @@ import type { Reading } from '@/reader/ocr/reading'
  * `wide` enlarges it until the narrowest characters stand apart.
  */
 export type Look = 'skim' | 'plain' | 'second' | 'wide'
+
+/** Something that a parser found. `unread` is the place of a row that it expected and could not read. */
+export interface Finding {
+  kind: 'heading' | 'row' | 'track' | 'knob' | 'value' | 'padlock' | 'unread'
+  box: Box
+  text?: string
+}
 
 /**
  * A photographed screen, turned upright and straightened so that its rows are level and its columns plumb.
@@ -24,6 +32,12 @@ export interface Screen {
   findText(region: Box, zoom: number): Promise<Box[]>
   /** Whether all of a box lies inside the photo's frame. */
   shows(box: Box): boolean
+  /** Where a box lies in the photo, for a field's `box`. */
+  placeInPhoto(box: Box): PhotoBox
+  /** Records a finding, for the picture that explains a readout and for the search for what spoiled the photo. */
+  note(finding: Finding): void
+  /** All that was noted so far. */
+  findings: Finding[]
   /** The region's pixels, resampled to the given size. */
   patch(region: Box, width: number, height: number): Raster
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { CAUSES } from './causes'
+import { type Cause, CAUSES } from './causes'
 
 /** Every way in which the reader can refuse, with its HTTP status. */
 export const ERROR_STATUSES = {
@@ -30,9 +30,12 @@ export type ErrorReply = z.infer<typeof errorReplySchema>
 /** A refusal whose message names the cause and what to do. */
 export class ReadoutError extends Error {
   readonly code: ErrorCode
+  /** What is wrong with the photo, where its pixels show it. */
+  readonly photoCause?: Cause
 
-  constructor(code: ErrorCode, message: string) {
+  constructor(code: ErrorCode, message: string, photoCause?: Cause) {
     super(message)
     this.code = code
+    this.photoCause = photoCause
   }
 }

@@ -17,11 +17,15 @@ export const MAX_PHOTO_BYTES = 25 * 1024 * 1024
 export const MAX_PHOTO_PIXELS = 120_000_000
 
 const share = z.number().min(0).max(1)
+const photoBox = z.tuple([share, share, share, share])
+/** A left, top, right and bottom, as shares of the upright photo. */
+export type PhotoBox = z.infer<typeof photoBox>
+
 const fieldOf = <T extends z.ZodType>(value: T) => z.object({
   value,
   confidence: share,
-  /** The value's left, top, right and bottom, as shares of the upright photo. */
-  box: z.tuple([share, share, share, share]).optional(),
+  /** Where the value is printed. */
+  box: photoBox.optional(),
   /** Why it is doubtful, where that is known. */
   cause: z.enum(CAUSES).optional(),
 })

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit'
 import { aspectOf, type Box, heightOf, holds, pointBox, widthOf } from '@/reader/image/box'
 import { frameOf, type Photo, samplePhoto } from '@/reader/image/photo'
 import { chain, invert, project, projectBox, turn } from '@/reader/image/projection'
@@ -7,7 +8,7 @@ import { focusWithin } from '@/reader/ocr/focus'
 import type { Models } from '@/reader/ocr/models'
 import type { Reading } from '@/reader/ocr/reading'
 import { recogniseLine } from '@/reader/ocr/recognise'
-import type { Screen } from '@/reader/screen'
+import type { Finding, Screen } from '@/reader/screen'
 
 /** Enough for text that is 1.5% of the screen's height. */
 const DETECTION_PIXELS = 960 * 544
@@ -27,6 +28,7 @@ const zoomFor = (region: Box, pixels: number) => Math.sqrt(pixels / (widthOf(reg
 /** A screen whose text is yet to be detected. */
 const viewOf = (models: Models, photo: Photo, { toPhoto }: Plane, signal?: AbortSignal): Screen => {
   const readings = new Map<string, Promise<Reading>>()
+  const findings: Finding[] = []
   const patch: Screen['patch'] = (region, width, height) =>
     samplePhoto(photo, toPhoto, region, Math.max(1, Math.round(width)), Math.max(1, Math.round(height)))
   return {
@@ -37,6 +39,14 @@ const viewOf = (models: Models, photo: Photo, { toPhoto }: Plane, signal?: Abort
       const { left, top, right, bottom } = projectBox(toPhoto, box)
       return left >= 0 && top >= 0 && right <= photo.full.width && bottom <= photo.full.height
     },
+    placeInPhoto: (box) => {
+      const { left, top, right, bottom } = projectBox(toPhoto, box)
+      const { width, height } = photo.full
+      const share = (px: number, side: number) => Number(clamp(px / side, 0, 1).toFixed(4))
+      return [share(left, width), share(top, height), share(right, width), share(bottom, height)]
+    },
+    findings,
+    note: (finding) => findings.push(finding),
     findText: async (region, zoom) => {
       signal?.throwIfAborted()
       return detectText(models.detector, patch, region, Math.min(zoom, zoomFor(region, MAX_DETECTION_PIXELS)))
