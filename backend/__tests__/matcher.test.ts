@@ -1,4 +1,4 @@
-import { TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { type Game, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import fc from 'fast-check'
 import { gameOfCar, matchCar, type Sighting } from '@/cars'
 import { labelOf, readCars, type Listing } from '@/cars/lists'
@@ -13,7 +13,7 @@ describe('the car lists', () => {
   test('hold each car once, under an id of its own', () => {
     expect(new Set(cars.map(({ carId }) => carId)).size).toBe(cars.length)
     expect(cars.filter(({ listings }) => new Set(listings.map(({ game }) => game)).size < listings.length)).toEqual([])
-    expect(rows.length).toBe(902 + 621)
+    expect(rows.length).toBe(902 + 657)
   })
 
   test('give a car that the games name differently one id, and the name that its game prints', () => {
@@ -34,6 +34,31 @@ describe('the car lists', () => {
   })
 })
 
+describe('the stock facts of a candidate', () => {
+  const best = (title: string, game?: Game) => matchCar({ place: 'header', title, game })[0]
+
+  test('are those of each game', () => {
+    expect(best('1997 Nissan Skyline GT-R V-Spec').stock).toMatchObject({
+      fh5: { piValue: 635, drivetrain: 'AWD', topSpeedKmh: 268.8, gears: 5, electric: false },
+      fh6: { piValue: 555, drivetrain: 'AWD', topSpeedKmh: 281.5, gears: 5, electric: false },
+    })
+    expect(best('2021 Rimac Nevera').stock?.fh6).toMatchObject({ gears: 1, electric: true })
+  })
+
+  test('leave out what the lists lack', () => {
+    expect(best('2025 McLaren W1').stock).toEqual({ fh6: { piValue: 918, drivetrain: 'RWD', powerKw: 938 } })
+  })
+
+  test('have an ordinal only where that game was seen to use it', () => {
+    expect(best('1997 Nissan Skyline GT-R V-Spec', 'fh6')).toMatchObject({
+      ordinal: 4057,
+      stock: { fh5: { ordinal: 1043 }, fh6: { ordinal: 4057 } },
+    })
+    const carriedOver = best('1980 Abarth Fiat 131', 'fh6')
+    expect([carriedOver.ordinal, carriedOver.stock?.fh6?.ordinal]).toEqual([1124, undefined])
+  })
+})
+
 describe('the game that a car gives away', () => {
   test.each([
     ['a car that only FH6 has', '2022-acura-nsx-type-s', 800, 'fh6'],
@@ -41,6 +66,7 @@ describe('the game that a car gives away', () => {
     ['the stock PI of FH5', '1980-abarth-fiat-131', 510, 'fh5'],
     ['an upgraded car', '1980-abarth-fiat-131', 700, undefined],
     ['a PI that is stock in both', '1968-abarth-595-esseesse', 100, undefined],
+    ['no PI, where one list has none either', '2004-saleen-s7', undefined, undefined],
     ['a car that FH6 may yet gain', '1965-peel-trident', 100, undefined],
   ])('%s', (_, carId, piValue, game) => {
     expect(gameOfCar(carId, piValue)).toBe(game)

@@ -18,6 +18,6 @@ export const gameOfCar = (carId: string, piValue?: number): Game | undefined => 
   if (listings.length === 1) {
     return listings[0].game === 'fh6' ? 'fh6' : undefined
   }
-  const stockIn = listings.filter(({ stock }) => stock.piValue === piValue)
+  const stockIn = listings.filter(({ stock }) => piValue !== undefined && stock.piValue === piValue)
   return stockIn.length === 1 ? stockIn[0].game : undefined
 }

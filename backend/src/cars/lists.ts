@@ -1,6 +1,6 @@
 import fs from 'node:fs'
 import path from 'node:path'
-import { GAMES, type Game } from '@ctc/contract'
+import { DRIVETRAINS, GAMES, type Game, type Stock } from '@ctc/contract'
 import { parse } from 'csv-parse/sync'
 import { CAR_LISTS_DIR } from '@/paths'
 import { plainWords } from './spelling'
@@ -17,9 +17,9 @@ export interface Listing {
   model: string
   /** What the auction house calls it. */
   shortName?: string
-  /** The number by which telemetry knows it. */
-  ordinal?: number
-  stock: StockFigures
+  /** The number by which telemetry knows it in this game, or else the one that it had in an earlier game. */
+  likelyOrdinal?: number
+  stock: Stock
 }
 
 /** A car, with its row from each game that has it. */
@@ -28,7 +28,15 @@ export interface ListedCar {
   listings: Listing[]
 }
 
-const numberOrBlank = (cell: string): number | undefined => cell ? Number(cell) : undefined
+const STOCK_NUMBERS = [...STOCK_FIGURES, 'topSpeedKmh', 'gears', 'ordinal'] as const
+
+const numberOrBlank = (cell?: string): number | undefined => cell ? Number(cell) : undefined
+
+const stockOf = (row: Record<string, string>): Stock => ({
+  ...Object.fromEntries(STOCK_NUMBERS.map((column) => [column, numberOrBlank(row[column])])),
+  drivetrain: DRIVETRAINS.find((drivetrain) => drivetrain === row.drivetrain),
+  electric: row.electric ? row.electric === 'yes' : undefined,
+})
 
 const readList = (game: Game): Listing[] => {
   const rows = parse<Record<string, string>>(fs.readFileSync(path.join(CAR_LISTS_DIR, `${game}.csv`)), {
@@ -40,8 +48,8 @@ const readList = (game: Game): Listing[] => {
     make: row.make,
     model: row.model,
     shortName: row.shortName || undefined,
-    ordinal: numberOrBlank(row.ordinal),
-    stock: Object.fromEntries(STOCK_FIGURES.map((figure) => [figure, numberOrBlank(row[figure])])),
+    likelyOrdinal: numberOrBlank(row.ordinal || row.formerOrdinal),
+    stock: stockOf(row),
   }))
 }
 
@@ -50,8 +58,11 @@ export const labelOf = ({ year, make, model }: Listing): string => `${year} ${ma
 
 /** Rows that share any of these are one car. */
 const keysOf = (listing: Listing): string[] =>
-  [listing.ordinal?.toString(), labelOf(listing), listing.shortName && `${listing.year} short ${listing.shortName}`]
-    .flatMap((key) => key ? plainWords(key).join('') : [])
+  [
+    listing.likelyOrdinal?.toString(),
+    labelOf(listing),
+    listing.shortName && `${listing.year} short ${listing.shortName}`,
+  ].flatMap((key) => key ? plainWords(key).join('') : [])
 
 /**
  * Every car of both games, once each.

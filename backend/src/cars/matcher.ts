@@ -60,11 +60,12 @@ const toCandidate = (fit: Fit, ranked: Fit[]): Candidate => {
     carId: car.carId,
     label: labelOf(listing),
     score: Number((Math.exp(-cost) * (1 - rivalry / 2)).toFixed(2)),
-    ordinal: listing.ordinal,
+    ordinal: listing.likelyOrdinal,
     year: listing.year,
     make: listing.make,
     model: listing.model,
     games: car.listings.map(({ game }) => game),
+    stock: Object.fromEntries(car.listings.map(({ game, stock }) => [game, stock])),
   }
 }
 

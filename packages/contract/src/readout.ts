@@ -72,6 +72,8 @@ const stockSchema = z.object({
   topSpeedKmh: z.number(),
   gears: z.number(),
   electric: z.boolean(),
+  /** The number by which this game's telemetry knows the car, where that has been seen in this game. */
+  ordinal: z.number(),
 }).partial()
 export type Stock = z.infer<typeof stockSchema>
 
@@ -79,6 +81,7 @@ const candidateSchema = z.object({
   carId: z.string(),
   label: z.string(),
   score: share,
+  /** Its likely number in telemetry. FH6's is mostly carried over from FH5, so only the one in `stock` is proof. */
   ordinal: z.number().optional(),
   year: z.number(),
   make: z.string(),
