@@ -1,3 +1,6 @@
+// A test's `process.env` is a copy, so the reader cannot switch its library's telemetry off from there.
+require('./backend/src/reader/ocr/noTelemetry.cjs')
+
 /** Jest settings for everything that runs in plain Node: the packages, the backend and the browser tests. */
 module.exports = {
   testMatch: ['**/*.test.ts'],

@@ -1,6 +1,7 @@
 import { once } from 'node:events'
 import { Worker } from 'node:worker_threads'
 import { NETWORK_WORKER_FILE } from '@/paths'
+import '@/reader/ocr/noTelemetry.cjs'
 
 /** A neural network that runs off the main thread. */
 export interface Network {
