@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process'
 import path from 'node:path'
 import { type Browser, type BrowserContextOptions, chromium, type Page } from 'playwright-core'
 import which from 'which'
+import { DOUBLE_TAP_MS } from '../mobile/config/touch.config'
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome']
 
@@ -44,9 +45,15 @@ export const newPhone = async (browser: Browser, options: BrowserContextOptions 
   return context.newPage()
 }
 
-/** Taps a control by its label, on the screen in front. */
-export const tap = (
+const lastTapMs = new WeakMap<Page, number>()
+
+/** Taps a control by its label, on the screen in front, and never so soon after another that it is a double tap. */
+export const tap = async (
   page: Page,
   name: string | RegExp,
   role: Parameters<Page['getByRole']>[0] = 'button',
-): Promise<void> => page.getByRole(role, { name, exact: true }).click()
+): Promise<void> => {
+  await page.waitForTimeout(Math.max(0, (lastTapMs.get(page) ?? -Infinity) + DOUBLE_TAP_MS - performance.now()))
+  await page.getByRole(role, { name, exact: true }).click()
+  lastTapMs.set(page, performance.now())
+}

@@ -11,8 +11,8 @@ interface ZoomButtonsProps {
 /** Zoom for one thumb, since a pinch takes the hand that holds the controller. */
 const ZoomButtons = ({ onIn, onOut }: ZoomButtonsProps) => (
   <View style={styles.pill}>
-    <IconAction icon="zoom-out" label={t('ZOOM_OUT')} onPress={onOut} />
-    <IconAction icon="zoom-in" label={t('ZOOM_IN')} onPress={onIn} />
+    <IconAction repeatable icon="zoom-out" label={t('ZOOM_OUT')} onPress={onOut} />
+    <IconAction repeatable icon="zoom-in" label={t('ZOOM_IN')} onPress={onIn} />
   </View>
 )
 

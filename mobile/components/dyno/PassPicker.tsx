@@ -34,6 +34,7 @@ const PassPicker = ({ carId, room: { passes, runDates, stripM }, unitSystem, chi
     <>
       <Panel style={styles.picker}>
         <IconAction
+          repeatable
           icon="chevron-left"
           color={colors.primary}
           label={t('PASS_OLDER')}
@@ -53,6 +54,7 @@ const PassPicker = ({ carId, room: { passes, runDates, stripM }, unitSystem, chi
           </AppText>
         </View>
         <IconAction
+          repeatable
           icon="chevron-right"
           color={colors.primary}
           label={t('PASS_NEWER')}

@@ -34,6 +34,7 @@ const ThrottleSlider = ({ throttle, onChange }: ThrottleSliderProps) => {
       <AppText variant="label" centered aria-hidden>{t('LUNCH_THROTTLE_AT', { percent })}</AppText>
       <Row style={styles.line}>
         <IconAction
+          repeatable
           icon="remove"
           color={colors.primary}
           label={t('LUNCH_THROTTLE_LESS')}
@@ -58,6 +59,7 @@ const ThrottleSlider = ({ throttle, onChange }: ThrottleSliderProps) => {
           </View>
         </GestureDetector>
         <IconAction
+          repeatable
           icon="add"
           color={colors.primary}
           label={t('LUNCH_THROTTLE_MORE')}

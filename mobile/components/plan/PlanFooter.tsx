@@ -22,6 +22,7 @@ const PlanFooter = ({ step, tabs, markTab, onNext }: PlanFooterProps) => {
       <ActionButton
         label={t('PLAN_NEXT')}
         detail={step === 'review' ? t('PLAN_NEXT_GARAGE') : undefined}
+        repeatable={step !== 'review'}
         onPress={onNext}
       />
     )
@@ -52,6 +53,7 @@ const PlanFooter = ({ step, tabs, markTab, onNext }: PlanFooterProps) => {
         kind={left.length > 0 ? 'outline' : 'primary'}
         label={t('PLAN_NEXT')}
         detail={left.length > 0 ? t('PLAN_TABS_LEFT', { count: left.length }) : undefined}
+        repeatable
         style={styles.next}
         onPress={onNext}
       />

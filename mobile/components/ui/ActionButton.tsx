@@ -23,8 +23,9 @@ interface ActionButtonProps {
   icon?: IconName
   small?: boolean
   disabled?: boolean
+  repeatable?: boolean
   style?: StyleProp<ViewStyle>
-  /** Until a returned promise settles, further presses are ignored, so a double tap saves once. */
+  /** Until a returned promise settles, further presses are ignored, so a slow save runs once. */
   onPress: () => unknown
 }
 
@@ -36,6 +37,7 @@ const ActionButton = ({
   icon,
   small,
   disabled,
+  repeatable,
   style,
   onPress,
 }: ActionButtonProps) => {
@@ -57,6 +59,7 @@ const ActionButton = ({
       label={spokenLabel ?? label}
       accessibilityHint={detail}
       disabled={disabled}
+      repeatable={repeatable}
       onPress={press}
       style={[styles.frame, !small && styles.large, { backgroundColor: ground, borderColor: edge }, style]}
     >

@@ -9,6 +9,7 @@ interface IconActionProps {
   /** White by default, for the top bar. */
   color?: string
   disabled?: boolean
+  repeatable?: boolean
   onPress: () => unknown
 }
 

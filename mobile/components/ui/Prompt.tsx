@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native'
+import { type GestureResponderEvent, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native'
 import { Dialog, Portal } from 'react-native-paper'
 import { colors, sizes, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 import ActionButton from './ActionButton'
 import AppText from './AppText'
+import { acceptTap } from './doubleTap'
 
 interface PromptProps {
   title: string
@@ -31,7 +32,11 @@ const Prompt = ({
 }: PromptProps) => (
   <Portal>
     <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+      <Dialog
+        visible
+        onDismiss={(event?: GestureResponderEvent) => acceptTap({ label: cancelLabel }, event) && onCancel()}
+        style={styles.dialog}
+      >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <AppText variant="title" role="heading">{title}</AppText>
           {message && <AppText>{message}</AppText>}
