@@ -22,7 +22,7 @@ export default defineConfig(
     quoteProps: 'as-needed',
   }),
   { rules: { curly: 'error', eqeqeq: 'error', '@stylistic/max-len': ['error', { code: 120 }] } },
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,

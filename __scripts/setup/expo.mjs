@@ -14,9 +14,12 @@ export const expoOptions = () => ({
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
 })
 
+/** @param {string[]} args */
+export const runExpo = (args) => runOrExit(process.execPath, [expoScript(), ...args], expoOptions())
+
 const exportWebApp = () => {
   console.error('Building the app for the browser.')
-  runOrExit(process.execPath, [expoScript(), 'export', '--platform', 'web', '--output-dir', WEB_DIR], expoOptions())
+  runExpo(['export', '--platform', 'web', '--output-dir', WEB_DIR])
 }
 
 /** Brings the web export in `WEB_DIR` up to date. */
