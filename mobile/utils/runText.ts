@@ -2,6 +2,7 @@ import { MILE_M, type UnitSystem } from '@ctc/contract'
 import { type Finding, type Gap, type RunResult, type RunType, type TipKey, type WorkedKey } from '@ctc/telemetry'
 import { t, type TextKey } from '@/lang/i18n'
 import { formatMeasure } from './measures'
+import { formatSeconds } from './times'
 
 const NAMED_STRIPS = new Map<number, TextKey>([
   [MILE_M / 8, 'SPLIT_EIGHTH_MILE'],
@@ -30,6 +31,7 @@ export const findingText = (
 ): string =>
   t(`FOUND_${key}`, {
     seconds: seconds.toFixed(1),
+    time: formatSeconds(seconds),
     distance: formatMeasure(distanceM, 'distance', unitSystem),
     angle: Math.round(angleDeg),
     gear,

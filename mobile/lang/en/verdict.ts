@@ -116,7 +116,7 @@ export const verdict = {
   FOUND_NO_BOTTOMING: 'The suspension had travel to spare.',
   FOUND_FED_DYNO: 'Your full throttle went into the dyno curve.',
   FOUND_GOOD_ANGLE: 'It held %{angle}° on average.',
-  FOUND_LONG_SLIDE: 'Your longest slide lasted %{seconds} s.',
+  FOUND_LONG_SLIDE: 'The longest slide that you caught lasted %{time}.',
   FOUND_NO_SPINS: 'You caught every slide.',
   FOUND_NO_PASS: 'There was no standing start. Stop the car, then launch and stay on the throttle.',
   FOUND_SHORT_PASS: 'The pass ended after %{distance}. Stay on the throttle to the end of the strip to get a time.',

@@ -132,6 +132,16 @@ describeWithReference('real recordings', () => {
     expect(summaryOf('fh5-rolling-pass-ps5').readings.limiterRpm).toBeUndefined()
   })
 
+  test.each([['soft-limiter', 8100], ['jump-cut', 7600], ['jump-pinned', 7600]])(
+    '%s has its limiter at %i rpm, and no curve past it',
+    (name, rpm) => {
+      const recording = decodeRecording(gunzipSync(fs.readFileSync(referencePath('cases', `${name}.fdo.gz`))))
+      const { limiterRpm, dyno } = analyseRecording(recording, WEIGHT_KG)
+      expectWithin(0.005, limiterRpm, rpm)
+      expect(dyno.at(-1)!.rpm).toBeLessThan(rpm)
+    },
+  )
+
   test('a live run keeps to the car that it began with', () => {
     const recorder = createRecorder()
     const samples = load('fh5-menus-car-change').flatMap(({ bytes }) => recorder.push(parseDatagram(bytes), 0))

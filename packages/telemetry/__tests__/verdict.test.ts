@@ -215,6 +215,14 @@ describe('a drift run', () => {
     ])
   })
 
+  test('a slide that ended in a spin is neither timed nor the longest', () => {
+    const { splits, worked } = judge(
+      summaryOf(stretches([2.5, { driftDeg: 30 }], [1, {}], [3, { driftDeg: 30 }], [0.2, { driftDeg: 85 }])),
+    )
+    expect(splits.map(({ timeMs }) => timeMs)).toEqual([2480])
+    expect(worked).toContainEqual({ key: 'LONG_SLIDE', seconds: expect.closeTo(2.48) })
+  })
+
   test('reversing is no drift', () => {
     expect(summaryOf(stretches([5, { gear: 0, driftDeg: 175 }]))).toMatchObject({
       detectedType: 'free',

@@ -13,6 +13,8 @@ export interface RecordingAnalysis {
   dropped: number
   durationMs: number
   maxDriftDeg: number
+  /** Left out if the drive never met it. */
+  limiterRpm?: number
   dyno: DynoPoint[]
   wheelDyno: DynoPoint[]
 }
@@ -44,10 +46,12 @@ export const readRecording = (
 export const analyseRecording = (datagrams: RecordedDatagram[], weightKg: number): RecordingAnalysis => {
   const { summary, ...counts } = readRecording(datagrams)
   const dyno = summary && measureDyno([summary], weightKg)
+  const limiterRpm = summary?.readings.limiterRpm
   return {
     ...counts,
     durationMs: summary?.durationMs ?? 0,
     maxDriftDeg: round(summary?.maxDriftDeg ?? 0, 1),
+    limiterRpm: limiterRpm && Math.round(limiterRpm),
     dyno: dyno?.engine ?? [],
     wheelDyno: dyno?.wheels ?? [],
   }

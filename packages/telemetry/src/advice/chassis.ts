@@ -1,5 +1,5 @@
 import type { CarHistory, RunRecord } from '../history'
-import { meanSlideDeg } from '../run/slides'
+import { caughtSlides, meanSlideDeg } from '../run/slides'
 import type { RunSummary } from '../run/summary'
 import { nudged, undoesAdvice, type SymptomKey } from './advice'
 import { when, type Findings } from './findings'
@@ -23,7 +23,7 @@ const praiseRoad = ({ handling, pulls }: RunSummary, isFreeOf: IsFreeOf) => [
 ]
 
 const praiseDrift = ({ slides }: RunSummary) => {
-  const caught = slides.filter(({ spun }) => !spun)
+  const caught = caughtSlides(slides)
   if (caught.length === 0) {
     return []
   }

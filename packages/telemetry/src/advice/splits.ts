@@ -1,6 +1,7 @@
 import { FOOT_M, MILE_M, toSi, UNIT_SYSTEMS, type UnitSystem } from '@ctc/contract'
 import { interpolate, MS_PER_S } from '../maths'
 import { lengthOf, timeAt, type Pass } from '../run/passes'
+import { caughtSlides } from '../run/slides'
 import type { RunSummary } from '../run/summary'
 
 /** A drag strip's timing beams. */
@@ -68,9 +69,9 @@ export const passSplits = (pass: Pass, stripM: number): Split[] => {
 /** A run's laps. */
 export const lapSplits = ({ laps }: RunSummary): Split[] => laps.map(({ timeMs }) => ({ key: 'LAP', timeMs }))
 
-/** A run's longest slides. */
+/** The longest slides that the driver caught. */
 export const slideSplits = ({ slides }: RunSummary): Split[] => {
-  const longest = [...slides].sort((a, b) => b.durationS - a.durationS).slice(0, MAX_SLIDES)
+  const longest = caughtSlides(slides).sort((a, b) => b.durationS - a.durationS).slice(0, MAX_SLIDES)
   return slides
     .filter((slide) => longest.includes(slide))
     .map(({ durationS, meanDeg }) => ({ key: 'SLIDE', timeMs: toMs(durationS), angleDeg: meanDeg }))

@@ -10,7 +10,7 @@ import {
   type Packet,
   type TelemetryCar,
 } from './packet'
-import { isFloored, type Wheels } from './sample'
+import type { Wheels } from './sample'
 
 export interface DashValues {
   speedMs: number
@@ -50,14 +50,12 @@ const GEAR_LETTERS: Partial<Record<number, string>> = { [REVERSE]: 'R', [NEUTRAL
 const gaugeSlip = (slip: number) => Math.min(Math.abs(slip), MAX_DASH_SLIP)
 
 const createGauges = (car: TelemetryCar) => {
-  const watchLimiter = createLimiterWatch(car.maxRpm)
-  let assumedRpm = Math.max(1, car.maxRpm * ASSUMED_LIMITER_SHARE)
+  const watchLimiter = createLimiterWatch(car)
+  const assumedRpm = Math.max(1, car.maxRpm * ASSUMED_LIMITER_SHARE)
 
-  const read = ({ motion }: Packet): DashValues => {
-    if (isFloored(motion) && motion.torqueNm > 0) {
-      assumedRpm = Math.max(assumedRpm, motion.rpm)
-    }
-    const rpmShare = clamp(motion.rpm / (watchLimiter(motion) || assumedRpm), 0, 1)
+  const read = ({ motion, timestampMs }: Packet): DashValues => {
+    const { limiterRpm, highestRpm } = watchLimiter(motion, timestampMs)
+    const rpmShare = clamp(motion.rpm / (limiterRpm || Math.max(assumedRpm, highestRpm)), 0, 1)
     const { slipRatio } = motion
     return {
       speedMs: Math.abs(motion.speedMs),

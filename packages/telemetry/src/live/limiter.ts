@@ -1,53 +1,110 @@
 import { median } from '../maths'
-import { isForward } from './packet'
-import { isFloored, type Motion } from './sample'
+import { isForward, type TelemetryCar } from './packet'
+import { createAirWatch, isFloored, type Motion } from './sample'
 
 /** The lowest limiter reported is at 81% of the dial, so a cut below this is traction control or a shift. */
 const MIN_SHARE_OF_DIAL = 0.75
-/** Bounces off one limiter land this close together. */
-const BOUNCE_SPREAD = 0.03
+/** Hits on one limiter land this close together. */
+const HIT_SPREAD = 0.03
 /** Enough for a steady median, and it keeps the live dash's work bounded. */
 const MAX_HITS = 25
+/** No torque curve falls to this share of itself within `HIT_SPREAD` of the revs. */
+const FADED_SHARE = 0.75
+/** A shift, or a pull under traction control, does not keep the revs this steady for this long. */
+const HELD_SPREAD = 0.01
+const HELD_MS = 300
 
-/** One limiter from several sightings: the middle of the highest cluster. */
-export const settleLimiter = (sightingsRpm: number[]): number | undefined => {
-  const floorRpm = Math.max(...sightingsRpm) * (1 - BOUNCE_SPREAD)
-  return sightingsRpm.length > 0 ? median(sightingsRpm.filter((rpm) => rpm >= floorRpm)) : undefined
+/** Watches one pull in one gear, and gives the revs of a hit on the limiter at the instant that it is sure of one. */
+type HitWatch = (motion: Motion, tMs: number) => number | undefined
+
+/** One limiter from several hits: the middle of the highest cluster. */
+export const settleLimiter = (hitsRpm: number[]): number | undefined => {
+  const floorRpm = Math.max(...hitsRpm) * (1 - HIT_SPREAD)
+  return hitsRpm.length > 0 ? median(hitsRpm.filter((rpm) => rpm >= floorRpm)) : undefined
 }
 
 /**
- * Learns the limiter, and gives the best figure so far for each instant that it is fed.
- * The limiter cuts torque as the revs rise at full throttle, and gives it back in the same gear.
- * An automatic shift gives it back in the next gear, or cuts it as the revs fall.
+ * A hard limiter cuts the torque as the revs rise, and gives it back in the same gear. An automatic shift gives it back
+ * in the next gear, or cuts it as the revs fall.
  */
-export const createLimiterWatch = (maxRpm: number): (motion: Motion) => number | undefined => {
+const watchForBounce = (): HitWatch => {
+  let pullingRpm = Infinity
+  let rising = false
+  let cutRpm: number | undefined
+
+  return ({ rpm, torqueNm }) => {
+    if (torqueNm <= 0) {
+      // The last revs that pulled, since spinning wheels carry the engine well past the cut.
+      cutRpm = rising ? pullingRpm : undefined
+      return undefined
+    }
+    const hitRpm = cutRpm
+    rising = rpm > pullingRpm
+    pullingRpm = rpm
+    cutRpm = undefined
+    return hitRpm
+  }
+}
+
+/** A soft limiter leaves just enough torque to hold the revs. */
+const watchForHold = (): HitWatch => {
+  let strong: Motion | undefined
+  let held: { rpm: number, dueMs: number } | undefined
+
+  return (motion, tMs) => {
+    const { rpm, torqueNm } = motion
+    if (!strong || torqueNm >= strong.torqueNm * FADED_SHARE) {
+      const isOutdated = !strong || torqueNm > strong.torqueNm || Math.abs(rpm / strong.rpm - 1) > HIT_SPREAD
+      strong = isOutdated && torqueNm > 0 ? motion : strong
+      held = undefined
+    } else if (!held || Math.abs(rpm / held.rpm - 1) > HELD_SPREAD) {
+      held = { rpm, dueMs: tMs + HELD_MS }
+    } else if (tMs >= held.dueMs && rpm > strong.rpm) {
+      held.dueMs = Infinity
+      return rpm
+    }
+    return undefined
+  }
+}
+
+export interface RevsSeen {
+  limiterRpm?: number
+  /** The highest revs at which the engine has driven the car. */
+  highestRpm: number
+}
+
+/** Learns the limiter from full throttle on the ground, and gives the best figures so far at each instant. */
+export const createLimiterWatch = (car: TelemetryCar): (motion: Motion, tMs: number) => RevsSeen => {
+  const isInAir = createAirWatch(car.drivetrain)
   const hitsRpm: number[] = []
   let limiterRpm: number | undefined
-  let pulling: Motion | undefined
-  let rising = false
-  let cutRpm = 0
-  let highestRpm = maxRpm * MIN_SHARE_OF_DIAL
+  let highestRpm = car.maxRpm * MIN_SHARE_OF_DIAL
+  let last: Motion | undefined
+  let watches: HitWatch[] = []
 
-  return (motion) => {
-    const floored = isFloored(motion) && isForward(motion.gear)
-    if (!floored || motion.gear !== pulling?.gear) {
-      pulling = undefined
-      cutRpm = 0
+  const notePull = (motion: Motion, tMs: number) => {
+    if (motion.gear !== last?.gear) {
+      watches = [watchForBounce(), watchForHold()]
+    } else if (motion.torqueNm > 0 && motion.rpm > last.rpm) {
+      highestRpm = Math.max(highestRpm, motion.rpm)
     }
-    if (floored && motion.torqueNm > 0) {
-      if (cutRpm > 0 && cutRpm >= highestRpm * (1 - BOUNCE_SPREAD) && hitsRpm.length < MAX_HITS) {
-        hitsRpm.push(cutRpm)
+    for (const watch of watches) {
+      const hitRpm = watch(motion, tMs) ?? 0
+      if (hitRpm >= highestRpm * (1 - HIT_SPREAD) && hitsRpm.length < MAX_HITS) {
+        hitsRpm.push(hitRpm)
         limiterRpm = settleLimiter(hitsRpm)
       }
-      rising = pulling !== undefined && motion.rpm > pulling.rpm
-      highestRpm = rising ? Math.max(highestRpm, motion.rpm) : highestRpm
-      pulling = motion
-      cutRpm = 0
-    } else if (pulling && rising && cutRpm === 0) {
-      // The last revs that pulled, since spinning wheels carry the engine well past the cut.
-      cutRpm = pulling.rpm
     }
-    // An engine that has pulled well past a cut was not at its limiter then.
-    return limiterRpm !== undefined && highestRpm < limiterRpm * (1 + BOUNCE_SPREAD * 2) ? limiterRpm : undefined
+  }
+
+  return (motion, tMs) => {
+    const pulls = !isInAir(motion) && isFloored(motion) && isForward(motion.gear)
+    if (pulls) {
+      notePull(motion, tMs)
+    }
+    last = pulls ? motion : undefined
+    // An engine that has pulled well past a hit was not at its limiter then.
+    const stands = limiterRpm !== undefined && highestRpm < limiterRpm * (1 + HIT_SPREAD * 2)
+    return { limiterRpm: stands ? limiterRpm : undefined, highestRpm }
   }
 }

@@ -68,6 +68,22 @@ export const drivenSlip = (motion: Motion, drivetrain: Drivetrain): number => dr
 export const isFloored = (motion: Motion): boolean =>
   motion.throttle >= FULL_THROTTLE && motion.clutch + motion.brake + motion.handbrake === 0
 
+/** A wheel that hangs this close to the end of its travel carries no weight. */
+const HANGING_TRAVEL = 0.03
+
+/**
+ * Tells, for each instant in turn, whether the driven wheels are off the ground, where the revs say nothing of the
+ * engine. Some recordings leave the travel at zero throughout, so it counts only once it has been seen to move.
+ */
+export const createAirWatch = (drivetrain: Drivetrain): (motion: Motion) => boolean => {
+  let hasTravel = false
+  return ({ travel }) => {
+    const hangs = drivenOf(travel, drivetrain) < HANGING_TRAVEL
+    hasTravel ||= !hangs
+    return hasTravel && hangs
+  }
+}
+
 /** The stored order of a sample's numbers. */
 const SCALARS = [
   'tMs', 'stint', 'speedMs', 'rpm', 'gear', 'throttle', 'brake', 'clutch', 'handbrake', 'powerKw', 'torqueNm',

@@ -1,6 +1,15 @@
 import type { Drivetrain } from '@ctc/contract'
 import { isForward } from '../live/packet'
-import { drivenSlip, frontOf, isFloored, PEDAL_MAX, rearOf, type Sample, type Wheels } from '../live/sample'
+import {
+  createAirWatch,
+  drivenSlip,
+  frontOf,
+  isFloored,
+  PEDAL_MAX,
+  rearOf,
+  type Sample,
+  type Wheels,
+} from '../live/sample'
 import { MS_PER_S } from '../maths'
 import { ROLLING_MS } from './readings'
 
@@ -71,10 +80,11 @@ export const measureHandling = (samples: Sample[], drivetrain: Drivetrain, limit
     rearLocked: 0,
   }
   const topGear = topGearOf(samples)
+  const isInAir = createAirWatch(drivetrain)
   for (let index = 1; index < samples.length; index++) {
     const sample = samples[index]
     const stepS = (sample.tMs - samples[index - 1].tMs) / MS_PER_S
-    if (sample.speedMs <= ROLLING_MS) {
+    if (isInAir(sample) || sample.speedMs <= ROLLING_MS) {
       continue
     }
     seconds.moving += stepS

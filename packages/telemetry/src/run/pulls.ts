@@ -1,8 +1,8 @@
 import type { Drivetrain } from '@ctc/contract'
 import { isForward } from '../live/packet'
-import { drivenOf, drivenSlip, isFloored, type Sample } from '../live/sample'
+import { createAirWatch, drivenOf, drivenSlip, isFloored, type Sample } from '../live/sample'
 import { groupBy, interpolate, median, W_PER_KW } from '../maths'
-import { IMPACT_MS2, isSameRatio, levelAccelMs2, ratioOf, ROLLING_MS, STRAIGHT_DEG, type Ratios } from './readings'
+import { IMPACT_MS2, isSameRatio, levelAccelMs2, ratioOf, ROLLING_MS, STRAIGHT_DEG, type Readings } from './readings'
 
 export const BIN_RPM = 250
 
@@ -33,6 +33,8 @@ export interface Pulls {
 
 /** Boost, and the game's smoothed acceleration, take this long to recover from a lift, a shift or the limiter. */
 const SETTLE_MS = 400
+/** A soft limiter starts to take power away just short of its revs. */
+const FULL_POWER_SHARE = 0.99
 /** Lag and traction control only ever take power away, so a bin's true power is in its upper part. */
 const TRUE_POWER_RANK = 0.75
 
@@ -54,17 +56,20 @@ export const driveShareOf = ({ powerKw, rpm, clutch, gear }: Sample, engine: Eng
   return engine.length > 0 ? Math.min(1, powerKw / powerAt(engine, Math.max(1, rpm))) : 1
 }
 
-const cleanSamples = (samples: Sample[], drivetrain: Drivetrain, ratios: Ratios) => {
+const cleanSamples = (samples: Sample[], drivetrain: Drivetrain, { ratios, limiterRpm = Infinity }: Readings) => {
+  const isInAir = createAirWatch(drivetrain)
   let upsetMs = 0
   return samples.filter((sample, index) => {
     const before = samples[index - 1] as Sample | undefined
-    if (!isFloored(sample) || sample.powerKw <= 0 || sample.gear !== before?.gear || sample.stint !== before.stint) {
+    const pulls = !isInAir(sample) && isFloored(sample) && sample.powerKw > 0
+    if (!pulls || sample.gear !== before?.gear || sample.stint !== before.stint) {
       upsetMs = sample.tMs
     }
     const ratio = ratios[sample.gear]
     return (
       sample.tMs - upsetMs >= SETTLE_MS
       && sample.speedMs > ROLLING_MS
+      && sample.rpm < limiterRpm * FULL_POWER_SHARE
       && ratio !== undefined
       && isSameRatio(ratioOf(sample, drivetrain), ratio)
     )
@@ -78,9 +83,9 @@ const toEngineBin = (bin: Sample[]): EngineBin => {
   return { rpm, powerKw, count: bin.length }
 }
 
-/** Bins a run's full-throttle samples by revs, leaving out shifts, the limiter and clutch slip. */
-export const findPulls = (samples: Sample[], drivetrain: Drivetrain, ratios: Ratios): Pulls => {
-  const bins = [...groupBy(cleanSamples(samples, drivetrain, ratios), binOf).values()]
+/** Bins a run's full-throttle samples by revs, leaving out shifts, jumps, the limiter and clutch slip. */
+export const findPulls = (samples: Sample[], drivetrain: Drivetrain, readings: Readings): Pulls => {
+  const bins = [...groupBy(cleanSamples(samples, drivetrain, readings), binOf).values()]
   const grips = (sample: Sample) =>
     drivenSlip(sample, drivetrain) < 1
     && Math.abs(sample.driftDeg) < STRAIGHT_DEG

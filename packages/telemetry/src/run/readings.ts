@@ -108,14 +108,16 @@ const measureGrip = (samples: Sample[], drivetrain: Drivetrain): Grip | undefine
 }
 
 /** Measures the gears, the tire, the limiter and the grip, as far as the run shows them. */
-export const takeReadings = (samples: Sample[], { drivetrain, maxRpm }: TelemetryCar): Readings => {
+export const takeReadings = (samples: Sample[], car: TelemetryCar): Readings => {
+  const { drivetrain } = car
+  const watchLimiter = createLimiterWatch(car)
   const rolling = samples.filter((sample) =>
     sample.speedMs > ROLLING_MS && sample.rpm > 0 && isForward(sample.gear)
     && sample.clutch + sample.handbrake === 0 && drivenOf(sample.wheelRadS, drivetrain) > 1)
   return {
     ratios: measureRatios(rolling, drivetrain),
     tireRadiusM: measureRadiusM(rolling, drivetrain),
-    limiterRpm: samples.map(createLimiterWatch(maxRpm)).pop(),
+    limiterRpm: samples.map((sample) => watchLimiter(sample, sample.tMs).limiterRpm).pop(),
     grip: measureGrip(samples, drivetrain),
   }
 }

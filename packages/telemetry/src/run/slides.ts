@@ -33,6 +33,9 @@ const toSlide = (samples: Sample[], limiterRpm?: number): Slide => {
   }
 }
 
+/** The slides that did not end in a spin. Only these are timed and praised. */
+export const caughtSlides = (slides: Slide[]): Slide[] => slides.filter(({ spun }) => !spun)
+
 /** The time spent in some slides. */
 export const slidingS = (slides: Slide[]): number => sum(slides.map(({ durationS }) => durationS))
 

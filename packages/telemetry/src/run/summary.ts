@@ -58,7 +58,7 @@ export function* summariseInSteps(samples: Sample[], car: TelemetryCar): Generat
   const { drivetrain } = car
   const readings = takeReadings(samples, car)
   yield
-  const pulls = findPulls(samples, drivetrain, readings.ratios)
+  const pulls = findPulls(samples, drivetrain, readings)
   yield
   const passes = findPasses(samples, drivetrain, pulls.engine)
   yield
