@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, use, useCallback, useMemo, useRef, useState } from 'react'
 import type { Shot } from '@/database/tables/drafts'
-import { t } from '@/lang/i18n'
+import { saveFailureText } from '@/utils/toasts'
 import { ReadFailure } from '@/services/ReaderService'
 import * as ShotService from '@/services/ShotService'
 import type { Failures } from '@/utils/shotProblems'
@@ -21,7 +21,7 @@ const causeOf = (error: unknown): string => {
     return error.message
   }
   console.warn(error)
-  return t('SAVE_FAILED')
+  return saveFailureText(error)
 }
 
 export const ShotQueueProvider = ({ children }: { children: ReactNode }) => {

@@ -16,12 +16,12 @@ const UnlockContext = createContext<UnlockValue | undefined>(undefined)
 
 export const UnlockProvider = ({ children }: { children: ReactNode }) => {
   const [entitlement, setEntitlement] = useState<Entitlement>()
-  const [failed, setFailed] = useState(false)
+  const [loadError, setLoadError] = useState<unknown>()
 
   const load = useCallback(() => {
     billing.getEntitlement().then(setEntitlement, (error) => {
       console.warn(error)
-      setFailed(true)
+      setLoadError(error)
     })
   }, [])
 
@@ -45,7 +45,7 @@ export const UnlockProvider = ({ children }: { children: ReactNode }) => {
     }
   }, [entitlement])
 
-  return value ? <UnlockContext value={value}>{children}</UnlockContext> : <Pending failed={failed} reload={load} />
+  return value ? <UnlockContext value={value}>{children}</UnlockContext> : <Pending error={loadError} reload={load} />
 }
 
 /** The trial and the purchase. */

@@ -43,9 +43,23 @@ export const read = <T>(work: (db: Database) => Promise<T>): Promise<T> => inTur
   return work(connection)
 })
 
+// A full disk makes SQLite roll back by itself. Drizzle's `transaction` would then report only that its own
+// rollback found nothing to do.
+const inTransaction = async <T>(db: Database, work: (db: Database) => Promise<T>): Promise<T> => {
+  await db.run('BEGIN')
+  try {
+    const result = await work(db)
+    await db.run('COMMIT')
+    return result
+  } catch (error) {
+    await db.run('ROLLBACK').catch(() => undefined)
+    throw error
+  }
+}
+
 /** Runs one save as one transaction, then tells the listeners. */
 export const write = async <T>(work: (db: Database) => Promise<T>): Promise<T> => {
-  const result = await read((db) => db.transaction(() => work(db)))
+  const result = await read((db) => inTransaction(db, work))
   listeners.forEach((listener) => listener())
   return result
 }

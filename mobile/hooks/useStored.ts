@@ -3,9 +3,9 @@ import { useIsFocused } from '@react-navigation/native'
 import { onWrite } from '@/database/connection'
 
 export interface Stored<T> {
-  /** Undefined until the first load ends. */
+  /** Undefined until the first load ends, and after one that failed: what was shown before may no longer be true. */
   data: T | undefined
-  failed: boolean
+  error: unknown
   reload: () => void
 }
 
@@ -14,16 +14,16 @@ export interface Stored<T> {
  * renders.
  */
 export const useStored = <T>(load: () => Promise<T>): Stored<T> => {
-  const [state, setState] = useState<{ data?: T, failed: boolean }>({ failed: false })
+  const [state, setState] = useState<{ data?: T, error?: unknown }>({})
   const focused = useIsFocused()
 
   // The database answers in order, so the last load started is the last to land.
   const reload = useCallback(() => {
     load().then(
-      (data) => setState({ data, failed: false }),
-      (error) => {
+      (data) => setState({ data }),
+      (error: unknown) => {
         console.warn(error)
-        setState(({ data }) => ({ data, failed: true }))
+        setState({ error })
       },
     )
   }, [load])
@@ -35,5 +35,5 @@ export const useStored = <T>(load: () => Promise<T>): Stored<T> => {
     }
   }, [focused, reload])
 
-  return { data: state.data, failed: state.failed, reload }
+  return { data: state.data, error: state.error, reload }
 }

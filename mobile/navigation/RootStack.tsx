@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react'
 import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { usePreferences } from '@/context/PreferencesContext'
@@ -17,15 +18,19 @@ import VersionScreen from '@/screens/VersionScreen'
 import VersionsScreen from '@/screens/VersionsScreen'
 import PaidScreen from './PaidScreen'
 import type { Routes } from './routes'
+import ScreenBoundary from './ScreenBoundary'
 
 const Stack = createNativeStackNavigator<Routes>()
+
+const freeLayout = ({ children }: PropsWithChildren) => <ScreenBoundary>{children}</ScreenBoundary>
+const paidLayout = ({ children }: PropsWithChildren) => freeLayout({ children: <PaidScreen>{children}</PaidScreen> })
 
 const RootStack = () => {
   const { onboarded } = usePreferences()
 
   return (
     <NavigationContainer documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={freeLayout}>
         {!onboarded && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
         <Stack.Screen name="Garage" component={GarageScreen} />
         <Stack.Screen name="CarPlan" component={CarPlanScreen} />
@@ -35,7 +40,7 @@ const RootStack = () => {
         <Stack.Screen name="DynoRoom" component={DynoRoomScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Settings" component={PreferencesScreen} />
-        <Stack.Group screenLayout={({ children }) => <PaidScreen>{children}</PaidScreen>}>
+        <Stack.Group screenLayout={paidLayout}>
           <Stack.Screen name="Capture" component={CaptureScreen} />
           <Stack.Screen name="ReviewReadout" component={ReviewReadoutScreen} />
           <Stack.Screen name="TelemetrySetup" component={TelemetrySetupScreen} />

@@ -1,4 +1,5 @@
 import type { PageType } from '@ctc/contract'
+import type { RouteProp } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
 export type Routes = {
@@ -18,5 +19,7 @@ export type Routes = {
   Paywall: undefined
   Settings: undefined
 }
+
+export type AnyRoute = { [Name in keyof Routes]: RouteProp<Routes, Name> }[keyof Routes]
 
 export type ScreenPropsOf<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>

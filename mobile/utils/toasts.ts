@@ -1,4 +1,5 @@
 import Toast from 'react-native-toast-message'
+import { faultOf } from '@/database/errors'
 import { t } from '@/lang/i18n'
 
 const PROBLEM_VISIBLE_MS = 7000
@@ -10,6 +11,9 @@ export const announce = (message: string): void => Toast.show({ type: 'success',
 export const complain = (message: string): void =>
   Toast.show({ type: 'error', text1: message, visibilityTime: PROBLEM_VISIBLE_MS })
 
+/** Says that a save failed, and why. */
+export const saveFailureText = (error: unknown): string => t('SAVE_FAILED', { cause: t(`FAULT_${faultOf(error)}`) })
+
 /** Runs a save, and tells the player if it fails. Resolves to whether it worked. */
 export const trySaving = async (save: () => Promise<unknown>): Promise<boolean> => {
   try {
@@ -17,7 +21,7 @@ export const trySaving = async (save: () => Promise<unknown>): Promise<boolean> 
     return true
   } catch (error) {
     console.warn(error)
-    complain(t('SAVE_FAILED'))
+    complain(saveFailureText(error))
     return false
   }
 }

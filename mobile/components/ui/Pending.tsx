@@ -1,22 +1,34 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
+import DeleteThing from '@/components/storage/DeleteThing'
 import { colors } from '@/config/theme.config'
+import { DamagedError, faultOf } from '@/database/errors'
 import { t } from '@/lang/i18n'
 import ActionButton from './ActionButton'
 import EmptyState from './EmptyState'
 
 interface PendingProps {
-  failed: boolean
+  error: unknown
   reload: () => void
 }
 
-/** Stands in for stored data that is still loading, or could not be opened. */
-const Pending = ({ failed, reload }: PendingProps) => failed
-  ? (
-      <EmptyState icon="storage" title={t('LOAD_FAILED')} message={t('LOAD_FAILED_HELP')}>
+/** Stands in for stored data that is still loading, or says why it could not be opened. */
+const Pending = ({ error, reload }: PendingProps) => {
+  if (error instanceof DamagedError) {
+    return (
+      <EmptyState icon="broken-image" title={t(`DAMAGED_${error.thing.kind}`)} message={t('DAMAGED_HELP')}>
+        <DeleteThing thing={error.thing} onDeleted={reload} />
+      </EmptyState>
+    )
+  }
+  if (error) {
+    return (
+      <EmptyState icon="storage" title={t('LOAD_FAILED')} message={t(`FAULT_${faultOf(error)}`)}>
         <ActionButton label={t('TRY_AGAIN')} onPress={reload} />
       </EmptyState>
     )
-  : <ActivityIndicator size="large" color={colors.primary} aria-label={t('WAITING')} style={styles.spinner} />
+  }
+  return <ActivityIndicator size="large" color={colors.primary} aria-label={t('WAITING')} style={styles.spinner} />
+}
 
 const styles = StyleSheet.create({
   spinner: { flex: 1 },

@@ -4,11 +4,6 @@ export const common = {
   TRY_AGAIN: 'Try again',
   FLIP_SIGN: 'Change the sign of %{field}',
   WAITING: 'Loading',
-  LOAD_FAILED: 'Could not open your data',
-  LOAD_FAILED_HELP:
-    'Nothing was lost. Free some space on the phone, or close the app\'s other tabs if this is a browser, then try '
-    + 'again.',
-  SAVE_FAILED: 'That could not be saved. Your earlier data is safe. Free some space on the phone and try again.',
 
   TRIAL_DAYS_LEFT: { one: 'Free trial: 1 day left', other: 'Free trial: %{count} days left' },
   TRIAL_ENDED: 'Your free trial has ended',

@@ -5,6 +5,17 @@ import { drive } from './drive'
 import { dyno } from './dyno'
 import { garage } from './garage'
 import { lunchRun } from './lunchRun'
+import { storage } from './storage'
 import { verdict } from './verdict'
 
-export const en = { ...TUNING_TEXT, ...common, ...garage, ...capture, ...drive, ...verdict, ...dyno, ...lunchRun }
+export const en = {
+  ...TUNING_TEXT,
+  ...common,
+  ...storage,
+  ...garage,
+  ...capture,
+  ...drive,
+  ...verdict,
+  ...dyno,
+  ...lunchRun,
+}

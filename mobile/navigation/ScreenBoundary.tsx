@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react'
+import { useNavigation, useRoute } from '@react-navigation/native'
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
+import DeleteThing from '@/components/storage/DeleteThing'
+import ActionButton from '@/components/ui/ActionButton'
+import EmptyState from '@/components/ui/EmptyState'
+import Screen from '@/components/ui/Screen'
+import type { StoredThing } from '@/database/errors'
+import { t } from '@/lang/i18n'
+import { draftIdOf } from '@/services/DraftService'
+import type { AnyRoute } from './routes'
+
+const subjectOf = (route: AnyRoute): StoredThing | undefined => {
+  switch (route.name) {
+    case 'Capture':
+    case 'ReviewReadout':
+      return { kind: 'capture', id: draftIdOf(route.params?.carId) }
+    case 'CarPlan':
+      return { kind: 'car', id: route.params.carId }
+    case 'Version':
+      return { kind: 'version', id: route.params.setupId }
+    case 'RunVerdict':
+      return { kind: 'run', id: route.params.runId }
+  }
+}
+
+const FailedScreen = ({ resetErrorBoundary }: FallbackProps) => {
+  const navigation = useNavigation()
+  const route = useRoute<AnyRoute>()
+  const subject = subjectOf(route)
+
+  return (
+    <Screen title={t('WELCOME_TITLE')}>
+      <EmptyState icon="broken-image" title={t('SCREEN_FAILED')} message={t('SCREEN_FAILED_HELP')}>
+        <ActionButton label={t('TRY_AGAIN')} onPress={() => resetErrorBoundary()} />
+        {subject && <DeleteThing thing={subject} onDeleted={resetErrorBoundary} />}
+        {route.name === 'Garage' && (
+          <ActionButton kind="outline" label={t('SETTINGS_TITLE')} onPress={() => navigation.navigate('Settings')} />
+        )}
+      </EmptyState>
+    </Screen>
+  )
+}
+
+/** Keeps a screen that throws from taking the app with it, and offers to delete what that screen is about. */
+const ScreenBoundary = ({ children }: { children: ReactNode }) => (
+  <ErrorBoundary FallbackComponent={FailedScreen}>{children}</ErrorBoundary>
+)
+
+export default ScreenBoundary
