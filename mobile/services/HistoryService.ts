@@ -41,7 +41,15 @@ export const historyOf = async (db: Database, setup: Setup): Promise<BuildHistor
     stripM: setup.stripM ?? undefined,
     unitSystem: (await PreferencesService.load()).unitSystem,
     runs: rows.flatMap(({ summary, verdict, state, ...run }) =>
-      summary && verdict ? { ...run, type: verdict.type, summary, values: state.values, advised: verdict.changes } : [],
+      summary && verdict
+        ? {
+            ...run,
+            type: verdict.type,
+            summary,
+            values: state.values,
+            advised: verdict.changes.map(({ values }) => values),
+          }
+        : [],
     ),
   }
 }

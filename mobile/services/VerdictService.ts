@@ -45,7 +45,7 @@ export const findRun = async (db: Database, runId: string): Promise<DrivenRun | 
 
 /** What to ask the player about before a run counts. */
 export const doubtAbout = ({ run, car, setup }: DrivenRun): Doubt | undefined =>
-  run.demo ? 'DEMO' : carMismatch(run.drivenCar, { ...setup.state.car, ordinal: car.ordinal ?? undefined })
+  run.demo ? 'DEMO' : carMismatch(run.drivenCar, { garage: { ...setup.state.car, ordinal: car.ordinal ?? undefined } })
 
 const samplesOf = async (db: Database, runId: string) => {
   const samples: Sample[] = []

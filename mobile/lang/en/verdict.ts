@@ -39,12 +39,16 @@ export const verdict = {
     'This was the demo drive, not your car. If you save it, it is marked as a demo, and the tunes that you generate '
     + 'take nothing from it.',
   CLAIM_OTHER_CAR:
-    'The game says that another model was driven. Saving the run would mix it into this car\'s dyno curve and times.',
+    'The game says that another model was driven. If you save the run, this car\'s dyno curve and passes become that '
+    + 'model\'s.',
   CLAIM_OTHER_DRIVETRAIN:
     'The game says that the car driven was %{drivetrain}, and this one is not. '
     + 'If you have swapped its drivetrain, take new shots first.',
   CLAIM_OTHER_PI:
     'The game says that the car driven had PI %{piValue}, and this one has another. '
+    + 'If you have fitted parts, take new shots first.',
+  CLAIM_OTHER_ENGINE:
+    'The game says that the car driven has another engine than in this one\'s earlier runs. '
     + 'If you have fitted parts, take new shots first.',
   CLAIM_KEEP: 'Save to this car',
   CLAIM_DISCARD: 'Discard run',

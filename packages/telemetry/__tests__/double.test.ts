@@ -146,7 +146,7 @@ describe('the crew chief', () => {
       if (changes.length === 0) {
         return
       }
-      history.runs.push({ ...run, advised: changes })
+      history.runs.push({ ...run, advised: changes.map(({ values }) => values) })
       gearing = { ...gearing, ...combineAdvice(changes) }
       expect(seen).not.toContain(JSON.stringify(gearing))
     }

@@ -143,7 +143,7 @@ describe('stopping', () => {
 })
 
 test('the driven car is checked against as much as the garage knows', () => {
-  const check = (garage = {}) => carMismatch(DEMO_CAR.car, { drivetrain: 'RWD', ...garage })
+  const check = (garage = {}) => carMismatch(DEMO_CAR.car, { garage: { drivetrain: 'RWD', ...garage } })
   expect([
     check(),
     check({ ordinal: 441, piValue: 684 }),
@@ -151,4 +151,16 @@ test('the driven car is checked against as much as the garage knows', () => {
     check({ piValue: 700 }),
     check({ drivetrain: 'AWD' }),
   ]).toEqual([undefined, undefined, 'OTHER_CAR', 'OTHER_PI', 'OTHER_DRIVETRAIN'])
+})
+
+test('a car that the garage cannot name is checked against its earlier runs', () => {
+  const garage = { drivetrain: 'RWD' as const }
+  const check = (earlier: object, known = {}) => {
+    const last = { ...DEMO_CAR.car, ...earlier }
+    return carMismatch(DEMO_CAR.car, { garage: { ...garage, ...known }, lastDriven: last, lastOnBuild: last })
+  }
+  expect([check({}), check({ ordinal: 9 }), check({ piValue: 700 }), check({ maxRpm: 9000 })])
+    .toEqual([undefined, 'OTHER_CAR', 'OTHER_PI', 'OTHER_ENGINE'])
+  expect(check({}, { ordinal: 9, piValue: 700 })).toBeUndefined()
+  expect(carMismatch(DEMO_CAR.car, { garage, lastDriven: { ...DEMO_CAR.car, piValue: 600 } })).toBeUndefined()
 })

@@ -1,4 +1,5 @@
 import type { BySlider } from '@ctc/contract'
+import { pinRange } from '@ctc/tuning'
 import {
   combineAdvice,
   DEMO_CAR,
@@ -160,10 +161,18 @@ describe('a lap', () => {
     expect([changes, tips[0]]).toEqual([[], { key: 'UNDERSTEER' }])
   })
 
+  test('a spring is stiffened only once its range is known, since a guessed end may not exist', () => {
+    const cure = (setup: CarHistory['setup']) => judge(lapWith({ travel: [0.5, 0.5, 1, 0.8] }), { setup }).changes
+    const guessed = setupOf({ ...VALUES, springRear: 700 })
+    const pinned = pinRange(guessed, 'springRear', { min: 300, max: 1400 }, 'lb/in')
+    expect(cure(guessed)).toEqual([{ key: 'REAR_BOTTOMS', values: { bumpRear: 7.7 } }])
+    expect(cure(pinned)).toEqual([{ key: 'REAR_BOTTOMS', values: { springRear: 770, bumpRear: 7.7 } }])
+  })
+
   test('advice that was taken is not undone by the next run', () => {
     const first = runOf(lapWith(braking(-6, -1)), setupOf(VALUES))
     const { changes } = judge(first.summary)
-    const runs = [{ ...first, advised: changes }]
+    const runs = [{ ...first, advised: changes.map(({ values }) => values) }]
     const next = lapWith(braking(-1, -6))
     expect(judge(next, { runs, setup: setupOf({ ...VALUES, ...combineAdvice(changes) }) }).changes).toEqual([])
     expect(keys(judge(next, { runs }).changes)).toEqual(['REAR_LOCKS'])

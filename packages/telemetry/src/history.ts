@@ -1,6 +1,5 @@
 import { type BySlider, MILE_M, type UnitSystem } from '@ctc/contract'
 import { stripLengthM, type SetupState, type TuneStyle } from '@ctc/tuning'
-import type { Advice } from './advice/advice'
 import { isSameCar } from './live/packet'
 import type { RunSummary, RunType } from './run/summary'
 
@@ -12,8 +11,8 @@ export interface RunRecord {
   summary: RunSummary
   /** The sliders of the setup that was current. */
   values: BySlider<number>
-  /** What its verdict advised, so that a later one does not undo it. */
-  advised?: Advice[]
+  /** The values of each change that its verdict advised, so that a later one does not undo it. */
+  advised?: BySlider<number>[]
 }
 
 /** One build of a car: its setup, what it is tuned for, and its runs. */

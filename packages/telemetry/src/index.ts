@@ -1,4 +1,5 @@
 export { combineAdvice, type Advice } from './advice/advice'
+export { complaintsFor, fixByFeel, type Complaint, type FeelFix } from './advice/feel'
 export type { Finding, TipKey, WorkedKey } from './advice/findings'
 export { progressOf, type Progress, type RunResult } from './advice/progress'
 export type { Split } from './advice/splits'

@@ -1,16 +1,18 @@
 import type { CarHistory, RunRecord } from '../history'
 import { caughtSlides, meanSlideDeg } from '../run/slides'
 import type { RunSummary } from '../run/summary'
-import { nudged, undoesAdvice, type SymptomKey } from './advice'
+import { undoesAdvice } from './advice'
+import { diagnose, GOOD_ANGLE_DEG, GOOD_SLIDE_S, type MeasuredSymptom } from './diagnosis'
 import { when, type Findings } from './findings'
-import { GOOD_ANGLE_DEG, GOOD_SLIDE_S, SYMPTOMS } from './symptoms'
+import { nudged } from './nudges'
+import { cureFor } from './symptoms'
 
 /** Praise needs this much cornering, braking or driving behind it. */
 const MIN_CORNERING_S = 3
 const MIN_BRAKING_S = 1
 const MIN_MOVING_S = 5
 
-type IsFreeOf = (...keys: SymptomKey[]) => boolean
+type IsFreeOf = (...keys: MeasuredSymptom[]) => boolean
 
 const praiseRoad = ({ handling, pulls }: RunSummary, isFreeOf: IsFreeOf) => [
   ...when(handling.cornering >= MIN_CORNERING_S && isFreeOf('UNDERSTEER', 'OVERSTEER'), { key: 'BALANCED' }),
@@ -40,14 +42,7 @@ const praiseDrift = ({ slides }: RunSummary) => {
 export const judgeChassis = ({ type, summary }: RunRecord, history: CarHistory): Findings => {
   const { setup } = history
   const alike = history.runs.filter((run) => run.type === type)
-  const found = SYMPTOMS.filter(({ types }) => types.includes(type))
-    .map(({ key, severity, cure }) => ({
-      key,
-      severity: severity(summary, setup),
-      values: nudged(history, cure(setup)),
-    }))
-    .filter(({ severity }) => severity >= 1)
-    .sort((a, b) => b.severity - a.severity)
+  const found = diagnose(type, summary, setup).map((key) => ({ key, values: nudged(history, cureFor(key, setup)) }))
   const curable = found.filter(
     ({ values }) => Object.keys(values).length > 0 && !undoesAdvice(values, setup.values, alike),
   )
@@ -60,6 +55,6 @@ export const judgeChassis = ({ type, summary }: RunRecord, history: CarHistory):
       ...when(type === 'drift' && summary.slides.length === 0, { key: 'NO_SLIDE' }),
       ...when(type === 'lap' && summary.laps.length === 0, { key: 'NO_FULL_LAP' }),
     ],
-    changes: curable.map(({ key, values }) => ({ key, values })),
+    changes: curable,
   }
 }

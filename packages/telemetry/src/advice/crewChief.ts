@@ -4,7 +4,8 @@ import { valuesFor } from '../double/gearbox'
 import { bestFinalDrive, bestFirstGear, bestGearSet, timeGearing, type Course } from '../double/gearSearch'
 import { stripOf, type CarHistory } from '../history'
 import { round, sum } from '../maths'
-import { nudged, undoesAdvice, type Advice } from './advice'
+import { undoesAdvice, type Advice } from './advice'
+import { nudged } from './nudges'
 
 /** Smaller gains are hidden. */
 const MIN_GAIN_S = 0.01

@@ -1,4 +1,5 @@
-import type { Advice, SymptomKey } from './advice'
+import type { Advice } from './advice'
+import type { MeasuredSymptom } from './diagnosis'
 
 export type WorkedKey
   = | 'CLEAN_LAUNCH' | 'CLEAN_SHIFTS' | 'STRONG_TOP_END' | 'GEARING_SUITS' | 'NO_WHEELSPIN'
@@ -16,7 +17,7 @@ export type TipKey
     | 'SHIFT_SOONER'
     | 'NO_SLIDE'
     | 'NO_FULL_LAP'
-    | SymptomKey
+    | MeasuredSymptom
 
 /** Something to tell the player, with the figures that its key needs. */
 export interface Finding<K> {

@@ -1,136 +1,85 @@
-import type { BySlider } from '@ctc/contract'
-import { gearRatios, type SetupState } from '@ctc/tuning'
-import { sum } from '../maths'
-import { meanSlideDeg, slidingS } from '../run/slides'
-import type { RunSummary, RunType } from '../run/summary'
-import type { Nudge, SymptomKey } from './advice'
+import type { SetupState } from '@ctc/tuning'
+import type { Nudges } from './nudges'
 
-/** Something that a run can show, and what is done about it. */
-interface Symptom {
-  key: SymptomKey
-  types: RunType[]
-  /** How far past its threshold the run is: from 1 up it is reported, the highest first. */
-  severity: (summary: RunSummary, setup: SetupState) => number
-  cure: (setup: SetupState) => BySlider<Nudge>
-}
+const times = (factor: number) => (value: number) => value * factor
+const plus = (amount: number) => (value: number) => value + amount
 
-const ROAD: RunType[] = ['lap', 'free']
-const DRIFT: RunType[] = ['drift']
+/** A cure and its opposite share one rule, which is given 1 for the first and -1 for the second. */
+type Sign = 1 | -1
 
-/** A state that lasted less than this in all is chance. */
-const MIN_EVIDENCE_S = 0.5
-/** The shares of cornering, braking, driving and sliding time from which a fault is worth a change. */
-const CORNER_SHARE = 0.15
-const BRAKING_SHARE = 0.15
-const BOTTOMING_SHARE = 0.02
-const TOP_GEAR_SHARE = 0.02
-const SLIDE_LIMITER_SHARE = 0.25
-const SPIN_SHARE = 0.25
-/** A drift worth the name holds this angle for this long. */
-export const GOOD_ANGLE_DEG = 20
-export const GOOD_SLIDE_S = 2
+const turnIn = (sign: Sign) => ({ car }: SetupState): Nudges => ({
+  [car.drivetrain === 'FWD' ? 'diffFrontDecel' : 'diffRearDecel']: plus(-5 * sign),
+  reboundRear: plus(0.5 * sign),
+})
 
-const times = (factor: number): Nudge => (value) => value * factor
-const plus = (amount: number): Nudge => (value) => value + amount
+const gripToFront = (sign: Sign) => (): Nudges =>
+  ({ antirollFront: times(1 - 0.12 * sign), antirollRear: times(1 + 0.12 * sign) })
 
-const severityOf = (partS: number, wholeS: number, share: number) => partS < MIN_EVIDENCE_S ? 0 : partS / wholeS / share
+/** A tighter front differential stops the inside wheel spinning; a looser rear one stops the tail stepping out. */
+const turnOnPower = (sign: Sign) => ({ car }: SetupState): Nudges => ({
+  FWD: { diffFrontAccel: plus(-10 * sign) },
+  RWD: { diffRearAccel: plus(10 * sign) },
+  AWD: { diffRearAccel: plus(10 * sign), diffCenterBalance: plus(5 * sign) },
+})[car.drivetrain]
 
-const spinSeverity = ({ slides }: RunSummary) =>
-  slides.filter(({ spun }) => spun).length / Math.max(1, slides.length) / SPIN_SHARE
+/** First gear stays at least this much shorter than second. */
+const MIN_FIRST_STEP = 1.1
 
-/** A car that spins is not loosened further, whatever its other slides looked like. */
-const mayLoosen = (summary: RunSummary) => summary.slides.length > 0 && spinSeverity(summary) < 1
+const launchGrip = (sign: Sign) => ({ car, values: { gear2 = 0 } }: SetupState): Nudges => ({
+  [car.drivetrain === 'FWD' ? 'tirePressureFront' : 'tirePressureRear']: times(1 - 0.07 * sign),
+  gear1: (ratio) => Math.max(ratio * (1 - 0.05 * sign), Math.min(ratio, gear2 * MIN_FIRST_STEP)),
+})
+
+const looserRear = (sign: Sign) => (): Nudges =>
+  ({ tirePressureRear: times(1 + 0.07 * sign), antirollRear: times(1 + 0.15 * sign) })
 
 /** FH5's balance slider is reported to be labelled backwards, so it is left alone. */
-const moveBrakes
-  = (forwardPct: number) =>
-    ({ car }: SetupState) =>
-      car.game === 'fh5' ? {} : { brakeBalance: plus(forwardPct) }
+const brakesForward = (sign: Sign) => ({ car }: SetupState): Nudges =>
+  car.game === 'fh5' ? {} : { brakeBalance: plus(2 * sign) }
 
-/** Opposite symptoms move the same sliders, so that the second is seen to undo the first. */
-export const SYMPTOMS: Symptom[] = [
-  {
-    key: 'UNDERSTEER',
-    types: ROAD,
-    severity: ({ handling }) => severityOf(handling.understeer - handling.oversteer, handling.cornering, CORNER_SHARE),
-    cure: () => ({ antirollFront: times(0.88), antirollRear: times(1.12) }),
-  },
-  {
-    key: 'OVERSTEER',
-    types: ROAD,
-    severity: ({ handling }) => severityOf(handling.oversteer - handling.understeer, handling.cornering, CORNER_SHARE),
-    cure: () => ({ antirollFront: times(1.12), antirollRear: times(0.88) }),
-  },
-  {
-    key: 'EXIT_SPIN',
-    types: ROAD,
-    severity: ({ handling }) => severityOf(handling.exitSpin, handling.cornering, CORNER_SHARE),
-    // A tighter front differential stops the inside wheel spinning; a looser rear one stops the tail stepping out.
-    cure: ({ car }) => car.drivetrain === 'FWD' ? { diffFrontAccel: plus(10) } : { diffRearAccel: plus(-10) },
-  },
-  {
-    key: 'FRONT_LOCKS',
-    types: ROAD,
-    severity: ({ handling }) => severityOf(handling.frontLocked - handling.rearLocked, handling.braking, BRAKING_SHARE),
-    cure: moveBrakes(-2),
-  },
-  {
-    key: 'REAR_LOCKS',
-    types: ROAD,
-    severity: ({ handling }) => severityOf(handling.rearLocked - handling.frontLocked, handling.braking, BRAKING_SHARE),
-    cure: moveBrakes(2),
-  },
-  {
-    key: 'BOTH_LOCK',
-    types: ROAD,
-    severity: ({ handling }) =>
-      severityOf(Math.min(handling.frontLocked, handling.rearLocked), handling.braking, BRAKING_SHARE),
-    cure: () => ({ brakePressure: times(0.9) }),
-  },
-  {
-    key: 'FRONT_BOTTOMS',
-    types: [...ROAD, ...DRIFT],
-    severity: ({ handling }) => severityOf(handling.frontBottomed, handling.moving, BOTTOMING_SHARE),
-    cure: () => ({ springFront: times(1.1), bumpFront: times(1.1) }),
-  },
-  {
-    key: 'REAR_BOTTOMS',
-    types: [...ROAD, ...DRIFT],
-    severity: ({ handling }) => severityOf(handling.rearBottomed, handling.moving, BOTTOMING_SHARE),
-    cure: () => ({ springRear: times(1.1), bumpRear: times(1.1) }),
-  },
-  {
-    key: 'OUT_OF_GEARS',
-    types: ROAD,
-    severity: ({ handling, topGear }, setup) =>
-      topGear === (setup.gearCount ?? gearRatios(setup.values).length)
-        ? severityOf(handling.limitedOnTop, handling.moving, TOP_GEAR_SHARE)
-        : 0,
-    cure: () => ({ finalDrive: times(0.95) }),
-  },
-  {
-    key: 'SPINS',
-    types: DRIFT,
-    severity: spinSeverity,
-    cure: () => ({ tirePressureRear: times(0.93), antirollRear: times(0.85) }),
-  },
-  {
-    key: 'SHALLOW_SLIDES',
-    types: DRIFT,
-    severity: (summary) => mayLoosen(summary) ? GOOD_ANGLE_DEG / meanSlideDeg(summary.slides) : 0,
-    cure: () => ({ tirePressureRear: times(1.07), antirollRear: times(1.15) }),
-  },
-  {
-    key: 'SHORT_SLIDES',
-    types: DRIFT,
-    severity: (summary) => mayLoosen(summary) ? GOOD_SLIDE_S * summary.slides.length / slidingS(summary.slides) : 0,
-    cure: () => ({ diffRearAccel: plus(15), diffCenterBalance: plus(5) }),
-  },
-  {
-    key: 'LIMITER_IN_SLIDES',
-    types: DRIFT,
-    severity: ({ slides }) =>
-      severityOf(sum(slides.map(({ limitedS }) => limitedS)), slidingS(slides), SLIDE_LIMITER_SHARE),
-    cure: () => ({ finalDrive: times(0.93) }),
-  },
+const FIRMER = times(1.1)
+
+/** What is done about each fault, whether a run showed it or the player felt it. */
+const CURES = {
+  ENTRY_PUSH: turnIn(1),
+  ENTRY_LOOSE: turnIn(-1),
+  UNDERSTEER: gripToFront(1),
+  OVERSTEER: gripToFront(-1),
+  EXIT_PUSH: turnOnPower(1),
+  EXIT_SPIN: turnOnPower(-1),
+  LAUNCH_SPIN: launchGrip(1),
+  LAUNCH_BOG: launchGrip(-1),
+  FRONT_LOCKS: brakesForward(-1),
+  REAR_LOCKS: brakesForward(1),
+  BOTH_LOCK: () => ({ brakePressure: times(0.9) }),
+  BOTTOMS: () => ({ springFront: FIRMER, springRear: FIRMER, bumpFront: FIRMER, bumpRear: FIRMER }),
+  FRONT_BOTTOMS: () => ({ springFront: FIRMER, bumpFront: FIRMER }),
+  REAR_BOTTOMS: () => ({ springRear: FIRMER, bumpRear: FIRMER }),
+  NERVOUS: () => ({ toeRear: plus(-0.1), caster: plus(0.5) }),
+  OUT_OF_GEARS: () => ({ finalDrive: times(0.95) }),
+  SPINS: looserRear(-1),
+  SHALLOW_SLIDES: looserRear(1),
+  SHORT_SLIDES: ({ car }) =>
+    ({ diffRearAccel: plus(15), ...car.drivetrain === 'AWD' && { diffCenterBalance: plus(5) } }),
+  LIMITER_IN_SLIDES: () => ({ finalDrive: times(0.93) }),
+} satisfies Record<string, (setup: SetupState) => Nudges>
+
+export type SymptomKey = keyof typeof CURES
+
+const OPPOSITES: SymptomKey[][] = [
+  ['ENTRY_PUSH', 'ENTRY_LOOSE'],
+  ['UNDERSTEER', 'OVERSTEER'],
+  ['EXIT_PUSH', 'EXIT_SPIN'],
+  ['LAUNCH_SPIN', 'LAUNCH_BOG'],
+  ['SPINS', 'SHALLOW_SLIDES'],
 ]
+
+/** Tells a symptom from the other things that a verdict can name. */
+export const isSymptom = (key: string): key is SymptomKey => key in CURES
+
+/** How a symptom is cured on a car. */
+export const cureFor = (key: SymptomKey, setup: SetupState): Nudges => CURES[key](setup)
+
+/** The symptom that is felt when a cure has gone too far, if there is one. */
+export const oppositeOf = (key: SymptomKey): SymptomKey | undefined =>
+  OPPOSITES.find((pair) => pair.includes(key))?.find((other) => other !== key)

@@ -1,18 +1,32 @@
 import type { Drivetrain } from '@ctc/contract'
 import type { TelemetryCar } from '../live/packet'
 
-export type Mismatch = 'OTHER_CAR' | 'OTHER_PI' | 'OTHER_DRIVETRAIN'
+export type Mismatch = 'OTHER_CAR' | 'OTHER_DRIVETRAIN' | 'OTHER_PI' | 'OTHER_ENGINE'
 
-/** The plainest way in which the packets' car is not the garage's, as far as the garage knows it. */
+/** What is known of the car that a run is meant for. */
+export interface ExpectedCar {
+  /** From its pages. An ordinal belongs here only where the car list is sure of it for this game. */
+  garage: { ordinal?: number, piValue?: number, drivetrain: Drivetrain }
+  /** From the packets of its latest saved run, and of its latest on this build. */
+  lastDriven?: TelemetryCar
+  lastOnBuild?: TelemetryCar
+}
+
+const TELLS = [
+  ['ordinal', 'OTHER_CAR'],
+  ['drivetrain', 'OTHER_DRIVETRAIN'],
+  ['piValue', 'OTHER_PI'],
+  ['maxRpm', 'OTHER_ENGINE'],
+] as const
+
+/**
+ * The plainest way in which the packets' car is not the one expected. Earlier runs outrank the pages: the player has
+ * vouched for them, and a run of any other car would take their place in the dyno.
+ */
 export const carMismatch = (
   driven: TelemetryCar,
-  garage: { ordinal?: number, piValue?: number, drivetrain: Drivetrain },
+  { garage, lastDriven, lastOnBuild }: ExpectedCar,
 ): Mismatch | undefined => {
-  if (driven.ordinal !== (garage.ordinal ?? driven.ordinal)) {
-    return 'OTHER_CAR'
-  }
-  if (driven.drivetrain !== garage.drivetrain) {
-    return 'OTHER_DRIVETRAIN'
-  }
-  return driven.piValue === (garage.piValue ?? driven.piValue) ? undefined : 'OTHER_PI'
+  const expected: Partial<TelemetryCar> = { ...garage, ...lastOnBuild, ordinal: lastDriven?.ordinal ?? garage.ordinal }
+  return TELLS.find(([key]) => driven[key] !== (expected[key] ?? driven[key]))?.[1]
 }

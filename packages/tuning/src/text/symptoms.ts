@@ -1,0 +1,23 @@
+/** Why a change cures something that a run showed or the player felt. Each line holds for every drivetrain. */
+export const SYMPTOM_TEXT = {
+  CURE_ENTRY_PUSH: 'Less lock off the throttle, and a slower rear rebound, let the car turn in.',
+  CURE_ENTRY_LOOSE: 'More lock off the throttle, and a quicker rear rebound, keep the tail in line.',
+  CURE_UNDERSTEER: 'The end with the softer bar grips more, so this moves grip to the front.',
+  CURE_OVERSTEER: 'The end with the softer bar grips more, so this moves grip to the rear.',
+  CURE_EXIT_PUSH: 'The differential now lets the throttle help to turn the car.',
+  CURE_EXIT_SPIN: 'The differential now puts the power down with less slip.',
+  CURE_LAUNCH_SPIN: 'A softer tire grips more, and a taller first gear asks less of it.',
+  CURE_LAUNCH_BOG: 'A firmer tire and a shorter first gear keep the revs up off the line.',
+  CURE_FRONT_LOCKS: 'The rear brakes take over some of the work.',
+  CURE_REAR_LOCKS: 'The front brakes take over some of the work.',
+  CURE_BOTH_LOCK: 'The tires now lock later in the trigger’s travel.',
+  CURE_BOTTOMS: 'Firmer suspension uses less of its travel.',
+  CURE_FRONT_BOTTOMS: 'A firmer front uses less of its travel.',
+  CURE_REAR_BOTTOMS: 'A firmer rear uses less of its travel.',
+  CURE_NERVOUS: 'Rear toe in and more caster hold the car straight.',
+  CURE_OUT_OF_GEARS: 'A taller final drive leaves revs in hand in top gear.',
+  CURE_SPINS: 'A softer rear grips more, so a slide is easier to catch.',
+  CURE_SHALLOW_SLIDES: 'A firmer rear lets go sooner, and swings out further.',
+  CURE_SHORT_SLIDES: 'More drive through both rear tires keeps them spinning.',
+  CURE_LIMITER_IN_SLIDES: 'A taller final drive gives more wheel speed in the same gear.',
+}
