@@ -5,25 +5,16 @@ import { getTableColumns, getTableName, is, Table } from 'drizzle-orm'
 import { openDatabaseAsync } from 'expo-sqlite'
 import { read, write } from '@/database/connection'
 import { migrate } from '@/database/migrate'
-import migrations from '@/database/migrations.json'
 import { cars } from '@/database/tables/cars'
 import { billing } from '@/services/BillingService'
 import { openApp, press } from './support/app'
 import { addCar } from './support/cars'
-import { rawDatabase, rowCount } from './support/sqliteEngine'
+import { DUMPED_FORMATS, firstColumn, restoreDump, tableNames, upgrade } from './support/dumps'
+import { rowCount } from './support/sqliteEngine'
 
 const TABLES_DIR = path.join(__dirname, '../database/tables')
-const FORMATS = migrations.map((_, index) => index + 1)
 
-const firstColumn = (sql: string) => rawDatabase().exec(sql)[0].values.map(([value]) => value)
-const tableNames = () => firstColumn('SELECT name FROM sqlite_master WHERE type = \'table\'')
 const rowCounts = () => Object.fromEntries(tableNames().map((name) => [name, rowCount(name)]))
-
-const restoreDump = (format: number) => {
-  rawDatabase().exec('PRAGMA foreign_keys = OFF')
-  tableNames().forEach((name) => rawDatabase().exec(`DROP TABLE "${name}"`))
-  rawDatabase().exec(fs.readFileSync(path.join(__dirname, `formats/${format}.sql`), 'utf8'))
-}
 
 test('the migrations build exactly the tables that the code declares', () => {
   const declared = fs.readdirSync(TABLES_DIR)
@@ -35,12 +26,12 @@ test('the migrations build exactly the tables that the code declares', () => {
   expect(Object.fromEntries(built)).toEqual(Object.fromEntries(declared))
 })
 
-test.each(FORMATS)('what was stored at format %i opens whole', async (format) => {
+test.each(DUMPED_FORMATS)('what was stored at format %i opens whole', async (format) => {
   restoreDump(format)
   const stored = rowCounts()
-  await migrate(await openDatabaseAsync('garage.db'))
-  rawDatabase().exec('PRAGMA foreign_keys = ON')
-  expect(rowCounts()).toMatchObject(stored)
+  await upgrade()
+  const kept = tableNames().filter((name) => name in stored)
+  expect(kept.map(rowCount)).toEqual(kept.map((name) => stored[name]))
 
   await billing.purchaseUnlock()
   await openApp({ unitSystem: 'imperial' })
@@ -60,25 +51,61 @@ test.each(FORMATS)('what was stored at format %i opens whole', async (format) =>
 })
 
 describe('migrating', () => {
-  const STEPS = [
-    'CREATE TABLE notes (text); INSERT INTO notes VALUES (\'kept\');',
-    'ALTER TABLE notes ADD done DEFAULT 0;',
-  ]
+  const FIRST = {
+    number: 1,
+    tables: {
+      notes: ['CREATE TABLE `notes` (id integer PRIMARY KEY, body)'],
+      tags: ['CREATE TABLE `tags` (noteId REFERENCES notes(id) ON DELETE cascade)'],
+      pins: ['CREATE TABLE `pins` (noteId REFERENCES notes(id) ON DELETE set null)'],
+    },
+    indexes: ['CREATE INDEX tagsByNote ON tags (noteId)'],
+    steps: [],
+  }
+  const SECOND = {
+    ...FIRST,
+    number: 2,
+    tables: {
+      ...FIRST.tables,
+      notes: ['CREATE TABLE `notes` (id integer PRIMARY KEY, words NOT NULL, done DEFAULT 0)'],
+    },
+    steps: [async () => ({ notes: ({ body }) => ({ words: JSON.parse(body).words }) })],
+  }
 
-  test('takes only the missing steps, and a step that fails changes nothing', async () => {
+  const atFirstFormat = async (bodies: string[]) => {
     const sqlite = await openDatabaseAsync(':memory:')
-    await migrate(sqlite, STEPS.slice(0, 1))
-    await expect(migrate(sqlite, [STEPS[0], 'DELETE FROM notes; not sql;'])).rejects.toThrow(/syntax/)
-    await migrate(sqlite, STEPS)
+    await migrate(sqlite, [FIRST])
+    for (const body of bodies) {
+      const { lastInsertRowId: id } = await sqlite.runAsync('INSERT INTO notes (body) VALUES (?)', body)
+      await sqlite.execAsync(`INSERT INTO tags VALUES (${id}); INSERT INTO pins VALUES (${id})`)
+    }
+    return sqlite
+  }
 
-    expect(await sqlite.getAllAsync('SELECT * FROM notes')).toEqual([{ text: 'kept', done: 0 }])
+  test('converts every row once, and an upgrade that fails changes nothing', async () => {
+    const sqlite = await atFirstFormat(Array.from({ length: 120 }, (_, index) => `{"words":[${index}]}`))
+    await expect(migrate(sqlite, [FIRST, { ...SECOND, indexes: ['not sql'] }])).rejects.toThrow(/syntax/)
+    await migrate(sqlite, [FIRST, SECOND])
+    await migrate(sqlite, [FIRST, SECOND])
+
+    expect(await sqlite.getAllAsync('SELECT * FROM notes'))
+      .toEqual(Array.from({ length: 120 }, (_, index) => ({ id: index + 1, words: `[${index}]`, done: 0 })))
+  })
+
+  test('a damaged row stays, emptied, and one that is left out takes only what hangs on it', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {})
+    const sqlite = await atFirstFormat(['{"wor', '{}', '{"words":"kept"}'])
+    await migrate(sqlite, [FIRST, SECOND])
+
+    expect(await sqlite.getAllAsync('SELECT words FROM notes')).toEqual([{ words: '' }, { words: 'kept' }])
+    expect(await sqlite.getAllAsync('SELECT * FROM tags')).toEqual([{ noteId: 1 }, { noteId: 3 }])
+    expect(await sqlite.getAllAsync('SELECT * FROM pins')).toEqual([{ noteId: 1 }, { noteId: null }, { noteId: 3 }])
   })
 
   test('refuses a database from a newer release', async () => {
     const sqlite = await openDatabaseAsync(':memory:')
-    await migrate(sqlite, STEPS)
+    await migrate(sqlite, [FIRST, SECOND])
 
-    await expect(migrate(sqlite, STEPS.slice(0, 1))).rejects.toThrow(/newer release/)
+    await expect(migrate(sqlite, [FIRST])).rejects.toThrow(/newer release/)
   })
 })
 

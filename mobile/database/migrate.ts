@@ -1,13 +1,115 @@
-import type { SQLiteDatabase } from 'expo-sqlite'
-import migrations from './migrations.json'
+import { compact, mapValues } from 'es-toolkit'
+import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite'
+import type { RowConversion, StoredFormat } from './format'
+import { FORMAT_2 } from './format2'
 
-/** Brings a database to this release's format, one whole step at a time. `user_version` counts the steps taken. */
-export const migrate = async (sqlite: SQLiteDatabase, steps: string[] = migrations): Promise<void> => {
-  const version = (await sqlite.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0
-  if (version > steps.length) {
-    throw new Error(`The database is format ${version}, from a newer release than this one (${steps.length})`)
+/** Oldest first. Format 1 needs no entry, since nothing is upgraded to it. */
+const FORMATS = [FORMAT_2]
+
+/** A run's row can be hundreds of kilobytes, so a table is never in memory whole. */
+const ROWS_AT_ONCE = 50
+
+interface Column {
+  name: string
+  isRequired: number
+}
+
+const columnsOf = (sqlite: SQLiteDatabase, table: string) => sqlite.getAllAsync<Column>(
+  'SELECT name, "notnull" AND dflt_value IS NULL AS isRequired FROM pragma_table_info(?)',
+  table,
+)
+
+const quoted = (names: string[]) => names.map((name) => `"${name}"`).join()
+
+const toBound = (value: unknown) =>
+  (typeof value === 'object' && value !== null ? JSON.stringify(value) : value) as SQLiteBindValue
+
+/** Empty text is no JSON, so the app shows such a row as damaged instead of taking an old shape for a new one. */
+const asDamaged = (row: object, columns: Column[]) => ({
+  ...Object.fromEntries(columns.filter(({ isRequired }) => isRequired).map(({ name }) => [name, ''])),
+  ...mapValues(row, (value) => (typeof value === 'string' && /^[{[]/.test(value) ? '' : value)),
+})
+
+const converted = (row: object, convert: RowConversion, columns: Column[]): Record<string, unknown> | undefined => {
+  try {
+    const changed = convert(row as never)
+    return changed && { ...row, ...changed }
+  } catch (error) {
+    console.warn('A damaged row could not be upgraded', error)
+    return asDamaged(row, columns)
   }
-  for (let step = version; step < steps.length; step++) {
-    await sqlite.withTransactionAsync(() => sqlite.execAsync(`${steps[step]}\nPRAGMA user_version = ${step + 1};`))
+}
+
+/** Fills `new_<table>` from the table, in the same order. A row that breaks a constraint is left out. */
+const copyRows = async (sqlite: SQLiteDatabase, table: string, convert: RowConversion = () => ({})) => {
+  const columns = await columnsOf(sqlite, `new_${table}`)
+  const page = `SELECT * FROM "${table}" ORDER BY rowid LIMIT ${ROWS_AT_ONCE} OFFSET ?`
+  for (let offset = 0, isFull = true; isFull; offset += ROWS_AT_ONCE) {
+    const rows = await sqlite.getAllAsync<object>(page, offset)
+    for (const row of compact(rows.map((old) => converted(old, convert, columns)))) {
+      const given = columns.map(({ name }) => name).filter((name) => row[name] !== undefined)
+      await sqlite.runAsync(
+        `INSERT OR IGNORE INTO "new_${table}" (${quoted(given)}) VALUES (${given.map(() => '?').join()})`,
+        given.map((column) => toBound(row[column])),
+      )
+    }
+    isFull = rows.length === ROWS_AT_ONCE
+  }
+}
+
+/** Does what each link would have done if the rows that were left out had been deleted. */
+const mendLinks = async (sqlite: SQLiteDatabase): Promise<void> => {
+  const broken = await sqlite.getAllAsync<{ child: string, id: number, link: string, action: string }>(`
+    SELECT found."table" AS child, found.rowid AS id, link."from" AS link, link.on_delete AS action
+    FROM pragma_foreign_key_check AS found
+    JOIN pragma_foreign_key_list(found."table") AS link ON link.id = found.fkid`)
+  for (const { child, id, link, action } of broken) {
+    const change = action === 'SET NULL' ? `UPDATE "${child}" SET "${link}" = NULL` : `DELETE FROM "${child}"`
+    await sqlite.runAsync(`${change} WHERE rowid = ?`, id)
+  }
+  return broken.length > 0 ? mendLinks(sqlite) : undefined
+}
+
+/** Rebuilds each table that changes beside the old one, so that every step reads the old format whole. */
+const upgrade = async (sqlite: SQLiteDatabase, { number, tables, indexes, steps }: StoredFormat) => {
+  const stored = await sqlite.getAllAsync<{ type: string, name: string, sql: string }>(
+    'SELECT type, name, sql FROM sqlite_master WHERE sql IS NOT NULL AND name NOT LIKE \'sqlite%\'',
+  )
+  const oldSql = new Map(stored.filter(({ type }) => type === 'table').map(({ name, sql }) => [name, sql]))
+  const conversions: Record<string, RowConversion> = {}
+  for (const step of steps) {
+    Object.assign(conversions, await step(sqlite))
+  }
+
+  const rebuilt = Object.keys(tables).filter(
+    (name) => conversions[name] || oldSql.get(name) !== tables[name].join('\n'),
+  )
+  for (const name of rebuilt) {
+    await sqlite.execAsync(tables[name].join('\n').replace(`\`${name}\``, `\`new_${name}\``))
+    if (oldSql.has(name)) {
+      await copyRows(sqlite, name, conversions[name])
+    }
+  }
+
+  const outdated = stored.filter(({ type, name }) => type === 'index' || rebuilt.includes(name) || !tables[name])
+  await sqlite.execAsync([
+    ...outdated.map(({ type, name }) => `DROP ${type} IF EXISTS "${name}"`),
+    ...rebuilt.map((name) => `ALTER TABLE "new_${name}" RENAME TO "${name}"`),
+    ...indexes,
+    `PRAGMA user_version = ${number}`,
+  ].join(';'))
+  await mendLinks(sqlite)
+}
+
+/** Brings a database to this release's format. Each upgrade is one transaction, and foreign keys must be off. */
+export const migrate = async (sqlite: SQLiteDatabase, formats: StoredFormat[] = FORMATS): Promise<void> => {
+  const stored = (await sqlite.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0
+  const latest = formats[formats.length - 1]
+  if (stored > latest.number) {
+    throw new Error(`The database is format ${stored}, from a newer release than this one (${latest.number})`)
+  }
+  const missing = stored === 0 ? [{ ...latest, steps: [] }] : formats.filter(({ number }) => number > stored)
+  for (const format of missing) {
+    await sqlite.withTransactionAsync(() => upgrade(sqlite, format))
   }
 }

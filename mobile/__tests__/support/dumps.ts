@@ -1,0 +1,27 @@
+import fs from 'node:fs'
+import path from 'node:path'
+import { openDatabaseAsync } from 'expo-sqlite'
+import { migrate } from '@/database/migrate'
+import { rawDatabase } from './sqliteEngine'
+
+const DUMPS_DIR = path.join(__dirname, '../formats')
+
+/** The formats that have a dump. */
+export const DUMPED_FORMATS = fs.readdirSync(DUMPS_DIR).map((file) => parseInt(file))
+
+export const firstColumn = (sql: string) => rawDatabase().exec(sql)[0]?.values.map(([value]) => value) ?? []
+
+export const tableNames = () => firstColumn('SELECT name FROM sqlite_master WHERE type = \'table\'')
+
+/** Replaces the database with what an earlier release stored. Edit it through `rawDatabase`, then call `upgrade`. */
+export const restoreDump = (format: number) => {
+  rawDatabase().exec('PRAGMA foreign_keys = OFF')
+  tableNames().forEach((name) => rawDatabase().exec(`DROP TABLE "${name}"`))
+  rawDatabase().exec(fs.readFileSync(path.join(DUMPS_DIR, `${format}.sql`), 'utf8'))
+}
+
+/** Migrates the database, as a start of the app does. */
+export const upgrade = async () => {
+  await migrate(await openDatabaseAsync('garage.db'))
+  rawDatabase().exec('PRAGMA foreign_keys = ON')
+}

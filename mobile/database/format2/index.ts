@@ -1,0 +1,9 @@
+import type { StoredFormat } from '../format'
+import schema from './schema.json'
+
+export const FORMAT_2: StoredFormat = {
+  number: 2,
+  ...schema,
+  steps: [
+  ],
+}
