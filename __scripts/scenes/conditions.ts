@@ -68,7 +68,7 @@ const CHANGES = {
   sideSeat: (random) => ({ yawDeg: eitherWay(random, 25, 35), fill: random.real(0.5, 0.7) }),
   darkRoom: (random) => ({
     roomLight: random.real(0.002, 0.015),
-    exposure: random.real(1.4, 2.1),
+    exposure: random.real(1.5, 2.4),
     halo: 0.03,
     glare: 0,
     grain: 0.03,

@@ -2,7 +2,7 @@ import { availableParallelism } from 'node:os'
 import type { PageType, Readout } from '@ctc/contract'
 import { decodePhoto } from '@/reader/image/photo'
 import { loadModels } from '@/reader/ocr/models'
-import { openScreen } from '@/reader/ocr/openScreen'
+import { openScreen } from '@/reader/openScreen'
 import { readPage } from '@/reader/readPage'
 
 export interface Reader {

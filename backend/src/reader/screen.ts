@@ -26,6 +26,8 @@ export interface Screen {
   bounds: Box
   /** Where text was detected, top to bottom. A box is about 1.7 times as high as its capitals. */
   boxes: Box[]
+  /** How far from straight ahead the photo was taken, in degrees. */
+  obliquityDeg: number
   /** Recognises any boxes, detected or not. The cost follows their total length, and a repeat is free. */
   read(boxes: Box[], look?: Look): Promise<Reading[]>
   /** Detects again in one region, enlarged `zoom` times, for text that was missed or run together. */

@@ -12,6 +12,9 @@ export const widthOf = (box: Box): number => box.right - box.left
 /** From top to bottom. */
 export const heightOf = (box: Box): number => box.bottom - box.top
 
+/** Width times height. */
+export const areaOf = (box: Box): number => widthOf(box) * heightOf(box)
+
 /** Halfway across. */
 export const centreX = (box: Box): number => (box.left + box.right) / 2
 

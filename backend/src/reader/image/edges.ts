@@ -1,6 +1,6 @@
 import { greyOf, type Raster } from '@/reader/image/raster'
 
-const CELL_PX = 16
+export const CELL_PX = 16
 /** Every other pixel, as on a chessboard. */
 const SAMPLES = CELL_PX ** 2 / 2
 /** Mean squared gradient below which a cell is blank wall or noise. */

@@ -1,16 +1,11 @@
 import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS, ReadoutError } from '@ctc/contract'
 import PQueue from 'p-queue'
 import sharp, { type Sharp } from 'sharp'
-import { type Box, heightOf, widthOf } from '@/reader/image/box'
-import { chain, type Projection, scale } from '@/reader/image/projection'
-import { CHANNELS, type Raster, warp } from '@/reader/image/raster'
+import { CHANNELS, type Raster } from '@/reader/image/raster'
 
 /** More pixels than this add time and memory, and no legibility. */
 const MAX_SIDE_PX = 4096
 const OVERVIEW_SIDE_PX = 1280
-/** Samples that are further apart than these, in each image's own pixels, come from the overview. */
-const MAX_FULL_STEP_PX = 1.5
-const MIN_OVERVIEW_STEP_PX = 0.75
 /** Smaller than this, an image holds no page. */
 const MIN_SIDE_PX = 32
 const FORMATS = ['jpeg', 'png', 'webp']
@@ -71,31 +66,4 @@ export const decodePhoto = async (file: Buffer): Promise<Photo> => {
     OVERVIEW_SIDE_PX,
   )
   return { full, overview }
-}
-
-/** The photo's own rectangle. */
-export const frameOf = ({ full }: Photo): Box => ({ left: 0, top: 0, right: full.width, bottom: full.height })
-
-/**
- * Samples a region of a plane that `projection` maps into the photo. Coarse sampling uses the overview, so that it does
- * not alias.
- */
-export const samplePhoto = (
-  { full, overview }: Photo,
-  projection: Projection,
-  region: Box,
-  width: number,
-  height: number,
-): Raster => {
-  const step = Math.min(widthOf(region) / width, heightOf(region) / height)
-  const isCoarse = step >= Math.max(MAX_FULL_STEP_PX, MIN_OVERVIEW_STEP_PX * full.width / overview.width)
-  return isCoarse
-    ? warp(
-        overview,
-        chain(scale(overview.width / full.width, overview.height / full.height), projection),
-        region,
-        width,
-        height,
-      )
-    : warp(full, projection, region, width, height)
 }

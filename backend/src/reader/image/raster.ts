@@ -31,19 +31,37 @@ const blend = (pixels: Uint8Array, at: number, stride: number, partX: number, pa
   return (upper * (SUBPIXELS - partY) + lower * partY + HALF_LEVEL) >> (2 * SUBPIXEL_BITS)
 }
 
+/** How a curved screen bends its rows: the point (x, y) shows where (x, lift + swell × y) would on a flat one. */
+export interface Bow {
+  lift: (x: number) => number
+  swell: (x: number) => number
+}
+
+export const FLAT: Bow = { lift: () => 0, swell: () => 1 }
+
+/** A patch's columns on the plane. */
+interface Columns {
+  xs: Float64Array
+  lifts: Float64Array
+  swells: Float64Array
+}
+
 const warpRow = (
   { width, height, data }: Raster,
   [a, b, c, d, e, f, g, h, i]: Projection,
-  row: number,
+  { xs, lifts, swells }: Columns,
+  rowY: number,
   out: Uint8Array,
 ) => {
   const stride = width * CHANNELS
   const lastX = (width - 1) * SUBPIXELS - 1
   const lastY = (height - 1) * SUBPIXELS - 1
   for (let column = 0, to = 0; to < out.length; column++, to += CHANNELS) {
-    const depth = 1 / (g * column + h * row + i)
-    const x = clampFast((a * column + b * row + c) * depth | 0, 0, lastX)
-    const y = clampFast((d * column + e * row + f) * depth | 0, 0, lastY)
+    const planeX = xs[column]
+    const planeY = lifts[column] + swells[column] * rowY
+    const depth = 1 / (g * planeX + h * planeY + i)
+    const x = clampFast((a * planeX + b * planeY + c) * depth | 0, 0, lastX)
+    const y = clampFast((d * planeX + e * planeY + f) * depth | 0, 0, lastY)
     const from = (y >> SUBPIXEL_BITS) * stride + (x >> SUBPIXEL_BITS) * CHANNELS
     const partX = x & (SUBPIXELS - 1)
     const partY = y & (SUBPIXELS - 1)
@@ -54,16 +72,21 @@ const warpRow = (
 }
 
 /** Samples `region` of a plane that `projection` maps into the source. Beyond the source, its edge repeats. */
-export const warp = (source: Raster, projection: Projection, region: Box, width: number, height: number): Raster => {
-  const fromPatch = chain(
-    shift(region.left, region.top),
-    scale(widthOf(region) / width, heightOf(region) / height),
-    shift(0.5, 0.5),
-  )
-  const toSubpixels = chain(scale(SUBPIXELS), shift(-0.5, -0.5), projection, fromPatch)
+export const warp = (
+  source: Raster,
+  projection: Projection,
+  region: Box,
+  width: number,
+  height: number,
+  bow = FLAT,
+): Raster => {
+  const toSubpixels = chain(scale(SUBPIXELS), shift(-0.5, -0.5), projection)
+  const xs = new Float64Array(width).map((_, column) => region.left + (column + 0.5) * widthOf(region) / width)
+  const columns = { xs, lifts: xs.map(bow.lift), swells: xs.map(bow.swell) }
   const data = new Uint8Array(width * height * CHANNELS)
   for (let row = 0; row < height; row++) {
-    warpRow(source, toSubpixels, row, data.subarray(row * width * CHANNELS, (row + 1) * width * CHANNELS))
+    const rowY = region.top + (row + 0.5) * heightOf(region) / height
+    warpRow(source, toSubpixels, columns, rowY, data.subarray(row * width * CHANNELS, (row + 1) * width * CHANNELS))
   }
   return { width, height, data }
 }

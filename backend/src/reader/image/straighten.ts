@@ -1,27 +1,33 @@
-import { type Box, enclose, grow, pointBox } from '@/reader/image/box'
-import { type Cell, findCells } from '@/reader/image/edges'
+import { sumBy } from 'es-toolkit'
+import { type Box, enclose, grow, holds, pointBox } from '@/reader/image/box'
+import { type Cell, CELL_PX } from '@/reader/image/edges'
 import type { Photo } from '@/reader/image/photo'
+import type { Plane } from '@/reader/image/plane'
 import { chain, invert, project, type Projection, scale, shift, turn } from '@/reader/image/projection'
+import { type Bow, FLAT } from '@/reader/image/raster'
 
+// Lengths are in the photo's long side.
 const MIN_STRAIGHTNESS = 0.85
 /** Moiré fringes are straight too, but fill their cell. */
 const MAX_EDGE_SPREAD = 0.33
-/** How far rows may converge, as a change of slope across the photo, and how finely that is searched. */
-const MAX_CONVERGENCE = 0.7
+/** A phone's main camera. Taking a longer lens for it leaves text a little narrow, which does no harm. */
+const FOCAL_LENGTH = 0.75
+/** How far rows may converge, as a change of slope across the photo: a view from 50° to the side. */
+const MAX_CONVERGENCE = 1.6
 const CONVERGENCE_STEP = 0.05
 /** Between equals, the milder perspective wins. */
-const CONVERGENCE_COST = 0.2
-const MAX_TILT = 0.3
+const CONVERGENCE_COST = 0.1
+const MAX_TILT = 0.45
 const TILT_STEP = 0.01
-/** The fit forgets edges that miss it by more than these slopes, round after round. */
+/** A fit forgets edges that miss it by more than these slopes, round after round. */
 const TOLERANCES = [0.04, 0.03, 0.02, 0.015, 0.015]
-/** With few edges, these weights hold the fit to "no tilt, no perspective". */
-const TILT_PRIOR = 0.5
-const CONVERGENCE_PRIOR = 0.1
+/** With few edges, this weight holds each term of a fit to 0. */
+const PRIOR = 0.02
+/** A screen is curved if that accounts for this many times as many edges as a flat one does. */
+const CURVED_GAIN = 1.15
 /** Text is strong contrast in several directions. */
 const TEXT_ENERGY = 60
 const MAX_TEXT_STRAIGHTNESS = 0.7
-/** Around the text-like cells, as a share of the photo's long side. */
 const CONTENT_MARGIN = 0.025
 
 /** A piece of a line that would be level on the screen itself. */
@@ -31,106 +37,147 @@ interface Edge {
   slope: number
 }
 
-/** Lines through one vanishing point obey slope = tilt + convergence × (slope × along − across). */
-interface VanishingPoint {
-  tilt: number
-  convergence: number
+/** An edge's slope, and the terms whose weighted sum should give it. */
+interface Sample {
+  terms: number[]
+  slope: number
 }
 
-/** The screen's plane as the photo shows it. */
-export interface Plane {
-  toPhoto: Projection
-  /** The part of the plane that may hold text, if any does. */
-  content?: Box
+const agreement = ({ terms, slope }: Sample, weights: number[], tolerance: number): number => {
+  const miss = terms.reduce((rest, term, index) => rest - term * weights[index], slope)
+  return Math.max(0, 1 - (miss / tolerance) ** 2) ** 2
 }
 
-/** A menu's edges meet at right angles, so four times their angles agree. */
-const rollOf = (cells: Cell[]): number => {
-  const sum = (wave: (radians: number) => number) => cells.reduce((total, cell) => total + wave(4 * cell.angle), 0)
-  return Math.atan2(sum(Math.sin), sum(Math.cos)) / 4
-}
+/** Solves a small symmetric system, whose rows end in their right-hand sides, by Gauss–Jordan elimination. */
+const solve = (system: number[][]): number[] => system
+  .reduce((rows, _, pivot) => rows.map((row, index) => index === pivot
+    ? row.map((cell) => cell / row[pivot])
+    : row.map((cell, column) => cell - rows[pivot][column] * row[pivot] / rows[pivot][pivot])), system)
+  .map((row) => row[system.length])
 
-/** The rough vanishing point that most edges agree on, whatever else is in the room. */
-const voteOnVanishingPoint = (edges: Edge[]): VanishingPoint => {
-  const best = { tilt: 0, convergence: 0, votes: 0 }
+/** The terms' weights by least squares, with less and less regard for the samples that disagree. */
+const fitSlopes = (samples: Sample[], start: number[], tolerances: number[]): number[] =>
+  tolerances.reduce((weights, tolerance) => {
+    const system = weights.map((_, row) => [...weights.map((_, column) => row === column ? PRIOR : 0), 0])
+    for (const sample of samples) {
+      const weight = agreement(sample, weights, tolerance)
+      sample.terms.forEach((term, row) => {
+        sample.terms.forEach((other, column) => system[row][column] += weight * term * other)
+        system[row][weights.length] += weight * term * sample.slope
+      })
+    }
+    return solve(system)
+  }, start)
+
+/**
+ * The tilt and convergence of the vanishing point that most edges agree on, whatever else is in the room. Lines through
+ * one obey slope = tilt + convergence × (slope × along − across).
+ */
+const fitVanishingPoint = (edges: Edge[]): number[] => {
+  const samples = edges.map(({ along, across, slope }) => ({ terms: [1, slope * along - across], slope }))
+  let best = { weights: [0, 0], votes: 0 }
   for (let convergence = -MAX_CONVERGENCE; convergence <= MAX_CONVERGENCE; convergence += CONVERGENCE_STEP) {
     const bins = new Float32Array(Math.round(2 * MAX_TILT / TILT_STEP) + 1)
-    for (const { along, across, slope } of edges) {
-      bins[Math.round((slope - convergence * (slope * along - across) + MAX_TILT) / TILT_STEP)]++
+    for (const { terms, slope } of samples) {
+      bins[Math.round((slope - convergence * terms[1] + MAX_TILT) / TILT_STEP)]++
     }
     for (let bin = 1; bin < bins.length - 1; bin++) {
       const votes = (bins[bin] + (bins[bin - 1] + bins[bin + 1]) / 2) * (1 - CONVERGENCE_COST * Math.abs(convergence))
       if (votes > best.votes) {
-        Object.assign(best, { tilt: bin * TILT_STEP - MAX_TILT, convergence, votes })
+        best = { weights: [bin * TILT_STEP - MAX_TILT, convergence], votes }
       }
     }
   }
-  return best
+  return fitSlopes(samples, best.weights, TOLERANCES)
 }
 
-/** Refines the vote by weighted least squares. */
-const fitVanishingPoint = (edges: Edge[]) =>
-  TOLERANCES.reduce(({ tilt, convergence }, tolerance) => {
-    const sums = { n: TILT_PRIOR, x: 0, y: 0, xx: CONVERGENCE_PRIOR, xy: 0 }
-    for (const { along, across, slope } of edges) {
-      const x = slope * along - across
-      const weight = Math.max(0, 1 - ((slope - tilt - convergence * x) / tolerance) ** 2) ** 2
-      sums.n += weight
-      sums.x += weight * x
-      sums.y += weight * slope
-      sums.xx += weight * x * x
-      sums.xy += weight * x * slope
-    }
-    const determinant = sums.n * sums.xx - sums.x ** 2
-    return {
-      tilt: (sums.y * sums.xx - sums.x * sums.xy) / determinant,
-      convergence: (sums.n * sums.xy - sums.x * sums.y) / determinant,
-    }
-  }, voteOnVanishingPoint(edges))
-
-/** The perspective that is left once the roll is taken out. */
-const fitPerspective = (cells: Cell[], toLevel: Projection, roll: number): Projection => {
+/** The cells' edges on another plane, as pieces of its rows and of its columns. */
+const edgesOn = (cells: Cell[], toPlane: Projection): { rows: Edge[], columns: Edge[] } => {
   const rows: Edge[] = []
   const columns: Edge[] = []
   for (const cell of cells) {
-    const [x, y] = project(toLevel, cell.x, cell.y)
-    const slope = Math.tan(cell.angle - roll)
+    const [x, y] = project(toPlane, cell.x, cell.y)
+    const [nextX, nextY] = project(toPlane, cell.x + Math.cos(cell.angle), cell.y + Math.sin(cell.angle))
+    const slope = (nextY - y) / (nextX - x)
     if (Math.abs(slope) < 1) {
       rows.push({ along: x, across: y, slope })
     } else {
       columns.push({ along: y, across: x, slope: 1 / slope })
     }
   }
-  const row = fitVanishingPoint(rows)
-  const column = fitVanishingPoint(columns)
-  return [1, column.tilt, 0, row.tilt, 1, 0, row.convergence, column.convergence, 1]
+  return { rows, columns }
+}
+
+/** A menu's edges meet at right angles, so four times their angles agree. */
+const rollOf = (cells: Cell[]): number => {
+  const sum = (wave: (radians: number) => number) => sumBy(cells, ({ angle }) => wave(4 * angle))
+  return Math.atan2(sum(Math.sin), sum(Math.cos)) / 4
+}
+
+/** The perspective that is left once the roll is taken out. It gives foreshortened text its width back. */
+const fitPerspective = (cells: Cell[], toLevel: Projection): { perspective: Projection, obliquityDeg: number } => {
+  const { rows, columns } = edgesOn(cells, toLevel)
+  const [[rowTilt, rowConvergence], [columnTilt, columnConvergence]] = [rows, columns].map(fitVanishingPoint)
+  const foreshortening = (convergence: number) => 1 / Math.hypot(1, FOCAL_LENGTH * convergence)
+  return {
+    perspective: chain(
+      [1, columnTilt, 0, rowTilt, 1, 0, rowConvergence, columnConvergence, 1],
+      scale(foreshortening(rowConvergence), foreshortening(columnConvergence)),
+    ),
+    obliquityDeg: Math.acos(foreshortening(Math.hypot(rowConvergence, columnConvergence))) * 180 / Math.PI,
+  }
+}
+
+/** On a curved screen each row is a parabola, which bends more the further it is from the camera's own height. */
+const fitBow = (rows: Edge[], unitPx: number): Bow => {
+  const samples = rows.map(({ along, across, slope }) => ({ terms: [1, across, along, along * across], slope }))
+  const flat = [0, 0, 0, 0]
+  const weights = fitSlopes(samples, flat, [4 * TOLERANCES[0], 2 * TOLERANCES[0], ...TOLERANCES])
+  const support = (fit: number[]) => sumBy(samples, (sample) => agreement(sample, fit, Math.min(...TOLERANCES)))
+  const [tilt, spread, sag, bulge] = weights
+  return support(weights) > CURVED_GAIN * support(flat)
+    ? {
+        lift: (x) => x * (tilt + (sag * x) / unitPx / 2),
+        swell: (x) => 1 + (x / unitPx) * (spread + (bulge * x) / unitPx / 2),
+      }
+    : FLAT
+}
+
+/** The cells that look like text and have others near them. A lone one is a corner of something in the room. */
+const textAmong = (cells: Cell[]): Cell[] => {
+  const marks = cells.filter((cell) => cell.energy >= TEXT_ENERGY && cell.straightness <= MAX_TEXT_STRAIGHTNESS)
+  const places = new Set(marks.map(({ x, y }) => `${x} ${y}`))
+  const steps = [-CELL_PX, 0, CELL_PX]
+  return marks.filter(({ x, y }) =>
+    steps.some((dx) => steps.some((dy) => (dx || dy) && places.has(`${x + dx} ${y + dy}`))),
+  )
 }
 
 /**
- * Finds the screen's plane from the straight edges of its rows and panels. Its origin is the photo's centre.
- * Given where the screen is in the photo, it ignores the room around that.
+ * Finds the screen's plane from the straight edges of its rows and panels, among the cells of a photo's overview. Its
+ * origin is the photo's centre, and `quarters` turns it by right angles.
  */
-export const straighten = (
-  { full, overview }: Photo,
-  isOnScreen: (x: number, y: number) => boolean = () => true,
-): Plane => {
-  const zoom = overview.width / full.width
-  const cells = findCells(overview).filter(({ x, y }) => isOnScreen(x / zoom, y / zoom))
+export const straighten = ({ full, overview }: Photo, cells: Cell[], quarters: number): Plane => {
   const straight = cells.filter((cell) => cell.straightness >= MIN_STRAIGHTNESS && cell.spread <= MAX_EDGE_SPREAD)
-  const roll = rollOf(straight)
   const longSidePx = Math.max(full.width, full.height)
-  const toOverview = scale(zoom)
+  const toOverview = scale(overview.width / full.width)
+  const roll = rollOf(straight) + quarters * Math.PI / 2
   const fromLevel = chain(shift(full.width / 2, full.height / 2), turn(roll), scale(longSidePx))
-  const toPhoto = chain(
-    fromLevel,
-    fitPerspective(straight, invert(chain(toOverview, fromLevel)), roll),
-    scale(1 / longSidePx),
-  )
+  const { perspective, obliquityDeg } = fitPerspective(straight, invert(chain(toOverview, fromLevel)))
+  const toPlane = invert(chain(toOverview, fromLevel, perspective))
 
-  const toPlane = invert(chain(toOverview, toPhoto))
-  const marks = cells
-    .filter((cell) => cell.energy >= TEXT_ENERGY && cell.straightness <= MAX_TEXT_STRAIGHTNESS)
-    .map((cell) => project(toPlane, cell.x, cell.y))
-    .map(([x, y]) => pointBox(x, y))
-  return { toPhoto, content: marks.length ? grow(enclose(marks), CONTENT_MARGIN * longSidePx) : undefined }
+  const marks = textAmong(cells).map((cell) => project(toPlane, cell.x, cell.y))
+  const around = (points: [number, number][]): Box => enclose(points.map(([x, y]) => pointBox(x, y)))
+  const onScreen = grow(around(marks), CONTENT_MARGIN)
+  const rows = edgesOn(straight, toPlane).rows.filter(({ along, across }) => holds(onScreen, pointBox(along, across)))
+  const bow = fitBow(rows, longSidePx)
+  const unbowed = marks
+    .map(([x, y]) => [x * longSidePx, y * longSidePx])
+    .map(([x, y]): [number, number] => [x, (y - bow.lift(x)) / bow.swell(x)])
+  return {
+    bow,
+    toPhoto: chain(fromLevel, perspective, scale(1 / longSidePx)),
+    obliquityDeg,
+    content: marks.length ? grow(around(unbowed), CONTENT_MARGIN * longSidePx) : undefined,
+  }
 }

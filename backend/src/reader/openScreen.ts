@@ -1,0 +1,158 @@
+import { clamp } from 'es-toolkit'
+import { areaOf, aspectOf, type Box, grow, heightOf, holds, pointBox, widthOf } from '@/reader/image/box'
+import { type Cell, findCells } from '@/reader/image/edges'
+import type { Photo } from '@/reader/image/photo'
+import { boxInPhoto, frameOf, type Plane, samplePlane } from '@/reader/image/plane'
+import { chain, invert, project, projectBox, scale, turn } from '@/reader/image/projection'
+import { straighten } from '@/reader/image/straighten'
+import { quantile } from '@/reader/numbers'
+import { detectText } from '@/reader/ocr/detect'
+import type { Models } from '@/reader/ocr/models'
+import type { Reading } from '@/reader/ocr/reading'
+import { recogniseLine } from '@/reader/ocr/recognise'
+import type { Finding, Screen } from '@/reader/screen'
+
+/** Enough for text that is 1.5% of the screen's height. */
+const DETECTION_PIXELS = 960 * 544
+/** The most that a closer look may take, which bounds the detector's memory. */
+const MAX_DETECTION_PIXELS = 1216 * 704
+const MAX_DETECTION_ZOOM = 1.5
+/** With fewer lines than this, the text may have been too small to detect. */
+const ENOUGH_LINES = 12
+/** People aim at the screen, so it is then sought in the middle of the frame, less this share on each side. */
+const FRAME_MARGIN = 0.2
+/** The outermost boxes on each side may be things in the room. */
+const STRAYS = 0.04
+const TEXT_MARGIN = 0.12
+/** Detecting again pays only if the region shrinks to this share of its area. */
+const MAX_AREA_SHARE = 0.55
+const WORD_ASPECT = 2
+/** A few words show that a photo is upright. Turning it over takes more, and a clear lead. */
+const FIRST_PROBES = 3
+const ALL_PROBES = 10
+const CLEAR_LEAD = 0.05
+/** Upright words score above this, and upside-down ones well below. */
+const LEGIBLE = 0.88
+
+const zoomFor = (region: Box, pixels: number) => Math.sqrt(pixels / areaOf(region))
+
+/** A screen whose text is yet to be detected. */
+const screenOn = (models: Models, photo: Photo, plane: Plane, signal?: AbortSignal): Screen => {
+  const { width, height } = photo.full
+  const readings = new Map<string, Promise<Reading>>()
+  const findings: Finding[] = []
+  const patch: Screen['patch'] = (region, ...sides) =>
+    samplePlane(photo, plane, region, Math.max(1, Math.round(sides[0])), Math.max(1, Math.round(sides[1])))
+  return {
+    bounds: projectBox(invert(plane.toPhoto), frameOf(photo)),
+    boxes: [],
+    obliquityDeg: plane.obliquityDeg,
+    patch,
+    shows: (box) => {
+      const { left, top, right, bottom } = boxInPhoto(plane, box)
+      return left >= 0 && top >= 0 && right <= width && bottom <= height
+    },
+    placeInPhoto: (box) => {
+      const { left, top, right, bottom } = boxInPhoto(plane, box)
+      const share = (px: number, side: number) => Number(clamp(px / side, 0, 1).toFixed(4))
+      return [share(left, width), share(top, height), share(right, width), share(bottom, height)]
+    },
+    findings,
+    note: (finding) => findings.push(finding),
+    findText: async (region, zoom) => {
+      signal?.throwIfAborted()
+      return detectText(models.detector, patch, region, Math.min(zoom, zoomFor(region, MAX_DETECTION_PIXELS)))
+    },
+    read: async (boxes, look = 'plain') => {
+      signal?.throwIfAborted()
+      return Promise.all(boxes.map(async (box) => {
+        const key = [look, box.left, box.top, box.right, box.bottom].join()
+        const reading = readings.get(key) ?? recogniseLine(models, patch, box, look)
+        readings.set(key, reading)
+        return { ...await reading, box }
+      }))
+    },
+  }
+}
+
+const isSideways = (boxes: Box[]) =>
+  boxes.filter((box) => aspectOf(box) < 1 / WORD_ASPECT).length
+  > boxes.filter((box) => aspectOf(box) > WORD_ASPECT).length
+
+/** The mean probability of the characters of some words of middling length. The shortest boxes are often icons. */
+const legibilityOf = async (screen: Screen, probes: number): Promise<number> => {
+  const words = screen.boxes.filter((box) => aspectOf(box) > WORD_ASPECT).sort((a, b) => aspectOf(a) - aspectOf(b))
+  const readings = await screen.read(words.slice(words.length / 3).slice(0, probes), 'skim')
+  const characters = readings.flatMap((reading) => reading.characters)
+  return characters.reduce((sum, { probability }) => sum + probability, 0) / Math.max(probes, characters.length)
+}
+
+const growBy = (box: Box, share: number) => grow(box, share * widthOf(box), share * heightOf(box))
+
+/** Where to detect again, if the screen takes up only a small part of the region that was searched. */
+const focusWithin = (searched: Box, boxes: Box[]): Box | undefined => {
+  if (boxes.length < ENOUGH_LINES) {
+    return growBy(searched, -FRAME_MARGIN)
+  }
+  const edge = (side: keyof Box, share: number) => quantile(boxes.map((box) => box[side]), share)
+  const text = {
+    left: edge('left', STRAYS),
+    top: edge('top', STRAYS),
+    right: edge('right', 1 - STRAYS),
+    bottom: edge('bottom', 1 - STRAYS),
+  }
+  const focus = growBy(text, TEXT_MARGIN)
+  return areaOf(focus) < MAX_AREA_SHARE * areaOf(searched) ? focus : undefined
+}
+
+/** One try at finding the screen: the cells taken to be on it, the plane that they give, and the text on that. */
+interface Attempt {
+  cells: Cell[]
+  plane: Plane
+  screen: Screen
+}
+
+/**
+ * Straightens a photo, turns it upright and detects its text. Once `signal` aborts, the screen refuses further work.
+ */
+export const openScreen = async (models: Models, photo: Photo, signal?: AbortSignal): Promise<Screen> => {
+  const attempt = async (cells: Cell[], quarters: number): Promise<Attempt> => {
+    const plane = straighten(photo, cells, quarters)
+    const screen = screenOn(models, photo, plane, signal)
+    const { content } = plane
+    const boxes = content
+      ? await screen.findText(content, Math.min(MAX_DETECTION_ZOOM, zoomFor(content, DETECTION_PIXELS)))
+      : []
+    return { cells, plane, screen: { ...screen, boxes } }
+  }
+
+  // In a cluttered room the whole frame has detail, and the screen's text comes out too small.
+  const closeIn = async (first: Attempt): Promise<Attempt> => {
+    const { cells, plane, screen: { boxes } } = first
+    const focus = plane.content && focusWithin(plane.content, boxes)
+    if (!focus) {
+      return first
+    }
+    const toPlane = invert(chain(scale(photo.overview.width / photo.full.width), plane.toPhoto))
+    const closer = await attempt(cells.filter(({ x, y }) => holds(focus, pointBox(...project(toPlane, x, y)))), 0)
+    const lost = boxes.filter((box) => !holds(focus, box)).length
+    return closer.screen.boxes.length >= boxes.length + lost ? closer : first
+  }
+
+  const isUpsideDown = async ({ cells, screen }: Attempt, quarters: number): Promise<boolean> => {
+    if (await legibilityOf(screen, FIRST_PROBES) >= LEGIBLE) {
+      return false
+    }
+    const flipped = {
+      ...screenOn(models, photo, straighten(photo, cells, quarters + 2), signal),
+      boxes: screen.boxes.map((box) => projectBox(turn(Math.PI), box)),
+    }
+    const [asItIs, otherWayUp] = await Promise.all([screen, flipped].map((way) => legibilityOf(way, ALL_PROBES)))
+    return otherWayUp > asItIs + CLEAR_LEAD
+  }
+
+  const found = await closeIn(await attempt(findCells(photo.overview), 0))
+  const quarters = isSideways(found.screen.boxes) ? 1 : 0
+  const level = quarters ? await attempt(found.cells, quarters) : found
+  return (await isUpsideDown(level, quarters) ? await attempt(level.cells, quarters + 2) : level).screen
+}
