@@ -1,4 +1,4 @@
-import { type FieldKey, isTrusted, piClassOf, type Unit } from '@ctc/contract'
+import { DEFAULT_FIGURE_UNITS, type FieldKey, isConvertedFigure, isTrusted, piClassOf, type Unit } from '@ctc/contract'
 import { editField, errorText, type InputError, type MergedReadout, parseField } from '@ctc/tuning'
 import type { Entries, Entry, Shot } from '@/database/tables/drafts'
 import { t } from '@/lang/i18n'
@@ -44,7 +44,8 @@ const withEntry = (readout: MergedReadout, field: FieldKey, { text, unit, unitSy
   if (text === undefined) {
     return withUnit(readout, field, unit)
   }
-  const parsed = text.trim() === '' ? { value: undefined } : parseField(field, text, { unit, unitSystem })
+  const typedIn = isConvertedFigure(field) ? DEFAULT_FIGURE_UNITS[unitSystem][field] : unit
+  const parsed = text.trim() === '' ? { value: undefined } : parseField(field, text, { unit: typedIn })
   return 'error' in parsed
     ? { readout: editField(readout, field, undefined), ...parsed }
     : { readout: editField(readout, field, parsed.value, unit) }

@@ -1,5 +1,7 @@
 import {
+  DEFAULT_FIGURE_UNITS,
   DRIVETRAINS,
+  FIGURE_UNIT_SIZES,
   type FieldKey,
   GAMES,
   isSliderKey,
@@ -11,7 +13,6 @@ import {
   unitsOf,
   type UnitSystem,
 } from '@ctc/contract'
-import { figureUnit } from '@ctc/tuning'
 import { t } from '@/lang/i18n'
 
 export interface Option {
@@ -52,7 +53,7 @@ export const textOf = (field: FieldKey, value: string | number, { unit, unitSyst
     return value
   }
   if (isConverted(field)) {
-    return (value / figureUnit(field, unitSystem).size).toFixed(0)
+    return (value / FIGURE_UNIT_SIZES[DEFAULT_FIGURE_UNITS[unitSystem][field]]).toFixed(0)
   }
   return isSliderKey(field) ? value.toFixed(scaleOf(field, unit).decimals) : String(value)
 }
@@ -60,7 +61,7 @@ export const textOf = (field: FieldKey, value: string | number, { unit, unitSyst
 /** The unit or symbol that follows a field's digits. */
 export const suffixOf = (field: FieldKey, { unit, unitSystem }: FieldUnits): string | undefined => {
   if (isConverted(field)) {
-    return figureUnit(field, unitSystem).label
+    return DEFAULT_FIGURE_UNITS[unitSystem][field]
   }
   if (field === 'frontWeightPct') {
     return '%'

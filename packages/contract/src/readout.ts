@@ -3,7 +3,7 @@ import { DRIVETRAINS, GAMES, PI_CLASSES, TIRES } from './cars'
 import { CAUSES } from './causes'
 import { PAGE_TYPES } from './pages'
 import { SLIDER_KEYS, type SliderKey } from './sliders'
-import { UNIT_NAMES } from './units'
+import { FIGURE_UNITS, UNIT_NAMES } from './units'
 
 export const READOUT_PATH = '/v1/readout'
 
@@ -35,7 +35,7 @@ const numberField = fieldOf(z.number()).extend({ unit: z.enum(UNIT_NAMES).option
 export type NumberField = z.infer<typeof numberField>
 
 /** A figure in kW or kg, with the number and the unit that the screen printed. */
-const figureField = <U extends string>(units: [U, ...U[]]) =>
+const figureField = <U extends string>(units: readonly [U, ...U[]]) =>
   numberField.extend({ printed: z.object({ value: z.number(), unit: z.enum(units) }).optional() })
 
 const sliderFields = Object.fromEntries(SLIDER_KEYS.map((key) => [key, numberField])) as Record<
@@ -45,8 +45,8 @@ const sliderFields = Object.fromEntries(SLIDER_KEYS.map((key) => [key, numberFie
 
 const fieldsSchema = z.object({
   name: fieldOf(z.string()),
-  powerKw: figureField(['hp', 'PS', 'kW']),
-  weightKg: figureField(['lb', 'kg']),
+  powerKw: figureField(FIGURE_UNITS.powerKw),
+  weightKg: figureField(FIGURE_UNITS.weightKg),
   frontWeightPct: numberField,
   drivetrain: fieldOf(z.enum(DRIVETRAINS)),
   piClass: fieldOf(z.enum(PI_CLASSES)),

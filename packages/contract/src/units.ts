@@ -37,6 +37,21 @@ export const FOOT_M = 0.3048
 export const MILE_M = 1609.344
 export const GRAVITY_MS2 = 9.81
 
+/** The units in which the game can print power and weight, each with its size in kW or kg. */
+export const FIGURE_UNIT_SIZES = { hp: KW_PER_HP, PS: KW_PER_PS, kW: 1, lb: KG_PER_LB, kg: 1 }
+export type FigureUnit = keyof typeof FIGURE_UNIT_SIZES
+
+export const FIGURE_UNITS = { powerKw: ['hp', 'PS', 'kW'], weightKg: ['lb', 'kg'] } as const
+
+export const DEFAULT_FIGURE_UNITS = {
+  metric: { powerKw: 'kW', weightKg: 'kg' },
+  imperial: { powerKw: 'hp', weightKg: 'lb' },
+} as const
+
+/** Whether a field is kept in kW or kg, whatever the game prints. */
+export const isConvertedFigure = (field: string): field is keyof typeof FIGURE_UNITS =>
+  field === 'powerKw' || field === 'weightKg'
+
 /** The units in which the game can print a quantity. */
 export const unitsOf = (quantity: Quantity): Unit[] => UNIT_NAMES.filter((unit) => UNITS[unit].quantity === quantity)
 

@@ -1,6 +1,6 @@
 export { parseCar, parseStyle, type TypedCar } from './input/car'
 export { errorText, InputError } from './input/error'
-export { figureUnit, parseField, quantityOf } from './input/fields'
+export { parseField, quantityOf } from './input/fields'
 export type { PartKey } from './parts/catalog'
 export * from './setup'
 export * from './shots'

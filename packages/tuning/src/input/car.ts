@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { TUNE_STYLES, type TuneStyle } from '../styles/names'
 import type { CarFigures, Units } from '../setup/types'
 import { demand, InputError } from './error'
-import { figureSchemas, type MeasureKey, measureSchema, quantityOf, stripSchema } from './fields'
+import { FIGURE_SCHEMAS, type MeasureKey, measureSchema, quantityOf, stripSchema } from './fields'
 import { typedChoice, typedObject } from './schemas'
 
 /** A car as typed into a file. What is left out can come from photos. */
@@ -20,7 +20,7 @@ const MISPLACED = new RegExp(`^(value|unit|game)|^(${MEASURE_KEYS.join('|')})$`,
 
 const BY_MEASURE = Object.fromEntries(MEASURE_KEYS.map((field) => [field, z.unknown().optional()]))
 const byMeasure = typedObject(BY_MEASURE, () => true)
-const CAR_SHAPE = z.object({ ...figureSchemas('metric'), values: byMeasure, units: byMeasure }).partial().shape
+const CAR_SHAPE = z.object({ ...FIGURE_SCHEMAS, values: byMeasure, units: byMeasure }).partial().shape
 const carSchema = typedObject(CAR_SHAPE, (key) => MISPLACED.test(key))
 const styleSchema = typedChoice(TUNE_STYLES)
 

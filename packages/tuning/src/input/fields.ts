@@ -4,11 +4,12 @@ import {
   type FieldKey,
   type Fields,
   FIGURE_RANGES,
+  FIGURE_UNIT_SIZES,
+  type FigureUnit,
   fromSi,
   GAMES,
+  isConvertedFigure,
   isSliderKey,
-  KG_PER_LB,
-  KW_PER_HP,
   PI_CLASSES,
   type Quantity,
   type Range,
@@ -17,7 +18,6 @@ import {
   SLIDERS,
   TIRES,
   type Unit,
-  type UnitSystem,
 } from '@ctc/contract'
 import type { z } from 'zod'
 import { mapRange, roundTo } from '../numbers'
@@ -36,15 +36,6 @@ const PLAUSIBLE: Record<Exclude<Quantity, 'pressure'>, Range> = {
   speed: { min: 5, max: 300 },
 }
 
-const FIGURE_UNITS = {
-  powerKw: { metric: { label: 'kW', size: 1 }, imperial: { label: 'hp', size: KW_PER_HP } },
-  weightKg: { metric: { label: 'kg', size: 1 }, imperial: { label: 'lb', size: KG_PER_LB } },
-}
-
-/** The unit in which power or weight is typed and shown, with its size in kW or kg. */
-export const figureUnit = (field: keyof typeof FIGURE_UNITS, unitSystem: UnitSystem): { label: string, size: number } =>
-  FIGURE_UNITS[field][unitSystem]
-
 const isSpeedKey = (field: string) => field === 'topSpeed' || field === 'topGearSpeed' || field === 'graphEndSpeed'
 
 /** What a field measures, where the game's settings choose its unit. */
@@ -55,17 +46,17 @@ export const quantityOf = (field: FieldKey): Quantity | undefined => {
   return isSpeedKey(field) ? 'speed' : undefined
 }
 
-const figureSchema = (field: keyof typeof FIGURE_UNITS, unitSystem: UnitSystem) => {
-  const { label, size } = figureUnit(field, unitSystem)
+const figureSchema = (field: 'powerKw' | 'weightKg', unit: FigureUnit) => {
+  const size = FIGURE_UNIT_SIZES[unit]
   const range = { min: Math.ceil(FIGURE_RANGES[field].min / size), max: Math.floor(FIGURE_RANGES[field].max / size) }
-  return typedNumber({ range, suffix: label }).transform((value) => size === 1 ? value : roundTo(value * size, 1))
+  return typedNumber({ range, suffix: unit }).transform((value) => size === 1 ? value : roundTo(value * size, 1))
 }
 
 /** The rules of every field but the measures. */
-export const figureSchemas = (unitSystem: UnitSystem) => ({
+export const FIGURE_SCHEMAS = {
   name: typedText,
-  powerKw: figureSchema('powerKw', unitSystem),
-  weightKg: figureSchema('weightKg', unitSystem),
+  powerKw: figureSchema('powerKw', 'kW'),
+  weightKg: figureSchema('weightKg', 'kg'),
   frontWeightPct: typedNumber({ range: FIGURE_RANGES.frontWeightPct, suffix: '%' }),
   drivetrain: typedChoice(DRIVETRAINS),
   game: typedChoice(GAMES),
@@ -73,7 +64,7 @@ export const figureSchemas = (unitSystem: UnitSystem) => ({
   mechBalance: typedNumber({ range: { min: 0, max: 1 } }),
   piClass: typedChoice(PI_CLASSES),
   piValue: typedNumber({ range: FIGURE_RANGES.piValue, whole: true }),
-})
+}
 
 export const stripSchema = typedNumber({ range: STRIP_RANGE_M, suffix: 'm' })
 
@@ -91,21 +82,24 @@ export const measureSchema = (field: MeasureKey, unit: Unit | undefined) => {
 
 type FieldValue<Key> = Key extends FieldKey ? NonNullable<Fields[Key]>['value'] : number
 
-const schemaOf = (field: FieldKey | 'stripM', unit: Unit | undefined, unitSystem: UnitSystem): z.ZodType => {
+const schemaOf = (field: FieldKey | 'stripM', unit: Unit | FigureUnit | undefined): z.ZodType => {
   if (isSliderKey(field) || isSpeedKey(field)) {
     const quantity = quantityOf(field)
-    return measureSchema(field, unit ?? (quantity && DEFAULT_UNITS[unitSystem][quantity]))
+    return measureSchema(field, unit as Unit | undefined ?? (quantity && DEFAULT_UNITS.metric[quantity]))
   }
-  return field === 'stripM' ? stripSchema : figureSchemas(unitSystem)[field]
+  if (isConvertedFigure(field) && unit) {
+    return figureSchema(field, unit as FigureUnit)
+  }
+  return field === 'stripM' ? stripSchema : FIGURE_SCHEMAS[field]
 }
 
 /**
- * Checks one typed field. A measure is typed in `unit`, or else in the unit system's, and stays in it.
- * Power and weight are typed in the unit system's units, and come back in kW and kg.
+ * Checks one field, typed in `unit` or else in the metric one. A measure stays in its unit, while power and weight
+ * come back in kW and kg.
  */
 export const parseField = <Key extends FieldKey | 'stripM'>(
   field: Key,
   raw: unknown,
-  { unit, unitSystem = 'metric' }: { unit?: Unit, unitSystem?: UnitSystem } = {},
+  { unit }: { unit?: Unit | FigureUnit } = {},
 ): { value: FieldValue<Key> } | { error: InputError } =>
-  check(schemaOf(field, unit, unitSystem) as z.ZodType<FieldValue<Key>>, raw, field)
+  check(schemaOf(field, unit) as z.ZodType<FieldValue<Key>>, raw, field)

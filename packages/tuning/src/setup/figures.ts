@@ -1,16 +1,15 @@
 import { type Fields, piClassOf } from '@ctc/contract'
 import { demand } from '../input/error'
-import { figureSchemas } from '../input/fields'
+import { FIGURE_SCHEMAS } from '../input/fields'
 import type { CarFigures } from './types'
-
-const SCHEMAS = figureSchemas('metric')
 
 /** The game rounds each figure in the unit that it prints, so the same build can read this differently. */
 const ROUNDING = { powerKw: 1, weightKg: 1, frontWeightPct: 0.5 }
 
 /** The car's figures from the fields, over those that it had. Throws for one that is missing or impossible. */
 export const figuresOf = (fields: Fields, old?: CarFigures): CarFigures => {
-  const figure = (field: keyof typeof ROUNDING) => demand(SCHEMAS[field], fields[field]?.value ?? old?.[field], field)
+  const figure = (field: keyof typeof ROUNDING) =>
+    demand(FIGURE_SCHEMAS[field], fields[field]?.value ?? old?.[field], field)
   const game = fields.game?.value ?? old?.game ?? 'fh6'
   const piValue = fields.piValue?.value ?? old?.piValue
   const piClass = fields.piClass?.value ?? (piValue === undefined ? old?.piClass : piClassOf(game, piValue))
@@ -18,7 +17,7 @@ export const figuresOf = (fields: Fields, old?: CarFigures): CarFigures => {
     powerKw: figure('powerKw'),
     weightKg: figure('weightKg'),
     frontWeightPct: figure('frontWeightPct'),
-    drivetrain: demand(SCHEMAS.drivetrain, fields.drivetrain?.value ?? old?.drivetrain, 'drivetrain'),
+    drivetrain: demand(FIGURE_SCHEMAS.drivetrain, fields.drivetrain?.value ?? old?.drivetrain, 'drivetrain'),
     game,
     ...(piClass && { piClass }),
     ...(piValue !== undefined && { piValue }),

@@ -8,6 +8,7 @@ import {
   PAGE_TYPES,
   type Readout,
   SLIDER_KEYS,
+  TRUSTED_CONFIDENCE,
 } from '@ctc/contract'
 import { union } from '../sliders'
 import type { MergedReadout } from './types'
@@ -76,11 +77,14 @@ export const mergeReadouts = (readouts: Readout[], known?: KnownCar): MergedRead
   const tuning = shots.filter(({ pageType }) => pageType !== 'stats')
   const { fields: headersAndSliders, locked } = mergeSheets(tuning)
   const fields = withGame(overlay(headersAndSliders, mergeSheets(stats).fields))
+  const candidates = bestCandidates(stats.some((shot) => shot.candidates.length > 0) ? stats : tuning)
   return {
     pages: PAGE_TYPES.filter((page) => shots.some(({ pageType }) => pageType === page)),
     fields,
     locked,
-    candidates: bestCandidates(stats.some(({ candidates }) => candidates.length > 0) ? stats : tuning),
+    unread: [],
+    candidates,
+    listed: candidates.find(({ score }) => score >= TRUSTED_CONFIDENCE),
     ratingsOnly: stats.length > 0 && stats.every(({ panel }) => panel === 'ratings'),
     earlier: earlierReadings(tuning, fields),
     mismatches: kinds.flatMap((kind, index) => kind ? { index, pageType: readouts[index].pageType, kind } : []),

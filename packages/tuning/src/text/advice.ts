@@ -37,6 +37,8 @@ export const ADVICE_TEXT = {
   INPUT_UNKNOWN_FIELD:
     '%{field} is unknown here. Sliders go under "values" and "units", with names such as springFront.',
   INPUT_STRIP_UNUSED: '%{field} is only for the dragCustom style.',
+  INPUT_GEAR_ORDER: '%{field} must be lower than the gear before it, which is %{before}.',
+  INPUT_GEAR_GAP: '%{field} is missing, though a higher gear is filled in.',
   INPUT_ENDS_REVERSED: '%{field}: the left end must be lower than the right end.',
   INPUT_ENDS_EXCLUDE: '%{field} is now %{value}, which is not between those ends.',
 }
