@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
-import { type Challenge, type Gearing, type LunchRunState, startLunchRun } from '@ctc/telemetry'
+import { type Challenge, type LunchRunState, startLunchRun } from '@ctc/telemetry'
+import type { Gearing } from '@ctc/tuning'
 import { type SharedValue, useSharedValue } from 'react-native-reanimated'
 import { buzz } from '@/utils/haptics'
 

@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import type { BySlider, SliderKey } from '@ctc/contract'
-import type { Gearing } from '@ctc/telemetry'
-import { errorText, formatValue, parseField } from '@ctc/tuning'
+import { type Gearing, errorText, formatValue, parseField } from '@ctc/tuning'
 import { t } from '@/lang/i18n'
 
 export interface GearingForm {

@@ -1,5 +1,6 @@
 import type { UnitSystem } from '@ctc/contract'
-import { buildDouble, createChallenge, type Gap, type Gearing, valuesToSave } from '@ctc/telemetry'
+import { buildDouble, createChallenge, type Gap, valuesToSave } from '@ctc/telemetry'
+import type { Gearing } from '@ctc/tuning'
 import { and, desc, eq, gt, isNotNull, isNull, or } from 'drizzle-orm'
 import { type Database, read, write } from '@/database/connection'
 import { challenges, type StoredChallenge } from '@/database/tables/challenges'

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import type { Gearing } from '@ctc/telemetry'
+import type { Gearing } from '@ctc/tuning'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
 import { sizes } from '@/config/theme.config'

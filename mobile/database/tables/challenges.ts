@@ -1,4 +1,5 @@
-import type { Challenge, Gearing } from '@ctc/telemetry'
+import type { Challenge } from '@ctc/telemetry'
+import type { Gearing } from '@ctc/tuning'
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { ownerCarId } from './cars'
 import { runs } from './runs'

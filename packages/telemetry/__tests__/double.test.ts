@@ -1,9 +1,7 @@
 import { GEAR_KEYS, scaleOf, type BySlider, type SliderKey } from '@ctc/contract'
-import { gearRatios } from '@ctc/tuning'
+import { gearRatios, overallRatios, timeOver } from '@ctc/tuning'
 import { combineAdvice, DEMO_CAR, judgeRun, openDynoRoom, type CarHistory } from '../src'
 import { drivenAs } from '../src/double/drivers'
-import { overallRatios } from '../src/double/gearbox'
-import { timeOver } from '../src/double/simulator'
 import { timeAt } from '../src/run/passes'
 import {
   DEMO_GEARING, doubleOf, expectWithin, geared, historyOf, passOf, QUARTER_M, runOf, setupOf, TALL_GEARING, withTorque,

@@ -1,5 +1,5 @@
 import type { BySlider } from '@ctc/contract'
-import { parseCar, setupFromTyped, type SetupState } from '@ctc/tuning'
+import { overallRatios, parseCar, setupFromTyped, type SetupState } from '@ctc/tuning'
 import {
   buildDouble,
   DEMO_CAR,
@@ -13,7 +13,6 @@ import {
 } from '../src'
 import type { PassPlan } from '../src/demo/demoDrive'
 import type { RigCar } from '../src/demo/rig'
-import { overallRatios } from '../src/double/gearbox'
 import type { Packet } from '../src/live/packet'
 import type { Motion } from '../src/live/sample'
 import { readRecording } from '../src/analysis'

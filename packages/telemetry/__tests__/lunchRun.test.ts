@@ -1,4 +1,5 @@
 import { GEAR_KEYS } from '@ctc/contract'
+import { bestGearing } from '@ctc/tuning'
 import {
   createChallenge,
   DEMO_CAR,
@@ -9,7 +10,6 @@ import {
   type Gearing,
   type LunchRunState,
 } from '../src'
-import { bestGearing } from '../src/double/gearSearch'
 import { DEMO_GEARING, doubleOf, geared, historyOf, passOf, setupOf, TALL_GEARING, withTorque } from './drives'
 
 const demo = doubleOf(historyOf([passOf()]))

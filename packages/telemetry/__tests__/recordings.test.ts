@@ -1,11 +1,19 @@
 import fs from 'node:fs'
 import { gunzipSync } from 'node:zlib'
+import { advance, START_LINE, timeOver } from '@ctc/tuning'
 import { describeWithReference, referencePath } from '../../../__tests__/reference'
-import { analyseRecording, createDash, createRecorder, decodeRecording, judgeRun, parseDatagram } from '../src'
+import {
+  analyseRecording,
+  createDash,
+  createRecorder,
+  decodeRecording,
+  judgeRun,
+  openDynoRoom,
+  parseDatagram,
+} from '../src'
 import { drivenAs } from '../src/double/drivers'
 import { mergeEngineBins } from '../src/double/dyno'
 import { measureModel } from '../src/double/model'
-import { advance, START_LINE, timeOver } from '../src/double/simulator'
 import { createSampler } from '../src/live/sampler'
 import { readRecording } from '../src/analysis'
 import { timeAt, toPass } from '../src/run/passes'
@@ -83,6 +91,11 @@ describeWithReference('real recordings', () => {
         timeAt(pass, distanceM),
       )
     }
+  })
+
+  test('the double is no slower than the player whom it copies', () => {
+    const { race } = openDynoRoom(historyOf([summaryOf('fh5-drag-launch-control')], setup))
+    expect(race!.current.timeS).toBeLessThanOrEqual(race!.real!.timeS)
   })
 
   test('a pass with slow manual shifts loses most of its time in them', () => {

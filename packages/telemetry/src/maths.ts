@@ -1,6 +1,5 @@
 export const MS_PER_S = 1000
 export const W_PER_KW = 1000
-export const RAD_S_PER_RPM = Math.PI / 30
 export const DEG_PER_RAD = 180 / Math.PI
 
 /** A value held between two bounds. */

@@ -1,7 +1,7 @@
 import { convertUnit, type Drivetrain, type SliderKey } from '@ctc/contract'
+import { bestFinalDrive, bestFirstGear, bestGearSet, type Course, timeGearing } from '@ctc/tuning'
 import type { Double } from '../double/double'
 import { valuesFor } from '../double/gearbox'
-import { bestFinalDrive, bestFirstGear, bestGearSet, timeGearing, type Course } from '../double/gearSearch'
 import { stripOf, type CarHistory } from '../history'
 import { round, sum } from '../maths'
 import { undoesAdvice, type Advice } from './advice'

@@ -1,7 +1,6 @@
+import { QUICK_SHIFT_S, type Racer, shiftRpmOf, timeOver } from '@ctc/tuning'
 import { bestPassOf } from '../double/calibration'
 import { buildDouble, passesOf, type Double, type Gap, type RunPass } from '../double/double'
-import { bestShiftRpm, QUICK_SHIFT_S } from '../double/drivers'
-import { timeOver, type Entry } from '../double/simulator'
 import { coachLaunch, spinningTimeS } from '../dynoRoom/launchCoach'
 import { findTimeLoss, optimumOf, type TimeLoss } from '../dynoRoom/timeLoss'
 import { stripOf, type CarHistory, type RunRecord } from '../history'
@@ -27,14 +26,14 @@ const SHIFT_RPM_TOLERANCE = 0.04
 const SHIFT_POINT_COST_S = 0.02
 const TIP_STEP_RPM = 100
 
-const shiftPointTip = (optimum: Entry, shifts: Shift[], stripM: number): Findings['tips'] => {
-  const { model, ratios, driver } = optimum
+const shiftPointTip = (optimum: Racer, shifts: Shift[], stripM: number): Findings['tips'] => {
+  const { ratios, driver } = optimum
   const optimumS = timeOver(optimum, stripM)
   const points = shifts
     .filter(({ toGear }) => toGear <= ratios.length)
     .map(({ toGear, rpm, speedMs }) => {
       const gear = toGear - 1
-      const bestRpm = bestShiftRpm(model, ratios[gear - 1], ratios[gear])
+      const bestRpm = shiftRpmOf(optimum, gear)
       const asDriven = {
         shifts: driver.shifts.map((shift, index) => (index === gear - 1 ? { ...shift, speedMs } : shift)),
       }
@@ -62,7 +61,7 @@ const shiftTips = (double: Double, driven: RunPass, stripM: number) => {
   const seconds = shifts.length > 0 ? median(shifts.map(({ lostS }) => lostS)) : 0
   return [
     ...when(seconds >= SLOW_SHIFT_S, { key: 'SLOW_SHIFTS', seconds }),
-    ...shiftPointTip(optimumOf(double, driven), shifts, stripM),
+    ...shiftPointTip(optimumOf(double, driven, stripM), shifts, stripM),
   ]
 }
 

@@ -1,8 +1,8 @@
 import type { Range } from '@ctc/contract'
+import { type CarModel, timeOver } from '@ctc/tuning'
 import { maxBy } from '../maths'
 import { lengthOf, timeAt, type Pass } from '../run/passes'
 import { drivenAs } from './drivers'
-import { timeOver, type CarModel } from './simulator'
 
 /** Beyond these the pass was spoiled by something that the model should not learn. */
 const BUILD_UP_RANGE_S: Range = { min: 0, max: 2 }

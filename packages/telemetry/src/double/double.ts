@@ -1,18 +1,17 @@
 import type { Range } from '@ctc/contract'
+import { advance, bestDriven, type CarModel, overallRatios, QUICK_SHIFT_S, rpmPerMs, START_LINE } from '@ctc/tuning'
 import { runsOfLatestCar, stripOf, type CarHistory, type RunRecord } from '../history'
 import { median } from '../maths'
 import { lengthOf, type Pass } from '../run/passes'
 import { bestPassOf, calibrate, drivenLengthOf } from './calibration'
-import { bestDriven, QUICK_SHIFT_S } from './drivers'
 import { mergeEngineBins } from './dyno'
-import { byGear, findGearbox, fromFirst, overallRatios, USUAL_STEP, type Gearbox } from './gearbox'
+import { byGear, findGearbox, fromFirst, USUAL_STEP, type KnownGearbox } from './gearbox'
 import { measureModel, missingRevs } from './model'
-import { advance, rpmPerMs, START_LINE, type CarModel } from './simulator'
 
 /** The virtual copy of a car. Plain JSON. */
 export interface Double {
   model: CarModel
-  gearbox: Gearbox
+  gearbox: KnownGearbox
   /** What one of this player's shifts usually costs. */
   shiftS: number
   /** Whether it has been matched to a real standing pass. */
@@ -38,7 +37,7 @@ export const passesOf = (runs: RunRecord[]): RunPass[] =>
   runs.flatMap((run) => run.summary.passes.map((pass) => ({ run, pass })))
 
 /** The gears that a run was driven on: those that it measured, and the gearbox's for the rest. */
-export const ratiosOfRun = ({ summary }: RunRecord, gearbox: Gearbox): number[] =>
+export const ratiosOfRun = ({ summary }: RunRecord, gearbox: KnownGearbox): number[] =>
   fromFirst({ ...byGear(overallRatios(gearbox.gearing)), ...summary.readings.ratios })
 
 /**
@@ -47,7 +46,10 @@ export const ratiosOfRun = ({ summary }: RunRecord, gearbox: Gearbox): number[] 
  */
 const runsOutOfGears = ({ model, gearbox }: Double, stripM: number) => {
   const ratios = overallRatios(gearbox.gearing)
-  const unlimited = bestDriven(model, [...ratios, ratios[ratios.length - 1] * USUAL_STEP], QUICK_SHIFT_S)
+  const unlimited = bestDriven({ model, shiftS: QUICK_SHIFT_S, stripM }, [
+    ...ratios,
+    ratios[ratios.length - 1] * USUAL_STEP,
+  ])
   return advance(unlimited, START_LINE, stripM).speedMs * rpmPerMs(model, ratios[ratios.length - 1]) > model.ceilingRpm
 }
 

@@ -1,5 +1,6 @@
+import { RAD_S_PER_RPM } from '@ctc/tuning'
 import { ofLatestCar } from '../history'
-import { groupBy, maxBy, RAD_S_PER_RPM, round, sum, W_PER_KW } from '../maths'
+import { groupBy, maxBy, round, sum, W_PER_KW } from '../maths'
 import { binOf, powerAt, type EngineBin } from '../run/pulls'
 import type { RunSummary } from '../run/summary'
 import { fitRoadLoad } from './roadLoad'

@@ -1,17 +1,20 @@
-import { GEAR_KEYS, scaleOf, type BySlider, type Range, type SliderKey } from '@ctc/contract'
-import { gearRatios, type SetupState } from '@ctc/tuning'
+import { GEAR_KEYS, type BySlider, type SliderKey } from '@ctc/contract'
+import {
+  type CarModel,
+  type Gearbox,
+  type Gearing,
+  gearRatios,
+  overallRatios,
+  type SetupState,
+  snapRatio,
+  speedPerRatioOf,
+  toGearing,
+} from '@ctc/tuning'
 import type { RunRecord } from '../history'
-import { clamp, round } from '../maths'
 import { isSameRatio, type Ratios } from '../run/readings'
-import { rpmPerMs, type CarModel } from './simulator'
 
-/** `finalDrive` and `gear1` upward, as slider values. */
-export type Gearing = BySlider<number>
-
-export interface Gearbox {
-  gearing: Gearing
-  /** The sliders that can be moved. */
-  open: SliderKey[]
+/** A gearbox as its setup and its runs show it. */
+export interface KnownGearbox extends Gearbox {
   /**
    * The values were worked out from driving, which shows only final drive × gear.
    * They give the right ratios when set together, so a change must set them all.
@@ -21,42 +24,12 @@ export interface Gearbox {
   undriven: SliderKey[]
 }
 
-/** Any final drive would do to split measured ratios by; this one keeps ordinary gears well inside their sliders. */
-const USUAL_FINAL_DRIVE = 3.7
-
 /** An ordinary step between two upper gears. */
 export const USUAL_STEP = 0.82
 
-const rangeOf = (key: SliderKey): Range => scaleOf(key).range ?? { min: 0, max: Infinity }
-export const FINAL_DRIVE_RANGE = rangeOf('finalDrive')
-const GEAR_RANGE = rangeOf('gear1')
-
-/** The nearest value that a gearing slider can take. */
-export const snapRatio = (key: SliderKey, value: number): number => {
-  const { min, max } = rangeOf(key)
-  return round(clamp(value, min, max), scaleOf(key).decimals)
-}
-
-/** Final drive × gear, from first up. */
-export const overallRatios = (gearing: Gearing): number[] =>
-  gearRatios(gearing).map((gear) => gear * (gearing.finalDrive ?? USUAL_FINAL_DRIVE))
-
 /** The speed at which each gear runs out, from first up. */
 export const gearSpeedsOf = (model: CarModel, gearing: Gearing): number[] =>
-  overallRatios(gearing).map((ratio) => model.ceilingRpm / rpmPerMs(model, ratio))
-
-/** Slider values for some overall ratios. The final drive moves only if the gears would not fit their sliders. */
-export const toGearing = (ratios: number[], wantedFinalDrive = USUAL_FINAL_DRIVE): Gearing => {
-  const finalDrive = snapRatio(
-    'finalDrive',
-    clamp(wantedFinalDrive, ratios[0] / GEAR_RANGE.max, ratios[ratios.length - 1] / GEAR_RANGE.min),
-  )
-  const gearing: Gearing = { finalDrive }
-  ratios.forEach((ratio, index) => {
-    gearing[GEAR_KEYS[index]] = snapRatio(GEAR_KEYS[index], ratio / finalDrive)
-  })
-  return gearing
-}
+  overallRatios(gearing).map((ratio) => speedPerRatioOf(model) / ratio)
 
 /** The ratios from first gear up to the first that is unknown. */
 export const fromFirst = (ratios: Ratios): number[] => {
@@ -100,7 +73,7 @@ export const lastDriven = (runs: RunRecord[]): { ratios: Ratios, values: Gearing
 /**
  * The gearbox as it is now: the setup's, unless that was not read or the latest run shows that the game has another.
  */
-export const findGearbox = (setup: SetupState, runs: RunRecord[]): Gearbox | undefined => {
+export const findGearbox = (setup: SetupState, runs: RunRecord[]): KnownGearbox | undefined => {
   const { values, locked } = setup
   const { ratios: driven, values: lastValues } = lastDriven(runs)
   const read = values.finalDrive === undefined ? [] : overallRatios(values)
@@ -128,7 +101,7 @@ export const findGearbox = (setup: SetupState, runs: RunRecord[]): Gearbox | und
  * The slider values that take a gearbox to another gearing. Gears that were never driven follow on, so that they stay
  * in order.
  */
-export const valuesFor = ({ gearing, open, measured, undriven }: Gearbox, wanted: Gearing): BySlider<number> => {
+export const valuesFor = ({ gearing, open, measured, undriven }: KnownGearbox, wanted: Gearing): BySlider<number> => {
   const values: BySlider<number> = Object.fromEntries(
     open.filter((key) => measured || wanted[key] !== gearing[key]).map((key) => [key, wanted[key]]),
   )

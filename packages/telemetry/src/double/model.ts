@@ -1,18 +1,13 @@
-import { type Drivetrain, GRAVITY_MS2, type Range } from '@ctc/contract'
+import { GRAVITY_MS2, type Range } from '@ctc/contract'
+import { BIN_RPM, type CarModel, USUAL_CAR, USUAL_GRIP_G } from '@ctc/tuning'
 import { settleLimiter } from '../live/limiter'
 import { maxBy, median } from '../maths'
-import { BIN_RPM, binOf, powerAt, type EngineBin } from '../run/pulls'
+import { binOf, powerAt, type EngineBin } from '../run/pulls'
 import type { Grip } from '../run/readings'
 import type { RunSummary } from '../run/summary'
 import { torqueOf } from './dyno'
 import { fitRoadLoad } from './roadLoad'
-import type { CarModel } from './simulator'
 
-/**
- * Launch grip on tarmac, for a car whose tires have never been seen to let go. Weight leaves the front wheels at a
- * launch.
- */
-const USUAL_GRIP_G: Record<Drivetrain, number> = { FWD: 0.65, RWD: 0.9, AWD: 1.3 }
 /** Tires that held a pull had at least this much more to give. */
 const GRIP_IN_HAND = 1.1
 /**
@@ -20,8 +15,6 @@ const GRIP_IN_HAND = 1.1
  * never seen.
  */
 const TORQUE_AT_ZERO = 0.5
-/** Even a staged car takes a moment to load its tires. */
-const USUAL_BUILD_UP_S = 0.2
 
 /** An automatic shifts at about 92% of the limiter, and at 80% of the dial or more. */
 const NEEDED_SHARE_OF_LIMITER = 0.88
@@ -95,7 +88,7 @@ export const measureModel = (
     ceilingRpm,
     launchRpm: Math.min(ceilingRpm, torqueNm.indexOf(Math.max(...torqueNm)) * BIN_RPM),
     gripMs2: grip?.reached ? grip.accelMs2 : Math.max(usualMs2, (grip?.accelMs2 ?? 0) * GRIP_IN_HAND),
-    buildUpS: USUAL_BUILD_UP_S,
+    buildUpS: USUAL_CAR.buildUpS,
     pace: 1,
   }
 }

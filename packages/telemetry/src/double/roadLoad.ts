@@ -1,19 +1,9 @@
+import { inertiaOf, type RoadLoad, USUAL_CAR } from '@ctc/tuning'
 import { clamp, median } from '../maths'
 import type { WheelBin } from '../run/pulls'
 import type { RunSummary } from '../run/summary'
 
-/** How the engine's torque becomes acceleration: (efficiency × wheel force ÷ weight − drag × v²) ÷ inertia. */
-export interface RoadLoad {
-  tireRadiusM: number
-  /** It also takes in rolling resistance and any error in the weight. */
-  efficiency: number
-  /** Air drag as deceleration for each (m/s)². */
-  dragPerM: number
-}
-
-const USUAL_TIRE_RADIUS_M = 0.33
-/** What is expected before any driving, and how far cars differ from it. */
-const USUAL_EFFICIENCY = 0.85
+/** How far cars differ from the usual one. */
 const EFFICIENCY_SPREAD = 0.15
 /** Half the air's density times a drag area of 0.75 m². */
 const USUAL_DRAG_KG_M = 0.46
@@ -21,11 +11,6 @@ const DRAG_SPREAD = 0.3
 /** How far a bin's acceleration strays on an ordinary road. */
 const ROAD_NOISE_MS2 = 0.25
 const FIT_ROUNDS = 4
-/** An engine of 0.15 kg·m² in an ordinary car adds this share of its weight for each ratio². */
-const INERTIA_PER_RATIO2 = 0.001
-
-/** How much heavier the spinning engine makes the car in a gear. */
-export const inertiaOf = (ratio: number): number => 1 + INERTIA_PER_RATIO2 * ratio * ratio
 
 /**
  * Least squares, drawn toward the usual car so that one slow pull cannot give nonsense, and with knocks and dirt
@@ -36,7 +21,7 @@ const refit = (bins: WheelBin[], weightKg: number, guess: RoadLoad, noiseMs2: nu
   let pushPush = EFFICIENCY_SPREAD ** -2
   let airAir = (usualDragPerM * DRAG_SPREAD) ** -2
   let pushAir = 0
-  let pushSeen = pushPush * USUAL_EFFICIENCY
+  let pushSeen = pushPush * USUAL_CAR.efficiency
   let airSeen = airAir * usualDragPerM
   for (const { axleNm, speedMs, accelMs2, ratio } of bins) {
     const push = axleNm / guess.tireRadiusM / weightKg
@@ -52,7 +37,7 @@ const refit = (bins: WheelBin[], weightKg: number, guess: RoadLoad, noiseMs2: nu
   }
   const determinant = pushPush * airAir - pushAir * pushAir
   const dragPerM = clamp((airSeen * pushPush - pushSeen * pushAir) / determinant, usualDragPerM / 4, usualDragPerM * 8)
-  const efficiency = Math.max(USUAL_EFFICIENCY / 4, (pushSeen - dragPerM * pushAir) / pushPush)
+  const efficiency = Math.max(USUAL_CAR.efficiency / 4, (pushSeen - dragPerM * pushAir) / pushPush)
   return { ...guess, efficiency, dragPerM }
 }
 
@@ -66,8 +51,8 @@ export const tireRadiusOf = (summaries: RunSummary[]): number | undefined => {
 export const fitRoadLoad = (summaries: RunSummary[], weightKg: number): RoadLoad => {
   const bins = summaries.flatMap(({ pulls }) => pulls.wheels)
   let load = {
-    tireRadiusM: tireRadiusOf(summaries) ?? USUAL_TIRE_RADIUS_M,
-    efficiency: USUAL_EFFICIENCY,
+    tireRadiusM: tireRadiusOf(summaries) ?? USUAL_CAR.tireRadiusM,
+    efficiency: USUAL_CAR.efficiency,
     dragPerM: USUAL_DRAG_KG_M / weightKg,
   }
   for (let round = FIT_ROUNDS - 1; round >= 0; round--) {

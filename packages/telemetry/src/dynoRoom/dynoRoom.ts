@@ -1,14 +1,13 @@
+import { bestDriven, type Gearing, overallRatios, traceOver, type TracePoint } from '@ctc/tuning'
 import { combineAdvice, type Advice } from '../advice/advice'
 import { askCrewChief } from '../advice/crewChief'
 import { bestPassOf } from '../double/calibration'
 import { buildDouble, passesOf, type Double, type Gap, type RunPass } from '../double/double'
-import { bestDriven } from '../double/drivers'
 import { measureDyno, type Dyno } from '../double/dyno'
-import { gearSpeedsOf, overallRatios, type Gearing } from '../double/gearbox'
-import { traceOver } from '../double/simulator'
+import { gearSpeedsOf } from '../double/gearbox'
 import { runsOfLatestCar, stripOf, type CarHistory } from '../history'
 import { interpolate } from '../maths'
-import { lengthOf, timeAt, type Pass, type TracePoint } from '../run/passes'
+import { lengthOf, timeAt, type Pass } from '../run/passes'
 import type { Shift } from '../run/shifts'
 import { coachLaunch, type LaunchCoaching } from './launchCoach'
 import { findTimeLoss, type TimeLoss } from './timeLoss'
@@ -78,7 +77,7 @@ const chartPass = (driven: RunPass, stripM: number, double?: Double): PassChart 
 }
 
 const gearedLane = ({ model, shiftS }: Double, gearing: Gearing, stripM: number): GearedLane => ({
-  ...toLane({ trace: traceOver(bestDriven(model, overallRatios(gearing), shiftS), stripM) }, stripM),
+  ...toLane({ trace: traceOver(bestDriven({ model, shiftS, stripM }, overallRatios(gearing)), stripM) }, stripM),
   gearing,
   gearSpeedsMs: gearSpeedsOf(model, gearing),
 })

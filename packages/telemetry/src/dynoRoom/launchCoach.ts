@@ -1,7 +1,7 @@
+import { accelPerNm, torqueAt, type TracePoint } from '@ctc/tuning'
 import { ratiosOfRun, type Double, type RunPass } from '../double/double'
-import { accelPerNm, torqueAt } from '../double/simulator'
 import { round, sum } from '../maths'
-import type { Pass, TracePoint } from '../run/passes'
+import { type Pass } from '../run/passes'
 import { isInShift } from '../run/shifts'
 
 export interface LaunchCoaching {

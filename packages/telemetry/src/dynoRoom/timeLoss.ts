@@ -1,9 +1,16 @@
+import {
+  advance,
+  bestDriven,
+  BIN_RPM,
+  type CarModel,
+  QUICK_SHIFT_S,
+  type Racer,
+  START_LINE,
+  timeOver,
+} from '@ctc/tuning'
 import { ratiosOfRun, type Double, type RunPass } from '../double/double'
-import { bestDriven, QUICK_SHIFT_S } from '../double/drivers'
-import { advance, START_LINE, timeOver, type CarModel, type Entry } from '../double/simulator'
 import { interpolate, maxBy, sum } from '../maths'
 import { LAUNCH_S, lengthOf, timeAt, type Pass } from '../run/passes'
-import { BIN_RPM } from '../run/pulls'
 
 /** Where a pass lost time to the same car and gears driven at their best. The three add up to the whole loss. */
 export interface TimeLoss {
@@ -14,8 +21,8 @@ export interface TimeLoss {
 }
 
 /** The double on a run's own gears, driven at its best. */
-export const optimumOf = ({ model, gearbox, shiftS }: Double, { run }: RunPass): Entry =>
-  bestDriven(model, ratiosOfRun(run, gearbox), Math.min(shiftS, QUICK_SHIFT_S))
+export const optimumOf = ({ model, gearbox, shiftS }: Double, { run }: RunPass, stripM: number): Racer =>
+  bestDriven({ model, shiftS: Math.min(shiftS, QUICK_SHIFT_S), stripM }, ratiosOfRun(run, gearbox))
 
 const peakPowerRpm = ({ torqueNm, ceilingRpm }: CarModel) => {
   const revs = torqueNm.map((_, index) => index * BIN_RPM).filter((rpm) => rpm < ceilingRpm)
@@ -38,8 +45,8 @@ const shiftSpans = ({ shifts, trace }: Pass, peakRpm: number, launchEndS: number
  */
 export const findTimeLoss = (double: Double, driven: RunPass, stripM: number): TimeLoss => {
   const { pass } = driven
-  const optimum = optimumOf(double, driven)
   const finishM = Math.min(stripM, lengthOf(pass))
+  const optimum = optimumOf(double, driven, finishM)
   const realS = timeAt(pass, finishM)
   const optimumS = Math.min(realS, timeOver(optimum, finishM))
 

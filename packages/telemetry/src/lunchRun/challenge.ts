@@ -1,8 +1,7 @@
 import { type BySlider, MILE_M } from '@ctc/contract'
+import { bestGearing, type Course, type Gearing, overallRatios, QUICK_SHIFT_S } from '@ctc/tuning'
 import type { Double } from '../double/double'
-import { QUICK_SHIFT_S } from '../double/drivers'
-import { agree, byGear, overallRatios, valuesFor, type Gearbox, type Gearing } from '../double/gearbox'
-import { bestGearing, type Course } from '../double/gearSearch'
+import { agree, byGear, valuesFor, type KnownGearbox } from '../double/gearbox'
 import { MS_PER_S, round } from '../maths'
 import { lengthOf } from '../run/passes'
 import type { RunSummary } from '../run/summary'
@@ -14,7 +13,7 @@ export interface Challenge extends Course {
   gripShare: number
   targetMs: number
   /** The gearing to start from, and the sliders that the player may move. */
-  gearbox: Gearbox
+  gearbox: KnownGearbox
 }
 
 const STRIPS_M = [MILE_M / 8, MILE_M * 3 / 16, MILE_M / 4, MILE_M / 2]

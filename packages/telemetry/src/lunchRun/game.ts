@@ -1,6 +1,4 @@
-import { bestDriven } from '../double/drivers'
-import { overallRatios, type Gearing } from '../double/gearbox'
-import { advance, START_LINE } from '../double/simulator'
+import { advance, bestDriven, type Gearing, overallRatios, START_LINE } from '@ctc/tuning'
 import { clamp, MS_PER_S } from '../maths'
 import type { Challenge } from './challenge'
 
@@ -30,12 +28,12 @@ export const startLunchRun = (
   challenge: Challenge,
   gearing: Gearing,
 ): ((nowMs: number, throttle: number) => LunchRunState) => {
-  const { model, shiftS, stripM, targetMs } = challenge
+  const { model, stripM, targetMs } = challenge
   const timeOutMs = Math.ceil(targetMs * TIME_OUT_FACTOR / MS_PER_S) * MS_PER_S
   let pedal = 0
   let startMs: number | undefined
   let car = { ...START_LINE, rpm: model.launchRpm }
-  const automatic = bestDriven(model, overallRatios(gearing), shiftS)
+  const automatic = bestDriven(challenge, overallRatios(gearing))
 
   const statusAt = (timeMs: number): LunchRunState['status'] => {
     if (car.distanceM >= stripM) {

@@ -1,23 +1,10 @@
 import type { Drivetrain } from '@ctc/contract'
-import { STRIP_RANGE_M } from '@ctc/tuning'
+import { CLUTCH_S, FIRST_MOVEMENT_MS, STRIP_RANGE_M, TRACE_STEP_S, type TracePoint } from '@ctc/tuning'
 import { isForward } from '../live/packet'
 import { drivenSlip, isFloored, PEDAL_MAX, type Sample } from '../live/sample'
 import { interpolate, median, MS_PER_S, round } from '../maths'
 import { driveShareOf, PULLING_SHARE, type EngineBin } from './pulls'
 import { findShifts, type Shift } from './shifts'
-
-/** One instant of a real or simulated pass. */
-export interface TracePoint {
-  tS: number
-  distanceM: number
-  speedMs: number
-  rpm: number
-  gear: number
-  /** 0 to 1. */
-  throttle: number
-  /** Past 1 the driven tires have let go. */
-  slip: number
-}
 
 /** One stretch of hard acceleration. */
 export interface Pass {
@@ -32,11 +19,7 @@ export interface Pass {
   spool: { tS: number, share: number }[]
 }
 
-/** The drag clock starts at first movement, which is this speed. */
-export const FIRST_MOVEMENT_MS = 0.5
 export const LAUNCH_S = 2
-/** The game's clutch holds the launch revs for about this long. */
-export const CLUTCH_S = 1.1
 /** A lift longer than any shift or any wait for the tires to bite ends a pass. */
 const MAX_LIFT_MS = 1500
 const LIGHT_PEDAL = PEDAL_MAX / 4
@@ -46,7 +29,6 @@ const MAX_ANGLE_DEG = 30
 /** Even a car that needs feathering is floored for this share of a pass. */
 const MIN_FLOORED_SHARE = 0.4
 const LAUNCH_STEP_S = 0.04
-export const TRACE_STEP_S = 0.1
 
 /** The index just past the end of the pass that starts at `start`. */
 const endOfPass = (samples: Sample[], start: number) => {

@@ -1,10 +1,9 @@
+import { BIN_RPM } from '@ctc/tuning'
 import type { Drivetrain } from '@ctc/contract'
 import { isForward } from '../live/packet'
 import { createAirWatch, drivenOf, drivenSlip, isFloored, type Sample } from '../live/sample'
 import { groupBy, interpolate, median, W_PER_KW } from '../maths'
 import { IMPACT_MS2, isSameRatio, levelAccelMs2, ratioOf, ROLLING_MS, STRAIGHT_DEG, type Readings } from './readings'
-
-export const BIN_RPM = 250
 
 /** The sample that stands for one bin of revs. */
 export interface EngineBin {

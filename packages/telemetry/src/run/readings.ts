@@ -1,8 +1,9 @@
 import { type Drivetrain, GRAVITY_MS2 } from '@ctc/contract'
+import { RAD_S_PER_RPM, SPIN_LOSS, SPINNING_SLIP } from '@ctc/tuning'
 import { createLimiterWatch } from '../live/limiter'
 import { isForward, type TelemetryCar } from '../live/packet'
 import { drivenOf, drivenSlip, type Sample } from '../live/sample'
-import { groupBy, maxBy, median, quantile, RAD_S_PER_RPM } from '../maths'
+import { groupBy, maxBy, median, quantile } from '../maths'
 
 /** Engine turns for each turn of the wheels (final drive × gear), by gear number. */
 export type Ratios = Partial<Record<number, number>>
@@ -35,10 +36,6 @@ const MIN_AGREEING_SHARE = 0.3
 const SPIN_PER_SLIP = 0.13
 /** Past this angle the car is sliding rather than driving straight. */
 export const STRAIGHT_DEG = 5
-/** Spinning tires pull 5–10% less than at their peak. */
-export const SPIN_LOSS = 0.1
-/** From this slip reading on the whole of that loss applies. */
-export const SPINNING_SLIP = 2
 /** Launch grip is read before air drag and downforce matter. */
 const LAUNCH_SPEEDS_MS = { min: 3, max: 30 }
 /** Harder than any tire pulls: this is a knock. */

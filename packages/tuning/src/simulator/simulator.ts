@@ -1,25 +1,4 @@
-import { RAD_S_PER_RPM } from '../maths'
-import { CLUTCH_S, FIRST_MOVEMENT_MS, TRACE_STEP_S, type TracePoint } from '../run/passes'
-import { BIN_RPM } from '../run/pulls'
-import { SPIN_LOSS, SPINNING_SLIP } from '../run/readings'
-import { inertiaOf, type RoadLoad } from './roadLoad'
-
-/** A car as a point mass on a level, straight road. */
-export interface CarModel extends RoadLoad {
-  weightKg: number
-  /** At every 250 rpm from zero to past the ceiling. */
-  torqueNm: number[]
-  /** The limiter, or the end of the measured revs if that comes first. */
-  ceilingRpm: number
-  /** The revs held while the clutch takes up. */
-  launchRpm: number
-  /** The most that the tires give, as the car's acceleration. */
-  gripMs2: number
-  /** How long the clutch and the tires take to give full drive at a launch. Set by calibration. */
-  buildUpS: number
-  /** Scales all the drive. Set by calibration. */
-  pace: number
-}
+import { accelPerNm, BIN_RPM, type CarModel, inertiaOf, rpmPerMs } from './carModel'
 
 export interface Driver {
   /**
@@ -34,11 +13,26 @@ export interface Driver {
 }
 
 /** A car with its gears and its driver. */
-export interface Entry {
+export interface Racer {
   model: CarModel
   /** Final drive × gear, from first up. */
   ratios: number[]
   driver: Driver
+  /** For a search: steps are long, grow with time and end exactly at each shift. A pass then takes about 80 of them. */
+  isRough?: boolean
+}
+
+/** One instant of a real or simulated pass. */
+export interface TracePoint {
+  tS: number
+  distanceM: number
+  speedMs: number
+  rpm: number
+  gear: number
+  /** 0 to 1. */
+  throttle: number
+  /** Past 1 the driven tires have let go. */
+  slip: number
 }
 
 export interface CarState extends TracePoint {
@@ -49,6 +43,19 @@ export interface CarState extends TracePoint {
 }
 
 export const STEP_S = 0.01
+export const TRACE_STEP_S = 0.1
+const ROUGH_STEP_S = 0.06
+const ROUGH_STEP_GROWTH = 0.02
+/** Keeps rounding from ending a rough step just short of its shift. */
+const PAST_SHIFT_MS = 1e-6
+/** The drag clock starts at first movement, which is this speed. */
+export const FIRST_MOVEMENT_MS = 0.5
+/** The game's clutch holds the launch revs for about this long. */
+export const CLUTCH_S = 1.1
+/** Spinning tires pull 5–10% less than at their peak. */
+export const SPIN_LOSS = 0.1
+/** From this slip reading on the whole of that loss applies. */
+export const SPINNING_SLIP = 2
 /** Longer than the slowest car takes over the longest strip. */
 const GIVE_UP_S = 300
 /** After the launch the clutch slips only to keep the engine above this share of its range. */
@@ -74,31 +81,22 @@ export const START_LINE: CarState = {
   gripUsed: 0,
 }
 
-/** The engine's torque at some revs, level beyond the table. */
-export const torqueAt = ({ torqueNm }: CarModel, rpm: number): number => {
-  const place = Math.min(rpm / BIN_RPM, torqueNm.length - 2)
-  const below = Math.floor(place)
-  return torqueNm[below] + (torqueNm[below + 1] - torqueNm[below]) * (place - below)
-}
-
-/** The acceleration that each N·m gives in a gear, before drag. */
-export const accelPerNm = (model: CarModel, ratio: number): number =>
-  (model.efficiency * ratio) / model.tireRadiusM / model.weightKg / inertiaOf(ratio)
-
-/** The revs for each m/s in a gear, with no slip. */
-export const rpmPerMs = (model: CarModel, ratio: number): number => ratio / model.tireRadiusM / RAD_S_PER_RPM
+/** Whether a pass has neither finished nor been given up. */
+export const isUnderway = ({ distanceM, tS }: CarState, finishM: number, untilS = GIVE_UP_S): boolean =>
+  distanceM < finishM && tS < untilS - STEP_S / 2
 
 /**
- * Drives on in one gear until it is time to shift, the step that passes `lastStepS`, or the instant of the finish.
- * A search for gears takes 100,000 of these steps, so the loop keeps to local numbers and calls nothing: Hermes inlines
- * no calls.
+ * Drives on in one gear until it is time to shift, the step nearest `untilS`, or the instant of the finish.
+ * A search for gears takes thousands of these steps, so the loop keeps to local numbers and calls nothing: Hermes
+ * inlines no calls.
  */
-const driveInGear = (
-  { model, ratios, driver: { pedal, shifts } }: Entry,
+export const driveInGear = (
+  { model, ratios, driver: { pedal, shifts }, isRough }: Racer,
   from: CarState,
   finishM: number,
-  lastStepS: number,
+  untilS = GIVE_UP_S,
 ): CarState => {
+  const lastStepS = untilS - STEP_S / 2
   const { torqueNm, ceilingRpm, gripMs2, buildUpS, pace } = model
   const ratio = ratios[from.gear - 1]
   const revsPerMs = rpmPerMs(model, ratio)
@@ -128,41 +126,48 @@ const driveInGear = (
 
     const demand = throttle * fullDemand
     const spin = demand > 1 + OVERLOAD_TO_SPIN ? 1 : (demand - 1) / OVERLOAD_TO_SPIN
-    const cutShare = cutS < STEP_S ? cutS / STEP_S : 1
+    const stepS = isRough ? ROUGH_STEP_S + ROUGH_STEP_GROWTH * tS : STEP_S
+    const cutShare = cutS < stepS ? cutS / stepS : 1
     gripUsed = spin > 0 ? 1 - SPIN_LOSS * spin : demand
     slip = (spin > 0 ? 1 + spin * (SPINNING_SLIP - 1) : demand) * (1 - cutShare)
-    cutS -= cutShare * STEP_S
+    cutS -= cutShare * stepS
 
     const builtUp = tS < buildUpS ? FIRST_BITE + (1 - FIRST_BITE) * tS / buildUpS : 1
-    const gainedMs = (pace * builtUp * (1 - cutShare) * gripUsed * gripMs2 - dragPerM * speedMs * speedMs) * STEP_S
-    const movedM = (speedMs + gainedMs / 2) * STEP_S
-    const stepShare = distanceM + movedM > finishM ? (finishM - distanceM) / movedM : 1
-    distanceM = stepShare < 1 ? finishM : distanceM + movedM
+    const gainedMs = (pace * builtUp * (1 - cutShare) * gripUsed * gripMs2 - dragPerM * speedMs * speedMs) * stepS
+    let stepShare = 1
+    if (isRough && shiftFromS === 0 && gainedMs > 0) {
+      const ceilingMs = ceilingRpm / revsPerMs / (1 + CREEP_AT_LIMIT * gripUsed)
+      const toShiftMs = (shiftMs < ceilingMs ? shiftMs : ceilingMs) - speedMs + PAST_SHIFT_MS
+      stepShare = toShiftMs >= gainedMs ? 1 : toShiftMs > 0 ? toShiftMs / gainedMs : 0
+    }
+    const movedM = (speedMs + gainedMs * stepShare / 2) * stepS * stepShare
+    const isOver = distanceM + movedM > finishM
+    stepShare *= isOver ? (finishM - distanceM) / movedM : 1
+    distanceM = isOver ? finishM : distanceM + movedM
     speedMs += gainedMs * stepShare
-    tS += STEP_S * stepShare
+    tS += stepS * stepShare
   }
   return { tS, distanceM, speedMs, rpm, gear, throttle, slip, cutS, gripUsed }
 }
 
 /** Moves a car on in fixed steps of 10 ms, to the step nearest `untilS` or the instant that it reaches `finishM`. */
-export const advance = (entry: Entry, from: CarState, finishM: number, untilS = GIVE_UP_S): CarState => {
-  const lastStepS = untilS - STEP_S / 2
+export const advance = (racer: Racer, from: CarState, finishM: number, untilS = GIVE_UP_S): CarState => {
   let state = from
-  while (state.distanceM < finishM && state.tS < lastStepS) {
-    state = driveInGear(entry, state, finishM, lastStepS)
+  while (isUnderway(state, finishM, untilS)) {
+    state = driveInGear(racer, state, finishM, untilS)
   }
   return state
 }
 
 /** The time from a standing start to the finish. */
-export const timeOver = (entry: Entry, finishM: number): number => advance(entry, START_LINE, finishM).tS
+export const timeOver = (racer: Racer, finishM: number): number => advance(racer, START_LINE, finishM).tS
 
 /** A standing pass, ten points a second. */
-export const traceOver = (entry: Entry, finishM: number): TracePoint[] => {
-  let state = { ...START_LINE, rpm: entry.model.launchRpm }
+export const traceOver = (racer: Racer, finishM: number): TracePoint[] => {
+  let state = { ...START_LINE, rpm: racer.model.launchRpm }
   const trace = [state]
   while (state.distanceM < finishM && state.tS < GIVE_UP_S - TRACE_STEP_S) {
-    state = advance(entry, state, finishM, state.tS + TRACE_STEP_S)
+    state = advance(racer, state, finishM, state.tS + TRACE_STEP_S)
     trace.push(state)
   }
   return trace
