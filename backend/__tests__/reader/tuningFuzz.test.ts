@@ -2,7 +2,7 @@ import { isSliderKey, ReadoutError, readoutSchema, SLIDERS } from '@ctc/contract
 import fc from 'fast-check'
 import { readPage } from '@/reader/readPage'
 import type { Screen } from '@/reader/screen'
-import { formatOf } from '@/reader/tuning/formats'
+import { formatOf } from '@/reader/tuning/printed'
 import { LAYOUTS } from '@/reader/tuning/layouts'
 import type { Box } from '@/reader/image/box'
 import { type FakeLine, fakeScreen } from './fakeScreen'

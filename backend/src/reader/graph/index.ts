@@ -1,4 +1,4 @@
-import { type Fields, GEAR_KEYS, scaleOf, type Unit } from '@ctc/contract'
+import { type Fields, GEAR_KEYS, scaleOf, TRUSTED_CONFIDENCE, type Unit } from '@ctc/contract'
 import { anchorPlot, findTopGear, type Ratios } from '@/reader/graph/gearLines'
 import { findLimiters } from '@/reader/graph/limiter'
 import { guessPlots } from '@/reader/graph/plot'
@@ -28,18 +28,29 @@ const unlistedGears = (listedCount: number, ratios: number[]): Fields =>
   )
 
 /**
- * Reads top gear's speed at the limiter from the Gearing tab's graph, the only place where a photo ties ratios to
- * speed.
+ * Reads the end of the graph's axis and top gear's speed at the limiter. The graph is the only place where a photo ties
+ * ratios to speed.
  */
 export const readGearGraph = async (screen: Screen, { sliders, gears, speedUnit }: GearingTab): Promise<Fields> => {
   for (const limiter of findLimiters(screen, sliders)) {
     const anchored = anchorPlot(guessPlots(screen, limiter))
     const axis = anchored && await readSpeedAxis(screen, limiter, anchored.plot.axisY, speedUnit)
-    const topGear = axis && findTopGear(anchored, gears)
-    if (axis?.unit && topGear) {
-      const confidence = topGear.isConfirmed && axis.isConfirmed ? CONFIRMED_CONFIDENCE : DOUBTFUL_CONFIDENCE
-      const topGearSpeed = { value: Math.round(topGear.end * axis.endSpeed), unit: axis.unit, confidence }
-      return { topGearSpeed, ...unlistedGears(gears.length, topGear.unlistedRatios) }
+    const topGear = anchored && axis && findTopGear(anchored, gears)
+    // Any number under a level line could pass for the axis's end, so its half or the gears' lines must go with it.
+    if (axis?.unit && (axis.isHalved || (topGear?.isConfirmed && axis.endSpeed.probability >= TRUSTED_CONFIDENCE))) {
+      const { endSpeed: { value, probability }, box, unit } = axis
+      const graphEndSpeed = { value, unit, confidence: probability, box: screen.placeInPhoto(box) }
+      screen.note({ kind: 'value', box, text: String(value) })
+      if (!topGear) {
+        return { graphEndSpeed }
+      }
+      const topGearSpeed = {
+        value: Math.round(topGear.end * value),
+        unit,
+        confidence: Math.min(probability, topGear.isConfirmed ? CONFIRMED_CONFIDENCE : DOUBTFUL_CONFIDENCE),
+        box: screen.placeInPhoto({ ...box, left: limiter.left, top: limiter.y - limiter.textHeight }),
+      }
+      return { graphEndSpeed, topGearSpeed, ...unlistedGears(gears.length, topGear.unlistedRatios) }
     }
   }
   return {}

@@ -1,19 +1,23 @@
-import { type Unit, unitsOf } from '@ctc/contract'
-import { mean } from 'es-toolkit'
+import { TRUSTED_CONFIDENCE, type Unit, unitsOf } from '@ctc/contract'
+import { mean, sumBy } from 'es-toolkit'
 import type { Limiter } from '@/reader/graph/limiter'
 import { type Box, enclose, grow, holds } from '@/reader/image/box'
 import { chain, projectBox, scale, shift } from '@/reader/image/projection'
-import { decode, foldDigits } from '@/reader/ocr/decode'
+import { isWithin } from '@/reader/numbers'
+import { doubt, DOUBTFUL_CONFIDENCE, readValue, SUPPORT } from '@/reader/ocr/consensus'
+import { decode, type Decoded, foldDigits } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import { skeletonOf } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
 
 /** What the speed axis prints. */
 export interface SpeedAxis {
-  endSpeed: number
+  endSpeed: Decoded<number>
+  /** Where that number stands. */
+  box: Box
   unit?: Unit
-  /** Whether the middle number sits halfway along the limiter, which shows that the limiter was traced whole. */
-  isConfirmed: boolean
+  /** Whether the middle number is half of it. */
+  isHalved: boolean
 }
 
 /** Where a text's centre may lie, and where it usually is, since detection misses short numbers in a blurred photo. */
@@ -41,24 +45,19 @@ const CAPTION: Place = {
 }
 const DETECTION_LINE_PX = 24
 const MIDDLE_TOLERANCE = 0.02
-/** No car's axis is shorter, and 222 and 111 would still agree if each lost a doubled digit. */
-const MIN_END_SPEED = 30
-/** A number need only be possible, since the other one checks it. The unit has no such check. */
-const MIN_NUMBER_PROBABILITY = 0.05
-const MIN_UNIT_PROBABILITY = 0.5
+/** No car's axis is shorter or longer. */
+const END_SPEEDS = { min: 30, max: 700 }
 
-const speedsIn = (reading: Reading): number[] =>
-  decode(reading, foldDigits, (text) => (/^[1-9]\d{1,2}$/.test(text) ? Number(text) : undefined))
-    .filter(({ probability }) => probability >= MIN_NUMBER_PROBABILITY)
-    .map(({ value }) => value)
+const speedsIn = (reading: Reading): Decoded<number>[] =>
+  decode(reading, foldDigits, (text) => /^[1-9]\d{1,2}$/.test(text) ? Number(text) : undefined)
 
 const readUnit = async (screen: Screen, caption: Box): Promise<Unit | undefined> => {
   const [reading] = await screen.read([caption])
   return decode(reading, skeletonOf, (text) => unitsOf('speed').find((unit) => skeletonOf(unit) === text))
-    .find(({ probability }) => probability >= MIN_UNIT_PROBABILITY)?.value
+    .find(({ probability }) => probability >= DOUBTFUL_CONFIDENCE)?.value
 }
 
-/** Reads the numbers at the axis's middle and end, which must agree, and its caption unless the unit is known. */
+/** Reads the number at the axis's end against the middle one, if any, and the caption unless the unit is known. */
 export const readSpeedAxis = async (
   screen: Screen,
   limiter: Limiter,
@@ -73,18 +72,26 @@ export const readSpeedAxis = async (
   const detected = await screen.findText(strip, DETECTION_LINE_PX / textHeight)
   const boxAt = ({ along, within, usual }: Place) =>
     detected.find((box) => holds(onScreen(along, within), box)) ?? onScreen(along, usual)
-  const [[end, middle], unit] = await Promise.all([
-    screen.read([boxAt(END), boxAt(MIDDLE)]),
+  const box = boxAt(END)
+  const [[middle], unit] = await Promise.all([
+    screen.read([boxAt(MIDDLE)]),
     knownUnit ?? readUnit(screen, boxAt(CAPTION)),
   ])
-
-  const [endSpeeds, middleSpeeds] = [speedsIn(end), speedsIn(middle)]
-  const endSpeed = endSpeeds.find(
-    (speed) => speed >= MIN_END_SPEED && middleSpeeds.some((half) => Math.abs(speed - 2 * half) <= 1),
-  )
-  if (endSpeed === undefined) {
-    return undefined
-  }
+  const halves = speedsIn(middle)
+  const hasMiddle = halves[0]?.probability >= TRUSTED_CONFIDENCE
+  const agreementWith = (speed: number) =>
+    sumBy(halves, ({ value, probability }) => Math.abs(speed - 2 * value) <= 1 ? probability : 0)
+  const endSpeed = await readValue(screen, box, {
+    decode: (reading) => speedsIn(reading).filter(({ value }) => isWithin(value, END_SPEEDS)),
+    support: (speed) => (hasMiddle ? SUPPORT.contradicted : SUPPORT.neutral) + agreementWith(speed) * SUPPORT.borneOut,
+  })
+  // A middle number that is not halfway along shows that the limiter was not traced whole.
   const middleShare = (mean(middle.characters.map(({ x }) => x)) - left) / length
-  return { endSpeed, unit, isConfirmed: Math.abs(middleShare - MIDDLE.along) <= MIDDLE_TOLERANCE }
+  const isAskew = hasMiddle && Math.abs(middleShare - MIDDLE.along) > MIDDLE_TOLERANCE
+  return endSpeed && {
+    endSpeed: isAskew ? doubt(endSpeed) : endSpeed,
+    box,
+    unit,
+    isHalved: agreementWith(endSpeed.value) > 0,
+  }
 }

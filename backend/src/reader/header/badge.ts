@@ -1,9 +1,8 @@
 import { FIGURE_RANGES, GAMES, piClassOf, type PiClass, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { maxBy } from 'es-toolkit'
-import { doubt } from '@/reader/header/identity'
 import { locate } from '@/reader/header/lines'
 import { type Box, centreX, heightOf, widthOf } from '@/reader/image/box'
-import { DOUBTFUL_CONFIDENCE, pool, readTwice } from '@/reader/ocr/consensus'
+import { doubt, DOUBTFUL_CONFIDENCE, readValue } from '@/reader/ocr/consensus'
 import { decode, type Decoded, type Fold } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
@@ -97,15 +96,16 @@ export const readBadge = async (screen: Screen, digits: Box): Promise<Badge | un
   const width = Math.max(widthOf(digits), heightOf(digits))
   const classX = centreX(digits) - CLASS_OFFSET * width
   const letter = { ...digits, left: classX - CLASS_HALF_WIDTH * width, right: classX + CLASS_HALF_WIDTH * width }
-  const whole = await readTwice(screen, { ...digits, left: letter.left })
-  const piValue = pool(whole.map(decodePi)).at(0)
+  const readTwice = async (box: Box) => (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
+  const badge = { ...digits, left: letter.left }
+  const [whole, piValue] = await Promise.all([readTwice(badge), readValue(screen, badge, { decode: decodePi })])
   if (!piValue || piValue.probability < NOT_A_PI) {
     return undefined
   }
   const allowed = classesWith(piValue.value)
   let piClass = voteOnClass(whole, allowed)
   if (!piClass || piClass.probability < SURE_CLASS) {
-    piClass = voteOnClass([...whole, ...await readTwice(screen, letter)], allowed)
+    piClass = voteOnClass([...whole, ...await readTwice(letter)], allowed)
   }
   const isBacked = piClass && piClass.probability >= TRUSTED_CONFIDENCE
   return {

@@ -1,7 +1,6 @@
 import { type Candidate, type Fields, gamesWithPi, type Readout, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { gameOfCar, type Sighting } from '@/cars'
 import type { Badge } from '@/reader/header/badge'
-import { DOUBTFUL_CONFIDENCE } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
 
 /** What a page says about which car it shows. */
@@ -20,12 +19,6 @@ export interface Naming {
 export const toField = <T>({ value, probability }: Decoded<T>) => ({
   value,
   confidence: Number(probability.toFixed(2)),
-})
-
-/** The same value, now that some evidence is against it. */
-export const doubt = <T>({ value, probability }: Decoded<T>): Decoded<T> => ({
-  value,
-  probability: Math.min(probability, DOUBTFUL_CONFIDENCE),
 })
 
 const trusted = <T>(field?: { value: T, confidence: number }): T | undefined =>

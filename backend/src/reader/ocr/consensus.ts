@@ -1,93 +1,96 @@
 import { TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { sumBy, uniq } from 'es-toolkit'
 import type { Box } from '@/reader/image/box'
-import type { Decoded } from '@/reader/ocr/decode'
-import type { Reading } from '@/reader/ocr/reading'
-import type { Screen } from '@/reader/screen'
+import { byProbability, type Decoded } from '@/reader/ocr/decode'
+import type { Reading, Step } from '@/reader/ocr/reading'
+import type { Look, Screen } from '@/reader/screen'
 
 /** The most that a field scores once any evidence is against it. */
 export const DOUBTFUL_CONFIDENCE = TRUSTED_CONFIDENCE - 0.2
 
-/**
- * Two looks can share a slip, such as a blurred 6 taken for an 8, but not while being this sure. Below it, a third is
- * taken.
- */
-export const CLEAR_PROBABILITY = 0.9
-
-const digitsIn = ({ text }: Reading) => text.replace(/\D/g, '')
-
-const hasClearDigits = ({ characters }: Reading) =>
-  characters.every(({ character, probability }) => !/\d/.test(character) || probability >= CLEAR_PROBABILITY)
-
-const disputes = (third: Reading, looks: Reading[]) =>
-  hasClearDigits(third)
-  && looks.every((look) => digitsIn(look).length === digitsIn(third).length && digitsIn(look) !== digitsIn(third))
-
-const onesIn = ({ text }: Reading) => text.match(/[1Il|]/g)?.length ?? 0
+/** The same value, now that some evidence is against it. */
+export const doubt = <T>({ value, probability }: Decoded<T>): Decoded<T> => ({
+  value,
+  probability: Math.min(probability, DOUBTFUL_CONFIDENCE),
+})
 
 /**
- * A box in two independent looks, to be pooled. In a narrow font both may take "11" for "1", since the recogniser
- * needs a step of its own between twins. A wide look settles that, and outvotes them when it finds more ones.
- * It joins the pool when it clearly reads another digit than they do.
+ * By how much the rest of a page multiplies a value's odds. An unusual value is trusted only when it is plainly
+ * printed, and a contradicted one never is.
  */
-export const readTwice = async (screen: Screen, box: Box): Promise<Reading[]> => {
-  const looks = (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
-  const hasOne = looks.some(({ text }) => text.includes('1'))
-  if (!hasOne && looks.every(hasClearDigits)) {
-    return looks
-  }
-  const [wide] = await screen.read([box], 'wide')
-  if (disputes(wide, looks)) {
-    return [...looks, wide]
-  }
-  const [fewer, more] = looks.toSorted((a, b) => onesIn(a) - onesIn(b))
-  if (
-    !hasOne
-    || onesIn(wide) <= onesIn(fewer)
-    || wide.text.replaceAll(' ', '').length <= fewer.text.replaceAll(' ', '').length
-  ) {
-    return looks
-  }
-  return onesIn(wide) === onesIn(more) ? [wide, more] : [wide, wide, more]
+export const SUPPORT = { borneOut: 4, neutral: 1, unusual: 0.1, contradicted: 0.01 }
+
+/** What is known about a printed value, besides its pixels. */
+export interface Evidence<T> {
+  /** The values that one reading may hold. */
+  decode(reading: Reading): Decoded<T>[]
+  support?(value: T): number
+  /** A roomier box for the later looks, where the first may have cut the value short. */
+  roomier?: Box
 }
 
 /**
- * The recogniser merges twin ones often and doubles a lone one hardly ever, so a hint of twins counts this many times
- * over.
+ * The looks, in the order that they are taken until the best value is `enough`. Only a value that is borne out can be
+ * sure after one. `twinOnes` is the chance that a 1 is two which the look ran together, as it does in a narrow font.
  */
-const TWIN_ONES_ODDS = 6
+const LOOKS: { look: Look, enough: number, twinOnes: number }[] = [
+  { look: 'plain', enough: 0.99, twinOnes: 0.2 },
+  { look: 'second', enough: 0.9, twinOnes: 0.1 },
+  { look: 'wide', enough: 0, twinOnes: 0.01 },
+]
 
-/** Moves probability to each number from the one that it becomes when its twin ones merge: to 311 from 31. */
-export const favourTwinOnes = (decoded: Decoded<number>[]): Decoded<number>[] => {
-  const values = decoded.map((one) => ({ ...one }))
-  for (const long of values.toSorted((a, b) => a.value - b.value)) {
-    const short = values.find(
-      ({ value }) =>
-        value !== long.value
-        && value === Number(String(long.value).replace(/^(-?\d*)11/, (_, head: string) => `${head}1`)),
-    )
-    if (short) {
-      const moved = Math.min(short.probability, (TWIN_ONES_ODDS - 1) * long.probability)
-      short.probability -= moved
-      long.probability += moved
+/** Text that is no value at all, such as one with a garbled unit, is a weaker rival than another value. */
+const NONSENSE = 0.45
+/** The odds that the looks are all sure, and all wrong. */
+const SHARED_SLIP = 0.02
+/** What a look gives to a value that it did not see: almost nothing if it saw another, more if it made out none. */
+const UNSEEN = { least: 0.001, ofNonsense: 0.05 }
+
+const mayBeOne = (step: Step = []) => step.some(([character, chance]) => character === '1' && chance > SHARED_SLIP)
+
+/** The same reading, in which each 1 may be followed by another. */
+const allowingTwinOnes = (reading: Reading, chance: number): Reading => ({
+  ...reading,
+  steps: reading.steps.flatMap((step, index, steps): Step[] =>
+    step[0][0] === '1' && !mayBeOne(steps[index + 1]) ? [step, [['', 1]], [['', 1], ['1', chance]]] : [step]),
+})
+
+const nonsenseIn = (values: Decoded<unknown>[]) => Math.max(0, 1 - sumBy(values, ({ probability }) => probability))
+
+/** A value's probability is the geometric mean of what each look gave it, so it is high only when they all agree. */
+const pool = <T>(looks: Decoded<T>[][]): Decoded<T>[] => {
+  const chanceIn = (look: Decoded<T>[], value: T) => Math.max(
+    look.find((decoded) => decoded.value === value)?.probability ?? 0,
+    UNSEEN.least + UNSEEN.ofNonsense * nonsenseIn(look),
+  )
+  return uniq(looks.flat().map(({ value }) => value)).map((value) => ({
+    value,
+    probability: looks.reduce((product, look) => product * chanceIn(look, value), 1) ** (1 / looks.length),
+  }))
+}
+
+/** Each value's share of the odds, against its rivals and against the text being something else. */
+const weigh = <T>(values: Decoded<T>[], { support }: Evidence<T>): Decoded<T>[] => {
+  const odds = values.map(({ value, probability }) => ({ value, probability: probability * (support?.(value) ?? 1) }))
+  const total = sumBy(odds, ({ probability }) => probability) + NONSENSE * nonsenseIn(values) + SHARED_SLIP
+  return odds.map(({ value, probability }) => ({ value, probability: probability / total })).sort(byProbability)
+}
+
+/** Reads the value in a box against its evidence, and looks again for as long as it is unsure. */
+export const readValue = async <T>(
+  screen: Screen,
+  box: Box,
+  evidence: Evidence<T>,
+): Promise<Decoded<T> | undefined> => {
+  const seen: Decoded<T>[][] = []
+  let best: Decoded<T> | undefined
+  for (const { look, enough, twinOnes } of LOOKS) {
+    const [reading] = await screen.read([seen.length ? evidence.roomier ?? box : box], look)
+    seen.push(evidence.decode(allowingTwinOnes(reading, twinOnes)))
+    best = weigh(pool(seen), evidence).at(0)
+    if (best && best.probability >= enough) {
+      break
     }
   }
-  return values.sort((a, b) => b.probability - a.probability)
-}
-
-/**
- * Pools independent readings of one field, best value first. A value's probability is the geometric mean of what
- * each reading gave it, so it is high only when all of them agree.
- */
-export const pool = <T extends string | number>(looks: Decoded<T>[][]): Decoded<T>[] => {
-  const unseen = 0.001
-  const values = new Set(looks.flat().map(({ value }) => value))
-  const probabilityOf = (value: T) =>
-    looks.reduce(
-      (product, look) => product * (look.find((decoded) => decoded.value === value)?.probability ?? unseen),
-      1,
-    )
-    ** (1 / looks.length)
-  return [...values]
-    .map((value) => ({ value, probability: probabilityOf(value) }))
-    .sort((a, b) => b.probability - a.probability)
+  return best
 }

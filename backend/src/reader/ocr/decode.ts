@@ -26,7 +26,9 @@ export const foldDigits: Fold = (character) => DIGIT_LOOKALIKES[character] ?? ch
 /** For words and units: lower case, without spaces. */
 export const foldWords: Fold = (character) => character.trim().toLowerCase()
 
-const byProbability = (a: { probability: number }, b: { probability: number }) => b.probability - a.probability
+/** Sorts the likeliest first. */
+export const byProbability = (a: { probability: number }, b: { probability: number }): number =>
+  b.probability - a.probability
 
 const advance = (paths: Path[], step: Step, fold: Fold): Path[] => {
   const next = new Map<string, Path>()
@@ -42,23 +44,22 @@ const advance = (paths: Path[], step: Step, fold: Fold): Path[] => {
 }
 
 /**
- * Like `decode`, where `parse` also says how much of a text's probability its value keeps: less, if it had to be
- * mended.
+ * Like `decode`, where a text may stand for several values. `parse` says how much of the text's probability each keeps:
+ * less, if it had to be mended.
  */
 export const decodeWeighted = <T extends string | number>(
   reading: Reading,
   fold: Fold,
-  parse: (text: string) => Decoded<T> | undefined,
+  parse: (text: string) => Decoded<T>[],
 ): Decoded<T>[] => {
   const paths = reading.steps.reduce(
     (beam, step) => advance(beam, step, fold),
     [{ text: '', running: '', probability: 1 }],
   )
   const totals = new Map<T, number>()
-  for (const { text, probability } of paths) {
-    const parsed = parse(text)
-    if (parsed) {
-      totals.set(parsed.value, (totals.get(parsed.value) ?? 0) + probability * parsed.probability)
+  for (const path of paths) {
+    for (const { value, probability } of parse(path.text)) {
+      totals.set(value, (totals.get(value) ?? 0) + path.probability * probability)
     }
   }
   return [...totals]
@@ -78,5 +79,5 @@ export const decode = <T extends string | number>(
 ): Decoded<T>[] =>
   decodeWeighted(reading, fold, (text) => {
     const value = parse(text)
-    return value === undefined ? undefined : { value, probability: 1 }
+    return value === undefined ? [] : [{ value, probability: 1 }]
   })

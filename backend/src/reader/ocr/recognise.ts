@@ -18,7 +18,7 @@ const LOOKS: Record<Look, { marginX: number, marginY: number, stretch: number, p
   skim: { marginX: 0.15, marginY: 0.1, stretch: 0.8, polarity: 1 },
   plain: { marginX: 0.25, marginY: 0.1, stretch: 1.15, polarity: 1 },
   second: { marginX: 0.35, marginY: 0.22, stretch: 1.45, polarity: -1 },
-  wide: { marginX: 0.25, marginY: -0.06, stretch: 1.5, polarity: 1 },
+  wide: { marginX: 0.25, marginY: -0.1, stretch: 1.55, polarity: 1 },
 }
 
 /** The model was trained on Chinese too, and sometimes picks that script's twin of a mark. */

@@ -2,7 +2,7 @@ import { type Drivetrain, DRIVETRAINS, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { type Badge, locatePi, readBadge, surerBadge } from '@/reader/header/badge'
 import { locate } from '@/reader/header/lines'
 import { aspectOf, type Box, centreX, centreY, heightOf, holds } from '@/reader/image/box'
-import { pool, readTwice } from '@/reader/ocr/consensus'
+import { readValue } from '@/reader/ocr/consensus'
 import { decode, type Decoded, foldWords } from '@/reader/ocr/decode'
 import type { Look, Screen } from '@/reader/screen'
 import { DETECTED_PITCH_PX, type Panel } from '@/reader/stats/panel'
@@ -31,8 +31,8 @@ const parseDrivetrain = (text: string): Drivetrain | undefined => {
   return DRIVETRAINS.find((drivetrain) => drivetrain[0] === axles)
 }
 
-const readDrivetrain = async (screen: Screen, word: Box): Promise<Decoded<Drivetrain> | undefined> =>
-  pool((await readTwice(screen, word)).map((reading) => decode(reading, foldWords, parseDrivetrain))).at(0)
+const readDrivetrain = (screen: Screen, word: Box): Promise<Decoded<Drivetrain> | undefined> =>
+  readValue(screen, word, { decode: (reading) => decode(reading, foldWords, parseDrivetrain) })
 
 const isTrusted = (decoded?: Decoded<unknown>): boolean => (decoded?.probability ?? 0) >= TRUSTED_CONFIDENCE
 

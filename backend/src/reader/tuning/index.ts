@@ -1,45 +1,29 @@
-import { type Fields, type NumberField, type Readout, scaleOf, SLIDERS } from '@ctc/contract'
+import { type Readout, scaleOf } from '@ctc/contract'
 import { readHeader } from '@/reader/header'
 import { type Box, enclose } from '@/reader/image/box'
 import { refuseMotorsport } from '@/reader/refusal'
 import type { Screen } from '@/reader/screen'
-import { doubtRisingGears, weighValue } from '@/reader/tuning/evidence'
 import { findPage } from '@/reader/tuning/findPage'
-import { readRowValue } from '@/reader/tuning/rowValue'
-import { readUnit } from '@/reader/tuning/sectionUnit'
+import { readMechBalance, readSpeeds } from '@/reader/tuning/performance'
+import { locateValue } from '@/reader/tuning/rowValue'
 import { measureRows, type SliderRow } from '@/reader/tuning/sliderRows'
-import { readSpeeds } from '@/reader/tuning/speeds'
-
-const readRow = async (screen: Screen, slider: SliderRow): Promise<NumberField | 'locked' | undefined> => {
-  const { key } = slider.row
-  const printed = await readRowValue(screen, slider)
-  if (!printed || printed === 'locked') {
-    return printed
-  }
-  const unit = SLIDERS[key].quantity && await readUnit(screen, slider, printed.readings)
-  return weighValue(key, printed, unit, slider.position)
-}
+import { readValues } from '@/reader/tuning/values'
 
 const readSliders = async (
   screen: Screen,
   sliders: SliderRow[],
 ): Promise<Pick<Readout, 'fields' | 'locked' | 'ranges'>> => {
-  const results = await Promise.all(sliders.map((slider) => readRow(screen, slider)))
-  const fields: Fields = {}
+  const found = await Promise.all(sliders.map((slider) => locateValue(screen, slider)))
+  const fields = await readValues(screen, sliders.flatMap((slider, index) => {
+    const first = found[index]
+    return first && first !== 'locked' ? [{ ...slider, first }] : []
+  }))
   const ranges: Readout['ranges'] = {}
-  sliders.forEach(({ row: { key } }, index) => {
-    const result = results[index]
-    if (result && result !== 'locked') {
-      const { range } = scaleOf(key, result.unit)
-      fields[key] = result
-      Object.assign(ranges, range && { [key]: range })
-    }
-  })
-  return {
-    fields: doubtRisingGears(fields),
-    ranges,
-    locked: sliders.filter((_, index) => results[index] === 'locked').map(({ row }) => row.key),
+  for (const { row: { key } } of sliders) {
+    const range = fields[key] && scaleOf(key, fields[key].unit).range
+    Object.assign(ranges, range && { [key]: range })
   }
+  return { fields, ranges, locked: sliders.filter((_, index) => found[index] === 'locked').map(({ row }) => row.key) }
 }
 
 const regionOf = (sliders: SliderRow[]): Box =>
@@ -60,13 +44,14 @@ export const readTuning = async (screen: Screen): Promise<Readout | undefined> =
   const sliders = measureRows(screen, match.rows)
   const region = regionOf(sliders)
   const reading = readSliders(screen, sliders)
-  const [read, header, speeds] = await Promise.all([
+  const [read, header, speeds, balance] = await Promise.all([
     reading,
     readHeader(screen, region),
     match.page === 'gearing' ? readSpeeds(screen, match.rows, region, reading.then(({ fields }) => fields)) : {},
+    match.page === 'antiroll' ? readMechBalance(screen, region) : {},
     refuseMotorsport(screen, region),
   ])
-  const fields = { ...header.fields, ...read.fields, ...speeds }
+  const fields = { ...header.fields, ...read.fields, ...speeds, ...balance }
   const hasSliders = sliders.some(({ hasTrack }) => hasTrack) || Object.keys(read.fields).length > 0
   return hasSliders ? { pageType: match.page, ...read, fields, candidates: header.candidates } : undefined
 }

@@ -72,5 +72,5 @@ export const isPadlock = (strip: Strip, mark: Run): boolean => {
 }
 
 /** Whether a number opens with a short level stroke, judged without the recogniser. */
-export const opensWithDash = (strip: Strip, { start }: Run): boolean =>
+export const opensWithDash = (strip: Strip, start: number): boolean =>
   inkedRows(strip, { start, end: start + DASH.width }) <= DASH.height

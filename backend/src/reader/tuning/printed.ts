@@ -1,105 +1,124 @@
-import type { Range, Scale, Unit } from '@ctc/contract'
-import { maxBy } from 'es-toolkit'
-import { favourTwinOnes } from '@/reader/ocr/consensus'
-import { decodeWeighted, type Decoded, type Fold, foldDigits } from '@/reader/ocr/decode'
+import { type Range, type Scale, scaleOf, type SliderKey, SLIDERS, type Unit, unitsOf } from '@ctc/contract'
+import { range } from 'es-toolkit'
+import { isWithin } from '@/reader/numbers'
+import { SUPPORT } from '@/reader/ocr/consensus'
+import { byProbability, type Decoded, decodeWeighted, type Fold, foldDigits } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import { likeness } from '@/reader/ocr/words'
 
-/** What is left of a text's probability when it has to be mended: a lost point, other decimals, a stray mark. */
-const MENDED = 0.4
-const UNUSUAL = 0.1
-const MIN_UNIT_LIKENESS = 0.5
-/**
- * What may be read along with a unit: a word over a track's end, the heading, or the number (but the 1 of "1b" is an
- * l).
- */
-const END_WORD = /speed|cornering|soft|stiff|low|high/i
-const HEADING = /^.*(?:[([]|sure|ings|ght|orce)/i
-const NUMBER = /^[\d.,O]*[\dO](?=\D{2}|1[BbNn])/
-
-/** "lb" folds to "1b", but right after a point the 1 is a digit, as in "2.1 bar". */
-const L_OF_LB = /(?<!\.)1(?=b)/
-
-/** What a field may hold. */
+/** What a field may hold. Its `step` and `decimals` are what is expected, and the page may prove them wrong. */
 export interface Format extends Scale {
   range: Range
-  /** Few cars go below this, so a lower value with a 1 in it has probably lost that 1's twin. */
-  usualMin?: number
+  /** Outside this, a value has more often lost or gained a digit than not. */
+  usual?: Range
   suffix?: '°' | '%' | 'unit'
 }
 
-/** What each suffix looks like once folded. A degree sign comes out as almost any character, and a blurred % as 96. */
-const SUFFIXES = {
-  '°': { clean: '.?', blurred: '.{2}' },
-  '%': { clean: '%?', blurred: '[^%]{1,2}|.%' },
-  unit: { clean: '(?:1?[xb].*)?', blurred: '[^\\d.].*' },
-  none: { clean: '', blurred: '\\D' },
+const between = (min: number, max: number): Range => ({ min, max })
+
+/** Where the ends differ from car to car: what any car could show, from a microcar to a lorry, and what most do. */
+const PLAUSIBLE: Partial<Record<Unit, Pick<Format, 'range' | 'usual'>>> = {
+  'lb/in': { range: between(10, 9999), usual: between(100, 3000) },
+  'kgf/mm': { range: between(2, 2000), usual: between(20, 540) },
+  'N/mm': { range: between(20, 9999), usual: between(200, 5300) },
+  in: { range: between(0.5, 40), usual: between(2, 20) },
+  cm: { range: between(1, 100), usual: between(5, 50) },
+  lb: { range: between(0, 3000), usual: between(15, 1100) },
+  kgf: { range: between(0, 1400), usual: between(7, 500) },
 }
 
-/**
- * Letters count only as "a unit follows", so that their many spellings do not crowd out the digits. The b is kept for
- * "1b".
- */
+/** What is left of a text's probability when it has to be mended: a lost point, a blurred suffix, a stray mark. */
+const MENDED = 0.4
+/** With fewer decimals than expected, as many, or more. Fewer may mean a lost last digit, which no knob would show. */
+const AS_PRINTED = [0.05, 1, 0.3]
+/** For the other ways to take a text, beside its cleanest. They win only if that one is contradicted. */
+const FAR_FETCHED = 0.01
+/** A blurred suffix can come out as this many digits, as % does in 96. */
+const MAX_SUFFIX_DIGITS = 2
+
+/** What each suffix looks like once folded. */
+const SUFFIXES = {
+  '°': { clean: /^\D?$/, blurred: /^[^1-7]{1,2}$/ },
+  '%': { clean: /^%?$/, blurred: /^([^%]{1,2}|.%)$/ },
+  unit: { clean: /^(1?[xb].*)?$/, blurred: /^[^\d.]/ },
+  none: { clean: /^$/, blurred: /^\D$/ },
+}
+
+const NUMBER_AND_REST = /^([^\d-]?)(-?[\d.]+)(.*)$/
+const THOUSANDS_MARK = /(?<=^[1-9])\.(?=\d{3}(\.|$))/
+const PLAIN_NUMBER = /^-?(?:0|[1-9]\d*)(?:\.(\d+))?$/
+/** "lb" folds to "1b", but right after a point the 1 is a digit, as in "2.1 bar". */
+const L_OF_LB = /(?<!\.)1(?=b)/
+
+const MIN_UNIT_LIKENESS = 0.5
+/** What may be read along with a unit: a word over a track's end, the heading, or the number (but not the l of lb). */
+const END_WORD = /speed|cornering|soft|stiff|low|high/i
+const HEADING = /^.*(?:[([]|sure|ings|rate|ght|orce)/i
+const NUMBER = /^[\d.,O]*[\dO](?=\D{2}|1[BbNn])/
+
+/** The units in which a slider can print. Most have none. */
+export const unitsFor = (key: SliderKey): Unit[] => {
+  const { quantity } = SLIDERS[key]
+  return quantity ? unitsOf(quantity) : []
+}
+
+/** What a slider can print in one unit. */
+export const formatOf = (key: SliderKey, unit?: Unit): Format => ({
+  range: between(0, 0),
+  ...unit && PLAUSIBLE[unit],
+  ...scaleOf(key, unit),
+  suffix: unit ? 'unit' : SLIDERS[key].symbol,
+})
+
+/** How far a format bears a value out. One off its step is kept, but must be plainly printed to be trusted. */
+export const supportFrom = ({ step, usual }: Format, value: number): number => {
+  const isOnStep = Math.abs(value / step - Math.round(value / step)) < 1e-6
+  return isOnStep && (!usual || isWithin(value, usual)) ? SUPPORT.neutral : SUPPORT.unusual
+}
+
+/** Letters count only as "a unit follows", so that their many spellings do not crowd out the digits. */
 const foldValue: Fold = (character) => foldDigits(character).toLowerCase().replace(/[ac-z/]/, 'x')
 
-const isReachable = (value: number, { range, step }: Format) =>
-  value >= range.min && value <= range.max && Math.abs(value / step - Math.round(value / step)) < 1e-6
-
-const mayLackAOne = (value: number, { usualMin = -Infinity, range }: Format) => {
-  const withTwin = Number(String(value).replace(/^\d*1/, (head) => `${head}1`))
-  return value < usualMin && withTwin !== value && withTwin <= range.max
-}
-
-/** The ways in which a format's number may come out, cleanest first. The group is the number. */
-const formsOf = ({ decimals, suffix }: Format) => {
-  const { clean, blurred } = SUFFIXES[suffix ?? 'none']
-  const whole = String.raw`-?(?:[1-9]\.\d{3}|[1-9]\d{0,3}|0)`
-  const number = decimals ? String.raw`${whole}\.\d{${decimals}}` : whole
-  const pointless = String.raw`-?\d{${decimals + 1},5}`
+/** Digits and points as they stand, and with a lost point put back. Adding 0 turns a toe's −0.0 into 0. */
+const numbersIn = (digits: string, decimals: number): Decoded<number>[] => {
+  const plain = PLAIN_NUMBER.exec(digits)
+  const extraDecimals = (plain?.[1]?.length ?? 0) - decimals
+  const asPrinted = { value: Number(digits) + 0, probability: AS_PRINTED[Math.sign(extraDecimals) + 1] }
+  const hasLostPoint = decimals > 0 && /^-?\d+$/.test(digits) && digits.replace('-', '').length > decimals
   return [
-    { pattern: `(${number})(?:${clean})`, decimals, probability: 1 },
-    { pattern: String.raw`[^\d-]?(${number})(?:${clean}|${blurred})`, decimals, probability: MENDED },
-    { pattern: String.raw`(-?\d+\.\d)(?:${clean})`, decimals: 1, probability: MENDED },
-    { pattern: `(${pointless})(?:${clean})`, decimals, probability: MENDED },
-    { pattern: `(${pointless}?)(?:${blurred})`, decimals, probability: MENDED },
-    { pattern: `(${pointless}?)(?:${clean})`, decimals, probability: MENDED },
+    ...plain ? [asPrinted] : [],
+    ...hasLostPoint ? [{ value: Number(digits) / 10 ** decimals + 0, probability: MENDED }] : [],
   ]
 }
 
-/** The value of a folded text, and how much of the text's probability it keeps. */
-const interpret = (text: string, format: Format): Decoded<number> | undefined => formsOf(format)
-  .map(({ pattern, decimals, probability }) => {
-    const digits = new RegExp(`^${pattern}$`).exec(text.replace(L_OF_LB, 'x'))?.[1].replaceAll('.', '')
-    // Adding 0 turns the −0.0 that a toe slider can print into 0.
-    const value = Number(digits) / 10 ** decimals + 0
-    return { value, probability: probability * (mayLackAOne(value, format) ? UNUSUAL : 1) }
+/** The values that a folded text may stand for, with how much of the text's probability each keeps. */
+const interpret = (text: string, format: Format): Decoded<number>[] => {
+  const [, stray, digits = '', rest] = NUMBER_AND_REST.exec(text.replace(L_OF_LB, 'x')) ?? []
+  const { clean, blurred } = SUFFIXES[format.suffix ?? 'none']
+  return range(digits.length, Math.max(0, digits.length - MAX_SUFFIX_DIGITS - 1), -1).flatMap((length) => {
+    const [number, suffix] = [digits.slice(0, length), digits.slice(length) + rest]
+    const kept = (clean.test(suffix) ? 1 : Number(blurred.test(suffix)) * MENDED) * (stray ? MENDED : 1)
+    return [number, ...THOUSANDS_MARK.test(number) ? [number.replace(THOUSANDS_MARK, '')] : []]
+      .flatMap((whole) => kept ? numbersIn(whole, format.decimals) : [])
+      .filter(({ value }) => isWithin(value, format.range))
+      .map(({ value, probability }) => ({ value, probability: probability * kept }))
   })
-  .find(({ value }) => isReachable(value, format))
+}
 
 /** The values that a reading may hold in any of these formats, likeliest first. */
 export const decodeValue = (reading: Reading, formats: Format[]): Decoded<number>[] =>
-  favourTwinOnes(
-    decodeWeighted(reading, foldValue, (text) =>
-      maxBy(
-        formats.map((format) => interpret(text, format)),
-        (found) => found?.probability ?? 0,
-      ),
-    ),
-  )
+  decodeWeighted(reading, foldValue, (text) => {
+    const [cleanest, ...others] = formats.flatMap((format) => interpret(text, format)).sort(byProbability)
+    const rivals = others.filter(({ value }) => value !== cleanest.value)
+    return cleanest ? [cleanest, ...rivals.map(({ value }) => ({ value, probability: FAR_FETCHED }))] : []
+  })
 
 /** The unit that some text names: surely if it is spelt right, and less so the more it is like another of the units. */
-const unitIn = (text: string, units: Unit[]): Decoded<Unit> | undefined => {
+const unitIn = (text: string, units: Unit[]): Decoded<Unit>[] => {
   const name = text.replace(END_WORD, '').replace(HEADING, '').replace(NUMBER, '')
-  const [best, next] = units
-    .map((value) => ({ value, likeness: likeness(name, value) }))
-    .sort((a, b) => b.likeness - a.likeness)
-  if (best.likeness < MIN_UNIT_LIKENESS || !/[a-z]/i.test(name)) {
-    return undefined
-  }
-  return {
-    value: best.value,
-    probability: best.likeness === 1 ? 1 : Math.min(1, MENDED + best.likeness - next.likeness),
-  }
+  const [best, next] = units.map((value) => ({ value, probability: likeness(name, value) })).sort(byProbability)
+  const probability = best.probability === 1 ? 1 : Math.min(1, MENDED + best.probability - next.probability)
+  return best.probability >= MIN_UNIT_LIKENESS && /[a-z]/i.test(name) ? [{ value: best.value, probability }] : []
 }
 
 /** The units that may stand in a reading, alone or after a number, likeliest first. */

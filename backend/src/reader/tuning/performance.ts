@@ -1,0 +1,115 @@
+import { type Fields, GEAR_KEYS, isTrusted, type NumberField, type Unit, unitsOf } from '@ctc/contract'
+import { chunk } from 'es-toolkit'
+import { readGearGraph } from '@/reader/graph'
+import { aspectOf, type Box, heightOf, holds, onSameLine } from '@/reader/image/box'
+import { DOUBTFUL_CONFIDENCE, readValue } from '@/reader/ocr/consensus'
+import { likeness } from '@/reader/ocr/words'
+import type { Screen } from '@/reader/screen'
+import { ALIKE } from '@/reader/tuning/layouts'
+import type { Row } from '@/reader/tuning/matchPage'
+import { decodeUnit, decodeValue, type Format, supportFrom } from '@/reader/tuning/printed'
+import { skimFor } from '@/reader/tuning/skim'
+
+const SPEED = { decimals: 1, step: 0.1, suffix: 'unit' } as const
+/** From a microcar to a hypercar. */
+const SPEEDS: Partial<Record<Unit, Format>> = {
+  mph: { ...SPEED, range: { min: 15, max: 370 }, usual: { min: 75, max: 320 } },
+  'km/h': { ...SPEED, range: { min: 25, max: 600 }, usual: { min: 120, max: 515 } },
+}
+const BALANCE: Format = { decimals: 2, step: 0.01, range: { min: 0, max: 1 }, usual: { min: 0.2, max: 0.85 } }
+/** Labels are skimmed a few at a time, so that the search can stop early. */
+const BATCH = 3
+/** No car outruns its top gear or the graph's axis, so either was misread if it falls this far short of the panel. */
+const MIN_SHARE_OF_TOP_SPEED = 0.9
+
+/** A line of the Performance panel. */
+interface Figure {
+  label: Box
+  value: Box
+}
+
+/** The boxes beside the sliders that have a neighbour on their right. */
+const figuresBeside = (boxes: Box[], sliders: Box): Figure[] => {
+  const others = boxes.filter((box) => box.top >= sliders.top && !holds({ ...sliders, bottom: Infinity }, box))
+  const isLeft = (box: Box) => box.left < sliders.left
+  return others.flatMap((label) => {
+    const value = others.filter((box) => box.left > label.left && onSameLine(label, box))
+      .sort((a, b) => a.left - b.left)
+      .at(0)
+    return value && isLeft(value) === isLeft(label) ? [{ label, value }] : []
+  })
+}
+
+/** The value of the first figure whose label is the wanted one. */
+const findValue = async (screen: Screen, figures: Figure[], likenessOf: (text: string) => number) => {
+  for (const batch of chunk(figures, BATCH)) {
+    const labels = await skimFor(screen, batch.map(({ label }) => label), likenessOf)
+    const found = batch.find((_, index) => likenessOf(labels[index].text) >= ALIKE)
+    if (found) {
+      return found.value
+    }
+  }
+  return undefined
+}
+
+const readFigure = async (screen: Screen, box: Box, format: Format): Promise<NumberField | undefined> => {
+  const best = await readValue(screen, box, {
+    decode: (reading) => decodeValue(reading, [format]),
+    support: (value) => supportFrom(format, value),
+  })
+  if (best) {
+    screen.note({ kind: 'value', box, text: String(best.value) })
+  }
+  return best && { value: best.value, confidence: best.probability, box: screen.placeInPhoto(box) }
+}
+
+/** The panel's top speed, which is its longest figure. There is none while the game is still simulating. */
+const readTopSpeed = async (screen: Screen, sliders: Box): Promise<NumberField | undefined> => {
+  const figures = figuresBeside(screen.boxes, sliders).sort((a, b) => aspectOf(b.value) - aspectOf(a.value))
+  const box = await findValue(screen, figures, (text) => likeness(text, 'Top Speed'))
+  const unit = box && await readValue(screen, box, { decode: (reading) => decodeUnit(reading, unitsOf('speed')) })
+  const format = unit && SPEEDS[unit.value]
+  const speed = box && format && await readFigure(screen, box, format)
+  return unit && speed && { ...speed, unit: unit.value, confidence: Math.min(speed.confidence, unit.probability) }
+}
+
+/** Its neighbour, Aero Balance, differs only in the first word. */
+const likenessToMechBalance = (text: string) => {
+  const alike = Math.max(likeness(text, 'Mech. Balance'), likeness(text, 'Mechanical Balance'))
+  return alike > likeness(text, 'Aero Balance') ? alike : 0
+}
+
+/** FH6's Mech. Balance, which stands near the panel's foot. */
+export const readMechBalance = async (screen: Screen, sliders: Box): Promise<Fields> => {
+  const figures = figuresBeside(screen.boxes, sliders).filter(({ label, value }) => aspectOf(label) > aspectOf(value))
+  const box = await findValue(screen, figures.sort((a, b) => b.label.top - a.label.top), likenessToMechBalance)
+  const mechBalance = box && await readFigure(screen, box, BALANCE)
+  return mechBalance ? { mechBalance } : {}
+}
+
+/** Whether the list starts at first gear, and the photo shows that no row follows its last. */
+const showsEveryGear = (screen: Screen, gears: Row[]): boolean => {
+  const last = gears.at(-1)?.label
+  return !!last
+    && gears.every(({ key }, index) => key === GEAR_KEYS[index])
+    && screen.shows({ ...last, bottom: last.bottom + 2 * heightOf(last) })
+}
+
+/** What the Gearing tab shows beside its sliders: the panel's top speed and the graph. */
+export const readSpeeds = async (screen: Screen, rows: Row[], sliders: Box, read: Promise<Fields>): Promise<Fields> => {
+  const [topSpeed, ratios] = await Promise.all([readTopSpeed(screen, sliders), read])
+  const sureSpeed = isTrusted(topSpeed) ? topSpeed : undefined
+  const gearRows = rows.filter(({ key }) => GEAR_KEYS.includes(key))
+  const gears = gearRows.map(({ key }) => isTrusted(ratios[key]) ? ratios[key]?.value : undefined)
+  const graph = await readGearGraph(screen, {
+    sliders,
+    gears: showsEveryGear(screen, gearRows) ? gears : [],
+    speedUnit: sureSpeed?.unit,
+  })
+  for (const speed of [graph.topGearSpeed, graph.graphEndSpeed]) {
+    if (speed && sureSpeed && speed.value < MIN_SHARE_OF_TOP_SPEED * sureSpeed.value) {
+      speed.confidence = Math.min(speed.confidence, DOUBTFUL_CONFIDENCE)
+    }
+  }
+  return { ...topSpeed && { topSpeed }, ...graph }
+}
