@@ -26,6 +26,6 @@ export const replyWithError: ErrorRequestHandler = (error: unknown, _request, re
   if (error instanceof BusyError) {
     response.set('Retry-After', String(RETRY_AFTER_SECONDS))
   }
-  const { code, message } = toRefusal(error)
-  response.status(ERROR_STATUSES[code]).json({ error: { code, message } } satisfies ErrorReply)
+  const { code, message, photoCause: cause } = toRefusal(error)
+  response.status(ERROR_STATUSES[code]).json({ error: { code, message, cause } } satisfies ErrorReply)
 }

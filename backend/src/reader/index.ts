@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os'
 import type { PageType, Readout } from '@ctc/contract'
 import { decodePhoto } from '@/reader/image/photo'
+import { withBudget } from '@/reader/ocr/budget'
 import { loadModels } from '@/reader/ocr/models'
 import { openScreen } from '@/reader/openScreen'
 import { readPage } from '@/reader/readPage'
@@ -25,7 +26,7 @@ export const createReader = async ({ threads = availableParallelism() }: ReaderO
   return {
     read: async (photo, hint, signal) => {
       signal?.throwIfAborted()
-      return readPage(await openScreen(models, await decodePhoto(photo), signal), hint)
+      return readPage(await openScreen(withBudget(models), await decodePhoto(photo), signal), hint)
     },
     close: () => models.close(),
   }

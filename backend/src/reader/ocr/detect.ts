@@ -51,7 +51,7 @@ export const detectText = async (
 ): Promise<Box[]> => {
   const width = toSide(widthOf(region) * zoom)
   const height = toSide(heightOf(region) * zoom)
-  const chances = await detector.run(toPlanes(patch(region, width, height)), width, height)
+  const chances = await detector.run(() => toPlanes(patch(region, width, height)), width, height)
   const toScreen = chain(shift(region.left, region.top), scale(widthOf(region) / width, heightOf(region) / height))
   return findBlobs(chances, width, CORE_THRESHOLD)
     .filter(

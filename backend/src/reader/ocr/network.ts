@@ -1,52 +1,39 @@
-import { once } from 'node:events'
-import { Worker } from 'node:worker_threads'
+import { Piscina } from 'piscina'
 import { NETWORK_WORKER_FILE } from '@/paths'
 import '@/reader/ocr/noTelemetry.cjs'
 
 /** A neural network that runs off the main thread. */
 export interface Network {
-  /** Takes one image as three planes of the same size. */
-  run(planes: Float32Array, width: number, height: number): Promise<Float32Array>
+  /** Takes one image. `draw` gives it as three planes of the same size, and is not called if the run is refused. */
+  run(draw: () => Float32Array, width: number, height: number): Promise<Float32Array>
+  /** Waits for the runs under way, because ending a worker in the middle of one would crash the process. */
   close(): Promise<void>
 }
-
-type Reply = { data: Float32Array } | { error: Error }
 
 /** A small young heap is swept often, which frees each image soon after its run. */
 const WORKER_LIMITS = { maxYoungGenerationSizeMb: 1 }
 
-const startWorker = async (file: string, threads: number): Promise<Worker> => {
-  const worker = new Worker(NETWORK_WORKER_FILE, {
+/**
+ * Loads a model into `copies` workers of `threads` threads each. Images wait their turn for a free one.
+ * A worker that dies is replaced, and only the image that it held fails.
+ */
+export const loadNetwork = async (file: string, copies: number, threads: number): Promise<Network> => {
+  const pool = new Piscina<unknown, Float32Array>({
+    filename: NETWORK_WORKER_FILE,
     workerData: { file, threads },
+    minThreads: copies,
+    maxThreads: copies,
+    stricterFIFO: true,
+    recordTiming: false,
     execArgv: [],
     resourceLimits: WORKER_LIMITS,
   })
-  await once(worker, 'message')
-  return worker
-}
-
-/** Loads a model into `copies` workers of `threads` threads each. Images wait their turn for a free one. */
-export const loadNetwork = async (file: string, copies: number, threads: number): Promise<Network> => {
-  const idle = await Promise.all(Array.from({ length: copies }, () => startWorker(file, threads)))
-  const waiting: ((worker: Worker) => void)[] = []
-  const take = async () => idle.pop() ?? new Promise<Worker>((resolve) => waiting.push(resolve))
-  const giveBack = (worker: Worker) => waiting.length ? waiting.shift()?.(worker) : idle.push(worker)
+  pool.on('error', (error: Error) => process.emitWarning(`An idle OCR worker died, and was replaced: ${error.message}`))
+  await Promise.all(pool.threads.map(() => pool.run(undefined, { name: 'load' })))
 
   return {
-    run: async (planes, width, height) => {
-      const worker = await take()
-      // Copied, not transferred: one detached buffer makes V8 check every typed array in this thread from then on.
-      worker.postMessage({ planes, width, height })
-      const [reply] = await once(worker, 'message') as [Reply]
-      giveBack(worker)
-      if ('error' in reply) {
-        throw reply.error
-      }
-      return reply.data
-    },
-    // A worker is taken first, because ending one in the middle of a run would crash the process.
-    close: async () => {
-      await Promise.all(Array.from({ length: copies }, async () => (await take()).terminate()))
-    },
+    // Copied, not transferred: one detached buffer makes V8 check every typed array in this thread from then on.
+    run: async (draw, width, height) => pool.run({ planes: draw(), width, height }),
+    close: () => pool.close(),
   }
 }

@@ -62,7 +62,7 @@ export const recogniseLine = async (
   const wantedPx = Math.round(aspectOf(span) * stretch * LINE_HEIGHT_PX / STEP_PX) * STEP_PX
   const width = clamp(wantedPx, MIN_WIDTH_PX, MAX_WIDTH_PX)
   const chances = await recogniser.run(
-    toPlanes(greyOf(patch(span, width, LINE_HEIGHT_PX)), polarity),
+    () => toPlanes(greyOf(patch(span, width, LINE_HEIGHT_PX)), polarity),
     width,
     LINE_HEIGHT_PX,
   )
