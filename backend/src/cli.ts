@@ -1,14 +1,17 @@
 #!/usr/bin/env node
 import { InputError, TUNE_STYLES } from '@ctc/tuning'
-import { Command } from 'commander'
+import { Command, CommanderError } from 'commander'
 import { tune } from '@/terminal/tuneCommand'
 import { UsageError } from '@/utils/UsageError'
+import { watchOutput } from '@/utils/watchOutput'
 import { description, name, version } from '../../package.json'
 
 const program = new Command(name)
   .description(description)
   .version(version)
   .showHelpAfterError('Add --help for the options.')
+  // Exiting at once after the help would hide a failure to print it.
+  .exitOverride()
 
 program.command('tune')
   .description('print the values to change, from photos, a typed car or both; with neither, from the sample pages')
@@ -26,7 +29,12 @@ program.command('serve')
   // Loaded here, so that `tune` does not wait for the server's libraries.
   .action(async ({ web }: { web?: string }) => (await import('@/index')).serve(web))
 
+watchOutput()
 program.parseAsync().catch((error: unknown) => {
+  if (error instanceof CommanderError) {
+    process.exitCode ||= error.exitCode
+    return
+  }
   console.error(error instanceof UsageError || error instanceof InputError ? error.message : error)
   process.exitCode = 1
 })
