@@ -23,8 +23,8 @@ export const SUPPORT = { borneOut: 4, neutral: 1, unusual: 0.1, contradicted: 0.
 /** What is known about a printed value, besides its pixels. */
 export interface Evidence<T> {
   /** The values that one reading may hold. */
-  decode(reading: Reading): Decoded<T>[]
-  support?(value: T): number
+  decode: (reading: Reading) => Decoded<T>[]
+  support?: (value: T) => number
   /** A roomier box for the later looks, where the first may have cut the value short. */
   roomier?: Box
 }

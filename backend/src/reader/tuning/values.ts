@@ -98,7 +98,7 @@ const supportFromRow = ({ row, position, strip, first }: PrintedRow, format: For
     && ends.min < 0
     && value !== 0
     && (Math.abs(value) < 1 || position === undefined)
-    && hasDash() !== value < 0
+    && hasDash() !== (value < 0)
   ) {
     return SUPPORT.contradicted
   }
