@@ -3,8 +3,13 @@ import type { ExpoConfig } from 'expo/config'
 const APP_ID = 'app.cartuningcalculator'
 const BRAND_ORANGE = '#c74f08'
 const CAMERA_REASON = 'The camera photographs the game\'s stats and tuning pages so that you need not type them.'
+const LOCAL_NETWORK_REASON = 'The app hears the game\'s telemetry, and can reach a photo reader, on your Wi-Fi.'
 
 const { CTC_READER_URL: readerUrl, CTC_PORT: readerPort } = process.env as Record<string, string | undefined>
+
+if (readerUrl && !(/^https?:\/\/\S+$/i.test(readerUrl) && URL.canParse(readerUrl))) {
+  throw new Error(`CTC_READER_URL must be a whole address, such as https://reader.example.com, not "${readerUrl}".`)
+}
 
 const config: ExpoConfig = {
   name: 'Car Tuning Calculator',
@@ -16,7 +21,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
-    infoPlist: { NSLocalNetworkUsageDescription: 'The app listens for the game\'s telemetry on your Wi-Fi.' },
+    infoPlist: { NSLocalNetworkUsageDescription: LOCAL_NETWORK_REASON },
   },
   android: {
     package: APP_ID,
@@ -29,6 +34,8 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/icon.png' },
   plugins: [
+    // iOS 27 stops an app at launch unless it has a scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
@@ -48,7 +55,8 @@ const config: ExpoConfig = {
     ],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND_ORANGE }],
     'expo-font',
-    'expo-localization',
+    // The wording is English and the game's sliders run left to right. Mirrored, the throttle would run backwards.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
   ],
   extra: { readerUrl, readerPort },

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getLocales } from 'expo-localization'
 import { billing } from '@/services/BillingService'
 import * as PreferencesService from '@/services/PreferencesService'
@@ -30,14 +30,37 @@ test('a switch of units shows at once and survives a restart', async () => {
   expect(await screen.findByText(/248 kW/)).toBeOnTheScreen()
 })
 
-test.each(['', '80', '70000', '53.5', 'abc'])('the port %j is refused and the last good one kept', async (text) => {
-  await openApp()
-  await press('Settings')
-  await type('Telemetry port', '5301')
-  await type('Telemetry port', text)
+describe('the port', () => {
+  const storedPort = async () => (await PreferencesService.load()).port
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/1024 to 65535. Still using 5301/)
-  expect((await PreferencesService.load()).port).toBe(5301)
+  const typeKeyByKey = async (text: string) => {
+    await openApp()
+    await press('Settings')
+    for (let length = 0; length <= text.length; length++) {
+      await type('Telemetry port', text.slice(0, length))
+    }
+  }
+
+  test.each(['', '80', '70000', '5301.0', '6e3', '0x1F90', '+6000', 'abc'])('%j is refused whole', async (text) => {
+    await typeKeyByKey(text)
+    fireEvent(screen.getByLabelText('Telemetry port'), 'submitEditing')
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/1024 to 65535. Still using 5300/)
+    await press('Back')
+    expect(await storedPort()).toBe(5300)
+  })
+
+  test.each([
+    ['Done', () => fireEvent(screen.getByLabelText('Telemetry port'), 'submitEditing')],
+    ['leaving the field', () => fireEvent(screen.getByLabelText('Telemetry port'), 'blur')],
+    ['leaving the screen', () => press('Back')],
+  ])('is saved on %s, and not before', async (_, finish) => {
+    await typeKeyByKey('60001')
+    expect(await storedPort()).toBe(5300)
+
+    await finish()
+    await waitFor(async () => expect(await storedPort()).toBe(60001))
+  })
 })
 
 test('Delete all data empties the Garage and keeps the purchase', async () => {

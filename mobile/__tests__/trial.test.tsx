@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { subHours } from 'date-fns'
+import { millisecondsInHour } from 'date-fns/constants'
 import { write } from '@/database/connection'
 import { entitlement } from '@/database/tables/entitlement'
 import { billing } from '@/services/BillingService'
@@ -36,6 +37,15 @@ test('at 71 hours one day is left and Capture is open', async () => {
   expect(await screen.findByRole('button', { name: /sample photos/i })).toBeOnTheScreen()
 })
 
+test('the Garage says so when the trial ends while it is open', async () => {
+  await openAfter(71)
+  await screen.findByText('Free trial: 1 day left')
+  const now = Date.now
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => now() + 2 * millisecondsInHour)
+
+  await screen.findByText('Your free trial has ended').finally(() => clock.mockRestore())
+})
+
 test.each([
   ['a new style', [[/^Handling/, 'radio']]],
   ['a part', [[/: Parts$/, 'tab'], [/^Weight reduction/i, 'checkbox']]],
@@ -69,7 +79,7 @@ test('buying opens the screen that was asked for, and lasts', async () => {
 test.each([
   ['cancelled', () => billing.getEntitlement()],
   ['refused', () => Promise.reject(new Error('Declined'))],
-])('a %s purchase stays locked, on the Paywall', async (_, outcome) => {
+])('a %s purchase stays locked, on the Paywall, and can be made again', async (_, outcome) => {
   jest.spyOn(billing, 'purchaseUnlock').mockImplementationOnce(outcome)
   await openAfter(73)
   await press('Capture')
@@ -78,6 +88,9 @@ test.each([
   await screen.findByText(/did not go through/)
   await paywall()
   expect((await billing.getEntitlement()).unlocked).toBe(false)
+
+  await press('Buy unlock')
+  expect(await screen.findByRole('button', { name: /sample photos/i })).toBeOnTheScreen()
 })
 
 test('restoring with no purchase unlocks nothing', async () => {

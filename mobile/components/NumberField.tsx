@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react'
+import { Platform } from 'react-native'
 import ActionButton from '@/components/ui/ActionButton'
 import Field from '@/components/ui/Field'
 import { t } from '@/lang/i18n'
@@ -16,7 +17,8 @@ const NumberField = ({ signed, ...field }: NumberFieldProps) => (
   <Field
     keyboardType="decimal-pad"
     returnKeyType="done"
-    selectTextOnFocus
+    // Android selects all again at the field's next layout, so the second digit typed would replace the first.
+    selectTextOnFocus={Platform.OS !== 'android'}
     accessory={signed && (
       <ActionButton
         small

@@ -5,7 +5,7 @@ import { z } from 'zod'
 const DEFAULT_READER_PORT = 4730
 
 const extraSchema = z.object({
-  readerUrl: z.url({ protocol: /^https?$/ }).optional().catch(undefined),
+  readerUrl: z.string().optional(),
   readerPort: z.coerce.number().int().positive().catch(DEFAULT_READER_PORT),
 })
 

@@ -1,10 +1,13 @@
 import { useEffect } from 'react'
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import { PermissionStatus, useCameraPermissions } from 'expo-camera'
 
 export interface CameraAccess {
-  /** `blocked` can only be undone in the system's settings. */
-  state: 'checking' | 'granted' | 'askable' | 'blocked'
+  /**
+   * `refused` can be asked again, as on Android after one No or when "Only this time" has run out. `blocked` can only
+   * be undone in the system's settings.
+   */
+  state: 'checking' | 'granted' | 'askable' | 'refused' | 'blocked'
   ask: () => Promise<unknown>
 }
 
@@ -23,5 +26,9 @@ export const useCameraAccess = (): CameraAccess => {
   if (permission.granted) {
     return { state: 'granted', ask }
   }
-  return { state: permission.status === PermissionStatus.DENIED ? 'blocked' : 'askable', ask }
+  if (permission.status !== PermissionStatus.DENIED) {
+    return { state: 'askable', ask }
+  }
+  // The library's web side always says that it can ask again, though a browser never does.
+  return { state: permission.canAskAgain && Platform.OS !== 'web' ? 'refused' : 'blocked', ask }
 }

@@ -45,7 +45,8 @@ const RootStack = () => {
           <Stack.Screen name="ReviewReadout" component={ReviewReadoutScreen} />
           <Stack.Screen name="TelemetrySetup" component={TelemetrySetupScreen} />
           <Stack.Screen name="LiveDash" component={LiveDashScreen} />
-          <Stack.Screen name="LunchRun" component={LunchRunScreen} />
+          {/* iOS 26 goes back on a swipe from anywhere, which would take the throttle's drag. The edge still works. */}
+          <Stack.Screen name="LunchRun" component={LunchRunScreen} options={{ fullScreenGestureEnabled: false }} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -8,10 +8,10 @@ import Prompt from '@/components/ui/Prompt'
 import Screen from '@/components/ui/Screen'
 import { usePreferences } from '@/context/PreferencesContext'
 import { useUnlock } from '@/context/UnlockContext'
+import { useTrialStatus } from '@/hooks/useTrialStatus'
 import { t } from '@/lang/i18n'
 import * as GarageService from '@/services/GarageService'
 import { announce, trySaving } from '@/utils/toasts'
-import { trialStatus } from '@/utils/trial'
 
 const UNIT_CHOICES = [
   { system: 'metric', label: 'UNITS_METRIC', example: 'UNITS_METRIC_EXAMPLE' },
@@ -20,7 +20,8 @@ const UNIT_CHOICES = [
 
 const PreferencesScreen = () => {
   const { unitSystem, update } = usePreferences()
-  const { entitlement, restore } = useUnlock()
+  const { restore } = useUnlock()
+  const trialStatus = useTrialStatus()
   const [askingToErase, setAskingToErase] = useState(false)
 
   const erase = async () => {
@@ -46,7 +47,7 @@ const PreferencesScreen = () => {
       </Panel>
       <Panel><PortField /></Panel>
       <Panel heading={t('PURCHASE_HEADING')}>
-        <AppText>{trialStatus(entitlement)}</AppText>
+        <AppText>{trialStatus}</AppText>
         <ActionButton small kind="outline" label={t('PAYWALL_RESTORE')} onPress={restore} />
       </Panel>
       <Panel heading={t('DATA_HEADING')}>

@@ -9,7 +9,11 @@ const STORAGE_KEY = 'preferences'
 /** Phones keep the ports below 1024 for the system. */
 export const PORT_RANGE = { min: 1024, max: 65_535 }
 
-export const portSchema = z.coerce.number().int().min(PORT_RANGE.min).max(PORT_RANGE.max)
+const portSchema = z.number().int().min(PORT_RANGE.min).max(PORT_RANGE.max)
+
+/** A typed port, if it is digits alone and in range. */
+export const parsePort = (text: string): number | undefined =>
+  /^\s*\d+\s*$/.test(text) ? portSchema.safeParse(Number(text)).data : undefined
 
 const localeUnitSystem = () => {
   const { measurementSystem, regionCode } = getLocales()[0]

@@ -8,6 +8,9 @@ type Socket = ReturnType<typeof dgram.createSocket>
 /** Both what a socket binds to hear every interface, and what a phone without Wi-Fi gives as its address. */
 const ANY_ADDRESS = '0.0.0.0'
 
+/** No router gave this out. An iPhone on a cable reports the cable's, in place of its Wi-Fi address. */
+const SELF_ASSIGNED = /^169\.254\./
+
 /** A port is free only once the old socket has closed, so opening and closing take turns. */
 const inTurn = pLimit(1)
 
@@ -59,6 +62,6 @@ export const source: TelemetrySource = {
   // surer.
   wifiAddress: async () => {
     const address = await getIpAddressAsync().catch(() => ANY_ADDRESS)
-    return address === ANY_ADDRESS ? undefined : address
+    return address === ANY_ADDRESS || SELF_ASSIGNED.test(address) ? undefined : address
   },
 }

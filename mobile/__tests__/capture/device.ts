@@ -8,7 +8,9 @@ const freshDevice = () => ({
   /** What the player answers when asked for the camera. */
   answer: 'granted',
   asked: 0,
+  canAskAgain: false,
   cameraStarts: true,
+  zoom: 0,
   /** What is on the TV. */
   scene: '',
   picked: [] as string[],
@@ -51,7 +53,11 @@ beforeEach(() => {
 
 jest.mock('expo-camera', () => {
   const { useCallback, useEffect, useImperativeHandle, useState } = jest.requireActual('react')
-  const permission = () => ({ status: mockDevice.permission, granted: mockDevice.permission === 'granted' })
+  const permission = () => ({
+    status: mockDevice.permission,
+    granted: mockDevice.permission === 'granted',
+    canAskAgain: mockDevice.canAskAgain,
+  })
   return {
     PermissionStatus: { DENIED: 'denied' },
     useCameraPermissions: () => {
@@ -63,7 +69,8 @@ jest.mock('expo-camera', () => {
       }
       return [current, ask, check]
     },
-    CameraView: ({ ref, onCameraReady, onMountError }) => {
+    CameraView: ({ ref, zoom, onCameraReady, onMountError }) => {
+      mockDevice.zoom = zoom
       useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: mockCacheFile(mockDevice.scene) }) }))
       useEffect(() => void (mockDevice.cameraStarts ? onCameraReady() : onMountError()), [])
       return null

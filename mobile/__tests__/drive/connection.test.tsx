@@ -1,12 +1,15 @@
-import { AppState } from 'react-native'
+import { AppState, Platform } from 'react-native'
 import { encodePacket } from '@ctc/telemetry'
-import { act, screen, waitFor } from '@testing-library/react-native'
-import { ANDROID_PORT_IN_USE, androidError, bound, refusals, sendDatagram } from '../support/udpSockets'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { rawDatabase, rowCount } from '../support/sqliteEngine'
+import { androidError, bound, holdPort, refusals, sendDatagram } from '../support/udpSockets'
 import {
   addDrivenCar,
   giveAddress,
   listeningOn,
+  openDash,
   openLink,
+  passDatagrams,
   passPackets,
   PHONE_ADDRESS,
   press,
@@ -21,6 +24,17 @@ const light = (colour: string) => screen.findByRole('img', { name: `${colour} li
 const openSetup = async (figures = {}) => {
   await addDrivenCar({ figures })
   await openLink('Telemetry Setup')
+}
+
+const enterPort = async (text: string) => {
+  await type('Telemetry port', text)
+  fireEvent(screen.getByLabelText('Telemetry port'), 'submitEditing')
+}
+
+const sendAll = async (datagrams: Uint8Array[]) => {
+  for (const bytes of datagrams) {
+    await sendDatagram(bytes, 5300)
+  }
 }
 
 const moveAppTo = (state: string) =>
@@ -86,18 +100,82 @@ test('FH5 stays on port 5300', async () => {
   expect(screen.queryByRole('button', { name: 'Use 5301' })).toBeNull()
 })
 
-test.each([
-  ['Android', ANDROID_PORT_IN_USE],
-  ['iOS', 'Error in bind() function'],
-])('on %s a port in use is named, and works once it is free', async (_, error) => {
-  refusals.set(5300, error)
+test('a new port is bound once, on Done, and the old one can be taken again at once', async () => {
   await openSetup()
-  await screen.findByText('Port 5300 is in use')
+  await listeningOn(5300)
+  const [first] = bound.keys()
+  await type('Telemetry port', '6000')
+  await enterPort('60001')
+  await listeningOn(60001)
+  expect([...bound.keys()]).toEqual([first + 1])
+  await sendDatagram(encodePacket(PACKET), 60001)
+  await light('Green')
+
+  await enterPort('5300')
+  await enterPort('60001')
+  await enterPort('5300')
+  await listeningOn(5300)
+  await sendDatagram(encodePacket(PACKET), 5300)
+  await light('Green')
+})
+
+test.each(['android', 'ios'] as const)('on %s a port in use is named, and works once it is free', async (system) => {
+  const release = await holdPort(6000)
+  await openSetup()
+  await listeningOn(5300)
+  const platform = jest.replaceProperty(Platform, 'OS', system)
+  await enterPort('6000')
+  await screen.findByText('Port 6000 is in use')
+  platform.restore()
   await light('Grey')
 
-  refusals.clear()
+  release()
   await press('Try again')
-  await listeningOn(5300)
+  await listeningOn(6000)
+  await sendDatagram(encodePacket(PACKET), 6000)
+  await light('Green')
+})
+
+describe('going to the background in mid-run', () => {
+  const PASS = passDatagrams()
+  const storedRuns = () => rawDatabase().exec('SELECT status, resultTimeMs FROM runs')[0].values
+
+  afterEach(() => {
+    jest.mocked(performance.now).mockImplementation(Date.now)
+    return moveAppTo('active')
+  })
+
+  const driveAndLeave = async (datagrams: Uint8Array[]) => {
+    await addDrivenCar()
+    await openDash()
+    await press('Start run')
+    await screen.findByText('Drive to begin')
+    await sendAll(datagrams)
+    await moveAppTo('background')
+    await waitFor(() => expect(bound.size).toBe(0))
+  }
+
+  test('for a moment, the same run goes on over a new socket', async () => {
+    const half = Math.floor(PASS.length / 2)
+    await driveAndLeave(PASS.slice(0, half))
+    await moveAppTo('active')
+    await waitFor(() => expect(bound.size).toBe(1))
+    await sendAll(PASS.slice(half))
+    await press('Stop run')
+
+    await screen.findByText('0–60 mph')
+    expect(storedRuns()).toEqual([['saved', expect.closeTo(11_700, -3)]])
+  })
+
+  test('for long, what was driven is kept and its verdict is waiting', async () => {
+    await driveAndLeave(PASS)
+    await waitFor(() => expect(rowCount('sampleChunks')).toBeGreaterThan(0))
+    jest.mocked(performance.now).mockImplementation(() => Date.now() + 60_000)
+    await moveAppTo('active')
+
+    await screen.findByText('0–60 mph')
+    expect(storedRuns()).toEqual([['saved', expect.closeTo(11_700, -3)]])
+  })
 })
 
 test('any other refusal is told apart, and another port can be typed', async () => {
@@ -105,7 +183,7 @@ test('any other refusal is told apart, and another port can be typed', async () 
   await openSetup()
   await screen.findByText('Could not listen on port 5300')
 
-  await type('Telemetry port', '6000')
+  await enterPort('6000')
   await listeningOn(6000)
 })
 
@@ -119,6 +197,15 @@ test('without Wi-Fi the light is grey and says what to join, until the phone has
   giveAddress(PHONE_ADDRESS)
   await screen.findByText(PHONE_ADDRESS)
   await light('Amber')
+})
+
+test('the address of a cable is not offered to the game', async () => {
+  giveAddress('169.254.12.7')
+  await openSetup()
+  await screen.findByText('Join the same network as your console')
+
+  expect(screen.queryByText(/169\.254/)).toBeNull()
+  expect(screen.getByText(/unplug any cable/)).toBeOnTheScreen()
 })
 
 test('packets of a wrong length are dropped and counted, and the Sled format is explained', async () => {

@@ -7,9 +7,10 @@ import { colors, sizes, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 
 const REMEDIES = {
-  askable: { message: 'CAMERA_NOT_ASKED', action: 'CAMERA_ALLOW' },
-  blocked: { message: 'CAMERA_BLOCKED', action: 'CAMERA_OPEN_SETTINGS' },
-  broken: { message: 'CAMERA_BROKEN', action: 'TRY_AGAIN' },
+  askable: { message: 'CAMERA_NOT_ASKED', retry: 'CAMERA_ALLOW', settings: false },
+  refused: { message: 'CAMERA_NOT_ASKED', retry: 'CAMERA_ALLOW', settings: true },
+  blocked: { message: 'CAMERA_BLOCKED', retry: undefined, settings: true },
+  broken: { message: 'CAMERA_BROKEN', retry: 'TRY_AGAIN', settings: false },
 } as const
 
 interface NoCameraProps {
@@ -19,9 +20,9 @@ interface NoCameraProps {
 
 /** Takes the picture's place, and says how to get the camera back. */
 const NoCamera = ({ cause, onRetry }: NoCameraProps) => {
-  const { message, action } = REMEDIES[cause]
+  const { message, retry, settings } = REMEDIES[cause]
   // A page cannot open the browser's settings.
-  const noLink = cause === 'blocked' && Platform.OS === 'web'
+  const noLink = settings && Platform.OS === 'web'
 
   return (
     <ScrollView contentContainerStyle={styles.frame}>
@@ -32,12 +33,13 @@ const NoCamera = ({ cause, onRetry }: NoCameraProps) => {
       <AppText color={colors.muted} centered>
         {t(noLink ? 'CAMERA_BLOCKED_IN_BROWSER' : message)}
       </AppText>
-      {!noLink && (
+      {retry && <ActionButton small kind="outline" label={t(retry)} onPress={onRetry} />}
+      {settings && !noLink && (
         <ActionButton
           small
-          kind="outline"
-          label={t(action)}
-          onPress={cause === 'blocked' ? Linking.openSettings : onRetry}
+          kind={retry ? 'text' : 'outline'}
+          label={t('CAMERA_OPEN_SETTINGS')}
+          onPress={Linking.openSettings}
         />
       )}
     </ScrollView>

@@ -8,8 +8,11 @@ import { useFullResolution } from '@/hooks/useFullResolution'
 import type { Shutter } from '@/hooks/useShutter'
 import ZoomButtons from './ZoomButtons'
 
-/** Shares of the lens's range, which come to about 1×, 2×, 2.5× and 4×: enough for a TV across the room. */
-const ZOOM_LEVELS = [0, 0.15, 0.22, 0.3]
+/**
+ * Shares of the lens's range that come to about 1×, 2×, 3× and 4×: enough for a TV across the room. Android multiplies
+ * the longest zoom (usually 8×) by the share, and iOS raises its own (over 100×) to that power.
+ */
+const ZOOM_LEVELS = { linear: [0, 0.25, 0.375, 0.5], exponential: [0, 0.15, 0.22, 0.3] }
 
 /** The four corners of a 16:9 screen. */
 const GUIDE = 'M1 13V1h12M147 1h12v12M159 77v12h-12M13 89H1V77'
@@ -19,6 +22,7 @@ interface ViewfinderProps {
 }
 
 const Viewfinder = ({ cameraProps }: ViewfinderProps) => {
+  const levels = Platform.OS === 'android' ? ZOOM_LEVELS.linear : ZOOM_LEVELS.exponential
   const [level, setLevel] = useState(0)
   // Only one screen may hold the camera, and it drains the battery behind another.
   const focused = useIsFocused()
@@ -29,7 +33,7 @@ const Viewfinder = ({ cameraProps }: ViewfinderProps) => {
       {focused && (
         <CameraView
           {...cameraProps}
-          zoom={ZOOM_LEVELS[level]}
+          zoom={levels[level]}
           responsiveOrientationWhenOrientationLocked
           style={StyleSheet.absoluteFill}
         />
@@ -45,7 +49,7 @@ const Viewfinder = ({ cameraProps }: ViewfinderProps) => {
       {Platform.OS !== 'web' && (
         <View style={styles.zoom}>
           <ZoomButtons
-            onIn={() => setLevel(Math.min(level + 1, ZOOM_LEVELS.length - 1))}
+            onIn={() => setLevel(Math.min(level + 1, levels.length - 1))}
             onOut={() => setLevel(Math.max(level - 1, 0))}
           />
         </View>

@@ -5,21 +5,22 @@ import Panel from '@/components/ui/Panel'
 import { space } from '@/config/theme.config'
 import { useUnlock } from '@/context/UnlockContext'
 import { useStored } from '@/hooks/useStored'
+import { useTrialStatus } from '@/hooks/useTrialStatus'
 import { t } from '@/lang/i18n'
 import * as PhotoService from '@/services/PhotoService'
-import { trialStatus } from '@/utils/trial'
 
 /** Above the cars: the trial, and a capture that was left unfinished. */
 const GarageBanners = () => {
   const navigation = useNavigation()
   const { entitlement } = useUnlock()
+  const trialStatus = useTrialStatus()
   const { data: hasCapture } = useStored(PhotoService.hasCaptureInProgress)
 
   return (
     <>
       {!entitlement.unlocked && (
         <Panel style={styles.banner}>
-          <LinkRow icon="schedule" label={trialStatus(entitlement)} onPress={() => navigation.navigate('Paywall')} />
+          <LinkRow icon="schedule" label={trialStatus} onPress={() => navigation.navigate('Paywall')} />
         </Panel>
       )}
       {hasCapture && (

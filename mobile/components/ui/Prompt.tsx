@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react'
-import { type GestureResponderEvent, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native'
+import { type ReactNode, useLayoutEffect } from 'react'
+import { type GestureResponderEvent, Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native'
 import { Dialog, Portal } from 'react-native-paper'
 import { colors, sizes, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
@@ -29,27 +29,32 @@ const Prompt = ({
   children,
   onConfirm,
   onCancel,
-}: PromptProps) => (
-  <Portal>
-    <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
-      <Dialog
-        visible
-        onDismiss={(event?: GestureResponderEvent) => acceptTap({ label: cancelLabel }, event) && onCancel()}
-        style={styles.dialog}
-      >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <AppText variant="title" role="heading">{title}</AppText>
-          {message && <AppText>{message}</AppText>}
-          {children}
-        </ScrollView>
-        <Dialog.Actions style={styles.actions}>
-          <ActionButton small kind="text" label={cancelLabel} onPress={onCancel} />
-          <ActionButton small kind={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
-        </Dialog.Actions>
-      </Dialog>
-    </KeyboardAvoidingView>
-  </Portal>
-)
+}: PromptProps) => {
+  // KeyboardAvoidingView knows nothing of a keyboard that was open before it, so the dialog would open underneath.
+  useLayoutEffect(() => Keyboard.dismiss(), [])
+
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
+        <Dialog
+          visible
+          onDismiss={(event?: GestureResponderEvent) => acceptTap({ label: cancelLabel }, event) && onCancel()}
+          style={styles.dialog}
+        >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText variant="title" role="heading">{title}</AppText>
+            {message && <AppText>{message}</AppText>}
+            {children}
+          </ScrollView>
+          <Dialog.Actions style={styles.actions}>
+            <ActionButton small kind="text" label={cancelLabel} onPress={onCancel} />
+            <ActionButton small kind={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
+          </Dialog.Actions>
+        </Dialog>
+      </KeyboardAvoidingView>
+    </Portal>
+  )
+}
 
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', width: '90%', maxWidth: sizes.content, maxHeight: '90%', marginHorizontal: 0 },

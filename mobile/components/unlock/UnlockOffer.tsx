@@ -8,8 +8,8 @@ import Row from '@/components/ui/Row'
 import Screen from '@/components/ui/Screen'
 import { colors } from '@/config/theme.config'
 import { useUnlock } from '@/context/UnlockContext'
+import { useTrialStatus } from '@/hooks/useTrialStatus'
 import { t } from '@/lang/i18n'
-import { trialStatus } from '@/utils/trial'
 
 const FEATURES = ['PAYWALL_CAPTURE', 'PAYWALL_TUNES', 'PAYWALL_TELEMETRY', 'PAYWALL_LUNCH_RUN'] as const
 
@@ -18,7 +18,8 @@ interface UnlockOfferProps {
 }
 
 const UnlockOffer = ({ onUnlocked }: UnlockOfferProps) => {
-  const { entitlement, purchase, restore } = useUnlock()
+  const { purchase, restore } = useUnlock()
+  const trialStatus = useTrialStatus()
 
   const unlockBy = (request: () => Promise<boolean>) => async () => {
     if (await request()) {
@@ -35,7 +36,7 @@ const UnlockOffer = ({ onUnlocked }: UnlockOfferProps) => {
 
   return (
     <Screen title={t('PAYWALL_TITLE')} footer={footer}>
-      <EmptyState icon="lock-open" title={trialStatus(entitlement)} message={t('PAYWALL_OFFER')} />
+      <EmptyState icon="lock-open" title={trialStatus} message={t('PAYWALL_OFFER')} />
       <Panel>
         {FEATURES.map((feature) => (
           <Row key={feature}>

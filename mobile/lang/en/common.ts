@@ -30,7 +30,7 @@ export const common = {
   UNITS_IMPERIAL_EXAMPLE: 'mph, hp, lb',
   PORT_LABEL: 'Telemetry port',
   PORT_HELP: 'The same number as Data Out IP Port in the game.',
-  PORT_INVALID: 'The telemetry port is a whole number from %{min} to %{max}. Still using %{port}.',
+  PORT_INVALID: 'Type digits only, from %{min} to %{max}. Still using %{port}.',
   PURCHASE_HEADING: 'Purchase',
   DATA_HEADING: 'Your data',
   DATA_HELP: 'Everything stays on this phone. A photo is sent to the reader only to be read, and is not kept there.',

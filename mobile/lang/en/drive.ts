@@ -21,9 +21,7 @@ export const drive = {
   LINK_PORT_IN_USE_HELP:
     'Another app on this phone holds the port. Close it, or choose another port in Telemetry Setup and in the game.',
   LINK_FAILED: 'Could not listen on port %{port}',
-  LINK_FAILED_HELP:
-    'The phone refused the connection. Allow this app on the local network in the phone\'s settings, or choose another '
-    + 'port.',
+  LINK_FAILED_HELP: 'The phone would not open this port. Turn off any VPN or firewall app, or choose another port.',
   LINK_DROPPED: { one: '1 unreadable packet dropped', other: '%{count} unreadable packets dropped' },
 
   DEMO_IN_BROWSER:
@@ -32,7 +30,7 @@ export const drive = {
   GUIDE_SWITCH_ON_HOW: 'In the game, open Settings, then HUD and Gameplay, and set Data Out to On.',
   GUIDE_ADDRESS: 'Enter this phone\'s address',
   GUIDE_ADDRESS_HOW: 'Set Data Out IP Address to:',
-  GUIDE_ADDRESS_NONE: 'It shows here once the phone is on Wi-Fi.',
+  GUIDE_ADDRESS_NONE: 'It shows here once the phone is on Wi-Fi. If it already is, unplug any cable from it.',
   GUIDE_ADDRESS_BROWSER: 'The phone app shows it here, for Data Out IP Address.',
   GUIDE_PORT: 'Enter the port',
   GUIDE_FH6_PORT: 'Forza Horizon 6 may take a port from %{min} to %{max} for itself.',

@@ -1,0 +1,59 @@
+// Where Android and iOS differ, in ways that a browser does not show.
+import { device } from './capture/device'
+import { Keyboard, Platform } from 'react-native'
+import { screen } from '@testing-library/react-native'
+import { openCapture } from './capture/steps'
+import { openApp, press } from './support/app'
+
+let platform
+
+const runOn = (system: 'android' | 'ios') => {
+  platform = jest.replaceProperty(Platform, 'OS', system)
+}
+
+afterEach(() => platform?.restore())
+
+// What expo-camera makes of a share, on a usual lens of each.
+test.each([
+  ['android', (share: number) => Math.max(1, share * 8)],
+  ['ios', (share: number) => 120 ** share],
+] as const)('on %s the camera zooms by 1, 2, 3 and 4 times', async (system, magnification) => {
+  await openCapture()
+  runOn(system)
+  const seen = [magnification(device.zoom)]
+  for (let step = 0; step < 3; step++) {
+    await press('Zoom in')
+    seen.push(magnification(device.zoom))
+  }
+
+  expect(seen.map(Math.round)).toEqual([1, 2, 3, 4])
+})
+
+test('a camera that was refused once, or allowed only that time, is asked for again', async () => {
+  Object.assign(device, { permission: 'denied', canAskAgain: true })
+  await openCapture()
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen()
+  await press('Allow camera')
+
+  expect(await screen.findByRole('button', { name: 'Take photo', disabled: false })).toBeOnTheScreen()
+})
+
+test.each([['android', false], ['ios', true]] as const)(
+  'on %s a number field that selects its text is %s, as Android would select again after the first digit',
+  async (system, selects) => {
+    await openApp()
+    runOn(system)
+    await press('Settings')
+
+    expect(await screen.findByLabelText('Telemetry port')).toHaveProp('selectTextOnFocus', selects)
+  },
+)
+
+test('a dialog puts the keyboard away', async () => {
+  await openApp()
+  await press('Settings')
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear()
+  await press('Delete all data')
+
+  expect(dismiss).toHaveBeenCalled()
+})
