@@ -1,10 +1,12 @@
 import { clamp } from 'es-toolkit'
 import { areaOf, aspectOf, type Box, grow, heightOf, holds, pointBox, widthOf } from '@/reader/image/box'
+import { sampleUnshaken } from '@/reader/image/deblur'
 import { type Cell, findCells } from '@/reader/image/edges'
 import type { Photo } from '@/reader/image/photo'
 import { boxInPhoto, frameOf, type Plane, samplePlane } from '@/reader/image/plane'
 import { chain, invert, project, projectBox, scale, turn } from '@/reader/image/projection'
-import { straighten } from '@/reader/image/straighten'
+import { findTrail, type Trail } from '@/reader/image/shake'
+import { straighten, textAmong } from '@/reader/image/straighten'
 import { quantile } from '@/reader/numbers'
 import { detectText } from '@/reader/ocr/detect'
 import type { Models } from '@/reader/ocr/models'
@@ -27,22 +29,23 @@ const TEXT_MARGIN = 0.12
 /** Detecting again pays only if the region shrinks to this share of its area. */
 const MAX_AREA_SHARE = 0.55
 const WORD_ASPECT = 2
-/** A few words show that a photo is upright. Turning it over takes more, and a clear lead. */
+/** A few words show that a photo is upright and steady. Finding otherwise takes more, and a clear lead. */
 const FIRST_PROBES = 3
 const ALL_PROBES = 10
-const CLEAR_LEAD = 0.05
-/** Upright words score above this, and upside-down ones well below. */
-const LEGIBLE = 0.88
+const CLEAR_LEAD = 0.2
+/** Upside-down words score well below the first, and shaken ones below the second. */
+const LEGIBILITY = { upright: 0.88, crisp: 0.97 }
 
 const zoomFor = (region: Box, pixels: number) => Math.sqrt(pixels / areaOf(region))
 
-/** A screen whose text is yet to be detected. */
-const screenOn = (models: Models, photo: Photo, plane: Plane, signal?: AbortSignal): Screen => {
+/** A screen whose text is yet to be detected. Given a shake's trail, the networks see it with that undone. */
+const screenOn = (models: Models, photo: Photo, plane: Plane, signal?: AbortSignal, trail?: Trail): Screen => {
   const { width, height } = photo.full
   const readings = new Map<string, Promise<Reading>>()
   const findings: Finding[] = []
   const patch: Screen['patch'] = (region, ...sides) =>
     samplePlane(photo, plane, region, Math.max(1, Math.round(sides[0])), Math.max(1, Math.round(sides[1])))
+  const text: Screen['patch'] = trail ? (...place) => sampleUnshaken(photo, plane, trail, ...place) : patch
   return {
     bounds: projectBox(invert(plane.toPhoto), frameOf(photo)),
     boxes: [],
@@ -61,13 +64,13 @@ const screenOn = (models: Models, photo: Photo, plane: Plane, signal?: AbortSign
     note: (finding) => findings.push(finding),
     findText: async (region, zoom) => {
       signal?.throwIfAborted()
-      return detectText(models.detector, patch, region, Math.min(zoom, zoomFor(region, MAX_DETECTION_PIXELS)))
+      return detectText(models.detector, text, region, Math.min(zoom, zoomFor(region, MAX_DETECTION_PIXELS)))
     },
     read: async (boxes, look = 'plain') => {
       signal?.throwIfAborted()
       return Promise.all(boxes.map(async (box) => {
         const key = [look, box.left, box.top, box.right, box.bottom].join()
-        const reading = readings.get(key) ?? recogniseLine(models, patch, box, look)
+        const reading = readings.get(key) ?? recogniseLine(models, text, box, look)
         readings.set(key, reading)
         return { ...await reading, box }
       }))
@@ -116,9 +119,9 @@ interface Attempt {
  * Straightens a photo, turns it upright and detects its text. Once `signal` aborts, the screen refuses further work.
  */
 export const openScreen = async (models: Models, photo: Photo, signal?: AbortSignal): Promise<Screen> => {
-  const attempt = async (cells: Cell[], quarters: number): Promise<Attempt> => {
+  const attempt = async (cells: Cell[], quarters: number, trail?: Trail): Promise<Attempt> => {
     const plane = straighten(photo, cells, quarters)
-    const screen = screenOn(models, photo, plane, signal)
+    const screen = screenOn(models, photo, plane, signal, trail)
     const { content } = plane
     const boxes = content
       ? await screen.findText(content, Math.min(MAX_DETECTION_ZOOM, zoomFor(content, DETECTION_PIXELS)))
@@ -139,20 +142,27 @@ export const openScreen = async (models: Models, photo: Photo, signal?: AbortSig
     return closer.screen.boxes.length >= boxes.length + lost ? closer : first
   }
 
-  const isUpsideDown = async ({ cells, screen }: Attempt, quarters: number): Promise<boolean> => {
-    if (await legibilityOf(screen, FIRST_PROBES) >= LEGIBLE) {
-      return false
-    }
-    const flipped = {
-      ...screenOn(models, photo, straighten(photo, cells, quarters + 2), signal),
-      boxes: screen.boxes.map((box) => projectBox(turn(Math.PI), box)),
-    }
-    const [asItIs, otherWayUp] = await Promise.all([screen, flipped].map((way) => legibilityOf(way, ALL_PROBES)))
-    return otherWayUp > asItIs + CLEAR_LEAD
-  }
-
   const found = await closeIn(await attempt(findCells(photo.overview), 0))
   const quarters = isSideways(found.screen.boxes) ? 1 : 0
-  const level = quarters ? await attempt(found.cells, quarters) : found
-  return (await isUpsideDown(level, quarters) ? await attempt(level.cells, quarters + 2) : level).screen
+  const { cells, plane, screen } = quarters ? await attempt(found.cells, quarters) : found
+  const glance = await legibilityOf(screen, FIRST_PROBES)
+  const trail = glance < LEGIBILITY.crisp ? findTrail(photo, textAmong(cells)) : undefined
+
+  // Hard words may be upside down, or shaken. Whichever way of looking reads them clearly better is taken.
+  const turnedOver = screen.boxes.map((box) => projectBox(turn(Math.PI), box))
+  const remedies = [
+    ...trail ? [{ plane, boxes: screen.boxes, quarters, trail }] : [],
+    ...glance < LEGIBILITY.upright
+      ? [{ plane: straighten(photo, cells, quarters + 2), boxes: turnedOver, quarters: quarters + 2, trail: undefined }]
+      : [],
+  ]
+  if (!remedies.length) {
+    return screen
+  }
+  const tries = remedies.map((way) => ({ ...screenOn(models, photo, way.plane, signal, way.trail), boxes: way.boxes }))
+  const [asItIs, ...scores] = await Promise.all([screen, ...tries].map((way) => legibilityOf(way, ALL_PROBES)))
+  const best = remedies[scores.indexOf(Math.max(...scores))]
+  // The lead is a share of the doubt that is left, since a slight shake leaves easy words almost sure.
+  const isBetter = 1 - Math.max(...scores) < (1 - CLEAR_LEAD) * (1 - asItIs)
+  return isBetter ? (await attempt(cells, best.quarters, best.trail)).screen : screen
 }

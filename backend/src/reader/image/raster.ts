@@ -20,6 +20,17 @@ export const greyOf = ({ width, height, data }: Raster): Float32Array => {
   return grey
 }
 
+const LINEAR_LIGHT = Float32Array.from({ length: 256 }, (_, level) => (level / 255) ** 2.2 / CHANNELS)
+
+/** Each pixel's light, from 0 to 1. A lens blurs light, and not the levels that stand for it. */
+export const lightOf = ({ width, height, data }: Raster): Float32Array => {
+  const light = new Float32Array(width * height)
+  for (let i = 0, at = 0; i < light.length; i++, at += CHANNELS) {
+    light[i] = LINEAR_LIGHT[data[at]] + LINEAR_LIGHT[data[at + 1]] + LINEAR_LIGHT[data[at + 2]]
+  }
+  return light
+}
+
 /** Positions between pixels are whole numbers of 256ths, which keeps the blending in fast integer arithmetic. */
 const SUBPIXEL_BITS = 8
 const SUBPIXELS = 1 << SUBPIXEL_BITS

@@ -144,7 +144,7 @@ const fitBow = (rows: Edge[], unitPx: number): Bow => {
 }
 
 /** The cells that look like text and have others near them. A lone one is a corner of something in the room. */
-const textAmong = (cells: Cell[]): Cell[] => {
+export const textAmong = (cells: Cell[]): Cell[] => {
   const marks = cells.filter((cell) => cell.energy >= TEXT_ENERGY && cell.straightness <= MAX_TEXT_STRAIGHTNESS)
   const places = new Set(marks.map(({ x, y }) => `${x} ${y}`))
   const steps = [-CELL_PX, 0, CELL_PX]
