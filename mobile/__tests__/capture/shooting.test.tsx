@@ -1,5 +1,5 @@
 import { openCapture, pick, save, seePage, shoot, withFullDisk } from './steps'
-import { act, render, screen, waitFor } from '@testing-library/react-native'
+import { render, screen, waitFor } from '@testing-library/react-native'
 import * as Linking from 'expo-linking'
 import App from '@/App'
 import { openApp, press, type } from '../support/app'
@@ -9,7 +9,7 @@ import { BUSY_MESSAGE, M3, standIn } from './standIn'
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }))
 
-const letOneThrough = () => act(async () => standIn.held.shift()())
+const letOneThrough = async () => standIn.held.shift()()
 
 test('onboarding explains the trial, asks for the camera, and leads to the Garage either way', async () => {
   Object.assign(device, { permission: 'undetermined', answer: 'denied' })

@@ -38,7 +38,7 @@ const sendAll = async (datagrams: Uint8Array[]) => {
 }
 
 const moveAppTo = (state: string) =>
-  act(async () => {
+  void act(() => {
     AppState.currentState = state as any
     jest
       .mocked(AppState.addEventListener)
@@ -78,8 +78,8 @@ test('the socket closes in the background, and a new one listens on return', asy
   await listeningOn(5300)
   const [before] = bound.keys()
 
-  await moveAppTo('background')
-  await moveAppTo('active')
+  moveAppTo('background')
+  moveAppTo('active')
   await waitFor(() => expect([...bound.keys()]).toEqual([before + 1]))
   await sendDatagram(encodePacket(PACKET), 5300)
   await light('Green')
@@ -142,7 +142,7 @@ describe('going to the background in mid-run', () => {
 
   afterEach(() => {
     jest.mocked(performance.now).mockImplementation(Date.now)
-    return moveAppTo('active')
+    moveAppTo('active')
   })
 
   const driveAndLeave = async (datagrams: Uint8Array[]) => {
@@ -151,14 +151,14 @@ describe('going to the background in mid-run', () => {
     await press('Start run')
     await screen.findByText('Drive to begin')
     await sendAll(datagrams)
-    await moveAppTo('background')
+    moveAppTo('background')
     await waitFor(() => expect(bound.size).toBe(0))
   }
 
   test('for a moment, the same run goes on over a new socket', async () => {
     const half = Math.floor(PASS.length / 2)
     await driveAndLeave(PASS.slice(0, half))
-    await moveAppTo('active')
+    moveAppTo('active')
     await waitFor(() => expect(bound.size).toBe(1))
     await sendAll(PASS.slice(half))
     await press('Stop run')
@@ -171,7 +171,7 @@ describe('going to the background in mid-run', () => {
     await driveAndLeave(PASS)
     await waitFor(() => expect(rowCount('sampleChunks')).toBeGreaterThan(0))
     jest.mocked(performance.now).mockImplementation(() => Date.now() + 60_000)
-    await moveAppTo('active')
+    moveAppTo('active')
 
     await screen.findByText('0–60 mph')
     expect(storedRuns()).toEqual([['saved', expect.closeTo(11_700, -3)]])

@@ -20,7 +20,7 @@ const speakAction = (element, actionName: string) =>
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } })
 
 const hold = (until: number) =>
-  act(async () =>
+  void act(() =>
     fireGestureHandler(getByGestureTestId('stage'), [
       { state: State.BEGAN },
       ...(until === State.END ? [{ state: State.ACTIVE }] : []),

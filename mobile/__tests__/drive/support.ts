@@ -1,5 +1,5 @@
 import { DEMO_CAR, DEMO_PLAN, drivePass, encodePacket, parseDatagram } from '@ctc/telemetry'
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getIpAddressAsync } from 'expo-network'
 import * as RecordingService from '@/services/RecordingService'
 import * as RunService from '@/services/RunService'
@@ -73,7 +73,7 @@ export const openDash = async (preferences = {}) => {
   await listeningOn(5300)
 }
 
-export const receive = (datagrams: Uint8Array[]) => act(async () => flood(datagrams))
+export const receive = async (datagrams: Uint8Array[]) => flood(datagrams)
 
 /** The lines of the chart with this label, once it has been given a width. */
 export const curvesOf = async (label: string) => {

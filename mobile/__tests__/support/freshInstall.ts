@@ -1,11 +1,30 @@
+import { format } from 'node:util'
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { configure } from '@testing-library/react-native'
+import { cleanup, configure } from '@testing-library/react-native'
 import { read } from '@/database/connection'
 import { rawDatabase } from './sqliteEngine'
 
 // The first render compiles the whole app.
 jest.setTimeout(240_000)
 configure({ asyncUtilTimeout: 20_000 })
+
+const actWarnings: string[] = []
+const printError = console.error
+
+console.error = (message, ...details) => {
+  if (/\bact\(/.test(String(message))) {
+    actWarnings.push(format(message, ...details))
+  } else {
+    printError(message, ...details)
+  }
+}
+
+// An awaited act() expects the app to stand still until it ends, and this one's timers, database and sockets do not.
+// So tests never await one, and the app is unmounted before the library's own async clean-up.
+afterEach(() => {
+  cleanup()
+  expect(actWarnings.splice(0)).toEqual([])
+})
 
 beforeEach(async () => {
   // The database answers in its own time, as on a phone, and tests wait for what that puts on the screen.
