@@ -3,6 +3,7 @@ import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite'
 import { NewerFormatError } from './errors'
 import type { RowConversion, StoredFormat } from './format'
 import { FORMAT_2 } from './format2'
+import { inTransaction } from './transaction'
 
 /** Oldest first. Format 1 needs no entry, since nothing is upgraded to it. */
 const FORMATS = [FORMAT_2]
@@ -107,10 +108,12 @@ export const migrate = async (sqlite: SQLiteDatabase, formats: StoredFormat[] = 
   const stored = (await sqlite.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0
   const latest = formats[formats.length - 1]
   if (stored > latest.number) {
-    throw new NewerFormatError(`The database is format ${stored}, from a newer release than this one (${latest.number})`)
+    throw new NewerFormatError(
+      `The database is format ${stored}, from a newer release than this one (${latest.number})`,
+    )
   }
   const missing = stored === 0 ? [{ ...latest, steps: [] }] : formats.filter(({ number }) => number > stored)
   for (const format of missing) {
-    await sqlite.withTransactionAsync(() => upgrade(sqlite, format))
+    await inTransaction(sqlite, () => upgrade(sqlite, format))
   }
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react'
 import { useIsFocused } from '@react-navigation/native'
-import { onWrite } from '@/database/connection'
+import { onWrite } from '@/services/StorageService'
 
 export interface Stored<T> {
   /** Undefined until the first load ends, and after one that failed: what was shown before may no longer be true. */

@@ -1,17 +1,15 @@
-import { useState } from 'react'
 import PortField from '@/components/PortField'
+import DeleteEverything from '@/components/storage/DeleteEverything'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
 import ChoiceRow from '@/components/ui/ChoiceRow'
 import Panel from '@/components/ui/Panel'
-import Prompt from '@/components/ui/Prompt'
 import Screen from '@/components/ui/Screen'
 import { usePreferences } from '@/context/PreferencesContext'
 import { useUnlock } from '@/context/UnlockContext'
 import { useTrialStatus } from '@/hooks/useTrialStatus'
 import { t } from '@/lang/i18n'
-import * as GarageService from '@/services/GarageService'
-import { announce, trySaving } from '@/utils/toasts'
+import { announce } from '@/utils/toasts'
 
 const UNIT_CHOICES = [
   { system: 'metric', label: 'UNITS_METRIC', example: 'UNITS_METRIC_EXAMPLE' },
@@ -22,14 +20,6 @@ const PreferencesScreen = () => {
   const { unitSystem, update } = usePreferences()
   const { restore } = useUnlock()
   const trialStatus = useTrialStatus()
-  const [askingToErase, setAskingToErase] = useState(false)
-
-  const erase = async () => {
-    setAskingToErase(false)
-    if (await trySaving(GarageService.removeEverything)) {
-      announce(t('ERASE_ALL_DONE'))
-    }
-  }
 
   return (
     <Screen title={t('SETTINGS_TITLE')}>
@@ -52,19 +42,9 @@ const PreferencesScreen = () => {
       </Panel>
       <Panel heading={t('DATA_HEADING')}>
         <AppText variant="caption">{t('DATA_HELP')}</AppText>
-        <ActionButton small kind="danger" label={t('ERASE_ALL')} onPress={() => setAskingToErase(true)} />
+        <DeleteEverything onDeleted={() => announce(t('ERASE_ALL_DONE'))} />
       </Panel>
       <AppText variant="caption" centered>{t('INDEPENDENT')}</AppText>
-      {askingToErase && (
-        <Prompt
-          destructive
-          title={t('ERASE_ALL_QUESTION')}
-          message={t('ERASE_ALL_DETAIL')}
-          confirmLabel={t('ERASE_ALL_CONFIRM')}
-          onConfirm={erase}
-          onCancel={() => setAskingToErase(false)}
-        />
-      )}
     </Screen>
   )
 }

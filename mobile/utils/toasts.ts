@@ -11,17 +11,25 @@ export const announce = (message: string): void => Toast.show({ type: 'success',
 export const complain = (message: string): void =>
   Toast.show({ type: 'error', text1: message, visibilityTime: PROBLEM_VISIBLE_MS })
 
-/** Says that a save failed, and why. */
-export const saveFailureText = (error: unknown): string => t('SAVE_FAILED', { cause: t(`FAULT_${faultOf(error)}`) })
+const failureText = (key: 'SAVE_FAILED' | 'DELETE_FAILED', error: unknown) =>
+  t(key, { cause: t(`FAULT_${faultOf(error)}`) })
 
-/** Runs a save, and tells the player if it fails. Resolves to whether it worked. */
-export const trySaving = async (save: () => Promise<unknown>): Promise<boolean> => {
+const attempting = (key: 'SAVE_FAILED' | 'DELETE_FAILED') => async (work: () => Promise<unknown>) => {
   try {
-    await save()
+    await work()
     return true
   } catch (error) {
     console.warn(error)
-    complain(saveFailureText(error))
+    complain(failureText(key, error))
     return false
   }
 }
+
+/** Says that a save failed, and why. */
+export const saveFailureText = (error: unknown): string => failureText('SAVE_FAILED', error)
+
+/** Runs a save, and tells the player if it fails. Resolves to whether it worked. */
+export const trySaving = attempting('SAVE_FAILED')
+
+/** The same for a deletion. */
+export const tryDeleting = attempting('DELETE_FAILED')

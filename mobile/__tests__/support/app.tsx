@@ -3,11 +3,16 @@ import App from '@/App'
 import { read } from '@/database/connection'
 import * as PreferencesService from '@/services/PreferencesService'
 
-/** Starts the whole app at the Garage, on what is stored. Calling it again is like killing the app and reopening it. */
-export const openApp = async (preferences = {}) => {
+/** Starts the whole app on what is stored. Calling it again is like killing the app and reopening it. */
+export const startApp = async (preferences = {}) => {
   cleanup()
   await PreferencesService.save({ ...await PreferencesService.load(), onboarded: true, ...preferences })
   render(<App />)
+}
+
+/** Starts the app, and waits for the Garage. */
+export const openApp = async (preferences = {}) => {
+  await startApp(preferences)
   await screen.findByRole('button', { name: 'Settings' })
 }
 

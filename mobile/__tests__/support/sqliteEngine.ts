@@ -54,6 +54,8 @@ class NativeDatabase {
     this.engine = this.path === ':memory:' ? new Database() : database ??= new Database()
   }
 
+  async closeAsync() {}
+
   async execAsync(sql) {
     this.engine.exec(sql)
   }
@@ -67,5 +69,8 @@ export default {
   NativeDatabase,
   NativeStatement,
   defaultDatabaseDirectory: '/',
+  deleteDatabaseAsync: async () => {
+    database = undefined
+  },
   ensureDatabasePathExistsAsync: async () => {},
 }

@@ -1,11 +1,10 @@
 import { useState } from 'react'
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native'
 import ActionButton from '@/components/ui/ActionButton'
-import Prompt from '@/components/ui/Prompt'
 import type { StoredThing } from '@/database/errors'
 import { t } from '@/lang/i18n'
-import * as DeletionService from '@/services/DeletionService'
-import { trySaving } from '@/utils/toasts'
+import * as StorageService from '@/services/StorageService'
+import DeletePrompt from './DeletePrompt'
 
 interface DeleteThingProps {
   thing: StoredThing
@@ -18,11 +17,7 @@ const DeleteThing = ({ thing, onDeleted }: DeleteThingProps) => {
   const { params = {} } = useRoute()
   const [asking, setAsking] = useState(false)
 
-  const remove = async () => {
-    setAsking(false)
-    if (!await trySaving(() => DeletionService.remove(thing))) {
-      return
-    }
+  const moveOn = () => {
     if (thing.kind === 'car') {
       navigation.dispatch(StackActions.popTo('Garage'))
     } else if (thing.kind !== 'capture' && Object.values(params).includes(thing.id)) {
@@ -36,13 +31,12 @@ const DeleteThing = ({ thing, onDeleted }: DeleteThingProps) => {
     <>
       <ActionButton small kind="danger" label={t(`DELETE_${thing.kind}`)} onPress={() => setAsking(true)} />
       {asking && (
-        <Prompt
-          destructive
+        <DeletePrompt
           title={`${t(`DELETE_${thing.kind}`)}?`}
           message={t(`DELETE_DETAIL_${thing.kind}`)}
-          confirmLabel={t('DELETE_CONFIRM')}
-          onConfirm={remove}
-          onCancel={() => setAsking(false)}
+          remove={(onProgress) => StorageService.remove(thing, onProgress)}
+          onClose={() => setAsking(false)}
+          onDeleted={moveOn}
         />
       )}
     </>

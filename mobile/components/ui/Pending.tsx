@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
+import DeleteEverything from '@/components/storage/DeleteEverything'
 import DeleteThing from '@/components/storage/DeleteThing'
 import { colors } from '@/config/theme.config'
 import { DamagedError, faultOf } from '@/database/errors'
@@ -24,6 +25,7 @@ const Pending = ({ error, reload }: PendingProps) => {
     return (
       <EmptyState icon="storage" title={t('LOAD_FAILED')} message={t(`FAULT_${faultOf(error)}`)}>
         <ActionButton label={t('TRY_AGAIN')} onPress={reload} />
+        {faultOf(error) === 'CORRUPT' && <DeleteEverything onDeleted={reload} />}
       </EmptyState>
     )
   }

@@ -13,6 +13,8 @@ interface PromptProps {
   confirmLabel: string
   cancelLabel?: string
   destructive?: boolean
+  /** While the action runs there is nothing to press, and no way to close it. */
+  busy?: boolean
   /** Fields or choices under the message. They render outside the navigator, so they take props rather than hooks. */
   children?: ReactNode
   onConfirm: () => unknown
@@ -26,6 +28,7 @@ const Prompt = ({
   confirmLabel,
   cancelLabel = t('DIALOG_CANCEL'),
   destructive,
+  busy,
   children,
   onConfirm,
   onCancel,
@@ -38,6 +41,7 @@ const Prompt = ({
       <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
         <Dialog
           visible
+          dismissable={!busy}
           onDismiss={(event?: GestureResponderEvent) => acceptTap({ label: cancelLabel }, event) && onCancel()}
           style={styles.dialog}
         >
@@ -46,10 +50,12 @@ const Prompt = ({
             {message && <AppText>{message}</AppText>}
             {children}
           </ScrollView>
-          <Dialog.Actions style={styles.actions}>
-            <ActionButton small kind="text" label={cancelLabel} onPress={onCancel} />
-            <ActionButton small kind={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
-          </Dialog.Actions>
+          {!busy && (
+            <Dialog.Actions style={styles.actions}>
+              <ActionButton small kind="text" label={cancelLabel} onPress={onCancel} />
+              <ActionButton small kind={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
+            </Dialog.Actions>
+          )}
         </Dialog>
       </KeyboardAvoidingView>
     </Portal>

@@ -1,9 +1,10 @@
 export const storage = {
   LOAD_FAILED: 'Could not open your data',
   SAVE_FAILED: 'That could not be saved. %{cause}',
-  FAULT_FULL: 'The phone\'s storage is full. Free some space, or delete a car that you no longer need.',
+  DELETE_FAILED: 'That could not be deleted. %{cause}',
+  FAULT_FULL: 'The phone\'s storage is full. Free some space, then try again.',
   FAULT_IN_USE: 'The app is open somewhere else, such as another tab. Close it there, then try again.',
-  FAULT_CORRUPT: 'The file that holds your garage is damaged.',
+  FAULT_CORRUPT: 'The file that holds your garage is damaged. If this keeps happening, delete all data to start again.',
   FAULT_DISK: 'The phone\'s storage could not be read or written. See that it has free space, then restart the app.',
   FAULT_DAMAGED: 'Something that it needs is damaged.',
   FAULT_NEWER: 'It was saved by a newer version of this app. Update the app to open it. Nothing was lost.',
@@ -25,4 +26,6 @@ export const storage = {
   DELETE_DETAIL_run: 'It goes for good. The car and its other runs stay.',
   DELETE_DETAIL_capture: 'Its shots and what you typed go for good. Your saved cars stay.',
   DELETE_CONFIRM: 'Delete',
+  DELETING: 'Deleting',
+  DELETING_HELP: 'Keep the app open until this is done.',
 }
