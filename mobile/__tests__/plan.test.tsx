@@ -1,7 +1,6 @@
 import { SLIDERS } from '@ctc/contract'
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import * as PlanService from '@/services/PlanService'
-import * as SetupService from '@/services/SetupService'
 import { openApp, press, type } from './support/app'
 import { addCar, CAR_NAME, rangeOf, topGearMph, VALUES } from './support/cars'
 import { rawDatabase } from './support/sqliteEngine'
@@ -39,8 +38,8 @@ const currentValues = async (carId: string) => (await PlanService.load(carId)).s
 
 test('acceptance 4: Handling shows only the fields that differ, each within its range', async () => {
   const probe = await addCar({ name: 'Probe' })
-  await PlanService.chooseStyle(probe, 'handling', null, 'imperial')
-  const { setup: tune } = await SetupService.loadVersion((await PlanService.load(probe)).plan.setupId)
+  await PlanService.dispatch(probe, { type: 'styleChosen', style: 'handling' })
+  const { tune } = (await PlanService.load(probe)).view
   const alreadyRight = ['tirePressureFront', 'brakeBalance', 'brakePressure']
   const values = { ...VALUES, ...Object.fromEntries(alreadyRight.map((field) => [field, tune.values[field]])) }
 
@@ -75,11 +74,11 @@ test('acceptance 5: a custom strip of 800 m is stored, and top gear ends near th
   await choose(/custom/i)
   await type('Strip length', '800')
 
-  await waitFor(async () => expect((await PlanService.load(carId)).plan.stripM).toBe(800))
-  const { setup } = await SetupService.loadVersion((await PlanService.load(carId)).plan.setupId)
-  expect(setup).toMatchObject({ source: 'generated', style: 'dragCustom', stripM: 800 })
+  await waitFor(async () => expect((await PlanService.load(carId)).setup.stripM).toBe(800))
+  const { setup, view } = await PlanService.load(carId)
+  expect(setup).toMatchObject({ style: 'dragCustom', stripM: 800 })
 
-  const topGearKmh = topGearMph(setup.values) * 1.609
+  const topGearKmh = topGearMph(view.tune.values) * 1.609
   const halfMileTrapKmh = 370 * Math.cbrt(248 / 1549)
   expect(topGearKmh / halfMileTrapKmh).toBeGreaterThan(0.98)
   expect(topGearKmh / halfMileTrapKmh).toBeLessThan(1.06)
@@ -104,7 +103,7 @@ test('an impossible strip is named, and the tune keeps the last good one', async
   await type('Strip length', '0')
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/strip.*still for 1000 m/i)
-  expect((await PlanService.load(carId)).plan.stripM).toBe(1000)
+  expect((await PlanService.load(carId)).setup.stripM).toBe(1000)
 })
 
 test('Set in game changes one tab and moves on; Undo takes it back, also after a restart', async () => {
@@ -141,8 +140,10 @@ test('another style starts from what was set, and the earlier versions stay view
   expect(numberIn('tirePressureRear', 'from')).toBe(balancedRear)
 
   await press('Setup versions')
-  expect(await screen.findByRole('button', { name: 'Version 3' })).toHaveTextContent(/Drift.*Not set yet/)
-  expect(screen.getByRole('button', { name: 'Version 2' })).toHaveTextContent(/Balanced.*In the game now/)
+  expect(await screen.findByRole('button', { name: 'Not set yet' })).toHaveTextContent(/Drift.*Not set yet/)
+  expect(screen.getByRole('button', { name: 'Version 2' })).toHaveTextContent(
+    /Balanced tune, partly set.*In the game now/,
+  )
   await press('Version 1')
   expect(await screen.findByText('24.0 psi')).toBeOnTheScreen()
 })
@@ -160,7 +161,7 @@ test('a locked slider gets no change until its part is ticked, and unticking los
   await goTo('Setup')
   await openTab('Antiroll Bars')
   expect(within(screen.getByTestId('change-antirollFront')).getByText('Set to')).toBeOnTheScreen()
-  expect((await PlanService.load(carId)).setup.buildKey).not.toBe(before.buildKey)
+  expect((await PlanService.load(carId)).setup.buildId).not.toBe(before.buildId)
 
   await goTo('Parts')
   await press(/front anti-?roll/i, 'checkbox')
@@ -176,7 +177,7 @@ test('a guessed range leads with the knob, and typed ends turn it into a number'
   expect(card().getByText('Range is a guess')).toBeOnTheScreen()
   expect(numberIn('rideHeightFront', 'to')).toBeNaN()
 
-  fireEvent.press(card().getByRole('button'))
+  fireEvent.press(card().getByRole('button', { name: /^Pin/ }))
   await type('Left end', '6,4')
   await type('Right end', 'low')
   await press('Save ends')
@@ -192,15 +193,14 @@ test('a guessed range leads with the knob, and typed ends turn it into a number'
 
 test('new shots of an applied tune leave nothing to change', async () => {
   const carId = await addCar()
-  const { plan } = await PlanService.load(carId)
+  const { changes } = (await PlanService.load(carId)).view.tune
   const set = ({ field, to, byKnob, position }) => {
     const { min, max } = rangeOf(field)
     return [field, byKnob ? Number((min + position * (max - min)).toFixed(SLIDERS[field].page === 'aero' ? 0 : 1)) : to]
   }
-  await addCar({ carId, values: { ...VALUES, ...Object.fromEntries(plan.changes.map(set)) } })
+  await addCar({ carId, values: { ...VALUES, ...Object.fromEntries(changes.map(set)) } })
 
-  const { plan: after } = await PlanService.load(carId)
-  expect(after.changes).toEqual([])
+  expect((await PlanService.load(carId)).view.tune.changes).toEqual([])
 })
 
 test('a save that fails is shown, stays on its tab and changes nothing', async () => {

@@ -62,7 +62,7 @@ test.each([
   }
 
   await paywall()
-  expect((await PlanService.load(carId)).plan.changes).toEqual(before.changes)
+  expect((await PlanService.load(carId)).plan).toEqual(before)
 })
 
 test('buying opens the screen that was asked for, and lasts', async () => {

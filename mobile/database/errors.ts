@@ -1,7 +1,7 @@
 /** Something that the player knows by name, and can delete. */
 export interface StoredThing {
-  kind: 'car' | 'version' | 'run' | 'capture'
-  /** A capture goes by the id of its draft. */
+  kind: 'car' | 'plan' | 'version' | 'run' | 'capture'
+  /** A plan goes by the id of its car, and a capture by that of its draft. */
   id: string
 }
 

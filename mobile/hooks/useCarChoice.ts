@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { type Candidate, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import type { CarChoice } from '@/database/tables/drafts'
 import * as DraftService from '@/services/DraftService'
-import type { Identity } from '@/services/GarageService'
+import type { NamedModel } from '@/services/GarageService'
 import { trySaving } from '@/utils/toasts'
 import type { OpenDraft } from './useDraft'
 
@@ -12,7 +12,7 @@ export interface CarChoosing {
   /** Undefined unless the name is typed. */
   typedName: string | undefined
   /** Undefined until there is a car or a name. */
-  identity: Identity | undefined
+  identity: NamedModel | undefined
   choose: (candidate: Candidate) => void
   type: (name?: string) => void
 }

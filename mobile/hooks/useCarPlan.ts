@@ -1,31 +1,21 @@
 import { useCallback } from 'react'
-import type { TuningPage } from '@ctc/contract'
-import type { SetupState, TuneStyle } from '@ctc/tuning'
-import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native'
-import { usePreferences } from '@/context/PreferencesContext'
-import { useUnlock } from '@/context/UnlockContext'
+import type { PlanEvent } from '@ctc/tuning'
+import { StackActions, useNavigation } from '@react-navigation/native'
 import type { PlanStep } from '@/database/tables/plans'
 import * as PlanService from '@/services/PlanService'
 import { trySaving } from '@/utils/toasts'
-import { isLocked } from '@/utils/trial'
 import { usePaidAction } from './usePaidAction'
 import { useStored } from './useStored'
 
 export type PlanActions = ReturnType<typeof useCarPlan>['actions']
 
-/** A car's plan, kept up to date, and all that the player can do to it. Whatever generates a tune is a paid action. */
+/** A car's plan, kept up to date, and all that the player can do to it. */
 export const useCarPlan = (carId: string) => {
   const navigation = useNavigation()
-  const { unitSystem } = usePreferences()
-  const { entitlement } = useUnlock()
   const paid = usePaidAction()
   const stored = useStored(useCallback(() => PlanService.load(carId), [carId]))
 
-  useFocusEffect(useCallback(() => {
-    if (!isLocked(entitlement)) {
-      void trySaving(() => PlanService.refresh(carId, unitSystem))
-    }
-  }, [carId, entitlement, unitSystem]))
+  const record = (event: PlanEvent) => trySaving(() => PlanService.dispatch(carId, event))
 
   const actions = {
     next: () => trySaving(async () => {
@@ -34,11 +24,10 @@ export const useCarPlan = (carId: string) => {
       }
     }),
     goToStep: (step: PlanStep) => trySaving(() => PlanService.goToStep(carId, step)),
-    markTab: (page: TuningPage, isSet: boolean) => trySaving(() => PlanService.markTab(carId, page, isSet)),
-    chooseStyle: (style: TuneStyle, stripM: number | null) =>
-      paid(() => trySaving(() => PlanService.chooseStyle(carId, style, stripM, unitSystem))),
-    revise: (change: (state: SetupState) => SetupState) =>
-      paid(() => trySaving(() => PlanService.revise(carId, change, unitSystem))),
+    /** For following the tune that is there, which stays free after the trial. */
+    record,
+    /** For whatever gives another tune. */
+    replan: (event: PlanEvent) => paid(() => record(event)),
   }
 
   return { ...stored, actions }

@@ -1,9 +1,7 @@
 import type { BySlider } from '@ctc/contract'
 import { StackActions, useNavigation } from '@react-navigation/native'
-import { usePreferences } from '@/context/PreferencesContext'
-import { write } from '@/database/connection'
-import type { Setup } from '@/database/tables/setups'
 import * as PlanService from '@/services/PlanService'
+import type { CarSetup } from '@/services/SetupService'
 import { trySaving } from '@/utils/toasts'
 import { usePaidAction } from './usePaidAction'
 
@@ -19,11 +17,8 @@ export const useSaveToPlan = (carId: string) => {
 }
 
 /** The same for values that were advised for a setup, and so are in its units. */
-export const useApply = ({ carId, state: { units } }: Setup) => {
-  const { unitSystem } = usePreferences()
+export const useApply = ({ carId, buildId, state }: CarSetup) => {
   const saveToPlan = useSaveToPlan(carId)
-  return (values: BySlider<number>) =>
-    saveToPlan(() =>
-      write((db) => PlanService.proposeValues(db, { carId, source: 'applied', values, units, unitSystem })),
-    )
+  return (values: BySlider<number>) => saveToPlan(() =>
+    PlanService.propose(carId, { source: 'applied', buildId, values, units: state.units, from: state.values }))
 }

@@ -1,11 +1,10 @@
 import { useState } from 'react'
 import { useNavigation } from '@react-navigation/native'
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
-import { usePreferences } from '@/context/PreferencesContext'
 import type { GarageCar } from '@/database/tables/cars'
 import { t } from '@/lang/i18n'
 import type { Routes } from '@/navigation/routes'
-import type { Identity } from '@/services/GarageService'
+import type { NamedModel } from '@/services/GarageService'
 import * as ReviewService from '@/services/ReviewService'
 import type { ReviewSheet } from '@/utils/reviewSheet'
 import { rowText } from '@/utils/sheetRows'
@@ -22,21 +21,20 @@ export type SaveQuestion
 export const useReviewSave = (
   draft: OpenDraft,
   { readout, toCheck, others }: ReviewSheet,
-  identity: Identity | undefined,
+  identity: NamedModel | undefined,
 ) => {
   const navigation = useNavigation<NativeStackNavigationProp<Routes>>()
-  const { unitSystem } = usePreferences()
   const [refused, setRefused] = useState(false)
   const [question, setQuestion] = useState<SaveQuestion>()
   const [saved, setSaved] = useState(false)
   const ownedId = draft.owned?.car.id
 
-  const store = (car: Identity, intoId: string | undefined) =>
+  const store = (car: NamedModel, intoId: string | undefined) =>
     trySaving(async () => {
       setQuestion(undefined)
       const carId = await ReviewService.saveCapture(
         ownedId,
-        { carId: intoId, identity: car, readout, unitSystem },
+        { carId: intoId, identity: car, readout },
         draft.usable,
       )
       setSaved(true)
@@ -47,7 +45,7 @@ export const useReviewSave = (
       }
     })
 
-  const askWhichBuild = (car: Identity) =>
+  const askWhichBuild = (car: NamedModel) =>
     trySaving(async () => {
       const builds = ownedId ? [] : await ReviewService.findBuilds(car)
       return builds.length > 0

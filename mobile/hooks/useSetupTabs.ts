@@ -1,24 +1,28 @@
 import { useState } from 'react'
-import { TUNING_PAGES, type TuningPage } from '@ctc/contract'
-import type { Plan } from '@/database/tables/plans'
+import type { TuningPage } from '@ctc/contract'
+import type { CarPlan } from '@/services/PlanService'
 
 export type SetupTabs = ReturnType<typeof useSetupTabs>
 
-/** The game's tabs that have changes, and which one is open: the player's pick, else the first that is not set. */
-export const useSetupTabs = ({ changes, setPages, style }: Plan) => {
-  const [pick, setPick] = useState<{ page: TuningPage | undefined, style: Plan['style'] }>()
-  const pages = TUNING_PAGES.filter((page) => changes.some((change) => change.page === page))
-  const left = pages.filter((page) => !setPages.includes(page))
-  const picked = pages.find((page) => page === pick?.page && style === pick.style)
-  const open = picked ?? left.at(0) ?? pages.at(-1)
+/** Setup's tabs, and which one is open: the player's pick, else the first that is not set. */
+export const useSetupTabs = ({ view: { tabs }, plan: { target } }: CarPlan) => {
+  const [pick, setPick] = useState<{ page: TuningPage | undefined, targetKey: string }>()
+  // Another target is gone through from its first tab.
+  const targetKey = JSON.stringify(target)
+  const left = tabs.filter(({ status }) => status === 'toSet')
+  const picked = tabs.find(({ page }) => page === pick?.page && targetKey === pick.targetKey)
+  const open = picked ?? left.at(0) ?? tabs.at(-1)
+  const select = (page: TuningPage | undefined) => setPick({ page, targetKey })
 
   return {
-    pages,
+    all: tabs,
     left,
     open,
-    isOpenSet: !left.some((page) => page === open),
-    select: (page: TuningPage) => setPick({ page, style }),
-    /** Opens the next tab that is not set, or else the first such. */
-    advance: () => setPick({ page: left[left.findIndex((page) => page === open) + 1], style }),
+    select,
+    /** Opens the next tab that is not set, or else the first such. The last one stays open, with its Undo. */
+    advance: () => {
+      const others = left.filter((tab) => tab !== open)
+      select((others.find((tab) => open && tabs.indexOf(tab) > tabs.indexOf(open)) ?? others.at(0) ?? open)?.page)
+    },
   }
 }

@@ -10,7 +10,7 @@ export type Routes = {
   ReviewReadout: { carId?: string } | undefined
   CarPlan: { carId: string }
   Versions: { carId: string }
-  Version: { setupId: string }
+  Version: { carId: string, setupId: string }
   TelemetrySetup: { carId: string }
   LiveDash: { carId: string }
   RunVerdict: { runId: string }

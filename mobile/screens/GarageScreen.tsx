@@ -13,6 +13,7 @@ import { useStored } from '@/hooks/useStored'
 import { t } from '@/lang/i18n'
 import type { ScreenPropsOf } from '@/navigation/routes'
 import * as GarageService from '@/services/GarageService'
+import { carName } from '@/utils/carText'
 import { trySaving } from '@/utils/toasts'
 
 const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
@@ -53,7 +54,7 @@ const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
         ListHeaderComponent={GarageBanners}
         renderItem={({ item }) => (
           <GarageCard
-            entry={item}
+            listing={item}
             onOpen={() => navigation.navigate('CarPlan', { carId: item.car.id })}
             onRemove={() => setCarToRemove(item.car)}
           />
@@ -63,7 +64,7 @@ const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
         <Prompt
           destructive
           title={t('REMOVE_CAR_QUESTION')}
-          message={t('REMOVE_CAR_DETAIL', { name: carToRemove.gameCarName })}
+          message={t('REMOVE_CAR_DETAIL', { name: carName(carToRemove) })}
           confirmLabel={t('REMOVE_CAR')}
           onConfirm={() => remove(carToRemove)}
           onCancel={() => setCarToRemove(undefined)}

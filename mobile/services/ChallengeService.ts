@@ -1,4 +1,3 @@
-import type { UnitSystem } from '@ctc/contract'
 import { buildDouble, createChallenge, type Gap, valuesToSave } from '@ctc/telemetry'
 import type { Gearing } from '@ctc/tuning'
 import { and, desc, eq, gt, isNotNull, isNull, or } from 'drizzle-orm'
@@ -37,7 +36,7 @@ const savedSetups = async (db: Database, { carId, buildKey }: StoredChallenge): 
 /** A new build starts the day again, since the old one's gearing would not suit it. */
 const findOrSet = async (db: Database, day: Day): Promise<StoredChallenge | Gap> => {
   const setup = await SetupService.currentOf(db, day.carId)
-  const [stored] = await db.select().from(challenges).where(and(isDay(day), eq(challenges.buildKey, setup.buildKey)))
+  const [stored] = await db.select().from(challenges).where(and(isDay(day), eq(challenges.buildKey, setup.buildId)))
   if (stored && await DynoService.dynoOf(db, setup)) {
     return stored
   }
@@ -47,7 +46,7 @@ const findOrSet = async (db: Database, day: Day): Promise<StoredChallenge | Gap>
   }
   await breathe()
   const fresh = {
-    buildKey: setup.buildKey,
+    buildKey: setup.buildId,
     terms: createChallenge(double, day.date),
     bestMs: null,
     bestGearing: null,
@@ -82,14 +81,14 @@ export const recordAttempt = (day: Day, timeMs: number, gearing: Gearing) => wri
   .where(and(isDay(day), or(isNull(challenges.bestMs), gt(challenges.bestMs, timeMs)))))
 
 /** Makes a pending version of the gearing that was played, which a later real pass can prove. */
-export const saveSetup = (challenge: StoredChallenge, gearing: Gearing, unitSystem: UnitSystem) =>
-  write(async (db) => {
-    const values = valuesToSave(challenge.terms, gearing)
-    const savedSetupId = await PlanService.proposeValues(db, {
-      carId: challenge.carId,
-      source: 'lunchRun',
-      values,
-      unitSystem,
-    })
-    await db.update(challenges).set({ savedSetupId, savedGearing: values, provenRunId: null }).where(isDay(challenge))
-  })
+export const saveSetup = (challenge: StoredChallenge, gearing: Gearing) => {
+  const values = valuesToSave(challenge.terms, gearing)
+  return PlanService.propose(
+    challenge.carId,
+    { source: 'lunchRun', buildId: challenge.buildKey, values, units: {} },
+    (db, { version }) => db
+      .update(challenges)
+      .set({ savedSetupId: version?.id, savedGearing: values, provenRunId: null })
+      .where(isDay(challenge)),
+  )
+}

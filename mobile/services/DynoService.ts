@@ -3,14 +3,13 @@ import type { EngineFacts } from '@ctc/tuning'
 import { and, eq } from 'drizzle-orm'
 import { type Database, read } from '@/database/connection'
 import { dynoCurves } from '@/database/tables/dynoCurves'
-import type { Setup } from '@/database/tables/setups'
 import { breathe } from '@/utils/breathe'
 import * as HistoryService from './HistoryService'
 import type { BuildHistory } from './HistoryService'
 import * as SetupService from './SetupService'
 
 export interface OpenRoom extends DynoRoom {
-  setup: Setup
+  setup: SetupService.CarSetup
   /** When each pass's run was driven. */
   runDates: Record<string, Date>
   demo: boolean
@@ -34,7 +33,10 @@ export const engineFactsOf = async (
 }
 
 /** The curves of a setup's build. */
-export const dynoOf = async (db: Database, { carId, buildKey }: Setup): Promise<Dyno | undefined> => {
+export const dynoOf = async (
+  db: Database,
+  { carId, buildId: buildKey }: SetupService.CarSetup,
+): Promise<Dyno | undefined> => {
   const [stored] = await db.select({ dyno: dynoCurves.dyno }).from(dynoCurves).where(isBuild(carId, buildKey))
   return stored?.dyno ?? undefined
 }
@@ -42,7 +44,7 @@ export const dynoOf = async (db: Database, { carId, buildKey }: Setup): Promise<
 /** Measures a build afresh from its runs, after one was added or deleted. */
 export const remeasure = async (
   db: Database,
-  { carId, buildKey }: Setup,
+  { carId, buildId: buildKey }: SetupService.CarSetup,
   { setup, runs }: BuildHistory,
 ): Promise<void> => {
   const own = runs.filter(({ demo }) => !demo)
@@ -66,6 +68,6 @@ export const openRoom = (carId: string): Promise<OpenRoom> => read(async (db) =>
     setup,
     runDates: Object.fromEntries(history.runs.map(({ id, startedAt }) => [id, startedAt])),
     demo: history.runs.some(({ demo }) => demo),
-    gearsTunes: (await engineFactsOf(db, carId, setup.buildKey))?.speedPerRatioMs !== undefined,
+    gearsTunes: (await engineFactsOf(db, carId, setup.buildId))?.speedPerRatioMs !== undefined,
   }
 })

@@ -1,87 +1,86 @@
-import type { Candidate, UnitSystem } from '@ctc/contract'
-import { confirmSetup, type MergedReadout, type SetupState, type TuneStyle } from '@ctc/tuning'
-import { desc, eq } from 'drizzle-orm'
+import type { Candidate } from '@ctc/contract'
+import { confirmSetup, type MergedReadout, startPlan, type TuneStyle, type Version } from '@ctc/tuning'
+import { and, desc, eq, isNull } from 'drizzle-orm'
 import { type Database, read, write } from '@/database/connection'
 import { cars, type GarageCar } from '@/database/tables/cars'
+import { type Photo, photos } from '@/database/tables/photos'
 import { plans } from '@/database/tables/plans'
 import { newId } from '@/utils/newId'
 import * as PhotoService from './PhotoService'
-import * as PlanWriter from './PlanWriter'
+import * as PlanService from './PlanService'
+import * as PreferencesService from './PreferencesService'
 import * as RunService from './RunService'
 import * as SetupService from './SetupService'
 
 /** Which car it is: one from the reader's list, or only a typed name. */
-export interface Identity {
+export interface NamedModel {
   name: string
   candidate?: Candidate
 }
 
-interface ConfirmedReadout {
+export interface ConfirmedReadout {
   /** The car to update. Without it, a new one is added. */
   carId?: string
-  identity: Identity
+  identity: NamedModel
   readout: MergedReadout
-  unitSystem: UnitSystem
+  /** Those that it was read from. */
+  photos?: Omit<Photo, 'carId' | 'setupId'>[]
 }
 
-export interface GarageEntry {
+export interface GarageListing {
   car: GarageCar
   style: TuneStyle
   record?: RunService.CarRecord
 }
 
-const identityColumns = ({ name, candidate }: Identity) => ({
-  gameCarName: name,
-  listId: candidate?.carId,
-  ordinal: candidate?.ordinal,
-  make: candidate?.make,
-  model: candidate?.model,
-  year: candidate?.year,
+const listColumns = ({ carId: listId, ordinal, make, model, year }: Candidate) => ({
+  listId,
+  ordinal,
+  make,
+  model,
+  year,
 })
 
-const addCar = async (db: Database, identity: Identity, state: SetupState): Promise<string> => {
-  const id = newId()
-  // The car and its first setup refer to each other, so the same transaction fills this link in afterwards.
-  await db
-    .insert(cars)
-    .values({
-      id,
-      ...identityColumns(identity),
-      ...SetupService.figuresOf(state),
-      currentSetupId: '',
-      createdAt: new Date(),
-    })
-  return id
-}
-
-/** Makes a reviewed readout the car's current setup, and plans from it. Resolves to the car's id. */
+/**
+ * Makes a reviewed readout what is in the game, of a garage car or of a new one. `alongside` runs in the same
+ * transaction. Resolves to the car's id.
+ */
 export const saveReadout = async (
-  db: Database,
-  { carId: ownedId, identity, readout, unitSystem }: ConfirmedReadout,
+  { carId: ownedId, identity: { name, candidate }, readout, photos: shot = [] }: ConfirmedReadout,
+  alongside?: (db: Database, carId: string) => Promise<unknown>,
 ): Promise<string> => {
-  const before = ownedId ? await SetupService.currentOf(db, ownedId) : undefined
-  const { setup: state, buildChanged } = confirmSetup(readout, before?.state)
-  const carId = ownedId ?? (await addCar(db, identity, state))
-  const [intent = PlanWriter.FIRST_INTENT] = await db.select().from(plans).where(eq(plans.carId, carId))
+  const carId = ownedId ?? newId()
+  const listed = { ...readout, listed: readout.listed ?? candidate }
+  const storeTheRest = async (db: Database, version: Version | undefined) => {
+    if (candidate) {
+      await db.update(cars).set(listColumns(candidate)).where(and(eq(cars.id, carId), isNull(cars.listId)))
+    }
+    for (const photo of shot) {
+      await db.insert(photos).values({ ...photo, carId, setupId: version?.id })
+    }
+    await alongside?.(db, carId)
+  }
 
-  await PlanWriter.dropPreview(db, carId)
-  const shot = await SetupService.addVersion(db, {
-    carId,
-    source: 'photo',
-    style: before?.style ?? intent.style,
-    stripM: before?.stripM ?? null,
-    buildKey: before && !buildChanged ? before.buildKey : SetupService.buildKeyOf(state),
-    values: state.values,
-    knobs: state.knobs,
-    units: state.units,
-    ranges: {},
-    state,
-    setAt: null,
+  if (ownedId) {
+    await PlanService.dispatch(carId, { type: 'read', readout: listed }, (db, { version }) => storeTheRest(db, version))
+    return carId
+  }
+  const { unitSystem } = await PreferencesService.load()
+  const context = PlanService.eventContext({ unitSystem })
+  const plan = startPlan(confirmSetup(listed).setup, context)
+  await write(async (db) => {
+    await db
+      .insert(cars)
+      .values({ id: carId, gameCarName: name, ...SetupService.figuresOf(plan), createdAt: context.now })
+    await SetupService.savePlan(db, carId, plan, 0)
+    await storeTheRest(db, plan.versions[0])
   })
-  const current = await SetupService.makeCurrent(db, shot, state)
-  await PlanWriter.replan(db, current, { ...intent, wanted: buildChanged ? null : intent.wanted }, unitSystem)
   return carId
 }
+
+/** Gives a car the player's own name. A blank one brings back the game's. */
+export const rename = (carId: string, nickname: string) =>
+  write((db) => db.update(cars).set({ nickname: nickname.trim() || null }).where(eq(cars.id, carId)))
 
 /** A car with its current setup. */
 export const loadCar = (carId: string): Promise<SetupService.CarWithSetup | undefined> =>
@@ -91,7 +90,7 @@ export const loadCar = (carId: string): Promise<SetupService.CarWithSetup | unde
 export const listCars = (): Promise<GarageCar[]> => read((db) => db.select().from(cars).orderBy(desc(cars.createdAt)))
 
 /** What the Garage's cards show, newest first. */
-export const listEntries = (): Promise<GarageEntry[]> =>
+export const listEntries = (): Promise<GarageListing[]> =>
   read(async (db) => {
     const rows = await db
       .select({ car: cars, style: plans.style })

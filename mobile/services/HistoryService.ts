@@ -1,8 +1,10 @@
 import { type CarHistory, type Progress, progressOf, type RunRecord } from '@ctc/telemetry'
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm'
 import type { Database } from '@/database/connection'
+import { DAMAGED } from '@/database/jsonColumn'
 import { runs } from '@/database/tables/runs'
-import { type Setup, setups } from '@/database/tables/setups'
+import { setups } from '@/database/tables/setups'
+import type { CarSetup } from './SetupService'
 import * as PreferencesService from './PreferencesService'
 
 export interface BuildRun extends RunRecord {
@@ -20,7 +22,7 @@ export interface CarRecord extends Progress {
 }
 
 /** A setup with every saved run of its build, oldest first. */
-export const historyOf = async (db: Database, setup: Setup): Promise<BuildHistory> => {
+export const historyOf = async (db: Database, setup: CarSetup): Promise<BuildHistory> => {
   const rows = await db
     .select({
       id: runs.id,
@@ -32,7 +34,7 @@ export const historyOf = async (db: Database, setup: Setup): Promise<BuildHistor
     })
     .from(runs)
     .innerJoin(setups, eq(setups.id, runs.setupId))
-    .where(and(eq(runs.carId, setup.carId), eq(runs.status, 'saved'), eq(setups.buildKey, setup.buildKey)))
+    .where(and(eq(runs.carId, setup.carId), eq(runs.status, 'saved'), eq(setups.buildId, setup.buildId)))
     .orderBy(runs.startedAt)
 
   return {
@@ -41,7 +43,7 @@ export const historyOf = async (db: Database, setup: Setup): Promise<BuildHistor
     stripM: setup.stripM ?? undefined,
     unitSystem: (await PreferencesService.load()).unitSystem,
     runs: rows.flatMap(({ summary, verdict, state, ...run }) =>
-      summary && verdict
+      summary && verdict && state !== DAMAGED
         ? {
             ...run,
             type: verdict.type,

@@ -1,102 +1,126 @@
-import type { TuningPage, UnitSystem } from '@ctc/contract'
-import { type PartAdvice, setInGame, type SetupState, type TuneStyle } from '@ctc/tuning'
+import {
+  applyEvent,
+  askedFor,
+  blankPlan,
+  blankSetup,
+  currentSetup,
+  type EventContext,
+  findVersion,
+  type PlanEvent,
+  type PlanState,
+  type PlanView,
+  type Proposal,
+  type TuneContext,
+  type Version,
+  viewPlan,
+} from '@ctc/tuning'
 import { eq } from 'drizzle-orm'
+import pLimit from 'p-limit'
 import { type Database, read, write } from '@/database/connection'
-import { type Plan, PLAN_STEPS, plans, type PlanStep, type Wanted } from '@/database/tables/plans'
-import { partRecs, setups } from '@/database/tables/setups'
-import * as PlanWriter from './PlanWriter'
+import { cars } from '@/database/tables/cars'
+import { PLAN_STEPS, plans, type PlanStep } from '@/database/tables/plans'
+import { setups } from '@/database/tables/setups'
+import { newId } from '@/utils/newId'
+import * as DynoService from './DynoService'
+import * as PreferencesService from './PreferencesService'
 import * as SetupService from './SetupService'
 
-export interface CarPlan extends SetupService.CarWithSetup {
-  plan: Plan
-  parts: PartAdvice[]
+export interface OpenPlan extends SetupService.StoredPlan {
+  context: TuneContext
 }
 
-const planOf = async (db: Database, carId: string): Promise<Plan> =>
-  (await db.select().from(plans).where(eq(plans.carId, carId)))[0]
+export interface CarPlan extends OpenPlan {
+  view: PlanView
+}
 
-const partsOf = (db: Database, setupId: string) =>
-  db.select().from(partRecs).where(eq(partRecs.setupId, setupId)).orderBy(partRecs.id)
+interface Outcome {
+  plan: PlanState
+  /** After a proposal, the version that it asks for. Otherwise the one that is in the game, if there is one. */
+  version: Version | undefined
+}
+
+/** More to store in the transaction that stores an event. */
+type Alongside = (db: Database, outcome: Outcome) => Promise<unknown>
+
+/** The database is free while an event is worked out, so events must take turns by themselves. */
+const inTurn = pLimit(1)
+
+/** A car's plan state, with what its tune depends on. */
+export const open = async (carId: string): Promise<OpenPlan | undefined> => {
+  const { unitSystem } = await PreferencesService.load()
+  return read(async (db) => {
+    const stored = await SetupService.findPlan(db, carId)
+    const engine = stored && await DynoService.engineFactsOf(db, carId, stored.setup.buildId)
+    return stored && { ...stored, context: { unitSystem, engine } }
+  })
+}
 
 /** All that the Car Plan shows. */
-export const load = (carId: string): Promise<CarPlan | undefined> => read(async (db) => {
-  const found = await SetupService.findCar(db, carId)
-  const plan = await planOf(db, carId)
-  return found && { ...found, plan, parts: await partsOf(db, plan.setupId) }
+export const load = async (carId: string): Promise<CarPlan | undefined> => {
+  const opened = await open(carId)
+  return opened && { ...opened, view: viewPlan(opened.plan, opened.context) }
+}
+
+/** What an event needs to add a version. */
+export const eventContext = (context: TuneContext): EventContext => ({
+  ...context,
+  versionId: newId(),
+  now: new Date(),
 })
 
-/** Remembers the step, so that the plan reopens there. */
-export const goToStep = (carId: string, step: PlanStep) =>
-  write((db) => db.update(plans).set({ step }).where(eq(plans.carId, carId)))
+/** Loads a car's plan, applies an event and saves the result. */
+export const dispatch = (carId: string, event: PlanEvent, alongside?: Alongside): Promise<Outcome> =>
+  inTurn(async () => {
+    const before = await open(carId)
+    if (!before) {
+      throw new Error(`Car ${carId} is not in the garage`)
+    }
+    const plan = applyEvent(before.plan, event, eventContext(before.context))
+    const setup = event.type === 'proposed' ? askedFor(plan, before.context).state : currentSetup(plan)
+    const outcome = { plan, version: findVersion(plan, setup) }
+    await write(async (db) => {
+      await SetupService.savePlan(db, carId, plan, before.plan.versionCount)
+      await alongside?.(db, outcome)
+    })
+    return outcome
+  })
 
-/**
- * Moves on by one step, counted in storage so that quick presses all count. Resolves to whether that finished the plan.
- */
+const storeStep = (db: Database, carId: string, step: PlanStep) =>
+  db.update(plans).set({ step }).where(eq(plans.carId, carId))
+
+/** The same for an event that gives the player something to set, so that the plan reopens at Setup. */
+export const dispatchToSetup = (carId: string, event: PlanEvent, alongside?: Alongside): Promise<Outcome> =>
+  dispatch(carId, event, async (db, outcome) => {
+    await storeStep(db, carId, 'setup')
+    await alongside?.(db, outcome)
+  })
+
+/** Adds a proposal to what is still to set. */
+export const propose = (carId: string, proposal: Proposal, alongside?: Alongside): Promise<Outcome> =>
+  dispatchToSetup(carId, { type: 'proposed', proposal }, alongside)
+
+/** Stores a run on the version that holds what is in the game, which is added if there is none. */
+export const startRun = (carId: string, storeRun: (db: Database, version: Version) => Promise<unknown>) =>
+  dispatch(carId, { type: 'runStarted' }, async (db, { version }) => version && storeRun(db, version))
+
+/** Remembers the step, so that the plan reopens there. */
+export const goToStep = (carId: string, step: PlanStep) => write((db) => storeStep(db, carId, step))
+
+/** Moves on by one step, counted in storage so that quick presses all count. Resolves to whether that was the last. */
 export const advance = (carId: string): Promise<boolean> => write(async (db) => {
-  const next = PLAN_STEPS.at(PLAN_STEPS.indexOf((await planOf(db, carId)).step) + 1)
-  await db.update(plans).set({ step: next ?? PLAN_STEPS[0] }).where(eq(plans.carId, carId))
+  const [{ step }] = await db.select({ step: plans.step }).from(plans).where(eq(plans.carId, carId))
+  const next = PLAN_STEPS.at(PLAN_STEPS.indexOf(step) + 1)
+  await storeStep(db, carId, next ?? PLAN_STEPS[0])
   return next === undefined
 })
 
-/** Plans again if the changes still to make would now differ, as after a measured run or a switch of units. */
-export const refresh = (carId: string, unitSystem: UnitSystem) => write(async (db) => {
-  const plan = await planOf(db, carId)
-  const current = await SetupService.currentOf(db, carId)
-  const { changes } = await PlanWriter.draft(db, current, plan, unitSystem)
-  const remaining = plan.changes.filter(({ page }) => !plan.setPages.includes(page))
-  if (JSON.stringify(changes) !== JSON.stringify(remaining)) {
-    await PlanWriter.replan(db, current, plan, unitSystem)
-  }
+/** Replaces a damaged plan by one that knows only the car's figures. Its versions and runs stay, as earlier builds. */
+export const restart = (carId: string): Promise<void> => write(async (db) => {
+  const [car] = await db.select().from(cars).where(eq(cars.id, carId))
+  const builds = await db.select({ id: setups.buildId }).from(setups).where(eq(setups.carId, carId))
+  const { powerKw, weightKg, frontWeightPct, drivetrain, game, piClass, piValue } = car
+  const pi = { piClass: piClass ?? undefined, piValue: piValue ?? undefined }
+  const revision = Math.max(0, ...builds.map(({ id }) => parseInt(id) || 0)) + 1
+  const setup = { ...blankSetup({ powerKw, weightKg, frontWeightPct, drivetrain, game, ...pi }), revision }
+  await SetupService.savePlan(db, carId, blankPlan(setup), 0)
 })
-
-/** Generates the tune for a style. */
-export const chooseStyle = (carId: string, style: TuneStyle, stripM: number | null, unitSystem: UnitSystem) =>
-  write(async (db) => {
-    const { step } = await planOf(db, carId)
-    await PlanWriter.replan(
-      db,
-      await SetupService.currentOf(db, carId),
-      { step, style, stripM, wanted: null },
-      unitSystem,
-    )
-  })
-
-/** Changes what is known of the car, by a part or a pinned range, and plans again. */
-export const revise = (carId: string, change: (state: SetupState) => SetupState, unitSystem: UnitSystem) =>
-  write(async (db) => {
-    const plan = await planOf(db, carId)
-    const before = await SetupService.currentOf(db, carId)
-    const state = change(before.state)
-    const buildKey = SetupService.buildKeyOf(state)
-    const buildChanged = buildKey !== SetupService.buildKeyOf(before.state)
-    await PlanWriter.dropPreview(db, carId)
-    const current = await SetupService.makeCurrent(db, before, state, buildChanged ? buildKey : before.buildKey)
-    await PlanWriter.replan(db, current, { ...plan, wanted: buildChanged ? null : plan.wanted }, unitSystem)
-  })
-
-/** Records that one tab's changes are now set in the game, or undoes that. */
-export const markTab = (carId: string, page: TuningPage, isSet: boolean) => write(async (db) => {
-  const plan = await planOf(db, carId)
-  const setPages = [...plan.setPages.filter((other) => other !== page), ...isSet ? [page] : []]
-  const state = setInGame(plan.base, plan.changes.filter((change) => setPages.includes(change.page)))
-  const [target] = await db.select().from(setups).where(eq(setups.id, plan.setupId))
-  const current = await SetupService.makeCurrent(db, target, state)
-  await PlanWriter.storeParts(db, current.id, await partsOf(db, target.id))
-  await db.update(plans).set({ setPages, setupId: current.id }).where(eq(plans.carId, carId))
-})
-
-interface Proposal extends Wanted {
-  carId: string
-  unitSystem: UnitSystem
-}
-
-/** Makes a pending version of these values, and opens the plan at Setup. Resolves to the version's id. */
-export const proposeValues = async (db: Database, { carId, unitSystem, ...wanted }: Proposal): Promise<string> => {
-  const { style, stripM } = await planOf(db, carId)
-  return PlanWriter.replan(
-    db,
-    await SetupService.currentOf(db, carId),
-    { step: 'setup', style, stripM, wanted },
-    unitSystem,
-  )
-}

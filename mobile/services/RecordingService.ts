@@ -1,9 +1,9 @@
 import { createRecorder, type Datagram, packSamples, type Sample, type StopReason } from '@ctc/telemetry'
 import pLimit from 'p-limit'
-import { read, write } from '@/database/connection'
+import { read } from '@/database/connection'
 import { runs, sampleChunks } from '@/database/tables/runs'
 import { newId } from '@/utils/newId'
-import * as SetupService from './SetupService'
+import * as PlanService from './PlanService'
 
 export interface Recording {
   push: (datagram: Datagram, nowMs: number) => void
@@ -34,12 +34,11 @@ export const start = (carId: string, demo: boolean): Recording => {
     if (!drivenCar || count === 0) {
       return runId
     }
-    runId ??= await write(async (db) => {
-      const id = newId()
-      const setup = await SetupService.currentOf(db, carId)
-      await db.insert(runs).values({ id, carId, setupId: setup.id, status: 'recording', demo, drivenCar, startedAt })
-      return id
-    })
+    if (!runId) {
+      const run = { id: newId(), carId, status: 'recording', demo, drivenCar, startedAt } as const
+      await PlanService.startRun(carId, (db, version) => db.insert(runs).values({ ...run, setupId: version.id }))
+      runId = run.id
+    }
     const chunk = { runId, position, samples: packSamples(unsaved.slice(0, count)) }
     // One statement needs no transaction, and `write` would have the screens reload every second.
     await read((db) => db.insert(sampleChunks).values(chunk))

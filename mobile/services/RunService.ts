@@ -3,7 +3,7 @@ import { and, desc, eq, lte } from 'drizzle-orm'
 import { type Database, read, write } from '@/database/connection'
 import { challenges } from '@/database/tables/challenges'
 import { runs } from '@/database/tables/runs'
-import { type Setup, setups } from '@/database/tables/setups'
+import { setups } from '@/database/tables/setups'
 import * as DynoService from './DynoService'
 import * as HistoryService from './HistoryService'
 import * as SetupService from './SetupService'
@@ -17,7 +17,7 @@ export interface RunReport extends DrivenRun {
   /** Null until the player has said that the run is this car's. */
   verdict: Verdict | null
   /** The setup that is in the game now. */
-  current: Setup
+  current: SetupService.CarSetup
   doubt?: VerdictService.Doubt
   /** As it stood after this run. */
   record?: HistoryService.CarRecord

@@ -1,47 +1,47 @@
-import type { SetupState } from '@ctc/tuning'
-import { desc, eq, max } from 'drizzle-orm'
-import { type Database, read } from '@/database/connection'
+import { buildIdOf, currentSetup, customStripOf, type PlanState } from '@ctc/tuning'
+import { eq } from 'drizzle-orm'
+import type { Database } from '@/database/connection'
+import { isWhole, requireWhole } from '@/database/jsonColumn'
 import { cars, type GarageCar } from '@/database/tables/cars'
-import { runs } from '@/database/tables/runs'
+import { plans, type PlanStep } from '@/database/tables/plans'
 import { type Setup, setups } from '@/database/tables/setups'
-import { newId } from '@/utils/newId'
+
+/** A version, or what is in the game now with the style that the plan is on. */
+export type CarSetup = Pick<Setup, 'carId' | 'buildId' | 'state' | 'style' | 'stripM'>
 
 export interface CarWithSetup {
   car: GarageCar
-  /** The current one. */
-  setup: Setup
+  /** What is in the game now. */
+  setup: CarSetup
 }
 
-/** Comes out the same when a part is unticked again, so the earlier dyno curve returns. */
-export const buildKeyOf = ({ car, installed }: SetupState): string =>
-  [
-    Math.round(car.powerKw),
-    Math.round(car.weightKg),
-    car.frontWeightPct,
-    car.drivetrain,
-    car.piValue,
-    ...[...installed].sort(),
-  ].join('/')
+export interface StoredPlan extends CarWithSetup {
+  step: PlanStep
+  plan: PlanState
+  /** The versions that cannot be read, which the plan does without. */
+  damaged: Pick<Setup, 'id' | 'version'>[]
+}
 
-/** The columns of a car that mirror its current setup. */
-export const figuresOf = ({ car }: SetupState) => ({
-  ...car,
-  piClass: car.piClass ?? null,
-  piValue: car.piValue ?? null,
-})
+const findWithoutVersions = async (db: Database, carId: string) => {
+  const [found] = await db.select().from(cars).innerJoin(plans, eq(plans.carId, cars.id)).where(eq(cars.id, carId))
+  if (!found) {
+    return undefined
+  }
+  const { step, game, style, customStripM, requested, own } = requireWhole(found.plans, { kind: 'plan', id: carId })
+  const target = { style, customStripM, requested }
+  const state = currentSetup({ game })
+  const setup = { carId, buildId: buildIdOf(state), state, style, stripM: customStripOf(target) }
+  return { car: found.cars, setup, step, plan: { game, target, own } }
+}
 
 /** A car with its current setup, if it is in the garage. */
-export const findCar = async (db: Database, carId: string): Promise<CarWithSetup | undefined> =>
-  (
-    await db
-      .select({ car: cars, setup: setups })
-      .from(cars)
-      .innerJoin(setups, eq(setups.id, cars.currentSetupId))
-      .where(eq(cars.id, carId))
-  )[0]
+export const findCar = async (db: Database, carId: string): Promise<CarWithSetup | undefined> => {
+  const found = await findWithoutVersions(db, carId)
+  return found && { car: found.car, setup: found.setup }
+}
 
 /** The setup that is in the game now. */
-export const currentOf = async (db: Database, carId: string): Promise<Setup> => {
+export const currentOf = async (db: Database, carId: string): Promise<CarSetup> => {
   const found = await findCar(db, carId)
   if (!found) {
     throw new Error(`Car ${carId} is not in the garage`)
@@ -49,46 +49,33 @@ export const currentOf = async (db: Database, carId: string): Promise<Setup> => 
   return found.setup
 }
 
-/** Stores a car's next version. */
-export const addVersion = async (
-  db: Database,
-  content: Omit<Setup, 'id' | 'version' | 'createdAt'>,
-): Promise<Setup> => {
-  const [{ latest }] = await db
-    .select({ latest: max(setups.version) })
-    .from(setups)
-    .where(eq(setups.carId, content.carId))
-  const setup = { ...content, id: newId(), version: (latest ?? 0) + 1, createdAt: new Date() }
-  await db.insert(setups).values(setup)
-  return setup
+/** A car with its whole plan state, if it is in the garage. */
+export const findPlan = async (db: Database, carId: string): Promise<StoredPlan | undefined> => {
+  const found = await findWithoutVersions(db, carId)
+  const rows = await db.select().from(setups).where(eq(setups.carId, carId)).orderBy(setups.version)
+  const versions = rows.flatMap((row) => (isWhole(row) ? [row] : []))
+  return found && {
+    ...found,
+    plan: { ...found.plan, versions, versionCount: rows.at(-1)?.version ?? 0 },
+    damaged: rows.filter((row) => !isWhole(row)),
+  }
 }
 
-/** Records that the game now holds `state`, under this version or, if a run refers to it, under a copy. */
-export const makeCurrent = async (
-  db: Database,
-  version: Setup,
-  state: SetupState,
-  buildKey = version.buildKey,
-): Promise<Setup> => {
-  const revision = { state, buildKey, setAt: version.setAt ?? new Date() }
-  const [driven] = await db.select({ id: runs.id }).from(runs).where(eq(runs.setupId, version.id)).limit(1)
-  const [current] = driven
-    ? [await addVersion(db, { ...version, ...revision })]
-    : await db.update(setups).set(revision).where(eq(setups.id, version.id)).returning()
-  await db.update(cars).set({ ...figuresOf(state), currentSetupId: current.id }).where(eq(cars.id, version.carId))
-  return current
+/** The columns of a car that mirror its current setup, so that the Garage lists cars without opening their plans. */
+export const figuresOf = (plan: PlanState) => {
+  const { car } = currentSetup(plan)
+  return { ...car, piClass: car.piClass ?? null, piValue: car.piValue ?? null }
 }
 
-/** A car's versions, newest first. */
-export const listVersions = (carId: string) => read((db) => db
-  .select({ setup: setups, currentSetupId: cars.currentSetupId })
-  .from(setups)
-  .innerJoin(cars, eq(cars.id, setups.carId))
-  .where(eq(setups.carId, carId))
-  .orderBy(desc(setups.version)))
-
-/** One version, and whether it is the one in the game. */
-export const loadVersion = (setupId: string) => read(async (db) => {
-  const [setup] = await db.select().from(setups).where(eq(setups.id, setupId))
-  return setup && { setup, isCurrent: (await currentOf(db, setup.carId)).id === setupId }
-})
+/** Stores a plan state, of whose versions the first `storedCount` are stored already. */
+export const savePlan = async (db: Database, carId: string, plan: PlanState, storedCount: number): Promise<void> => {
+  const columns = { game: plan.game, ...plan.target, own: plan.own }
+  await db
+    .insert(plans)
+    .values({ carId, step: 'style', ...columns })
+    .onConflictDoUpdate({ target: plans.carId, set: columns })
+  await db.update(cars).set(figuresOf(plan)).where(eq(cars.id, carId))
+  for (const version of plan.versions.filter((each) => each.version > storedCount)) {
+    await db.insert(setups).values({ ...version, carId })
+  }
+}

@@ -11,6 +11,7 @@ import { runs, sampleChunks } from '@/database/tables/runs'
 import { setups } from '@/database/tables/setups'
 import * as PhotoFileService from './PhotoFileService'
 import * as PhotoService from './PhotoService'
+import * as PlanService from './PlanService'
 import * as RunService from './RunService'
 
 export { onWrite } from '@/database/connection'
@@ -72,6 +73,7 @@ const removeCars = async (carId: string | undefined, onProgress?: OnProgress) =>
 
 const REMOVERS: Record<StoredThing['kind'], (id: string, onProgress?: OnProgress) => Promise<unknown>> = {
   car: removeCars,
+  plan: PlanService.restart,
   version: (id) => write((db) => db.delete(setups).where(eq(setups.id, id))),
   run: async (id, onProgress) => {
     await deleteInBatches([samplesOf(eq(runs.id, id))], onProgress)

@@ -11,6 +11,7 @@ import {
 } from '@ctc/telemetry'
 import { and, eq, gte, isNull } from 'drizzle-orm'
 import type { Database } from '@/database/connection'
+import { requireWhole } from '@/database/jsonColumn'
 import { cars, type GarageCar } from '@/database/tables/cars'
 import { challenges } from '@/database/tables/challenges'
 import { type Run, runs, sampleChunks } from '@/database/tables/runs'
@@ -40,7 +41,7 @@ export const findRun = async (db: Database, runId: string): Promise<DrivenRun | 
     .innerJoin(cars, eq(cars.id, runs.carId))
     .innerJoin(setups, eq(setups.id, runs.setupId))
     .where(eq(runs.id, runId))
-  return found
+  return found && { ...found, setup: requireWhole(found.setup, { kind: 'version', id: found.setup.id }) }
 }
 
 /** What to ask the player about before a run counts. */
@@ -72,7 +73,7 @@ const proveChallenges = async (db: Database, { run, setup }: DrivenRun, summary:
     })
     .from(challenges)
     .innerJoin(setups, eq(setups.id, challenges.savedSetupId))
-    .where(and(ofCar, eq(challenges.buildKey, setup.buildKey), isNull(challenges.provenRunId)))
+    .where(and(ofCar, eq(challenges.buildKey, setup.buildId), isNull(challenges.provenRunId)))
   for (const { date, terms, savedGearing, savedAt } of waiting) {
     if (savedGearing && savedAt <= run.startedAt && provesSetup(terms, savedGearing, summary)) {
       await db.update(challenges).set({ provenRunId: run.id }).where(and(ofCar, eq(challenges.date, date)))

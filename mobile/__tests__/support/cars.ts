@@ -9,7 +9,6 @@ import {
   type Unit,
 } from '@ctc/contract'
 import { gearRatios, mergeReadouts } from '@ctc/tuning'
-import { write } from '@/database/connection'
 import * as GarageService from '@/services/GarageService'
 
 export const CAR_NAME = '2005 BMW M3'
@@ -104,7 +103,5 @@ export const addCar = ({
     ),
   )
   const readout = mergeReadouts([stats, ...TUNING_PAGES.map((page) => tuningReadout(page, values, locked))])
-  return write((db) =>
-    GarageService.saveReadout(db, { carId, identity: { name, candidate }, readout, unitSystem: 'imperial' }),
-  )
+  return GarageService.saveReadout({ carId, identity: { name, candidate }, readout })
 }

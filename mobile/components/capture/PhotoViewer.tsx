@@ -8,10 +8,8 @@ import IconAction from '@/components/ui/IconAction'
 import Row from '@/components/ui/Row'
 import TopBar from '@/components/ui/TopBar'
 import { colors, space } from '@/config/theme.config'
-import type { Shot } from '@/database/tables/drafts'
-import { usePhotoUri } from '@/hooks/usePhotoUri'
+import { type StoredPicture, usePhotoUri } from '@/hooks/usePhotoUri'
 import { t } from '@/lang/i18n'
-import { shotTitle } from '@/utils/shotProblems'
 import ZoomButtons from './ZoomButtons'
 
 /** The game's digits are under 2% of the screen's height, and the screen may fill only part of the photo. */
@@ -46,14 +44,15 @@ const Picture = ({ uri }: { uri: string }) => {
 }
 
 interface PhotoViewerProps {
-  shot: Shot
+  shot: StoredPicture
+  title: string
   /** Under the photo: what to look for in it, or what to do with it. */
-  children: ReactNode
+  children?: ReactNode
   onClose: () => void
 }
 
 /** A shot on the whole screen, to pinch or double-tap into. */
-const PhotoViewer = ({ shot, children, onClose }: PhotoViewerProps) => {
+const PhotoViewer = ({ shot, title, children, onClose }: PhotoViewerProps) => {
   const uri = usePhotoUri(shot)
 
   // A modal is a window of its own, which the app's gesture and safe-area roots do not reach.
@@ -67,7 +66,7 @@ const PhotoViewer = ({ shot, children, onClose }: PhotoViewerProps) => {
       <GestureHandlerRootView style={styles.page}>
         <SafeAreaProvider>
           <TopBar
-            title={shotTitle(shot)}
+            title={title}
             actions={<IconAction icon="close" label={t('PHOTO_CLOSE')} onPress={onClose} />}
           />
           {uri ? <Picture uri={uri} /> : <View style={styles.picture} />}

@@ -3,6 +3,7 @@ import type { Shot } from '@/database/tables/drafts'
 import { t } from '@/lang/i18n'
 import * as PhotoService from '@/services/PhotoService'
 import { trySaving } from '@/utils/toasts'
+import { shotTitle } from '@/utils/shotProblems'
 import PhotoViewer from './PhotoViewer'
 
 interface ShotViewerProps {
@@ -18,7 +19,7 @@ const ShotViewer = ({ shot, onClose }: ShotViewerProps) => {
   }
 
   return (
-    <PhotoViewer shot={shot} onClose={onClose}>
+    <PhotoViewer shot={shot} title={shotTitle(shot)} onClose={onClose}>
       <ActionButton small kind="outline" icon="delete-outline" label={t('SHOT_REMOVE')} onPress={remove} />
     </PhotoViewer>
   )

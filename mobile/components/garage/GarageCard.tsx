@@ -13,12 +13,13 @@ import Tappable from '@/components/ui/Tappable'
 import { colors, radius, space } from '@/config/theme.config'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
-import type { GarageEntry } from '@/services/GarageService'
-import { figuresText } from '@/utils/carText'
+import type { GarageListing } from '@/services/GarageService'
+import { carName, figuresText } from '@/utils/carText'
 import PiBadge from './PiBadge'
+import RenameCar from './RenameCar'
 
 interface GarageCardProps {
-  entry: GarageEntry
+  listing: GarageListing
   onOpen: () => void
   onRemove: () => void
 }
@@ -27,9 +28,10 @@ const renderBin = () => (
   <View style={styles.bin}><Icon name="delete" color={colors.onColor} /></View>
 )
 
-const GarageCard = ({ entry: { car, style, record }, onOpen, onRemove }: GarageCardProps) => {
+const GarageCard = ({ listing: { car, style, record }, onOpen, onRemove }: GarageCardProps) => {
   const { unitSystem } = usePreferences()
   const swipeable = useRef<SwipeableMethods>(null)
+  const name = carName(car)
   const figures = figuresText(car, unitSystem)
   const styleName = t(textKey('STYLE', style))
 
@@ -49,12 +51,13 @@ const GarageCard = ({ entry: { car, style, record }, onOpen, onRemove }: GarageC
     >
       <Panel style={styles.card}>
         <Tappable
-          label={car.gameCarName}
+          label={name}
           accessibilityHint={`${figures}, ${styleName}`}
           onPress={onOpen}
           style={styles.summary}
         >
-          <AppText variant="heading">{car.gameCarName}</AppText>
+          <AppText variant="heading">{name}</AppText>
+          {name !== car.gameCarName && <AppText variant="caption">{car.gameCarName}</AppText>}
           <AppText variant="caption">{figures}</AppText>
           <Row wrap>
             <PiBadge car={car} />
@@ -62,12 +65,15 @@ const GarageCard = ({ entry: { car, style, record }, onOpen, onRemove }: GarageC
           </Row>
           <RecordLine record={record} />
         </Tappable>
-        <IconAction
-          icon="delete-outline"
-          color={colors.muted}
-          label={t('REMOVE_CAR_NAMED', { name: car.gameCarName })}
-          onPress={onRemove}
-        />
+        <View>
+          <RenameCar key={car.id} car={car} />
+          <IconAction
+            icon="delete-outline"
+            color={colors.muted}
+            label={t('REMOVE_CAR_NAMED', { name })}
+            onPress={onRemove}
+          />
+        </View>
       </Panel>
     </Swipeable>
   )

@@ -5,7 +5,6 @@ import AppText from '@/components/ui/AppText'
 import IconAction from '@/components/ui/IconAction'
 import Screen from '@/components/ui/Screen'
 import TabStrip from '@/components/ui/TabStrip'
-import { usePreferences } from '@/context/PreferencesContext'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useGearingForm } from '@/hooks/useGearingForm'
 import { useSaveToPlan } from '@/hooks/useProposal'
@@ -30,7 +29,6 @@ const DailyChallenge = ({ day }: DailyChallengeProps) => {
   const { challenge } = day
   const { terms } = challenge
   const navigation = useNavigation()
-  const { unitSystem } = usePreferences()
   const saveToPlan = useSaveToPlan(challenge.carId)
   const [tab, setTab] = useState<typeof TABS[number]>('GEARING')
   const form = useGearingForm(challenge.bestGearing ?? terms.gearbox.gearing)
@@ -60,7 +58,7 @@ const DailyChallenge = ({ day }: DailyChallengeProps) => {
   }
 
   const save = outcome && outcome.status !== 'TIMED_OUT' && terms.gearbox.open.length > 0
-    ? () => saveToPlan(() => ChallengeService.saveSetup(challenge, outcome.gearing, unitSystem))
+    ? () => saveToPlan(() => ChallengeService.saveSetup(challenge, outcome.gearing))
     : undefined
 
   const footer = tab === 'GEARING'

@@ -1,22 +1,23 @@
 import { StyleSheet, View } from 'react-native'
 import { type Change, fieldLabel, formatValue, knobText, targetText } from '@ctc/tuning'
 import SliderPicture from '@/components/SliderPicture'
-import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
 import Icon from '@/components/ui/Icon'
 import Row from '@/components/ui/Row'
 import Tag from '@/components/ui/Tag'
 import { colors, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
+import RowButton, { type RowAction } from './RowButton'
 
 interface ChangeRowProps {
   change: Change
-  onPin: () => void
+  isOwn: boolean
+  onAction: (action: RowAction) => unknown
 }
 
 /** One slider: current → new. Where its range is a guess, the new side is a place for the knob. */
-const ChangeRow = ({ change, onPin }: ChangeRowProps) => {
-  const { field, unit, byKnob, nearest } = change
+const ChangeRow = ({ change, isOwn, onAction }: ChangeRowProps) => {
+  const { field, unit, byKnob, rangeIsGuess, nearest, instruction } = change
   const [from, to] = [change.from, change.to].map((value) =>
     value === null ? undefined : formatValue(field, value, unit, t),
   )
@@ -31,34 +32,39 @@ const ChangeRow = ({ change, onPin }: ChangeRowProps) => {
   const [lead, aside] = byKnob
     ? [knobText(change.position, t), to && t('CHANGE_ABOUT', { value: to })]
     : [digits, [...suffix, ...nearest ? [t('CHANGE_NEAREST')] : []].join(' ')]
+  // A number that was asked for on a slider of unknown ends has no place on the track.
+  const hasPicture = !instruction && (byKnob || !rangeIsGuess || change.position > 0)
+  const button = (action: RowAction) => <RowButton action={action} field={field} onPress={() => onAction(action)} />
 
   return (
-    <View testID={`change-${field}`} style={styles.change}>
+    <View testID={`change-${field}`}>
       <Row spread wrap accessible role="group" aria-label={spoken} style={styles.line}>
         <AppText variant="label">{label}</AppText>
-        <Row wrap style={styles.values}>
-          <AppText variant={from ? 'heading' : 'caption'} color={colors.muted} testID="from">
-            {from ?? t('CHANGE_SET_TO')}
-          </AppText>
-          {from && <Icon name="arrow-forward" size={20} />}
-          <AppText variant={byKnob ? 'title' : 'figure'} color={colors.primaryText} testID="to">{lead}</AppText>
-          {!!aside && <AppText variant="caption">{aside}</AppText>}
-        </Row>
+        {instruction
+          ? <AppText variant="heading" color={colors.primaryText} testID="to">{targetText(change, t)}</AppText>
+          : (
+              <Row wrap style={styles.values}>
+                <AppText variant={from ? 'heading' : 'caption'} color={colors.muted} testID="from">
+                  {from ?? t('CHANGE_SET_TO')}
+                </AppText>
+                {from && <Icon name="arrow-forward" size={20} />}
+                <AppText variant={byKnob ? 'title' : 'figure'} color={colors.primaryText} testID="to">{lead}</AppText>
+                {!!aside && <AppText variant="caption">{aside}</AppText>}
+              </Row>
+            )}
       </Row>
-      <SliderPicture from={change.fromPosition} to={change.position} />
-      {change.flagged && (
+      <Row>
+        <View style={styles.picture}>
+          {hasPicture && <SliderPicture from={change.fromPosition} to={change.position} />}
+          {instruction && <Row>{button('shoot')}</Row>}
+        </View>
+        {isOwn && <Tag tone="accent" icon="person" label={t('OWN_TAG')} />}
+        {button(isOwn ? 'release' : 'keep')}
+      </Row>
+      {change.flagged && !instruction && (
         <Row spread wrap style={styles.line}>
-          <Tag tone="caution" icon="flag" label={t(byKnob ? 'FLAG_RANGE' : 'FLAG_GEARING')} />
-          {byKnob && (
-            <ActionButton
-              small
-              kind="text"
-              icon="push-pin"
-              label={t('PIN_RANGE')}
-              spokenLabel={t('PIN_RANGE_NAMED', { field: label })}
-              onPress={onPin}
-            />
-          )}
+          <Tag tone="caution" icon="flag" label={t(rangeIsGuess ? 'FLAG_RANGE' : 'FLAG_GEARING')} />
+          {rangeIsGuess && button('pin')}
         </Row>
       )}
     </View>
@@ -66,9 +72,9 @@ const ChangeRow = ({ change, onPin }: ChangeRowProps) => {
 }
 
 const styles = StyleSheet.create({
-  change: { gap: 2 },
   line: { rowGap: 0 },
   values: { flexShrink: 1, rowGap: 0, columnGap: space.xs },
+  picture: { flex: 1 },
 })
 
 export default ChangeRow

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { type PartAdvice, skipPart, tickPart, untickPart } from '@ctc/tuning'
+import type { PartAdvice } from '@ctc/tuning'
 import ActionButton from '@/components/ui/ActionButton'
 import ChoiceRow from '@/components/ui/ChoiceRow'
 import Row from '@/components/ui/Row'
@@ -7,16 +7,16 @@ import type { PlanActions } from '@/hooks/useCarPlan'
 import { t } from '@/lang/i18n'
 
 const SIDE_BUTTONS = {
-  open: { label: 'PART_SKIP', spoken: 'PART_SKIP_NAMED', change: skipPart },
-  skipped: { label: 'PART_UNSKIP', spoken: 'PART_UNSKIP_NAMED', change: untickPart },
+  open: { label: 'PART_SKIP', spoken: 'PART_SKIP_NAMED', event: 'partSkipped' },
+  skipped: { label: 'PART_UNSKIP', spoken: 'PART_UNSKIP_NAMED', event: 'partUnskipped' },
 } as const
 
 interface PartRowProps {
   advice: PartAdvice
-  revise: PlanActions['revise']
+  replan: PlanActions['replan']
 }
 
-const PartRow = ({ advice: { part, kind, state, name, benefit }, revise }: PartRowProps) => {
+const PartRow = ({ advice: { part, kind, state, name, benefit }, replan }: PartRowProps) => {
   const isInstalled = state === 'installed'
   const side = kind === 'required' && !isInstalled && SIDE_BUTTONS[state]
 
@@ -28,7 +28,7 @@ const PartRow = ({ advice: { part, kind, state, name, benefit }, revise }: PartR
           label={t(name)}
           detail={t(state === 'skipped' ? 'PART_SKIPPED' : benefit)}
           checked={isInstalled}
-          onPress={() => revise((setup) => (isInstalled ? untickPart : tickPart)(setup, part).setup)}
+          onPress={() => replan({ type: isInstalled ? 'partUnticked' : 'partTicked', part })}
         />
       </View>
       {side && (
@@ -37,7 +37,7 @@ const PartRow = ({ advice: { part, kind, state, name, benefit }, revise }: PartR
           kind="text"
           label={t(side.label)}
           spokenLabel={t(side.spoken, { name: t(name) })}
-          onPress={() => revise((setup) => side.change(setup, part).setup)}
+          onPress={() => replan({ type: side.event, part })}
         />
       )}
     </Row>

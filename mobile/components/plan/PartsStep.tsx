@@ -12,11 +12,11 @@ interface PartsStepProps extends CarPlan {
   actions: PlanActions
 }
 
-const PartsStep = ({ plan, parts, actions }: PartsStepProps) => {
+const PartsStep = ({ car, view: { tune: { parts, notes } }, actions }: PartsStepProps) => {
   const rowsOf = (kind: PartAdvice['kind']) =>
     parts
       .filter((advice) => advice.kind === kind)
-      .map((advice) => <PartRow key={advice.part} advice={advice} revise={actions.revise} />)
+      .map((advice) => <PartRow key={advice.part} advice={advice} replan={actions.replan} />)
   const required = rowsOf('required')
   const upgrades = rowsOf('upgrade')
 
@@ -30,7 +30,7 @@ const PartsStep = ({ plan, parts, actions }: PartsStepProps) => {
             </Panel>
           )
         : <Notice tone="success" message={t('PARTS_NONE_REQUIRED')} />}
-      <PlanNotes carId={plan.carId} notes={plan.notes.filter(({ topic }) => topic === 'parts')} />
+      <PlanNotes carId={car.id} notes={notes.filter(({ topic }) => topic === 'parts')} />
       {upgrades.length > 0 && <Panel heading={t('PARTS_UPGRADES')}>{upgrades}</Panel>}
     </>
   )

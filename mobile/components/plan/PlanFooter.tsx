@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native'
-import type { TuningPage } from '@ctc/contract'
 import ActionButton from '@/components/ui/ActionButton'
 import Row from '@/components/ui/Row'
 import type { PlanStep } from '@/database/tables/plans'
@@ -10,13 +9,13 @@ import { t } from '@/lang/i18n'
 interface PlanFooterProps {
   step: PlanStep
   tabs: SetupTabs
-  markTab: PlanActions['markTab']
+  record: PlanActions['record']
   onNext: () => void
 }
 
 /** Next is on every step. Inside Setup it stands beside the main button until every tab is set. */
-const PlanFooter = ({ step, tabs, markTab, onNext }: PlanFooterProps) => {
-  const { open, left, isOpenSet } = tabs
+const PlanFooter = ({ step, tabs, record, onNext }: PlanFooterProps) => {
+  const { open, left } = tabs
   if (step !== 'setup' || !open) {
     return (
       <ActionButton
@@ -28,27 +27,29 @@ const PlanFooter = ({ step, tabs, markTab, onNext }: PlanFooterProps) => {
     )
   }
 
-  const set = async (page: TuningPage) => {
-    if (await markTab(page, true)) {
+  const set = async () => {
+    // The tab stays on screen until the save has ended.
+    tabs.select(open.page)
+    if (await record({ type: 'tabSet', page: open.page })) {
       tabs.advance()
     }
   }
 
   return (
     <Row style={styles.row}>
-      {isOpenSet
-        ? (
-            <ActionButton
-              kind="outline"
-              icon="undo"
-              label={t('SETUP_UNDO')}
-              style={styles.main}
-              onPress={() => markTab(open, false)}
-            />
-          )
-        : (
-            <ActionButton label={t('SETUP_SET')} style={styles.main} onPress={() => set(open)} />
-          )}
+      {open.status === 'toSet' && <ActionButton label={t('SETUP_SET')} style={styles.main} onPress={set} />}
+      {open.status === 'set' && (
+        <ActionButton
+          kind="outline"
+          icon="undo"
+          label={t('SETUP_UNDO')}
+          style={styles.main}
+          onPress={() => record({ type: 'tabUndone', page: open.page })}
+        />
+      )}
+      {open.status === 'untouched' && left.length > 0 && (
+        <ActionButton label={t('SETUP_NEXT_TAB')} style={styles.main} onPress={tabs.advance} />
+      )}
       <ActionButton
         kind={left.length > 0 ? 'outline' : 'primary'}
         label={t('PLAN_NEXT')}

@@ -9,10 +9,12 @@ import type { PlanActions } from '@/hooks/useCarPlan'
 import { useSetupTabs } from '@/hooks/useSetupTabs'
 import { t } from '@/lang/i18n'
 import type { CarPlan } from '@/services/PlanService'
+import { carName } from '@/utils/carText'
 import PartsStep from './PartsStep'
 import PlanFooter from './PlanFooter'
 import SetupStep from './SetupStep'
 import StepBar from './StepBar'
+import StripField from './StripField'
 import StyleStep from './StyleStep'
 
 interface PlanStepperProps extends CarPlan {
@@ -20,9 +22,10 @@ interface PlanStepperProps extends CarPlan {
 }
 
 const PlanStepper = (props: PlanStepperProps) => {
-  const { car, plan: { carId, step }, actions } = props
+  const { car, step, plan: { target }, actions } = props
+  const carId = car.id
   const navigation = useNavigation()
-  const tabs = useSetupTabs(props.plan)
+  const tabs = useSetupTabs(props)
 
   const barActions = (
     <>
@@ -44,25 +47,38 @@ const PlanStepper = (props: PlanStepperProps) => {
       <StepBar current={step} onSelect={actions.goToStep} />
       {step === 'setup' && tabs.open && (
         <TabStrip
-          tabs={tabs.pages.map((page) => ({
+          tabs={tabs.all.map(({ page, status }) => ({
             key: page,
             label: t(textKey('PAGE', page)),
-            icon: tabs.left.includes(page) ? undefined : 'check',
+            icon: status === 'toSet' ? undefined : 'check',
           }))}
-          selected={tabs.open}
+          selected={tabs.open.page}
           onSelect={tabs.select}
         />
       )}
     </>
   )
 
+  // The strip's field is in the footer, where it is in view wherever the list of styles is scrolled to.
+  const footer = (
+    <>
+      {step === 'style' && target.style === 'dragCustom' && (
+        <StripField
+          stripM={target.customStripM}
+          onChange={(stripM) => actions.replan({ type: 'styleChosen', style: 'dragCustom', stripM })}
+        />
+      )}
+      <PlanFooter step={step} tabs={tabs} record={actions.record} onNext={() => void actions.next()} />
+    </>
+  )
+
   return (
     <Screen
-      title={car.gameCarName}
+      title={carName(car)}
       actions={barActions}
       subheader={subheader}
-      scrollKey={step === 'setup' ? tabs.open : step}
-      footer={<PlanFooter step={step} tabs={tabs} markTab={actions.markTab} onNext={() => void actions.next()} />}
+      scrollKey={step === 'setup' ? tabs.open?.page : step}
+      footer={footer}
     >
       {step === 'style' && <StyleStep {...props} />}
       {step === 'parts' && <PartsStep {...props} />}

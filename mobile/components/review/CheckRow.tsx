@@ -8,6 +8,7 @@ import Row from '@/components/ui/Row'
 import { colors, radius, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 import { isUnanswered, rowText } from '@/utils/sheetRows'
+import { shotTitle } from '@/utils/shotProblems'
 import FieldEditor, { type FieldEditorProps } from './FieldEditor'
 
 /** A missing or doubtful field, highlighted until it is answered, with its photo one tap away. */
@@ -52,7 +53,7 @@ const CheckRow = (editor: FieldEditorProps) => {
         </Row>
       )}
       {viewing && shot && (
-        <PhotoViewer shot={shot} onClose={() => setViewing(false)}>
+        <PhotoViewer shot={shot} title={shotTitle(shot)} onClose={() => setViewing(false)}>
           <AppText variant="heading" style={styles.caption}>
             {row.text ? rowText(row) : t('FIELD_FIND', { field })}
           </AppText>

@@ -9,7 +9,7 @@ import Row from '@/components/ui/Row'
 import Tag from '@/components/ui/Tag'
 import { colors } from '@/config/theme.config'
 import { usePreferences } from '@/context/PreferencesContext'
-import type { Setup } from '@/database/tables/setups'
+import type { CarSetup } from '@/services/SetupService'
 import { useApply } from '@/hooks/useProposal'
 import { t } from '@/lang/i18n'
 import { formatSeconds } from '@/utils/times'
@@ -20,7 +20,7 @@ interface AdviceCardProps {
   advice: Advice
   rank: number
   /** The one that it was advised for. */
-  setup: Setup
+  setup: CarSetup
   applicable: boolean
 }
 

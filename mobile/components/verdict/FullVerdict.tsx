@@ -30,7 +30,7 @@ const standingOf = ({ verdict: { changes }, setup, current }: JudgedReport, unit
   if (changes.length === 0) {
     return 'NO_CHANGES'
   }
-  if (current.buildKey !== setup.buildKey) {
+  if (current.buildId !== setup.buildId) {
     return 'OTHER_BUILD'
   }
   return changesTo(current.state, { values: combineAdvice(changes), units: setup.state.units }, unitSystem).length > 0

@@ -1,50 +1,43 @@
 import { StyleSheet, View } from 'react-native'
-import { SLIDERS, type SliderKey, slidersOn, type TuningPage } from '@ctc/contract'
-import { fieldLabel, formatValue, knobText, type SetupState, textKey } from '@ctc/tuning'
+import { type SliderKey, slidersOn, type TuningPage } from '@ctc/contract'
+import { fieldLabel, settingOf, type SetupState, textKey } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
 import Panel from '@/components/ui/Panel'
 import Row from '@/components/ui/Row'
-import type { Setup } from '@/database/tables/setups'
 import { t } from '@/lang/i18n'
+import { settingText } from '@/utils/settingText'
 
 interface VersionPageProps {
   page: TuningPage
-  setup: Setup
-  isCurrent: boolean
+  state: SetupState
 }
 
-const settingText = (
-  { values, knobs, units }: Pick<SetupState, 'values' | 'knobs' | 'units'>,
-  field: SliderKey,
-): string | undefined => {
-  const { quantity } = SLIDERS[field]
-  if (values[field] !== undefined) {
-    return formatValue(field, values[field], quantity && units[quantity], t)
+/** Why a slider has no value to show, or how its value is known where no shot has shown it. */
+const remarkOn = ({ locked, unconfirmed, sources }: SetupState, field: SliderKey) => {
+  if (locked.includes(field)) {
+    return t('VERSION_LOCKED')
   }
-  return knobs[field] === undefined ? undefined : knobText(knobs[field], t)
+  if (unconfirmed[field]) {
+    return t('VERSION_UNCONFIRMED')
+  }
+  return sources[field] === 'set' ? t('VERSION_FROM_PLAN') : undefined
 }
 
-/** One tab's values in a version. For the current version it also shows where the game still differs. */
-const VersionPage = ({ page, setup, isCurrent }: VersionPageProps) => {
+/** One tab of a version: only what is known of it. */
+const VersionPage = ({ page, state }: VersionPageProps) => {
   const rows = slidersOn(page)
-    .map((field) => ({
-      field,
-      setting: settingText(setup, field),
-      inGame: isCurrent ? settingText(setup.state, field) : undefined,
-    }))
-    .filter(({ setting }) => setting !== undefined)
+    .map((field) => ({ field, setting: settingText(field, settingOf(state, field)), remark: remarkOn(state, field) }))
+    .filter(({ setting, remark }) => setting ?? remark)
 
   return (
     rows.length > 0 && (
       <Panel heading={t(textKey('PAGE', page))}>
-        {rows.map(({ field, setting, inGame }) => (
-          <Row key={field} accessible>
+        {rows.map(({ field, setting, remark }) => (
+          <Row key={field} accessible testID={`setting-${field}`}>
             <AppText style={styles.label}>{fieldLabel(field, t)}</AppText>
             <View style={styles.values}>
-              <AppText variant="heading">{setting}</AppText>
-              {inGame && inGame !== setting && (
-                <AppText variant="caption">{t('VERSION_IN_GAME', { value: inGame })}</AppText>
-              )}
+              {setting && <AppText variant="heading">{setting}</AppText>}
+              {remark && <AppText variant="caption">{remark}</AppText>}
             </View>
           </Row>
         ))}

@@ -3,37 +3,36 @@ import { format } from 'date-fns'
 import AppText from '@/components/ui/AppText'
 import Row from '@/components/ui/Row'
 import Tag from '@/components/ui/Tag'
-import type { Setup } from '@/database/tables/setups'
+import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
-
-const SOURCES = {
-  photo: 'VERSION_PHOTO',
-  generated: 'VERSION_GENERATED',
-  applied: 'VERSION_APPLIED',
-  lunchRun: 'VERSION_LUNCH_RUN',
-} as const
+import type { ListedSetup } from '@/services/VersionService'
+import { figuresText } from '@/utils/carText'
+import { styleText } from '@/utils/styleText'
 
 interface VersionSummaryProps {
-  setup: Setup
-  isCurrent: boolean
+  setup: ListedSetup
 }
 
-const VersionSummary = ({
-  setup: { version, source, style, stripM, setAt, createdAt },
-  isCurrent,
-}: VersionSummaryProps) => (
-  <>
-    <Row spread wrap>
-      <AppText variant="heading">{t(SOURCES[source], { style: t(textKey('STYLE', style)) })}</AppText>
-      {isCurrent && <Tag tone="success" icon="check" label={t('VERSION_CURRENT')} />}
-      {!setAt && <Tag label={t('VERSION_PENDING')} />}
-    </Row>
-    <AppText variant="caption">
-      {[t('VERSION_NUMBER', { number: version }), stripM && `${stripM} m`, format(createdAt, 'PPp')]
-        .filter(Boolean)
-        .join(' · ')}
-    </AppText>
-  </>
-)
+const VersionSummary = ({ setup }: VersionSummaryProps) => {
+  const { version, source, isPartial, standing, state, createdAt } = setup
+  const { unitSystem } = usePreferences()
+  const title = t(isPartial ? 'VERSION_PARTIAL' : textKey('VERSION', source), { style: styleText(setup, unitSystem) })
+
+  return (
+    <>
+      <Row spread wrap>
+        <AppText variant="heading">{title}</AppText>
+        {standing === 'inGame' && <Tag tone="success" icon="check" label={t('VERSION_CURRENT')} />}
+        {standing === 'toSet' && <Tag label={t('VERSION_PENDING')} />}
+      </Row>
+      {version && createdAt && (
+        <AppText variant="caption">
+          {`${t('VERSION_NUMBER', { number: version })} · ${format(createdAt, 'PPp')}`}
+        </AppText>
+      )}
+      <AppText variant="caption">{figuresText(state.car, unitSystem)}</AppText>
+    </>
+  )
+}
 
 export default VersionSummary

@@ -1,9 +1,11 @@
 import type { StoredFormat } from '../format'
+import { upgradePlans } from './plans'
 import schema from './schema.json'
 
 export const FORMAT_2: StoredFormat = {
   number: 2,
   ...schema,
   steps: [
+    upgradePlans,
   ],
 }

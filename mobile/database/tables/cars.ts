@@ -1,10 +1,12 @@
 import type { Drivetrain, Game, PiClass } from '@ctc/contract'
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
-/** One build that the player owns. Its figures mirror those of its current setup. */
+/** One car that the player owns. Its figures mirror those of its current setup. */
 export const cars = sqliteTable('cars', {
   id: text().primaryKey(),
   gameCarName: text().notNull(),
+  /** The player's own name for it, which tells two builds of one model apart. */
+  nickname: text(),
   /** The entry in the reader's car list. It and the next four are null for a typed name. */
   listId: text(),
   ordinal: integer(),
@@ -18,7 +20,6 @@ export const cars = sqliteTable('cars', {
   frontWeightPct: real().notNull(),
   piClass: text().$type<PiClass>(),
   piValue: integer(),
-  currentSetupId: text().notNull(),
   createdAt: integer({ mode: 'timestamp_ms' }).notNull(),
 })
 

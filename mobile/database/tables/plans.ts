@@ -1,36 +1,23 @@
-import type { BySlider, TuningPage } from '@ctc/contract'
-import type { Change, Note, SetupState, TuneStyle, Units } from '@ctc/tuning'
-import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import type { GameRecord, PlanState, PlanTarget, TuneStyle } from '@ctc/tuning'
+import { real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { z } from 'zod'
+import { jsonColumn } from '../jsonColumn'
 import { ownerCarId } from './cars'
-import { ownerSetupId } from './setups'
+import { SETUP_OUTLINE } from './setups'
 
 export const PLAN_STEPS = ['style', 'parts', 'setup', 'drive', 'review'] as const
 export type PlanStep = typeof PLAN_STEPS[number]
 
-/** Values that a verdict or Lunch Run asks for. */
-export interface Wanted {
-  source: 'applied' | 'lunchRun'
-  values: BySlider<number>
-  units?: Units
-}
+const GAME_OUTLINE = z.object({ base: SETUP_OUTLINE, steps: z.array(z.object({ type: z.string() })) })
+const SETTINGS_OUTLINE = z.record(z.string(), z.object({ value: z.number().optional() }))
 
-/** Where a car's plan stands. It is stored whole, so it reopens as it was left and stays viewable after the trial. */
+/** A car's plan state, but for its versions, and the step at which the plan reopens. */
 export const plans = sqliteTable('plans', {
   carId: ownerCarId().primaryKey(),
   step: text({ enum: PLAN_STEPS }).notNull(),
+  game: jsonColumn<GameRecord>(GAME_OUTLINE).notNull(),
   style: text().$type<TuneStyle>().notNull(),
-  stripM: real(),
-  /** Null means the style's own tune. */
-  wanted: text({ mode: 'json' }).$type<Wanted>(),
-  /** The version that the changes lead to. */
-  setupId: ownerSetupId(),
-  /**
-   * The setup that the changes start from. The current one is this with `setPages` applied, which is how undo works.
-   */
-  base: text({ mode: 'json' }).$type<SetupState>().notNull(),
-  changes: text({ mode: 'json' }).$type<Change[]>().notNull(),
-  notes: text({ mode: 'json' }).$type<Note[]>().notNull(),
-  setPages: text({ mode: 'json' }).$type<TuningPage[]>().notNull(),
-}, (table) => [index('plansBySetup').on(table.setupId)])
-
-export type Plan = typeof plans.$inferSelect
+  customStripM: real().notNull(),
+  requested: jsonColumn<PlanTarget['requested']>(SETTINGS_OUTLINE).notNull(),
+  own: jsonColumn<PlanState['own']>(SETTINGS_OUTLINE).notNull(),
+})

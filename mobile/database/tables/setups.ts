@@ -1,43 +1,45 @@
-import type { BySlider, PageType, Range } from '@ctc/contract'
-import type { PartAdvice, SetupState, TuneStyle, Units } from '@ctc/tuning'
-import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core'
+import type { Origin, SetupState, TuneStyle } from '@ctc/tuning'
+import { integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core'
+import { z } from 'zod'
+import { jsonColumn, type Whole } from '../jsonColumn'
 import { ownerCarId } from './cars'
 
-/** A version of a car's setup. Once a run refers to it, it never changes. */
+const bySlider = <Value extends z.ZodType>(value: Value) => z.record(z.string(), value.optional())
+const keys = z.array(z.string())
+
+/** Enough of a setup's shape to tell a damaged one. */
+export const SETUP_OUTLINE = z.object({
+  car: z.object({ powerKw: z.number(), weightKg: z.number(), frontWeightPct: z.number(), drivetrain: z.string() }),
+  values: bySlider(z.number()),
+  knobs: bySlider(z.number()),
+  sources: bySlider(z.string()),
+  unconfirmed: bySlider(z.object({})),
+  units: z.object({}),
+  locked: keys,
+  setByKnob: keys,
+  installed: keys,
+  displaced: z.object({}),
+  skipped: keys,
+  reshoot: keys,
+  revision: z.number(),
+  build: z.object({ pinned: z.object({}), sightings: z.object({}) }),
+})
+
+/** A car's versions. A row is written once and never changed. */
 export const setups = sqliteTable('setups', {
   id: text().primaryKey(),
   carId: ownerCarId(),
   version: integer().notNull(),
-  source: text({ enum: ['photo', 'generated', 'applied', 'lunchRun'] }).notNull(),
+  source: text().$type<Origin['source']>().notNull(),
   style: text().$type<TuneStyle>().notNull(),
   stripM: real(),
-  /** Versions with the same key have the same figures and parts, so they share a dyno curve. */
-  buildKey: text().notNull(),
-  /** The version as it was shot or proposed. `knobs` stand in where only a position is known. */
-  values: text({ mode: 'json' }).$type<BySlider<number>>().notNull(),
-  knobs: text({ mode: 'json' }).$type<BySlider<number>>().notNull(),
-  units: text({ mode: 'json' }).$type<Units>().notNull(),
-  ranges: text({ mode: 'json' }).$type<BySlider<Range>>().notNull(),
-  /** What was really in the game while this version was current, which lags `values` until every tab is set. */
-  state: text({ mode: 'json' }).$type<SetupState>().notNull(),
-  /** When it first became current. Null while it is only proposed. */
-  setAt: integer({ mode: 'timestamp_ms' }),
+  isPartial: integer({ mode: 'boolean' }).notNull().default(false),
+  buildId: text().notNull(),
+  state: jsonColumn<SetupState>(SETUP_OUTLINE).notNull(),
   createdAt: integer({ mode: 'timestamp_ms' }).notNull(),
 }, (table) => [uniqueIndex('setupsByCar').on(table.carId, table.version)])
 
-export type Setup = typeof setups.$inferSelect
+export type Setup = Whole<typeof setups.$inferSelect>
 
 /** The column that ties a row to a setup, and takes the row along when the setup is deleted. */
 export const ownerSetupId = () => text().notNull().references(() => setups.id, { onDelete: 'cascade' })
-
-/** The parts that a version needs or would gain from. */
-export const partRecs = sqliteTable('partRecs', {
-  id: integer().primaryKey(),
-  setupId: ownerSetupId(),
-  part: text().$type<PartAdvice['part']>().notNull(),
-  kind: text().$type<PartAdvice['kind']>().notNull(),
-  state: text().$type<PartAdvice['state']>().notNull(),
-  name: text().$type<PartAdvice['name']>().notNull(),
-  benefit: text().$type<PartAdvice['benefit']>().notNull(),
-  pages: text({ mode: 'json' }).$type<PageType[]>().notNull(),
-}, (table) => [index('partRecsBySetup').on(table.setupId)])

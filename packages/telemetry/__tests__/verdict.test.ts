@@ -1,5 +1,5 @@
 import type { BySlider } from '@ctc/contract'
-import { pinRange } from '@ctc/tuning'
+import { parseEnds, pinRange } from '@ctc/tuning'
 import {
   combineAdvice,
   DEMO_CAR,
@@ -164,7 +164,7 @@ describe('a lap', () => {
   test('a spring is stiffened only once its range is known, since a guessed end may not exist', () => {
     const cure = (setup: CarHistory['setup']) => judge(lapWith({ travel: [0.5, 0.5, 1, 0.8] }), { setup }).changes
     const guessed = setupOf({ ...VALUES, springRear: 700 })
-    const pinned = pinRange(guessed, 'springRear', { min: 300, max: 1400 }, 'lb/in')
+    const pinned = pinRange(guessed, 'springRear', parseEnds(guessed, 'springRear', { min: 300, max: 1400 }, 'lb/in'))
     expect(cure(guessed)).toEqual([{ key: 'REAR_BOTTOMS', values: { bumpRear: 7.7 } }])
     expect(cure(pinned)).toEqual([{ key: 'REAR_BOTTOMS', values: { springRear: 770, bumpRear: 7.7 } }])
   })

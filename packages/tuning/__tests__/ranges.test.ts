@@ -1,6 +1,17 @@
 import { DEFAULT_UNITS, type SliderKey, toSi } from '@ctc/contract'
 import fc from 'fast-check'
-import { changesTo, confirmSetup, mergeReadouts, pinRange, setInGame, sliderRange, snapValue, targetText } from '../src'
+import {
+  changesTo,
+  confirmSetup,
+  mergeReadouts,
+  parseEnds,
+  pinRange,
+  seemsMistyped,
+  setInGame,
+  sliderRange,
+  snapValue,
+  targetText,
+} from '../src'
 import { changeOf, COUPE, gameCar, readout, setupOf, shoot, trueRange, tune } from './game'
 
 const STATS = readout('stats', { ...COUPE })
@@ -53,21 +64,21 @@ describe('one shot', () => {
     const changeAt = (position: number) =>
       changeOf(tune(setupWith(height(5.2, position)), 'handling').changes, 'rideHeightFront')
     expect(changeAt(0.04)).toBeUndefined()
-    expect(targetText(changeAt(0.1)!)).toBe('all the way left (about 5.0 in)')
+    expect(targetText(changeAt(0.1)!)).toBe('all the way left')
   })
 
   test('a guess is stored as a knob, never as a value', () => {
     const setup = setupWith(height(5.2, 0.5))
     const after = setInGame(setup, tune(setup, 'handling').changes)
-    expect([after.values.rideHeightFront, after.knobs.rideHeightFront, after.values.caster]).toEqual([
+    expect([after.values.rideHeightFront, after.knobs.rideHeightFront, after.unconfirmed.caster]).toEqual([
       undefined,
       0,
-      6.7,
+      { value: 6.7 },
     ])
     expect(changeOf(tune(after, 'rally').changes, 'rideHeightFront')).toMatchObject({
       from: null,
       fromPosition: 0,
-      to: 5.7,
+      to: null,
       position: 0.75,
     })
   })
@@ -134,10 +145,11 @@ describe('two shots', () => {
 
 describe('typed ends', () => {
   const setup = setupWith(height(15.5, 0.2, 'cm'))
+  const endsOf = (min, max) => parseEnds(setup, 'rideHeightFront', { min, max }, 'cm')
 
   test('pin the range, and centimetres say nearest', () => {
     const change = changeOf(
-      tune(pinRange(setup, 'rideHeightFront', { min: '14,8', max: '18.2' }, 'cm'), 'handling').changes,
+      tune(pinRange(setup, 'rideHeightFront', endsOf('14,8', '18.2')), 'handling').changes,
       'rideHeightFront',
     )!
     expect(change).toMatchObject({ to: 14.8, flagged: false })
@@ -147,7 +159,7 @@ describe('typed ends', () => {
   test('a difference under 0.3 cm is no change', () => {
     expect(
       changeOf(
-        tune(pinRange(setup, 'rideHeightFront', { min: 15.3, max: 18.2 }, 'cm'), 'handling').changes,
+        tune(pinRange(setup, 'rideHeightFront', endsOf(15.3, 18.2)), 'handling').changes,
         'rideHeightFront',
       ),
     ).toBeUndefined()
@@ -159,7 +171,16 @@ describe('typed ends', () => {
     ['', 18, 'is missing'],
     [14, 1820, 'must be from'],
   ])('%j to %j are refused', (min, max, message) => {
-    expect(() => pinRange(setup, 'rideHeightFront', { min, max }, 'cm')).toThrow(message)
+    expect(() => endsOf(min, max)).toThrow(message)
+  })
+
+  test.each([
+    [14.8, 18.2, false],
+    [1.48, 18.2, true],
+    [12.8, 18.2, true],
+    [14.8, 82, true],
+  ])('%d to %d seem mistyped: %s', (min, max, expected) => {
+    expect(seemsMistyped(setup, 'rideHeightFront', endsOf(min, max))).toBe(expected)
   })
 })
 
@@ -194,7 +215,8 @@ describe('another version’s values', () => {
   test('keep their number where the range is unknown, and invent no knob', () => {
     const bare = setupWith()
     const after = setInGame(bare, changesTo(bare, { values: { rideHeightFront: 5.2 } }, 'imperial'))
-    expect([after.values, after.knobs]).toEqual([{ rideHeightFront: 5.2 }, {}])
+    expect([after.values, after.knobs]).toEqual([{}, {}])
+    expect(after.unconfirmed).toEqual({ rideHeightFront: { value: 5.2, unit: 'in' } })
   })
 
   test('snap alone too', () => {

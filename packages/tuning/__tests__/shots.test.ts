@@ -181,7 +181,7 @@ describe('updating a car', () => {
     ['the kind of springs', shoot(gameCar({}, { springs: 'rally' }), 'springs')],
   ])('retires the build for %s', (_, shot) => {
     const { setup: next, buildChanged } = update(shot)
-    expect([buildChanged, next.build.speedPerRatioMs, next.values.caster]).toEqual([true, undefined, 5])
+    expect([buildChanged, next.build.speedPerRatioMs, next.values.brakeBalance]).toEqual([true, undefined, 50])
     expect(next.reshoot).toContain('gearing')
   })
 

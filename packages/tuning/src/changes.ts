@@ -1,6 +1,6 @@
 import {
   type BySlider,
-  convertUnit,
+  GEAR_KEYS,
   type Range,
   SLIDER_KEYS,
   type SliderKey,
@@ -8,66 +8,98 @@ import {
   type Unit,
   type UnitSystem,
 } from '@ctc/contract'
-import { clamp, EPSILON, positionIn, roundTo, snap, TRACK, valueAt } from './numbers'
-import { type Track, tracksOf } from './ranges/track'
-import { resolveUnits, slidersOf, unitOf } from './sliders'
+import { mapValues } from 'es-toolkit'
+import { clamp, EPSILON, isNear, positionIn, roundTo, snap, TRACK, valueAt } from './numbers'
+import { installedSpringKind } from './parts/evidence'
+import { holdsValue } from './ranges/ends'
+import { type Track, type Tracks, tracksOf } from './ranges/track'
+import { fallingGears, valueIn } from './setup/fixedValues'
+import type { Change, FixedValue, Instruction, SetupState, Units } from './setup/types'
+import { isSpring, resolveUnits, slidersOf, unitOf } from './sliders'
 import type { TextKey } from './text/english'
-import type { Change, SetupState, Units } from './setup/types'
 
 /** A knob is set by eye to about this share of its track. */
 const KNOB_TOLERANCE = 0.05
+/** The end of a line on the gear graph is set by eye to about this share of its speed. */
+const SPEED_TOLERANCE = 0.02
 /** Ride height moves in tenths of an inch whatever it prints, so centimetres skip. */
 const HEIGHT_TOLERANCE_CM = 0.3
 /** A spring's step follows its range. */
 const SPRING_TOLERANCE_SHARE = 0.002
 const SKIPPING_UNITS: (Unit | undefined)[] = ['cm', 'lb/in', 'N/mm']
 
-/** What is wanted of a slider: a value in its printed unit, or else a knob position. */
+/** What is wanted of a slider: a value in its printed unit, or else a knob position, or else an instruction. */
 export interface Target {
   value?: number
   position?: number
+  instruction?: Instruction
   /** The value rests on a guess other than the range. */
   unsure?: boolean
   /** Not worth a visit to a page that was not shot. */
   optional?: boolean
+  /** The value was asked for by its number, so only ends that are certain may move it. */
+  isFixed?: boolean
 }
 
 /** A target on a real slider: the value that it will have, and the change that gets it there, if one is needed. */
-export interface Outcome {
+interface Outcome {
   value: number | null
   change?: Change
 }
 
-const smallestChange = (field: SliderKey, { unit, step, range }: Track): number => {
-  if (SLIDERS[field].quantity === 'springRate' && range) {
-    return Math.max(step, SPRING_TOLERANCE_SHARE * (range.max - range.min))
-  }
-  return unit === 'cm' ? HEIGHT_TOLERANCE_CM : step
+/** Whether two values of a slider are too close to be worth a change. */
+export const isSameValue = (field: SliderKey, { unit, step, range }: Track, a: number, b: number): boolean => {
+  const springStep = isSpring(field) && range ? SPRING_TOLERANCE_SHARE * (range.max - range.min) : 0
+  return Math.abs(a - b) < (unit === 'cm' ? HEIGHT_TOLERANCE_CM : Math.max(step, springStep)) - EPSILON
 }
+
+const isSameKnob = (a: number, b: number | null | undefined): boolean =>
+  typeof b === 'number' && Math.abs(a - b) < KNOB_TOLERANCE - EPSILON
 
 const knobFor = (range: Range | undefined, value: number | null): number | null =>
   range && range.max > range.min && value !== null ? clamp(positionIn(range, value), TRACK) : null
 
-const reachableValue = (target: Target, { range, safe, step }: Track): number | null => {
-  const wanted = target.value ?? (range && valueAt(range, target.position ?? 0))
+const reachableValue = ({ value, position = 0, isFixed }: Target, { range, safe, step, source }: Track) => {
+  if (isFixed && value !== undefined) {
+    const isOff = source === 'certain' && range && value !== clamp(value, range)
+    return snap(value, step, isOff ? safe ?? range : undefined)
+  }
+  const wanted = value ?? (range && valueAt(range, position))
   return wanted === undefined ? null : snap(wanted, step, safe ?? range)
 }
 
-const mustMove = (change: Change, track: Track, wasSetByKnob: boolean): boolean => {
-  const { field, from, to, fromPosition, position, byKnob } = change
-  if (from !== null && to !== null && Math.abs(to - from) < smallestChange(field, track) - EPSILON) {
-    return false
+/** Whether the slider surely reaches a value: by its ends, by the springs on the car, or between values seen on it. */
+const surelyReaches = (setup: SetupState, field: SliderKey, track: Track, value: number): boolean => {
+  const { source, safe, sureFrom = -Infinity, unit } = track
+  const seen = (setup.build.sightings[field] ?? []).map(({ si }) => si)
+  return (source === 'certain' && value >= sureFrom)
+    || (source === 'rule' && installedSpringKind(setup) !== undefined && !!safe && value === clamp(value, safe))
+    || (!!unit && holdsValue({ min: Math.min(...seen), max: Math.max(...seen) }, field, value, unit))
+}
+
+/** Whether the game holds the change already, or the player has been through it. */
+const isDone = (setup: SetupState, change: Change, track: Track, isFixed = false): boolean => {
+  const { field, from, to, fromPosition, position, byKnob, instruction } = change
+  const told = setup.unconfirmed[field] ?? {}
+  if (instruction) {
+    return told.speedMs !== undefined && isNear(told.speedMs, instruction.speedMs, SPEED_TOLERANCE)
   }
-  return (
-    !(byKnob || wasSetByKnob) || fromPosition === null || Math.abs(position - fromPosition) >= KNOB_TOLERANCE - EPSILON
-  )
+  // A knob that was set by eye stays, also once its ends are known, unless a number is asked for.
+  const goesByKnob = byKnob || (!isFixed && setup.setByKnob.includes(field))
+  const held = from ?? valueIn(told, track.unit)
+  return (held !== undefined && to !== null && isSameValue(field, track, held, to))
+    || (goesByKnob && isSameKnob(position, fromPosition ?? told.position))
 }
 
 /** Clamps a target to its slider, puts it on a step, and filters out a change too small to make. */
-export const reach = (setup: SetupState, field: SliderKey, track: Track, target: Target, reason: TextKey): Outcome => {
+const outcomeOf = (setup: SetupState, field: SliderKey, track: Track, target: Target, reason: TextKey): Outcome => {
+  const { instruction, isFixed, unsure = false } = target
   const from = setup.values[field] ?? null
-  const to = reachableValue(target, track)
-  const byKnob = track.source !== 'certain' || (to !== null && to < (track.sureFrom ?? -Infinity))
+  const to = instruction ? null : reachableValue(target, track)
+  const fits = to !== null && surelyReaches(setup, field, track, to)
+  const rangeIsGuess = track.source !== 'certain' || (to !== null && !fits)
+  const hasNumber = target.value !== undefined && (isFixed || track.source === 'rule')
+  const byKnob = rangeIsGuess && !hasNumber
   const seenKnob = setup.knobs[field] ?? null
   const fromPosition = byKnob ? seenKnob ?? knobFor(track.range, from) : knobFor(track.range, from) ?? seenKnob
   const position = (byKnob ? target.position : undefined) ?? knobFor(track.range, to) ?? seenKnob ?? 0
@@ -79,42 +111,100 @@ export const reach = (setup: SetupState, field: SliderKey, track: Track, target:
     unit: track.unit,
     fromPosition: fromPosition === null ? null : roundTo(fromPosition, 3),
     position: roundTo(clamp(position, TRACK), 3),
-    flagged: byKnob || target.unsure === true,
+    flagged: rangeIsGuess || unsure || instruction !== undefined,
+    rangeIsGuess,
     byKnob,
+    fits,
     nearest: SKIPPING_UNITS.includes(track.unit),
     reason,
+    ...(instruction && { instruction }),
   }
-  if (mustMove(change, track, setup.flagged.includes(field))) {
-    return target.optional && from === null ? { value: to } : { value: to, change }
+  // A guessed height or downforce is off the real slider too often to be shown.
+  const shown = byKnob && !isSpring(field) ? null : to
+  if (isDone(setup, change, track, isFixed && target.value !== undefined)) {
+    return { value: from === null || to === null ? shown : snap(from, track.step, isFixed ? undefined : track.range) }
   }
-  return { value: from === null || to === null ? to : snap(from, track.step, track.range) }
+  return target.optional && from === null ? { value: shown } : { value: shown, change: { ...change, to: shown } }
 }
 
-/** The changes from the current setup to another version's values, clamped and filtered as a tune's are. */
+interface Settlement {
+  /** What is in the game. */
+  current: SetupState
+  /** Those of the car that the tune is for, in the game's order. */
+  sliders: SliderKey[]
+  /** Those that the tune may not move. Only a padlock stops a fixed value. */
+  closed: SliderKey[]
+  tracks: Tracks
+  targets: BySlider<Target>
+  own?: BySlider<FixedValue>
+  reasonOf: (field: SliderKey) => TextKey
+}
+
+/** The style's targets with the fixed ones in their place. A slider that is left alone and is unknown has none. */
+const withFixed = ({ current, sliders, tracks, targets, own = {} }: Settlement): BySlider<Target> => {
+  const merged = { ...targets }
+  for (const field of sliders) {
+    const fixed = own[field]
+    if (fixed) {
+      const { position } = fixed
+      const value = position === undefined ? valueIn(fixed, tracks(field).unit) ?? current.values[field] : undefined
+      merged[field] = value === undefined && position === undefined ? undefined : { value, position, isFixed: true }
+    }
+  }
+  const gears = sliders.filter((field) => GEAR_KEYS.includes(field))
+  const fixedGears = gears.map((gear) => (own[gear] ? merged[gear]?.value : undefined))
+  if (fixedGears.some((ratio) => ratio !== undefined)) {
+    const wanted = gears.map((gear, index) => targets[gear]?.value ?? gears.length - index)
+    fallingGears(wanted, fixedGears).forEach((value, index) => {
+      merged[gears[index]] &&= { ...merged[gears[index]], value }
+    })
+  }
+  return merged
+}
+
+/** Turns a style's targets into the whole tune, and the changes that lead to it from what is in the game. */
+export const settleTargets = (settlement: Settlement) => {
+  const { current, sliders, closed, tracks, own = {}, reasonOf } = settlement
+  const targets = withFixed(settlement)
+  const onCar = slidersOf(current.car.drivetrain, GEAR_KEYS.length)
+  const values: BySlider<number> = {}
+  const ranges: BySlider<Range> = {}
+  const changes: Change[] = []
+  for (const field of sliders) {
+    const [target, track, fixed] = [targets[field], tracks(field), own[field]]
+    const reason = fixed ? fixed.reason ?? 'REASON_OWN' : reasonOf(field)
+    const { value, change }: Outcome = target ? outcomeOf(current, field, track, target, reason) : { value: null }
+    if (value !== null && (track.range || fixed)) {
+      values[field] = value
+    }
+    if (value !== null && track.range) {
+      ranges[field] = track.range
+    }
+    if (change && !(fixed ? current.locked : closed).includes(field) && onCar.includes(field)) {
+      changes.push(change)
+    }
+  }
+  return { values, ranges, changes }
+}
+
+/** Values as settings that carry their units. */
+export const withUnits = (values: BySlider<number>, units: Units): BySlider<FixedValue> =>
+  mapValues(values, (value, field) => ({ value, unit: unitOf(units, field) }))
+
+/** The changes from the current setup to some values, clamped and filtered as a tune's are. */
 export const changesTo = (
   setup: SetupState,
-  version: { values: BySlider<number>, units?: Units },
+  { values, units = {} }: { values: BySlider<number>, units?: Units },
   unitSystem: UnitSystem,
-): Change[] => {
-  const units = resolveUnits({ ...version.units, ...setup.units }, unitSystem)
-  const tracks = tracksOf(setup, units)
-  const open = slidersOf(setup.car.drivetrain, setup.gearCount ?? SLIDER_KEYS.length).filter(
-    (field) => !setup.locked.includes(field),
-  )
-  return open.flatMap((field) => {
-    const value = version.values[field]
-    if (value === undefined) {
-      return []
-    }
-    const track = tracks(field)
-    const printed = track.unit
-      ? convertUnit(value, unitOf(version.units ?? {}, field) ?? track.unit, track.unit)
-      : value
-    // Without a range there is no knob position to lead with, and the version's own number is all there is.
-    const known: Track = track.source === 'unknown' ? { ...track, source: 'certain' } : track
-    return reach(setup, field, known, { value: printed, unsure: known !== track }, 'REASON_DRIVEN').change ?? []
-  })
-}
+): Change[] => settleTargets({
+  current: setup,
+  sliders: slidersOf(setup.car.drivetrain, setup.gearCount ?? SLIDER_KEYS.length),
+  closed: setup.locked,
+  tracks: tracksOf(setup, resolveUnits({ ...units, ...setup.units }, unitSystem)),
+  targets: {},
+  own: withUnits(values, units),
+  reasonOf: () => 'REASON_DRIVEN',
+}).changes
 
 /** A slider's unit, step and ends on this car. It is flagged while the ends are a guess or unknown. */
 export const sliderRange = (setup: SetupState, field: SliderKey, unitSystem: UnitSystem) => {

@@ -19,6 +19,9 @@ const FRONT_DIFF: SliderKey[] = ['diffFrontAccel', 'diffFrontDecel']
 const REAR_DIFF: SliderKey[] = ['diffRearAccel', 'diffRearDecel']
 const DIFFS: Record<Drivetrain, SliderKey[]> = { FWD: FRONT_DIFF, RWD: REAR_DIFF, AWD: slidersOn('diff') }
 
+/** Whether the slider is a spring's rate, whose ends follow the car's weight. */
+export const isSpring = (field: SliderKey): boolean => SLIDERS[field].quantity === 'springRate'
+
 /** The sliders that such a car has, in the game's order. */
 export const slidersOf = (drivetrain: Drivetrain, gearCount = USUAL_GEAR_COUNT): SliderKey[] =>
   SLIDER_KEYS.filter((field) =>
@@ -57,8 +60,7 @@ export const locksAfterSwap = (locked: SliderKey[], drivetrain: Drivetrain): Sli
 }
 
 /** Whether a shot or the player has shown that the slider moves. */
-export const isSeen = (setup: SetupState, field: SliderKey): boolean =>
-  setup.values[field] !== undefined || setup.knobs[field] !== undefined
+export const isSeen = (setup: SetupState, field: SliderKey): boolean => setup.sources[field] !== undefined
 
 /** The game's own units where they were seen, and those of Settings elsewhere. */
 export const resolveUnits = (units: Units, unitSystem: UnitSystem): Required<Units> => ({

@@ -1,5 +1,5 @@
-import { type BySlider, GEAR_KEYS, type Range } from '@ctc/contract'
-import { reach, type Target } from './changes'
+import { type BySlider, GEAR_KEYS } from '@ctc/contract'
+import { settleTargets, type Target } from './changes'
 import { chassisTargets } from './formulas/chassis'
 import { reasonFor } from './formulas/reasons'
 import { type GearingPlan, planGearing } from './gearing/plan'
@@ -25,7 +25,7 @@ const gearingTargets = ({ finalDrive, gears, measured }: GearingPlan): BySlider<
 const isTypedCopy = (setup: SetupState, changes: Change[]): boolean =>
   Object.keys(setup.knobs).length === 0
   && Object.keys(setup.values).length > 0
-  && changes.every(({ to }) => to === null)
+  && changes.every(({ byKnob }) => byKnob)
 
 const knobReminder = ({ field, page, position }: Change): Note => ({
   key: 'NOTE_CHECK_KNOB',
@@ -48,21 +48,15 @@ export const generateTune = (current: SetupState, options: TuneOptions): Tune =>
   const gearing = planGearing(gearingInput)
   const targets = { ...chassisTargets({ setup, recipe, units, tracks }), ...gearingTargets(gearing) }
 
-  const values: BySlider<number> = {}
-  const ranges: BySlider<Range> = {}
-  const changes: Change[] = []
-  for (const field of slidersOf(setup.car.drivetrain, gearing.gears.length)) {
-    const track = tracks(field)
-    const reason = reasonFor(field, recipe.family, setup.car.game, topGearOf(setup))
-    const { value, change } = reach(setup, field, track, targets[field] ?? {}, reason)
-    if (value !== null && track.range) {
-      values[field] = value
-      ranges[field] = track.range
-    }
-    if (change && !setup.locked.includes(field) && !(gearing.hidden && GEAR_KEYS.includes(field))) {
-      changes.push(change)
-    }
-  }
+  const { values, ranges, changes } = settleTargets({
+    current,
+    sliders: slidersOf(setup.car.drivetrain, gearing.gears.length),
+    closed: gearing.hidden ? [...setup.locked, ...GEAR_KEYS] : setup.locked,
+    tracks,
+    targets,
+    own: options.own,
+    reasonOf: (field) => reasonFor(field, recipe.family, setup.car.game, topGearOf(setup)),
+  })
 
   const notes = [
     ...partNotes(current, parts),

@@ -1,6 +1,6 @@
 import type { BySlider, PageType, Range, SliderKey, TuningPage, UnitSystem } from '@ctc/contract'
 import type { PartKey } from './parts/catalog'
-import type { Change, Units } from './setup/types'
+import type { Change, FixedValue, Units } from './setup/types'
 import type { TuneStyle } from './styles/names'
 import type { TextKey } from './text/english'
 
@@ -24,6 +24,8 @@ export interface TuneOptions {
   /** For the pages that were not shot. */
   unitSystem: UnitSystem
   engine?: EngineFacts
+  /** Settings to take as given: the player's own, and those that a run or an earlier version asks for. */
+  own?: BySlider<FixedValue>
 }
 
 export interface PartAdvice {

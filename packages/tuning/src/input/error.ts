@@ -68,3 +68,15 @@ export const demand = <T>(schema: z.ZodType<T>, raw: unknown, field: string): T 
   }
   return result.value
 }
+
+/** What some work on typed input gives, or the problem that it throws. */
+export const tryInput = <T>(work: () => T): { value: T } | { error: InputError } => {
+  try {
+    return { value: work() }
+  } catch (error) {
+    if (error instanceof InputError) {
+      return { error }
+    }
+    throw error
+  }
+}

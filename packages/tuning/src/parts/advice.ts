@@ -1,11 +1,10 @@
 import { PAGE_TYPES, type PageType, type SliderKey, SLIDERS } from '@ctc/contract'
-import { locksAfterSwap, union } from '../sliders'
 import type { Recipe } from '../styles/recipe'
 import { textKey } from '../text/english'
 import type { SetupState } from '../setup/types'
 import type { PartAdvice } from '../types'
 import { type PartKey, PARTS } from './catalog'
-import { evidentlyHas, isOpen } from './evidence'
+import { closedSliders, evidentlyHas } from './evidence'
 
 /** The sliders whose values are lost when the part goes on. */
 export const slidersResetBy = (key: PartKey): SliderKey[] => {
@@ -39,15 +38,12 @@ export const adviseParts = (setup: SetupState, recipe: Recipe): PartAdvice[] => 
 }
 
 /**
- * The car that the tune is for: with the drivetrain swap that the style needs, and without the sliders of parts that
- * were skipped.
+ * The car that the tune is for: with the drivetrain swap that the style needs, and with a padlock on every slider
+ * that the plan leaves closed.
  */
 export const carToTune = (setup: SetupState, parts: PartAdvice[]): SetupState => {
   const swap = parts.find(({ part, kind, state }) => kind === 'required' && state === 'open' && PARTS[part].drivetrain)
   const drivetrain = swap && PARTS[swap.part].drivetrain
-  const withheld = parts
-    .flatMap(({ part, state }) => (state === 'skipped' ? (PARTS[part].unlocks ?? []) : []))
-    .filter((field) => !isOpen(setup, field))
-  const locked = union(drivetrain ? locksAfterSwap(setup.locked, drivetrain) : setup.locked, withheld)
+  const locked = closedSliders(setup, parts)
   return { ...setup, locked, car: { ...setup.car, drivetrain: drivetrain ?? setup.car.drivetrain } }
 }

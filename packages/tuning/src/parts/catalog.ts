@@ -1,4 +1,4 @@
-import { type Drivetrain, GEAR_KEYS, type SliderKey, slidersOn } from '@ctc/contract'
+import { type Drivetrain, GEAR_KEYS, type SliderKey, slidersOn, type Tires } from '@ctc/contract'
 import { isSeen } from '../sliders'
 import type { SetupState, SpringKind } from '../setup/types'
 
@@ -15,6 +15,7 @@ interface Part {
   shownBy?: SliderKey[]
   springKind?: SpringKind
   drivetrain?: Drivetrain
+  tires?: Tires
   /** Whether it is worth naming for this car. */
   suits?: (setup: SetupState) => boolean
 }
@@ -69,13 +70,17 @@ const TABLE = {
     drivetrain: 'AWD',
     suits: (setup) => hasGears(setup) && (kwPerKg(setup) >= WHEELSPIN_FROM || setup.car.drivetrain === 'FWD'),
   },
-  sportTires: { ...TIRES, suits: (setup) => kwPerKg(setup) < SEMI_SLICK_FROM },
-  semiSlicks: { ...TIRES, suits: (setup) => kwPerKg(setup) >= SEMI_SLICK_FROM && kwPerKg(setup) < SLICK_FROM },
-  slicks: { ...TIRES, suits: (setup) => kwPerKg(setup) >= SLICK_FROM },
-  dragTires: TIRES,
-  driftTires: TIRES,
-  rallyTires: TIRES,
-  offroadTires: TIRES,
+  sportTires: { ...TIRES, tires: 'sport', suits: (setup) => kwPerKg(setup) < SEMI_SLICK_FROM },
+  semiSlicks: {
+    ...TIRES,
+    tires: 'semiSlick',
+    suits: (setup) => kwPerKg(setup) >= SEMI_SLICK_FROM && kwPerKg(setup) < SLICK_FROM,
+  },
+  slicks: { ...TIRES, tires: 'slick', suits: (setup) => kwPerKg(setup) >= SLICK_FROM },
+  dragTires: { ...TIRES, tires: 'drag' },
+  driftTires: { ...TIRES, tires: 'drift' },
+  rallyTires: { ...TIRES, tires: 'rally' },
+  offroadTires: { ...TIRES, tires: 'offroad' },
   widerRears: { suits: ({ car }) => car.drivetrain !== 'FWD' },
   widerFronts: { suits: ({ car }) => car.drivetrain !== 'RWD' },
   trackWidth: {},

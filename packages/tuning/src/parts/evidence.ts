@@ -1,19 +1,24 @@
-import type { SliderKey } from '@ctc/contract'
-import { isSeen } from '../sliders'
+import { type SliderKey, SLIDERS } from '@ctc/contract'
+import { isSeen, slidersOf } from '../sliders'
 import type { SetupState, SpringKind } from '../setup/types'
+import type { PartAdvice } from '../types'
 import { type PartKey, PARTS } from './catalog'
 
 /** The kind of springs on the car, from a photo or else from a ticked part. */
 export const installedSpringKind = (setup: SetupState): SpringKind | undefined =>
   setup.springKind ?? setup.installed.map((key) => PARTS[key].springKind).find((kind) => kind !== undefined)
 
-/** Whether a shot, typing or a ticked part shows that the slider moves. */
+const unlocks = (key: PartKey, field: SliderKey) => PARTS[key].unlocks?.includes(field) ?? false
+
+/**
+ * Whether the slider is known to move: every car's tires do, and others once a shot, typing or a ticked part shows it.
+ */
 export const isOpen = (setup: SetupState, field: SliderKey): boolean =>
-  isSeen(setup, field) || setup.installed.some((key) => PARTS[key].unlocks?.includes(field))
+  SLIDERS[field].page === 'tires' || isSeen(setup, field) || setup.installed.some((key) => unlocks(key, field))
 
 /** Whether the car shows that it has this part, or one that does the same job. */
 export const evidentlyHas = (setup: SetupState, key: PartKey): boolean => {
-  const { unlocks = [], shownBy = unlocks, springKind, drivetrain } = PARTS[key]
+  const { unlocks: opened = [], shownBy = opened, springKind, drivetrain } = PARTS[key]
   if (drivetrain) {
     return setup.car.drivetrain === drivetrain
   }
@@ -21,5 +26,27 @@ export const evidentlyHas = (setup: SetupState, key: PartKey): boolean => {
   if (springKind && springKind !== (installedSpringKind(setup) ?? 'race')) {
     return false
   }
-  return !unlocks.some((field) => setup.locked.includes(field)) && shownBy.some((field) => isOpen(setup, field))
+  return !opened.some((field) => setup.locked.includes(field)) && shownBy.some((field) => isOpen(setup, field))
+}
+
+/** A skipped race transmission holds the gears, but not a final drive that a lesser one has opened. */
+const slidersHeldBy = (key: PartKey): SliderKey[] => {
+  const { unlocks: opened = [], shownBy = [] } = PARTS[key]
+  return shownBy.length > 0 ? shownBy : opened
+}
+
+/**
+ * The sliders that a tune must leave alone: those with a padlock, those of a skipped part, and unseen ones that none of
+ * the car's or the plan's parts opens.
+ */
+export const closedSliders = (setup: SetupState, parts: PartAdvice[]): SliderKey[] => {
+  const toBuy = parts.filter(({ kind, state }) => kind === 'required' && state === 'open').map(({ part }) => part)
+  const skipped = parts.filter(({ state }) => state === 'skipped').flatMap(({ part }) => slidersHeldBy(part))
+  const awaitsSwap = toBuy.some((key) => PARTS[key].drivetrain)
+  const opening = [...toBuy, ...(Object.keys(PARTS) as PartKey[]).filter((key) => evidentlyHas(setup, key))]
+  return slidersOf('AWD', setup.gearCount).filter((field) =>
+    setup.locked.includes(field)
+    || skipped.includes(field)
+    || (awaitsSwap && SLIDERS[field].page === 'diff')
+    || !(isOpen(setup, field) || opening.some((key) => unlocks(key, field))))
 }

@@ -1,6 +1,6 @@
-import type { Range } from '@ctc/contract'
+import { type Range, scaleOf, type SliderKey, toSi, type Unit } from '@ctc/contract'
 import { mapRange, valueAt } from '../numbers'
-import type { Sighting } from '../setup/types'
+import type { KnobReading } from '../setup/types'
 
 /** What is known of a slider's ends. */
 export interface Ends {
@@ -14,5 +14,11 @@ export interface Ends {
 }
 
 /** A range with the proportions of `shape` that puts the value under its knob. */
-export const scaledThrough = (shape: Range, { si, knob }: Sighting): Ends =>
+export const scaledThrough = (shape: Range, { si, knob }: KnobReading): Ends =>
   ({ source: 'placed', range: mapRange(shape, (end) => end * si / valueAt(shape, knob)) })
+
+/** Whether a printed value lies between ends in SI units, allowing for its rounding. */
+export const holdsValue = ({ min, max }: Range, field: SliderKey, value: number, unit: Unit): boolean => {
+  const halfStep = scaleOf(field, unit).step / 2
+  return toSi(value + halfStep, unit) >= min && toSi(value - halfStep, unit) <= max
+}

@@ -1,6 +1,6 @@
 import type { Range } from '@ctc/contract'
 import { valueAt } from '../numbers'
-import type { Sighting } from '../setup/types'
+import type { KnobReading } from '../setup/types'
 import { KNOB_AGREEMENT } from './springRule'
 
 /** Two knobs closer than this magnify a reading's error too much to give the ends. */
@@ -13,7 +13,7 @@ const KNOB_ERROR = 0.01
  * The ends of the line through two sightings far enough apart, and the part of it that is on the slider
  * even if both were read badly. `stepSi` is the slider's step, since a printed value is rounded.
  */
-export const solveEnds = (sightings: Sighting[], stepSi: number): { range: Range, safe: Range } | undefined => {
+export const solveEnds = (sightings: KnobReading[], stepSi: number): { range: Range, safe: Range } | undefined => {
   const [left, right = left] = sightings
   if (!left || right.knob - left.knob < PINNING_DISTANCE) {
     return undefined
@@ -33,12 +33,12 @@ export const solveEnds = (sightings: Sighting[], stepSi: number): { range: Range
  * Keeps the leftmost and the rightmost sighting. A new one replaces any that it repeats or contradicts,
  * but ends that are solved stay as they are while it agrees, so that a tune does not drift from shot to shot.
  */
-export const addSighting = (sightings: Sighting[], latest: Sighting, stepSi: number): Sighting[] => {
+export const addKnobReading = (sightings: KnobReading[], latest: KnobReading, stepSi: number): KnobReading[] => {
   const range = solveEnds(sightings, stepSi)?.range
   if (range && Math.abs(valueAt(range, latest.knob) - latest.si) <= stepSi + KNOB_AGREEMENT * (range.max - range.min)) {
     return sightings
   }
-  const fits = ({ si, knob }: Sighting) =>
+  const fits = ({ si, knob }: KnobReading) =>
     Math.abs(knob - latest.knob) > KNOB_AGREEMENT && (knob - latest.knob) * (si - latest.si) > 0
   const sorted = [...sightings.filter(fits), latest].sort((a, b) => a.knob - b.knob)
   return sorted.filter((_, index) => index === 0 || index === sorted.length - 1)

@@ -1,6 +1,6 @@
 import type { Range, SliderKey } from '@ctc/contract'
 import { clamp, mapRange, positionIn } from '../numbers'
-import type { Sighting, SpringKind } from '../setup/types'
+import type { KnobReading, SpringKind } from '../setup/types'
 
 /** A spring slider's ends in N/m for each kg of the built car, as players have recorded them. */
 const RACE: Range = { min: 40, max: 200 }
@@ -20,18 +20,18 @@ export const springRule = (kind: SpringKind, field: SliderKey, weightKg: number)
 }
 
 /** Whether a range puts the value where its knob was seen. */
-export const agreesWith = (range: Range, { si, knob }: Sighting): boolean =>
+export const agreesWith = (range: Range, { si, knob }: KnobReading): boolean =>
   Math.abs(positionIn(range, si) - knob) <= KNOB_AGREEMENT
 
 /** The kind of springs that a front spring's value and knob show, unless they follow neither rule. */
-export const springKindOf = (front: Sighting, weightKg: number): SpringKind | undefined =>
+export const springKindOf = (front: KnobReading, weightKg: number): SpringKind | undefined =>
   (['race', 'rally'] as const).find((kind) => agreesWith(springRule(kind, 'springFront', weightKg), front))
 
 /**
  * A rally rear spring's ends, with the believable floor that best explains its knob, and the value under which that
  * floor's error matters.
  */
-export const solveRallyRear = ({ si, knob }: Sighting, weightKg: number): { range: Range, sureFrom: number } => {
+export const solveRallyRear = ({ si, knob }: KnobReading, weightKg: number): { range: Range, sureFrom: number } => {
   const rule = springRule('rally', 'springRear', weightKg)
   const floors = mapRange(RALLY_REAR_FLOOR, (share) => share * rule.max)
   const floorAt = (position: number) =>

@@ -1,20 +1,30 @@
 import { PAGE_TYPES, type PageType, type SliderKey } from '@ctc/contract'
-import { filterSliders } from '../sliders'
+import { filterSliders, isSpring } from '../sliders'
 import type { Build, CarFigures, SetupState } from './types'
 
 const NEW_BUILD: Build = { pinned: {}, sightings: {} }
+
+/**
+ * Names a build: a car with one set of figures and parts. Whatever was measured on it is filed under this id. Unticking
+ * a part gives the earlier id back.
+ */
+export const buildIdOf = ({ revision, installed }: SetupState): string => [revision, ...[...installed].sort()].join('/')
 
 /** A car of which only the figures are known. */
 export const blankSetup = (car: CarFigures): SetupState => ({
   car,
   values: {},
+  sources: {},
   units: {},
   knobs: {},
+  unconfirmed: {},
   locked: [],
-  flagged: [],
+  setByKnob: [],
   installed: [],
+  displaced: {},
   skipped: [],
   reshoot: [],
+  revision: 0,
   build: NEW_BUILD,
 })
 
@@ -24,18 +34,33 @@ export const forgetSliders = (setup: SetupState, fields: SliderKey[]): SetupStat
   return {
     ...setup,
     values: filterSliders(setup.values, stays),
+    sources: filterSliders(setup.sources, stays),
     knobs: filterSliders(setup.knobs, stays),
-    flagged: setup.flagged.filter(stays),
+    unconfirmed: filterSliders(setup.unconfirmed, stays),
+    setByKnob: setup.setByKnob.filter(stays),
   }
 }
 
-/** Retires what held for the old build, and asks for the pages that would bring it back, along with `touched`. */
-export const retireBuild = (setup: SetupState, touched: PageType[] = []): SetupState => {
-  const { sightings, speedSource } = setup.build
+/**
+ * Retires what held for the old build, and asks for the pages that would bring it back, along with `touched`.
+ * `keepsEnds` names the sliders whose ends the change is known to leave alone.
+ */
+export const retireBuild = (
+  setup: SetupState,
+  touched: PageType[],
+  keepsEnds: (field: SliderKey) => boolean,
+): SetupState => {
+  const { pinned, sightings, speedSource } = setup.build
   const gaveFacts: Partial<Record<PageType, boolean>> = {
     springs: sightings.springFront !== undefined,
     gearing: speedSource === 'graph',
   }
   const reshoot = PAGE_TYPES.filter((page) => setup.reshoot.includes(page) || touched.includes(page) || gaveFacts[page])
-  return { ...setup, build: NEW_BUILD, reshoot }
+  const build = {
+    ...NEW_BUILD,
+    pinned: filterSliders(pinned, keepsEnds),
+    // A spring's knob is checked against the weight, which every change moves.
+    sightings: filterSliders(sightings, (field) => keepsEnds(field) && !isSpring(field)),
+  }
+  return { ...setup, build, reshoot }
 }

@@ -1,16 +1,17 @@
-import { type Fields, GEAR_KEYS, type PageType, SLIDER_KEYS, type SliderKey, slidersOn } from '@ctc/contract'
+import { type Fields, GEAR_KEYS, isTrusted, type PageType, SLIDER_KEYS, type SliderKey, slidersOn } from '@ctc/contract'
+import { pick } from 'es-toolkit'
 import type { TypedCar } from '../input/car'
 import { type PartKey, PARTS } from '../parts/catalog'
 import { springKindOf } from '../ranges/springRule'
 import { mergeReadouts } from '../shots/merge'
 import { editField } from '../shots/review'
 import { slidersShown } from '../shots/sheets'
-import { gearCountOf, highestGear, isSeen, locksAfterSwap, slidersOf } from '../sliders'
+import { gearCountOf, highestGear, isSeen, isSpring, locksAfterSwap, slidersOf } from '../sliders'
 import type { CarFigures, SetupState, SetupUpdate } from './types'
 import type { MergedReadout } from '../shots/types'
-import { blankSetup, forgetSliders, retireBuild } from './build'
+import { blankSetup, buildIdOf, forgetSliders, retireBuild } from './build'
 import { conflict, figuresDiffer, figuresOf } from './figures'
-import { inUnits, sightingOf, unitsShown, withReadings } from './readings'
+import { inUnits, knobReadingOf, unitsShown, withReadings } from './readings'
 import { withSpeeds } from './speeds'
 
 const differsFrom = (setup: SetupState, fields: Fields, sliders: SliderKey[]): boolean =>
@@ -42,21 +43,37 @@ const withHardware = (setup: SetupState, merged: MergedReadout): SetupState => {
   const locked = sliders.filter(
     (field) => merged.locked.includes(field) || (setup.locked.includes(field) && !merged.fields[field]),
   )
-  const front = sightingOf('springFront', merged.fields.springFront, setup.units)
+  const front = knobReadingOf('springFront', merged.fields.springFront, setup.units)
   const keptKind = locked.includes('springFront') ? undefined : setup.springKind
   const springKind = front ? springKindOf(front, setup.car.weightKg) : keptKind
+  const tires = isTrusted(merged.fields.tires) ? merged.fields.tires?.value : setup.tires
   const isStillOn = (key: PartKey) => !PARTS[key].unlocks?.some((field) => merged.locked.includes(field))
     && !conflict(PARTS[key].springKind, springKind)
     && !conflict(PARTS[key].drivetrain, setup.car.drivetrain)
-  const gone = SLIDER_KEYS.filter((field) => locked.includes(field) || !sliders.includes(field))
-  return { ...forgetSliders(setup, gone), gearCount, locked, springKind, installed: setup.installed.filter(isStillOn) }
+    && !conflict(PARTS[key].tires, tires)
+  const installed = setup.installed.filter(isStillOn)
+  // A part that has come or gone has reset all its sliders, also those on tabs that were not shot.
+  const replaced: PartKey[] = [
+    ...setup.installed.filter((key) => !isStillOn(key)),
+    ...conflict(setup.springKind, springKind) ? ['raceSprings' as const] : [],
+  ]
+  const gone = SLIDER_KEYS.filter((field) =>
+    locked.includes(field) || !sliders.includes(field) || replaced.some((key) => PARTS[key].unlocks?.includes(field)))
+  const displaced = pick(setup.displaced, installed)
+  return { ...forgetSliders(setup, gone), gearCount, locked, springKind, tires, installed, displaced }
 }
+
+/** A row that was not read on a changed page still moves, but its old value would pair with new ones. */
+const withoutUnread = (setup: SetupState, { unread }: MergedReadout): SetupState =>
+  ({ ...forgetSliders(setup, unread), sources: setup.sources })
 
 const partsDiffer = (old: SetupState, next: SetupState, { fields }: MergedReadout): boolean =>
   next.locked.some((field) => isSeen(old, field))
   || old.locked.some((field) => fields[field])
   || conflict(old.gearCount, next.gearCount)
   || conflict(old.springKind, next.springKind)
+  || conflict(old.tires, next.tires)
+  || old.installed.length !== next.installed.length
 
 /**
  * Makes a setup from reviewed fields, or updates `previous` with them. Throws an `InputError` for a missing or
@@ -69,15 +86,21 @@ export const confirmSetup = (merged: MergedReadout, previous?: SetupState): Setu
   const { powerKw, weightKg, frontWeightPct } = newFigures ? figures : old.car
   const car = { ...figures, powerKw, weightKg, frontWeightPct }
   const fitted = withHardware(withCar(inUnits(old, unitsShown(merged, old.units)), car), merged)
-  const buildChanged = newFigures || partsDiffer(old, fitted, merged)
+  const newParts = partsDiffer(old, fitted, merged)
+  // New figures that were asked for come from the ticked parts, which have already retired the ends that they move.
+  const keepsEnds = (field: SliderKey) => !newParts && old.reshoot.includes('stats') && !isSpring(field)
   // A header's new PI, or a new padlock, means a new weight too.
-  const kept = buildChanged ? retireBuild(fitted, ['stats']) : fitted
-  const read = withSpeeds(withReadings(kept, merged, slidersKept(kept.gearCount)), merged.fields)
+  const kept = newFigures || newParts
+    ? { ...retireBuild(fitted, ['stats'], keepsEnds), revision: old.revision + 1 }
+    : fitted
+  const read = withSpeeds(withReadings(withoutUnread(kept, merged), merged, slidersKept(kept.gearCount)), merged.fields)
   const isRenewed = (page: PageType) =>
     page === 'stats' ? merged.fields.weightKg !== undefined : merged.pages.includes(page)
   const ownGearing = differsFrom(old, merged.fields, slidersOn('gearing')) ? undefined : read.build.ownGearing
   const reshoot = read.reshoot.filter((page) => !isRenewed(page))
-  return { setup: { ...read, reshoot, build: { ...read.build, ownGearing }, beforeTicks: undefined }, buildChanged }
+  const stock = merged.listed?.stock?.[car.game] ?? old.stock
+  const setup = { ...read, stock, reshoot, build: { ...read.build, ownGearing } }
+  return { setup, buildChanged: buildIdOf(setup) !== buildIdOf(old) }
 }
 
 /**

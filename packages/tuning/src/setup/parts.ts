@@ -1,50 +1,71 @@
+import { type SliderKey, slidersOn, type Tires } from '@ctc/contract'
+import { difference, intersection, omit, union } from 'es-toolkit'
 import { pagesTouchedBy, slidersResetBy } from '../parts/advice'
 import { type PartKey, PARTS } from '../parts/catalog'
-import { locksAfterSwap, union } from '../sliders'
-import type { SetupState, SetupUpdate } from './types'
+import { isSpring, locksAfterSwap } from '../sliders'
 import { forgetSliders, retireBuild } from './build'
+import { conflict } from './figures'
+import type { SetupState } from './types'
 
-const install = (setup: SetupState, key: PartKey): SetupState => {
-  const { slot, unlocks = [], locks = [], springKind, drivetrain } = PARTS[key]
-  const others = setup.installed.filter((other) => !slot || PARTS[other].slot !== slot)
-  const locked = drivetrain ? locksAfterSwap(setup.locked, drivetrain) : setup.locked
+/** Putting a part on and taking it off both reset its sliders. */
+const refit = (setup: SetupState, key: PartKey): SetupState => {
+  const reset = slidersResetBy(key)
+  const movesWeight = key === 'weightReduction' || PARTS[key].drivetrain !== undefined
+  const keepsEnds = (field: SliderKey) => !reset.includes(field) && !(movesWeight && isSpring(field))
+  return retireBuild(forgetSliders(setup, reset), pagesTouchedBy(key), keepsEnds)
+}
+
+/** The car without a ticked part: what that took the place of is back, at values that are not known. */
+export const removePart = (setup: SetupState, key: PartKey): SetupState => {
+  const before = setup.displaced[key]
+  if (!before) {
+    return setup
+  }
+  const { unlocks = [], locks = [], springKind, drivetrain, tires } = PARTS[key]
+  const changed = [...unlocks, ...locks]
+  const locked = union(difference(setup.locked, changed), intersection(before.locked, changed))
+  const car = drivetrain ? { ...setup.car, drivetrain: before.drivetrain } : setup.car
   return {
-    ...retireBuild(forgetSliders(setup, slidersResetBy(key)), pagesTouchedBy(key)),
-    car: { ...setup.car, drivetrain: drivetrain ?? setup.car.drivetrain },
-    locked: union(locked.filter((field) => !unlocks.includes(field)), locks),
+    ...refit(setup, key),
+    car,
+    locked: drivetrain || changed.some((field) => slidersOn('diff').includes(field))
+      ? locksAfterSwap(locked, car.drivetrain)
+      : locked,
+    springKind: springKind ? before.springKind : setup.springKind,
+    tires: tires ? before.tires : setup.tires,
+    installed: setup.installed.filter((other) => other !== key),
+    displaced: omit(setup.displaced, [key]),
+  }
+}
+
+const clearSlot = (setup: SetupState, slot: string | undefined): SetupState =>
+  setup.installed.filter((other) => slot && PARTS[other].slot === slot).reduce(removePart, setup)
+
+/** The car with a part on, in place of any other of its slot. Its sliders are open at values that are not known. */
+export const installPart = (current: SetupState, key: PartKey): SetupState => {
+  if (current.installed.includes(key)) {
+    return current
+  }
+  const { slot, unlocks = [], locks = [], springKind, drivetrain, tires } = PARTS[key]
+  const setup = clearSlot(current, slot)
+  const { car, locked } = setup
+  const before = { drivetrain: car.drivetrain, locked, springKind: setup.springKind, tires: setup.tires }
+  return {
+    ...refit(setup, key),
+    car: { ...car, drivetrain: drivetrain ?? car.drivetrain },
+    locked: union(difference(drivetrain ? locksAfterSwap(locked, drivetrain) : locked, unlocks), locks),
     springKind: springKind ? undefined : setup.springKind,
-    installed: [...others, key],
+    tires: tires ?? setup.tires,
+    installed: [...setup.installed, key],
+    displaced: { ...setup.displaced, [key]: before },
     skipped: setup.skipped.filter((other) => other !== key),
   }
 }
 
-/** The part is on the car: its sliders are open at values that are not yet known. */
-export const tickPart = (setup: SetupState, key: PartKey): SetupUpdate => setup.installed.includes(key)
-  ? { setup, buildChanged: false }
-  : { setup: { ...install(setup, key), beforeTicks: setup.beforeTicks ?? setup }, buildChanged: true }
-
-/**
- * Takes back a tick or a skip. Until the next shot or change in the game, that restores all that the tick had dropped.
- */
-export const untickPart = (setup: SetupState, key: PartKey): SetupUpdate => {
-  const skipped = setup.skipped.filter((other) => other !== key)
-  if (!setup.installed.includes(key)) {
-    return { setup: { ...setup, skipped }, buildChanged: false }
+/** The car on the compound that the player names. Another than the one known makes it another build. */
+export const withTires = (setup: SetupState, tires: Tires): SetupState => {
+  if (!conflict(setup.tires, tires)) {
+    return { ...setup, tires }
   }
-  const before = setup.beforeTicks
-  const installed = setup.installed.filter((other) => other !== key)
-  if (!before || before.installed.includes(key)) {
-    const removed = retireBuild(forgetSliders(setup, slidersResetBy(key)), pagesTouchedBy(key))
-    const springKind = PARTS[key].springKind ? undefined : setup.springKind
-    return { setup: { ...removed, installed, springKind, beforeTicks: undefined }, buildChanged: true }
-  }
-  const stillTicked = installed.filter((other) => !before.installed.includes(other))
-  const replayed = stillTicked.reduce((each, other) => tickPart(each, other).setup, before)
-  return { setup: { ...replayed, skipped }, buildChanged: true }
-}
-
-/** The player will do without the part, so the tune leaves its sliders alone. */
-export const skipPart = (setup: SetupState, key: PartKey): SetupUpdate => {
-  const unticked = untickPart(setup, key)
-  return { ...unticked, setup: { ...unticked.setup, skipped: [...unticked.setup.skipped, key] } }
+  return { ...retireBuild(clearSlot(setup, 'tires'), [], () => true), tires, revision: setup.revision + 1 }
 }

@@ -10,9 +10,10 @@ import {
   type Unit,
 } from '@ctc/contract'
 import { roundTo } from '../numbers'
-import { addSighting } from '../ranges/sightings'
-import { unitOf } from '../sliders'
-import type { SetupState, Sighting, Units } from './types'
+import { addKnobReading } from '../ranges/sightings'
+import { holdsValue } from '../ranges/ends'
+import { filterSliders, unitOf } from '../sliders'
+import type { SetupState, KnobReading, Units } from './types'
 import type { MergedReadout } from '../shots/types'
 
 const reprint = (field: SliderKey, value: number, from?: Unit, to?: Unit): number =>
@@ -48,7 +49,11 @@ export const unitsShown = ({ fields }: MergedReadout, before: Units): Units => {
 }
 
 /** A reading as evidence of its slider's ends, where those differ from car to car and its knob was found. */
-export const sightingOf = (field: SliderKey, reading: NumberField | undefined, units: Units): Sighting | undefined => {
+export const knobReadingOf = (
+  field: SliderKey,
+  reading: NumberField | undefined,
+  units: Units,
+): KnobReading | undefined => {
   const unit = reading?.unit ?? unitOf(units, field)
   return unit && reading?.position !== undefined && reading.value > 0 && !scaleOf(field, unit).range
     ? { si: toSi(reading.value, unit), knob: reading.position }
@@ -71,11 +76,25 @@ export const withReadings = (setup: SetupState, merged: MergedReadout, sliders: 
       delete knobs[field]
     }
     values[field] = value
-    const seen = [...merged.earlier[field] ?? [], reading].flatMap((each) => sightingOf(field, each, setup.units) ?? [])
+    const seen = [...(merged.earlier[field] ?? []), reading].flatMap(
+      (each) => knobReadingOf(field, each, setup.units) ?? [],
+    )
     if (unit && seen.length > 0) {
       const stepSi = toSi(scaleOf(field, unit).step, unit)
-      sightings[field] = seen.reduce((kept, sighting) => addSighting(kept, sighting, stepSi), sightings[field] ?? [])
+      sightings[field] = seen.reduce((kept, sighting) => addKnobReading(kept, sighting, stepSi), sightings[field] ?? [])
     }
   }
-  return { ...setup, values, knobs, build: { ...setup.build, sightings } }
+  const read = sliders.filter((field) => merged.fields[field])
+  const isPinPlausible = (field: SliderKey) => {
+    const [ends, value, unit] = [setup.build.pinned[field], values[field], unitOf(setup.units, field)]
+    return !ends || !unit || value === undefined || !read.includes(field) || holdsValue(ends, field, value, unit)
+  }
+  return {
+    ...setup,
+    values,
+    knobs,
+    sources: { ...setup.sources, ...Object.fromEntries(read.map((field) => [field, 'read'])) },
+    unconfirmed: filterSliders(setup.unconfirmed, (field) => !read.includes(field)),
+    build: { ...setup.build, sightings, pinned: filterSliders(setup.build.pinned, isPinPlausible) },
+  }
 }

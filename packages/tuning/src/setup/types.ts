@@ -7,11 +7,14 @@ import type {
   Quantity,
   Range,
   SliderKey,
+  Stock,
+  Tires,
   TuningPage,
   Unit,
 } from '@ctc/contract'
 import type { PartKey } from '../parts/catalog'
 import type { TextKey } from '../text/english'
+import type { Note } from '../types'
 
 /** The car as built, which is often far from stock. */
 export interface CarFigures {
@@ -31,7 +34,7 @@ export type Units = Partial<Record<Quantity, Unit>>
 export type SpringKind = 'race' | 'rally'
 
 /** A value and its knob in one shot. */
-export interface Sighting {
+export interface KnobReading {
   si: number
   knob: number
 }
@@ -41,7 +44,7 @@ export interface Build {
   /** Slider ends that the player typed, in SI units. */
   pinned: BySlider<Range>
   /** The leftmost and the rightmost sighting of each slider whose ends differ from car to car. */
-  sightings: BySlider<Sighting[]>
+  sightings: BySlider<KnobReading[]>
   /** Speed at the limiter × final drive × gear ratio, which is the same in every gear. */
   speedPerRatioMs?: number
   /** Its stand-in where the gears' ratios are hidden: top gear's speed at the limiter × final drive. */
@@ -53,26 +56,60 @@ export interface Build {
   ownGearing?: BySlider<number>
 }
 
+/** Where a slider stands or should stand: a value with its unit, or else only its knob's position. */
+export interface SliderSetting {
+  value?: number
+  unit?: Unit
+  position?: number
+}
+
+/** A setting that the style's formulas must take as given. With no value or position, the slider is left alone. */
+export interface FixedValue extends SliderSetting {
+  reason?: TextKey
+}
+
+/** What to do in place of a number: move the slider until the game shows this speed. */
+export interface Instruction {
+  speedMs: number
+  note: Note
+}
+
+/** What a ticked part took the place of, so that taking it off brings that back. */
+export interface Displaced extends Pick<SetupState, 'locked' | 'springKind' | 'tires'> {
+  drivetrain: Drivetrain
+}
+
 /** All that is known of a car's setup in the game. Plain JSON. */
 export interface SetupState {
   car: CarFigures
+  /** The listed car as the game sells it. */
+  stock?: Stock
   /** As the game prints them. Never a guess. */
   values: BySlider<number>
+  /** How each open slider's setting is known: from a shot or typing, or the player set it as the plan said. */
+  sources: BySlider<'read' | 'set'>
   units: Units
   /** From 0, the left end, to 1. */
   knobs: BySlider<number>
+  /**
+   * What the player was told to set where it may not have been possible, or gave no number. It only keeps the plan from
+   * asking again: it is no current value, and no evidence of a part.
+   */
+  unconfirmed: BySlider<SliderSetting & { speedMs?: number }>
   locked: SliderKey[]
   /** Sliders that were set by the knob's position, because their range was a guess. */
-  flagged: SliderKey[]
+  setByKnob: SliderKey[]
   gearCount?: number
   springKind?: SpringKind
+  tires?: Tires
   installed: PartKey[]
+  displaced: Partial<Record<PartKey, Displaced>>
   skipped: PartKey[]
   /** Pages that a new part or new figures have put out of date. */
   reshoot: PageType[]
+  /** Counts the times that shots or the player showed other figures or hardware. See `buildIdOf`. */
+  revision: number
   build: Build
-  /** The setup before the latest ticks, so that unticking a part loses nothing. */
-  beforeTicks?: SetupState
 }
 
 /** A setup, and whether it is now another build, whose dyno curve must be measured anew. */
@@ -86,15 +123,21 @@ export interface Change {
   page: TuningPage
   /** Null if unread. */
   from: number | null
-  /** Null if only the knob's position is known. */
+  /** Null if only the knob's position or an instruction is known. */
   to: number | null
   unit?: Unit
   fromPosition: number | null
   position: number
   /** The range, or for gearing the speed per ratio, is a guess. */
   flagged: boolean
-  /** The range is a guess: lead with `position`, and offer to pin the ends. */
+  /** The range is a guess, which typed ends would settle. */
+  rangeIsGuess: boolean
+  /** The number may be off the slider, so lead with `position`. */
   byKnob: boolean
+  /** The slider surely reaches `to`. */
+  fits: boolean
+  /** Stands in for `to` and `position`. */
+  instruction?: Instruction
   /** The slider skips some numbers, so the nearest one will do. */
   nearest: boolean
   reason: TextKey

@@ -40,5 +40,6 @@ export const ADVICE_TEXT = {
   INPUT_GEAR_ORDER: '%{field} must be lower than the gear before it, which is %{before}.',
   INPUT_GEAR_GAP: '%{field} is missing, though a higher gear is filled in.',
   INPUT_ENDS_REVERSED: '%{field}: the left end must be lower than the right end.',
+  INPUT_GEAR_NO_ROOM: '%{field} leaves no room for the other gears: each must be lower than the one before.',
   INPUT_ENDS_EXCLUDE: '%{field} is now %{value}, which is not between those ends.',
 }

@@ -22,7 +22,11 @@ export const formatValue = (field: SliderKey, value: number, unit?: Unit, t: Tra
 export const knobText = (position: number, t: Translate = english): string => t(nearestStop(position).phrase)
 
 /** What to set a slider to. Where the range is a guess it leads with the knob, which any car can reach. */
-export const targetText = ({ field, to, unit, position, byKnob, nearest }: Change, t: Translate = english): string => {
+export const targetText = (change: Change, t: Translate = english): string => {
+  const { field, to, unit, position, byKnob, nearest, instruction } = change
+  if (instruction) {
+    return noteText(instruction.note, t)
+  }
   if (to === null) {
     return knobText(position, t)
   }

@@ -12,9 +12,9 @@ export const LABEL_TEXT = {
   STYLE_RALLY: 'Rally',
   STYLE_CROSS_COUNTRY: 'Cross-country',
 
-  STYLE_HINT_DRAG_QUARTER: 'A hard launch and short gears for 402 m.',
-  STYLE_HINT_DRAG_HALF: 'A hard launch, geared for 805 m.',
-  STYLE_HINT_DRAG_MILE: 'A hard launch and long gears for 1,609 m.',
+  STYLE_HINT_DRAG_QUARTER: 'A hard launch and short gears for %{length}.',
+  STYLE_HINT_DRAG_HALF: 'A hard launch, geared for %{length}.',
+  STYLE_HINT_DRAG_MILE: 'A hard launch and long gears for %{length}.',
   STYLE_HINT_DRAG_CUSTOM: 'A hard launch, geared for a strip of your own length.',
   STYLE_HINT_TOP_SPEED: 'The least drag, and steady flat out.',
   STYLE_HINT_BALANCED: 'Predictable grip on any road.',

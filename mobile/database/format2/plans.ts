@@ -1,0 +1,220 @@
+import { type BySlider, SLIDER_KEYS, type SliderKey, SLIDERS, slidersOn, type TuningPage } from '@ctc/contract'
+import {
+  buildIdOf,
+  type Change,
+  type GameRecord,
+  type GameStep,
+  isOpen,
+  type Origin,
+  type PartKey,
+  type PlanTarget,
+  type SetupState,
+  type Units,
+  withUnits,
+} from '@ctc/tuning'
+import { attempt, groupBy, mapValues, omit, pickBy, uniq } from 'es-toolkit'
+import type { DataStep } from '../format'
+
+type Added = 'sources' | 'unconfirmed' | 'setByKnob' | 'displaced' | 'revision'
+
+/** Format 1 took every value that the player was told to set for a current one. */
+interface OldState extends Omit<SetupState, Added> {
+  flagged: SliderKey[]
+  beforeTicks?: OldState
+}
+
+type OldChange = Omit<Change, 'rangeIsGuess' | 'fits'>
+
+interface OldSetup extends Origin {
+  id: string
+  carId: string
+  /** Five figures and then the ticked parts, joined by slashes. */
+  buildKey: string
+  /** As shot or proposed, while `state` followed the game. */
+  values: string
+  knobs: string
+  units: string
+  state: string
+  setAt: number | null
+  createdAt: number
+  isDriven: number
+  isCurrent: number
+}
+
+interface OldPlan extends Omit<Origin, 'source'> {
+  carId: string
+  wanted: string | null
+  /** The game held this with the `changes` of `setPages`. */
+  base: string
+  changes: string
+  setPages: string
+}
+
+interface OldWanted {
+  source: 'applied' | 'lunchRun'
+  values: BySlider<number>
+  units?: Units
+}
+
+const FIGURES_IN_KEY = 5
+
+const parse = <Value>(text: string) => JSON.parse(text) as Value
+
+/** For a look at another row, whose damage must not spread. */
+const tryParsing = <Value>(text: string): Value | undefined => attempt(() => parse<Value>(text))[1] ?? undefined
+
+const figuresIn = (buildKey: string) => buildKey.split('/').slice(0, FIGURES_IN_KEY).join('/')
+
+const revisionOf = (history: OldSetup[], buildKey: string): number => {
+  const known = uniq([...history.map((setup) => figuresIn(setup.buildKey)), figuresIn(buildKey)])
+  return known.indexOf(figuresIn(buildKey))
+}
+
+/** What a part took the place of shows in the latest version without it. */
+const displacedBy = (part: PartKey, state: OldState, history: OldSetup[]) => {
+  const earlier = history.flatMap((setup) => {
+    const found = tryParsing<Partial<OldState>>(setup.state)
+    return [found?.beforeTicks, found].filter((each) => each?.installed && !each.installed.includes(part))
+  })
+  const { car = state.car, locked = state.locked, springKind } = earlier.at(-1) ?? {}
+  return { drivetrain: part === 'rwdSwap' ? 'FWD' as const : car.drivetrain, locked, springKind }
+}
+
+/** A value stays current only where a shot, typing or a ticked part had shown that its slider moves. */
+const convertState = (old: OldState, buildKey: string, history: OldSetup[]): SetupState => {
+  const shots = history
+    .filter(({ source }) => source === 'photo')
+    .map(({ values }) => tryParsing<BySlider<number>>(values))
+  const fields = SLIDER_KEYS.filter((field) => (old.values[field] ?? old.knobs[field]) !== undefined)
+  const wasShot = (field: SliderKey) => shots.some((values) => !values || values[field] !== undefined)
+  const sourceOf = (field: SliderKey) =>
+    shots.some((values) => values && field in values && values[field] === old.values[field]) ? 'read' : 'set'
+  const sourcesOf = (some: SliderKey[]) => Object.fromEntries(some.map((field) => [field, sourceOf(field)]))
+  const evidence: SetupState = {
+    ...omit(old, ['flagged', 'beforeTicks']),
+    sources: sourcesOf(fields.filter(wasShot)),
+    unconfirmed: {},
+    setByKnob: old.flagged,
+    displaced: Object.fromEntries(old.installed.map((part) => [part, displacedBy(part, old, history)])),
+    revision: revisionOf(history, buildKey),
+  }
+  const isFact = (field: SliderKey) => isOpen(evidence, field)
+  const told = withUnits(old.values, old.units)
+  return {
+    ...evidence,
+    values: pickBy(old.values, (_, field) => isFact(field)),
+    knobs: pickBy(old.knobs, (_, field) => isFact(field)),
+    sources: sourcesOf(fields.filter(isFact)),
+    unconfirmed: Object.fromEntries(
+      fields.filter((field) => !isFact(field)).map((field) => [field, told[field] ?? { position: old.knobs[field] }]),
+    ),
+    setByKnob: old.flagged.filter(isFact),
+  }
+}
+
+/** What a version stands for: what a run was driven on, what was shot, what was set, or else what was asked for. */
+const stateOfVersion = (setup: OldSetup): OldState => {
+  const state = parse<OldState>(setup.state)
+  const [values, knobs] = [parse<BySlider<number>>(setup.values), parse<BySlider<number>>(setup.knobs)]
+  if (setup.source === 'photo' && !setup.isDriven) {
+    return { ...state.beforeTicks ?? state, values, knobs }
+  }
+  if (setup.setAt !== null) {
+    return state
+  }
+  const byKnob = SLIDER_KEYS.filter((field) => field in knobs)
+  const units = { ...parse<Units>(setup.units), ...state.units }
+  return { ...state, values: omit(values, byKnob), knobs, units, flagged: uniq([...state.flagged, ...byKnob]) }
+}
+
+const convertSetup = (setup: OldSetup, history: OldSetup[]) => {
+  // It was only the preview of a style, which the plan now works out each time.
+  if (setup.source === 'generated' && setup.setAt === null) {
+    return undefined
+  }
+  const state = convertState(stateOfVersion(setup), setup.buildKey, history)
+  const wanted = parse<BySlider<number>>(setup.values)
+  const isPartial
+    = setup.source === 'generated'
+      && SLIDER_KEYS.some(
+        (field) => field in state.values && state.values[field] !== (wanted[field] ?? state.values[field]),
+      )
+  return { state, buildId: buildIdOf(state), isPartial }
+}
+
+const convertChange = (change: OldChange): Change => ({
+  ...change,
+  to: change.byKnob && SLIDERS[change.field].quantity !== 'springRate' ? null : change.to,
+  rangeIsGuess: change.byKnob,
+  fits: !change.byKnob,
+})
+
+/** The ticks that could still be taken back and the tabs that were set become steps, so that both can be undone. */
+const convertGame = (plan: OldPlan, origin: Origin, history: OldSetup[], buildKey: string): GameRecord => {
+  const old = parse<OldState>(plan.base)
+  const { beforeTicks = old } = old
+  const changes = parse<OldChange[]>(plan.changes).map(convertChange)
+  const ticks = old.installed.filter((part) => !beforeTicks.installed.includes(part))
+  const pins = ticks.length > 0 ? SLIDER_KEYS.filter((field) => old.build.pinned[field]) : []
+  const steps: GameStep[] = [
+    ...ticks.map((part) => ({ type: 'install' as const, part })),
+    ...pins.map((field) => ({ type: 'pin' as const, field, ends: old.build.pinned[field] })),
+    ...parse<TuningPage[]>(plan.setPages).map((page) =>
+      ({ type: 'set' as const, page, changes: changes.filter((change) => change.page === page), origin })),
+  ]
+  return { base: convertState({ ...beforeTicks, skipped: old.skipped }, buildKey, history), steps }
+}
+
+const convertPlan = (plan: OldPlan, history: OldSetup[], buildIdFor: (buildKey: string) => string) => {
+  const { buildKey, state } = history.find(({ isCurrent }) => isCurrent) ?? history[history.length - 1]
+  const wanted = plan.wanted === null ? undefined : tryParsing<OldWanted>(plan.wanted)
+  const origin = { source: wanted?.source ?? 'generated', style: plan.style, stripM: plan.stripM } as const
+  const game = attempt(() => convertGame(plan, origin, history, buildKey))[1]
+    ?? { base: convertState(parse<OldState>(state), buildKey, history), steps: [] }
+
+  const { values = {}, units = {} } = wanted ?? {}
+  const gearing = slidersOn('gearing').some((field) => field in values) ? slidersOn('gearing') : []
+  const settings = withUnits({ ...pickBy(game.base.values, (_, field) => gearing.includes(field)), ...values }, units)
+  const requested: PlanTarget['requested'] = mapValues(
+    settings,
+    (setting) =>
+      ({
+        ...setting,
+        source: wanted?.source ?? 'applied',
+        buildId: buildIdFor(buildKey),
+        reason: 'REASON_DRIVEN',
+      }) as const,
+  )
+  return { game, customStripM: plan.stripM ?? 1000, requested, own: {} }
+}
+
+/** Cars' versions, plans and photos. It runs first, since it gives curves and challenges their build ids in place. */
+export const upgradePlans: DataStep = async (old) => {
+  const setups = await old.getAllAsync<OldSetup>(`
+    SELECT *, id IN (SELECT setupId FROM runs) AS isDriven, id IN (SELECT currentSetupId FROM cars) AS isCurrent
+    FROM setups ORDER BY version`)
+  const byId = new Map(setups.map((setup) => [setup.id, setup]))
+  const byCar = groupBy(setups, ({ carId }) => carId)
+  const historyOf = (carId: string) => byCar[carId] ?? []
+  const buildIdFor = (carId: string) => (buildKey: string) =>
+    [revisionOf(historyOf(carId), buildKey), ...buildKey.split('/').slice(FIGURES_IN_KEY)].join('/')
+
+  for (const table of ['dynoCurves', 'challenges']) {
+    const rows = await old.getAllAsync<{ id: number, carId: string, buildKey: string }>(
+      `SELECT rowid AS id, carId, buildKey FROM ${table}`,
+    )
+    for (const { id, carId, buildKey } of rows) {
+      await old.runAsync(`UPDATE OR IGNORE ${table} SET buildKey = ? WHERE rowid = ?`, buildIdFor(carId)(buildKey), id)
+    }
+  }
+
+  return {
+    setups: (row: OldSetup) => convertSetup(byId.get(row.id) ?? row, historyOf(row.carId)),
+    plans: (plan: OldPlan) => convertPlan(plan, historyOf(plan.carId), buildIdFor(plan.carId)),
+    // A photo was read just before its version was saved.
+    photos: ({ carId, readAt }: { carId: string, readAt: number | null }) => {
+      const shot = historyOf(carId).filter(({ source }) => source === 'photo')
+      return { setupId: (shot.find(({ createdAt }) => createdAt >= (readAt ?? Infinity)) ?? shot.at(-1))?.id }
+    },
+  }
+}

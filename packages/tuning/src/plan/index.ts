@@ -1,0 +1,6 @@
+export { applyEvent, blankPlan, startPlan } from './events'
+export { currentSetup } from './game'
+export { proposalStatus } from './target'
+export type * from './types'
+export { askedFor, findVersion, inGame } from './versions'
+export { customStripOf, viewPlan } from './view'

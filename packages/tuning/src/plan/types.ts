@@ -1,0 +1,136 @@
+import type { BySlider, Range, SliderKey, Tires, TuningPage, UnitSystem } from '@ctc/contract'
+import type { PartKey } from '../parts/catalog'
+import type { Change, FixedValue, SetupState, Units } from '../setup/types'
+import type { MergedReadout } from '../shots/types'
+import type { TuneStyle } from '../styles/names'
+import type { EngineFacts, Tune } from '../types'
+
+/** Who asked for values other than the style's: a run's advice, Lunch Run, or an earlier version. */
+export type RequestSource = 'applied' | 'lunchRun' | 'putBack'
+
+/** Where a version's values came from. `parts` is the car after ticks alone. */
+export interface Origin {
+  source: 'photo' | 'parts' | 'generated' | RequestSource
+  style: TuneStyle
+  /** Only for custom drag. */
+  stripM: number | null
+}
+
+/** Something that the player has done to the car since its last shots. Taking it out of the list undoes it. */
+export type GameStep
+  = | { type: 'install' | 'remove', part: PartKey }
+    | { type: 'skip', part: PartKey, isSkipped: boolean }
+    | { type: 'set', page: TuningPage, changes: Change[], origin: Origin }
+    | { type: 'forget', fields: SliderKey[] }
+    | { type: 'pin', field: SliderKey, ends?: Range }
+    | { type: 'tires', tires: Tires }
+
+/** What is in the game: the car as last shot, and all that was done to it since. */
+export interface GameRecord {
+  base: SetupState
+  steps: GameStep[]
+}
+
+export interface RequestedValue extends FixedValue {
+  source: RequestSource
+  /** Advice holds only for the build that it was worked out on. */
+  buildId?: string
+}
+
+/** What the player is after: a style's tune, with any requested values in place of its own. */
+export interface PlanTarget {
+  style: TuneStyle
+  /** Remembered while another style is chosen. */
+  customStripM: number
+  requested: BySlider<RequestedValue>
+}
+
+/** A setup with where it came from. */
+export interface Snapshot extends Origin {
+  /** Some tabs of the style's tune were still to set. */
+  isPartial: boolean
+  state: SetupState
+}
+
+/** A setup that was really on the car, or one that was asked for. It never changes. */
+export interface Version extends Snapshot {
+  id: string
+  /** Its number among the car's versions, from 1. */
+  version: number
+  buildId: string
+  createdAt: Date
+}
+
+/** All that the app knows and wants of one car's sliders. */
+export interface PlanState {
+  game: GameRecord
+  target: PlanTarget
+  /** The player's own values, which outrank the target until they are released. */
+  own: BySlider<FixedValue>
+  /** Oldest first. */
+  versions: Version[]
+  /** The number of the latest version, which may since have been lost. */
+  versionCount: number
+}
+
+/** What a tune depends on besides the plan. */
+export interface TuneContext {
+  unitSystem: UnitSystem
+  /** What runs measured on the current build. */
+  engine?: EngineFacts
+}
+
+/** With the id and the time for a version, should the event add one. */
+export interface EventContext extends TuneContext {
+  versionId: string
+  now: Date
+}
+
+/** Values that a run's advice or Lunch Run asks for. */
+export interface Proposal {
+  source: 'applied' | 'lunchRun'
+  buildId: string
+  values: BySlider<number>
+  /** Of `values` and `from`. */
+  units: Units
+  /** The values that the advice started from. Without them it holds whatever the game has now. */
+  from?: BySlider<number>
+}
+
+/** `kept` means that all it would still change are the player's own values. */
+export type ProposalStatus = 'open' | 'pending' | 'set' | 'outdated' | 'kept'
+
+export type PlanEvent
+  = | { type: 'read', readout: MergedReadout }
+    | { type: 'styleChosen', style: TuneStyle, stripM?: number }
+    | { type: 'partTicked' | 'partUnticked' | 'partSkipped' | 'partUnskipped', part: PartKey }
+    | { type: 'tiresChosen', tires: Tires }
+    | { type: 'tabSet' | 'tabUndone', page: TuningPage }
+  /** In SI units, from `parseEnds`. With no ends, it clears the pin. */
+    | { type: 'pinned', field: SliderKey, ends?: Range }
+    | { type: 'kept', values: BySlider<FixedValue> }
+    | { type: 'released', fields: SliderKey[] }
+    | { type: 'proposed', proposal: Proposal }
+    | { type: 'putBack', versionId: string }
+    | { type: 'requestsDropped' }
+    | { type: 'runStarted' }
+
+/** One of the game's tabs, as Setup shows it. */
+export interface PlanTab {
+  page: TuningPage
+  /** `untouched` has nothing to set or undo, only own values or pinned ranges. */
+  status: 'toSet' | 'set' | 'untouched'
+  /** Those still to make, or once the tab is set, those that were made. */
+  changes: Change[]
+  own: SliderKey[]
+  pinned: SliderKey[]
+}
+
+/** All that follows from a plan. None of it is stored. */
+export interface PlanView {
+  setup: SetupState
+  tune: Tune
+  tabs: PlanTab[]
+  /** Who has asked for values in place of the style's. */
+  requestSources: RequestSource[]
+}

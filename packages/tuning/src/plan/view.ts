@@ -1,0 +1,49 @@
+import { SLIDER_KEYS, slidersOn, TUNING_PAGES, type TuningPage } from '@ctc/contract'
+import { uniq } from 'es-toolkit'
+import type { Change } from '../setup/types'
+import { generateTune } from '../tune'
+import { currentSetup, setSteps } from './game'
+import { activeRequests, fixedSettings } from './target'
+import type { PlanState, PlanTab, PlanTarget, PlanView, TuneContext } from './types'
+
+/** The strip's length if the style is custom drag. */
+export const customStripOf = ({ style, customStripM }: PlanTarget): number | null =>
+  style === 'dragCustom' ? customStripM : null
+
+/** The step that Undo would take back: the tab's latest, if it was set for the style that is chosen now. */
+export const undoableStep = ({ game, target }: PlanState, page: TuningPage) => {
+  const step = setSteps(game).filter((each) => each.page === page).pop()
+  return step?.origin.style === target.style ? step : undefined
+}
+
+const tabOf = (plan: PlanState, page: TuningPage, toSet: Change[]): PlanTab[] => {
+  const { build, sources, unconfirmed } = currentSetup(plan)
+  const own = slidersOn(page).filter((field) => plan.own[field])
+  const pinned = slidersOn(page).filter((field) => build.pinned[field])
+  // A part that was ticked afterwards may have reset some of them.
+  const made = undoableStep(plan, page)?.changes.filter(({ field }) => sources[field] ?? unconfirmed[field]) ?? []
+  if (toSet.length > 0) {
+    return [{ page, status: 'toSet', changes: toSet, own, pinned }]
+  }
+  if (made.length > 0) {
+    return [{ page, status: 'set', changes: made, own, pinned }]
+  }
+  return own.length + pinned.length > 0 ? [{ page, status: 'untouched', changes: [], own, pinned }] : []
+}
+
+/** The target's tune, and what must change on each tab to get there from what is in the game. */
+export const viewPlan = (plan: PlanState, { unitSystem, engine }: TuneContext): PlanView => {
+  const setup = currentSetup(plan)
+  const { target } = plan
+  const stripM = customStripOf(target) ?? undefined
+  const tune = generateTune(setup, { style: target.style, stripM, unitSystem, engine, own: fixedSettings(plan) })
+  const requested = activeRequests(plan)
+  // The style's notes on its gears are not true of somebody else's.
+  const notes = tune.notes.filter(({ topic }) => topic !== 'gearing' || !requested.finalDrive)
+  return {
+    setup,
+    tune: { ...tune, notes },
+    tabs: TUNING_PAGES.flatMap((page) => tabOf(plan, page, tune.changes.filter((change) => change.page === page))),
+    requestSources: uniq(SLIDER_KEYS.flatMap((field) => requested[field]?.source ?? [])),
+  }
+}

@@ -1,0 +1,95 @@
+import {
+  type BySlider,
+  convertUnit,
+  GEAR_KEYS,
+  SLIDER_KEYS,
+  type SliderKey,
+  type Unit,
+  type UnitSystem,
+} from '@ctc/contract'
+import { range } from 'es-toolkit'
+import { fitGears } from '../gearing/ratios'
+import { demand, InputError } from '../input/error'
+import { measureSchema } from '../input/fields'
+import { clamp, snap } from '../numbers'
+import { tracksOf } from '../ranges/track'
+import { gearCountOf, resolveUnits, unitOf } from '../sliders'
+import { formatValue } from '../text/format'
+import type { FixedValue, SetupState, SliderSetting, Units } from './types'
+
+/** Where a slider is known to stand. */
+export const settingOf = ({ values, knobs, units }: SetupState, field: SliderKey): SliderSetting | undefined => {
+  const [value, position] = [values[field], knobs[field]]
+  if (value !== undefined) {
+    return { value, unit: unitOf(units, field) }
+  }
+  return position === undefined ? undefined : { position }
+}
+
+/** What keeps a slider as it is: its setting, or where that is not known, the wish to leave it alone. */
+export const keptValue = (setup: SetupState, field: SliderKey): FixedValue => settingOf(setup, field) ?? {}
+
+/** A setting's number in a unit. */
+export const valueIn = ({ value, unit: from }: SliderSetting, unit: Unit | undefined): number | undefined =>
+  value !== undefined && from && unit ? convertUnit(value, from, unit) : value
+
+/** The numbers of fixed settings in the tune's units. A slider that is left alone has its current one, if known. */
+export const fixedValues = (own: BySlider<FixedValue>, setup: SetupState, units: Units): BySlider<number> =>
+  Object.fromEntries(
+    SLIDER_KEYS.flatMap((field) => {
+      const fixed = own[field]
+      const value
+        = fixed
+          && (fixed.position === undefined ? (valueIn(fixed, unitOf(units, field)) ?? setup.values[field]) : undefined)
+      return value === undefined ? [] : [[field, value]]
+    }),
+  )
+
+/** A typed value on its slider's step. Throws an `InputError` for one that the slider cannot take. */
+export const typedValue = (setup: SetupState, field: SliderKey, text: unknown, unitSystem: UnitSystem): FixedValue => {
+  const { unit, step, range: ends, source } = tracksOf(setup, resolveUnits(setup.units, unitSystem))(field)
+  const value = demand(measureSchema(field, unit), text, field)
+  if (source === 'certain' && ends && value !== clamp(value, ends)) {
+    const [min, max] = [ends.min, ends.max].map((end) => formatValue(field, end, unit))
+    throw new InputError(field, 'INPUT_OUT_OF_RANGE', { min, max })
+  }
+  return { value: snap(value, step), unit }
+}
+
+/** Whether each gear is lower than the one before. */
+export const falls = (ratios: number[]): boolean =>
+  ratios.every((ratio, gear) => gear === 0 || ratio < ratios[gear - 1])
+
+/** Even steps between two fixed gears. Beyond the outermost, the wanted steps go on from it. */
+const respaced = (wanted: number[], fixed: (number | undefined)[], gear: number, above: number, below: number) => {
+  const [upper, lower] = [fixed[above], fixed[below]]
+  if (upper !== undefined && lower !== undefined) {
+    return upper * (lower / upper) ** ((gear - above) / (below - above))
+  }
+  const nearest = upper === undefined ? below : above
+  return wanted[gear] * (fixed[nearest] ?? 1) / (wanted[nearest] ?? 1)
+}
+
+/** The gears with the fixed ones in place. Those between them are spaced again where they would not fall. */
+export const fallingGears = (wanted: number[], fixed: (number | undefined)[]): number[] => {
+  const merged = wanted.map((ratio, gear) => fixed[gear] ?? ratio)
+  if (falls(merged)) {
+    return merged
+  }
+  const anchors = range(wanted.length).filter((gear) => fixed[gear] !== undefined)
+  const spaced = merged.map((ratio, gear) => {
+    const above = Math.max(-1, ...anchors.filter((other) => other <= gear))
+    const below = Math.min(wanted.length, ...anchors.filter((other) => other >= gear))
+    return falls(merged.slice(Math.max(above, 0), below + 1)) ? ratio : respaced(wanted, fixed, gear, above, below)
+  })
+  return fitGears(spaced, fixed)
+}
+
+/** Throws an `InputError` if `field` is a gear and no falling gearbox holds all of these settings. */
+export const requireRoomForGears = (own: BySlider<FixedValue>, setup: SetupState, field: SliderKey): void => {
+  const values = fixedValues(own, setup, setup.units)
+  const fixed = GEAR_KEYS.slice(0, gearCountOf(setup)).map((gear) => values[gear])
+  if (GEAR_KEYS.includes(field) && !falls(fitGears(fixed.map(() => 0), fixed))) {
+    throw new InputError(field, 'INPUT_GEAR_NO_ROOM')
+  }
+}
