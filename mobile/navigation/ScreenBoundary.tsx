@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, use } from 'react'
 import { useNavigation, useRoute } from '@react-navigation/native'
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
 import DeleteThing from '@/components/storage/DeleteThing'
 import ActionButton from '@/components/ui/ActionButton'
 import EmptyState from '@/components/ui/EmptyState'
 import Screen from '@/components/ui/Screen'
+import { SubjectContext } from '@/context/SubjectContext'
 import type { StoredThing } from '@/database/errors'
 import { t } from '@/lang/i18n'
 import { draftIdOf } from '@/services/DraftService'
@@ -16,7 +17,7 @@ const subjectOf = (route: AnyRoute): StoredThing | undefined => {
     case 'ReviewReadout':
       return { kind: 'capture', id: draftIdOf(route.params?.carId) }
     case 'CarPlan':
-      return { kind: 'car', id: route.params.carId }
+      return { kind: 'plan', id: route.params.carId }
     case 'Version':
       return { kind: 'version', id: route.params.setupId }
     case 'RunVerdict':
@@ -26,8 +27,8 @@ const subjectOf = (route: AnyRoute): StoredThing | undefined => {
 
 const FailedScreen = ({ resetErrorBoundary }: FallbackProps) => {
   const navigation = useNavigation()
-  const route = useRoute<AnyRoute>()
-  const subject = subjectOf(route)
+  const route = useRoute()
+  const subject = use(SubjectContext)
 
   return (
     <Screen title={t('WELCOME_TITLE')}>
@@ -44,7 +45,9 @@ const FailedScreen = ({ resetErrorBoundary }: FallbackProps) => {
 
 /** Keeps a screen that throws from taking the app with it, and offers to delete what that screen is about. */
 const ScreenBoundary = ({ children }: { children: ReactNode }) => (
-  <ErrorBoundary FallbackComponent={FailedScreen}>{children}</ErrorBoundary>
+  <SubjectContext value={subjectOf(useRoute<AnyRoute>())}>
+    <ErrorBoundary FallbackComponent={FailedScreen}>{children}</ErrorBoundary>
+  </SubjectContext>
 )
 
 export default ScreenBoundary

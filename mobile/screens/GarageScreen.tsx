@@ -1,29 +1,24 @@
 import { useState } from 'react'
 import GarageBanners from '@/components/garage/GarageBanners'
 import GarageCard from '@/components/garage/GarageCard'
+import DeletePrompt from '@/components/storage/DeletePrompt'
 import ActionButton from '@/components/ui/ActionButton'
 import CardList from '@/components/ui/CardList'
 import EmptyState from '@/components/ui/EmptyState'
 import IconAction from '@/components/ui/IconAction'
 import Pending from '@/components/ui/Pending'
-import Prompt from '@/components/ui/Prompt'
 import Screen from '@/components/ui/Screen'
 import type { GarageCar } from '@/database/tables/cars'
 import { useStored } from '@/hooks/useStored'
 import { t } from '@/lang/i18n'
 import type { ScreenPropsOf } from '@/navigation/routes'
 import * as GarageService from '@/services/GarageService'
+import * as StorageService from '@/services/StorageService'
 import { carName } from '@/utils/carText'
-import { trySaving } from '@/utils/toasts'
 
 const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
   const { data: entries, ...loading } = useStored(GarageService.listEntries)
   const [carToRemove, setCarToRemove] = useState<GarageCar>()
-
-  const remove = (car: GarageCar) => {
-    setCarToRemove(undefined)
-    return trySaving(() => GarageService.removeCar(car.id))
-  }
 
   const frame = {
     title: t('GARAGE_TITLE'),
@@ -61,13 +56,11 @@ const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
         )}
       />
       {carToRemove && (
-        <Prompt
-          destructive
+        <DeletePrompt
           title={t('REMOVE_CAR_QUESTION')}
           message={t('REMOVE_CAR_DETAIL', { name: carName(carToRemove) })}
-          confirmLabel={t('REMOVE_CAR')}
-          onConfirm={() => remove(carToRemove)}
-          onCancel={() => setCarToRemove(undefined)}
+          remove={(onProgress) => StorageService.remove({ kind: 'car', id: carToRemove.id }, onProgress)}
+          onClose={() => setCarToRemove(undefined)}
         />
       )}
     </Screen>

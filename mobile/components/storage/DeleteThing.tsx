@@ -20,7 +20,7 @@ const DeleteThing = ({ thing, onDeleted }: DeleteThingProps) => {
   const moveOn = () => {
     if (thing.kind === 'car') {
       navigation.dispatch(StackActions.popTo('Garage'))
-    } else if (thing.kind !== 'capture' && Object.values(params).includes(thing.id)) {
+    } else if ((thing.kind === 'run' || thing.kind === 'version') && Object.values(params).includes(thing.id)) {
       navigation.goBack()
     } else {
       onDeleted?.()

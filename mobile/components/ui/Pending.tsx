@@ -1,7 +1,9 @@
+import { use } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import DeleteEverything from '@/components/storage/DeleteEverything'
 import DeleteThing from '@/components/storage/DeleteThing'
 import { colors } from '@/config/theme.config'
+import { SubjectContext } from '@/context/SubjectContext'
 import { DamagedError, faultOf } from '@/database/errors'
 import { t } from '@/lang/i18n'
 import ActionButton from './ActionButton'
@@ -14,6 +16,8 @@ interface PendingProps {
 
 /** Stands in for stored data that is still loading, or says why it could not be opened. */
 const Pending = ({ error, reload }: PendingProps) => {
+  const subject = use(SubjectContext)
+
   if (error instanceof DamagedError) {
     return (
       <EmptyState icon="broken-image" title={t(`DAMAGED_${error.thing.kind}`)} message={t('DAMAGED_HELP')}>
@@ -22,10 +26,12 @@ const Pending = ({ error, reload }: PendingProps) => {
     )
   }
   if (error) {
+    const fault = faultOf(error)
     return (
-      <EmptyState icon="storage" title={t('LOAD_FAILED')} message={t(`FAULT_${faultOf(error)}`)}>
+      <EmptyState icon="storage" title={t('LOAD_FAILED')} message={t(`FAULT_${fault}`)}>
         <ActionButton label={t('TRY_AGAIN')} onPress={reload} />
-        {faultOf(error) === 'CORRUPT' && <DeleteEverything onDeleted={reload} />}
+        {fault === 'CORRUPT' && <DeleteEverything onDeleted={reload} />}
+        {fault === 'UNKNOWN' && subject && <DeleteThing thing={subject} onDeleted={reload} />}
       </EmptyState>
     )
   }

@@ -7,7 +7,6 @@ export const garage = {
   GARAGE_RESUME_HELP: 'Your shots are kept, but not saved to a car yet.',
   CAR_FIGURES: '%{power} · %{weight} · %{drivetrain}',
   CAR_FRONT_WEIGHT: '%{percent}% front',
-  REMOVE_CAR: 'Delete',
   REMOVE_CAR_NAMED: 'Delete %{name}',
   REMOVE_CAR_QUESTION: 'Delete this car?',
   REMOVE_CAR_DETAIL: '%{name} goes for good, with its tunes, runs and photos.',
