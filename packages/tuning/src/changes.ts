@@ -72,8 +72,8 @@ const reachableValue = ({ value, position = 0, isFixed }: Target, { range, safe,
 const surelyReaches = (setup: SetupState, field: SliderKey, track: Track, value: number): boolean => {
   const { source, safe, sureFrom = -Infinity, unit } = track
   const seen = (setup.build.sightings[field] ?? []).map(({ si }) => si)
-  return (source === 'certain' && value >= sureFrom)
-    || (source === 'rule' && installedSpringKind(setup) !== undefined && !!safe && value === clamp(value, safe))
+  const isInRule = source === 'rule' && installedSpringKind(setup) && safe && value === clamp(value, safe)
+  return ((source === 'certain' || !!isInRule) && value >= sureFrom)
     || (!!unit && holdsValue({ min: Math.min(...seen), max: Math.max(...seen) }, field, value, unit))
 }
 
@@ -114,7 +114,7 @@ const outcomeOf = (setup: SetupState, field: SliderKey, track: Track, target: Ta
     flagged: rangeIsGuess || unsure || instruction !== undefined,
     rangeIsGuess,
     byKnob,
-    fits,
+    fits: fits && !byKnob,
     nearest: SKIPPING_UNITS.includes(track.unit),
     reason,
     ...(instruction && { instruction }),
@@ -132,7 +132,7 @@ interface Settlement {
   current: SetupState
   /** Those of the car that the tune is for, in the game's order. */
   sliders: SliderKey[]
-  /** Those that the tune may not move. Only a padlock stops a fixed value. */
+  /** Those that the tune may not move. Only a padlock stops a fixed value, unless it `needsPart`. */
   closed: SliderKey[]
   tracks: Tracks
   targets: BySlider<Target>
@@ -180,7 +180,7 @@ export const settleTargets = (settlement: Settlement) => {
     if (value !== null && track.range) {
       ranges[field] = track.range
     }
-    if (change && !(fixed ? current.locked : closed).includes(field) && onCar.includes(field)) {
+    if (change && !(fixed && !fixed.needsPart ? current.locked : closed).includes(field) && onCar.includes(field)) {
       changes.push(change)
     }
   }

@@ -96,9 +96,9 @@ export const targetOfVersion = (plan: PlanState, { state, style, stripM }: Versi
   for (const field of SLIDER_KEYS) {
     const { speedMs, ...told } = state.unconfirmed[field] ?? {}
     // An instruction gave no number, so the version's style gives it again.
-    if (speedMs === undefined) {
+    if (speedMs === undefined || field in state.values) {
       const setting = hasOtherGearbox && GEARING.includes(field) ? {} : { ...told, ...keptValue(state, field) }
-      requested[field] = { ...setting, source: 'putBack', reason: 'REASON_PUT_BACK' }
+      requested[field] = { ...setting, source: 'putBack', reason: 'REASON_PUT_BACK', needsPart: true }
     }
   }
   return { style, customStripM: stripM ?? plan.target.customStripM, requested }

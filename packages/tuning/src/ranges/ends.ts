@@ -9,7 +9,7 @@ export interface Ends {
   range?: Range
   /** The part of the range that is surely on the slider. */
   safe?: Range
-  /** A value under this may be off the slider, although the rest of the range is certain. */
+  /** A value under this may be off the slider, although the rest of the range holds. */
   sureFrom?: number
 }
 

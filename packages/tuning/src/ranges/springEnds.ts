@@ -7,6 +7,9 @@ import { agreesWith, solveRallyRear, springRule } from './springRule'
 /** The weight rule was out by 0.6% on one recorded car. */
 const RULE_MARGIN = 0.01
 
+/** The highest recorded floor of a rally rear spring, as a share of its maximum. */
+const HIGHEST_RALLY_REAR_FLOOR = 0.54
+
 const insideRule = ({ min, max }: Range): Range => ({ min: min * (1 + RULE_MARGIN), max: max * (1 - RULE_MARGIN) })
 
 /**
@@ -41,10 +44,12 @@ export const springEnds = (setup: SetupState, field: SliderKey, unit: Unit, want
   const [leftmost] = sightings
   const kind = installedSpringKind(setup) ?? (leftmost ? 'race' : kindByValue(setup, unit)) ?? wanted
   const rule = springRule(kind, field, setup.car.weightKg)
+  const hasOwnFloor = kind === 'rally' && field === 'springRear'
   if (!leftmost) {
-    return { source: 'rule', range: rule, safe: insideRule(rule) }
+    const sureFrom = hasOwnFloor ? HIGHEST_RALLY_REAR_FLOOR * rule.max : undefined
+    return { source: 'rule', range: rule, safe: insideRule(rule), sureFrom }
   }
-  const solved = kind === 'rally' && field === 'springRear' ? solveRallyRear(leftmost, setup.car.weightKg) : undefined
+  const solved = hasOwnFloor ? solveRallyRear(leftmost, setup.car.weightKg) : undefined
   const range = solved?.range ?? rule
   return sightings.every((sighting) => agreesWith(range, sighting))
     ? { source: 'certain', range, safe: insideRule(range), sureFrom: solved?.sureFrom }

@@ -8,7 +8,7 @@ import {
   type UnitSystem,
 } from '@ctc/contract'
 import { range } from 'es-toolkit'
-import { fitGears } from '../gearing/ratios'
+import { fitGears, GEAR_RANGE } from '../gearing/ratios'
 import { demand, InputError } from '../input/error'
 import { measureSchema } from '../input/fields'
 import { clamp, snap } from '../numbers'
@@ -60,14 +60,13 @@ export const typedValue = (setup: SetupState, field: SliderKey, text: unknown, u
 export const falls = (ratios: number[]): boolean =>
   ratios.every((ratio, gear) => gear === 0 || ratio < ratios[gear - 1])
 
-/** Even steps between two fixed gears. Beyond the outermost, the wanted steps go on from it. */
+/** Even steps between two fixed gears. Beyond the outermost, the wanted spread goes on as far as the slider allows. */
 const respaced = (wanted: number[], fixed: (number | undefined)[], gear: number, above: number, below: number) => {
-  const [upper, lower] = [fixed[above], fixed[below]]
-  if (upper !== undefined && lower !== undefined) {
-    return upper * (lower / upper) ** ((gear - above) / (below - above))
-  }
-  const nearest = upper === undefined ? below : above
-  return wanted[gear] * (fixed[nearest] ?? 1) / (wanted[nearest] ?? 1)
+  const [first, last] = [Math.max(above, 0), Math.min(below, wanted.length - 1)]
+  const spread = wanted[first] / wanted[last]
+  const upper = fixed[first] ?? clamp((fixed[last] ?? wanted[last]) * spread, GEAR_RANGE)
+  const lower = fixed[last] ?? clamp(upper / spread, GEAR_RANGE)
+  return upper * (lower / upper) ** ((gear - first) / (last - first))
 }
 
 /** The gears with the fixed ones in place. Those between them are spaced again where they would not fall. */

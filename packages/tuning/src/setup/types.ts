@@ -66,6 +66,8 @@ export interface SliderSetting {
 /** A setting that the style's formulas must take as given. With no value or position, the slider is left alone. */
 export interface FixedValue extends SliderSetting {
   reason?: TextKey
+  /** Like the style's own values, it moves no slider that the plan's parts leave closed. */
+  needsPart?: boolean
 }
 
 /** What to do in place of a number: move the slider until the game shows this speed. */
