@@ -159,6 +159,35 @@ test('offline, a photo is kept through a reload and read once the reader is back
   )
 })
 
+test('with the reader down, photos wait on the typed car, and are read after a restart', async () => {
+  const { page } = await install()
+  await openCapture(page)
+  await page.route('**/v1/readout', (route) => route.abort())
+  await pick(page, PAGE_TYPES.map(samplePath))
+  await tap(page, 'Type it in')
+  for (const [label, text] of Object.entries({
+    'Car name': 'Silvia',
+    Power: '400',
+    Weight: '2600',
+    'Front weight': '50',
+  })) {
+    await page.getByRole('textbox', { name: label, exact: true }).fill(text)
+  }
+  await tap(page, 'Drivetrain: RWD', 'radio')
+  await tap(page, 'Game: Horizon 6', 'radio')
+  await tap(page, 'Save car')
+  await page.getByRole('button', { name: '10 photos wait to be read' }).waitFor()
+
+  await page.unrouteAll()
+  await page.reload()
+  await tap(page, /^Silvia/)
+  await tap(page, 'Review 10 photos of this car')
+  await page.getByText('10 pages read, and every value is clear.').waitFor()
+  await tap(page, 'Update car')
+  const changes = await handlingChanges(page)
+  expectOnlyTrueChanges(changes, Object.assign({}, ...Object.values(SAMPLE_LABELS).map(({ fields }) => fields)))
+})
+
 test('a photo of no page gets the reader\'s own reason', async () => {
   const { page } = await install()
   await openCapture(page)
@@ -169,6 +198,31 @@ test('a photo of no page gets the reader\'s own reason', async () => {
 })
 
 describeWithReference('a reference car', () => {
+  test('a stock car goes from its Ratings view to a tune with nothing typed, and in at most 12 shots', async () => {
+    const { page } = await install()
+    await openCapture(page)
+    await pick(page, referencePath('screens/real/fh6-stats-17.jpg'))
+    await tap(page, 'Style and parts first')
+    await page.getByRole('heading', { name: 'Stock figures' }).waitFor()
+    await page.getByRole('radio', { name: '2017 Alfa Romeo Giulia Quadrifoglio', checked: true }).waitFor()
+    await tap(page, 'Save car')
+
+    await tap(page, 'Handling', 'radio')
+    await tap(page, /^Step 2/, 'tab')
+    for (const name of [/^Race springs/, /^Race differential/]) {
+      await tap(page, name, 'checkbox')
+      await page.getByRole('checkbox', { name, checked: true }).waitFor()
+    }
+    await tap(page, 'Take the shots')
+    await seePage(page, 'Springs: not shot')
+    expect(1 + await page.getByRole('tab', { name: /: not shot$/ }).count()).toBeLessThanOrEqual(12)
+
+    await tap(page, 'Back')
+    await tap(page, /^Step 3/, 'tab')
+    await tap(page, 'Springs', 'tab')
+    expect(parseFloat(await page.getByTestId('change-springFront').getByTestId('to').innerText())).toBeGreaterThan(0)
+  })
+
   test('its ten pages give the right car and only true changes', async () => {
     const labels = JSON.parse(fs.readFileSync(referencePath('screens/drawn/labels.json'), 'utf8'))
     const { year, make, model } = labels[0].car

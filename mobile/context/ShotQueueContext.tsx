@@ -1,47 +1,86 @@
-import { createContext, type ReactNode, use, useCallback, useMemo, useRef, useState } from 'react'
-import type { Shot } from '@/database/tables/drafts'
-import { saveFailureText } from '@/utils/toasts'
+import { createContext, type ReactNode, use, useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import type { ShotFailure } from '@ctc/tuning'
+import { omit } from 'es-toolkit'
+import { useForeground } from '@/hooks/useForeground'
+import { t } from '@/lang/i18n'
 import { ReadFailure } from '@/services/ReaderService'
 import * as ShotService from '@/services/ShotService'
-import type { Failures } from '@/utils/shotProblems'
+import { saveFailureText } from '@/utils/toasts'
+
+/** The pause before failed shots are sent again unasked. It doubles each time, to spare the player's data. */
+const FIRST_PAUSE_MS = 15_000
+const LONGEST_PAUSE_MS = 300_000
+
+type Failures = Record<string, ShotFailure>
 
 interface ShotQueueValue {
-  /** Not stored, so a shot that failed is tried again when the app next starts. */
+  /** By shot. Not stored, so a shot that failed is tried again when the app next starts. */
   failures: Failures
-  /** Starts on each unread shot that has not been tried yet. */
-  readNew: (shots: Shot[]) => void
-  /** Tries the failed ones again. */
-  retry: (shots: Shot[]) => void
+  /** Starts on those of these shots that have not been tried yet. */
+  readNew: (shotIds: string[]) => void
+  retry: (shotIds: string[]) => void
+  /** Counts these shots as failed, so that nothing waits for them. A reply that still comes is taken. */
+  stopWaiting: (shotIds: string[]) => void
 }
 
 const ShotQueueContext = createContext<ShotQueueValue | undefined>(undefined)
 
-const causeOf = (error: unknown): string => {
+const failureOf = (error: unknown): ShotFailure => {
   if (error instanceof ReadFailure) {
-    return error.message
+    return { message: error.message, isFinal: error.isFinal }
   }
   console.warn(error)
-  return saveFailureText(error)
+  return { message: saveFailureText(error), isFinal: false }
 }
 
 export const ShotQueueProvider = ({ children }: { children: ReactNode }) => {
   const [enqueue] = useState(ShotService.createShotQueue)
   const [failures, setFailures] = useState<Failures>({})
-  const tried = useRef(new Set<string>())
+  const tried = useRef(new Map<string, 'underWay' | 'ended'>())
+  const pauseMs = useRef(FIRST_PAUSE_MS)
+  const foreground = useForeground()
 
-  const start = useCallback(({ id }: Shot) => {
-    tried.current.add(id)
-    enqueue(id).catch((error) => setFailures((known) => ({ ...known, [id]: causeOf(error) })))
+  const start = useCallback((id: string) => {
+    if (tried.current.get(id) === 'underWay') {
+      return
+    }
+    tried.current.set(id, 'underWay')
+    void enqueue(id).then(() => undefined, failureOf).then((failure) => {
+      tried.current.set(id, 'ended')
+      pauseMs.current = failure ? pauseMs.current : FIRST_PAUSE_MS
+      setFailures((known) => failure ? { ...known, [id]: failure } : id in known ? omit(known, [id]) : known)
+    })
   }, [enqueue])
+
+  const readNew = useCallback((ids: string[]) => ids.filter((id) => !tried.current.has(id)).forEach(start), [start])
+
+  useEffect(() => {
+    ShotService.listUnread().then(readNew, console.warn)
+  }, [readNew])
+
+  useEffect(() => {
+    const due = Object.keys(failures).filter((id) => !failures[id].isFinal)
+    if (foreground && due.length > 0) {
+      const timer = setTimeout(() => {
+        pauseMs.current = Math.min(2 * pauseMs.current, LONGEST_PAUSE_MS)
+        due.forEach(start)
+      }, pauseMs.current)
+      return () => clearTimeout(timer)
+    }
+  }, [failures, foreground, start])
 
   const value = useMemo(() => ({
     failures,
-    readNew: (shots: Shot[]) => shots.filter(({ id, readout }) => !readout && !tried.current.has(id)).forEach(start),
-    retry: (shots: Shot[]) => shots.filter(({ id }) => failures[id]).forEach((shot) => {
-      setFailures((known) => ({ ...known, [shot.id]: undefined }))
-      start(shot)
-    }),
-  }), [failures, start])
+    readNew,
+    retry: (ids: string[]) => {
+      setFailures((known) => omit(known, ids))
+      ids.forEach(start)
+    },
+    stopWaiting: (ids: string[]) => {
+      const failure = { message: t('READ_NOT_AWAITED'), isFinal: false }
+      setFailures((known) => ({ ...Object.fromEntries(ids.map((id) => [id, failure])), ...known }))
+    },
+  }), [failures, readNew, start])
 
   return <ShotQueueContext value={value}>{children}</ShotQueueContext>
 }

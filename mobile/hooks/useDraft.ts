@@ -1,46 +1,69 @@
-import { useCallback, useEffect, useMemo } from 'react'
-import { mergeReadouts, type MergedReadout } from '@ctc/tuning'
+import { useCallback, useEffect, useMemo, useState } from 'react'
+import { type CapturedShot, type CaptureReview, type EditStamp, type OwnedCar, reviewCapture } from '@ctc/tuning'
+import { useFocusEffect } from '@react-navigation/native'
+import { usePreferences } from '@/context/PreferencesContext'
 import { useShotQueue } from '@/context/ShotQueueContext'
-import type { Draft, Shot } from '@/database/tables/drafts'
+import type { DraftInput, StoredShot } from '@/database/tables/drafts'
 import * as DraftService from '@/services/DraftService'
 import * as GarageService from '@/services/GarageService'
+import * as PhotoService from '@/services/PhotoService'
 import type { CarWithSetup } from '@/services/SetupService'
-import { findProblems, mismatched, type ShotProblem } from '@/utils/shotProblems'
+import { trySaving } from '@/utils/toasts'
 import { type Stored, useStored } from './useStored'
 
-/** A capture in progress, with all that follows from its shots. */
-export interface OpenDraft extends Draft {
+export type Shot = StoredShot & Pick<CapturedShot, 'failure'>
+
+/** A capture in progress, with all that follows from it. */
+export interface OpenDraft extends DraftInput {
+  shots: Shot[]
   /** The garage car that it updates. */
   owned: CarWithSetup | undefined
-  merged: MergedReadout
-  /** All but the shots of another car. */
-  usable: Shot[]
-  waiting: Shot[]
-  problems: ShotProblem[]
+  review: CaptureReview<Shot>
+  /** For an edit, a choice or an answer that is made now. */
+  stamp: () => EditStamp
+  /** Shows at once, and is stored meanwhile. */
+  change: (changed: Partial<DraftInput>) => void
+  discard: () => Promise<unknown>
 }
+
+const ownedCarOf = ({ car: { gameCarName, listId }, setup }: CarWithSetup): OwnedCar =>
+  ({ name: { text: gameCarName, listId: listId ?? undefined }, setup: setup.state })
 
 /** A garage car's capture, or with no id the new car's. Shots that are still unread get read. */
 export const useDraft = (carId: string | undefined): Stored<OpenDraft> => {
+  const { unitSystem } = usePreferences()
   const { failures, readNew } = useShotQueue()
+  const [changes, setChanges] = useState<Partial<DraftInput>>({})
   const { data: stored, ...loading } = useStored(useCallback(async () => ({
     owned: carId ? await GarageService.loadCar(carId) : undefined,
     ...await DraftService.loadDraft(carId),
   }), [carId]))
 
-  useEffect(() => readNew(stored?.shots ?? []), [readNew, stored])
+  useEffect(() => readNew(stored?.shots.filter(({ readout }) => !readout).map(({ id }) => id) ?? []), [readNew, stored])
+  // Another screen may have changed the capture meanwhile.
+  useFocusEffect(useCallback(() => setChanges({}), []))
 
   const data = useMemo(() => {
     if (!stored) {
       return undefined
     }
-    const { shots, owned } = stored
-    const known = owned && { carId: owned.car.listId ?? undefined, piValue: owned.car.piValue ?? undefined }
-    const merged = mergeReadouts(shots.flatMap(({ readout }) => readout ?? []), known)
-    const strangers = mismatched(shots, merged, 'car')
-    const usable = shots.filter((shot) => !strangers.includes(shot))
-    const waiting = shots.filter(({ id, readout }) => !readout && !failures[id])
-    return { ...stored, merged, usable, waiting, problems: findProblems(shots, merged, failures) }
-  }, [stored, failures])
+    const draft = {
+      ...stored,
+      ...changes,
+      shots: stored.shots.map((shot) => ({ ...shot, failure: failures[shot.id] })),
+    }
+    const review = reviewCapture<Shot>({ ...draft, owned: draft.owned && ownedCarOf(draft.owned), unitSystem })
+    return {
+      ...draft,
+      review,
+      stamp: () => ({ atMs: Date.now(), carName: review.carName }),
+      change: (changed: Partial<DraftInput>) => {
+        setChanges((before) => ({ ...before, ...changed }))
+        void trySaving(() => DraftService.updateDraft(carId, changed))
+      },
+      discard: async () => await trySaving(() => PhotoService.discardCapture(carId)) && setChanges({}),
+    }
+  }, [stored, changes, failures, unitSystem, carId])
 
   return { data, ...loading }
 }

@@ -6,10 +6,9 @@ import { t } from '@/lang/i18n'
 import type { Routes } from '@/navigation/routes'
 import type { NamedModel } from '@/services/GarageService'
 import * as ReviewService from '@/services/ReviewService'
-import type { ReviewSheet } from '@/utils/reviewSheet'
-import { rowText } from '@/utils/sheetRows'
+import { rowError, rowText } from '@/utils/fieldText'
+import { shotTitle } from '@/utils/shotText'
 import { complain, trySaving } from '@/utils/toasts'
-import { oddGearCount } from '@/utils/typedGears'
 import type { OpenDraft } from './useDraft'
 
 /** What the player is asked between pressing Save and the save. */
@@ -17,26 +16,28 @@ export type SaveQuestion
   = | { kind: 'unchecked', lines: string[], answer: () => Promise<unknown> }
     | { kind: 'build', builds: GarageCar[], answer: (carId: string | undefined) => Promise<unknown> }
 
+/** What a save would settle without the player's word. */
+const openPoints = ({ review: { toCheck, problems, discarded, doubtfulGearCount } }: OpenDraft): string[] => [
+  ...toCheck.filter(({ state }) => state === 'doubtful').map(rowText),
+  ...doubtfulGearCount ? [t('GEAR_COUNT', { count: doubtfulGearCount })] : [],
+  ...problems
+    .filter(({ kind, shot }) => kind === 'disagrees' || (shot.readout && discarded.includes(shot)))
+    .map(({ shot }) => t('PHOTO_LEFT_OUT', { title: shotTitle(shot) })),
+]
+
 /** Saves a reviewed capture and opens the car's plan. A clean one takes one press. */
-export const useReviewSave = (
-  draft: OpenDraft,
-  { readout, toCheck, others }: ReviewSheet,
-  identity: NamedModel | undefined,
-) => {
+export const useReviewSave = (draft: OpenDraft) => {
   const navigation = useNavigation<NativeStackNavigationProp<Routes>>()
   const [refused, setRefused] = useState(false)
   const [question, setQuestion] = useState<SaveQuestion>()
   const [saved, setSaved] = useState(false)
-  const ownedId = draft.owned?.car.id
+  const { owned, review } = draft
+  const ownedId = owned?.car.id
 
-  const store = (car: NamedModel, intoId: string | undefined) =>
+  const store = (identity: NamedModel, intoId: string | undefined) =>
     trySaving(async () => {
       setQuestion(undefined)
-      const carId = await ReviewService.saveCapture(
-        ownedId,
-        { carId: intoId, identity: car, readout },
-        draft.usable,
-      )
+      const carId = await ReviewService.saveCapture(ownedId, { carId: intoId, identity }, review)
       setSaved(true)
       if (ownedId) {
         navigation.popTo('CarPlan', { carId })
@@ -45,12 +46,12 @@ export const useReviewSave = (
       }
     })
 
-  const askWhichBuild = (car: NamedModel) =>
+  const askWhichBuild = (identity: NamedModel) =>
     trySaving(async () => {
-      const builds = ownedId ? [] : await ReviewService.findBuilds(car)
+      const builds = ownedId ? [] : await ReviewService.findBuilds(identity)
       return builds.length > 0
-        ? setQuestion({ kind: 'build', builds, answer: (carId) => store(car, carId) })
-        : store(car, ownedId)
+        ? setQuestion({ kind: 'build', builds, answer: (carId) => store(identity, carId) })
+        : store(identity, ownedId)
     })
 
   const refuse = (reason: string) => {
@@ -59,18 +60,16 @@ export const useReviewSave = (
   }
 
   const save = () => {
-    const error = [...toCheck, ...others].find((row) => row.error)?.error
-    if (!identity || error) {
+    const { readout: { listed, pages }, typedName, toCheck, others } = review
+    const name = owned?.car.gameCarName ?? listed?.label ?? typedName?.trim()
+    const error = [...toCheck, ...others].map(rowError).find(Boolean)
+    if (!name || error) {
       return refuse(error ?? t('CAR_NEEDED'))
     }
-    if (readout.pages.length === 0) {
+    if (pages.length === 0) {
       return refuse(t('NOTHING_TO_SAVE'))
     }
-    const count = oddGearCount(draft.merged, readout, draft.owned?.setup.state)
-    const lines = [
-      ...toCheck.filter(({ state }) => state === 'doubtful').map(rowText),
-      ...(count ? [t('GEAR_COUNT', { count })] : []),
-    ]
+    const [lines, identity] = [openPoints(draft), { name, candidate: listed }]
     return lines.length > 0
       ? setQuestion({ kind: 'unchecked', lines, answer: () => askWhichBuild(identity) })
       : askWhichBuild(identity)

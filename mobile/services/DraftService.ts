@@ -1,39 +1,59 @@
-import { eq, sql } from 'drizzle-orm'
+import { hasText } from '@ctc/tuning'
+import { count, eq, sql } from 'drizzle-orm'
 import { type Database, read, write } from '@/database/connection'
-import { type Draft, drafts, type Shot, shots } from '@/database/tables/drafts'
-import { newId } from '@/utils/newId'
+import { isWhole, requireWhole } from '@/database/jsonColumn'
+import { type Draft, type DraftInput, drafts, shots } from '@/database/tables/drafts'
 
-export type NewShot = Pick<Shot, 'origin' | 'hint'> & { sourceUri: string }
-
-const BLANK = { entries: {}, choice: null } satisfies Omit<Draft, 'shots'>
+/** An unfinished capture, as the Garage and a car's plan mention it. */
+export interface DraftSummary {
+  /** Undefined for a new car. */
+  carId: string | undefined
+  shotCount: number
+  readCount: number
+}
 
 /** A capture is filed under its car, so shots of one car never turn up in another's. */
 export const draftIdOf = (carId: string | undefined): string => carId ?? 'new'
 
-const begin = (db: Database, carId: string | undefined) =>
-  db.insert(drafts).values({ ...BLANK, id: draftIdOf(carId), carId }).onConflictDoNothing()
+/** Makes sure that the capture has its row. */
+export const begin = (db: Database, carId: string | undefined): Promise<unknown> =>
+  db.insert(drafts).values({ id: draftIdOf(carId), carId, edits: {} }).onConflictDoNothing()
 
 /** The capture in progress for a garage car, or with no id for a new car. It is blank if there is none. */
-export const loadDraft = (carId: string | undefined): Promise<Draft> => read(async (db) => ({
-  ...await db.select().from(drafts).where(eq(drafts.id, draftIdOf(carId))).get() ?? BLANK,
-  shots: await db.select().from(shots).where(eq(shots.draftId, draftIdOf(carId))).orderBy(sql`rowid`),
-}))
+export const loadDraft = (carId: string | undefined): Promise<Draft> => read(async (db) => {
+  const id = draftIdOf(carId)
+  const row = await db.select().from(drafts).where(eq(drafts.id, id)).get()
+  return {
+    edits: row ? requireWhole(row, { kind: 'capture', id }).edits : {},
+    choice: row?.choice ?? null,
+    answers: row?.answers ?? [],
+    skipped: row?.skipped ?? [],
+    shots: await db.select().from(shots).where(eq(shots.draftId, id)).orderBy(sql`rowid`),
+  }
+})
 
-/** Stores what the player has typed or chosen. */
-export const updateDraft = (carId: string | undefined, changed: Partial<Omit<Draft, 'shots'>>): Promise<void> =>
+/** Stores what the player has typed, chosen, answered or skipped. */
+export const updateDraft = (carId: string | undefined, changed: Partial<DraftInput>): Promise<void> =>
   write(async (db) => {
     await begin(db, carId)
-    await db
-      .update(drafts)
-      .set(changed)
-      .where(eq(drafts.id, draftIdOf(carId)))
+    await db.update(drafts).set(changed).where(eq(drafts.id, draftIdOf(carId)))
   })
 
-/** Lists new shots, still unread. This is quick, so the shutter is free again at once. */
-export const addShots = (carId: string | undefined, added: NewShot[]): Promise<void> => write(async (db) => {
-  await begin(db, carId)
-  await db.insert(shots).values(added.map((shot) => {
-    const id = newId()
-    return { ...shot, id, draftId: draftIdOf(carId), localUri: `${id}.jpg`, takenAt: new Date() }
-  }))
+/** Whether the player has typed anything into a capture. */
+export const holdsTyping = ({ edits, choice }: Pick<DraftInput, 'edits' | 'choice'>): boolean =>
+  Boolean(choice?.typedName) || Object.values(edits).some(hasText)
+
+/** Whether a capture holds anything that the player would miss. */
+export const holdsWork = (draft: Draft): boolean => draft.shots.length > 0 || holdsTyping(draft)
+
+/** The captures that hold work. A damaged one is among them, so that it can be opened and deleted. */
+export const listUnfinished = (): Promise<DraftSummary[]> => read(async (db) => {
+  const rows = await db
+    .select({ draft: drafts, shotCount: count(shots.id), readCount: count(shots.readout) })
+    .from(drafts)
+    .leftJoin(shots, eq(shots.draftId, drafts.id))
+    .groupBy(drafts.id)
+  return rows
+    .filter(({ draft, shotCount }) => shotCount > 0 || !isWhole(draft) || holdsTyping(draft))
+    .map(({ draft, ...counts }) => ({ carId: draft.carId ?? undefined, ...counts }))
 })

@@ -9,6 +9,12 @@ export const keep = async (uri: string, name: string): Promise<void> => {
   await new File(uri).move(new File(folder(), name), { overwrite: true })
 }
 
+/** Copies a photo into the app's photo folder, as it is. */
+export const copyIn = async (uri: string, name: string): Promise<void> => {
+  folder().create({ idempotent: true })
+  await new File(uri).copy(new File(folder(), name), { overwrite: true })
+}
+
 /** Deletes the copy that the camera or the picker left in the cache, which may hold a location. */
 export const dropOriginal = (uri: string): void => {
   if (uri.startsWith(Paths.cache.uri) && new File(uri).exists) {

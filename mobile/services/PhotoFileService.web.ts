@@ -3,10 +3,15 @@ const folder = () => caches.open('photos')
 
 const shownUris = new Map<string, string>()
 
-/** Moves a temporary image into the app's photo store. */
-export const keep = async (uri: string, name: string): Promise<void> => {
+/** Copies a photo into the app's photo store, as it is. */
+export const copyIn = async (uri: string, name: string): Promise<void> => {
   const blob = await (await fetch(uri)).blob()
   await (await folder()).put(name, new Response(blob))
+}
+
+/** Moves a temporary image into the app's photo store. */
+export const keep = async (uri: string, name: string): Promise<void> => {
+  await copyIn(uri, name)
   URL.revokeObjectURL(uri)
 }
 

@@ -11,7 +11,7 @@ import gearing from '@/assets/samples/gearing.png'
 import springs from '@/assets/samples/springs.png'
 import stats from '@/assets/samples/stats.png'
 import tires from '@/assets/samples/tires.png'
-import type { NewShot } from './DraftService'
+import type { NewShot } from './ShotService'
 
 const SAMPLES: Record<PageType, number> = {
   stats,
@@ -30,19 +30,19 @@ const SAMPLES: Record<PageType, number> = {
 export const MAX_PICKED = PAGE_TYPES.length * 2
 
 /** Opens the system's picker, which needs no permission. Resolves to nothing if it is cancelled. */
-export const pickPhotos = async (): Promise<string[]> => {
+export const pickPhotos = async (): Promise<Pick<NewShot, 'uri' | 'fileName'>[]> => {
   const { assets } = await launchImageLibraryAsync({
     allowsMultipleSelection: true,
     selectionLimit: MAX_PICKED,
     orderedSelection: true,
     shouldDownloadFromNetwork: true,
   })
-  return assets?.map(({ uri }) => uri) ?? []
+  return assets?.map(({ uri, fileName }) => ({ uri, fileName })) ?? []
 }
 
 /** The bundled pages of the sample car. */
 export const sampleShots = (): Promise<NewShot[]> => Promise.all(PAGE_TYPES.map(async (hint) => {
   // By address, since Android's release build counts a bundled image as downloaded though it is a resource and no file.
   const { localUri, uri } = await Asset.fromURI(Asset.fromModule(SAMPLES[hint]).uri).downloadAsync()
-  return { origin: 'sample', hint, sourceUri: localUri ?? uri }
+  return { uri: localUri ?? uri, hint, askedPage: hint, isBundled: true }
 }))

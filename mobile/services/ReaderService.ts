@@ -1,4 +1,11 @@
-import { errorReplySchema, type PageType, type Readout, READOUT_PATH, readoutSchema } from '@ctc/contract'
+import {
+  type ErrorCode,
+  errorReplySchema,
+  type PageType,
+  type Readout,
+  READOUT_PATH,
+  readoutSchema,
+} from '@ctc/contract'
 import axios, { type AxiosResponse } from 'axios'
 import { millisecondsInSecond } from 'date-fns/constants'
 import { readerUrl } from '@/config/runtime.config'
@@ -6,8 +13,18 @@ import { t } from '@/lang/i18n'
 
 const TIMEOUT_SECONDS = 20
 
+const PHOTO_FAULTS: ErrorCode[] = ['TOO_LARGE', 'UNREADABLE_IMAGE', 'UNKNOWN_PAGE', 'UNSUPPORTED_LANGUAGE']
+
 /** Why a photo was not read, in words for the player. */
-export class ReadFailure extends Error {}
+export class ReadFailure extends Error {
+  /** The fault is the photo's own, so sending it again would not help. */
+  readonly isFinal: boolean
+
+  constructor(message: string, { isFinal = false } = {}) {
+    super(message)
+    this.isFinal = isFinal
+  }
+}
 
 /** Reads one photo of a page. It rejects with a `ReadFailure`. */
 export interface PageReader {
@@ -42,8 +59,11 @@ export const reader: PageReader = {
     const { status, data } = await post(form)
     const readout = readoutSchema.safeParse(data).data
     if (!readout) {
+      const error = errorReplySchema.safeParse(data).data?.error
       // A proxy or a hotel's Wi-Fi page can answer in the reader's place.
-      throw new ReadFailure(errorReplySchema.safeParse(data).data?.error.message ?? t('READ_ODD_REPLY', { status }))
+      throw error
+        ? new ReadFailure(error.message, { isFinal: PHOTO_FAULTS.includes(error.code) })
+        : new ReadFailure(t('READ_ODD_REPLY', { status }))
     }
     return readout
   },

@@ -1,28 +1,56 @@
+import { type CaptureReview, snapshotOf } from '@ctc/tuning'
 import { eq } from 'drizzle-orm'
+import { omit } from 'es-toolkit'
+import type { Database } from '@/database/connection'
 import type { GarageCar } from '@/database/tables/cars'
-import { drafts, type Shot } from '@/database/tables/drafts'
-import { isPlaced, pageOf } from '@/utils/shotProblems'
+import { drafts, shots, type StoredShot } from '@/database/tables/drafts'
 import * as DraftService from './DraftService'
 import * as GarageService from './GarageService'
 import * as PhotoService from './PhotoService'
+import * as SetupService from './SetupService'
+
+type Reviewed = Pick<CaptureReview<StoredShot>, 'readout' | 'used' | 'discarded'>
 
 /** The garage's cars of the same model. */
 export const findBuilds = async ({ name, candidate }: GarageService.NamedModel): Promise<GarageCar[]> =>
   (await GarageService.listCars()).filter(({ listId, gameCarName }) =>
     listId === candidate?.carId || gameCarName.toLowerCase() === name.toLowerCase())
 
-/** Turns the capture of `draftCarId` into a car's setup and photos, all or nothing. Resolves to the car's id. */
+/** Ends a capture. Shots that Review has not dealt with stay with the car, to be read and reviewed later. */
+const closeDraft = async (db: Database, draftId: string, carId: string, { used, discarded }: Reviewed) => {
+  const reviewed = [...used, ...discarded].map(({ id }) => id)
+  const left = (await db.select().from(shots).where(eq(shots.draftId, draftId)).orderBy(shots.takenAtMs))
+    .filter(({ id }) => !reviewed.includes(id))
+  await db.delete(drafts).where(eq(drafts.id, draftId))
+  if (left.length === 0) {
+    return
+  }
+  const carIs = snapshotOf((await SetupService.currentOf(db, carId)).state)
+  // A page that has been shot again since is already out of date.
+  const retaken = ({ takenAtMs }: StoredShot) =>
+    used.filter((shot) => shot.takenAtMs >= takenAtMs).map(({ readout }) => readout.pageType)
+  await DraftService.begin(db, carId)
+  await db.insert(shots).values(left.map((shot) => ({
+    ...shot,
+    draftId: DraftService.draftIdOf(carId),
+    carWas: omit(shot.carWas ?? carIs, retaken(shot)),
+  })))
+}
+
+/**
+ * Turns the capture of `draftCarId` into a car's setup and photos, all or nothing. `into` names the garage car to
+ * update, if any. Resolves to the car's id.
+ */
 export const saveCapture = async (
   draftCarId: string | undefined,
-  confirmed: GarageService.ConfirmedReadout,
-  shots: Shot[],
+  into: Pick<GarageService.ConfirmedReadout, 'carId' | 'identity'>,
+  review: Reviewed,
 ): Promise<string> => {
-  const photos = shots
-    .filter((shot) => isPlaced(shot) && !shot.sourceUri)
-    .map((shot) => ({ id: shot.id, pageType: pageOf(shot), localUri: shot.localUri, readAt: shot.readAt }))
+  const photos = review.used.map(({ id, readout: { pageType }, localUri, readAtMs }) =>
+    ({ id, pageType, localUri, readAt: new Date(readAtMs) }))
   const savedId = await GarageService.saveReadout(
-    { ...confirmed, photos },
-    (db) => db.delete(drafts).where(eq(drafts.id, DraftService.draftIdOf(draftCarId))),
+    { ...into, readout: review.readout, photos },
+    (db, carId) => closeDraft(db, DraftService.draftIdOf(draftCarId), carId, review),
   )
   void PhotoService.removeOrphanFiles()
   return savedId

@@ -1,8 +1,7 @@
 import { PAGE_TYPES, type PageType } from '@ctc/contract'
+import { isUnanswered } from '@ctc/tuning'
 import type { OpenDraft } from '@/hooks/useDraft'
-import type { ReviewSheet } from './reviewSheet'
-import { isUnanswered } from './sheetRows'
-import { isPlaced, pageOf } from './shotProblems'
+import { pageOf } from './shotText'
 
 export type PageStatus = 'open' | 'skipped' | 'waiting' | 'read' | 'doubtful' | 'failed'
 
@@ -11,36 +10,26 @@ export interface PageProgress {
   status: PageStatus
 }
 
-const statusOf = (
-  page: PageType,
-  { merged, waiting, problems }: OpenDraft,
-  { toCheck }: ReviewSheet,
-): PageStatus | undefined => {
-  const problem = problems.findLast(({ shot }) => pageOf(shot) === page)
-  const isRead = merged.pages.includes(page)
+const statusOf = (page: PageType, { review: { waiting, problems, used, toCheck }, skipped }: OpenDraft): PageStatus => {
+  const onPage = problems.filter(({ shot }) => pageOf(shot) === page)
   if (waiting.some(({ hint }) => hint === page)) {
     return 'waiting'
   }
-  if (problem && (!isRead || isPlaced(problem.shot))) {
-    return problem.kind === 'failed' ? 'failed' : 'doubtful'
+  if (onPage.length > 0) {
+    return onPage.some(({ shot }) => !shot.readout) ? 'failed' : 'doubtful'
   }
-  if (isRead) {
+  if (used.some((shot) => pageOf(shot) === page)) {
     // No retake would tell the game, so that question is no fault of the shot.
     return toCheck.some((row) => row.page === page && row.field !== 'game' && isUnanswered(row)) ? 'doubtful' : 'read'
   }
-  return undefined
+  return skipped.includes(page) ? 'skipped' : 'open'
 }
 
 /** How far each page is, for those that were asked for and any other that was shot. */
-export const progressOf = (
-  asked: readonly PageType[],
-  skipped: PageType[],
-  draft: OpenDraft,
-  sheet: ReviewSheet,
-): PageProgress[] =>
-  PAGE_TYPES.filter((page) => asked.includes(page) || draft.shots.some((shot) => pageOf(shot) === page)).map(
-    (page) => ({ page, status: statusOf(page, draft, sheet) ?? (skipped.includes(page) ? 'skipped' : 'open') }),
-  )
+export const progressOf = (asked: readonly PageType[], draft: OpenDraft): PageProgress[] =>
+  PAGE_TYPES
+    .filter((page) => asked.includes(page) || draft.shots.some((shot) => pageOf(shot) === page))
+    .map((page) => ({ page, status: statusOf(page, draft) }))
 
 /** The pages that are still to shoot, from one page on and then round from the first. */
 export const openPagesFrom = (pages: PageProgress[], from: PageType): PageType[] => {

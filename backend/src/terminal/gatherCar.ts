@@ -1,16 +1,16 @@
-import { type FieldKey, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import type { FieldKey } from '@ctc/contract'
 import {
-  type FieldReview,
+  type CaptureReview,
   fieldLabel,
-  type MergedReadout,
-  mergeReadouts,
-  reviewFields,
+  reviewCapture,
+  type ReviewRow,
   setupFromTyped,
   type SetupState,
   type TypedCar,
 } from '@ctc/tuning'
+import { mapValues, pick } from 'es-toolkit'
 import type { PhotoBatch } from '@/terminal/readPhotos'
-import { fieldWarnings, nameWarnings, photoWarnings } from '@/terminal/warnings'
+import { fieldWarnings, nameWarnings, photoWarnings, stockWarnings } from '@/terminal/warnings'
 import { UsageError } from '@/utils/UsageError'
 
 /** The car as the command's photos and file describe it. */
@@ -22,61 +22,71 @@ export interface GatheredCar {
   warnings: string[]
 }
 
-const confidentLabel = ({ candidates: [best] }: MergedReadout) =>
-  best && best.score >= TRUSTED_CONFIDENCE ? best.label : undefined
+/** The typed figures that bear on which photos are of the car, and on whether it is stock. */
+const REVIEWED_FIGURES = ['powerKw', 'weightKg', 'frontWeightPct', 'drivetrain', 'game', 'piValue'] as const
 
-const untypedFields = (merged: MergedReadout, { figures, measures }: TypedCar): FieldReview[] =>
-  reviewFields(merged).filter(({ field }) => !(field in figures) && !(field in measures))
+/** The files have no times, so they all count as taken at once, and the car file as typed after them. */
+const reviewPhotos = ({ read, refused }: PhotoBatch, { figures }: TypedCar): CaptureReview => reviewCapture({
+  shots: [
+    ...refused.map(({ file, refusal }) => ({ id: file, readout: null, failure: { message: refusal, isFinal: true } })),
+    ...read.map(({ file, readout }) => ({ id: file, readout })),
+  ].map((shot) => ({ ...shot, takenAtMs: 0, readAtMs: 0 })),
+  edits: mapValues(pick(figures, REVIEWED_FIGURES), (text) => ({ text, atMs: 1 })),
+  answers: [],
+  unitSystem: 'metric',
+})
 
-const statsAdvice = ({ pages, ratingsOnly }: MergedReadout): string => {
-  if (ratingsOnly) {
-    return 'The stats panel shows ratings. Switch it to the view with power and weight, and photograph it again'
+const statsAdvice = ({ readout, problems }: CaptureReview): string => {
+  if (problems.some(({ kind }) => kind === 'ratings')) {
+    return 'The stats panel shows ratings, which are enough only for a stock car. '
+      + 'Switch it to the view with power and weight, and photograph it again'
   }
-  return pages.includes('stats')
+  return readout.pages.includes('stats')
     ? 'Photograph the stats panel again, closer and without glare'
     : 'No photo shows the stats page. Add one'
 }
 
 /** What makes a tune from these photos impossible, or a guess. */
-const obstacleOf = (
-  { read, refused }: PhotoBatch,
-  merged: MergedReadout,
-  reviews: FieldReview[],
-): string | undefined => {
+const obstacleOf = ({ read, refused }: PhotoBatch, review: CaptureReview, open: ReviewRow[]): string | undefined => {
   if (read.length === 0) {
     return refused.length > 0 ? 'No photo could be read.' : undefined
   }
-  if (merged.mismatches.some(({ kind, pageType }) => kind === 'car' && pageType === 'stats')) {
+  if (review.problems.some(({ kind, shot }) => kind === 'otherCar' && shot.readout?.pageType === 'stats')) {
     const files = read.filter(({ readout }) => readout.pageType === 'stats').map(({ file }) => file)
     return `The stats pages show different cars: ${files.join(', ')}. Give the photos of one car.`
   }
-  const missing = reviews.filter(({ required, status }) => required && status === 'missing').map(({ field }) => field)
+  const missing = open
+    .filter(({ field, required, state }) => required && state === 'blank' && field !== 'game')
+    .map(({ field }) => field)
   if (missing.length === 0) {
     return undefined
   }
   const labels = missing.map((field) => fieldLabel(field).toLowerCase())
-  return `A tune needs the car's ${labels.join(', ')}. ${statsAdvice(merged)}, or give ${missing.join(', ')} in a `
+  return `A tune needs the car's ${labels.join(', ')}. ${statsAdvice(review)}, or give ${missing.join(', ')} in a `
     + '--car file.'
 }
 
 /** Makes one car of the photos and the typed values, which win over them. */
 export const gatherCar = (batch: PhotoBatch, typed: TypedCar): GatheredCar => {
-  const merged = mergeReadouts(batch.read.map(({ readout }) => readout))
-  const reviews = batch.read.length > 0 ? untypedFields(merged, typed) : []
-  const obstacle = obstacleOf(batch, merged, reviews)
+  const review = reviewPhotos(batch, typed)
+  const { readout } = review
+  const isTyped = ({ field }: ReviewRow) => field in typed.figures || field in typed.measures
+  const open = batch.read.length > 0 ? review.toCheck.filter((row) => !isTyped(row)) : []
+  const obstacle = obstacleOf(batch, review, open)
   if (obstacle) {
-    throw new UsageError([...photoWarnings(batch, merged), obstacle].join('\n'))
+    throw new UsageError([...photoWarnings(review), obstacle].join('\n'))
   }
 
-  const sureLabel = typed.figures.name ?? confidentLabel(merged)
+  const sureLabel = typed.figures.name ?? readout.listed?.label
   return {
-    label: sureLabel ?? merged.fields.name?.value ?? 'Your car',
-    setup: setupFromTyped(typed, merged),
-    doubtful: reviews.filter(({ status }) => status === 'doubtful').map(({ field }) => field),
+    label: sureLabel ?? readout.fields.name?.value ?? 'Your car',
+    setup: setupFromTyped(typed, readout),
+    doubtful: open.filter(({ state }) => state === 'doubtful').map(({ field }) => field),
     warnings: [
-      ...photoWarnings(batch, merged),
-      ...(sureLabel ? [] : nameWarnings(merged)),
-      ...fieldWarnings(reviews, merged),
+      ...photoWarnings(review),
+      ...(sureLabel ? [] : nameWarnings(readout)),
+      ...stockWarnings(open),
+      ...fieldWarnings(open),
     ],
   }
 }

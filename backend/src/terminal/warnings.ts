@@ -1,51 +1,69 @@
-import { type FieldKey, type Fields, isSliderKey } from '@ctc/contract'
-import { type FieldReview, fieldLabel, formatValue, type MergedReadout } from '@ctc/tuning'
-import type { PhotoBatch } from '@/terminal/readPhotos'
+import { CAUSE_MESSAGES } from '@ctc/contract'
+import {
+  type CaptureReview,
+  fieldLabel,
+  type MergedReadout,
+  printedValue,
+  type ReviewRow,
+  type ShotProblem,
+} from '@ctc/tuning'
 
-const MISMATCHES = {
-  car: 'shows another car than the other photos, and was left out.',
-  pi: 'shows another PI than the other photos. If parts changed in between, photograph the pages again.',
-}
-
-/** Units that the field's key implies. */
-const FIGURE_SUFFIXES: Partial<Record<FieldKey, string>> = { powerKw: 'kW', weightKg: 'kg', frontWeightPct: '%' }
-
-const readingText = (field: FieldKey, fields: Fields): string => {
-  const slider = isSliderKey(field) && fields[field]
-  if (slider) {
-    return formatValue(field, slider.value, slider.unit)
+/** The other kinds need a garage car or earlier typing, but for ratings, which stop the tune. */
+const photoWarning = (problem: ShotProblem): string | undefined => {
+  const file = problem.shot.id
+  switch (problem.kind) {
+    case 'refused':
+      return `${file} was not read. ${problem.message}`
+    case 'otherCar':
+      return `${file} shows another car than the other photos, the ${problem.carName.text}, and was left out.`
+    case 'otherBuild':
+      return `${file} shows another PI than the other photos, ${problem.piValue}, and was left out. `
+        + 'If parts changed in between, photograph the pages again.'
+    case 'otherDrivetrain':
+      return `${file} shows the differential of another drivetrain, and was left out.`
+    case 'disagrees':
+      return `${file} and ${problem.rival.id} disagree, and the tune takes the second as the car is now. `
+        + 'If that is wrong, leave it out.'
+    case 'poorPhoto':
+      return `${file}: ${CAUSE_MESSAGES[problem.cause]}`
+    default:
+      return undefined
   }
-  const reading = fields[field]
-  const unit = reading && 'unit' in reading ? reading.unit : FIGURE_SUFFIXES[field]
-  return [reading?.value, unit].join(' ').trim()
 }
 
-/** A line for each photo that was left out, or that does not fit the others. */
-export const photoWarnings = ({ read, refused }: PhotoBatch, { mismatches }: MergedReadout): string[] => [
-  ...refused.map(({ file, refusal }) => `${file} was not read. ${refusal}`),
-  ...mismatches.map(({ index, kind }) => `${read[index].file} ${MISMATCHES[kind]}`),
-]
+/** A line for each photo that was left out, that does not fit the others, or whose fault is known. */
+export const photoWarnings = ({ problems }: CaptureReview): string[] =>
+  problems.flatMap((problem) => photoWarning(problem) ?? [])
 
 /** For a car with no confident match. */
 export const nameWarnings = ({ candidates }: MergedReadout): string[] =>
   candidates.length === 0
     ? []
+    : [`The car is not certain. The nearest in the lists: ${candidates.map(({ label }) => label).join('; ')}.`]
+
+/** For figures that come from the car lists, and not from a photo. */
+export const stockWarnings = (rows: ReviewRow[]): string[] => {
+  const labels = rows.filter(({ state }) => state === 'stock').map(({ field }) => fieldLabel(field).toLowerCase())
+  return labels.length === 0
+    ? []
     : [
-        `The car is not certain. The nearest in the lists: ${candidates.map(({ label }) => label).join('; ')}. `
-        + 'The tune does not depend on it.',
+        `The car has its stock PI, so the tune takes its stock ${labels.join(', ')} from the car list. `
+        + 'If it has upgrades, photograph the stats view with power and weight.',
       ]
+}
 
 /** A line for each field that is doubtful or was not found, with its key for a `--car` file. */
-export const fieldWarnings = (reviews: FieldReview[], { fields }: MergedReadout): string[] =>
-  reviews
-    .filter(({ field, status }) => status !== 'trusted' && field !== 'name')
-    .map(({ field, status }) => {
-      if (status === 'doubtful') {
-        return `${fieldLabel(field)} is doubtful: read as ${readingText(field, fields)}. `
-          + `If that is wrong, retake the photo or give ${field} in a --car file.`
-      }
-      return field === 'game'
-        ? 'The photos do not show which game this is, so the tune is for Forza Horizon 6. '
-        + 'Otherwise, give "game": "fh5" in a --car file.'
-        : `${fieldLabel(field)} (${field}) was not found in its photo.`
-    })
+export const fieldWarnings = (rows: ReviewRow[]): string[] => rows.flatMap((row) => {
+  const { field, state } = row
+  if (state === 'doubtful') {
+    return `${fieldLabel(field)} is doubtful: read as ${printedValue(row)}. `
+      + `If that is wrong, retake the photo or give ${field} in a --car file.`
+  }
+  if (state !== 'blank') {
+    return []
+  }
+  return field === 'game'
+    ? 'The photos do not show which game this is, so the tune is for Forza Horizon 6. '
+    + 'Otherwise, give "game": "fh5" in a --car file.'
+    : `${fieldLabel(field)} (${field}) was not found in its photo.`
+})

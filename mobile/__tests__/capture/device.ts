@@ -39,6 +39,8 @@ const scenesIn = (folder: Directory) => folder.exists ? folder.list().map(({ uri
 export const keptScenes = () => scenesIn(new Directory(Paths.document, 'photos'))
 export const cachedOriginals = () => scenesIn(new Directory(Paths.cache, 'originals'))
 
+export const emptyCache = () => new Directory(Paths.cache).list().forEach((entry) => entry.delete())
+
 beforeEach(() => {
   Object.assign(mockDevice, freshDevice())
   jest
@@ -80,7 +82,10 @@ jest.mock('expo-camera', () => {
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: async () => ({
-    assets: mockDevice.picked.length > 0 ? mockDevice.picked.map((scene) => ({ uri: mockCacheFile(scene) })) : null,
+    assets:
+      mockDevice.picked.length > 0
+        ? mockDevice.picked.map((scene) => ({ uri: mockCacheFile(scene), fileName: `${scene}.jpg` }))
+        : null,
   }),
 }))
 

@@ -1,11 +1,13 @@
-import { openCapture, pick, review, save, seePage, seePlan, shoot, withFullDisk } from './steps'
+import { openCapture, pick, review, save, seePage, seePlan, shoot, typeCar, withFullDisk } from './steps'
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { StyleSheet } from 'react-native'
 import { colors } from '@/config/theme.config'
 import * as DraftService from '@/services/DraftService'
 import * as GarageService from '@/services/GarageService'
+import * as StorageService from '@/services/StorageService'
 import { openApp, press, type } from '../support/app'
 import { addCar, CAR_NAME, VALUES } from '../support/cars'
-import { rowCount } from '../support/sqliteEngine'
+import { rawDatabase, rowCount } from '../support/sqliteEngine'
 import { keptScenes } from './device'
 import { M3, standIn } from './standIn'
 
@@ -78,9 +80,32 @@ describe('fields', () => {
     screen.getByRole('alert')
   })
 
-  test('of two shots of a page the newer wins, unless it is doubtful', async () => {
-    await review('stats', 'tires', 'blurred tires')
-    expect((await save()).state.values).toEqual({ tirePressureFront: 33, tirePressureRear: 31.5 })
+  test('a doubtful value shows its own crop of the photo', async () => {
+    await review('stats', 'blurred tires')
+    const { width, height, left, top } = StyleSheet.flatten((await screen.findByTestId('crop')).props.style)
+    const frame = StyleSheet.flatten(
+      screen.getByRole('button', { name: 'See the photo of Rear tire pressure' }).props.style,
+    )
+    expect(left + 0.72 * width).toBeCloseTo(frame.width / 2)
+    expect(top + 0.415 * height).toBeCloseTo(frame.height / 2)
+    expect(0.04 * width).toBeGreaterThan(frame.width / 3)
+  })
+
+  test('figures are checked in the photo’s units, whatever the settings', async () => {
+    await openCapture('imperial')
+    await pick('stats in kg and PS')
+    await press('Review')
+    await screen.findByRole('button', { name: /^Power: 337 PS/ })
+    expect(screen.getByLabelText('Weight')).toHaveDisplayValue('1210')
+    await type('Weight', '1218')
+    expect((await save()).car.weightKg).toBe(1218)
+  })
+
+  test('two shots of a page that disagree are asked about', async () => {
+    await review('stats', 'tires', 'metric tires with no header')
+    expect(screen.queryByText(/every value is clear/)).toBeNull()
+    await press('Use the photo with Front tire pressure: 1.5 bar')
+    expect((await save()).state.values).toEqual({ tirePressureFront: 1.5, tirePressureRear: 1.6 })
   })
 
   test('a retake replaces what was typed before it', async () => {
@@ -118,10 +143,13 @@ describe('fields', () => {
     expect([screen.queryByLabelText('Power'), screen.queryByLabelText('Car name')]).toEqual([null, null])
   })
 
-  test('a corrected PI brings its own class', async () => {
+  test('a corrected PI brings its own class, and stays when a tab is added', async () => {
     await review('stats')
     await press(/^PI: 554/)
     await type('PI', '654')
+    await press('Back')
+    await shoot('tires')
+    await press('Review')
     expect((await save()).car).toMatchObject({ piClass: 'A', piValue: 654 })
   })
 
@@ -221,7 +249,56 @@ test('a failed Gearing photo asks for as many gears as are typed, and a short ge
   await screen.findByText('The gearbox has 1 gear')
 })
 
+test('typed gears that rise or skip one are refused by name', async () => {
+  await review('stats')
+  await press('Type in Gearing')
+  await type('1st gear', '1.0')
+  await type('2nd gear', '2.5')
+  await type('5th gear', '4.0')
+  await press('Save car')
+  await screen.findAllByText(/2nd gear must be lower/)
+  screen.getByText(/3rd gear is missing/)
+  expect(rowCount('cars')).toBe(0)
+})
+
+describe('a typed car that was abandoned', () => {
+  const abandon = async () => {
+    await openCapture()
+    await press('Type it in')
+    await typeCar('Project car')
+    await press('Back')
+  }
+
+  test('does not carry over into the photos of another', async () => {
+    await abandon()
+    await shoot('stats with a weak match')
+    await press('Start fresh')
+    await press('Review')
+    await press('2008 BMW M3', 'radio')
+    expect((await save()).car).toMatchObject({ gameCarName: '2008 BMW M3', powerKw: 248 })
+  })
+
+  test('is asked about when Capture is next opened', async () => {
+    await abandon()
+    await openCapture()
+    await screen.findByText(/You began typing in Project car/)
+  })
+})
+
 describe('keeping a review', () => {
+  test('a damaged capture costs only itself, and can be deleted', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {})
+    await addCar()
+    await review('stats')
+    rawDatabase().exec('UPDATE drafts SET edits = \'{"weightKg":\'')
+    await openApp()
+    await screen.findByRole('button', { name: new RegExp(`^${CAR_NAME}`) })
+    await press('Continue your capture')
+    await screen.findByText(/damaged/)
+    await StorageService.remove({ kind: 'capture', id: 'new' })
+    await seePage('Stats: not shot')
+  })
+
   test('edits and the chosen car survive the app being killed', async () => {
     await review('blurred stats')
     await type('Weight', '1555')

@@ -7,7 +7,8 @@ import { sceneOf } from './device'
 const candidate = (year: number, make: string, model: string, score: number) =>
   ({ carId: `${year}-${model}`, label: `${year} ${make} ${model}`, year, make, model, score, games: ['fh6' as const] })
 
-export const M3 = candidate(2005, 'BMW', 'M3', 0.97)
+const STOCK_M3 = { piValue: 540, drivetrain: 'RWD' as const, powerKw: 246, weightKg: 1570, frontWeightPct: 50 }
+export const M3 = { ...candidate(2005, 'BMW', 'M3', 0.97), stock: { fh6: STOCK_M3 } }
 const RIVALS = [candidate(2008, 'BMW', 'M3', 0.62), candidate(1997, 'BMW', 'M3', 0.55)]
 const SUPRA = candidate(1998, 'Toyota', 'Supra RZ', 0.98)
 
@@ -37,13 +38,30 @@ const REPLIES: Record<string, Readout> = {
   'stats of no listed car': reply('stats', { ...STATS, ...sure({ name: 'KIT CAR' }) }),
   'stats with a weak match': reply('stats', STATS, { candidates: RIVALS }),
   'stats without a badge': reply('stats', { ...STATS, piClass: undefined, piValue: undefined }, MATCHED),
-  ratings: reply('stats', BADGE, { ...MATCHED, panel: 'ratings' }),
-  tires: reply('tires', sure({ tirePressureFront: 30, tirePressureRear: 31.5 }, 'psi')),
-  'changed tires': reply('tires', sure({ tirePressureFront: 28, tirePressureRear: 27 }, 'psi')),
+  'stats in kg and PS': reply(
+    'stats',
+    {
+      ...STATS,
+      powerKw: { ...STATS.powerKw, printed: { value: 337, unit: 'PS' } },
+      weightKg: { ...doubtful(1210), printed: { value: 1210, unit: 'kg' } },
+    },
+    MATCHED,
+  ),
+  'stats of a Supra': reply(
+    'stats',
+    { ...STATS, ...sure({ name: SUPRA.label, powerKw: 239 }) },
+    { candidates: [SUPRA] },
+  ),
+  ratings: reply('stats', { ...BADGE, ...sure({ tires: 'sport' }) }, { ...MATCHED, panel: 'ratings' }),
+  'stock ratings': reply('stats', { ...BADGE, ...sure({ piValue: 540 }) }, { ...MATCHED, panel: 'ratings' }),
+  tires: reply('tires', sure({ tirePressureFront: 30, tirePressureRear: 31.5 }, 'psi'), MATCHED),
+  'changed tires': reply('tires', sure({ tirePressureFront: 28, tirePressureRear: 27 }, 'psi'), MATCHED),
   'blurred tires': reply('tires', {
     ...sure({ tirePressureFront: 33 }, 'psi'),
-    tirePressureRear: doubtful(37.5, 'psi'),
-  }),
+    tirePressureRear: { ...doubtful(37.5, 'psi'), box: [0.7, 0.4, 0.74, 0.43] },
+  }, MATCHED),
+  'overexposed tires': reply('tires', sure({ tirePressureFront: 33 }, 'psi'), { ...MATCHED, cause: 'tooBright' }),
+  'metric tires with no header': reply('tires', sure({ tirePressureFront: 1.5, tirePressureRear: 1.6 }, 'bar')),
   'tires of a Supra': reply(
     'tires',
     { ...sure({ tirePressureFront: 22, tirePressureRear: 22 }, 'psi'), ...sure({ piValue: 700 }) },
@@ -78,6 +96,9 @@ const readPage: PageReader['readPage'] = async (image: any, pageType) => {
   }
   if (standIn.failure) {
     throw new ReadFailure(FAILURES[standIn.failure]())
+  }
+  if (!REPLIES[scene]) {
+    throw new ReadFailure(`That is ${scene}, not the game.`, { isFinal: true })
   }
   return REPLIES[scene]
 }

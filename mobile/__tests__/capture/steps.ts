@@ -2,7 +2,7 @@ import { device } from './device'
 import './standIn'
 import { screen, waitFor } from '@testing-library/react-native'
 import * as GarageService from '@/services/GarageService'
-import { openApp, press } from '../support/app'
+import { openApp, press, type } from '../support/app'
 import { rawDatabase, rowCount } from '../support/sqliteEngine'
 
 export const openCapture = async (unitSystem = 'metric') => {
@@ -34,6 +34,16 @@ export const review = async (...scenes: string[]) => {
   await pick(...scenes)
   await press('Review')
   await screen.findByRole('button', { name: 'Save car' })
+}
+
+/** Types all that a new car needs into Review. */
+export const typeCar = async (name: string) => {
+  await type('Car name', name)
+  await type('Power', '300')
+  await type('Weight', '1200')
+  await type('Front weight', '52')
+  await press('Drivetrain: RWD', 'radio')
+  await press('Game: Horizon 6', 'radio')
 }
 
 export const seePlan = () => screen.findByRole('button', { name: /^Next/ })

@@ -2,11 +2,11 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import ActionButton from '@/components/ui/ActionButton'
 import { colors, sizes, space } from '@/config/theme.config'
 import { useCameraAccess } from '@/hooks/useCameraAccess'
-import type { Capture } from '@/hooks/useCapture'
+import type { CaptureControls } from '@/hooks/useCapture'
 import type { OpenDraft } from '@/hooks/useDraft'
 import { useShutter } from '@/hooks/useShutter'
 import { t } from '@/lang/i18n'
-import * as PhotoService from '@/services/PhotoService'
+import * as DraftService from '@/services/DraftService'
 import AimHint from './AimHint'
 import NoCamera from './NoCamera'
 import PageStrip from './PageStrip'
@@ -19,7 +19,7 @@ const RAIL_WIDTH = 296
 
 interface CaptureDeskProps {
   draft: OpenDraft
-  capture: Capture
+  capture: CaptureControls
   onReview: () => void
 }
 
@@ -32,7 +32,7 @@ const CaptureDesk = ({ draft, capture, onReview }: CaptureDeskProps) => {
   const obstacle
     = access.state === 'granted' ? shutter.state === 'broken' && 'broken' : access.state !== 'checking' && access.state
 
-  const ways = PhotoService.holdsWork(draft)
+  const ways = DraftService.holdsWork(draft)
     ? (
         <ActionButton
           small={sideways}
@@ -66,7 +66,7 @@ const CaptureDesk = ({ draft, capture, onReview }: CaptureDeskProps) => {
         <View style={styles.fill}>
           {obstacle && <NoCamera cause={obstacle} onRetry={obstacle === 'broken' ? shutter.restart : access.ask} />}
           {!obstacle && access.state === 'granted' && <Viewfinder cameraProps={shutter.cameraProps} />}
-          <StageOverlay capture={capture} shots={draft.shots} onType={onReview} />
+          <StageOverlay capture={capture} draft={draft} onReview={onReview} />
         </View>
         <View style={sideways && styles.rail}>
           {sideways && <ScrollView>{hint}</ScrollView>}

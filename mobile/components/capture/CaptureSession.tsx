@@ -9,23 +9,26 @@ import Screen from '@/components/ui/Screen'
 import { useCapture } from '@/hooks/useCapture'
 import type { OpenDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
-import * as PhotoService from '@/services/PhotoService'
+import * as DraftService from '@/services/DraftService'
+import { carName } from '@/utils/carText'
 import CaptureDesk from './CaptureDesk'
 
 /**
- * A capture left from before may be out of date: a new car's after an hour, and a garage car's at once, since its plan
- * changes sliders.
+ * A capture left from before may be out of date, or of another car: a new car's after an hour, and at once a garage
+ * car's, whose plan changes sliders, or one that was only typed, which no photo ties to a car.
  */
 const staleMessage = (draft: OpenDraft): string | undefined => {
-  const leftAtMs = Math.max(
-    ...draft.shots.map(({ takenAt }) => takenAt.getTime()),
-    ...Object.values(draft.entries).map(({ atMs }) => atMs),
-  )
-  const isStale
-    = PhotoService.holdsWork(draft)
-      && Number.isFinite(leftAtMs)
-      && (draft.owned || Date.now() - leftAtMs > millisecondsInHour)
-  return isStale ? t('START_OVER_STALE', { age: formatDistanceToNowStrict(leftAtMs) }) : undefined
+  const { shots, edits, choice, owned } = draft
+  if (!DraftService.holdsWork(draft)) {
+    return undefined
+  }
+  if (!owned && shots.length === 0) {
+    return t('START_OVER_TYPED', { car: choice?.typedName.trim() || t('START_OVER_NAMELESS') })
+  }
+  const leftAtMs = Math.max(...shots.map(({ takenAtMs }) => takenAtMs), ...Object.values(edits).map(({ atMs }) => atMs))
+  return owned || Date.now() - leftAtMs > millisecondsInHour
+    ? t('START_OVER_STALE', { age: formatDistanceToNowStrict(leftAtMs) })
+    : undefined
 }
 
 interface CaptureSessionProps {
@@ -46,10 +49,10 @@ const CaptureSession = ({ draft, asked }: CaptureSessionProps) => {
 
   return (
     <Screen
-      title={car ? t('CAPTURE_TITLE_OF', { car: car.gameCarName }) : t('CAPTURE_TITLE')}
+      title={car ? t('CAPTURE_TITLE_OF', { car: carName(car) }) : t('CAPTURE_TITLE')}
       body="full"
       actions={
-        PhotoService.holdsWork(draft) && (
+        DraftService.holdsWork(draft) && (
           <IconAction icon="delete-sweep" label={t('START_OVER')} onPress={() => setQuestion(t('START_OVER_DETAIL'))} />
         )
       }

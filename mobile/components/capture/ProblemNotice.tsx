@@ -1,28 +1,100 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
+import type { ProblemKind } from '@ctc/tuning'
 import ActionButton from '@/components/ui/ActionButton'
 import Notice from '@/components/ui/Notice'
 import Row from '@/components/ui/Row'
 import { useShotQueue } from '@/context/ShotQueueContext'
-import type { Shot } from '@/database/tables/drafts'
-import { t } from '@/lang/i18n'
-import type { ShotProblem } from '@/utils/shotProblems'
+import type { OpenDraft, Shot } from '@/hooks/useDraft'
+import { t, type TextKey } from '@/lang/i18n'
+import * as PhotoService from '@/services/PhotoService'
+import { holdsStats, type ProblemGroup, problemText } from '@/utils/shotText'
+import { trySaving } from '@/utils/toasts'
+import RivalShots from './RivalShots'
+import Thumbnail from './Thumbnail'
 
-interface ProblemNoticeProps {
-  problem: ShotProblem
-  /** Retry takes every failed one along, since they mostly share a cause. */
-  shots: Shot[]
-  /** Further buttons. */
-  children: ReactNode
+type Action = 'retry' | 'type' | 'retake' | 'remove' | 'use' | 'dropTyping'
+
+/** What the player can do about each kind of problem. The first that is on offer is the main button. */
+const ACTIONS: Record<ProblemKind, Action[]> = {
+  failed: ['retry', 'type'],
+  refused: ['retake', 'remove', 'type', 'retry'],
+  otherCar: ['remove', 'use'],
+  otherBuild: ['remove', 'use'],
+  otherDrivetrain: ['remove', 'use'],
+  otherUnits: ['remove', 'use'],
+  outdated: ['remove', 'use'],
+  disagrees: [],
+  newBuild: ['retake', 'use'],
+  typedBefore: ['dropTyping', 'use'],
+  ratings: ['retake'],
+  poorPhoto: ['retake'],
 }
 
-const ProblemNotice = ({ problem: { kind, message }, shots, children }: ProblemNoticeProps) => {
+const labelOfUse = (group: ProblemGroup, { owned }: OpenDraft): TextKey => {
+  const [{ kind }] = group
+  if (kind === 'otherCar' && !owned && holdsStats(group)) {
+    return 'SHOT_TUNE_THAT_CAR'
+  }
+  return kind === 'otherCar' || kind === 'typedBefore' ? 'SHOT_SAME_CAR' : 'SHOT_USE_ANYWAY'
+}
+
+interface ProblemNoticeProps {
+  group: ProblemGroup
+  draft: OpenDraft
+  /** At the shutter, where the picture must stay in view: the ways to shoot the page again, and to type it. */
+  shutter?: { onRetake: () => unknown, onType: () => unknown, dismissButton: ReactNode }
+}
+
+/** What is wrong with one or more shots, and the ways to settle it. */
+const ProblemNotice = ({ group, draft, shutter }: ProblemNoticeProps) => {
   const { retry } = useShotQueue()
+  const [problem] = group
+  const { kind } = problem
+  const shots = group.map(({ shot }) => shot)
+  const ids = shots.map(({ id }) => id)
+  // One of several picked photos may be of any page, or of none.
+  const isOfNoPage = kind === 'refused' && !problem.shot.askedPage
+
+  const answer = (chosen: Shot[], over?: Shot) => {
+    const stamp = draft.stamp()
+    draft.change({
+      answers: [...draft.answers, ...chosen.map(({ id }) => ({ kind, shotId: id, overId: over?.id, ...stamp }))],
+    })
+  }
+
+  const offers: Record<Action, [label: TextKey, onPress: (() => unknown) | undefined]> = {
+    retry: ['SHOT_RETRY', () => retry(ids)],
+    type: ['TYPE_IT_IN', isOfNoPage ? undefined : shutter?.onType],
+    retake: [kind === 'newBuild' ? 'SHOT_STATS_TOO' : 'SHOT_RETAKE', isOfNoPage ? undefined : shutter?.onRetake],
+    remove: ['SHOT_REMOVE_SHORT', () => trySaving(() => PhotoService.removeShots(ids))],
+    use: [labelOfUse(group, draft), () => answer(shots)],
+    dropTyping: [
+      'SHOT_DROP_TYPING',
+      () => draft.change({ edits: draft.review.edits, choice: draft.review.choice ?? null }),
+    ],
+  }
+  // A car that was typed in has no name to tell it by, and shots from its own plan are most likely of it.
+  const actions
+    = kind === 'otherCar' && draft.owned && !draft.owned.car.listId ? (['use', 'remove'] as const) : ACTIONS[kind]
+  const buttons = actions.flatMap((action) => {
+    const [label, onPress] = offers[action]
+    return onPress ? { label: t(label), onPress } : []
+  })
+
   return (
-    <Notice tone={kind === 'failed' ? 'error' : 'caution'} message={message}>
+    <Notice tone={problem.shot.readout ? 'caution' : 'error'} message={problemText(group, draft)}>
+      {problem.kind === 'disagrees' && (
+        <RivalShots shots={[problem.rival, problem.shot]} onChoose={(shot, over) => answer([shot], over)} />
+      )}
       <Row wrap style={styles.buttons}>
-        {kind === 'failed' && <ActionButton small label={t('SHOT_RETRY')} onPress={() => retry(shots)} />}
-        {children}
+        {kind !== 'disagrees'
+          && (!shutter || isOfNoPage)
+          && shots.map((shot) => <Thumbnail key={shot.id} shot={shot} />)}
+        {buttons.map((button, index) => (
+          <ActionButton key={button.label} small kind={index === 0 ? 'primary' : 'outline'} {...button} />
+        ))}
+        {shutter?.dismissButton}
       </Row>
     </Notice>
   )

@@ -1,9 +1,9 @@
 import ActionButton from '@/components/ui/ActionButton'
-import type { Shot } from '@/database/tables/drafts'
+import type { Shot } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import * as PhotoService from '@/services/PhotoService'
 import { trySaving } from '@/utils/toasts'
-import { shotTitle } from '@/utils/shotProblems'
+import { shotTitle } from '@/utils/shotText'
 import PhotoViewer from './PhotoViewer'
 
 interface ShotViewerProps {
@@ -15,7 +15,7 @@ interface ShotViewerProps {
 const ShotViewer = ({ shot, onClose }: ShotViewerProps) => {
   const remove = () => {
     onClose()
-    return trySaving(() => PhotoService.removeShot(shot))
+    return trySaving(() => PhotoService.removeShots([shot.id]))
   }
 
   return (

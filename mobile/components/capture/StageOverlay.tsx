@@ -1,44 +1,64 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
 import ActionButton from '@/components/ui/ActionButton'
 import IconAction from '@/components/ui/IconAction'
+import Notice from '@/components/ui/Notice'
+import Row from '@/components/ui/Row'
 import { colors, sizes, space } from '@/config/theme.config'
-import type { Shot } from '@/database/tables/drafts'
-import type { Capture } from '@/hooks/useCapture'
+import { useShotQueue } from '@/context/ShotQueueContext'
+import type { CaptureControls } from '@/hooks/useCapture'
+import type { OpenDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import ProblemNotice from './ProblemNotice'
 import Thumbnail from './Thumbnail'
 
 interface StageOverlayProps {
-  capture: Capture
-  shots: Shot[]
-  onType: () => void
+  capture: CaptureControls
+  draft: OpenDraft
+  onReview: () => void
 }
 
-/** What lies over the picture, so that it keeps its size while the player aims: the last shot, or a shot's problem. */
-const StageOverlay = ({ capture: { problem, shownShot, retake, dismiss }, shots, onType }: StageOverlayProps) => {
-  if (!problem) {
+const closeButton = (onPress: () => void) =>
+  <IconAction icon="close" color={colors.text} label={t('PROBLEM_DISMISS')} onPress={onPress} />
+
+/**
+ * What lies over the picture, so that it keeps its size while the player aims: a shot's problem, the offer to choose
+ * parts first, or else the last shot.
+ */
+const StageOverlay = ({ capture, draft, onReview }: StageOverlayProps) => {
+  const { stopWaiting } = useShotQueue()
+  const { problems, partsFirst, shownShot } = capture
+
+  if (!problems && !partsFirst) {
     return shownShot && <View style={styles.corner}><Thumbnail shot={shownShot} /></View>
   }
+
+  const onType = () => {
+    stopWaiting(draft.review.waiting.map(({ id }) => id))
+    onReview()
+  }
+
   return (
-    <ScrollView style={styles.sheet} contentContainerStyle={styles.problem} aria-live="polite">
-      <ProblemNotice problem={problem} shots={shots}>
-        {problem.kind === 'failed'
-          ? (
-              <>
-                <ActionButton small kind="outline" label={t('TYPE_IT_IN')} onPress={onType} />
-                <IconAction
-                  icon="photo-camera"
-                  color={colors.primaryText}
-                  label={t('SHOT_RETAKE')}
-                  onPress={() => retake(problem)}
-                />
-              </>
-            )
-          : (
-              <ActionButton small label={t('SHOT_RETAKE')} onPress={() => retake(problem)} />
-            )}
-        <IconAction icon="close" color={colors.text} label={t('PROBLEM_DISMISS')} onPress={() => dismiss(problem)} />
-      </ProblemNotice>
+    <ScrollView style={styles.sheet} contentContainerStyle={styles.notice} aria-live="polite">
+      {problems
+        ? (
+            <ProblemNotice
+              group={problems}
+              draft={draft}
+              shutter={{
+                onType,
+                onRetake: () => capture.retake(problems),
+                dismissButton: closeButton(() => capture.dismiss(problems)),
+              }}
+            />
+          )
+        : (
+            <Notice icon="build" message={t(partsFirst === 'stock' ? 'PARTS_FIRST_STOCK' : 'PARTS_FIRST_PADLOCKS')}>
+              <Row wrap style={styles.buttons}>
+                <ActionButton small label={t('PARTS_FIRST')} onPress={onReview} />
+                {closeButton(capture.declineParts)}
+              </Row>
+            </Notice>
+          )}
     </ScrollView>
   )
 }
@@ -46,7 +66,8 @@ const StageOverlay = ({ capture: { problem, shownShot, retake, dismiss }, shots,
 const styles = StyleSheet.create({
   corner: { position: 'absolute', left: space.sm, top: space.sm },
   sheet: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%' },
-  problem: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: space.xs },
+  notice: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: space.xs },
+  buttons: { justifyContent: 'flex-end' },
 })
 
 export default StageOverlay

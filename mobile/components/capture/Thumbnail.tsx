@@ -2,10 +2,10 @@ import { useState } from 'react'
 import { Image, StyleSheet } from 'react-native'
 import Tappable from '@/components/ui/Tappable'
 import { colors, radius, sizes } from '@/config/theme.config'
-import type { Shot } from '@/database/tables/drafts'
+import type { Shot } from '@/hooks/useDraft'
 import { usePhotoUri } from '@/hooks/usePhotoUri'
 import { t } from '@/lang/i18n'
-import { shotTitle } from '@/utils/shotProblems'
+import { shotTitle } from '@/utils/shotText'
 import ShotViewer from './ShotViewer'
 
 interface ThumbnailProps {

@@ -7,14 +7,14 @@ import { useUnlock } from '@/context/UnlockContext'
 import { useStored } from '@/hooks/useStored'
 import { useTrialStatus } from '@/hooks/useTrialStatus'
 import { t } from '@/lang/i18n'
-import * as PhotoService from '@/services/PhotoService'
+import * as DraftService from '@/services/DraftService'
 
 /** Above the cars: the trial, and a capture that was left unfinished. */
 const GarageBanners = () => {
   const navigation = useNavigation()
   const { entitlement } = useUnlock()
   const trialStatus = useTrialStatus()
-  const { data: hasCapture } = useStored(PhotoService.hasCaptureInProgress)
+  const hasCapture = useStored(DraftService.listUnfinished).data?.some(({ carId }) => !carId)
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { textKey } from '@ctc/tuning'
 import { useNavigation } from '@react-navigation/native'
+import WaitingShots from '@/components/capture/WaitingShots'
 import DriveStep from '@/components/drive/DriveStep'
 import ReviewStep from '@/components/drive/ReviewStep'
 import IconAction from '@/components/ui/IconAction'
@@ -80,6 +81,7 @@ const PlanStepper = (props: PlanStepperProps) => {
       scrollKey={step === 'setup' ? tabs.open?.page : step}
       footer={footer}
     >
+      <WaitingShots carId={carId} />
       {step === 'style' && <StyleStep {...props} />}
       {step === 'parts' && <PartsStep {...props} />}
       {step === 'setup' && <SetupStep {...props} tabs={tabs} />}

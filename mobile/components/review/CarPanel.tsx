@@ -3,7 +3,7 @@ import ChoiceRow from '@/components/ui/ChoiceRow'
 import Field from '@/components/ui/Field'
 import Panel from '@/components/ui/Panel'
 import { colors } from '@/config/theme.config'
-import type { CarChoosing } from '@/hooks/useCarChoice'
+import type { OpenDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import { percentOf } from '@/utils/fieldText'
 
@@ -11,19 +11,17 @@ import { percentOf } from '@/utils/fieldText'
 const NAME_MAX_LENGTH = 100
 
 interface CarPanelProps {
-  choosing: CarChoosing
-  /** Whether there was a photo to match. */
-  matched: boolean
+  draft: OpenDraft
   strict: boolean
 }
 
 /** The best three matches, or a name of the player's own. */
-const CarPanel = ({
-  choosing: { candidates, chosen, typedName, identity, choose, type },
-  matched,
-  strict,
-}: CarPanelProps) => {
-  const error = strict && !identity ? t('CAR_NEEDED') : undefined
+const CarPanel = ({ draft: { review, stamp, change }, strict }: CarPanelProps) => {
+  const { readout: { candidates, listed, fields }, typedName, choice, used } = review
+  const error = strict && !listed && !typedName?.trim() ? t('CAR_NEEDED') : undefined
+  // A typed name is kept while a listed car is chosen, for a player who changes their mind again.
+  const lastName = choice?.typedName ?? fields.name?.value ?? ''
+  const type = (name: string) => change({ choice: { typedName: name, ...stamp() } })
 
   return (
     <Panel heading={t('CAR_HEADING')}>
@@ -32,27 +30,21 @@ const CarPanel = ({
           key={candidate.carId}
           label={candidate.label}
           detail={t('CAR_MATCH', { percent: percentOf(candidate.score) })}
-          checked={candidate === chosen}
-          onPress={() => choose(candidate)}
+          checked={candidate === listed}
+          onPress={() => change({ choice: { listId: candidate.carId, typedName: lastName, ...stamp() } })}
         />
       ))}
       {candidates.length > 0 && (
-        <ChoiceRow label={t('CAR_OTHER')} checked={typedName !== undefined} onPress={() => type()} />
+        <ChoiceRow label={t('CAR_OTHER')} checked={typedName !== undefined} onPress={() => type(lastName)} />
       )}
       {typedName === undefined
-        ? (
-            error && (
-              <AppText variant="caption" role="alert" color={colors.error}>
-                {error}
-              </AppText>
-            )
-          )
+        ? error && <AppText variant="caption" role="alert" color={colors.error}>{error}</AppText>
         : (
             <Field
               label={t('FIELD_NAME')}
               value={typedName}
               placeholder={t('CAR_NAME_EXAMPLE')}
-              help={matched && candidates.length === 0 ? t('CAR_NO_MATCH') : undefined}
+              help={used.length > 0 && candidates.length === 0 ? t('CAR_NO_MATCH') : undefined}
               error={error}
               maxLength={NAME_MAX_LENGTH}
               autoCapitalize="words"

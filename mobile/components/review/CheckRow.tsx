@@ -1,22 +1,23 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { fieldLabel } from '@ctc/tuning'
+import { fieldLabel, isUnanswered } from '@ctc/tuning'
 import PhotoViewer from '@/components/capture/PhotoViewer'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
 import Row from '@/components/ui/Row'
 import { colors, radius, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
-import { isUnanswered, rowText } from '@/utils/sheetRows'
-import { shotTitle } from '@/utils/shotProblems'
+import { rowText } from '@/utils/fieldText'
+import { shotTitle } from '@/utils/shotText'
 import FieldEditor, { type FieldEditorProps } from './FieldEditor'
+import ValueCrop from './ValueCrop'
 
-/** A missing or doubtful field, highlighted until it is answered, with its photo one tap away. */
+/** A missing or doubtful field, highlighted until it is answered, with the part of the photo that it was read from. */
 const CheckRow = (editor: FieldEditorProps) => {
   const [viewing, setViewing] = useState(false)
   const { row, editing } = editor
   const field = fieldLabel(row.field, t)
-  const shot = row.field === 'game' ? undefined : row.shot
+  const shot = row.field === 'game' || row.state === 'stock' ? undefined : row.shot
 
   const accept = () => {
     setViewing(false)
@@ -38,7 +39,15 @@ const CheckRow = (editor: FieldEditorProps) => {
       <FieldEditor {...editor} />
       {(shot ?? acceptButton) && (
         <Row wrap>
-          {shot && (
+          {shot && row.box && (
+            <ValueCrop
+              shot={shot}
+              box={row.box}
+              label={t('SEE_PHOTO_NAMED', { field })}
+              onPress={() => setViewing(true)}
+            />
+          )}
+          {shot && !row.box && (
             <ActionButton
               small
               kind="outline"

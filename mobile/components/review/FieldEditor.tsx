@@ -1,21 +1,21 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { fieldLabel } from '@ctc/tuning'
+import { fieldLabel, type ReviewRow, suffixOf } from '@ctc/tuning'
 import NumberField from '@/components/NumberField'
 import AppText from '@/components/ui/AppText'
 import Row from '@/components/ui/Row'
 import { colors, space } from '@/config/theme.config'
-import type { SheetEditing } from '@/hooks/useReviewSheet'
+import type { Shot } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
-import { choicesOf, isConverted, isSigned, suffixOf } from '@/utils/fieldText'
-import type { SheetRow } from '@/utils/sheetRows'
+import { choicesOf, isSigned, rowError } from '@/utils/fieldText'
+import type { RowEditing } from '@/utils/rowEditing'
 import Chips from './Chips'
 import RowBadge from './RowBadge'
 import UnitButton from './UnitButton'
 
 export interface FieldEditorProps {
-  row: SheetRow
-  editing: SheetEditing
+  row: ReviewRow<Shot>
+  editing: RowEditing
   /** Once a save has been refused, every error shows at once. */
   strict: boolean
   autoFocus?: boolean
@@ -26,7 +26,7 @@ const FieldEditor = ({ row, editing, strict, autoFocus }: FieldEditorProps) => {
   const [typing, setTyping] = useState(false)
   const { field, text, unit } = row
   const label = fieldLabel(field, t)
-  const error = strict || (text !== '' && !typing) ? row.error : undefined
+  const error = strict || (text !== '' && !typing) ? rowError(row) : undefined
   const choices = choicesOf(field)
 
   if (choices) {
@@ -42,10 +42,9 @@ const FieldEditor = ({ row, editing, strict, autoFocus }: FieldEditorProps) => {
     )
   }
 
-  const suffix = suffixOf(field, row)
-  const unitProps = suffix && (unit || isConverted(field))
-    ? { accessory: <UnitButton field={label} unit={suffix} onPress={() => editing.changeUnit(row)} /> }
-    : { unit: suffix }
+  const unitProps = unit
+    ? { accessory: <UnitButton field={label} unit={unit} onPress={() => editing.changeUnit(row)} /> }
+    : { unit: suffixOf(row) }
 
   return (
     <NumberField

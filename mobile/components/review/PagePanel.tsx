@@ -1,21 +1,20 @@
 import { useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { FieldKey, PageType } from '@ctc/contract'
-import { fieldLabel } from '@ctc/tuning'
+import { fieldLabel, type ReviewRow } from '@ctc/tuning'
 import Thumbnail from '@/components/capture/Thumbnail'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
 import Panel from '@/components/ui/Panel'
 import Row from '@/components/ui/Row'
 import { sizes, space } from '@/config/theme.config'
-import type { Shot } from '@/database/tables/drafts'
+import type { Shot } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import { pageName } from '@/utils/pageText'
-import type { SheetRow } from '@/utils/sheetRows'
 import FieldEditor, { type FieldEditorProps } from './FieldEditor'
 import ReadRow from './ReadRow'
 
-const unfoldLabel = (folded: SheetRow[], shown: SheetRow[]): string => {
+const unfoldLabel = (folded: ReviewRow[], shown: ReviewRow[]): string => {
   if (folded.length === 1) {
     return t('PAGE_TYPE_ONE', { field: fieldLabel(folded[0].field, t) })
   }
@@ -24,7 +23,7 @@ const unfoldLabel = (folded: SheetRow[], shown: SheetRow[]): string => {
 
 interface PagePanelProps extends Omit<FieldEditorProps, 'row'> {
   page: PageType
-  rows: SheetRow[]
+  rows: ReviewRow<Shot>[]
   shots: Shot[]
 }
 
@@ -35,9 +34,9 @@ const PagePanel = ({ page, rows, shots, ...editor }: PagePanelProps) => {
   )
   const [opened, setOpened] = useState<FieldKey[]>([])
   const open = useCallback((field: FieldKey) => setOpened((fields) => [...fields, field]), [])
-  const isFolded = ({ field, state, confidence }: SheetRow) =>
-    state === 'blank' && confidence === undefined && !unfolded && !opened.includes(field)
-  const isOneLine = ({ field, state, error }: SheetRow) =>
+  const isFolded = ({ field, state, confidence, error }: ReviewRow) =>
+    state === 'blank' && !error && confidence === undefined && !unfolded && !opened.includes(field)
+  const isOneLine = ({ field, state, error }: ReviewRow) =>
     (state === 'trusted' || state === 'locked') && !error && !opened.includes(field)
   const shown = rows.filter((row) => !isFolded(row))
   const folded = rows.filter(isFolded)

@@ -1,18 +1,17 @@
 import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import type { FieldKey } from '@ctc/contract'
-import { fieldLabel } from '@ctc/tuning'
+import { fieldLabel, type ReviewRow } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
 import Icon from '@/components/ui/Icon'
 import Tappable from '@/components/ui/Tappable'
 import { colors, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 import { percentOf, printedOf } from '@/utils/fieldText'
-import type { SheetRow } from '@/utils/sheetRows'
 import RowBadge from './RowBadge'
 
 interface ReadRowProps {
-  row: SheetRow
+  row: ReviewRow
   onEdit: (field: FieldKey) => void
 }
 
@@ -46,7 +45,7 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
 })
 
-const SHOWN = ['field', 'text', 'unit', 'unitSystem', 'state', 'confidence'] as const
+const SHOWN = ['field', 'text', 'unit', 'state', 'confidence'] as const
 
 // Every keystroke in Review makes all its rows anew, and drawing forty of them again would lag the keyboard.
 export default memo(ReadRow, (a, b) => a.onEdit === b.onEdit && SHOWN.every((key) => a.row[key] === b.row[key]))

@@ -1,44 +1,45 @@
+import { StyleSheet } from 'react-native'
 import ProblemNotice from '@/components/capture/ProblemNotice'
-import Thumbnail from '@/components/capture/Thumbnail'
+import ActionButton from '@/components/ui/ActionButton'
 import Notice from '@/components/ui/Notice'
+import { useShotQueue } from '@/context/ShotQueueContext'
 import type { OpenDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
+import { groupProblems } from '@/utils/shotText'
 
 interface ReviewNoticesProps {
   draft: OpenDraft
-  /** No field is missing or doubtful. */
-  clean: boolean
 }
 
-/** How the reading is going. Failed shots share one notice, as they share one Retry. */
-const ReviewNotices = ({ draft: { problems, shots, waiting, merged }, clean }: ReviewNoticesProps) => {
-  const failed = problems.filter(({ kind }) => kind === 'failed')
-  const groups = [failed, ...problems.filter(({ kind }) => kind !== 'failed').map((problem) => [problem])].filter(
-    (group) => group.length > 0,
-  )
+/** How the reading is going, and what is wrong with the shots. */
+const ReviewNotices = ({ draft }: ReviewNoticesProps) => {
+  const { stopWaiting } = useShotQueue()
+  const { problems, waiting, isClear, used } = draft.review
+  const pageCount = new Set(used.map(({ readout }) => readout.pageType)).size
 
-  if (groups.length === 0 && waiting.length > 0) {
-    return <Notice icon="hourglass-top" message={t('REVIEW_WAITING')} />
-  }
-  if (groups.length === 0) {
-    return (
-      clean
-      && merged.pages.length > 0 && (
-        <Notice tone="success" message={t('REVIEW_CLEAN', { count: merged.pages.length })} />
-      )
-    )
-  }
-  return groups.map(([first, ...more]) => (
-    <ProblemNotice
-      key={first.shot.id}
-      problem={{ ...first, message: t('PROBLEM_AND_MORE', { message: first.message, count: more.length }) }}
-      shots={shots}
-    >
-      {[first, ...more].map(({ shot }) => (
-        <Thumbnail key={shot.id} shot={shot} />
+  return (
+    <>
+      {isClear && <Notice tone="success" message={t('REVIEW_CLEAN', { count: pageCount })} />}
+      {waiting.length > 0 && (
+        <Notice icon="hourglass-top" message={t('REVIEW_WAITING')}>
+          <ActionButton
+            small
+            kind="outline"
+            label={t('TYPE_IT_IN')}
+            onPress={() => stopWaiting(waiting.map(({ id }) => id))}
+            style={styles.button}
+          />
+        </Notice>
+      )}
+      {groupProblems(problems).map((group) => (
+        <ProblemNotice key={`${group[0].kind} ${group[0].shot.id}`} group={group} draft={draft} />
       ))}
-    </ProblemNotice>
-  ))
+    </>
+  )
 }
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-end' },
+})
 
 export default ReviewNotices

@@ -5,7 +5,7 @@ import Prompt from '@/components/ui/Prompt'
 import { usePreferences } from '@/context/PreferencesContext'
 import type { SaveQuestion } from '@/hooks/useReviewSave'
 import { t } from '@/lang/i18n'
-import { figuresText } from '@/utils/carText'
+import { carName, figuresText } from '@/utils/carText'
 
 interface SavePromptProps {
   question: SaveQuestion
@@ -42,7 +42,7 @@ const SavePrompt = ({ question, onCancel }: SavePromptProps) => {
       {question.builds.map((car) => (
         <ChoiceRow
           key={car.id}
-          label={t('BUILD_UPDATE', { car: car.gameCarName })}
+          label={t('BUILD_UPDATE', { car: carName(car) })}
           detail={figuresText(car, unitSystem)}
           checked={car.id === carId}
           onPress={() => setCarId(car.id)}

@@ -1,4 +1,5 @@
 import type { StoredFormat } from '../format'
+import { upgradeCaptures } from './captures'
 import { upgradePlans } from './plans'
 import schema from './schema.json'
 
@@ -6,6 +7,7 @@ export const FORMAT_2: StoredFormat = {
   number: 2,
   ...schema,
   steps: [
+    upgradeCaptures,
     upgradePlans,
   ],
 }

@@ -1,51 +1,50 @@
-import type { FieldKey, PageType, Readout, Unit, UnitSystem } from '@ctc/contract'
+import { PAGE_TYPES, type PageType, type Readout, readoutSchema } from '@ctc/contract'
+import type { CarChoice, CarSnapshot, FieldEdits, ShotAnswer } from '@ctc/tuning'
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { z } from 'zod'
+import { jsonColumn, spareJsonColumn } from '../jsonColumn'
 import { cars } from './cars'
 
-/** A field as the player typed it, which may not be a value yet. */
-export interface Entry {
-  /** Undefined if only the unit was changed, which vouches for no digits. */
-  text?: string
-  /** A slider's or a speed's unit. */
-  unit?: Unit
-  /** Decides the unit of power and weight. */
-  unitSystem: UnitSystem
-  /** When it was typed, since a later shot of the field replaces it. */
-  atMs: number
-}
-
-export type Entries = Partial<Record<FieldKey, Entry>>
-
-/** The candidate that the player chose, or with no `listId`, the name that they typed. */
-export interface CarChoice {
-  listId?: string
-  typedName: string
-}
+const stamp = z.object({ atMs: z.number(), carName: z.object({ text: z.string() }).optional() })
 
 /** A capture in progress. Each garage car can have one, and there is one more for a new car. */
 export const drafts = sqliteTable('drafts', {
   id: text().primaryKey(),
   carId: text().references(() => cars.id, { onDelete: 'cascade' }),
-  entries: text({ mode: 'json' }).$type<Entries>().notNull(),
-  choice: text({ mode: 'json' }).$type<CarChoice>(),
+  edits: jsonColumn<FieldEdits>(z.record(z.string(), stamp)).notNull(),
+  choice: spareJsonColumn<CarChoice>(stamp.extend({ typedName: z.string() })),
+  answers: spareJsonColumn<ShotAnswer[]>(z.array(stamp.extend({ kind: z.string(), shotId: z.string() }))),
+  skipped: spareJsonColumn<PageType[]>(z.array(z.enum(PAGE_TYPES))),
 })
 
-/** The row comes before the file, so no file is ever on its way in unlisted. */
 export const shots = sqliteTable('shots', {
   id: text().primaryKey(),
   draftId: text().notNull().references(() => drafts.id, { onDelete: 'cascade' }),
-  /** A `batch` is several photos picked at once, so its hints are only guesses. */
-  origin: text({ enum: ['camera', 'pick', 'batch', 'sample'] }).notNull(),
+  /** The page that the reader tries first. */
   hint: text().$type<PageType>().notNull(),
-  /** The original, until it has been re-encoded as `localUri`. */
-  sourceUri: text(),
+  /** Null for one of several photos picked at once, whose hint is only a guess. */
+  askedPage: text().$type<PageType>(),
+  /** What the picker calls it. */
+  fileName: text(),
+  /** Relative to the app's photo folder, which iOS moves at every update. */
   localUri: text().notNull(),
-  readout: text({ mode: 'json' }).$type<Readout>(),
-  takenAt: integer({ mode: 'timestamp_ms' }).notNull(),
-  readAt: integer({ mode: 'timestamp_ms' }),
+  /** Until then the file is the original, which may be large and hold a location. */
+  isEncoded: integer({ mode: 'boolean' }).notNull(),
+  readout: spareJsonColumn<Readout>(readoutSchema),
+  carWas: spareJsonColumn<CarSnapshot>(z.record(z.string(), z.string())),
+  takenAtMs: integer().notNull(),
+  readAtMs: integer(),
 })
 
-export type Shot = typeof shots.$inferSelect
+export type StoredShot = typeof shots.$inferSelect
+
+/** What the player has typed, chosen, answered and skipped in a capture. */
+export interface DraftInput {
+  edits: FieldEdits
+  choice: CarChoice | null
+  answers: ShotAnswer[]
+  skipped: PageType[]
+}
 
 /** Its shots are oldest first. */
-export type Draft = Pick<typeof drafts.$inferSelect, 'entries' | 'choice'> & { shots: Shot[] }
+export type Draft = DraftInput & { shots: StoredShot[] }

@@ -30,6 +30,8 @@ export const capture = {
   START_OVER_QUESTION: 'Start over?',
   START_OVER_DETAIL: 'This capture\'s photos and typed values are discarded. Saved cars stay as they are.',
   START_OVER_STALE: 'This capture was left %{age} ago. If the car has changed since, discard it.',
+  START_OVER_TYPED: 'You began typing in %{car}, and did not save it. For another car, discard that.',
+  START_OVER_NAMELESS: 'a car',
   START_OVER_KEEP: 'Keep',
   START_OVER_CONFIRM: 'Discard',
 
@@ -47,7 +49,7 @@ export const capture = {
   SHORT_AERO: 'Aero',
   SHORT_BRAKES: 'Brake',
   SHORT_DIFF: 'Diff',
-  HINT_STATS: 'In My Cars, open Current Car and press Toggle Stats until Power and Weight show.',
+  HINT_STATS: 'In My Cars, open Current Car. If it has upgrades, press Toggle Stats until Power and Weight show.',
   HINT_TIRES: 'Open Upgrades & Tuning, then Tune. Tires is the first tab. Fit the whole screen in.',
   HINT_GEARING: 'Tune\'s 2nd tab. Wait for Top Speed to show, and keep the graph in the frame.',
   HINT_ALIGNMENT: 'Tune\'s 3rd tab, with camber, toe and caster.',
@@ -82,21 +84,60 @@ export const capture = {
   SHOT_RETRY: 'Retry',
   SHOT_RETAKE: 'Retake',
   SHOT_REMOVE: 'Remove photo',
+  SHOT_REMOVE_SHORT: 'Remove',
+  SHOT_STATS_TOO: 'Shoot Stats',
+  SHOT_SAME_CAR: 'Same car',
+  SHOT_TUNE_THAT_CAR: 'Tune that car',
+  SHOT_USE_ANYWAY: 'Use anyway',
+  SHOT_USE: 'This one',
+  SHOT_USE_NAMED: 'Use the photo with %{value}',
+  SHOT_DROP_TYPING: 'Start fresh',
   PROBLEM_DISMISS: 'Dismiss',
-  PROBLEM_FAILED: '%{title} not read. %{cause}',
-  PROBLEM_AND_MORE: {
-    zero: '%{message}',
-    one: '%{message} 1 more photo was not read.',
-    other: '%{message} %{count} more photos were not read.',
-  },
+  PROBLEM_UNREAD: { one: '%{title} not read. %{cause}', other: '%{count} photos not read. %{cause}' },
+  PROBLEM_POOR_PHOTO: '%{title}: %{cause}',
   PROBLEM_RATINGS:
     'The Stats photo shows ratings. In the game, press Toggle Stats until Power and Weight show, then retake it.',
-  PROBLEM_OTHER_CAR: 'The %{page} photo is of another car, the %{car}, so it is left out.',
-  PROBLEM_NOT_AS_STATS:
-    'The %{page} photo is of another car, the %{car}, so it is left out. '
-    + 'To tune that car, retake Stats on Current Car.',
-  PROBLEM_OTHER_PI:
-    'The %{page} photo shows another PI, %{pi}. If parts have changed, shoot Stats and this page as they are now.',
+  PROBLEM_OTHER_CAR: {
+    one: 'The %{title} is of another car, the %{car}, so it is left out.',
+    other: '%{count} photos are of another car, the %{car}, so they are left out.',
+  },
+  PROBLEM_NOT_AS_STATS: {
+    one: 'The %{title} is of another car, the %{car}, so it is left out. '
+      + 'To tune that car, retake Stats on Current Car.',
+    other:
+      '%{count} photos are of another car, the %{car}, so they are left out. '
+      + 'To tune that car, retake Stats on Current Car.',
+  },
+  PROBLEM_TYPED_CAR: {
+    one: 'The %{title} is of a %{car}. Is that your %{own}? Until you say so, it is left out.',
+    other: '%{count} photos are of a %{car}. Is that your %{own}? Until you say so, they are left out.',
+  },
+  PROBLEM_TYPED_BEFORE:
+    'You typed in a car before shooting this %{car}. What you typed is left out, unless it is the same car.',
+  PROBLEM_OTHER_BUILD: {
+    one: 'The %{title} shows PI %{pi}, not %{ownPi}, so it is left out. '
+      + 'If parts have changed, shoot Stats and this page as they are now.',
+    other:
+      '%{count} photos show PI %{pi}, not %{ownPi}, so they are left out. '
+      + 'If parts have changed, shoot Stats and these pages as they are now.',
+  },
+  PROBLEM_NEW_BUILD:
+    'The %{title} shows PI %{pi}, where the car had %{ownPi}. Shoot Stats too, for its new power and weight.',
+  PROBLEM_OTHER_DRIVETRAIN: 'The %{title} is of a car with another drivetrain, so it is left out.',
+  PROBLEM_OTHER_UNITS: 'The %{title} names no car, and has other units and values than this one, so it is left out.',
+  PROBLEM_OUTDATED: {
+    one: 'The %{title} is from before that page last changed, so it is left out.',
+    other: '%{count} photos are from before their pages last changed, so they are left out.',
+  },
+  PROBLEM_DISAGREES: 'Two %{title}s disagree. Which shows the car as it is now?',
+  PARTS_FIRST: 'Style and parts first',
+  PARTS_FIRST_STOCK: 'This car is stock. New parts reset its tabs, so choose them first and shoot the tabs only once.',
+  PARTS_FIRST_PADLOCKS: 'That tab is all padlocks. New parts reset the tabs, so choose them first and shoot only once.',
+  WAITING_UNREAD: { one: '1 photo waits to be read', other: '%{count} photos wait to be read' },
+  WAITING_UNREAD_HELP: 'That happens by itself once the reader is back.',
+  WAITING_READ: { one: 'Review 1 photo of this car', other: 'Review %{count} photos of this car' },
+  WAITING_READ_HELP: 'The tune does not use them until you do.',
+  READ_NOT_AWAITED: 'The reader has not answered yet.',
   READ_NO_ADDRESS: 'This build of the app has no address for the reader.',
   READ_TIMED_OUT: 'The reader did not answer within %{seconds} seconds.',
   READ_UNREACHABLE: 'The reader cannot be reached. Check your connection.',
@@ -105,6 +146,8 @@ export const capture = {
 
   REVIEW_TITLE: 'Review Readout',
   REVIEW_SAVE: 'Save car',
+  REVIEW_SAVE_STOCK: 'With its stock figures',
+  REVIEW_SAVE_UNREAD: { one: '1 unread photo is kept for later', other: '%{count} unread photos are kept for later' },
   REVIEW_UPDATE: 'Update car',
   REVIEW_READING: { one: 'Reading 1 photo…', other: 'Reading %{count} photos…' },
   REVIEW_WAITING: 'Values appear as their photos are read.',
@@ -127,9 +170,14 @@ export const capture = {
 
   CHECK_HEADING: { zero: 'All checked', one: '1 value to check', other: '%{count} values to check' },
   CHECK_BY_HAND: 'Its figures',
+  CHECK_BY_HAND_HELP: 'In My Cars, open Current Car and press Toggle Stats until Power and Weight show.',
+  CHECK_STOCK: 'Stock figures',
+  CHECK_STOCK_HELP: 'The car has its stock PI, so these come from the car list. If it has upgrades, correct them.',
   CONFIDENCE: '%{percent}%',
   CONFIDENCE_LOW: '%{percent}% sure',
   FIELD_CHECKED: 'By you',
+  FIELD_CHECK_AGAIN: 'Check again',
+  FIELD_STOCK: 'Stock',
   FIELD_LOCKED: 'Locked',
   FIELD_NOT_READ: 'Not read',
   FIELD_NEEDED: '%{field} is needed for a tune.',
@@ -152,6 +200,7 @@ export const capture = {
   UNCHECKED_QUESTION: { one: 'Is this right?', other: 'Are these right?' },
   UNCHECKED_DETAIL: 'Check against the game, since the tune builds on what you save.',
   GEAR_COUNT: { one: 'The gearbox has 1 gear', other: 'The gearbox has %{count} gears' },
+  PHOTO_LEFT_OUT: '%{title}: left out',
   UNCHECKED_CONFIRM: 'Yes, save',
   BUILD_QUESTION: 'Is this a new build?',
   BUILD_DETAIL: 'Your garage already has this model.',

@@ -1,6 +1,7 @@
 import {
   type BySlider,
   type Candidate,
+  type FieldKey,
   type Fields,
   gamesWithPi,
   isTrusted,
@@ -9,16 +10,15 @@ import {
   type Readout,
   SLIDER_KEYS,
   TRUSTED_CONFIDENCE,
+  type Unit,
 } from '@ctc/contract'
-import { union } from '../sliders'
+import { last, partition, pick, takeRightWhile } from 'es-toolkit'
 import type { MergedReadout } from './types'
-import { type Identity, identityOf, mismatchOf } from './identity'
 import { mergeSheets, overlay } from './sheets'
 
-interface KnownCar {
-  carId?: string
-  piValue?: number
-}
+/** The PI that a shot surely shows. */
+export const piOf = ({ fields: { piValue } }: Readout): number | undefined =>
+  isTrusted(piValue) ? piValue?.value : undefined
 
 /** The two games' classes rarely hold the same PI, so a badge mostly tells them apart. */
 const withGame = (fields: Fields): Fields => {
@@ -29,12 +29,13 @@ const withGame = (fields: Fields): Fields => {
     : fields
 }
 
-const last = <T>(items: T[]): T | undefined => items[items.length - 1]
+const surest = (shots: Readout[], keys: FieldKey[]): Fields =>
+  shots.reduce<Fields>((fields, shot) => overlay(fields, pick(shot.fields, keys)), {})
 
 /** Trusted readings but for those that won. Shots at an older PI are of another build, whose sliders had other ends. */
 const earlierReadings = (shots: Readout[], fields: Fields): BySlider<NumberField[]> => {
-  const latestPi = last(shots.flatMap((shot) => identityOf(shot).piValue ?? []))
-  const ofBuild = shots.filter((shot) => (identityOf(shot).piValue ?? latestPi) === latestPi)
+  const latestPi = last(shots.flatMap((shot) => piOf(shot) ?? []))
+  const ofBuild = shots.filter((shot) => (piOf(shot) ?? latestPi) === latestPi)
   const earlier: BySlider<NumberField[]> = {}
   for (const field of SLIDER_KEYS) {
     const readings = ofBuild
@@ -54,29 +55,14 @@ const bestCandidates = (shots: Readout[]): Candidate[] =>
     [],
   )
 
-/**
- * Which car the shots should show: the newest stats page's if it can be the garage's, else the garage's, else the first
- * header's.
- */
-const carInHand = (shots: Readout[], known?: KnownCar): Identity => {
-  const carIds = known?.carId ? [known.carId] : []
-  const garage: Identity = { carIds, resembles: carIds, piValue: known?.piValue }
-  const named = shots
-    .map((shot) => ({ ...identityOf(shot), isStats: shot.pageType === 'stats' }))
-    .filter((shot) => (shot.carIds.length > 0 || shot.piValue !== undefined) && mismatchOf(shot, garage) !== 'car')
-  const car = last(named.filter(({ isStats }) => isStats)) ?? (known ? garage : named[0] ?? garage)
-  return { ...car, carIds: union(carIds, car.carIds) }
-}
-
-/** Merges shots of any pages, oldest first, into one readout. `known` is the garage car that they should be of. */
-export const mergeReadouts = (readouts: Readout[], known?: KnownCar): MergedReadout => {
-  const car = carInHand(readouts, known)
-  const kinds = readouts.map((shot) => mismatchOf(identityOf(shot), car))
-  const shots = readouts.filter((_, index) => kinds[index] !== 'car')
-  const stats = shots.filter(({ pageType }) => pageType === 'stats')
-  const tuning = shots.filter(({ pageType }) => pageType !== 'stats')
-  const { fields: headersAndSliders, locked } = mergeSheets(tuning)
-  const fields = withGame(overlay(headersAndSliders, mergeSheets(stats).fields))
+/** Merges shots of one car, oldest first, into one readout. `reviewCapture` settles which shots those are. */
+export const mergeReadouts = (shots: Readout[]): MergedReadout => {
+  const [stats, tuning] = partition(shots, ({ pageType }) => pageType === 'stats')
+  const { fields: facts, locked } = mergeSheets(shots)
+  // A header can settle a stats page's doubtful badge, unless it is older, and so perhaps of an older build.
+  const laterHeaders = surest(takeRightWhile(shots, ({ pageType }) => pageType !== 'stats'), ['piValue', 'piClass'])
+  const badged = overlay(laterHeaders, { ...surest(tuning, ['piValue', 'piClass']), ...facts })
+  const fields = withGame({ ...surest([...tuning, ...stats], ['name', 'game']), ...badged })
   const candidates = bestCandidates(stats.some((shot) => shot.candidates.length > 0) ? stats : tuning)
   return {
     pages: PAGE_TYPES.filter((page) => shots.some(({ pageType }) => pageType === page)),
@@ -85,8 +71,24 @@ export const mergeReadouts = (readouts: Readout[], known?: KnownCar): MergedRead
     unread: [],
     candidates,
     listed: candidates.find(({ score }) => score >= TRUSTED_CONFIDENCE),
-    ratingsOnly: stats.length > 0 && stats.every(({ panel }) => panel === 'ratings'),
     earlier: earlierReadings(tuning, fields),
-    mismatches: kinds.flatMap((kind, index) => kind ? { index, pageType: readouts[index].pageType, kind } : []),
+  }
+}
+
+/** Corrects a field with a checked value, or clears it. The knob stays, since it is the digits that were misread. */
+export const editField = (
+  merged: MergedReadout,
+  field: FieldKey,
+  value: string | number | undefined,
+  unit?: Unit,
+): MergedReadout => {
+  const { [field]: old, ...others } = merged.fields
+  if (value === undefined) {
+    return { ...merged, fields: others }
+  }
+  return {
+    ...merged,
+    fields: { ...others, [field]: { ...old, value, confidence: 1, ...(unit && { unit }) } },
+    locked: merged.locked.filter((each) => each !== field),
   }
 }

@@ -1,91 +1,164 @@
-import {
-  type FieldKey,
-  isSliderKey,
-  isTrusted,
-  type PageType,
-  type SliderKey,
-  SLIDERS,
-  slidersOn,
-  TUNING_PAGES,
-  type Unit,
-} from '@ctc/contract'
-import { highestGear, slidersOf } from '../sliders'
-import type { SetupState } from '../setup/types'
-import type { MergedReadout } from './types'
-import { GEARING_SPEEDS, slidersShown } from './sheets'
+import { isTrusted, PAGE_TYPES, type PageType } from '@ctc/contract'
+import { isNotNil, last, pickBy, sortBy } from 'es-toolkit'
+import type {
+  Capture,
+  CapturedShot,
+  CaptureReview,
+  CarChoice,
+  FieldEdits,
+  MergedReadout,
+  ReadShot,
+  ReviewRow,
+  ShotProblem,
+} from './types'
+import { applyEdits, editsForCar, hasText } from './edits'
+import { doubtfulGearCount, gearErrors } from './gears'
+import { editField, mergeReadouts, piOf } from './merge'
+import { blocksSave, expectedSliders, isUnanswered, rowsOf } from './rows'
+import { SPECS } from './sheets'
+import { answeredAtMs, sortByAgreement, sortByBuild, sortByCar, sortByDrivetrain, sortByGarage } from './sorting'
+import { partsFirstOf, stockOf } from './stock'
 
-export interface FieldReview {
-  field: FieldKey
-  page: PageType
-  status: 'missing' | 'doubtful' | 'trusted'
-  /** The car cannot be saved without it. */
-  required: boolean
-}
+const isRead = <Shot extends CapturedShot>(shot: Shot): shot is ReadShot<Shot> => shot.readout !== null
 
-const REQUIRED: FieldKey[] = ['powerKw', 'weightKg', 'frontWeightPct', 'drivetrain']
-const STATS: FieldKey[] = ['name', ...REQUIRED, 'piClass', 'piValue', 'game']
-const ORDER: FieldKey[] = [
-  ...STATS,
-  ...TUNING_PAGES.flatMap((page) => [...slidersOn(page), ...(page === 'gearing' ? GEARING_SPEEDS : [])]),
-]
-const STATUS_RANKS = { missing: 0, doubtful: 1, trusted: 2 }
+const mergeShots = (shots: ReadShot<CapturedShot>[]) => mergeReadouts(shots.map(({ readout }) => readout))
 
-const pageOf = (field: FieldKey): PageType => {
-  if (isSliderKey(field)) {
-    return SLIDERS[field].page
+const shotsOf = <Shot>(page: PageType, shots: ReadShot<Shot>[]) =>
+  shots.filter(({ readout }) => readout.pageType === page)
+
+/** Finds the shots of one build of one car as it is now, the edits that are meant for it, and why the rest are not. */
+const sortShots = <Shot extends CapturedShot>(capture: Capture<Shot>) => {
+  const ofCar = sortByCar(capture.shots.filter(isRead), capture)
+  const meant = editsForCar(capture, ofCar.kept, ofCar.carName)
+  const statsOf = (shots: ReadShot<Shot>[]) =>
+    applyEdits(mergeShots(shotsOf('stats', shots)), meant.edits, shotsOf('stats', shots))
+
+  const current = sortByGarage(ofCar.kept, capture)
+  const { readout: { fields: { piValue } }, standing } = statsOf(current.kept)
+  const ofBuild = sortByBuild(current.kept, capture, hasText(standing.piValue) ? piValue?.value : undefined)
+  const agreed = sortByAgreement(ofBuild.kept, capture)
+  const { drivetrain } = statsOf(agreed.kept).readout.fields
+  const sureDrivetrain = drivetrain
+    ? isTrusted(drivetrain)
+      ? drivetrain.value
+      : undefined
+    : capture.owned?.setup.car.drivetrain
+  const fitting = sortByDrivetrain(agreed.kept, capture, sureDrivetrain)
+  return {
+    ...meant,
+    carName: ofCar.carName,
+    used: fitting.kept,
+    problems: [ofCar, current, ofBuild, agreed, fitting, meant].flatMap(({ problems }) => problems),
   }
-  return STATS.includes(field) ? 'stats' : 'gearing'
 }
 
-/** The open sliders that the shot pages must have. While the drivetrain is unknown, that is no differential. */
-const expectedSliders = (merged: MergedReadout, previous?: SetupState): SliderKey[] => {
-  const drivetrain = merged.fields.drivetrain?.value ?? previous?.car.drivetrain
-  return slidersOf(drivetrain ?? 'AWD', Math.max(1, highestGear(slidersShown(merged)))).filter(
-    (field) =>
-      merged.pages.includes(SLIDERS[field].page)
-      && !merged.locked.includes(field)
-      && (drivetrain || SLIDERS[field].page !== 'diff'),
-  )
+/** A sure match starts out chosen, so that saving confirms it. With no match, the name that was read is offered. */
+const chooseCar = (
+  { candidates, listed, fields }: MergedReadout,
+  choice: CarChoice | undefined,
+  { owned }: Capture,
+) => {
+  if (owned?.name.listId) {
+    return { listed: candidates.find(({ carId }) => carId === owned.name.listId) }
+  }
+  return !owned && (candidates.length === 0 || (choice && !choice.listId))
+    ? { listed: undefined, typedName: choice?.typedName ?? fields.name?.value ?? '' }
+    : { listed: candidates.find(({ carId }) => carId === choice?.listId) ?? listed }
+}
+
+/** Ratings has no power or weight, so a stock car's come from the lists. A garage car at its own PI has its own. */
+const withStockFigures = (
+  readout: MergedReadout,
+  edits: FieldEdits,
+  stats: ReadShot<unknown>[],
+  { owned }: Capture,
+) => {
+  const isNeeded
+    = stats.length > 0
+      && stats.every((shot) => shot.readout.panel === 'ratings')
+      && readout.fields.piValue?.value !== owned?.setup.car.piValue
+  const stock = isNeeded ? stockOf(readout) : undefined
+  return SPECS
+    .filter((field) => stock?.[field] && edits[field]?.text === undefined)
+    .reduce((filled, field) => editField(filled, field, stock?.[field]), readout)
+}
+
+/** What is wrong with the shots that are used, for as long as it leaves something open. */
+const shortcomings = <Shot extends CapturedShot>(
+  used: ReadShot<Shot>[],
+  toCheck: ReviewRow<Shot>[],
+  { owned, answers }: Capture<Shot>,
+): ShotProblem<Shot>[] => {
+  const open = toCheck.filter((row) => isUnanswered(row) && row.field !== 'game')
+  const stats = shotsOf('stats', used)
+  const lacksSpecs = open.some(({ field, state }) => state === 'blank' && SPECS.some((spec) => spec === field))
+  const newestBadge = last(used.filter(({ readout }) => piOf(readout) !== undefined))
+  const [piValue, knownPi] = [newestBadge && piOf(newestBadge.readout), owned?.setup.car.piValue]
+  const isNewBuild = stats.length === 0 && knownPi !== undefined && piValue !== knownPi
+    && !used.some((shot) => piOf(shot.readout) === piValue && answeredAtMs(answers, 'newBuild', shot) > 0)
+
+  return used.flatMap((shot): ShotProblem<Shot>[] => {
+    if (shot === last(stats) && lacksSpecs && stats.every(({ readout }) => readout.panel === 'ratings')) {
+      return [{ kind: 'ratings', shot }]
+    }
+    if (shot === newestBadge && piValue !== undefined && isNewBuild) {
+      return [{ kind: 'newBuild', shot, piValue }]
+    }
+    const [cause] = open
+      .filter((row) => row.shot === shot)
+      .flatMap(({ field }) => shot.readout.fields[field]?.cause ?? shot.readout.cause ?? [])
+    return cause ? [{ kind: 'poorPhoto', shot, cause }] : []
+  })
 }
 
 /**
- * Every field that was read or should have been: the missing first, then the doubtful. `previous` is the setup of a car
- * being updated.
+ * Makes one car of a capture's shots and edits. Every value in the result is the newest that the shots give for that
+ * car, or its row is to be checked; every shot is used, waiting, or has a problem that says why not.
  */
-export const reviewFields = (merged: MergedReadout, previous?: SetupState): FieldReview[] => {
-  const required = previous ? [] : REQUIRED
-  const ofStats = previous && !merged.pages.includes('stats') ? [] : REQUIRED
-  const expected: FieldKey[] = [
-    ...ofStats,
-    ...(previous ? [] : ['game' as const]),
-    ...expectedSliders(merged, previous),
-  ]
-  const reviews = ORDER.filter((field) => merged.fields[field] ?? expected.includes(field)).map(
-    (field): FieldReview => {
-      const reading = merged.fields[field]
-      const status = isTrusted(reading) ? 'trusted' : 'doubtful'
-      return { field, page: pageOf(field), status: reading ? status : 'missing', required: required.includes(field) }
-    },
-  )
-  return reviews.sort(
-    (a, b) => STATUS_RANKS[a.status] - STATUS_RANKS[b.status] || ORDER.indexOf(a.field) - ORDER.indexOf(b.field),
-  )
-}
+export const reviewCapture = <Shot extends CapturedShot>(capture: Capture<Shot>): CaptureReview<Shot> => {
+  const { shots, owned } = capture
+  const { used, carName, edits, choice, problems: misfits } = sortShots(capture)
+  const merged = mergeShots(used)
+  const { listed, typedName } = chooseCar(merged, choice, capture)
+  const { readout: typed, standing, errors } = applyEdits({ ...merged, listed }, edits, used)
+  const edited = withStockFigures(typed, standing, shotsOf('stats', used), capture)
 
-/** Corrects a field with a checked value, or clears it. The knob stays, since it is the digits that were misread. */
-export const editField = (
-  merged: MergedReadout,
-  field: FieldKey,
-  value: string | number | undefined,
-  unit?: Unit,
-): MergedReadout => {
-  const { [field]: old, ...others } = merged.fields
-  if (value === undefined) {
-    return { ...merged, fields: others }
-  }
+  const allErrors = { ...gearErrors(merged, edited, owned?.setup), ...pickBy(errors, isNotNil) }
+  const sources = { capture, used, merged, edited, edits: standing, errors: allErrors }
+  const { toCheck, others } = rowsOf(sources)
+  const rows = [...toCheck, ...others]
+
+  const failures = shots.flatMap((shot): ShotProblem<Shot>[] => !shot.readout && shot.failure
+    ? [{ kind: shot.failure.isFinal ? 'refused' : 'failed', shot, message: shot.failure.message }]
+    : [])
+  const problems = [...failures, ...misfits, ...shortcomings(used, toCheck, capture)]
+  const waiting = shots.filter(({ readout, failure }) => !readout && !failure)
+  const gearCount = doubtfulGearCount(edited, used, owned?.setup)
+  const isTypedOn = (page: PageType) => rows.some((row) => row.page === page && row.isTyped)
+
   return {
-    ...merged,
-    fields: { ...others, [field]: { ...old, value, confidence: 1, ...(unit && { unit }) } },
-    locked: merged.locked.filter((each) => each !== field),
+    readout: {
+      ...edited,
+      pages: PAGE_TYPES.filter((page) => merged.pages.includes(page) || isTypedOn(page)),
+      unread: expectedSliders(merged.pages, sources).filter((field) => !edited.fields[field]),
+    },
+    used,
+    discarded: shots.filter((shot) => isRead(shot) ? !used.includes(shot) : shot.failure?.isFinal),
+    waiting,
+    problems: sortBy(problems, [({ shot }) => shots.indexOf(shot)]),
+    toCheck,
+    others,
+    carName,
+    edits,
+    choice,
+    typedName,
+    doubtfulGearCount: gearCount,
+    partsFirst: !owned && merged.pages.includes('stats') ? partsFirstOf(edited) : undefined,
+    isClear: used.length > 0
+      && waiting.length + problems.length === 0
+      && gearCount === undefined
+      && Boolean(owned ?? listed ?? typedName?.trim())
+      && !toCheck.some((row) => isUnanswered(row) || row.state === 'stock')
+      && !others.some(blocksSave),
   }
 }

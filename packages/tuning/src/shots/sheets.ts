@@ -1,69 +1,187 @@
 import {
+  convertUnit,
   type FieldKey,
   type Fields,
   GEAR_KEYS,
+  isConvertedFigure,
+  isSliderKey,
   isTrusted,
+  type NumberField,
+  type PageType,
   type Readout,
+  scaleOf,
   SLIDER_KEYS,
   type SliderKey,
+  slidersOn,
 } from '@ctc/contract'
-import { highestGear } from '../sliders'
+import { pick } from 'es-toolkit'
+import { highestGear, unitOf } from '../sliders'
+import type { SetupState } from '../setup/types'
 
-/** What one shot, or several laid together, show. */
-type Sheet = Pick<Readout, 'fields' | 'locked'>
+/** What one shot of a page, or several laid together, show of the car. */
+export type Sheet = Pick<Readout, 'fields' | 'locked'>
+export type Reading = NonNullable<Fields[FieldKey]>
 
-/** Fields that a graph or a panel gives for the gears in the same shot. */
-export const GEARING_SPEEDS: FieldKey[] = ['topSpeed', 'topGearSpeed']
+/** Given to a value that was read well, but may no longer be the car's. */
+export const DOUBTED_CONFIDENCE = 0.5
+
+/** The figures that only the stats panel's Specs view shows. */
+export const SPECS = ['powerKw', 'weightKg', 'frontWeightPct'] as const
+
+/** What the game's panel or graph works out from the sliders of the moment, by the page that it is read on. */
+export const PANEL_FIGURES: Partial<Record<PageType, FieldKey[]>> = {
+  gearing: ['topSpeed', 'topGearSpeed', 'graphEndSpeed'],
+  antiroll: ['mechBalance'],
+}
+
+/** Panel figures that the sliders of another page move as well. */
+const ALSO_MOVES: Partial<Record<PageType, FieldKey[]>> = { aero: ['topSpeed'], springs: ['mechBalance'] }
+
+/** In kW or kg. The game rounds power and weight in the unit that it prints. */
+const FIGURE_ROUNDING = 1
+
+/** Two shots of a knob that has not moved agree to within this share of the track. */
+const STILL_KNOB = 0.01
+
+/** The fields of a page that are facts about the car. */
+export const factsOn = (page: PageType): FieldKey[] =>
+  page === 'stats' ? [...SPECS, 'drivetrain', 'piValue', 'piClass', 'tires'] : slidersOn(page)
+
+const isLocked = ({ locked }: Sheet, field: FieldKey) => isSliderKey(field) && locked.includes(field)
 
 /** The sliders that a shot shows, open or locked. */
-export const slidersShown = ({ fields, locked }: Sheet): SliderKey[] =>
-  SLIDER_KEYS.filter((field) => fields[field] || locked.includes(field))
+export const slidersShown = (sheet: Sheet): SliderKey[] =>
+  SLIDER_KEYS.filter((field) => sheet.fields[field] || isLocked(sheet, field))
 
-const keysOf = (fields: Fields) => Object.keys(fields) as FieldKey[]
-
-const without = (fields: Fields, dropped: FieldKey[]): Fields =>
-  Object.fromEntries(keysOf(fields).filter((key) => !dropped.includes(key)).map((key) => [key, fields[key]]))
-
-/** The newer reading wins, unless it is doubtful and the older is surer. */
-export const overlay = (older: Fields, newer: Fields): Fields => {
-  const outranked = keysOf(newer).filter(
-    (key) => !isTrusted(newer[key]) && (older[key]?.confidence ?? 0) > (newer[key]?.confidence ?? 0),
-  )
-  return { ...older, ...without(newer, outranked) }
-}
-
-const ratiosDiffer = (older: Sheet, newer: Sheet, fields: SliderKey[]) => fields.some((field) => {
-  const [before, after] = [older.fields[field], newer.fields[field]]
-  return isTrusted(before) && isTrusted(after) && before?.value !== after?.value
+/** A garage car's sliders, as a shot of them would read. */
+export const sheetOf = ({ values, units }: SetupState): Sheet => ({
+  fields: Object.fromEntries(Object.keys(values).filter(isSliderKey).map(
+    (field) => [field, { value: values[field], unit: unitOf(units, field), confidence: 1 }],
+  )),
+  locked: [],
 })
 
-/**
- * The gears that a newer shot shows to be gone. `unscrolledGears` is how many the last shot from the top of the list
- * had.
- */
-const goneGears = (merged: Sheet, shot: Sheet, unscrolledGears: number): SliderKey[] => {
-  const shown = slidersShown(shot)
-  const isAnotherGearbox
-    = shown.includes('gear1') && (highestGear(shown) < unscrolledGears || ratiosDiffer(merged, shot, GEAR_KEYS))
-  return isAnotherGearbox ? GEAR_KEYS.slice(highestGear(shown)) : []
+/** Whether two readings of a field are different values, whatever their units. */
+export const readingsDiffer = (field: FieldKey, a: Reading, b: Reading): boolean => {
+  const [first, second] = [a, b] as NumberField[]
+  if (isSliderKey(field) && first.unit && second.unit && first.unit !== second.unit) {
+    const steps
+      = scaleOf(field, first.unit).step + convertUnit(scaleOf(field, second.unit).step, second.unit, first.unit)
+    return Math.abs(first.value - convertUnit(second.value, second.unit, first.unit)) > steps / 2
+  }
+  return isConvertedFigure(field) ? Math.abs(first.value - second.value) > FIGURE_ROUNDING : a.value !== b.value
 }
 
-/** Lays shots over one another, oldest first. */
-export const mergeSheets = (shots: Sheet[]): Sheet => {
-  let merged: Sheet = { fields: {}, locked: [] }
-  let unscrolledGears = 0
-  for (const shot of shots) {
-    const gone = goneGears(merged, shot, unscrolledGears)
-    const staleSpeeds
-      = gone.some((gear) => merged.fields[gear]) || ratiosDiffer(merged, shot, ['finalDrive', ...GEAR_KEYS])
-        ? GEARING_SPEEDS
-        : []
-    const stillLocked = merged.locked.filter((field) => !shot.fields[field] && !gone.includes(field))
-    merged = {
-      fields: overlay(without(merged.fields, [...gone, ...staleSpeeds, ...shot.locked]), shot.fields),
-      locked: SLIDER_KEYS.filter((field) => stillLocked.includes(field) || shot.locked.includes(field)),
+/** Whether two sheets surely differ in any of these fields. */
+export const sheetsDiffer = (a: Sheet, b: Sheet, fields: FieldKey[]): boolean => fields.some((field) => {
+  const [first, second] = [a.fields[field], b.fields[field]]
+  return first && second
+    ? isTrusted(first) && isTrusted(second) && readingsDiffer(field, first, second)
+    : Boolean((first && isLocked(b, field)) ?? (second && isLocked(a, field)))
+})
+
+/** The Gearing rows that have scrolled off the top of a shot. */
+export const rowsScrolledAway = (shot: Sheet): SliderKey[] => {
+  const rows = slidersOn('gearing')
+  const first = rows.findIndex((field) => slidersShown(shot).includes(field))
+  return first > rows.indexOf('gear1') ? rows.slice(0, first) : []
+}
+
+/** The newer reading wins, unless it is doubtful and the older is surer. */
+export const overlay = (older: Fields, newer: Fields): Fields => ({
+  ...older,
+  ...pick(newer, (Object.keys(newer) as FieldKey[]).filter(
+    (key) => newer[key] && (isTrusted(newer[key]) || newer[key].confidence >= (older[key]?.confidence ?? 0)),
+  )),
+})
+
+/** One page, as its shots so far show it. */
+interface PageSheet extends Sheet {
+  /** How many gears fitted in the last shot from the top of the list. */
+  gearsInView: number
+}
+
+/** What becomes of an older shot's row that a newer shot of the page lacks. */
+const fateOf = (field: FieldKey, older: PageSheet, shot: Readout, hasChanged: boolean): 'keep' | 'doubt' | 'drop' => {
+  if (shot.pageType === 'gearing') {
+    const gearsChanged = sheetsDiffer(older, shot, GEAR_KEYS)
+    const [scrolled, highest] = [rowsScrolledAway(shot), highestGear(slidersShown(shot))]
+    if (isSliderKey(field) && scrolled.includes(field)) {
+      return gearsChanged ? 'doubt' : 'keep'
     }
-    unscrolledGears = slidersShown(shot).includes('gear1') ? highestGear(slidersShown(shot)) : unscrolledGears
+    if (highestGear([field]) > highest && highest >= older.gearsInView && highest > 0 && scrolled.length === 0) {
+      return gearsChanged ? 'drop' : 'keep'
+    }
   }
-  return merged
+  if (hasChanged) {
+    return 'drop'
+  }
+  const isOnOtherView = shot.panel === 'ratings' ? SPECS.some((spec) => spec === field) : field === 'tires'
+  return isOnOtherView ? 'keep' : 'doubt'
+}
+
+/** A newer reading stands even when it is doubtful, since the player may have changed the value in between. */
+const newerOf = (field: FieldKey, before: Reading | undefined, after: Reading, hasChanged: boolean): Reading => {
+  if (isTrusted(after) || !before || !isTrusted(before)) {
+    return after
+  }
+  if (!readingsDiffer(field, before, after)) {
+    return before
+  }
+  const [knobBefore = NaN, knobAfter = NaN] = [before, after].map((reading) => (reading as NumberField).position)
+  const looksTheSame = !hasChanged && (!isSliderKey(field) || Math.abs(knobBefore - knobAfter) <= STILL_KNOB)
+  return looksTheSame ? { ...before, ...pick(after, ['confidence', 'box', 'cause']) } : after
+}
+
+const withShot = (older: PageSheet, shot: Readout): PageSheet => {
+  const facts = factsOn(shot.pageType)
+  const hasChanged = sheetsDiffer(older, shot, facts)
+  const fields: Partial<Record<FieldKey, Reading>> = {}
+  const locked = [...shot.locked]
+  for (const field of facts.filter((each) => !isLocked(shot, each))) {
+    const [before, after] = [older.fields[field], shot.fields[field]]
+    if (after) {
+      fields[field] = newerOf(field, before, after, hasChanged)
+      continue
+    }
+    const fate = before || isLocked(older, field) ? fateOf(field, older, shot, hasChanged) : 'drop'
+    if (fate !== 'drop' && before) {
+      const doubted = { ...before, confidence: Math.min(before.confidence, DOUBTED_CONFIDENCE) }
+      fields[field] = fate === 'keep' ? before : doubted
+    } else if (fate !== 'drop') {
+      locked.push(field as SliderKey)
+    }
+  }
+  const gearsInView = rowsScrolledAway(shot).length > 0 ? older.gearsInView : highestGear(slidersShown(shot))
+  return { fields: fields as Fields, locked, gearsInView }
+}
+
+/** Whether any value of the older sheet may be different in the newer. */
+const mayHaveMoved = (older: Sheet, newer: Sheet): boolean =>
+  slidersShown(older).some((field) => {
+    const [before, after] = [older.fields[field], newer.fields[field]]
+    return before && after
+      ? readingsDiffer(field, before, after) || (isTrusted(before) && !isTrusted(after))
+      : before !== after
+  })
+
+/** Lays shots of one build over one another, oldest first. What a header says is left to the caller. */
+export const mergeSheets = (shots: Readout[]): Sheet => {
+  const sheets = new Map<PageType, PageSheet>()
+  const panel: Fields = {}
+  for (const shot of shots) {
+    const older = sheets.get(shot.pageType) ?? { fields: {}, locked: [], gearsInView: 0 }
+    const newer = withShot(older, shot)
+    const figures = PANEL_FIGURES[shot.pageType] ?? []
+    if (mayHaveMoved(older, newer)) {
+      [...figures, ...ALSO_MOVES[shot.pageType] ?? []].forEach((figure) => delete panel[figure])
+    }
+    Object.assign(panel, overlay(panel, pick(shot.fields, figures)))
+    sheets.set(shot.pageType, newer)
+  }
+  const all = Array.from(sheets.values())
+  return {
+    fields: all.reduce((fields, sheet) => ({ ...fields, ...sheet.fields }), panel),
+    locked: SLIDER_KEYS.filter((field) => all.some((sheet) => isLocked(sheet, field))),
+  }
 }

@@ -88,6 +88,17 @@ export const LABEL_TEXT = {
   FIELD_DIFF_REAR_DECEL: 'Rear deceleration',
   FIELD_DIFF_CENTER_BALANCE: 'Center balance',
 
+  COMPOUND_STREET: 'Street',
+  COMPOUND_VINTAGE: 'Vintage',
+  COMPOUND_SPORT: 'Sport',
+  COMPOUND_SEMI_SLICK: 'Semi-slick',
+  COMPOUND_SLICK: 'Slick',
+  COMPOUND_DRIFT: 'Drift',
+  COMPOUND_RALLY: 'Rally',
+  COMPOUND_OFFROAD: 'Offroad',
+  COMPOUND_SNOW: 'Snow',
+  COMPOUND_DRAG: 'Drag',
+
   KNOB_LEFT: 'all the way left',
   KNOB_NEAR_LEFT: 'just off the left end',
   KNOB_TENTH: 'a tenth along',

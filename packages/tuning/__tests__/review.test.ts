@@ -1,0 +1,383 @@
+import { errorText, reviewCapture, snapshotOf } from '../src'
+import { gameCar, readout, setupOf } from './game'
+
+const STOCK = { piValue: 551, drivetrain: 'RWD', powerKw: 170, weightKg: 1275, frontWeightPct: 53 }
+const listed = (label: string, score = 0.95) => ({ carId: label, label, score, games: ['fh6'], stock: { fh6: STOCK } })
+const GR86 = listed('2022 Toyota GR86')
+const CIVIC = listed('2023 Honda Civic Type R')
+const SUPRA = listed('2020 Toyota GR Supra')
+
+const BADGE = { piValue: 703, piClass: 'S1' }
+const FIGURES = { powerKw: 270, weightKg: 1084, frontWeightPct: 53, drivetrain: 'RWD' }
+const blurred = (value: number, more = {}) => ({ value, confidence: 0.5, ...more })
+
+/** A page whose header names a car, or with null, has no header. */
+const page = (pageType, values, car: any = GR86, more = {}) =>
+  readout(pageType, { ...car && BADGE, ...values }, { candidates: car ? [car] : [], ...more })
+const stats = (values = {}, car = GR86) => page('stats', { ...FIGURES, ...values }, car, { panel: 'specs' })
+const ratings = (values = {}, car = GR86) => page('stats', { drivetrain: 'RWD', ...values }, car, { panel: 'ratings' })
+const bars = (antirollFront, antirollRear, car: any = GR86) => page('antiroll', { antirollFront, antirollRear }, car)
+const springs = (front: number, unit: string, car: any = GR86) => page('springs', {
+  springFront: { value: front, unit, position: front / 1000 },
+  springRear: { value: front, unit, position: front / 1000 },
+}, car, { locked: ['rideHeightFront', 'rideHeightRear'] })
+const gearing = (ratios: number[], from = 1) => page('gearing', {
+  ...from === 1 && { finalDrive: 3.5 },
+  ...Object.fromEntries(ratios.map((ratio, index) => [`gear${from + index}`, ratio])),
+})
+
+/** Reviews readouts or whole shots. Shot "0" is taken and read at 10 ms, "1" at 20 ms, and so on. */
+const review = (given: any[], more: any = {}) => reviewCapture({
+  shots: given.map((each, index) => ({
+    id: String(index),
+    takenAtMs: 10 * index + 10,
+    readAtMs: 10 * index + 10,
+    ...each.pageType ? { readout: each } : { readout: null, ...each },
+  })),
+  edits: {},
+  answers: [],
+  unitSystem: 'imperial',
+  ...more,
+})
+type Review = ReturnType<typeof review>
+
+const told = ({ problems }: Review) => problems.map(({ kind, shot }) => `${shot.id} ${kind}`)
+const valueOf = ({ readout: { fields } }: Review, field: string) => fields[field]?.value
+const rowOf = ({ toCheck, others }: Review, field: string) => [...toCheck, ...others].find((row) => row.field === field)
+const asked = ({ toCheck }: Review) => toCheck.map(({ field, state }) => `${field} ${state}`)
+const answer = (kind: string, shotId: string, atMs = 100) =>
+  ({ kind, shotId, atMs, carName: { text: GR86.label, listId: GR86.carId } })
+const choice = (shotId: string, overId: string) => ({ ...answer('disagrees', shotId), overId })
+const typed = (values: object, atMs: number, more = {}) =>
+  Object.fromEntries(Object.entries(values).map(([field, text]) => [field, { text, atMs, ...more }]))
+
+const SETUP = setupOf(gameCar({ piValue: 703, piClass: 'S1' }))
+const OWNED = { name: { text: GR86.label, listId: GR86.carId }, setup: SETUP }
+
+test('clean shots are clear, and ask nothing', () => {
+  expect(review([bars(20, 30), stats()])).toMatchObject({ isClear: true, problems: [], toCheck: [], discarded: [] })
+})
+
+test('the missing come before the doubtful, and only for the pages that were shot', () => {
+  const result = review([
+    stats({ weightKg: undefined, frontWeightPct: blurred(52) }),
+    page('diff', { diffRearAccel: blurred(35) }),
+    page('aero', {}, GR86, { locked: ['aeroFront', 'aeroRear'] }),
+  ])
+  expect(asked(result)).toEqual([
+    'weightKg blank',
+    'diffRearDecel blank',
+    'frontWeightPct doubtful',
+    'diffRearAccel doubtful',
+  ])
+  expect([result.isClear, result.readout.unread]).toEqual([false, ['diffRearDecel']])
+})
+
+describe('another car', () => {
+  test.each([
+    ['a sure name', CIVIC],
+    ['another year of the model', listed('2018 Toyota GR86')],
+    ['a name without its year', { ...CIVIC, score: 0.45 }],
+  ])('is told by %s, even at the same PI', (_, other) => {
+    const result = review([stats(), bars(20, 30, other)])
+    expect([told(result), valueOf(result, 'antirollFront'), result.isClear]).toEqual([['1 otherCar'], undefined, false])
+    expect(result.discarded.map(({ id }) => id)).toEqual(['1'])
+  })
+
+  test('is told by a name that is in no list', () => {
+    expect(told(review([stats(), page('aero', { name: 'KIT CAR' }, null)]))).toEqual(['1 otherCar'])
+  })
+
+  test('is not assumed from a shortened name', () => {
+    expect(told(review([stats(), bars(20, 30, listed('2013 Toyota 86', 0.45))]))).toEqual([])
+  })
+
+  test('cannot overwrite the garage car, even as a stats page', () => {
+    const result = review([stats({ drivetrain: 'FWD' }, CIVIC)], { owned: OWNED })
+    expect([told(result), result.readout.pages]).toEqual([['0 otherCar'], []])
+  })
+
+  test('of two stats pages, the one that more shots name holds, until the player chooses', () => {
+    const shots = [stats(), bars(20, 30), stats({ powerKw: 358 }, CIVIC)]
+    expect([told(review(shots)), valueOf(review(shots), 'powerKw')]).toEqual([['2 otherCar'], 270])
+    const chosen = review(shots, { answers: [answer('otherCar', '2')] })
+    expect([told(chosen), valueOf(chosen, 'powerKw')]).toEqual([['0 otherCar', '1 otherCar'], 358])
+    expect(told(review([stats(), stats({}, CIVIC)]))).toEqual(['0 otherCar'])
+  })
+
+  test('"same car" holds only for the car that it was said of', () => {
+    const shots = [stats(), bars(20, 30, SUPRA), stats({}, CIVIC)]
+    const same = answer('otherCar', '1')
+    expect(valueOf(review(shots.slice(0, 2), { answers: [same] }), 'antirollFront')).toBe(20)
+    expect(valueOf(review(shots, { answers: [same, answer('otherCar', '2', 200)] }), 'antirollFront')).toBeUndefined()
+  })
+
+  test('a typed-in car asks about every car that its name does not plainly mean', () => {
+    const shots = [stats({}, SUPRA), bars(20, 30), springs(500, 'lb/in', CIVIC)]
+    const owned = (text: string) => ({ name: { text }, setup: SETUP })
+    expect(told(review(shots, { owned: owned('Project car') }))).toEqual(['0 otherCar', '1 otherCar', '2 otherCar'])
+    expect(told(review(shots, { owned: owned('toyota gr86') }))).toEqual(['0 otherCar', '2 otherCar'])
+    const answered = review(shots, { owned: owned('Project car'), answers: [answer('otherCar', '1')] })
+    expect([told(answered), answered.readout.listed]).toEqual([['0 otherCar', '2 otherCar'], GR86])
+  })
+
+  test('a differential of another drivetrain is left out', () => {
+    expect(told(review([stats(), page('diff', { diffFrontAccel: 30, diffRearAccel: 50 }, null)]))).toEqual([
+      '1 otherDrivetrain',
+    ])
+  })
+})
+
+describe('another build', () => {
+  test('pages at another PI than the stats are left out, until the player says otherwise', () => {
+    const shots = [page('aero', { aeroFront: 100, piValue: 650 }), stats()]
+    expect([told(review(shots)), valueOf(review(shots), 'aeroFront')]).toEqual([['0 otherBuild'], undefined])
+    const answered = review(shots, { answers: [answer('otherBuild', '0')] })
+    expect([told(answered), valueOf(answered, 'aeroFront'), valueOf(answered, 'piValue')]).toEqual([[], 100, 703])
+  })
+
+  test('a garage car’s page at a new PI is used, and asks for Stats', () => {
+    const tab = page('antiroll', { antirollFront: 20, antirollRear: 30, piValue: 750 })
+    expect([told(review([tab], { owned: OWNED })), valueOf(review([tab], { owned: OWNED }), 'antirollFront')]).toEqual([
+      ['0 newBuild'],
+      20,
+    ])
+    expect(review([tab, stats({ piValue: 750 })], { owned: OWNED }).isClear).toBe(true)
+  })
+
+  test('a shot is out of date once its page has been set since', () => {
+    const shots = [bars(20, 30), stats()].map((each) => ({ readout: each, carWas: snapshotOf(SETUP) }))
+    const setup = { ...SETUP, values: { ...SETUP.values, antirollFront: 11 } }
+    expect(told(review(shots, { owned: OWNED }))).toEqual([])
+    expect(told(review(shots, { owned: { ...OWNED, setup } }))).toEqual(['0 outdated'])
+  })
+})
+
+describe('two shots of a page', () => {
+  const [named, nameless] = [springs(512.7, 'lb/in'), springs(119.4, 'kgf/mm', null)]
+
+  test('a retake that names the car replaces the shot before, whose knobs still count', () => {
+    const result = review([stats(), named, springs(900, 'lb/in')])
+    expect([result.isClear, valueOf(result, 'springFront')]).toEqual([true, 900])
+    expect(result.readout.earlier.springFront).toHaveLength(1)
+  })
+
+  test.each([
+    [[named, nameless], '2', '1'],
+    [[nameless, named], '1', '2'],
+  ])('one with no header that disagrees is asked about', (shots, id, overId) => {
+    const open = review([stats(), ...shots])
+    expect([told(open), valueOf(open, 'springFront'), open.readout.earlier]).toEqual([[`${id} disagrees`], 512.7, {}])
+    const chosen = review([stats(), ...shots], { answers: [choice(id, overId)] })
+    expect([told(chosen), valueOf(chosen, 'springFront'), chosen.readout.earlier]).toEqual([[], 119.4, {}])
+  })
+
+  test('the same values in other units agree', () => {
+    expect(review([stats(), named, springs(91.6, 'kgf/mm', null)]).isClear).toBe(true)
+  })
+
+  test('a garage car asks about a page with no header and other units', () => {
+    expect(told(review([nameless], { owned: OWNED }))).toEqual(['0 otherUnits'])
+  })
+
+  test('picked at once, they are asked about, since their order says nothing', () => {
+    const shots = [stats(), bars(20, 30), bars(25, 30)].map((each) => ({ readout: each, takenAtMs: 1 }))
+    expect(told(review(shots))).toEqual(['1 disagrees'])
+    const chosen = review(shots, { answers: [choice('1', '2')] })
+    expect([chosen.isClear, valueOf(chosen, 'antirollFront')]).toEqual([true, 20])
+  })
+
+  test('an answer does not settle a shot that comes after it', () => {
+    const shots = [bars(20, 30, null), bars(25, 30, null), bars(27, 30, null)]
+    expect(told(review(shots, { answers: [choice('0', '1')] }))).toEqual(['0 disagrees'])
+  })
+
+  test.each([
+    ['blurred on a changed page', bars(blurred(28), 35), 'antirollFront doubtful', 28],
+    ['missing on a changed page', bars(undefined, 35), 'antirollFront blank', undefined],
+    ['blurred on a page that looks the same', bars(blurred(28), 30), 'antirollFront doubtful', 28],
+    ['missing on a page that looks the same', bars(undefined, 30), 'antirollFront doubtful', 20],
+  ])('a value that is %s is in doubt', (_, retake, row, value) => {
+    const result = review([stats(), bars(20, 30), retake])
+    expect([asked(result), valueOf(result, 'antirollFront'), result.isClear]).toEqual([[row], value, false])
+  })
+
+  test('a blurred value that repeats a sure one is sure, and one whose knob has not moved is offered as it was', () => {
+    expect(review([stats(), bars(20, 30), bars(blurred(20), 30)]).isClear).toBe(true)
+    const box = [0.1, 0.2, 0.3, 0.4]
+    const result = review([
+      stats(),
+      bars({ value: 20, position: 0.3 }, 30),
+      bars(blurred(28, { position: 0.3, box }), 30),
+    ])
+    expect(result.toCheck).toMatchObject([{ text: '20.00', state: 'doubtful', box, shot: { id: '2' } }])
+  })
+
+  test('a last gear that a retake lacks is not dropped unasked', () => {
+    expect(asked(review([stats(), gearing([4, 3, 2, 1]), gearing([4, 3, 2])]))).toEqual(['gear4 doubtful'])
+    expect(review([stats(), gearing([4, 3, 2, 1]), gearing([3.5, 2.5, 2])])).toMatchObject({
+      doubtfulGearCount: 3,
+      isClear: false,
+    })
+  })
+
+  test('the halves of a list that scrolls join, unless the gears changed in between', () => {
+    expect(review([stats(), gearing([4, 3, 2]), gearing([2, 1.5, 1], 3)]).isClear).toBe(true)
+    expect(asked(review([stats(), gearing([4, 3, 2]), gearing([2.2, 1.5, 1], 3)]))).toContain('gear1 doubtful')
+  })
+})
+
+describe('unread shots', () => {
+  const failed = { askedPage: 'antiroll', failure: { message: 'Down.', isFinal: false } }
+
+  test('a failure stays whatever is shot after it, and its shot is kept', () => {
+    const result = review([stats(), failed, bars(20, 30)])
+    expect([told(result), result.discarded, result.isClear]).toEqual([['1 failed'], [], false])
+  })
+
+  test('a failed page asks for its fields, and a picked photo of no known page for none', () => {
+    expect(asked(review([stats(), failed]))).toEqual(['antirollFront blank', 'antirollRear blank'])
+    const refused = review([stats(), { failure: { message: 'Not the game.', isFinal: true } }])
+    expect([told(refused), asked(refused), refused.discarded.length]).toEqual([['1 refused'], [], 1])
+  })
+
+  test('nothing is clear while one is waited for', () => {
+    expect(review([stats(), {}])).toMatchObject({ isClear: false, waiting: [{ id: '1' }] })
+  })
+
+  test('the reader’s cause is told for as long as a value of that shot is open', () => {
+    const poor = { ...bars(undefined, 30), cause: 'tooBright' }
+    expect(review([stats(), poor]).problems).toMatchObject([{ kind: 'poorPhoto', cause: 'tooBright' }])
+    expect(told(review([stats(), poor, bars(20, 30)]))).toEqual([])
+    expect(told(review([stats(), poor], { edits: typed({ antirollFront: '20' }, 99) }))).toEqual([])
+  })
+})
+
+describe('edits', () => {
+  test('a figure is shown and typed in the unit that the photo prints', () => {
+    const shots = [stats({
+      weightKg: blurred(1210, { printed: { value: 1210, unit: 'kg' } }),
+      powerKw: { value: 358.2, printed: { value: 487, unit: 'PS' } },
+    })]
+    expect([rowOf(review(shots), 'weightKg'), rowOf(review(shots), 'powerKw')]).toMatchObject([
+      { text: '1210', unit: 'kg' },
+      { text: '487', unit: 'PS' },
+    ])
+    expect(valueOf(review(shots, { edits: typed({ weightKg: '1218' }, 99, { unit: 'kg' }) }), 'weightKg')).toBe(1218)
+  })
+
+  test('a value with more decimals than usual keeps them', () => {
+    expect(
+      rowOf(review([page('tires', { tirePressureFront: blurred(2.07, { unit: 'bar' }) })]), 'tirePressureFront').text,
+    ).toBe('2.07')
+  })
+
+  test.each([703, 708])('a corrected PI stays when a tab that reads %i is added', (piValue) => {
+    const result = review([stats(), page('antiroll', { antirollFront: 20, antirollRear: 30, piValue })], {
+      edits: typed({ piValue: '708' }, 15),
+    })
+    expect([valueOf(result, 'piValue'), valueOf(result, 'antirollFront'), result.isClear]).toEqual([708, 20, true])
+  })
+
+  test('a retake’s sure reading replaces an edit, and a blurred one puts it in doubt', () => {
+    const after = (retake) =>
+      review([stats(), bars(blurred(28), 30), retake], { edits: typed({ antirollFront: '20' }, 25) })
+    expect(rowOf(after(bars(22, 30)), 'antirollFront')).toMatchObject({ text: '22.00', state: 'trusted' })
+    expect(rowOf(after(bars(blurred(41), 35)), 'antirollFront')).toMatchObject({ text: '20', state: 'doubtful' })
+  })
+
+  test('a shot that is read late questions what was typed from it', () => {
+    const result = review([{ readout: stats(), readAtMs: 99 }], {
+      edits: typed({ weightKg: '1048', powerKw: '270' }, 50),
+    })
+    expect(asked(result)).toEqual(['weightKg doubtful'])
+  })
+
+  test('what was typed before any shot is left out, until the player says that it is the same car', () => {
+    const before = { edits: typed({ antirollFront: '12' }, 1), choice: { typedName: 'Project car', atMs: 1 } }
+    const fresh = review([stats()], before)
+    expect([told(fresh), valueOf(fresh, 'antirollFront'), fresh.readout.listed]).toEqual([
+      ['0 typedBefore'],
+      undefined,
+      GR86,
+    ])
+    const same = review([stats()], { ...before, answers: [answer('typedBefore', '0')] })
+    expect([told(same), valueOf(same, 'antirollFront'), same.typedName]).toEqual([[], 12, 'Project car'])
+  })
+
+  test('a correction stays with the car that it was made for', () => {
+    const edits = typed({ weightKg: '1100' }, 99, { carName: review([stats()]).carName })
+    expect(valueOf(review([stats({ weightKg: 1218 }, CIVIC)], { edits }), 'weightKg')).toBe(1218)
+  })
+
+  test('typed gears must fall, with no gap', () => {
+    const errors = (values: object, more = {}) =>
+      review([], { edits: typed(values, 1), ...more }).others.flatMap(({ error }) => error ? errorText(error) : [])
+    expect(errors({ gear1: '1.0', gear2: '2.5', gear5: '4.0' })).toEqual([
+      '2nd gear must be lower than the gear before it, which is 1.00.',
+      '3rd gear is missing, though a higher gear is filled in.',
+      '4th gear is missing, though a higher gear is filled in.',
+      '5th gear must be lower than the gear before it, which is 2.50.',
+    ])
+    expect(errors({ gear1: '3', gear2: '2' })).toEqual([])
+    expect(errors({ gear3: '1.9' }, { owned: OWNED })).toEqual([])
+    expect(errors({ gear3: '2.9' }, { owned: OWNED })).toEqual([expect.stringMatching(/^3rd gear must be lower/)])
+  })
+})
+
+describe('the Ratings view', () => {
+  const AT_STOCK = { piValue: 551, piClass: 'B' }
+
+  test('is enough for a stock car, whose figures are marked as stock', () => {
+    const result = review([ratings(AT_STOCK)])
+    expect(asked(result)).toEqual(['powerKw stock', 'weightKg stock', 'frontWeightPct stock'])
+    expect(result).toMatchObject({ problems: [], isClear: false, partsFirst: 'stock' })
+    expect(valueOf(result, 'weightKg')).toBe(1275)
+    expect(valueOf(review([ratings(AT_STOCK)], { edits: typed({ weightKg: '1200' }, 99) }), 'weightKg')).toBe(1200)
+  })
+
+  test.each([
+    ['another PI', ratings({ ...AT_STOCK, piValue: 552 })],
+    ['a doubtful PI', ratings({ ...AT_STOCK, piValue: blurred(551) })],
+    ['another drivetrain', ratings({ ...AT_STOCK, drivetrain: 'AWD' })],
+    ['a weak match', ratings(AT_STOCK, { ...GR86, score: 0.6 })],
+  ])('gives no stock figures with %s', (_, shot) => {
+    expect([told(review([shot])), valueOf(review([shot]), 'weightKg')]).toEqual([['0 ratings'], undefined])
+  })
+
+  test('gives none once the player says that it is another car', () => {
+    expect(
+      valueOf(review([ratings(AT_STOCK)], { choice: { typedName: 'Kit car', atMs: 99 } }), 'weightKg'),
+    ).toBeUndefined()
+  })
+
+  test('gives a built car its tire compound, in either order with Specs', () => {
+    for (const shots of [
+      [ratings({ tires: 'slick' }), stats()],
+      [stats(), ratings({ tires: 'slick' })],
+    ]) {
+      expect([review(shots).isClear, valueOf(review(shots), 'tires'), valueOf(review(shots), 'powerKw')]).toEqual([
+        true,
+        'slick',
+        270,
+      ])
+    }
+  })
+
+  test('asks nothing more of a garage car at its own PI', () => {
+    expect(review([ratings({ tires: 'slick' })], { owned: OWNED }).isClear).toBe(true)
+  })
+})
+
+test('parts come first while every tab but Tires is padlocked', () => {
+  const shots = [
+    stats(),
+    page('tires', { tirePressureFront: 30 }),
+    page('aero', {}, GR86, { locked: ['aeroFront', 'aeroRear'] }),
+  ]
+  expect([shots.slice(0, 2), shots, [...shots, bars(20, 30)]].map((some) => review(some).partsFirst)).toEqual([
+    undefined,
+    'padlocks',
+    undefined,
+  ])
+})

@@ -1,0 +1,149 @@
+import { type FieldKey, isConvertedFigure, isSliderKey, isTrusted, piClassOf, type Unit } from '@ctc/contract'
+import { pickBy } from 'es-toolkit'
+import type { InputError } from '../input/error'
+import { parseField } from '../input/fields'
+import type {
+  Capture,
+  CapturedShot,
+  CarChoice,
+  CarName,
+  EditStamp,
+  FieldEdit,
+  FieldEdits,
+  MergedReadout,
+  ReadShot,
+  ShotProblem,
+} from './types'
+import { carNameOf, namesDiffer, typedNameFits } from './carName'
+import { pageOfField } from './fieldList'
+import { editField } from './merge'
+import { DOUBTED_CONFIDENCE, type Reading, readingsDiffer } from './sheets'
+import { answeredAtMs } from './sorting'
+
+export type FieldErrors = Partial<Record<FieldKey, InputError>>
+
+const listOf = (edits: FieldEdits) => Object.entries(edits) as [FieldKey, FieldEdit][]
+
+/** Whether an edit holds more than a unit or an emptied field. */
+export const hasText = (edit?: FieldEdit): boolean => String(edit?.text ?? '').trim() !== ''
+
+/** The unit that stays with a typed value. Power and weight are converted instead. */
+const unitKept = (field: FieldKey, { unit }: FieldEdit) =>
+  isConvertedFigure(field) ? undefined : (unit as Unit | undefined)
+
+/**
+ * The edits and the choice that are meant for the car in these shots. Those made while the shots showed another car
+ * are left out. So are those made before any shot of it, until the player says that it is the same car.
+ */
+export const editsForCar = <Shot extends CapturedShot>(
+  { edits, choice, answers, owned }: Capture<Shot>,
+  shots: ReadShot<Shot>[],
+  carName: CarName | undefined,
+): { edits: FieldEdits, choice?: CarChoice, problems: ShotProblem<Shot>[] } => {
+  const shot = shots.find(({ readout }) => carNameOf(readout))
+  if (owned || !carName || !shot) {
+    return { edits, choice: choice ?? undefined, problems: [] }
+  }
+  const isSameCar = shots.some((each) => answeredAtMs(answers, 'typedBefore', each) > 0)
+    || (!!choice && typedNameFits({ text: choice.typedName }, carName))
+  const isLeftOver = (stamp: EditStamp) => !stamp.carName && stamp.atMs < shots[0].takenAtMs && !isSameCar
+  const isMeant = (stamp: EditStamp) => stamp.carName ? !namesDiffer(stamp.carName, carName) : !isLeftOver(stamp)
+  const typed = [...Object.values(edits).filter(hasText), ...choice?.typedName.trim() ? [choice] : []]
+  return {
+    edits: pickBy(edits, (edit) => !!edit && isMeant(edit)),
+    choice: choice && isMeant(choice) ? choice : undefined,
+    problems: typed.some(isLeftOver) ? [{ kind: 'typedBefore', shot, carName }] : [],
+  }
+}
+
+/**
+ * What the shots that the player had not seen make of an edit. A retake's sure reading replaces it, unless that is the
+ * very reading which they corrected. Anything else that may contradict it puts it in doubt.
+ */
+const standingOf = (field: FieldKey, edit: FieldEdit, shots: ReadShot<CapturedShot>[]) => {
+  const unseen = shots.filter(({ readAtMs }) => readAtMs > edit.atMs)
+  const onPage = unseen.filter(({ readout }) => readout.pageType === pageOfField(field))
+  if (!hasText(edit)) {
+    return onPage.some(({ readout }) => readout.fields[field]) ? 'replaced' : 'stands'
+  }
+
+  const seen = shots.filter((shot) => !unseen.includes(shot)).flatMap(({ readout }) => readout.fields[field] ?? [])
+  const isNews = (reading: Reading, among: Reading[]) => among.every((other) => readingsDiffer(field, other, reading))
+  const retakes = onPage.filter(({ takenAtMs }) => takenAtMs > edit.atMs)
+  const isReplaced = retakes.some(({ readout: { fields: { [field]: reading }, locked } }) => reading
+    ? isTrusted(reading) && isNews(reading, seen.filter(isTrusted))
+    : isSliderKey(field) && locked.includes(field))
+  if (isReplaced) {
+    return 'replaced'
+  }
+
+  const parsed = parseField(field, edit.text, edit)
+  const typed = 'value' in parsed ? [{ ...parsed, unit: unitKept(field, edit), confidence: 1 } as Reading] : []
+  const contradicts = (shot: ReadShot<CapturedShot>) => {
+    const reading = shot.readout.fields[field]
+    if (!reading) {
+      return retakes.includes(shot) && field !== 'game'
+    }
+    return onPage.includes(shot) ? isNews(reading, typed) : isTrusted(reading) && isNews(reading, [...typed, ...seen])
+  }
+  return unseen.some(contradicts) ? 'doubted' : 'stands'
+}
+
+type Applied = { readout: MergedReadout, error?: InputError }
+
+const withReading = (readout: MergedReadout, field: FieldKey, changed: object): MergedReadout =>
+  ({ ...readout, fields: { ...readout.fields, [field]: { ...readout.fields[field], ...changed } } })
+
+/** Digits that were read stay as sure as they were, but must be possible in their new unit. */
+const withUnit = (readout: MergedReadout, field: FieldKey, unit: Unit | undefined): Applied => {
+  const reading = readout.fields[field]
+  if (!reading || !unit) {
+    return { readout }
+  }
+  const parsed = parseField(field, reading.value, { unit })
+  return { readout: withReading(readout, field, { unit }), ...('error' in parsed && parsed) }
+}
+
+const withEdit = (readout: MergedReadout, field: FieldKey, edit: FieldEdit, isDoubted: boolean): Applied => {
+  if (edit.text === undefined) {
+    return withUnit(readout, field, unitKept(field, edit))
+  }
+  const parsed = hasText(edit) ? parseField(field, edit.text, edit) : {}
+  if (!('value' in parsed)) {
+    return { readout: editField(readout, field, undefined), ...parsed }
+  }
+  const edited = editField(readout, field, parsed.value as string | number, unitKept(field, edit))
+  return { readout: isDoubted ? withReading(edited, field, { confidence: DOUBTED_CONFIDENCE }) : edited }
+}
+
+/** A corrected PI can fall in another class than the one that was read beside it. */
+const withClassOfPi = (readout: MergedReadout): MergedReadout => {
+  const { game, piValue } = readout.fields
+  return game && piValue ? editField(readout, 'piClass', piClassOf(game.value, piValue.value)) : readout
+}
+
+/**
+ * The shots' readout as the player has corrected it, and the edits that no shot has replaced. A field whose text is
+ * empty or impossible is left without a value.
+ */
+export const applyEdits = (
+  merged: MergedReadout,
+  edits: FieldEdits,
+  shots: ReadShot<CapturedShot>[],
+): { readout: MergedReadout, standing: FieldEdits, errors: FieldErrors } => {
+  const standing: FieldEdits = {}
+  const errors: FieldErrors = {}
+  let readout = merged
+  for (const [field, edit] of listOf(edits)) {
+    const verdict = standingOf(field, edit, shots)
+    if (verdict !== 'replaced') {
+      standing[field] = edit;
+      ({ readout, error: errors[field] } = withEdit(readout, field, edit, verdict === 'doubted'))
+    }
+  }
+  return {
+    readout: hasText(standing.piValue) && !standing.piClass ? withClassOfPi(readout) : readout,
+    standing,
+    errors,
+  }
+}
