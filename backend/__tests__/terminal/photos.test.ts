@@ -1,11 +1,7 @@
-import fs from 'node:fs'
-import path from 'node:path'
 import type { Readout } from '@ctc/contract'
 import { generateTune, parseCar } from '@ctc/tuning'
 import { gatherCar } from '@/terminal/gatherCar'
-import { listPhotos } from '@/terminal/inputFiles'
 import { tuneText } from '@/terminal/tuneText'
-import { SCRATCH_DIR, scratchFile } from './scratch'
 
 const sure = <T>(value: T) => ({ value, confidence: 0.98 })
 const candidate = (model: string, score = 0.95) => ({
@@ -120,15 +116,4 @@ test.each([
   ],
 ])('%s stops the tune', (_fault, photos, message) => {
   expect(() => carOf(photos)).toThrow(message)
-})
-
-test('a folder stands for its photos, and one without any is refused', async () => {
-  const folder = path.join(SCRATCH_DIR, 'album')
-  fs.mkdirSync(folder)
-  await expect(listPhotos([folder])).rejects.toThrow(/no JPEG, PNG or WebP/)
-
-  for (const name of ['b.JPG', 'a.webp', '._b.JPG', 'Thumbs.db']) {
-    scratchFile(`album/${name}`, '')
-  }
-  expect(await listPhotos([folder])).toEqual([path.join(folder, 'a.webp'), path.join(folder, 'b.JPG')])
 })

@@ -2,10 +2,14 @@ import fs from 'node:fs'
 import path from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import { getSystemErrorMap } from 'node:util'
+import { lookup as lookupMimeType } from 'mime-types'
 import { UsageError } from '@/utils/UsageError'
 
-/** HEIC is listed so that it gets the reader's refusal, instead of being passed over in silence. */
-const PHOTO_NAME = /^[^.].*\.(jpe?g|png|webp|heic)$/i
+/** Any picture counts, so that one which cannot be read is reported instead of being passed over in silence. */
+const isPicture = (name: string) => !name.startsWith('.') && (lookupMimeType(name) || '').startsWith('image/')
+
+/** Puts "Screenshot (10)" after "Screenshot (9)". The order matters, since the later shot of a page counts. */
+const byName = (a: string, b: string) => path.parse(a).name.localeCompare(path.parse(b).name, 'en', { numeric: true })
 
 const cannotOpen = (file: string) => (error: NodeJS.ErrnoException): never => {
   const [, reason] = getSystemErrorMap().get(error.errno ?? 0) ?? []
@@ -22,9 +26,9 @@ const photosAt = async (input: string): Promise<string[]> => {
     return [input]
   }
   const names = await fs.promises.readdir(input).catch(cannotOpen(input))
-  const photos = names.filter((name) => PHOTO_NAME.test(name)).sort()
+  const photos = names.filter(isPicture).sort(byName)
   if (photos.length === 0) {
-    throw new UsageError(`There is no JPEG, PNG or WebP file in ${input}.`)
+    throw new UsageError(`There is no picture in ${input}.`)
   }
   return photos.map((name) => path.join(input, name))
 }
