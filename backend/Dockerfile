@@ -12,10 +12,9 @@ WORKDIR /app
 COPY --from=build /app/node_modules node_modules
 COPY --from=build /app/backend/assets backend/assets
 COPY --from=build /app/backend/dist backend/dist
+COPY --from=build /app/backend/src/reader/image/heicWorker.mjs backend/src/reader/image/
 COPY --from=build /app/backend/src/reader/ocr/networkWorker.mjs backend/src/reader/ocr/
 ENV NODE_ENV=production CTC_HOST=0.0.0.0 CTC_PORT=4730
-# Makes malloc give a decoded photo's memory back to the system.
-ENV MALLOC_MMAP_THRESHOLD_=1048576
 USER node
 EXPOSE 4730
 # The server listens only once its models are loaded, so any answer means that it is ready.

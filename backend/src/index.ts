@@ -3,6 +3,7 @@ import { loadConfig } from '@/config/runtime.config'
 import { createReader } from '@/reader'
 import { listen } from '@/services/httpServer'
 import { log } from '@/utils/log'
+import { returnFreedMemory } from '@/utils/returnFreedMemory'
 
 // The handlers stay in place, since a Ctrl+C under npm arrives twice.
 const stopSignal = () => new Promise<NodeJS.Signals>((resolve) => {
@@ -13,6 +14,7 @@ const stopSignal = () => new Promise<NodeJS.Signals>((resolve) => {
 export const serve = async (webDir?: string): Promise<void> => {
   const config = loadConfig()
   log.level = config.CTC_LOG_LEVEL
+  await returnFreedMemory()
 
   const reader = await createReader({ threads: config.CTC_READER_THREADS })
   try {

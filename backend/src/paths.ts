@@ -4,5 +4,6 @@ import path from 'node:path'
 export const CAR_LISTS_DIR = path.join(__dirname, '../assets/cars')
 export const SAMPLES_DIR = path.join(__dirname, '../../mobile/assets/samples')
 
-/** A thread starts from a file of its own, so this one is shipped beside the bundle. */
+// A thread starts from a file of its own, so these are shipped beside the bundle.
+export const HEIC_WORKER_FILE = path.join(__dirname, '../src/reader/image/heicWorker.mjs')
 export const NETWORK_WORKER_FILE = path.join(__dirname, '../src/reader/ocr/networkWorker.mjs')

@@ -14,7 +14,6 @@ export const TRUSTED_CONFIDENCE = 0.7
 export const isTrusted = (field?: { confidence: number }): boolean => (field?.confidence ?? 0) >= TRUSTED_CONFIDENCE
 
 export const MAX_PHOTO_BYTES = 25 * 1024 * 1024
-export const MAX_PHOTO_PIXELS = 120_000_000
 
 const share = z.number().min(0).max(1)
 const photoBox = z.tuple([share, share, share, share])

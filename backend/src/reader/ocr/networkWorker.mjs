@@ -9,9 +9,6 @@ const SESSION_OPTIONS = {
   extra: { session: { intra_op: { allow_spinning: '0' } } },
 }
 
-// Hands back what an unusually large image needed.
-const RUN_OPTIONS = { extra: { memory: { enable_memory_arena_shrinkage: 'cpu:0' } } }
-
 let runtime
 let session
 
@@ -23,6 +20,6 @@ export const load = async () => {
 
 export default async ({ planes, width, height }) => {
   await load()
-  const outputs = await session.run({ x: new runtime.Tensor('float32', planes, [1, 3, height, width]) }, RUN_OPTIONS)
+  const outputs = await session.run({ x: new runtime.Tensor('float32', planes, [1, 3, height, width]) })
   return move(outputs[session.outputNames[0]].data)
 }
