@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, use, useCallback, useEffect, useMemo, useState } from 'react'
 import { type Connection, createConnection, type Datagram } from '@ctc/telemetry'
 import { useForeground } from '@/hooks/useForeground'
-import * as RunService from '@/services/RunService'
+import * as VerdictService from '@/services/VerdictService'
 import { source } from '@/services/UdpService'
 import type { SocketState } from '@/types/listening'
 import { trySaving } from '@/utils/toasts'
@@ -32,7 +32,7 @@ export const TelemetryProvider = ({ children }: { children: ReactNode }) => {
   const [socket, setSocket] = useState<SocketState>('CLOSED')
   const [connection, setConnection] = useState(createConnection)
 
-  useEffect(() => void trySaving(RunService.finishInterrupted), [])
+  useEffect(() => void trySaving(VerdictService.finishInterrupted), [])
 
   useEffect(() => {
     if (wanted && foreground) {

@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import type { BySlider, SliderKey } from '@ctc/contract'
-import { type Gearing, errorText, formatValue, parseField } from '@ctc/tuning'
+import { type BySlider, GEAR_KEYS, type SliderKey } from '@ctc/contract'
+import { type Gearing, errorText, fieldLabel, formatValue, gearRatios, parseField } from '@ctc/tuning'
 import { t } from '@/lang/i18n'
 
 export interface GearingForm {
@@ -11,7 +11,10 @@ export interface GearingForm {
   type: (key: SliderKey, text: string) => void
 }
 
-/** Ratios as the player types them, checked by the rules of the game's own sliders. */
+/**
+ * Ratios as the player types them, checked by the rules of the game's own sliders. Each gear must be taller than the
+ * last.
+ */
 export const useGearingForm = (start: Gearing): GearingForm => {
   const [texts, setTexts] = useState<BySlider<string>>({})
   const gearing = { ...start }
@@ -25,6 +28,14 @@ export const useGearingForm = (start: Gearing): GearingForm => {
       gearing[key] = Number(formatValue(key, parsed.value))
     }
   }
+
+  const gears = gearRatios(gearing)
+  gears.slice(1).forEach((ratio, index) => {
+    const key = GEAR_KEYS[index + 1]
+    if (ratio >= gears[index] && !errors[GEAR_KEYS[index]]) {
+      errors[key] ??= t('INPUT_GEAR_ORDER', { field: fieldLabel(key, t), before: formatValue(key, gears[index]) })
+    }
+  })
 
   return {
     gearing,

@@ -1,11 +1,10 @@
-import type { BySlider } from '@ctc/contract'
+import type { Proposal } from '@ctc/tuning'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import * as PlanService from '@/services/PlanService'
-import type { CarSetup } from '@/services/SetupService'
 import { trySaving } from '@/utils/toasts'
 import { usePaidAction } from './usePaidAction'
 
-/** Gives a function that saves a pending version, then shows its changed values in the Car Plan. */
+/** Gives a function that adds to what is still to set, and then shows that in the Car Plan. */
 export const useSaveToPlan = (carId: string) => {
   const navigation = useNavigation()
   const paid = usePaidAction()
@@ -16,9 +15,8 @@ export const useSaveToPlan = (carId: string) => {
   })
 }
 
-/** The same for values that were advised for a setup, and so are in its units. */
-export const useApply = ({ carId, buildId, state }: CarSetup) => {
+/** The same for a run's advice. */
+export const useApply = (carId: string) => {
   const saveToPlan = useSaveToPlan(carId)
-  return (values: BySlider<number>) => saveToPlan(() =>
-    PlanService.propose(carId, { source: 'applied', buildId, values, units: state.units, from: state.values }))
+  return (proposal: Proposal) => saveToPlan(() => PlanService.propose(carId, proposal))
 }

@@ -6,8 +6,8 @@ import { useTelemetry } from '@/context/TelemetryContext'
 import { t } from '@/lang/i18n'
 import * as RecordingService from '@/services/RecordingService'
 import type { Recording } from '@/services/RecordingService'
-import * as RunService from '@/services/RunService'
 import { source } from '@/services/UdpService'
+import * as VerdictService from '@/services/VerdictService'
 import { announce, complain, trySaving } from '@/utils/toasts'
 
 /** A killed app loses at most this much of its run. */
@@ -23,7 +23,7 @@ interface RunRecorder {
 const saveAndFinish = async (recording: Recording) => {
   const runId = await recording.flush()
   if (runId) {
-    await RunService.finish(runId)
+    await VerdictService.finish(runId)
   }
 }
 

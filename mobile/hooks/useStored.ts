@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { useIsFocused } from '@react-navigation/native'
 import { onWrite } from '@/services/StorageService'
 
@@ -16,14 +16,22 @@ export interface Stored<T> {
 export const useStored = <T>(load: () => Promise<T>): Stored<T> => {
   const [state, setState] = useState<{ data?: T, error?: unknown }>({})
   const focused = useIsFocused()
+  const loads = useRef({ started: 0, shown: 0 })
 
-  // The database answers in order, so the last load started is the last to land.
   const reload = useCallback(() => {
+    const turn = ++loads.current.started
+    // A load with long maths can end after a later one.
+    const show = (outcome: typeof state) => {
+      if (turn > loads.current.shown) {
+        loads.current.shown = turn
+        setState(outcome)
+      }
+    }
     load().then(
-      (data) => setState({ data }),
+      (data) => show({ data }),
       (error: unknown) => {
         console.warn(error)
-        setState({ error })
+        show({ error })
       },
     )
   }, [load])

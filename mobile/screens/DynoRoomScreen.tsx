@@ -13,7 +13,7 @@ import { usePreferences } from '@/context/PreferencesContext'
 import { useStored } from '@/hooks/useStored'
 import { t } from '@/lang/i18n'
 import type { ScreenPropsOf } from '@/navigation/routes'
-import * as DynoService from '@/services/DynoService'
+import * as DynoRoomService from '@/services/DynoRoomService'
 
 const TABS = {
   POWER: PowerTab,
@@ -29,7 +29,7 @@ type TabKey = keyof typeof TABS
 const DynoRoomScreen = ({ route: { params: { carId } } }: ScreenPropsOf<'DynoRoom'>) => {
   const { unitSystem } = usePreferences()
   const [selected, select] = useState<TabKey>('POWER')
-  const { data: room, ...loading } = useStored(useCallback(() => DynoService.openRoom(carId), [carId]))
+  const { data: room, ...loading } = useStored(useCallback(() => DynoRoomService.open(carId), [carId]))
   const tabs = (Object.keys(TABS) as TabKey[]).map((key) => ({ key, label: t(`DYNO_TAB_${key}`) }))
   const Tab = TABS[selected]
 

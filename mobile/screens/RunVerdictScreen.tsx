@@ -8,13 +8,14 @@ import { useStored } from '@/hooks/useStored'
 import { t } from '@/lang/i18n'
 import type { ScreenPropsOf } from '@/navigation/routes'
 import * as RunService from '@/services/RunService'
-import { trySaving } from '@/utils/toasts'
+import * as StorageService from '@/services/StorageService'
+import { tryDeleting } from '@/utils/toasts'
 
 const RunVerdictScreen = ({ navigation, route: { params: { runId } } }: ScreenPropsOf<'RunVerdict'>) => {
   const { data: report, ...loading } = useStored(useCallback(() => RunService.load(runId), [runId]))
 
-  const remove = async () => {
-    if (await trySaving(() => RunService.remove(runId))) {
+  const discard = async () => {
+    if (await tryDeleting(() => StorageService.remove({ kind: 'run', id: runId }))) {
       navigation.goBack()
     }
   }
@@ -32,13 +33,9 @@ const RunVerdictScreen = ({ navigation, route: { params: { runId } } }: ScreenPr
       </Screen>
     )
   }
-  return RunService.isJudged(report)
-    ? (
-        <FullVerdict report={report} onDelete={remove} />
-      )
-    : (
-        <ClaimQuestion report={report} onDiscard={remove} />
-      )
+  return report.verdict
+    ? <FullVerdict report={report} />
+    : <ClaimQuestion report={report} onDiscard={discard} />
 }
 
 export default RunVerdictScreen

@@ -9,7 +9,7 @@ import { newId } from '@/utils/newId'
 import * as PhotoService from './PhotoService'
 import * as PlanService from './PlanService'
 import * as PreferencesService from './PreferencesService'
-import * as RunService from './RunService'
+import * as HistoryService from './HistoryService'
 import * as SetupService from './SetupService'
 
 /** Which car it is: one from the reader's list, or only a typed name. */
@@ -30,7 +30,7 @@ export interface ConfirmedReadout {
 export interface GarageListing {
   car: GarageCar
   style: TuneStyle
-  record?: RunService.CarRecord
+  record?: HistoryService.CarRecord
 }
 
 const listColumns = ({ carId: listId, ordinal, make, model, year }: Candidate) => ({
@@ -97,7 +97,7 @@ export const listEntries = (): Promise<GarageListing[]> =>
       .from(cars)
       .innerJoin(plans, eq(plans.carId, cars.id))
       .orderBy(desc(cars.createdAt))
-    const records = await RunService.recordsByCar(db)
+    const records = await HistoryService.recordsByCar(db)
     return rows.map((row) => ({ ...row, record: records.get(row.car.id) }))
   })
 

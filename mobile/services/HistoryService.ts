@@ -1,11 +1,12 @@
-import { type CarHistory, type Progress, progressOf, type RunRecord } from '@ctc/telemetry'
+import { asSet, type CarHistory, type Progress, progressOf, type RunRecord } from '@ctc/telemetry'
 import { and, eq, isNotNull, type SQL } from 'drizzle-orm'
-import type { Database } from '@/database/connection'
-import { DAMAGED } from '@/database/jsonColumn'
+import { groupBy } from 'es-toolkit'
+import { type Database, read } from '@/database/connection'
+import { isWhole } from '@/database/jsonColumn'
 import { runs } from '@/database/tables/runs'
 import { setups } from '@/database/tables/setups'
-import type { CarSetup } from './SetupService'
 import * as PreferencesService from './PreferencesService'
+import type { CarSetup } from './SetupService'
 
 export interface BuildRun extends RunRecord {
   demo: boolean
@@ -21,69 +22,67 @@ export interface CarRecord extends Progress {
   demo: boolean
 }
 
-/** A setup with every saved run of its build, oldest first. */
-export const historyOf = async (db: Database, setup: CarSetup): Promise<BuildHistory> => {
-  const rows = await db
-    .select({
-      id: runs.id,
-      demo: runs.demo,
-      startedAt: runs.startedAt,
-      summary: runs.summary,
-      verdict: runs.verdict,
-      state: setups.state,
-    })
-    .from(runs)
-    .innerJoin(setups, eq(setups.id, runs.setupId))
-    .where(and(eq(runs.carId, setup.carId), eq(runs.status, 'saved'), eq(setups.buildId, setup.buildId)))
-    .orderBy(runs.startedAt)
+/** The demo drive stands in only until the player has driven. */
+export const ownOrElseDemo = <Run extends { demo: boolean }>(all: Run[]): Run[] =>
+  all.some(({ demo }) => !demo) ? all.filter(({ demo }) => !demo) : all
 
-  return {
-    setup: setup.state,
-    style: setup.style,
-    stripM: setup.stripM ?? undefined,
-    unitSystem: (await PreferencesService.load()).unitSystem,
-    runs: rows.flatMap(({ summary, verdict, state, ...run }) =>
-      summary && verdict && state !== DAMAGED
+/** Every saved run of a build that can be read, oldest first. */
+export const runsOf = async ({ carId, buildId }: Pick<CarSetup, 'carId' | 'buildId'>): Promise<BuildRun[]> => {
+  const { id, demo, startedAt, drivenCar, summary, verdict } = runs
+  const rows = await read((db) =>
+    db
+      .select({ id, demo, startedAt, drivenCar, summary, verdict, state: setups.state })
+      .from(runs)
+      .innerJoin(setups, eq(setups.id, runs.setupId))
+      .where(and(eq(runs.carId, carId), eq(runs.status, 'saved'), eq(setups.buildId, buildId)))
+      .orderBy(startedAt),
+  )
+
+  return rows
+    .filter(isWhole)
+    .flatMap(({ id, demo, startedAt, summary, verdict, state }) =>
+      summary && verdict
         ? {
-            ...run,
-            type: verdict.type,
+            id,
+            demo,
+            startedAt,
             summary,
-            values: state.values,
+            type: verdict.type,
+            values: asSet(state).values,
             advised: verdict.changes.map(({ values }) => values),
           }
         : [],
-    ),
-  }
+    )
 }
+
+/** A setup and some runs of its build, as the maths takes them. */
+export const historyOf = async ({ state, style, stripM }: CarSetup, buildRuns: BuildRun[]): Promise<BuildHistory> => ({
+  setup: asSet(state),
+  style,
+  stripM: stripM ?? undefined,
+  unitSystem: (await PreferencesService.load()).unitSystem,
+  runs: ownOrElseDemo(buildRuns),
+})
 
 /** Each car's best time and what its last change did, from the timed runs that meet a condition. */
 export const recordsByCar = async (db: Database, condition?: SQL): Promise<Map<string, CarRecord>> => {
+  const { carId, setupId, demo, resultTimeMs: timeMs, course } = runs
   const rows = await db
-    .select({
-      carId: runs.carId,
-      setupId: runs.setupId,
-      demo: runs.demo,
-      timeMs: runs.resultTimeMs,
-      course: runs.course,
-    })
+    .select({ carId, setupId, demo, timeMs, course })
     .from(runs)
-    .where(and(isNotNull(runs.resultTimeMs), condition))
+    .where(and(isNotNull(timeMs), condition))
     .orderBy(runs.startedAt)
 
-  const byCar = new Map<string, typeof rows>(rows.map(({ carId }) => [carId, []]))
-  rows.forEach((row) => byCar.get(row.carId)?.push(row))
-
-  const records = new Map<string, CarRecord>()
-  byCar.forEach((timed, carId) => {
-    const progress = progressOf(
-      timed.map(({ setupId, timeMs, course }) => ({
-        setupId,
-        result: timeMs && course ? { ...course, timeMs } : undefined,
-      })),
-    )
-    if (progress) {
-      records.set(carId, { ...progress, demo: timed.some(({ demo }) => demo) })
-    }
-  })
-  return records
+  return new Map(
+    Object.entries(groupBy(rows, (row) => row.carId)).flatMap(([id, all]) => {
+      const timed = ownOrElseDemo(all)
+      const progress = progressOf(
+        timed.map(({ setupId, timeMs, course }) => ({
+          setupId,
+          result: timeMs && course ? { ...course, timeMs } : undefined,
+        })),
+      )
+      return progress ? [[id, { ...progress, demo: timed[0].demo }] as const] : []
+    }),
+  )
 }

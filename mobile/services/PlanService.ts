@@ -55,6 +55,15 @@ export const open = async (carId: string): Promise<OpenPlan | undefined> => {
   })
 }
 
+/** The same for a car that must be in the garage. */
+export const openExisting = async (carId: string): Promise<OpenPlan> => {
+  const opened = await open(carId)
+  if (!opened) {
+    throw new Error(`Car ${carId} is not in the garage`)
+  }
+  return opened
+}
+
 /** All that the Car Plan shows. */
 export const load = async (carId: string): Promise<CarPlan | undefined> => {
   const opened = await open(carId)
@@ -71,10 +80,7 @@ export const eventContext = (context: TuneContext): EventContext => ({
 /** Loads a car's plan, applies an event and saves the result. */
 export const dispatch = (carId: string, event: PlanEvent, alongside?: Alongside): Promise<Outcome> =>
   inTurn(async () => {
-    const before = await open(carId)
-    if (!before) {
-      throw new Error(`Car ${carId} is not in the garage`)
-    }
+    const before = await openExisting(carId)
     const plan = applyEvent(before.plan, event, eventContext(before.context))
     const setup = event.type === 'proposed' ? askedFor(plan, before.context).state : currentSetup(plan)
     const outcome = { plan, version: findVersion(plan, setup) }

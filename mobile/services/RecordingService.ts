@@ -1,9 +1,10 @@
 import { createRecorder, type Datagram, packSamples, type Sample, type StopReason } from '@ctc/telemetry'
 import pLimit from 'p-limit'
-import { read } from '@/database/connection'
+import { writeQuietly } from '@/database/connection'
 import { runs, sampleChunks } from '@/database/tables/runs'
 import { newId } from '@/utils/newId'
 import * as PlanService from './PlanService'
+import * as SetupService from './SetupService'
 
 export interface Recording {
   push: (datagram: Datagram, nowMs: number) => void
@@ -18,7 +19,7 @@ export interface Recording {
   flush: () => Promise<string | undefined>
 }
 
-/** Starts a run of a car, on the setup that is current. */
+/** Starts a run of a car, on the version that is in the game and for the plan's style. */
 export const start = (carId: string, demo: boolean): Recording => {
   const recorder = createRecorder()
   const startedAt = new Date()
@@ -36,12 +37,14 @@ export const start = (carId: string, demo: boolean): Recording => {
     }
     if (!runId) {
       const run = { id: newId(), carId, status: 'recording', demo, drivenCar, startedAt } as const
-      await PlanService.startRun(carId, (db, version) => db.insert(runs).values({ ...run, setupId: version.id }))
+      await PlanService.startRun(carId, async (db, version) => {
+        const { style, stripM } = await SetupService.currentOf(db, carId)
+        await db.insert(runs).values({ ...run, setupId: version.id, style, stripM })
+      })
       runId = run.id
     }
     const chunk = { runId, position, samples: packSamples(unsaved.slice(0, count)) }
-    // One statement needs no transaction, and `write` would have the screens reload every second.
-    await read((db) => db.insert(sampleChunks).values(chunk))
+    await writeQuietly((db) => db.insert(sampleChunks).values(chunk))
     unsaved.splice(0, count)
     position++
     return runId

@@ -12,7 +12,7 @@ import { setups } from '@/database/tables/setups'
 import * as PhotoFileService from './PhotoFileService'
 import * as PhotoService from './PhotoService'
 import * as PlanService from './PlanService'
-import * as RunService from './RunService'
+import * as VerdictService from './VerdictService'
 
 export { onWrite } from '@/database/connection'
 
@@ -77,7 +77,7 @@ const REMOVERS: Record<StoredThing['kind'], (id: string, onProgress?: OnProgress
   version: (id) => write((db) => db.delete(setups).where(eq(setups.id, id))),
   run: async (id, onProgress) => {
     await deleteInBatches([samplesOf(eq(runs.id, id))], onProgress)
-    await RunService.remove(id)
+    await VerdictService.remove(id)
   },
   capture: (id) => write((db) => db.delete(drafts).where(eq(drafts.id, id))),
 }

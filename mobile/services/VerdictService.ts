@@ -1,22 +1,24 @@
 import {
+  asSet,
   carMismatch,
   judgeRun,
   type Mismatch,
-  provesSetup,
   type RunSummary,
   type RunType,
   type Sample,
   summariseInSteps,
   unpackSamples,
 } from '@ctc/telemetry'
-import { and, eq, gte, isNull } from 'drizzle-orm'
-import type { Database } from '@/database/connection'
-import { requireWhole } from '@/database/jsonColumn'
+import { and, desc, eq, gte, ne, type SQL } from 'drizzle-orm'
+import pLimit from 'p-limit'
+import { type Database, read, write } from '@/database/connection'
+import { DamagedError } from '@/database/errors'
+import { isWhole, requireWhole } from '@/database/jsonColumn'
 import { cars, type GarageCar } from '@/database/tables/cars'
-import { challenges } from '@/database/tables/challenges'
-import { type Run, runs, sampleChunks } from '@/database/tables/runs'
+import { runs, sampleChunks, type StoredRun } from '@/database/tables/runs'
 import { type Setup, setups } from '@/database/tables/setups'
-import { breathe, inBreaths } from '@/utils/breathe'
+import { runInSteps, yieldToScreen } from '@/utils/longMaths'
+import * as ChallengeService from './ChallengeService'
 import * as DynoService from './DynoService'
 import * as HistoryService from './HistoryService'
 
@@ -24,16 +26,21 @@ import * as HistoryService from './HistoryService'
 const CHUNKS_AT_ONCE = 10
 
 export interface DrivenRun {
-  run: Run
+  run: StoredRun
   car: GarageCar
-  /** The one that it was driven on. */
+  /** The version that it was driven on. */
   setup: Setup
 }
 
 /** Why a run may not be the garage car's own. */
 export type Doubt = Mismatch | 'DEMO'
 
-/** A run with its car and setup. */
+/** The database is free during the maths, so changes to runs take turns by themselves. */
+const inTurn = pLimit(1)
+
+const isRecording = eq(runs.status, 'recording')
+
+/** A run with its car and version. Throws a `DamagedError` if it cannot be read. */
 export const findRun = async (db: Database, runId: string): Promise<DrivenRun | undefined> => {
   const [found] = await db
     .select({ run: runs, car: cars, setup: setups })
@@ -41,81 +48,140 @@ export const findRun = async (db: Database, runId: string): Promise<DrivenRun | 
     .innerJoin(cars, eq(cars.id, runs.carId))
     .innerJoin(setups, eq(setups.id, runs.setupId))
     .where(eq(runs.id, runId))
-  return found && { ...found, setup: requireWhole(found.setup, { kind: 'version', id: found.setup.id }) }
+  const thing = { kind: 'run', id: runId } as const
+  return found && { car: found.car, run: requireWhole(found.run, thing), setup: requireWhole(found.setup, thing) }
 }
 
 /** What to ask the player about before a run counts. */
-export const doubtAbout = ({ run, car, setup }: DrivenRun): Doubt | undefined =>
-  run.demo ? 'DEMO' : carMismatch(run.drivenCar, { garage: { ...setup.state.car, ordinal: car.ordinal ?? undefined } })
+export const doubtAbout = async (db: Database, { run, setup }: DrivenRun): Promise<Doubt | undefined> => {
+  const lastDriven = async (condition?: SQL) => {
+    const [last] = await db
+      .select({ car: runs.drivenCar })
+      .from(runs)
+      .innerJoin(setups, eq(setups.id, runs.setupId))
+      .where(
+        and(eq(runs.carId, run.carId), eq(runs.status, 'saved'), eq(runs.demo, false), ne(runs.id, run.id), condition),
+      )
+      .orderBy(desc(runs.startedAt))
+      .limit(1)
+    return last && isWhole(last) ? last.car : undefined
+  }
+  const { car, stock } = setup.state
+  return run.demo
+    ? 'DEMO'
+    : carMismatch(run.drivenCar, {
+        garage: { ordinal: stock?.ordinal, piValue: car.piValue, drivetrain: car.drivetrain },
+        lastDriven: await lastDriven(),
+        lastOnBuild: await lastDriven(eq(setups.buildId, setup.buildId)),
+      })
+}
 
-const samplesOf = async (db: Database, runId: string) => {
+const samplesOf = async (runId: string) => {
   const samples: Sample[] = []
   for (let first = 0; ; first += CHUNKS_AT_ONCE) {
-    const chunks = await db.select().from(sampleChunks)
+    const chunks = await read((db) => db.select().from(sampleChunks)
       .where(and(eq(sampleChunks.runId, runId), gte(sampleChunks.position, first)))
       .orderBy(sampleChunks.position)
-      .limit(CHUNKS_AT_ONCE)
+      .limit(CHUNKS_AT_ONCE))
     if (chunks.length === 0) {
       return samples
     }
-    chunks.forEach((chunk) => unpackSamples(chunk.samples).forEach((sample) => samples.push(sample)))
+    samples.push(...chunks.flatMap((chunk) => unpackSamples(chunk.samples)))
   }
 }
 
-const proveChallenges = async (db: Database, { run, setup }: DrivenRun, summary: RunSummary) => {
-  const ofCar = eq(challenges.carId, run.carId)
-  const waiting = await db
-    .select({
-      date: challenges.date,
-      terms: challenges.terms,
-      savedGearing: challenges.savedGearing,
-      savedAt: setups.createdAt,
-    })
-    .from(challenges)
-    .innerJoin(setups, eq(setups.id, challenges.savedSetupId))
-    .where(and(ofCar, eq(challenges.buildKey, setup.buildId), isNull(challenges.provenRunId)))
-  for (const { date, terms, savedGearing, savedAt } of waiting) {
-    if (savedGearing && savedAt <= run.startedAt && provesSetup(terms, savedGearing, summary)) {
-      await db.update(challenges).set({ provenRunId: run.id }).where(and(ofCar, eq(challenges.date, date)))
-    }
-  }
-}
+const summaryColumns = (summary: RunSummary) =>
+  ({ summary, type: summary.detectedType, durationMs: summary.durationMs, maxDriftDeg: summary.maxDriftDeg })
 
 /** Gives a run its verdict as a type, and lets it count towards its build's dyno and Lunch Run. */
-export const judge = async (db: Database, driven: DrivenRun, summary: RunSummary, type: RunType): Promise<void> => {
-  const { run: { id, demo, startedAt }, setup } = driven
-  const history = await HistoryService.historyOf(db, setup)
-  const others = history.runs.filter((other) => other.id !== id)
+const judge = async ({ run, setup }: DrivenRun, summary: RunSummary, type: RunType) => {
+  const { id, demo, startedAt, style, stripM } = run
+  const judged = { id, demo, startedAt, type, summary, values: asSet(setup.state).values }
+  const others = (await HistoryService.runsOf(setup)).filter((other) => other.id !== id)
   const earlier = others.filter((other) => other.startedAt <= startedAt)
-  const judged = { id, demo, startedAt, type, summary, values: setup.state.values }
+  const history = await HistoryService.historyOf(
+    { ...setup, style, stripM },
+    earlier.filter((other) => other.demo === demo),
+  )
 
-  await breathe()
-  const verdict = judgeRun(judged, { ...history, runs: earlier })
+  await yieldToScreen()
+  const verdict = judgeRun(judged, history)
+  await yieldToScreen()
+  const all = [...earlier, judged, ...others.slice(earlier.length)]
+  const measured = DynoService.measure(setup.state, all)
+  const storeProofs = await ChallengeService.findProofs(setup, all)
+
   const { result } = verdict
   const course = result ? { distanceM: result.distanceM, lineM: result.lineM } : null
-  await db
-    .update(runs)
-    .set({ status: 'saved', type, verdict, resultTimeMs: result?.timeMs ?? null, course })
-    .where(eq(runs.id, id))
-
-  await DynoService.remeasure(db, setup, { ...history, runs: [...earlier, judged, ...others.slice(earlier.length)] })
-  if (!demo) {
-    await proveChallenges(db, driven, summary)
-  }
+  await write(async (db) => {
+    const updated = await db
+      .update(runs)
+      .set({ ...summaryColumns(summary), status: 'saved', type, verdict, resultTimeMs: result?.timeMs ?? null, course })
+      .where(eq(runs.id, id))
+      .returning({ id: runs.id })
+    // The car may have been deleted during the maths.
+    if (updated.length > 0) {
+      await DynoService.store(db, setup, measured)
+      await storeProofs(db)
+    }
+  })
 }
 
-/** Sums up a run that has ended, and judges it unless the player must first say whose it is. */
-export const close = async (db: Database, driven: DrivenRun): Promise<void> => {
-  const { id, drivenCar } = driven.run
-  const samples = await samplesOf(db, id)
-  if (samples.length === 0) {
-    await db.delete(runs).where(eq(runs.id, id))
+/** Sums up a run that has stopped, if that is not yet done, and judges it unless the player must say whose it is. */
+export const finish = (runId: string): Promise<unknown> => inTurn(async () => {
+  const isRun = eq(runs.id, runId)
+  const driven = await read(async (db) => await db.$count(runs, and(isRun, isRecording)) > 0 && findRun(db, runId))
+  if (!driven) {
     return
   }
-  const summary = await inBreaths(summariseInSteps(samples, drivenCar))
-  const { detectedType: type, durationMs, maxDriftDeg } = summary
-  await db.update(runs).set({ status: 'unclaimed', summary, type, durationMs, maxDriftDeg }).where(eq(runs.id, id))
-  if (!doubtAbout(driven)) {
-    await judge(db, driven, summary, type)
+  const samples = await samplesOf(runId)
+  if (samples.length === 0) {
+    return write((db) => db.delete(runs).where(isRun))
+  }
+  const summary = await runInSteps(summariseInSteps(samples, driven.run.drivenCar))
+  return await read((db) => doubtAbout(db, driven))
+    ? write((db) => db.update(runs).set({ ...summaryColumns(summary), status: 'unclaimed' }).where(isRun))
+    : judge(driven, summary, summary.detectedType)
+})
+
+/** Finishes the runs that were being recorded when the app was last killed. A damaged one waits to be deleted. */
+export const finishInterrupted = async (): Promise<void> => {
+  const open = await read((db) => db.select({ id: runs.id }).from(runs).where(isRecording).orderBy(runs.startedAt))
+  for (const { id } of open) {
+    await finish(id).catch((error: unknown) => {
+      if (!(error instanceof DamagedError)) {
+        throw error
+      }
+    })
   }
 }
+
+/** Saves a run to its car, judged as a type. It answers the question of whose run it is, and corrects a wrong type. */
+export const keepAs = (runId: string, type: RunType): Promise<void> => inTurn(async () => {
+  const driven = await read((db) => findRun(db, runId))
+  if (driven?.run.summary) {
+    await judge(driven, driven.run.summary, type)
+  }
+})
+
+/** Deletes a run with its samples, even a damaged one, and takes it out of the dyno curve and of Lunch Run's proofs. */
+export const remove = (runId: string): Promise<void> => inTurn(async () => {
+  const [setup] = await read((db) => db
+    .select({ carId: setups.carId, buildId: setups.buildId, state: setups.state })
+    .from(runs)
+    .innerJoin(setups, eq(setups.id, runs.setupId))
+    .where(eq(runs.id, runId)))
+  if (!setup) {
+    return
+  }
+  const others = (await HistoryService.runsOf(setup)).filter(({ id }) => id !== runId)
+  const measured = isWhole(setup) && DynoService.measure(setup.state, others)
+  const storeProofs = await ChallengeService.findProofs(setup, others)
+  await write(async (db) => {
+    await db.delete(runs).where(eq(runs.id, runId))
+    if (measured) {
+      await DynoService.store(db, setup, measured)
+    }
+    await storeProofs(db)
+  })
+})

@@ -1,7 +1,8 @@
-import { MILE_M, type UnitSystem } from '@ctc/contract'
+import { MILE_M, type TuningPage, type UnitSystem } from '@ctc/contract'
 import { type Finding, type Gap, type RunResult, type RunType, type TipKey, type WorkedKey } from '@ctc/telemetry'
 import { t, type TextKey } from '@/lang/i18n'
 import { formatMeasure } from './measures'
+import { pageName } from './pageText'
 import { formatSeconds } from './times'
 
 const NAMED_STRIPS = new Map<number, TextKey>([
@@ -20,6 +21,10 @@ export const stripText = (stripM: number, unitSystem: UnitSystem): string => {
 /** What a time was set over. */
 export const courseText = ({ distanceM, lineM }: Omit<RunResult, 'timeMs'>, unitSystem: UnitSystem): string =>
   lineM ? t('COURSE_LAP') : stripText(distanceM, unitSystem)
+
+/** Some of the game's tabs by name, to stand in a sentence. */
+export const tabsText = (pages: TuningPage[]): string =>
+  t(pages.length > 1 ? 'TABS_NAMED' : 'TAB_NAMED', { names: pages.map(pageName).join(', ') })
 
 /** A run's type by name. */
 export const typeText = (type: RunType): string => t(`RUN_TYPE_${type.toUpperCase() as Uppercase<RunType>}`)

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native'
-import * as DynoService from '@/services/DynoService'
+import * as DynoRoomService from '@/services/DynoRoomService'
 import * as PlanService from '@/services/PlanService'
 import { rowCount } from '../support/sqliteEngine'
 import { addDrivenCar, addRun, curvesOf, DYNO_TABS, openApp, openLink, passDatagrams, press } from './support'
@@ -10,7 +10,7 @@ test('acceptance 11: deleting a car takes its runs out of the Dyno Room, and no 
   const doomed = await addDrivenCar({ name: '1999 Doomed' })
   await addRun(doomed)
   await addRun(doomed)
-  expect((await DynoService.openRoom(doomed)).passes).toHaveLength(2)
+  expect((await DynoRoomService.open(doomed)).passes).toHaveLength(2)
 
   await openApp()
   await press('Delete 1999 Doomed')
@@ -19,7 +19,7 @@ test('acceptance 11: deleting a car takes its runs out of the Dyno Room, and no 
   await press('Passes', 'tab')
 
   await screen.findByText(/· 1 of 1$/)
-  expect((await DynoService.openRoom(kept)).passes).toMatchObject([{ runId: keptRunId }])
+  expect((await DynoRoomService.open(kept)).passes).toMatchObject([{ runId: keptRunId }])
   expect(['runs', 'sampleChunks', 'dynoCurves'].map(rowCount)).toEqual([1, 1, 1])
 })
 

@@ -1,5 +1,9 @@
+import { AppState } from 'react-native'
 import { GEAR_KEYS } from '@ctc/contract'
+import { DEMO_CAR } from '@ctc/telemetry'
+import { fieldLabel, overallRatios } from '@ctc/tuning'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { addDays, format } from 'date-fns'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { read } from '@/database/connection'
@@ -7,7 +11,9 @@ import { challenges } from '@/database/tables/challenges'
 import * as ChallengeService from '@/services/ChallengeService'
 import * as PlanService from '@/services/PlanService'
 import * as RunService from '@/services/RunService'
-import { addDrivenCar, addRun, openLink, passDatagrams, press, type } from './support'
+import * as VerdictService from '@/services/VerdictService'
+import { formatTime } from '@/utils/times'
+import { addDrivenCar, addRun, openLink, passDatagrams, press, setTabs, type } from './support'
 
 const DATE = '2030-05-17'
 
@@ -37,6 +43,21 @@ const skipToResult = async () => {
   })
 }
 
+const OWN_GEARS = { finalDrive: 3.42, gear1: 4.14, gear2: 2.67, gear3: 1.82, gear4: 1.33, gear5: 1, gear6: 0.8 }
+
+const typeGears = async (gearing) => {
+  for (const key of Object.keys(gearing)) {
+    await type(fieldLabel(key as any), String(gearing[key]))
+  }
+}
+
+const playPass = async () => {
+  await press('Go to the strip')
+  await screen.findByRole('button', { name: 'Hold to stage' })
+  hold(State.END)
+  await skipToResult()
+}
+
 const openLunchRun = async (car = {}) => {
   const carId = await addDrivenCar(car)
   await addRun(carId)
@@ -57,6 +78,7 @@ test('acceptance 9: without a dyno curve, Lunch Run asks the player to drive fir
 
 test('a pass is staged, driven, kept as the day\'s best, and its gears are saved', async () => {
   const carId = await openLunchRun()
+  await typeGears(OWN_GEARS)
   await type('Final drive', '3,9')
   await press('Go to the strip')
   await hold(State.END)
@@ -105,6 +127,50 @@ test('a ratio outside its slider is refused beside its field', async () => {
   expect(screen.queryByRole('slider')).toBeNull()
 })
 
+test('a gear that is shorter than the one before is refused', async () => {
+  await openLunchRun()
+  await typeGears({ ...OWN_GEARS, gear2: 4.5 })
+  await press('Go to the strip')
+
+  expect(await screen.findByText(/2nd gear must be lower than the gear before it, which is 4.14/)).toBeOnTheScreen()
+  expect(screen.queryByRole('slider')).toBeNull()
+})
+
+test('a result outlives a look at the gears, a saved setup opens, and another asks before replacing it', async () => {
+  await openLunchRun()
+  await typeGears({ ...OWN_GEARS, finalDrive: 3.9 })
+  await playPass()
+  await press('Gearing', 'tab')
+  await screen.findByRole('button', { name: 'Save today\'s best' })
+  await press('Strip', 'tab')
+  await press('Save setup')
+  await screen.findByRole('button', { name: 'Set in game' })
+
+  await openLink('Lunch Run')
+  await type('Final drive', '3.5')
+  await playPass()
+  await press('Save setup')
+  await screen.findByText('Replace today\'s saved setup?')
+  await press('Cancel')
+  expect(await storedChallenges()).toMatchObject([{ saved: { values: { finalDrive: 3.9 } } }])
+
+  await press('Gearing', 'tab')
+  await press(/ · .* mile$| · \d+ ft$/)
+  await screen.findByRole('heading', { name: /^Version 2/ })
+})
+
+test('left open past midnight, it moves on to the new day', async () => {
+  await openLunchRun()
+  const tomorrow = addDays(new Date(), 1)
+  jest.useFakeTimers({ now: tomorrow, advanceTimers: true, doNotFake: ['performance', 'setTimeout', 'clearTimeout'] })
+  jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'))
+
+  await waitFor(async () => expect(await storedChallenges()).toHaveLength(2)).finally(jest.useRealTimers)
+  const [, { date, terms }] = await storedChallenges()
+  expect(date).toBe(format(tomorrow, 'yyyy-MM-dd'))
+  await screen.findByText(formatTime(terms.targetMs))
+})
+
 test('locked gears cannot be edited', async () => {
   await openLunchRun({ locked: GEAR_KEYS.slice(0, 6) })
 
@@ -124,7 +190,7 @@ describe('a day\'s challenge', () => {
     const { day, challenge } = await openDay()
     await addRun(day.carId, passDatagrams({ gripG: 1.3 }))
     for (const timeMs of [15_000, 14_000, 14_500]) {
-      await ChallengeService.recordAttempt(day, timeMs, { finalDrive: timeMs / 4000 })
+      await ChallengeService.recordAttempt(day, timeMs, { ...OWN_GEARS, finalDrive: timeMs / 4000 })
     }
 
     expect(await ChallengeService.open(day)).toMatchObject({
@@ -137,22 +203,40 @@ describe('a day\'s challenge', () => {
     expect(tomorrow.terms.targetMs).not.toBe(challenge.terms.targetMs)
   })
 
-  test('is proven only by a later real pass on the saved gears', async () => {
-    const { day, challenge } = await openDay()
-    const gearing = { ...challenge.terms.gearbox.gearing, finalDrive: 3.9 }
-    const regeared = passDatagrams(
-      { ratios: GEAR_KEYS.slice(0, 6).map((key) => gearing[key] * 3.9) },
-      { distanceM: 850 },
-    )
-    await ChallengeService.saveSetup(challenge, gearing, 'imperial')
+  const reopen = async (day) => (await ChallengeService.open(day) as ChallengeService.LunchDay).challenge
+  const driveOn = (carId: string, finalDrive: number, demo = false) =>
+    addRun(carId, passDatagrams({ ratios: overallRatios({ ...OWN_GEARS, finalDrive }) }, { distanceM: 850 }), demo)
 
-    await addRun(day.carId, passDatagrams({}, { distanceM: 850 }))
-    await RunService.keepAs(await addRun(day.carId, regeared, true), 'drag')
+  test('is proven only by a later real pass with its gears set, and keeps that when saved again', async () => {
+    const { day, challenge } = await openDay()
+    const gearing = { ...OWN_GEARS, finalDrive: 3.47 }
+    await ChallengeService.saveSetup(challenge, gearing, 12_340)
+    await driveOn(day.carId, 3.42)
+    await driveOn(day.carId, 3.47)
+    await setTabs(day.carId, 'gearing')
+    await driveOn(day.carId, 3.42)
+    await VerdictService.keepAs(await driveOn(day.carId, 3.47, true), 'drag')
     expect(await storedChallenges()).toMatchObject([{ provenRunId: null }])
 
-    const runId = await addRun(day.carId, regeared)
-    expect((await RunService.load(runId)).provesLunchRun).toBe(true)
+    const runId = await driveOn(day.carId, 3.47)
+    expect(await RunService.load(runId)).toMatchObject({ proves: { virtualMs: 12_340 } })
+    await ChallengeService.saveSetup(await reopen(day), gearing, 12_900)
     await openLink('Lunch Run')
-    expect(await screen.findByText('Proven')).toBeOnTheScreen()
+    expect(await screen.findByText(/^Proven: \d+\.\d\d s real, 12\.34 s virtual$/)).toBeOnTheScreen()
+
+    await VerdictService.remove(runId)
+    await screen.findByText(/Not proven/)
+  })
+
+  test('is built again when a run that it came from is deleted', async () => {
+    const { day, challenge } = await openDay()
+    const other = { car: { ...DEMO_CAR.car, ordinal: 7 }, weightKg: 2400 }
+    const otherId = await addRun(day.carId, passDatagrams(other))
+    await VerdictService.keepAs(otherId, 'drag')
+    expect((await reopen(day)).terms.targetMs).toBeGreaterThan(challenge.terms.targetMs)
+    await ChallengeService.recordAttempt(day, 15_000, OWN_GEARS)
+
+    await VerdictService.remove(otherId)
+    expect(await reopen(day)).toEqual(challenge)
   })
 })

@@ -2,7 +2,7 @@ import fs from 'node:fs'
 import { gunzipSync } from 'node:zlib'
 import { decodeRecording } from '@ctc/telemetry'
 import { screen, waitForElementToBeRemoved } from '@testing-library/react-native'
-import * as RunService from '@/services/RunService'
+import * as VerdictService from '@/services/VerdictService'
 import { describeWithReference, referencePath } from '../../../__tests__/reference'
 import { addDrivenCar, addRun, DYNO_TABS, openStep, press } from './support'
 
@@ -17,7 +17,7 @@ describeWithReference('a real recording', () => {
   test.each(RECORDINGS)('%s gets a verdict as every type, and fills or explains every tab', async (name) => {
     const recording = decodeRecording(gunzipSync(fs.readFileSync(referencePath('captures', `${name}.fdo.gz`))))
     const runId = await addRun(await addDrivenCar({ values: {} }), recording.map(({ bytes }) => bytes))
-    await RunService.keepAs(runId, 'free')
+    await VerdictService.keepAs(runId, 'free')
     await openStep('Review')
     await press('Open verdict')
 

@@ -1,10 +1,14 @@
 import { DEMO_CAR, DEMO_PLAN, drivePass, encodePacket, parseDatagram } from '@ctc/telemetry'
+import { mergeReadouts } from '@ctc/tuning'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { mapValues } from 'es-toolkit'
 import { getIpAddressAsync } from 'expo-network'
+import * as GarageService from '@/services/GarageService'
+import * as PlanService from '@/services/PlanService'
 import * as RecordingService from '@/services/RecordingService'
-import * as RunService from '@/services/RunService'
+import * as VerdictService from '@/services/VerdictService'
 import { openApp, press } from '../support/app'
-import { addCar, CAR_NAME, VALUES } from '../support/cars'
+import { addCar, CAR_NAME, FIGURES, VALUES } from '../support/cars'
 import { bound, flood, refusals } from '../support/udpSockets'
 
 jest.mock('expo-network', () => ({ getIpAddressAsync: jest.fn() }))
@@ -29,6 +33,28 @@ const SILVIA = { powerKw: 307, weightKg: 1185, frontWeightPct: 54, piClass: 'A',
 export const addDrivenCar = ({ figures = {}, ...rest }: any = {}) =>
   addCar({ figures: { ...SILVIA, ...figures }, values: { ...VALUES, finalDrive: 3.42 }, ...rest })
 
+/** Stores the same car from its figures alone, with no tuning page shot. */
+export const addTypedCar = () => GarageService.saveReadout({
+  identity: { name: CAR_NAME },
+  readout: mergeReadouts([{
+    pageType: 'stats',
+    fields: mapValues({ ...FIGURES, ...SILVIA }, (value) => ({ value, confidence: 1 })),
+    locked: [],
+    ranges: {},
+    candidates: [],
+  }]),
+})
+
+export const setTabs = async (carId: string, ...pages) => {
+  for (const page of pages) {
+    await PlanService.dispatch(carId, { type: 'tabSet', page })
+  }
+}
+
+/** What Setup asks for, by slider. */
+export const toSet = async (carId: string) =>
+  Object.fromEntries((await PlanService.load(carId)).view.tune.changes.map(({ field, to }) => [field, to]))
+
 /** The packets of a standing pass, with anything about the car or the driving changed. */
 export const passPackets = (rig = {}, plan = {}) => drivePass({ ...DEMO_CAR, ...rig }, { ...DEMO_PLAN, ...plan })
 
@@ -44,7 +70,7 @@ export const recordOnly = (carId: string, datagrams = passDatagrams(), demo = fa
 /** Stores a finished run without going through the dash. */
 export const addRun = async (...drive: Parameters<typeof recordOnly>) => {
   const runId = await recordOnly(...drive)
-  await RunService.finish(runId)
+  await VerdictService.finish(runId)
   return runId
 }
 

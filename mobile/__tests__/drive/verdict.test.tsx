@@ -1,15 +1,33 @@
-import { DEMO_CAR } from '@ctc/telemetry'
-import { screen } from '@testing-library/react-native'
+import { slidersOn } from '@ctc/contract'
+import { DEMO_CAR, encodePacket } from '@ctc/telemetry'
+import { mergeReadouts } from '@ctc/tuning'
+import { screen, within } from '@testing-library/react-native'
 import { subHours } from 'date-fns'
+import { pick } from 'es-toolkit'
 import { read, write } from '@/database/connection'
 import { entitlement } from '@/database/tables/entitlement'
+import { t } from '@/lang/i18n'
+import * as DynoRoomService from '@/services/DynoRoomService'
 import * as DynoService from '@/services/DynoService'
 import * as GarageService from '@/services/GarageService'
 import * as PlanService from '@/services/PlanService'
 import * as RunService from '@/services/RunService'
 import { CAR_NAME, VALUES } from '../support/cars'
 import { rowCount } from '../support/sqliteEngine'
-import { addDrivenCar, addRun, curvesOf, openApp, openLink, openStep, passDatagrams, press } from './support'
+import {
+  addDrivenCar,
+  addRun,
+  addTypedCar,
+  curvesOf,
+  openApp,
+  openLink,
+  openStep,
+  passDatagrams,
+  passPackets,
+  press,
+  setTabs,
+  toSet,
+} from './support'
 
 const factsOf = async (carId: string) => {
   const { setup } = await GarageService.loadCar(carId)
@@ -35,18 +53,119 @@ test('Apply makes a pending version and shows only its changed values', async ()
   expect(Object.fromEntries(view.tune.changes.map(({ field, to }) => [field, to]))).toMatchObject(best.values)
 })
 
-test('changes that are set in the game are not offered again', async () => {
-  const carId = await addDrivenCar()
-  await addRun(carId)
-  await openVerdict()
-  await press('Apply')
-  await screen.findByRole('button', { name: /Set in game/ })
-  await PlanService.dispatch(carId, { type: 'tabSet', page: 'tires' })
-  await PlanService.dispatch(carId, { type: 'tabSet', page: 'gearing' })
-  await openVerdict()
+describe('advice', () => {
+  const PRESSURE = 'Let the driven tires down'
+  const cardOf = (title: string) =>
+    within(screen.getAllByTestId('advice').find((card) => within(card).queryByText(new RegExp(`^\\d. ${title}`))))
+  const takeCard = async (title: string) => {
+    await openVerdict()
+    await press(`Set it up: ${title}`)
+    await screen.findByRole('button', { name: 'Set in game' })
+  }
 
-  expect(screen.getByText('These changes are already set in the game.')).toBeOnTheScreen()
-  expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull()
+  test('says card by card what is set, and Review moves on', async () => {
+    const carId = await addDrivenCar()
+    const { verdict: { changes: [{ key }] } } = await RunService.load(await addRun(carId))
+    const best = t(`ADVICE_${key}`)
+    await takeCard(best)
+    await setTabs(carId, 'gearing')
+    await openStep('Review')
+    await screen.findByText(`Change next: ${PRESSURE}`)
+
+    await openVerdict()
+    expect(cardOf(best).getByText('Set in the game')).toBeOnTheScreen()
+    expect(cardOf(PRESSURE).queryByText('Set in the game')).toBeNull()
+    await press('Apply')
+    await screen.findByRole('button', { name: 'Set in game' })
+    await setTabs(carId, 'tires')
+    await openStep('Review')
+    await screen.findByText(/Drive again to see/)
+    await openVerdict()
+    expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull()
+  })
+
+  test('adds up over two cards, and to the tabs still to set', async () => {
+    const carId = await addDrivenCar()
+    const { verdict: { changes } } = await RunService.load(await addRun(carId))
+    const { antirollFront } = await toSet(carId)
+    await takeCard(t(`ADVICE_${changes[0].key}`))
+    await takeCard(PRESSURE)
+
+    expect(await toSet(carId)).toMatchObject({ ...changes[0].values, tirePressureRear: 20, antirollFront })
+  })
+
+  test('is out of date once another style\'s values are set', async () => {
+    const carId = await addDrivenCar()
+    await addRun(carId)
+    await PlanService.dispatch(carId, { type: 'styleChosen', style: 'drift' })
+    await setTabs(carId, 'gearing', 'tires')
+    await openVerdict()
+
+    expect(screen.getAllByText('Out of date')).toHaveLength(screen.getAllByTestId('advice').length)
+    expect(screen.queryByRole('button', { name: /^(Apply|Set it up)/ })).toBeNull()
+  })
+
+  test('keeps its units when the game has since been switched to others', async () => {
+    const carId = await addDrivenCar({ values: { ...VALUES, finalDrive: 3.42, tirePressureRear: 29 } })
+    await addRun(carId)
+    const inBar = (value: number) => ({ value, unit: 'bar', confidence: 1 } as const)
+    const fields = { tirePressureFront: inBar(2.5), tirePressureRear: inBar(2) }
+    const readout = mergeReadouts([{ pageType: 'tires', fields, locked: [], ranges: {}, candidates: [] }])
+    await GarageService.saveReadout({ carId, identity: { name: CAR_NAME }, readout })
+    await takeCard(PRESSURE)
+
+    expect((await PlanService.load(carId)).view.tune.changes)
+      .toContainEqual(expect.objectContaining({ field: 'tirePressureRear', from: 2, to: 1.7, unit: 'bar' }))
+  })
+
+  test('for measured gears reaches Setup, and once set leaves no gearing to advise', async () => {
+    const carId = await addTypedCar()
+    await addRun(carId, passDatagrams({ ratios: DEMO_CAR.ratios.map((ratio) => ratio * 0.55) }))
+    await openVerdict()
+    expect(cardOf('Move the final drive').getByText(/^× \d\.\d\d$/)).toBeOnTheScreen()
+    expect(cardOf('Move the final drive').queryByText('1st gear')).toBeNull()
+    await takeCard('Respace the gears')
+    await setTabs(carId, 'gearing')
+
+    expect((await DynoRoomService.open(carId)).crewChief).toEqual([])
+  })
+
+  test('asks for the pages that a symptom needs', async () => {
+    const cornering = passPackets().map((packet) => encodePacket({
+      ...packet,
+      motion: { ...packet.motion, speedMs: 30, throttle: 50, brake: 0, lateralMs2: 9, slipAngle: [1.6, 1.6, 0.6, 0.6] },
+    }))
+    await addRun(await addTypedCar(), cornering)
+    await openVerdict()
+
+    expect(screen.getByText(/Shoot the Anti-?roll bars tab/i)).toBeOnTheScreen()
+    expect(screen.queryByText(/no slider worth moving/)).toBeNull()
+    await press('Shoot the tab')
+    await screen.findByRole('heading', { name: /^(Capture|New shots)/ })
+  })
+})
+
+test('a baseline is timed over the plan\'s strip, and compared with the tune', async () => {
+  const carId = await addDrivenCar()
+  await PlanService.dispatch(carId, { type: 'styleChosen', style: 'dragHalf' })
+  await addRun(carId, passDatagrams({}, { distanceM: 850 }))
+  await setTabs(carId, 'tires')
+  await addRun(carId, passDatagrams({ gripG: 1.2 }, { distanceM: 850 }))
+  await openApp()
+
+  expect(await screen.findByText(/^Best 1\/2 mile: /)).toBeOnTheScreen()
+  expect(screen.getByText(/^0\.\d\d s faster$/)).toBeOnTheScreen()
+})
+
+test('what a run measured gears the tune, until the car is another build', async () => {
+  const carId = await addTypedCar()
+  await PlanService.dispatch(carId, { type: 'styleChosen', style: 'dragQuarter' })
+  const gearing = async () => pick(await toSet(carId), slidersOn('gearing'))
+  const guessed = await gearing()
+  await addRun(carId)
+  expect(await gearing()).not.toEqual(guessed)
+  await PlanService.dispatch(carId, { type: 'partTicked', part: 'trackWidth' })
+  expect(await gearing()).toEqual(guessed)
 })
 
 test('the Garage shows the best time, and that the last change made the car faster', async () => {
@@ -88,7 +207,7 @@ test('deleting a run takes its samples, its curve and its measurements along', a
 describe('another car\'s run', () => {
   const addForeignRun = async (car) => {
     const carId = await addDrivenCar({
-      candidate: { carId: 'silvia', label: CAR_NAME, score: 1, ordinal: DEMO_CAR.car.ordinal },
+      candidate: { carId: 'silvia', label: CAR_NAME, score: 1, stock: { fh6: { ordinal: DEMO_CAR.car.ordinal } } },
     })
     await addRun(carId, passDatagrams({ car: { ...DEMO_CAR.car, ...car } }))
     await openStep('Review')
@@ -107,6 +226,21 @@ describe('another car\'s run', () => {
 
     await press('Discard run')
     await screen.findByText('No runs yet')
+  })
+
+  test('is asked about on a car with no ordinal, once earlier runs name another', async () => {
+    const carId = await addTypedCar()
+    await addRun(carId)
+    const before = await DynoRoomService.open(carId)
+    const runId = await addRun(carId, passDatagrams({ car: { ...DEMO_CAR.car, ordinal: 7 } }))
+
+    expect(await RunService.load(runId)).toMatchObject({ verdict: null, doubt: 'OTHER_CAR' })
+    expect(await DynoRoomService.open(carId)).toEqual(before)
+  })
+
+  test('is not suspected on an ordinal that the list only guesses', async () => {
+    const carId = await addDrivenCar({ candidate: { carId: 'silvia', label: CAR_NAME, score: 1, ordinal: 7 } })
+    expect((await RunService.load(await addRun(carId))).verdict).not.toBeNull()
   })
 
   test('counts once the player says that it is this car\'s', async () => {
@@ -141,7 +275,7 @@ test('new figures retire the curve, and the old run keeps its own', async () => 
 
   await openVerdict()
   expect(await curvesOf('Chart of Power (hp) against Revs (rpm)')).toHaveLength(2)
-  expect(screen.getByText(/its changes no longer apply/)).toBeOnTheScreen()
+  expect(screen.getAllByText('Out of date')).toHaveLength(screen.getAllByTestId('advice').length)
   expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull()
 })
 

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react'
 import { useNavigation } from '@react-navigation/native'
+import Contained from '@/components/storage/Contained'
 import ActionButton from '@/components/ui/ActionButton'
 import LinkRow from '@/components/ui/LinkRow'
 import Panel from '@/components/ui/Panel'
@@ -8,7 +9,7 @@ import LatestVerdict from '@/components/verdict/LatestVerdict'
 import { useStored } from '@/hooks/useStored'
 import { t } from '@/lang/i18n'
 import * as RunService from '@/services/RunService'
-import GoDrive from './GoDrive'
+import FeelPanel from './FeelPanel'
 import RunLink from './RunLink'
 
 const RUNS_PER_PAGE = 20
@@ -26,12 +27,24 @@ const ReviewStep = ({ carId }: ReviewStepProps) => {
   }
   const { latest, others, hasMore } = data
   if (!latest && others.length === 0) {
-    return <GoDrive carId={carId} title={t('REVIEW_NO_RUNS')} message={t('REVIEW_NO_RUNS_HELP')} />
+    return (
+      <>
+        <FeelPanel carId={carId} />
+        <Panel heading={t('REVIEW_NO_RUNS')}>
+          <LinkRow
+            icon="speed"
+            label={t('OPEN_LIVE_DASH')}
+            detail={t('REVIEW_NO_RUNS_HELP')}
+            onPress={() => navigation.navigate('LiveDash', { carId })}
+          />
+        </Panel>
+      </>
+    )
   }
 
   return (
     <>
-      {latest && <LatestVerdict report={latest} />}
+      {latest && <Contained thing={{ kind: 'run', id: latest.run.id }}><LatestVerdict report={latest} /></Contained>}
       <Panel>
         <LinkRow
           icon="show-chart"
@@ -40,6 +53,7 @@ const ReviewStep = ({ carId }: ReviewStepProps) => {
           onPress={() => navigation.navigate('DynoRoom', { carId })}
         />
       </Panel>
+      <FeelPanel carId={carId} />
       {others.length > 0 && (
         <Panel heading={t('REVIEW_OTHER_RUNS')}>
           {others.map((run) => (

@@ -1,4 +1,4 @@
-import { combineAdvice } from '@ctc/telemetry'
+import { isGearing, isLive } from '@ctc/telemetry'
 import LineChart from '@/components/charts/LineChart'
 import { measureAxis, seriesOf } from '@/components/charts/series'
 import GapPrompt from '@/components/drive/GapPrompt'
@@ -6,14 +6,15 @@ import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
 import Notice from '@/components/ui/Notice'
 import Panel from '@/components/ui/Panel'
+import ShootPages from '@/components/verdict/ShootPages'
 import { useApply } from '@/hooks/useProposal'
 import { t } from '@/lang/i18n'
 import { stripText } from '@/utils/runText'
 import GearingTable from './GearingTable'
 import type { TabProps } from './tabProps'
 
-const GearingTab = ({ carId, room: { race, gap, crewChief, setup, stripM }, unitSystem }: TabProps) => {
-  const apply = useApply(setup)
+const GearingTab = ({ carId, room: { race, gap, advice: { offers }, stripM }, unitSystem }: TabProps) => {
+  const apply = useApply(carId)
   if (!race) {
     return <GapPrompt carId={carId} gap={gap} />
   }
@@ -22,11 +23,13 @@ const GearingTab = ({ carId, room: { race, gap, crewChief, setup, stripM }, unit
     { label: 'GEARING_CURRENT', pen: 'main', lane: current } as const,
     ...proposed ? [{ label: 'GEARING_PROPOSED', pen: 'other', lane: proposed } as const] : [],
   ]
-  const regear = () => apply(combineAdvice(crewChief.filter(({ key }) => key !== 'LAUNCH_PRESSURE')))
+  const regearing = offers.find(({ advice }) => isGearing(advice))
+  const needsShot = !proposed && offers.some(({ status }) => status === 'unread')
 
   return (
     <>
-      {!proposed && <Notice tone="success" message={t('GEARING_KEEP')} />}
+      {needsShot && <Notice message={t('ADVICE_WHY_unread')}><ShootPages carId={carId} pages={['gearing']} /></Notice>}
+      {!proposed && !needsShot && <Notice tone="success" message={t('GEARING_KEEP')} />}
       <Panel>
         <LineChart
           x={measureAxis('speed', unitSystem)}
@@ -39,7 +42,9 @@ const GearingTab = ({ carId, room: { race, gap, crewChief, setup, stripM }, unit
           columns={compared.map(({ label, lane }) => ({ heading: t(label), lane }))}
           unitSystem={unitSystem}
         />
-        {proposed && <ActionButton small kind="outline" label={t('GEARING_SET_UP')} onPress={regear} />}
+        {regearing && isLive(regearing) && (
+          <ActionButton small kind="outline" label={t('GEARING_SET_UP')} onPress={() => apply(regearing.proposal)} />
+        )}
       </Panel>
       <AppText variant="caption">{t('DYNO_ESTIMATES', { strip: stripText(stripM, unitSystem) })}</AppText>
     </>

@@ -1,5 +1,5 @@
 import type { UnitSystem } from '@ctc/contract'
-import type { OpenRoom } from '@/services/DynoService'
+import type { OpenRoom } from '@/services/DynoRoomService'
 
 /** What every tab of the Dyno Room is given. */
 export interface TabProps {

@@ -1,4 +1,5 @@
 import Stat from '@/components/drive/Stat'
+import ActionButton from '@/components/ui/ActionButton'
 import Panel from '@/components/ui/Panel'
 import Row from '@/components/ui/Row'
 import Tag from '@/components/ui/Tag'
@@ -10,17 +11,12 @@ import { formatTime } from '@/utils/times'
 
 interface ChallengeCardProps {
   day: LunchDay
+  /** Left out where the day's best has no gears to save. */
+  onSaveBest?: () => unknown
 }
 
-const ChallengeCard = ({
-  day: {
-    challenge: {
-      terms: { stripM, gripShare, targetMs },
-      bestMs,
-    },
-    demo,
-  },
-}: ChallengeCardProps) => {
+const ChallengeCard = ({ day: { challenge, demo }, onSaveBest }: ChallengeCardProps) => {
+  const { terms: { stripM, gripShare, targetMs }, bestMs } = challenge
   const { unitSystem } = usePreferences()
   const beaten = bestMs !== null && bestMs <= targetMs
 
@@ -36,6 +32,7 @@ const ChallengeCard = ({
           {demo && <Tag tone="caution" label={t('LUNCH_DEMO')} />}
         </Row>
       )}
+      {onSaveBest && <ActionButton small kind="outline" label={t('LUNCH_SAVE_BEST')} onPress={onSaveBest} />}
     </Panel>
   )
 }

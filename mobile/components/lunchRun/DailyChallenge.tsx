@@ -1,11 +1,13 @@
 import { useEffect, useState } from 'react'
 import { useNavigation } from '@react-navigation/native'
+import { isEqual } from 'es-toolkit'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
 import IconAction from '@/components/ui/IconAction'
+import Prompt from '@/components/ui/Prompt'
 import Screen from '@/components/ui/Screen'
 import TabStrip from '@/components/ui/TabStrip'
-import { useAttempt } from '@/hooks/useAttempt'
+import { type Outcome, useAttempt } from '@/hooks/useAttempt'
 import { useGearingForm } from '@/hooks/useGearingForm'
 import { useSaveToPlan } from '@/hooks/useProposal'
 import { t } from '@/lang/i18n'
@@ -21,23 +23,36 @@ import StripView from './StripView'
 
 const TABS = ['GEARING', 'STRIP'] as const
 
+type PlayedPass = Pick<Outcome, 'gearing' | 'timeMs'>
+
 interface DailyChallengeProps {
   day: LunchDay
+  /** The phone's date, which is past the challenge's once midnight has come. */
+  today: string
+  /** Asks to stay on a date, or with none to follow the phone's again. */
+  onHoldDate: (date?: string) => void
 }
 
-const DailyChallenge = ({ day }: DailyChallengeProps) => {
+const DailyChallenge = ({ day, today, onHoldDate }: DailyChallengeProps) => {
   const { challenge } = day
-  const { terms } = challenge
+  const { carId, date, terms, bestMs, bestGearing } = challenge
   const navigation = useNavigation()
-  const saveToPlan = useSaveToPlan(challenge.carId)
+  const saveToPlan = useSaveToPlan(carId)
   const [tab, setTab] = useState<typeof TABS[number]>('GEARING')
-  const form = useGearingForm(challenge.bestGearing ?? terms.gearbox.gearing)
+  const [finishedOn, setFinishedOn] = useState(date)
+  const [replacing, setReplacing] = useState<PlayedPass>()
+  const form = useGearingForm(bestGearing ?? terms.gearbox.gearing)
   const attempt = useAttempt(terms, ({ status, timeMs, gearing }) => {
+    setFinishedOn(today)
     if (status !== 'TIMED_OUT') {
       void trySaving(() => ChallengeService.recordAttempt(challenge, timeMs, gearing))
     }
   })
   const { outcome } = attempt
+
+  // A pass that midnight falls in is finished, and its result shown, before the new day begins.
+  const holdsDate = attempt.running || (outcome !== undefined && tab === 'STRIP' && finishedOn !== date)
+  useEffect(() => onHoldDate(holdsDate ? date : undefined), [holdsDate, date, onHoldDate])
 
   // Sideways, the controls would cover the gauges. On an iPhone, sliding the throttle to the right would also swipe the
   // screen away.
@@ -51,19 +66,27 @@ const DailyChallenge = ({ day }: DailyChallengeProps) => {
       complain(t('LUNCH_FIX_GEARING'))
       return
     }
-    if (wanted === 'GEARING' && (attempt.running || outcome)) {
+    if (wanted !== tab && (attempt.running || (outcome && !isEqual(outcome.gearing, form.gearing)))) {
       attempt.reset()
     }
     setTab(wanted)
   }
 
-  const save = outcome && outcome.status !== 'TIMED_OUT' && terms.gearbox.open.length > 0
-    ? () => saveToPlan(() => ChallengeService.saveSetup(challenge, outcome.gearing))
+  const save = ({ gearing, timeMs }: PlayedPass) => {
+    setReplacing(undefined)
+    return saveToPlan(() => ChallengeService.saveSetup(challenge, gearing, timeMs))
+  }
+  const saverOf = (pass: PlayedPass) => terms.gearbox.open.length > 0
+    ? () => ChallengeService.wouldReplace(challenge, pass.gearing) ? setReplacing(pass) : save(pass)
+    : undefined
+  const saveOutcome = outcome && outcome.status !== 'TIMED_OUT' ? saverOf(outcome) : undefined
+  const saveBest = bestMs && bestGearing && !isEqual(bestGearing, challenge.saved?.gearing)
+    ? saverOf({ gearing: bestGearing, timeMs: bestMs })
     : undefined
 
   const footer = tab === 'GEARING'
     ? <ActionButton label={t('LUNCH_TO_STRIP')} onPress={() => open('STRIP')} />
-    : <StripControls attempt={attempt} gearing={form.gearing} onSave={save} />
+    : <StripControls attempt={attempt} gearing={form.gearing} onSave={saveOutcome} />
   const callOff = attempt.running && <IconAction icon="replay" label={t('LUNCH_CALL_OFF')} onPress={attempt.reset} />
   const tabs = (
     <TabStrip tabs={TABS.map((key) => ({ key, label: t(`LUNCH_TAB_${key}`) }))} selected={tab} onSelect={open} />
@@ -73,14 +96,14 @@ const DailyChallenge = ({ day }: DailyChallengeProps) => {
     <Screen title={t('LUNCH_RUN')} actions={callOff} subheader={tabs} scrollKey={tab} footer={footer}>
       {tab === 'GEARING' && (
         <>
-          <ChallengeCard day={day} />
+          <ChallengeCard day={day} onSaveBest={saveBest} />
           <GearingEditor terms={terms} form={form} />
-          <SavedSetups saved={day.saved} />
+          <SavedSetups carId={carId} saved={day.saved} />
         </>
       )}
       {tab === 'STRIP' && outcome && (
         <>
-          <ResultCard terms={terms} outcome={outcome} savable={save !== undefined} />
+          <ResultCard terms={terms} outcome={outcome} savable={saveOutcome !== undefined} />
           <ChallengeCard day={day} />
         </>
       )}
@@ -89,6 +112,15 @@ const DailyChallenge = ({ day }: DailyChallengeProps) => {
           <StripView terms={terms} gauges={attempt.gauges} />
           <AppText variant="caption">{t('LUNCH_HOW')}</AppText>
         </>
+      )}
+      {replacing && (
+        <Prompt
+          title={t('LUNCH_REPLACE_QUESTION')}
+          message={t('LUNCH_REPLACE_DETAIL')}
+          confirmLabel={t('LUNCH_REPLACE')}
+          onConfirm={() => save(replacing)}
+          onCancel={() => setReplacing(undefined)}
+        />
       )}
     </Screen>
   )

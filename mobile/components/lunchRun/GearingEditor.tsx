@@ -19,7 +19,7 @@ interface GearingEditorProps {
 
 const GearingEditor = ({ terms: { model, gearbox: { open } }, form }: GearingEditorProps) => {
   const { unitSystem } = usePreferences()
-  const reach = new Map(gearSpeedsOf(model, form.gearing).map((speedMs, index) =>
+  const endSpeeds = new Map(gearSpeedsOf(model, form.gearing).map((speedMs, index) =>
     [GEAR_KEYS[index], t('GEAR_REACH', { speed: formatMeasure(speedMs, 'speed', unitSystem) })]))
   if (open.length === 0) {
     return <Notice message={t('LUNCH_GEARS_LOCKED')} />
@@ -33,7 +33,7 @@ const GearingEditor = ({ terms: { model, gearbox: { open } }, form }: GearingEdi
           <View key={key} style={[styles.cell, key === 'finalDrive' && styles.wide]}>
             <NumberField
               label={fieldLabel(key, t)}
-              help={reach.get(key)}
+              help={endSpeeds.get(key)}
               error={form.errors[key]}
               value={form.textOf(key)}
               onChangeText={(text) => form.type(key, text)}

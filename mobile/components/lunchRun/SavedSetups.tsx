@@ -1,39 +1,44 @@
+import { useNavigation } from '@react-navigation/native'
 import { format, parseISO } from 'date-fns'
-import AppText from '@/components/ui/AppText'
+import LinkRow from '@/components/ui/LinkRow'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
-import Tag from '@/components/ui/Tag'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
 import type { SavedSetup } from '@/services/ChallengeService'
 import { stripText } from '@/utils/runText'
+import { formatTime } from '@/utils/times'
 
 interface SavedSetupsProps {
+  carId: string
   saved: SavedSetup[]
 }
 
-const SavedSetups = ({ saved }: SavedSetupsProps) => {
+const standingOf = ({ virtualMs, provenRunId, provenMs }: SavedSetup) => provenRunId && provenMs
+  ? t('LUNCH_PROVEN', { real: formatTime(provenMs), virtual: formatTime(virtualMs) })
+  : t('LUNCH_UNPROVEN', { virtual: formatTime(virtualMs) })
+
+/** Each opens its version, from where it can be put back. */
+const SavedSetups = ({ carId, saved }: SavedSetupsProps) => {
+  const navigation = useNavigation()
   const { unitSystem } = usePreferences()
 
-  return (
-    saved.length > 0 && (
-      <Panel heading={t('LUNCH_SAVED_HEADING')}>
-        {saved.map(({ date, stripM, provenRunId }) => (
-          <Row key={date} accessible spread wrap>
-            <AppText>
-              {t('LUNCH_SAVED_ON', { day: format(parseISO(date), 'MMM d'), strip: stripText(stripM, unitSystem) })}
-            </AppText>
-            {provenRunId
-              ? (
-                  <Tag tone="success" icon="verified" label={t('LUNCH_PROVEN')} />
-                )
-              : (
-                  <Tag label={t('LUNCH_UNPROVEN')} />
-                )}
-          </Row>
-        ))}
-      </Panel>
-    )
+  return saved.length > 0 && (
+    <Panel heading={t('LUNCH_SAVED_HEADING')}>
+      {saved.map((setup) => (
+        <LinkRow
+          key={setup.date}
+          icon={setup.provenRunId ? 'verified' : 'schedule'}
+          label={t('LUNCH_SAVED_ON', {
+            day: format(parseISO(setup.date), 'MMM d'),
+            strip: stripText(setup.stripM, unitSystem),
+          })}
+          detail={standingOf(setup)}
+          onPress={() => setup.savedSetupId
+            ? navigation.navigate('Version', { carId, setupId: setup.savedSetupId })
+            : navigation.navigate('Versions', { carId })}
+        />
+      ))}
+    </Panel>
   )
 }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { clamp } from '@ctc/telemetry'
+import { clamp } from 'es-toolkit'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import AppText from '@/components/ui/AppText'
 import IconAction from '@/components/ui/IconAction'

@@ -1,72 +1,67 @@
-import { StyleSheet } from 'react-native'
-import type { Advice } from '@ctc/telemetry'
-import { changesTo, fieldLabel, formatValue } from '@ctc/tuning'
+import type { BySlider } from '@ctc/contract'
+import { isSymptom, type Offer } from '@ctc/telemetry'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
-import Icon from '@/components/ui/Icon'
 import Panel from '@/components/ui/Panel'
 import Row from '@/components/ui/Row'
 import Tag from '@/components/ui/Tag'
-import { colors } from '@/config/theme.config'
-import { usePreferences } from '@/context/PreferencesContext'
-import type { CarSetup } from '@/services/SetupService'
 import { useApply } from '@/hooks/useProposal'
 import { t } from '@/lang/i18n'
 import { formatSeconds } from '@/utils/times'
+import ShootPages from './ShootPages'
+import SliderMoves, { SliderMove } from './SliderMoves'
 
-const ARROW_SIZE = 16
+const STATUS_TAGS = {
+  pending: { tone: 'accent', icon: 'schedule' },
+  set: { tone: 'success', icon: 'check-circle' },
+  outdated: { tone: 'caution', icon: 'history' },
+  kept: { tone: 'neutral', icon: 'lock' },
+} as const
 
 interface AdviceCardProps {
-  advice: Advice
+  carId: string
+  offer: Offer
   rank: number
-  /** The one that it was advised for. */
-  setup: CarSetup
-  applicable: boolean
+  /** What the sliders held when it was worked out. */
+  from: BySlider<number>
 }
 
-/** One ranked change, with the values that it moves and the button that sets it up. */
-const AdviceCard = ({ advice: { key, values, gainS }, rank, setup, applicable }: AdviceCardProps) => {
-  const { unitSystem } = usePreferences()
-  const apply = useApply(setup)
+/** One ranked change, with the values that it moves, where it stands, and the button that sets it up. */
+const AdviceCard = ({ carId, offer: { advice, status, proposal, replaces }, rank, from }: AdviceCardProps) => {
+  const { key, values, scaled, gainS } = advice
+  const apply = useApply(carId)
   const title = t(`ADVICE_${key}`)
+  const action = t(status === 'pending' ? 'ADVICE_OPEN_SETUP' : replaces ? 'ADVICE_SET_UP_INSTEAD' : 'ADVICE_SET_UP')
+  const tag = status === 'open' || status === 'unread' ? undefined : status
 
   return (
     <Panel testID="advice" heading={t('ADVICE_RANKED', { rank, change: title })}>
-      {gainS !== undefined && (
-        <Row>
-          <Tag tone="success" icon="timer" label={t('ADVICE_GAIN', { time: formatSeconds(gainS) })} />
+      {(tag || gainS !== undefined) && (
+        <Row wrap>
+          {tag && <Tag {...STATUS_TAGS[tag]} label={t(`ADVICE_STATUS_${tag}`)} />}
+          {gainS !== undefined && status !== 'outdated' && (
+            <Tag tone="success" icon="timer" label={t('ADVICE_GAIN', { time: formatSeconds(gainS) })} />
+          )}
         </Row>
       )}
-      {changesTo(setup.state, { values }, unitSystem).map(({ field, from, to, unit }) => (
-        <Row key={field} accessible wrap style={styles.line}>
-          <AppText style={styles.field}>{fieldLabel(field, t)}</AppText>
-          <Row>
-            {from !== null && <AppText color={colors.muted}>{formatValue(field, from, unit, t)}</AppText>}
-            <Icon name="arrow-forward" size={ARROW_SIZE} />
-            {to !== null && (
-              <AppText variant="heading" color={colors.primaryText}>
-                {formatValue(field, to, unit, t)}
-              </AppText>
-            )}
-          </Row>
-        </Row>
-      ))}
-      {applicable && (
+      <SliderMoves from={from} to={values} units={proposal.units} />
+      {scaled && <SliderMove field={scaled.field} to={t('ADVICE_TIMES', { factor: scaled.factor.toFixed(2) })} />}
+      {isSymptom(key) && <AppText variant="caption">{t(`CURE_${key}`)}</AppText>}
+      {(status === 'outdated' || status === 'kept' || status === 'unread') && (
+        <AppText variant="caption">{t(`ADVICE_WHY_${status}`)}</AppText>
+      )}
+      {status === 'unread' && <ShootPages carId={carId} pages={['gearing']} />}
+      {(status === 'open' || status === 'pending') && (
         <ActionButton
           small
           kind="outline"
-          label={t('ADVICE_SET_UP')}
-          spokenLabel={t('ADVICE_SET_UP_NAMED', { change: title })}
-          onPress={() => apply(values)}
+          label={action}
+          spokenLabel={`${action}: ${title}`}
+          onPress={() => apply(proposal)}
         />
       )}
     </Panel>
   )
 }
-
-const styles = StyleSheet.create({
-  line: { rowGap: 0 },
-  field: { flexGrow: 1 },
-})
 
 export default AdviceCard

@@ -2,12 +2,13 @@ import ActionButton from '@/components/ui/ActionButton'
 import EmptyState from '@/components/ui/EmptyState'
 import Screen from '@/components/ui/Screen'
 import { t } from '@/lang/i18n'
-import * as RunService from '@/services/RunService'
-import type { RunReport } from '@/services/RunService'
+import type { UnclaimedReport } from '@/services/RunService'
+import * as VerdictService from '@/services/VerdictService'
+import { carName } from '@/utils/carText'
 import { trySaving } from '@/utils/toasts'
 
 interface ClaimQuestionProps {
-  report: RunReport
+  report: UnclaimedReport
   onDiscard: () => Promise<void>
 }
 
@@ -19,7 +20,7 @@ const ClaimQuestion = ({ report: { run, car, summary, doubt = 'OTHER_CAR' }, onD
       <>
         <ActionButton
           label={t('CLAIM_KEEP')}
-          onPress={() => trySaving(() => RunService.keepAs(run.id, summary.detectedType))}
+          onPress={() => trySaving(() => VerdictService.keepAs(run.id, summary.detectedType))}
         />
         <ActionButton small kind="outline" label={t('CLAIM_DISCARD')} onPress={onDiscard} />
       </>
@@ -27,7 +28,7 @@ const ClaimQuestion = ({ report: { run, car, summary, doubt = 'OTHER_CAR' }, onD
   >
     <EmptyState
       icon="help-outline"
-      title={t('CLAIM_QUESTION', { name: car.gameCarName })}
+      title={t('CLAIM_QUESTION', { name: carName(car) })}
       message={t(`CLAIM_${doubt}`, { ...run.drivenCar })}
     />
   </Screen>

@@ -1,28 +1,29 @@
 import { useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import DeletePrompt from '@/components/storage/DeletePrompt'
 import IconAction from '@/components/ui/IconAction'
-import Prompt from '@/components/ui/Prompt'
 import { t } from '@/lang/i18n'
+import * as StorageService from '@/services/StorageService'
 
 interface DeleteRunProps {
-  onDelete: () => Promise<void>
+  runId: string
 }
 
-/** The top bar's bin, which asks first. */
-const DeleteRun = ({ onDelete }: DeleteRunProps) => {
+/** The top bar's bin, which asks first and then leaves the verdict. */
+const DeleteRun = ({ runId }: DeleteRunProps) => {
+  const navigation = useNavigation()
   const [asking, setAsking] = useState(false)
-  const close = () => setAsking(false)
 
   return (
     <>
       <IconAction icon="delete-outline" label={t('RUN_DELETE')} onPress={() => setAsking(true)} />
       {asking && (
-        <Prompt
-          destructive
+        <DeletePrompt
           title={t('RUN_DELETE_QUESTION')}
           message={t('RUN_DELETE_DETAIL')}
-          confirmLabel={t('RUN_DELETE_CONFIRM')}
-          onConfirm={() => onDelete().then(close)}
-          onCancel={close}
+          remove={(onProgress) => StorageService.remove({ kind: 'run', id: runId }, onProgress)}
+          onClose={() => setAsking(false)}
+          onDeleted={navigation.goBack}
         />
       )}
     </>

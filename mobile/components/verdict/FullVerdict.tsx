@@ -1,6 +1,3 @@
-import type { UnitSystem } from '@ctc/contract'
-import { combineAdvice } from '@ctc/telemetry'
-import { changesTo } from '@ctc/tuning'
 import { useNavigation } from '@react-navigation/native'
 import DynoChart from '@/components/dyno/DynoChart'
 import TimeLossPanel from '@/components/dyno/TimeLossPanel'
@@ -14,49 +11,45 @@ import { useApply } from '@/hooks/useProposal'
 import { t } from '@/lang/i18n'
 import type { JudgedReport } from '@/services/RunService'
 import { findingText } from '@/utils/runText'
+import { formatTime } from '@/utils/times'
 import Bullet from './Bullet'
 import DeleteRun from './DeleteRun'
-import RankedChanges, { type Standing } from './RankedChanges'
+import RankedChanges from './RankedChanges'
 import RunHeadline from './RunHeadline'
 import SplitTable from './SplitTable'
 import TypeCorrection from './TypeCorrection'
 
 interface FullVerdictProps {
   report: JudgedReport
-  onDelete: () => Promise<void>
 }
 
-const standingOf = ({ verdict: { changes }, setup, current }: JudgedReport, unitSystem: UnitSystem): Standing => {
-  if (changes.length === 0) {
-    return 'NO_CHANGES'
-  }
-  if (current.buildId !== setup.buildId) {
-    return 'OTHER_BUILD'
-  }
-  return changesTo(current.state, { values: combineAdvice(changes), units: setup.state.units }, unitSystem).length > 0
-    ? 'OPEN'
-    : 'ALREADY_SET'
-}
-
-const FullVerdict = ({ report, onDelete }: FullVerdictProps) => {
-  const { run: { id, carId }, verdict: { type, worked, tips, splits, loss, changes }, setup, dyno } = report
+const FullVerdict = ({ report }: FullVerdictProps) => {
+  const {
+    run: { id, carId },
+    verdict: { type, worked, tips, splits, loss },
+    advice: { together },
+    dyno,
+    proves,
+  } = report
   const navigation = useNavigation()
   const { unitSystem } = usePreferences()
-  const apply = useApply(setup)
-  const standing = standingOf(report, unitSystem)
+  const apply = useApply(carId)
 
   return (
     <Screen
       title={t('RUN_VERDICT')}
-      actions={<DeleteRun onDelete={onDelete} />}
-      footer={
-        standing === 'OPEN' && <ActionButton label={t('VERDICT_APPLY')} onPress={() => apply(combineAdvice(changes))} />
-      }
+      actions={<DeleteRun runId={id} />}
+      footer={together && <ActionButton label={t('VERDICT_APPLY')} onPress={() => apply(together)} />}
     >
       <Panel>
         <RunHeadline report={report}><TypeCorrection runId={id} type={type} /></RunHeadline>
       </Panel>
-      {report.provesLunchRun && <Notice tone="success" message={t('VERDICT_PROVES')} />}
+      {proves && (
+        <Notice
+          tone="success"
+          message={t('VERDICT_PROVES', { real: formatTime(proves.provenMs), virtual: formatTime(proves.virtualMs) })}
+        />
+      )}
       {splits.length > 0 && <SplitTable splits={splits} />}
       {worked.length > 0 && (
         <Panel heading={t('VERDICT_WORKED')}>
@@ -68,7 +61,7 @@ const FullVerdict = ({ report, onDelete }: FullVerdictProps) => {
           {tips.map((finding) => <Bullet key={finding.key} kind="tip" text={findingText(finding, unitSystem)} />)}
         </Panel>
       )}
-      <RankedChanges report={report} standing={standing} />
+      <RankedChanges report={report} />
       {loss && <TimeLossPanel loss={loss} />}
       <Panel>
         {dyno && <DynoChart dyno={dyno} measure="power" />}

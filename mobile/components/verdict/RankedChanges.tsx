@@ -1,27 +1,37 @@
+import { isLive, isSymptom } from '@ctc/telemetry'
 import AppText from '@/components/ui/AppText'
 import Notice from '@/components/ui/Notice'
 import { t } from '@/lang/i18n'
 import type { JudgedReport } from '@/services/RunService'
-import { gapText } from '@/utils/runText'
+import { gapText, tabsText } from '@/utils/runText'
 import AdviceCard from './AdviceCard'
-
-/** Whether a verdict's changes can still be made, and if not, why. */
-export type Standing = 'OPEN' | 'NO_CHANGES' | 'ALREADY_SET' | 'OTHER_BUILD'
+import ShootPages from './ShootPages'
 
 interface RankedChangesProps {
   report: JudgedReport
-  standing: Standing
 }
 
-const RankedChanges = ({ report: { verdict: { changes, gap }, setup }, standing }: RankedChangesProps) => (
-  <>
-    <AppText variant="heading" role="heading">{t('VERDICT_CHANGES')}</AppText>
-    {standing !== 'OPEN' && <Notice message={gap ? gapText(gap) : t(`VERDICT_${standing}`)} />}
-    {standing === 'OPEN' && changes.length > 1 && <AppText variant="caption">{t('VERDICT_APPLY_HELP')}</AppText>}
-    {changes.map((advice, index) => (
-      <AdviceCard key={advice.key} advice={advice} rank={index + 1} setup={setup} applicable={standing === 'OPEN'} />
-    ))}
-  </>
-)
+const whyNone = ({ verdict: { gap, tips } }: JudgedReport) =>
+  gap ? gapText(gap) : t(tips.some(({ key }) => isSymptom(key)) ? 'VERDICT_NO_CURE' : 'VERDICT_NO_CHANGES')
+
+const RankedChanges = ({ report }: RankedChangesProps) => {
+  const { run: { carId }, advice: { offers, from, unread } } = report
+
+  return (
+    <>
+      <AppText variant="heading" role="heading">{t('VERDICT_CHANGES')}</AppText>
+      {offers.length + unread.length === 0 && <Notice message={whyNone(report)} />}
+      {offers.filter(isLive).length > 1 && <AppText variant="caption">{t('VERDICT_APPLY_HELP')}</AppText>}
+      {offers.map((offer, index) => (
+        <AdviceCard key={offer.advice.key} carId={carId} offer={offer} rank={index + 1} from={from} />
+      ))}
+      {unread.length > 0 && (
+        <Notice message={t('VERDICT_UNREAD', { tabs: tabsText(unread) })}>
+          <ShootPages carId={carId} pages={unread} />
+        </Notice>
+      )}
+    </>
+  )
+}
 
 export default RankedChanges

@@ -6,7 +6,7 @@ import ChoiceRow from '@/components/ui/ChoiceRow'
 import Prompt from '@/components/ui/Prompt'
 import { space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
-import * as RunService from '@/services/RunService'
+import * as VerdictService from '@/services/VerdictService'
 import { typeText } from '@/utils/runText'
 import { trySaving } from '@/utils/toasts'
 
@@ -20,7 +20,7 @@ const TypeCorrection = ({ runId, type }: TypeCorrectionProps) => {
   const [chosen, setChosen] = useState<RunType>()
 
   const confirm = async (corrected: RunType) => {
-    if (await trySaving(() => RunService.keepAs(runId, corrected))) {
+    if (await trySaving(() => VerdictService.keepAs(runId, corrected))) {
       setChosen(undefined)
     }
   }

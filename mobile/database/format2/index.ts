@@ -1,6 +1,7 @@
 import type { StoredFormat } from '../format'
 import { upgradeCaptures } from './captures'
 import { upgradePlans } from './plans'
+import { upgradeRuns } from './runs'
 import schema from './schema.json'
 
 export const FORMAT_2: StoredFormat = {
@@ -9,5 +10,6 @@ export const FORMAT_2: StoredFormat = {
   steps: [
     upgradeCaptures,
     upgradePlans,
+    upgradeRuns,
   ],
 }

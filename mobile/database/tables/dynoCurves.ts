@@ -1,14 +1,26 @@
 import type { Dyno } from '@ctc/telemetry'
 import type { EngineFacts } from '@ctc/tuning'
 import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { z } from 'zod'
+import { spareJsonColumn } from '../jsonColumn'
 import { ownerCarId } from './cars'
+
+const point = z.object({ rpm: z.number(), powerKw: z.number(), torqueNm: z.number() })
+const DYNO_OUTLINE = z.object({ engine: z.array(point), wheels: z.array(point), peakPower: point, peakTorque: point })
+
+export const MODEL_OUTLINE = z.object({
+  torqueNm: z.array(z.number()).min(2),
+  ceilingRpm: z.number(),
+  gripMs2: z.number(),
+})
+const FACTS_OUTLINE = z.object({ model: MODEL_OUTLINE.optional() }).catchall(z.number().optional())
 
 /** What all the runs of one build measured. New figures or parts make another build, which starts with nothing. */
 export const dynoCurves = sqliteTable('dynoCurves', {
   carId: ownerCarId(),
-  buildKey: text().notNull(),
+  buildId: text().notNull(),
   /** Null without a run of the player's own, since a demo drive must not shape a tune. */
-  engineFacts: text({ mode: 'json' }).$type<EngineFacts>(),
+  engineFacts: spareJsonColumn<EngineFacts>(FACTS_OUTLINE),
   /** Null until there has been enough full throttle. */
-  dyno: text({ mode: 'json' }).$type<Dyno>(),
-}, (table) => [primaryKey({ columns: [table.carId, table.buildKey] })])
+  dyno: spareJsonColumn<Dyno>(DYNO_OUTLINE),
+}, (table) => [primaryKey({ columns: [table.carId, table.buildId] })])

@@ -10,7 +10,9 @@ export const lunchRun = {
   LUNCH_NO_TIME: 'No time yet',
   LUNCH_DEMO: 'On the demo drive\'s dyno',
 
-  LUNCH_GEARING_HELP: 'Reach the line near the top of a gear, with a first gear that the tires can hold.',
+  LUNCH_GEARING_HELP:
+    'The day starts on gears of its own, which may not be your car\'s. '
+    + 'Reach the line near the top of a gear, with a first gear that the tires can hold.',
   LUNCH_GEARS_LOCKED: 'This car\'s gearing is locked, so it is all down to your throttle.',
   LUNCH_FIX_GEARING: 'Correct the marked ratio first.',
   LUNCH_TO_STRIP: 'Go to the strip',
@@ -39,10 +41,15 @@ export const lunchRun = {
   LUNCH_TIMED_OUT: 'That pass took too long and was called off. Give it more throttle.',
   LUNCH_AGAIN: 'Run again',
   LUNCH_SAVE: 'Save setup',
+  LUNCH_SAVE_BEST: 'Save today\'s best',
+  LUNCH_REPLACE_QUESTION: 'Replace today\'s saved setup?',
+  LUNCH_REPLACE_DETAIL:
+    'Lunch Run keeps one setup a day. The earlier one stays among the car\'s versions, but loses any proof.',
+  LUNCH_REPLACE: 'Replace',
   LUNCH_SAVE_HELP: 'Save these gears and set them in the game. One real pass over %{strip} then proves them.',
 
   LUNCH_SAVED_HEADING: 'Saved setups',
   LUNCH_SAVED_ON: '%{day} · %{strip}',
-  LUNCH_PROVEN: 'Proven',
-  LUNCH_UNPROVEN: 'Needs a real pass',
+  LUNCH_PROVEN: 'Proven: %{real} real, %{virtual} virtual',
+  LUNCH_UNPROVEN: '%{virtual} virtual. Not proven: set it in the game and drive a pass.',
 }

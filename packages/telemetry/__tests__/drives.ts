@@ -19,6 +19,8 @@ import { readRecording } from '../src/analysis'
 
 export const QUARTER_M = 402.336
 
+export const CONTEXT = { unitSystem: 'imperial', versionId: 'version', now: new Date(0) } as const
+
 export const DEMO_GEARING = {
   finalDrive: 3.42,
   gear1: 4.14,

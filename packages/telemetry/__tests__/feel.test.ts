@@ -1,7 +1,16 @@
-import { DRIVETRAINS, scaleOf, SLIDER_KEYS, type BySlider, type SliderKey } from '@ctc/contract'
-import { TUNE_STYLES, type SetupState } from '@ctc/tuning'
+import { DRIVETRAINS, scaleOf, SLIDER_KEYS, TUNING_PAGES, type BySlider, type SliderKey } from '@ctc/contract'
+import {
+  applyEvent,
+  currentSetup,
+  startPlan,
+  TUNE_STYLES,
+  viewPlan,
+  type PlanEvent,
+  type SetupState,
+} from '@ctc/tuning'
+import { pick } from 'es-toolkit'
 import { complaintsFor, fixByFeel, type Complaint, type FeelFix } from '../src'
-import { DEMO_GEARING, setupOf } from './drives'
+import { CONTEXT, DEMO_GEARING, setupOf } from './drives'
 
 const VALUES = {
   ...DEMO_GEARING,
@@ -16,8 +25,31 @@ const DIFFS = {
 
 const carOf = (drivetrain: keyof typeof DIFFS, values = {}, rest = {}) =>
   setupOf({ ...VALUES, ...DIFFS[drivetrain], ...values }, rest, { drivetrain })
-const answer = (complaint: Complaint, setup: SetupState, standing: FeelFix[] = []) =>
-  fixByFeel(complaint, { setup, unitSystem: 'imperial' }, standing)
+
+/** A player with a plan, who complains and sets tabs. */
+const playerWith = (setup: SetupState) => {
+  const player = {
+    plan: startPlan(setup, CONTEXT),
+    fixes: [] as FeelFix[],
+    does: (event: PlanEvent) => void (player.plan = applyEvent(player.plan, event, CONTEXT)),
+    feels: (complaint: Complaint) => {
+      const answer = fixByFeel(complaint, player.plan, player.fixes, 'imperial')
+      player.does({ type: 'released', fields: answer.release })
+      player.does({ type: 'kept', values: answer.keep })
+      player.fixes = answer.fixes
+      return answer
+    },
+    setsEverything: () => TUNING_PAGES.forEach((page) => player.does({ type: 'tabSet', page })),
+    values: () => currentSetup(player.plan).values,
+    changes: () => viewPlan(player.plan, CONTEXT).tune.changes,
+  }
+  return player
+}
+
+const answer = (complaint: Complaint, setup: SetupState) => {
+  const { fix: { to }, unread } = playerWith(setup).feels(complaint)
+  return { to, unread }
+}
 
 const EVERY_COMPLAINT = [...new Set(TUNE_STYLES.flatMap(complaintsFor))]
 
@@ -75,8 +107,50 @@ test.each<[Complaint, Complaint, BySlider<number>]>([
   ['LAUNCH_BOG', 'LAUNCH_SPIN', {}],
 ])('%s is undone exactly by %s, also near a slider\'s end', (complaint, opposite, values) => {
   const before = carOf('RWD', values)
-  const { to } = answer(complaint, before)
-  const from = Object.fromEntries(Object.keys(to).map((key) => [key, before.values[key as SliderKey]]))
-  const after = { ...before, values: { ...before.values, ...to } }
-  expect({ ...after.values, ...answer(opposite, after, [{ complaint, from, to }]).to }).toEqual(before.values)
+  const player = playerWith(before)
+  const fields = Object.keys(player.feels(complaint).fix.to) as SliderKey[]
+  player.setsEverything()
+  expect(pick(player.values(), fields)).not.toEqual(pick(before.values, fields))
+  player.feels(opposite)
+  player.setsEverything()
+  expect(pick(player.values(), fields)).toEqual(pick(before.values, fields))
+})
+
+test('a fix goes to Setup with its reason, as the player\'s own', () => {
+  const player = playerWith(carOf('RWD'))
+  player.feels('UNDERSTEER')
+  player.does({ type: 'styleChosen', style: 'rally' })
+  expect(player.changes().filter(({ page }) => page === 'antiroll')).toMatchObject([
+    { from: 30, to: 26.4, reason: 'CURE_UNDERSTEER' },
+    { from: 30, to: 33.6, reason: 'CURE_UNDERSTEER' },
+  ])
+})
+
+test('before it is set, a complaint counts once, and its opposite leaves the plan as it was', () => {
+  const player = playerWith(carOf('RWD'))
+  player.does({ type: 'kept', values: { antirollFront: { value: 30 } } })
+  const before = player.plan
+  const kinds = (['UNDERSTEER', 'UNDERSTEER', 'OVERSTEER'] as const).map((complaint) => player.feels(complaint).kind)
+  expect(kinds).toEqual(['change', 'waiting', 'cancels'])
+  expect([player.plan, player.fixes]).toEqual([before, []])
+})
+
+test('two steps one way are taken back one at a time', () => {
+  const player = playerWith(carOf('RWD'))
+  const bars = (['UNDERSTEER', 'UNDERSTEER', 'OVERSTEER', 'OVERSTEER'] as const).map((complaint) => {
+    player.feels(complaint)
+    player.feels(complaint)
+    player.setsEverything()
+    return player.values().antirollFront
+  })
+  expect(bars).toEqual([26.4, 23.2, 26.4, 30])
+})
+
+test('a car that was tuned with no shots of its tabs is fixed from the values that were set', () => {
+  const player = playerWith(setupOf({}))
+  const front = player.changes().find(({ field }) => field === 'antirollFront')!.to!
+  player.setsEverything()
+  player.feels('UNDERSTEER')
+  expect(player.changes().map(({ field }) => field)).toEqual(['antirollFront', 'antirollRear'])
+  expect(player.changes()[0].to).toBeCloseTo(front * 0.88, 0)
 })

@@ -1,15 +1,15 @@
 import { GEAR_KEYS } from '@ctc/contract'
-import { bestGearing } from '@ctc/tuning'
+import { bestGearing, type Gearing } from '@ctc/tuning'
 import {
   createChallenge,
   DEMO_CAR,
-  provesSetup,
+  passToSave,
+  provenTimeMs,
   startLunchRun,
-  valuesToSave,
   type Challenge,
-  type Gearing,
   type LunchRunState,
 } from '../src'
+import { timeAt } from '../src/run/passes'
 import { DEMO_GEARING, doubleOf, geared, historyOf, passOf, setupOf, TALL_GEARING, withTorque } from './drives'
 
 const demo = doubleOf(historyOf([passOf()]))
@@ -20,6 +20,9 @@ const isOver = ({ status }: LunchRunState) => status !== 'RUNNING' && status !==
 
 const feather = (throttle: number, { slip }: LunchRunState) =>
   Math.min(1, throttle + (slip > 1.2 ? -0.05 : slip > 0.9 ? 0 : 0.1))
+
+/** Holds the launch throttle, and floors it from some gear on. */
+const floorFrom = (gear: number) => (throttle: number, seen: LunchRunState) => seen.gear >= gear ? 1 : throttle
 
 /** Plays to the end. The thumb moves once a reaction time, going by what the screen showed a reaction time before. */
 const play = (challenge: Challenge, gearing: Gearing, start: number, react = feather, frameMs = 16) => {
@@ -37,8 +40,9 @@ const play = (challenge: Challenge, gearing: Gearing, start: number, react = fea
 }
 
 /** The best of a lunch break's attempts, each staged at another throttle. */
-const bestAttempt = (challenge: Challenge, gearing: Gearing) =>
-  [0.3, 0.45, 0.6, 0.75, 0.9].map((start) => play(challenge, gearing, start)).sort((a, b) => a.timeMs - b.timeMs)[0]
+const bestAttempt = (challenge: Challenge, gearing: Gearing) => [0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9]
+  .flatMap((start) => [feather, floorFrom(2)].map((react) => play(challenge, gearing, start, react, REACTION_MS)))
+  .sort((a, b) => a.timeMs - b.timeMs)[0]
 
 describe('the challenge', () => {
   test('the date decides the strip and the grip, and it survives being stored', () => {
@@ -57,7 +61,7 @@ describe('the challenge', () => {
     const locked = setupOf({}, { locked: ['finalDrive', ...GEAR_KEYS.slice(0, 6)] })
     const challenge = createChallenge(doubleOf(historyOf([passOf(geared(TALL_GEARING))], locked)), DATES[0])
     expect(bestAttempt(challenge, challenge.gearbox.gearing).status).toBe('BEATEN')
-    expect(valuesToSave(challenge, challenge.gearbox.gearing)).toEqual({})
+    expect(passToSave(challenge, challenge.gearbox.gearing, 0, 0).values).toEqual({})
   })
 })
 
@@ -89,6 +93,28 @@ describe('playing', () => {
     },
   )
 
+  const GEARBOXES = {
+    open: setupOf(),
+    unread: setupOf({}),
+    'final drive only': setupOf({ finalDrive: 3.42 }, { locked: GEAR_KEYS.slice(0, 6) }),
+    locked: setupOf({}, { locked: ['finalDrive', ...GEAR_KEYS.slice(0, 6)] }),
+  }
+
+  test.each(Object.entries(cars))('with %s, flooring it with no edits loses, and the day can be won', (name, rig) => {
+    const summary = passOf(rig)
+    for (const [gearbox, setup] of Object.entries(GEARBOXES)) {
+      const double = doubleOf(historyOf([summary], setup))
+      for (const date of DATES.slice(0, 4)) {
+        const challenge = createChallenge(double, date)
+        const floored = play(challenge, challenge.gearbox.gearing, 1, () => 1, REACTION_MS)
+        const best = bestAttempt(challenge, bestGearing(challenge, challenge.gearbox).gearing)
+        expect([gearbox, date, floored.status]).toEqual([gearbox, date, 'MISSED'])
+        // With its own short first gear, the strongest car needs a finer thumb than this one.
+        expect(best.timeMs / challenge.targetMs).toBeLessThan(name === 'twice the power' ? 1.015 : 1)
+      }
+    }
+  })
+
   test('too much throttle spins the tires and costs time', () => {
     const challenge = createChallenge(doubleOf(historyOf([passOf(withTorque(2))])), DATES[0])
     const step = startLunchRun(challenge, DEMO_GEARING)
@@ -119,10 +145,21 @@ describe('playing', () => {
   })
 })
 
-test('a saved setup is proven by a whole pass on its gears, and by nothing less', () => {
+describe('a saved setup', () => {
   const challenge = createChallenge(demo, DATES[0])
-  const saved = valuesToSave(challenge, { ...DEMO_GEARING, finalDrive: 3.8 })
-  const proves = (gearing: Gearing, share: number) =>
-    provesSetup(challenge, saved, passOf(geared(gearing), { distanceM: challenge.stripM * share }))
-  expect([proves(saved, 1.05), proves(saved, 0.8), proves(DEMO_GEARING, 1.05)]).toEqual([true, false, false])
+  const gearing = { ...DEMO_GEARING, finalDrive: 3.76 }
+  const saved = passToSave(challenge, gearing, 9000, 0)
+  const nearly = { ...gearing, finalDrive: 3.7 }
+  const proof = (values: Gearing, driven: Gearing, share = 1.05) =>
+    provenTimeMs(saved, { values, summary: passOf(geared(driven), { distanceM: challenge.stripM * share }) })
+
+  test('is proven by a whole pass on its gears, with that pass\'s time', () => {
+    const [pass] = passOf(geared(gearing), { distanceM: challenge.stripM * 1.05 }).passes
+    expect(proof(gearing, gearing)).toBe(Math.round(timeAt(pass, challenge.stripM) * 1000))
+  })
+
+  test('is not proven by a short pass, by gears that were never set, or by gears that were only said to be', () => {
+    expect([proof(gearing, gearing, 0.8), proof(nearly, nearly), proof(nearly, gearing), proof(gearing, nearly)])
+      .toEqual([undefined, undefined, undefined, undefined])
+  })
 })

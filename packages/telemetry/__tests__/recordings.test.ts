@@ -98,6 +98,16 @@ describeWithReference('real recordings', () => {
     expect(race!.current.timeS).toBeLessThanOrEqual(race!.real!.timeS)
   })
 
+  test.each(['fh5-drag-launch-control', 'fh5-drag-three-launches'])(
+    'the crew chief starts from no slower than %s, and its top change leaves nothing',
+    (name) => {
+      const history = historyOf([summaryOf(name)], setupOf({}, {}, { powerKw: 401, weightKg: 1400, drivetrain: 'AWD' }))
+      const { race, crewChief: [top] } = openDynoRoom(history)
+      expect(race!.current.timeS).toBeLessThanOrEqual(race!.real!.timeS)
+      expect(openDynoRoom({ ...history, setup: { ...history.setup, values: top.values } }).crewChief).toEqual([])
+    },
+  )
+
   test('a pass with slow manual shifts loses most of its time in them', () => {
     const { type, result, loss, tips } = judgeRun(
       runOf(summaryOf('fh5-drag-launch-control'), setup),

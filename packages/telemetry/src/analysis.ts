@@ -1,10 +1,10 @@
+import { maxBy, round } from 'es-toolkit'
 import { measureDyno, type DynoPoint } from './double/dyno'
 import { createConnection } from './live/connection'
 import { isSameCar, type TelemetryCar } from './live/packet'
 import type { RecordedDatagram } from './live/recording'
 import type { Sample } from './live/sample'
 import { createSampler } from './live/sampler'
-import { maxBy, round } from './maths'
 import { summariseRun, type RunSummary } from './run/summary'
 
 export interface RecordingAnalysis {

@@ -1,5 +1,6 @@
 import { type BySlider, MILE_M, type UnitSystem } from '@ctc/contract'
 import { stripLengthM, type SetupState, type TuneStyle } from '@ctc/tuning'
+import { isUndefined, mapValues, omitBy } from 'es-toolkit'
 import { isSameCar } from './live/packet'
 import type { RunSummary, RunType } from './run/summary'
 
@@ -27,6 +28,15 @@ export interface CarHistory {
 }
 
 /**
+ * A setup with the numbers that the player has set on sliders never seen in a shot. They are no facts, but advice has
+ * nothing better to start from, and a run shows it when the gears are not those.
+ */
+export const asSet = (setup: SetupState): SetupState => {
+  const told = omitBy(mapValues(setup.unconfirmed, (setting) => setting?.value), isUndefined)
+  return { ...setup, values: { ...told, ...setup.values } }
+}
+
+/**
  * The summaries of the car that was driven last. A run saved in spite of a mismatch must not blend two engines into one
  * curve.
  */
@@ -34,10 +44,8 @@ export const ofLatestCar = (summaries: RunSummary[]): RunSummary[] =>
   summaries.filter(({ car }) => isSameCar(car, summaries[summaries.length - 1].car))
 
 /** The runs of the car that was driven last. */
-export const runsOfLatestCar = (runs: RunRecord[]): RunRecord[] => {
-  const summaries = ofLatestCar(runs.map(({ summary }) => summary))
-  return runs.filter(({ summary }) => summaries.includes(summary))
-}
+export const runsOfLatestCar = <Run extends { summary: Pick<RunSummary, 'car'> }>(runs: Run[]): Run[] =>
+  runs.filter(({ summary }) => isSameCar(summary.car, runs[runs.length - 1].summary.car))
 
 /** The distance that a car's passes are timed over: its style's strip, or else the quarter mile. */
 export const stripOf = ({ style, stripM }: Pick<CarHistory, 'style' | 'stripM'>): number =>

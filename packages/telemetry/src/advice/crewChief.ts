@@ -1,9 +1,9 @@
 import { convertUnit, type Drivetrain, type SliderKey } from '@ctc/contract'
-import { bestFinalDrive, bestFirstGear, bestGearSet, type Course, timeGearing } from '@ctc/tuning'
+import { bestFinalDrive, bestFirstGear, bestGearing, type Course, timeGearing } from '@ctc/tuning'
+import { pickBy, round, sum } from 'es-toolkit'
 import type { Double } from '../double/double'
-import { valuesFor } from '../double/gearbox'
+import { wholeGearbox, type KnownGearbox } from '../double/gearbox'
 import { stripOf, type CarHistory } from '../history'
-import { round, sum } from '../maths'
 import { undoesAdvice, type Advice } from './advice'
 import { nudged } from './nudges'
 
@@ -12,10 +12,9 @@ const MIN_GAIN_S = 0.01
 /** The model moves a little with every run, so earlier advice is undone only for a gain past this share of the time. */
 const MODEL_NOISE = 0.01
 
-const GEARING_CHANGES = [
-  { key: 'FINAL_DRIVE', find: bestFinalDrive },
-  { key: 'FIRST_GEAR', find: bestFirstGear },
-  { key: 'GEAR_SET', find: bestGearSet },
+const ONE_SLIDER = [
+  { key: 'FINAL_DRIVE', field: 'finalDrive', find: bestFinalDrive },
+  { key: 'FIRST_GEAR', field: 'gear1', find: bestFirstGear },
 ] as const
 
 const DRIVEN_TIRES: Record<Drivetrain, SliderKey[]> = {
@@ -29,17 +28,59 @@ const PRESSURE_FLOOR_PSI = 20
 /** Assumed, and on the low side: no recording shows one car at two pressures. */
 const GRIP_PER_PSI = 0.004
 
-const lowerPressure = (course: Course, { gearbox }: Double, history: CarHistory) => {
+/** A change with its simulated time. */
+type Trial = Advice & { timeS: number }
+
+const lowerPressure = (course: Course, { gearing }: KnownGearbox, history: CarHistory): Trial[] => {
   const { car, units, values: current } = history.setup
   const psiPerUnit = convertUnit(1, units.pressure ?? 'psi', 'psi')
   const letDown = (value: number) =>
     Math.min(value, Math.max(PRESSURE_FLOOR_PSI, value * psiPerUnit - PRESSURE_STEP_PSI) / psiPerUnit)
   const tires = DRIVEN_TIRES[car.drivetrain]
+  // The gain is only assumed, so one step must be driven before the next is advised.
+  if (tires.some((key) => (history.runs[history.runs.length - 1].values[key] ?? current[key]) !== current[key])) {
+    return []
+  }
   const values = nudged(history, Object.fromEntries(tires.map((key) => [key, letDown])))
   const dropPsi
     = (sum(tires.map((key) => (current[key] ?? 0) - (values[key] ?? current[key] ?? 0))) / tires.length) * psiPerUnit
   const model = { ...course.model, gripMs2: course.model.gripMs2 * (1 + GRIP_PER_PSI * dropPsi) }
-  return { key: 'LAUNCH_PRESSURE' as const, values, timeS: timeGearing({ ...course, model }, gearbox.gearing).timeS }
+  return [{ key: 'LAUNCH_PRESSURE', values, timeS: timeGearing({ ...course, model }, gearing).timeS }]
+}
+
+/** Where the slider's present value is not known, the change is given as a multiple of it. */
+const moveOneSlider = (course: Course, gearbox: KnownGearbox): Trial[] =>
+  ONE_SLIDER.flatMap(({ key, field, find }) => {
+    const found = find(course, gearbox)
+    const [from, to] = [gearbox.gearing[field], found?.gearing[field]]
+    if (!found || !from || !to) {
+      return []
+    }
+    return gearbox.sliders === 'known'
+      ? { key, timeS: found.timeS, values: { [field]: to } }
+      : { key, timeS: found.timeS, values: {}, scaled: { field, factor: round(to / from, 2) } }
+  })
+
+/** The best gearing of all, after which no slider is left to gain from. */
+const respace = (course: Course, gearbox: KnownGearbox): Trial => {
+  const { gearing, timeS } = bestGearing(course, wholeGearbox(gearbox))
+  const values = {
+    known: pickBy(gearing, (value, key) => value !== gearbox.gearing[key]),
+    unread: gearing,
+    // Setup leaves out whatever seems to be set already, and here that would be a guess.
+    outdated: {},
+  }[gearbox.sliders]
+  return { key: 'GEAR_SET', timeS, values }
+}
+
+const regear = (course: Course, gearbox: KnownGearbox): Trial[] => {
+  const simple = moveOneSlider(course, gearbox)
+  if (!gearbox.open.includes('gear2')) {
+    return simple
+  }
+  const whole = respace(course, gearbox)
+  const isNeedless = simple.some(({ scaled, timeS }) => !scaled && timeS - whole.timeS < MIN_GAIN_S)
+  return isNeedless ? simple : [whole, ...simple]
 }
 
 /** The changes that the double says are worth time over the car's strip, the largest first. */
@@ -47,12 +88,8 @@ export const askCrewChief = (double: Double, history: CarHistory): Advice[] => {
   const { model, shiftS, gearbox } = double
   const course = { model, shiftS, stripM: stripOf(history) }
   const todayS = timeGearing(course, gearbox.gearing).timeS
-  const gearings = GEARING_CHANGES.flatMap(({ key, find }) => {
-    const found = find(course, gearbox)
-    return found ? [{ key, values: valuesFor(gearbox, found.gearing), timeS: found.timeS }] : []
-  })
-  return [...gearings, lowerPressure(course, double, history)]
-    .map(({ key, values, timeS }) => ({ key, values, gainS: round(todayS - timeS, 3) }))
+  return [...regear(course, gearbox), ...lowerPressure(course, gearbox, history)]
+    .map(({ timeS, ...advice }) => ({ ...advice, gainS: round(todayS - timeS, 3) }))
     .filter(({ gainS }) => gainS >= MIN_GAIN_S)
     .filter(
       ({ gainS, values }) => gainS > todayS * MODEL_NOISE || !undoesAdvice(values, history.setup.values, history.runs),

@@ -1,5 +1,5 @@
 import { gearRatios, type SetupState } from '@ctc/tuning'
-import { sum } from '../maths'
+import { sum } from 'es-toolkit'
 import { meanSlideDeg, slidingS } from '../run/slides'
 import type { RunSummary, RunType } from '../run/summary'
 import type { SymptomKey } from './symptoms'

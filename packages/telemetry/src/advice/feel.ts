@@ -1,6 +1,7 @@
-import type { BySlider, TuningPage } from '@ctc/contract'
-import type { TuneStyle } from '@ctc/tuning'
-import type { CarHistory } from '../history'
+import type { BySlider, SliderKey, TuningPage, UnitSystem } from '@ctc/contract'
+import { currentSetup, type PlanState, type TuneStyle, type Units, withUnits } from '@ctc/tuning'
+import { mapValues, omit, pick } from 'es-toolkit'
+import { asSet } from '../history'
 import { slidersIn } from './advice'
 import { nudged, unreadPages } from './nudges'
 import { cureFor, oppositeOf, type SymptomKey } from './symptoms'
@@ -33,40 +34,84 @@ const COMPLAINTS = {
 /** A symptom that a player can feel without telemetry. */
 export type Complaint = typeof COMPLAINTS[TuneStyle][number]
 
-/** What a complaint moved, in the setup's own units. Plain JSON. */
+/** What a complaint moved. Plain JSON. */
 export interface FeelFix {
   complaint: Complaint
   from: BySlider<number>
   to: BySlider<number>
+  units: Units
+  /** The own values that it took the place of. */
+  replaced: PlanState['own']
 }
 
-export interface FeelAnswer<Earlier> {
-  /** Empty if no slider that would help can be moved. */
-  to: BySlider<number>
-  /** The earlier fix that this one takes back. */
-  undoes?: Earlier
+export interface FeelAnswer {
+  /** `waiting` was asked for and is not set yet. `cancels` takes back an opposite fix that was never set. */
+  kind: 'change' | 'waiting' | 'cancels' | 'none'
+  fix: FeelFix
   /** With nothing to move: the tabs whose shots could change that. */
   unread: TuningPage[]
+  /** What taking it does to the player's own values, and the list of fixes afterwards. */
+  release: SliderKey[]
+  keep: PlanState['own']
+  fixes: FeelFix[]
 }
+
+/** Nobody backs out of more steps than this. */
+const MAX_FIXES = 30
 
 /** What a player may have felt while driving a style. */
 export const complaintsFor = (style: TuneStyle): Complaint[] => COMPLAINTS[style]
 
+const asOwn = ({ complaint, to, units }: FeelFix, fields: SliderKey[]): PlanState['own'] =>
+  mapValues(withUnits(pick(to, fields), units), (setting) => ({ ...setting, reason: `CURE_${complaint}` as const }))
+
 /**
- * The change for a complaint. It starts from what is in the game, since that is what was felt, so saying it twice
- * before setting it moves nothing further. After the opposite complaint it goes back exactly, which a step of the same
- * size would not do near a slider's end. `standing` holds the earlier fixes that are still in force, oldest first.
+ * The change for a complaint, after the `earlier` fixes, oldest first. It starts from what is in the game, since that
+ * is what was felt. After the opposite complaint it goes back exactly, which a step of the same size would not do near
+ * a slider's end.
  */
-export const fixByFeel = <Earlier extends FeelFix>(
+export const fixByFeel = (
   complaint: Complaint,
-  car: Pick<CarHistory, 'setup' | 'unitSystem'>,
-  standing: Earlier[],
-): FeelAnswer<Earlier> => {
-  const undoes = standing.filter((fix) => fix.complaint === oppositeOf(complaint)).pop()
-  if (undoes) {
-    return { to: undoes.from, undoes, unread: [] }
+  plan: PlanState,
+  earlier: FeelFix[],
+  unitSystem: UnitSystem,
+): FeelAnswer => {
+  const setup = asSet(currentSetup(plan))
+  const latest = (key?: SymptomKey) =>
+    earlier
+      .filter(
+        (fix) => fix.complaint === key && slidersIn(fix.to).every((field) => plan.own[field]?.value === fix.to[field]),
+      )
+      .pop()
+  const unset = ({ from }: FeelFix) => slidersIn(from).filter((field) => setup.values[field] === from[field])
+
+  const same = latest(complaint)
+  if (same && unset(same).length > 0) {
+    return { kind: 'waiting', fix: same, unread: [], release: [], keep: {}, fixes: earlier }
   }
-  const cure = cureFor(complaint, car.setup)
-  const to = nudged(car, cure)
-  return { to, unread: slidersIn(to).length > 0 ? [] : unreadPages(car.setup, cure) }
+
+  const opposite = latest(oppositeOf(complaint))
+  const cure = cureFor(complaint, setup)
+  const to = opposite?.from ?? nudged({ setup, unitSystem }, cure)
+  const fields = slidersIn(to)
+  const { units } = opposite ?? setup
+  const from = opposite?.to ?? pick(setup.values, fields)
+  const fix = { complaint, from, to, units, replaced: pick(plan.own, fields) }
+  if (fields.length === 0) {
+    return { kind: 'none', fix, unread: unreadPages(setup, cure), release: [], keep: {}, fixes: earlier }
+  }
+
+  // A slider that the opposite fix never got to move is left as if that had not been asked for.
+  const untouched = opposite ? unset(opposite) : []
+  const moved = slidersIn(omit(to, untouched))
+  const others = earlier.filter((each) => each !== opposite || untouched.length === 0)
+  const made = { ...fix, from: pick(from, moved), to: pick(to, moved) }
+  return {
+    kind: moved.length > 0 ? 'change' : 'cancels',
+    fix: moved.length > 0 ? made : fix,
+    unread: [],
+    release: untouched,
+    keep: { ...pick(opposite?.replaced ?? {}, untouched), ...asOwn(fix, moved) },
+    fixes: moved.length > 0 ? [...others, made].slice(-MAX_FIXES) : others,
+  }
 }

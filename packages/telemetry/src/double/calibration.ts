@@ -1,6 +1,6 @@
 import type { Range } from '@ctc/contract'
-import { type CarModel, timeOver } from '@ctc/tuning'
-import { maxBy } from '../maths'
+import { bestDriven, type Course, type CarModel, timeOver } from '@ctc/tuning'
+import { maxBy } from 'es-toolkit'
 import { lengthOf, timeAt, type Pass } from '../run/passes'
 import { drivenAs } from './drivers'
 
@@ -13,7 +13,7 @@ const HALVINGS = 8
 /** The two unknowns hardly affect each other, so two rounds settle both. */
 const ROUNDS = 2
 
-/** The value in a range at which `isTooHigh` turns true. */
+/** The value in a range just past where `isTooHigh` turns true. */
 const bisect = ({ min, max }: Range, isTooHigh: (value: number) => boolean) => {
   let low = min
   let high = max
@@ -25,7 +25,7 @@ const bisect = ({ min, max }: Range, isTooHigh: (value: number) => boolean) => {
       low = middle
     }
   }
-  return (low + high) / 2
+  return high
 }
 
 /** How far a pass went before the last lift. */
@@ -50,4 +50,17 @@ export const calibrate = (model: CarModel, ratios: number[], pass: Pass, stripM:
     pace = bisect(PACE_RANGE, (trial) => lateS(finishM, { buildUpS, pace: trial }) < 0)
   }
   return { ...entry.model, buildUpS, pace }
+}
+
+/**
+ * The model, made quicker if it must be so that driven at its best it does not lose to a real pass on the same gears.
+ * A gain that is measured from a slower time than the player's own would not be there.
+ */
+export const keepUpWith = (course: Course, ratios: number[], pass: Pass): CarModel => {
+  const { model } = course
+  const stripM = Math.min(course.stripM, drivenLengthOf(pass))
+  const keepsUp = (pace: number) =>
+    timeOver(bestDriven({ ...course, stripM, model: { ...model, pace } }, ratios), stripM) <= timeAt(pass, stripM)
+  const paces = { min: model.pace, max: model.pace * PACE_RANGE.max }
+  return keepsUp(model.pace) ? model : { ...model, pace: bisect(paces, keepsUp) }
 }

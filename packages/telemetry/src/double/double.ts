@@ -1,9 +1,9 @@
 import type { Range } from '@ctc/contract'
 import { advance, bestDriven, type CarModel, overallRatios, QUICK_SHIFT_S, rpmPerMs, START_LINE } from '@ctc/tuning'
+import { median } from 'es-toolkit'
 import { runsOfLatestCar, stripOf, type CarHistory, type RunRecord } from '../history'
-import { median } from '../maths'
 import { lengthOf, type Pass } from '../run/passes'
-import { bestPassOf, calibrate, drivenLengthOf } from './calibration'
+import { bestPassOf, calibrate, drivenLengthOf, keepUpWith } from './calibration'
 import { mergeEngineBins } from './dyno'
 import { byGear, findGearbox, fromFirst, USUAL_STEP, type KnownGearbox } from './gearbox'
 import { measureModel, missingRevs } from './model'
@@ -12,7 +12,7 @@ import { measureModel, missingRevs } from './model'
 export interface Double {
   model: CarModel
   gearbox: KnownGearbox
-  /** What one of this player's shifts usually costs. */
+  /** What a shift cost in the player's best pass. */
   shiftS: number
   /** Whether it has been matched to a real standing pass. */
   calibrated: boolean
@@ -53,6 +53,12 @@ const runsOutOfGears = ({ model, gearbox }: Double, stripM: number) => {
   return advance(unlimited, START_LINE, stripM).speedMs * rpmPerMs(model, ratios[ratios.length - 1]) > model.ceilingRpm
 }
 
+/** The middle shift of some passes. */
+const shiftTimeOf = (passes: RunPass[]): number | undefined => {
+  const shiftsS = passes.flatMap(({ pass }) => pass.shifts.map(({ lostS }) => lostS))
+  return shiftsS.length > 0 ? median(shiftsS) : undefined
+}
+
 /** The car's virtual double, calibrated to its best real pass, or what must be driven first. */
 export const buildDouble = (history: CarHistory): DoubleOrGap => {
   const runs = runsOfLatestCar(history.runs)
@@ -78,13 +84,12 @@ export const buildDouble = (history: CarHistory): DoubleOrGap => {
     stripM,
   )
   const measured = measureModel(bins, summaries, history.setup.car.weightKg, best?.run.summary.readings.grip)
-  const shiftsS = passes.flatMap(({ pass }) => pass.shifts.map(({ lostS }) => lostS))
-  const double = {
-    model: best ? calibrate(measured, ratiosOfRun(best.run, gearbox), best.pass, stripM) : measured,
-    gearbox,
-    shiftS: shiftsS.length > 0 ? median(shiftsS) : QUICK_SHIFT_S,
-    calibrated: best !== undefined,
+  const shiftS = shiftTimeOf(best ? [best] : []) ?? shiftTimeOf(passes) ?? QUICK_SHIFT_S
+  const matchedTo = ({ run, pass }: RunPass) => {
+    const driven = ratiosOfRun(run, gearbox)
+    return keepUpWith({ model: calibrate(measured, driven, pass, stripM), shiftS, stripM }, driven, pass)
   }
+  const double = { model: best ? matchedTo(best) : measured, gearbox, shiftS, calibrated: best !== undefined }
   const allGearsKnown
     = !gearbox.measured || ratios.length === history.setup.gearCount || (best && lengthOf(best.pass) >= stripM)
   return allGearsKnown || !runsOutOfGears(double, stripM)

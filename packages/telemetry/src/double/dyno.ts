@@ -1,6 +1,7 @@
 import { RAD_S_PER_RPM } from '@ctc/tuning'
+import { groupBy, maxBy, round, sum } from 'es-toolkit'
 import { ofLatestCar } from '../history'
-import { groupBy, maxBy, round, sum, W_PER_KW } from '../maths'
+import { W_PER_KW } from '../maths'
 import { binOf, powerAt, type EngineBin } from '../run/pulls'
 import type { RunSummary } from '../run/summary'
 import { fitRoadLoad } from './roadLoad'
@@ -40,7 +41,7 @@ export const mergeEngineBins = (summaries: RunSummary[]): EngineBin[] => {
     binOf,
   )
   return asCurve(
-    [...groups.values()].map((bins) => ({
+    Object.values(groups).map((bins) => ({
       ...(maxBy(bins, ({ powerKw }) => powerKw) ?? bins[0]),
       count: countOf(bins),
     })),
@@ -50,7 +51,7 @@ export const mergeEngineBins = (summaries: RunSummary[]): EngineBin[] => {
 const mergeWheelBins = (summaries: RunSummary[], weightKg: number) => {
   const { dragPerM } = fitRoadLoad(summaries, weightKg)
   const groups = groupBy(summaries.flatMap(({ pulls }) => pulls.wheels), binOf)
-  const merged = [...groups.values()].map((bins) => {
+  const merged = Object.values(groups).map((bins) => {
     const count = countOf(bins)
     const watts = sum(
       bins.map((bin) => bin.count * weightKg * (bin.accelMs2 + dragPerM * bin.speedMs ** 2) * bin.speedMs),

@@ -1,12 +1,14 @@
-import { GEAR_KEYS, type BySlider, type SliderKey } from '@ctc/contract'
+import { GEAR_KEYS, type SliderKey } from '@ctc/contract'
 import {
+  byGearKey,
   type CarModel,
+  fitGears,
   type Gearbox,
+  gearCountOf,
   type Gearing,
   gearRatios,
   overallRatios,
   type SetupState,
-  snapRatio,
   speedPerRatioOf,
   toGearing,
 } from '@ctc/tuning'
@@ -16,12 +18,15 @@ import { isSameRatio, type Ratios } from '../run/readings'
 /** A gearbox as its setup and its runs show it. */
 export interface KnownGearbox extends Gearbox {
   /**
-   * The values were worked out from driving, which shows only final drive × gear.
-   * They give the right ratios when set together, so a change must set them all.
+   * Driving shows only final drive × gear, so without a final drive to divide by the sliders' own values are `unread`:
+   * `gearing` then gives the right ratios only when set whole. They are `outdated` when the game has others than the
+   * setup says.
    */
-  measured: boolean
+  sliders: 'known' | 'unread' | 'outdated'
   /** Open gears above the highest whose ratio is known. */
   undriven: SliderKey[]
+  /** Whether its gears come from driving, so that the car may have more. */
+  measured: boolean
 }
 
 /** An ordinary step between two upper gears. */
@@ -43,10 +48,10 @@ export const fromFirst = (ratios: Ratios): number[] => {
 /** Ratios from first up, by gear number. */
 export const byGear = (ratios: number[]): Ratios => Object.fromEntries(ratios.map((ratio, index) => [index + 1, ratio]))
 
-/** Whether two sets of ratios agree in every gear that both have. */
-export const agree = (a: Ratios, b: Ratios): boolean => Object.entries(a).every(([gear, ratio]) => {
+/** Whether two sets of ratios agree, within a share, in every gear that both have. */
+export const agree = (a: Ratios, b: Ratios, tolerance?: number): boolean => Object.entries(a).every(([gear, ratio]) => {
   const other = b[Number(gear)]
-  return ratio === undefined || other === undefined || isSameRatio(ratio, other)
+  return ratio === undefined || other === undefined || isSameRatio(ratio, other, tolerance)
 })
 
 /** Whether two setups have the same gearing sliders. */
@@ -92,22 +97,15 @@ export const findGearbox = (setup: SetupState, runs: RunRecord[]): KnownGearbox 
   return {
     gearing: toGearing(ratios, values.finalDrive),
     open: [...finalOpen ? ['finalDrive' as const] : [], ...openGears.slice(0, ratios.length)],
+    sliders: isStale ? 'outdated' : values.finalDrive === undefined ? 'unread' : 'known',
     measured,
-    undriven: openGears.slice(ratios.length, setup.gearCount ?? 0),
+    undriven: openGears.slice(ratios.length, gearCountOf(setup)),
   }
 }
 
-/**
- * The slider values that take a gearbox to another gearing. Gears that were never driven follow on, so that they stay
- * in order.
- */
-export const valuesFor = ({ gearing, open, measured, undriven }: KnownGearbox, wanted: Gearing): BySlider<number> => {
-  const values: BySlider<number> = Object.fromEntries(
-    open.filter((key) => measured || wanted[key] !== gearing[key]).map((key) => [key, wanted[key]]),
-  )
-  const topGear = Math.min(...gearRatios(wanted))
-  undriven.forEach((key, index) => {
-    values[key] = snapRatio(key, topGear * USUAL_STEP ** (index + 1))
-  })
-  return values
+/** The gearbox to choose a whole set for: gears that were never driven follow on at an ordinary step. */
+export const wholeGearbox = ({ gearing, open, undriven }: KnownGearbox): Gearbox => {
+  const gears = gearRatios(gearing)
+  const above = undriven.map((_, index) => gears[gears.length - 1] * USUAL_STEP ** (index + 1))
+  return { gearing: { ...gearing, ...byGearKey(fitGears([...gears, ...above])) }, open: [...open, ...undriven] }
 }

@@ -1,7 +1,7 @@
 import { GRAVITY_MS2, type Range } from '@ctc/contract'
 import { BIN_RPM, type CarModel, USUAL_CAR, USUAL_GRIP_G } from '@ctc/tuning'
+import { maxBy, median } from 'es-toolkit'
 import { settleLimiter } from '../live/limiter'
-import { maxBy, median } from '../maths'
 import { binOf, powerAt, type EngineBin } from '../run/pulls'
 import type { Grip } from '../run/readings'
 import type { RunSummary } from '../run/summary'

@@ -1,5 +1,5 @@
 import { inertiaOf, type RoadLoad, USUAL_CAR } from '@ctc/tuning'
-import { clamp, median } from '../maths'
+import { clamp, median } from 'es-toolkit'
 import type { WheelBin } from '../run/pulls'
 import type { RunSummary } from '../run/summary'
 

@@ -1,5 +1,5 @@
 import { bestDriven, type Gearing, overallRatios, traceOver, type TracePoint } from '@ctc/tuning'
-import { combineAdvice, type Advice } from '../advice/advice'
+import { combineAdvice, isGearing, type Advice } from '../advice/advice'
 import { askCrewChief } from '../advice/crewChief'
 import { bestPassOf } from '../double/calibration'
 import { buildDouble, passesOf, type Double, type Gap, type RunPass } from '../double/double'
@@ -94,7 +94,7 @@ export const openDynoRoom = (history: CarHistory): DynoRoom => {
   }
 
   const crewChief = askCrewChief(double, history)
-  const regearing = crewChief.filter(({ key }) => key !== 'LAUNCH_PRESSURE')
+  const regearing = crewChief.filter(isGearing)
   const { gearing } = double.gearbox
   const best = bestPassOf(driven.filter(({ pass }) => lengthOf(pass) >= stripM), stripM)
   const race = {

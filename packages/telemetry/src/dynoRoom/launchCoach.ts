@@ -1,6 +1,6 @@
 import { accelPerNm, torqueAt, type TracePoint } from '@ctc/tuning'
+import { round, sum } from 'es-toolkit'
 import { ratiosOfRun, type Double, type RunPass } from '../double/double'
-import { round, sum } from '../maths'
 import { type Pass } from '../run/passes'
 import { isInShift } from '../run/shifts'
 

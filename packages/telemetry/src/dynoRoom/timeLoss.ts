@@ -8,8 +8,9 @@ import {
   START_LINE,
   timeOver,
 } from '@ctc/tuning'
+import { maxBy, sum } from 'es-toolkit'
 import { ratiosOfRun, type Double, type RunPass } from '../double/double'
-import { interpolate, maxBy, sum } from '../maths'
+import { interpolate } from '../maths'
 import { LAUNCH_S, lengthOf, timeAt, type Pass } from '../run/passes'
 
 /** Where a pass lost time to the same car and gears driven at their best. The three add up to the whole loss. */

@@ -1,4 +1,4 @@
-import { clamp } from '../maths'
+import { clamp } from 'es-toolkit'
 import { createLimiterWatch } from './limiter'
 import {
   hasDriftAngle,

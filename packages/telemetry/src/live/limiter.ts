@@ -1,4 +1,4 @@
-import { median } from '../maths'
+import { median } from 'es-toolkit'
 import { isForward, type TelemetryCar } from './packet'
 import { createAirWatch, isFloored, type Motion } from './sample'
 

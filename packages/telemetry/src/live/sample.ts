@@ -108,13 +108,17 @@ export const packSamples = (samples: Sample[]): Uint8Array => {
   return new Uint8Array(floats.buffer)
 }
 
-/** The samples of a chunk made by `packSamples`. */
+/** The samples of a chunk made by `packSamples`. One that was cut short gives those that are whole. */
 export const unpackSamples = (bytes: Uint8Array): Sample[] => {
   // A copy, since a database's bytes need not be aligned for floats.
-  const floats = new Float32Array(new Uint8Array(bytes).buffer)
+  const floats = new Float32Array(
+    new Uint8Array(bytes).buffer,
+    0,
+    Math.floor(bytes.length / Float32Array.BYTES_PER_ELEMENT),
+  )
   const samples: Sample[] = []
   let at = 0
-  while (at < floats.length) {
+  while (at + FLOATS_PER_SAMPLE <= floats.length) {
     const sample = {} as Sample
     for (const key of SCALARS) {
       sample[key] = floats[at++]

@@ -1,6 +1,11 @@
-import { advance, bestDriven, type Gearing, overallRatios, START_LINE } from '@ctc/tuning'
-import { clamp, MS_PER_S } from '../maths'
-import type { Challenge } from './challenge'
+import { advance, bestDriven, type Course, type Gearing, overallRatios, START_LINE } from '@ctc/tuning'
+import { clamp } from 'es-toolkit'
+import { MS_PER_S } from '../maths'
+
+/** A car on a strip, with the time to beat. */
+export interface Terms extends Course {
+  targetMs: number
+}
 
 export interface LunchRunState {
   /** STAGED until the first throttle starts the clock. BEATEN and MISSED are at the finish. */
@@ -25,15 +30,15 @@ const TIME_OUT_FACTOR = 3
  * moment on. The car moves in fixed steps between those moments, so the frames make no difference to the result.
  */
 export const startLunchRun = (
-  challenge: Challenge,
+  terms: Terms,
   gearing: Gearing,
 ): ((nowMs: number, throttle: number) => LunchRunState) => {
-  const { model, stripM, targetMs } = challenge
+  const { model, stripM, targetMs } = terms
   const timeOutMs = Math.ceil(targetMs * TIME_OUT_FACTOR / MS_PER_S) * MS_PER_S
   let pedal = 0
   let startMs: number | undefined
   let car = { ...START_LINE, rpm: model.launchRpm }
-  const automatic = bestDriven(challenge, overallRatios(gearing))
+  const automatic = bestDriven(terms, overallRatios(gearing))
 
   const statusAt = (timeMs: number): LunchRunState['status'] => {
     if (car.distanceM >= stripM) {
@@ -49,8 +54,8 @@ export const startLunchRun = (
     if (startMs === undefined) {
       startMs = throttle > 0 ? nowMs : undefined
     } else {
-      const entry = { ...automatic, driver: { ...automatic.driver, pedal: [pedal] } }
-      car = advance(entry, car, stripM, Math.min(nowMs - startMs, timeOutMs) / MS_PER_S)
+      const racer = { ...automatic, driver: { ...automatic.driver, pedal: [pedal] } }
+      car = advance(racer, car, stripM, Math.min(nowMs - startMs, timeOutMs) / MS_PER_S)
     }
     pedal = clamp(throttle, 0, 1)
     const { tS, distanceM, speedMs, gear, rpm, slip } = car

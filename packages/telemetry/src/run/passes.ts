@@ -1,8 +1,9 @@
 import type { Drivetrain } from '@ctc/contract'
 import { CLUTCH_S, FIRST_MOVEMENT_MS, STRIP_RANGE_M, TRACE_STEP_S, type TracePoint } from '@ctc/tuning'
+import { median, round } from 'es-toolkit'
 import { isForward } from '../live/packet'
 import { drivenSlip, isFloored, PEDAL_MAX, type Sample } from '../live/sample'
-import { interpolate, median, MS_PER_S, round } from '../maths'
+import { interpolate, MS_PER_S } from '../maths'
 import { driveShareOf, PULLING_SHARE, type EngineBin } from './pulls'
 import { findShifts, type Shift } from './shifts'
 

@@ -1,8 +1,9 @@
 import { BIN_RPM } from '@ctc/tuning'
 import type { Drivetrain } from '@ctc/contract'
+import { groupBy, median } from 'es-toolkit'
 import { isForward } from '../live/packet'
 import { createAirWatch, drivenOf, drivenSlip, isFloored, type Sample } from '../live/sample'
-import { groupBy, interpolate, median, W_PER_KW } from '../maths'
+import { interpolate, W_PER_KW } from '../maths'
 import { IMPACT_MS2, isSameRatio, levelAccelMs2, ratioOf, ROLLING_MS, STRAIGHT_DEG, type Readings } from './readings'
 
 /** The sample that stands for one bin of revs. */
@@ -84,13 +85,13 @@ const toEngineBin = (bin: Sample[]): EngineBin => {
 
 /** Bins a run's full-throttle samples by revs, leaving out shifts, jumps, the limiter and clutch slip. */
 export const findPulls = (samples: Sample[], drivetrain: Drivetrain, readings: Readings): Pulls => {
-  const bins = [...groupBy(cleanSamples(samples, drivetrain, readings), binOf).values()]
+  const bins = Object.values(groupBy(cleanSamples(samples, drivetrain, readings), binOf))
   const grips = (sample: Sample) =>
     drivenSlip(sample, drivetrain) < 1
     && Math.abs(sample.driftDeg) < STRAIGHT_DEG
     && Math.abs(sample.accelMs2) < IMPACT_MS2
 
-  const wheels = bins.flatMap((bin) => [...groupBy(bin.filter(grips), ({ gear }) => gear).values()]).map((bin) => ({
+  const wheels = bins.flatMap((bin) => Object.values(groupBy(bin.filter(grips), ({ gear }) => gear))).map((bin) => ({
     rpm: middle(bin, ({ rpm }) => rpm),
     count: bin.length,
     ratio: ratioOf(bin[0], drivetrain),

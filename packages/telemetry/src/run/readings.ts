@@ -1,9 +1,9 @@
 import { type Drivetrain, GRAVITY_MS2 } from '@ctc/contract'
 import { RAD_S_PER_RPM, SPIN_LOSS, SPINNING_SLIP } from '@ctc/tuning'
+import { groupBy, maxBy, median, percentile } from 'es-toolkit'
 import { createLimiterWatch } from '../live/limiter'
 import { isForward, type TelemetryCar } from '../live/packet'
 import { drivenOf, drivenSlip, type Sample } from '../live/sample'
-import { groupBy, maxBy, median, quantile } from '../maths'
 
 /** Engine turns for each turn of the wheels (final drive × gear), by gear number. */
 export type Ratios = Partial<Record<number, number>>
@@ -30,7 +30,7 @@ export const ROLLING_MS = 5
 /** A ratio repeats to 0.2% when the clutch is home. */
 const RATIO_TOLERANCE = 0.02
 /** A slipping clutch gives higher, ever-changing ratios, and in a tall gear it may slip most of the time. */
-const LIKELY_RANKS = [0.15, 0.5]
+const LIKELY_PERCENTILES = [15, 50]
 const MIN_AGREEING_SHARE = 0.3
 /** A slip reading of 1 is a wheel turning 10–18% faster than the road. */
 const SPIN_PER_SLIP = 0.13
@@ -49,18 +49,19 @@ export const ratioOf = (sample: Sample, drivetrain: Drivetrain): number =>
   (sample.rpm * RAD_S_PER_RPM) / drivenOf(sample.wheelRadS, drivetrain)
 
 /** Whether two ratios are the same gear. */
-export const isSameRatio = (a: number, b: number): boolean => Math.abs(a / b - 1) < RATIO_TOLERANCE
+export const isSameRatio = (a: number, b: number, tolerance = RATIO_TOLERANCE): boolean =>
+  Math.abs(a / b - 1) < tolerance
 
 const measureRatios = (rolling: Sample[], drivetrain: Drivetrain): Ratios => {
   const ratios: Ratios = {}
-  for (const [gear, samples] of groupBy(rolling, (sample) => sample.gear)) {
+  for (const [gear, samples] of Object.entries(groupBy(rolling, (sample) => sample.gear))) {
     const seen = samples.map((sample) => ratioOf(sample, drivetrain))
-    const clusters = LIKELY_RANKS.map((rank) => quantile(seen, rank)).map((likely) =>
+    const clusters = LIKELY_PERCENTILES.map((rank) => percentile(seen, rank)).map((likely) =>
       seen.filter((ratio) => isSameRatio(ratio, likely)),
     )
     const agreeing = maxBy(clusters, ({ length }) => length) ?? []
     if (agreeing.length >= Math.max(MIN_SAMPLES, seen.length * MIN_AGREEING_SHARE)) {
-      ratios[gear] = median(agreeing)
+      ratios[Number(gear)] = median(agreeing)
     }
   }
   return ratios
@@ -78,10 +79,7 @@ const measureRadiusM = (rolling: Sample[], drivetrain: Drivetrain) => {
   if (gripping.length < MIN_SAMPLES) {
     return undefined
   }
-  const calmSlip = quantile(
-    gripping.map(({ slip }) => Math.abs(slip)),
-    1 / 3,
-  )
+  const calmSlip = percentile(gripping.map(({ slip }) => Math.abs(slip)), 100 / 3)
   return median(
     gripping
       .filter(({ slip }) => Math.abs(slip) <= calmSlip)
@@ -100,7 +98,7 @@ const measureGrip = (samples: Sample[], drivetrain: Drivetrain): Grip | undefine
     .filter((sample) => drivenSlip(sample, drivetrain) >= 1)
     .map((sample) => levelAccelMs2(sample) / (drivenSlip(sample, drivetrain) >= SPINNING_SLIP ? 1 - SPIN_LOSS : 1))
   const reached = peaksMs2.length >= MIN_SAMPLES
-  const hardestMs2 = quantile(pulling.map(levelAccelMs2), 0.95)
+  const hardestMs2 = percentile(pulling.map(levelAccelMs2), 95)
   return { accelMs2: reached ? Math.max(hardestMs2, median(peaksMs2)) : hardestMs2, reached }
 }
 

@@ -1,6 +1,7 @@
+import { sum } from 'es-toolkit'
 import { hasDriftAngle } from '../live/packet'
 import type { Sample } from '../live/sample'
-import { MS_PER_S, sum } from '../maths'
+import { MS_PER_S } from '../maths'
 import { isLimited } from './handling'
 
 export interface Slide {

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native'
+import * as PlanService from '@/services/PlanService'
+import { addDrivenCar, addTypedCar, openStep, press, setTabs, toSet } from './support'
+
+const complain = async (complaint: string, answer: string) => {
+  await openStep('Review')
+  await press(complaint)
+  await press(answer)
+}
+
+const SETUP_STEP = { name: /: Setup$/, selected: true }
+
+test('a complaint goes to Setup as the player\'s own values, and its opposite takes it back', async () => {
+  const carId = await addDrivenCar()
+  await complain('Pushes wide mid-corner', 'Set it up')
+  await screen.findByTestId('change-antirollFront')
+  expect(screen.getByText(/moves grip to the front/)).toBeOnTheScreen()
+  await PlanService.dispatch(carId, { type: 'styleChosen', style: 'handling' })
+  expect(await toSet(carId)).toMatchObject({ antirollFront: 44, antirollRear: 5.6 })
+
+  await setTabs(carId, 'antiroll')
+  await complain('Loose mid-corner', 'Set it up')
+  await screen.findByRole('tab', SETUP_STEP)
+  expect(await toSet(carId)).toMatchObject({ antirollFront: 50, antirollRear: 5 })
+})
+
+test('the complaints suit the style', async () => {
+  await PlanService.dispatch(await addDrivenCar(), { type: 'styleChosen', style: 'dragQuarter' })
+  await openStep('Review')
+
+  expect(await screen.findByText('Bogs off the line')).toBeOnTheScreen()
+  expect(screen.queryByText('Pushes wide on entry')).toBeNull()
+})
+
+test('with the sliders locked it leads to Parts', async () => {
+  await addDrivenCar({ locked: ['antirollFront', 'antirollRear'] })
+  await complain('Pushes wide mid-corner', 'Open Parts')
+  await screen.findByRole('tab', { name: /: Parts$/, selected: true })
+})
+
+test('with the sliders unread it asks for their tabs', async () => {
+  await addTypedCar()
+  await openStep('Review')
+  await press('Nervous at speed')
+
+  expect(await screen.findByText(/Shoot the Alignment tab first/)).toBeOnTheScreen()
+})

@@ -1,0 +1,73 @@
+import type { BySlider, TuningPage } from '@ctc/contract'
+import { applyEvent, startPlan, viewPlan, type PlanEvent } from '@ctc/tuning'
+import { offerAdvice, type Advice } from '../src'
+import { CONTEXT, DEMO_GEARING, setupOf } from './drives'
+
+const BASIS = setupOf({ ...DEMO_GEARING, tirePressureRear: 31.5, antirollFront: 30, antirollRear: 30 })
+const CHANGES: Advice[] = [
+  { key: 'GEAR_SET', values: { gear1: 3, gear2: 2, gear3: 1.5 } },
+  { key: 'FINAL_DRIVE', values: { finalDrive: 3.9 } },
+  { key: 'FIRST_GEAR', values: { gear1: 3.6 } },
+  { key: 'LAUNCH_PRESSURE', values: { tirePressureRear: 27.5 } },
+]
+
+const verdictWith = (changes = CHANGES, basis = BASIS) => {
+  let plan = startPlan(basis, CONTEXT)
+  const does = (event: PlanEvent) => void (plan = applyEvent(plan, event, CONTEXT))
+  const offers = () => offerAdvice({ changes, tips: [{ key: 'EXIT_SPIN' }] }, basis, plan)
+  return {
+    does,
+    offers,
+    statuses: () => offers().offers.map(({ status }) => status),
+    takes: (index: number) => does({ type: 'proposed', proposal: offers().offers[index].proposal }),
+    sets: (page: TuningPage) => does({ type: 'tabSet', page }),
+    toSet: (page: TuningPage): BySlider<number | null> => Object.fromEntries(
+      viewPlan(plan, CONTEXT).tune.changes.filter((change) => change.page === page).map(({ field, to }) => [field, to]),
+    ),
+  }
+}
+
+test('each card has its own standing, and Apply takes only what is left', () => {
+  const verdict = verdictWith()
+  verdict.takes(3)
+  expect(verdict.statuses()).toEqual(['open', 'open', 'open', 'pending'])
+  verdict.sets('tires')
+  expect(verdict.statuses()).toEqual(['open', 'open', 'open', 'set'])
+  expect(verdict.offers().together!.values).toEqual(CHANGES[0].values)
+})
+
+test('cards add up', () => {
+  const verdict = verdictWith()
+  ;[1, 3, 2].forEach(verdict.takes)
+  expect(verdict.toSet('gearing')).toEqual({ finalDrive: 3.9, gear1: 3.6 })
+  expect(verdict.toSet('tires')).toMatchObject({ tirePressureRear: 27.5 })
+})
+
+test.each([
+  [0, 1],
+  [1, 0],
+])('a whole set of gears is never mixed with another gearing card (%i, %i)', (first, second) => {
+  const verdict = verdictWith()
+  verdict.takes(first)
+  expect(verdict.offers().offers[second].replaces).toBe(true)
+  verdict.takes(second)
+  expect(verdict.toSet('gearing')).toEqual(CHANGES[second].values)
+})
+
+test('another style\'s gears and pressures put the advice out of date', () => {
+  const verdict = verdictWith()
+  verdict.does({ type: 'styleChosen', style: 'crossCountry' })
+  verdict.sets('gearing')
+  expect(verdict.statuses()).toEqual(['outdated', 'outdated', 'outdated', 'open'])
+  verdict.sets('tires')
+  expect([verdict.statuses()[3], verdict.offers().together]).toEqual(['outdated', undefined])
+})
+
+test('no advice survives a new build, with numbers or without', () => {
+  const verdict = verdictWith([...CHANGES, { key: 'FINAL_DRIVE', values: {} }])
+  expect(verdict.statuses()[4]).toBe('unread')
+  expect(verdict.offers().unread).toEqual(['diff'])
+  verdict.does({ type: 'partTicked', part: 'weightReduction' })
+  expect(verdict.statuses()).toEqual(Array(5).fill('outdated'))
+  expect(verdict.offers().unread).toEqual([])
+})
