@@ -22,7 +22,6 @@ services:
     depends_on:
       reader:
         condition: service_healthy
-        restart: true
     ports:
       - '80:80'
       - '443:443'

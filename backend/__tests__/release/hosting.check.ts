@@ -1,36 +1,58 @@
-// `npm run check:hosting`: two real readers behind the shipped nginx configuration, on loopback. Needs nginx and
-// openssl.
+// `npm run check:hosting`: two real readers behind the shipped nginx configuration, on loopback.
+// Needs Linux, nginx and openssl.
+import { setTimeout as sleep } from 'node:timers/promises'
 import { errorReplySchema, READOUT_PATH } from '@ctc/contract'
 import { type ReaderProcess, startReader } from '../../../__scripts/readerProcess'
 import { postForm, postPhoto } from '../http/postPhoto'
 import { samplePath } from '../samples'
-import { startNginx } from './nginx'
+import { freePort, startNginx } from './nginx'
 
 jest.setTimeout(120_000)
 
 const MB = 1024 * 1024
-const RATE_LIMIT = 100
+/** Replicas share a port, as in Docker. Their rate limits differ, so that a reply shows which one sent it. */
+const REPLICAS = [{ address: '127.0.0.2', rateLimit: 1000 }, { address: '127.0.0.3', rateLimit: 2000 }]
+const LOOKUP_MS = 3500
 
+const knownAddresses = [REPLICAS[0].address]
 let readers: ReaderProcess[] = []
 let nginx: Awaited<ReturnType<typeof startNginx>>
 
 const send = (photo: Buffer | string) => postPhoto(nginx.url, photo, 'tires').ca(nginx.ca)
 
+/** The rate limits of the replicas that answer a run of requests. nginx picks one at random for each. */
+const answering = async () => {
+  const limits = new Set<number>()
+  for (let sent = 0; sent < 30; sent++) {
+    limits.add(Number((await postForm(nginx.url).ca(nginx.ca)).headers['ratelimit-limit']))
+  }
+  return limits
+}
+
 beforeAll(async () => {
-  const settings = { CTC_TRUST_PROXY: '1', CTC_READER_THREADS: '1', CTC_RATE_LIMIT: String(RATE_LIMIT) }
-  readers = await Promise.all([startReader({ settings }), startReader({ settings })])
-  nginx = await startNginx(readers.map(({ url }) => url))
+  const port = await freePort()
+  const settings = { CTC_TRUST_PROXY: '1', CTC_READER_THREADS: '1', CTC_PORT: String(port) }
+  readers = await Promise.all(REPLICAS.map(({ address, rateLimit }) =>
+    startReader({ settings: { ...settings, CTC_HOST: address, CTC_RATE_LIMIT: String(rateLimit) } })))
+  nginx = await startNginx(knownAddresses, port)
 })
 
 afterAll(() => Promise.all([nginx?.stop(), ...readers.map((reader) => reader.stop())]))
 
-test('requests are shared among the replicas, and counted by their true address', async () => {
+test('requests are counted by their true address', async () => {
   const remaining: number[] = []
-  for (const claimed of ['192.0.2.1', '192.0.2.2', '192.0.2.3', '192.0.2.4']) {
+  for (const claimed of ['192.0.2.1', '192.0.2.2', '192.0.2.3']) {
     const reply = await postForm(nginx.url).ca(nginx.ca).set('X-Forwarded-For', claimed)
     remaining.push(Number(reply.headers['ratelimit-remaining']))
   }
-  expect(remaining.map((left) => RATE_LIMIT - left).sort()).toEqual([1, 1, 2, 2])
+  expect(remaining).toEqual([999, 998, 997])
+})
+
+test('a replica that starts after nginx gets its share', async () => {
+  expect(await answering()).toEqual(new Set([1000]))
+  knownAddresses.push(REPLICAS[1].address)
+  await sleep(LOOKUP_MS)
+  expect(await answering()).toEqual(new Set([1000, 2000]))
 })
 
 test('a photo is read over TLS', async () => {
@@ -53,7 +75,7 @@ test('a larger one is refused in the shape of every other error', async () => {
 
 test('one replica can stop unnoticed', async () => {
   await readers[0].stop()
-  await send(samplePath('tires')).expect(200)
+  expect(await answering()).toEqual(new Set([2000]))
   await send(samplePath('tires')).expect(200)
 })
 

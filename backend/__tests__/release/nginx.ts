@@ -1,15 +1,17 @@
 import { execFileSync, spawn } from 'node:child_process'
+import dgram from 'node:dgram'
 import { once } from 'node:events'
 import fs from 'node:fs'
 import net, { type AddressInfo } from 'node:net'
 import os from 'node:os'
 import path from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
+import dnsPacket from 'dns-packet'
 
 const SITE_CONFIG = path.join(__dirname, '../../../__config/nginx.conf')
 const TEMP_FOLDERS = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi']
 
-const freePort = async () => {
+export const freePort = async () => {
   const server = net.createServer().listen(0, '127.0.0.1')
   await once(server, 'listening')
   const { port } = server.address() as AddressInfo
@@ -32,6 +34,17 @@ const makeCertificate = (dir: string) => {
   return fs.readFileSync(path.join(dir, 'fullchain.pem'))
 }
 
+/** Stands in for Docker's name server: every name has the addresses that the list holds at that moment. */
+const startNameServer = async (addresses: string[]) => {
+  const socket = dgram.createSocket('udp4', (query, client) => {
+    const { id, questions } = dnsPacket.decode(query)
+    const answers = addresses.map((data) => ({ type: 'A', name: questions[0].name, data }))
+    socket.send(dnsPacket.encode({ type: 'response', id, questions, answers }), client.port, client.address)
+  })
+  await once(socket.bind(0, '127.0.0.1'), 'listening')
+  return socket
+}
+
 /** Fails if a line to replace has changed, so that nginx can never listen beyond loopback. */
 const replaceEach = (text: string, replacements: Record<string, string>) =>
   Object.entries(replacements).reduce((result, [from, to]) => {
@@ -40,12 +53,14 @@ const replaceEach = (text: string, replacements: Record<string, string>) =>
   }, text)
 
 /** Runs the shipped configuration, with only its addresses and its certificates' folder changed. */
-export const startNginx = async (readerUrls: string[]) => {
+export const startNginx = async (readerAddresses: string[], readerPort: number) => {
+  const nameServer = await startNameServer(readerAddresses)
   const dir = fs.mkdtempSync(path.join(os.tmpdir(), 'ctc-nginx-'))
   const ca = makeCertificate(dir)
   const [plainPort, tlsPort] = await Promise.all([freePort(), freePort()])
   const site = replaceEach(fs.readFileSync(SITE_CONFIG, 'utf8'), {
-    'server reader:4730;': readerUrls.map((url) => `server ${new URL(url).host};`).join(' '),
+    'resolver 127.0.0.11 ': `resolver 127.0.0.1:${nameServer.address().port} `,
+    'reader:4730;': `reader:${readerPort};`,
     'listen 80;': `listen 127.0.0.1:${plainPort};`,
     'listen 443 ': `listen 127.0.0.1:${tlsPort} `,
     '/etc/nginx/certs': dir,
@@ -63,6 +78,7 @@ export const startNginx = async (readerUrls: string[]) => {
   fs.rmdirSync(path.join(dir, 'client_body'))
 
   const stop = async () => {
+    nameServer.close()
     nginx.kill()
     await exited
     fs.rmSync(dir, { recursive: true })
