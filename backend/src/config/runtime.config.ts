@@ -33,7 +33,7 @@ const configSchema = z.object({
   // The app gives up at 20 s, which must also cover the upload.
   CTC_REPLY_SECONDS: seconds.default(17),
   CTC_UPLOAD_SECONDS: seconds.default(30),
-  CTC_UPLOAD_MEMORY_MB: count.min(25).default(128),
+  CTC_UPLOAD_MEMORY_MB: count.min(25).default(64),
   CTC_LOG_LEVEL: z.string().toLowerCase().pipe(z.enum(['error', 'warn', 'info'])).default('info'),
 })
 

@@ -42,5 +42,7 @@ for (let row = 1; row < height; row++) {
 const shrunk = await sharp(data.subarray(0, height * rowBytes), { raw: { width, height, channels: CHANNELS } })
   .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true })
   .raw()
-  .toBuffer({ resolveWithObject: true })
-parentPort.postMessage({ width: shrunk.info.width, height: shrunk.info.height, data: shrunk.data })
+  .toUint8Array()
+parentPort.postMessage({ width: shrunk.info.width, height: shrunk.info.height, data: shrunk.data }, [
+  shrunk.data.buffer,
+])
