@@ -54,6 +54,12 @@ describe('the simulator', () => {
     expect(doubleOf({ ...stale, setup: setupOf(changed) }).gearbox).toMatchObject({ gearing: changed, measured: false })
   })
 
+  test('measured gears do not stand for others that were set since', () => {
+    const history = historyOf([demo], setupOf({}))
+    const regeared = { ...history.setup, values: { gear1: 3, gear2: 2 } }
+    expect(openDynoRoom({ ...history, setup: regeared }).gap).toEqual({ key: 'MISSING_GEAR', gear: 1 })
+  })
+
   test('a run that never used a changed gear does not bring the old one back', () => {
     const changed = setupOf({ ...DEMO_GEARING, gear1: 3.5 })
     const rolling = { ...demo, passes: [], readings: { ratios: { 3: demo.readings.ratios[3] } } }

@@ -1,5 +1,5 @@
 import type { BySlider, TuningPage } from '@ctc/contract'
-import { applyEvent, startPlan, viewPlan, type PlanEvent } from '@ctc/tuning'
+import { applyEvent, buildIdOf, startPlan, viewPlan, type PlanEvent } from '@ctc/tuning'
 import { offerAdvice, type Advice } from '../src'
 import { CONTEXT, DEMO_GEARING, setupOf } from './drives'
 
@@ -33,7 +33,7 @@ test('each card has its own standing, and Apply takes only what is left', () => 
   expect(verdict.statuses()).toEqual(['open', 'open', 'open', 'pending'])
   verdict.sets('tires')
   expect(verdict.statuses()).toEqual(['open', 'open', 'open', 'set'])
-  expect(verdict.offers().together!.values).toEqual(CHANGES[0].values)
+  expect(verdict.offers().together!.values).toEqual({ ...DEMO_GEARING, ...CHANGES[0].values })
 })
 
 test('cards add up', () => {
@@ -61,6 +61,22 @@ test('another style\'s gears and pressures put the advice out of date', () => {
   expect(verdict.statuses()).toEqual(['outdated', 'outdated', 'outdated', 'open'])
   verdict.sets('tires')
   expect([verdict.statuses()[3], verdict.offers().together]).toEqual(['outdated', undefined])
+})
+
+test('gears from Lunch Run that are still waiting are not mixed into a card\'s', () => {
+  const verdict = verdictWith()
+  const proposal = { source: 'lunchRun', buildId: buildIdOf(BASIS), values: { gear5: 1.1 }, units: {} } as const
+  verdict.does({ type: 'proposed', proposal })
+  verdict.takes(1)
+  expect(verdict.toSet('gearing')).toEqual({ finalDrive: 3.9 })
+})
+
+test('gears that were set with no shot of their tab put advice out of date too', () => {
+  const verdict = verdictWith([{ key: 'GEAR_SET', values: DEMO_GEARING }], setupOf({}))
+  verdict.does({ type: 'styleChosen', style: 'dragQuarter' })
+  expect(verdict.statuses()).toEqual(['open'])
+  verdict.sets('gearing')
+  expect(verdict.statuses()).toEqual(['outdated'])
 })
 
 test('no advice survives a new build, with numbers or without', () => {

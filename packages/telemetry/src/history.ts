@@ -44,7 +44,7 @@ export const ofLatestCar = (summaries: RunSummary[]): RunSummary[] =>
   summaries.filter(({ car }) => isSameCar(car, summaries[summaries.length - 1].car))
 
 /** The runs of the car that was driven last. */
-export const runsOfLatestCar = <Run extends { summary: Pick<RunSummary, 'car'> }>(runs: Run[]): Run[] =>
+export const runsOfLatestCar = (runs: RunRecord[]): RunRecord[] =>
   runs.filter(({ summary }) => isSameCar(summary.car, runs[runs.length - 1].summary.car))
 
 /** The distance that a car's passes are timed over: its style's strip, or else the quarter mile. */

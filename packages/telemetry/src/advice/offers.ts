@@ -2,7 +2,7 @@ import { slidersOn, type BySlider, type TuningPage } from '@ctc/contract'
 import {
   buildIdOf, currentSetup, type PlanState, type Proposal, proposalStatus, type ProposalStatus, type SetupState,
 } from '@ctc/tuning'
-import { isEqual, pick, uniq } from 'es-toolkit'
+import { isEqual, partition, pick, uniq } from 'es-toolkit'
 import { asSet } from '../history'
 import { combineAdvice, isGearing, slidersIn, type Advice } from './advice'
 import type { Findings } from './findings'
@@ -29,10 +29,23 @@ export interface Offers {
   unread: TuningPage[]
 }
 
-const gearingOf = (setup: SetupState) => pick(asSet(setup).values, slidersOn('gearing'))
+const GEARING = slidersOn('gearing')
+
+const gearingOf = (setup: SetupState): BySlider<number> => pick(asSet(setup).values, GEARING)
 
 /** Whether an offer is still to be set in the game. */
 export const isLive = ({ status }: Offer): boolean => status === 'open' || status === 'pending'
+
+/** Whether a slider that some advice rests on has since been set, unseen by any shot, to something else. */
+const wasSetBlind = (advice: Advice, basis: SetupState, current: SetupState) =>
+  [...slidersIn(advice.values), ...isGearing(advice) ? GEARING : []].some((field) => {
+    const told = current.unconfirmed[field]
+    const isAdvised = field in advice.values && told?.value === advice.values[field]
+    return told !== undefined && !isAdvised && !isEqual(told, basis.unconfirmed[field])
+  })
+
+/** A whole set of gears was simulated as it stands, so it is never mixed with another gearing change. */
+const excludes = (a: Advice, b: Advice) => a !== b && [a.key, b.key].includes('GEAR_SET')
 
 /** Checks advice that was worked out on `basis` against the car as it is now. */
 export const offerAdvice = (
@@ -47,30 +60,30 @@ export const offerAdvice = (
     ({ source: 'applied', buildId, values, units: basis.units, from: basis.values })
 
   const statusOf = (advice: Advice): Offer['status'] => {
-    if (slidersIn(advice.values).length > 0) {
-      return proposalStatus(plan, propose(advice.values))
+    if (slidersIn(advice.values).length === 0) {
+      return isSameBuild && isEqual(gearingOf(basis), gearingOf(current)) ? 'unread' : 'outdated'
     }
-    return isSameBuild && isEqual(gearingOf(basis), gearingOf(current)) ? 'unread' : 'outdated'
+    const status = proposalStatus(plan, propose(advice.values))
+    return status !== 'set' && wasSetBlind(advice, basis, current) ? 'outdated' : status
   }
   const waiting = changes.filter((advice) => isGearing(advice) && statusOf(advice) === 'pending')
-  // A whole set of gears was simulated as it stands, so it is never mixed with another gearing change.
-  const excludes = (a: Advice, b: Advice) => a !== b && isGearing(a) && [a.key, b.key].includes('GEAR_SET')
-  const whole = (values: BySlider<number>) => ({ ...gearingOf(basis), ...values })
 
-  const offers = changes.map((advice) => {
-    const replaces = waiting.some((other) => excludes(advice, other))
-    const proposal = propose(replaces ? whole(advice.values) : advice.values)
-    return { advice, status: statusOf(advice), proposal, replaces }
+  const offers = changes.map((advice): Offer => {
+    const status = statusOf(advice)
+    if (!isGearing(advice)) {
+      return { advice, status, proposal: propose(advice.values), replaces: false }
+    }
+    // It asks for the whole gearbox, so that no other gears that are waiting in Setup get mixed in.
+    const [replaced, kept] = partition(waiting, (other) => excludes(advice, other))
+    const gearing = [...kept, advice].reduce((all, { values }) => ({ ...all, ...values }), gearingOf(basis))
+    return { advice, status, proposal: propose(gearing), replaces: replaced.length > 0 }
   })
-  const live = offers.filter(isLive)
-  const values = combineAdvice(live.map(({ advice }) => advice))
+  const live = offers.filter(isLive).map(({ advice, proposal: { values } }) => ({ ...advice, values }))
   const symptoms = isSameBuild ? tips.flatMap(({ key }) => isSymptom(key) ? key : []) : []
   return {
     offers,
     from: asSet(basis).values,
-    together: live.length > 0
-      ? propose(live.find(({ advice }) => isGearing(advice))?.replaces ? whole(values) : values)
-      : undefined,
+    together: live.length > 0 ? propose(combineAdvice(live)) : undefined,
     unread: uniq(symptoms.flatMap((key) => unreadPages(asSet(current), cureFor(key, current)))),
   }
 }

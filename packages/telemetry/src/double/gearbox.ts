@@ -88,7 +88,8 @@ export const findGearbox = (setup: SetupState, runs: RunRecord[]): KnownGearbox 
   // With the gears hidden, the final drive may have been moved since they were last driven.
   const sinceDriven = values.finalDrive && lastValues.finalDrive ? values.finalDrive / lastValues.finalDrive : 1
   const ratios = measured ? fromFirst(driven).map((ratio) => ratio * sinceDriven) : read
-  if (ratios.length === 0) {
+  const wasRegeared = measured && GEAR_KEYS.some((key) => values[key] !== lastValues[key])
+  if (ratios.length === 0 || wasRegeared) {
     return undefined
   }
   const gearsOpen = !GEAR_KEYS.some((key) => locked.includes(key))
