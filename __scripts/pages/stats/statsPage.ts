@@ -4,7 +4,7 @@ import { formatNumber, type Look } from '../look'
 import { type Box, centreOf, FRAME, inset } from '../pen'
 import type { Scene } from '../scene'
 import { drawCard, drawCarPicture, rarityOf } from './card'
-import { drawFigures, powerToWeightRow, ratingRows, specRows } from './figures'
+import { drawFigures, powerToWeightRow, type Preview, ratingRows, specRows } from './figures'
 
 const PANEL_WIDTH = 290
 const CARD_WIDTH = 310
@@ -69,7 +69,8 @@ const drawGarage = (scene: Scene) => {
   drawButtonHints(scene, ['Select', 'Back', 'Sort', 'Toggle Stats'])
 }
 
-const drawUpgradeShop = (scene: Scene) => {
+/** The shop, with an arrow beside each figure that its highlighted part would change. */
+export const drawUpgradeShop = (scene: Scene, preview?: Preview) => {
   const { pen, look, build } = scene
   const panel = {
     x: FRAME.width - look.margin - look.descriptionWidth,
@@ -100,7 +101,7 @@ const drawUpgradeShop = (scene: Scene) => {
     )
   }
   pen.fill(panel, look.palette.panel.fill)
-  drawFigures(scene, [...specRows(scene), powerToWeightRow(scene)], inset(panel, 18))
+  drawFigures(scene, [...specRows(scene), powerToWeightRow(scene)], inset(panel, 18), preview)
   drawButtonHints(scene, ['Select', 'Back', 'Basket', 'Toggle Stats'])
 }
 

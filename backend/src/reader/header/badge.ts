@@ -1,27 +1,23 @@
-import { FIGURE_RANGES, GAMES, piClassOf, type PiClass, TRUSTED_CONFIDENCE } from '@ctc/contract'
-import { maxBy } from 'es-toolkit'
+import { FIGURE_RANGES, GAMES, piClassOf, type PiClass } from '@ctc/contract'
+import { maxBy, uniq } from 'es-toolkit'
+import { doubted, isSure, type Placed } from '@/reader/field'
 import { locate } from '@/reader/header/lines'
 import { type Box, centreX, heightOf, widthOf } from '@/reader/image/box'
-import { doubt, DOUBTFUL_CONFIDENCE, readValue } from '@/reader/ocr/consensus'
+import { DOUBTFUL_CONFIDENCE, readValue, SUPPORT } from '@/reader/ocr/consensus'
 import { decode, type Decoded, type Fold } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 
-/** A class and a PI, which the game prints side by side. */
+/** A class and a PI, which the game prints side by side. Both have the whole badge for their box. */
 export interface Badge {
-  piValue: Decoded<number>
-  piClass?: Decoded<PiClass>
+  piValue: Placed<number>
+  piClass?: Placed<PiClass>
 }
 
 /** Three digits that end a short text, or are followed by the drivetrain. A price has a comma, a point or CR. */
 const PI_DIGITS = /(?<=^[^.,]{0,3})(?<!CR)[1-9][\dO]{2}(?!CR)(?=\D{0,5}$)/
-/** The middle of the class lies this many widths of the digits left of theirs. */
-const CLASS_OFFSET = 1.25
-const CLASS_HALF_WIDTH = 0.5
-/** The weight of "no class is printed here" against the classes that the PI allows. */
-const NO_CLASS = 0.08
-/** Below this, the class is read again alone, which gives a pale letter all the contrast. */
-const SURE_CLASS = 0.9
+/** The class lies between these many widths of the digits left of their middle. */
+const CLASS_PLACE = { left: 1.75, right: 0.75 }
 /** Digits that are less likely than this are part of something else, such as a model's name. */
 const NOT_A_PI = 0.15
 
@@ -51,10 +47,6 @@ const parsePi = (text: string): number | undefined => {
 
 const parseClass = (text: string): PiClass | undefined => CLASS_SPELLINGS[text.replace(/\d{3}\D?$/, '')]
 
-const classesWith = (piValue: number): PiClass[] => [
-  ...new Set(GAMES.flatMap((game) => piClassOf(game, piValue) ?? [])),
-]
-
 /** The surer of two readings of a badge, or the first of equals. */
 export const surerBadge = (a?: Badge, b?: Badge): Badge | undefined =>
   maxBy([a, b], (badge) => (badge?.piValue.probability ?? 0) + (badge?.piClass?.probability ?? 0))
@@ -65,27 +57,13 @@ export const locatePi = (reading: Reading): Box | undefined => locate(reading, P
 /** The PIs that a badge may hold. */
 export const decodePi = (reading: Reading): Decoded<number>[] => decode(reading, foldBadge, parsePi)
 
-/** Weighs a badge against another place that prints the same car's PI. */
-export const checkBadge = (badge?: Badge, witness?: Decoded<number>): Badge | undefined => {
-  if (!badge || !witness || witness.probability < TRUSTED_CONFIDENCE) {
-    return badge
-  }
-  const { piValue } = badge
-  const surer = witness.probability > piValue.probability ? witness : piValue
-  return { ...badge, piValue: witness.value === piValue.value ? surer : doubt(piValue) }
-}
-
-/** The likeliest class, weighed against the others that were seen and against there being none. */
-const voteOnClass = (readings: Reading[], allowed: PiClass[]): Decoded<PiClass> | undefined => {
-  const votes = readings.flatMap((reading) => decode(reading, foldBadge, parseClass))
-  const shareOf = (isFor: (value: PiClass) => boolean) =>
-    votes.reduce((sum, { value, probability }) => sum + (isFor(value) ? probability : 0), 0) / readings.length
-  const total = shareOf(() => true) + NO_CLASS
-  return allowed
-    .map((value) => ({ value, probability: shareOf((voted) => voted === value) / total }))
-    .filter(({ probability }) => probability > 0)
-    .sort((a, b) => b.probability - a.probability)
-    .at(0)
+/** The class in a box, if it is one that the PI allows. */
+const readClass = async (screen: Screen, box: Box, allowed: PiClass[]): Promise<Decoded<PiClass> | undefined> => {
+  const piClass = await readValue(screen, box, {
+    decode: (reading) => decode(reading, foldBadge, parseClass),
+    support: (value) => allowed.includes(value) ? SUPPORT.borneOut : SUPPORT.neutral,
+  })
+  return piClass && allowed.includes(piClass.value) ? piClass : undefined
 }
 
 /**
@@ -93,23 +71,21 @@ const voteOnClass = (readings: Reading[], allowed: PiClass[]): Decoded<PiClass> 
  * A PI is trusted only beside a class that allows it.
  */
 export const readBadge = async (screen: Screen, digits: Box): Promise<Badge | undefined> => {
-  const width = Math.max(widthOf(digits), heightOf(digits))
-  const classX = centreX(digits) - CLASS_OFFSET * width
-  const letter = { ...digits, left: classX - CLASS_HALF_WIDTH * width, right: classX + CLASS_HALF_WIDTH * width }
-  const readTwice = async (box: Box) => (await Promise.all([screen.read([box]), screen.read([box], 'second')])).flat()
-  const badge = { ...digits, left: letter.left }
-  const [whole, piValue] = await Promise.all([readTwice(badge), readValue(screen, badge, { decode: decodePi })])
-  if (!piValue || piValue.probability < NOT_A_PI) {
+  const leftOfDigits = (widths: number) => centreX(digits) - widths * Math.max(widthOf(digits), heightOf(digits))
+  const letter = { ...digits, left: leftOfDigits(CLASS_PLACE.left), right: leftOfDigits(CLASS_PLACE.right) }
+  const box = { ...digits, left: letter.left }
+  const pi = await readValue(screen, box, { decode: decodePi })
+  if (!pi || pi.probability < NOT_A_PI) {
     return undefined
   }
-  const allowed = classesWith(piValue.value)
-  let piClass = voteOnClass(whole, allowed)
-  if (!piClass || piClass.probability < SURE_CLASS) {
-    piClass = voteOnClass([...whole, ...await readTwice(letter)], allowed)
-  }
-  const isBacked = piClass && piClass.probability >= TRUSTED_CONFIDENCE
+  const allowed = uniq(GAMES.flatMap((game) => piClassOf(game, pi.value) ?? []))
+  const beside = await readClass(screen, box, allowed)
+  // Read alone, a pale letter has all the contrast to itself.
+  const alone = isSure(beside) ? undefined : await readClass(screen, letter, allowed)
+  const implied = allowed.length === 1 ? { value: allowed[0], probability: DOUBTFUL_CONFIDENCE } : undefined
+  const piClass = maxBy([beside, alone, implied], (one) => one?.probability ?? 0)
   return {
-    piValue: isBacked ? piValue : doubt(piValue),
-    piClass: piClass ?? (allowed.length === 1 ? { value: allowed[0], probability: DOUBTFUL_CONFIDENCE } : undefined),
+    piValue: isSure(piClass) ? { ...pi, box } : doubted({ ...pi, box }),
+    piClass: piClass && { ...piClass, box },
   }
 }

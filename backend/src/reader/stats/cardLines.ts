@@ -1,23 +1,25 @@
 import { maxBy } from 'es-toolkit'
 import { joinLines } from '@/reader/header/lines'
-import { aspectOf, type Box, centreX, centreY, enclose, grow, heightOf, holds, widthOf } from '@/reader/image/box'
+import { aspectOf, type Box, centreX, centreY, enclose, grow, holds, pointBox, widthOf } from '@/reader/image/box'
 import type { Screen } from '@/reader/screen'
-import type { NameLines } from '@/reader/stats/cardName'
-import { DETECTED_PITCH_PX, type Panel } from '@/reader/stats/panel'
+import { DETECTED_PITCH_PX, isText, type Panel, WORD_GAP } from '@/reader/stats/panel'
 
 // Sizes are in the panel's pitches.
-const NAME_BAND = 2.4
-const BORDER = 0.25
-const MIN_LINE_HEIGHT = 0.35
+export const HALF_CARD = 3.5
+/** A card's name takes up this much of its top, and its badge less of its foot. */
+export const NAME_BAND = 2.4
 const LINE_STEP = { min: 0.3, usual: 0.58, max: 1.2 }
-const SUBTITLE_HEIGHT = 0.62
-const HALF_CARD = 3.5
-/** In box heights. The icons on a card are squarer. */
-const SUBTITLE_ASPECT = 1.3
-/** In box heights. The gap in a scrolling title is wider. */
-const WORD_GAP = 0.3
-/** The share of the card's width that is read when no subtitle was detected. */
-const SUBTITLE_WIDTH = 0.7
+/** In box heights. The icons on a card are no wider. */
+const ICON_ASPECT = 1.3
+/** The most of a card's width that its second line takes up. */
+const SUBTITLE_WIDTH = 0.9
+
+/** Where a car's name stands on two lines: on a card, or at the top of an auction's panel. */
+export interface NameLines {
+  /** A scrolling title has two pieces, its tail and its head. */
+  title: Box[]
+  subtitle: Box
+}
 
 const isUnder = (title: Box, box: Box, pitch: number): boolean => {
   const step = (centreY(box) - centreY(title)) / pitch
@@ -25,7 +27,7 @@ const isUnder = (title: Box, box: Box, pitch: number): boolean => {
 }
 
 const nameOn = (card: Box, boxes: Box[], pitch: number): Partial<NameLines> => {
-  const lines = boxes.filter((box) => heightOf(box) > MIN_LINE_HEIGHT * pitch)
+  const lines = boxes.filter((box) => isText(box, pitch))
   const first = maxBy(lines, (box) => -centreY(box))
   if (!first) {
     return {}
@@ -41,8 +43,8 @@ const nameOn = (card: Box, boxes: Box[], pitch: number): Partial<NameLines> => {
   }
   // A faint line is often detected in part. It is centred, so it reaches as far to one side as to the other.
   const { left, right } = enclose(pieces)
-  const reach = Math.min(Math.max(centreX(card) - left, right - centreX(card)), widthOf(card) / 2 - BORDER * pitch)
-  return { title, subtitle: { ...widest, left: centreX(card) - reach, right: centreX(card) + reach } }
+  const halfWidth = Math.min(Math.max(centreX(card) - left, right - centreX(card)), SUBTITLE_WIDTH * widthOf(card) / 2)
+  return { title, subtitle: { ...widest, left: centreX(card) - halfWidth, right: centreX(card) + halfWidth } }
 }
 
 /**
@@ -64,16 +66,13 @@ export const linesOnCard = async (screen: Screen, card: Box, pitch: number): Pro
     return undefined
   }
   const y = centreY(title[0]) + LINE_STEP.usual * pitch
-  const centre = { left: centreX(card), right: centreX(card), top: y, bottom: y }
-  return {
-    title,
-    subtitle: closer.subtitle ?? grow(centre, (SUBTITLE_WIDTH * widthOf(card)) / 2, (SUBTITLE_HEIGHT * pitch) / 2),
-  }
+  const expected = grow(pointBox(centreX(card), y), SUBTITLE_WIDTH * widthOf(card) / 2, LINE_STEP.usual * pitch / 2)
+  return { title, subtitle: closer.subtitle ?? expected }
 }
 
 /** Every line that has a title close over it, as on a card, column by column away from the panel. */
 export const linesInGrid = (boxes: Box[], { box: rows, pitch }: Panel): NameLines[] => {
-  const lines = boxes.filter((box) => heightOf(box) > MIN_LINE_HEIGHT * pitch).sort((a, b) => a.left - b.left)
+  const lines = boxes.filter((box) => isText(box, pitch)).sort((a, b) => a.left - b.left)
   const distanceOf = ({ subtitle }: NameLines) => Math.abs(centreX(subtitle) - centreX(rows))
   return lines
     .map((subtitle) => ({
@@ -82,7 +81,7 @@ export const linesInGrid = (boxes: Box[], { box: rows, pitch }: Panel): NameLine
         (line) => isUnder(line, subtitle, pitch) && Math.abs(centreX(line) - centreX(subtitle)) < HALF_CARD * pitch,
       ),
     }))
-    .filter(({ title, subtitle }) => title.length && aspectOf(subtitle) > SUBTITLE_ASPECT)
+    .filter(({ title, subtitle }) => title.length && aspectOf(subtitle) > ICON_ASPECT)
     .sort((a, b) =>
       Math.abs(distanceOf(a) - distanceOf(b)) > HALF_CARD * pitch
         ? distanceOf(a) - distanceOf(b)

@@ -1,17 +1,9 @@
-import { TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { matchCar } from '@/cars'
-import { type Clues, type Naming, scoreOf } from '@/reader/header/identity'
-import type { Box } from '@/reader/image/box'
-import { DOUBTFUL_CONFIDENCE } from '@/reader/ocr/consensus'
+import { type Clues, doubtNaming, isMatched, type Naming, scoreOf } from '@/reader/header/naming'
+import { enclose } from '@/reader/image/box'
 import type { ReadCharacter, Reading } from '@/reader/ocr/reading'
 import type { Look, Screen } from '@/reader/screen'
-
-/** Where a car's name stands on two lines: on a card, or at the top of an auction's panel. */
-export interface NameLines {
-  /** A scrolling title has two pieces, its tail and its head. */
-  title: Box[]
-  subtitle: Box
-}
+import type { NameLines } from '@/reader/stats/cardLines'
 
 const CLEAR_CHARACTER = 0.8
 const NOISE = 0.5
@@ -50,37 +42,28 @@ const readLines = async (screen: Screen, lines: NameLines, look: Look): Promise<
   }
 }
 
-const namingOf = (title: string, subtitle: string, clues: Clues): Naming => ({
-  text: `${subtitle.replace(/^\d{4}(?=\S)/, '$& ')} ${title}`.trim(),
-  candidates: matchCar({ place: 'card', title, subtitle, ...clues }),
-})
-
-/** The same candidates, none of them trusted. */
-export const doubtNaming = ({ text, candidates }: Naming): Naming => ({
-  text,
-  candidates: candidates.map((candidate) => ({
-    ...candidate,
-    score: Number((candidate.score * DOUBTFUL_CONFIDENCE).toFixed(2)),
-  })),
-})
-
 /**
  * Reads and matches a name. One digit can make it another car, so a doubt takes a second look, and two sure answers
  * must agree.
  */
 export const readName = async (screen: Screen, lines: NameLines, clues: Clues): Promise<Naming> => {
+  const namingOf = (title: string, subtitle: string): Naming => ({
+    text: `${subtitle.replace(/^\d{4}(?=\S)/, '$& ')} ${title}`.trim(),
+    box: enclose([...lines.title, lines.subtitle]),
+    candidates: matchCar({ place: 'card', title, subtitle, ...clues }),
+  })
   const plain = await readLines(screen, lines, 'plain')
-  const first = namingOf(plain.title, plain.subtitle, clues)
-  if (scoreOf(first) >= TRUSTED_CONFIDENCE && plain.hasClearDigits) {
+  const first = namingOf(plain.title, plain.subtitle)
+  if (isMatched(first) && plain.hasClearDigits) {
     return first
   }
   const looks = [plain, await readLines(screen, lines, 'second')]
   const subtitles = looks.map(({ subtitle }) => subtitle).filter(Boolean)
   const [best, ...others] = looks
-    .flatMap(({ title }) => (subtitles.length ? subtitles : ['']).map((subtitle) => namingOf(title, subtitle, clues)))
+    .flatMap(({ title }) => (subtitles.length ? subtitles : ['']).map((subtitle) => namingOf(title, subtitle)))
     .sort((a, b) => scoreOf(b) - scoreOf(a))
   const isDisputed = others.some(
-    (other) => scoreOf(other) >= TRUSTED_CONFIDENCE && other.candidates[0].carId !== best.candidates[0].carId,
+    (other) => isMatched(other) && other.candidates[0].carId !== best.candidates[0].carId,
   )
   return isDisputed ? doubtNaming(best) : best
 }

@@ -1,24 +1,114 @@
-import { type Box, enclose, grow } from '@/reader/image/box'
+import { maxBy } from 'es-toolkit'
+import { aspectOf, type Box, centreY, enclose, grow, heightOf } from '@/reader/image/box'
+import { median } from '@/reader/numbers'
 import type { Reading } from '@/reader/ocr/reading'
-import type { Look, Screen } from '@/reader/screen'
-import { recogniseColumn } from '@/reader/stats/cells'
-import { DETECTED_PITCH_PX, layOutPanel, type Panel, USUAL_WIDTH, withinRow } from '@/reader/stats/panel'
-import { rowOf } from '@/reader/stats/rows'
-import { findStacks, type Stack } from '@/reader/stats/stacks'
+import type { Screen } from '@/reader/screen'
+import {
+  type NamedCell,
+  type Column,
+  DETECTED_PITCH_PX,
+  layOutPanel,
+  type Panel,
+  USUAL_WIDTH,
+  withinRow,
+} from '@/reader/stats/panel'
+import { FEWEST_ROWS, FIXED_ROWS, type Mode, MODES, placeOf, rowOf, TELLING_ROWS } from '@/reader/stats/rows'
 
-const STACKS_SKIMMED = 6
-const STACKS_READ = 3
+// Sizes are in box heights.
+const EDGE_TOLERANCE = 0.45
+const MIN_PITCH = 0.85
+const MAX_PITCH = 3.2
+/** Longer than any row of the panel, even when its label and value run together. */
+const MAX_ASPECT = 11
+const PITCH_TOLERANCE = 0.2
+/** This many rows make a column, and this many that are known make it a panel's. */
+const MIN_ROWS = 3
+/** The likeliest columns that are tried, and the most rows that a panel has with its banner and its tires. */
+const STACKS_TRIED = { skim: 6, plain: 3 }
 const MAX_ROWS = 8
-const RATING = /^(\d[.,]\d|10)$/
-const MIN_HINTS = 2
-/** In pitches. */
-const ROWS_MISSED = 3
 
-const readStack = (screen: Screen, { boxes, pitch }: Stack, look: Look): Promise<Reading[]> =>
+/** Evenly spaced boxes that line up on one edge, top to bottom, as a table's column does. */
+interface Stack {
+  edge: 'left' | 'right'
+  boxes: Box[]
+  pitch: number
+}
+
+const stepsOf = (boxes: Box[]): number[] => boxes.slice(1).map((box, index) => centreY(box) - centreY(boxes[index]))
+
+const pitchOf = (run: Box[]): number => {
+  const steps = stepsOf(run)
+  return median(steps.map((step) => step / Math.round(step / steps[0])))
+}
+
+/** The longest even run down from the first box. It steps over one row that was not detected. */
+const runFrom = (first: Box, aligned: Box[]): Box[] => {
+  const runs = aligned.slice(0, 2).map((second) => {
+    const run = [first, second]
+    const [pitch] = stepsOf(run)
+    for (const box of aligned) {
+      const rows = (centreY(box) - centreY(run[run.length - 1])) / pitch
+      if ([1, 2].some((whole) => Math.abs(rows - whole) < PITCH_TOLERANCE * whole)) {
+        run.push(box)
+      }
+    }
+    return pitch < MAX_PITCH * median(run.map(heightOf)) ? run : []
+  })
+  return maxBy(runs, (run) => run.length) ?? []
+}
+
+const stacksOn = (edge: Stack['edge'], boxes: Box[]): Stack[] => {
+  const taken = new Set<Box>()
+  return boxes.flatMap((first) => {
+    const isAligned = (box: Box) =>
+      Math.abs(box[edge] - first[edge]) < EDGE_TOLERANCE * heightOf(first)
+      && centreY(box) - centreY(first) > MIN_PITCH * heightOf(first)
+    const run = taken.has(first) ? [] : runFrom(first, boxes.filter(isAligned))
+    if (run.length < MIN_ROWS) {
+      return []
+    }
+    run.forEach((box) => taken.add(box))
+    return { edge, boxes: run, pitch: pitchOf(run) }
+  })
+}
+
+/**
+ * The columns that could be a panel's labels or its values, found without reading. Labels come first, and longer
+ * columns before shorter.
+ */
+const findStacks = (boxes: Box[]): Stack[] => {
+  const short = boxes.filter((box) => aspectOf(box) < MAX_ASPECT).sort((a, b) => centreY(a) - centreY(b))
+  const rank = ({ edge, boxes }: Stack) => Math.min(boxes.length, FEWEST_ROWS) + (edge === 'left' ? 0.5 : 0)
+  return [...stacksOn('left', short), ...stacksOn('right', short)].sort((a, b) => rank(b) - rank(a))
+}
+
+/** One mode's cells, without any that is out of step with the rest, as a torque that was skimmed as pounds would be. */
+const inStep = (cells: NamedCell[], mode: Mode, pitch: number): NamedCell[] => {
+  const ours = cells.filter(({ row }) => placeOf(mode, row) >= 0)
+  const fixed = ours.filter(({ row }) => placeOf(mode, row) < FIXED_ROWS)
+  const firstRowY = ({ row, reading }: NamedCell) => centreY(reading.box) - placeOf(mode, row) * pitch
+  const groups = fixed.map((cell) => fixed.filter((other) => Math.abs(firstRowY(other) - firstRowY(cell)) < pitch / 2))
+  return [...maxBy(groups, (group) => group.length) ?? [], ...ours.filter((cell) => !fixed.includes(cell))]
+}
+
+/** The panel's column that these evenly spaced readings are, if enough of them name a row of one mode. */
+const recogniseColumn = (readings: Reading[], pitch: number): Column | undefined => {
+  const named = readings.flatMap((reading) => {
+    const found = rowOf(reading.text)
+    return found ? { ...found, reading } : []
+  })
+  return MODES.map((mode) => ({ mode, cells: inStep(named, mode, pitch) })).find(
+    ({ cells }) =>
+      new Set(cells.map(({ row }) => row)).size >= MIN_ROWS
+        && cells.some(({ row }) => TELLING_ROWS.includes(row)),
+  )
+}
+
+const readStack = (screen: Screen, { boxes, pitch }: Stack, look: keyof typeof STACKS_TRIED): Promise<Reading[]> =>
   screen.read(boxes.slice(0, MAX_ROWS).map((box) => withinRow(box, pitch)), look)
 
-const findAmong = async (screen: Screen, boxes: Box[], look: Look): Promise<Panel | undefined> => {
-  for (const stack of findStacks(boxes).slice(0, look === 'skim' ? STACKS_SKIMMED : STACKS_READ)) {
+const findAmong = async (screen: Screen, boxes: Box[], look: keyof typeof STACKS_TRIED): Promise<Panel | undefined> => {
+  for (const stack of findStacks(boxes).slice(0, STACKS_TRIED[look])) {
     const column = recogniseColumn(await readStack(screen, stack, look), stack.pitch)
     if (column) {
       return layOutPanel(boxes, column, stack.pitch)
@@ -26,12 +116,12 @@ const findAmong = async (screen: Screen, boxes: Box[], look: Look): Promise<Pane
   }
 }
 
-/** Detects again around a column that has something of a panel about it, though too little to be sure. */
+/** Detects again around a column that has a label or a rating in all but one of the rows that it takes to be sure. */
 const lookCloser = async (screen: Screen): Promise<Panel | undefined> => {
-  for (const stack of findStacks(screen.boxes).slice(0, STACKS_READ)) {
+  for (const stack of findStacks(screen.boxes).slice(0, STACKS_TRIED.plain)) {
     const readings = await readStack(screen, stack, 'plain')
-    if (readings.filter(({ text }) => RATING.test(text) || rowOf(text)).length >= MIN_HINTS) {
-      const around = grow(enclose(stack.boxes), USUAL_WIDTH * stack.pitch, ROWS_MISSED * stack.pitch)
+    if (readings.filter(({ text }) => /^(\d[.,]\d|10)$/.test(text) || rowOf(text)).length >= MIN_ROWS - 1) {
+      const around = grow(enclose(stack.boxes), USUAL_WIDTH * stack.pitch, MIN_ROWS * stack.pitch)
       return findAmong(screen, await screen.findText(around, DETECTED_PITCH_PX / stack.pitch), 'plain')
     }
   }

@@ -1,8 +1,8 @@
 import type { Readout } from '@ctc/contract'
-import { toField } from '@/reader/header/identity'
+import { toField } from '@/reader/field'
 import type { Screen } from '@/reader/screen'
-import { readSpecs } from '@/reader/stats/specs'
 import { findPanel } from '@/reader/stats/findPanel'
+import { readSpecs } from '@/reader/stats/specs'
 import { findSubject } from '@/reader/stats/subject'
 import { readTags } from '@/reader/stats/tags'
 
@@ -12,13 +12,13 @@ export const readStats = async (screen: Screen): Promise<Readout | undefined> =>
   if (!panel) {
     return undefined
   }
-  const [specs, { badge, drivetrain }] = await Promise.all([readSpecs(screen, panel), readTags(screen, panel)])
-  const figures = { ...specs, ...(drivetrain && { drivetrain: toField(drivetrain) }) }
-  return {
-    pageType: 'stats',
-    ...(await findSubject({ screen, panel, figures, badge })),
-    locked: [],
-    ranges: {},
-    panel: panel.mode,
+  screen.note({ kind: 'heading', box: panel.box, text: panel.mode })
+  const [specs, tags] = await Promise.all([readSpecs(screen, panel), readTags(screen, panel)])
+  const figures = {
+    ...specs,
+    ...tags.drivetrain && { drivetrain: toField(screen, tags.drivetrain) },
+    ...tags.tires && { tires: toField(screen, tags.tires) },
   }
+  const car = await findSubject({ screen, panel, figures, ...tags })
+  return { pageType: 'stats', ...car, locked: [], ranges: {}, panel: panel.mode }
 }

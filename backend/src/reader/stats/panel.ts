@@ -1,8 +1,8 @@
 import { clamp, maxBy, median } from 'es-toolkit'
 import { joinLines, locate } from '@/reader/header/lines'
 import { type Box, centreY, enclose, grow, heightOf, onSameLine } from '@/reader/image/box'
-import type { Cell, Column } from '@/reader/stats/cells'
-import { FEWEST_ROWS, type Mode, PANEL_ROWS, placeOf, type Row, VALUE_AFTER_LABEL } from '@/reader/stats/rows'
+import type { Reading } from '@/reader/ocr/reading'
+import { FEWEST_ROWS, type Mode, PANEL_ROWS, placeOf, type PanelRow, VALUE_AFTER_LABEL } from '@/reader/stats/rows'
 
 /** The size of a pitch, in pixels, at which a closer look finds text best. */
 export const DETECTED_PITCH_PX = 44
@@ -12,10 +12,23 @@ export const USUAL_WIDTH = 6.2
 const MAX_WIDTH = 18
 const USUAL_VALUE_WIDTH = 2.4
 const RAGGED_WIDTH = 7
-const MAX_TEXT_HEIGHT = 0.85
+const TEXT_HEIGHT = { min: 0.35, max: 0.85 }
 const EDGE_TOLERANCE = 0.4
-/** In box heights: a number's thousands and its unit can be detected apart. */
-const WORD_GAP = 0.3
+/** In box heights. Words, or a number's thousands, can be detected apart. The gap in a scrolling title is wider. */
+export const WORD_GAP = 0.3
+
+/** A label or a value that says which row it is in. */
+export interface NamedCell {
+  row: PanelRow
+  isLabel: boolean
+  reading: Reading
+}
+
+/** The rows that were recognised in one column of a panel. */
+export interface Column {
+  mode: Mode
+  cells: NamedCell[]
+}
 
 /** The table of a car's specs or ratings. */
 export interface Panel {
@@ -24,14 +37,18 @@ export interface Panel {
   box: Box
   /** From one row to the next. Everything else on the screen is measured in this. */
   pitch: number
-  values: Partial<Record<Row, Box>>
+  /** Where each row's value is, or must be. */
+  values: Partial<Record<PanelRow, Box>>
 }
+
+/** Whether a box is high enough to be a line of text, and not a speck. */
+export const isText = (box: Box, pitch: number): boolean => heightOf(box) > TEXT_HEIGHT.min * pitch
 
 /**
  * Blurred text is detected with too much room around it, which shrinks it for the recogniser and lets the next row in.
  */
 export const withinRow = (box: Box, pitch: number): Box =>
-  grow(box, 0, Math.min(0, MAX_TEXT_HEIGHT * pitch - heightOf(box)) / 2)
+  grow(box, 0, Math.min(0, TEXT_HEIGHT.max * pitch - heightOf(box)) / 2)
 
 /** The text nearest to a cell on one side of it. */
 const beside = (boxes: Box[], cell: Box, side: 'left' | 'right', pitch: number): Box | undefined => {
@@ -43,7 +60,7 @@ const beside = (boxes: Box[], cell: Box, side: 'left' | 'right', pitch: number):
   return maxBy(joinLines(inRow, WORD_GAP), (box) => -gapTo(box))
 }
 
-const valueOf = (boxes: Box[], { isLabel, reading }: Cell, pitch: number): Box | undefined => {
+const valueOf = (boxes: Box[], { isLabel, reading }: NamedCell, pitch: number): Box | undefined => {
   if (!isLabel) {
     return reading.box
   }
@@ -65,7 +82,7 @@ const linedUp = (edges: number[], pitch: number): number[] => {
 }
 
 /** Values end at the panel's right side. Where they start in line instead, that side is some way beyond them. */
-const sidesOf = (boxes: Box[], cells: Cell[], pitch: number) => {
+const sidesOf = (boxes: Box[], cells: NamedCell[], pitch: number) => {
   const values = cells.flatMap((cell) => valueOf(boxes, cell, pitch) ?? [])
   const labels = cells.flatMap(({ isLabel, reading }) =>
     isLabel ? reading.box : (beside(boxes, reading.box, 'left', pitch) ?? []),
@@ -91,8 +108,8 @@ export const layOutPanel = (boxes: Box[], { mode, cells }: Column, pitch: number
   const { left, right, isRagged } = sidesOf(boxes, cells, pitch)
   const halfHeight = median(cells.map(({ reading }) => heightOf(reading.box))) / 2
 
-  const expected = (row: Row): Box => {
-    const rowsFrom = (cell: Cell) => placeOf(mode, row) - placeOf(mode, cell.row)
+  const expected = (row: PanelRow): Box => {
+    const rowsFrom = (cell: NamedCell) => placeOf(mode, row) - placeOf(mode, cell.row)
     const nearest = cells.reduce((best, cell) => Math.abs(rowsFrom(cell)) < Math.abs(rowsFrom(best)) ? cell : best)
     const y = centreY(nearest.reading.box) + rowsFrom(nearest) * pitch
     return {
@@ -102,7 +119,7 @@ export const layOutPanel = (boxes: Box[], { mode, cells }: Column, pitch: number
       bottom: y + halfHeight,
     }
   }
-  const valueIn = (row: Row): Box => {
+  const valueIn = (row: PanelRow): Box => {
     const place = expected(row)
     const cell = cells.find((known) => known.row === row)
     const found

@@ -1,68 +1,105 @@
-import { type Fields, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import type { Fields } from '@ctc/contract'
+import { doubted, isSure } from '@/reader/field'
 import { findHeader, linesAbove, nameHeader } from '@/reader/header'
-import { type Badge, checkBadge, surerBadge } from '@/reader/header/badge'
-import { badgeFields, type Clues, cluesFrom, identify, type Identity, scoreOf } from '@/reader/header/identity'
+import { type Badge, surerBadge } from '@/reader/header/badge'
 import { joinLines } from '@/reader/header/lines'
+import {
+  badgeFields,
+  type Clues,
+  cluesFrom,
+  doubtNaming,
+  type NamedCar,
+  scoreOf,
+  withName,
+  YEAR_AND_MAKE,
+} from '@/reader/header/naming'
 import { type Box, heightOf, holds } from '@/reader/image/box'
+import type { Decoded } from '@/reader/ocr/decode'
 import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
-import { doubtNaming, readName } from '@/reader/stats/cardName'
+import { findSelectedCard } from '@/reader/stats/card'
+import { readName } from '@/reader/stats/cardName'
 import type { Panel } from '@/reader/stats/panel'
-import { findSelectedCard } from '@/reader/stats/selectedCard'
+import { ARROW_ROOM, asPreviewed, findArrow } from '@/reader/stats/preview'
+import type { Tags } from '@/reader/stats/tags'
 
 const FORZA_EDITION = 'forza edition'
 const RARITIES = ['common', 'rare', 'epic', 'legendary', FORZA_EDITION]
 const SAME_WORD = 0.7
 /** How far over the rows the rarity banner and an auction's name can be, in pitches. */
-const BANNER_REACH = 2.2
-const AUCTION_REACH = 7
+const OVER_ROWS = { banner: 2.2, auctionName: 7 }
 /** A tile in a shop is outlined too. It is a car's card if it has a PI, scores this, or has a year and a make. */
 const SOME_CAR = 0.25
-const YEAR_AND_MAKE = /^[12][\dO]{3}\s?[A-Z]{2}/i
 /** Only FH5 prints a card as MODEL YEAR over MAKE. */
 const FH5_CARD = /^\D.*\D(19|20)\d\d$/
 
 /** A panel, and what has been read from it. */
-export interface PanelReading {
+export interface PanelReading extends Tags {
   screen: Screen
   panel: Panel
   figures: Fields
-  badge?: Badge
 }
 
-type Source = (reading: PanelReading) => Promise<Identity | undefined>
+type Source = (reading: PanelReading) => Promise<NamedCar | undefined>
 
-const panelLinesOver = ({ screen, panel: { box, pitch } }: PanelReading, reach: number): Box[] =>
-  joinLines(screen.boxes.filter((found) => holds({ ...box, top: box.top - reach * pitch, bottom: box.top }, found)), 1)
+const startsWithYear = (text: string) => YEAR_AND_MAKE.exec(text)?.index === 0
+
+const linesOverRows = ({ screen, panel: { box, pitch } }: PanelReading, pitches: number): Box[] =>
+  joinLines(screen.boxes.filter((line) => holds({ ...box, top: box.top - pitches * pitch, bottom: box.top }, line)), 1)
+
+/** The panel's badge, trusted only if the panel or a witness ties it to this car, and no sure witness denies it. */
+const tiedBadge = ({ badge, isBadgeTied }: Tags, witness?: Decoded<number>): Badge | undefined => {
+  if (!badge) {
+    return undefined
+  }
+  const { piValue } = badge
+  if (witness?.value === piValue.value) {
+    return { ...badge, piValue: { ...piValue, probability: Math.max(piValue.probability, witness.probability) } }
+  }
+  return isBadgeTied && !isSure(witness) ? badge : { ...badge, piValue: doubted(piValue) }
+}
+
+/** Away from the garage, a badge may show the PI that a part would give. */
+const shopBadgeFields = ({ screen, panel }: PanelReading, badge?: Badge, isChanged = false): Fields => {
+  const fields = badgeFields(screen, badge)
+  const { piClass, piValue } = fields
+  const room = ARROW_ROOM * panel.pitch
+  const sidesOf = (box: Box) =>
+    [{ ...box, left: box.left - room, right: box.left }, { ...box, left: box.right, right: box.right + room }]
+  const hasArrow = badge && sidesOf(badge.piValue.box).some((side) => findArrow(screen, side, panel.pitch))
+  return piValue && (hasArrow || isChanged)
+    ? { ...fields, piValue: asPreviewed(piValue), ...piClass && { piClass: asPreviewed(piClass) } }
+    : fields
+}
 
 const readRarity = async (reading: PanelReading): Promise<Clues> => {
-  const lines = await reading.screen.read(panelLinesOver(reading, BANNER_REACH), 'skim')
+  const lines = await reading.screen.read(linesOverRows(reading, OVER_ROWS.banner), 'skim')
   const rarity = RARITIES.find((word) => lines.some(({ text }) => likeness(text, word) >= SAME_WORD))
   return rarity ? { isForzaEdition: rarity === FORZA_EDITION } : {}
 }
 
 const fromCard: Source = async (reading) => {
-  const { screen, panel, figures, badge } = reading
-  // A misread PI could be another card's.
-  const surePi = badge && badge.piValue.probability >= TRUSTED_CONFIDENCE ? badge.piValue.value : undefined
-  const [card, rarity] = await Promise.all([findSelectedCard(screen, panel, surePi), readRarity(reading)])
+  const { screen, panel, figures } = reading
+  const [card, rarity] = await Promise.all([findSelectedCard(screen, panel, reading), readRarity(reading)])
   if (!card) {
     return undefined
   }
-  const fields = { ...figures, ...badgeFields(checkBadge(badge, card.piValue)) }
+  const fields = { ...figures, ...badgeFields(screen, tiedBadge(reading, card.piValue)) }
   const naming = await readName(screen, card, { ...cluesFrom(fields), ...rarity })
-  if (!card.piValue && scoreOf(naming) < SOME_CAR && !YEAR_AND_MAKE.test(naming.text) && !FH5_CARD.test(naming.text)) {
+  const hasFh5Form = FH5_CARD.test(naming.text)
+  if (!card.piValue && scoreOf(naming) < SOME_CAR && !startsWithYear(naming.text) && !hasFh5Form) {
     return undefined
   }
-  const isFh5 = naming.text.endsWith(String(naming.candidates.at(0)?.year)) && FH5_CARD.test(naming.text)
-  const layout: Fields = isFh5 ? { game: { value: 'fh5', confidence: scoreOf(naming) } } : {}
-  return identify({ ...layout, ...fields }, card.isSure ? naming : doubtNaming(naming))
+  const isFh5 = hasFh5Form && naming.text.endsWith(String(naming.candidates.at(0)?.year))
+  const game: Fields['game'] = { value: 'fh5', confidence: scoreOf(naming), box: screen.placeInPhoto(naming.box) }
+  return withName(screen, { ...isFh5 && { game }, ...fields }, card.isSettled ? naming : doubtNaming(naming))
 }
 
+/** An auction's panel has the name over its badge and its rows, and no card is near. */
 const fromAuction: Source = async (reading) => {
   const { screen, figures, badge } = reading
-  const lines = await screen.read(panelLinesOver(reading, AUCTION_REACH))
-  const index = lines.findLastIndex(({ text }) => YEAR_AND_MAKE.test(text))
+  const lines = await screen.read(linesOverRows(reading, OVER_ROWS.auctionName))
+  const index = lines.findLastIndex(({ text }) => startsWithYear(text))
   if (index < 1) {
     return undefined
   }
@@ -70,40 +107,36 @@ const fromAuction: Source = async (reading) => {
   if (subtitle.top - title.bottom > heightOf(title)) {
     return undefined
   }
-  const fields = { ...figures, ...badgeFields(badge) }
-  return identify(fields, await readName(screen, { title: [title], subtitle }, cluesFrom(fields)))
+  const fields = { ...figures, ...badgeFields(screen, badge) }
+  return withName(screen, fields, await readName(screen, { title: [title], subtitle }, cluesFrom(fields)))
 }
 
 const isUpgradeShop = async ({ screen, panel }: PanelReading): Promise<boolean> =>
   panel.values.pwr !== undefined
   || (await screen.read(linesAbove(screen, panel.box))).some(({ text }) => /upgrade/i.test(text))
 
-/**
- * The header names the car being driven. That is the panel's car in the upgrade shop, or wherever the two have one PI.
- */
+/** The header names the car being driven. That is the panel's in the upgrade shop, and may be if they have one PI. */
 const fromHeader: Source = async (reading) => {
   const { screen, panel, figures, badge } = reading
   const header = await findHeader(screen, panel.box)
-  if (!header) {
+  const isSamePi = badge && header?.badge?.piValue.value === badge.piValue.value
+  const isShop = header && await isUpgradeShop(reading)
+  if (!header || (!isShop && !isSamePi)) {
     return undefined
   }
-  const isSamePi = badge && header.badge?.piValue.value === badge.piValue.value
-  const isShop = await isUpgradeShop(reading)
-  if (!isShop && !isSamePi) {
-    return undefined
-  }
-  const fields = { ...figures, ...badgeFields(!badge || isSamePi ? surerBadge(badge, header.badge) : badge) }
+  const shown = !badge || isSamePi ? surerBadge(badge, header.badge) : tiedBadge(reading)
+  const isChanged = !isSamePi && isSure(badge?.piValue) && isSure(header.badge?.piValue)
+  const fields = { ...figures, ...shopBadgeFields(reading, shown, isChanged) }
   const naming = await nameHeader(screen, header, cluesFrom(fields))
-  return identify(fields, isShop ? naming : doubtNaming(naming))
+  return withName(screen, fields, isShop ? naming : doubtNaming(naming))
 }
 
 /** The panel's fields with the car that it describes. The panel holds no name, and a close-up shows none. */
-export const findSubject = async (reading: PanelReading): Promise<Identity> => {
-  let identity: Identity | undefined
-  for (const source of reading.panel.values.pwr
-    ? [fromHeader, fromCard, fromAuction]
-    : [fromCard, fromAuction, fromHeader]) {
-    identity ??= await source(reading)
+export const findSubject = async (reading: PanelReading): Promise<NamedCar> => {
+  const sources = reading.panel.values.pwr ? [fromHeader, fromCard, fromAuction] : [fromCard, fromAuction, fromHeader]
+  let car: NamedCar | undefined
+  for (const source of sources) {
+    car ??= await source(reading)
   }
-  return identity ?? identify({ ...reading.figures, ...badgeFields(reading.badge) })
+  return car ?? { fields: { ...reading.figures, ...shopBadgeFields(reading, tiedBadge(reading)) }, candidates: [] }
 }

@@ -1,23 +1,17 @@
-import { TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { maxBy } from 'es-toolkit'
+import { isSure } from '@/reader/field'
 import { decodePi, locatePi } from '@/reader/header/badge'
 import { aspectOf, type Box, centreX, enclose, grow, holds } from '@/reader/image/box'
+import { isWithin } from '@/reader/numbers'
 import type { Decoded } from '@/reader/ocr/decode'
 import type { Screen } from '@/reader/screen'
-import { linesInGrid, linesOnCard } from '@/reader/stats/cardLines'
-import type { NameLines } from '@/reader/stats/cardName'
+import { HALF_CARD, linesInGrid, linesOnCard, NAME_BAND, type NameLines } from '@/reader/stats/cardLines'
 import { findOutlines } from '@/reader/stats/outline'
 import type { Panel } from '@/reader/stats/panel'
+import type { Tags } from '@/reader/stats/tags'
 
-// Sizes are in the panel's pitches.
-const GRID_ABOVE_ROWS = 14
-const GRID_BELOW_ROWS = 16
-/** A card reaches this far beyond its text. */
-const CARD_MARGIN = 4
-const FIRST_COLUMN = 10
-/** The least room between a card's name and its badge. Its icons, which look like text, are nearer. */
-const PICTURE_HEIGHT = 2
-const BADGE_BAND = 1.4
+/** How far the grid of cards can go from the panel's rows, in its pitches. */
+const GRID = { right: 40, beyondRows: 15 }
 const BADGE_ASPECT = { min: 1, max: 4 }
 const OUTLINES_TRIED = 12
 
@@ -26,36 +20,32 @@ export interface Card extends NameLines {
   /** The PI that the card itself prints. FH5's cards have none. */
   piValue?: Decoded<number>
   /** False when another card could as well be the one. */
-  isSure: boolean
+  isSettled: boolean
 }
 
-/** The side of the panel on which the rest of the screen lies. */
+/** The cards lie right of the panel, and no further than its own screen goes. */
 const gridOf = ({ boxes }: Screen, { box, pitch }: Panel): Box => {
-  const text = grow(enclose([box, ...boxes]), CARD_MARGIN * pitch)
-  const isPanelLeft = centreX(box) <= centreX(text)
+  const text = grow(enclose([box, ...boxes]), HALF_CARD * pitch)
   return {
-    left: isPanelLeft ? box.right - pitch / 2 : text.left,
-    right: isPanelLeft ? text.right : box.left + pitch / 2,
-    top: Math.max(text.top, box.top - GRID_ABOVE_ROWS * pitch),
-    bottom: Math.min(text.bottom, box.bottom + GRID_BELOW_ROWS * pitch),
+    left: box.right - pitch / 2,
+    right: Math.min(text.right, box.right + GRID.right * pitch),
+    top: Math.max(text.top, box.top - GRID.beyondRows * pitch),
+    bottom: Math.min(text.bottom, box.bottom + GRID.beyondRows * pitch),
   }
 }
 
 const badgesIn = ({ boxes }: Screen, region: Box): Box[] =>
-  boxes.filter((box) => holds(region, box) && aspectOf(box) > BADGE_ASPECT.min && aspectOf(box) < BADGE_ASPECT.max)
+  boxes.filter((box) => holds(region, box) && isWithin(aspectOf(box), BADGE_ASPECT))
 
 const readCardPi = async (screen: Screen, card: Box, pitch: number): Promise<Decoded<number> | undefined> => {
   const readings = await screen.read(
-    badgesIn(screen, { ...card, left: centreX(card), top: card.bottom - BADGE_BAND * pitch }),
+    badgesIn(screen, { ...card, left: centreX(card), top: card.bottom - NAME_BAND / 2 * pitch }),
   )
   return readings.filter(locatePi).flatMap(decodePi).at(0)
 }
 
 const isOtherPi = (printed?: Decoded<number>, piValue?: number): boolean =>
-  printed !== undefined
-  && piValue !== undefined
-  && printed.value !== piValue
-  && printed.probability >= TRUSTED_CONFIDENCE
+  piValue !== undefined && isSure(printed) && printed?.value !== piValue
 
 const cardByOutline = async (
   screen: Screen,
@@ -70,12 +60,12 @@ const cardByOutline = async (
   )
   const agreeing = outlined.filter(({ printed }) => printed && printed.value === piValue)
   const possible = agreeing.length ? agreeing : outlined.filter(({ printed }) => !isOtherPi(printed, piValue))
-  const isBesidePanel = ({ outline }: { outline: Box }) => outline.left - box.right < CARD_MARGIN * pitch
+  const isBesidePanel = ({ outline }: { outline: Box }) => outline.left - box.right < HALF_CARD * pitch
   const chosen = possible.find(isBesidePanel) ?? possible.at(0) ?? outlined.at(0)
   const lines = chosen && await linesOnCard(screen, chosen.outline, pitch)
   // A card that prints a PI must be borne out by it, since the gaps round one card can pass for an outline.
-  const isSure = agreeing.length === 1 || (outlined.length === 1 && !outlined[0].printed)
-  return lines && { ...lines, piValue: chosen.printed, isSure }
+  const isSettled = agreeing.length === 1 || (outlined.length === 1 && !outlined[0].printed)
+  return lines && { ...lines, piValue: chosen.printed, isSettled }
 }
 
 /**
@@ -91,7 +81,7 @@ const cardByPi = async (screen: Screen, grid: Box, panel: Panel, piValue?: numbe
   const cardOver = (badge: Box) =>
     maxBy(
       cards.filter(
-        ({ subtitle }) => badge.top - subtitle.bottom > PICTURE_HEIGHT * panel.pitch && centreX(subtitle) < badge.right,
+        ({ subtitle }) => badge.top - subtitle.bottom > NAME_BAND * panel.pitch && centreX(subtitle) < badge.right,
       ),
       ({ subtitle }) => -Math.hypot(badge.left - centreX(subtitle), badge.top - subtitle.top),
     )
@@ -100,22 +90,30 @@ const cardByPi = async (screen: Screen, grid: Box, panel: Panel, piValue?: numbe
     .map(({ box }) => cardOver(box))
   const agreeing = cards.filter((card) => owners.includes(card))
   const card = agreeing.at(0) ?? cards.at(0)
-  return card && { ...card, isSure: agreeing.length === 1 }
+  return card && { ...card, isSettled: agreeing.length === 1 }
 }
 
-/** Finds the selected card by its outline, and by its PI where the outline is in doubt. */
-export const findSelectedCard = async (screen: Screen, panel: Panel, piValue?: number): Promise<Card | undefined> => {
+/**
+ * Finds the selected card by its outline, and by its PI where the outline is in doubt. Only a PI that is tied to the
+ * panel can choose a card alone, since a stray one would choose the card that it came from.
+ */
+export const findSelectedCard = async (
+  screen: Screen,
+  panel: Panel,
+  { badge, isBadgeTied }: Tags,
+): Promise<Card | undefined> => {
+  const piValue = isSure(badge?.piValue) ? badge?.piValue.value : undefined
   const grid = gridOf(screen, panel)
   // The game keeps the selection beside the panel unless a mouse moves it, and one column is far quicker to search.
-  const firstColumn = { ...grid, right: Math.min(grid.right, grid.left + FIRST_COLUMN * panel.pitch) }
+  const firstColumn = { ...grid, right: Math.min(grid.right, grid.left + 3 * HALF_CARD * panel.pitch) }
   const beside = await cardByOutline(screen, firstColumn, panel, piValue)
-  if (beside?.isSure && piValue && beside.piValue?.value === piValue) {
+  if (beside?.isSettled && piValue && beside.piValue?.value === piValue) {
     return beside
   }
   const outlined = await cardByOutline(screen, grid, panel, piValue)
-  if (outlined?.isSure) {
+  if (outlined?.isSettled) {
     return outlined
   }
-  const byPi = await cardByPi(screen, grid, panel, piValue)
-  return byPi?.isSure ? byPi : outlined ?? byPi
+  const byPi = await cardByPi(screen, grid, panel, isBadgeTied ? piValue : undefined)
+  return byPi?.isSettled ? byPi : outlined ?? byPi
 }

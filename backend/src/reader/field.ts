@@ -1,0 +1,26 @@
+import { type PhotoBox, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { round } from 'es-toolkit'
+import type { Box } from '@/reader/image/box'
+import { doubt } from '@/reader/ocr/consensus'
+import type { Decoded } from '@/reader/ocr/decode'
+import type { Screen } from '@/reader/screen'
+
+/** A value, and where on the screen it is printed. */
+export interface Placed<T> extends Decoded<T> {
+  box: Box
+}
+
+/** Whether a value was read well enough to be trusted, and to settle others. */
+export const isSure = (decoded?: Decoded<unknown>): boolean => (decoded?.probability ?? 0) >= TRUSTED_CONFIDENCE
+
+/** The same value in the same place, now that some evidence is against it. */
+export const doubted = <T>(placed: Placed<T>): Placed<T> => ({ ...placed, ...doubt(placed) })
+
+/** A value as a field of the reply. */
+export const toField = <T extends string | number>(
+  screen: Screen,
+  { value, probability, box }: Placed<T>,
+): { value: T, confidence: number, box: PhotoBox } => {
+  screen.note({ kind: 'value', box, text: String(value) })
+  return { value, confidence: round(probability, 2), box: screen.placeInPhoto(box) }
+}
