@@ -24,7 +24,7 @@ export const fakeScreen = (lines: FakeLine[]): Screen => {
       const found = within(box)
       return fakeReading({ box, text: found.map(({ text }) => text).join(' '), probability: found[0]?.probability })
     }),
-    obliquityDeg: 0,
+    view: { obliquityDeg: 0, fill: 1, edgeSpread: 0 },
     shows: () => true,
     placeInPhoto: (box) =>
       [share(box.left, 1920), share(box.top, 1080), share(box.right, 1920), share(box.bottom, 1080)],

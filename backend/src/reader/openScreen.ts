@@ -49,7 +49,7 @@ const screenOn = (models: Models, photo: Photo, plane: Plane, signal?: AbortSign
   return {
     bounds: projectBox(invert(plane.toPhoto), frameOf(photo)),
     boxes: [],
-    obliquityDeg: plane.obliquityDeg,
+    view: plane.view,
     patch,
     shows: (box) => {
       const { left, top, right, bottom } = boxInPhoto(plane, box)

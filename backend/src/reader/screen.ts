@@ -1,5 +1,6 @@
 import type { PhotoBox } from '@ctc/contract'
 import type { Box } from '@/reader/image/box'
+import type { View } from '@/reader/image/plane'
 import type { Raster } from '@/reader/image/raster'
 import type { Reading } from '@/reader/ocr/reading'
 
@@ -26,8 +27,7 @@ export interface Screen {
   bounds: Box
   /** Where text was detected, top to bottom. A box is about 1.7 times as high as its capitals. */
   boxes: Box[]
-  /** How far from straight ahead the photo was taken, in degrees. */
-  obliquityDeg: number
+  view: View
   /** Recognises any boxes, detected or not. The cost follows their total length, and a repeat is free. */
   read(boxes: Box[], look?: Look): Promise<Reading[]>
   /** Detects again in one region, enlarged `zoom` times, for text that was missed or run together. */

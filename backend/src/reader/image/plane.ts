@@ -7,13 +7,22 @@ import { type Bow, type Raster, warp } from '@/reader/image/raster'
 const MAX_FULL_STEP_PX = 1.5
 const MIN_OVERVIEW_STEP_PX = 0.75
 
+/** How good a view of the screen the camera had. */
+export interface View {
+  /** The angle between the line of sight and the way that the screen faces. */
+  obliquityDeg: number
+  /** The share of the photo's long side that the screen's text spans. */
+  fill: number
+  /** The share of a cell that a straight edge is smeared over: about an eighth if the photo is sharp. */
+  edgeSpread: number
+}
+
 /** The screen laid flat, and how the photo shows it. */
 export interface Plane {
   bow: Bow
   /** Applies to a point once it is bowed. */
   toPhoto: Projection
-  /** The angle between the line of sight and the way that the screen faces, in degrees. */
-  obliquityDeg: number
+  view: View
   /** The part of the plane that may hold text, if any does. */
   content?: Box
 }

@@ -1,10 +1,11 @@
-import { sumBy } from 'es-toolkit'
-import { type Box, enclose, grow, holds, pointBox } from '@/reader/image/box'
+import { partition, sumBy } from 'es-toolkit'
+import { type Box, enclose, grow, holds, pointBox, widthOf } from '@/reader/image/box'
 import { type Cell, CELL_PX } from '@/reader/image/edges'
 import type { Photo } from '@/reader/image/photo'
 import type { Plane } from '@/reader/image/plane'
 import { chain, invert, project, type Projection, scale, shift, turn } from '@/reader/image/projection'
 import { type Bow, FLAT } from '@/reader/image/raster'
+import { quantile } from '@/reader/numbers'
 
 // Lengths are in the photo's long side.
 const MIN_STRAIGHTNESS = 0.85
@@ -12,11 +13,11 @@ const MIN_STRAIGHTNESS = 0.85
 const MAX_EDGE_SPREAD = 0.33
 /** A phone's main camera. Taking a longer lens for it leaves text a little narrow, which does no harm. */
 const FOCAL_LENGTH = 0.75
-/** How far rows may converge, as a change of slope across the photo: a view from 50° to the side. */
-const MAX_CONVERGENCE = 1.6
+/** How far rows may converge, as a change of slope across the photo: a view from 65° to the side. */
+const MAX_CONVERGENCE = 2.8
 const CONVERGENCE_STEP = 0.05
 /** Between equals, the milder perspective wins. */
-const CONVERGENCE_COST = 0.1
+const CONVERGENCE_COST = 0.08
 const MAX_TILT = 0.45
 const TILT_STEP = 0.01
 /** A fit forgets edges that miss it by more than these slopes, round after round. */
@@ -153,6 +154,13 @@ export const textAmong = (cells: Cell[]): Cell[] => {
   )
 }
 
+/** A shake spreads the edges of one direction only. The lower quartile leaves out thin lines, which have two edges. */
+const edgeSpreadOf = (cells: Cell[]): number => {
+  const edges = cells.filter(({ straightness, energy }) => straightness >= MIN_STRAIGHTNESS && energy >= TEXT_ENERGY)
+  return Math.max(...partition(edges, ({ angle }) => Math.cos(2 * angle) > 0)
+    .map((alike) => quantile(alike.map(({ spread }) => spread), 0.25) || 0))
+}
+
 /**
  * Finds the screen's plane from the straight edges of its rows and panels, among the cells of a photo's overview. Its
  * origin is the photo's centre, and `quarters` turns it by right angles.
@@ -177,7 +185,7 @@ export const straighten = ({ full, overview }: Photo, cells: Cell[], quarters: n
   return {
     bow,
     toPhoto: chain(fromLevel, perspective, scale(1 / longSidePx)),
-    obliquityDeg,
+    view: { obliquityDeg, fill: marks.length ? widthOf(onScreen) : 0, edgeSpread: edgeSpreadOf(cells) },
     content: marks.length ? grow(around(unbowed), CONTENT_MARGIN * longSidePx) : undefined,
   }
 }

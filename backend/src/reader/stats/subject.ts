@@ -60,13 +60,15 @@ const tiedBadge = ({ badge, isBadgeTied }: Tags, witness?: Decoded<number>): Bad
 }
 
 /** Away from the garage, a badge may show the PI that a part would give. */
-const shopBadgeFields = ({ screen, panel }: PanelReading, badge?: Badge, isChanged = false): Fields => {
-  const fields = badgeFields(screen, badge)
+const shopBadgeFields = ({ screen, panel, badge }: PanelReading, shown?: Badge, isChanged = false): Fields => {
+  const fields = badgeFields(screen, shown)
   const { piClass, piValue } = fields
   const room = ARROW_ROOM * panel.pitch
   const sidesOf = (box: Box) =>
     [{ ...box, left: box.left - room, right: box.left }, { ...box, left: box.right, right: box.right + room }]
-  const hasArrow = badge && sidesOf(badge.piValue.box).some((side) => findArrow(screen, side, panel.pitch))
+  const hasArrow = [badge, shown]
+    .flatMap((one) => one ? sidesOf(one.piValue.box) : [])
+    .some((side) => findArrow(screen, side, panel.pitch))
   return piValue && (hasArrow || isChanged)
     ? { ...fields, piValue: asPreviewed(piValue), ...piClass && { piClass: asPreviewed(piClass) } }
     : fields
