@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { InputError, TUNE_STYLES } from '@ctc/tuning'
 import { Command, CommanderError } from 'commander'
+import { read } from '@/terminal/readCommand'
 import { tune } from '@/terminal/tuneCommand'
 import { UsageError } from '@/utils/UsageError'
 import { watchOutput } from '@/utils/watchOutput'
@@ -22,6 +23,12 @@ program.command('tune')
   .option('--metric', 'use metric units where the photos and the file show none')
   .option('--json', 'print JSON in place of the table')
   .action(tune)
+
+program.command('read')
+  .description('print what the reader makes of one photo, as JSON')
+  .argument('<photo>', 'a photo or a screenshot of any of the ten pages')
+  .option('--explain <file>', 'also save the straightened photo as a PNG, with all that was found marked on it')
+  .action(read)
 
 program.command('serve')
   .description('run the photo reader, on CTC_HOST and CTC_PORT')

@@ -54,7 +54,7 @@ describeWithReference('real screens that are none of the ten pages', () => {
   test.each([
     ['fh6-other-01.jpg', 'UNKNOWN_PAGE', /not a car's stats/],
     ['fh6-other-05.png', 'UNKNOWN_PAGE', /not a car's stats/],
-    ['fm2023-other-01.png', 'UNKNOWN_PAGE', /not a car's stats/],
+    ['fm2023-other-01.png', 'UNKNOWN_PAGE', /Motorsport/],
     ['fh6-stats-32.png', 'UNSUPPORTED_LANGUAGE', /English/],
   ])('%s is refused as %s', async (file, code, message) => {
     await expect(reader.read(screenshot(file))).rejects.toMatchObject({ code, message: expect.stringMatching(message) })

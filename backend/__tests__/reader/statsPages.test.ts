@@ -4,8 +4,12 @@ import sharp from 'sharp'
 import { createReader, type Reader } from '@/reader'
 import { drawPage } from '../../../__scripts/pages/drawPage'
 import { type Label, labelOf } from '../../../__scripts/pages/label'
+import { Pen } from '../../../__scripts/pages/pen'
 import { randomPage } from '../../../__scripts/pages/randomFolder'
 import { SAMPLE_BUILD, SAMPLE_LABELS, SAMPLE_LOOK } from '../../../__scripts/pages/sample'
+import { seeded } from '../../../__scripts/pages/seeded'
+import type { Preview } from '../../../__scripts/pages/stats/figures'
+import { drawUpgradeShop } from '../../../__scripts/pages/stats/statsPage'
 import { describeWithReference, referencePath } from '../../../__tests__/reference'
 import { samplePath } from '../samples'
 import { READING_TIMEOUT_MS } from './expectPage'
@@ -46,6 +50,26 @@ test.each(['garage', 'ratings', 'currentCar', 'upgradeShop', 'auction'] as const
     expect(readout.panel).toBe(statsScreen === 'ratings' ? 'ratings' : 'specs')
   },
 )
+
+test('the Ratings view names its tires', async () => {
+  const [build, look] = [
+    { ...SAMPLE_BUILD, game: 'fh6', piValue: 702 },
+    { ...SAMPLE_LOOK, statsScreen: 'ratings' },
+  ] as const
+  expectFields(await reader.read(await drawPage(build, look, 'stats'), 'stats'), { fields: { tires: 'semiSlick' } })
+})
+
+test.each<[Preview, string[]]>([
+  [{ Weight: 'down', PWR: 'up' }, ['weightKg']],
+  [{ Power: 'up', Torque: 'up', Front: 'down', PI: 'up' }, ['powerKw', 'frontWeightPct', 'piClass', 'piValue']],
+])('the shop\'s preview of %j is not taken for the car', async (preview, previewed) => {
+  const scene = { pen: new Pen(SAMPLE_LOOK), look: SAMPLE_LOOK, build: SAMPLE_BUILD, random: seeded(1) }
+  drawUpgradeShop(scene, preview)
+  const { fields, cause } = await reader.read(await scene.pen.toPng(), 'stats')
+  const doubtful = Object.entries(fields).filter(([, { confidence }]) => confidence < TRUSTED_CONFIDENCE)
+  expect(doubtful.map(([key, field]) => [key, field.cause])).toEqual(previewed.map((key) => [key, 'preview']))
+  expect(cause).toBe('preview')
+})
 
 test('a grey photo of a garage names the selected car', async () => {
   const { look } = randomPage(7, 1, 'stats')

@@ -130,6 +130,24 @@ describe('the panel alone', () => {
     expect(Object.keys(readout!.fields)).toEqual(['powerKw', 'weightKg', 'frontWeightPct'])
   })
 
+  test('gives power and weight as they were printed', async () => {
+    const { fields } = (await read(panel(specsWith({ Power: '338 PS' }))))!
+    expect(fields.powerKw?.printed).toEqual({ value: 338, unit: 'PS' })
+    expect(fields.weightKg?.printed).toEqual({ value: 3415, unit: 'lb' })
+  })
+
+  test.each([
+    ['Sport Tires', 'sport'],
+    ['SLICK TYRES', 'slick'],
+    ['Semi-Slick Tires', 'semiSlick'],
+    ['OOffroad Tires', 'offroad'],
+    ['Drag Tires', 'drag'],
+    ['Drift Tires', 'drift'],
+    ['Hover Tires', undefined],
+  ])('reads the compound in "%s"', async (text, tires) => {
+    expect(trusted(await read([...panel(RATINGS), line(text, 245, 772)])).tires).toBe(tires)
+  })
+
   test('leaves the game open when both have the class', async () => {
     expect((await read(panel(SPECS, 'D 354')))?.fields.game).toBeUndefined()
   })
@@ -173,6 +191,25 @@ describe('the car that a panel describes', () => {
     const readout = await readStats(screen)
     expect(readout?.candidates[0].label).toBe('2005 BMW M3')
     expect(trusted(readout).name).toBeUndefined()
+  })
+
+  test('is not chosen by a stray PI that nothing ties to the panel', async () => {
+    const readout = await read([...table(SPECS), ...badge('B 549', 200, 825), ...grid(['B 580', 'B 549', 'B 554'])])
+    expect(readout?.fields.piValue?.value).toBe(549)
+    expect(Object.keys(trusted(readout))).toEqual(['powerKw', 'weightKg', 'frontWeightPct'])
+  })
+
+  test('bears out a PI that has no drivetrain beside it', async () => {
+    const lines = [...table(SPECS), ...badge('B 554', 200, 825), ...grid(['B 580', 'B 549', 'B 554'])]
+    expect(trusted(await readStats(outlinedScreen(lines, cardBox(2, 2))))).toMatchObject({
+      name: '2005 BMW M3',
+      piValue: 554,
+    })
+  })
+
+  test('has a previewed PI when the shop\'s header has another', async () => {
+    const readout = await read([...header('B 540', '2005 BMW M3'), ...panel([...SPECS, ['PWR', '0.10 hp/lb']])])
+    expect(readout?.fields.piValue).toMatchObject({ value: 554, confidence: 0.5, cause: 'preview' })
   })
 
   test('is the edition that the banner names', async () => {
@@ -295,6 +332,18 @@ describe('a tuning page\'s header', () => {
     expect(trusted(await readLines([line('S2  968  ', 60, 55), line('2008 Koenigsegg CCGT', 250, 55)])).name).toBe(
       '2008 Koenigsegg CCGT',
     )
+  })
+
+  test('has a make whose O was read as a zero, run together with the badge', async () => {
+    expect(trusted(await readLines([line('S2 958 2016 D0DGE VIPER ACR', 130, 55)])).name).toBe('2016 Dodge Viper ACR')
+  })
+
+  test.each([
+    ['left', -1670, 55],
+    ['right', 2170, 55],
+    ['top', 250, -1025],
+  ])('is not that of another screen to the %s', async (_, x, y) => {
+    expect((await readLines([line('2005 BMW M3', x, y)])).candidates).toEqual([])
   })
 
   test('is absent from a close-up', async () => {

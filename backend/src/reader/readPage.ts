@@ -1,4 +1,5 @@
 import type { PageType, Readout } from '@ctc/contract'
+import { withCauses } from '@/reader/causes'
 import { enclose, grow, widthOf } from '@/reader/image/box'
 import { refusalOf } from '@/reader/refusal'
 import type { Screen } from '@/reader/screen'
@@ -10,8 +11,15 @@ const CLOSER_MARGIN = 0.04
 const CLOSER_ZOOM = 2
 
 const parse = async (screen: Screen, hint?: PageType): Promise<Readout | undefined> => {
-  const [first, second] = hint === 'stats' ? [readStats, readTuning] : [readTuning, readStats]
-  return await first(screen) ?? second(screen)
+  for (const read of hint === 'stats' ? [readStats, readTuning] : [readTuning, readStats]) {
+    const earlier = screen.findings.length
+    const readout = await read(screen)
+    if (readout) {
+      // What was noted on the way to nothing says nothing about this page.
+      screen.findings.splice(0, earlier)
+      return withCauses(screen, readout)
+    }
+  }
 }
 
 /**

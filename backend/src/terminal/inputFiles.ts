@@ -20,6 +20,10 @@ const cannotOpen = (file: string) => (error: NodeJS.ErrnoException): never => {
 export const readUpTo = (file: string, maxBytes: number): Promise<Buffer> =>
   buffer(fs.createReadStream(file, { end: maxBytes })).catch(cannotOpen(file))
 
+/** Saves a file, over any that has its name. */
+export const writeTo = (file: string, bytes: Buffer): Promise<void> =>
+  fs.promises.writeFile(file, bytes).catch(cannotOpen(file))
+
 const photosAt = async (input: string): Promise<string[]> => {
   const stats = await fs.promises.stat(input).catch(cannotOpen(input))
   if (!stats.isDirectory()) {

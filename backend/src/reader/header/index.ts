@@ -24,9 +24,9 @@ const SHORTEST_NAME = 3.2
 const BADGE_WIDTH = 4.5
 /**
  * A screen is about 56 by 32, and its header starts in its top left corner. A name that starts further than this from
- * a page's right side, its left side or its top belongs to another screen.
+ * a page's own corner belongs to another screen. The shop's panel stands further right than the sliders do.
  */
-const SAME_SCREEN = { left: 70, right: 16, above: 22 }
+const SAME_SCREEN = { left: { sliders: 30, panel: 58 }, right: 16, above: 22 }
 /** The header is at the top of the screen, so only an overlay or the player's credits can come before it. */
 const LINES_TRIED = 4
 
@@ -36,13 +36,18 @@ export interface Header {
   badge?: Badge
 }
 
-const isOnScreenOf = (page: Box, line: Box): boolean =>
-  line.left > page.right - SAME_SCREEN.left * heightOf(line)
+/** The part of a screen that a header is sought for. */
+interface Page extends Box {
+  kind: keyof typeof SAME_SCREEN.left
+}
+
+const isOnScreenOf = (page: Page, line: Box): boolean =>
+  line.left > page.left - SAME_SCREEN.left[page.kind] * heightOf(line)
   && line.left < page.left + SAME_SCREEN.right * heightOf(line)
   && line.top > page.top - SAME_SCREEN.above * heightOf(line)
 
 /** The first few long lines over a page, from the top and then from the right. Its header and title are among them. */
-export const linesAbove = (screen: Screen, page: Box): Box[] =>
+export const linesAbove = (screen: Screen, page: Page): Box[] =>
   joinLines(screen.boxes.filter((box) => box.bottom < page.top), WORD_GAP)
     .filter((line) => aspectOf(line) > SHORTEST_NAME && isOnScreenOf(page, line))
     .sort((a, b) => onSameLine(a, b) ? b.left - a.left : a.top - b.top)
@@ -56,7 +61,7 @@ const namingOf = (reading: Reading, clues?: Clues): Naming => {
 }
 
 /** The first line that has a year and is like a listed name. One will do if the year is misread or the car is new. */
-const findName = async (screen: Screen, page: Box): Promise<Reading | undefined> => {
+const findName = async (screen: Screen, page: Page): Promise<Reading | undefined> => {
   const likely: { reading: Reading, score: number }[] = []
   for (const line of linesAbove(screen, page)) {
     const [reading] = await screen.read([line])
@@ -87,7 +92,7 @@ const findBadge = async (screen: Screen, name: Box): Promise<Badge | undefined> 
 }
 
 /** Finds the header of the screen that a page is on. A close-up has none. */
-export const findHeader = async (screen: Screen, page: Box): Promise<Header | undefined> => {
+export const findHeader = async (screen: Screen, page: Page): Promise<Header | undefined> => {
   const name = await findName(screen, page)
   return name && { name, badge: await findBadge(screen, locate(name, YEAR_AND_MAKE) ?? name.box) }
 }
@@ -102,9 +107,9 @@ export const nameHeader = async (screen: Screen, { name }: Header, clues: Clues)
   return scoreOf(second) >= scoreOf(first) ? second : first
 }
 
-/** The name, class, PI and candidates in the header of a tuning page whose sliders are in `page`. */
-export const readHeader = async (screen: Screen, page: Box): Promise<NamedCar> => {
-  const header = await findHeader(screen, page)
+/** The name, class, PI and candidates in the header of a tuning page with these sliders. */
+export const readHeader = async (screen: Screen, sliders: Box): Promise<NamedCar> => {
+  const header = await findHeader(screen, { ...sliders, kind: 'sliders' })
   const fields = badgeFields(screen, header?.badge)
   return withName(screen, fields, header && await nameHeader(screen, header, cluesFrom(fields)))
 }

@@ -9,6 +9,9 @@ import { clampFast, quantile } from '@/reader/numbers'
 
 /** A longer trail takes more rounds to undo. Still more would only bring up noise. */
 const ROUNDS_PER_PX = 4
+/** Pixels are merged until a trail is no longer than this, and a large region gets fewer rounds, to bound the work. */
+const MAX_TRAIL_PX = 10
+const MAX_PIXEL_ROUNDS = 8_000_000
 const TRAIL_SAMPLES = 50
 /** The share of a patch's darkest and lightest pixels that may be noise. */
 const OUTLIERS = 0.02
@@ -75,7 +78,7 @@ export const sampleUnshaken = (
 ): Raster => {
   const lengthPx = Math.hypot(trail.x, trail.y)
   const source = grow(boxInPhoto(plane, region), lengthPx)
-  const stepPx = Math.max(1, heightOf(region) / height)
+  const stepPx = Math.max(1, heightOf(region) / height, lengthPx / MAX_TRAIL_PX)
   const [columns, rows] = [widthOf(source), heightOf(source)].map((side) => Math.ceil(side / stepPx))
   const toPhoto = chain(shift(Math.floor(source.left), Math.floor(source.top)), scale(stepPx))
   const crop = warp(full, toPhoto, { left: 0, top: 0, right: columns, bottom: rows }, columns, rows)
@@ -83,7 +86,8 @@ export const sampleUnshaken = (
   const lens = [1, columns].map((stride) =>
     [-1, 0, 1].map((side) => ({ offset: side * stride, share: side ? 0.25 / stepPx : 1 - 0.5 / stepPx })))
   const shake = spreadAlong({ x: trail.x / stepPx, y: trail.y / stepPx }, columns)
-  deconvolve(lightOf(crop), [shake, ...lens], ROUNDS_PER_PX * lengthPx / stepPx).forEach((light, at) => {
+  const rounds = Math.min(ROUNDS_PER_PX * lengthPx / stepPx, MAX_PIXEL_ROUNDS / (columns * rows))
+  deconvolve(lightOf(crop), [shake, ...lens], rounds).forEach((light, at) => {
     for (let channel = 0; channel < CHANNELS; channel++) {
       crop.data[at * CHANNELS + channel] = 255 * light
     }

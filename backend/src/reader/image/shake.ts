@@ -11,7 +11,7 @@ const TILES = 24
 const TILE_PX = 64
 const MEASURED_SIDE_PX = 2560
 /** A shorter trail does little harm, and a longer one leaves nothing to save. */
-const TRAIL_PX = { min: 4, max: 20 }
+const TRAIL_PX = { min: 4, max: 16 }
 /** The print itself makes dips as deep as this, and sometimes deeper. */
 const MIN_DIP = 0.04
 

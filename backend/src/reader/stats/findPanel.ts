@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit'
 import { aspectOf, type Box, centreY, enclose, grow, heightOf } from '@/reader/image/box'
 import { median } from '@/reader/numbers'
 import type { Reading } from '@/reader/ocr/reading'
-import type { Screen } from '@/reader/screen'
+import type { Look, Screen } from '@/reader/screen'
 import {
   type NamedCell,
   type Column,
@@ -12,7 +12,16 @@ import {
   USUAL_WIDTH,
   withinRow,
 } from '@/reader/stats/panel'
-import { FEWEST_ROWS, FIXED_ROWS, type Mode, MODES, placeOf, rowOf, TELLING_ROWS } from '@/reader/stats/rows'
+import {
+  FEWEST_ROWS,
+  FIXED_ROWS,
+  type Mode,
+  MODES,
+  placeOf,
+  rowOf,
+  TELLING_ROWS,
+  TUNING_WORDS,
+} from '@/reader/stats/rows'
 
 // Sizes are in box heights.
 const EDGE_TOLERANCE = 0.45
@@ -24,8 +33,9 @@ const PITCH_TOLERANCE = 0.2
 /** This many rows make a column, and this many that are known make it a panel's. */
 const MIN_ROWS = 3
 /** The likeliest columns that are tried, and the most rows that a panel has with its banner and its tires. */
-const STACKS_TRIED = { skim: 6, plain: 3 }
+const STACKS_TRIED = 6
 const MAX_ROWS = 8
+const RATING = /^(\d[.,]\d|10)$/
 
 /** Evenly spaced boxes that line up on one edge, top to bottom, as a table's column does. */
 interface Stack {
@@ -73,12 +83,13 @@ const stacksOn = (edge: Stack['edge'], boxes: Box[]): Stack[] => {
 }
 
 /**
- * The columns that could be a panel's labels or its values, found without reading. Labels come first, and longer
- * columns before shorter.
+ * The columns that could be a panel's labels or its values, found without reading. Labels come first, longer
+ * columns before shorter, and close rows before the names and icons of a column of cards.
  */
 const findStacks = (boxes: Box[]): Stack[] => {
   const short = boxes.filter((box) => aspectOf(box) < MAX_ASPECT).sort((a, b) => centreY(a) - centreY(b))
-  const rank = ({ edge, boxes }: Stack) => Math.min(boxes.length, FEWEST_ROWS) + (edge === 'left' ? 0.5 : 0)
+  const rank = ({ edge, boxes, pitch }: Stack) =>
+    Math.min(boxes.length, FEWEST_ROWS) + (edge === 'left' ? 0.5 : 0) - pitch / median(boxes.map(heightOf))
   return [...stacksOn('left', short), ...stacksOn('right', short)].sort((a, b) => rank(b) - rank(a))
 }
 
@@ -104,31 +115,38 @@ const recogniseColumn = (readings: Reading[], pitch: number): Column | undefined
   )
 }
 
-const readStack = (screen: Screen, { boxes, pitch }: Stack, look: keyof typeof STACKS_TRIED): Promise<Reading[]> =>
+const readStack = (screen: Screen, { boxes, pitch }: Stack, look: Look): Promise<Reading[]> =>
   screen.read(boxes.slice(0, MAX_ROWS).map((box) => withinRow(box, pitch)), look)
 
-const findAmong = async (screen: Screen, boxes: Box[], look: keyof typeof STACKS_TRIED): Promise<Panel | undefined> => {
-  for (const stack of findStacks(boxes).slice(0, STACKS_TRIED[look])) {
-    const column = recogniseColumn(await readStack(screen, stack, look), stack.pitch)
+const hintsIn = (readings: Reading[]): number => readings.filter(({ text }) => {
+  const row = rowOf(text)?.row
+  return row ? !TUNING_WORDS.includes(row) : RATING.test(text)
+}).length
+
+/** The panel among these boxes, or else the column that was most like one of its own. */
+const search = async (screen: Screen, boxes: Box[]): Promise<{ panel?: Panel, nearest?: Stack }> => {
+  const near: { stack: Stack, hints: number }[] = []
+  for (const stack of findStacks(boxes).slice(0, STACKS_TRIED)) {
+    // A skim is enough unless the photo is blurred, and then it still gives a hint.
+    const skimmed = await readStack(screen, stack, 'skim')
+    const isSettled = recogniseColumn(skimmed, stack.pitch) ?? !hintsIn(skimmed)
+    const readings = isSettled ? skimmed : await readStack(screen, stack, 'plain')
+    const column = recogniseColumn(readings, stack.pitch)
     if (column) {
-      return layOutPanel(boxes, column, stack.pitch)
+      return { panel: layOutPanel(boxes, column, stack.pitch) }
     }
+    near.push({ stack, hints: hintsIn(readings) })
   }
+  return { nearest: maxBy(near.filter(({ hints }) => hints >= MIN_ROWS - 1), ({ hints }) => hints)?.stack }
 }
 
-/** Detects again around a column that has a label or a rating in all but one of the rows that it takes to be sure. */
-const lookCloser = async (screen: Screen): Promise<Panel | undefined> => {
-  for (const stack of findStacks(screen.boxes).slice(0, STACKS_TRIED.plain)) {
-    const readings = await readStack(screen, stack, 'plain')
-    if (readings.filter(({ text }) => /^(\d[.,]\d|10)$/.test(text) || rowOf(text)).length >= MIN_ROWS - 1) {
-      const around = grow(enclose(stack.boxes), USUAL_WIDTH * stack.pitch, MIN_ROWS * stack.pitch)
-      return findAmong(screen, await screen.findText(around, DETECTED_PITCH_PX / stack.pitch), 'plain')
-    }
+/** Finds the panel by its column of labels or of values. Around a column that falls just short, it detects again. */
+export const findPanel = async (screen: Screen): Promise<Panel | undefined> => {
+  const { panel, nearest } = await search(screen, screen.boxes)
+  if (!nearest) {
+    return panel
   }
+  const { boxes, pitch } = nearest
+  const around = grow(enclose(boxes), USUAL_WIDTH * pitch, MIN_ROWS * pitch)
+  return (await search(screen, await screen.findText(around, DETECTED_PITCH_PX / pitch))).panel
 }
-
-/**
- * Finds the panel by its column of labels or, failing that, of values. A skim is enough unless the photo is blurred.
- */
-export const findPanel = async (screen: Screen): Promise<Panel | undefined> =>
-  await findAmong(screen, screen.boxes, 'skim') ?? await findAmong(screen, screen.boxes, 'plain') ?? lookCloser(screen)

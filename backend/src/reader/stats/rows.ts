@@ -22,7 +22,9 @@ export const FEWEST_ROWS = 5
 /** A row's place in a mode from 0, or -1 if it is the other mode's. */
 export const placeOf = (mode: Mode, row: PanelRow): number => PANEL_ROWS[mode].findIndex((listed) => listed === row)
 
-/** A panel has at least one of these. Its other words also stand on the tuning pages or the telemetry overlay. */
+/** These also stand on every tuning page. */
+export const TUNING_WORDS: PanelRow[] = ['speed', 'acceleration', 'braking', 'front']
+/** A panel has at least one of these, which neither those pages nor the telemetry overlay have. */
 export const TELLING_ROWS: PanelRow[] = ['weight', 'displacement', 'handling', 'launch', 'offroad']
 
 const MIN_LIKENESS = 0.6

@@ -115,12 +115,12 @@ const fromAuction: Source = async (reading) => {
 
 const isUpgradeShop = async ({ screen, panel }: PanelReading): Promise<boolean> =>
   panel.values.pwr !== undefined
-  || (await screen.read(linesAbove(screen, panel.box))).some(({ text }) => /upgrade/i.test(text))
+  || (await screen.read(linesAbove(screen, { ...panel.box, kind: 'panel' }))).some(({ text }) => /upgrade/i.test(text))
 
 /** The header names the car being driven. That is the panel's in the upgrade shop, and may be if they have one PI. */
 const fromHeader: Source = async (reading) => {
   const { screen, panel, figures, badge } = reading
-  const header = await findHeader(screen, panel.box)
+  const header = await findHeader(screen, { ...panel.box, kind: 'panel' })
   const isSamePi = badge && header?.badge?.piValue.value === badge.piValue.value
   const isShop = header && await isUpgradeShop(reading)
   if (!header || (!isShop && !isSamePi)) {

@@ -5,7 +5,7 @@ import { type Badge, locatePi, readBadge, surerBadge } from '@/reader/header/bad
 import { locate } from '@/reader/header/lines'
 import { aspectOf, type Box, centreX, centreY, holds } from '@/reader/image/box'
 import { isWithin } from '@/reader/numbers'
-import { readValue } from '@/reader/ocr/consensus'
+import { readValue, SUPPORT } from '@/reader/ocr/consensus'
 import { decode, foldWords } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import { likeness, skeletonOf } from '@/reader/ocr/words'
@@ -16,8 +16,8 @@ import { DETECTED_PITCH_PX, isText, type Panel } from '@/reader/stats/panel'
 const PANEL_BEYOND_ROWS = { below: 9, above: 4 }
 /** From a class's letter to the badge and the drivetrain in one box. */
 const ASPECT = { min: 1, max: 9 }
-/** The tires, the badge, the drivetrain and its icon come before the price and the button prompts. */
-const NEAREST_BOXES = 4
+/** The class, the PI, the drivetrain and any tires come before the price and the button prompts. */
+const NEAREST_BOXES = { specs: 3, ratings: 4 }
 /** The word with a badge before it or an icon after it, but not a part's name such as "AWD Drivetrain". */
 const DRIVETRAIN_WORD = /(?<=^.{0,6})[FRA]W[DO0](?=.{0,4}$)/i
 /** The word that ends the row of the tires, as its skeleton. */
@@ -53,7 +53,11 @@ const readWord = async <T extends string>(
   box: Box | undefined,
   parse: (text: string) => T | undefined,
 ): Promise<Placed<T> | undefined> => {
-  const word = box && await readValue(screen, box, { decode: (reading) => decode(reading, foldWords, parse) })
+  const word = box && await readValue(screen, box, {
+    decode: (reading) => decode(reading, foldWords, parse),
+    // Noise hardly ever spells one of so few words.
+    support: () => SUPPORT.borneOut,
+  })
   return word && { ...word, box }
 }
 
@@ -98,7 +102,7 @@ export const readTags = async (screen: Screen, panel: Panel): Promise<Tags> => {
     line ? [{ ...line, left: box.left, right: centreX(box) }, { ...line, left: centreX(box), right: box.right }] : []
 
   const searches: [Look, (known: Tags) => Box[] | Promise<Box[]>][] = [
-    ['skim', () => nearestIn(below, screen.boxes).slice(0, NEAREST_BOXES)],
+    ['skim', () => nearestIn(below, screen.boxes).slice(0, NEAREST_BOXES[panel.mode])],
     ['plain', () => nearestIn(below, screen.boxes)],
     ['plain', () => nearestIn(above, screen.boxes)],
     ['plain', ({ drivetrain, badge }) => halvesOf((drivetrain ?? badge?.piValue)?.box)],

@@ -1,0 +1,142 @@
+import { type Cause, type Fields, isTrusted, type Readout, slidersOn } from '@ctc/contract'
+import { findKey, isEqual, mapValues } from 'es-toolkit'
+import { aspectOf, type Box, centreX, enclose, grow, heightOf } from '@/reader/image/box'
+import { CHANNELS, greyOf } from '@/reader/image/raster'
+import { median, quantile } from '@/reader/numbers'
+import type { Screen } from '@/reader/screen'
+
+/**
+ * Beyond `severe`, a fault explains a refusal. Beyond `mild` it explains only a doubt, as most such photos are read.
+ * The share of the frame and the sizes of a line are the least that they may be, and the rest are the most.
+ */
+const LIMITS = {
+  severe: { fill: 0.33, linePx: 13, sparseLinePx: 17, obliquityDeg: 45, burn: 1, softness: 4.6, edgeSpread: 0.22 },
+  mild: { fill: 0.45, linePx: 19, sparseLinePx: 26, obliquityDeg: 24, burn: 0.85, softness: 3.8, edgeSpread: 0.17 },
+}
+type Limits = typeof LIMITS.severe
+
+/** A line of text is measured at this height, and a screen on this many of its lines. */
+const LINE_PX = 32
+const LINES_MEASURED = 40
+/** It takes this many lines to show that a fault is the photo's. */
+const FEWEST_LINES = 3
+/** The share of a line's darkest and lightest pixels that may be noise. */
+const OUTLIERS = 0.02
+const CLIPPED_LEVEL = 250
+/** Text is burnt out when dark print on a clipped ground keeps less contrast than this... */
+const BURNT_CONTRAST = 100
+/** ...or when pale print has swollen until this share of its box is clipped. */
+const SWOLLEN_SHARE = 0.16
+/** In lines. A value or a page this near the photo's edge may go on beyond it. A panel's card lies further off. */
+const CUT_MARGIN = { value: 0.5, page: 2.5, card: 8 }
+
+/** How one line of text came out. */
+interface Print {
+  isDarkOnLight: boolean
+  contrast: number
+  clippedShare: number
+  /** The pixels that its steepest edges take to climb, in the worse of the two directions. */
+  softness: number
+}
+
+const measurePrint = (screen: Screen, box: Box): Print => {
+  const patch = screen.patch(box, LINE_PX * aspectOf(box), LINE_PX)
+  const grey = greyOf(patch)
+  const [darkest, ground, lightest] = [OUTLIERS, 0.5, 1 - OUTLIERS].map((share) => quantile(grey, share))
+  const steepest = (stride: number) =>
+    quantile(grey.subarray(2 * stride).map((level, at) => Math.abs(level - grey[at]) / 2), 1 - OUTLIERS)
+  const isClipped = (at: number) => patch.data.subarray(at, at + CHANNELS).some((level) => level >= CLIPPED_LEVEL)
+  return {
+    isDarkOnLight: ground - darkest > lightest - ground,
+    contrast: lightest - darkest,
+    clippedShare: grey.filter((_, at) => isClipped(at * CHANNELS)).length / grey.length,
+    softness: (lightest - darkest) / Math.min(steepest(1), steepest(patch.width)),
+  }
+}
+
+/** How burnt out some lines are, where 1 is too much. Faint print is normal if other print is deep. */
+const burnOf = (prints: Print[]): number => {
+  const onClipped = prints.filter(({ isDarkOnLight, clippedShare }) => isDarkOnLight && clippedShare > 0.5)
+  const pale = prints.filter(({ isDarkOnLight }) => !isDarkOnLight)
+  return Math.max(
+    onClipped.length < FEWEST_LINES ? 0 : BURNT_CONTRAST / quantile(onClipped.map(({ contrast }) => contrast), 0.75),
+    pale.length < FEWEST_LINES ? 0 : median(pale.map(({ clippedShare }) => clippedShare)) / SWOLLEN_SHARE,
+  )
+}
+
+/** What is wrong with the whole photo. A far screen is soft too, so blur comes last. */
+const faultsOf = (screen: Screen): [severe?: Cause, mild?: Cause] => {
+  const { boxes, view: { fill, obliquityDeg, edgeSpread } } = screen
+  const lines = boxes.filter((_, index) => index % Math.ceil(boxes.length / LINES_MEASURED) === 0)
+  const prints = lines.map((box) => measurePrint(screen, box))
+  const [burn, softness] = [burnOf(prints), median(prints.map((print) => print.softness))]
+  const linePx = lines.length < FEWEST_LINES ? NaN : median(lines.map(heightOf))
+  // Large print in a small part of the frame is a sparse screen, and not a far one.
+  const isSmall = (limits: Limits) => fill > 0 && fill < limits.fill
+    ? !(linePx > limits.sparseLinePx)
+    : linePx < limits.linePx && edgeSpread < limits.edgeSpread
+  const faultBy = (limits: Limits) => findKey({
+    tooOblique: obliquityDeg > limits.obliquityDeg,
+    tooFar: isSmall(limits),
+    tooBright: burn > limits.burn,
+    blurred: edgeSpread > limits.edgeSpread || softness > limits.softness,
+  }, Boolean)
+  return [faultBy(LIMITS.severe), faultBy(LIMITS.mild)]
+}
+
+const nearsEdge = (screen: Screen, box: Box, lines: number): boolean =>
+  !screen.shows(grow(box, lines * median(screen.boxes.map(heightOf))))
+
+/** What is wrong with a photo in which no page was found, if its pixels show anything. */
+export const causeOfRefusal = (screen: Screen): Cause | undefined => faultsOf(screen)[0]
+
+/** Whether the photo's edge runs through the screen's text. */
+export const isTextCut = (screen: Screen): boolean =>
+  screen.boxes.filter((box) => !screen.shows(grow(box, heightOf(box) / 2))).length >= FEWEST_LINES
+
+/** The count of gears and of driven axles varies, so these two pages can lose rows with no sign of it. */
+const hasOpenEnd = ({ pageType }: Readout) => pageType === 'gearing' || pageType === 'diff'
+
+const lacksRows = (screen: Screen, readout: Readout): boolean => {
+  const { pageType, fields, locked } = readout
+  const expected = pageType === 'stats' || hasOpenEnd(readout) ? [] : slidersOn(pageType)
+  return screen.findings.some(({ kind }) => kind === 'unread')
+    || expected.some((key) => !fields[key] && !locked.includes(key))
+}
+
+/** Why one value is doubtful, given the whole photo's severe fault. A smudge can blur one value of a sharp photo. */
+const causeAt = (screen: Screen, box: Box, severe?: Cause): Cause | undefined => {
+  if (nearsEdge(screen, box, CUT_MARGIN.value)) {
+    return 'cutOff'
+  }
+  // A unit after the digits may be sharp.
+  const digits = { ...grow(box, 0, -heightOf(box) / 8), right: centreX(box) }
+  return severe ?? (measurePrint(screen, digits).softness > LIMITS.mild.softness ? 'blurred' : undefined)
+}
+
+/** The readout with the cause of each doubt, and of whatever is missing, where the pixels show one. */
+export const withCauses = (screen: Screen, readout: Readout): Readout => {
+  const { findings, boxes } = screen
+  const lacksName = readout.pageType === 'stats' && !readout.fields.name
+  const isShort = lacksName || lacksRows(screen, readout)
+  const parts = findings.filter(({ kind }) => kind !== 'value').map(({ box }) => box)
+  const isCut = (isShort || hasOpenEnd(readout))
+    && nearsEdge(screen, enclose(parts.length ? parts : boxes), lacksName ? CUT_MARGIN.card : CUT_MARGIN.page)
+  if (!isShort && !isCut && Object.values(readout.fields).every(isTrusted)) {
+    const isBurnt = hasOpenEnd(readout) && faultsOf(screen)[0] === 'tooBright'
+    return isBurnt ? { ...readout, cause: 'tooBright' } : readout
+  }
+
+  const [severe, mild] = faultsOf(screen)
+  const fault = severe ?? mild
+  const fields = mapValues(readout.fields, (field) => {
+    if (!field || isTrusted(field) || field.cause) {
+      return field
+    }
+    const finding = findings.find(({ box }) => isEqual(screen.placeInPhoto(box), field.box))
+    const cause = (finding && causeAt(screen, finding.box, severe)) ?? fault
+    return cause ? { ...field, cause } : field
+  }) as Fields
+  const cause = isCut ? 'cutOff' : Object.values(fields).find((field) => field.cause)?.cause ?? fault
+  return { ...readout, fields, ...cause && { cause } }
+}
