@@ -1,105 +1,132 @@
 import fs from 'node:fs/promises'
 import os from 'node:os'
 import path from 'node:path'
-import { Option, program } from 'commander'
+import { InvalidArgumentError, Option, program } from 'commander'
+import { uniqBy } from 'es-toolkit'
+import { SAMPLES_DIR } from '@/paths'
+import { createReader, type Reader } from '@/reader'
 import { drawRandomFolder } from '../pages/randomFolder'
-import { startReader } from '../readerProcess'
+import { SAMPLE_LABELS } from '../pages/sample'
 import { HAS_REFERENCE, REFERENCE_DIR, referencePath } from '../reference'
-import { judge, type Result } from './measures'
-import { type Level, LEVELS, loadScorer, type Scorer, sumTallies, type Tally } from './scorer'
-import { tuneWholeCars } from './wholeCars'
+import { SCENE_NAMES } from '../scenes/conditions'
+import { judge, type Result, type Showing } from './measures'
+import { scoreFolder } from './pictures'
+import type { Check } from './score'
+import { tuneWholeCar } from './wholeCar'
 
-const SOURCES = { real: 'Real screenshots', drawn: 'Drawn pages of five cars', random: 'Pages in random looks' }
+const SHOWINGS: Showing[] = ['asIs', ...SCENE_NAMES]
+const SOURCES = {
+  random: 'The project\'s own pages, in random looks',
+  sample: 'The bundled sample car, tuned from steady photos',
+  real: 'Real screenshots from the reference folder',
+  drawn: 'Drawn pages from the reference folder',
+}
 type Source = keyof typeof SOURCES
+const OWN_SOURCES: Source[] = ['random', 'sample']
 
 interface Options {
-  seeds: string[]
-  levels: Level[]
-  sources: Source[]
+  seeds?: number[]
+  scenes?: Showing[]
+  sources?: Source[]
   sets: number
+  folder?: string
 }
 
-interface Run {
-  scorer: Scorer
-  url: string
-  seeds: number[]
-  sets: number
-  scratchDir: string
-}
-
-const folderOf = async ({ scratchDir, sets }: Run, source: Source, seed: number): Promise<string> => {
-  if (source !== 'random') {
-    return referencePath('screens', source)
+const toCount = (text: string): number => {
+  if (!/^\d+$/.test(text)) {
+    throw new InvalidArgumentError('Give a whole number.')
   }
-  const folder = path.join(scratchDir, `seed-${seed}`)
-  await drawRandomFolder(folder, seed, sets)
-  return folder
+  return Number(text)
 }
 
-const scoreLevel = async (run: Run, source: Source, folders: string[], level: Level): Promise<Result[]> => {
-  const tallies: Tally[] = []
-  for (const [index, seed] of run.seeds.entries()) {
-    // A seed changes only the photo, so the reference screenshots themselves count once.
-    if (level !== 'screenshot' || folders.indexOf(folders[index]) === index) {
-      tallies.push(await run.scorer.score(run.url, folders[index], seed, level))
+/** Prints a table with a column for each showing, and fails the run if a figure falls short. */
+const report = (title: string, columns: Record<string, Result[]>) => {
+  const table: Record<string, Record<string, string>> = {}
+  for (const [column, results] of Object.entries(columns)) {
+    for (const { name, figure, shortfall } of results) {
+      table[name] = { ...table[name], [column]: shortfall ? `${figure} ✗ ${shortfall}` : figure }
+      process.exitCode ||= shortfall ? 1 : 0
     }
   }
-  const wholeCars
-    = source === 'drawn' && level === 'steady'
-      ? [await tuneWholeCars(run.scorer, folders[0], run.seeds, run.scratchDir)]
-      : []
-  return [...judge(sumTallies(tallies), level), ...wholeCars]
-}
-
-/** Prints a source's table, and tells whether every figure met its floor. */
-const checkSource = async (run: Run, source: Source, levels: Level[]): Promise<boolean> => {
-  const folders = await Promise.all(run.seeds.map((seed) => folderOf(run, source, seed)))
-  const table: Record<string, Partial<Record<Level, string>>> = {}
-  let passed = true
-  for (const level of levels) {
-    for (const { name, figure, shortfall } of await scoreLevel(run, source, folders, level)) {
-      table[name] = { ...table[name], [level]: shortfall ? `${figure} ✗ ${shortfall}` : figure }
-      passed &&= !shortfall
-    }
-  }
-  console.log(`\n${SOURCES[source]}, seed ${run.seeds.join(', ')}`)
+  console.log(`\n${title}`)
   console.table(table)
-  return passed
 }
 
-const checkAccuracy = async ({ seeds, levels, sources, sets }: Options) => {
-  if (!HAS_REFERENCE) {
-    console.log(`Skipped the accuracy check: there is no reference material in ${REFERENCE_DIR}.`)
-    return
+const scoreShowings = async (
+  reader: Reader,
+  showings: Showing[],
+  seeds: number[],
+  folderFor: (seed: number) => string,
+): Promise<Record<string, Result[]>> => {
+  const columns: Record<string, Result[]> = {}
+  for (const showing of showings) {
+    const checks: Check[] = []
+    // A seed changes only the photo, so the same pictures as they are count once.
+    for (const seed of showing === 'asIs' ? uniqBy(seeds, folderFor) : seeds) {
+      checks.push(...await scoreFolder(reader, folderFor(seed), showing, seed))
+    }
+    columns[showing] = judge(checks, showing)
   }
+  return columns
+}
+
+const checkSource = async (reader: Reader, source: Source, options: Options, scratchDir: string) => {
+  const { seeds = [1], scenes, sets } = options
+  const title = `${SOURCES[source]}, seed ${seeds.join(', ')}`
+  if (source === 'sample') {
+    report(title, { steady: [await tuneWholeCar(Object.values(SAMPLE_LABELS), SAMPLES_DIR, seeds, scratchDir)] })
+  } else if (source === 'random') {
+    const folderFor = (seed: number) => path.join(scratchDir, `seed-${seed}`)
+    await Promise.all(seeds.map((seed) => drawRandomFolder(folderFor(seed), seed, sets)))
+    report(title, await scoreShowings(reader, scenes ?? SHOWINGS, seeds, folderFor))
+  } else {
+    report(title, await scoreShowings(reader, scenes ?? ['asIs'], seeds, () => referencePath('screens', source)))
+  }
+}
+
+const sourcesOf = ({ sources }: Options): Source[] => {
+  if (!HAS_REFERENCE && sources?.some((source) => !OWN_SOURCES.includes(source))) {
+    program.error(`There is no reference folder at ${REFERENCE_DIR}. Set CTC_REFERENCE_DIR, or score other sources.`)
+  }
+  if (!HAS_REFERENCE && !sources) {
+    console.log(`There is no reference folder at ${REFERENCE_DIR}, so only the project's own pages are scored.`)
+  }
+  return sources ?? (HAS_REFERENCE ? Object.keys(SOURCES) as Source[] : OWN_SOURCES)
+}
+
+const checkAccuracy = async (options: Options) => {
+  const { folder, scenes = ['asIs'], seeds = [1] } = options
+  const sources = folder ? [] : sourcesOf(options)
   const scratchDir = await fs.mkdtemp(path.join(os.tmpdir(), 'ctc-accuracy-'))
-  const reader = await startReader()
+  const reader = await createReader()
   try {
-    const run = { scorer: await loadScorer(), url: reader.url, seeds: seeds.map(Number), sets, scratchDir }
+    if (folder) {
+      // npm starts its scripts in the project's root, and not where it was called.
+      const ownFolder = path.resolve(process.env.INIT_CWD ?? '', folder)
+      report(`The pictures in ${ownFolder}`, await scoreShowings(reader, scenes, seeds, () => ownFolder))
+    }
     for (const source of sources) {
-      if (!await checkSource(run, source, levels)) {
-        process.exitCode = 1
-      }
+      await checkSource(reader, source, options, scratchDir)
     }
   } finally {
-    await reader.stop()
+    await reader.close()
     await fs.rm(scratchDir, { recursive: true })
   }
 }
 
-void program
+program
   .name('npm run accuracy --')
   .description(
-    'Scores the real reader on labelled screens, and fails if a figure is under its floor. '
-    + 'Misses go to standard error.',
+    'Scores the reader on labelled pictures, and fails if a figure falls short. Misses go to standard error.',
   )
-  .option('--seeds <numbers...>', 'each gives other photos, and other random looks', ['1'])
-  .addOption(new Option('--levels <levels...>', 'how the screens are photographed').choices(LEVELS).default(['steady']))
-  .addOption(
-    new Option('--sources <sources...>', 'which screens to score')
-      .choices(Object.keys(SOURCES))
-      .default(Object.keys(SOURCES)),
-  )
-  .option('--sets <number>', 'random pages of each type, for each seed', Number, 3)
+  .option('--folder <folder>', 'score only these pictures of your own, which its labels.json describes')
+  .addOption(new Option('--sources <sources...>', 'which pictures to score (default: all that are there)')
+    .choices(Object.keys(SOURCES)).conflicts('folder'))
+  .addOption(new Option('--scenes <scenes...>', 'how to show them (default: every way for random, else asIs)')
+    .choices(SHOWINGS))
+  .addOption(new Option('--seeds <numbers...>', 'each gives other photos, and other random pages (default: 1)')
+    .argParser((text, seeds?: number[]) => [...seeds ?? [], toCount(text)]))
+  .option('--sets <number>', 'random pages of each type, for each seed', toCount, 1)
   .action(checkAccuracy)
   .parseAsync()
+  .catch((error: Error) => program.error(error.message))

@@ -1,31 +1,32 @@
-import type { Level, Tally } from './scorer'
+import type { SceneName } from '../scenes/conditions'
+import type { Check } from './score'
 
-/** One row of the table: `count` as a share of `outOf`, and the least that the share may be at each level. */
+/** A picture as it is, or a simulated photo of it. */
+export type Showing = 'asIs' | SceneName
+
+/** One row of the table, and the share of its checks that should pass. */
 interface Measure {
   name: string
-  count: keyof Tally
-  outOf: keyof Tally
-  floors: Partial<Record<Level, number>>
+  target: number
+  /** Where the target is another. */
+  except?: Partial<Record<Showing, number>>
 }
 
-const sharpAt = (share: number) => ({ screenshot: share, steady: share })
-const untilRoughAt = (share: number) => ({ ...sharpAt(share), casual: share })
+const HARD = { sideSeat: 0.95, darkRoom: 0.9, shaken: 0.85, zoomed: 0.9 }
 
-const MEASURES: Measure[] = [
-  {
-    name: 'Fields right, with their unit',
-    count: 'right',
-    outOf: 'fields',
-    floors: { ...sharpAt(0.99), casual: 0.98, rough: 0.9 },
-  },
-  { name: 'Right fields at confidence ≥ 0.7', count: 'trusted', outOf: 'right', floors: untilRoughAt(0.95) },
-  { name: 'Right car first', count: 'top1', outOf: 'cars', floors: untilRoughAt(0.9) },
-  { name: 'Right car among the three', count: 'top3', outOf: 'cars', floors: untilRoughAt(1) },
-  { name: 'Spring, height and aero knobs within 0.02', count: 'knobsNear', outOf: 'knobs', floors: untilRoughAt(0.95) },
-  { name: 'Padlocks found', count: 'locksSeen', outOf: 'locks', floors: untilRoughAt(1) },
-  { name: 'Top gear speed within 3%', count: 'graphsNear', outOf: 'graphs', floors: sharpAt(1) },
-  { name: 'Other screens refused', count: 'refused', outOf: 'others', floors: { ...untilRoughAt(1), rough: 1 } },
-]
+const MEASURES: Record<Exclude<Check['measure'], 'honest'>, Measure> = {
+  right: { name: 'Fields right, with their unit', target: 0.98, except: { ...HARD, asIs: 0.99, steady: 0.99 } },
+  trusted: { name: 'Fields right at confidence ≥ 0.7', target: 0.95, except: { ...HARD, sideSeat: 0.9 } },
+  carFirst: { name: 'Right car first', target: 0.9 },
+  carListed: { name: 'Right car among the three', target: 0.98, except: HARD },
+  knob: { name: 'Spring, height and aero knobs within 0.02', target: 0.95, except: HARD },
+  padlock: { name: 'Padlocks found', target: 0.98, except: HARD },
+  graph: { name: 'Top gear speed within 3%', target: 0.9 },
+  refused: { name: 'Other screens refused', target: 1 },
+}
+
+/** A page's fields fail together, so a small sample strays further from its true share than it would by chance. */
+const ALLOWED_DEVIATIONS = 4
 
 /** One cell of the table. */
 export interface Result {
@@ -37,20 +38,24 @@ export interface Result {
 
 const percent = (share: number) => `${Number((100 * share).toFixed(1))}%`
 
-/** A tally's figures against their floors. A measure that the folder cannot test is left out. */
-export const judge = (tally: Tally, level: Level): Result[] => [
-  {
-    name: 'Wrong or invented at confidence ≥ 0.7',
-    figure: String(tally.silentWrong),
-    shortfall: tally.silentWrong ? 'must be 0' : undefined,
-  },
-  ...MEASURES.filter(({ outOf }) => tally[outOf] > 0).map(({ name, count, outOf, floors }) => {
-    const share = tally[count] / tally[outOf]
-    const floor = floors[level] ?? 0
-    return {
-      name,
-      figure: `${percent(share)} (${tally[count]}/${tally[outOf]})`,
-      shortfall: share < floor ? `floor ${percent(floor)}` : undefined,
-    }
-  }),
-]
+/** The figures of some checks. One falls short if it is further under its target than a sample of its size explains. */
+export const judge = (checks: Check[], showing: Showing): Result[] => {
+  const checksOf = (measure: string) => checks.filter((check) => check.measure === measure)
+  const mistakes = checksOf('honest').length
+  const shares = Object.entries(MEASURES).flatMap(([measure, { name, target, except }]) => {
+    const count = checksOf(measure).length
+    const passed = checksOf(measure).filter((check) => check.passed).length
+    const share = except?.[showing] ?? target
+    const least = count * share - ALLOWED_DEVIATIONS * Math.sqrt(count * share * (1 - share))
+    const figure = `${percent(passed / count)} (${passed}/${count})`
+    return count ? { name, figure, shortfall: passed < least ? `target ${percent(share)}` : undefined } : []
+  })
+  return [
+    {
+      name: 'Wrong or invented at confidence ≥ 0.7',
+      figure: String(mistakes),
+      shortfall: mistakes ? 'must be 0' : undefined,
+    },
+    ...shares,
+  ]
+}

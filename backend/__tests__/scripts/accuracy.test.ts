@@ -1,26 +1,55 @@
-import { execFileSync } from 'node:child_process'
+import { spawnSync } from 'node:child_process'
+import fs from 'node:fs'
 import path from 'node:path'
-import { judge } from '../../../__scripts/accuracy/measures'
-import { type Level, sumTallies, type Tally } from '../../../__scripts/accuracy/scorer'
+import type { Readout } from '@ctc/contract'
+import type { Truth } from '../../../__scripts/accuracy/labels'
+import { judge, type Showing } from '../../../__scripts/accuracy/measures'
+import { type Check, scorePicture } from '../../../__scripts/accuracy/score'
 import { type PrintedTune, tuneFaults } from '../../../__scripts/accuracy/tuneFaults'
 import { SAMPLE_LABELS } from '../../../__scripts/pages/sample'
+import { samplePath } from '../samples'
+import { SCRATCH_DIR, scratchFile } from '../terminal/scratch'
 
-describe('the floors', () => {
-  const shortfalls = (tally: Partial<Tally>, level: Level) =>
-    judge({ ...sumTallies([]), ...tally }, level).filter(({ shortfall }) => shortfall).map(({ name }) => name)
+describe('the targets', () => {
+  const shortfalls = (measure: Check['measure'], passed: number, count: number, showing: Showing) =>
+    judge(Array.from({ length: count }, (_, index) => ({ measure, passed: index < passed, detail: '' })), showing)
+      .flatMap(({ shortfall }) => shortfall ?? [])
 
-  test('pass figures that just meet them, and ignore what a folder cannot test', () => {
-    expect(shortfalls({ fields: 100, right: 99, trusted: 95 }, 'steady')).toEqual([])
+  test('allow a small sample more slack than a large one', () => {
+    expect(shortfalls('right', 47, 50, 'couch')).toEqual([])
+    expect(shortfalls('right', 470, 500, 'couch')).toEqual(['target 98%'])
   })
 
-  test('are lower for rough photos', () => {
-    const tally = { fields: 100, right: 92, trusted: 92 }
-    expect(shortfalls(tally, 'steady')).toEqual(['Fields right, with their unit'])
-    expect(shortfalls(tally, 'rough')).toEqual([])
+  test('are lower for hard scenes', () => {
+    expect(shortfalls('right', 470, 500, 'shaken')).toEqual([])
   })
 
-  test('allow no trusted mistake at any level', () => {
-    expect(shortfalls({ silentWrong: 1 }, 'rough')).toEqual(['Wrong or invented at confidence ≥ 0.7'])
+  test('allow no trusted mistake in any scene', () => {
+    expect(shortfalls('honest', 0, 1, 'shaken')).toEqual(['must be 0'])
+  })
+})
+
+describe('scoring a picture', () => {
+  const mistakesIn = (patch: Partial<Readout>) =>
+    scorePicture(SAMPLE_LABELS.tires as Truth, {
+      pageType: 'tires',
+      fields: {},
+      locked: [],
+      ranges: {},
+      candidates: [],
+      ...patch,
+    }).filter(({ measure }) => measure === 'honest').length
+
+  test.each<[string, number, Partial<Readout>]>([
+    ['the right value', 0, { fields: { tirePressureFront: { value: 30, unit: 'psi', confidence: 0.9 } } }],
+    ['a wrong value in doubt', 0, { fields: { tirePressureFront: { value: 38, unit: 'psi', confidence: 0.6 } } }],
+    ['a wrong value', 1, { fields: { tirePressureFront: { value: 38, unit: 'psi', confidence: 0.9 } } }],
+    ['a wrong unit', 1, { fields: { tirePressureFront: { value: 30, unit: 'bar', confidence: 0.9 } } }],
+    ['an invented row', 1, { fields: { caster: { value: 5, confidence: 0.9 } } }],
+    ['a false padlock', 1, { locked: ['tirePressureRear'] }],
+    ['another car', 1, { candidates: [{ label: '2005 BMW M3', score: 0.9 }] } as Partial<Readout>],
+  ])('counts %s as %i trusted mistakes', (_, count, patch) => {
+    expect(mistakesIn(patch)).toBe(count)
   })
 })
 
@@ -54,14 +83,16 @@ describe('checking a tune against its pages', () => {
   })
 })
 
-test('without the reference material, the check says that it was skipped', () => {
-  const env = { ...process.env, CTC_REFERENCE_DIR: path.join(__dirname, 'missing') }
-  expect(
-    execFileSync('npm', ['run', '-s', 'accuracy'], {
-      cwd: path.join(__dirname, '../../..'),
-      env,
-      encoding: 'utf8',
-      shell: true,
-    }),
-  ).toMatch(/^Skipped/)
+test('a folder of one\'s own is scored, and a wrong reading fails the run', () => {
+  scratchFile('tires.png', fs.readFileSync(samplePath('tires')))
+  const fields = { tirePressureFront: 30, tirePressureRear: 29 }
+  scratchFile('labels.json', JSON.stringify([{ file: 'tires.png', pageType: 'tires', fields }]))
+  const { status, stdout, stderr } = spawnSync('npm', ['run', '-s', 'accuracy', '--', '--folder', SCRATCH_DIR], {
+    cwd: path.join(__dirname, '../../..'),
+    encoding: 'utf8',
+    shell: true,
+  })
+  expect(stdout).toContain('50% (1/2)')
+  expect(stderr).toContain('tirePressureRear is 29, read 31.5 psi')
+  expect(status).toBe(1)
 }, 120_000)
