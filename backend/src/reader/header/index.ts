@@ -18,6 +18,7 @@ import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 
 const LIKE_A_CAR = 0.4
+const LEADING_BADGE = /^\W?[A-Z][12]?\s?\d{3}/
 // Sizes are in heights of the name's box.
 const WORD_GAP = 0.6
 const SHORTEST_NAME = 3.2
@@ -55,7 +56,7 @@ export const linesAbove = (screen: Screen, page: Page): Box[] =>
 
 /** The badge's digits can run into the year, so the name starts at the last four digits before the make. */
 const namingOf = (reading: Reading, clues?: Clues): Naming => {
-  const text = YEAR_AND_MAKE.exec(reading.text)?.[0] ?? reading.text
+  const text = YEAR_AND_MAKE.exec(reading.text)?.[0] ?? reading.text.replace(LEADING_BADGE, '')
   const box = locate(reading, YEAR_AND_MAKE) ?? reading.box
   return { text, box, candidates: matchCar({ place: 'header', title: text, ...clues }) }
 }
