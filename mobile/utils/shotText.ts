@@ -74,13 +74,13 @@ export const problemText = (group: ProblemGroup, draft: OpenDraft): string => {
     case 'newBuild':
       return t('PROBLEM_NEW_BUILD', { ...words, pi: problem.piValue, ownPi: draft.owned?.car.piValue ?? '' })
     case 'typedBefore':
-      return t('PROBLEM_TYPED_BEFORE', { car: problem.carName.text })
+      return t('PROBLEM_TYPED_BEFORE')
     case 'poorPhoto':
       return t('PROBLEM_POOR_PHOTO', { ...words, cause: CAUSE_MESSAGES[problem.cause] })
     case 'otherDrivetrain':
       return t('PROBLEM_OTHER_DRIVETRAIN', words)
-    case 'otherUnits':
-      return t('PROBLEM_OTHER_UNITS', words)
+    case 'unnamed':
+      return t('PROBLEM_UNNAMED', words)
     case 'outdated':
       return t('PROBLEM_OUTDATED', words)
     case 'disagrees':

@@ -22,7 +22,7 @@ const ACTIONS: Record<ProblemKind, Action[]> = {
   otherCar: ['remove', 'use'],
   otherBuild: ['remove', 'use'],
   otherDrivetrain: ['remove', 'use'],
-  otherUnits: ['remove', 'use'],
+  unnamed: ['remove', 'use'],
   outdated: ['remove', 'use'],
   disagrees: [],
   newBuild: ['retake', 'use'],

@@ -113,7 +113,7 @@ export const capture = {
     other: '%{count} photos are of a %{car}. Is that your %{own}? Until you say so, they are left out.',
   },
   PROBLEM_TYPED_BEFORE:
-    'You typed in a car before shooting this %{car}. What you typed is left out, unless it is the same car.',
+    'You typed in a car before these photos. What you typed is left out, unless it is the same car.',
   PROBLEM_OTHER_BUILD: {
     one: 'The %{title} shows PI %{pi}, not %{ownPi}, so it is left out. '
       + 'If parts have changed, shoot Stats and this page as they are now.',
@@ -124,7 +124,7 @@ export const capture = {
   PROBLEM_NEW_BUILD:
     'The %{title} shows PI %{pi}, where the car had %{ownPi}. Shoot Stats too, for its new power and weight.',
   PROBLEM_OTHER_DRIVETRAIN: 'The %{title} is of a car with another drivetrain, so it is left out.',
-  PROBLEM_OTHER_UNITS: 'The %{title} names no car, and has other units and values than this one, so it is left out.',
+  PROBLEM_UNNAMED: 'The %{title} names no car, and has other figures or units than this one, so it is left out.',
   PROBLEM_OUTDATED: {
     one: 'The %{title} is from before that page last changed, so it is left out.',
     other: '%{count} photos are from before their pages last changed, so they are left out.',

@@ -176,8 +176,10 @@ describe('two shots of a page', () => {
     expect(review([stats(), named, springs(91.6, 'kgf/mm', null)]).isClear).toBe(true)
   })
 
-  test('a garage car asks about a page with no header and other units', () => {
-    expect(told(review([nameless], { owned: OWNED }))).toEqual(['0 otherUnits'])
+  test('a garage car asks about a page with no name and other units or figures', () => {
+    expect(told(review([nameless], { owned: OWNED }))).toEqual(['0 unnamed'])
+    expect(told(review([stats({ drivetrain: 'FWD' }, null)], { owned: OWNED }))).toEqual(['0 unnamed'])
+    expect(told(review([bars(20, 30, null)], { owned: OWNED }))).toEqual([])
   })
 
   test('picked at once, they are asked about, since their order says nothing', () => {
@@ -301,6 +303,7 @@ describe('edits', () => {
       undefined,
       GR86,
     ])
+    expect(told(review([stats({}, null)], before))).toEqual(['0 typedBefore'])
     const same = review([stats()], { ...before, answers: [answer('typedBefore', '0')] })
     expect([told(same), valueOf(same, 'antirollFront'), same.typedName]).toEqual([[], 12, 'Project car'])
   })

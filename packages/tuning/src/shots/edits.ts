@@ -40,19 +40,20 @@ export const editsForCar = <Shot extends CapturedShot>(
   shots: ReadShot<Shot>[],
   carName: CarName | undefined,
 ): { edits: FieldEdits, choice?: CarChoice, problems: ShotProblem<Shot>[] } => {
-  const shot = shots.find(({ readout }) => carNameOf(readout))
-  if (owned || !carName || !shot) {
+  const shot = shots.find(({ readout }) => carNameOf(readout) ?? readout.pageType === 'stats')
+  if (owned || !shot) {
     return { edits, choice: choice ?? undefined, problems: [] }
   }
   const isSameCar = shots.some((each) => answeredAtMs(answers, 'typedBefore', each) > 0)
-    || (!!choice && typedNameFits({ text: choice.typedName }, carName))
+    || (!!choice && !!carName && typedNameFits({ text: choice.typedName }, carName))
   const isLeftOver = (stamp: EditStamp) => !stamp.carName && stamp.atMs < shots[0].takenAtMs && !isSameCar
-  const isMeant = (stamp: EditStamp) => stamp.carName ? !namesDiffer(stamp.carName, carName) : !isLeftOver(stamp)
+  const isForOtherCar = (stamp: EditStamp) => !!stamp.carName && !!carName && namesDiffer(stamp.carName, carName)
+  const isMeant = (stamp: EditStamp) => !isForOtherCar(stamp) && !isLeftOver(stamp)
   const typed = [...Object.values(edits).filter(hasText), ...choice?.typedName.trim() ? [choice] : []]
   return {
     edits: pickBy(edits, (edit) => !!edit && isMeant(edit)),
     choice: choice && isMeant(choice) ? choice : undefined,
-    problems: typed.some(isLeftOver) ? [{ kind: 'typedBefore', shot, carName }] : [],
+    problems: typed.some(isLeftOver) ? [{ kind: 'typedBefore', shot }] : [],
   }
 }
 

@@ -15,7 +15,7 @@ import { applyEdits, editsForCar, hasText } from './edits'
 import { doubtfulGearCount, gearErrors } from './gears'
 import { editField, mergeReadouts, piOf } from './merge'
 import { blocksSave, expectedSliders, isUnanswered, rowsOf } from './rows'
-import { SPECS } from './sheets'
+import { sheetOf, SPECS } from './sheets'
 import { answeredAtMs, sortByAgreement, sortByBuild, sortByCar, sortByDrivetrain, sortByGarage } from './sorting'
 import { partsFirstOf, stockOf } from './stock'
 
@@ -37,13 +37,9 @@ const sortShots = <Shot extends CapturedShot>(capture: Capture<Shot>) => {
   const { readout: { fields: { piValue } }, standing } = statsOf(current.kept)
   const ofBuild = sortByBuild(current.kept, capture, hasText(standing.piValue) ? piValue?.value : undefined)
   const agreed = sortByAgreement(ofBuild.kept, capture)
-  const { drivetrain } = statsOf(agreed.kept).readout.fields
-  const sureDrivetrain = drivetrain
-    ? isTrusted(drivetrain)
-      ? drivetrain.value
-      : undefined
-    : capture.owned?.setup.car.drivetrain
-  const fitting = sortByDrivetrain(agreed.kept, capture, sureDrivetrain)
+  const known = capture.owned && sheetOf(capture.owned.setup).fields
+  const { drivetrain } = { ...known, ...statsOf(agreed.kept).readout.fields }
+  const fitting = sortByDrivetrain(agreed.kept, capture, isTrusted(drivetrain) ? drivetrain?.value : undefined)
   return {
     ...meant,
     carName: ofCar.carName,

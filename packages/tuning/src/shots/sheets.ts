@@ -14,7 +14,7 @@ import {
   type SliderKey,
   slidersOn,
 } from '@ctc/contract'
-import { pick } from 'es-toolkit'
+import { isNotNil, mapValues, pick, pickBy } from 'es-toolkit'
 import { highestGear, unitOf } from '../sliders'
 import type { SetupState } from '../setup/types'
 
@@ -53,11 +53,13 @@ const isLocked = ({ locked }: Sheet, field: FieldKey) => isSliderKey(field) && l
 export const slidersShown = (sheet: Sheet): SliderKey[] =>
   SLIDER_KEYS.filter((field) => sheet.fields[field] || isLocked(sheet, field))
 
-/** A garage car's sliders, as a shot of them would read. */
-export const sheetOf = ({ values, units }: SetupState): Sheet => ({
-  fields: Object.fromEntries(Object.keys(values).filter(isSliderKey).map(
-    (field) => [field, { value: values[field], unit: unitOf(units, field), confidence: 1 }],
-  )),
+/** A garage car's figures and sliders, as shots of them would read. */
+export const sheetOf = ({ car, values, units }: SetupState): Sheet => ({
+  fields: mapValues(pickBy({ ...car, ...values }, isNotNil), (value, field) => ({
+    value,
+    unit: isSliderKey(field) ? unitOf(units, field) : undefined,
+    confidence: 1,
+  })) as Fields,
   locked: [],
 })
 

@@ -1,6 +1,15 @@
-import { type Drivetrain, type FieldKey, isTrusted, PAGE_TYPES, SLIDERS, slidersOn } from '@ctc/contract'
+import {
+  type Drivetrain,
+  type FieldKey,
+  isTrusted,
+  PAGE_TYPES,
+  type SliderKey,
+  SLIDERS,
+  slidersOn,
+} from '@ctc/contract'
 import { last, memoize, sortBy } from 'es-toolkit'
 import { pagesTouchedBy } from '../parts/advice'
+import { conflict } from '../setup/figures'
 import { slidersOf, unitOf } from '../sliders'
 import type { SetupState } from '../setup/types'
 import type {
@@ -99,11 +108,15 @@ export const snapshotOf = ({ car, values, knobs, unconfirmed, installed }: Setup
     ]),
   )
 
-const isInOtherUnits = ({ readout }: ReadShot<CapturedShot>, setup: SetupState): boolean =>
-  !carNameOf(readout) && sheetsDiffer(sheetOf(setup), readout, slidersShown(readout).filter((field) => {
-    const [shown, known] = [readout.fields[field]?.unit, unitOf(setup.units, field)]
-    return shown && known && shown !== known
-  }))
+const isNamed = ({ readout }: ReadShot<unknown>) => carNameOf(readout) !== undefined
+
+/** With no name to go by, other figures may mean another car, and so may other values in other units. */
+const isUnlike = (shot: ReadShot<CapturedShot>, setup: SetupState): boolean => {
+  const { readout } = shot
+  const isInOtherUnit = (field: SliderKey) => conflict(readout.fields[field]?.unit, unitOf(setup.units, field))
+  const telling = isStats(shot) ? factsOn('stats') : slidersShown(readout).filter(isInOtherUnit)
+  return !isNamed(shot) && sheetsDiffer(sheetOf(setup), readout, telling)
+}
 
 /** Keeps the shots that can be of the garage car as it is now. */
 export const sortByGarage = <Shot extends CapturedShot>(
@@ -115,9 +128,9 @@ export const sortByGarage = <Shot extends CapturedShot>(
     const { carWas, readout: { pageType } } = shot
     const faults = {
       outdated: carIs && carWas && carWas[pageType] !== carIs[pageType],
-      otherUnits: owned && isInOtherUnits(shot, owned.setup),
+      unnamed: owned && isUnlike(shot, owned.setup),
     }
-    const kind = (['outdated', 'otherUnits'] as const).find(
+    const kind = (['outdated', 'unnamed'] as const).find(
       (each) => faults[each] && !answeredAtMs(answers, each, shot),
     )
     return kind && { kind, shot }
@@ -162,8 +175,6 @@ export const sortByDrivetrain = <Shot extends CapturedShot>(
     return misfits && !answeredAtMs(answers, 'otherDrivetrain', shot) ? { kind: 'otherDrivetrain', shot } : undefined
   })
 }
-
-const isNamed = ({ readout }: ReadShot<unknown>) => carNameOf(readout) !== undefined
 
 /** The earlier shots of its page that a shot contradicts, but for those that it plainly retakes. */
 const rivalsOf = <Shot extends CapturedShot>(shot: ReadShot<Shot>, earlier: ReadShot<Shot>[]): ReadShot<Shot>[] => {

@@ -95,8 +95,8 @@ type ProblemDetail<Shot>
     | { kind: 'otherBuild', piValue: number }
     /** Left out: its differential is another drivetrain's. */
     | { kind: 'otherDrivetrain' }
-    /** Left out: it names no car, and has neither the garage car's units nor its values. */
-    | { kind: 'otherUnits' }
+    /** Left out: it names no car, and has other figures or units than the garage car. */
+    | { kind: 'unnamed' }
     /** Left out: its page was changed on the garage car after it was taken. */
     | { kind: 'outdated' }
     /** Left out for `rival`, which shows its page otherwise. Nothing says which of them is the car as it is now. */
@@ -104,7 +104,7 @@ type ProblemDetail<Shot>
     /** Used, but at a PI for which the garage car's figures are not known. */
     | { kind: 'newBuild', piValue: number }
     /** Used, and what the player had typed before any shot of this car is left out. */
-    | { kind: 'typedBefore', carName: CarName }
+    | { kind: 'typedBefore' }
     /** Used, but power and weight are on the panel's other view. */
     | { kind: 'ratings' }
     /** Used, but some of its values are missing or doubtful for this cause. */
