@@ -49,8 +49,10 @@ export default defineConfig(
     ]),
   },
   {
-    files: ['mobile/{screens,components,hooks}/**'],
+    files: ['mobile/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'mobile/{services,database}/**'],
     rules: restrictImports('Go through a service.', [
+      '**/database/connection',
       'axios',
       'drizzle-orm*',
       'expo-sqlite',

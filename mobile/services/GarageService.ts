@@ -6,7 +6,6 @@ import { cars, type GarageCar } from '@/database/tables/cars'
 import { type Photo, photos } from '@/database/tables/photos'
 import { plans } from '@/database/tables/plans'
 import { newId } from '@/utils/newId'
-import * as PhotoService from './PhotoService'
 import * as PlanService from './PlanService'
 import * as PreferencesService from './PreferencesService'
 import * as HistoryService from './HistoryService'
@@ -100,16 +99,3 @@ export const listEntries = (): Promise<GarageListing[]> =>
     const records = await HistoryService.recordsByCar(db)
     return rows.map((row) => ({ ...row, record: records.get(row.car.id) }))
   })
-
-/** Deletes a car with its photos, setups and runs. */
-export const removeCar = async (carId: string): Promise<void> => {
-  await write((db) => db.delete(cars).where(eq(cars.id, carId)))
-  await PhotoService.removeOrphanFiles()
-}
-
-/** Deletes every car, run and photo, and keeps the entitlement. */
-export const removeEverything = async (): Promise<void> => {
-  await write((db) => db.delete(cars))
-  await PhotoService.discardCapture()
-  await PhotoService.removeOrphanFiles()
-}

@@ -1,4 +1,4 @@
-import { type Column, eq, inArray, type SQL, sql } from 'drizzle-orm'
+import { type Column, desc, eq, inArray, type SQL, sql } from 'drizzle-orm'
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import { sum } from 'es-toolkit'
 import { type Database, discardFile, read, shrinkFile, write, writeQuietly } from '@/database/connection'
@@ -24,8 +24,15 @@ type Rows = [table: SQLiteTable, where: SQL | undefined]
 /** A few megabytes of samples. */
 const MAX_BATCH_ROWS = 256
 
-const deleteSome = (db: Database, [table, where]: Rows, limit: number) =>
-  db.delete(table).where(inArray(sql`rowid`, db.select({ id: sql`rowid` }).from(table).where(where).limit(limit)))
+/** Slower than the room grows, since a batch that does not fit is work wasted. */
+const BATCH_GROWTH = 1.25
+
+// Newest first: they lie at the end of the file, which can then shrink without moving other rows.
+const deleteSome = (db: Database, [table, where]: Rows, limit: number) => {
+  const rowid = sql`rowid`
+  const newest = db.select({ rowid }).from(table).where(where).orderBy(desc(rowid)).limit(limit)
+  return db.delete(table).where(inArray(rowid, newest))
+}
 
 /**
  * SQLite copies whatever a transaction deletes to its journal first, which a nearly full phone has no room for. So rows
@@ -50,7 +57,7 @@ const deleteInBatches = async (doomed: Rows[], onProgress?: OnProgress) => {
       }
       left -= limit
       done += limit
-      batchRows = Math.min(batchRows * 2, MAX_BATCH_ROWS)
+      batchRows = Math.min(Math.ceil(batchRows * BATCH_GROWTH), MAX_BATCH_ROWS)
       onProgress?.(done / sum(counts))
     }
   }

@@ -5,6 +5,7 @@ import { colors } from '@/config/theme.config'
 import * as DraftService from '@/services/DraftService'
 import * as GarageService from '@/services/GarageService'
 import * as StorageService from '@/services/StorageService'
+import * as StorageService from '@/services/StorageService'
 import { openApp, press, type } from '../support/app'
 import { addCar, CAR_NAME, VALUES } from '../support/cars'
 import { rawDatabase, rowCount } from '../support/sqliteEngine'
@@ -330,9 +331,9 @@ describe('keeping a review', () => {
     await review('stats')
     const { car } = await save()
     await review('tires')
-    await GarageService.removeCar(car.id)
+    await StorageService.remove({ kind: 'car', id: car.id })
     expect(keptScenes()).toEqual(['tires'])
-    await GarageService.removeEverything()
+    await StorageService.removeEverything()
     expect(keptScenes()).toEqual([])
   })
 })

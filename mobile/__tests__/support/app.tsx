@@ -1,12 +1,12 @@
-import { cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native'
+import { fireEvent, render, screen } from '@testing-library/react-native'
 import App from '@/App'
 import { read } from '@/database/connection'
 import * as PreferencesService from '@/services/PreferencesService'
+import { closeApp } from './closeApp'
 
 /** Starts the whole app on what is stored. Calling it again is like killing the app and reopening it. */
 export const startApp = async (preferences = {}) => {
-  // Left unawaited, its act() would still be open when the new app starts.
-  await cleanupAsync()
+  await closeApp()
   await PreferencesService.save({ ...await PreferencesService.load(), onboarded: true, ...preferences })
   render(<App />)
 }

@@ -1,7 +1,8 @@
 import { format } from 'node:util'
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { cleanup, configure } from '@testing-library/react-native'
+import { configure } from '@testing-library/react-native'
 import { read } from '@/database/connection'
+import { closeApp } from './closeApp'
 import { rawDatabase } from './sqliteEngine'
 
 // The first render compiles the whole app.
@@ -19,10 +20,8 @@ console.error = (message, ...details) => {
   }
 }
 
-// An awaited act() expects the app to stand still until it ends, and this one's timers, database and sockets do not.
-// So tests never await one, and the app is unmounted before the library's own async clean-up.
-afterEach(() => {
-  cleanup()
+afterEach(async () => {
+  await closeApp()
   expect(actWarnings.splice(0)).toEqual([])
 })
 

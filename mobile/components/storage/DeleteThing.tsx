@@ -34,6 +34,7 @@ const DeleteThing = ({ thing, onDeleted }: DeleteThingProps) => {
         <DeletePrompt
           title={`${t(`DELETE_${thing.kind}`)}?`}
           message={t(`DELETE_DETAIL_${thing.kind}`)}
+          confirmLabel={t(thing.kind === 'plan' ? 'RESTART_CONFIRM' : 'DELETE_CONFIRM')}
           remove={(onProgress) => StorageService.remove(thing, onProgress)}
           onClose={() => setAsking(false)}
           onDeleted={moveOn}

@@ -30,6 +30,7 @@ export const storage = {
   DELETE_DETAIL_run: 'It goes for good. The car and its other runs stay.',
   DELETE_DETAIL_capture: 'Its shots and what you typed go for good. Your saved cars stay.',
   DELETE_CONFIRM: 'Delete',
+  RESTART_CONFIRM: 'Start again',
   DELETING: 'Deleting',
   DELETING_HELP: 'Keep the app open until this is done.',
 }
