@@ -1,4 +1,4 @@
-import { generateTune, parseCar, parseStyle, type TuneOptions } from '@ctc/tuning'
+import { generateTune, keptValue, parseCar, parseStyle, type TuneOptions } from '@ctc/tuning'
 import { SAMPLES_DIR } from '@/paths'
 import { readCarFile } from '@/terminal/carFile'
 import { gatherCar } from '@/terminal/gatherCar'
@@ -21,19 +21,29 @@ const readBatch = async (inputs: string[]): Promise<PhotoBatch> => {
   return files.length === 0 ? { read: [], refused: [] } : (await import('@/terminal/readPhotos')).readPhotos(files)
 }
 
+const readTyped = async (file: string | undefined) => {
+  const typed = file === undefined ? parseCar({}) : await readCarFile(file)
+  const { name } = typed.figures
+  // A car with no name starts sooner without the lists.
+  return name ? (await import('@/terminal/typedName')).matchTypedName(typed, name) : { typed, warnings: [] }
+}
+
 /** The `tune` command. Only the tune goes to standard output. */
 export const tune = async (photos: string[], flags: TuneFlags): Promise<void> => {
-  const options: TuneOptions = {
-    ...parseStyle(flags.style, flags.strip),
-    unitSystem: flags.metric ? 'metric' : 'imperial',
-  }
-  const typed = flags.car === undefined ? parseCar({}) : await readCarFile(flags.car)
+  const style = parseStyle(flags.style, flags.strip)
+  const { typed, warnings } = await readTyped(flags.car)
   const hasInput = photos.length > 0 || flags.car !== undefined
   if (!hasInput) {
     console.error('No photos and no --car, so these are the sample pages.')
   }
 
-  const car = gatherCar(await readBatch(hasInput ? photos : [SAMPLES_DIR]), typed)
+  const gathered = gatherCar(await readBatch(hasInput ? photos : [SAMPLES_DIR]), typed)
+  const car = { ...gathered, warnings: [...gathered.warnings, ...warnings] }
+  const options: TuneOptions = {
+    ...style,
+    unitSystem: flags.metric ? 'metric' : 'imperial',
+    own: Object.fromEntries(typed.keep.map((field) => [field, keptValue(car.setup, field)])),
+  }
   const result = generateTune(car.setup, options)
 
   if (flags.json) {

@@ -1,4 +1,4 @@
-import type { FieldKey } from '@ctc/contract'
+import { convertUnit, type FieldKey } from '@ctc/contract'
 import {
   type Change,
   english,
@@ -11,6 +11,7 @@ import {
   type Tune,
   type TuneOptions,
 } from '@ctc/tuning'
+import { partition } from 'es-toolkit'
 import type { GatheredCar } from '@/terminal/gatherCar'
 
 type MarkDoubt = (text: string, ...fields: FieldKey[]) => string
@@ -54,18 +55,25 @@ const changeTable = (changes: Change[], mark: MarkDoubt): string => {
 const list = (title: string, lines: string[]): string[] =>
   lines.length === 0 ? [] : [[title, ...lines.map((line) => `  - ${line}`)].join('\n')]
 
-const partLines = (parts: PartAdvice[], wanted: PartAdvice['kind']): string[] =>
-  parts.filter(({ kind }) => kind === wanted).map(({ name, benefit }) => `${english(name)}. ${english(benefit)}`)
+const partLines = (parts: PartAdvice[]): string[] => parts.map(({ name, benefit, params, kind, movesUpClass }) =>
+  `${english(name, params)}. ${english(benefit, params)}${movesUpClass && kind === 'required' ? ' Raises PI.' : ''}`)
+
+const topSpeedLine = ({ gearing, units: { speed } }: Tune): string =>
+  `Expected top speed: about ${Math.round(convertUnit(gearing.topSpeedKmh, 'km/h', speed))} ${speed}`
 
 /** The tune for a person to read. Warnings come last, where a terminal leaves them in view. */
-export const tuneText = (car: GatheredCar, options: TuneOptions, { changes, parts, notes }: Tune): string => {
+export const tuneText = (car: GatheredCar, options: TuneOptions, tune: Tune): string => {
+  const { changes, parts, notes } = tune
+  const [required, upgrades] = partition(parts, ({ kind }) => kind === 'required')
+  const [upAClass, inClass] = partition(upgrades, ({ movesUpClass }) => movesUpClass)
   const mark: MarkDoubt = (text, ...fields) =>
     fields.some((field) => car.doubtful.includes(field)) ? `${text} (?)` : text
   return [
-    heading(car, options, mark),
-    ...list('Required parts', partLines(parts, 'required')),
+    `${heading(car, options, mark)}\n${topSpeedLine(tune)}`,
+    ...list('Required parts', partLines(required)),
     changes.length === 0 ? 'Nothing to change.' : changeTable(changes, mark),
-    ...list('Upgrades', partLines(parts, 'upgrade')),
+    ...list('Upgrades', partLines(inClass)),
+    ...list('Upgrades that move the car up a class', partLines(upAClass)),
     ...list('Notes', notes.map((note) => noteText(note))),
     ...list('Check before you use this tune', car.warnings),
   ].join('\n\n')

@@ -16,17 +16,19 @@ interface PartRowProps {
   replan: PlanActions['replan']
 }
 
-const PartRow = ({ advice: { part, kind, state, name, benefit }, replan }: PartRowProps) => {
+const PartRow = ({ advice: { part, kind, state, name, benefit, params, movesUpClass }, replan }: PartRowProps) => {
   const isInstalled = state === 'installed'
   const side = kind === 'required' && !isInstalled && SIDE_BUTTONS[state]
+  // Upgrades that do so have a list of their own.
+  const warning = kind === 'required' && movesUpClass && !isInstalled ? ` ${t('PART_MOVES_UP')}` : ''
 
   return (
     <Row style={styles.row}>
       <View style={styles.choice}>
         <ChoiceRow
           role="checkbox"
-          label={t(name)}
-          detail={t(state === 'skipped' ? 'PART_SKIPPED' : benefit)}
+          label={t(name, params)}
+          detail={state === 'skipped' ? t('PART_SKIPPED') : `${t(benefit, params)}${warning}`}
           checked={isInstalled}
           onPress={() => replan({ type: isInstalled ? 'partUnticked' : 'partTicked', part })}
         />
@@ -36,7 +38,7 @@ const PartRow = ({ advice: { part, kind, state, name, benefit }, replan }: PartR
           small
           kind="text"
           label={t(side.label)}
-          spokenLabel={t(side.spoken, { name: t(name) })}
+          spokenLabel={t(side.spoken, { name: t(name, params) })}
           onPress={() => replan({ type: side.event, part })}
         />
       )}

@@ -1,4 +1,6 @@
-import type { PartAdvice } from '@ctc/tuning'
+import { TIRES, type Tires } from '@ctc/contract'
+import { type PartAdvice, textKey } from '@ctc/tuning'
+import Chips from '@/components/review/Chips'
 import AppText from '@/components/ui/AppText'
 import Notice from '@/components/ui/Notice'
 import Panel from '@/components/ui/Panel'
@@ -12,13 +14,13 @@ interface PartsStepProps extends CarPlan {
   actions: PlanActions
 }
 
-const PartsStep = ({ car, view: { tune: { parts, notes } }, actions }: PartsStepProps) => {
-  const rowsOf = (kind: PartAdvice['kind']) =>
+const PartsStep = ({ car, view: { setup, tune: { parts, notes } }, actions }: PartsStepProps) => {
+  const rowsOf = (kind: PartAdvice['kind'], movesUp?: boolean) =>
     parts
-      .filter((advice) => advice.kind === kind)
+      .filter((advice) => advice.kind === kind && advice.movesUpClass === (movesUp ?? advice.movesUpClass))
       .map((advice) => <PartRow key={advice.part} advice={advice} replan={actions.replan} />)
   const required = rowsOf('required')
-  const upgrades = rowsOf('upgrade')
+  const [inClass, upAClass] = [rowsOf('upgrade', false), rowsOf('upgrade', true)]
 
   return (
     <>
@@ -31,7 +33,17 @@ const PartsStep = ({ car, view: { tune: { parts, notes } }, actions }: PartsStep
           )
         : <Notice tone="success" message={t('PARTS_NONE_REQUIRED')} />}
       <PlanNotes carId={car.id} notes={notes.filter(({ topic }) => topic === 'parts')} />
-      {upgrades.length > 0 && <Panel heading={t('PARTS_UPGRADES')}>{upgrades}</Panel>}
+      <Panel heading={t('PARTS_TIRES')}>
+        <AppText variant="caption">{t(setup.tires ? 'PARTS_TIRES_HELP' : 'PARTS_TIRES_UNKNOWN')}</AppText>
+        <Chips
+          subject={t('PARTS_TIRES')}
+          options={TIRES.map((tires) => ({ value: tires, label: t(textKey('COMPOUND', tires)) }))}
+          selected={setup.tires ?? ''}
+          onSelect={(tires) => void actions.replan({ type: 'tiresChosen', tires: tires as Tires })}
+        />
+      </Panel>
+      {inClass.length > 0 && <Panel heading={t('PARTS_UPGRADES')}>{inClass}</Panel>}
+      {upAClass.length > 0 && <Panel heading={t('PARTS_UP_A_CLASS')}>{upAClass}</Panel>}
     </>
   )
 }

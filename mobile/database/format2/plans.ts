@@ -14,11 +14,13 @@ import {
 } from '@ctc/tuning'
 import { attempt, groupBy, mapValues, omit, pickBy, uniq } from 'es-toolkit'
 import type { DataStep } from '../format'
+import { convertSpeeds, type OldSpeeds } from './speeds'
 
 type Added = 'sources' | 'unconfirmed' | 'setByKnob' | 'displaced' | 'revision'
 
 /** Format 1 took every value that the player was told to set for a current one. */
-interface OldState extends Omit<SetupState, Added> {
+interface OldState extends Omit<SetupState, Added | 'build'> {
+  build: Omit<SetupState['build'], 'panel'> & OldSpeeds
   flagged: SliderKey[]
   beforeTicks?: OldState
 }
@@ -93,6 +95,11 @@ const convertState = (old: OldState, buildKey: string, history: OldSetup[]): Set
   const evidence: SetupState = {
     ...omit(old, ['flagged', 'beforeTicks']),
     sources: sourcesOf(fields.filter(wasShot)),
+    build: {
+      pinned: old.build.pinned,
+      sightings: old.build.sightings,
+      panel: convertSpeeds(old.build, old.car.powerKw),
+    },
     unconfirmed: {},
     setByKnob: old.flagged,
     displaced: Object.fromEntries(old.installed.map((part) => [part, displacedBy(part, old, history)])),

@@ -11,6 +11,7 @@ import {
   type SliderKey,
   SLIDERS,
   slidersOn,
+  type Tires,
   toSi,
   TUNING_PAGES,
 } from '@ctc/contract'
@@ -20,7 +21,10 @@ import {
   confirmSetup,
   generateTune,
   mergeReadouts,
+  noteText,
   type SetupState,
+  snapRatio,
+  type Tune,
   type TuneOptions,
   type TuneStyle,
   type Units,
@@ -38,8 +42,12 @@ export interface GameCar {
   settings: BySlider<number>
   locked: SliderKey[]
   speedPerRatioKmh: number
+  /** With the wings at their starting values. */
   topSpeedKmh: number
   hasGraph: boolean
+  /** Scales the rear's share of the roll stiffness. Only a car that has one shows a Mech. Balance. */
+  rollBias?: number
+  tires?: Tires
 }
 
 export const COUPE: CarFigures = {
@@ -137,6 +145,19 @@ const gearsOf = (car: GameCar) => GEAR_KEYS.flatMap((gear) => car.settings[gear]
 export const gearSpeedsKmh = (car: GameCar) =>
   gearsOf(car).map((ratio) => car.speedPerRatioKmh / ratio / car.settings.finalDrive!)
 
+/** Each pound of downforce costs a little speed, by another law than the tune's own. */
+export const trueTopSpeedKmh = ({ settings, topSpeedKmh, locked }: GameCar) => {
+  const added = (field: SliderKey, startLb: number) =>
+    locked.includes(field) ? 0 : fromSi(settings[field]!, 'lb') - startLb
+  return topSpeedKmh * (1 - 0.00014 * added('aeroFront', 140) - 0.00028 * added('aeroRear', 210))
+}
+
+export const trueMechBalance = ({ settings, rollBias = NaN }: GameCar) => {
+  const front = settings.antirollFront! + 5.7 * Math.sqrt(fromSi(settings.springFront!, 'lb/in'))
+  const rear = rollBias * (settings.antirollRear! + 5.7 * Math.sqrt(fromSi(settings.springRear!, 'lb/in')))
+  return rear / (front + rear)
+}
+
 export const readout = (pageType: PageType, values: Record<string, unknown>, more: Partial<Readout> = {}): Readout => ({
   pageType,
   fields: Object.fromEntries(
@@ -154,7 +175,7 @@ export const readout = (pageType: PageType, values: Record<string, unknown>, mor
 
 export const shoot = (car: GameCar, page: PageType): Readout => {
   if (page === 'stats') {
-    return readout(page, { ...car.figures })
+    return readout(page, { ...car.figures, tires: car.tires })
   }
   const rows = slidersOn(page).filter((field) => car.settings[field] !== undefined)
   const fields: Record<string, unknown> = {}
@@ -175,8 +196,12 @@ export const shoot = (car: GameCar, page: PageType): Readout => {
       unit: car.units.speed,
     })
     const limiterKmh = gearSpeedsKmh(car).at(-1)!
-    fields.topSpeed = speed(Math.min(car.topSpeedKmh, limiterKmh))
+    fields.topSpeed = speed(Math.min(trueTopSpeedKmh(car), limiterKmh))
     fields.topGearSpeed = car.hasGraph ? speed(limiterKmh) : undefined
+    fields.graphEndSpeed = car.hasGraph ? speed(1.12 * trueTopSpeedKmh(car)) : undefined
+  }
+  if (page === 'antiroll' && car.rollBias) {
+    fields.mechBalance = Number(trueMechBalance(car).toFixed(2))
   }
   return readout(page, fields, { locked: rows.filter((field) => car.locked.includes(field)) })
 }
@@ -186,13 +211,22 @@ export const shootAll = (car: GameCar) =>
 
 export const setupOf = (car: GameCar, previous?: SetupState) => confirmSetup(shootAll(car), previous).setup
 
-/** The car after a player has followed the changes: by the knob where they lead with it, else by the number. */
+/**
+ * The car after a player has followed the changes: by the knob where they lead with it, else by the number, and last by
+ * the graph where the final drive is an instruction.
+ */
 export const follow = (car: GameCar, changes: Change[]): GameCar => {
   const settings = { ...car.settings }
-  for (const { field, to, unit, position, byKnob } of changes) {
+  for (const { field, to, unit, position, byKnob } of changes.filter(({ instruction }) => !instruction)) {
     const { min, max } = trueRange(car, field)
     const printed = byKnob ? min + position * (max - min) : to!
     settings[field] = unit ? toSi(printed, unit) : printed
+  }
+  const { speedMs, note } = changes.find(({ instruction }) => instruction)?.instruction ?? {}
+  if (speedMs) {
+    const gears = gearsOf({ ...car, settings })
+    const ratio = note!.key === 'NOTE_MOVE_TO_END_GEAR' ? gears[Number(note!.params!.gear) - 1] : gears.at(-1)!
+    settings.finalDrive = snapRatio('finalDrive', toSi(car.speedPerRatioKmh, 'km/h') / speedMs / ratio)
   }
   return { ...car, settings }
 }
@@ -203,3 +237,14 @@ export const tune = (setup: SetupState, style: TuneStyle, more: Partial<TuneOpti
 export const changeOf = (changes: Change[], field: SliderKey) => changes.find((change) => change.field === field)
 
 export const ALL_BUT_TIRES = SLIDER_KEYS.filter((field) => SLIDERS[field].page !== 'tires')
+
+/** Each gear's real speed at the limiter once the tune is set. */
+export const speedsAfter = (car: GameCar, style: TuneStyle, more: Partial<TuneOptions> = {}) =>
+  gearSpeedsKmh(follow(car, tune(setupOf(car), style, more).changes))
+
+export const gearingOf = ({ changes }: Tune) => changes.filter(({ page }) => page === 'gearing')
+export const notesOf = ({ notes }: Tune) => notes.map((note) => noteText(note)).join('\n')
+export const instructedKmh = ({ changes }: Tune) => 3.6 * changeOf(changes, 'finalDrive')!.instruction!.speedMs
+
+export const expectWithin = (value: number, expected: number, share: number) =>
+  expect(Math.abs(value / expected - 1)).toBeLessThanOrEqual(share)

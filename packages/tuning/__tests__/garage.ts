@@ -43,7 +43,7 @@ export class Garage {
         locked: SLIDER_KEYS.filter(isLocked),
       },
     )
-    const gears = this.fact('gears') ?? this.gears
+    const gears = this.fact('gearCount') ?? this.gears
     GEAR_KEYS.forEach((gear, index) => {
       car.settings[gear] = index < gears ? Number((3.6 * 0.82 ** index).toFixed(2)) : undefined
     })

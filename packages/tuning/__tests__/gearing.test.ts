@@ -1,248 +1,309 @@
-import { GEAR_KEYS, slidersOn, toSi } from '@ctc/contract'
+import { type BySlider, GEAR_KEYS, type SliderKey, slidersOn, type Stock, toSi } from '@ctc/contract'
 import {
   confirmSetup,
   editField,
   gearRatios,
+  installPart,
+  keptValue,
   mergeReadouts,
-  noteText,
   parseCar,
   setInGame,
+  type SetupState,
   setupFromTyped,
-  type TuneOptions,
+  targetText,
   TUNE_STYLES,
   type TuneStyle,
 } from '../src'
 import {
   changeOf,
   COUPE,
+  expectWithin,
   follow,
   gameCar,
-  type GameCar,
   GEAR_COUNTS,
+  gearingOf,
   gearSpeedsKmh,
+  instructedKmh,
+  notesOf,
   readout,
   setupOf,
+  shoot,
   shootAll,
+  speedsAfter,
+  trueTopSpeedKmh,
   tune,
 } from './game'
 
-/** Each gear's real speed at the limiter once the tune is set. */
-const speedsAfter = (car: GameCar, style: TuneStyle, more: Partial<TuneOptions> = {}) =>
-  gearSpeedsKmh(follow(car, tune(setupOf(car), style, more).changes))
+const typed = (car: object, stock?: Stock): SetupState => ({ ...setupFromTyped(parseCar({ ...COUPE, ...car })), stock })
 const topAfter = (...args: Parameters<typeof speedsAfter>) => speedsAfter(...args).at(-1)!
-const gearingOf = (result: ReturnType<typeof tune>) => result.changes.filter(({ page }) => page === 'gearing')
-const notesOf = (result: ReturnType<typeof tune>) => result.notes.map((note) => noteText(note)).join('\n')
+const keeping = (setup: SetupState, ...fields: SliderKey[]) =>
+  ({ own: Object.fromEntries(fields.map((field) => [field, keptValue(setup, field)])) })
 
-const expectWithin = (value: number, expected: number, share: number) =>
-  expect(Math.abs(value / expected - 1)).toBeLessThanOrEqual(share)
+const ROAD_STYLES = ['topSpeed', 'balanced', 'handling', 'drift', 'compDrift', 'rally', 'crossCountry'] as const
+const MPH = 1.609344
 
-describe('top gear', () => {
-  test.each(GEAR_COUNTS)('of %d meets the panel’s top speed at 98%% of the limiter', (gears) => {
-    const car = gameCar({}, { gears, topSpeedKmh: 255 })
-    expectWithin(0.98 * topAfter(car, 'topSpeed'), 255, 0.004)
-    expect(gearingOf(tune(setupOf(car), 'topSpeed')).some(({ flagged }) => flagged)).toBe(false)
-  })
-
-  test('aims past a top speed that short gears had capped', () => {
-    const car = gameCar({}, { settings: { finalDrive: 5.8 } })
-    expect(shootAll(car).fields.topSpeed).toMatchObject({ value: 140.6, unit: 'mph' })
-    expectWithin(0.98 * topAfter(car, 'balanced'), 43 * Math.cbrt(300), 0.004)
-  })
-
-  test('is reached by the final drive alone when the gears are locked', () => {
-    const car = gameCar({}, { locked: GEAR_KEYS, topSpeedKmh: 270 })
-    expect(gearingOf(tune(setupOf(car), 'balanced'))).toMatchObject([
-      { field: 'finalDrive', from: 3.4, to: 4.76, flagged: false },
-    ])
-    expectWithin(0.98 * topAfter(car, 'balanced'), 270, 0.004)
-  })
-
-  test('is lower for dirt and drift', () => {
-    const [road, ...loose] = (['balanced', 'rally', 'crossCountry', 'compDrift', 'drift'] as const).map((style) =>
-      topAfter(gameCar(), style),
-    )
-    expect(loose.map((speed) => Math.round((20 * speed) / road) / 20)).toEqual([0.85, 0.8, 0.85, 0.75])
-  })
-
-  test('needs only the final drive and top gear to have been read', () => {
-    for (const hasGraph of [true, false]) {
-      const car = gameCar({}, { hasGraph })
-      const whole = tune(setupOf(car), 'balanced').values
-      const { values } = tune(
-        confirmSetup(editField(editField(shootAll(car), 'gear1', undefined), 'gear3', undefined)).setup,
-        'balanced',
-      )
-      expectWithin(values.finalDrive! * values.gear6!, whole.finalDrive! * whole.gear6!, 0.004)
-    }
-  })
-
-  test('follows telemetry over the graph', () => {
-    const car = gameCar({}, { topSpeedKmh: 270 })
-    const { values } = tune(setupOf(car), 'balanced', { engine: { speedPerRatioMs: toSi(900, 'km/h') } })
-    expectWithin(0.98 * 900 / values.finalDrive! / values.gear6!, 270, 0.004)
-  })
-})
-
-describe('without the graph', () => {
-  const car = gameCar({}, { hasGraph: false })
-
-  test.each(['balanced', 'drift', 'rally'] as const)(
-    '%s keeps the overall top ratio, flagged, and says how to check it',
-    (style) => {
+describe('with speed per ratio', () => {
+  test.each(GEAR_COUNTS)('top gear of %d meets the top speed with this tune’s aero at 98%% of the limiter', (gears) => {
+    for (const style of ['topSpeed', 'balanced', 'handling'] as const) {
+      const car = gameCar({}, { gears, topSpeedKmh: 255 })
       const result = tune(setupOf(car), style)
-      expect(result.values).toMatchObject({ finalDrive: 3.4, gear6: 0.8 })
-      expect(gearingOf(result).map(({ flagged, byKnob }) => [flagged, byKnob])).toContainEqual([true, false])
-      expect(notesOf(result)).toContain('Move the final drive until')
-    },
-  )
-
-  test('going back from drag restores the player’s own top ratio', () => {
-    const { changes } = tune(setupOf(car), 'dragQuarter')
-    const reshot = setupOf(follow(car, changes), setInGame(setupOf(car), changes))
-    expect(tune(reshot, 'balanced').values).toMatchObject({ finalDrive: 3.4, gear6: 0.8 })
-  })
-
-  test('a final drive that the player corrected as told is left alone', () => {
-    const { changes } = tune(setupOf(car), 'dragQuarter')
-    const corrected = follow(car, changes)
-    corrected.settings.finalDrive = 4.2
-    const reshot = setupOf(corrected, setInGame(setupOf(car), changes))
-    expect(gearingOf(tune(reshot, 'dragQuarter'))).toEqual([])
-    expect(gearingOf(tune(reshot, 'dragMile')).length).toBeGreaterThan(4)
-  })
-
-  test.each([{ value: 240, confidence: 0.5 }, { value: 120 }])(
-    'a doubtful graph, or one under the top speed, counts as none: %j',
-    (graph) => {
-      const shot = readout('gearing', {
-        finalDrive: 3.4,
-        gear1: 3,
-        gear2: 1.6,
-        gear3: 1,
-        topSpeed: { value: 170, unit: 'mph' },
-        topGearSpeed: { ...graph, unit: 'mph' },
-      })
-      expect(confirmSetup(mergeReadouts([readout('stats', { ...COUPE }), shot])).setup.build.speedSource).toBe(
-        'assumed',
-      )
-    },
-  )
-})
-
-describe('drag', () => {
-  test.each<[TuneStyle, number]>([
-    ['dragQuarter', 310],
-    ['dragHalf', 370],
-    ['dragMile', 430],
-    ['dragCustom', 370],
-  ])('%s tops out near its trap speed', (style, perRootKwPerKg) => {
-    for (const figures of [
-      { powerKw: 110, weightKg: 1100 },
-      { powerKw: 300, weightKg: 1400 },
-      { powerKw: 700, weightKg: 1600, drivetrain: 'AWD' as const },
-    ]) {
-      expectWithin(
-        0.98 * topAfter(gameCar(figures), style),
-        perRootKwPerKg * Math.cbrt(figures.powerKw / figures.weightKg),
-        0.06,
-      )
+      const tuned = follow(car, result.changes)
+      expectWithin(0.98 * gearSpeedsKmh(tuned).at(-1)!, result.gearing.topSpeedKmh, 0.005)
+      expectWithin(result.gearing.topSpeedKmh, 1.005 * trueTopSpeedKmh(tuned), 0.015)
+      expect(gearingOf(result).some(({ flagged }) => flagged)).toBe(false)
     }
   })
 
-  test('longer strips get taller gears, up to the top speed', () => {
-    const speeds = [50, 100, 200, 400, 800, 1600, 3000, 5000].map((stripM) =>
-      topAfter(gameCar({}, { topSpeedKmh: 280 }), 'dragCustom', { stripM }),
+  test('the final drive alone gets there when the gears are padlocked', () => {
+    const car = gameCar({}, { locked: [...GEAR_KEYS, ...slidersOn('aero')], topSpeedKmh: 270 })
+    expect(gearingOf(tune(setupOf(car), 'balanced'))).toMatchObject([
+      { field: 'finalDrive', from: 3.4, to: 4.72, flagged: false },
+    ])
+  })
+
+  test('dirt and drift aim lower', () => {
+    const car = gameCar({}, { locked: slidersOn('aero') })
+    const [road, ...loose] = (['balanced', 'rally', 'crossCountry', 'compDrift', 'drift'] as const)
+      .map((style) => topAfter(car, style))
+    expect(loose.map((speed) => (speed / road).toFixed(2))).toEqual(['0.85', '0.78', '0.82', '0.75'])
+  })
+
+  test('only the final drive and top gear need to have been read', () => {
+    const car = gameCar()
+    const { changes } = tune(
+      confirmSetup(editField(editField(shootAll(car), 'gear1', undefined), 'gear3', undefined)).setup,
+      'balanced',
     )
-    expect(speeds).toEqual([...new Set(speeds)].sort((a, b) => a - b))
-    expectWithin(speeds[0], 97, 0.02)
-    expectWithin(0.98 * speeds.at(-1)!, 280, 0.01)
+    expect(gearSpeedsKmh(follow(car, changes))).toEqual(speedsAfter(car, 'balanced'))
   })
 
-  test('first gear neither bogs on a hypercar nor is over at once on a hatchback', () => {
-    expectWithin(speedsAfter(gameCar({ powerKw: 1100, weightKg: 1100 }), 'dragMile')[0], 115, 0.01)
-    expectWithin(
-      speedsAfter(gameCar({ powerKw: 90, weightKg: 1100, drivetrain: 'FWD', frontWeightPct: 62 }), 'dragQuarter')[0],
-      49,
-      0.03,
-    )
+  test('telemetry overrules the graph', () => {
+    const { values, gearing } = tune(setupOf(gameCar()), 'balanced', { engine: { speedPerRatioMs: toSi(900, 'km/h') } })
+    expectWithin(0.98 * 900 / values.finalDrive! / values.gear6!, gearing.topSpeedKmh, 0.005)
   })
 
-  test('more grip at the launch shortens first gear', () => {
-    const firstWith = (launchGripG: number) => speedsAfter(gameCar(), 'dragQuarter', { engine: { launchGripG } })[0]
-    expect(firstWith(1.4)).toBeLessThan(0.8 * firstWith(0.7))
+  test.each([0.6, 0.95, 1.05, 1.4])('our own gears with %p times the final drive get that one change', (factor) => {
+    const tuned = follow(gameCar(), tune(setupOf(gameCar()), 'balanced').changes)
+    const { finalDrive } = tuned.settings
+    const moved = { ...tuned, settings: { ...tuned.settings, finalDrive: Math.min(6.1, finalDrive! * factor) } }
+    const [change, ...others] = gearingOf(tune(setupOf(moved), 'balanced'))
+    expectWithin(change.to!, finalDrive!, 0.012)
+    expect([change.field, others]).toEqual(['finalDrive', []])
   })
 
-  test.each([4000, 5600, 6100, 6400, 6700])(
-    'every shift lands at or above a torque peak of %d rpm',
-    (peakTorqueRpm) => {
-      const result = tune(setupOf(gameCar()), 'dragQuarter', { engine: { limiterRpm: 7600, peakTorqueRpm } })
-      const gears = gearRatios(result.values)
-      expect(Math.min(...gears.slice(1).map((ratio, gear) => (7600 * ratio) / gears[gear]))).toBeGreaterThanOrEqual(
-        peakTorqueRpm - 1e-6,
-      )
-      expect(notesOf(result)).not.toContain('peak torque')
+  test('a final drive that cannot reach its aim says where the gear will end', () => {
+    const car = gameCar({ powerKw: 30 }, { locked: GEAR_KEYS })
+    expect(notesOf(tune(setupOf(car), 'balanced'))).toMatch(/Gear 6 will end at 134 mph where this style wants 8\d mph/)
+  })
+})
+
+describe('the top speed', () => {
+  const speedOf = (setup: SetupState, style: TuneStyle = 'topSpeed') => tune(setup, style).gearing.topSpeedKmh
+  const UNIMOG = { powerKw: 170, topSpeedKmh: 125 }
+  const JESKO = { powerKw: 1195, topSpeedKmh: 457 }
+
+  test('comes from the axis, else the panel, else the listed car, else power', () => {
+    expect([
+      speedOf(typed({ powerKw: 170, values: { graphEndSpeed: 111, topSpeed: 80 } }, UNIMOG)),
+      speedOf(typed({ powerKw: 170, values: { topSpeed: 80 } }, UNIMOG)),
+      speedOf(typed({ powerKw: 170 }, UNIMOG)),
+      speedOf(typed({ powerKw: 170 * 8 }, UNIMOG)),
+      speedOf(typed({ powerKw: 170 })),
+    ]).toEqual([161, 134, 129, 257, 249])
+  })
+
+  test('falls with the wings that the tune sets', () => {
+    const jesko = typed({ powerKw: 1195 }, JESKO)
+    expectWithin(speedOf(jesko, 'handling') / speedOf(jesko), 0.94, 0.01)
+    expect(speedOf(installPart(jesko, 'rearAero'), 'handling')).toBeLessThan(0.92 * speedOf(jesko))
+  })
+
+  test('falls by 1.4% for 58 lb more at the rear, as a real panel did', () => {
+    const gr86 = typed({ powerKw: 216, values: { aeroFront: 190, aeroRear: 232, graphEndSpeed: 157 } })
+    const speedWith = (value: number) =>
+      tune(gr86, 'handling', { own: { aeroFront: { value: 190 }, aeroRear: { value } } }).gearing.topSpeedKmh
+    expect([speedWith(232), speedWith(290)]).toEqual([228, 224])
+  })
+
+  test('is above a panel figure that short gears held back', () => {
+    const gears = { gear1: 2.92, gear2: 2.05, gear3: 1.6, gear4: 1.3, gear5: 1.1, gear6: 0.95, gear7: 0.82 }
+    const gr86 = typed({ powerKw: 261, values: { finalDrive: 4.82, ...gears, topSpeed: 140, topGearSpeed: 148 } })
+    const { values } = tune(gr86, 'topSpeed')
+    expectWithin(148 * 4.82 * 0.82 / values.finalDrive! / values.gear7!, 148.5, 0.01)
+  })
+
+  test('is estimated where the limiter stopped the panel’s figure', () => {
+    expect(speedOf(typed({ values: { topSpeed: 140, topGearSpeed: 140.5 } }))).toBe(301)
+  })
+
+  test('takes the wings from a later shot, if they were not touched in between', () => {
+    const car = gameCar({}, { settings: { aeroFront: toSi(166, 'lb'), aeroRear: toSi(282, 'lb') } })
+    const { setup } = confirmSetup(mergeReadouts([shoot(car, 'stats'), shoot(car, 'gearing')]))
+    expect(speedOf(confirmSetup(mergeReadouts([shoot(car, 'aero')]), setup).setup)).toBe(speedOf(setupOf(car)))
+  })
+})
+
+describe('without speed per ratio', () => {
+  test('Balanced asks for a sport transmission, and so moves none of the gears that it padlocks', () => {
+    const result = tune(typed({ powerKw: 252 }, { powerKw: 252, topSpeedKmh: 263 }), 'balanced')
+    const [change, ...gears] = gearingOf(result)
+    expect([change.to, gears, result.values.finalDrive]).toEqual([null, [], undefined])
+    expect(targetText(change)).toBe('Move the final drive until top gear’s line on the graph ends at 172 mph.')
+    expect(notesOf(result)).toContain('shoot the Gearing tab')
+  })
+
+  test('each style has its own speed and gears, which come true when the instruction is followed', () => {
+    const car = gameCar({}, { hasGraph: false })
+    const results = ROAD_STYLES.map((style) => tune(setupOf(car), style))
+    expect(new Set(results.map(instructedKmh)).size).toBe(ROAD_STYLES.length)
+    expect(new Set(results.map(({ values }) => gearRatios(values).join())).size).toBeGreaterThanOrEqual(5)
+    for (const result of results) {
+      expectWithin(gearSpeedsKmh(follow(car, result.changes)).at(-1)!, instructedKmh(result), 0.005)
+    }
+  })
+
+  test('setting the instruction stores no number, and it is not asked for again', () => {
+    const setup = setupOf(gameCar({}, { hasGraph: false }))
+    const set = setInGame(setup, tune(setup, 'rally').changes)
+    expect([set.values.finalDrive, gearingOf(tune(set, 'rally'))]).toEqual([undefined, []])
+  })
+
+  test.each([{ value: 240, confidence: 0.5 }, { value: 120 }])('a doubtful or too low graph is none: %j', (graph) => {
+    const shot = readout('gearing', {
+      finalDrive: 3.4,
+      gear1: 3,
+      gear2: 1.6,
+      gear3: 1,
+      topSpeed: { value: 170, unit: 'mph' },
+      topGearSpeed: { ...graph, unit: 'mph' },
+      graphEndSpeed: { ...graph, unit: 'mph' },
+    })
+    const result = tune(confirmSetup(mergeReadouts([readout('stats', { ...COUPE }), shot])).setup, 'topSpeed')
+    expectWithin(instructedKmh(result), 170 * MPH * 1.04 / 0.98, 0.002)
+  })
+
+  test('typed gears that rise are put in order around the same top gear', () => {
+    const { values } = tune(typed({ values: { finalDrive: 4, gear1: 0.7, gear2: 2, gear3: 0.9 } }), 'balanced')
+    expect(gearRatios(values)).toEqual([3.25, 1.45, 0.9])
+  })
+})
+
+describe('drift', () => {
+  test.each([[4, true], [6, true], [10, true], [6, false]] as const)(
+    'with %d gears names one that spins past 130 km/h before the limiter (graph: %p)',
+    (gears, hasGraph) => {
+      const car = gameCar({}, { gears, hasGraph })
+      const [, gear, mph] = /Slide in gear (\d+).* (\d+) mph/.exec(notesOf(tune(setupOf(car), 'drift')))!
+      const speed = speedsAfter(car, 'drift')[Number(gear) - 1]
+      expect(speed).toBeGreaterThan(130)
+      expect(speed).toBeLessThan(175)
+      expectWithin(Number(mph) * MPH, speed, 0.01)
     },
   )
 
-  test('too few gears for that put the gap in the first shift, and say so', () => {
-    const result = tune(setupOf(gameCar({}, { gears: 4 })), 'dragMile', {
-      engine: { limiterRpm: 7600, peakTorqueRpm: 6500 },
-    })
-    const { gear2, gear3, gear4 } = result.values
-    expect(Math.min(gear3! / gear2!, gear4! / gear3!) * 7600).toBeGreaterThanOrEqual(6500)
-    expect(notesOf(result)).toContain('The first shift drops below peak torque')
+  test('with hidden gears names the speed', () => {
+    expect(notesOf(tune(setupOf(gameCar({}, { locked: GEAR_KEYS })), 'compDrift'))).toContain('reaches 93 mph')
   })
 })
 
-test('an electric car’s single gear is tuned along with its final drive', () => {
-  const car = gameCar(
-    { powerKw: 750, weightKg: 2160, drivetrain: 'AWD' },
-    { gears: 1, speedPerRatioKmh: 1900, topSpeedKmh: 350, settings: { finalDrive: 3, gear1: 1.6 } },
-  )
-  const { values, changes } = tune(setupOf(car), 'dragQuarter')
-  expect(gearRatios(values)).toHaveLength(1)
-  expect(changeOf(changes, 'gear1')).toMatchObject({ from: 1.6, flagged: false })
-  expectWithin(0.98 * topAfter(car, 'dragQuarter'), 310 * Math.cbrt(750 / 2160), 0.05)
+describe('the listed car', () => {
+  const NEVERA = { powerKw: 1427, topSpeedKmh: 416, gears: 1, electric: true }
+  const partsOf = (setup: SetupState) => tune(setup, 'dragQuarter').parts.map(({ part }) => part)
+
+  test('gives the gear count until a shot or typing does', () => {
+    const countOf = (car: object) => gearRatios(tune(typed(car, { gears: 8 }), 'rally').values).length
+    expect([countOf({}), countOf({ gears: 5 })]).toEqual([8, 5])
+  })
+
+  test.each([1, 2])('if electric with %d gears, gets no ratio from a petrol engine’s revs, and no clutch', (gears) => {
+    const setup = typed({ powerKw: 1427, weightKg: 2150, drivetrain: 'AWD' }, { ...NEVERA, gears })
+    const result = tune(setup, 'dragQuarter')
+    expect(gearingOf(result)).toMatchObject([{ field: 'finalDrive', to: null }])
+    expect([result.gearing.gearsUsed, gearRatios(result.values)]).toEqual([gears, []])
+    expect(partsOf(setup)).not.toContain('raceDriveline')
+    expect(partsOf(typed({}))).toContain('raceDriveline')
+  })
+
+  test('an unlisted car with one gear counts as electric, and keeps that gear', () => {
+    const hummer = typed({ powerKw: 765, weightKg: 4111, drivetrain: 'AWD', values: { finalDrive: 4.8, gear1: 1.5 } })
+    const result = tune(hummer, 'dragQuarter')
+    expect([gearingOf(result).map(({ to }) => to), result.values.gear1]).toEqual([[null], 1.5])
+  })
+
+  test('an electric car’s graph gives it numbers', () => {
+    const car = gameCar(
+      { powerKw: 750, weightKg: 2160, drivetrain: 'AWD' },
+      { gears: 1, speedPerRatioKmh: 1900, topSpeedKmh: 350, settings: { finalDrive: 3, gear1: 1.6 } },
+    )
+    expectWithin(0.98 * topAfter(car, 'dragQuarter'), 235, 0.01)
+  })
 })
 
-test.each([4, 6, 10] as const)(
-  'a drift tune with %d gears names one that spins past 130 km/h before the limiter',
-  (gears) => {
-    const car = gameCar({}, { gears })
-    const [, gear, mph] = /Slide in gear (\d+).* (\d+) mph/.exec(notesOf(tune(setupOf(car), 'drift')))!
-    const speed = speedsAfter(car, 'drift')[Number(gear) - 1]
-    expect(speed).toBeGreaterThan(130)
-    expect(speed).toBeLessThan(175)
-    expectWithin(Number(mph) * 1.609, speed, 0.01)
-  },
-)
+describe('the player’s own gearing', () => {
+  const car = gameCar()
+  const setup = setupOf(car)
+  const freeKmh = topAfter(car, 'balanced')
+
+  test.each<SliderKey[]>([
+    ['finalDrive'],
+    ['gear6'],
+    ['gear1'],
+    ['gear3'],
+    ['gear2', 'gear5'],
+    ['finalDrive', 'gear2'],
+  ])('keeping %s %s, the rest still ends top gear at the top speed', (...fields) => {
+    const { changes, values } = tune(setup, 'balanced', keeping(setup, ...fields))
+    expect(fields.map((field) => [changeOf(changes, field), values[field]])).toEqual(
+      fields.map((field) => [undefined, car.settings[field]]),
+    )
+    const speeds = gearSpeedsKmh(follow(car, changes))
+    expectWithin(speeds.at(-1)!, freeKmh, 0.006)
+    expect(Math.min(...speeds.slice(1).map((speed, gear) => speed / speeds[gear]))).toBeGreaterThan(1.1)
+  })
+
+  test('with no graph, a kept final drive keeps top gear too, and asks for a shot', () => {
+    const unread = setupOf({ ...car, hasGraph: false })
+    const result = tune(unread, 'rally', keeping(unread, 'finalDrive'))
+    expect(result.values).toMatchObject({ finalDrive: 3.4, gear6: 0.8 })
+    expect(gearingOf(result).some(({ instruction }) => instruction)).toBe(false)
+    expect(notesOf(result)).toContain('around your final drive')
+  })
+
+  test('a cure on first gear is not cancelled by the other sliders', () => {
+    const tuned = setInGame(setup, tune(setup, 'balanced').changes)
+    const own: BySlider<object> = { gear1: { value: 0.95 * tuned.values.gear1!, reason: 'REASON_DRIVEN' } }
+    const changes = gearingOf(tune(tuned, 'balanced', { own }))
+    expect(changes.map(({ field }) => field)).toEqual(['gear1'])
+    expect(gearingOf(tune(setInGame(tuned, changes), 'balanced', { own }))).toEqual([])
+  })
+})
+
+test('first gear follows the compound’s grip', () => {
+  const [street, slick] = (['street', 'slick'] as const).map((tires) => {
+    const car = gameCar()
+    return gearSpeedsKmh(follow(car, tune({ ...setupOf(car), tires }, 'balanced').changes))[0]
+  })
+  expectWithin(street / slick, Math.sqrt(1.16 / 0.9), 0.01)
+})
 
 test('an engine that peaks early gets a hint to gear taller', () => {
-  expect(notesOf(tune(setupOf(gameCar()), 'topSpeed', { engine: { limiterRpm: 8000, peakPowerRpm: 6344 } }))).toContain(
-    'Power peaks at 6344 rpm',
-  )
+  const engine = { limiterRpm: 8000, peakPowerRpm: 6344 }
+  expect(notesOf(tune(setupOf(gameCar()), 'topSpeed', { engine }))).toContain('Power peaks at 6344 rpm')
 })
 
 describe.each(TUNE_STYLES)('%s, with nothing remembered,', (style) => {
-  const car = gameCar({}, { gears: 7 })
+  const car = gameCar({}, { gears: 7, rollBias: 1 })
   const first = tune(setupOf(car), style)
 
-  test('changes nothing on shots of its own tune', () => {
-    expect(tune(setupOf(follow(car, first.changes)), style).changes).toEqual([])
+  test.each([0.99, 1, 1.01])('changes nothing on shots of its own tune, with the graph read at %p', (error) => {
+    const tuned = follow(car, first.changes)
+    expect(tune(setupOf({ ...tuned, speedPerRatioKmh: error * car.speedPerRatioKmh }), style).changes).toEqual([])
   })
 
   test('changes nothing when its values are typed in', () => {
-    expect(tune(setupFromTyped(parseCar({ ...COUPE, values: first.values })), style).changes).toEqual([])
+    const { values } = tune(setupOf({ ...car, rollBias: undefined }), style)
+    expect(tune(typed({ values }), style).changes).toEqual([])
   })
-})
-
-test('typed gears that rise are put in order around the same top ratio', () => {
-  const { values } = tune(
-    setupFromTyped(parseCar({ ...COUPE, values: { finalDrive: 4, gear1: 0.7, gear2: 2, gear3: 1 } })),
-    'balanced',
-  )
-  expect(gearRatios(values)).toEqual([...gearRatios(values)].sort((a, b) => b - a))
-  expectWithin(values.finalDrive! * values.gear3!, 4, 0.005)
 })
 
 test('a locked gearbox gets no change and no advice', () => {

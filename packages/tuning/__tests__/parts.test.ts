@@ -152,3 +152,28 @@ test('skipping a part drops its sliders from a page that was not shot, until it 
   expect(tune(setup, 'handling').values.springRear).toBe(tune(setup, 'balanced').values.springRear)
   expect(aeroOf({ ...setup, skipped: [] })).toEqual(['aeroFront', 'aeroRear'])
 })
+
+describe('tires', () => {
+  const tiresFor = (tires: SetupState['tires'], style: TuneStyle) =>
+    partsOf({ ...BUILT, tires }, style, 'upgrade').filter((part) => /tires|slicks/i.test(part))
+
+  test('a car is not told to buy those that it has, or worse ones for the road', () => {
+    expect([undefined, 'sport', 'semiSlick', 'slick', 'drag'].map((tires: any) => tiresFor(tires, 'balanced')))
+      .toEqual([['semiSlicks'], ['semiSlicks'], [], [], ['semiSlicks']])
+    expect([tiresFor('drag', 'dragMile'), tiresFor('rally', 'rally'), tiresFor('slick', 'rally')])
+      .toEqual([[], [], ['rallyTires']])
+  })
+
+  test('a ticked compound moves the pressures', () => {
+    const pressure = (setup: SetupState) => tune(setup, 'balanced').values.tirePressureFront
+    expect([pressure(BUILT), pressure(installPart(BUILT, 'semiSlicks'))]).toEqual([30, 30.5])
+  })
+})
+
+test('at the class cap, and only there, the parts that raise PI are marked', () => {
+  const marked = (piValue: number) => tune({ ...STOCK, car: { ...STOCK.car, piValue } }, 'balanced')
+    .parts.filter(({ movesUpClass }) => movesUpClass).map(({ part }) => part)
+  expect([marked(680), marked(999)]).toEqual([[], []])
+  expect(marked(700)).toEqual(expect.arrayContaining(['raceSprings', 'semiSlicks', 'weightReduction']))
+  expect(marked(700).join()).not.toMatch(/Bar|Diff/)
+})

@@ -121,7 +121,7 @@ describe('updating a car', () => {
     ['the kind of springs', shoot(gameCar({}, { springs: 'rally' }), 'springs')],
   ])('retires the build for %s', (_, shot) => {
     const { setup: next, buildChanged } = update(shot)
-    expect([buildChanged, next.build.speedPerRatioMs, next.values.brakeBalance]).toEqual([true, undefined, 50])
+    expect([buildChanged, next.build.panel.speedPerRatioMs, next.values.brakeBalance]).toEqual([true, undefined, 50])
     expect(next.reshoot).toContain('gearing')
   })
 
@@ -131,6 +131,6 @@ describe('updating a car', () => {
       setup,
     )
     expect([buildChanged, next.gearCount, gearRatios(next.values)]).toEqual([true, 4, [2.89, 1.99, 1.35, 1]])
-    expect(next.build.speedPerRatioMs).toBeCloseTo(250, 0)
+    expect(next.build.panel.speedPerRatioMs).toBeCloseTo(250, 0)
   })
 })

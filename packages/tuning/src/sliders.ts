@@ -12,8 +12,10 @@ import {
 } from '@ctc/contract'
 import type { SetupState, Units } from './setup/types'
 
-/** Most cars have six, so that is assumed until the Gearing page is seen. */
+/** Most cars have six, so that is assumed of an unlisted car until the Gearing page is seen. */
 const USUAL_GEAR_COUNT = 6
+/** Nearly every car with fewer is electric. */
+export const FEWEST_ENGINE_GEARS = 3
 
 const FRONT_DIFF: SliderKey[] = ['diffFrontAccel', 'diffFrontDecel']
 const REAR_DIFF: SliderKey[] = ['diffRearAccel', 'diffRearDecel']
@@ -29,7 +31,12 @@ export const slidersOf = (drivetrain: Drivetrain, gearCount = USUAL_GEAR_COUNT):
   )
 
 /** How many gears the tune is for. */
-export const gearCountOf = (setup: SetupState): number => setup.gearCount ?? USUAL_GEAR_COUNT
+export const gearCountOf = ({ gearCount, stock }: SetupState): number =>
+  gearCount ?? stock?.gears ?? (stock?.electric ? 1 : USUAL_GEAR_COUNT)
+
+/** Whether the car has an electric motor. A listed one with a whole gearbox has had an engine swap. */
+export const isElectric = (setup: SetupState): boolean =>
+  gearCountOf(setup) < FEWEST_ENGINE_GEARS && setup.stock?.electric !== false
 
 /** The slider of the car's top gear. */
 export const topGearOf = (setup: SetupState): SliderKey => GEAR_KEYS[gearCountOf(setup) - 1]

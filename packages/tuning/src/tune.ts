@@ -1,69 +1,111 @@
-import { type BySlider, GEAR_KEYS } from '@ctc/contract'
+import { type BySlider, fromSi, GEAR_KEYS, slidersOn, toSi, type Unit } from '@ctc/contract'
 import { settleTargets, type Target } from './changes'
-import { chassisTargets } from './formulas/chassis'
-import { reasonFor } from './formulas/reasons'
-import { type GearingPlan, planGearing } from './gearing/plan'
+import { planBalance } from './formulas/balance'
+import { type ChassisInput, chassisTargets } from './formulas/chassis'
+import { reasonsOf } from './formulas/reasons'
+import { finalDriveInstruction, gearingNotes } from './gearing/notes'
+import { type GearingInput, type GearingPlan, planGearing } from './gearing/plan'
+import { topSpeedOf, WINGS, type WingSetting } from './gearing/topSpeed'
 import { parseStyle } from './input/car'
-import { chassisNotes, gearingNotes, partNotes } from './notes'
-import { adviseParts, carToTune } from './parts/advice'
+import { chassisNotes, partNotes } from './notes'
+import { mapRange } from './numbers'
+import { adviseParts, carToTune, withDragTransmission } from './parts/advice'
 import { tracksOf } from './ranges/track'
-import { resolveUnits, slidersOf, topGearOf } from './sliders'
+import { fixedValues, isWorkedAround, valueIn } from './setup/fixedValues'
+import type { Change, FixedValue, SetupState } from './setup/types'
+import { gearCountOf, resolveUnits, slidersOf } from './sliders'
 import { RECIPES } from './styles'
 import { stripLengthM } from './styles/names'
-import type { Change, SetupState } from './setup/types'
 import type { Note, Tune, TuneOptions } from './types'
 
-const gearingTargets = ({ finalDrive, gears, measured }: GearingPlan): BySlider<Target> => ({
-  finalDrive: { value: finalDrive, unsure: !measured },
-  ...Object.fromEntries(gears.map((value, gear) => [GEAR_KEYS[gear], { value, unsure: !measured }])),
-})
+/** The wings as the tune leaves them. One that is closed, or left alone at an unknown value, changes nothing. */
+const wingSettings = ({ setup, units }: ChassisInput, targets: BySlider<Target>, own: BySlider<FixedValue>) => {
+  // Ends that rest on today's value would go when the tab is set, and move the gearing.
+  const lastingTracks = tracksOf({ ...setup, values: {} }, units)
+  const inN = (printed: number) => toSi(printed, units.downforce)
+  return WINGS.flatMap((wing): WingSetting[] => {
+    const fixed = own[wing.field]
+    const { position } = fixed ?? targets[wing.field] ?? {}
+    const value = fixed && position === undefined ? valueIn(fixed, units.downforce) : undefined
+    const { range } = lastingTracks(wing.field)
+    return setup.locked.includes(wing.field) || (value ?? position) === undefined
+      ? []
+      : [{ wing, range: range && mapRange(range, inN), downforceN: value && inN(value), position: position ?? 0 }]
+  })
+}
+
+const keptGearing = ({ setup, units }: ChassisInput, own: BySlider<FixedValue>): GearingInput['kept'] => {
+  const values = fixedValues(own, setup, units)
+  const sliders = slidersOn('gearing').slice(0, 1 + gearCountOf(setup))
+  return new Map(sliders.filter((field) => isWorkedAround(own[field])).map((field) => [field, values[field]]))
+}
+
+const gearingTargets = (plan: GearingPlan, speedUnit: Unit): BySlider<Target> => {
+  const { finalDrive, gears } = plan
+  const unsure = plan.endMs === undefined
+  return {
+    finalDrive: finalDrive ? { value: finalDrive } : { instruction: finalDriveInstruction(plan, speedUnit) },
+    ...Object.fromEntries(gears.flatMap((value, gear) => (value ? [[GEAR_KEYS[gear], { value, unsure }]] : []))),
+  }
+}
 
 /**
- * A typed setup has no knobs, so nothing tells where its ride height and aero stand. When all its other
- * values are this tune's, the car has the tune, and those sliders get a reminder in place of a change.
+ * A typed setup has no knobs and no graph, so nothing tells where its ride height, aero and final drive stand. When all
+ * its other values are this tune's, the car has the tune, and those sliders get a reminder in place of a change.
  */
 const isTypedCopy = (setup: SetupState, changes: Change[]): boolean =>
   Object.keys(setup.knobs).length === 0
   && Object.keys(setup.values).length > 0
-  && changes.every(({ byKnob }) => byKnob)
+  && changes.every(({ byKnob, instruction }) => byKnob || instruction)
 
-const knobReminder = ({ field, page, position }: Change): Note => ({
-  key: 'NOTE_CHECK_KNOB',
-  topic: page,
-  slider: { field, position },
-})
+const reminder = ({ field, page, position, instruction }: Change): Note =>
+  instruction?.note ?? { key: 'NOTE_CHECK_KNOB', topic: page, slider: { field, position } }
 
 /** The tune of a style for a car, and what must change to get there from its current setup. */
 export const generateTune = (current: SetupState, options: TuneOptions): Tune => {
-  const { style, stripM: customM } = parseStyle(
-    options.style,
-    options.style === 'dragCustom' ? options.stripM : undefined,
-  )
+  const { own = {}, engine = {}, unitSystem } = options
+  const { style, stripM } = parseStyle(options.style, options.style === 'dragCustom' ? options.stripM : undefined)
   const recipe = RECIPES[style]
   const parts = adviseParts(current, recipe)
   const setup = carToTune(current, parts)
-  const units = resolveUnits(setup.units, options.unitSystem)
-  const tracks = tracksOf(setup, units, recipe.springs.kind)
-  const gearingInput = { setup, recipe, stripM: stripLengthM(style, customM), engine: options.engine ?? {} }
+  const units = resolveUnits(setup.units, unitSystem)
+  const car: ChassisInput = { setup, recipe, units, tracks: tracksOf(setup, units, recipe.springs.kind) }
+
+  const chassis = chassisTargets(car)
+  const balance = planBalance(car, chassis, own)
+  const topSpeed = topSpeedOf(setup, wingSettings(car, chassis, own))
+  const gearingInput = {
+    setup,
+    recipe,
+    stripM: stripLengthM(style, stripM),
+    engine,
+    topSpeed,
+    kept: keptGearing(car, own),
+  }
   const gearing = planGearing(gearingInput)
-  const targets = { ...chassisTargets({ setup, recipe, units, tracks }), ...gearingTargets(gearing) }
 
   const { values, ranges, changes } = settleTargets({
     current,
     sliders: slidersOf(setup.car.drivetrain, gearing.gears.length),
-    closed: gearing.hidden ? [...setup.locked, ...GEAR_KEYS] : setup.locked,
-    tracks,
-    targets,
-    own: options.own,
-    reasonOf: (field) => reasonFor(field, recipe.family, setup.car.game, topGearOf(setup)),
+    closed: gearing.setsGears ? setup.locked : [...setup.locked, ...GEAR_KEYS],
+    tracks: car.tracks,
+    targets: { ...chassis, ...balance.targets, ...gearingTargets(gearing, units.speed) },
+    own,
+    reasonOf: reasonsOf(recipe, setup.car, gearing.used, balance.targets.antirollFront !== undefined),
   })
-
   const notes = [
     ...partNotes(current, parts),
     ...gearingNotes(gearingInput, gearing, units.speed),
+    ...balance.notes,
     ...chassisNotes(setup, recipe),
   ]
-  return isTypedCopy(setup, changes)
-    ? { values, units, ranges, changes: [], parts, notes: [...notes, ...changes.map(knobReminder)] }
-    : { values, units, ranges, changes, parts, notes }
+  return {
+    values,
+    units,
+    ranges,
+    ...isTypedCopy(setup, changes) ? { changes: [], notes: [...changes.map(reminder), ...notes] } : { changes, notes },
+    parts: recipe.family === 'drag' ? withDragTransmission(current, parts, gearing) : parts,
+    gearing: { topSpeedKmh: Math.round(fromSi(topSpeed.speedMs, 'km/h')), gearsUsed: gearing.used },
+    mechBalance: balance.expected,
+  }
 }

@@ -1,8 +1,9 @@
 import type { BySlider, PageType, Range, SliderKey, TuningPage, UnitSystem } from '@ctc/contract'
 import type { PartKey } from './parts/catalog'
 import type { Change, FixedValue, Units } from './setup/types'
+import type { CarModel } from './simulator/carModel'
 import type { TuneStyle } from './styles/names'
-import type { TextKey } from './text/english'
+import type { TextKey, TextParams } from './text/english'
 
 /** What telemetry measured on this build. */
 export interface EngineFacts {
@@ -15,6 +16,8 @@ export interface EngineFacts {
   speedPerFinalDriveMs?: number
   /** The most that the tires gave at a launch, as the car's acceleration in g. */
   launchGripG?: number
+  /** The whole car, once its curve covers the revs that a pass uses. */
+  model?: CarModel
 }
 
 export interface TuneOptions {
@@ -34,6 +37,10 @@ export interface PartAdvice {
   state: 'open' | 'installed' | 'skipped'
   name: TextKey
   benefit: TextKey
+  /** For the placeholders of both. */
+  params?: TextParams
+  /** The car is at its class's cap, and this part raises PI. */
+  movesUpClass: boolean
   /** The pages to shoot again once it is installed. */
   pages: PageType[]
 }
@@ -43,7 +50,7 @@ export interface Note {
   key: TextKey
   /** Where it belongs: on a tab of the setup, or beside the parts. */
   topic: TuningPage | 'parts'
-  params?: Record<string, string | number>
+  params?: TextParams
   pages?: PageType[]
   slider?: { field: SliderKey, position: number }
 }
@@ -57,4 +64,8 @@ export interface Tune {
   changes: Change[]
   parts: PartAdvice[]
   notes: Note[]
+  /** The top speed that the car should reach with this tune's aero, and how many of its gears the style uses. */
+  gearing: { topSpeedKmh: number, gearsUsed: number }
+  /** What FH6's panel should read once the tune is set, where it was read before. */
+  mechBalance?: number
 }

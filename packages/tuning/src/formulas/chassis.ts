@@ -1,12 +1,13 @@
-import { type BySlider, convertUnit, fromSi, isSliderKey, type SliderKey, SLIDERS } from '@ctc/contract'
+import { type BySlider, convertUnit, fromSi, isSliderKey, type Range, type SliderKey, SLIDERS } from '@ctc/contract'
 import type { Target } from '../changes'
-import { positionIn } from '../numbers'
+import { clamp, positionIn, TRACK } from '../numbers'
 import { nearestStop } from '../ranges/knobStops'
 import { springRule } from '../ranges/springRule'
 import type { Tracks } from '../ranges/track'
-import type { Recipe } from '../styles/recipe'
 import type { CarFigures, SetupState, Units } from '../setup/types'
+import type { Recipe } from '../styles/recipe'
 import { turnDial } from './dials'
+import { pressureShiftPsi } from './tires'
 
 /**
  * The textbook (2π)² puts every car at the bottom of the game's slider; this much more lands among the game's own
@@ -16,6 +17,9 @@ const SPRING_CONSTANT = 2.25 * (2 * Math.PI) ** 2
 
 /** What race brakes start from. FH5's balance label is reported to be reversed, and the middle is right either way. */
 const STOCK_BRAKES = { brakeBalance: 50, brakePressure: 100 }
+
+/** A car with its weight at the back turns well without help, so the bars' rearward offset fades over this range. */
+const OFFSET_FRONT_PCT: Range = { min: 40, max: 50 }
 
 const AXLES = [
   {
@@ -30,17 +34,17 @@ const AXLES = [
 ] as const
 type Axle = typeof AXLES[number]
 
-interface ChassisInput {
+export interface ChassisInput {
   setup: SetupState
   recipe: Recipe
   units: Required<Units>
   tracks: Tracks
 }
 
-const dialTarget = (field: SliderKey, value: number, units: Required<Units>): Target => {
+const dialTarget = (field: SliderKey, value: number, { setup, recipe, units }: ChassisInput): Target => {
   switch (SLIDERS[field].quantity) {
     case 'pressure':
-      return { value: convertUnit(value, 'psi', units.pressure) }
+      return { value: convertUnit(value + pressureShiftPsi(recipe, setup.tires), 'psi', units.pressure) }
     case 'height':
     case 'downforce':
       return { position: nearestStop(value).position }
@@ -51,7 +55,8 @@ const dialTarget = (field: SliderKey, value: number, units: Required<Units>): Ta
 
 const barTargets = ({ bars }: Recipe, car: CarFigures): BySlider<Target> => {
   const total = turnDial(bars.total, car)
-  const frontShare = (car.frontWeightPct - turnDial(bars.rearwardPct, car)) / 100
+  const offsetPct = turnDial(bars.rearwardPct, car) * clamp(positionIn(OFFSET_FRONT_PCT, car.frontWeightPct), TRACK)
+  const frontShare = (car.frontWeightPct - offsetPct) / 100
   return { antirollFront: { value: total * frontShare }, antirollRear: { value: total * (1 - frontShare) } }
 }
 
@@ -72,7 +77,7 @@ const springTarget = (axle: Axle, { setup, recipe, units, tracks }: ChassisInput
 
 /** What the style wants of every slider but the gearing's, before ranges and steps. */
 export const chassisTargets = (input: ChassisInput): BySlider<Target> => {
-  const { setup: { car, values }, recipe, units } = input
+  const { setup: { car, values }, recipe } = input
   const targets: BySlider<Target> = {
     ...barTargets(recipe, car),
     brakeBalance: { value: values.brakeBalance ?? STOCK_BRAKES.brakeBalance, optional: true },
@@ -80,7 +85,7 @@ export const chassisTargets = (input: ChassisInput): BySlider<Target> => {
   }
   for (const [field, setting] of Object.entries(recipe.dials)) {
     if (isSliderKey(field)) {
-      targets[field] = dialTarget(field, turnDial(setting, car), units)
+      targets[field] = dialTarget(field, turnDial(setting, car), input)
     }
   }
   for (const axle of AXLES) {

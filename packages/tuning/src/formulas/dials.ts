@@ -6,9 +6,9 @@ import type { CarFigures } from '../setup/types'
 /**
  * The middling car, and the distance from it at which a dial has moved all the way. Nine cars in ten lie within that.
  */
-const WEIGHT_KG = { middle: 1400, reach: 700 }
-const FRONT_WEIGHT_PCT = { middle: 50, reach: 12 }
-/** Power is felt in ratios, so its reach is a factor: 0.10 to 0.60 kW/kg. */
+const WEIGHT_KG = { middle: 1400, span: 700 }
+const FRONT_WEIGHT_PCT = { middle: 50, span: 12 }
+/** Power is felt in ratios, so its span is a factor: 0.10 to 0.60 kW/kg. */
 const KW_PER_KG = { middle: 0.25, factor: 2.4 }
 
 const FULL_TURN: Range = { min: -1, max: 1 }
@@ -21,9 +21,9 @@ export const turnDial = (setting: Setting, car: CarFigures): number => {
   if (!('base' in setting)) {
     return turnDial(setting[car.drivetrain] ?? 0, car)
   }
-  const { base, heavy = 0, power = 0, nose = 0 } = setting
-  return base
-    + heavy * clamp((car.weightKg - WEIGHT_KG.middle) / WEIGHT_KG.reach, FULL_TURN)
+  const { base, heavy = 0, power = 0, nose = 0, least = -Infinity } = setting
+  return Math.max(least, base
+    + heavy * clamp((car.weightKg - WEIGHT_KG.middle) / WEIGHT_KG.span, FULL_TURN)
     + power * clamp(Math.log(car.powerKw / car.weightKg / KW_PER_KG.middle) / Math.log(KW_PER_KG.factor), FULL_TURN)
-    + nose * clamp((car.frontWeightPct - FRONT_WEIGHT_PCT.middle) / FRONT_WEIGHT_PCT.reach, FULL_TURN)
+    + nose * clamp((car.frontWeightPct - FRONT_WEIGHT_PCT.middle) / FRONT_WEIGHT_PCT.span, FULL_TURN))
 }

@@ -1,8 +1,7 @@
-import type { BySlider, Game, SliderKey } from '@ctc/contract'
+import { type BySlider, GEAR_KEYS, type SliderKey, SLIDERS } from '@ctc/contract'
+import type { CarFigures } from '../setup/types'
 import type { Recipe } from '../styles/recipe'
 import { isTextKey, type TextKey, textKey } from '../text/english'
-
-type Family = Recipe['family']
 
 /** The first pattern that matches a slider's key names its topic. */
 const TOPICS = [
@@ -25,21 +24,37 @@ const TOPICS = [
   [/^diffCenter/, 'center'],
 ] as const
 
-/** The family's own line where it has one, else the general one. */
-const lineFor = (family: Family, field: SliderKey): TextKey => {
+/** What decides the wording: the style's family, and for drag whether the front wheels pull. */
+type Voice = Recipe['family'] | 'fwdDrag'
+
+/** The most particular line that there is. */
+const lineFor = (voice: Voice, field: SliderKey): TextKey => {
   const topic = TOPICS.find(([pattern]) => pattern.test(field))?.[1] ?? 'gears'
-  const ofFamily = textKey(textKey('REASON', family), topic)
-  return isTextKey(ofFamily) ? ofFamily : textKey('REASON', topic)
+  const voices: Voice[] = voice === 'fwdDrag' ? [voice, 'drag'] : [voice]
+  return voices.map((each): string => textKey(textKey('REASON', each), topic)).find(isTextKey)
+    ?? textKey('REASON', topic)
 }
 
-const lines: Partial<Record<Family, BySlider<TextKey>>> = {}
+const lines: Partial<Record<Voice, BySlider<TextKey>>> = {}
 
-/** Why a slider gets its value. Top gear has the final drive's reason, since the two set one speed. */
-export const reasonFor = (field: SliderKey, family: Family, game: Game, topGear: SliderKey): TextKey => {
-  if (field === 'brakeBalance' && game === 'fh5') {
-    return 'REASON_FH5_BRAKE_BALANCE'
+/**
+ * Why each slider gets its value. The last gear in use has the final drive's reason, since the two set one speed.
+ */
+export const reasonsOf = ({ family }: Recipe, car: CarFigures, gearsUsed: number, areBarsTrimmed: boolean) => {
+  const voice = family === 'drag' && car.drivetrain === 'FWD' ? 'fwdDrag' : family
+  const known = lines[voice] ??= {}
+  return (field: SliderKey): TextKey => {
+    const gear = GEAR_KEYS.indexOf(field) + 1
+    if (gear > gearsUsed) {
+      return 'REASON_SPARE_GEAR'
+    }
+    if (field === 'brakeBalance' && car.game === 'fh5') {
+      return 'REASON_FH5_BRAKE_BALANCE'
+    }
+    if (areBarsTrimmed && SLIDERS[field].page === 'antiroll') {
+      return 'REASON_TRIMMED_BARS'
+    }
+    const slider = gear === gearsUsed ? 'finalDrive' : field
+    return known[slider] ??= lineFor(voice, slider)
   }
-  const slider = field === topGear ? 'finalDrive' : field
-  const known = lines[family] ??= {}
-  return known[slider] ??= lineFor(family, slider)
 }

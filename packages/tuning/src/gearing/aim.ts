@@ -1,71 +1,74 @@
-import { toSi } from '@ctc/contract'
+import { GRAVITY_MS2, type Range, toSi } from '@ctc/contract'
+import { clamp } from 'es-toolkit'
+import { isNear } from '../numbers'
+import type { CarFigures } from '../setup/types'
+import { GEAR_STEP } from '../simulator/gearSearch'
 import type { Recipe } from '../styles/recipe'
-import type { SetupState } from '../setup/types'
-import type { EngineFacts } from '../types'
-import { usableSpread } from './spacing'
-import { estimateLaunchG, estimateTopSpeedMs, firstGearSpeedMs, trapSpeedMs } from './speeds'
+import { gearSpeeds, type Spread } from './ratios'
+import type { TopSpeed } from './topSpeed'
 
-/** Top gear meets its target at this share of the limiter. */
-const TARGET_SHARE_OF_LIMITER = 0.98
+/** The last gear in use meets its target at this share of the limiter. */
+export const TARGET_SHARE_OF_LIMITER = 0.98
+
+/** A line on the gear graph is read to about this share of its speed, so a gear that is this near its aim stays. */
+export const READING_ERROR = 0.03
+/** A top speed that no shot has shown is often this far out, so gears that are spaced for one as near as that stay. */
+const ESTIMATE_ERROR = 0.12
 
 /** Loose ground and slides hold even the strongest car to about this, before the style's own share. */
 const LOOSE_TOP_SPEED_MS = toSi(330, 'km/h')
-/** They also keep a car under its panel figure, when that is low for its power. */
-const LOOSE_SHARE_OF_PANEL = 0.92
-
-/**
- * Away from a strip, first gear must also pull out of a hairpin, so it is at least this many times as short as top
- * gear.
- */
+/** First gear must also pull out of a hairpin, so it is at least this many times as short as top gear. */
 const LEAST_CORNERING_SPREAD = 2.8
+/** The steps of a road gearbox are no wider than this on average. */
+const WIDEST_MEAN_STEP = 1.9
 
-/** An engine whose torque peaks at the limiter would otherwise ask for gears that are all the same. */
-const NARROWEST_TORQUE_STEP = 1.06
-
-export interface GearingInput {
-  setup: SetupState
-  recipe: Recipe
-  stripM?: number
-  engine: EngineFacts
-}
+/** A stock first gear ends near this speed. */
+const USUAL_FIRST_GEAR_MS = toSi(65, 'km/h')
+/** A first gear that runs past this bogs out of slow corners, however strong the engine. */
+const TALLEST_FIRST_GEAR_MS = toSi(115, 'km/h')
 
 /** What the gears should do, whatever their ratios. */
 export interface Aim {
-  /** Top gear's speed at the limiter. */
-  limiterSpeedMs: number
-  /** First gear's ratio over top gear's. */
-  spread: number
-  /** The widest step that keeps the revs at or above peak torque after a shift. */
-  widestStep: number
+  spread: Spread
+  /** The ends of the last gear in use that the evidence cannot call wrong. */
+  allowedMs: Range
+  /** How many of these gears the style would use, if they are spaced well enough to stay as they are. */
+  usedOf: (gears: number[]) => number | undefined
 }
 
-const targetSpeedMs = ({ setup: { car, build }, recipe, stripM }: GearingInput, launchG: number): number => {
-  const topSpeedMs = build.topSpeedMs ?? estimateTopSpeedMs(car)
-  if (stripM !== undefined) {
-    return trapSpeedMs(car, stripM, topSpeedMs, launchG)
-  }
-  const { topSpeedShare, slideKmh = 0 } = recipe.gearing
-  if (topSpeedShare === 1) {
-    return topSpeedMs
-  }
-  // From power, not from the panel: this gearing will cap the panel's figure, and a new shot must give the same target.
-  const looseMs = topSpeedShare * Math.min(estimateTopSpeedMs(car), LOOSE_TOP_SPEED_MS)
-  return Math.min(Math.max(looseMs, toSi(slideKmh, 'km/h')), LOOSE_SHARE_OF_PANEL * topSpeedMs)
+/** Whether each gear is within a reading's error of the wanted one. */
+export const areNear = (gears: number[], wanted: number[]): boolean =>
+  gears.every((ratio, gear) => isNear(ratio, wanted[gear], READING_ERROR))
+
+/**
+ * Where first gear should end: halfway, by ratio, between a stock first gear and the gear whose pull just matches the
+ * tires. That alone would be too tall to leave the line on a strong car, and over at once on a weak one.
+ */
+const firstGearSpeedMs = (car: CarFigures, gripG: number): number => {
+  const gripLimitedMs = 1000 * car.powerKw / car.weightKg / (gripG * GRAVITY_MS2)
+  return Math.min(TALLEST_FIRST_GEAR_MS, Math.sqrt(gripLimitedMs * USUAL_FIRST_GEAR_MS))
 }
 
-/** The speeds that a style's gearing aims for on this car. */
-export const aimOf = (input: GearingInput, count: number): Aim => {
-  const { setup: { car }, recipe, stripM, engine: { limiterRpm, peakTorqueRpm, launchGripG } } = input
-  const isDrag = stripM !== undefined
-  const launchG = isDrag && launchGripG ? launchGripG : estimateLaunchG(car, recipe.gearing.grip)
-  const limiterSpeedMs = targetSpeedMs(input, launchG) / TARGET_SHARE_OF_LIMITER
-  return {
-    limiterSpeedMs,
-    spread: usableSpread(
-      Math.max(limiterSpeedMs / firstGearSpeedMs(car, launchG), isDrag ? 1 : LEAST_CORNERING_SPREAD),
-      count,
-    ),
-    widestStep:
-      isDrag && limiterRpm && peakTorqueRpm ? Math.max(NARROWEST_TORQUE_STEP, limiterRpm / peakTorqueRpm) : Infinity,
+const topGearEndMs = ({ gearing: { topSpeedShare, slideKmh = 0 } }: Recipe, topSpeedMs: number): number => {
+  const looseMs = Math.max(topSpeedShare * Math.min(topSpeedMs, LOOSE_TOP_SPEED_MS), toSi(slideKmh, 'km/h'))
+  return (topSpeedShare === 1 ? topSpeedMs : Math.min(topSpeedMs, looseMs)) / TARGET_SHARE_OF_LIMITER
+}
+
+/** The aim of every style but drag: all the gears, from a first that suits the tires to the style's top speed. */
+export const roadAim = (car: CarFigures, recipe: Recipe, top: TopSpeed, gripG: number, count: number): Aim => {
+  const spanAt = (lastMs: number) => clamp(
+    Math.max(LEAST_CORNERING_SPREAD, lastMs / firstGearSpeedMs(car, gripG)),
+    GEAR_STEP.min ** (count - 1),
+    WIDEST_MEAN_STEP ** (count - 1),
+  )
+  const allowedMs = { min: topGearEndMs(recipe, top.leastMs), max: topGearEndMs(recipe, top.speedMs) }
+  const usedOf = (gears: number[]) => {
+    const doubt = top.isEstimate ? ESTIMATE_ERROR : 0
+    const [least, most] = [spanAt(allowedMs.min * (1 - doubt)), spanAt(allowedMs.max * (1 + doubt))]
+    const span = clamp(gears[0] / gears[count - 1], least, most)
+    const wanted = gearSpeeds({ firstMs: 1 / span, lastMs: 1, used: count }).map((share) => gears[count - 1] / share)
+    return areNear(gears, wanted) ? count : undefined
   }
+  const lastMs = allowedMs.max
+  return { spread: { firstMs: lastMs / spanAt(lastMs), lastMs, used: count }, allowedMs, usedOf }
 }

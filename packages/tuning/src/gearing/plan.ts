@@ -1,132 +1,135 @@
-import { type BySlider, GEAR_KEYS, toSi } from '@ctc/contract'
-import { isNear } from '../numbers'
-import { gearCountOf } from '../sliders'
-import { type Aim, aimOf, type GearingInput } from './aim'
-import {
-  type Gearbox,
-  shortestFirstGear,
-  snapFinalDrive,
-  snapGear,
-  spaceGears,
-  splitOverall,
-  usableSpread,
-} from './spacing'
+import { type BySlider, GEAR_KEYS, type SliderKey } from '@ctc/contract'
+import { launchGripG } from '../formulas/tires'
+import type { SetupState } from '../setup/types'
+import { estimateModel, USUAL_SPEED_PER_RATIO_MS } from '../simulator/usualEngine'
+import { gearCountOf, isElectric } from '../sliders'
+import type { Recipe } from '../styles/recipe'
+import type { EngineFacts } from '../types'
+import { type Aim, areNear, READING_ERROR, roadAim } from './aim'
+import { type DragAim, dragAim, SHIFT_S } from './drag'
+import { layGears } from './layout'
+import { snapRatio } from './ratios'
+import type { TopSpeed } from './topSpeed'
 
-/** A 0.33 m tire at 7,500 rpm. It can be a quarter out either way. */
-export const USUAL_SPEED_PER_RATIO_MS = toSi(930, 'km/h')
+export interface GearingInput {
+  /** The car that the tune is for, with a padlock on every slider that the plan leaves closed. */
+  setup: SetupState
+  recipe: Recipe
+  stripM?: number
+  engine: EngineFacts
+  topSpeed: TopSpeed
+  /** The sliders that the player keeps, each with its value where that is known. */
+  kept: Map<SliderKey, number | undefined>
+}
 
-/** To keep the revs above peak torque, first gear may be this much taller than its best. Beyond that the car bogs. */
-const TALLEST_FIRST_GEAR = 1.5
+export interface GearingPlan {
+  aim: DragAim
+  /** One for each gear. Where they cannot be set, these are what an open gearbox would get. */
+  gears: (number | undefined)[]
+  setsGears: boolean
+  /** How many gears the style uses, and so the one that `finalDrive` is chosen for. */
+  used: number
+  /** Absent while speed per ratio is unknown. */
+  finalDrive?: number
+  /** Where the last gear in use will really end, if that is known. */
+  endMs?: number
+}
+
+/** Gears for too much grip cost a shift, while gears for too little bog at the launch and run out before the line. */
+const GRIP_MARGIN = 1.15
+
+const aimOf = ({ setup, recipe, stripM, engine, topSpeed }: GearingInput, count: number): DragAim => {
+  const { car, tires } = setup
+  const estimatedG = launchGripG(car, recipe, tires)
+  if (stripM === undefined) {
+    return roadAim(car, recipe, topSpeed, estimatedG, count)
+  }
+  const gripG = engine.launchGripG ?? estimatedG * GRIP_MARGIN
+  const model = engine.model
+    ?? estimateModel({ ...car, ...engine, isElectric: isElectric(setup), gripG, topSpeedMs: topSpeed.speedMs })
+  return dragAim({ model, shiftS: SHIFT_S[car.game], stripM }, engine, count, !isElectric(setup))
+}
+
+const endsWell = ({ allowedMs }: Aim, endMs: number) =>
+  endMs >= allowedMs.min * (1 - READING_ERROR) && endMs <= allowedMs.max * (1 + READING_ERROR)
+
+const isWhole = (gears: (number | undefined)[]): gears is number[] => gears.every((ratio) => ratio !== undefined)
+
+/** Today's gears if they are as good as any, or else new ones. */
+const chooseGears = ({ setup: { values }, kept }: GearingInput, aim: Aim, keys: SliderKey[], perRatioMs?: number) => {
+  const { spread } = aim
+  const keptFinalDrive = kept.get('finalDrive')
+  const current = keys.map((key) => kept.get(key) ?? values[key])
+  const overall = keptFinalDrive && !perRatioMs
+    ? keptFinalDrive * (current[spread.used - 1] ?? NaN)
+    : (perRatioMs ?? USUAL_SPEED_PER_RATIO_MS) / spread.lastMs
+  const laid = layGears({ spread, overall, kept: keys.map((key) => kept.get(key)), current, keptFinalDrive })
+  if (!isWhole(current)) {
+    return { gears: laid, used: spread.used }
+  }
+  // A kept gear can sit anywhere, so the steps around it say nothing of which gears are in use.
+  const used = keys.some((key) => kept.has(key)) ? undefined : aim.usedOf(current)
+  const canEndWell = (last: number) => {
+    const speedPerRatioMs = perRatioMs ?? USUAL_SPEED_PER_RATIO_MS
+    const finalDrive = keptFinalDrive ?? snapRatio('finalDrive', speedPerRatioMs / spread.lastMs / last)
+    return (keptFinalDrive && !perRatioMs) || endsWell(aim, speedPerRatioMs / finalDrive / last)
+  }
+  if (used && canEndWell(current[used - 1])) {
+    return { gears: current, used }
+  }
+  const falls = current.every((ratio, gear) => gear === 0 || ratio < current[gear - 1])
+  return { gears: falls && areNear(current, laid) ? current : laid, used: spread.used }
+}
+
+/** The final drive that ends the last gear in use at its aim, given that gear's speed at a final drive of 1. */
+const chooseFinalDrive = ({ setup, kept }: GearingInput, aim: Aim, perFinalDriveMs: number, gearsStay: boolean) => {
+  const today = setup.values.finalDrive
+  const stays = kept.has('finalDrive') || (gearsStay && today !== undefined && endsWell(aim, perFinalDriveMs / today))
+  const finalDrive = stays
+    ? (kept.get('finalDrive') ?? today)
+    : snapRatio('finalDrive', perFinalDriveMs / aim.spread.lastMs)
+  return { finalDrive, endMs: finalDrive && perFinalDriveMs / finalDrive }
+}
 
 /**
- * How far from its aim a gearbox may be and stay. Any may be out by a measurement's error. One that a shot or typing
- * shows with our own spacing is this tune, made when more was known: its top speed, which it now caps, or its speed per
- * ratio.
+ * Whether the gears can be given numbers. A final drive that may not move, or an electric motor, leaves nothing to go
+ * by but speed per ratio or, for spacing alone, today's top gear.
  */
-const TOLERANCE = { measurement: 0.02, topSpeed: 0.07, speedPerRatio: 0.45 }
-/** With fewer gears there is no spacing to know a tune by. */
-const GEARS_TO_RECOGNISE = 3
-
-export interface GearingPlan extends Gearbox {
-  aim: Aim
-  /** False while speed per ratio is a guess. */
-  measured: boolean
-  /** The gears' ratios cannot be seen or set, so the final drive does the work alone. */
-  hidden: boolean
-}
-
-/** The final drive and top gear are enough to go by. Another gear that was not read is 0, which matches no design. */
-const gearboxOf = (values: BySlider<number>, count: number): Gearbox | undefined => {
-  const gears = GEAR_KEYS.slice(0, count).map((gear) => values[gear] ?? 0)
-  return values.finalDrive !== undefined && gears[count - 1] > 0 ? { finalDrive: values.finalDrive, gears } : undefined
-}
-
-const topOf = ({ gears }: Gearbox) => gears[gears.length - 1]
-
-const gearsFrom = (top: number, count: number, { spread, widestStep }: Aim): number[] => {
-  const best = top * spread
-  const forTorque = Math.max(
-    shortestFirstGear(top, count, widestStep),
-    top * usableSpread(spread / TALLEST_FIRST_GEAR, count),
-  )
-  return spaceGears(snapGear(Math.min(best, forTorque)), top, count, widestStep)
-}
-
-const design = (overall: number, count: number, aim: Aim): Gearbox => {
-  const { finalDrive, top } = splitOverall(overall, count, aim.spread)
-  return { finalDrive, gears: gearsFrom(top, count, aim) }
-}
-
-/** Whether a gearbox is spaced as we would space it, with both ends near those of the design. */
-const matches = (box: Gearbox, wanted: Gearbox, aim: Aim, tolerance: number): boolean =>
-  isNear(box.finalDrive * topOf(box), wanted.finalDrive * topOf(wanted), tolerance)
-  && isNear(box.gears[0] / topOf(box), wanted.gears[0] / topOf(wanted), Math.min(tolerance, TOLERANCE.topSpeed))
-  && spaceGears(box.gears[0], topOf(box), box.gears.length, aim.widestStep).every(
-    (ratio, gear) => ratio === box.gears[gear],
-  )
-
-/**
- * With no speed to gear for, today's first and top gear are the best evidence, and only the steps between them change.
- */
-const respace = (own: Gearbox, aim: Aim): Gearbox => {
-  const [count, top] = [own.gears.length, snapGear(topOf(own))]
-  const spread = own.gears[0] / top
-  return isNear(usableSpread(spread, count), spread, TOLERANCE.measurement)
-    ? { finalDrive: own.finalDrive, gears: spaceGears(snapGear(own.gears[0]), top, count) }
-    : design(own.finalDrive * top, count, aim)
-}
-
-const planOpenGears = (
-  { setup: { build, values }, stripM, engine }: GearingInput,
-  count: number,
-  aim: Aim,
-): GearingPlan => {
-  const measured
-    = engine.speedPerRatioMs !== undefined || (build.speedSource === 'graph' && build.speedPerRatioMs !== undefined)
-  const speedPerRatioMs = engine.speedPerRatioMs ?? build.speedPerRatioMs ?? USUAL_SPEED_PER_RATIO_MS
-  const wanted = design(speedPerRatioMs / aim.limiterSpeedMs, count, aim)
-  const current = gearboxOf(values, count)
-  const own = gearboxOf(build.ownGearing ?? values, count)
-  const plan = (box: Gearbox) => ({ ...box, aim, measured, hidden: false })
-  if (own && !measured && stripM === undefined) {
-    return plan(respace(own, aim))
+const canSpace = ({ setup, stripM, kept }: GearingInput, keys: SliderKey[], perRatioMs?: number): boolean => {
+  if ([...kept.values()].includes(undefined)) {
+    return false
   }
-  const isRecognisable = !build.ownGearing && count >= GEARS_TO_RECOGNISE && engine.speedPerRatioMs === undefined
-  const lostKnowledge = measured ? TOLERANCE.topSpeed : TOLERANCE.speedPerRatio
-  return plan(
-    current && matches(current, wanted, aim, isRecognisable ? lostKnowledge : TOLERANCE.measurement) ? current : wanted,
-  )
-}
-
-const planFinalDrive = (
-  { setup: { build, values }, stripM, engine }: GearingInput,
-  count: number,
-  aim: Aim,
-): GearingPlan => {
-  const measured = engine.speedPerFinalDriveMs !== undefined || build.speedSource === 'graph'
-  const speedPerFinalDriveMs = engine.speedPerFinalDriveMs ?? build.speedPerFinalDriveMs
-  const overall = USUAL_SPEED_PER_RATIO_MS / aim.limiterSpeedMs
-  const own = (build.ownGearing ?? values).finalDrive
-  const scaled
-    = speedPerFinalDriveMs !== undefined && (measured || stripM !== undefined)
-      ? speedPerFinalDriveMs / aim.limiterSpeedMs
-      : own
-  if (scaled === undefined) {
-    return { ...design(overall, count, aim), aim, measured: false, hidden: true }
-  }
-  const current = values.finalDrive ?? scaled
-  const finalDrive = snapFinalDrive(isNear(current, scaled, TOLERANCE.measurement) ? current : scaled)
-  // The gears are what an open gearbox should get with this final drive.
-  const { top } = splitOverall(overall, count, aim.spread, finalDrive)
-  return { finalDrive, gears: gearsFrom(top, count, aim), aim, measured, hidden: true }
+  const topGear = keys[keys.length - 1]
+  const hasTopGear = (kept.get(topGear) ?? setup.values[topGear]) !== undefined
+  return perRatioMs !== undefined
+    || (keys.length > 1 && !isElectric(setup) && (!kept.has('finalDrive') || (hasTopGear && stripM === undefined)))
 }
 
 /** The final drive and every gear for a style. */
 export const planGearing = (input: GearingInput): GearingPlan => {
-  const { setup } = input
-  const count = gearCountOf(setup)
-  const aim = aimOf(input, count)
-  const hidden
-    = setup.locked.some((field) => GEAR_KEYS.includes(field)) || setup.build.speedPerFinalDriveMs !== undefined
-  return hidden ? planFinalDrive(input, count, aim) : planOpenGears(input, count, aim)
+  const { setup, engine, kept } = input
+  const { values, locked, build: { panel } } = setup
+  const keys = GEAR_KEYS.slice(0, gearCountOf(setup))
+  const aim = aimOf(input, keys.length)
+  const perRatioMs = engine.speedPerRatioMs ?? panel.speedPerRatioMs
+  const current: BySlider<number> = { ...values, ...Object.fromEntries(kept) }
+  const chosen = canSpace(input, keys, perRatioMs) ? chooseGears(input, aim, keys, perRatioMs) : undefined
+
+  if (chosen && !keys.some((key) => locked.includes(key))) {
+    const { gears, used } = chosen
+    const gearsStay = keys.every((key, gear) => gears[gear] === values[key])
+    const finalDrive = perRatioMs && chooseFinalDrive(input, aim, perRatioMs / gears[used - 1], gearsStay)
+    return { aim, gears, setsGears: true, used, ...finalDrive }
+  }
+  const topRatio = current[keys[keys.length - 1]]
+  const perFinalDriveMs = perRatioMs && topRatio
+    ? perRatioMs / topRatio
+    : engine.speedPerFinalDriveMs ?? panel.speedPerFinalDriveMs
+  return {
+    aim,
+    gears: keys.map((key, gear) => current[key] ?? chosen?.gears[gear]),
+    setsGears: false,
+    used: keys.length,
+    ...perFinalDriveMs && chooseFinalDrive(input, aim, perFinalDriveMs, true),
+  }
 }

@@ -1,28 +1,49 @@
-import { DEFAULT_UNITS, type NumberField, SLIDER_KEYS, unitsOf } from '@ctc/contract'
+import {
+  type Candidate,
+  DEFAULT_UNITS,
+  GEAR_KEYS,
+  type NumberField,
+  SLIDER_KEYS,
+  type SliderKey,
+  type Tires,
+  unitsOf,
+} from '@ctc/contract'
 import { z } from 'zod'
 import { TUNE_STYLES, type TuneStyle } from '../styles/names'
 import type { CarFigures, Units } from '../setup/types'
 import { demand, InputError } from './error'
 import { FIGURE_SCHEMAS, type MeasureKey, measureSchema, quantityOf, stripSchema } from './fields'
-import { typedChoice, typedObject } from './schemas'
+import { typedChoice, typedNumber, typedObject } from './schemas'
 
 /** A car as typed into a file. What is left out can come from photos. */
 export interface TypedCar {
-  figures: Partial<CarFigures> & { name?: string }
+  figures: Partial<CarFigures> & { name?: string, tires?: Tires }
   measures: Partial<Record<MeasureKey, NumberField>>
   units: Units
+  gearCount?: number
+  /** The sliders to leave alone. */
+  keep: SliderKey[]
+  /** The listed car that its name means. */
+  listed?: Candidate
 }
 
-const MEASURE_KEYS: MeasureKey[] = [...SLIDER_KEYS, 'topSpeed', 'topGearSpeed']
+const MEASURE_KEYS: MeasureKey[] = [...SLIDER_KEYS, 'topSpeed', 'topGearSpeed', 'graphEndSpeed', 'mechBalance']
 
 /** Other keys, such as a label, are harmless. These would be settings that the tune silently went without. */
-const MISPLACED = new RegExp(`^(value|unit|game)|^(${MEASURE_KEYS.join('|')})$`, 'i')
+const MISPLACED = new RegExp(`^(value|unit|game|gear|keep|t[iy]re)|^(${MEASURE_KEYS.join('|')})$`, 'i')
 
 const BY_MEASURE = Object.fromEntries(MEASURE_KEYS.map((field) => [field, z.unknown().optional()]))
 const byMeasure = typedObject(BY_MEASURE, () => true)
-const CAR_SHAPE = z.object({ ...FIGURE_SCHEMAS, values: byMeasure, units: byMeasure }).partial().shape
+const CAR_SHAPE = z.object({
+  ...FIGURE_SCHEMAS,
+  gears: typedNumber({ range: { min: 1, max: GEAR_KEYS.length }, whole: true }),
+  keep: z.unknown(),
+  values: byMeasure,
+  units: byMeasure,
+}).partial().shape
 const carSchema = typedObject(CAR_SHAPE, (key) => MISPLACED.test(key))
 const styleSchema = typedChoice(TUNE_STYLES)
+const sliderSchema = typedChoice(SLIDER_KEYS)
 
 const typedUnit = (field: MeasureKey, raw: unknown) => {
   const quantity = quantityOf(field)
@@ -31,7 +52,19 @@ const typedUnit = (field: MeasureKey, raw: unknown) => {
 
 /** Checks a typed car. A value with no unit has that of the other axle, or else the imperial one. */
 export const parseCar = (json: unknown): TypedCar => {
-  const { values = {}, units: unitNames = {}, ...figures } = demand(carSchema, json, 'car')
+  const {
+    units: unitNames = {},
+    gears,
+    keep = [],
+    mechBalance,
+    values: typed,
+    ...figures
+  } = demand(carSchema, json, 'car')
+  const values: Record<string, unknown> = { mechBalance, ...typed }
+  const extraGear = GEAR_KEYS.slice(gears ?? GEAR_KEYS.length).find((gear) => values[gear] !== undefined)
+  if (gears && extraGear) {
+    throw new InputError(extraGear, 'INPUT_BEYOND_GEARS', { gears })
+  }
   const units: Units = {}
   for (const field of MEASURE_KEYS) {
     const [quantity, unit] = [quantityOf(field), typedUnit(field, unitNames[field])]
@@ -45,7 +78,8 @@ export const parseCar = (json: unknown): TypedCar => {
     const unit = quantity && (typedUnit(field, unitNames[field]) ?? units[quantity] ?? DEFAULT_UNITS.imperial[quantity])
     measures[field] = { value: demand(measureSchema(field, unit), values[field], field), confidence: 1, unit }
   }
-  return { figures, measures, units }
+  const kept = [keep].flat().map((field) => demand(sliderSchema, field, 'keep'))
+  return { figures, measures, units, gearCount: gears, keep: kept }
 }
 
 /** Checks a typed style, and the strip length that custom drag needs and no other style takes. */

@@ -26,7 +26,7 @@ import { check, type InputError } from './error'
 import { typedChoice, typedNumber, typedText } from './schemas'
 
 /** A number that has its unit in the game's settings, or none. */
-export type MeasureKey = SliderKey | 'topSpeed' | 'topGearSpeed' | 'graphEndSpeed'
+export type MeasureKey = SliderKey | 'topSpeed' | 'topGearSpeed' | 'graphEndSpeed' | 'mechBalance'
 
 /** In SI units, well beyond any car in the game, where the ends differ from car to car. */
 const PLAUSIBLE: Record<Exclude<Quantity, 'pressure'>, Range> = {
@@ -61,7 +61,7 @@ export const FIGURE_SCHEMAS = {
   drivetrain: typedChoice(DRIVETRAINS),
   game: typedChoice(GAMES),
   tires: typedChoice(TIRES),
-  mechBalance: typedNumber({ range: { min: 0, max: 1 } }),
+  mechBalance: typedNumber({ range: { min: 0.05, max: 0.95 } }),
   piClass: typedChoice(PI_CLASSES),
   piValue: typedNumber({ range: FIGURE_RANGES.piValue, whole: true }),
 }
@@ -70,6 +70,9 @@ export const stripSchema = typedNumber({ range: STRIP_RANGE_M, suffix: 'm' })
 
 /** The rule of a measure typed in a unit. */
 export const measureSchema = (field: MeasureKey, unit: Unit | undefined) => {
+  if (field === 'mechBalance') {
+    return FIGURE_SCHEMAS.mechBalance
+  }
   const quantity = quantityOf(field)
   const fixed = isSliderKey(field) ? scaleOf(field, unit).range : undefined
   const plausible

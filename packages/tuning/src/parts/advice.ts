@@ -1,9 +1,10 @@
-import { PAGE_TYPES, type PageType, type SliderKey, SLIDERS } from '@ctc/contract'
+import { PAGE_TYPES, type PageType, PI_CAPS, piClassOf, type SliderKey, SLIDERS } from '@ctc/contract'
+import type { GearingPlan } from '../gearing/plan'
 import type { Recipe } from '../styles/recipe'
 import { textKey } from '../text/english'
-import type { SetupState } from '../setup/types'
+import type { CarFigures, SetupState } from '../setup/types'
 import type { PartAdvice } from '../types'
-import { type PartKey, PARTS } from './catalog'
+import { GEAR_SETS, type PartKey, PARTS } from './catalog'
 import { closedSliders, evidentlyHas } from './evidence'
 
 /** The sliders whose values are lost when the part goes on. */
@@ -23,18 +24,42 @@ const stateOf = (setup: SetupState, key: PartKey): PartAdvice['state'] => {
   return setup.skipped.includes(key) ? 'skipped' : 'open'
 }
 
+/** The car's class, its highest PI, and the points left under that. Class X has no class above it. */
+export const classRoomOf = ({ game, piValue }: CarFigures) => {
+  const piClass = piValue === undefined ? undefined : piClassOf(game, piValue)
+  const cap = piClass && PI_CAPS[game][piClass]
+  return piValue && piClass && cap && piClass !== 'X' ? { piClass, cap, points: cap - piValue } : undefined
+}
+
+const adviceOn = (setup: SetupState, part: PartKey, kind: PartAdvice['kind']): PartAdvice => ({
+  part,
+  kind,
+  state: stateOf(setup, part),
+  name: textKey('PART', part),
+  benefit: textKey('BENEFIT', part),
+  movesUpClass: !PARTS[part].keepsPi && classRoomOf(setup.car)?.points === 0,
+  pages: pagesTouchedBy(part),
+})
+
 /** The style's parts that this car lacks, and those already ticked, so that a tick can be taken back. */
-export const adviseParts = (setup: SetupState, recipe: Recipe): PartAdvice[] => {
+export const adviseParts = (setup: SetupState, { required, upgrades }: Recipe): PartAdvice[] => {
   const isWorthNaming = (key: PartKey) =>
     setup.installed.includes(key) || (!evidentlyHas(setup, key) && (PARTS[key].suits?.(setup) ?? true))
-  return [...recipe.required, ...recipe.upgrades].filter(isWorthNaming).map((key) => ({
-    part: key,
-    kind: recipe.required.includes(key) ? 'required' : 'upgrade',
-    state: stateOf(setup, key),
-    name: textKey('PART', key),
-    benefit: textKey('BENEFIT', key),
-    pages: pagesTouchedBy(key),
-  }))
+  return [...required, ...upgrades]
+    .filter(isWorthNaming)
+    .map((key) => adviceOn(setup, key, required.includes(key) ? 'required' : 'upgrade'))
+}
+
+/** Says which race transmission a drag pass needs, and adds one with more gears where that is clearly quicker. */
+export const withDragTransmission = (setup: SetupState, parts: PartAdvice[], plan: GearingPlan): PartAdvice[] => {
+  const { spread, withMoreGears } = plan.aim
+  const params = { gears: plan.gears.length, used: spread.used }
+  const named = parts.map((advice): PartAdvice => advice.part === 'raceTransmission' && params.gears > 1
+    ? { ...advice, name: 'PART_DRAG_TRANSMISSION', benefit: 'BENEFIT_DRAG_TRANSMISSION', params }
+    : advice)
+  const larger = withMoreGears && GEAR_SETS.find((key) => (PARTS[key].gearCount ?? 0) >= withMoreGears.used)
+  const offered = GEAR_SETS.filter((key) => key === larger || setup.installed.includes(key))
+  return [...named, ...offered.map((key) => adviceOn(setup, key, 'upgrade'))]
 }
 
 /**

@@ -1,5 +1,5 @@
 import { type Drivetrain, GEAR_KEYS, type SliderKey, slidersOn, type Tires } from '@ctc/contract'
-import { isSeen } from '../sliders'
+import { gearCountOf, isElectric, isSeen } from '../sliders'
 import type { SetupState, SpringKind } from '../setup/types'
 
 interface Part {
@@ -16,6 +16,9 @@ interface Part {
   springKind?: SpringKind
   drivetrain?: Drivetrain
   tires?: Tires
+  gearCount?: number
+  /** It moves PI by a point at most, or lowers it. */
+  keepsPi?: boolean
   /** Whether it is worth naming for this car. */
   suits?: (setup: SetupState) => boolean
 }
@@ -32,64 +35,77 @@ const FULLY_BUILT_KW = 1100
 const STRIPPED_KG = 900
 
 const kwPerKg = ({ car }: SetupState) => car.powerKw / car.weightKg
-const hasGears = ({ gearCount }: SetupState) => gearCount !== 1
+const hasEngine = (setup: SetupState) => !isElectric(setup)
+
+/** From the least grip on tarmac to the most. */
+const ROAD_TIRES: (Tires | undefined)[] = ['sport', 'semiSlick', 'slick']
+
+/** Tires that suit a car which has neither them nor, among road tires, better ones. */
+const tiresOf = (tires: Tires, fromKwPerKg = 0, toKwPerKg = Infinity): Part => ({
+  slot: 'tires',
+  resets: slidersOn('tires'),
+  tires,
+  suits: (setup) => setup.tires !== tires
+    && !(ROAD_TIRES.includes(tires) && ROAD_TIRES.indexOf(setup.tires) > ROAD_TIRES.indexOf(tires))
+    && kwPerKg(setup) >= fromKwPerKg
+    && kwPerKg(setup) < toKwPerKg,
+})
 
 const SUSPENSION = {
   slot: 'springs',
   unlocks: [...slidersOn('alignment'), ...slidersOn('springs'), ...slidersOn('damping')],
 } satisfies Part
-const DIFFERENTIAL = { slot: 'diff', unlocks: slidersOn('diff') } satisfies Part
+const DIFFERENTIAL = { slot: 'diff', unlocks: slidersOn('diff'), keepsPi: true } satisfies Part
 const SWAP = { slot: 'drivetrain', resets: [...slidersOn('gearing'), ...slidersOn('diff')] } satisfies Part
-const TIRES = { slot: 'tires', resets: slidersOn('tires') } satisfies Part
+const RACE_GEARS = { slot: 'transmission', unlocks: slidersOn('gearing'), shownBy: GEAR_KEYS } satisfies Part
 
 const TABLE = {
   raceSprings: { ...SUSPENSION, springKind: 'race' },
   rallySprings: { ...SUSPENSION, springKind: 'rally' },
   // A photo cannot tell them from race springs.
   driftSprings: { ...SUSPENSION, springKind: 'race', shownBy: [] },
-  frontBar: { unlocks: ['antirollFront'] },
-  rearBar: { unlocks: ['antirollRear'] },
+  frontBar: { unlocks: ['antirollFront'], keepsPi: true },
+  rearBar: { unlocks: ['antirollRear'], keepsPi: true },
   sportTransmission: { slot: 'transmission', unlocks: ['finalDrive'] },
-  raceTransmission: {
-    slot: 'transmission',
-    unlocks: slidersOn('gearing'),
-    shownBy: GEAR_KEYS,
-    suits: (setup) => hasGears(setup) || !isSeen(setup, 'finalDrive'),
-  },
+  raceTransmission: { ...RACE_GEARS, suits: (setup) => gearCountOf(setup) > 1 || !isSeen(setup, 'finalDrive') },
+  sixSpeed: { ...RACE_GEARS, gearCount: 6 },
+  sevenSpeed: { ...RACE_GEARS, gearCount: 7 },
+  eightSpeed: { ...RACE_GEARS, gearCount: 8 },
+  nineSpeed: { ...RACE_GEARS, gearCount: 9 },
+  tenSpeed: { ...RACE_GEARS, gearCount: 10 },
   raceDiff: DIFFERENTIAL,
   driftDiff: DIFFERENTIAL,
   rallyDiff: DIFFERENTIAL,
   offroadDiff: DIFFERENTIAL,
   raceBrakes: { unlocks: slidersOn('brakes') },
-  frontAero: { unlocks: ['aeroFront'] },
-  rearAero: { slot: 'wing', unlocks: ['aeroRear'] },
-  stockWing: { slot: 'wing', locks: ['aeroRear'], suits: (setup) => isSeen(setup, 'aeroRear') },
+  frontAero: { unlocks: ['aeroFront'], keepsPi: true },
+  rearAero: { slot: 'wing', unlocks: ['aeroRear'], keepsPi: true },
+  stockWing: { slot: 'wing', locks: ['aeroRear'], keepsPi: true, suits: (setup) => isSeen(setup, 'aeroRear') },
   rwdSwap: { ...SWAP, drivetrain: 'RWD', suits: ({ car }) => car.drivetrain === 'FWD' },
   awdSwap: {
     ...SWAP,
     drivetrain: 'AWD',
-    suits: (setup) => hasGears(setup) && (kwPerKg(setup) >= WHEELSPIN_FROM || setup.car.drivetrain === 'FWD'),
+    suits: (setup) => hasEngine(setup) && (kwPerKg(setup) >= WHEELSPIN_FROM || setup.car.drivetrain === 'FWD'),
   },
-  sportTires: { ...TIRES, tires: 'sport', suits: (setup) => kwPerKg(setup) < SEMI_SLICK_FROM },
-  semiSlicks: {
-    ...TIRES,
-    tires: 'semiSlick',
-    suits: (setup) => kwPerKg(setup) >= SEMI_SLICK_FROM && kwPerKg(setup) < SLICK_FROM,
-  },
-  slicks: { ...TIRES, tires: 'slick', suits: (setup) => kwPerKg(setup) >= SLICK_FROM },
-  dragTires: { ...TIRES, tires: 'drag' },
-  driftTires: { ...TIRES, tires: 'drift' },
-  rallyTires: { ...TIRES, tires: 'rally' },
-  offroadTires: { ...TIRES, tires: 'offroad' },
+  sportTires: tiresOf('sport', 0, SEMI_SLICK_FROM),
+  semiSlicks: tiresOf('semiSlick', SEMI_SLICK_FROM, SLICK_FROM),
+  slicks: tiresOf('slick', SLICK_FROM),
+  dragTires: tiresOf('drag'),
+  driftTires: tiresOf('drift'),
+  rallyTires: tiresOf('rally'),
+  offroadTires: tiresOf('offroad'),
   widerRears: { suits: ({ car }) => car.drivetrain !== 'FWD' },
   widerFronts: { suits: ({ car }) => car.drivetrain !== 'RWD' },
-  trackWidth: {},
+  trackWidth: { keepsPi: true },
   weightReduction: { suits: ({ car }) => car.weightKg > STRIPPED_KG },
-  enginePower: { suits: (setup) => hasGears(setup) && setup.car.powerKw < FULLY_BUILT_KW },
-  driftPower: { suits: (setup) => hasGears(setup) && setup.car.powerKw < DRIFT_POWER_KW },
-  raceDriveline: { suits: hasGears },
+  enginePower: { suits: (setup) => hasEngine(setup) && setup.car.powerKw < FULLY_BUILT_KW },
+  driftPower: { suits: (setup) => hasEngine(setup) && setup.car.powerKw < DRIFT_POWER_KW },
+  raceDriveline: { suits: (setup) => hasEngine(setup) && gearCountOf(setup) > 1 },
 } satisfies Record<string, Part>
 
 export type PartKey = keyof typeof TABLE
 
 export const PARTS: Record<PartKey, Part> = TABLE
+
+/** The race transmissions that have a gear count of their own, from the fewest gears up. */
+export const GEAR_SETS = (Object.keys(PARTS) as PartKey[]).filter((key) => PARTS[key].gearCount)

@@ -2,7 +2,7 @@ import { PAGE_TYPES, type PageType, type SliderKey } from '@ctc/contract'
 import { filterSliders, isSpring } from '../sliders'
 import type { Build, CarFigures, SetupState } from './types'
 
-const NEW_BUILD: Build = { pinned: {}, sightings: {} }
+const NEW_BUILD: Build = { pinned: {}, sightings: {}, panel: {} }
 
 /**
  * Names a build: a car with one set of figures and parts. Whatever was measured on it is filed under this id. Unticking
@@ -50,10 +50,11 @@ export const retireBuild = (
   touched: PageType[],
   keepsEnds: (field: SliderKey) => boolean,
 ): SetupState => {
-  const { pinned, sightings, speedSource } = setup.build
+  const { pinned, sightings, panel } = setup.build
   const gaveFacts: Partial<Record<PageType, boolean>> = {
     springs: sightings.springFront !== undefined,
-    gearing: speedSource === 'graph',
+    gearing: (panel.speedPerRatioMs ?? panel.speedPerFinalDriveMs) !== undefined,
+    antiroll: panel.mechBalance !== undefined,
   }
   const reshoot = PAGE_TYPES.filter((page) => setup.reshoot.includes(page) || touched.includes(page) || gaveFacts[page])
   const build = {

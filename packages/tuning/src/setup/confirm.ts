@@ -5,13 +5,13 @@ import { type PartKey, PARTS } from '../parts/catalog'
 import { springKindOf } from '../ranges/springRule'
 import { editField, mergeReadouts } from '../shots/merge'
 import { slidersShown } from '../shots/sheets'
-import { gearCountOf, highestGear, isSeen, isSpring, locksAfterSwap, slidersOf } from '../sliders'
+import { FEWEST_ENGINE_GEARS, gearCountOf, highestGear, isSeen, isSpring, locksAfterSwap, slidersOf } from '../sliders'
 import type { CarFigures, SetupState, SetupUpdate } from './types'
 import type { MergedReadout } from '../shots/types'
 import { blankSetup, buildIdOf, forgetSliders, retireBuild } from './build'
-import { conflict, figuresDiffer, figuresOf } from './figures'
+import { conflict, figuresDiffer, figuresOf, stockIn } from './figures'
+import { withPanel } from './panel'
 import { inUnits, knobReadingOf, unitsShown, withReadings } from './readings'
-import { withSpeeds } from './speeds'
 
 const differsFrom = (setup: SetupState, fields: Fields, sliders: SliderKey[]): boolean =>
   sliders.some((field) => fields[field] && fields[field].value !== setup.values[field])
@@ -36,8 +36,11 @@ const gearCountShown = (setup: SetupState, merged: MergedReadout): number | unde
 }
 
 /** The setup with what the readout shows of the car's parts: its padlocks, gears and kind of springs. */
-const withHardware = (setup: SetupState, merged: MergedReadout): SetupState => {
-  const gearCount = gearCountShown(setup, merged)
+const withHardware = (
+  setup: SetupState,
+  merged: MergedReadout,
+  gearCount = gearCountShown(setup, merged),
+): SetupState => {
   const sliders = slidersKept(gearCount)
   const locked = sliders.filter(
     (field) => merged.locked.includes(field) || (setup.locked.includes(field) && !merged.fields[field]),
@@ -50,6 +53,7 @@ const withHardware = (setup: SetupState, merged: MergedReadout): SetupState => {
     && !conflict(PARTS[key].springKind, springKind)
     && !conflict(PARTS[key].drivetrain, setup.car.drivetrain)
     && !conflict(PARTS[key].tires, tires)
+    && !conflict(PARTS[key].gearCount, gearCount)
   const installed = setup.installed.filter(isStillOn)
   // A part that has come or gone has reset all its sliders, also those on tabs that were not shot.
   const replaced: PartKey[] = [
@@ -78,40 +82,54 @@ const partsDiffer = (old: SetupState, next: SetupState, { fields }: MergedReadou
  * Makes a setup from reviewed fields, or updates `previous` with them. Throws an `InputError` for a missing or
  * impossible figure.
  */
-export const confirmSetup = (merged: MergedReadout, previous?: SetupState): SetupUpdate => {
+export const confirmSetup = (merged: MergedReadout, previous?: SetupState, gearCount?: number): SetupUpdate => {
   const figures = figuresOf(merged.fields, previous?.car)
-  const old = previous ?? blankSetup(figures)
+  const old = { ...previous ?? blankSetup(figures), stock: stockIn(merged.listed, figures.game) ?? previous?.stock }
   const newFigures = figuresDiffer(old.car, figures)
   const { powerKw, weightKg, frontWeightPct } = newFigures ? figures : old.car
   const car = { ...figures, powerKw, weightKg, frontWeightPct }
-  const fitted = withHardware(withCar(inUnits(old, unitsShown(merged, old.units)), car), merged)
+  const fitted = withHardware(withCar(inUnits(old, unitsShown(merged, old.units)), car), merged, gearCount)
   const newParts = partsDiffer(old, fitted, merged)
   // New figures that were asked for come from the ticked parts, which have already retired the ends that they move.
   const keepsEnds = (field: SliderKey) => !newParts && old.reshoot.includes('stats') && !isSpring(field)
   // A header's new PI, or a new padlock, means a new weight too.
-  const kept = newFigures || newParts
-    ? { ...retireBuild(fitted, ['stats'], keepsEnds), revision: old.revision + 1 }
-    : fitted
-  const read = withSpeeds(withReadings(withoutUnread(kept, merged), merged, slidersKept(kept.gearCount)), merged.fields)
+  const kept
+    = newFigures || newParts ? { ...retireBuild(fitted, ['stats'], keepsEnds), revision: old.revision + 1 } : fitted
+  const read = withPanel(
+    kept,
+    withReadings(withoutUnread(kept, merged), merged, slidersKept(kept.gearCount)),
+    merged.fields,
+  )
   const isRenewed = (page: PageType) =>
     page === 'stats' ? merged.fields.weightKg !== undefined : merged.pages.includes(page)
-  const ownGearing = differsFrom(old, merged.fields, slidersOn('gearing')) ? undefined : read.build.ownGearing
   const reshoot = read.reshoot.filter((page) => !isRenewed(page))
-  const stock = merged.listed?.stock?.[car.game] ?? old.stock
-  const setup = { ...read, stock, reshoot, build: { ...read.build, ownGearing } }
+  const setup = { ...read, reshoot }
   return { setup, buildChanged: buildIdOf(setup) !== buildIdOf(old) }
+}
+
+/** A few typed gears change some of those that the shots or the list know of. They are not the whole gearbox. */
+const typedGearCount = ({ gearCount, measures }: TypedCar, setup: SetupState): number | undefined => {
+  const highest = highestGear(Object.keys(measures))
+  const known = setup.gearCount ?? (highest > 0 && highest < FEWEST_ENGINE_GEARS ? setup.stock?.gears : undefined)
+  return gearCount ?? (known && Math.max(known, highest))
 }
 
 /**
  * The setup of a typed car, over any shots of it. Typed values are newer than the shots, and typed units are the ones
  * to print.
  */
-export const setupFromTyped = ({ figures, measures, units }: TypedCar, merged = mergeReadouts([])): SetupState => {
+export const setupFromTyped = (typed: TypedCar, merged = mergeReadouts([])): SetupState => {
+  const { figures, measures, units, listed = merged.listed } = typed
   const figureKeys = Object.keys(figures) as (keyof typeof figures)[]
-  const { setup } = confirmSetup(figureKeys.reduce((edited, field) => editField(edited, field, figures[field]), merged))
+  const { setup } = confirmSetup(
+    figureKeys.reduce<MergedReadout>((edited, field) => editField(edited, field, figures[field]), {
+      ...merged,
+      listed,
+    }),
+  )
   // A tune's values include its locked sliders, so typing one in does not take a photographed padlock away.
   const fields = Object.fromEntries(
     Object.entries(measures).filter(([field]) => !setup.locked.some((locked) => locked === field)),
   )
-  return inUnits(confirmSetup({ ...mergeReadouts([]), fields }, setup).setup, units)
+  return inUnits(confirmSetup({ ...mergeReadouts([]), fields }, setup, typedGearCount(typed, setup)).setup, units)
 }

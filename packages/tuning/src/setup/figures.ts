@@ -1,4 +1,5 @@
-import { type Fields, piClassOf } from '@ctc/contract'
+import { type Candidate, type Fields, piClassOf, type Game, type Stock } from '@ctc/contract'
+import { omit } from 'es-toolkit'
 import { demand } from '../input/error'
 import { FIGURE_SCHEMAS } from '../input/fields'
 import type { CarFigures } from './types'
@@ -35,3 +36,9 @@ export const figuresDiffer = (a: CarFigures, b: CarFigures): boolean =>
   || Math.abs(a.frontWeightPct - b.frontWeightPct) > ROUNDING.frontWeightPct
   || a.drivetrain !== b.drivetrain
   || conflict(a.piValue, b.piValue)
+
+/** A listed car as a game sells it. FH6 keeps gaining FH5's cars, which differ there only in PI and ordinal. */
+export const stockIn = (listed: Candidate | undefined, game: Game): Stock | undefined => {
+  const [other] = Object.values(listed?.stock ?? {})
+  return listed?.stock?.[game] ?? (other && omit(other, ['piValue', 'ordinal']))
+}

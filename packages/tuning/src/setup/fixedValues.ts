@@ -29,6 +29,13 @@ export const settingOf = ({ values, knobs, units }: SetupState, field: SliderKey
 /** What keeps a slider as it is: its setting, or where that is not known, the wish to leave it alone. */
 export const keptValue = (setup: SetupState, field: SliderKey): FixedValue => settingOf(setup, field) ?? {}
 
+/**
+ * Whether the style's formulas should make up for a fixed setting with the other sliders. A cure or a run's advice is
+ * meant to change how the car drives, so making up for it would cancel it.
+ */
+export const isWorkedAround = (fixed?: FixedValue): boolean =>
+  fixed !== undefined && (fixed.reason === undefined || fixed.reason === 'REASON_PUT_BACK')
+
 /** A setting's number in a unit. */
 export const valueIn = ({ value, unit: from }: SliderSetting, unit: Unit | undefined): number | undefined =>
   value !== undefined && from && unit ? convertUnit(value, from, unit) : value

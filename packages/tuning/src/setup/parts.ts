@@ -1,5 +1,5 @@
 import { type SliderKey, slidersOn, type Tires } from '@ctc/contract'
-import { difference, intersection, omit, union } from 'es-toolkit'
+import { difference, intersection, omit, pick, union } from 'es-toolkit'
 import { pagesTouchedBy, slidersResetBy } from '../parts/advice'
 import { type PartKey, PARTS } from '../parts/catalog'
 import { isSpring, locksAfterSwap } from '../sliders'
@@ -21,7 +21,7 @@ export const removePart = (setup: SetupState, key: PartKey): SetupState => {
   if (!before) {
     return setup
   }
-  const { unlocks = [], locks = [], springKind, drivetrain, tires } = PARTS[key]
+  const { unlocks = [], locks = [], springKind, drivetrain, tires, gearCount } = PARTS[key]
   const changed = [...unlocks, ...locks]
   const locked = union(difference(setup.locked, changed), intersection(before.locked, changed))
   const car = drivetrain ? { ...setup.car, drivetrain: before.drivetrain } : setup.car
@@ -33,6 +33,7 @@ export const removePart = (setup: SetupState, key: PartKey): SetupState => {
       : locked,
     springKind: springKind ? before.springKind : setup.springKind,
     tires: tires ? before.tires : setup.tires,
+    gearCount: gearCount ? before.gearCount : setup.gearCount,
     installed: setup.installed.filter((other) => other !== key),
     displaced: omit(setup.displaced, [key]),
   }
@@ -46,16 +47,17 @@ export const installPart = (current: SetupState, key: PartKey): SetupState => {
   if (current.installed.includes(key)) {
     return current
   }
-  const { slot, unlocks = [], locks = [], springKind, drivetrain, tires } = PARTS[key]
+  const { slot, unlocks = [], locks = [], springKind, drivetrain, tires, gearCount } = PARTS[key]
   const setup = clearSlot(current, slot)
   const { car, locked } = setup
-  const before = { drivetrain: car.drivetrain, locked, springKind: setup.springKind, tires: setup.tires }
+  const before = { drivetrain: car.drivetrain, ...pick(setup, ['locked', 'springKind', 'tires', 'gearCount']) }
   return {
     ...refit(setup, key),
     car: { ...car, drivetrain: drivetrain ?? car.drivetrain },
     locked: union(difference(drivetrain ? locksAfterSwap(locked, drivetrain) : locked, unlocks), locks),
     springKind: springKind ? undefined : setup.springKind,
     tires: tires ?? setup.tires,
+    gearCount: gearCount ?? setup.gearCount,
     installed: [...setup.installed, key],
     displaced: { ...setup.displaced, [key]: before },
     skipped: setup.skipped.filter((other) => other !== key),

@@ -85,6 +85,9 @@ export const withReadings = (setup: SetupState, merged: MergedReadout, sliders: 
     }
   }
   const read = sliders.filter((field) => merged.fields[field])
+  // The first shot after an instruction shows where it led, and does not ask for it again.
+  const showsInstruction = (field: SliderKey) =>
+    setup.unconfirmed[field]?.speedMs !== undefined && (setup.values[field] ?? values[field]) === values[field]
   const isPinPlausible = (field: SliderKey) => {
     const [ends, value, unit] = [setup.build.pinned[field], values[field], unitOf(setup.units, field)]
     return !ends || !unit || value === undefined || !read.includes(field) || holdsValue(ends, field, value, unit)
@@ -94,7 +97,7 @@ export const withReadings = (setup: SetupState, merged: MergedReadout, sliders: 
     values,
     knobs,
     sources: { ...setup.sources, ...Object.fromEntries(read.map((field) => [field, 'read'])) },
-    unconfirmed: filterSliders(setup.unconfirmed, (field) => !read.includes(field)),
+    unconfirmed: filterSliders(setup.unconfirmed, (field) => !read.includes(field) || showsInstruction(field)),
     build: { ...setup.build, sightings, pinned: filterSliders(setup.build.pinned, isPinPlausible) },
   }
 }

@@ -1,7 +1,6 @@
 import { GEAR_KEYS, type SliderKey, SLIDERS } from '@ctc/contract'
 import { union } from 'es-toolkit'
 import { isOpen } from '../parts/evidence'
-import { filterSliders } from '../sliders'
 import { forgetSliders } from './build'
 import { inUnits } from './readings'
 import type { Change, SetupState } from './types'
@@ -35,10 +34,4 @@ const setOne = (setup: SetupState, change: Change): SetupState => {
  * The setup once the player has made these changes in the game. A value becomes current only if the slider is known to
  * move and to reach it.
  */
-export const setInGame = (setup: SetupState, changes: Change[]): SetupState => {
-  const regears = changes.some(({ page }) => page === 'gearing')
-  const ownGearing
-    = setup.build.ownGearing
-      ?? (regears ? filterSliders(setup.values, (field) => SLIDERS[field].page === 'gearing') : undefined)
-  return { ...changes.reduce(setOne, setup), build: { ...setup.build, ownGearing } }
-}
+export const setInGame = (setup: SetupState, changes: Change[]): SetupState => changes.reduce(setOne, setup)

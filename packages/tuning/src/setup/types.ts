@@ -39,21 +39,34 @@ export interface KnobReading {
   knob: number
 }
 
+/** A figure from the game, with the sliders that bear on it as they stood then, in SI units. */
+export interface PanelReading {
+  value: number
+  sliders: BySlider<number>
+  /** The wings' ends as they were known then. Later shots refine those, which must not move a tune that is set. */
+  ends?: BySlider<Range>
+}
+
+/** What the Performance panel and the gear graph have shown of a build. It holds readings only, never estimates. */
+export interface PanelEvidence {
+  /** Speed at the limiter × final drive × gear ratio, which is the same in every gear. */
+  speedPerRatioMs?: number
+  /** Its stand-in where the gears' ratios are hidden: top gear's speed at the limiter × final drive. */
+  speedPerFinalDriveMs?: number
+  /** The end of the graph's axis. */
+  axisMs?: PanelReading
+  /** With top gear's speed at the limiter, which tells whether the gears capped it. */
+  topSpeedMs?: PanelReading & { topGearMs?: number }
+  mechBalance?: PanelReading
+}
+
 /** What holds until the car gets new figures or parts. */
 export interface Build {
   /** Slider ends that the player typed, in SI units. */
   pinned: BySlider<Range>
   /** The leftmost and the rightmost sighting of each slider whose ends differ from car to car. */
   sightings: BySlider<KnobReading[]>
-  /** Speed at the limiter × final drive × gear ratio, which is the same in every gear. */
-  speedPerRatioMs?: number
-  /** Its stand-in where the gears' ratios are hidden: top gear's speed at the limiter × final drive. */
-  speedPerFinalDriveMs?: number
-  speedSource?: 'graph' | 'assumed'
-  /** The top speed to gear for: the panel's, or an estimate where the gears capped that. */
-  topSpeedMs?: number
-  /** The gearing as the player had it before setting ours. Absent while the current gearing is the player's own. */
-  ownGearing?: BySlider<number>
+  panel: PanelEvidence
 }
 
 /** Where a slider stands or should stand: a value with its unit, or else only its knob's position. */
@@ -77,7 +90,7 @@ export interface Instruction {
 }
 
 /** What a ticked part took the place of, so that taking it off brings that back. */
-export interface Displaced extends Pick<SetupState, 'locked' | 'springKind' | 'tires'> {
+export interface Displaced extends Pick<SetupState, 'locked' | 'springKind' | 'tires' | 'gearCount'> {
   drivetrain: Drivetrain
 }
 

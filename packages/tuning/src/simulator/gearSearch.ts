@@ -1,5 +1,5 @@
 import { GEAR_KEYS, type Range, type SliderKey } from '@ctc/contract'
-import { minBy, range } from 'es-toolkit'
+import { clamp, minBy, range } from 'es-toolkit'
 import {
   byGearKey,
   FINAL_DRIVE_RANGE,
@@ -25,7 +25,7 @@ export interface TimedGearing {
 /** The step from one gear to the next: closer is not worth a shift, and wider falls out of any power band. */
 export const GEAR_STEP: Range = { min: 1.06, max: 2.2 }
 /** Where first gear and the last one in use may end, as shares of the speed at the finish. */
-const FIRST_GEAR_END: Range = { min: 0.18, max: 0.85 }
+const FIRST_GEAR_END: Range = { min: 0.22, max: 0.85 }
 const LAST_GEAR_END: Range = { min: 0.97, max: 1.9 }
 /** An ordinary gearbox that no car can outrun, in m/s. */
 const TALL_GEARBOX: Spread = { firstMs: 20, lastMs: 170, used: 10 }
@@ -39,7 +39,8 @@ const quickest = <T extends { timeS: number }>(trials: T[]): T => minBy(trials, 
  * shifts has a valley of its own, and then halves the distance around the best.
  */
 export const leastTime = ({ min, max }: Range, timeAt: (value: number) => number, points: number, halvings: number) => {
-  const attempt = (place: number) => {
+  const attempt = (wanted: number) => {
+    const place = clamp(wanted, 0, 1)
     const value = min * (max / min) ** place
     return { place, value, timeS: timeAt(value) }
   }

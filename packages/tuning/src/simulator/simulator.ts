@@ -18,7 +18,7 @@ export interface Racer {
   /** Final drive × gear, from first up. */
   ratios: number[]
   driver: Driver
-  /** For a search: steps are long, grow with time and end exactly at each shift. A pass then takes about 80 of them. */
+  /** For a search: steps are long, grow with time and end exactly at each shift. A pass then takes about 60 of them. */
   isRough?: boolean
 }
 
@@ -45,7 +45,7 @@ export interface CarState extends TracePoint {
 export const STEP_S = 0.01
 export const TRACE_STEP_S = 0.1
 const ROUGH_STEP_S = 0.06
-const ROUGH_STEP_GROWTH = 0.02
+const ROUGH_STEP_GROWTH = 0.03
 /** Keeps rounding from ending a rough step just short of its shift. */
 const PAST_SHIFT_MS = 1e-6
 /** The drag clock starts at first movement, which is this speed. */

@@ -2,6 +2,8 @@ import type { Recipe } from './recipe'
 
 export const RALLY: Recipe = {
   family: 'dirt',
+  surface: 'loose',
+  usualTires: 'rally',
   dials: {
     tirePressureFront: { base: 26.5, heavy: 1.5, nose: 0.5 },
     tirePressureRear: { base: 26, heavy: 1.5, nose: -0.5 },
@@ -27,7 +29,7 @@ export const RALLY: Recipe = {
   springs: { kind: 'rally', frontHz: 1.6, rearHz: 1.6 },
   bars: { total: { base: 31, heavy: 3 }, rearwardPct: { FWD: 20, RWD: 3, AWD: 9 } },
   bumpShare: { front: 0.38, rear: 0.38 },
-  gearing: { topSpeedShare: 0.85, grip: 0.9 },
+  gearing: { topSpeedShare: 0.85 },
   required: ['rallySprings', 'rallyDiff', 'frontBar', 'rearBar', 'raceTransmission'],
   upgrades: ['rallyTires', 'awdSwap', 'weightReduction', 'raceBrakes'],
 }
@@ -35,6 +37,7 @@ export const RALLY: Recipe = {
 /** Softer and taller than rally, for landings and ruts, with firmer bars to hold the tall body up. */
 export const CROSS_COUNTRY: Recipe = {
   ...RALLY,
+  usualTires: 'offroad',
   dials: {
     ...RALLY.dials,
     tirePressureFront: { base: 19, heavy: 1.5, nose: 0.5 },
@@ -58,7 +61,7 @@ export const CROSS_COUNTRY: Recipe = {
   springs: { kind: 'rally', frontHz: 1.45, rearHz: 1.45 },
   bars: { total: { base: 39, heavy: 2 }, rearwardPct: { FWD: 14, RWD: 2, AWD: 5 } },
   bumpShare: { front: 0.4, rear: 0.4 },
-  gearing: { topSpeedShare: 0.78, grip: 1 },
+  gearing: { topSpeedShare: 0.78 },
   required: ['rallySprings', 'offroadDiff', 'frontBar', 'rearBar', 'raceTransmission'],
   upgrades: ['offroadTires', 'awdSwap', 'widerRears', 'widerFronts', 'enginePower'],
 }

@@ -12,6 +12,8 @@ const FIRM_LOCK: Dial = { base: 94, power: 6 }
  */
 export const DRAG: Recipe = {
   family: 'drag',
+  surface: 'tarmac',
+  usualTires: 'sport',
   dials: {
     tirePressureFront: { FWD: DRIVEN_PSI, RWD: FREE_ROLLING_PSI, AWD: { ...DRIVEN_PSI, base: 21 } },
     tirePressureRear: { FWD: FREE_ROLLING_PSI, RWD: DRIVEN_PSI, AWD: DRIVEN_PSI },
@@ -35,7 +37,7 @@ export const DRAG: Recipe = {
   springs: { kind: 'race', frontHz: 1.6, rearHz: 2.4 },
   bars: { total: { base: 96, heavy: 6 }, rearwardPct: { FWD: 10, RWD: 3, AWD: 5 } },
   bumpShare: { front: { FWD: 0.35, RWD: 2.75, AWD: 2.75 }, rear: { FWD: 2.75, RWD: 0.35, AWD: 0.35 } },
-  gearing: { topSpeedShare: 1, grip: 1.3 },
+  gearing: { topSpeedShare: 1 },
   required: ['raceTransmission', 'raceDiff', 'raceSprings', 'frontBar', 'rearBar'],
   upgrades: [
     'dragTires',

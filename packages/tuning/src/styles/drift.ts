@@ -3,6 +3,8 @@ import type { Recipe } from './recipe'
 /** An easy slide: hard rear tires let go early, the more so on a weak car. */
 export const DRIFT: Recipe = {
   family: 'drift',
+  surface: 'tarmac',
+  usualTires: 'drift',
   dials: {
     tirePressureFront: { base: 30, heavy: 1.5, nose: 0.5 },
     tirePressureRear: { base: 36, heavy: 1.5, power: -2, nose: -0.75 },
@@ -28,7 +30,7 @@ export const DRIFT: Recipe = {
   springs: { kind: 'race', frontHz: 1.8, rearHz: 1.7 },
   bars: { total: { base: 16.5, heavy: 1.5 }, rearwardPct: { FWD: 20, RWD: 4, AWD: 8 } },
   bumpShare: { front: 0.5, rear: 0.5 },
-  gearing: { topSpeedShare: 0.75, grip: 1, slideKmh: 130 },
+  gearing: { topSpeedShare: 0.75, slideKmh: 130 },
   required: ['rwdSwap', 'driftSprings', 'driftDiff', 'frontBar', 'rearBar', 'raceBrakes', 'raceTransmission'],
   upgrades: ['driftTires', 'driftPower', 'weightReduction'],
 }
@@ -38,8 +40,8 @@ export const COMPETITION_DRIFT: Recipe = {
   ...DRIFT,
   dials: {
     ...DRIFT.dials,
-    tirePressureFront: { base: 29, heavy: 1.5, nose: 0.5 },
-    tirePressureRear: { base: 33, heavy: 1.5, power: -1, nose: -0.75 },
+    tirePressureFront: { base: 29.5, heavy: 1.5, nose: 0.5 },
+    tirePressureRear: { base: 33.5, heavy: 1, power: -0.5, nose: -0.5 },
     camberFront: -5,
     camberRear: { base: -0.7, power: 0.15 },
     toeFront: 1,
@@ -55,8 +57,8 @@ export const COMPETITION_DRIFT: Recipe = {
     diffCenterBalance: { base: 95, power: -4 },
   },
   springs: { kind: 'race', frontHz: 2, rearHz: 1.9 },
-  bars: { ...DRIFT.bars, total: { base: 19, heavy: 1.5 } },
+  bars: { ...DRIFT.bars, total: { base: 18.5, heavy: 1.5 } },
   bumpShare: { front: 0.55, rear: 0.4 },
-  gearing: { topSpeedShare: 0.82, grip: 1, slideKmh: 150 },
+  gearing: { topSpeedShare: 0.82, slideKmh: 150 },
   upgrades: [...DRIFT.upgrades, 'widerRears'],
 }

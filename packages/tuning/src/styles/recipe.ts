@@ -1,4 +1,4 @@
-import type { Drivetrain, SliderKey } from '@ctc/contract'
+import type { Drivetrain, SliderKey, Tires } from '@ctc/contract'
 import type { PartKey } from '../parts/catalog'
 import type { SpringKind } from '../setup/types'
 
@@ -8,6 +8,8 @@ export interface Dial {
   heavy?: number
   power?: number
   nose?: number
+  /** It never goes under this. */
+  least?: number
 }
 
 /** The same for every drivetrain, or one for each that has the slider. */
@@ -16,21 +18,26 @@ export type Setting = number | Dial | Partial<Record<Drivetrain, number | Dial>>
 /** The sliders whose value is a setting as it stands. Pressures are in psi; ride height and aero are knob positions. */
 type DialKey = Exclude<SliderKey, 'finalDrive' | `${'gear' | 'antiroll' | 'spring' | 'bump'}${string}`>
 
+export type Surface = 'tarmac' | 'loose'
+
 export interface Recipe {
   /** Chooses the wording of the reasons. */
   family: 'grip' | 'speed' | 'drag' | 'drift' | 'dirt'
+  surface: Surface
+  /** The compound that the pressures are for, and that is assumed while the car's own is unknown. */
+  usualTires: Tires
   /** A slider that is left out stays as it is. */
   dials: Partial<Record<DialKey, Setting>>
   springs: { kind: SpringKind, frontHz: number, rearHz: number, downforceStiffening?: number }
   /** Both bars together, and by how many points the front bar's share is under the front weight. */
   bars: { total: Setting, rearwardPct: Setting }
+  /** What the bars are trimmed to, where FH6's panel was read. */
+  mechBalance?: number
   /** Bump as a share of the same axle's rebound. */
   bumpShare: { front: Setting, rear: Setting }
   gearing: {
     /** Below 1 for a style that never reaches the car's top speed. */
     topSpeedShare: number
-    /** What the style's tires and surface give at a launch, against street tires on tarmac. */
-    grip: number
     /** The wheel speed that a slide needs. */
     slideKmh?: number
   }

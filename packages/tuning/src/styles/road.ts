@@ -2,16 +2,18 @@ import type { Recipe } from './recipe'
 
 export const BALANCED: Recipe = {
   family: 'grip',
+  surface: 'tarmac',
+  usualTires: 'sport',
   dials: {
     tirePressureFront: {
-      FWD: { base: 30.5, heavy: 1.5, nose: 0.25 },
-      RWD: { base: 30, heavy: 1.5, nose: 0.75 },
-      AWD: { base: 30, heavy: 1.5, nose: 0.75 },
+      FWD: { base: 30.5, heavy: 0.75, nose: 0.2 },
+      RWD: { base: 30, heavy: 0.75, nose: 0.5 },
+      AWD: { base: 30, heavy: 0.75, nose: 0.5 },
     },
     tirePressureRear: {
-      FWD: { base: 29, heavy: 1.5, nose: -0.25 },
-      RWD: { base: 29.5, heavy: 1.5, nose: -0.75 },
-      AWD: { base: 30, heavy: 1.5, nose: -0.75 },
+      FWD: { base: 29.25, heavy: 0.75, nose: -0.2 },
+      RWD: { base: 29.5, heavy: 0.75, nose: -0.5 },
+      AWD: { base: 30, heavy: 0.75, nose: -0.5 },
     },
     camberFront: { base: -1.4, heavy: -0.15, nose: -0.15 },
     camberRear: { base: -0.9, heavy: -0.1, nose: 0.15 },
@@ -41,8 +43,9 @@ export const BALANCED: Recipe = {
     total: { FWD: { base: 44, heavy: 4 }, RWD: { base: 51, heavy: 4 }, AWD: { base: 58, heavy: 4 } },
     rearwardPct: { FWD: 33, RWD: { base: 7, power: -2 }, AWD: 11 },
   },
+  mechBalance: 0.55,
   bumpShare: { front: 0.55, rear: 0.55 },
-  gearing: { topSpeedShare: 1, grip: 1 },
+  gearing: { topSpeedShare: 1 },
   required: ['raceSprings', 'frontBar', 'rearBar', 'raceDiff', 'sportTransmission'],
   upgrades: [
     'sportTires',
@@ -58,16 +61,18 @@ export const BALANCED: Recipe = {
 
 export const HANDLING: Recipe = {
   family: 'grip',
+  surface: 'tarmac',
+  usualTires: 'sport',
   dials: {
     tirePressureFront: {
-      FWD: { base: 31, heavy: 1.25, nose: 0.25 },
-      RWD: { base: 30.5, heavy: 1.25, nose: 0.5 },
-      AWD: { base: 30.5, heavy: 1.25, nose: 0.5 },
+      FWD: { base: 30.75, heavy: 0.75, nose: 0.2 },
+      RWD: { base: 30.4, heavy: 0.75, nose: 0.5 },
+      AWD: { base: 30.4, heavy: 0.75, nose: 0.5 },
     },
     tirePressureRear: {
-      FWD: { base: 29.5, heavy: 1.25, nose: -0.25 },
-      RWD: { base: 30, heavy: 1.25, nose: -0.5 },
-      AWD: { base: 30.5, heavy: 1.25, nose: -0.5 },
+      FWD: { base: 29.5, heavy: 0.75, nose: -0.2 },
+      RWD: { base: 30, heavy: 0.75, nose: -0.5 },
+      AWD: { base: 30.4, heavy: 0.75, nose: -0.5 },
     },
     camberFront: { base: -1.8, heavy: -0.1, nose: -0.1 },
     camberRear: { base: -1.2, heavy: -0.1, nose: 0.15 },
@@ -84,7 +89,7 @@ export const HANDLING: Recipe = {
       RWD: { base: 0.75, power: 0.2, nose: -0.1 },
       AWD: { base: 0.6, power: 0.15, nose: -0.1 },
     },
-    brakeBalance: { base: 51, nose: 2 },
+    brakeBalance: { base: 51, nose: 2, least: 50 },
     brakePressure: { base: 110, heavy: 8 },
     diffFrontAccel: { FWD: { base: 26, power: 4 }, AWD: { base: 34, power: 8 } },
     diffFrontDecel: 3,
@@ -97,8 +102,9 @@ export const HANDLING: Recipe = {
     total: { FWD: { base: 48, heavy: 4 }, RWD: { base: 54, heavy: 4 }, AWD: { base: 61, heavy: 4 } },
     rearwardPct: { FWD: 35, RWD: { base: 9, power: -2 }, AWD: 13 },
   },
+  mechBalance: 0.58,
   bumpShare: { front: 0.57, rear: 0.57 },
-  gearing: { topSpeedShare: 1, grip: 1.15 },
+  gearing: { topSpeedShare: 1 },
   required: [...BALANCED.required, 'raceBrakes', 'frontAero', 'rearAero'],
   upgrades: [
     'sportTires',
@@ -117,8 +123,8 @@ export const TOP_SPEED: Recipe = {
   family: 'speed',
   dials: {
     ...BALANCED.dials,
-    tirePressureFront: { base: 37, heavy: 2, nose: 0.75 },
-    tirePressureRear: { base: 37, heavy: 2, nose: -0.75 },
+    tirePressureFront: { base: 37, heavy: 1.5, nose: 0.5 },
+    tirePressureRear: { base: 37, heavy: 1.5, nose: -0.5 },
     camberFront: -0.4,
     camberRear: -0.3,
     toeRear: 0,
@@ -129,6 +135,7 @@ export const TOP_SPEED: Recipe = {
     aeroRear: 0,
   },
   bars: { ...BALANCED.bars, rearwardPct: { FWD: 30, RWD: 5, AWD: 8 } },
+  mechBalance: undefined,
   required: ['raceTransmission', 'raceSprings', 'raceDiff'],
   upgrades: ['enginePower', 'stockWing', 'raceDriveline', 'frontBar', 'rearBar'],
 }

@@ -1,3 +1,5 @@
+const MORE_GEARS = 'More gears keep the engine nearer its peak power, which pays on this strip.'
+
 /** Each part's name, and what it gives. */
 export const PART_TEXT = {
   PART_RACE_SPRINGS: 'Race springs and dampers',
@@ -14,6 +16,18 @@ export const PART_TEXT = {
   BENEFIT_SPORT_TRANSMISSION: 'Opens the final drive. A race transmission does too.',
   PART_RACE_TRANSMISSION: 'Race transmission',
   BENEFIT_RACE_TRANSMISSION: 'Opens every gear and shifts faster.',
+  PART_DRAG_TRANSMISSION: 'Race transmission, %{gears}-speed',
+  BENEFIT_DRAG_TRANSMISSION: 'Opens every gear. The quickest pass uses %{used} of them.',
+  PART_SIX_SPEED: 'Race transmission, 6-speed',
+  BENEFIT_SIX_SPEED: MORE_GEARS,
+  PART_SEVEN_SPEED: 'Race transmission, 7-speed',
+  BENEFIT_SEVEN_SPEED: MORE_GEARS,
+  PART_EIGHT_SPEED: 'Race transmission, 8-speed',
+  BENEFIT_EIGHT_SPEED: MORE_GEARS,
+  PART_NINE_SPEED: 'Race transmission, 9-speed',
+  BENEFIT_NINE_SPEED: MORE_GEARS,
+  PART_TEN_SPEED: 'Race transmission, 10-speed',
+  BENEFIT_TEN_SPEED: MORE_GEARS,
   PART_RACE_DIFF: 'Race differential',
   BENEFIT_RACE_DIFF: 'Opens acceleration and deceleration lock.',
   PART_DRIFT_DIFF: 'Drift differential',

@@ -1,0 +1,78 @@
+import type { Range } from '@ctc/contract'
+import { clamp, range } from 'es-toolkit'
+import { GEAR_STEP } from '../simulator/gearSearch'
+import {
+  FINAL_DRIVE_RANGE,
+  fitGears,
+  GEAR_RANGE,
+  gearSpeeds,
+  snapRatio,
+  type Spread,
+  USUAL_FINAL_DRIVE,
+} from './ratios'
+
+/** The final drives that leave room to move either way, by the player or for an error in speed per ratio. */
+const ROOMY_FINAL_DRIVE: Range = { min: 2.9, max: 4.7 }
+
+type Ratios = (number | undefined)[]
+
+export interface Layout {
+  spread: Spread
+  /** Final drive × the last gear in use. */
+  overall: number
+  /** One for each gear: the player's own ratios, and those in the game. */
+  kept: Ratios
+  current: Ratios
+  keptFinalDrive?: number
+}
+
+/**
+ * The ratio of the last gear in use. It stays as it is where the final drive can do the rest, since that is one slider
+ * less to move.
+ */
+const lastGearOf = ({ spread: { used }, overall, kept, current, keptFinalDrive }: Layout, shape: number[]): number => {
+  const last = used - 1
+  if (keptFinalDrive) {
+    return overall / keptFinalDrive
+  }
+  const keptGears = range(last).flatMap((gear) => (kept[gear] ? [{ gear, ratio: kept[gear] }] : []))
+  const tallest = GEAR_RANGE.min / shape[shape.length - 1]
+  const shortest = Math.min(
+    GEAR_RANGE.max / shape[0],
+    ...keptGears.map(({ gear, ratio }) => ratio / shape[gear] ** (1 / 2)),
+  )
+  const today = current[last] ?? NaN
+  if (today >= tallest && today <= shortest && overall / today >= ROOMY_FINAL_DRIVE.min
+    && overall / today <= ROOMY_FINAL_DRIVE.max) {
+    return today
+  }
+  const nearest = keptGears.pop()
+  const wanted = Math.min(nearest ? nearest.ratio / shape[nearest.gear] : overall / USUAL_FINAL_DRIVE, shortest)
+  // Where the sliders cannot give both ends, the last gear's speed comes first.
+  const reaching = clamp(wanted, overall / FINAL_DRIVE_RANGE.max * 1.01, overall / FINAL_DRIVE_RANGE.min / 1.01)
+  return clamp(reaching, tallest, GEAR_RANGE.max / GEAR_STEP.min ** last)
+}
+
+/** Ratios for a spread. Between two that are fixed, the others keep the spread's own share of the way. */
+export const layGears = (layout: Layout): number[] => {
+  const { spread, kept } = layout
+  const last = spread.used - 1
+  const shape = gearSpeeds(spread, kept.length).map((speedMs) => spread.lastMs / speedMs)
+  const pins = [...kept]
+  const shortest = Math.min(...range(last).map((gear) => (kept[gear] ?? Infinity) / GEAR_STEP.min ** (last - gear)))
+  const tallest = Math.max(...range(last, kept.length).map((gear) => (kept[gear] ?? 0) / shape[gear]))
+  pins[last] ??= snapRatio('gear1', Math.min(Math.max(lastGearOf(layout, shape), tallest), shortest))
+  const lowest = pins.findIndex((ratio) => ratio !== undefined)
+  pins[0] ??= Math.min(GEAR_RANGE.max, (pins[lowest] ?? 1) * shape[0] / shape[lowest])
+
+  const fixed = pins.flatMap((ratio, gear) => (ratio === undefined ? [] : [{ gear, ratio }]))
+  const wanted = shape.map((share, gear) => {
+    const below = fixed.filter((pin) => pin.gear <= gear).pop() ?? fixed[0]
+    const above = fixed.find((pin) => pin.gear > gear)
+    const along = share / shape[below.gear]
+    return above
+      ? below.ratio * along ** (Math.log(above.ratio / below.ratio) / Math.log(shape[above.gear] / shape[below.gear]))
+      : below.ratio * along
+  })
+  return fitGears(wanted, kept)
+}
