@@ -1,13 +1,14 @@
 import { useState } from 'react'
 import { useNavigation } from '@react-navigation/native'
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
+import { uniq } from 'es-toolkit'
 import type { GarageCar } from '@/database/tables/cars'
 import { t } from '@/lang/i18n'
 import type { Routes } from '@/navigation/routes'
 import type { NamedModel } from '@/services/GarageService'
 import * as ReviewService from '@/services/ReviewService'
 import { rowError, rowText } from '@/utils/fieldText'
-import { shotTitle } from '@/utils/shotText'
+import { pageName } from '@/utils/pageText'
 import { complain, trySaving } from '@/utils/toasts'
 import type { OpenDraft } from './useDraft'
 
@@ -17,13 +18,18 @@ export type SaveQuestion
     | { kind: 'build', builds: GarageCar[], answer: (carId: string | undefined) => Promise<unknown> }
 
 /** What a save would settle without the player's word. */
-const openPoints = ({ review: { toCheck, problems, discarded, doubtfulGearCount } }: OpenDraft): string[] => [
-  ...toCheck.filter(({ state }) => state === 'doubtful').map(rowText),
-  ...doubtfulGearCount ? [t('GEAR_COUNT', { count: doubtfulGearCount })] : [],
-  ...problems
-    .filter(({ kind, shot }) => kind === 'disagrees' || (shot.readout && discarded.includes(shot)))
-    .map(({ shot }) => t('PHOTO_LEFT_OUT', { title: shotTitle(shot) })),
-]
+const openPoints = ({ review: { toCheck, problems, discarded, doubtfulGearCount } }: OpenDraft): string[] => {
+  const leftOut = problems
+    .filter(({ kind, shot }) => kind === 'disagrees' || discarded.includes(shot))
+    .flatMap(({ shot }) => shot.readout?.pageType ?? [])
+  return [
+    ...toCheck.filter(({ state }) => state === 'doubtful').map(rowText),
+    ...(doubtfulGearCount ? [t('GEAR_COUNT', { count: doubtfulGearCount })] : []),
+    ...(leftOut.length > 0
+      ? [t('PHOTOS_LEFT_OUT', { count: leftOut.length, pages: uniq(leftOut).map(pageName).join(', ') })]
+      : []),
+  ]
+}
 
 /** Saves a reviewed capture and opens the car's plan. A clean one takes one press. */
 export const useReviewSave = (draft: OpenDraft) => {

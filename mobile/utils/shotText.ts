@@ -13,10 +13,11 @@ export type ProblemGroup = [ShotProblem<Shot>, ...ShotProblem<Shot>[]]
 export const pageOf = ({ readout, askedPage }: Shot): PageType | undefined =>
   readout?.pageType ?? askedPage ?? undefined
 
-/** What to call a shot. */
+/** What to call a shot. Until it is read, a picked photo goes by its file's name, since it may be of anything. */
 export const shotTitle = (shot: Shot): string => {
   const page = pageOf(shot)
-  return page ? t('PHOTO_OF_PAGE', { page: pageName(page) }) : shot.fileName ?? t('PHOTO_PICKED')
+  const title = page ? t('PHOTO_OF_PAGE', { page: pageName(page) }) : t('PHOTO_PICKED')
+  return shot.readout ? title : shot.fileName ?? title
 }
 
 const causeOf = (problem: ShotProblem<Shot>): string | number => {

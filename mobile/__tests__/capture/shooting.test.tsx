@@ -177,7 +177,7 @@ describe('a shot of the wrong thing', () => {
     await seePage('Stats: read')
     expect(screen.queryByText(/shows ratings/)).toBeNull()
     await press('Review')
-    await screen.findByRole('button', { name: /^Tires: Sport/ })
+    await screen.findByRole('button', { name: /^Tire compound: Sport/ })
   })
 
   test('a picture that is not the game is named with its own reason, marks no page, and can be removed', async () => {
@@ -210,7 +210,7 @@ describe('a shot of the wrong thing', () => {
     await screen.findByText(/Tires photo is of another car, the 1998 Toyota Supra RZ/)
     await press('Review')
     await press('Save car')
-    await screen.findByText('Tires photo: left out')
+    await screen.findByText('Left out: 1 photo (Tires)')
     expect((await save('Yes, save')).state.values).toEqual({})
     await waitFor(() => expect(keptScenes()).toEqual(['stats']))
   })

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import type { ProblemKind } from '@ctc/tuning'
+import { isUnanswered, type ProblemKind } from '@ctc/tuning'
 import ActionButton from '@/components/ui/ActionButton'
 import Notice from '@/components/ui/Notice'
 import Row from '@/components/ui/Row'
@@ -28,7 +27,7 @@ const ACTIONS: Record<ProblemKind, Action[]> = {
   newBuild: ['retake', 'use'],
   typedBefore: ['dropTyping', 'use'],
   ratings: ['retake'],
-  poorPhoto: ['retake'],
+  poorPhoto: ['retake', 'use'],
 }
 
 const labelOfUse = (group: ProblemGroup, { owned }: OpenDraft): TextKey => {
@@ -43,7 +42,7 @@ interface ProblemNoticeProps {
   group: ProblemGroup
   draft: OpenDraft
   /** At the shutter, where the picture must stay in view: the ways to shoot the page again, and to type it. */
-  shutter?: { onRetake: () => unknown, onType: () => unknown, dismissButton: ReactNode }
+  shutter?: { onRetake: () => unknown, onType: () => unknown, onDismiss: () => void }
 }
 
 /** What is wrong with one or more shots, and the ways to settle it. */
@@ -63,12 +62,16 @@ const ProblemNotice = ({ group, draft, shutter }: ProblemNoticeProps) => {
     })
   }
 
+  // The rows that a poor photo left open are answered one by one, and that settles it too.
+  const hasOpenRows
+    = kind === 'poorPhoto' && draft.review.toCheck.some((row) => row.shot === problem.shot && isUnanswered(row))
+
   const offers: Record<Action, [label: TextKey, onPress: (() => unknown) | undefined]> = {
     retry: ['SHOT_RETRY', () => retry(ids)],
     type: ['TYPE_IT_IN', isOfNoPage ? undefined : shutter?.onType],
     retake: [kind === 'newBuild' ? 'SHOT_STATS_TOO' : 'SHOT_RETAKE', isOfNoPage ? undefined : shutter?.onRetake],
     remove: ['SHOT_REMOVE_SHORT', () => trySaving(() => PhotoService.removeShots(ids))],
-    use: [labelOfUse(group, draft), () => answer(shots)],
+    use: [labelOfUse(group, draft), hasOpenRows ? undefined : () => answer(shots)],
     dropTyping: [
       'SHOT_DROP_TYPING',
       () => draft.change({ edits: draft.review.edits, choice: draft.review.choice ?? null }),
@@ -83,19 +86,23 @@ const ProblemNotice = ({ group, draft, shutter }: ProblemNoticeProps) => {
   })
 
   return (
-    <Notice tone={problem.shot.readout ? 'caution' : 'error'} message={problemText(group, draft)}>
-      {problem.kind === 'disagrees' && (
-        <RivalShots shots={[problem.rival, problem.shot]} onChoose={(shot, over) => answer([shot], over)} />
-      )}
-      <Row wrap style={styles.buttons}>
-        {kind !== 'disagrees'
-          && (!shutter || isOfNoPage)
-          && shots.map((shot) => <Thumbnail key={shot.id} shot={shot} />)}
-        {buttons.map((button, index) => (
-          <ActionButton key={button.label} small kind={index === 0 ? 'primary' : 'outline'} {...button} />
-        ))}
-        {shutter?.dismissButton}
-      </Row>
+    <Notice
+      tone={problem.shot.readout ? 'caution' : 'error'}
+      message={problemText(group, draft)}
+      onDismiss={shutter?.onDismiss}
+    >
+      {problem.kind === 'disagrees'
+        ? (
+            <RivalShots shots={[problem.rival, problem.shot]} onChoose={(shot, over) => answer([shot], over)} />
+          )
+        : (
+            <Row wrap style={styles.buttons}>
+              {(!shutter || isOfNoPage) && shots.map((shot) => <Thumbnail key={shot.id} shot={shot} />)}
+              {buttons.map((button, index) => (
+                <ActionButton key={button.label} small kind={index === 0 ? 'primary' : 'outline'} {...button} />
+              ))}
+            </Row>
+          )}
     </Notice>
   )
 }

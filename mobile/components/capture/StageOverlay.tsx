@@ -1,9 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
 import ActionButton from '@/components/ui/ActionButton'
-import IconAction from '@/components/ui/IconAction'
 import Notice from '@/components/ui/Notice'
-import Row from '@/components/ui/Row'
-import { colors, sizes, space } from '@/config/theme.config'
+import { sizes, space } from '@/config/theme.config'
 import { useShotQueue } from '@/context/ShotQueueContext'
 import type { CaptureControls } from '@/hooks/useCapture'
 import type { OpenDraft } from '@/hooks/useDraft'
@@ -16,9 +14,6 @@ interface StageOverlayProps {
   draft: OpenDraft
   onReview: () => void
 }
-
-const closeButton = (onPress: () => void) =>
-  <IconAction icon="close" color={colors.text} label={t('PROBLEM_DISMISS')} onPress={onPress} />
 
 /**
  * What lies over the picture, so that it keeps its size while the player aims: a shot's problem, the offer to choose
@@ -47,16 +42,17 @@ const StageOverlay = ({ capture, draft, onReview }: StageOverlayProps) => {
               shutter={{
                 onType,
                 onRetake: () => capture.retake(problems),
-                dismissButton: closeButton(() => capture.dismiss(problems)),
+                onDismiss: () => capture.dismiss(problems),
               }}
             />
           )
         : (
-            <Notice icon="build" message={t(partsFirst === 'stock' ? 'PARTS_FIRST_STOCK' : 'PARTS_FIRST_PADLOCKS')}>
-              <Row wrap style={styles.buttons}>
-                <ActionButton small label={t('PARTS_FIRST')} onPress={onReview} />
-                {closeButton(capture.declineParts)}
-              </Row>
+            <Notice
+              icon="build"
+              message={t(partsFirst === 'stock' ? 'PARTS_FIRST_STOCK' : 'PARTS_FIRST_PADLOCKS')}
+              onDismiss={capture.declineParts}
+            >
+              <ActionButton small label={t('PARTS_FIRST')} onPress={onReview} />
             </Notice>
           )}
     </ScrollView>
@@ -67,7 +63,6 @@ const styles = StyleSheet.create({
   corner: { position: 'absolute', left: space.sm, top: space.sm },
   sheet: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%' },
   notice: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', padding: space.xs },
-  buttons: { justifyContent: 'flex-end' },
 })
 
 export default StageOverlay

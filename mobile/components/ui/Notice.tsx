@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { radius, space, type Tone, tones } from '@/config/theme.config'
+import { t } from '@/lang/i18n'
 import AppText from './AppText'
 import Icon, { type IconName } from './Icon'
+import IconAction from './IconAction'
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'info-outline',
@@ -16,15 +18,22 @@ interface NoticeProps {
   message: string
   tone?: Tone
   icon?: IconName
+  /** Adds a button that closes it. */
+  onDismiss?: () => void
   /** Buttons that act on the message. */
   children?: ReactNode
 }
 
-const Notice = ({ message, tone = 'accent', icon = ICONS[tone], children }: NoticeProps) => (
+const Notice = ({ message, tone = 'accent', icon = ICONS[tone], onDismiss, children }: NoticeProps) => (
   <View style={[styles.frame, { backgroundColor: tones[tone].ground }]} role={tone === 'error' ? 'alert' : undefined}>
     <View style={styles.line}>
       <Icon name={icon} color={tones[tone].color} size={20} />
       <AppText variant="caption" color={tones[tone].color} style={styles.words}>{message}</AppText>
+      {onDismiss && (
+        <View style={styles.corner}>
+          <IconAction icon="close" color={tones[tone].color} label={t('NOTICE_DISMISS')} onPress={onDismiss} />
+        </View>
+      )}
     </View>
     {children}
   </View>
@@ -34,6 +43,7 @@ const styles = StyleSheet.create({
   frame: { padding: space.md, gap: space.sm, borderRadius: radius.card },
   line: { flexDirection: 'row', gap: space.sm },
   words: { flex: 1 },
+  corner: { marginTop: -space.md, marginRight: -space.md, marginLeft: -space.sm },
 })
 
 export default Notice

@@ -92,7 +92,7 @@ export const capture = {
   SHOT_USE: 'This one',
   SHOT_USE_NAMED: 'Use the photo with %{value}',
   SHOT_DROP_TYPING: 'Start fresh',
-  PROBLEM_DISMISS: 'Dismiss',
+  NOTICE_DISMISS: 'Dismiss',
   PROBLEM_UNREAD: { one: '%{title} not read. %{cause}', other: '%{count} photos not read. %{cause}' },
   PROBLEM_POOR_PHOTO: '%{title}: %{cause}',
   PROBLEM_RATINGS:
@@ -200,7 +200,7 @@ export const capture = {
   UNCHECKED_QUESTION: { one: 'Is this right?', other: 'Are these right?' },
   UNCHECKED_DETAIL: 'Check against the game, since the tune builds on what you save.',
   GEAR_COUNT: { one: 'The gearbox has 1 gear', other: 'The gearbox has %{count} gears' },
-  PHOTO_LEFT_OUT: '%{title}: left out',
+  PHOTOS_LEFT_OUT: { one: 'Left out: 1 photo (%{pages})', other: 'Left out: %{count} photos (%{pages})' },
   UNCHECKED_CONFIRM: 'Yes, save',
   BUILD_QUESTION: 'Is this a new build?',
   BUILD_DETAIL: 'Your garage already has this model.',

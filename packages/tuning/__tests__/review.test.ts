@@ -253,6 +253,13 @@ describe('unread shots', () => {
     expect(told(review([stats(), poor, bars(20, 30)]))).toEqual([])
     expect(told(review([stats(), poor], { edits: typed({ antirollFront: '20' }, 99) }))).toEqual([])
   })
+
+  test('a cause is told even where no value is open, since it may hide gears', () => {
+    const shots = [stats(), { ...gearing([4, 3, 2]), cause: 'cutOff' }]
+    expect([told(review(shots)), review(shots).doubtfulGearCount]).toEqual([['1 poorPhoto'], 3])
+    expect(told(review(shots, { answers: [answer('poorPhoto', '1')] }))).toEqual([])
+    expect(review([...shots, gearing([4, 3, 2, 1])]).isClear).toBe(true)
+  })
 })
 
 describe('edits', () => {

@@ -43,19 +43,19 @@ export const gearErrors = (
   return errors
 }
 
-/** Gears that start at first are saved as the whole gearbox. Gives their count if more were expected. */
+/** Gears that start at first are saved as the whole gearbox. Gives their count if there may be more. */
 export const doubtfulGearCount = (
   edited: MergedReadout,
   shots: ReadShot<CapturedShot>[],
   owned: SetupState | undefined,
 ): number | undefined => {
   const count = highestGear(slidersShown(edited))
-  const counts = shots
-    .filter(({ readout }) => readout.pageType === 'gearing')
-    .map(({ readout }) => highestGear(slidersShown(readout)))
+  const pages = shots.map(({ readout }) => readout).filter(({ pageType }) => pageType === 'gearing')
+  const counts = pages.map((page) => highestGear(slidersShown(page)))
   // A shot that only repeats the garage car's first gears is the top of a list that scrolls.
   const repeats = owned && counts.length > 0 && !sheetsDiffer(sheetOf(owned), edited, GEAR_KEYS)
   const known = repeats ? undefined : owned?.gearCount
   const expected = counts.length > 0 ? Math.max(known ?? 0, ...counts) : known ?? FEW_GEARS
-  return edited.fields.gear1 && count < expected ? count : undefined
+  const mayBeCut = pages.length > 0 && pages.every(({ cause }) => cause)
+  return edited.fields.gear1 && (count < expected || mayBeCut) ? count : undefined
 }

@@ -1,4 +1,4 @@
-import { isTrusted, PAGE_TYPES, type PageType } from '@ctc/contract'
+import { type Cause, isTrusted, PAGE_TYPES, type PageType } from '@ctc/contract'
 import { isNotNil, last, pickBy, sortBy } from 'es-toolkit'
 import type {
   Capture,
@@ -79,15 +79,27 @@ const withStockFigures = (
     .reduce((filled, field) => editField(filled, field, stock?.[field]), readout)
 }
 
+/** The fault that the reader saw in a photo, until a retake or the player has made up for it. */
+const causeOf = (
+  shot: ReadShot<CapturedShot>,
+  used: ReadShot<CapturedShot>[],
+  toCheck: ReviewRow[],
+): Cause | undefined => {
+  const { pageType, fields, cause } = shot.readout
+  const asked = toCheck.filter((row) => row.shot === shot && row.field !== 'game' && row.state !== 'stock')
+  const [ofOpenRow] = asked.filter(isUnanswered).flatMap(({ field }) => fields[field]?.cause ?? cause ?? [])
+  // With no row to show for it, the fault may have hidden rows that nothing asks for, such as the last gears.
+  return ofOpenRow ?? (asked.length === 0 && shot === last(shotsOf(pageType, used)) ? cause : undefined)
+}
+
 /** What is wrong with the shots that are used, for as long as it leaves something open. */
 const shortcomings = <Shot extends CapturedShot>(
   used: ReadShot<Shot>[],
   toCheck: ReviewRow<Shot>[],
   { owned, answers }: Capture<Shot>,
 ): ShotProblem<Shot>[] => {
-  const open = toCheck.filter((row) => isUnanswered(row) && row.field !== 'game')
   const stats = shotsOf('stats', used)
-  const lacksSpecs = open.some(({ field, state }) => state === 'blank' && SPECS.some((spec) => spec === field))
+  const lacksSpecs = toCheck.some(({ field, state }) => state === 'blank' && SPECS.some((spec) => spec === field))
   const newestBadge = last(used.filter(({ readout }) => piOf(readout) !== undefined))
   const [piValue, knownPi] = [newestBadge && piOf(newestBadge.readout), owned?.setup.car.piValue]
   const isNewBuild = stats.length === 0 && knownPi !== undefined && piValue !== knownPi
@@ -100,10 +112,8 @@ const shortcomings = <Shot extends CapturedShot>(
     if (shot === newestBadge && piValue !== undefined && isNewBuild) {
       return [{ kind: 'newBuild', shot, piValue }]
     }
-    const [cause] = open
-      .filter((row) => row.shot === shot)
-      .flatMap(({ field }) => shot.readout.fields[field]?.cause ?? shot.readout.cause ?? [])
-    return cause ? [{ kind: 'poorPhoto', shot, cause }] : []
+    const cause = causeOf(shot, used, toCheck)
+    return cause && !answeredAtMs(answers, 'poorPhoto', shot) ? [{ kind: 'poorPhoto', shot, cause }] : []
   })
 }
 

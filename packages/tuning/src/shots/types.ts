@@ -107,7 +107,7 @@ type ProblemDetail<Shot>
     | { kind: 'typedBefore' }
     /** Used, but power and weight are on the panel's other view. */
     | { kind: 'ratings' }
-    /** Used, but some of its values are missing or doubtful for this cause. */
+    /** Used, but values may be missing or doubtful for this cause. */
     | { kind: 'poorPhoto', cause: Cause }
 
 export type ShotProblem<Shot = CapturedShot> = ProblemDetail<Shot> & { shot: Shot }
@@ -184,7 +184,7 @@ export interface CaptureReview<Shot = CapturedShot> {
   choice?: CarChoice
   /** The name to save, if no listed car is chosen. */
   typedName?: string
-  /** Set where the gearbox is shorter than expected, which a blurred or an untyped last gear would also give. */
+  /** Set where the gearbox may have more gears than were read or typed. */
   doubtfulGearCount?: number
   /** Why a new car's tabs are better shot once its parts are on, which would reset them. */
   partsFirst?: 'stock' | 'padlocks'

@@ -47,7 +47,7 @@ export const LABEL_TEXT = {
   FIELD_TOP_GEAR_SPEED: 'Top gear’s speed on the graph',
   FIELD_GRAPH_END_SPEED: 'Highest speed on the graph’s axis',
   FIELD_MECH_BALANCE: 'Mech. Balance',
-  FIELD_TIRES: 'Tires',
+  FIELD_TIRES: 'Tire compound',
   FIELD_STYLE: 'Style',
   FIELD_STRIP_M: 'Strip length',
   FIELD_TIRE_PRESSURE_FRONT: 'Front tire pressure',
