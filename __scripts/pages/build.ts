@@ -22,6 +22,8 @@ export interface Setting {
   unit?: Unit
   range: Range
   locked: boolean
+  /** Set where the page prints other decimals than players describe. */
+  decimals?: number
 }
 
 export const KW_PER_POWER_UNIT = { hp: KW_PER_HP, kW: 1, PS: KW_PER_PS }
@@ -52,6 +54,9 @@ export const powerKwOf = ({ power }: Pick<Build, 'power'>): number => power.valu
 
 /** A build's weight, whichever unit it is printed in. */
 export const weightKgOf = ({ weight }: Pick<Build, 'weight'>): number => weight.value * KG_PER_WEIGHT_UNIT[weight.unit]
+
+/** What FH6's Performance panel prints as Mech. Balance. */
+export const mechBalanceOf = ({ frontWeightPct }: Build): number => frontWeightPct / 100
 
 /** Where the knob sits on its track, from 0 to 1. */
 export const knobPositionOf = ({ value, range }: Setting): number => (value - range.min) / (range.max - range.min)

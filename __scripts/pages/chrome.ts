@@ -16,6 +16,7 @@ const HEADER = { y: 40, height: 40 }
 const TITLE = { y: 100, width: 330, height: 52 }
 const TABS = { y: 166, height: 42 }
 const BADGE_WIDTH = 116
+const BUMPER_WIDTH = 42
 const HINTS_Y = 1024
 
 /** A filled box with one line of text in its middle. */
@@ -69,8 +70,12 @@ export const drawHeader = (scene: Scene, title: string, driven: { car: CarName, 
 
 /** The strip of tabs under the title. */
 export const drawTabs = (scene: Scene, tabs: string[], selected: number) => {
-  const { margin, palette } = scene.look
+  const { margin, palette, hasTrimmings } = scene.look
   const pitch = (FRAME.width - 2 * margin) / tabs.length
+  if (hasTrimmings) {
+    drawPlate(scene, 'LB', { ...TABS, x: margin - BUMPER_WIDTH - 4, width: BUMPER_WIDTH }, palette.panel, 0.75)
+    drawPlate(scene, 'RB', { ...TABS, x: FRAME.width - margin + 2, width: BUMPER_WIDTH }, palette.panel, 0.75)
+  }
   tabs.forEach((tab, index) => {
     const paint = index === selected ? palette.selectedRow : palette.row
     drawPlate(scene, tab.toUpperCase(), { ...TABS, x: margin + index * pitch, width: pitch - 2 }, paint, 0.85)

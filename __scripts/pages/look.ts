@@ -1,5 +1,6 @@
 import type { Random } from 'random-js'
 import { type Palette, PALETTES } from './palettes'
+import { randomWording, type Wording } from './tuning/wording'
 
 /** Each is an `@fontsource` package, so that a page is the same on every machine. */
 export const FONTS = ['barlow', 'barlow-condensed', 'titillium-web', 'archivo-narrow', 'oswald', 'lato'] as const
@@ -30,7 +31,8 @@ export interface Look {
   unitPlace: 'heading' | 'value'
   /** `share` is of the row's width, and `valueGap` lies between the track and the room for the value. */
   track: { share: number, thickness: number, filled: boolean, valueGap: number }
-  knob: 'ring' | 'disc' | 'bar'
+  /** Without a knob, the track is always filled. */
+  knob: 'ring' | 'disc' | 'bar' | 'none'
   marksDefault: boolean
   graph: {
     height: number
@@ -42,6 +44,12 @@ export interface Look {
     /** Under the sliders where they leave room, and not under the description. */
     underSliders: boolean
   }
+  wording: Wording
+  padlock: 'solid' | 'keyhole' | 'ringed'
+  /** Small hollow markers on some tracks, LB and RB on the tab strip, and an outline around the selected row. */
+  hasTrimmings: boolean
+  /** Whether the graph's speed axis has a number at its middle, as well as at its end. */
+  numbersMidAxis: boolean
 }
 
 const randomNumberMarks = (random: Random): Pick<Look, 'decimalMark' | 'thousandsMark'> => random.bool(0.65)
@@ -73,7 +81,7 @@ export const randomLook = (random: Random): Look => ({
     filled: random.bool(),
     valueGap: random.integer(16, 36),
   },
-  knob: random.pick(['ring', 'ring', 'disc', 'disc', 'bar'] as const),
+  knob: random.pick(['ring', 'ring', 'disc', 'none', 'bar'] as const),
   marksDefault: random.bool(0.75),
   graph: {
     height: random.integer(190, 290),
@@ -83,6 +91,10 @@ export const randomLook = (random: Random): Look => ({
     limiterColour: random.pick(['#fa1e5a', '#fa1e5a', '#e02020', '#ff7a1a']),
     underSliders: random.bool(0.4),
   },
+  wording: randomWording(random),
+  padlock: random.pick(['solid', 'solid', 'keyhole', 'ringed'] as const),
+  hasTrimmings: random.bool(),
+  numbersMidAxis: random.bool(0.7),
 })
 
 /** A number with the look's decimal and thousands marks. */

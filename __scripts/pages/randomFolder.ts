@@ -5,12 +5,17 @@ import { drawPage } from './drawPage'
 import { type Label, labelOf } from './label'
 import { randomLook } from './look'
 import { randomBuild } from './randomBuild'
+import { withOtherSteps } from './randomSettings'
 import { seeded } from './seeded'
+
+const OTHER_STEPS_CHANCE = 0.4
 
 /** The build and the look that a seed gives to one page of a set. Every page has its own, for the most variety. */
 export const randomPage = (seed: number, set: number, pageType: PageType) => {
   const random = seeded(seed, set, PAGE_TYPES.indexOf(pageType))
-  return { build: randomBuild(random), look: randomLook(random) }
+  const [build, look] = [randomBuild(random), randomLook(random)]
+  const settings = random.bool(OTHER_STEPS_CHANCE) ? withOtherSteps(random, build.settings) : build.settings
+  return { build: { ...build, settings }, look }
 }
 
 /** Writes `sets` pages of each type into the folder, with their labels.json. */

@@ -15,6 +15,7 @@ import {
   UNITS,
   unitsOf,
 } from '@ctc/contract'
+import { clamp, mapValues } from 'es-toolkit'
 import type { Random } from 'random-js'
 import { roundTo, type Setting } from './build'
 
@@ -33,6 +34,8 @@ const LOCK_GROUPS: SliderKey[][] = [
 ]
 const LOCK_CHANCE = 0.14
 const END_OF_TRACK_CHANCE = 0.16
+/** A slider with a shorter range than this needs its decimal. */
+const MIN_WHOLE_STEPS = 30
 const GEAR_COUNTS = [1, 2, 3, 4, 5, 5, 6, 6, 6, 7, 7, 8, 9, 10, 10]
 const MISSING_DIFF_ROWS: Record<Drivetrain, RegExp | undefined> = {
   FWD: /^diff(Rear|Center)/,
@@ -81,6 +84,24 @@ const randomRatios = (random: Random): number[] => {
   return Array.from({ length: count }, (_, gear) =>
     roundTo(count === 1 ? top : first * (top / first) ** ((gear / (count - 1)) ** narrowing), 2),
   )
+}
+
+/** The same settings, in a game whose sliders of one kind have finer steps or print other decimals than described. */
+export const withOtherSteps = (random: Random, settings: BySlider<Setting>): BySlider<Setting> => {
+  const shifts: Record<string, number> = {}
+  return mapValues(settings, (setting, key) => {
+    const { page, quantity } = SLIDERS[key]
+    // Gears keep their steps, since the graph is drawn from them.
+    if (!setting || page === 'gearing') {
+      return setting
+    }
+    const { value, unit, range } = setting
+    const scale = scaleOf(key, unit)
+    const canDropOne = scale.decimals > 0 && range.max - range.min > MIN_WHOLE_STEPS
+    const decimals = scale.decimals + (shifts[quantity ?? page] ??= random.pick([canDropOne ? -1 : 0, 0, 1]))
+    const moved = clamp(value + random.real(-scale.step, scale.step), range.min, range.max)
+    return { ...setting, decimals, value: roundTo(moved, decimals) }
+  })
 }
 
 /** Every slider that a car has, anywhere on its track, with each quantity's unit chosen on its own. */

@@ -13,6 +13,7 @@ import type { Build, Setting } from './build'
 import { type Label, labelOf } from './label'
 import type { Look } from './look'
 import { PALETTES } from './palettes'
+import { DESCRIBED_WORDING } from './tuning/wording'
 
 /** Race parts fitted and left much as they came, so that every style has plenty to change. */
 const VALUES: BySlider<number> = {
@@ -101,6 +102,10 @@ export const SAMPLE_LOOK: Look = {
     limiterColour: '#fa1e5a',
     underSliders: false,
   },
+  wording: DESCRIBED_WORDING,
+  padlock: 'solid',
+  hasTrimmings: false,
+  numbersMidAxis: true,
 }
 
 /** The truth of each file in mobile/assets/samples. */

@@ -38,10 +38,10 @@ const drawAxes = ({ pen, look, build }: Scene, plot: Box) => {
   pen.text(String(thousands), [numbersX, bottom - plot.height / HEADROOM], style)
   pen.text(String(Math.floor(thousands / 2)), [numbersX, plot.y + plot.height / 2], style)
   pen.text('0', [numbersX, numbersY], style)
-  pen.text(String(Math.floor(build.axisEndSpeed / 2)), [plot.x + plot.width / 2, numbersY], {
-    ...style,
-    align: 'center',
-  })
+  if (look.numbersMidAxis) {
+    const middle: Point = [plot.x + plot.width / 2, numbersY]
+    pen.text(String(Math.floor(build.axisEndSpeed / 2)), middle, { ...style, align: 'center' })
+  }
   pen.text(String(build.axisEndSpeed), [right - 6, numbersY], style)
   pen.text(build.speedUnit, [plot.x + plot.width / 2, numbersY + ROOM.band], captionStyle)
   pen.textUpwards('RPM (x1000)', [plot.x - 52, plot.y + plot.height / 2], captionStyle)

@@ -1,3 +1,4 @@
+import { mechBalanceOf } from '../build'
 import { drawFigureRow } from '../chrome'
 import { formatNumber } from '../look'
 import type { Box } from '../pen'
@@ -23,7 +24,7 @@ const panelLines = ({ look, build }: Scene): Line[] => {
     typeof topSpeed === 'string' ? topSpeed : `${formatNumber(look, value, decimals)} ${unit}`.trim()
   const balances: Line[] = [
     'Miscellaneous',
-    ['Mech. Balance', figure(build.frontWeightPct / 100, 2)],
+    ['Mech. Balance', figure(mechBalanceOf(build), 2)],
     ['Aero Balance', figure(0.4 * pace, 2)],
     ['Aero Efficiency', figure(0.74 * pace, 3)],
   ]

@@ -1,4 +1,4 @@
-import { GEAR_KEYS, type SliderKey, SLIDERS, slidersOn, TUNING_PAGES, type TuningPage } from '@ctc/contract'
+import { GEAR_KEYS, type SliderKey, slidersOn, TUNING_PAGES, type TuningPage } from '@ctc/contract'
 import { CONTENT, drawButtonHints, drawHeader, drawTabs } from '../chrome'
 import type { Look } from '../look'
 import { type Box, centreOf, FRAME, inset } from '../pen'
@@ -6,7 +6,7 @@ import type { Scene } from '../scene'
 import { drawGearGraph, graphHeightOf } from './gearGraph'
 import { drawPerformancePanel } from './performancePanel'
 import { drawSliderRow, ROW_PADDING, rowColumns } from './sliderRow'
-import { DESCRIPTIONS, END_WORDS, LOCKED_NOTE, TAB_NAMES } from './wording'
+import { DESCRIPTIONS, LOCKED_NOTE, type Section } from './wording'
 
 const COLUMN_GAP = 14
 const PANEL_PADDING = 16
@@ -37,14 +37,14 @@ const drawParagraph = ({ pen, look }: Scene, text: string, box: Box) => {
   lines.forEach((line, index) => pen.text(line, [box.x, box.y + (index + 0.7) * look.textSize * 1.2], style))
 }
 
-const drawSectionHeading = ({ pen, look, build }: Scene, key: SliderKey, [low, high]: [string, string], row: Box) => {
+const drawSectionHeading = ({ pen, look, build }: Scene, { heading, ends: [low, high], rows }: Section, row: Box) => {
   const { fill, ink } = look.palette.heading
   const { trackStart, trackEnd } = rowColumns(look, row)
   const [, y] = centreOf(row)
-  const unit = build.settings[key]?.unit
+  const unit = build.settings[rows[0][0]]?.unit
   const right = row.x + row.width - ROW_PADDING / 2
   pen.fill(row, fill)
-  pen.text(spelled(look, SLIDERS[key].section), [row.x + ROW_PADDING, y], {
+  pen.text(spelled(look, heading), [row.x + ROW_PADDING, y], {
     ink,
     bold: true,
     maxWidth: trackStart - row.x - 2.5 * ROW_PADDING,
@@ -57,19 +57,28 @@ const drawSectionHeading = ({ pen, look, build }: Scene, key: SliderKey, [low, h
   }
 }
 
+const drawOutline = ({ pen, look }: Scene, { x, y, width, height }: Box) =>
+  pen.line([[x, y], [x + width, y], [x + width, y + height], [x, y + height], [x, y]], look.palette.highlight, 4)
+
 /** Draws a page's sections and rows, and returns the room left under them. */
 const drawSliders = (scene: Scene, page: TuningPage, selected: SliderKey, column: Box): Box => {
-  const { rowHeight, rowGap, palette } = scene.look
+  const { rowHeight, rowGap, palette, wording, hasTrimmings } = scene.look
   let rowCount = 0
   const nextRow = (): Box => ({ ...column, y: column.y + rowCount++ * (rowHeight + rowGap), height: rowHeight })
-  for (const key of slidersOn(page)) {
-    const setting = scene.build.settings[key]
-    const endWords = END_WORDS[key]
-    if (setting && endWords) {
-      drawSectionHeading(scene, key, endWords, nextRow())
+  for (const section of wording.sections[page]) {
+    // A list that lacks its first row is scrolled, or is an axle that the car does not drive.
+    if (scene.build.settings[section.rows[0][0]]) {
+      drawSectionHeading(scene, section, nextRow())
     }
-    if (setting) {
-      drawSliderRow(scene, key, setting, nextRow(), key === selected ? palette.selectedRow : palette.row)
+    for (const [key, label] of section.rows) {
+      const setting = scene.build.settings[key]
+      if (setting) {
+        const row = nextRow()
+        drawSliderRow(scene, [key, label], setting, row, key === selected ? palette.selectedRow : palette.row)
+        if (key === selected && hasTrimmings) {
+          drawOutline(scene, inset(row, 1))
+        }
+      }
     }
   }
   const y = nextRow().y + COLUMN_GAP
@@ -98,8 +107,8 @@ export const drawTuningPage = (scene: Scene, page: TuningPage) => {
   const descriptionX = FRAME.width - look.margin - look.descriptionWidth
   const selected = random.pick(slidersOn(page).filter((key) => build.settings[key]))
 
-  drawHeader(scene, 'Tune', build)
-  drawTabs(scene, TUNING_PAGES.map((tab) => spelled(look, TAB_NAMES[tab])), TUNING_PAGES.indexOf(page))
+  drawHeader(scene, look.wording.title, build)
+  drawTabs(scene, TUNING_PAGES.map((tab) => spelled(look, look.wording.tabs[tab])), TUNING_PAGES.indexOf(page))
   drawButtonHints(scene, ['Apply', 'Back', 'Setup Manager', 'Reset to Default'])
   drawPerformancePanel(scene, drawSidePanel(scene, 'Performance', column(look.margin, look.performanceWidth)))
   const underSliders = drawSliders(scene, page, selected, column(slidersX, descriptionX - COLUMN_GAP - slidersX))

@@ -1,35 +1,130 @@
-import type { SliderKey, TuningPage } from '@ctc/contract'
+import { type BySlider, GEAR_KEYS, type SliderKey, type TuningPage } from '@ctc/contract'
+import { mapValues } from 'es-toolkit'
+import type { Random } from 'random-js'
 
-export const TAB_NAMES: Record<TuningPage, string> = {
-  tires: 'Tires',
-  gearing: 'Gearing',
-  alignment: 'Alignment',
-  antiroll: 'Antiroll Bars',
-  springs: 'Springs',
-  damping: 'Damping',
-  aero: 'Aero',
-  brakes: 'Brake',
-  diff: 'Differential',
+// Nobody has seen the real pages, so these words are the drawer's own and never the reader's. In each list the first
+// is what players describe, and the others are what the game could as well print.
+
+const TAB_NAMES: Record<TuningPage, string[]> = {
+  tires: ['Tires'],
+  gearing: ['Gearing', 'Gears'],
+  alignment: ['Alignment'],
+  antiroll: ['Antiroll Bars', 'Anti-Roll Bars'],
+  springs: ['Springs'],
+  damping: ['Damping', 'Dampers'],
+  aero: ['Aero'],
+  brakes: ['Brake', 'Brakes'],
+  diff: ['Differential', 'Diff'],
 }
 
-/** The words over the two ends of a section's tracks, by the slider that opens the section. */
-export const END_WORDS: Partial<Record<SliderKey, [low: string, high: string]>> = {
-  tirePressureFront: ['Low', 'High'],
-  finalDrive: ['Speed', 'Acceleration'],
-  camberFront: ['Negative', 'Positive'],
-  toeFront: ['In', 'Out'],
-  caster: ['Low', 'High'],
-  antirollFront: ['Soft', 'Stiff'],
-  springFront: ['Soft', 'Stiff'],
-  rideHeightFront: ['Low', 'High'],
-  reboundFront: ['Soft', 'Stiff'],
-  bumpFront: ['Soft', 'Stiff'],
-  aeroFront: ['Speed', 'Cornering'],
-  brakeBalance: ['Rear', 'Front'],
-  brakePressure: ['Low', 'High'],
-  diffFrontAccel: ['Low', 'High'],
-  diffRearAccel: ['Low', 'High'],
-  diffCenterBalance: ['Front', 'Rear'],
+/** A heading, the words over the two ends of its tracks, and its rows. */
+export interface Section {
+  heading: string
+  ends: [low: string, high: string]
+  rows: [key: SliderKey, label: string][]
+}
+
+/** What the Tune menu says, and in which order. */
+export interface Wording {
+  title: string
+  tabs: Record<TuningPage, string>
+  sections: Record<TuningPage, Section[]>
+}
+
+/** Settles one of several ways to word something. */
+type Choose = <T>(choices: T[]) => T
+
+const ORDINALS = ['1st', '2nd', '3rd', '4th', '5th', '6th', '7th', '8th', '9th', '10th']
+
+const sectionsOf = (choose: Choose): Wording['sections'] => {
+  const section = (headings: string[], ends: string, labels: BySlider<string>): Section => ({
+    heading: choose(headings),
+    ends: ends.split(' ') as Section['ends'],
+    rows: Object.entries(labels) as Section['rows'],
+  })
+  const [front, rear] = choose([
+    ['Front', 'Rear'],
+    ['Front', 'Rear'],
+    ['Front', 'Rear'],
+    ['Front Axle', 'Rear Axle'],
+  ])
+  const gear = choose([
+    (n: number) => ORDINALS[n],
+    (n: number) => `${ORDINALS[n]} Gear`,
+    (n: number) => `Gear ${n + 1}`,
+  ])
+  const damper = choose([' Stiffness', '', ' Damping', ' Rate'])
+  const angle = choose(['', '', ' Angle'])
+  const axle = choose(['', '', ' Differential', ' Axle'])
+  const [accel, decel] = choose([['Acceleration', 'Deceleration'], ['Accel', 'Decel'], ['Accel. Lock', 'Decel. Lock']])
+  const [balance, pressure] = choose([
+    ['Braking Force', 'Braking Force'],
+    ['Brake Balance', 'Brake Pressure'],
+    ['Brakes', 'Brakes'],
+  ])
+  return {
+    tires: [section(['Tire Pressure', 'Pressure', 'Cold Tire Pressure', 'Inflation'], 'Low High', {
+      tirePressureFront: front,
+      tirePressureRear: rear,
+    })],
+    gearing: [section(['Forward Gears', 'Gear Ratios', 'Gears', 'Transmission'], 'Speed Acceleration', {
+      finalDrive: choose(['Final Drive', 'Final Drive Ratio', 'Final']),
+      ...Object.fromEntries(GEAR_KEYS.map((key, index) => [key, gear(index)])),
+    })],
+    alignment: [
+      section([`Camber${angle}`], 'Negative Positive', { camberFront: front, camberRear: rear }),
+      section([`Toe${angle}`], 'In Out', { toeFront: front, toeRear: rear }),
+      section(['Front Caster', 'Caster', 'Castor'], 'Low High', { caster: choose(['Angle', 'Angle', 'Front']) }),
+    ],
+    antiroll: [section(['Antiroll Bars', 'Anti-Roll Bars', 'Anti-Roll Stiffness', 'Stabilisers'], 'Soft Stiff', {
+      antirollFront: front,
+      antirollRear: rear,
+    })],
+    springs: [
+      section(['Springs', 'Spring Rate', 'Spring Stiffness'], 'Soft Stiff', { springFront: front, springRear: rear }),
+      section(['Ride Height', 'Height', 'Ground Clearance'], 'Low High', {
+        rideHeightFront: front,
+        rideHeightRear: rear,
+      }),
+    ],
+    damping: [
+      section([`Rebound${damper}`], 'Soft Stiff', { reboundFront: front, reboundRear: rear }),
+      section([`Bump${damper}`, `Bump${damper}`, 'Compression'], 'Soft Stiff', { bumpFront: front, bumpRear: rear }),
+    ],
+    aero: [section(['Downforce', 'Down Force', 'Aero Downforce', 'Wings'], 'Speed Cornering', {
+      aeroFront: front,
+      aeroRear: rear,
+    })],
+    brakes: [
+      section([balance], 'Rear Front', { brakeBalance: choose(['Balance', 'Balance', 'Bias']) }),
+      section([pressure], 'Low High', { brakePressure: 'Pressure' }),
+    ],
+    diff: [
+      section([`Front${axle}`], 'Low High', { diffFrontAccel: accel, diffFrontDecel: decel }),
+      section([`Rear${axle}`], 'Low High', { diffRearAccel: accel, diffRearDecel: decel }),
+      section(['Center', 'Centre', 'Center Differential'], 'Front Rear', {
+        diffCenterBalance: choose(['Balance', 'Balance', 'Torque Split']),
+      }),
+    ],
+  }
+}
+
+const wordingBy = (choose: Choose): Wording => ({
+  title: 'Tune',
+  tabs: mapValues(TAB_NAMES, choose),
+  sections: sectionsOf(choose),
+})
+
+/** The menu as players describe it. */
+export const DESCRIBED_WORDING = wordingBy((choices) => choices[0])
+
+/** Other words, with the sections in any order. Now and then a pair of rows changes places too. */
+export const randomWording = (random: Random): Wording => {
+  const wording = wordingBy((choices) => random.pick(choices))
+  const swapsRows = random.bool(0.15)
+  const reordered = (section: Section) =>
+    swapsRows && section.rows.length === 2 ? { ...section, rows: section.rows.toReversed() } : section
+  return { ...wording, sections: mapValues(wording.sections, (onPage) => random.shuffle(onPage.map(reordered))) }
 }
 
 /** Help text, full on purpose of the headings, rows, units and numbers that a reader looks for. */

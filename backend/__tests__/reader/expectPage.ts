@@ -8,8 +8,8 @@ export const READING_TIMEOUT_MS = 120_000
 export const expectPage = (readout: Readout, label: Label) => {
   const keys = Object.keys(label.fields).filter(isSliderKey)
   expect(readout.pageType).toBe(label.pageType)
-  expect(readout.locked).toEqual(label.locked)
-  expect(Object.keys(readout.fields).filter(isSliderKey)).toEqual(keys)
+  expect(readout.locked.toSorted()).toEqual(label.locked.toSorted())
+  expect(Object.keys(readout.fields).filter(isSliderKey).sort()).toEqual(keys.sort())
   for (const key of keys) {
     const { value, unit, position, confidence } = readout.fields[key]!
     expect({ key, value, unit }).toEqual({ key, value: label.fields[key], unit: label.units[key] })

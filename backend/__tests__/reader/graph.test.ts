@@ -51,6 +51,7 @@ describe('top gear\'s speed, on an axis that ends at 216', () => {
     ['three gears wholly off the axis', { ...gearbox(TEN_GEARS), topGearSpeed: 340 }, {}],
     ['locked gears', { ...gearbox(SIX_GEARS, true), topGearSpeed: 170 }, {}],
     ['locked gears, the top one running off', { ...gearbox(SIX_GEARS, true), topGearSpeed: 236 }, {}],
+    ['no number at the middle', { topGearSpeed: 190 }, { numbersMidAxis: false }],
     ['a single gear', { ...gearbox([1.2]), topGearSpeed: 150 }, {}],
     ['a single locked gear that runs off', { ...gearbox([1.2], true), topGearSpeed: 270 }, {}],
     ['a very short first gear', { ...gearbox([6, 1.43, 0.48]), topGearSpeed: 245 }, {}],

@@ -4,7 +4,8 @@ import { decodePhoto } from '@/reader/image/photo'
 import { loadModels } from '@/reader/ocr/models'
 import { openScreen } from '@/reader/openScreen'
 import { likeness } from '@/reader/ocr/words'
-import { measureRows } from '@/reader/tuning/sliderRows'
+import { marksBeside } from '@/reader/tuning/marks'
+import { measureLines } from '@/reader/tuning/sliders'
 import { describeWithReference, referencePath } from '../../../__tests__/reference'
 import { READING_TIMEOUT_MS } from './expectPage'
 
@@ -28,15 +29,13 @@ describeWithReference('the sliders of the game\'s settings pages', () => {
     try {
       const screen = await openScreen(models, await decodePhoto(screenshot(file)))
       const lines = await screen.read(screen.boxes, 'skim')
-      const rows = Object.entries(positions).map(([words, position]) => ({
-        position,
-        label: lines.find(({ text }) => likeness(text, words) > 0.85)!.box,
-      }))
-      const sliders = measureRows(screen, rows)
-      expect(sliders).toHaveLength(rows.length)
-      for (const { row, position, strip, marks } of sliders) {
-        expect(Math.abs(position! - row.position)).toBeLessThanOrEqual(0.02)
-        expect((await screen.read([strip.toBox(marks[0].start, marks[0].end)]))[0].text).toMatch(/^(5|9|50|25|100)$/)
+      const labels = Object.keys(positions).map((words) => lines.find(({ text }) => likeness(text, words) > 0.85)!)
+      const measured = measureLines(screen, labels)
+      for (const [index, position] of Object.values(positions).entries()) {
+        const line = measured[index]
+        const [{ start, end }] = marksBeside(line, line.track!, line.knob)
+        expect(Math.abs(line.position! - position)).toBeLessThanOrEqual(0.02)
+        expect((await screen.read([line.strip.toBox(start, end)]))[0].text).toMatch(/^(5|9|50|25|100)$/)
       }
     } finally {
       await models.close()

@@ -1,5 +1,5 @@
 import { MIDDLE } from '@/reader/tuning/strip'
-import { findTrackLine } from '@/reader/tuning/trackLine'
+import { findTrackLine } from '@/reader/tuning/track'
 
 const WIDTH = 900
 

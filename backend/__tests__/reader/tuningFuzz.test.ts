@@ -1,9 +1,9 @@
-import { isSliderKey, ReadoutError, readoutSchema, SLIDERS } from '@ctc/contract'
+import { isSliderKey, ReadoutError, readoutSchema, SLIDERS, TUNING_PAGES } from '@ctc/contract'
 import fc from 'fast-check'
 import { readPage } from '@/reader/readPage'
 import type { Screen } from '@/reader/screen'
 import { formatOf } from '@/reader/tuning/printed'
-import { LAYOUTS } from '@/reader/tuning/layouts'
+import { SECTIONS } from '@/reader/tuning/wording'
 import type { Box } from '@/reader/image/box'
 import { type FakeLine, fakeScreen } from './fakeScreen'
 
@@ -64,14 +64,15 @@ const row = fc.record({
 /** A page's lines with random values and knobs, a few garbled labels, and stray text all over it. */
 const screens = fc
   .tuple(
-    fc.constantFrom(...LAYOUTS),
+    fc.constantFrom(...TUNING_PAGES),
     fc.array(row, { minLength: 12, maxLength: 12 }),
     fc.array(stray, { maxLength: 12 }),
   )
-  .map(([{ entries }, rows, strays]) => {
+  .map(([page, rows, strays]) => {
     const lines: FakeLine[] = [...strays]
     const shapes: Box[] = []
-    entries.forEach(({ words, key }, index) => {
+    const entries = SECTIONS.filter((section) => section.page === page).flatMap((section) => [section, ...section.rows])
+    entries.forEach(({ names: [words], key }, index) => {
       const { value, knob, garble, isGarbled } = rows[index]
       const y = 200 + PITCH * index
       lines.push({ text: isGarbled ? garble : words, box: rectangle(400, y, 120, 30) })

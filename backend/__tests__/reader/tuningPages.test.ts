@@ -8,6 +8,7 @@ import { labelOf } from '../../../__scripts/pages/label'
 import type { Look } from '../../../__scripts/pages/look'
 import { randomPage } from '../../../__scripts/pages/randomFolder'
 import { SAMPLE_BUILD, SAMPLE_LABELS, SAMPLE_LOOK } from '../../../__scripts/pages/sample'
+import { DESCRIBED_WORDING } from '../../../__scripts/pages/tuning/wording'
 import { samplePath } from '../samples'
 import { expectPage, READING_TIMEOUT_MS } from './expectPage'
 
@@ -32,6 +33,10 @@ const variant = async (
   const look = { ...SAMPLE_LOOK, ...lookChanges }
   return { image: await drawPage(build, look, page), label: labelOf(build, look, page, '') }
 }
+
+const SECTIONS = DESCRIBED_WORDING.sections
+const worded = (sections: Partial<typeof SECTIONS>) =>
+  ({ wording: { ...DESCRIBED_WORDING, sections: { ...SECTIONS, ...sections } } })
 
 test.each(TUNING_PAGES)('reads the %s tab in a random look', async (page) => {
   const { build, look } = randomPage(3, 1, page)
@@ -73,6 +78,21 @@ describe('reads', () => {
     ['one padlock, on the left', 'antiroll', { antirollRear: { locked: true } }, { padlockSide: 'left' }],
     ['a page of padlocks', 'brakes', { brakeBalance: { locked: true }, brakePressure: { locked: true } }],
     ['a scrolled list of gears', 'gearing', { finalDrive: null, gear1: null, gear2: null }],
+    ['bump above rebound', 'damping', {}, worded({ damping: SECTIONS.damping.toReversed() })],
+    ['an unknown heading, by its tab', 'aero', {}, worded({ aero: [{ ...SECTIONS.aero[0], heading: 'Wings' }] })],
+    ['pressures off the step', 'tires', { tirePressureFront: { value: 30.2 }, tirePressureRear: { value: 31.7 } }],
+    [
+      'springs without decimals',
+      'springs',
+      { springFront: { value: 743, decimals: 0 }, springRear: { value: 688, decimals: 0 } },
+    ],
+    [
+      'fills without knobs, among markers, one of them full',
+      'springs',
+      { rideHeightRear: { value: 6.5 } },
+      { knob: 'none', hasTrimmings: true },
+    ],
+    ['a padlock in a ring', 'aero', { aeroFront: { locked: true } }, { padlock: 'ringed' }],
     ['British spelling in capitals', 'tires', {}, { tireWord: 'Tyre', capitals: true }],
   ]
 
@@ -88,9 +108,32 @@ test('gives the top speed, the header, and only the ranges that every car shares
     reader.read(fs.readFileSync(samplePath('springs'))),
   ])
   expect(gearing.fields.topSpeed).toMatchObject({ value: 176.4, unit: 'mph' })
+  expect(gearing.fields.graphEndSpeed).toMatchObject({ value: 216, unit: 'mph' })
   expect(gearing.candidates[0].label).toBe('2002 Nissan Silvia Spec-R')
   expect(gearing.ranges).toEqual(SAMPLE_LABELS.gearing.trueRanges)
   expect(springs.ranges).toEqual({})
+})
+
+test('gives Mech. Balance, and where in the photo each value stands', async () => {
+  const { fields } = await reader.read(fs.readFileSync(samplePath('antiroll')))
+  expect(fields.mechBalance?.value).toBe(0.52)
+  expect(fields.mechBalance?.confidence).toBeGreaterThanOrEqual(TRUSTED_CONFIDENCE)
+  expect(fields.antirollFront?.box).toEqual([0.674, 0.277, 0.712, 0.305].map((share) => expect.closeTo(share, 1.8)))
+})
+
+test.each(['ring', 'none'] as const)('a smudged value is missing and not locked, with the knob %s', async (knob) => {
+  const { image } = await variant('diff', { diffRearDecel: { value: 5 } }, { knob })
+  const smudge = await sharp(image).extract({ left: 1310, top: 355, width: 72, height: 44 }).blur(6).toBuffer()
+  const smudged = await sharp(image).composite([{ input: smudge, left: 1310, top: 355 }]).toBuffer()
+  const { fields, locked } = await reader.read(smudged)
+  expect(fields.diffRearAccel?.value).toBe(28)
+  expect(fields.diffRearDecel?.confidence ?? 0).toBeLessThan(TRUSTED_CONFIDENCE)
+  expect(locked).toEqual([])
+})
+
+test('refuses a page that reads well but is Forza Motorsport\'s', async () => {
+  const { image } = await variant('springs', {}, { wording: { ...DESCRIBED_WORDING, title: 'Tune Setup' } })
+  await expect(reader.read(image)).rejects.toThrow('Motorsport')
 })
 
 test('finds the top speed in the narrowest font', async () => {

@@ -2,8 +2,9 @@ import { type SliderKey, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { decode, foldDigits } from '@/reader/ocr/decode'
 import { toReading } from '@/reader/ocr/reading'
 import { refusalOf, refuseMotorsport } from '@/reader/refusal'
-import { matchPage } from '@/reader/tuning/matchPage'
-import { decodeUnit, decodeValue, formatOf, unitsFor } from '@/reader/tuning/printed'
+import { decodeUnit, decodeValue, formatsOf } from '@/reader/tuning/printed'
+import { matchSections } from '@/reader/tuning/sections'
+import { doubtRisingGears } from '@/reader/tuning/values'
 import { fakeReading, fakeScreen } from './fakeScreen'
 
 const lineAt = (text: string, index = 0) => ({
@@ -11,8 +12,7 @@ const lineAt = (text: string, index = 0) => ({
   box: { left: 0, right: 120, top: 60 * index, bottom: 60 * index + 30 },
 })
 const readingOf = (text: string, index = 0) => fakeReading(lineAt(text, index))
-const valuesOf = (key: SliderKey, text: string) =>
-  decodeValue(readingOf(text), (unitsFor(key).length ? unitsFor(key) : [undefined]).map((unit) => formatOf(key, unit)))
+const valuesOf = (key: SliderKey, text: string) => decodeValue(readingOf(text), formatsOf(key))
 
 test('decoding finds the likeliest text that the field can hold', () => {
   const reading = toReading(lineAt('').box, [[['1', 1]], [['1', 0.9], ['', 0.1]], [['S', 0.6], ['5', 0.4]]])
@@ -63,25 +63,53 @@ describe('a printed value', () => {
   })
 })
 
+test('both gears are doubted where the ratio rises', () => {
+  const { gear1, gear2, gear3 } = doubtRisingGears({
+    gear1: { value: 3, confidence: 1 },
+    gear2: { value: 1.2, confidence: 1 },
+    gear3: { value: 1.7, confidence: 1 },
+  })
+  expect([gear1, gear2, gear3].map((gear) => gear!.confidence >= TRUSTED_CONFIDENCE)).toEqual([true, false, false])
+})
+
 describe('a column of labels', () => {
+  /** A line that ends in "=" has a track. A key ends in "?" where only order placed it. */
+  const keysOf = async (labels: string, openTab?: string) => {
+    const lines = labels.split('|').map((line) => ({ text: line.replace('=', ''), hasTrack: line.endsWith('=') }))
+    const match = await matchSections(lines, async () => openTab as any)
+    return match?.rows.map(({ key, isSure }) => key + (isSure ? '' : '?')).join(' ')
+  }
+
   test.each([
-    ['Springs|Springs|Front|Rear|Ride Height|Front|Rear', 'springFront springRear rideHeightFront rideHeightRear'],
+    ['Springs|Springs|Front=|Rear=|Ride Height|Front=|Rear=', 'springFront springRear rideHeightFront rideHeightRear'],
+    ['Bump Stiffness|Front=|Rear=|Rebound Stiffness|Front=|Rear=', 'bumpFront bumpRear reboundFront reboundRear'],
+    ['Bump|Rear=|Front=|Rebound Damping|Rear=|Front=', 'bumpRear bumpFront reboundRear reboundFront'],
+    ['Jounce|Front=|Rear=|Rebound|Front=|Rear=', 'bumpFront bumpRear reboundFront reboundRear'],
+    ['Caster|Angle=|Toe Angle|Front=|Rear=|Camber|Front=|Rear=', 'caster toeFront toeRear camberFront camberRear'],
+    ['Camber|Front=|Rear=|~|Front=|Rear=|Front Caster|Angle=', 'camberFront camberRear toeFront toeRear caster'],
+    ['~|Front=|Rear=|~|Front=|Rear=|Caster|Angle=', 'camberFront? camberRear? toeFront? toeRear? caster'],
+    ['Front Toe=|Rear Toe=|Front Camber=|Rear Camber=', 'toeFront toeRear camberFront camberRear'],
     ['Springs|Tyre Pressure (PSI)|Front|Rear', 'tirePressureFront tirePressureRear'],
-    ['Camber|Front|Rear|~|Front|Rear|Front Caster|Angle', 'camberFront camberRear toeFront toeRear caster'],
+    ['Anti-Roll Bars|~=|Rear=', 'antirollFront antirollRear'],
     ['REAR|ACCELERATION|DECELERATION', 'diffRearAccel diffRearDecel'],
-    ['Front|Acceleration|Rear|Acceleration|Centre|Balance', 'diffFrontAccel diffRearAccel diffCenterBalance'],
-    ['Forward Gears|Final Drive|lst|2nd|Jrd|4th|6th|6th', 'finalDrive gear1 gear2 gear3 gear4 gear5 gear6'],
-    ['Forward Gears|Final Drive|4th|5th|6th', 'finalDrive gear4 gear5 gear6'],
+    ['Centre|Balance=|Rear Axle|Accel=|Front Axle|Accel=', 'diffCenterBalance diffRearAccel diffFrontAccel'],
+    ['Braking Force|Pressure=|Balance=', 'brakePressure brakeBalance'],
+    ['Forward Gears|Final Drive=|lst=|2nd=|Jrd=|4th=|6th=|6th=', 'finalDrive gear1 gear2 gear3 gear4 gear5 gear6'],
+    ['Gear Ratios|1st Gear=|2nd Gear=|Final Drive=', 'gear1 gear2 finalDrive'],
+    ['Forward Gears|Final Drive=|4th=|5th=|6th=', 'finalDrive gear4 gear5 gear6'],
     ['8th|9th|1Oth', 'gear8 gear9 gear10'],
-    ['Bump Stiffness|Front|Rear', 'bumpFront bumpRear'],
     ['DOWNFORCE KGF|FRONT|REAR', 'aeroFront aeroRear'],
-    ['Front|Rear', undefined],
-    ['Acceleration|Deceleration', undefined],
-    ['Speed|Handling|Acceleration|Launch|Braking', undefined],
+    ['Front=|Rear=', undefined],
+    ['Speed|Handling|Launch|Braking', undefined],
     ['Power|Torque|Weight|Front|Displacement', undefined],
-    ['Roll Center Height Offset|Front|Rear', undefined],
-  ])('%s is %s', (labels, keys) => {
-    expect(matchPage(labels.split('|').map(readingOf))?.rows.map(({ key }) => key).join(' ')).toBe(keys)
+    ['Miscellaneous|Mech. Balance=|Aero Balance=', undefined],
+    ['Roll Center Height Offset|Front=|Rear=', undefined],
+    ['Springs|Stabilisers|Front=|Rear=', undefined],
+  ])('%s is %s', async (labels, keys) => expect(await keysOf(labels)).toBe(keys))
+
+  test('takes the open tab for an unknown heading, but never over a legible one', async () => {
+    expect(await keysOf('Stabilisers|Front=|Rear=', 'antiroll')).toBe('antirollFront antirollRear')
+    expect(await keysOf('Downforce|Front=|Rear=', 'antiroll')).toBe('aeroFront aeroRear')
   })
 })
 

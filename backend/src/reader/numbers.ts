@@ -1,5 +1,7 @@
 import type { Range } from '@ctc/contract'
 
+// Sums over rows of pixels. The libraries' own either refuse typed arrays or are several times slower on them.
+
 /** The number that `share` of them are below. NaN for none. */
 export const quantile = (numbers: ArrayLike<number>, share: number): number =>
   Float64Array.from(numbers).sort()[Math.floor(numbers.length * share)] ?? NaN
@@ -11,10 +13,6 @@ export const median = (numbers: ArrayLike<number>): number => quantile(numbers, 
 export const mean = (numbers: ArrayLike<number>): number =>
   Float64Array.from(numbers).reduce((sum, number) => sum + number, 0) / numbers.length
 
-/** The whole numbers from `first` to `last`, both included. */
-export const span = (first: number, last: number): number[] =>
-  Array.from({ length: last - first + 1 }, (_, index) => first + index)
-
 /**
  * The nearest number within bounds. In a loop over pixels, comparing is several times as fast as `Math.min` and
  * `Math.max`.
@@ -24,3 +22,57 @@ export const clampFast = (number: number, min: number, max: number): number =>
 
 /** Whether a value lies in a range, ends included. */
 export const isWithin = (value: number, { min, max }: Range): boolean => value >= min && value <= max
+
+/** A stretch of columns, from `start` up to but not including `end`. */
+export interface Stretch {
+  start: number
+  end: number
+}
+
+/** How many columns it covers. */
+export const lengthOf = ({ start, end }: Stretch): number => end - start
+
+/** The highest value, or 0 for none. */
+export const peakOf = (profile: Float32Array): number => profile.reduce((peak, value) => Math.max(peak, value), 0)
+
+/** The part of a profile between two columns, either of which may lie outside it. */
+export const within = (profile: Float32Array, start: number, end: number): Float32Array =>
+  profile.subarray(Math.max(0, Math.round(start)), Math.max(0, Math.round(end)))
+
+/** A moving average over `radius` columns on each side. */
+export const smooth = (profile: Float32Array, radius: number): Float32Array => {
+  const smoothed = new Float32Array(profile.length)
+  let sum = 0
+  for (let x = -radius; x < profile.length; x++) {
+    sum += (x + radius < profile.length ? profile[x + radius] : 0) - (x > radius ? profile[x - radius - 1] : 0)
+    if (x >= 0) {
+      smoothed[x] = sum / (2 * radius + 1)
+    }
+  }
+  return smoothed
+}
+
+/** The stretches of `zone` where the test holds. */
+export const stretchesWhere = (zone: Stretch, test: (x: number) => boolean): Stretch[] => {
+  const runs: Stretch[] = []
+  for (let x = Math.round(zone.start); x < zone.end; x++) {
+    const last = runs.at(-1)
+    if (test(x)) {
+      if (last?.end === x) {
+        last.end++
+      } else {
+        runs.push({ start: x, end: x + 1 })
+      }
+    }
+  }
+  return runs
+}
+
+/** Joins runs that are at most `gap` apart. */
+export const bridge = (runs: Stretch[], gap: number): Stretch[] =>
+  runs.reduce<Stretch[]>((joined, run) => {
+    const last = joined.at(-1)
+    return last && run.start - last.end <= gap
+      ? [...joined.slice(0, -1), { start: last.start, end: run.end }]
+      : [...joined, run]
+  }, [])

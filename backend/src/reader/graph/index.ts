@@ -1,4 +1,5 @@
-import { type Fields, GEAR_KEYS, scaleOf, TRUSTED_CONFIDENCE, type Unit } from '@ctc/contract'
+import { type Fields, GEAR_KEYS, scaleOf, type Unit } from '@ctc/contract'
+import { isSure, toField } from '@/reader/field'
 import { anchorPlot, findTopGear, type Ratios } from '@/reader/graph/gearLines'
 import { findLimiters } from '@/reader/graph/limiter'
 import { guessPlots } from '@/reader/graph/plot'
@@ -37,17 +38,19 @@ export const readGearGraph = async (screen: Screen, { sliders, gears, speedUnit 
     const axis = anchored && await readSpeedAxis(screen, limiter, anchored.plot.axisY, speedUnit)
     const topGear = anchored && axis && findTopGear(anchored, gears)
     // Any number under a level line could pass for the axis's end, so its half or the gears' lines must go with it.
-    if (axis?.unit && (axis.isHalved || (topGear?.isConfirmed && axis.endSpeed.probability >= TRUSTED_CONFIDENCE))) {
+    if (axis?.unit && (axis.isHalved || (topGear?.isConfirmed && isSure(axis.endSpeed)))) {
       const { endSpeed: { value, probability }, box, unit } = axis
-      const graphEndSpeed = { value, unit, confidence: probability, box: screen.placeInPhoto(box) }
-      screen.note({ kind: 'value', box, text: String(value) })
+      const graphEndSpeed = { ...toField(screen, { value, probability, box }), unit }
       if (!topGear) {
         return { graphEndSpeed }
       }
       const topGearSpeed = {
         value: Math.round(topGear.end * value),
         unit,
-        confidence: Math.min(probability, topGear.isConfirmed ? CONFIRMED_CONFIDENCE : DOUBTFUL_CONFIDENCE),
+        confidence: Math.min(
+          graphEndSpeed.confidence,
+          topGear.isConfirmed ? CONFIRMED_CONFIDENCE : DOUBTFUL_CONFIDENCE,
+        ),
         box: screen.placeInPhoto({ ...box, left: limiter.left, top: limiter.y - limiter.textHeight }),
       }
       return { graphEndSpeed, topGearSpeed, ...unlistedGears(gears.length, topGear.unlistedRatios) }

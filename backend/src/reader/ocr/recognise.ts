@@ -1,38 +1,57 @@
 import { clamp } from 'es-toolkit'
-import { aspectOf, type Box, grow, heightOf } from '@/reader/image/box'
-import { CHANNELS, greyOf } from '@/reader/image/raster'
+import { aspectOf, type Box, grow, heightOf, widthOf } from '@/reader/image/box'
+import { CHANNELS, greyOf, type Raster } from '@/reader/image/raster'
+import { clampFast, smooth } from '@/reader/numbers'
 import type { Models } from '@/reader/ocr/models'
 import { type Reading, type Step, toReading } from '@/reader/ocr/reading'
 import type { Look, Screen } from '@/reader/screen'
 
 const LINE_HEIGHT_PX = 48
 const STEP_PX = 8
+const STROKE_PX = 4
 const MIN_WIDTH_PX = 32
 const MAX_WIDTH_PX = 1280
 const MIN_PROBABILITY = 0.001
 /** Contrast is stretched to the full range, but a blank patch must not turn into noise. */
-const MIN_CONTRAST = 40
+const MIN_CONTRAST = 20
 
-/** Margins are in box heights; `stretch` widens the text. */
-const LOOKS: Record<Look, { marginX: number, marginY: number, stretch: number, polarity: number }> = {
-  skim: { marginX: 0.15, marginY: 0.1, stretch: 0.8, polarity: 1 },
-  plain: { marginX: 0.25, marginY: 0.1, stretch: 1.15, polarity: 1 },
-  second: { marginX: 0.35, marginY: 0.22, stretch: 1.45, polarity: -1 },
-  wide: { marginX: 0.25, marginY: -0.1, stretch: 1.55, polarity: 1 },
-}
+/**
+ * Margins are in box heights; `stretch` widens the text. Only the later looks sharpen it, since that can invent
+ * strokes.
+ */
+const LOOKS: Record<Look, { marginX: number, marginY: number, stretch: number, polarity: number, sharpening: number }>
+  = {
+    skim: { marginX: 0.15, marginY: 0.1, stretch: 0.8, polarity: 1, sharpening: 0 },
+    plain: { marginX: 0.25, marginY: 0.1, stretch: 1.25, polarity: 1, sharpening: 0 },
+    second: { marginX: 0.35, marginY: 0.22, stretch: 1.45, polarity: -1, sharpening: 1.5 },
+    wide: { marginX: 0.25, marginY: -0.1, stretch: 1.55, polarity: 1, sharpening: 1 },
+  }
 
 /** The model was trained on Chinese too, and sometimes picks that script's twin of a mark. */
 const TWINS: Record<string, string> = { '—': '-', '–': '-', '−': '-', 一: '-', '。': '°', '、': ',', '·': '.' }
 
-const toPlanes = (grey: Float32Array, polarity: number) => {
+/** An unsharp mask about as wide as a stroke, which brings back a blurred point or minus. */
+const sharpened = (grey: Float32Array, width: number, amount: number): Float32Array => {
+  const across = smooth(grey, STROKE_PX)
+  const around = (at: number, rows: number) => across[at + rows * width] ?? across[at]
+  return grey.map((value, at) =>
+    value + amount * (value - (around(at, -STROKE_PX) + across[at] + around(at, STROKE_PX)) / 3))
+}
+
+/** Stretches the contrast of what lies inside the margins, which may take in the edge of a darker or brighter bar. */
+const toPlanes = (patch: Raster, inset: { x: number, y: number }, look: Look) => {
+  const { polarity, sharpening } = LOOKS[look]
+  const grey = sharpening ? sharpened(greyOf(patch), patch.width, sharpening) : greyOf(patch)
   let darkest = 255
   let lightest = 0
-  for (const value of grey) {
-    darkest = Math.min(darkest, value)
-    lightest = Math.max(lightest, value)
+  for (let y = inset.y; y < patch.height - inset.y; y++) {
+    for (let at = y * patch.width + inset.x; at < (y + 1) * patch.width - inset.x; at++) {
+      darkest = Math.min(darkest, grey[at])
+      lightest = Math.max(lightest, grey[at])
+    }
   }
   const gain = 2 * polarity / Math.max(MIN_CONTRAST, lightest - darkest)
-  const plane = grey.map((value) => (value - (darkest + lightest) / 2) * gain)
+  const plane = grey.map((value) => clampFast((value - (darkest + lightest) / 2) * gain, -1, 1))
   const planes = new Float32Array(plane.length * CHANNELS)
   for (let channel = 0; channel < CHANNELS; channel++) {
     planes.set(plane, channel * plane.length)
@@ -57,12 +76,16 @@ export const recogniseLine = async (
   box: Box,
   look: Look,
 ): Promise<Reading> => {
-  const { marginX, marginY, stretch, polarity } = LOOKS[look]
+  const { marginX, marginY, stretch } = LOOKS[look]
   const span = grow(box, marginX * heightOf(box), marginY * heightOf(box))
   const wantedPx = Math.round(aspectOf(span) * stretch * LINE_HEIGHT_PX / STEP_PX) * STEP_PX
   const width = clamp(wantedPx, MIN_WIDTH_PX, MAX_WIDTH_PX)
+  const inset = {
+    x: Math.round(width * (box.left - span.left) / widthOf(span)),
+    y: Math.round(LINE_HEIGHT_PX * Math.max(0, box.top - span.top) / heightOf(span)),
+  }
   const chances = await recogniser.run(
-    () => toPlanes(greyOf(patch(span, width, LINE_HEIGHT_PX)), polarity),
+    () => toPlanes(patch(span, width, LINE_HEIGHT_PX), inset, look),
     width,
     LINE_HEIGHT_PX,
   )

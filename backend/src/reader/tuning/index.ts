@@ -1,57 +1,69 @@
-import { type Readout, scaleOf } from '@ctc/contract'
+import { type Fields, isTrusted, type Readout, scaleOf } from '@ctc/contract'
 import { readHeader } from '@/reader/header'
 import { type Box, enclose } from '@/reader/image/box'
+import type { Stretch } from '@/reader/numbers'
 import { refuseMotorsport } from '@/reader/refusal'
-import type { Screen } from '@/reader/screen'
-import { findPage } from '@/reader/tuning/findPage'
+import type { Finding, Screen } from '@/reader/screen'
 import { readMechBalance, readSpeeds } from '@/reader/tuning/performance'
-import { locateValue } from '@/reader/tuning/rowValue'
-import { measureRows, type SliderRow } from '@/reader/tuning/sliderRows'
+import { findSliders, findValues, type Printed, type Slider } from '@/reader/tuning/sliders'
 import { readValues } from '@/reader/tuning/values'
 
-const readSliders = async (
-  screen: Screen,
-  sliders: SliderRow[],
-): Promise<Pick<Readout, 'fields' | 'locked' | 'ranges'>> => {
-  const found = await Promise.all(sliders.map((slider) => locateValue(screen, slider)))
-  const fields = await readValues(screen, sliders.flatMap((slider, index) => {
-    const first = found[index]
-    return first && first !== 'locked' ? [{ ...slider, first }] : []
-  }))
-  const ranges: Readout['ranges'] = {}
-  for (const { row: { key } } of sliders) {
-    const range = fields[key] && scaleOf(key, fields[key].unit).range
-    Object.assign(ranges, range && { [key]: range })
+const boxOn = ({ strip }: Slider, columns?: Stretch) => columns && strip.toBox(columns.start, columns.end)
+
+const rowBoxOf = (slider: Slider): Box => enclose([slider.label.box, boxOn(slider, slider.track) ?? slider.label.box])
+
+const noteSlider = (screen: Screen, slider: Slider, printed: Printed | undefined, fields: Fields) => {
+  const { key, heading, label, track, knob } = slider
+  const note = (kind: Finding['kind'], box?: Box, text?: string) => box && screen.note({ kind, box, text })
+  note('heading', heading?.label.box, heading?.text)
+  note('row', label.box, key)
+  note('track', boxOn(slider, track))
+  note('knob', boxOn(slider, knob))
+  if (printed && 'padlock' in printed) {
+    note('padlock', printed.padlock)
+  } else if (!fields[key]) {
+    note('unread', enclose([rowBoxOf(slider), printed?.first.box ?? label.box]), key)
   }
-  return { fields, ranges, locked: sliders.filter((_, index) => found[index] === 'locked').map(({ row }) => row.key) }
 }
 
-const regionOf = (sliders: SliderRow[]): Box =>
-  enclose(
-    sliders.flatMap(({ row, strip, marks, track }) => [
-      row.heading?.box ?? row.label,
-      row.label,
-      ...(track ? [track, ...marks.slice(0, 1)] : []).map(({ start, end }) => strip.toBox(start, end)),
-    ]),
-  )
+type SliderReadout = Pick<Readout, 'fields' | 'locked' | 'ranges'>
+
+const readSliders = async (screen: Screen, sliders: Slider[]): Promise<SliderReadout> => {
+  const found = await findValues(screen, sliders)
+  const fields = await readValues(screen, sliders.flatMap((slider, index) => {
+    const printed = found[index]
+    return printed && 'first' in printed ? [{ ...slider, first: printed.first }] : []
+  }))
+  const readout: SliderReadout = { fields, locked: [], ranges: {} }
+  sliders.forEach((slider, index) => {
+    const [{ key, isSure }, printed] = [slider, found[index]]
+    const range = fields[key] && scaleOf(key, fields[key].unit).range
+    Object.assign(readout.ranges, range && { [key]: range })
+    readout.locked.push(...printed && 'padlock' in printed && isSure ? [key] : [])
+    noteSlider(screen, slider, printed, fields)
+  })
+  return readout
+}
 
 /** Reads a tab of the Tune menu, or gives nothing if the screen is not one. */
 export const readTuning = async (screen: Screen): Promise<Readout | undefined> => {
-  const match = await findPage(screen)
-  if (!match) {
+  const found = await findSliders(screen)
+  if (!found) {
     return undefined
   }
-  const sliders = measureRows(screen, match.rows)
-  const region = regionOf(sliders)
+  const { page, sliders } = found
+  const region = enclose(sliders.flatMap((slider) => [rowBoxOf(slider), (slider.heading ?? slider).label.box]))
+  // The header's name is the longest line to read, so it goes first.
+  const naming = readHeader(screen, region)
   const reading = readSliders(screen, sliders)
-  const [read, header, speeds, balance] = await Promise.all([
+  const [header, read, speeds, balance] = await Promise.all([
+    naming,
     reading,
-    readHeader(screen, region),
-    match.page === 'gearing' ? readSpeeds(screen, match.rows, region, reading.then(({ fields }) => fields)) : {},
-    match.page === 'antiroll' ? readMechBalance(screen, region) : {},
+    page === 'gearing' ? readSpeeds(screen, sliders, region, reading.then(({ fields }) => fields)) : {},
+    page === 'antiroll' ? readMechBalance(screen, region) : {},
     refuseMotorsport(screen, region),
   ])
   const fields = { ...header.fields, ...read.fields, ...speeds, ...balance }
-  const hasSliders = sliders.some(({ hasTrack }) => hasTrack) || Object.keys(read.fields).length > 0
-  return hasSliders ? { pageType: match.page, ...read, fields, candidates: header.candidates } : undefined
+  const hasSliders = sliders.some(({ hasTrack }) => hasTrack) || Object.values(read.fields).some(isTrusted)
+  return hasSliders ? { pageType: page, ...read, fields, candidates: header.candidates } : undefined
 }

@@ -1,25 +1,39 @@
-import { maxBy } from 'es-toolkit'
-import { median, span } from '@/reader/numbers'
-import { type Run, smooth, within } from '@/reader/tuning/profile'
-import { type InkLine, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
+import { cumsum, maxIndex } from 'd3-array'
+import { clamp, maxBy, range, sumBy } from 'es-toolkit'
+import { CHANNELS } from '@/reader/image/raster'
+import { lengthOf, median, smooth, type Stretch, within } from '@/reader/numbers'
+import type { InkLine } from '@/reader/tuning/marks'
+import { MIDDLE, px, type Strip } from '@/reader/tuning/strip'
 
 const MAX_RADIUS = px(0.5)
 /** A knob's centre is on the track, give or take the error in finding its ends. */
 const OVERHANG = px(0.15)
 /** As a share of the label's ink, summed over the knob's height. */
 const MIN_BULGE = 0.55
+/** The hollow marker that some tracks carry bulges less than this. A faint knob may too. */
+const MARKER_BULGE = 2.2
 /** Rows with more than this share of the track's ink are still the track. */
 const TRACK_ROW_INK = 0.7
 const SMOOTHING = px(0.15)
 /** A knob's edge is where its bulge falls to this share of the peak, for longer than a ring's hollow could explain. */
 const EDGE_BULGE = 0.3
 const MAX_HOLLOW = px(0.1)
+/** A track's rounded end is paler than the rest. Its colours are taken over this length inside that. */
+const TRACK_CAP = px(0.06)
+const FILL_SAMPLE = px(0.2)
+/** The least change of colour at a fill's edge. */
+const MIN_FILL_CONTRAST = 30
+
+interface Knob extends Stretch {
+  /** Whether it may be only a marker. */
+  isSlight: boolean
+}
 
 /**
  * How much more ink a column has above and below the track's middle than the track itself has there. Both sides
  * must have it, which rules out the triangle that marks the default.
  */
-const bulgeOf = ({ ink, width }: Strip, row: number, track: Run): Float32Array => {
+const bulgeOf = ({ ink, width }: Strip, row: number, track: Stretch): Float32Array => {
   const bulge = new Float32Array(width)
   const inkAlong = (y: number) => ink.subarray(y * width, (y + 1) * width)
   const middle = smooth(inkAlong(row), 1)
@@ -37,10 +51,15 @@ const bulgeOf = ({ ink, width }: Strip, row: number, track: Run): Float32Array =
 }
 
 /** The columns covered by a knob that has some part in `zone`. `row` is the track's middle. */
-export const knobAround = ({ strip, labelInk }: InkLine, row: number, track: Run, zone: Run): Run | undefined => {
+export const knobAround = (
+  { strip, labelInk }: InkLine,
+  row: number,
+  track: Stretch,
+  zone: Stretch,
+): Knob | undefined => {
   const bulge = bulgeOf(strip, row, track)
   const broad = smooth(bulge, SMOOTHING)
-  const peak = maxBy(span(Math.max(0, Math.round(zone.start)), Math.round(zone.end)), (x) => broad[x] ?? 0) ?? 0
+  const peak = maxBy(range(Math.max(0, Math.round(zone.start)), Math.round(zone.end) + 1), (x) => broad[x] ?? 0) ?? 0
   if (!(broad[peak] >= MIN_BULGE * labelInk)) {
     return undefined
   }
@@ -51,9 +70,89 @@ export const knobAround = ({ strip, labelInk }: InkLine, row: number, track: Run
     }
     return last
   }
-  return { start: edge(-1), end: edge(1) + 1 }
+  return { start: edge(-1), end: edge(1) + 1, isSlight: broad[peak] < MARKER_BULGE * labelInk }
 }
 
 /** The columns that a track's knob covers, if it has one. */
-export const findKnob = (line: InkLine, row: number, track: Run): Run | undefined =>
+export const findKnob = (line: InkLine, row: number, track: Stretch): Knob | undefined =>
   knobAround(line, row, track, { start: track.start - OVERHANG, end: track.end + OVERHANG })
+
+type Colour = number[]
+
+const apart = (a: Colour, b: Colour) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2])
+
+/** A track in one colour up to `edge`, and in another from there on. */
+interface Fill {
+  edge?: number
+  before: Colour
+  after: Colour
+}
+
+/**
+ * Splits a track where the colour of its start gives way to that of its end. Glare changes a colour too, but gradually.
+ */
+const fillOf = ({ colours, width }: Strip, row: number, track: Stretch): Fill => {
+  const start = Math.round(track.start) + TRACK_CAP
+  const along = range(start, Math.round(track.end) - TRACK_CAP)
+    .map((x) => [...colours.subarray((row * width + x) * CHANNELS, (row * width + x + 1) * CHANNELS)])
+  const colourOf = (from: number, to: number): Colour =>
+    [0, 1, 2].map((channel) => median(along.slice(Math.max(0, from), to).map((colour) => colour[channel])))
+  // A marker is of neither colour, and counts for neither side.
+  const edgeBetween = (before: Colour, after: Colour) => {
+    const near = apart(before, after) / 2
+    const leads = cumsum(along, (colour: Colour) =>
+      Number(apart(colour, before) < near) - Number(apart(colour, after) < near / 2))
+    return maxIndex(leads) + 1
+  }
+  const whole = colourOf(0, along.length)
+  const ends = [[colourOf(0, FILL_SAMPLE), whole], [whole, colourOf(along.length - FILL_SAMPLE, along.length)]]
+  const [first, last] = maxBy(ends, ([from, to]) => apart(from, to)) ?? ends[0]
+  const edge = edgeBetween(first, last)
+  const [before, after] = [colourOf(0, edge), colourOf(edge, along.length)]
+  const step = apart(colourOf(edge - 4 * MAX_RADIUS, edge), colourOf(edge, edge + 4 * MAX_RADIUS))
+  const isSplit = step > Math.max(MIN_FILL_CONTRAST, apart(before, after) / 2)
+  return isSplit ? { edge: start + edge, before, after } : { before: whole, after: whole }
+}
+
+/** Where a slider is set. */
+export interface Setting {
+  knob?: Stretch
+  /** From 0 to 1. */
+  position?: number
+}
+
+/**
+ * Where each of a page's sliders is set: at its knob, or at the edge of its fill. A page has knobs on all of its open
+ * rows or on none, and where it has none, what looks like one is a marker.
+ */
+export const findSettings = (rows: { line: InkLine, row: number, hasTrack: boolean }[], track: Stretch): Setting[] => {
+  const shareAt = (x: number) => clamp((x - track.start) / lengthOf(track), 0, 1)
+  const knobs = rows.map(({ line, row }) => findKnob(line, row, track))
+  const fills = rows.map(({ line, row, hasTrack }) => hasTrack ? fillOf(line.strip, row, track) : undefined)
+  const split = fills.flatMap((fill) => fill?.edge === undefined ? [] : [fill])
+  const isAtKnob = ({ edge = NaN }: Fill, knob?: Stretch) =>
+    !!knob && edge > knob.start - FILL_SAMPLE && edge < knob.end + FILL_SAMPLE
+  // Near an end, a change of colour may be only the track's cap or a marker.
+  const isInner = ({ edge = NaN }: Fill) => edge > track.start + 2 * MAX_RADIUS && edge < track.end - 2 * MAX_RADIUS
+  const votesForKnobs = sumBy(rows, (_, index) => {
+    const [fill, knob] = [fills[index], knobs[index]]
+    if (fill && knob && (isAtKnob(fill, knob) || !knob.isSlight)) {
+      return 1
+    }
+    return fill && (isInner(fill) || (!knob && fill.edge)) ? -1 : 0
+  })
+  const hasKnobs = votesForKnobs >= 0
+  const isFilled = !hasKnobs || fills.some((fill, index) => fill && isAtKnob(fill, knobs[index]))
+  return fills.map((fill, index) => {
+    const knob = knobs[index]
+    if (hasKnobs && knob) {
+      return { knob, position: shareAt((knob.start + knob.end) / 2) }
+    }
+    if (!fill || !isFilled || (hasKnobs && !isInner(fill))) {
+      return {}
+    }
+    // A track in one colour is full or empty, and the other rows show which colour is which.
+    const nearest = (side: 'before' | 'after') => Math.min(...split.map((other) => apart(fill.before, other[side])))
+    return { position: fill.edge === undefined ? Number(nearest('before') < nearest('after')) : shareAt(fill.edge) }
+  })
+}

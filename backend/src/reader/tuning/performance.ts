@@ -1,14 +1,14 @@
 import { type Fields, GEAR_KEYS, isTrusted, type NumberField, type Unit, unitsOf } from '@ctc/contract'
-import { chunk } from 'es-toolkit'
+import { chunk, round } from 'es-toolkit'
+import { toField } from '@/reader/field'
 import { readGearGraph } from '@/reader/graph'
 import { aspectOf, type Box, heightOf, holds, onSameLine } from '@/reader/image/box'
 import { DOUBTFUL_CONFIDENCE, readValue } from '@/reader/ocr/consensus'
 import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
-import { ALIKE } from '@/reader/tuning/layouts'
-import type { Row } from '@/reader/tuning/matchPage'
 import { decodeUnit, decodeValue, type Format, supportFrom } from '@/reader/tuning/printed'
-import { skimFor } from '@/reader/tuning/skim'
+import type { Slider } from '@/reader/tuning/sliders'
+import { ALIKE, skimFor } from '@/reader/tuning/wording'
 
 const SPEED = { decimals: 1, step: 0.1, suffix: 'unit' } as const
 /** From a microcar to a hypercar. */
@@ -57,10 +57,7 @@ const readFigure = async (screen: Screen, box: Box, format: Format): Promise<Num
     decode: (reading) => decodeValue(reading, [format]),
     support: (value) => supportFrom(format, value),
   })
-  if (best) {
-    screen.note({ kind: 'value', box, text: String(best.value) })
-  }
-  return best && { value: best.value, confidence: best.probability, box: screen.placeInPhoto(box) }
+  return best && toField(screen, { ...best, box })
 }
 
 /** The panel's top speed, which is its longest figure. There is none while the game is still simulating. */
@@ -69,8 +66,10 @@ const readTopSpeed = async (screen: Screen, sliders: Box): Promise<NumberField |
   const box = await findValue(screen, figures, (text) => likeness(text, 'Top Speed'))
   const unit = box && await readValue(screen, box, { decode: (reading) => decodeUnit(reading, unitsOf('speed')) })
   const format = unit && SPEEDS[unit.value]
-  const speed = box && format && await readFigure(screen, box, format)
-  return unit && speed && { ...speed, unit: unit.value, confidence: Math.min(speed.confidence, unit.probability) }
+  const speed = box && format && (await readFigure(screen, box, format))
+  return (
+    unit && speed && { ...speed, unit: unit.value, confidence: Math.min(speed.confidence, round(unit.probability, 2)) }
+  )
 }
 
 /** Its neighbour, Aero Balance, differs only in the first word. */
@@ -88,15 +87,20 @@ export const readMechBalance = async (screen: Screen, sliders: Box): Promise<Fie
 }
 
 /** Whether the list starts at first gear, and the photo shows that no row follows its last. */
-const showsEveryGear = (screen: Screen, gears: Row[]): boolean => {
-  const last = gears.at(-1)?.label
+const showsEveryGear = (screen: Screen, gears: Slider[]): boolean => {
+  const last = gears.at(-1)?.label.box
   return !!last
     && gears.every(({ key }, index) => key === GEAR_KEYS[index])
     && screen.shows({ ...last, bottom: last.bottom + 2 * heightOf(last) })
 }
 
 /** What the Gearing tab shows beside its sliders: the panel's top speed and the graph. */
-export const readSpeeds = async (screen: Screen, rows: Row[], sliders: Box, read: Promise<Fields>): Promise<Fields> => {
+export const readSpeeds = async (
+  screen: Screen,
+  rows: Slider[],
+  sliders: Box,
+  read: Promise<Fields>,
+): Promise<Fields> => {
   const [topSpeed, ratios] = await Promise.all([readTopSpeed(screen, sliders), read])
   const sureSpeed = isTrusted(topSpeed) ? topSpeed : undefined
   const gearRows = rows.filter(({ key }) => GEAR_KEYS.includes(key))

@@ -11,8 +11,12 @@ export interface Format extends Scale {
   range: Range
   /** Outside this, a value has more often lost or gained a digit than not. */
   usual?: Range
+  unit?: Unit
   suffix?: '°' | '%' | 'unit'
 }
+
+/** How many decimals a page might print. */
+export const DECIMALS = [0, 1, 2, 3]
 
 const between = (min: number, max: number): Range => ({ min, max })
 
@@ -28,7 +32,8 @@ const PLAUSIBLE: Partial<Record<Unit, Pick<Format, 'range' | 'usual'>>> = {
 }
 
 /** What is left of a text's probability when it has to be mended: a lost point, a blurred suffix, a stray mark. */
-const MENDED = 0.4
+const MENDED = 0.5
+const LOST_MINUS = 0.25
 /** With fewer decimals than expected, as many, or more. Fewer may mean a lost last digit, which no knob would show. */
 const AS_PRINTED = [0.05, 1, 0.3]
 /** For the other ways to take a text, beside its cleanest. They win only if that one is contradicted. */
@@ -51,6 +56,8 @@ const PLAIN_NUMBER = /^-?(?:0|[1-9]\d*)(?:\.(\d+))?$/
 const L_OF_LB = /(?<!\.)1(?=b)/
 
 const MIN_UNIT_LIKENESS = 0.5
+/** The probability of a misspelt unit that is as like another. */
+const MISSPELT = 0.4
 /** What may be read along with a unit: a word over a track's end, the heading, or the number (but not the l of lb). */
 const END_WORD = /speed|cornering|soft|stiff|low|high/i
 const HEADING = /^.*(?:[([]|sure|ings|rate|ght|orce)/i
@@ -67,8 +74,13 @@ export const formatOf = (key: SliderKey, unit?: Unit): Format => ({
   range: between(0, 0),
   ...unit && PLAUSIBLE[unit],
   ...scaleOf(key, unit),
+  unit,
   suffix: unit ? 'unit' : SLIDERS[key].symbol,
 })
+
+/** What a slider can print in this unit or, if that is unknown, in each of its units. */
+export const formatsOf = (key: SliderKey, unit?: Unit): Format[] =>
+  unit || !SLIDERS[key].quantity ? [formatOf(key, unit)] : unitsFor(key).map((each) => formatOf(key, each))
 
 /** How far a format bears a value out. One off its step is kept, but must be plainly printed to be trusted. */
 export const supportFrom = ({ step, usual }: Format, value: number): number => {
@@ -110,14 +122,23 @@ export const decodeValue = (reading: Reading, formats: Format[]): Decoded<number
   decodeWeighted(reading, foldValue, (text) => {
     const [cleanest, ...others] = formats.flatMap((format) => interpret(text, format)).sort(byProbability)
     const rivals = others.filter(({ value }) => value !== cleanest.value)
-    return cleanest ? [cleanest, ...rivals.map(({ value }) => ({ value, probability: FAR_FETCHED }))] : []
+    if (!cleanest) {
+      return []
+    }
+    const negative = { value: -cleanest.value, probability: cleanest.probability * LOST_MINUS }
+    const mayBeNegative = negative.value < 0 && formats.some((format) => isWithin(negative.value, format.range))
+    return [
+      cleanest,
+      ...(mayBeNegative ? [negative] : []),
+      ...rivals.map(({ value }) => ({ value, probability: FAR_FETCHED })),
+    ]
   })
 
 /** The unit that some text names: surely if it is spelt right, and less so the more it is like another of the units. */
 const unitIn = (text: string, units: Unit[]): Decoded<Unit>[] => {
   const name = text.replace(END_WORD, '').replace(HEADING, '').replace(NUMBER, '')
   const [best, next] = units.map((value) => ({ value, probability: likeness(name, value) })).sort(byProbability)
-  const probability = best.probability === 1 ? 1 : Math.min(1, MENDED + best.probability - next.probability)
+  const probability = best.probability === 1 ? 1 : Math.min(1, MISSPELT + best.probability - next.probability)
   return best.probability >= MIN_UNIT_LIKENESS && /[a-z]/i.test(name) ? [{ value: best.value, probability }] : []
 }
 

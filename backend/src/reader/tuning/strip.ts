@@ -1,6 +1,7 @@
-import { type Box, centreY } from '@/reader/image/box'
-import { CHANNELS } from '@/reader/image/raster'
-import { clampFast } from '@/reader/numbers'
+import { maxBy } from 'es-toolkit'
+import { type Box, centreY, grow, heightOf, widthOf } from '@/reader/image/box'
+import { CHANNELS, greyOf } from '@/reader/image/raster'
+import { clampFast, lengthOf, median, peakOf, stretchesWhere } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 
 /** Strips are sampled so that a text height is this many pixels, whatever the photo's size. */
@@ -14,6 +15,29 @@ const BACKGROUND_AT = [-1, -0.9, -0.8, 0.85, 1]
 const COLOUR_WEIGHT = 0.3
 const MAX_LENGTH = 45
 
+// Fitting a line to its label's letters.
+const SAMPLE_ROWS = 44
+const MIN_LETTER_ROWS = 8
+/** A detected box may cut into its letters above or below, and take in the bar's end at its side. */
+const SLACK = 0.18
+const INSET_PX = 7
+/** A "text height" is this many capitals high, which is the size of box that the recogniser reads best. */
+const CAPITALS_PER_TEXT_HEIGHT = 1.55
+/** A row of pixels is part of the letters if it has a stroke at least this share as sharp as the sharpest. */
+const STROKE_SHARE = 0.45
+const STROKE_PX = 3
+/** Against the capitals' height: letters that measure outside this were not truly found. */
+const LETTER_HEIGHT = { min: 0.8, max: 1.4 }
+/** Labels with descenders measure tallest, so the tallest quarter is left out. */
+const PLAIN_LABELS = 0.75
+const MAX_GROWTH = 1.25
+/** In text heights from a line's middle: from just clear of its letters to as far as a knob can stand out. */
+const REACH = { min: 0.42, max: 0.75, step: 0.04 }
+/** The margin kept from the bar's blurred edge, in steps. */
+const EDGE_STEPS = 2
+const BAR_EDGE_CONTRAST = 20
+const BAR_SAMPLE = { length: 10, columns: 40 }
+
 /** Brightness and two colour differences. */
 type Planes = Float32Array[]
 
@@ -24,16 +48,10 @@ export interface Strip {
   difference: Planes
   /** The size of that difference. */
   ink: Float32Array
+  /** The pixels as they were sampled. */
+  colours: Uint8Array
   toColumn(screenX: number): number
   toBox(left: number, right: number): Box
-}
-
-/** A strip, and what its label says about it. */
-export interface InkLine {
-  strip: Strip
-  labelEnd: number
-  /** How strong the label's ink is. Glare fades a whole line alike, so other ink is measured against it. */
-  labelInk: number
 }
 
 /** A length in text heights, in a strip's pixels. */
@@ -72,18 +90,19 @@ const subtractBackground = (plane: Float32Array, width: number, rows: number[]) 
 }
 
 /** What a page's lines have in common, in screen units. */
-export interface Grid {
+interface Grid {
   left: number
   textHeight: number
 }
 
 /** Samples the line that `label` is on. `reach` is how many text heights its bar extends above and below its middle. */
-export const sampleStrip = (screen: Screen, label: Box, { left, textHeight }: Grid, reach: number): Strip => {
+const sampleStrip = (screen: Screen, label: Box, { left, textHeight }: Grid, reach: number): Strip => {
   const unit = textHeight / TEXT_PX
   const width = Math.max(1, Math.min(px(MAX_LENGTH), Math.floor((screen.bounds.right - left) / unit)))
   const y = centreY(label)
   const region = { left, right: left + width * unit, top: y - STRIP_ROWS * unit / 2, bottom: y + STRIP_ROWS * unit / 2 }
-  const difference = toPlanes(screen.patch(region, width, STRIP_ROWS).data)
+  const colours = screen.patch(region, width, STRIP_ROWS).data
+  const difference = toPlanes(colours)
   const backgroundRows = BACKGROUND_AT.map((share) => MIDDLE + Math.round(share * Math.min(MIDDLE, px(reach))))
   difference.forEach((plane) => subtractBackground(plane, width, backgroundRows))
   const ink = new Float32Array(width * STRIP_ROWS)
@@ -94,6 +113,7 @@ export const sampleStrip = (screen: Screen, label: Box, { left, textHeight }: Gr
     width,
     difference,
     ink,
+    colours,
     toColumn: (screenX) => Math.round((screenX - left) / unit),
     toBox: (from, to) => ({
       left: left + from * unit,
@@ -113,4 +133,74 @@ export const inkBetween = ({ ink, width }: Strip, firstRow: number, lastRow: num
     }
   }
   return profile
+}
+
+/** The top and bottom of a box's letters. Detection's own are too loose to measure by. */
+const lettersOf = (screen: Screen, detected: Box): Box => {
+  const box = grow(detected, 0, SLACK * heightOf(detected))
+  const unit = heightOf(box) / SAMPLE_ROWS
+  const patch = screen.patch(grow(box, -INSET_PX * unit, 0), widthOf(box) / unit, SAMPLE_ROWS)
+  const grey = greyOf(patch)
+  const strokes = new Float32Array(SAMPLE_ROWS).map((_, y) => {
+    const row = grey.subarray(y * patch.width, (y + 1) * patch.width)
+    return peakOf(row.subarray(STROKE_PX).map((value, x) => Math.abs(value - row[x])))
+  })
+  const threshold = STROKE_SHARE * peakOf(strokes)
+  const rows = maxBy(
+    stretchesWhere({ start: 0, end: SAMPLE_ROWS }, (y) => strokes[y] > threshold),
+    lengthOf,
+  )
+  return rows && lengthOf(rows) > MIN_LETTER_ROWS
+    ? { ...box, top: box.top + rows.start * unit, bottom: box.top + rows.end * unit }
+    : detected
+}
+
+/** Gives labels of one size the same true text height, each centred on its own letters. */
+const fitLabels = (screen: Screen, labels: Box[]): Box[] => {
+  const letters = labels.map((label) => lettersOf(screen, label))
+  const detected = median(labels.map(heightOf))
+  const capitals = median(
+    letters
+      .map(heightOf)
+      .toSorted((a, b) => a - b)
+      .slice(0, Math.ceil(letters.length * PLAIN_LABELS)),
+  )
+  const height = Math.min(CAPITALS_PER_TEXT_HEIGHT * capitals, MAX_GROWTH * detected)
+  return letters.map((box, index) => {
+    const isFound = heightOf(box) > LETTER_HEIGHT.min * capitals && heightOf(box) < LETTER_HEIGHT.max * capitals
+    // A descender adds to the bottom only.
+    const middle = isFound ? box.top + Math.min(capitals, heightOf(box)) / 2 : centreY(labels[index])
+    return { ...box, top: middle - height / 2, bottom: middle + height / 2 }
+  })
+}
+
+/** How far above and below a label's middle, in text heights, there is still only the bar that it is printed on. */
+const reachOf = (screen: Screen, label: Box, { textHeight }: Grid): number => {
+  const levelAt = (offset: number) => {
+    const y = centreY(label) + offset * textHeight
+    return median(
+      greyOf(
+        screen.patch(
+          { left: label.right, right: label.right + BAR_SAMPLE.length * textHeight, top: y, bottom: y },
+          BAR_SAMPLE.columns,
+          1,
+        ),
+      ),
+    )
+  }
+  const inside = levelAt(-REACH.min + REACH.step)
+  const isEdge = (offset: number) =>
+    [offset, -offset].some((side) => Math.abs(levelAt(side) - inside) > BAR_EDGE_CONTRAST)
+  let reach = REACH.min
+  while (reach < REACH.max && !isEdge(reach + EDGE_STEPS * REACH.step)) {
+    reach += REACH.step
+  }
+  return reach
+}
+
+/** Samples the lines of a column of labels, all from the same left edge and at the same scale. */
+export const sampleStrips = (screen: Screen, detected: Box[]): Strip[] => {
+  const labels = fitLabels(screen, detected)
+  const grid = { left: Math.min(...labels.map(({ left }) => left)), textHeight: heightOf(labels[0]) }
+  return labels.map((label) => sampleStrip(screen, label, grid, reachOf(screen, label, grid)))
 }

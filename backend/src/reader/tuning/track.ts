@@ -1,9 +1,30 @@
-import { maxBy } from 'es-toolkit'
-import { median, span } from '@/reader/numbers'
+import { maxBy, range } from 'es-toolkit'
+import { bridge, lengthOf, mean, median, smooth, type Stretch, stretchesWhere, within } from '@/reader/numbers'
 import { findKnob, knobAround } from '@/reader/tuning/knob'
-import { type Run, within } from '@/reader/tuning/profile'
-import { type InkLine, px } from '@/reader/tuning/strip'
-import { SMOOTHING, type TrackLine } from '@/reader/tuning/trackLine'
+import type { InkLine } from '@/reader/tuning/marks'
+import { inkBetween, MIDDLE, px, sizeAt, type Strip } from '@/reader/tuning/strip'
+
+const MAX_OFFSET = px(0.2)
+/** From a track's middle to just clear of the thickest one. */
+const CLEARANCE = px(0.27)
+/** Averaging along the track cancels moiré and noise. */
+const SMOOTHING = px(0.3)
+const MIN_CONTRAST = 7
+/**
+ * A change of ink from column to column, as a share of the label's ink, that a character makes and a track does not.
+ */
+const BUSY_INK = 0.3
+/** Longer than any minus sign. */
+const MIN_PIECE = px(0.6)
+const MAX_KNOB_GAP = px(1.4)
+/**
+ * Moiré can leave short streaks in line with a track, but none this strong, whether outright or as a share of the
+ * track.
+ */
+const STREAK = { contrast: 2 * MIN_CONTRAST, share: 0.25 }
+const MIN_TRACK = px(3)
+/** A thick track is at least this share as strong on several rows, and its middle is among them. */
+const SAME_LINE = 0.7
 
 /** How far past a track's core a knob may start, and how far the track may show beyond the knob. */
 const KNOB_REACH = px(0.45)
@@ -13,17 +34,104 @@ const KNOB_RIM = px(0.13)
 /** The unfilled part of a track may be this faint beside the filled part. */
 const STUB_INK = 0.3
 const SAME_END = px(0.3)
-const HIDDEN_END_VOTE = 0.4
+/**
+ * For an end that a knob hides. A line without a legible label may be only the edge of a bar, and counts less still.
+ */
+const WEAK_VOTE = 0.4
+
+/** A long, thin, even line. */
+export interface TrackLine {
+  /** The strip's row along its middle. */
+  row: number
+  /** Most of it: a knob may hide an end. */
+  core: Stretch
+  /** How far it stands out in each column. */
+  ridge: Float32Array
+  /** Its contrast times its length. */
+  strength: number
+}
+
+/** How far each column's pixel in this row stands out from those above and below it. */
+const ridgeAlong = ({ difference, ink, width }: Strip, row: number): Float32Array => {
+  const planes = difference.map((plane) => {
+    const ridge = new Float32Array(width)
+    for (let x = 0, at = row * width; x < width; x++, at++) {
+      ridge[x] = plane[at] - (plane[at - CLEARANCE * width] + plane[at + CLEARANCE * width]) / 2
+    }
+    return smooth(ridge, SMOOTHING)
+  })
+  // The blank beside a line of text stands out from it too, but has no ink of its own.
+  return smooth(ink.subarray(row * width, (row + 1) * width), SMOOTHING).map((own, x) =>
+    Math.min(own, sizeAt(planes, x)),
+  )
+}
+
+/**
+ * The sharpest change of ink across each column. The lowest rows are left out, because the default's marker is there.
+ */
+const changesAcross = ({ ink, width }: Strip): Float32Array => {
+  const changes = new Float32Array(width)
+  for (let y = MIDDLE - CLEARANCE; y <= MIDDLE + CLEARANCE / 2; y++) {
+    for (let x = 1, at = y * width + 1; x < width - 2; x++, at++) {
+      changes[x] = Math.max(changes[x], Math.abs(ink[at + 2] - ink[at - 1]))
+    }
+  }
+  return changes
+}
+
+const withoutStreaks = (pieces: Stretch[], ridge: Float32Array): Stretch[] => {
+  const contrastOf = ({ start, end }: Stretch) => median(within(ridge, start, end))
+  const longest = maxBy(pieces, lengthOf)
+  const faint = Math.min(STREAK.contrast, longest ? STREAK.share * contrastOf(longest) : 0)
+  return pieces.filter((piece) => lengthOf(piece) > MAX_KNOB_GAP || contrastOf(piece) >= faint)
+}
+
+/** The strip's row along the middle of whatever lies in these columns: a track, or only its knob. */
+export const middleRowOf = ({ ink, width }: Strip, { start, end }: Stretch): number => {
+  const rows = range(MIDDLE - CLEARANCE, MIDDLE + CLEARANCE + 1)
+    .map((row) => ({ row, level: mean(within(ink, row * width + start, row * width + end)) }))
+  const peak = Math.max(...rows.map(({ level }) => level))
+  return Math.round(mean(rows.filter(({ level }) => level >= SAME_LINE * peak).map(({ row }) => row))) || MIDDLE
+}
+
+/** Finds the track in a row, right of its label. */
+export const findTrackLine = ({ strip, labelEnd, labelInk }: InkLine): TrackLine | undefined => {
+  const changes = changesAcross(strip)
+  const lines = range(MIDDLE - MAX_OFFSET, MIDDLE + MAX_OFFSET + 1, 2).flatMap((row) => {
+    const ridge = ridgeAlong(strip, row)
+    const pieces = stretchesWhere(
+      { start: labelEnd, end: strip.width },
+      (x) => ridge[x] > MIN_CONTRAST && changes[x] < BUSY_INK * labelInk,
+    )
+    const core = maxBy(
+      bridge(
+        withoutStreaks(
+          pieces.filter((run) => lengthOf(run) >= MIN_PIECE),
+          ridge,
+        ),
+        MAX_KNOB_GAP,
+      ),
+      lengthOf,
+    )
+    return core && lengthOf(core) >= MIN_TRACK
+      ? [{ row, core, ridge, strength: median(within(ridge, core.start, core.end)) * lengthOf(core) }]
+      : []
+  })
+  const best = maxBy(lines, ({ strength }) => strength)
+  return best && { ...best, row: middleRowOf(strip, best.core) }
+}
 
 type Outwards = -1 | 1
 
-/** Where a track ends. One that a knob is near is only a guess. */
+/** Where a track ends. One that a knob or a marker is near is only a guess. */
 interface End {
   x: number
   isClear: boolean
 }
 
-const edgeOf = (run: Run, outwards: Outwards) => outwards > 0 ? run.end : run.start
+type Vote = End & { weight: number }
+
+const edgeOf = (run: Stretch, outwards: Outwards) => outwards > 0 ? run.end : run.start
 
 /** Smoothing smears an end, which truly lies where the ridge falls to half of its height just inside. */
 const clearEnd = ({ ridge, core }: TrackLine, outwards: Outwards): number => {
@@ -31,45 +139,60 @@ const clearEnd = ({ ridge, core }: TrackLine, outwards: Outwards): number => {
   const inside = rough - outwards * 3 * SMOOTHING
   const height = median(within(ridge, inside - SMOOTHING, inside + SMOOTHING))
   return (
-    span(-SMOOTHING, 3 * SMOOTHING)
+    range(-SMOOTHING, 3 * SMOOTHING)
       .map((step) => rough - outwards * step)
       .find((x) => ridge[x] >= height / 2) ?? rough
   )
 }
 
 /** Where a knob is near an end, the track ends with the stub that shows beyond it, or else under its centre. */
-const hiddenEnd = ({ strip }: InkLine, { row, core }: TrackLine, knob: Run, outwards: Outwards): number => {
+const hiddenEnd = ({ strip }: InkLine, { row, core }: TrackLine, knob: Stretch, outwards: Outwards): number => {
   const ink = strip.ink.subarray(row * strip.width, (row + 1) * strip.width)
   const threshold = STUB_INK * median(within(ink, core.start, core.end))
   const first = edgeOf(knob, outwards) + outwards * KNOB_RIM
-  const stub = span(0, MAX_STUB).findIndex((step) => !(ink[first + outwards * step] > threshold))
+  const stub = range(MAX_STUB).findIndex((step) => !(ink[first + outwards * step] > threshold))
   return stub > 1 ? first + outwards * stub : (knob.start + knob.end) / 2
 }
 
 const endOf = (line: InkLine, track: TrackLine, outwards: Outwards): End => {
   const edge = edgeOf(track.core, outwards)
   const inner = findKnob(line, track.row, { start: track.core.start + KNOB_REACH, end: track.core.end - KNOB_REACH })
+  // With the knob elsewhere, what stands at the edge is a marker or the value's first digit.
+  const isElsewhere = inner && Math.abs(edgeOf(inner, outwards) - edge) > KNOB_REACH
   const knob
-    = inner && Math.abs(edgeOf(inner, outwards) - edge) > KNOB_REACH
-      ? undefined
-      : knobAround(line, track.row, track.core, { start: edge - KNOB_REACH, end: edge + KNOB_REACH })
-  return knob
-    ? { x: hiddenEnd(line, track, knob, outwards), isClear: false }
-    : { x: clearEnd(track, outwards), isClear: true }
+    = !isElsewhere && knobAround(line, track.row, track.core, { start: edge - KNOB_REACH, end: edge + KNOB_REACH })
+  if (knob) {
+    return { x: hiddenEnd(line, track, knob, outwards), isClear: false }
+  }
+  const x = clearEnd(track, outwards)
+  const beyond = inkBetween(line.strip, track.row - MAX_OFFSET, track.row + MAX_OFFSET)[x + outwards * 2 * KNOB_RIM]
+  return { x, isClear: !(beyond > BUSY_INK * line.labelInk) }
 }
 
 /** Glare shortens a track and a knob hides its end, so the rows vote, and the outermost wins a tie. */
-const agreeOn = (ends: End[], outwards: Outwards): number => {
+const agreeOn = (ends: Vote[], outwards: Outwards): number => {
   const near = (end: End) => ends.filter((other) => Math.abs(other.x - end.x) <= SAME_END)
-  const votesFor = (end: End) => near(end).reduce((votes, { isClear }) => votes + (isClear ? 1 : HIDDEN_END_VOTE), 0)
+  const votesFor = (end: End) => near(end).reduce((votes, { weight }) => votes + weight, 0)
   const winners = near(maxBy(ends.toSorted((a, b) => outwards * (b.x - a.x)), votesFor) ?? ends[0])
   const clear = winners.filter(({ isClear }) => isClear)
   return median((clear.length ? clear : winners).map(({ x }) => x))
 }
 
+/** Whether most of a line lies on a track. */
+export const liesOn = (core: Stretch, track: Stretch): boolean =>
+  Math.min(core.end, track.end) - Math.max(core.start, track.start) > SAME_LINE * lengthOf(core)
+
 /** The columns that a page's tracks share, if any row has a track. */
-export const agreeOnTrack = (rows: { line: InkLine, track?: TrackLine }[]): Run | undefined => {
-  const endsTo = (outwards: Outwards) => rows.flatMap(({ line, track }) => track ? [endOf(line, track, outwards)] : [])
-  const shared = rows.some(({ track }) => track) && { start: agreeOn(endsTo(-1), -1), end: agreeOn(endsTo(1), 1) }
+export const agreeOnTrack = (
+  rows: { line: InkLine, track?: TrackLine, isLabelled: boolean }[],
+): Stretch | undefined => {
+  // A line beside the sliders, such as the gear graph's, has no vote.
+  const strongest = maxBy(rows, ({ track, isLabelled }) => (track?.strength ?? 0) * (isLabelled ? 1 : WEAK_VOTE))?.track
+  const isOurs = ({ core }: TrackLine) => !!strongest && (liesOn(core, strongest.core) || liesOn(strongest.core, core))
+  const endsTo = (outwards: Outwards) => rows.flatMap(({ line, track, isLabelled }) => {
+    const end = track && isOurs(track) && endOf(line, track, outwards)
+    return end ? [{ ...end, weight: (end.isClear ? 1 : WEAK_VOTE) * (isLabelled ? 1 : WEAK_VOTE ** 2) }] : []
+  })
+  const shared = strongest && { start: agreeOn(endsTo(-1), -1), end: agreeOn(endsTo(1), 1) }
   return shared && shared.end > shared.start ? shared : undefined
 }

@@ -1,29 +1,27 @@
-import { maxBy, median } from 'es-toolkit'
+import { maxBy, meanBy, median, minBy, range } from 'es-toolkit'
 import { aspectOf, type Box, centreY, heightOf, onSameLine } from '@/reader/image/box'
-import { span } from '@/reader/numbers'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
-import { isLabel, labelLikeness } from '@/reader/tuning/layouts'
-import { matchPage, type PageMatch } from '@/reader/tuning/matchPage'
-import { NEARLY_ALIKE, skimFor } from '@/reader/tuning/skim'
+import { ALIKE, isLabel, labelLikeness, likenessTo, skimFor, TAB_NAMES } from '@/reader/tuning/wording'
 
 // Lengths are in text heights.
 const COLUMN_TOLERANCE = 0.6
 /** A heading may be indented from its rows, or they from it. */
 const MAX_INDENT = 1.5
 const MAX_HEADING_INSET = 14
+const MIN_HEADING_ROOM = 4
 const MAX_LABEL_LENGTH = 12
 const MIN_LINE_PITCH = 1.1
 const MAX_LINE_PITCH = 3.5
-/** A gap this many times the smallest has a line missing from it. */
-const SAME_PITCH = 1.5
+/** How unevenly lines seem to be spaced when they are not, in pitches. */
+const PITCH_ERROR = 0.1
 /** The room for a label that was not detected. */
 const GUESSED_LABEL_LENGTH = 5
 
 const PROBES_PER_COLUMN = 2
-/** The likeliest columns are probed first, and nearly always hold the labels. */
-const FIRST_COLUMNS = 2
 const MAX_MISSED_LINES = 3
+
+const ALL_TAB_NAMES = Object.values(TAB_NAMES).flat()
 
 const byTop = (a: Box, b: Box) => a.top - b.top
 
@@ -54,24 +52,31 @@ const roomAfter = (box: Box, boxes: Box[]): number => {
 const probesOf = (column: Box[], boxes: Box[]) =>
   column.toSorted((a, b) => roomAfter(b, boxes) - roomAfter(a, boxes)).slice(0, PROBES_PER_COLUMN)
 
-/** The leftmost box of each line that starts about where the seed does. */
+/** The leftmost box of each line that starts about where the seed does, as far up and down as the lines run on. */
 const linesAlong = (seed: Box, boxes: Box[]): Box[] => {
   const near = boxes.filter(
     (box) => Math.abs(box.left - seed.left) < MAX_INDENT * heightOf(seed) && heightOf(box) > heightOf(seed) / 2,
   )
-  return near.filter((box) => !near.some((other) => other.left < box.left && onSameLine(box, other))).sort(byTop)
+  const lines = near.filter((box) => !near.some((other) => other.left < box.left && onSameLine(box, other))).sort(byTop)
+  const breaks = lines.slice(1)
+    .filter((box, index) => box.top - lines[index].bottom > MAX_MISSED_LINES * MAX_LINE_PITCH * heightOf(seed))
+  return lines.filter((box) => breaks.every(({ top }) => (top <= box.top) === (top <= centreY(seed))))
 }
 
 /** Detection misses short labels, so lines are added wherever the pitch of the known ones leaves room. */
 const missedLines = (known: Box[], all: Box[]): Box[] => {
   const height = median(known.map(heightOf))
   const gaps = known.slice(1).map((box, index) => centreY(box) - centreY(known[index]))
-  const pitches = gaps.filter((gap) => gap > MIN_LINE_PITCH * height && gap < MAX_LINE_PITCH * height)
-  const pitch = median(pitches.filter((gap) => gap < SAME_PITCH * Math.min(...pitches)))
+  const misfitOf = (step: number) => meanBy(gaps, (gap) => Math.abs(gap / step - Math.round(gap / step)))
+  const pitches = range(1, MAX_MISSED_LINES + 1)
+    .flatMap((steps) => gaps.map((gap) => gap / steps))
+    .filter((step) => step > MIN_LINE_PITCH * height && step < MAX_LINE_PITCH * height)
+  // Half the true pitch fits too, so the widest that fits is taken.
+  const pitch = minBy(pitches, (step) => (misfitOf(step) + PITCH_ERROR) / step) ?? NaN
   const between = gaps.flatMap((gap, index) => {
     const steps = Math.round(gap / pitch)
     return steps <= MAX_MISSED_LINES + 1
-      ? span(1, steps - 1).map((step) => centreY(known[index]) + (gap * step) / steps)
+      ? range(1, steps).map((step) => centreY(known[index]) + (gap * step) / steps)
       : []
   })
   const left = Math.min(...known.map((box) => box.left))
@@ -81,7 +86,7 @@ const missedLines = (known: Box[], all: Box[]): Box[] => {
 }
 
 /** The boxes that could be headings set further in than their rows: first on their line, and just above a label. */
-const insetHeadings = (labels: Box[], boxes: Box[]): Box[] =>
+const insetHeadings = (labels: Box[], boxes: Box[], lines: Box[]): Box[] =>
   labels.flatMap((label) => {
     const height = heightOf(label)
     const above = boxes.filter(
@@ -96,40 +101,48 @@ const insetHeadings = (labels: Box[], boxes: Box[]): Box[] =>
       above.filter((box) => lowest && onSameLine(box, lowest)),
       ({ left }) => -left,
     )
-    return first && first.left >= label.left + MAX_INDENT * height ? [first] : []
+    return first && !lines.some((line) => onSameLine(line, first)) ? [first] : []
   })
 
-const matchColumn = async (screen: Screen, seed: Box, boxes: Box[]): Promise<PageMatch | undefined> => {
+const readColumn = async (screen: Screen, seed: Box, boxes: Box[]): Promise<Reading[]> => {
   // In this column every box may be a label, however its skim came out.
-  const lines = await skimFor(screen, linesAlong(seed, boxes), (text) => Math.max(NEARLY_ALIKE, labelLikeness(text)))
+  const lines = await Promise.all((await skimFor(screen, linesAlong(seed, boxes), labelLikeness)).map(async (line) =>
+    isLabel(line.text) || likenessTo(line.text, ALL_TAB_NAMES) >= ALIKE ? line : (await screen.read([line.box]))[0]))
   const known = () => lines.filter(({ text }) => isLabel(text)).map(({ box }) => box)
   const add = (readings: Reading[]) => {
     lines.push(...readings)
     lines.sort((a, b) => byTop(a.box, b.box))
   }
-  add((await screen.read([...new Set(insetHeadings(known(), boxes))], 'skim')).filter(({ text }) => isLabel(text)))
+  add(await skimFor(screen, [...new Set(insetHeadings(known(), boxes, lines.map(({ box }) => box)))], labelLikeness))
   for (let round = 0; round < MAX_MISSED_LINES; round++) {
     add(await screen.read(missedLines(known(), lines.map(({ box }) => box))))
   }
-  return matchPage(lines)
+  return known().length > 1 ? lines : []
 }
 
-/** Finds the column of slider labels, reading as little else as it can, and tells the page from it. */
-export const findPage = async (screen: Screen): Promise<PageMatch | undefined> => {
+/** The columns that could be the sliders' labels, likeliest first. Each is read only when it is asked for. */
+export async function* findLabelColumns(screen: Screen): AsyncGenerator<Reading[]> {
   const boxes = screen.boxes.filter((box) => aspectOf(box) < MAX_LABEL_LENGTH)
-  const probes = columnsOf(boxes)
-    .filter((column) => column.length > 1)
+  const columns = columnsOf(boxes).filter((column) => column.length > 1)
+  const probes = columns
     .map((column) => probesOf(column, screen.boxes))
     .sort((a, b) => roomAfter(b[1], screen.boxes) - roomAfter(a[1], screen.boxes))
-  for (const wave of [probes.slice(0, FIRST_COLUMNS), probes.slice(FIRST_COLUMNS)]) {
-    const seeds = (await skimFor(screen, wave.flat(), labelLikeness)).filter(({ text }) => isLabel(text))
-    const matches = await Promise.all(
-      columnsOf(seeds.map(({ box }) => box)).map(([seed]) => matchColumn(screen, seed, boxes)),
+  // In a blurred photo, short labels are illegible and their headings may not be.
+  const widest = columns.map((column) =>
+    column.filter((box) => roomAfter(box, screen.boxes) > MIN_HEADING_ROOM * heightOf(box))
+      .sort((a, b) => aspectOf(b) - aspectOf(a))
+      .slice(0, 1))
+  const tried: Box[] = []
+  for (const wave of [probes.slice(0, 1), probes.slice(1, 2), probes.slice(2), widest]) {
+    const seeds = (await skimFor(screen, wave.flat(), labelLikeness)).filter(
+      ({ text, box }) => isLabel(text) && !tried.includes(box),
     )
-    const best = maxBy(matches, (match) => match?.score ?? 0)
-    if (best) {
-      return best
+    for (const [seed] of columnsOf(seeds.map(({ box }) => box))) {
+      const lines = await readColumn(screen, seed, boxes)
+      tried.push(...lines.map(({ box }) => box))
+      if (lines.length) {
+        yield lines
+      }
     }
   }
-  return undefined
 }

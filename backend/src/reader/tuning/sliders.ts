@@ -1,0 +1,127 @@
+import type { SliderKey, TuningPage } from '@ctc/contract'
+import { maxBy, sumBy } from 'es-toolkit'
+import { aspectOf, type Box, enclose, holds, onSameLine, widthOf } from '@/reader/image/box'
+import type { Stretch } from '@/reader/numbers'
+import type { Reading } from '@/reader/ocr/reading'
+import type { Screen } from '@/reader/screen'
+import { findSettings, type Setting } from '@/reader/tuning/knob'
+import { findLabelColumns } from '@/reader/tuning/labels'
+import { type InkLine, isPadlock, marksBeside, measureLabel } from '@/reader/tuning/marks'
+import { DECIMALS, decodeValue, formatsOf } from '@/reader/tuning/printed'
+import { findOpenTab, matchSections, type PageMatch } from '@/reader/tuning/sections'
+import { MIDDLE, sampleStrips } from '@/reader/tuning/strip'
+import { agreeOnTrack, findTrackLine, liesOn, middleRowOf } from '@/reader/tuning/track'
+import { isLabel } from '@/reader/tuning/wording'
+
+const MAX_PLACES = 4
+const MAX_VALUE_ASPECT = 6
+/** From the first probability up, a mark is the row's value. From the second, it is all of it. */
+const LIKE_A_NUMBER = 0.3
+const WHOLE_NUMBER = 0.8
+
+/** A line of the label column, with what its pixels show. */
+export interface MeasuredLine extends InkLine, Setting {
+  label: Reading
+  text: string
+  /** The columns of the page's tracks, unless none could be made out. */
+  track?: Stretch
+  /** Whether this line's own track shows. */
+  hasTrack: boolean
+}
+
+/** A slider's row. */
+export interface Slider extends MeasuredLine {
+  key: SliderKey
+  heading?: MeasuredLine
+  /** False where only the usual order says which slider it is. */
+  isSure: boolean
+}
+
+/** Finds the tracks to the right of a column of labels, and where each is set. */
+export const measureLines = (screen: Screen, labels: Reading[]): MeasuredLine[] => {
+  const lines = sampleStrips(screen, labels.map(({ box }) => box))
+    .map((strip, index) => measureLabel(strip, labels[index].box))
+    .map((line, index) => ({ line, track: findTrackLine(line), isLabelled: isLabel(labels[index].text) }))
+  const track = agreeOnTrack(lines)
+  const rows = lines.map(({ line, track: own }) => ({
+    line,
+    row: track ? middleRowOf(line.strip, track) : MIDDLE,
+    hasTrack: !!own && !!track && liesOn(own.core, track),
+  }))
+  const settings = track ? findSettings(rows, track) : []
+  return rows.map(({ line, hasTrack }, index) =>
+    ({ ...line, ...settings[index], label: labels[index], text: labels[index].text, track, hasTrack }))
+}
+
+/** Tells which tab of the Tune menu a screen shows, and finds its sliders. */
+export const findSliders = async (screen: Screen): Promise<{ page: TuningPage, sliders: Slider[] } | undefined> => {
+  const matches: PageMatch<MeasuredLine>[] = []
+  for await (const labels of findLabelColumns(screen)) {
+    const lines = measureLines(screen, labels)
+    const firstRow = lines.find(({ hasTrack }) => hasTrack)?.label.box
+    const match = await matchSections(lines, async () => firstRow && findOpenTab(screen, firstRow.top))
+    matches.push(...match ? [match] : [])
+    // Other columns hold a few of the same words, but never beside two tracks.
+    if (match && match.rows.filter(({ line }) => line.hasTrack && isLabel(line.text)).length > 1) {
+      break
+    }
+  }
+  const best = maxBy(matches, ({ score }) => score)
+  return best && { page: best.page, sliders: best.rows.map(({ line, ...row }) => ({ ...line, ...row })) }
+}
+
+/** What stands beside a track: a padlock, or a first reading of whatever is most like a value of its slider. */
+export type Printed = { padlock: Box } | { first: Reading }
+
+/** How like a value of its slider a reading is, with any number of decimals or with these. */
+const chanceOf = ({ key }: Slider, reading: Reading, decimals = DECIMALS) => {
+  const formats = formatsOf(key).flatMap((format) => decimals.map((each) => ({ ...format, decimals: each })))
+  return decodeValue(reading, formats).at(0)?.probability ?? 0
+}
+
+/** The boxes that detection found on a row, which may show a value where glare has washed out the track. */
+const detectedOn = (screen: Screen, { label: { box: label }, strip, track }: Slider): Box[] => screen.boxes
+  .filter((box) => box.left > label.right && onSameLine(label, box) && aspectOf(box) < MAX_VALUE_ASPECT)
+  .filter((box) => !track || !holds(strip.toBox(track.start, track.end), box))
+  .sort((a, b) => a.left - b.left)
+
+const findPrinted = async (screen: Screen, slider: Slider): Promise<Printed | undefined> => {
+  const { strip, track, knob } = slider
+  const marks = track ? marksBeside(slider, track, knob) : []
+  const padlock = marks.find((mark) => isPadlock(slider, mark))
+  // The recogniser can take a padlock for a digit, so it has a say only where a knob makes a padlock unlikely.
+  const boxes = marks.filter((mark) => mark !== padlock || knob).map(({ start, end }) => strip.toBox(start, end))
+  const found: Reading[] = []
+  for (const box of [...boxes, ...padlock ? [] : detectedOn(screen, slider)].slice(0, MAX_PLACES)) {
+    const [first] = await screen.read([box])
+    if (chanceOf(slider, first) >= LIKE_A_NUMBER) {
+      return { first }
+    }
+    found.push(first)
+  }
+  const first = maxBy(found, (reading) => chanceOf(slider, reading))
+  return padlock ? { padlock: strip.toBox(padlock.start, padlock.end) } : first && { first }
+}
+
+/**
+ * What each slider prints. The values share a column, so where a row's own ink is too faint to show all of its value,
+ * that column is read.
+ */
+export const findValues = async (screen: Screen, sliders: Slider[]): Promise<(Printed | undefined)[]> => {
+  const found = await Promise.all(sliders.map((slider) => findPrinted(screen, slider)))
+  const firsts = found.map((printed) => printed && 'first' in printed ? printed.first : undefined)
+  const numbers = firsts.flatMap((first, index) =>
+    first && chanceOf(sliders[index], first) >= LIKE_A_NUMBER ? [first.box] : [])
+  const overlapping = (box: Box) => numbers.filter((other) => other.left < box.right && other.right > box.left)
+  const column = maxBy(numbers.map(overlapping), (boxes) => sumBy(boxes, widthOf))
+  return Promise.all(sliders.map(async (slider, index) => {
+    const own = firsts[index]
+    const fitOf = (reading: Reading) => chanceOf(slider, reading, [formatsOf(slider.key)[0].decimals])
+    if (!column || (own ? column.includes(own.box) && fitOf(own) >= WHOLE_NUMBER : found[index])) {
+      return found[index]
+    }
+    const { left, right } = enclose(column)
+    const [first] = await screen.read([{ ...slider.strip.toBox(0, 0), left, right }])
+    return own && fitOf(own) * LIKE_A_NUMBER > fitOf(first) ? found[index] : { first }
+  }))
+}
