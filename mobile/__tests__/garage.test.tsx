@@ -1,6 +1,6 @@
 import { render, screen, waitFor } from '@testing-library/react-native'
 import App from '@/App'
-import { openApp, press } from './support/app'
+import { openApp, press, type } from './support/app'
 import { addCar, CAR_NAME } from './support/cars'
 import { rawDatabase, rowCount } from './support/sqliteEngine'
 
@@ -65,4 +65,19 @@ test('a Garage that cannot be read says so, and opens on a retry', async () => {
   rawDatabase().exec('ALTER TABLE hidden RENAME TO plans')
   await press('Try again')
   expect(await screen.findByText(CAR_NAME)).toBeOnTheScreen()
+})
+
+test('a car is renamed, keeps its name through new shots, and gets the game\'s back for a blank', async () => {
+  const carId = await addCar()
+  await openApp()
+  await press(`Rename ${CAR_NAME}`)
+  await type('Name', '  Dirt M3 ')
+  await press('Save name')
+  await addCar({ carId })
+  expect(await screen.findByRole('button', { name: 'Dirt M3' })).toHaveTextContent(/Dirt M3.*2005 BMW M3/)
+
+  await press('Rename Dirt M3')
+  await type('Name', ' ')
+  await press('Save name')
+  expect(await screen.findByRole('button', { name: CAR_NAME })).toBeOnTheScreen()
 })

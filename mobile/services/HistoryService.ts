@@ -1,5 +1,5 @@
 import { asSet, type CarHistory, type Progress, progressOf, type RunRecord } from '@ctc/telemetry'
-import { and, eq, isNotNull, type SQL } from 'drizzle-orm'
+import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit'
 import { type Database, read } from '@/database/connection'
 import { isWhole } from '@/database/jsonColumn'
@@ -66,10 +66,12 @@ export const historyOf = async ({ state, style, stripM }: CarSetup, buildRuns: B
 
 /** Each car's best time and what its last change did, from the timed runs that meet a condition. */
 export const recordsByCar = async (db: Database, condition?: SQL): Promise<Map<string, CarRecord>> => {
-  const { carId, setupId, demo, resultTimeMs: timeMs, course } = runs
+  const { carId, demo, resultTimeMs: timeMs, course } = runs
+  const setupId = sql<string>`coalesce(${setups.sameTuneAs}, ${setups.id})`
   const rows = await db
     .select({ carId, setupId, demo, timeMs, course })
     .from(runs)
+    .innerJoin(setups, eq(setups.id, runs.setupId))
     .where(and(isNotNull(timeMs), condition))
     .orderBy(runs.startedAt)
 

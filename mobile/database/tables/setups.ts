@@ -34,6 +34,7 @@ export const setups = sqliteTable('setups', {
   style: text().$type<TuneStyle>().notNull(),
   stripM: real(),
   isPartial: integer({ mode: 'boolean' }).notNull().default(false),
+  sameTuneAs: text(),
   buildId: text().notNull(),
   state: jsonColumn<SetupState>(SETUP_OUTLINE).notNull(),
   createdAt: integer({ mode: 'timestamp_ms' }).notNull(),

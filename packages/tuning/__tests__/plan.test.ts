@@ -322,6 +322,12 @@ describe('versions', () => {
     expect(latest(after(BUILT, set('tires')))).toMatchObject({ version: 2, isPartial: true })
   })
 
+  test('shots of a tune that was set are its one version, and other shots leave it on record', () => {
+    const sourcesAfter = (car) => after(TUNED, read(car)).versions.map(({ source }) => source)
+    expect(sourcesAfter(follow(gameCar(), changesOf(BUILT)))).toEqual(['photo', 'photo'])
+    expect(sourcesAfter(gameCar())).toEqual(['photo', 'generated'])
+  })
+
   test('a run’s version stays as it was driven', () => {
     const driven = after(BUILT, set('tires'), RUN)
     const stored = JSON.stringify(driven.versions)

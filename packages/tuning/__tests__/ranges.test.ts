@@ -1,7 +1,6 @@
 import { DEFAULT_UNITS, type SliderKey, toSi } from '@ctc/contract'
 import fc from 'fast-check'
 import {
-  changesTo,
   confirmSetup,
   mergeReadouts,
   parseEnds,
@@ -11,6 +10,7 @@ import {
   sliderRange,
   snapValue,
   targetText,
+  withUnits,
 } from '../src'
 import { changeOf, COUPE, gameCar, readout, setupOf, shoot, trueRange, tune } from './game'
 
@@ -184,7 +184,9 @@ describe('typed ends', () => {
   })
 })
 
-describe('another version’s values', () => {
+describe('values that are asked for', () => {
+  const changesTo = (current, values, units = {}) =>
+    tune(current, 'balanced', { own: withUnits(values, units) }).changes.filter(({ field }) => field in values)
   const setup = setupOf(gameCar({}, { locked: ['antirollRear'] }))
 
   test('are clamped, put on a step and filtered', () => {
@@ -198,7 +200,7 @@ describe('another version’s values', () => {
       diffFrontAccel: 50,
       camberFront: -1.26,
     }
-    expect(changesTo(setup, { values }, 'metric').map(({ field, to }) => [field, to])).toEqual([
+    expect(changesTo(setup, values).map(({ field, to }) => [field, to])).toEqual([
       ['finalDrive', 6.1],
       ['camberFront', -1.3],
       ['springFront', 1582.9],
@@ -206,15 +208,15 @@ describe('another version’s values', () => {
     ])
   })
 
-  test('are converted from that version’s units', () => {
-    expect(changesTo(setup, { values: { tirePressureRear: 2 }, units: DEFAULT_UNITS.metric }, 'metric')).toMatchObject([
+  test('are converted from their units', () => {
+    expect(changesTo(setup, { tirePressureRear: 2 }, DEFAULT_UNITS.metric)).toMatchObject([
       { from: 33, to: 29, unit: 'psi' },
     ])
   })
 
   test('keep their number where the range is unknown, and invent no knob', () => {
     const bare = setupWith()
-    const after = setInGame(bare, changesTo(bare, { values: { rideHeightFront: 5.2 } }, 'imperial'))
+    const after = setInGame(bare, changesTo(bare, { rideHeightFront: 5.2 }))
     expect([after.values, after.knobs]).toEqual([{}, {}])
     expect(after.unconfirmed).toEqual({ rideHeightFront: { value: 5.2, unit: 'in' } })
   })

@@ -2,20 +2,18 @@ import {
   type BySlider,
   GEAR_KEYS,
   type Range,
-  SLIDER_KEYS,
   type SliderKey,
   SLIDERS,
   type Unit,
   type UnitSystem,
 } from '@ctc/contract'
-import { mapValues } from 'es-toolkit'
 import { clamp, EPSILON, isNear, positionIn, roundTo, snap, TRACK, valueAt } from './numbers'
 import { installedSpringKind } from './parts/evidence'
 import { holdsValue } from './ranges/ends'
 import { type Track, type Tracks, tracksOf } from './ranges/track'
 import { fallingGears, valueIn } from './setup/fixedValues'
-import type { Change, FixedValue, Instruction, SetupState, Units } from './setup/types'
-import { isSpring, resolveUnits, slidersOf, unitOf } from './sliders'
+import type { Change, FixedValue, Instruction, SetupState } from './setup/types'
+import { isSpring, resolveUnits, slidersOf } from './sliders'
 import type { TextKey } from './text/english'
 
 /** A knob is set by eye to about this share of its track. */
@@ -53,7 +51,8 @@ export const isSameValue = (field: SliderKey, { unit, step, range }: Track, a: n
   return Math.abs(a - b) < (unit === 'cm' ? HEIGHT_TOLERANCE_CM : Math.max(step, springStep)) - EPSILON
 }
 
-const isSameKnob = (a: number, b: number | null | undefined): boolean =>
+/** Whether two knob positions are too close to tell apart by eye. */
+export const isSameKnob = (a: number, b: number | null | undefined): boolean =>
   typeof b === 'number' && Math.abs(a - b) < KNOB_TOLERANCE - EPSILON
 
 const knobFor = (range: Range | undefined, value: number | null): number | null =>
@@ -111,7 +110,7 @@ const outcomeOf = (setup: SetupState, field: SliderKey, track: Track, target: Ta
     unit: track.unit,
     fromPosition: fromPosition === null ? null : roundTo(fromPosition, 3),
     position: roundTo(clamp(position, TRACK), 3),
-    flagged: rangeIsGuess || unsure || instruction !== undefined,
+    flagged: (rangeIsGuess && !(hasNumber && isFixed && fits)) || unsure || instruction !== undefined,
     rangeIsGuess,
     byKnob,
     fits: fits && !byKnob,
@@ -186,25 +185,6 @@ export const settleTargets = (settlement: Settlement) => {
   }
   return { values, ranges, changes }
 }
-
-/** Values as settings that carry their units. */
-export const withUnits = (values: BySlider<number>, units: Units): BySlider<FixedValue> =>
-  mapValues(values, (value, field) => ({ value, unit: unitOf(units, field) }))
-
-/** The changes from the current setup to some values, clamped and filtered as a tune's are. */
-export const changesTo = (
-  setup: SetupState,
-  { values, units = {} }: { values: BySlider<number>, units?: Units },
-  unitSystem: UnitSystem,
-): Change[] => settleTargets({
-  current: setup,
-  sliders: slidersOf(setup.car.drivetrain, setup.gearCount ?? SLIDER_KEYS.length),
-  closed: setup.locked,
-  tracks: tracksOf(setup, resolveUnits({ ...units, ...setup.units }, unitSystem)),
-  targets: {},
-  own: withUnits(values, units),
-  reasonOf: () => 'REASON_DRIVEN',
-}).changes
 
 /** A slider's unit, step and ends on this car. It is flagged while the ends are a guess or unknown. */
 export const sliderRange = (setup: SetupState, field: SliderKey, unitSystem: UnitSystem) => {

@@ -10,7 +10,16 @@ import type { TuneStyle } from '../styles/names'
 import { currentSetup, withoutStep, withPart, withStep } from './game'
 import { proposalStatus, targetOfVersion, withProposal } from './target'
 import type { EventContext, GameStep, PlanEvent, PlanState, PlanTarget, Proposal } from './types'
-import { askedFor, inGame, originOf, originOfChanges, withSetTabsRecorded, withVersion } from './versions'
+import {
+  askedFor,
+  bearsOut,
+  findVersion,
+  inGame,
+  originOf,
+  originOfChanges,
+  withSetTabsRecorded,
+  withVersion,
+} from './versions'
 import { undoableStep, viewPlan } from './view'
 
 /** A plan for a setup, with nothing chosen and no version yet. */
@@ -23,18 +32,26 @@ export const blankPlan = (setup: SetupState): PlanState => ({
 })
 
 /** Shots replace the record of what was done, so nothing before them can be undone. */
-const withShots = (plan: PlanState, state: SetupState, context: EventContext): PlanState => withVersion(
-  { ...plan, game: { base: state, steps: [] } },
-  { ...originOf(plan, 'photo'), isPartial: false, state },
-  context,
-)
+const withShots = (plan: PlanState, state: SetupState, context: EventContext, sameTuneAs?: string): PlanState =>
+  withVersion(
+    { ...plan, game: { base: state, steps: [] } },
+    { ...originOf(plan, 'photo'), isPartial: false, state, sameTuneAs },
+    context,
+  )
 
 /** The plan of a car that is new to the garage. */
 export const startPlan = (setup: SetupState, context: EventContext): PlanState =>
   withShots(blankPlan(setup), setup, context)
 
-const read = (plan: PlanState, readout: MergedReadout, context: EventContext): PlanState =>
-  withShots(withSetTabsRecorded(plan, context), confirmSetup(readout, currentSetup(plan)).setup, context)
+/** Shots that only bear out the tabs that were set are the one version of them. */
+const read = (plan: PlanState, readout: MergedReadout, context: EventContext): PlanState => {
+  const before = currentSetup(plan)
+  const { setup } = confirmSetup(readout, before)
+  const earlier = findVersion(plan, before)
+  return bearsOut(before, setup)
+    ? withShots(plan, setup, context, earlier?.sameTuneAs ?? earlier?.id)
+    : withShots(withSetTabsRecorded(plan, context), setup, context)
+}
 
 const retarget = (plan: PlanState, target: PlanTarget, context: EventContext): PlanState =>
   isEqual(target, plan.target) ? plan : { ...withSetTabsRecorded(plan, context), target }

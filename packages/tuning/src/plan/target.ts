@@ -1,9 +1,9 @@
 import { type BySlider, GEAR_KEYS, SLIDER_KEYS, type SliderKey, slidersOn } from '@ctc/contract'
 import { mapValues } from 'es-toolkit'
-import { isSameValue, withUnits } from '../changes'
+import { isSameValue } from '../changes'
 import { tracksOf } from '../ranges/track'
 import { buildIdOf } from '../setup/build'
-import { fallingGears, falls, fixedValues, keptValue, valueIn } from '../setup/fixedValues'
+import { fallingGears, falls, fixedValues, keptValue, valueIn, withUnits } from '../setup/fixedValues'
 import { conflict } from '../setup/figures'
 import type { FixedValue, SetupState, SliderSetting } from '../setup/types'
 import { filterSliders, gearRatios, resolveUnits } from '../sliders'
@@ -33,7 +33,8 @@ export const fixedSettings = (plan: PlanState): BySlider<FixedValue> => {
   return { ...requested, ...Object.fromEntries(moved), ...plan.own }
 }
 
-const isAt = (setup: SetupState, field: SliderKey, a?: SliderSetting, b?: SliderSetting): boolean => {
+/** Whether two settings of a slider have the same number, or both have none. */
+export const isAt = (setup: SetupState, field: SliderKey, a?: SliderSetting, b?: SliderSetting): boolean => {
   const track = tracksOf(setup, resolveUnits(setup.units, 'imperial'))(field)
   const [first, second] = [a, b].map((setting) => setting && valueIn(setting, track.unit))
   return first === undefined || second === undefined ? first === second : isSameValue(field, track, first, second)

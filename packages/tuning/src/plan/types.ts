@@ -49,6 +49,8 @@ export interface PlanTarget {
 export interface Snapshot extends Origin {
   /** Some tabs of the style's tune were still to set. */
   isPartial: boolean
+  /** The earlier version of which shots have only shown more, so that runs on both count as runs on one tune. */
+  sameTuneAs?: string | null
   state: SetupState
 }
 

@@ -1,10 +1,11 @@
 import { SLIDER_KEYS, type SliderKey } from '@ctc/contract'
+import { isSameKnob } from '../changes'
 import { buildIdOf } from '../setup/build'
 import { settingOf } from '../setup/fixedValues'
 import { setInGame } from '../setup/setInGame'
 import type { Change, SetupState } from '../setup/types'
 import { currentSetup, setSteps } from './game'
-import { activeRequests } from './target'
+import { activeRequests, isAt } from './target'
 import type { EventContext, Origin, PlanState, Snapshot, TuneContext, Version } from './types'
 import { customStripOf, viewPlan } from './view'
 
@@ -13,6 +14,16 @@ const sliderText = (setup: SetupState, field: SliderKey): string =>
 
 const isSameSetup = (a: SetupState, b: SetupState): boolean =>
   buildIdOf(a) === buildIdOf(b) && SLIDER_KEYS.every((field) => sliderText(a, field) === sliderText(b, field))
+
+/** Whether later shots show the same car with nothing moved, though they may know more of it. */
+export const bearsOut = (before: SetupState, shot: SetupState): boolean =>
+  buildIdOf(before) === buildIdOf(shot) && SLIDER_KEYS.every((field) => {
+    const [was, is] = [settingOf(before, field) ?? before.unconfirmed[field] ?? {}, settingOf(shot, field)]
+    const knob = shot.knobs[field]
+    return was.position === undefined
+      ? was.value === undefined || is?.value === undefined || isAt(shot, field, was, is)
+      : knob === undefined || isSameKnob(knob, was.position)
+  })
 
 /** The latest version that holds this build with these settings. */
 export const findVersion = ({ versions }: Pick<PlanState, 'versions'>, setup: SetupState): Version | undefined =>

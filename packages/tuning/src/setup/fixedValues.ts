@@ -7,7 +7,7 @@ import {
   type Unit,
   type UnitSystem,
 } from '@ctc/contract'
-import { range } from 'es-toolkit'
+import { mapValues, range } from 'es-toolkit'
 import { fitGears, GEAR_RANGE } from '../gearing/ratios'
 import { demand, InputError } from '../input/error'
 import { measureSchema } from '../input/fields'
@@ -35,6 +35,10 @@ export const keptValue = (setup: SetupState, field: SliderKey): FixedValue => se
  */
 export const isWorkedAround = (fixed?: FixedValue): boolean =>
   fixed !== undefined && (fixed.reason === undefined || fixed.reason === 'REASON_PUT_BACK')
+
+/** Values as settings that carry their units. */
+export const withUnits = (values: BySlider<number>, units: Units): BySlider<FixedValue> =>
+  mapValues(values, (value, field) => ({ value, unit: unitOf(units, field) }))
 
 /** A setting's number in a unit. */
 export const valueIn = ({ value, unit: from }: SliderSetting, unit: Unit | undefined): number | undefined =>
