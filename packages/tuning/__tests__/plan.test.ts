@@ -172,6 +172,11 @@ describe('parts', () => {
       .toEqual([[], ['diffFrontAccel', 'diffFrontDecel'], ['diffRearAccel', 'diffRearDecel']])
   })
 
+  test('one note asks for the tabs that new parts changed, and the open ones that were never shot', () => {
+    const notes = view(after(ONE_PHOTO, tick('frontBar'))).tune.notes.filter(({ pages }) => pages?.includes('tires'))
+    expect(notes.map(({ pages }) => pages)).toEqual([PAGE_TYPES.filter((page) => !/aero|brakes/.test(page))])
+  })
+
   test('parts, figures and the gear count each move the build id, and nothing else does', () => {
     const idAfter = (...events) => buildIdOf(currentSetup(after(BUILT, ...events)))
     const moves = [tick('slicks'), read(gameCar({ weightKg: 1300 })), read(gameCar({}, { gears: 4 }))]

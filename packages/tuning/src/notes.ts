@@ -1,10 +1,10 @@
-import { type SliderKey, slidersOn, TUNING_PAGES } from '@ctc/contract'
+import { PAGE_TYPES, type SliderKey, slidersOn, TUNING_PAGES } from '@ctc/contract'
 import { classRoomOf } from './parts/advice'
-import { installedSpringKind } from './parts/evidence'
+import { closedSliders, installedSpringKind } from './parts/evidence'
 import { isSeen } from './sliders'
 import type { Recipe } from './styles/recipe'
-import type { CarFigures, SetupState } from './setup/types'
-import type { Note, PartAdvice } from './types'
+import type { CarFigures, Note, SetupState } from './setup/types'
+import type { PartAdvice } from './types'
 
 const when = (condition: boolean, note: Note): Note[] => condition ? [note] : []
 
@@ -19,10 +19,15 @@ const piNote = (car: CarFigures): Note => {
 export const partNotes = (setup: SetupState, parts: PartAdvice[]): Note[] => {
   const isKnown = (field: SliderKey) => isSeen(setup, field) || setup.locked.includes(field)
   const unseen = TUNING_PAGES.filter((page) => !setup.reshoot.includes(page) && !slidersOn(page).some(isKnown))
+  // One trip to the camera takes the pages that new parts have changed, and those that the tune needs besides.
+  const closed = closedSliders(setup, parts)
+  const needed = unseen.filter((page) => slidersOn(page).some((field) => !closed.includes(field)))
+  const toShoot = PAGE_TYPES.filter((page) => [...setup.reshoot, ...needed].includes(page))
   return [
     ...when(parts.some(({ state }) => state === 'open'), piNote(setup.car)),
-    ...when(setup.reshoot.length > 0, { key: 'NOTE_RESHOOT', topic: 'parts', pages: setup.reshoot }),
-    ...when(unseen.length > 0, { key: 'NOTE_NOT_SHOT', topic: 'parts', pages: unseen }),
+    ...setup.reshoot.length > 0
+      ? [{ key: 'NOTE_RESHOOT', topic: 'parts', pages: toShoot } satisfies Note]
+      : when(unseen.length > 0, { key: 'NOTE_NOT_SHOT', topic: 'parts', pages: unseen }),
   ]
 }
 

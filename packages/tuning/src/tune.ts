@@ -12,11 +12,11 @@ import { mapRange } from './numbers'
 import { adviseParts, carToTune, withDragTransmission } from './parts/advice'
 import { tracksOf } from './ranges/track'
 import { fixedValues, isWorkedAround, valueIn } from './setup/fixedValues'
-import type { Change, FixedValue, SetupState } from './setup/types'
+import type { Change, FixedValue, Note, SetupState } from './setup/types'
 import { gearCountOf, resolveUnits, slidersOf } from './sliders'
 import { RECIPES } from './styles'
 import { stripLengthM } from './styles/names'
-import type { Note, Tune, TuneOptions } from './types'
+import type { Tune, TuneOptions } from './types'
 
 /** The wings as the tune leaves them. One that is closed, or left alone at an unknown value, changes nothing. */
 const wingSettings = ({ setup, units }: ChassisInput, targets: BySlider<Target>, own: BySlider<FixedValue>) => {

@@ -1,6 +1,6 @@
-import type { BySlider, PageType, Range, SliderKey, TuningPage, UnitSystem } from '@ctc/contract'
+import type { BySlider, PageType, Range, UnitSystem } from '@ctc/contract'
 import type { PartKey } from './parts/catalog'
-import type { Change, FixedValue, Units } from './setup/types'
+import type { Change, FixedValue, Note, Units } from './setup/types'
 import type { CarModel } from './simulator/carModel'
 import type { TuneStyle } from './styles/names'
 import type { TextKey, TextParams } from './text/english'
@@ -43,16 +43,6 @@ export interface PartAdvice {
   movesUpClass: boolean
   /** The pages to shoot again once it is installed. */
   pages: PageType[]
-}
-
-/** Something to tell the player. `noteText` words it. */
-export interface Note {
-  key: TextKey
-  /** Where it belongs: on a tab of the setup, or beside the parts. */
-  topic: TuningPage | 'parts'
-  params?: TextParams
-  pages?: PageType[]
-  slider?: { field: SliderKey, position: number }
 }
 
 export interface Tune {

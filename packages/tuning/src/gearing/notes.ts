@@ -1,7 +1,6 @@
 import { fromSi, toSi, type Unit } from '@ctc/contract'
 import { EPSILON, isNear } from '../numbers'
-import type { Instruction } from '../setup/types'
-import type { Note } from '../types'
+import type { Instruction, Note } from '../setup/types'
 import { READING_ERROR } from './aim'
 import { torqueStepOf } from './drag'
 import type { GearingInput, GearingPlan } from './plan'

@@ -1,6 +1,9 @@
 import { type Drivetrain, GEAR_KEYS, type SliderKey, slidersOn, type Tires } from '@ctc/contract'
 import { gearCountOf, isElectric, isSeen } from '../sliders'
 import type { SetupState, SpringKind } from '../setup/types'
+import type { PartKey } from './partKey'
+
+export type { PartKey }
 
 interface Part {
   /** Parts of one slot replace each other. */
@@ -59,7 +62,7 @@ const DIFFERENTIAL = { slot: 'diff', unlocks: slidersOn('diff'), keepsPi: true }
 const SWAP = { slot: 'drivetrain', resets: [...slidersOn('gearing'), ...slidersOn('diff')] } satisfies Part
 const RACE_GEARS = { slot: 'transmission', unlocks: slidersOn('gearing'), shownBy: GEAR_KEYS } satisfies Part
 
-const TABLE = {
+export const PARTS: Record<PartKey, Part> = {
   raceSprings: { ...SUSPENSION, springKind: 'race' },
   rallySprings: { ...SUSPENSION, springKind: 'rally' },
   // A photo cannot tell them from race springs.
@@ -101,11 +104,7 @@ const TABLE = {
   enginePower: { suits: (setup) => hasEngine(setup) && setup.car.powerKw < FULLY_BUILT_KW },
   driftPower: { suits: (setup) => hasEngine(setup) && setup.car.powerKw < DRIFT_POWER_KW },
   raceDriveline: { suits: (setup) => hasEngine(setup) && gearCountOf(setup) > 1 },
-} satisfies Record<string, Part>
-
-export type PartKey = keyof typeof TABLE
-
-export const PARTS: Record<PartKey, Part> = TABLE
+}
 
 /** The race transmissions that have a gear count of their own, from the fewest gears up. */
 export const GEAR_SETS = (Object.keys(PARTS) as PartKey[]).filter((key) => PARTS[key].gearCount)

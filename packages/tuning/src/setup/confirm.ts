@@ -4,7 +4,7 @@ import type { TypedCar } from '../input/car'
 import { type PartKey, PARTS } from '../parts/catalog'
 import { springKindOf } from '../ranges/springRule'
 import { editField, mergeReadouts } from '../shots/merge'
-import { slidersShown } from '../shots/sheets'
+import { GEARS_IN_VIEW, slidersShown } from '../shots/sheets'
 import { FEWEST_ENGINE_GEARS, gearCountOf, highestGear, isSeen, isSpring, locksAfterSwap, slidersOf } from '../sliders'
 import type { CarFigures, SetupState, SetupUpdate } from './types'
 import type { MergedReadout } from '../shots/types'
@@ -31,7 +31,8 @@ const gearCountShown = (setup: SetupState, merged: MergedReadout): number | unde
   if (highest === 0) {
     return setup.gearCount
   }
-  const repeats = merged.fields.gear1 !== undefined && !differsFrom(setup, merged.fields, GEAR_KEYS)
+  const mayGoOn = highest >= GEARS_IN_VIEW || !merged.pages.includes('gearing')
+  const repeats = mayGoOn && merged.fields.gear1 !== undefined && !differsFrom(setup, merged.fields, GEAR_KEYS)
   return shown.includes('gear1') && !repeats ? highest : Math.max(highest, gearCountOf(setup))
 }
 

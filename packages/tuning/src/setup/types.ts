@@ -12,9 +12,8 @@ import type {
   TuningPage,
   Unit,
 } from '@ctc/contract'
-import type { PartKey } from '../parts/catalog'
-import type { TextKey } from '../text/english'
-import type { Note } from '../types'
+import type { PartKey } from '../parts/partKey'
+import type { TextKey, TextParams } from '../text/english'
 
 /** The car as built, which is often far from stock. */
 export interface CarFigures {
@@ -81,6 +80,16 @@ export interface FixedValue extends SliderSetting {
   reason?: TextKey
   /** Like the style's own values, it moves no slider that the plan's parts leave closed. */
   needsPart?: boolean
+}
+
+/** Something to tell the player. `noteText` words it. */
+export interface Note {
+  key: TextKey
+  /** Where it belongs: on a tab of the setup, or beside the parts. */
+  topic: TuningPage | 'parts'
+  params?: TextParams
+  pages?: PageType[]
+  slider?: { field: SliderKey, position: number }
 }
 
 /** What to do in place of a number: move the slider until the game shows this speed. */

@@ -4,7 +4,7 @@ import { highestGear } from '../sliders'
 import type { SetupState } from '../setup/types'
 import type { CapturedShot, MergedReadout, ReadShot } from './types'
 import type { FieldErrors } from './edits'
-import { sheetOf, sheetsDiffer, slidersShown } from './sheets'
+import { GEARS_IN_VIEW, sheetOf, sheetsDiffer, slidersShown } from './sheets'
 
 /** Most gearboxes have six, and hardly any has under four. */
 const USUAL_GEARS = 6
@@ -53,7 +53,8 @@ export const doubtfulGearCount = (
   const pages = shots.map(({ readout }) => readout).filter(({ pageType }) => pageType === 'gearing')
   const counts = pages.map((page) => highestGear(slidersShown(page)))
   // A shot that only repeats the garage car's first gears is the top of a list that scrolls.
-  const repeats = owned && counts.length > 0 && !sheetsDiffer(sheetOf(owned), edited, GEAR_KEYS)
+  const repeats = owned && counts.length > 0 && count >= GEARS_IN_VIEW
+    && !sheetsDiffer(sheetOf(owned), edited, GEAR_KEYS)
   const known = repeats ? undefined : owned?.gearCount
   const expected = counts.length > 0 ? Math.max(known ?? 0, ...counts) : known ?? FEW_GEARS
   const mayBeCut = pages.length > 0 && pages.every(({ cause }) => cause)

@@ -82,6 +82,9 @@ export const sheetsDiffer = (a: Sheet, b: Sheet, fields: FieldKey[]): boolean =>
     : Boolean((first && isLocked(b, field)) ?? (second && isLocked(a, field)))
 })
 
+/** A Gearing tab shows at least this many gears at once, so a shorter list has not been cut by scrolling. */
+export const GEARS_IN_VIEW = 6
+
 /** The Gearing rows that have scrolled off the top of a shot. */
 export const rowsScrolledAway = (shot: Sheet): SliderKey[] => {
   const rows = slidersOn('gearing')

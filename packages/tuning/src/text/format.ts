@@ -1,7 +1,6 @@
 import { type FieldKey, scaleOf, type SliderKey, SLIDERS, type Unit } from '@ctc/contract'
 import { nearestStop } from '../ranges/knobStops'
-import type { Change } from '../setup/types'
-import type { Note } from '../types'
+import type { Change, Note } from '../setup/types'
 import { english, textKey, type Translate } from './english'
 
 /** A field's name for a player. */
