@@ -289,7 +289,7 @@ test('a damaged plan starts again from the car\'s figures, and its versions stay
   await openApp()
   await press(CAR_NAME)
   await press('Start the plan again')
-  await press('Delete')
+  await press('Start again')
 
   await waitFor(async () => expect(await currentValues(carId)).toEqual({}))
   const { plan, setup } = await PlanService.load(carId)

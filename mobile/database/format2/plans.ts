@@ -58,6 +58,8 @@ interface OldWanted {
   units?: Units
 }
 
+type Requests = PlanTarget['requested']
+
 const FIGURES_IN_KEY = 5
 
 const parse = <Value>(text: string) => JSON.parse(text) as Value
@@ -172,26 +174,33 @@ const convertGame = (plan: OldPlan, origin: Origin, history: OldSetup[], buildKe
   return { base: convertState({ ...beforeTicks, skipped: old.skipped }, buildKey, history), steps }
 }
 
+/** Advice for some gears is for the gearbox that it was worked out with. */
+const convertWanted = ({ source, values, units = {} }: OldWanted, { base }: GameRecord, buildId: string): Requests => {
+  const gearing = slidersOn('gearing').some((field) => field in values) ? slidersOn('gearing') : []
+  const settings = withUnits({ ...pickBy(base.values, (_, field) => gearing.includes(field)), ...values }, units)
+  return mapValues(settings, (setting) => ({ ...setting, source, buildId, reason: 'REASON_DRIVEN' as const }))
+}
+
+/** The formulas have changed, so tabs that were set are held as they are. Gears that were an estimate are not. */
+const holdSetTabs = ({ steps }: GameRecord, buildId: string): Requests => Object.fromEntries(
+  steps
+    .filter((step) => step.type === 'set')
+    .filter(({ page, changes }) => page !== 'gearing' || !changes.some(({ flagged }) => flagged))
+    .flatMap(({ page, changes }) => slidersOn(page).map((field) => {
+      const { to = null, unit, position, reason } = changes.find((change) => change.field === field) ?? {}
+      const setting = to === null ? { position } : { value: to, unit }
+      return [field, { ...setting, reason, source: 'generated', buildId, needsPart: true }]
+    })),
+)
+
 const convertPlan = (plan: OldPlan, history: OldSetup[], buildIdFor: (buildKey: string) => string) => {
   const { buildKey, state } = history.find(({ isCurrent }) => isCurrent) ?? history[history.length - 1]
   const wanted = plan.wanted === null ? undefined : tryParsing<OldWanted>(plan.wanted)
   const origin = { source: wanted?.source ?? 'generated', style: plan.style, stripM: plan.stripM } as const
   const game = attempt(() => convertGame(plan, origin, history, buildKey))[1]
     ?? { base: convertState(parse<OldState>(state), buildKey, history), steps: [] }
-
-  const { values = {}, units = {} } = wanted ?? {}
-  const gearing = slidersOn('gearing').some((field) => field in values) ? slidersOn('gearing') : []
-  const settings = withUnits({ ...pickBy(game.base.values, (_, field) => gearing.includes(field)), ...values }, units)
-  const requested: PlanTarget['requested'] = mapValues(
-    settings,
-    (setting) =>
-      ({
-        ...setting,
-        source: wanted?.source ?? 'applied',
-        buildId: buildIdFor(buildKey),
-        reason: 'REASON_DRIVEN',
-      }) as const,
-  )
+  const buildId = buildIdFor(buildKey)
+  const requested = { ...holdSetTabs(game, buildId), ...wanted && convertWanted(wanted, game, buildId) }
   return { game, customStripM: plan.stripM ?? 1000, requested, own: {} }
 }
 

@@ -39,6 +39,7 @@ export const garage = {
   REQUESTED_APPLIED: 'The plan includes changes from a run.',
   REQUESTED_LUNCH_RUN: 'The plan includes your Lunch Run gearing.',
   REQUESTED_PUT_BACK: 'The plan leads back to an earlier version.',
+  REQUESTED_GENERATED: 'Tabs that you set before the app was updated stay as they are.',
   REQUESTED_DROP: 'Use the style\'s own tune',
 
   PARTS_REQUIRED: 'Needed for this tune',

@@ -282,8 +282,10 @@ describe('the player’s own values', () => {
   })
 
   test('are not moved onto a step, or inside a range that is a guess', () => {
-    const offStep = planOf(gameCar({}, { settings: { antirollFront: 24.63 } }))
+    const fields = { antirollFront: { value: 24.63, confidence: 1 } }
+    const offStep = after(BUILT, { type: 'read', readout: { ...mergeReadouts([]), fields } })
     expect(barsOf(after(offStep, keep({ antirollFront: { value: 24.63 } }))).flat()).not.toContain('antirollFront')
+    expect(view(after(offStep, keep({ antirollFront: {} }))).tune.values.antirollFront).toBe(24.63)
     const height = typedValue(SETUP, 'rideHeightFront', '9,5', 'metric')
     expect(changeOf(changesOf(after(BUILT, keep({ rideHeightFront: height }))), 'rideHeightFront'))
       .toMatchObject({ to: 9.5, unit: 'in', byKnob: false, fits: false })

@@ -121,7 +121,9 @@ const outcomeOf = (setup: SetupState, field: SliderKey, track: Track, target: Ta
   // A guessed height or downforce is off the real slider too often to be shown.
   const shown = byKnob && !isSpring(field) ? null : to
   if (isDone(setup, change, track, isFixed && target.value !== undefined)) {
-    return { value: from === null || to === null ? shown : snap(from, track.step, isFixed ? undefined : track.range) }
+    // A value that needs no change stays in the tune, unless it is off its step and the tune's own is as good.
+    const stays = from !== null && to !== null && (isFixed || from === snap(from, track.step, track.range))
+    return { value: stays ? from : shown }
   }
   return target.optional && from === null ? { value: shown } : { value: shown, change: { ...change, to: shown } }
 }

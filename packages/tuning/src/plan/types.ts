@@ -5,12 +5,15 @@ import type { MergedReadout } from '../shots/types'
 import type { TuneStyle } from '../styles/names'
 import type { EngineFacts, Tune } from '../types'
 
-/** Who asked for values other than the style's: a run's advice, Lunch Run, or an earlier version. */
-export type RequestSource = 'applied' | 'lunchRun' | 'putBack'
+/**
+ * Who asked for values other than the style's: a run's advice, Lunch Run or an earlier version. `generated` is the
+ * style itself, as an earlier release worked it out.
+ */
+export type RequestSource = 'applied' | 'lunchRun' | 'putBack' | 'generated'
 
 /** Where a version's values came from. `parts` is the car after ticks alone. */
 export interface Origin {
-  source: 'photo' | 'parts' | 'generated' | RequestSource
+  source: 'photo' | 'parts' | RequestSource
   style: TuneStyle
   /** Only for custom drag. */
   stripM: number | null
