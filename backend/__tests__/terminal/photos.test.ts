@@ -97,6 +97,31 @@ test('a page of another car is left out, by name', () => {
   expect(warnings).toEqual([expect.stringMatching(/tires.jpg shows another car/)])
 })
 
+test('a ratings panel is enough for a stock car, and says where the figures come from', () => {
+  const stock = { fh6: { piValue: 540, drivetrain: 'RWD' as const, powerKw: 246, weightKg: 1570, frontWeightPct: 50 } }
+  const ratings = (piValue: number) => photo('stats.jpg', {
+    panel: 'ratings',
+    fields: { drivetrain: FIGURES.drivetrain, game: FIGURES.game, piValue: sure(piValue) },
+    candidates: [{ ...candidate('M3'), stock }],
+  })
+  expect(carOf([ratings(540)])).toMatchObject({
+    setup: { car: { powerKw: 246, weightKg: 1570 } },
+    warnings: [expect.stringMatching(/stock power, weight, front weight from the car list/)],
+  })
+  expect(() => carOf([ratings(541)])).toThrow(/shows ratings/)
+})
+
+test('two photos of a page that disagree are both named', () => {
+  const other = { tirePressureFront: { ...sure(2), unit: 'bar' as const } }
+  const { setup, warnings } = carOf([
+    photo('stats.jpg', {}),
+    tires(),
+    photo('crop.jpg', { pageType: 'tires', fields: other, candidates: [] }),
+  ])
+  expect(setup.values.tirePressureFront).toBe(50)
+  expect(warnings).toEqual([expect.stringMatching(/crop.jpg and tires.jpg disagree/)])
+})
+
 test.each([
   ['no stats page', [tires()], /No photo shows the stats page/],
   [

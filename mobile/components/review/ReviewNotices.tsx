@@ -21,7 +21,7 @@ const ReviewNotices = ({ draft }: ReviewNoticesProps) => {
     <>
       {isClear && <Notice tone="success" message={t('REVIEW_CLEAN', { count: pageCount })} />}
       {waiting.length > 0 && (
-        <Notice icon="hourglass-top" message={t('REVIEW_WAITING')}>
+        <Notice icon="hourglass-top" message={t('REVIEW_STILL_READING')}>
           <ActionButton
             small
             kind="outline"

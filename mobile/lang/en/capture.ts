@@ -150,7 +150,7 @@ export const capture = {
   REVIEW_SAVE_UNREAD: { one: '1 unread photo is kept for later', other: '%{count} unread photos are kept for later' },
   REVIEW_UPDATE: 'Update car',
   REVIEW_READING: { one: 'Reading 1 photo…', other: 'Reading %{count} photos…' },
-  REVIEW_WAITING: 'Values appear as their photos are read.',
+  REVIEW_STILL_READING: 'Values appear as their photos are read.',
   REVIEW_CLEAN: {
     one: '1 page read, and every value is clear.',
     other: '%{count} pages read, and every value is clear.',

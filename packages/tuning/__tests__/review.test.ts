@@ -215,6 +215,15 @@ describe('two shots of a page', () => {
     expect(result.toCheck).toMatchObject([{ text: '20.00', state: 'doubtful', box, shot: { id: '2' } }])
   })
 
+  test('a doubtful value places no slider ends, until the player has checked it', () => {
+    const shots = [stats(), page('springs', { springFront: blurred(10, { unit: 'lb/in', position: 0.6 }) })]
+    expect(review(shots).readout.fields.springFront.position).toBeUndefined()
+    expect(
+      review(shots, { edits: typed({ springFront: '905.5' }, 99, { unit: 'lb/in' }) }).readout.fields.springFront
+        .position,
+    ).toBe(0.6)
+  })
+
   test('a last gear that a retake lacks is not dropped unasked', () => {
     expect(asked(review([stats(), gearing([4, 3, 2, 1]), gearing([4, 3, 2])]))).toEqual(['gear4 doubtful'])
     expect(review([stats(), gearing([4, 3, 2, 1]), gearing([3.5, 2.5, 2])])).toMatchObject({

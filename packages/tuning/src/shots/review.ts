@@ -1,5 +1,5 @@
-import { type Cause, isTrusted, PAGE_TYPES, type PageType } from '@ctc/contract'
-import { isNotNil, last, pickBy, sortBy } from 'es-toolkit'
+import { type Cause, type Fields, isTrusted, PAGE_TYPES, type PageType } from '@ctc/contract'
+import { isNotNil, last, mapValues, pickBy, sortBy } from 'es-toolkit'
 import type {
   Capture,
   CapturedShot,
@@ -79,6 +79,12 @@ const withStockFigures = (
     .reduce((filled, field) => editField(filled, field, stock?.[field]), readout)
 }
 
+/** A value and its knob together place a slider's ends, which a misread value would put anywhere. */
+const withoutDoubtfulKnobs = (fields: Fields): Fields =>
+  mapValues(fields, (reading) =>
+    isTrusted(reading) ? reading : reading && { ...reading, position: undefined },
+  ) as Fields
+
 /** The fault that the reader saw in a photo, until a retake or the player has made up for it. */
 const causeOf = (
   shot: ReadShot<CapturedShot>,
@@ -145,6 +151,7 @@ export const reviewCapture = <Shot extends CapturedShot>(capture: Capture<Shot>)
   return {
     readout: {
       ...edited,
+      fields: withoutDoubtfulKnobs(edited.fields),
       pages: PAGE_TYPES.filter((page) => merged.pages.includes(page) || isTypedOn(page)),
       unread: expectedSliders(merged.pages, sources).filter((field) => !edited.fields[field]),
     },
