@@ -170,6 +170,7 @@ export const verdict = {
   FOUND_SLOW_SHIFTS: 'Each shift cost about %{seconds} s. Keep the throttle down as you shift.',
   FOUND_SHIFT_LATER: 'Hold gear %{gear} longer, to about %{rpm} rpm.',
   FOUND_SHIFT_SOONER: 'Leave gear %{gear} sooner, at about %{rpm} rpm.',
+  FOUND_OTHER_GEARS: 'The gears driven are not those that the app has on record. Shoot the Gearing tab again.',
   FOUND_NO_SLIDE: 'The car never held a slide. Enter faster, or pull the handbrake to start one.',
   FOUND_NO_FULL_LAP: 'There was no whole timed lap. Start the run before you cross the line.',
   FOUND_UNDERSTEER: 'The front tires gave up first in corners.',

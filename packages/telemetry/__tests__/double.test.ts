@@ -1,6 +1,7 @@
 import { GEAR_KEYS, scaleOf, type BySlider, type SliderKey } from '@ctc/contract'
-import { gearRatios, overallRatios, timeOver } from '@ctc/tuning'
+import { gearRatios, overallRatios, timeGearing, timeOver } from '@ctc/tuning'
 import { combineAdvice, DEMO_CAR, judgeRun, openDynoRoom, type CarHistory } from '../src'
+import { keepUpWith } from '../src/double/calibration'
 import { drivenAs } from '../src/double/drivers'
 import { timeAt } from '../src/run/passes'
 import {
@@ -30,6 +31,18 @@ describe('the simulator', () => {
     const slow = passOf(DEMO_CAR, { shiftS: 0.7 })
     const { real, current } = openDynoRoom(historyOf([slow, slow, passOf(DEMO_CAR, { shiftS: 0.1 })])).race!
     expect(current.timeS).toBeLessThanOrEqual(real!.timeS)
+  })
+
+  test('a model that would lose to a real pass on the same gears is made just quick enough', () => {
+    const { model, shiftS } = doubleOf(historyOf([demo]))
+    const course = { model: { ...model, pace: 0.85 }, shiftS, stripM: QUARTER_M }
+    const { timeS } = timeGearing(
+      { ...course, model: keepUpWith(course, DEMO_CAR.ratios, demo.passes[0]) },
+      DEMO_GEARING,
+    )
+    expect(timeGearing(course, DEMO_GEARING).timeS).toBeGreaterThan(realS(DEMO_GEARING) + 0.1)
+    expect(realS(DEMO_GEARING) - timeS).toBeGreaterThanOrEqual(0)
+    expect(realS(DEMO_GEARING) - timeS).toBeLessThan(0.02)
   })
 
   test('a wrong weight is absorbed', () => {
@@ -145,10 +158,13 @@ describe('the crew chief', () => {
     expect(gears.slice(1).every((gear, index) => gear < gears[index])).toBe(true)
   })
 
-  test('when the game has other gears than the setup, no card has numbers', () => {
-    const advice = adviceFor(historyOf([tall]))
-    expect(advice.length).toBeGreaterThan(0)
-    expect(advice.flatMap(({ values }) => Object.keys(values))).toEqual([])
+  test('when the game has other gears than the setup, it says so, and only a whole new set has numbers', () => {
+    const numbered = (history: CarHistory) =>
+      adviceFor(history).map(({ values }) => values).filter((values) => Object.keys(values).length > 0)
+    const [set, ...others] = numbered(historyOf([tall]))
+    expect([Object.keys(set), others]).toEqual([Object.keys(TALL_GEARING), []])
+    expect(numbered(historyOf([tall], setupOf({ ...DEMO_GEARING, gear6: set.gear6 })))).toEqual([])
+    expect(judgeRun(runOf(tall), historyOf([])).tips).toContainEqual({ key: 'OTHER_GEARS' })
   })
 
   test.each([

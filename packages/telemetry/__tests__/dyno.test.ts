@@ -116,6 +116,7 @@ describe('facts for the tune', () => {
     expectWithin(0.03, facts.launchGripG, DEMO_CAR.gripG)
     expectWithin(0.06, facts.peakTorqueRpm, 4750)
     expect(facts.peakPowerRpm).toBe(6750)
+    expectWithin(0.02, Math.max(...facts.model!.torqueNm), 470)
   })
 
   test('wheelspin that overshoots the limiter does not raise it', () => {

@@ -135,6 +135,13 @@ test('before it is set, a complaint counts once, and its opposite leaves the pla
   expect([player.plan, player.fixes]).toEqual([before, []])
 })
 
+test('a fix is not taken back from values that the game no longer has', () => {
+  const player = playerWith(carOf('RWD'))
+  player.feels('UNDERSTEER')
+  player.plan = { ...player.plan, game: { base: carOf('RWD', { antirollFront: 10, antirollRear: 10 }), steps: [] } }
+  expect(player.feels('OVERSTEER').fix).toMatchObject({ from: { antirollFront: 10 }, to: { antirollFront: 11.2 } })
+})
+
 test('two steps one way are taken back one at a time', () => {
   const player = playerWith(carOf('RWD'))
   const bars = (['UNDERSTEER', 'UNDERSTEER', 'OVERSTEER', 'OVERSTEER'] as const).map((complaint) => {

@@ -1,10 +1,10 @@
-import { convertUnit, type Drivetrain, type SliderKey } from '@ctc/contract'
+import { type BySlider, convertUnit, type Drivetrain, type SliderKey } from '@ctc/contract'
 import { bestFinalDrive, bestFirstGear, bestGearing, type Course, timeGearing } from '@ctc/tuning'
 import { pickBy, round, sum } from 'es-toolkit'
 import type { Double } from '../double/double'
 import { wholeGearbox, type KnownGearbox } from '../double/gearbox'
 import { stripOf, type CarHistory } from '../history'
-import { undoesAdvice, type Advice } from './advice'
+import { slidersIn, undoesAdvice, type Advice } from './advice'
 import { nudged } from './nudges'
 
 /** Smaller gains are hidden. */
@@ -62,23 +62,23 @@ const moveOneSlider = (course: Course, gearbox: KnownGearbox): Trial[] =>
   })
 
 /** The best gearing of all, after which no slider is left to gain from. */
-const respace = (course: Course, gearbox: KnownGearbox): Trial => {
+const respace = (course: Course, gearbox: KnownGearbox, onRecord: BySlider<number>): Trial => {
   const { gearing, timeS } = bestGearing(course, wholeGearbox(gearbox))
   const values = {
     known: pickBy(gearing, (value, key) => value !== gearbox.gearing[key]),
     unread: gearing,
-    // Setup leaves out whatever seems to be set already, and here that would be a guess.
-    outdated: {},
+    // Setup leaves out a value that is on record already, and the game may not have it.
+    outdated: slidersIn(gearing).some((key) => gearing[key] === onRecord[key]) ? {} : gearing,
   }[gearbox.sliders]
   return { key: 'GEAR_SET', timeS, values }
 }
 
-const regear = (course: Course, gearbox: KnownGearbox): Trial[] => {
+const regear = (course: Course, gearbox: KnownGearbox, { setup }: CarHistory): Trial[] => {
   const simple = moveOneSlider(course, gearbox)
   if (!gearbox.open.includes('gear2')) {
     return simple
   }
-  const whole = respace(course, gearbox)
+  const whole = respace(course, gearbox, setup.values)
   const isNeedless = simple.some(({ scaled, timeS }) => !scaled && timeS - whole.timeS < MIN_GAIN_S)
   return isNeedless ? simple : [whole, ...simple]
 }
@@ -88,7 +88,7 @@ export const askCrewChief = (double: Double, history: CarHistory): Advice[] => {
   const { model, shiftS, gearbox } = double
   const course = { model, shiftS, stripM: stripOf(history) }
   const todayS = timeGearing(course, gearbox.gearing).timeS
-  return [...regear(course, gearbox), ...lowerPressure(course, gearbox, history)]
+  return [...regear(course, gearbox, history), ...lowerPressure(course, gearbox, history)]
     .map(({ timeS, ...advice }) => ({ ...advice, gainS: round(todayS - timeS, 3) }))
     .filter(({ gainS }) => gainS >= MIN_GAIN_S)
     .filter(

@@ -83,6 +83,7 @@ const judgeAgainst = (double: Double, driven: RunPass, history: CarHistory): Dra
       }),
     ],
     tips: [
+      ...when(double.gearbox.sliders === 'outdated', { key: 'OTHER_GEARS' }),
       ...when(heldBackS >= NOTICEABLE_S, { key: 'HELD_BACK', seconds: heldBackS }),
       ...shiftTips(double, driven, stripM),
     ],

@@ -77,12 +77,9 @@ export const fixByFeel = (
   unitSystem: UnitSystem,
 ): FeelAnswer => {
   const setup = asSet(currentSetup(plan))
-  const latest = (key?: SymptomKey) =>
-    earlier
-      .filter(
-        (fix) => fix.complaint === key && slidersIn(fix.to).every((field) => plan.own[field]?.value === fix.to[field]),
-      )
-      .pop()
+  const stands = ({ from, to }: FeelFix) => slidersIn(to).every((field) =>
+    plan.own[field]?.value === to[field] && [from[field], to[field]].includes(setup.values[field]))
+  const latest = (key?: SymptomKey) => earlier.filter((fix) => fix.complaint === key && stands(fix)).pop()
   const unset = ({ from }: FeelFix) => slidersIn(from).filter((field) => setup.values[field] === from[field])
 
   const same = latest(complaint)

@@ -15,6 +15,7 @@ export type TipKey
     | 'SLOW_SHIFTS'
     | 'SHIFT_LATER'
     | 'SHIFT_SOONER'
+    | 'OTHER_GEARS'
     | 'NO_SLIDE'
     | 'NO_FULL_LAP'
     | MeasuredSymptom

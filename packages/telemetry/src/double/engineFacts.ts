@@ -1,9 +1,9 @@
 import { GRAVITY_MS2 } from '@ctc/contract'
-import { BIN_RPM, type EngineFacts, RAD_S_PER_RPM } from '@ctc/tuning'
+import { BIN_RPM, type EngineFacts, overallRatios, RAD_S_PER_RPM } from '@ctc/tuning'
 import { runsOfLatestCar, type CarHistory } from '../history'
 import { mergeEngineBins, peaksOf, toPoints } from './dyno'
-import { lastDriven } from './gearbox'
-import { gripOf, limiterOf } from './model'
+import { findGearbox, lastDriven } from './gearbox'
+import { gripOf, limiterOf, measureModel, missingRevs } from './model'
 import { tireRadiusOf } from './roadLoad'
 
 /**
@@ -13,7 +13,8 @@ import { tireRadiusOf } from './roadLoad'
 export const measureEngine = (history: Pick<CarHistory, 'setup' | 'runs'>): EngineFacts => {
   const runs = runsOfLatestCar(history.runs)
   const summaries = runs.map(({ summary }) => summary)
-  const points = toPoints(mergeEngineBins(summaries))
+  const bins = mergeEngineBins(summaries)
+  const points = toPoints(bins)
   const peaks = peaksOf(points)
   const tireRadiusM = tireRadiusOf(summaries)
   const grip = gripOf(summaries)
@@ -26,6 +27,10 @@ export const measureEngine = (history: Pick<CarHistory, 'setup' | 'runs'>): Engi
     const isTruePeak = (rpm: number) => rpm > points[0].rpm && (rpm < topRpm || reachesLimiter)
     facts.peakPowerRpm = isTruePeak(peaks.peakPower.rpm) ? peaks.peakPower.rpm : undefined
     facts.peakTorqueRpm = isTruePeak(peaks.peakTorque.rpm) ? peaks.peakTorque.rpm : undefined
+  }
+  const gearbox = findGearbox(history.setup, runs)
+  if (limiterRpm && peaks && gearbox && missingRevs(bins, summaries, overallRatios(gearbox.gearing)).length === 0) {
+    facts.model = measureModel(bins, summaries, history.setup.car.weightKg)
   }
   if (limiterRpm && tireRadiusM) {
     facts.speedPerRatioMs = limiterRpm * RAD_S_PER_RPM * tireRadiusM
