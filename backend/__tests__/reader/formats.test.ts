@@ -65,6 +65,7 @@ describe('the header alone decides what is too costly', () => {
     ['a phone\'s 108 MP JPEG', plain().jpeg(), 12_000, 9000, 'taken'],
     ['the same, progressive', plain().jpeg({ progressive: true }), 12_000, 9000, 'TOO_LARGE'],
     ['a 50 MP progressive JPEG', plain().jpeg({ progressive: true }), 8192, 6144, 'taken'],
+    ['the same in 4:4:4', plain().jpeg({ progressive: true, chromaSubsampling: '4:4:4' }), 8192, 6144, 'TOO_LARGE'],
     ['a 50 MP CMYK JPEG', plain().toColourspace('cmyk').jpeg(), 8192, 6144, 'TOO_LARGE'],
     ['an 8K screenshot', plain().png(), 7680, 4320, 'taken'],
     ['a 119 MP PNG', plain().png(), 10_900, 10_900, 'TOO_LARGE'],

@@ -1,5 +1,5 @@
 // `npm run check:pack`: installs the packed file in an empty folder and uses it there. Needs the npm registry.
-import { execSync } from 'node:child_process'
+import { execFileSync, execSync } from 'node:child_process'
 import fs from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
@@ -40,6 +40,19 @@ test('tune takes a typed car', () => {
   )
   const tune = JSON.parse(run(`npm exec --no -- ${NAME} tune --style drift --json --car car.json`))
   expect(tune.values.diffRearAccel).toBe(100)
+})
+
+test('tune reads a HEIC photo, and leaves nothing in the home folder', () => {
+  const home = fs.mkdtempSync(path.join(dir, 'home-'))
+  const photos = [samplePath('stats'), path.join(__dirname, '../reader/files/springs.heic')]
+  const output = execFileSync(path.join(dir, 'node_modules/.bin', NAME), ['tune', '--json', ...photos], {
+    env: { PATH: process.env.PATH, HOME: home },
+    stdio: 'pipe',
+  })
+  expect(JSON.parse(String(output)).changes).toContainEqual(
+    expect.objectContaining({ field: 'springFront', from: expect.any(Number) }),
+  )
+  expect(fs.readdirSync(home)).toEqual([])
 })
 
 test('serve reads a photo and stops cleanly', async () => {

@@ -1,4 +1,4 @@
-// Decodes one HEIC file and ends, since WebAssembly blocks its thread and never gives memory back.
+// Converts one HEIC file to JPEG and ends, since WebAssembly blocks its thread and never gives memory back.
 // Node loads this file as it stands.
 import { parentPort, workerData } from 'node:worker_threads'
 import libheif from 'libheif-js/wasm-bundle.js'
@@ -39,10 +39,9 @@ for (let row = 1; row < height; row++) {
   data.copyWithin(row * rowBytes, row * stride, row * stride + rowBytes)
 }
 
-const shrunk = await sharp(data.subarray(0, height * rowBytes), { raw: { width, height, channels: CHANNELS } })
+// Handing back pixels would add two copies of them to this thread's peak.
+const jpeg = await sharp(data.subarray(0, height * rowBytes), { raw: { width, height, channels: CHANNELS } })
   .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true })
-  .raw()
-  .toUint8Array()
-parentPort.postMessage({ width: shrunk.info.width, height: shrunk.info.height, data: shrunk.data }, [
-  shrunk.data.buffer,
-])
+  .jpeg({ quality: 95, chromaSubsampling: '4:4:4', optimiseCoding: false })
+  .toBuffer()
+parentPort.postMessage(jpeg)

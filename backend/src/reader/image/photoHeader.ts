@@ -23,11 +23,16 @@ const isDeep = ({ depth }: Metadata) => depth !== 'uchar'
 export const isHeic = ({ compression }: Metadata) => compression === 'hevc'
 
 /**
- * What can be decoded; the first match counts. Each limit is about where decoding takes 350 MB, or as long as the rest
+ * What can be decoded; the first match counts. Each limit is about where decoding takes 300 MB, or as long as the rest
  * of a read, and is above what a phone or a console saves in that form.
  */
 const PHOTO_KINDS: PhotoKind[] = [
   { name: 'CMYK JPEG', maxMegapixels: 13, matches: ({ format, space }) => format === 'jpeg' && space === 'cmyk' },
+  {
+    name: 'progressive JPEG with colour at full resolution',
+    maxMegapixels: 36,
+    matches: ({ isProgressive, chromaSubsampling }) => isProgressive && chromaSubsampling === '4:4:4',
+  },
   { name: 'progressive JPEG', maxMegapixels: 52, matches: (file) => file.format === 'jpeg' && file.isProgressive },
   { name: 'JPEG', maxMegapixels: 120, matches: ({ format }) => format === 'jpeg' },
   { name: '16-bit PNG', maxMegapixels: 25, matches: (file) => file.format === 'png' && isDeep(file) },
