@@ -172,6 +172,15 @@ describe('parts', () => {
       .toEqual([[], ['diffFrontAccel', 'diffFrontDecel'], ['diffRearAccel', 'diffRearDecel']])
   })
 
+  test('a slip among the compounds costs nothing, but other tires after a run are another build', () => {
+    const tires = (compound) => ({ type: 'tiresChosen', tires: compound }) as const
+    const onSport = after(BUILT, tires('sport'), RUN)
+    const idOf = (plan) => buildIdOf(currentSetup(plan))
+    expect(after(BUILT, tires('slick'), tires('sport'))).toEqual(after(BUILT, tires('sport')))
+    const onSlicks = after(onSport, set('tires'), tires('slick'), RUN)
+    expect(new Set([onSport, onSlicks, after(onSlicks, tires('drag'))].map(idOf)).size).toBe(3)
+  })
+
   test('one note asks for the tabs that new parts changed, and the open ones that were never shot', () => {
     const notes = view(after(ONE_PHOTO, tick('frontBar'))).tune.notes.filter(({ pages }) => pages?.includes('tires'))
     expect(notes.map(({ pages }) => pages)).toEqual([PAGE_TYPES.filter((page) => !/aero|brakes/.test(page))])
@@ -259,6 +268,14 @@ describe('what is in the game', () => {
     expect([changesOf(plan), currentSetup(plan).installed]).toEqual([[], ['weightReduction']])
     expect(currentSetup(after(plan, untick('weightReduction'))).installed).toEqual([])
   })
+})
+
+test('what runs measured reaches the tune', () => {
+  const topRatio = (engine?) => {
+    const { values } = view(BUILT, { engine }).tune
+    return values.finalDrive * values.gear6
+  }
+  expect(topRatio({ speedPerRatioMs: 1.2 * 1050 / 3.6 }) / topRatio()).toBeCloseTo(1.2, 1)
 })
 
 test('a custom strip is remembered while another style is chosen', () => {

@@ -9,6 +9,7 @@ import {
   type SliderKey,
   SLIDERS,
   slidersOn,
+  TIRES,
   toSi,
   TUNING_PAGES,
   UNIT_SYSTEMS,
@@ -210,6 +211,12 @@ const MOVES: Record<string, (walk: Walk, a: number, b: number) => unknown> = {
     walk.send({ type: 'runStarted' })
     checkValues(walk, findVersion(walk.plan, walk.view.setup).state)
   },
+  measure: (walk, a) => {
+    const engine = { limiterRpm: 6000 + 4 * a, speedPerRatioMs: toSi(walk.garage.bare.speedPerRatioKmh, 'km/h') }
+    walk.context = { ...walk.context, engine }
+    walk.view = viewPlan(walk.plan, walk.context)
+  },
+  tires: (walk, a) => walk.send({ type: 'tiresChosen', tires: choose(TIRES, a) }),
   switchUnits: (walk, a) => {
     const ticks = () => walk.view.tabs.filter(({ status }) => status === 'set').map(({ page }) => page)
     const before = ticks()
@@ -295,7 +302,10 @@ const die = fc.noBias(fc.nat(1023))
 const anyMove = fc.tuple(fc.noBias(fc.constantFrom(...Object.keys(MOVES), 'style', 'tick', 'setTab')), die, die)
 
 test('through any sequence of events, the plan stays true to the game', () => {
-  const anyMoves = fc.array(anyMove, { maxLength: 16, size: 'max' })
+  const anyMoves = fc.oneof(
+    { weight: 9, arbitrary: fc.array(anyMove, { minLength: 2, maxLength: 7 }) },
+    { weight: 1, arbitrary: fc.array(anyMove, { maxLength: 30, size: 'max' }) },
+  )
   fc.assert(
     fc.property(anyCar, anyMoves, ({ figures, gears, pages, ...build }, moves) => {
       const walk = new Walk(new Garage(gameCar(figures, build), gears), pages)

@@ -1,6 +1,7 @@
-import { GEAR_KEYS, type TuningPage } from '@ctc/contract'
+import { GEAR_KEYS, type Tires, type TuningPage } from '@ctc/contract'
 import { isEqual, omit } from 'es-toolkit'
 import type { PartKey } from '../parts/catalog'
+import { buildIdOf } from '../setup/build'
 import { confirmSetup } from '../setup/confirm'
 import { requireRoomForGears } from '../setup/fixedValues'
 import type { SetupState } from '../setup/types'
@@ -72,6 +73,17 @@ const withSkip = (plan: PlanState, part: PartKey, isSkipped: boolean): PlanState
     : addStep(plan, { type: 'skip', part, isSkipped })
 }
 
+/** A tap straight after another corrects it, unless a version was made on the first compound in between. */
+const chooseTires = (plan: PlanState, tires: Tires): PlanState => {
+  const setup = currentSetup(plan)
+  const last = plan.game.steps[plan.game.steps.length - 1]
+  const isOnRecord = plan.versions.some(
+    ({ buildId, state }) => buildId === buildIdOf(setup) && state.tires === setup.tires,
+  )
+  const before = last?.type === 'tires' && !isOnRecord ? { ...plan, game: withoutStep(plan.game, last) } : plan
+  return currentSetup(before).tires === tires ? before : addStep(before, { type: 'tires', tires })
+}
+
 const tabOf = (plan: PlanState, page: TuningPage, context: EventContext) =>
   viewPlan(plan, context).tabs.find((tab) => tab.page === page)
 
@@ -118,7 +130,7 @@ export const applyEvent = (plan: PlanState, event: PlanEvent, context: EventCont
     case 'partUnskipped':
       return withSkip(plan, event.part, event.type === 'partSkipped')
     case 'tiresChosen':
-      return currentSetup(plan).tires === event.tires ? plan : addStep(plan, { type: 'tires', tires: event.tires })
+      return chooseTires(plan, event.tires)
     case 'tabSet':
       return setTab(plan, event.page, context)
     case 'tabUndone':
