@@ -2,7 +2,7 @@ import { type Cause, type Fields, isTrusted, type Readout, slidersOn } from '@ct
 import { findKey, isEqual, mapValues } from 'es-toolkit'
 import { aspectOf, type Box, centreX, enclose, grow, heightOf } from '@/reader/image/box'
 import { CHANNELS, greyOf } from '@/reader/image/raster'
-import { median, quantile } from '@/reader/numbers'
+import { evenSample, median, quantile } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 
 /**
@@ -11,7 +11,7 @@ import type { Screen } from '@/reader/screen'
  */
 const LIMITS = {
   severe: { fill: 0.33, linePx: 13, sparseLinePx: 17, obliquityDeg: 45, burn: 1, softness: 4.6, edgeSpread: 0.22 },
-  mild: { fill: 0.45, linePx: 19, sparseLinePx: 26, obliquityDeg: 24, burn: 0.85, softness: 3.8, edgeSpread: 0.17 },
+  mild: { fill: 0.45, linePx: 19, sparseLinePx: 26, obliquityDeg: 24, burn: 0.72, softness: 3.8, edgeSpread: 0.17 },
 }
 type Limits = typeof LIMITS.severe
 
@@ -23,10 +23,10 @@ const FEWEST_LINES = 3
 /** The share of a line's darkest and lightest pixels that may be noise. */
 const OUTLIERS = 0.02
 const CLIPPED_LEVEL = 250
-/** Text is burnt out when dark print on a clipped ground keeps less contrast than this... */
-const BURNT_CONTRAST = 100
-/** ...or when pale print has swollen until this share of its box is clipped. */
-const SWOLLEN_SHARE = 0.16
+/** In a burnt-out photo, dark print on a clipped ground keeps less contrast, and pale print clips more of its box. */
+const BURNT = { contrast: 120, clippedShare: 0.05 }
+/** No lens is as sharp as this, so it is a screenshot, whose white is meant to be full. */
+const SCREENSHOT_SOFTNESS = 2.5
 /** In lines. A value or a page this near the photo's edge may go on beyond it. A panel's card lies further off. */
 const CUT_MARGIN = { value: 0.5, page: 2.5, card: 8 }
 
@@ -54,20 +54,22 @@ const measurePrint = (screen: Screen, box: Box): Print => {
   }
 }
 
-/** How burnt out some lines are, where 1 is too much. Faint print is normal if other print is deep. */
+/** How burnt out some lines are, where 1 is too much. Blur alone fades dark print, so both signs must agree. */
 const burnOf = (prints: Print[]): number => {
-  const onClipped = prints.filter(({ isDarkOnLight, clippedShare }) => isDarkOnLight && clippedShare > 0.5)
+  const dark = prints.filter(({ isDarkOnLight, clippedShare }) => isDarkOnLight && clippedShare > 0.5)
   const pale = prints.filter(({ isDarkOnLight }) => !isDarkOnLight)
-  return Math.max(
-    onClipped.length < FEWEST_LINES ? 0 : BURNT_CONTRAST / quantile(onClipped.map(({ contrast }) => contrast), 0.75),
-    pale.length < FEWEST_LINES ? 0 : median(pale.map(({ clippedShare }) => clippedShare)) / SWOLLEN_SHARE,
-  )
+  const signs = [
+    dark.length >= FEWEST_LINES && BURNT.contrast / quantile(dark.map(({ contrast }) => contrast), 0.75),
+    pale.length >= FEWEST_LINES && median(pale.map(({ clippedShare }) => clippedShare)) / BURNT.clippedShare,
+  ].filter((sign) => sign !== false)
+  const isPhoto = median(prints.map(({ softness }) => softness)) > SCREENSHOT_SOFTNESS
+  return signs.length > (isPhoto ? 0 : 1) ? Math.min(...signs) : 0
 }
 
 /** What is wrong with the whole photo. A far screen is soft too, so blur comes last. */
 const faultsOf = (screen: Screen): [severe?: Cause, mild?: Cause] => {
   const { boxes, view: { fill, obliquityDeg, edgeSpread } } = screen
-  const lines = boxes.filter((_, index) => index % Math.ceil(boxes.length / LINES_MEASURED) === 0)
+  const lines = evenSample(boxes, LINES_MEASURED)
   const prints = lines.map((box) => measurePrint(screen, box))
   const [burn, softness] = [burnOf(prints), median(prints.map((print) => print.softness))]
   const linePx = lines.length < FEWEST_LINES ? NaN : median(lines.map(heightOf))

@@ -76,3 +76,7 @@ export const bridge = (runs: Stretch[], gap: number): Stretch[] =>
       ? [...joined.slice(0, -1), { start: last.start, end: run.end }]
       : [...joined, run]
   }, [])
+
+/** At most `most` of the items, evenly spread among them. */
+export const evenSample = <T>(items: T[], most: number): T[] =>
+  items.filter((_, index) => index % Math.ceil(items.length / most) === 0)

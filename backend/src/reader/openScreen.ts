@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit'
+import { clamp, mean, meanBy, median } from 'es-toolkit'
 import { areaOf, aspectOf, type Box, grow, heightOf, holds, pointBox, widthOf } from '@/reader/image/box'
 import { sampleUnshaken } from '@/reader/image/deblur'
 import { type Cell, findCells } from '@/reader/image/edges'
@@ -82,12 +82,11 @@ const isSideways = (boxes: Box[]) =>
   boxes.filter((box) => aspectOf(box) < 1 / WORD_ASPECT).length
   > boxes.filter((box) => aspectOf(box) > WORD_ASPECT).length
 
-/** The mean probability of the characters of some words of middling length. The shortest boxes are often icons. */
-const legibilityOf = async (screen: Screen, probes: number): Promise<number> => {
+/** The mean probability of the characters in each of some words of middling length. The shortest are often icons. */
+const legibilitiesOf = async (screen: Screen, probes: number): Promise<number[]> => {
   const words = screen.boxes.filter((box) => aspectOf(box) > WORD_ASPECT).sort((a, b) => aspectOf(a) - aspectOf(b))
   const readings = await screen.read(words.slice(words.length / 3).slice(0, probes), 'skim')
-  const characters = readings.flatMap((reading) => reading.characters)
-  return characters.reduce((sum, { probability }) => sum + probability, 0) / Math.max(probes, characters.length)
+  return readings.map(({ characters }) => meanBy(characters, ({ probability }) => probability) || 0)
 }
 
 const growBy = (box: Box, share: number) => grow(box, share * widthOf(box), share * heightOf(box))
@@ -145,7 +144,7 @@ export const openScreen = async (models: Models, photo: Photo, signal?: AbortSig
   const found = await closeIn(await attempt(findCells(photo.overview), 0))
   const quarters = isSideways(found.screen.boxes) ? 1 : 0
   const { cells, plane, screen } = quarters ? await attempt(found.cells, quarters) : found
-  const glance = await legibilityOf(screen, FIRST_PROBES)
+  const glance = median(await legibilitiesOf(screen, FIRST_PROBES))
   const trail = glance < LEGIBILITY.crisp ? findTrail(photo, textAmong(cells)) : undefined
 
   // Hard words may be upside down, or shaken. Whichever way of looking reads them clearly better is taken.
@@ -160,7 +159,9 @@ export const openScreen = async (models: Models, photo: Photo, signal?: AbortSig
     return screen
   }
   const tries = remedies.map((way) => ({ ...screenOn(models, photo, way.plane, signal, way.trail), boxes: way.boxes }))
-  const [asItIs, ...scores] = await Promise.all([screen, ...tries].map((way) => legibilityOf(way, ALL_PROBES)))
+  const [asItIs, ...scores] = await Promise.all(
+    [screen, ...tries].map(async (way) => mean(await legibilitiesOf(way, ALL_PROBES))),
+  )
   const best = remedies[scores.indexOf(Math.max(...scores))]
   // The lead is a share of the doubt that is left, since a slight shake leaves easy words almost sure.
   const isBetter = 1 - Math.max(...scores) < (1 - CLEAR_LEAD) * (1 - asItIs)

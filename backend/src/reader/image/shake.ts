@@ -5,6 +5,7 @@ import type { Cell } from '@/reader/image/edges'
 import type { Photo } from '@/reader/image/photo'
 import { scale } from '@/reader/image/projection'
 import { lightOf, warp } from '@/reader/image/raster'
+import { evenSample } from '@/reader/numbers'
 
 /** A shake is measured on this many squares of text, as if the photo had no more than this many pixels across. */
 const TILES = 24
@@ -62,8 +63,7 @@ const cepstrumOf = (tiles: Float32Array[]): (lag: Trail) => number => {
 export const findTrail = ({ full, overview }: Photo, text: Cell[]): Trail | undefined => {
   const zoom = full.width / overview.width
   const stepPx = Math.max(1, Math.max(full.width, full.height) / MEASURED_SIDE_PX)
-  const spread = text.filter((_, index) => index % Math.ceil(text.length / TILES) === 0)
-  const cepstrum = cepstrumOf(spread.map(({ x, y }) => {
+  const cepstrum = cepstrumOf(evenSample(text, TILES).map(({ x, y }) => {
     const region = grow(pointBox(Math.round(x * zoom), Math.round(y * zoom)), TILE_PX * stepPx / 2)
     return lightOf(warp(full, scale(1), region, TILE_PX, TILE_PX))
   }))

@@ -5,7 +5,7 @@ import type { Photo } from '@/reader/image/photo'
 import type { Plane } from '@/reader/image/plane'
 import { chain, invert, project, type Projection, scale, shift, turn } from '@/reader/image/projection'
 import { type Bow, FLAT } from '@/reader/image/raster'
-import { quantile } from '@/reader/numbers'
+import { clampFast, evenSample, quantile } from '@/reader/numbers'
 
 // Lengths are in the photo's long side.
 const MIN_STRAIGHTNESS = 0.85
@@ -18,6 +18,8 @@ const MAX_CONVERGENCE = 2.8
 const CONVERGENCE_STEP = 0.05
 /** Between equals, the milder perspective wins. */
 const CONVERGENCE_COST = 0.08
+/** More edges than this add time to a vote or to the fit of a curve, and no certainty. */
+const VOTERS = 500
 const MAX_TILT = 0.45
 const TILT_STEP = 0.01
 /** A fit forgets edges that miss it by more than these slopes, round after round. */
@@ -62,10 +64,13 @@ const fitSlopes = (samples: Sample[], start: number[], tolerances: number[]): nu
     const system = weights.map((_, row) => [...weights.map((_, column) => row === column ? PRIOR : 0), 0])
     for (const sample of samples) {
       const weight = agreement(sample, weights, tolerance)
-      sample.terms.forEach((term, row) => {
-        sample.terms.forEach((other, column) => system[row][column] += weight * term * other)
-        system[row][weights.length] += weight * term * sample.slope
-      })
+      const { terms, slope } = sample
+      for (let row = 0; weight > 0 && row < terms.length; row++) {
+        for (let column = 0; column < terms.length; column++) {
+          system[row][column] += weight * terms[row] * terms[column]
+        }
+        system[row][terms.length] += weight * terms[row] * slope
+      }
     }
     return solve(system)
   }, start)
@@ -76,13 +81,16 @@ const fitSlopes = (samples: Sample[], start: number[], tolerances: number[]): nu
  */
 const fitVanishingPoint = (edges: Edge[]): number[] => {
   const samples = edges.map(({ along, across, slope }) => ({ terms: [1, slope * along - across], slope }))
+  const voters = evenSample(samples, VOTERS)
+  const bins = new Float32Array(Math.round(2 * MAX_TILT / TILT_STEP) + 1)
   let best = { weights: [0, 0], votes: 0 }
   for (let convergence = -MAX_CONVERGENCE; convergence <= MAX_CONVERGENCE; convergence += CONVERGENCE_STEP) {
-    const bins = new Float32Array(Math.round(2 * MAX_TILT / TILT_STEP) + 1)
-    for (const { terms, slope } of samples) {
-      bins[Math.round((slope - convergence * terms[1] + MAX_TILT) / TILT_STEP)]++
+    bins.fill(0)
+    for (const { terms, slope } of voters) {
+      // Edges that fit no tilt go to the end bins, which never win.
+      bins[clampFast((slope - convergence * terms[1] + MAX_TILT) / TILT_STEP + 0.5, 0, bins.length - 1) | 0]++
     }
-    for (let bin = 1; bin < bins.length - 1; bin++) {
+    for (let bin = 2; bin < bins.length - 2; bin++) {
       const votes = (bins[bin] + (bins[bin - 1] + bins[bin + 1]) / 2) * (1 - CONVERGENCE_COST * Math.abs(convergence))
       if (votes > best.votes) {
         best = { weights: [bin * TILT_STEP - MAX_TILT, convergence], votes }
@@ -131,7 +139,10 @@ const fitPerspective = (cells: Cell[], toLevel: Projection): { perspective: Proj
 
 /** On a curved screen each row is a parabola, which bends more the further it is from the camera's own height. */
 const fitBow = (rows: Edge[], unitPx: number): Bow => {
-  const samples = rows.map(({ along, across, slope }) => ({ terms: [1, across, along, along * across], slope }))
+  const samples = evenSample(rows, VOTERS).map(({ along, across, slope }) => ({
+    terms: [1, across, along, along * across],
+    slope,
+  }))
   const flat = [0, 0, 0, 0]
   const weights = fitSlopes(samples, flat, [4 * TOLERANCES[0], 2 * TOLERANCES[0], ...TOLERANCES])
   const support = (fit: number[]) => sumBy(samples, (sample) => agreement(sample, fit, Math.min(...TOLERANCES)))

@@ -23,6 +23,12 @@ export interface Card extends NameLines {
   isSettled: boolean
 }
 
+/** A card that seems to be outlined, and the PI that it prints. */
+export interface OutlinedCard {
+  outline: Box
+  printed?: Decoded<number>
+}
+
 /** The cards lie right of the panel, and no further than its own screen goes. */
 const gridOf = ({ boxes }: Screen, { box, pitch }: Panel): Box => {
   const text = grow(enclose([box, ...boxes]), HALF_CARD * pitch)
@@ -47,20 +53,31 @@ const readCardPi = async (screen: Screen, card: Box, pitch: number): Promise<Dec
 const isOtherPi = (printed?: Decoded<number>, piValue?: number): boolean =>
   piValue !== undefined && isSure(printed) && printed?.value !== piValue
 
+const outlinedIn = (screen: Screen, region: Box, pitch: number): Promise<OutlinedCard[]> => Promise.all(
+  findOutlines(screen, region, pitch)
+    .slice(0, OUTLINES_TRIED)
+    .map(async (outline) => ({ outline, printed: await readCardPi(screen, outline, pitch) })),
+)
+
+/** The game keeps the selection beside the panel unless a mouse moves it, and one column is far quicker to search. */
+export const findOutlinedBeside = (screen: Screen, panel: Panel): Promise<OutlinedCard[]> => {
+  const grid = gridOf(screen, panel)
+  return outlinedIn(
+    screen,
+    { ...grid, right: Math.min(grid.right, grid.left + 3 * HALF_CARD * panel.pitch) },
+    panel.pitch,
+  )
+}
+
 const cardByOutline = async (
   screen: Screen,
-  grid: Box,
+  outlined: OutlinedCard[],
   { box, pitch }: Panel,
   piValue?: number,
 ): Promise<Card | undefined> => {
-  const outlined = await Promise.all(
-    findOutlines(screen, grid, pitch)
-      .slice(0, OUTLINES_TRIED)
-      .map(async (outline) => ({ outline, printed: await readCardPi(screen, outline, pitch) })),
-  )
   const agreeing = outlined.filter(({ printed }) => printed && printed.value === piValue)
   const possible = agreeing.length ? agreeing : outlined.filter(({ printed }) => !isOtherPi(printed, piValue))
-  const isBesidePanel = ({ outline }: { outline: Box }) => outline.left - box.right < HALF_CARD * pitch
+  const isBesidePanel = ({ outline }: OutlinedCard) => outline.left - box.right < HALF_CARD * pitch
   const chosen = possible.find(isBesidePanel) ?? possible.at(0) ?? outlined.at(0)
   const lines = chosen && await linesOnCard(screen, chosen.outline, pitch)
   // A card that prints a PI must be borne out by it, since the gaps round one card can pass for an outline.
@@ -100,17 +117,15 @@ const cardByPi = async (screen: Screen, grid: Box, panel: Panel, piValue?: numbe
 export const findSelectedCard = async (
   screen: Screen,
   panel: Panel,
-  { badge, isBadgeTied }: Tags,
+  { badge, isBadgeTied }: Tags, outlinedBeside: OutlinedCard[],
 ): Promise<Card | undefined> => {
   const piValue = isSure(badge?.piValue) ? badge?.piValue.value : undefined
   const grid = gridOf(screen, panel)
-  // The game keeps the selection beside the panel unless a mouse moves it, and one column is far quicker to search.
-  const firstColumn = { ...grid, right: Math.min(grid.right, grid.left + 3 * HALF_CARD * panel.pitch) }
-  const beside = await cardByOutline(screen, firstColumn, panel, piValue)
+  const beside = await cardByOutline(screen, outlinedBeside, panel, piValue)
   if (beside?.isSettled && piValue && beside.piValue?.value === piValue) {
     return beside
   }
-  const outlined = await cardByOutline(screen, grid, panel, piValue)
+  const outlined = await cardByOutline(screen, await outlinedIn(screen, grid, panel.pitch), panel, piValue)
   if (outlined?.isSettled) {
     return outlined
   }

@@ -89,7 +89,7 @@ const stacksOn = (edge: Stack['edge'], boxes: Box[]): Stack[] => {
 const findStacks = (boxes: Box[]): Stack[] => {
   const short = boxes.filter((box) => aspectOf(box) < MAX_ASPECT).sort((a, b) => centreY(a) - centreY(b))
   const rank = ({ edge, boxes, pitch }: Stack) =>
-    Math.min(boxes.length, FEWEST_ROWS) + (edge === 'left' ? 0.5 : 0) - pitch / median(boxes.map(heightOf))
+    Math.min(boxes.length, FEWEST_ROWS) + Number(edge === 'left') - pitch / median(boxes.map(heightOf))
   return [...stacksOn('left', short), ...stacksOn('right', short)].sort((a, b) => rank(b) - rank(a))
 }
 
@@ -118,24 +118,24 @@ const recogniseColumn = (readings: Reading[], pitch: number): Column | undefined
 const readStack = (screen: Screen, { boxes, pitch }: Stack, look: Look): Promise<Reading[]> =>
   screen.read(boxes.slice(0, MAX_ROWS).map((box) => withinRow(box, pitch)), look)
 
-const hintsIn = (readings: Reading[]): number => readings.filter(({ text }) => {
+const namesRow = ({ text }: Reading): boolean => {
   const row = rowOf(text)?.row
-  return row ? !TUNING_WORDS.includes(row) : RATING.test(text)
-}).length
+  return row !== undefined && !TUNING_WORDS.includes(row)
+}
 
 /** The panel among these boxes, or else the column that was most like one of its own. */
 const search = async (screen: Screen, boxes: Box[]): Promise<{ panel?: Panel, nearest?: Stack }> => {
   const near: { stack: Stack, hints: number }[] = []
   for (const stack of findStacks(boxes).slice(0, STACKS_TRIED)) {
-    // A skim is enough unless the photo is blurred, and then it still gives a hint.
+    // A skim is enough unless the photo is blurred, and then it still names a row.
     const skimmed = await readStack(screen, stack, 'skim')
-    const isSettled = recogniseColumn(skimmed, stack.pitch) ?? !hintsIn(skimmed)
+    const isSettled = recogniseColumn(skimmed, stack.pitch) ?? !skimmed.some(namesRow)
     const readings = isSettled ? skimmed : await readStack(screen, stack, 'plain')
     const column = recogniseColumn(readings, stack.pitch)
     if (column) {
       return { panel: layOutPanel(boxes, column, stack.pitch) }
     }
-    near.push({ stack, hints: hintsIn(readings) })
+    near.push({ stack, hints: readings.filter((reading) => namesRow(reading) || RATING.test(reading.text)).length })
   }
   return { nearest: maxBy(near.filter(({ hints }) => hints >= MIN_ROWS - 1), ({ hints }) => hints)?.stack }
 }

@@ -1,9 +1,11 @@
+import { setImmediate } from 'node:timers/promises'
 import type { Readout } from '@ctc/contract'
 import { toField } from '@/reader/field'
 import type { Screen } from '@/reader/screen'
+import { findOutlinedBeside } from '@/reader/stats/card'
 import { findPanel } from '@/reader/stats/findPanel'
 import { readSpecs } from '@/reader/stats/specs'
-import { findSubject } from '@/reader/stats/subject'
+import { findSubject, readRarity } from '@/reader/stats/subject'
 import { readTags } from '@/reader/stats/tags'
 
 /** Reads a screen that has a car's stats panel, or gives nothing if it has none. */
@@ -13,12 +15,18 @@ export const readStats = async (screen: Screen): Promise<Readout | undefined> =>
     return undefined
   }
   screen.note({ kind: 'heading', box: panel.box, text: panel.mode })
-  const [specs, tags] = await Promise.all([readSpecs(screen, panel), readTags(screen, panel)])
+  const [specs, tags, rarity, outlinedBeside] = await Promise.all([
+    readSpecs(screen, panel),
+    readTags(screen, panel),
+    readRarity(screen, panel),
+    // A turn later the lines above are with the recognisers, so this search of the pixels overlaps with their work.
+    setImmediate().then(() => findOutlinedBeside(screen, panel)),
+  ])
   const figures = {
     ...specs,
     ...tags.drivetrain && { drivetrain: toField(screen, tags.drivetrain) },
     ...tags.tires && { tires: toField(screen, tags.tires) },
   }
-  const car = await findSubject({ screen, panel, figures, ...tags })
+  const car = await findSubject({ screen, panel, figures, rarity, outlinedBeside, ...tags })
   return { pageType: 'stats', ...car, locked: [], ranges: {}, panel: panel.mode }
 }

@@ -17,7 +17,7 @@ import { type Box, heightOf, holds } from '@/reader/image/box'
 import type { Decoded } from '@/reader/ocr/decode'
 import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
-import { findSelectedCard } from '@/reader/stats/card'
+import { findSelectedCard, type OutlinedCard } from '@/reader/stats/card'
 import { readName } from '@/reader/stats/cardName'
 import type { Panel } from '@/reader/stats/panel'
 import { ARROW_ROOM, asPreviewed, findArrow } from '@/reader/stats/preview'
@@ -38,13 +38,15 @@ export interface PanelReading extends Tags {
   screen: Screen
   panel: Panel
   figures: Fields
+  outlinedBeside: OutlinedCard[]
+  rarity: Clues
 }
 
 type Source = (reading: PanelReading) => Promise<NamedCar | undefined>
 
 const startsWithYear = (text: string) => YEAR_AND_MAKE.exec(text)?.index === 0
 
-const linesOverRows = ({ screen, panel: { box, pitch } }: PanelReading, pitches: number): Box[] =>
+const linesOverRows = (screen: Screen, { box, pitch }: Panel, pitches: number): Box[] =>
   joinLines(screen.boxes.filter((line) => holds({ ...box, top: box.top - pitches * pitch, bottom: box.top }, line)), 1)
 
 /** The panel's badge, trusted only if the panel or a witness ties it to this car, and no sure witness denies it. */
@@ -74,15 +76,16 @@ const shopBadgeFields = ({ screen, panel, badge }: PanelReading, shown?: Badge, 
     : fields
 }
 
-const readRarity = async (reading: PanelReading): Promise<Clues> => {
-  const lines = await reading.screen.read(linesOverRows(reading, OVER_ROWS.banner), 'skim')
+/** Whether the banner over the rows names a Forza Edition, if it can be read. */
+export const readRarity = async (screen: Screen, panel: Panel): Promise<Clues> => {
+  const lines = await screen.read(linesOverRows(screen, panel, OVER_ROWS.banner), 'skim')
   const rarity = RARITIES.find((word) => lines.some(({ text }) => likeness(text, word) >= SAME_WORD))
   return rarity ? { isForzaEdition: rarity === FORZA_EDITION } : {}
 }
 
 const fromCard: Source = async (reading) => {
-  const { screen, panel, figures } = reading
-  const [card, rarity] = await Promise.all([findSelectedCard(screen, panel, reading), readRarity(reading)])
+  const { screen, panel, figures, rarity } = reading
+  const card = await findSelectedCard(screen, panel, reading, reading.outlinedBeside)
   if (!card) {
     return undefined
   }
@@ -99,8 +102,8 @@ const fromCard: Source = async (reading) => {
 
 /** An auction's panel has the name over its badge and its rows, and no card is near. */
 const fromAuction: Source = async (reading) => {
-  const { screen, figures, badge } = reading
-  const lines = await screen.read(linesOverRows(reading, OVER_ROWS.auctionName))
+  const { screen, panel, figures, badge } = reading
+  const lines = await screen.read(linesOverRows(screen, panel, OVER_ROWS.auctionName))
   const index = lines.findLastIndex(({ text }) => startsWithYear(text))
   if (index < 1) {
     return undefined

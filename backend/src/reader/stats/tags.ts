@@ -21,7 +21,7 @@ const NEAREST_BOXES = { specs: 3, ratings: 4 }
 /** The word with a badge before it or an icon after it, but not a part's name such as "AWD Drivetrain". */
 const DRIVETRAIN_WORD = /(?<=^.{0,6})[FRA]W[DO0](?=.{0,4}$)/i
 /** The word that ends the row of the tires, as its skeleton. */
-const TIRES_WORD = /t?[iy]re[s5]$|t[iy]r.?.?$/
+const TIRES_WORD = /(t?[iy]re|t.{1,2}e)[s5]$|t[iy]r.?.?$/
 /** One slip in five letters leaves no doubt between two compounds. */
 const SAME_COMPOUND = 0.8
 
