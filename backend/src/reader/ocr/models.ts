@@ -12,12 +12,14 @@ export const MODEL_FILES = {
 
 /** Each copy costs memory, and the main thread cannot prepare lines fast enough to keep more of them busy. */
 const MAX_RECOGNISERS = 3
+/** A character that is less likely than this counts for nothing. */
+const MIN_PROBABILITY = 0.001
 
 /** PaddleOCR's networks. */
 export interface Models {
   /** Gives each pixel's chance of lying in the core of a line of text. */
   detector: Network
-  /** Gives a chance for each character of `alphabet` at each step along a line. */
+  /** Gives a chance for each character of `alphabet` at each step along a line, as a sparse output. */
   recogniser: Network
   /** Starts with the empty string, which stands for "no new character here". */
   alphabet: string[]
@@ -28,7 +30,7 @@ export interface Models {
 export const loadModels = async (threads: number): Promise<Models> => {
   const [detector, recogniser, dictionary] = await Promise.all([
     loadNetwork(MODEL_FILES.detector, 1, threads),
-    loadNetwork(MODEL_FILES.recogniser, Math.min(threads, MAX_RECOGNISERS), 1),
+    loadNetwork(MODEL_FILES.recogniser, Math.min(threads, MAX_RECOGNISERS), 1, MIN_PROBABILITY),
     fs.readFile(MODEL_FILES.dictionary, 'utf8'),
   ])
   return {

@@ -16,11 +16,17 @@ const WORKER_LIMITS = { maxYoungGenerationSizeMb: 1 }
 /**
  * Loads a model into `copies` workers of `threads` threads each. Images wait their turn for a free one.
  * A worker that dies is replaced, and only the image that it held fails.
+ * With `sparseFrom`, the output holds only the values that reach it, each after its index.
  */
-export const loadNetwork = async (file: string, copies: number, threads: number): Promise<Network> => {
+export const loadNetwork = async (
+  file: string,
+  copies: number,
+  threads: number,
+  sparseFrom?: number,
+): Promise<Network> => {
   const pool = new Piscina<unknown, Float32Array>({
     filename: NETWORK_WORKER_FILE,
-    workerData: { file, threads },
+    workerData: { file, threads, sparseFrom },
     minThreads: copies,
     maxThreads: copies,
     stricterFIFO: true,

@@ -18,8 +18,20 @@ export const load = async () => {
   session ??= await runtime.InferenceSession.create(workerData.file, SESSION_OPTIONS)
 }
 
+/** Nearly all of a recogniser's output is 0, and sending it whole keeps the main thread's collector busy. */
+const sparse = (data, least) => {
+  const kept = []
+  for (let index = 0; index < data.length; index++) {
+    if (data[index] >= least) {
+      kept.push(index, data[index])
+    }
+  }
+  return Float32Array.from(kept)
+}
+
 export default async ({ planes, width, height }) => {
   await load()
   const outputs = await session.run({ x: new runtime.Tensor('float32', planes, [1, 3, height, width]) })
-  return move(outputs[session.outputNames[0]].data)
+  const { data } = outputs[session.outputNames[0]]
+  return move(workerData.sparseFrom ? sparse(data, workerData.sparseFrom) : data)
 }

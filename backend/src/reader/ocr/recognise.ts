@@ -11,7 +11,6 @@ const STEP_PX = 8
 const STROKE_PX = 4
 const MIN_WIDTH_PX = 32
 const MAX_WIDTH_PX = 1280
-const MIN_PROBABILITY = 0.001
 /** Contrast is stretched to the full range, but a blank patch must not turn into noise. */
 const MIN_CONTRAST = 20
 
@@ -59,14 +58,16 @@ const toPlanes = (patch: Raster, inset: { x: number, y: number }, look: Look) =>
   return planes
 }
 
-const toStep = (chances: Float32Array, alphabet: string[]): Step => {
-  const step: Step = []
-  for (let index = 0; index < chances.length; index++) {
-    if (chances[index] >= MIN_PROBABILITY) {
-      step.push([TWINS[alphabet[index]] ?? alphabet[index].normalize('NFKC'), chances[index]])
-    }
+const toSteps = (chances: Float32Array, alphabet: string[], count: number): Step[] => {
+  const steps = Array.from({ length: count }, (): Step => [])
+  for (let at = 0; at < chances.length; at += 2) {
+    const character = alphabet[chances[at] % alphabet.length]
+    steps[Math.floor(chances[at] / alphabet.length)].push([
+      TWINS[character] ?? character.normalize('NFKC'),
+      chances[at + 1],
+    ])
   }
-  return step.length ? step.sort((a, b) => b[1] - a[1]) : [['', 0]]
+  return steps.map((step) => step.length ? step.sort((a, b) => b[1] - a[1]) : [['', 0]])
 }
 
 /** Reads the one line of text in a box. */
@@ -89,7 +90,5 @@ export const recogniseLine = async (
     width,
     LINE_HEIGHT_PX,
   )
-  const steps = Array.from({ length: chances.length / alphabet.length }, (_, index) =>
-    toStep(chances.subarray(index * alphabet.length, (index + 1) * alphabet.length), alphabet))
-  return toReading(box, steps, span)
+  return toReading(box, toSteps(chances, alphabet, width / STEP_PX), span)
 }
