@@ -5,7 +5,7 @@ import type { Screen } from '@/reader/screen'
 import { findOutlinedBeside } from '@/reader/stats/card'
 import { findPanel } from '@/reader/stats/findPanel'
 import { readSpecs } from '@/reader/stats/specs'
-import { findSubject, readRarity } from '@/reader/stats/subject'
+import { findSubject } from '@/reader/stats/subject'
 import { readTags } from '@/reader/stats/tags'
 
 /** Reads a screen that has a car's stats panel, or gives nothing if it has none. */
@@ -15,10 +15,9 @@ export const readStats = async (screen: Screen): Promise<Readout | undefined> =>
     return undefined
   }
   screen.note({ kind: 'heading', box: panel.box, text: panel.mode })
-  const [specs, tags, rarity, outlinedBeside] = await Promise.all([
+  const [specs, tags, outlinedBeside] = await Promise.all([
     readSpecs(screen, panel),
     readTags(screen, panel),
-    readRarity(screen, panel),
     // A turn later the lines above are with the recognisers, so this search of the pixels overlaps with their work.
     setImmediate().then(() => findOutlinedBeside(screen, panel)),
   ])
@@ -27,6 +26,6 @@ export const readStats = async (screen: Screen): Promise<Readout | undefined> =>
     ...tags.drivetrain && { drivetrain: toField(screen, tags.drivetrain) },
     ...tags.tires && { tires: toField(screen, tags.tires) },
   }
-  const car = await findSubject({ screen, panel, figures, rarity, outlinedBeside, ...tags })
+  const car = await findSubject({ screen, panel, figures, outlinedBeside, ...tags })
   return { pageType: 'stats', ...car, locked: [], ranges: {}, panel: panel.mode }
 }

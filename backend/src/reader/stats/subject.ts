@@ -39,7 +39,6 @@ export interface PanelReading extends Tags {
   panel: Panel
   figures: Fields
   outlinedBeside: OutlinedCard[]
-  rarity: Clues
 }
 
 type Source = (reading: PanelReading) => Promise<NamedCar | undefined>
@@ -77,20 +76,23 @@ const shopBadgeFields = ({ screen, panel, badge }: PanelReading, shown?: Badge, 
 }
 
 /** Whether the banner over the rows names a Forza Edition, if it can be read. */
-export const readRarity = async (screen: Screen, panel: Panel): Promise<Clues> => {
+const readRarity = async (screen: Screen, panel: Panel): Promise<Clues> => {
   const lines = await screen.read(linesOverRows(screen, panel, OVER_ROWS.banner), 'skim')
   const rarity = RARITIES.find((word) => lines.some(({ text }) => likeness(text, word) >= SAME_WORD))
   return rarity ? { isForzaEdition: rarity === FORZA_EDITION } : {}
 }
 
 const fromCard: Source = async (reading) => {
-  const { screen, panel, figures, rarity } = reading
+  const { screen, panel, figures } = reading
   const card = await findSelectedCard(screen, panel, reading, reading.outlinedBeside)
   if (!card) {
     return undefined
   }
   const fields = { ...figures, ...badgeFields(screen, tiedBadge(reading, card.piValue)) }
-  const naming = await readName(screen, card, { ...cluesFrom(fields), ...rarity })
+  const clues = cluesFrom(fields)
+  const first = await readName(screen, card, clues)
+  const mayBeEdition = first.candidates.some(({ model }) => model.toLowerCase().endsWith(FORZA_EDITION))
+  const naming = mayBeEdition ? await readName(screen, card, { ...clues, ...await readRarity(screen, panel) }) : first
   const hasFh5Form = FH5_CARD.test(naming.text)
   if (!card.piValue && scoreOf(naming) < SOME_CAR && !startsWithYear(naming.text) && !hasFh5Form) {
     return undefined
