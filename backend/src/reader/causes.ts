@@ -27,8 +27,17 @@ const CLIPPED_LEVEL = 250
 const BURNT = { contrast: 120, clippedShare: 0.05 }
 /** No lens is as sharp as this, so it is a screenshot, whose white is meant to be full. */
 const SCREENSHOT_SOFTNESS = 2.5
+/** A value is smudged if it is there at all, and this many times as soft as the rest of the print. */
+const SMUDGE = { contrast: 30, softer: 1.4 }
 /** In lines. A value or a page this near the photo's edge may go on beyond it. A panel's card lies further off. */
 const CUT_MARGIN = { value: 0.5, page: 2.5, card: 8 }
+
+/** The state of a whole photo. */
+interface Faults {
+  severe?: Cause
+  mild?: Cause
+  softness: number
+}
 
 /** How one line of text came out. */
 interface Print {
@@ -66,8 +75,8 @@ const burnOf = (prints: Print[]): number => {
   return signs.length > (isPhoto ? 0 : 1) ? Math.min(...signs) : 0
 }
 
-/** What is wrong with the whole photo. A far screen is soft too, so blur comes last. */
-const faultsOf = (screen: Screen): [severe?: Cause, mild?: Cause] => {
+/** What is wrong with the whole photo, and how soft its print is. A far screen is soft too, so blur comes last. */
+const faultsOf = (screen: Screen): Faults => {
   const { boxes, view: { fill, obliquityDeg, edgeSpread } } = screen
   const lines = evenSample(boxes, LINES_MEASURED)
   const prints = lines.map((box) => measurePrint(screen, box))
@@ -83,14 +92,14 @@ const faultsOf = (screen: Screen): [severe?: Cause, mild?: Cause] => {
     tooBright: burn > limits.burn,
     blurred: edgeSpread > limits.edgeSpread || softness > limits.softness,
   }, Boolean)
-  return [faultBy(LIMITS.severe), faultBy(LIMITS.mild)]
+  return { severe: faultBy(LIMITS.severe), mild: faultBy(LIMITS.mild), softness }
 }
 
 const nearsEdge = (screen: Screen, box: Box, lines: number): boolean =>
   !screen.shows(grow(box, lines * median(screen.boxes.map(heightOf))))
 
 /** What is wrong with a photo in which no page was found, if its pixels show anything. */
-export const causeOfRefusal = (screen: Screen): Cause | undefined => faultsOf(screen)[0]
+export const causeOfRefusal = (screen: Screen): Cause | undefined => faultsOf(screen).severe
 
 /** Whether the photo's edge runs through the screen's text. */
 export const isTextCut = (screen: Screen): boolean =>
@@ -106,14 +115,16 @@ const lacksRows = (screen: Screen, readout: Readout): boolean => {
     || expected.some((key) => !fields[key] && !locked.includes(key))
 }
 
-/** Why one value is doubtful, given the whole photo's severe fault. A smudge can blur one value of a sharp photo. */
-const causeAt = (screen: Screen, box: Box, severe?: Cause): Cause | undefined => {
+/** Why one number is doubtful. A smudge can blur one value of a sharp photo. */
+const causeAt = (screen: Screen, box: Box, photo: Faults): Cause | undefined => {
   if (nearsEdge(screen, box, CUT_MARGIN.value)) {
     return 'cutOff'
   }
   // A unit after the digits may be sharp.
   const digits = { ...grow(box, 0, -heightOf(box) / 8), right: centreX(box) }
-  return severe ?? (measurePrint(screen, digits).softness > LIMITS.mild.softness ? 'blurred' : undefined)
+  const { contrast, softness } = measurePrint(screen, digits)
+  const isSmudged = contrast > SMUDGE.contrast && softness > SMUDGE.softer * photo.softness
+  return photo.severe ?? photo.mild ?? (isSmudged ? 'blurred' : undefined)
 }
 
 /** The readout with the cause of each doubt, and of whatever is missing, where the pixels show one. */
@@ -125,20 +136,31 @@ export const withCauses = (screen: Screen, readout: Readout): Readout => {
   const isCut = (isShort || hasOpenEnd(readout))
     && nearsEdge(screen, enclose(parts.length ? parts : boxes), lacksName ? CUT_MARGIN.card : CUT_MARGIN.page)
   if (!isShort && !isCut && Object.values(readout.fields).every(isTrusted)) {
-    const isBurnt = hasOpenEnd(readout) && faultsOf(screen)[0] === 'tooBright'
+    const isBurnt = hasOpenEnd(readout) && faultsOf(screen).severe === 'tooBright'
     return isBurnt ? { ...readout, cause: 'tooBright' } : readout
   }
 
-  const [severe, mild] = faultsOf(screen)
-  const fault = severe ?? mild
+  const faults = faultsOf(screen)
+  const fault = faults.severe ?? faults.mild
   const fields = mapValues(readout.fields, (field) => {
     if (!field || isTrusted(field) || field.cause) {
       return field
     }
     const finding = findings.find(({ box }) => isEqual(screen.placeInPhoto(box), field.box))
-    const cause = (finding && causeAt(screen, finding.box, severe)) ?? fault
+    const cause = finding && typeof field.value === 'number' ? causeAt(screen, finding.box, faults) : fault
     return cause ? { ...field, cause } : field
   }) as Fields
-  const cause = isCut ? 'cutOff' : Object.values(fields).find((field) => field.cause)?.cause ?? fault
-  return { ...readout, fields, ...cause && { cause } }
+  // A row's value is at one of its ends.
+  const unread = findings
+    .filter(({ kind, box }) => kind === 'unread' && aspectOf(box) > 2)
+    .flatMap(({ box }) => [
+      { ...box, right: box.left + 2 * heightOf(box) },
+      { ...box, left: box.right - 2 * heightOf(box) },
+    ])
+  const causes = [
+    ...Object.values(fields).map(({ cause }) => cause),
+    ...unread.map((box) => causeAt(screen, box, faults)),
+  ]
+  const cause = isCut ? 'cutOff' : (causes.find(Boolean) ?? fault)
+  return { ...readout, fields, ...(cause && { cause }) }
 }

@@ -1,6 +1,6 @@
 import { type PhotoBox, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { round } from 'es-toolkit'
-import type { Box } from '@/reader/image/box'
+import { type Box, grow, heightOf } from '@/reader/image/box'
 import { doubt } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
 import type { Screen } from '@/reader/screen'
@@ -19,8 +19,10 @@ export const doubted = <T>(placed: Placed<T>): Placed<T> => ({ ...placed, ...dou
 /** A value as a field of the reply. */
 export const toField = <T extends string | number>(
   screen: Screen,
-  { value, probability, box }: Placed<T>,
+  { value, probability, box: tight }: Placed<T>,
 ): { value: T, confidence: number, box: PhotoBox } => {
+  // A box that was worked out from the places of its characters can clip the first or the last.
+  const box = grow(tight, heightOf(tight) / 4, 0)
   screen.note({ kind: 'value', box, text: String(value) })
   return { value, confidence: round(probability, 2), box: screen.placeInPhoto(box) }
 }

@@ -35,6 +35,8 @@ const ALL_PROBES = 10
 const CLEAR_LEAD = 0.2
 /** Upside-down words score well below the first, and shaken ones below the second. */
 const LEGIBILITY = { upright: 0.88, crisp: 0.97 }
+/** A photo whose edges are this sharp was not shaken, however its words read. */
+const SHARP_EDGE_SPREAD = 0.135
 
 const zoomFor = (region: Box, pixels: number) => Math.sqrt(pixels / areaOf(region))
 
@@ -145,7 +147,8 @@ export const openScreen = async (models: Models, photo: Photo, signal?: AbortSig
   const quarters = isSideways(found.screen.boxes) ? 1 : 0
   const { cells, plane, screen } = quarters ? await attempt(found.cells, quarters) : found
   const glance = median(await legibilitiesOf(screen, FIRST_PROBES))
-  const trail = glance < LEGIBILITY.crisp ? findTrail(photo, textAmong(cells)) : undefined
+  const isSoft = glance < LEGIBILITY.crisp && plane.view.edgeSpread > SHARP_EDGE_SPREAD
+  const trail = isSoft ? findTrail(photo, textAmong(cells)) : undefined
 
   // Hard words may be upside down, or shaken. Whichever way of looking reads them clearly better is taken.
   const turnedOver = screen.boxes.map((box) => projectBox(turn(Math.PI), box))
