@@ -6,7 +6,7 @@ import { DamagedError, type StoredThing } from './errors'
 /** Stands in a row for JSON that is cut or has the wrong shape, so that the query's other rows still arrive. */
 export const DAMAGED = Symbol('damaged')
 
-export type Whole<Row> = { [Column in keyof Row]: Exclude<Row[Column], typeof DAMAGED> }
+export type Whole<Stored> = { [Column in keyof Stored]: Exclude<Stored[Column], typeof DAMAGED> }
 
 const checkedJson = <Value, Fallback>(outline: ZodType, fallback: Fallback) =>
   customType<{ data: Value | Fallback, driverData: string }>({
@@ -29,10 +29,11 @@ export const jsonColumn = <Value>(outline: ZodType) => checkedJson<Value, typeof
 export const spareJsonColumn = <Value>(outline: ZodType) => checkedJson<Value, null>(outline, null)
 
 /** Whether every column of a row could be read. */
-export const isWhole = <Row extends object>(row: Row): row is Row & Whole<Row> => !Object.values(row).includes(DAMAGED)
+export const isWhole = <Stored extends object>(row: Stored): row is Stored & Whole<Stored> =>
+  !Object.values(row).includes(DAMAGED)
 
 /** The row, for a screen that cannot do without it. If it is damaged, that screen offers to delete `thing`. */
-export const requireWhole = <Row extends object>(row: Row, thing: StoredThing): Whole<Row> => {
+export const requireWhole = <Stored extends object>(row: Stored, thing: StoredThing): Whole<Stored> => {
   if (!isWhole(row)) {
     throw new DamagedError(thing)
   }

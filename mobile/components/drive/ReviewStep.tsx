@@ -6,6 +6,7 @@ import LinkRow from '@/components/ui/LinkRow'
 import Panel from '@/components/ui/Panel'
 import Pending from '@/components/ui/Pending'
 import LatestVerdict from '@/components/verdict/LatestVerdict'
+import { SubjectContext } from '@/context/SubjectContext'
 import { useStored } from '@/hooks/useStored'
 import { t } from '@/lang/i18n'
 import * as RunService from '@/services/RunService'
@@ -23,7 +24,8 @@ const ReviewStep = ({ carId }: ReviewStepProps) => {
   const [limit, setLimit] = useState(RUNS_PER_PAGE)
   const { data, ...loading } = useStored(useCallback(() => RunService.review(carId, limit), [carId, limit]))
   if (!data) {
-    return <Pending {...loading} />
+    // What failed to load is runs, so starting the plan again would not help.
+    return <SubjectContext value={undefined}><Pending {...loading} /></SubjectContext>
   }
   const { latest, others, hasMore } = data
   if (!latest && others.length === 0) {
