@@ -1,12 +1,12 @@
 import { type Game, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import fc from 'fast-check'
-import { gameOfCar, matchCar, type Sighting } from '@/cars'
+import { gameOfCar, matchCar, type ShownCar } from '@/cars'
 import { labelOf, readCars, type Listing } from '@/cars/lists'
 import { createMatcher } from '@/cars/matcher'
 
 const cars = readCars()
 const rows = cars.flatMap((car) => car.listings.map((listing) => ({ car, listing })))
-const firstLabel = (sighting: Sighting) => matchCar(sighting)[0]?.label
+const firstLabel = (shown: ShownCar) => matchCar(shown)[0]?.label
 const isTrusted = ({ score }: { score: number }) => score >= TRUSTED_CONFIDENCE
 
 describe('the car lists', () => {
@@ -74,7 +74,7 @@ describe('the game that a car gives away', () => {
 })
 
 describe('matching a name', () => {
-  test.each<[string, Sighting, string]>([
+  test.each<[string, ShownCar, string]>([
     ['a header', { place: 'header', title: '2022 Toyota GR86' }, '2022 Toyota GR86'],
     [
       'a header without spaces',
@@ -127,8 +127,8 @@ describe('matching a name', () => {
       { place: 'card', title: 'MUSTANG GT 2+2', subtitle: '1968 FORD', isForzaEdition: false },
       '1968 Ford Mustang GT 2+2 Fastback',
     ],
-  ])('is sure of %s', (_, sighting, label) => {
-    const [first] = matchCar(sighting)
+  ])('is sure of %s', (_, shown, label) => {
+    const [first] = matchCar(shown)
     expect(first.label).toBe(label)
     expect(first.score).toBeGreaterThanOrEqual(TRUSTED_CONFIDENCE)
   })
@@ -152,14 +152,14 @@ describe('matching a name', () => {
   })
 
   test('lets the game break a tie', () => {
-    const sighting: Sighting = { place: 'card', title: 'BRZ', subtitle: 'SUBARU' }
+    const shown: ShownCar = { place: 'card', title: 'BRZ', subtitle: 'SUBARU' }
     const [older, newer] = cars.filter(({ listings }) => listings[0].model === 'BRZ')
     const match = createMatcher([
       { ...older, listings: [older.listings[0]] },
       { ...newer, listings: [newer.listings[1]] },
     ])
-    expect(match({ ...sighting, game: 'fh5' })[0].carId).toBe(older.carId)
-    expect(match({ ...sighting, game: 'fh6' })[0].carId).toBe(newer.carId)
+    expect(match({ ...shown, game: 'fh5' })[0].carId).toBe(older.carId)
+    expect(match({ ...shown, game: 'fh6' })[0].carId).toBe(newer.carId)
   })
 
   test.each([
@@ -208,7 +208,7 @@ describe('every listed car', () => {
   const diceArbitrary = fc.infiniteStream(fc.noBias(fc.integer({ min: 0, max: 9999 })))
 
   /** A card or header as a camera catches it: scrolled or cut, with slips, and sometimes without its faint line. */
-  const damaged = (listing: Listing, roll: () => number): Sighting => {
+  const damaged = (listing: Listing, roll: () => number): ShownCar => {
     const misread = (line: string, rate: number) =>
       [...line.toUpperCase()].map((char) => (roll() < rate ? (SLIPS[char] ?? '') : char)).join('')
     const scrolled = (line: string) => {
@@ -245,8 +245,8 @@ describe('every listed car', () => {
   test.each([1, 2, 3])('is among the three 99 times in 100 when its name is damaged (seed %i)', (seed) => {
     const [dice] = fc.sample(diceArbitrary, { seed, numRuns: 1 })
     const results = rows.map(({ car, listing }) => {
-      const sighting = damaged(listing, () => dice.next().value / 10_000)
-      const candidates = matchCar(sighting)
+      const shown = damaged(listing, () => dice.next().value / 10_000)
+      const candidates = matchCar(shown)
       const rank = candidates.findIndex(({ carId }) => carId === car.carId)
       return { rank, isSure: candidates.some(isTrusted) }
     })

@@ -124,3 +124,30 @@ test.each<[string, () => string[], RegExp]>([
     lines: [expect.stringMatching(message)],
   })
 })
+
+describe('a typed name, tires, gears and kept sliders', () => {
+  const tuneFor = (car: object, style = 'dragQuarter') => {
+    scratchFile('named.json', JSON.stringify({ ...CAR, ...car }))
+    return tuneOf('--style', style, '--car', 'named.json')
+  }
+
+  test('a name brings the listed car’s facts', () => {
+    const { car, gearing, values, notes } = tuneFor({ name: 'nevera', powerKw: 1427 })
+    expect([car.label, gearing]).toEqual(['2021 Rimac Nevera', { topSpeedKmh: 430, gearsUsed: 1, isEstimate: true }])
+    expect([values.finalDrive, values.gear1]).toEqual([undefined, undefined])
+    expect(notes[0]).toMatch(/^Move the final drive until top gear’s line on the graph ends at \d+ mph/)
+  })
+
+  test('a name that fits several cars brings none, and says which', () => {
+    const { car, warnings } = tuneFor({ name: 'BMW M3' })
+    expect([car.label, warnings]).toEqual(['BMW M3', [expect.stringMatching(/The nearest: \d+ BMW M3; /)]])
+  })
+
+  test('the tune is for those tires and gears, around the kept sliders', () => {
+    const values = { antirollFront: 15, antirollRear: 30, springFront: 700, springRear: 650, mechBalance: 0.53 }
+    const tune = tuneFor({ tires: 'Semi-Slick', gears: 8, values, keep: ['antirollFront'] }, 'balanced')
+    expect(tune).toMatchObject({ mechBalance: 0.55, gearing: { gearsUsed: 8 }, values: { antirollFront: 15 } })
+    expect(tune.changes.map(({ field }) => field)).not.toContain('antirollFront')
+    expect(tune.parts.map(({ part }) => part)).not.toContain('Semi-slick tires')
+  })
+})

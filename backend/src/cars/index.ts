@@ -2,11 +2,11 @@ import type { Game } from '@ctc/contract'
 import { readCars } from './lists'
 import { createMatcher } from './matcher'
 
-export type { Sighting } from './matcher'
+export type { ShownCar } from './matcher'
 
 const cars = readCars()
 
-/** The cars of the bundled lists that a sighting most likely shows, best first. */
+/** The cars of the bundled lists that a screen most likely shows, best first. */
 export const matchCar = createMatcher(cars)
 
 /**

@@ -5,14 +5,14 @@ import { createShortlist } from './shortlist'
 import { fold } from './spelling'
 
 /** What a screen says about a car. */
-export interface Sighting extends PrintedName {
+export interface ShownCar extends PrintedName {
   game?: Game
   /** What the rarity banner says, where it was read. */
   isForzaEdition?: boolean
   figures?: StockFigures
 }
 
-export type Matcher = (sighting: Sighting) => Candidate[]
+export type Matcher = (shown: ShownCar) => Candidate[]
 
 const MAX_CANDIDATES = 3
 /** No listed name is nearly this long. */
@@ -43,7 +43,7 @@ const stockCost = (figures: StockFigures, stock: StockFigures): number => {
   return gaps.reduce((sum, gap) => sum + FAR_FROM_STOCK * gap / (gap + STOCK_SPREAD) / gaps.length, 0)
 }
 
-const contextCost = ({ game, isForzaEdition, figures = {} }: Sighting, listing: Listing): number => {
+const contextCost = ({ game, isForzaEdition, figures = {} }: ShownCar, listing: Listing): number => {
   const isOtherGame = game !== undefined && game !== listing.game
   const isWrongEdition = isForzaEdition !== undefined && isForzaEdition !== listing.model.endsWith('Forza Edition')
   return (isOtherGame ? OTHER_GAME : 0) + (isWrongEdition ? WRONG_EDITION : 0) + stockCost(figures, listing.stock)
@@ -72,14 +72,14 @@ const toCandidate = (fit: Fit, ranked: Fit[]): Candidate => {
 /** A matcher over these cars. It answers with the best three at most, and none for text that is no car's name. */
 export const createMatcher = (cars: ListedCar[]): Matcher => {
   const shortlist = createShortlist(cars)
-  return (sighting) => {
-    const [title, subtitle] = [sighting.title, sighting.subtitle ?? ''].map((line) => fold(line.slice(0, LONGEST_LINE)))
+  return (shown) => {
+    const [title, subtitle] = [shown.title, shown.subtitle ?? ''].map((line) => fold(line.slice(0, LONGEST_LINE)))
     const fitOf = (car: ListedCar): Fit =>
       car.listings
         .map((listing) => ({
           car,
           listing,
-          cost: nameCost({ place: sighting.place, title, subtitle }, listing) + contextCost(sighting, listing),
+          cost: nameCost({ place: shown.place, title, subtitle }, listing) + contextCost(shown, listing),
         }))
         .reduce((best, fit) => (fit.cost <= best.cost ? fit : best))
     const ranked = shortlist([title, subtitle])

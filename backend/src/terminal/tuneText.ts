@@ -58,8 +58,9 @@ const list = (title: string, lines: string[]): string[] =>
 const partLines = (parts: PartAdvice[]): string[] => parts.map(({ name, benefit, params, kind, movesUpClass }) =>
   `${english(name, params)}. ${english(benefit, params)}${movesUpClass && kind === 'required' ? ' Raises PI.' : ''}`)
 
-const topSpeedLine = ({ gearing, units: { speed } }: Tune): string =>
-  `Expected top speed: about ${Math.round(convertUnit(gearing.topSpeedKmh, 'km/h', speed))} ${speed}`
+const topSpeedLine = ({ gearing: { topSpeedKmh, isEstimate }, units: { speed } }: Tune): string =>
+  `Top speed with this tune: about ${Math.round(convertUnit(topSpeedKmh, 'km/h', speed))} ${speed}`
+  + (isEstimate ? ' (an estimate)' : '')
 
 /** The tune for a person to read. Warnings come last, where a terminal leaves them in view. */
 export const tuneText = (car: GatheredCar, options: TuneOptions, tune: Tune): string => {

@@ -61,10 +61,10 @@ const ChangeRow = ({ change, isOwn, onAction }: ChangeRowProps) => {
         {isOwn && <Tag tone="accent" icon="person" label={t('OWN_TAG')} />}
         {button(isOwn ? 'release' : 'keep')}
       </Row>
-      {change.flagged && !instruction && (
+      {rangeIsGuess && (
         <Row spread wrap style={styles.line}>
-          <Tag tone="caution" icon="flag" label={t(rangeIsGuess ? 'FLAG_RANGE' : 'FLAG_GEARING')} />
-          {rangeIsGuess && button('pin')}
+          <Tag tone="caution" icon="flag" label={t('FLAG_RANGE')} />
+          {button('pin')}
         </Row>
       )}
     </View>

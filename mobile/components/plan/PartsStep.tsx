@@ -43,7 +43,7 @@ const PartsStep = ({ car, view: { setup, tune: { parts, notes } }, actions }: Pa
         />
       </Panel>
       {inClass.length > 0 && <Panel heading={t('PARTS_UPGRADES')}>{inClass}</Panel>}
-      {upAClass.length > 0 && <Panel heading={t('PARTS_UP_A_CLASS')}>{upAClass}</Panel>}
+      {upAClass.length > 0 && <Panel heading={t('PARTS_UP_A_CLASS')} testID="up-a-class">{upAClass}</Panel>}
     </>
   )
 }

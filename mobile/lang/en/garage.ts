@@ -77,7 +77,6 @@ export const garage = {
   CHANGE_NEAREST: 'or nearest',
   CHANGE_ABOUT: 'about %{value}',
   FLAG_RANGE: 'Range is a guess',
-  FLAG_GEARING: 'Check in game',
   SLIDER_KEEP: 'Keep mine',
   SLIDER_SPOKEN_KEEP: 'Keep my value of %{field}',
   SLIDER_RELEASE: 'Release',

@@ -114,6 +114,14 @@ describe('signs and units', () => {
     expect(notes.map((note) => noteText(note)).join()).toContain('labels brake balance backward')
   })
 
+  test('a current value off its slider’s step is changed from as it is, or stays as it is', () => {
+    const setup = setupFromTyped(parseCar({ ...COUPE, values: { tirePressureFront: 30.2, tirePressureRear: 31.7 } }))
+    const pressures = ({ changes }) => changes.filter(({ page }) => page === 'tires').map(({ from, to }) => [from, to])
+    expect(pressures(tune(setup, 'balanced'))).toEqual([[31.7, 29.5]])
+    expect(tune(setup, 'balanced', { own: { tirePressureRear: {} } }).values)
+      .toMatchObject({ tirePressureFront: 30, tirePressureRear: 31.7 })
+  })
+
   test('drag leaves the brakes as they are', () => {
     const { changes, values } = tune(
       setupOf(gameCar({}, { settings: { brakeBalance: 56, brakePressure: 120 } })),

@@ -221,6 +221,7 @@ describe('the listed car', () => {
     expect(gearingOf(result)).toMatchObject([{ field: 'finalDrive', to: null }])
     expect([result.gearing.gearsUsed, gearRatios(result.values)]).toEqual([gears, []])
     expect(partsOf(setup)).not.toContain('raceDriveline')
+    expect(partsOf(setup)[0]).toBe(gears === 1 ? 'sportTransmission' : 'raceTransmission')
     expect(partsOf(typed({}))).toContain('raceDriveline')
   })
 

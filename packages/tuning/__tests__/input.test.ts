@@ -193,3 +193,26 @@ describe('a style', () => {
     ])
   })
 })
+
+describe('a typed car’s gears and kept sliders', () => {
+  const CAR = { powerKw: 300, weightKg: 1400, frontWeightPct: 52, drivetrain: 'RWD' }
+
+  test('are taken as people write them', () => {
+    expect(parseCar({ ...CAR, Gears: '7', keep: 'final drive' })).toMatchObject({ gearCount: 7, keep: ['finalDrive'] })
+  })
+
+  test.each([
+    [{ gears: 11 }, /"gears" must be from 1 to 10/],
+    [{ gears: 4, values: { gear5: 1 } }, /\(gear5\) has a value, but "gears" says/],
+    [{ keep: ['wing'] }, /"keep" must be one of/],
+    [{ tyres: 'slick' }, /"tyres" is unknown/],
+  ])('%j is refused with its cause', (more, message) => {
+    expect(() => parseCar({ ...CAR, ...more })).toThrow(message)
+  })
+
+  test('one typed gear of a listed car is not its whole gearbox', () => {
+    const listed = { stock: { fh5: { gears: 8, ordinal: 7 } } }
+    const { gearCount, stock } = setupFromTyped({ ...parseCar({ ...CAR, values: { gear1: 3 } }), listed })
+    expect([gearCount, stock]).toEqual([8, { gears: 8 }])
+  })
+})

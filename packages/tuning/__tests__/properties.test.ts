@@ -63,40 +63,40 @@ const unitIn = ({ units }: Tune, field: SliderKey) => SLIDERS[field].quantity &&
 const faultsOf = (car: GameCar, style: TuneStyle, result: Tune): string[] => {
   const { values, ranges, changes } = result
   const faults: string[] = []
-  const demand = (holds: boolean, fault: string) => holds || faults.push(fault)
+  const check = (holds: boolean, fault: string) => holds || faults.push(fault)
   for (const [field, value] of Object.entries(values) as [SliderKey, number][]) {
     const { step } = scaleOf(field, unitIn(result, field))
-    demand(value >= ranges[field]!.min && value <= ranges[field]!.max, `${field} is out of range`)
-    demand(
+    check(value >= ranges[field]!.min && value <= ranges[field]!.max, `${field} is out of range`)
+    check(
       Math.abs(value / step - Math.round(value / step)) < 1e-6 && !Object.is(value, -0),
       `${field} is off its step`,
     )
   }
   for (const { field, from, to, unit, flagged, position } of changes) {
     const { min, max } = trueRange(car, field)
-    demand(
+    check(
       from === null || to === null || Math.abs(to - from) > scaleOf(field, unit).step - 1e-6,
       `${field} changes by under a step`,
     )
-    demand(flagged || (to! >= min && to! <= max), `${field} is off the real slider`)
-    demand(position >= 0 && position <= 1 && to === (values[field] ?? null), `${field} disagrees with its value`)
-    demand(!car.locked.includes(field), `${field} is locked`)
+    check(flagged || (to! >= min && to! <= max), `${field} is off the real slider`)
+    check(position >= 0 && position <= 1 && to === (values[field] ?? null), `${field} disagrees with its value`)
+    check(!car.locked.includes(field), `${field} is locked`)
   }
   const [gears, count] = [gearRatios(values), gearRatios(car.settings).length]
-  demand(
+  check(
     // Hidden gears may have nothing to be worked out from.
     (gears.length === count || (gears.length === 0 && car.locked.includes('gear1')))
     && result.gearing.gearsUsed <= count
     && gears.every((ratio, gear) => gear === 0 || ratio < gears[gear - 1]),
     'gears do not fall',
   )
-  demand(
+  check(
     stripLengthM(style, 1) !== undefined
     || (values.bumpFront! < values.reboundFront! && values.bumpRear! < values.reboundRear!),
     'bump is over rebound',
   )
   const driven = car.figures.drivetrain === 'FWD' && /drift/i.test(style) ? 'RWD' : car.figures.drivetrain
-  demand(
+  check(
     'diffFrontAccel' in values === (driven !== 'RWD')
     && 'diffRearAccel' in values === (driven !== 'FWD')
     && 'diffCenterBalance' in values === (driven === 'AWD'),

@@ -7,7 +7,7 @@ import {
   type Unit,
   type UnitSystem,
 } from '@ctc/contract'
-import { clamp, EPSILON, isNear, positionIn, roundTo, snap, TRACK, valueAt } from './numbers'
+import { clampTo, EPSILON, isNear, positionIn, roundTo, snap, TRACK, valueAt } from './numbers'
 import { installedSpringKind } from './parts/evidence'
 import { holdsValue } from './ranges/ends'
 import { type Track, type Tracks, tracksOf } from './ranges/track'
@@ -56,11 +56,11 @@ export const isSameKnob = (a: number, b: number | null | undefined): boolean =>
   typeof b === 'number' && Math.abs(a - b) < KNOB_TOLERANCE - EPSILON
 
 const knobFor = (range: Range | undefined, value: number | null): number | null =>
-  range && range.max > range.min && value !== null ? clamp(positionIn(range, value), TRACK) : null
+  range && range.max > range.min && value !== null ? clampTo(positionIn(range, value), TRACK) : null
 
 const reachableValue = ({ value, position = 0, isFixed }: Target, { range, safe, step, source }: Track) => {
   if (isFixed && value !== undefined) {
-    const isOff = source === 'certain' && range && value !== clamp(value, range)
+    const isOff = source === 'certain' && range && value !== clampTo(value, range)
     return snap(value, step, isOff ? safe ?? range : undefined)
   }
   const wanted = value ?? (range && valueAt(range, position))
@@ -71,7 +71,7 @@ const reachableValue = ({ value, position = 0, isFixed }: Target, { range, safe,
 const surelyReaches = (setup: SetupState, field: SliderKey, track: Track, value: number): boolean => {
   const { source, safe, sureFrom = -Infinity, unit } = track
   const seen = (setup.build.sightings[field] ?? []).map(({ si }) => si)
-  const isInRule = source === 'rule' && installedSpringKind(setup) && safe && value === clamp(value, safe)
+  const isInRule = source === 'rule' && installedSpringKind(setup) && safe && value === clampTo(value, safe)
   return ((source === 'certain' || !!isInRule) && value >= sureFrom)
     || (!!unit && holdsValue({ min: Math.min(...seen), max: Math.max(...seen) }, field, value, unit))
 }
@@ -109,7 +109,7 @@ const outcomeOf = (setup: SetupState, field: SliderKey, track: Track, target: Ta
     to,
     unit: track.unit,
     fromPosition: fromPosition === null ? null : roundTo(fromPosition, 3),
-    position: roundTo(clamp(position, TRACK), 3),
+    position: roundTo(clampTo(position, TRACK), 3),
     flagged: (rangeIsGuess && !(hasNumber && isFixed && fits)) || unsure || instruction !== undefined,
     rangeIsGuess,
     byKnob,

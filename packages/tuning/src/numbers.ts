@@ -1,4 +1,5 @@
 import type { Range } from '@ctc/contract'
+import { clamp, round } from 'es-toolkit'
 
 /** Absorbs binary rounding, so that 0.3 − 0.2 counts as a whole step of 0.1. */
 export const EPSILON = 1e-9
@@ -6,17 +7,16 @@ export const EPSILON = 1e-9
 export const TRACK: Range = { min: 0, max: 1 }
 
 /** The number in the range that is nearest to this one. */
-export const clamp = (value: number, { min, max }: Range): number => Math.min(max, Math.max(min, value))
+export const clampTo = (value: number, { min, max }: Range): number => clamp(value, min, max)
 
 /** Rounds to a number of decimals, never giving −0. */
-export const roundTo = (value: number, decimals: number): number =>
-  Math.round(value * 10 ** decimals) / 10 ** decimals + 0
+export const roundTo = (value: number, decimals: number): number => round(value, decimals) + 0
 
 /** The nearest multiple of the step that lies in the range. */
 export const snap = (value: number, step: number, range?: Range): number => {
   const steps = Math.round(value / step)
   const inside = range
-    ? clamp(steps, { min: Math.ceil(range.min / step - EPSILON), max: Math.floor(range.max / step + EPSILON) })
+    ? clampTo(steps, { min: Math.ceil(range.min / step - EPSILON), max: Math.floor(range.max / step + EPSILON) })
     : steps
   return roundTo(inside * step, 2)
 }

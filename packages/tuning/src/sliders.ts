@@ -86,6 +86,3 @@ export const filterSliders = <T>(source: BySlider<T>, keep: (field: SliderKey) =
   Object.fromEntries(
     SLIDER_KEYS.filter((field) => source[field] !== undefined && keep(field)).map((field) => [field, source[field]]),
   )
-
-/** Both lists as one, with nothing twice. */
-export const union = <T>(first: readonly T[], second: readonly T[]): T[] => Array.from(new Set(first.concat(second)))

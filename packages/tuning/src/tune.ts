@@ -105,7 +105,11 @@ export const generateTune = (current: SetupState, options: TuneOptions): Tune =>
     ranges,
     ...isTypedCopy(setup, changes) ? { changes: [], notes: [...changes.map(reminder), ...notes] } : { changes, notes },
     parts: recipe.family === 'drag' ? withDragTransmission(current, parts, gearing) : parts,
-    gearing: { topSpeedKmh: Math.round(fromSi(topSpeed.speedMs, 'km/h')), gearsUsed: gearing.used },
+    gearing: {
+      topSpeedKmh: Math.round(fromSi(topSpeed.speedMs, 'km/h')),
+      gearsUsed: gearing.used,
+      isEstimate: topSpeed.isEstimate,
+    },
     mechBalance: balance.expected,
   }
 }

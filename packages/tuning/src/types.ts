@@ -54,8 +54,11 @@ export interface Tune {
   changes: Change[]
   parts: PartAdvice[]
   notes: Note[]
-  /** The top speed that the car should reach with this tune's aero, and how many of its gears the style uses. */
-  gearing: { topSpeedKmh: number, gearsUsed: number }
+  /**
+   * The top speed that the car should reach with this tune's aero, how many of its gears the style uses, and whether
+   * that speed is an estimate that no shot bears out.
+   */
+  gearing: { topSpeedKmh: number, gearsUsed: number, isEstimate: boolean }
   /** What FH6's panel should read once the tune is set, where it was read before. */
   mechBalance?: number
 }

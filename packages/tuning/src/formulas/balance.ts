@@ -1,7 +1,7 @@
 import { type BySlider, type SliderKey, slidersOn, toSi } from '@ctc/contract'
 import { isNotNil, pickBy } from 'es-toolkit'
 import type { Target } from '../changes'
-import { clamp, roundTo, valueAt } from '../numbers'
+import { clampTo, roundTo, valueAt } from '../numbers'
 import { isWorkedAround, valueIn } from '../setup/fixedValues'
 import type { FixedValue, Note } from '../setup/types'
 import { isSpring } from '../sliders'
@@ -53,7 +53,7 @@ export const planBalance = (
   const styles = bySlider((field) => {
     const { range, safe = range } = tracks(field)
     const value = targets[field]?.value ?? atKnob(field, targets[field]?.position)
-    return si(field, value !== undefined && safe ? clamp(value, safe) : value)
+    return si(field, value !== undefined && safe ? clampTo(value, safe) : value)
   })
   const owns = bySlider((field) => {
     const fixed = own[field]

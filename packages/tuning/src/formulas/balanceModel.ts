@@ -1,5 +1,5 @@
 import { type BySlider, fromSi, type Range, type SliderKey } from '@ctc/contract'
-import { clamp, roundTo } from '../numbers'
+import { clampTo, roundTo } from '../numbers'
 import type { PanelReading } from '../setup/types'
 
 export const BALANCE_SLIDERS = ['antirollFront', 'antirollRear', 'springFront', 'springRear'] satisfies SliderKey[]
@@ -48,7 +48,7 @@ interface Trim {
  */
 export const trimBars = ({ balanceOf, target, untrimmed, movable, current }: Trim): RollSetup => {
   const moved = (field: keyof RollSetup, points: number) =>
-    movable.includes(field) ? roundTo(clamp(untrimmed[field] + points, TRIMMED_BAR), 1) : untrimmed[field]
+    movable.includes(field) ? roundTo(clampTo(untrimmed[field] + points, TRIMMED_BAR), 1) : untrimmed[field]
   const shifted = (rearward: number): RollSetup =>
     ({ ...untrimmed, antirollFront: moved('antirollFront', -rearward), antirollRear: moved('antirollRear', rearward) })
 

@@ -1,6 +1,6 @@
 import { type BySlider, convertUnit, fromSi, isSliderKey, type Range, type SliderKey, SLIDERS } from '@ctc/contract'
 import type { Target } from '../changes'
-import { clamp, positionIn, TRACK } from '../numbers'
+import { clampTo, positionIn, TRACK } from '../numbers'
 import { nearestStop } from '../ranges/knobStops'
 import { springRule } from '../ranges/springRule'
 import type { Tracks } from '../ranges/track'
@@ -55,7 +55,7 @@ const dialTarget = (field: SliderKey, value: number, { setup, recipe, units }: C
 
 const barTargets = ({ bars }: Recipe, car: CarFigures): BySlider<Target> => {
   const total = turnDial(bars.total, car)
-  const offsetPct = turnDial(bars.rearwardPct, car) * clamp(positionIn(OFFSET_FRONT_PCT, car.frontWeightPct), TRACK)
+  const offsetPct = turnDial(bars.rearwardPct, car) * clampTo(positionIn(OFFSET_FRONT_PCT, car.frontWeightPct), TRACK)
   const frontShare = (car.frontWeightPct - offsetPct) / 100
   return { antirollFront: { value: total * frontShare }, antirollRear: { value: total * (1 - frontShare) } }
 }

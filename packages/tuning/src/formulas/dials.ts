@@ -1,5 +1,5 @@
 import type { Range } from '@ctc/contract'
-import { clamp } from '../numbers'
+import { clampTo } from '../numbers'
 import type { Setting } from '../styles/recipe'
 import type { CarFigures } from '../setup/types'
 
@@ -23,7 +23,7 @@ export const turnDial = (setting: Setting, car: CarFigures): number => {
   }
   const { base, heavy = 0, power = 0, nose = 0, least = -Infinity } = setting
   return Math.max(least, base
-    + heavy * clamp((car.weightKg - WEIGHT_KG.middle) / WEIGHT_KG.span, FULL_TURN)
-    + power * clamp(Math.log(car.powerKw / car.weightKg / KW_PER_KG.middle) / Math.log(KW_PER_KG.factor), FULL_TURN)
-    + nose * clamp((car.frontWeightPct - FRONT_WEIGHT_PCT.middle) / FRONT_WEIGHT_PCT.span, FULL_TURN))
+    + heavy * clampTo((car.weightKg - WEIGHT_KG.middle) / WEIGHT_KG.span, FULL_TURN)
+    + power * clampTo(Math.log(car.powerKw / car.weightKg / KW_PER_KG.middle) / Math.log(KW_PER_KG.factor), FULL_TURN)
+    + nose * clampTo((car.frontWeightPct - FRONT_WEIGHT_PCT.middle) / FRONT_WEIGHT_PCT.span, FULL_TURN))
 }

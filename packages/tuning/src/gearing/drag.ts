@@ -1,6 +1,6 @@
 import { type Game, GEAR_KEYS, type Range } from '@ctc/contract'
 import { dropRightWhile } from 'es-toolkit'
-import { clamp, mapRange } from '../numbers'
+import { clampTo, mapRange } from '../numbers'
 import type { Course } from '../simulator/driver'
 import { finishOn, firstGearRange, freeTrapSpeedMs, GEAR_STEP, leastTime } from '../simulator/gearSearch'
 import type { EngineFacts } from '../types'
@@ -45,7 +45,7 @@ const passesOf = (course: Course, lastMs: number, most: number, widestStep: numb
   for (let used = 1; used <= most; used++) {
     const { firstMs = lastMs, timeS = Infinity } = passes[used - 2] ?? {}
     const { min, max } = firstGearRange(lastMs, used, widestStep)
-    const near = mapRange(FIRST_GEAR_MOVE, (share) => clamp(share * firstMs, { min, max }))
+    const near = mapRange(FIRST_GEAR_MOVE, (share) => clampTo(share * firstMs, { min, max }))
     const pass = bestWith(course, { lastMs, used, widestStep }, near, 1)
     if (pass.timeS > timeS - gearWorthS(course)) {
       break
@@ -77,7 +77,7 @@ export const dragAim = (course: Course, engine: EngineFacts, count: number, canB
     const widest = spread === ruled ? torqueStepOf(engine) : Infinity
     const timeS = finishOn(course, gears.slice(0, used).map((ratio) => lastMs * gears[used - 1] / ratio)).tS
     const isAsQuick = timeS <= spread.timeS + gearWorthS(course) + SEARCH_NOISE_S
-    return isAsQuick && steps.every((step) => step > 1 && step <= widest) ? used : undefined
+    return isAsQuick && used <= spread.used + 1 && steps.every((step) => step > 1 && step <= widest) ? used : undefined
   }
   const gainS = spread.timeS - quickest.timeS
   return {

@@ -11,8 +11,11 @@ import {
   USUAL_FINAL_DRIVE,
 } from './ratios'
 
-/** The final drives that leave room to move either way, by the player or for an error in speed per ratio. */
 const ROOMY_FINAL_DRIVE: Range = { min: 2.9, max: 4.7 }
+
+/** Whether a final drive leaves room to move either way, by the player or for an error in speed per ratio. */
+export const isRoomy = (finalDrive: number): boolean =>
+  finalDrive >= ROOMY_FINAL_DRIVE.min && finalDrive <= ROOMY_FINAL_DRIVE.max
 
 type Ratios = (number | undefined)[]
 
@@ -42,8 +45,7 @@ const lastGearOf = ({ spread: { used }, overall, kept, current, keptFinalDrive }
     ...keptGears.map(({ gear, ratio }) => ratio / shape[gear] ** (1 / 2)),
   )
   const today = current[last] ?? NaN
-  if (today >= tallest && today <= shortest && overall / today >= ROOMY_FINAL_DRIVE.min
-    && overall / today <= ROOMY_FINAL_DRIVE.max) {
+  if (today >= tallest && today <= shortest && isRoomy(overall / today)) {
     return today
   }
   const nearest = keptGears.pop()

@@ -1,5 +1,6 @@
 import { type BySlider, GEAR_KEYS, type SliderKey } from '@ctc/contract'
 import { launchGripG } from '../formulas/tires'
+import { falls } from '../setup/fixedValues'
 import type { SetupState } from '../setup/types'
 import { estimateModel, USUAL_SPEED_PER_RATIO_MS } from '../simulator/usualEngine'
 import { gearCountOf, isElectric } from '../sliders'
@@ -7,7 +8,7 @@ import type { Recipe } from '../styles/recipe'
 import type { EngineFacts } from '../types'
 import { type Aim, areNear, READING_ERROR, roadAim } from './aim'
 import { type DragAim, dragAim, SHIFT_S } from './drag'
-import { layGears } from './layout'
+import { isRoomy, layGears } from './layout'
 import { snapRatio } from './ratios'
 import type { TopSpeed } from './topSpeed'
 
@@ -70,15 +71,14 @@ const chooseGears = ({ setup: { values }, kept }: GearingInput, aim: Aim, keys: 
   // A kept gear can sit anywhere, so the steps around it say nothing of which gears are in use.
   const used = keys.some((key) => kept.has(key)) ? undefined : aim.usedOf(current)
   const canEndWell = (last: number) => {
-    const speedPerRatioMs = perRatioMs ?? USUAL_SPEED_PER_RATIO_MS
-    const finalDrive = keptFinalDrive ?? snapRatio('finalDrive', speedPerRatioMs / spread.lastMs / last)
-    return (keptFinalDrive && !perRatioMs) || endsWell(aim, speedPerRatioMs / finalDrive / last)
+    const finalDrive = keptFinalDrive ?? values.finalDrive
+    const doesToday = perRatioMs ? endsWell(aim, perRatioMs / (finalDrive ?? NaN) / last) : keptFinalDrive !== undefined
+    return doesToday || (!keptFinalDrive && isRoomy(overall / last))
   }
   if (used && canEndWell(current[used - 1])) {
     return { gears: current, used }
   }
-  const falls = current.every((ratio, gear) => gear === 0 || ratio < current[gear - 1])
-  return { gears: falls && areNear(current, laid) ? current : laid, used: spread.used }
+  return { gears: falls(current) && areNear(current, laid) ? current : laid, used: spread.used }
 }
 
 /** The final drive that ends the last gear in use at its aim, given that gear's speed at a final drive of 1. */

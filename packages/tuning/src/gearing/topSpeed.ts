@@ -41,7 +41,7 @@ export interface TopSpeed {
   speedMs: number
   leastMs: number
   /** No shot has shown it. */
-  isEstimate?: boolean
+  isEstimate: boolean
 }
 
 /** The game starts a wing in the middle of its slider, which is taken to run from 0.75 to 1.25 times that. */
@@ -106,7 +106,7 @@ export const topSpeedOf = (setup: SetupState, wings: WingSetting[]): TopSpeed =>
       leastMs,
       fromReading(setup, { ...axisMs, value: axisMs.value / AXIS_OVER_TOP_SPEED }, wings),
     )
-    return { speedMs, leastMs: speedMs }
+    return { speedMs, leastMs: speedMs, isEstimate: false }
   }
   if (!panel) {
     const speedMs = estimateMs(setup, wings)
@@ -116,5 +116,5 @@ export const topSpeedOf = (setup: SetupState, wings: WingSetting[]): TopSpeed =>
   const share = panel.value / (panel.topGearMs ?? panel.value)
   const uncappedMs = leastMs * (1 + most * clamp((share - fromShare) / (toShare - fromShare), 0, 1))
   const floorMs = isCapped(setup, panel.value, panel.topGearMs) ? estimateMs(setup, wings) : 0
-  return { speedMs: Math.max(uncappedMs, floorMs), leastMs }
+  return { speedMs: Math.max(uncappedMs, floorMs), leastMs, isEstimate: floorMs > uncappedMs }
 }

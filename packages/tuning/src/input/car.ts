@@ -11,7 +11,7 @@ import {
 import { z } from 'zod'
 import { TUNE_STYLES, type TuneStyle } from '../styles/names'
 import type { CarFigures, Units } from '../setup/types'
-import { demand, InputError } from './error'
+import { parseOrThrow, InputError } from './error'
 import { FIGURE_SCHEMAS, type MeasureKey, measureSchema, quantityOf, stripSchema } from './fields'
 import { typedChoice, typedNumber, typedObject } from './schemas'
 
@@ -47,7 +47,7 @@ const sliderSchema = typedChoice(SLIDER_KEYS)
 
 const typedUnit = (field: MeasureKey, raw: unknown) => {
   const quantity = quantityOf(field)
-  return quantity && raw !== undefined ? demand(typedChoice(unitsOf(quantity)), raw, `units.${field}`) : undefined
+  return quantity && raw !== undefined ? parseOrThrow(typedChoice(unitsOf(quantity)), raw, `units.${field}`) : undefined
 }
 
 /** Checks a typed car. A value with no unit has that of the other axle, or else the imperial one. */
@@ -59,7 +59,7 @@ export const parseCar = (json: unknown): TypedCar => {
     mechBalance,
     values: typed,
     ...figures
-  } = demand(carSchema, json, 'car')
+  } = parseOrThrow(carSchema, json, 'car')
   const values: Record<string, unknown> = { mechBalance, ...typed }
   const extraGear = GEAR_KEYS.slice(gears ?? GEAR_KEYS.length).find((gear) => values[gear] !== undefined)
   if (gears && extraGear) {
@@ -76,19 +76,19 @@ export const parseCar = (json: unknown): TypedCar => {
   for (const field of MEASURE_KEYS.filter((key) => values[key] !== undefined)) {
     const quantity = quantityOf(field)
     const unit = quantity && (typedUnit(field, unitNames[field]) ?? units[quantity] ?? DEFAULT_UNITS.imperial[quantity])
-    measures[field] = { value: demand(measureSchema(field, unit), values[field], field), confidence: 1, unit }
+    measures[field] = { value: parseOrThrow(measureSchema(field, unit), values[field], field), confidence: 1, unit }
   }
-  const kept = [keep].flat().map((field) => demand(sliderSchema, field, 'keep'))
+  const kept = [keep].flat().map((field) => parseOrThrow(sliderSchema, field, 'keep'))
   return { figures, measures, units, gearCount: gears, keep: kept }
 }
 
 /** Checks a typed style, and the strip length that custom drag needs and no other style takes. */
 export const parseStyle = (rawStyle: unknown, rawStrip?: unknown): { style: TuneStyle, stripM?: number } => {
-  const style = demand(styleSchema, rawStyle, 'style')
+  const style = parseOrThrow(styleSchema, rawStyle, 'style')
   if (style !== 'dragCustom' && rawStrip === undefined) {
     return { style }
   }
-  const stripM = demand(stripSchema, rawStrip, 'stripM')
+  const stripM = parseOrThrow(stripSchema, rawStrip, 'stripM')
   if (style !== 'dragCustom') {
     throw new InputError('stripM', 'INPUT_STRIP_UNUSED')
   }

@@ -61,7 +61,7 @@ export const check = <T>(schema: z.ZodType<T>, raw: unknown, field: string): { v
 }
 
 /** The same as `check`, throwing the problem. */
-export const demand = <T>(schema: z.ZodType<T>, raw: unknown, field: string): T => {
+export const parseOrThrow = <T>(schema: z.ZodType<T>, raw: unknown, field: string): T => {
   const result = check(schema, raw, field)
   if ('error' in result) {
     throw result.error

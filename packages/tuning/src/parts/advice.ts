@@ -1,5 +1,7 @@
 import { PAGE_TYPES, type PageType, PI_CAPS, piClassOf, type SliderKey, SLIDERS } from '@ctc/contract'
+import { union } from 'es-toolkit'
 import type { GearingPlan } from '../gearing/plan'
+import { gearCountOf } from '../sliders'
 import type { Recipe } from '../styles/recipe'
 import { textKey } from '../text/english'
 import type { CarFigures, SetupState } from '../setup/types'
@@ -42,10 +44,14 @@ const adviceOn = (setup: SetupState, part: PartKey, kind: PartAdvice['kind']): P
 })
 
 /** The style's parts that this car lacks, and those already ticked, so that a tick can be taken back. */
-export const adviseParts = (setup: SetupState, { required, upgrades }: Recipe): PartAdvice[] => {
+export const adviseParts = (setup: SetupState, recipe: Recipe): PartAdvice[] => {
+  // A single gear has no spacing to set, so its final drive is all that needs opening.
+  const fitting = (key: PartKey): PartKey =>
+    key === 'raceTransmission' && gearCountOf(setup) === 1 && !setup.installed.includes(key) ? 'sportTransmission' : key
+  const [required, upgrades] = [recipe.required.map(fitting), recipe.upgrades.map(fitting)]
   const isWorthNaming = (key: PartKey) =>
     setup.installed.includes(key) || (!evidentlyHas(setup, key) && (PARTS[key].suits?.(setup) ?? true))
-  return [...required, ...upgrades]
+  return union(required, upgrades)
     .filter(isWorthNaming)
     .map((key) => adviceOn(setup, key, required.includes(key) ? 'required' : 'upgrade'))
 }
@@ -54,7 +60,7 @@ export const adviseParts = (setup: SetupState, { required, upgrades }: Recipe): 
 export const withDragTransmission = (setup: SetupState, parts: PartAdvice[], plan: GearingPlan): PartAdvice[] => {
   const { spread, withMoreGears } = plan.aim
   const params = { gears: plan.gears.length, used: spread.used }
-  const named = parts.map((advice): PartAdvice => advice.part === 'raceTransmission' && params.gears > 1
+  const named = parts.map((advice): PartAdvice => advice.part === 'raceTransmission'
     ? { ...advice, name: 'PART_DRAG_TRANSMISSION', benefit: 'BENEFIT_DRAG_TRANSMISSION', params }
     : advice)
   const larger = withMoreGears && GEAR_SETS.find((key) => (PARTS[key].gearCount ?? 0) >= withMoreGears.used)

@@ -70,7 +70,7 @@ export const PARTS: Record<PartKey, Part> = {
   frontBar: { unlocks: ['antirollFront'], keepsPi: true },
   rearBar: { unlocks: ['antirollRear'], keepsPi: true },
   sportTransmission: { slot: 'transmission', unlocks: ['finalDrive'] },
-  raceTransmission: { ...RACE_GEARS, suits: (setup) => gearCountOf(setup) > 1 || !isSeen(setup, 'finalDrive') },
+  raceTransmission: RACE_GEARS,
   sixSpeed: { ...RACE_GEARS, gearCount: 6 },
   sevenSpeed: { ...RACE_GEARS, gearCount: 7 },
   eightSpeed: { ...RACE_GEARS, gearCount: 8 },

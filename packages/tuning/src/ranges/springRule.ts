@@ -1,5 +1,5 @@
 import type { Range, SliderKey } from '@ctc/contract'
-import { clamp, mapRange, positionIn } from '../numbers'
+import { clampTo, mapRange, positionIn } from '../numbers'
 import type { KnobReading, SpringKind } from '../setup/types'
 
 /** A spring slider's ends in N/m for each kg of the built car, as players have recorded them. */
@@ -35,6 +35,6 @@ export const solveRallyRear = ({ si, knob }: KnobReading, weightKg: number): { r
   const rule = springRule('rally', 'springRear', weightKg)
   const floors = mapRange(RALLY_REAR_FLOOR, (share) => share * rule.max)
   const floorAt = (position: number) =>
-    position < 1 ? clamp((si - position * rule.max) / (1 - position), floors) : rule.min
+    position < 1 ? clampTo((si - position * rule.max) / (1 - position), floors) : rule.min
   return { range: { min: floorAt(knob), max: rule.max }, sureFrom: Math.min(si, floorAt(knob - KNOB_AGREEMENT)) }
 }

@@ -1,6 +1,6 @@
 import { type Candidate, type Fields, piClassOf, type Game, type Stock } from '@ctc/contract'
 import { omit } from 'es-toolkit'
-import { demand } from '../input/error'
+import { parseOrThrow } from '../input/error'
 import { FIGURE_SCHEMAS } from '../input/fields'
 import type { CarFigures } from './types'
 
@@ -10,7 +10,7 @@ const ROUNDING = { powerKw: 1, weightKg: 1, frontWeightPct: 0.5 }
 /** The car's figures from the fields, over those that it had. Throws for one that is missing or impossible. */
 export const figuresOf = (fields: Fields, old?: CarFigures): CarFigures => {
   const figure = (field: keyof typeof ROUNDING) =>
-    demand(FIGURE_SCHEMAS[field], fields[field]?.value ?? old?.[field], field)
+    parseOrThrow(FIGURE_SCHEMAS[field], fields[field]?.value ?? old?.[field], field)
   const game = fields.game?.value ?? old?.game ?? 'fh6'
   const piValue = fields.piValue?.value ?? old?.piValue
   const piClass = fields.piClass?.value ?? (piValue === undefined ? old?.piClass : piClassOf(game, piValue))
@@ -18,7 +18,7 @@ export const figuresOf = (fields: Fields, old?: CarFigures): CarFigures => {
     powerKw: figure('powerKw'),
     weightKg: figure('weightKg'),
     frontWeightPct: figure('frontWeightPct'),
-    drivetrain: demand(FIGURE_SCHEMAS.drivetrain, fields.drivetrain?.value ?? old?.drivetrain, 'drivetrain'),
+    drivetrain: parseOrThrow(FIGURE_SCHEMAS.drivetrain, fields.drivetrain?.value ?? old?.drivetrain, 'drivetrain'),
     game,
     ...(piClass && { piClass }),
     ...(piValue !== undefined && { piValue }),

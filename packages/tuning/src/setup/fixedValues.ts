@@ -9,9 +9,9 @@ import {
 } from '@ctc/contract'
 import { mapValues, range } from 'es-toolkit'
 import { fitGears, GEAR_RANGE } from '../gearing/ratios'
-import { demand, InputError } from '../input/error'
+import { parseOrThrow, InputError } from '../input/error'
 import { measureSchema } from '../input/fields'
-import { clamp, snap } from '../numbers'
+import { clampTo, snap } from '../numbers'
 import { tracksOf } from '../ranges/track'
 import { gearCountOf, resolveUnits, unitOf } from '../sliders'
 import { formatValue } from '../text/format'
@@ -59,8 +59,8 @@ export const fixedValues = (own: BySlider<FixedValue>, setup: SetupState, units:
 /** A typed value on its slider's step. Throws an `InputError` for one that the slider cannot take. */
 export const typedValue = (setup: SetupState, field: SliderKey, text: unknown, unitSystem: UnitSystem): FixedValue => {
   const { unit, step, range: ends, source } = tracksOf(setup, resolveUnits(setup.units, unitSystem))(field)
-  const value = demand(measureSchema(field, unit), text, field)
-  if (source === 'certain' && ends && value !== clamp(value, ends)) {
+  const value = parseOrThrow(measureSchema(field, unit), text, field)
+  if (source === 'certain' && ends && value !== clampTo(value, ends)) {
     const [min, max] = [ends.min, ends.max].map((end) => formatValue(field, end, unit))
     throw new InputError(field, 'INPUT_OUT_OF_RANGE', { min, max })
   }
@@ -75,8 +75,8 @@ export const falls = (ratios: number[]): boolean =>
 const respaced = (wanted: number[], fixed: (number | undefined)[], gear: number, above: number, below: number) => {
   const [first, last] = [Math.max(above, 0), Math.min(below, wanted.length - 1)]
   const spread = wanted[first] / wanted[last]
-  const upper = fixed[first] ?? clamp((fixed[last] ?? wanted[last]) * spread, GEAR_RANGE)
-  const lower = fixed[last] ?? clamp(upper / spread, GEAR_RANGE)
+  const upper = fixed[first] ?? clampTo((fixed[last] ?? wanted[last]) * spread, GEAR_RANGE)
+  const lower = fixed[last] ?? clampTo(upper / spread, GEAR_RANGE)
   return upper * (lower / upper) ** ((gear - first) / (last - first))
 }
 

@@ -1,5 +1,5 @@
 import { fromSi, type Range, scaleOf, type SliderKey, SLIDERS, toSi, type Unit } from '@ctc/contract'
-import { demand, InputError } from '../input/error'
+import { parseOrThrow, InputError } from '../input/error'
 import { measureSchema } from '../input/fields'
 import { mapRange, positionIn, roundTo } from '../numbers'
 import { holdsValue } from '../ranges/ends'
@@ -23,7 +23,7 @@ export const parseEnds = (
 ): Range => {
   const schema = measureSchema(field, unit)
   const ends = mapRange(
-    { min: demand(schema, typed.min, field), max: demand(schema, typed.max, field) },
+    { min: parseOrThrow(schema, typed.min, field), max: parseOrThrow(schema, typed.max, field) },
     (end) => toSi(end, unit),
   )
   if (ends.min >= ends.max) {

@@ -25,7 +25,7 @@ export interface TimedGearing {
 /** The step from one gear to the next: closer is not worth a shift, and wider falls out of any power band. */
 export const GEAR_STEP: Range = { min: 1.06, max: 2.2 }
 /** Where first gear and the last one in use may end, as shares of the speed at the finish. */
-const FIRST_GEAR_END: Range = { min: 0.22, max: 0.85 }
+const FIRST_GEAR_END: Range = { min: 0.26, max: 0.85 }
 const LAST_GEAR_END: Range = { min: 0.97, max: 1.9 }
 /** An ordinary gearbox that no car can outrun, in m/s. */
 const TALL_GEARBOX: Spread = { firstMs: 20, lastMs: 170, used: 10 }

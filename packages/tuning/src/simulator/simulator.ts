@@ -100,7 +100,7 @@ export const driveInGear = (
   const { torqueNm, ceilingRpm, gripMs2, buildUpS, pace } = model
   const ratio = ratios[from.gear - 1]
   const revsPerMs = rpmPerMs(model, ratio)
-  const demandPerNm = accelPerNm(model, ratio) / gripMs2
+  const askedPerNm = accelPerNm(model, ratio) / gripMs2
   const dragPerM = model.dragPerM / inertiaOf(ratio)
   const bogRpm = ceilingRpm * BOG_SHARE
   const launchRpm = Math.max(bogRpm, model.launchRpm)
@@ -117,19 +117,19 @@ export const driveInGear = (
     const clutchRpm = tS < CLUTCH_S ? launchRpm : bogRpm
     rpm = roadRpm > clutchRpm ? roadRpm : clutchRpm
     const bin = rpm / BIN_RPM | 0
-    // Demand is the share of the tires' grip that the engine asks for.
-    const fullDemand
+    // The share of the tires' grip that the engine asks for, at full throttle and then at the driver's.
+    const mostAsked
       = roadRpm < ceilingRpm
-        ? (torqueNm[bin] + (torqueNm[bin + 1] - torqueNm[bin]) * (rpm / BIN_RPM - bin)) * demandPerNm
+        ? (torqueNm[bin] + (torqueNm[bin + 1] - torqueNm[bin]) * (rpm / BIN_RPM - bin)) * askedPerNm
         : 0
-    throttle = pedal ? (pedal[(tS / STEP_S + 0.5) | 0] ?? pedal[pedal.length - 1]) : fullDemand > 1 ? 1 / fullDemand : 1
+    throttle = pedal ? (pedal[(tS / STEP_S + 0.5) | 0] ?? pedal[pedal.length - 1]) : mostAsked > 1 ? 1 / mostAsked : 1
 
-    const demand = throttle * fullDemand
-    const spin = demand > 1 + OVERLOAD_TO_SPIN ? 1 : (demand - 1) / OVERLOAD_TO_SPIN
+    const gripAsked = throttle * mostAsked
+    const spin = gripAsked > 1 + OVERLOAD_TO_SPIN ? 1 : (gripAsked - 1) / OVERLOAD_TO_SPIN
     const stepS = isRough ? ROUGH_STEP_S + ROUGH_STEP_GROWTH * tS : STEP_S
     const cutShare = cutS < stepS ? cutS / stepS : 1
-    gripUsed = spin > 0 ? 1 - SPIN_LOSS * spin : demand
-    slip = (spin > 0 ? 1 + spin * (SPINNING_SLIP - 1) : demand) * (1 - cutShare)
+    gripUsed = spin > 0 ? 1 - SPIN_LOSS * spin : gripAsked
+    slip = (spin > 0 ? 1 + spin * (SPINNING_SLIP - 1) : gripAsked) * (1 - cutShare)
     cutS -= cutShare * stepS
 
     const builtUp = tS < buildUpS ? FIRST_BITE + (1 - FIRST_BITE) * tS / buildUpS : 1

@@ -1,0 +1,32 @@
+import { screen, within } from '@testing-library/react-native'
+import * as PlanService from '@/services/PlanService'
+import { openApp, press } from './support/app'
+import { addCar, CAR_NAME } from './support/cars'
+
+const openParts = async (figures = {}) => {
+  const carId = await addCar({ figures })
+  await openApp({ unitSystem: 'imperial' })
+  await press(CAR_NAME)
+  await press(/: Parts$/, 'tab')
+  await screen.findByText('Tires on the car')
+  return carId
+}
+
+test('one tap on a compound moves the pressure, and those tires are no longer offered', async () => {
+  const carId = await openParts()
+  const frontPsi = async () => (await PlanService.load(carId)).view.tune.values.tirePressureFront
+  expect([await frontPsi(), screen.queryByText('Semi-slick tires')]).toEqual([30, expect.anything()])
+
+  await press(/Semi-slick$/, 'radio')
+  await screen.findByRole('radio', { name: /Semi-slick$/, checked: true })
+  expect([await frontPsi(), screen.queryByText('Semi-slick tires')]).toEqual([30.5, null])
+})
+
+test.each([
+  [600, 1],
+  [554, 0],
+])('at PI %d, %d list sets apart what moves the car up a class', async (piValue, lists) => {
+  await openParts({ piValue })
+  const apart = screen.queryAllByTestId('up-a-class')
+  expect(apart.map((list) => within(list).queryAllByText('Weight reduction').length)).toEqual(Array(lists).fill(1))
+})
