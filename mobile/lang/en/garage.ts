@@ -66,8 +66,8 @@ export const garage = {
   SETUP_ALL_SET: 'Every tab is set. Apply the tune in the game, then go and drive.',
   SETUP_UNDO: 'Undo',
   SETUP_PARTS_MISSING: {
-    one: '1 needed part is not ticked in Parts. Sliders that it would unlock are left out.',
-    other: '%{count} needed parts are not ticked in Parts. Sliders that they would unlock are left out.',
+    one: '1 needed part is not ticked in Parts. Until it is on the car, skip any slider with a padlock.',
+    other: '%{count} needed parts are not ticked in Parts. Until they are on the car, skip any slider with a padlock.',
   },
   SETUP_NOTHING: 'Nothing to change',
   SETUP_NOTHING_HELP: 'Every open slider already has this tune. Go and drive, or pick another style.',

@@ -153,6 +153,12 @@ describe('parts', () => {
     }
   })
 
+  test('sliders that were set on a part are unknown once it is unticked, but still open if they were before', () => {
+    const plan = after(HATCH, tick('rwdSwap'), set('gearing'), untick('rwdSwap'))
+    expect(currentSetup(plan).values).not.toHaveProperty('finalDrive')
+    expect(required(plan)).toEqual(required(HATCH))
+  })
+
   test('ticks by mistake lose nothing, in any order', () => {
     const both = after(BUILT, tick('rallySprings'), tick('awdSwap'))
     expect(after(both, untick('rallySprings'))).toEqual(after(BUILT, tick('awdSwap')))

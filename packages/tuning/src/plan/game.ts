@@ -1,7 +1,7 @@
 import { difference, union } from 'es-toolkit'
 import { slidersResetBy } from '../parts/advice'
 import type { PartKey } from '../parts/catalog'
-import { forgetSliders } from '../setup/build'
+import { forgetSettings } from '../setup/build'
 import { installPart, removePart, withTires } from '../setup/parts'
 import { pinRange } from '../setup/pins'
 import { setInGame } from '../setup/setInGame'
@@ -22,7 +22,7 @@ const afterStep = (setup: SetupState, step: GameStep): SetupState => {
     case 'set':
       return setInGame(setup, step.changes)
     case 'forget':
-      return forgetSliders(setup, step.fields)
+      return forgetSettings(setup, step.fields)
     case 'pin':
       return pinRange(setup, step.field, step.ends)
     case 'tires':

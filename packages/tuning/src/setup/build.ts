@@ -41,6 +41,10 @@ export const forgetSliders = (setup: SetupState, fields: SliderKey[]): SetupStat
   }
 }
 
+/** Drops these sliders' settings, but not the knowledge that they move. */
+export const forgetSettings = (setup: SetupState, fields: SliderKey[]): SetupState =>
+  ({ ...forgetSliders(setup, fields), sources: setup.sources })
+
 /**
  * Retires what held for the old build, and asks for the pages that would bring it back, along with `touched`.
  * `keepsEnds` names the sliders whose ends the change is known to leave alone.

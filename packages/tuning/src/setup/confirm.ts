@@ -8,7 +8,7 @@ import { GEARS_IN_VIEW, slidersShown } from '../shots/sheets'
 import { FEWEST_ENGINE_GEARS, gearCountOf, highestGear, isSeen, isSpring, locksAfterSwap, slidersOf } from '../sliders'
 import type { CarFigures, SetupState, SetupUpdate } from './types'
 import type { MergedReadout } from '../shots/types'
-import { blankSetup, buildIdOf, forgetSliders, retireBuild } from './build'
+import { blankSetup, buildIdOf, forgetSettings, forgetSliders, retireBuild } from './build'
 import { conflict, figuresDiffer, figuresOf, stockIn } from './figures'
 import { withPanel } from './panel'
 import { inUnits, knobReadingOf, unitsShown, withReadings } from './readings'
@@ -67,10 +67,6 @@ const withHardware = (
   return { ...forgetSliders(setup, gone), gearCount, locked, springKind, tires, installed, displaced }
 }
 
-/** A row that was not read on a changed page still moves, but its old value would pair with new ones. */
-const withoutUnread = (setup: SetupState, { unread }: MergedReadout): SetupState =>
-  ({ ...forgetSliders(setup, unread), sources: setup.sources })
-
 const partsDiffer = (old: SetupState, next: SetupState, { fields }: MergedReadout): boolean =>
   next.locked.some((field) => isSeen(old, field))
   || old.locked.some((field) => fields[field])
@@ -98,7 +94,8 @@ export const confirmSetup = (merged: MergedReadout, previous?: SetupState, gearC
     = newFigures || newParts ? { ...retireBuild(fitted, ['stats'], keepsEnds), revision: old.revision + 1 } : fitted
   const read = withPanel(
     kept,
-    withReadings(withoutUnread(kept, merged), merged, slidersKept(kept.gearCount)),
+    // The old value of a row that was not read on a changed page would pair with new ones.
+    withReadings(forgetSettings(kept, merged.unread), merged, slidersKept(kept.gearCount)),
     merged.fields,
   )
   const isRenewed = (page: PageType) =>

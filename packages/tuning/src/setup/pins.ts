@@ -5,7 +5,7 @@ import { mapRange, positionIn, roundTo } from '../numbers'
 import { holdsValue } from '../ranges/ends'
 import { filterSliders, unitOf } from '../sliders'
 import { formatValue } from '../text/format'
-import { forgetSliders } from './build'
+import { forgetSettings } from './build'
 import type { SetupState } from './types'
 
 /** The right end over the left one. Recorded cars reach 2.2 for ride height, 5 for springs and 4.4 for aero. */
@@ -56,7 +56,7 @@ export const pinRange = (setup: SetupState, field: SliderKey, ends?: Range): Set
   const [value, unit] = [setup.values[field], unitOf(setup.units, field)]
   const restedOnPin = setup.build.pinned[field] && setup.sources[field] === 'set' && value !== undefined
   const kept = restedOnPin && !(ends && unit && holdsValue(ends, field, value, unit))
-    ? { ...forgetSliders(setup, [field]), sources: setup.sources }
+    ? forgetSettings(setup, [field])
     : setup
   return { ...kept, build: { ...setup.build, pinned: ends ? { ...others, [field]: ends } : others } }
 }
