@@ -5,7 +5,7 @@ import Tappable from '@/components/ui/Tappable'
 import { colors, radius } from '@/config/theme.config'
 import { type StoredPicture, usePhotoUri } from '@/hooks/usePhotoUri'
 
-const FRAME = { width: 132, height: 52 }
+const FRAME = { width: 116, height: 52 }
 
 /** How much of the frame the value fills at most. The rest shows a sign or a digit that the reader may have missed. */
 const FILL = { width: 0.7, height: 0.6 }

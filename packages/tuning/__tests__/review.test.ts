@@ -189,6 +189,12 @@ describe('two shots of a page', () => {
     expect([chosen.isClear, valueOf(chosen, 'antirollFront')]).toEqual([true, 20])
   })
 
+  test('picked at once, a blurred one whose knob is elsewhere is not overruled unasked', () => {
+    const pair = (position: number) => [bars(blurred(48, { position }), 30), bars({ value: 20, position: 0.3 }, 30)]
+      .map((each) => ({ readout: each, takenAtMs: 1 }))
+    expect([told(review(pair(0.7))), told(review(pair(0.3)))]).toEqual([['0 disagrees'], []])
+  })
+
   test('an answer does not settle a shot that comes after it', () => {
     const shots = [bars(20, 30, null), bars(25, 30, null), bars(27, 30, null)]
     expect(told(review(shots, { answers: [choice('0', '1')] }))).toEqual(['0 disagrees'])

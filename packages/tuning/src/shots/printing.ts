@@ -12,7 +12,7 @@ import {
   type Unit,
 } from '@ctc/contract'
 import type { ReviewRow } from './types'
-import { factsOn, sheetsDiffer } from './sheets'
+import { factsOn, knobMoved, sheetsDiffer } from './sheets'
 
 export type PrintedValue = Pick<ReviewRow, 'field' | 'text' | 'unit'>
 
@@ -47,7 +47,7 @@ export const printedValue = (value: PrintedValue): string => {
 /** The first field in which two shots of a page differ, as each of them prints it. A padlock has no text. */
 export const differencesOf = (a: Readout, b: Readout): PrintedValue[] => {
   const facts = factsOn(a.pageType)
-  const field = facts.find((each) => sheetsDiffer(a, b, [each])) ?? facts[0]
+  const field = facts.find((each) => sheetsDiffer(a, b, [each]) || knobMoved(a, b, each)) ?? facts[0]
   return [a, b].map(({ fields }) => {
     const unit = isConvertedFigure(field)
       ? fields[field]?.printed?.unit ?? DEFAULT_FIGURE_UNITS.metric[field]

@@ -40,8 +40,9 @@ const ALSO_MOVES: Partial<Record<PageType, FieldKey[]>> = { aero: ['topSpeed'], 
 /** In kW or kg. The game rounds power and weight in the unit that it prints. */
 const FIGURE_ROUNDING = 1
 
-/** Two shots of a knob that has not moved agree to within this share of the track. */
+/** As shares of the track: a knob that has shifted less has not moved, and one that has shifted more surely has. */
 const STILL_KNOB = 0.01
+const MOVED_KNOB = 0.05
 
 /** The fields of a page that are facts about the car. */
 export const factsOn = (page: PageType): FieldKey[] =>
@@ -84,6 +85,14 @@ export const sheetsDiffer = (a: Sheet, b: Sheet, fields: FieldKey[]): boolean =>
 
 /** A Gearing tab shows at least this many gears at once, so a shorter list has not been cut by scrolling. */
 export const GEARS_IN_VIEW = 6
+
+/** How far a knob has moved between two readings. NaN if either lacks it. */
+const knobShift = (a?: Reading, b?: Reading): number =>
+  Math.abs(((a as NumberField | undefined)?.position ?? NaN) - ((b as NumberField | undefined)?.position ?? NaN))
+
+/** Whether a slider has plainly moved between two shots, which its knob shows even where its digits are blurred. */
+export const knobMoved = (a: Sheet, b: Sheet, field: FieldKey): boolean =>
+  knobShift(a.fields[field], b.fields[field]) > MOVED_KNOB
 
 /** The Gearing rows that have scrolled off the top of a shot. */
 export const rowsScrolledAway = (shot: Sheet): SliderKey[] => {
@@ -133,8 +142,7 @@ const newerOf = (field: FieldKey, before: Reading | undefined, after: Reading, h
   if (!readingsDiffer(field, before, after)) {
     return before
   }
-  const [knobBefore = NaN, knobAfter = NaN] = [before, after].map((reading) => (reading as NumberField).position)
-  const looksTheSame = !hasChanged && (!isSliderKey(field) || Math.abs(knobBefore - knobAfter) <= STILL_KNOB)
+  const looksTheSame = !hasChanged && (!isSliderKey(field) || knobShift(before, after) <= STILL_KNOB)
   return looksTheSame ? { ...before, ...pick(after, ['confidence', 'box', 'cause']) } : after
 }
 

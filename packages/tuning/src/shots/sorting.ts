@@ -24,7 +24,7 @@ import type {
 } from './types'
 import { carNameOf, namesDiffer, typedNameFits } from './carName'
 import { piOf } from './merge'
-import { factsOn, sheetOf, sheetsDiffer, slidersShown } from './sheets'
+import { factsOn, knobMoved, sheetOf, sheetsDiffer, slidersShown } from './sheets'
 
 /** The shots that pass a test, and why each of the others does not. */
 interface Sorted<Shot> {
@@ -186,7 +186,10 @@ const rivalsOf = <Shot extends CapturedShot>(shot: ReadShot<Shot>, earlier: Read
   return onPage.filter((other) => {
     const isRetaken = isNamed(other) && isNamed(shot) && other.takenAtMs < shot.takenAtMs
     const standing = isNamed(other) ? facts.filter((field) => lastSureOf(field) === other) : facts
-    return !isRetaken && sheetsDiffer(other.readout, shot.readout, standing)
+    // Of photos given at once, a blurred one may be the newer, whatever its place among them.
+    const mayBeNewer = other.takenAtMs === shot.takenAtMs
+      && facts.some((field) => !isTrusted(other.readout.fields[field]) && knobMoved(other.readout, shot.readout, field))
+    return mayBeNewer || (!isRetaken && sheetsDiffer(other.readout, shot.readout, standing))
   })
 }
 
