@@ -201,7 +201,7 @@ test('a photo of no page gets the reader\'s own reason', async () => {
 })
 
 describeWithReference('a reference car', () => {
-  test('a stock car goes from its Ratings view to a tune with nothing typed, and in at most 12 shots', async () => {
+  test('a stock car goes from its Ratings view to a tune with nothing typed, and is asked for each page once', async () => {
     const { page } = await install()
     await openCapture(page)
     await pick(page, referencePath('screens/real/fh6-stats-17.jpg'))
@@ -218,7 +218,7 @@ describeWithReference('a reference car', () => {
     }
     await tap(page, 'Take the shots')
     await seePage(page, 'Springs: not shot')
-    expect(1 + await page.getByRole('tab', { name: /: not shot$/ }).count()).toBeLessThanOrEqual(12)
+    expect(await page.getByRole('tab', { name: /: not shot$/ }).count()).toBe(PAGE_TYPES.length)
 
     await tap(page, 'Back')
     await tap(page, /^Step 3/, 'tab')

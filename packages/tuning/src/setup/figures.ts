@@ -5,7 +5,7 @@ import { FIGURE_SCHEMAS } from '../input/fields'
 import type { CarFigures } from './types'
 
 /** The game rounds each figure in the unit that it prints, so the same build can read this differently. */
-const ROUNDING = { powerKw: 1, weightKg: 1, frontWeightPct: 0.5 }
+export const ROUNDING = { powerKw: 1, weightKg: 1, frontWeightPct: 0.5 }
 
 /** The car's figures from the fields, over those that it had. Throws for one that is missing or impossible. */
 export const figuresOf = (fields: Fields, old?: CarFigures): CarFigures => {

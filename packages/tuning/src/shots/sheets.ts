@@ -15,6 +15,7 @@ import {
   slidersOn,
 } from '@ctc/contract'
 import { isNotNil, mapValues, pick, pickBy } from 'es-toolkit'
+import { ROUNDING } from '../setup/figures'
 import { highestGear, unitOf } from '../sliders'
 import type { SetupState } from '../setup/types'
 
@@ -36,9 +37,6 @@ export const PANEL_FIGURES: Partial<Record<PageType, FieldKey[]>> = {
 
 /** Panel figures that the sliders of another page move as well. */
 const ALSO_MOVES: Partial<Record<PageType, FieldKey[]>> = { aero: ['topSpeed'], springs: ['mechBalance'] }
-
-/** In kW or kg. The game rounds power and weight in the unit that it prints. */
-const FIGURE_ROUNDING = 1
 
 /** As shares of the track: a knob that has shifted less has not moved, and one that has shifted more surely has. */
 const STILL_KNOB = 0.01
@@ -72,7 +70,7 @@ export const readingsDiffer = (field: FieldKey, a: Reading, b: Reading): boolean
       = scaleOf(field, first.unit).step + convertUnit(scaleOf(field, second.unit).step, second.unit, first.unit)
     return Math.abs(first.value - convertUnit(second.value, second.unit, first.unit)) > steps / 2
   }
-  return isConvertedFigure(field) ? Math.abs(first.value - second.value) > FIGURE_ROUNDING : a.value !== b.value
+  return isConvertedFigure(field) ? Math.abs(first.value - second.value) > ROUNDING[field] : a.value !== b.value
 }
 
 /** Whether two sheets surely differ in any of these fields. */
