@@ -11,8 +11,8 @@ export interface PrintedTune {
 /** A stats page's label has no units. */
 export type PageTruth = Pick<Label, 'file' | 'car' | 'fields'> & Partial<Pick<Label, 'units'>>
 
-/** Less than half a step apart is the same place on the slider. */
-const differ = (first: number, second: number, step: number) => Math.abs(first - second) > step / 2
+/** A change is listed from one whole step up. A current value can lie between two steps. */
+const differ = (first: number, second: number, step: number) => Math.abs(first - second) > step - 1e-6
 
 const sliderFault = (tune: PrintedTune, key: SliderKey, page: PageTruth): string | undefined => {
   const current = Number(page.fields[key])

@@ -5,7 +5,7 @@ import type { PanelReading } from '../setup/types'
 export const BALANCE_SLIDERS = ['antirollFront', 'antirollRear', 'springFront', 'springRear'] satisfies SliderKey[]
 
 /** Bars in slider points, and springs in N/m. */
-export type RollSetup = Record<typeof BALANCE_SLIDERS[number], number>
+type RollSetup = Record<typeof BALANCE_SLIDERS[number], number>
 
 /** A spring resists roll like this many bar points for each √(lb/in). It fits 16 real readings within 0.011. */
 const POINTS_PER_ROOT_SPRING = 6

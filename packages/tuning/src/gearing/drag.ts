@@ -12,6 +12,7 @@ export const SHIFT_S: Record<Game, number> = { fh5: 0.135, fh6: 0.025 }
 
 /** Another gear must gain this much more than its shift costs, since no player shifts as well as the simulator. */
 const gearWorthS = ({ shiftS }: Course) => 0.01 + shiftS / 5
+/** A larger transmission costs PI, so it must gain more than a gear does. */
 const TRANSMISSION_WORTH_S = 0.05
 /** Today's gears stay if they lose no more than a gear's worth and this, which is the search's own noise. */
 const SEARCH_NOISE_S = 0.02
@@ -56,8 +57,8 @@ const passesOf = (course: Course, lastMs: number, most: number, widestStep: numb
 }
 
 export interface DragAim extends Aim {
-  /** The best pass on a transmission with more gears, where that is clearly quicker. */
-  withMoreGears?: { used: number, gainS: number }
+  /** How many gears the best pass would use, where a transmission with more than the car's is clearly quicker. */
+  gearsWorthBuying?: number
 }
 
 /** The quickest way to reach the trap speed at 98% of the limiter, on as few of the car's gears as that takes. */
@@ -84,6 +85,6 @@ export const dragAim = (course: Course, engine: EngineFacts, count: number, canB
     spread,
     allowedMs: { min: lastMs, max: lastMs },
     usedOf,
-    withMoreGears: quickest.used > count && gainS > TRANSMISSION_WORTH_S ? { used: quickest.used, gainS } : undefined,
+    gearsWorthBuying: quickest.used > count && gainS > TRANSMISSION_WORTH_S ? quickest.used : undefined,
   }
 }

@@ -17,9 +17,12 @@ const ROOMY_FINAL_DRIVE: Range = { min: 2.9, max: 4.7 }
 export const isRoomy = (finalDrive: number): boolean =>
   finalDrive >= ROOMY_FINAL_DRIVE.min && finalDrive <= ROOMY_FINAL_DRIVE.max
 
+/** Keeps the final drive on its slider once the last gear has been rounded. */
+const ROUNDING_ROOM = 1.01
+
 type Ratios = (number | undefined)[]
 
-export interface Layout {
+interface Layout {
   spread: Spread
   /** Final drive × the last gear in use. */
   overall: number
@@ -40,6 +43,7 @@ const lastGearOf = ({ spread: { used }, overall, kept, current, keptFinalDrive }
   }
   const keptGears = range(last).flatMap((gear) => (kept[gear] ? [{ gear, ratio: kept[gear] }] : []))
   const tallest = GEAR_RANGE.min / shape[shape.length - 1]
+  // A kept gear may squeeze the steps above it to half their width.
   const shortest = Math.min(
     GEAR_RANGE.max / shape[0],
     ...keptGears.map(({ gear, ratio }) => ratio / shape[gear] ** (1 / 2)),
@@ -51,7 +55,8 @@ const lastGearOf = ({ spread: { used }, overall, kept, current, keptFinalDrive }
   const nearest = keptGears.pop()
   const wanted = Math.min(nearest ? nearest.ratio / shape[nearest.gear] : overall / USUAL_FINAL_DRIVE, shortest)
   // Where the sliders cannot give both ends, the last gear's speed comes first.
-  const reaching = clamp(wanted, overall / FINAL_DRIVE_RANGE.max * 1.01, overall / FINAL_DRIVE_RANGE.min / 1.01)
+  const { min, max } = FINAL_DRIVE_RANGE
+  const reaching = clamp(wanted, overall / max * ROUNDING_ROOM, overall / min / ROUNDING_ROOM)
   return clamp(reaching, tallest, GEAR_RANGE.max / GEAR_STEP.min ** last)
 }
 

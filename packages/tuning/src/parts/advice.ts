@@ -58,12 +58,12 @@ export const adviseParts = (setup: SetupState, recipe: Recipe): PartAdvice[] => 
 
 /** Says which race transmission a drag pass needs, and adds one with more gears where that is clearly quicker. */
 export const withDragTransmission = (setup: SetupState, parts: PartAdvice[], plan: GearingPlan): PartAdvice[] => {
-  const { spread, withMoreGears } = plan.aim
+  const { spread, gearsWorthBuying } = plan.aim
   const params = { gears: plan.gears.length, used: spread.used }
   const named = parts.map((advice): PartAdvice => advice.part === 'raceTransmission'
     ? { ...advice, name: 'PART_DRAG_TRANSMISSION', benefit: 'BENEFIT_DRAG_TRANSMISSION', params }
     : advice)
-  const larger = withMoreGears && GEAR_SETS.find((key) => (PARTS[key].gearCount ?? 0) >= withMoreGears.used)
+  const larger = gearsWorthBuying && GEAR_SETS.find((key) => (PARTS[key].gearCount ?? 0) >= gearsWorthBuying)
   const offered = GEAR_SETS.filter((key) => key === larger || setup.installed.includes(key))
   return [...named, ...offered.map((key) => adviceOn(setup, key, 'upgrade'))]
 }

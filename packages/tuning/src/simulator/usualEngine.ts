@@ -27,7 +27,7 @@ const ELECTRIC: EngineKind = {
 /** A 0.33 m tire at 7,500 rpm. It can be a quarter out either way, and says nothing of an electric car. */
 export const USUAL_SPEED_PER_RATIO_MS = COMBUSTION.limiterRpm * RAD_S_PER_RPM * USUAL_CAR.tireRadiusM
 
-export interface CarEstimate {
+interface CarEstimate {
   powerKw: number
   weightKg: number
   isElectric: boolean
