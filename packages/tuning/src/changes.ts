@@ -11,7 +11,7 @@ import { clampTo, EPSILON, isNear, positionIn, roundTo, snap, TRACK, valueAt } f
 import { installedSpringKind } from './parts/evidence'
 import { holdsValue } from './ranges/ends'
 import { type Track, type Tracks, tracksOf } from './ranges/track'
-import { fallingGears, valueIn } from './setup/fixedValues'
+import { fallingGears, fixedNumber, valueIn } from './setup/fixedValues'
 import type { Change, FixedValue, Instruction, SetupState } from './setup/types'
 import { isSpring, resolveUnits, slidersOf } from './sliders'
 import type { TextKey } from './text/english'
@@ -148,7 +148,7 @@ const withFixed = ({ current, sliders, tracks, targets, own = {} }: Settlement):
     const fixed = own[field]
     if (fixed) {
       const { position } = fixed
-      const value = position === undefined ? valueIn(fixed, tracks(field).unit) ?? current.values[field] : undefined
+      const value = fixedNumber(fixed, current.values[field], tracks(field).unit)
       merged[field] = value === undefined && position === undefined ? undefined : { value, position, isFixed: true }
     }
   }

@@ -44,17 +44,16 @@ export const withUnits = (values: BySlider<number>, units: Units): BySlider<Fixe
 export const valueIn = ({ value, unit: from }: SliderSetting, unit: Unit | undefined): number | undefined =>
   value !== undefined && from && unit ? convertUnit(value, from, unit) : value
 
-/** The numbers of fixed settings in the tune's units. A slider that is left alone has its current one, if known. */
+/** A fixed setting's number in a unit. A slider that is left alone has its current one, if that is known. */
+export const fixedNumber = (fixed: FixedValue, current: number | undefined, unit: Unit | undefined) =>
+  fixed.position === undefined ? valueIn(fixed, unit) ?? current : undefined
+
+/** The numbers of all the fixed settings that have one. */
 export const fixedValues = (own: BySlider<FixedValue>, setup: SetupState, units: Units): BySlider<number> =>
-  Object.fromEntries(
-    SLIDER_KEYS.flatMap((field) => {
-      const fixed = own[field]
-      const value
-        = fixed
-          && (fixed.position === undefined ? (valueIn(fixed, unitOf(units, field)) ?? setup.values[field]) : undefined)
-      return value === undefined ? [] : [[field, value]]
-    }),
-  )
+  Object.fromEntries(SLIDER_KEYS.flatMap((field) => {
+    const value = own[field] && fixedNumber(own[field], setup.values[field], unitOf(units, field))
+    return value === undefined ? [] : [[field, value]]
+  }))
 
 /** A typed value on its slider's step. Throws an `InputError` for one that the slider cannot take. */
 export const typedValue = (setup: SetupState, field: SliderKey, text: unknown, unitSystem: UnitSystem): FixedValue => {
