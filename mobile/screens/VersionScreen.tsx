@@ -3,9 +3,9 @@ import { TUNING_PAGES } from '@ctc/contract'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
 import EmptyState from '@/components/ui/EmptyState'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
 import Pending from '@/components/ui/Pending'
-import Row from '@/components/ui/Row'
 import Screen from '@/components/ui/Screen'
 import VersionPage from '@/components/versions/VersionPage'
 import VersionPhoto from '@/components/versions/VersionPhoto'
@@ -43,7 +43,7 @@ const VersionScreen = ({ route: { params: { carId, setupId } } }: ScreenPropsOf<
       </Panel>
       {photos.length > 0 && (
         <Panel heading={t('VERSION_PHOTOS')}>
-          <Row wrap>{photos.map((photo) => <VersionPhoto key={photo.id} photo={photo} />)}</Row>
+          <Inline wrap>{photos.map((photo) => <VersionPhoto key={photo.id} photo={photo} />)}</Inline>
         </Panel>
       )}
       {isEmpty && <EmptyState icon="tune" title={t('VERSION_EMPTY')} message={t('VERSION_EMPTY_HELP')} />}

@@ -5,7 +5,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 import { fitContainer, ResumableZoom, type ResumableZoomRefType, useImageResolution } from 'react-native-zoom-toolkit'
 import AppText from '@/components/ui/AppText'
 import IconAction from '@/components/ui/IconAction'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import TopBar from '@/components/ui/TopBar'
 import { colors, space } from '@/config/theme.config'
 import { type StoredPicture, usePhotoUri } from '@/hooks/usePhotoUri'
@@ -71,7 +71,7 @@ const PhotoViewer = ({ shot, title, children, onClose }: PhotoViewerProps) => {
           />
           {uri ? <Picture uri={uri} /> : <View style={styles.picture} />}
           <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.footer}>
-            <Row wrap style={styles.footerRow}>{children}</Row>
+            <Inline wrap style={styles.footerRow}>{children}</Inline>
           </SafeAreaView>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native'
 import { isUnanswered, type ProblemKind } from '@ctc/tuning'
 import ActionButton from '@/components/ui/ActionButton'
+import Inline from '@/components/ui/Inline'
 import Notice from '@/components/ui/Notice'
-import Row from '@/components/ui/Row'
 import { useShotQueue } from '@/context/ShotQueueContext'
 import type { OpenDraft, Shot } from '@/hooks/useDraft'
 import { t, type TextKey } from '@/lang/i18n'
@@ -96,12 +96,12 @@ const ProblemNotice = ({ group, draft, shutter }: ProblemNoticeProps) => {
             <RivalShots shots={[problem.rival, problem.shot]} onChoose={(shot, over) => answer([shot], over)} />
           )
         : (
-            <Row wrap style={styles.buttons}>
+            <Inline wrap style={styles.buttons}>
               {(!shutter || isOfNoPage) && shots.map((shot) => <Thumbnail key={shot.id} shot={shot} />)}
               {buttons.map((button, index) => (
                 <ActionButton key={button.label} small kind={index === 0 ? 'primary' : 'outline'} {...button} />
               ))}
-            </Row>
+            </Inline>
           )}
     </Notice>
   )

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native'
 import { differencesOf, fieldLabel, type ReadShot } from '@ctc/tuning'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import type { Shot } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import { rowText } from '@/utils/fieldText'
@@ -22,7 +22,7 @@ const RivalShots = ({ shots, onChoose }: RivalShotsProps) => {
       ? rowText(shown[index])
       : t('FIELD_IS', { field: fieldLabel(field, t), value: t('FIELD_LOCKED') })
     return (
-      <Row key={shot.id}>
+      <Inline key={shot.id}>
         <Thumbnail shot={shot} />
         <AppText variant="label" style={styles.value}>{value}</AppText>
         <ActionButton
@@ -32,7 +32,7 @@ const RivalShots = ({ shots, onChoose }: RivalShotsProps) => {
           spokenLabel={t('SHOT_USE_NAMED', { value })}
           onPress={() => onChoose(shot, shots[1 - index])}
         />
-      </Row>
+      </Inline>
     )
   })
 }

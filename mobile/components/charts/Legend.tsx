@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 import Svg, { Line } from 'react-native-svg'
 import AppText from '@/components/ui/AppText'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import { space } from '@/config/theme.config'
 import { PENS, type Series } from './series'
 
@@ -12,14 +12,14 @@ interface LegendProps {
 }
 
 const Legend = ({ series }: LegendProps) => (
-  <Row wrap style={styles.legend}>
+  <Inline wrap style={styles.legend}>
     {series.map(({ label, pen }) => (
-      <Row key={label}>
+      <Inline key={label}>
         <Svg {...SWATCH}><Line x2={SWATCH.width} y1={SWATCH.height / 2} y2={SWATCH.height / 2} {...PENS[pen]} /></Svg>
         <AppText variant="caption">{label}</AppText>
-      </Row>
+      </Inline>
     ))}
-  </Row>
+  </Inline>
 )
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import AppText from '@/components/ui/AppText'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import { colors, radius } from '@/config/theme.config'
 import { usePreferences } from '@/context/PreferencesContext'
 import type { Link } from '@/hooks/useConnection'
@@ -18,7 +18,7 @@ const ConnectionLight = ({ link: { state, light, dropped } }: ConnectionLightPro
   const { port } = usePreferences()
 
   return (
-    <Row aria-live="polite" style={styles.line}>
+    <Inline aria-live="polite" style={styles.line}>
       <View
         accessible
         role="img"
@@ -29,7 +29,7 @@ const ConnectionLight = ({ link: { state, light, dropped } }: ConnectionLightPro
         <AppText variant="label">{t(source.demo ? 'LINK_DEMO' : `LINK_${state}`, { port })}</AppText>
         {dropped > 0 && <AppText variant="caption" aria-live="off">{t('LINK_DROPPED', { count: dropped })}</AppText>}
       </View>
-    </Row>
+    </Inline>
   )
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ActionButton from '@/components/ui/ActionButton'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import { space } from '@/config/theme.config'
 import { useConnection } from '@/hooks/useConnection'
 import { t } from '@/lang/i18n'
@@ -22,13 +22,13 @@ const DashStatus = ({ children, onSetUp }: DashStatusProps) => {
 
   return (
     <View style={styles.status}>
-      <Row style={styles.line}>
+      <Inline style={styles.line}>
         <ConnectionLight link={link} />
         {onSetUp && link.state === 'WAITING' && !source.demo && (
           <ActionButton small kind="text" label={t('LINK_SET_UP')} onPress={onSetUp} />
         )}
         {children}
-      </Row>
+      </Inline>
       <ConnectionHelp state={link.state} />
     </View>
   )

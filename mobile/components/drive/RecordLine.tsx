@@ -1,5 +1,5 @@
 import AppText from '@/components/ui/AppText'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import Tag from '@/components/ui/Tag'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
@@ -20,13 +20,13 @@ const RecordLine = ({ record }: RecordLineProps) => {
   }
 
   return (
-    <Row wrap>
+    <Inline wrap>
       <AppText variant="label">
         {t('RECORD_BEST', { course: courseText(record.best, unitSystem), time: formatTime(record.best.timeMs) })}
       </AppText>
       {record.deltaMs !== undefined && <DeltaTag deltaMs={record.deltaMs} />}
       {record.demo && <Tag tone="caution" label={t('DEMO_TAG')} />}
-    </Row>
+    </Inline>
   )
 }
 

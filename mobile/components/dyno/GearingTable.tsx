@@ -3,7 +3,7 @@ import { GEAR_KEYS, type SliderKey, type UnitSystem } from '@ctc/contract'
 import type { GearedLane } from '@ctc/telemetry'
 import { fieldLabel, formatValue } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import { colors, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 import { formatMeasure } from '@/utils/measures'
@@ -38,12 +38,12 @@ const rowsFor = (gearCount: number, unitSystem: UnitSystem): TableRow[] => [
 /** Gearings side by side. */
 const GearingTable = ({ columns, unitSystem }: GearingTableProps) => (
   <>
-    <Row>
+    <Inline>
       <View style={styles.cell} />
       {columns.map(({ heading }) => <AppText key={heading} variant="caption" style={styles.cell}>{heading}</AppText>)}
-    </Row>
+    </Inline>
     {rowsFor(columns[0].lane.gearSpeedsMs.length, unitSystem).map(({ label, value, detail }) => (
-      <Row key={label} accessible style={styles.line}>
+      <Inline key={label} accessible style={styles.line}>
         <AppText style={styles.cell}>{label}</AppText>
         {columns.map(({ heading, lane }) => (
           <View key={heading} style={styles.cell}>
@@ -51,7 +51,7 @@ const GearingTable = ({ columns, unitSystem }: GearingTableProps) => (
             {detail && <AppText variant="caption">{detail(lane)}</AppText>}
           </View>
         ))}
-      </Row>
+      </Inline>
     ))}
   </>
 )

@@ -3,8 +3,8 @@ import { seriesOf } from '@/components/charts/series'
 import GapPrompt from '@/components/drive/GapPrompt'
 import Stat from '@/components/drive/Stat'
 import AppText from '@/components/ui/AppText'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import { t } from '@/lang/i18n'
 import { formatSeconds } from '@/utils/times'
 import PassPicker from './PassPicker'
@@ -18,10 +18,10 @@ const LaunchTab = (props: TabProps) => (
       launch
         ? (
             <Panel>
-              <Row wrap>
+              <Inline wrap>
                 <Stat label={t('LAUNCH_SPINNING')} value={formatSeconds(launch.spinningS)} />
                 <Stat label={t('LAUNCH_HELD_BACK')} value={formatSeconds(launch.heldBackS)} />
-              </Row>
+              </Inline>
               <LineChart
                 x={{ label: t('AXIS_TIME') }}
                 y={{ label: t('AXIS_THROTTLE'), size: ONE_PERCENT }}

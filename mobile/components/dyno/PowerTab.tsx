@@ -1,9 +1,9 @@
 import GapPrompt from '@/components/drive/GapPrompt'
 import Stat from '@/components/drive/Stat'
 import AppText from '@/components/ui/AppText'
+import Inline from '@/components/ui/Inline'
 import Notice from '@/components/ui/Notice'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import { t } from '@/lang/i18n'
 import { formatMeasure } from '@/utils/measures'
 import DynoChart from './DynoChart'
@@ -18,7 +18,7 @@ const PowerTab = ({ carId, room: { dyno, demo, gearsTunes }, unitSystem }: TabPr
   return (
     <>
       <Panel>
-        <Row wrap>
+        <Inline wrap>
           <Stat
             label={t('POWER_PEAK')}
             value={formatMeasure(peakPower.powerKw, 'power', unitSystem)}
@@ -29,7 +29,7 @@ const PowerTab = ({ carId, room: { dyno, demo, gearsTunes }, unitSystem }: TabPr
             value={formatMeasure(peakTorque.torqueNm, 'torque', unitSystem)}
             detail={t('POWER_AT_REVS', { rpm: peakTorque.rpm })}
           />
-        </Row>
+        </Inline>
       </Panel>
       {!demo && !gearsTunes && <Notice message={t('POWER_NEEDS_LIMITER')} />}
       <Panel><DynoChart dyno={dyno} measure="power" /></Panel>

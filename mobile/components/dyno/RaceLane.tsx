@@ -3,7 +3,7 @@ import type { Lane } from '@ctc/telemetry'
 import { interpolate, type SharedValue, useDerivedValue } from 'react-native-reanimated'
 import StripLane from '@/components/drive/StripLane'
 import AppText from '@/components/ui/AppText'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import { space } from '@/config/theme.config'
 import { formatSeconds } from '@/utils/times'
 
@@ -22,10 +22,10 @@ const RaceLane = ({ label, color, lane: { trace, timeS }, stripM, clockS }: Race
 
   return (
     <View accessible style={styles.lane}>
-      <Row>
+      <Inline>
         <AppText style={styles.label}>{label}</AppText>
         <AppText variant="heading">{formatSeconds(timeS)}</AppText>
-      </Row>
+      </Inline>
       <StripLane progress={progress} color={color} />
     </View>
   )

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 import type { TimeLoss } from '@ctc/telemetry'
 import AppText from '@/components/ui/AppText'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import { colors, radius, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 import { formatSeconds } from '@/utils/times'
@@ -22,11 +22,11 @@ const TimeLossPanel = ({ loss }: TimeLossPanelProps) => {
   return (
     <Panel heading={t('LOSS_HEADING')}>
       {PHASES.map(([label, phase]) => (
-        <Row key={phase} accessible>
+        <Inline key={phase} accessible>
           <AppText style={styles.label}>{t(label)}</AppText>
           <View style={styles.track}><View style={[styles.bar, { width: `${loss[phase] / scaleS * 100}%` }]} /></View>
           <AppText variant="heading">{formatSeconds(loss[phase])}</AppText>
-        </Row>
+        </Inline>
       ))}
       <AppText variant="caption">{t('LOSS_HELP', { time: formatSeconds(loss.optimumS) })}</AppText>
     </Panel>

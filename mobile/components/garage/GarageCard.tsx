@@ -6,8 +6,8 @@ import RecordLine from '@/components/drive/RecordLine'
 import AppText from '@/components/ui/AppText'
 import Icon from '@/components/ui/Icon'
 import IconAction from '@/components/ui/IconAction'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import Tag from '@/components/ui/Tag'
 import Tappable from '@/components/ui/Tappable'
 import { colors, radius, space } from '@/config/theme.config'
@@ -59,10 +59,10 @@ const GarageCard = ({ listing: { car, style, record }, onOpen, onRemove }: Garag
           <AppText variant="heading">{name}</AppText>
           {name !== car.gameCarName && <AppText variant="caption">{car.gameCarName}</AppText>}
           <AppText variant="caption">{figures}</AppText>
-          <Row wrap>
+          <Inline wrap>
             <PiBadge car={car} />
             <Tag tone="accent" label={styleName} />
-          </Row>
+          </Inline>
           <RecordLine record={record} />
         </Tappable>
         <View>

@@ -1,7 +1,7 @@
 import Stat from '@/components/drive/Stat'
 import ActionButton from '@/components/ui/ActionButton'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import Tag from '@/components/ui/Tag'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
@@ -22,15 +22,15 @@ const ChallengeCard = ({ day: { challenge, demo }, onSaveBest }: ChallengeCardPr
 
   return (
     <Panel heading={t('LUNCH_TODAY', { strip: stripText(stripM, unitSystem), grip: Math.round(gripShare * 100) })}>
-      <Row wrap>
+      <Inline wrap>
         <Stat main label={t('LUNCH_TARGET')} value={formatTime(targetMs)} />
         <Stat label={t('LUNCH_BEST')} value={bestMs === null ? t('LUNCH_NO_TIME') : formatTime(bestMs)} />
-      </Row>
+      </Inline>
       {(beaten || demo) && (
-        <Row wrap>
+        <Inline wrap>
           {beaten && <Tag tone="success" icon="emoji-events" label={t('LUNCH_BEATEN_TAG')} />}
           {demo && <Tag tone="caution" label={t('LUNCH_DEMO')} />}
-        </Row>
+        </Inline>
       )}
       {onSaveBest && <ActionButton small kind="outline" label={t('LUNCH_SAVE_BEST')} onPress={onSaveBest} />}
     </Panel>

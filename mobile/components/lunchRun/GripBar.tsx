@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { MAX_DASH_SLIP } from '@ctc/telemetry'
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated'
 import AppText from '@/components/ui/AppText'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import { colors, radius, sizes } from '@/config/theme.config'
 import type { StripGauges } from '@/hooks/useAttempt'
 import { t } from '@/lang/i18n'
@@ -20,7 +20,7 @@ const GripBar = ({ gauges }: GripBarProps) => {
   const alarm = useAnimatedStyle(() => ({ opacity: gauges.get().slip > 1 ? 1 : 0 }))
 
   return (
-    <Row aria-hidden>
+    <Inline aria-hidden>
       <View style={styles.track}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.fill, fill]} />
         <View style={styles.limit} />
@@ -31,7 +31,7 @@ const GripBar = ({ gauges }: GripBarProps) => {
         </Animated.View>
       </View>
       <AppText variant="caption" style={styles.label}>{t('DASH_SLIP')}</AppText>
-    </Row>
+    </Inline>
   )
 }
 

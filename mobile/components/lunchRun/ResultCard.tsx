@@ -1,9 +1,9 @@
 import type { Challenge } from '@ctc/telemetry'
 import Stat from '@/components/drive/Stat'
 import AppText from '@/components/ui/AppText'
+import Inline from '@/components/ui/Inline'
 import Notice from '@/components/ui/Notice'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import Tag from '@/components/ui/Tag'
 import { usePreferences } from '@/context/PreferencesContext'
 import type { Outcome } from '@/hooks/useAttempt'
@@ -27,11 +27,11 @@ const ResultCard = ({ terms: { targetMs, stripM }, outcome: { status, timeMs }, 
   return (
     <Panel>
       <Stat main label={t('LUNCH_YOUR_TIME')} value={formatTime(timeMs)} />
-      <Row role="alert">
+      <Inline role="alert">
         {status === 'BEATEN'
           ? <Tag tone="success" icon="emoji-events" label={t('LUNCH_BEATEN', { time })} />
           : <Tag tone="error" icon="timer" label={t('LUNCH_MISSED', { time })} />}
-      </Row>
+      </Inline>
       {savable && <AppText variant="caption">{t('LUNCH_SAVE_HELP', { strip: stripText(stripM, unitSystem) })}</AppText>}
     </Panel>
   )

@@ -8,8 +8,8 @@ import RevBar from '@/components/drive/RevBar'
 import SpeedAndGear from '@/components/drive/SpeedAndGear'
 import StripLane from '@/components/drive/StripLane'
 import AppText from '@/components/ui/AppText'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import { colors, typography } from '@/config/theme.config'
 import type { StripGauges } from '@/hooks/useAttempt'
 import { t } from '@/lang/i18n'
@@ -39,10 +39,10 @@ const StripView = ({ terms: { stripM, targetMs }, gauges }: StripViewProps) => {
 
   return (
     <Panel style={styles.panel}>
-      <Row spread>
+      <Inline spread>
         <LiveText label={t('LUNCH_CLOCK')} source={gauges} format={formatClock} style={styles.clock} />
         <AppText variant="caption">{t('LUNCH_TARGET_IS', { time: formatTime(targetMs) })}</AppText>
-      </Row>
+      </Inline>
       <StripLane progress={progress} color={colors.primary} />
       <SpeedAndGear gauges={gauges} fontSize={interpolate(FIGURE_SIZES, 'height', height, 'size')} />
       <RevBar gauges={gauges} />

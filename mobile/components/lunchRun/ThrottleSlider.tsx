@@ -4,7 +4,7 @@ import { clamp } from 'es-toolkit'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import AppText from '@/components/ui/AppText'
 import IconAction from '@/components/ui/IconAction'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import { colors, radius, sizes, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 
@@ -32,7 +32,7 @@ const ThrottleSlider = ({ throttle, onChange }: ThrottleSliderProps) => {
   return (
     <View>
       <AppText variant="label" centered aria-hidden>{t('LUNCH_THROTTLE_AT', { percent })}</AppText>
-      <Row style={styles.line}>
+      <Inline style={styles.line}>
         <IconAction
           repeatable
           icon="remove"
@@ -65,7 +65,7 @@ const ThrottleSlider = ({ throttle, onChange }: ThrottleSliderProps) => {
           label={t('LUNCH_THROTTLE_MORE')}
           onPress={() => setPercent(percent + STEP_PERCENT)}
         />
-      </Row>
+      </Inline>
     </View>
   )
 }

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native'
 import SliderPicture from '@/components/SliderPicture'
 import AppText from '@/components/ui/AppText'
 import Icon from '@/components/ui/Icon'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import { colors, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 
@@ -16,11 +16,11 @@ const Showcase = () => (
     <View aria-hidden>
       <Panel>
         <AppText variant="label">{t('WELCOME_EXAMPLE')}</AppText>
-        <Row wrap>
+        <Inline wrap>
           <AppText variant="title" color={colors.muted}>{EXAMPLE.from}</AppText>
           <Icon name="arrow-forward" />
           <AppText variant="figure" color={colors.primaryText}>{EXAMPLE.to}</AppText>
-        </Row>
+        </Inline>
         <SliderPicture from={EXAMPLE.fromKnob} to={EXAMPLE.toKnob} />
       </Panel>
     </View>

@@ -3,7 +3,7 @@ import { type Change, fieldLabel, formatValue, knobText, targetText } from '@ctc
 import SliderPicture from '@/components/SliderPicture'
 import AppText from '@/components/ui/AppText'
 import Icon from '@/components/ui/Icon'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import Tag from '@/components/ui/Tag'
 import { colors, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
@@ -38,34 +38,34 @@ const ChangeRow = ({ change, isOwn, onAction }: ChangeRowProps) => {
 
   return (
     <View testID={`change-${field}`}>
-      <Row spread wrap accessible role="group" aria-label={spoken} style={styles.line}>
+      <Inline spread wrap accessible role="group" aria-label={spoken} style={styles.line}>
         <AppText variant="label">{label}</AppText>
         {instruction
           ? <AppText variant="heading" color={colors.primaryText} testID="to">{targetText(change, t)}</AppText>
           : (
-              <Row wrap style={styles.values}>
+              <Inline wrap style={styles.values}>
                 <AppText variant={from ? 'heading' : 'caption'} color={colors.muted} testID="from">
                   {from ?? t('CHANGE_SET_TO')}
                 </AppText>
                 {from && <Icon name="arrow-forward" size={20} />}
                 <AppText variant={byKnob ? 'title' : 'figure'} color={colors.primaryText} testID="to">{lead}</AppText>
                 {!!aside && <AppText variant="caption">{aside}</AppText>}
-              </Row>
+              </Inline>
             )}
-      </Row>
-      <Row>
+      </Inline>
+      <Inline>
         <View style={styles.picture}>
           {hasPicture && <SliderPicture from={change.fromPosition} to={change.position} />}
-          {instruction && <Row>{button('shoot')}</Row>}
+          {instruction && <Inline>{button('shoot')}</Inline>}
         </View>
         {isOwn && <Tag tone="accent" icon="person" label={t('OWN_TAG')} />}
         {button(isOwn ? 'release' : 'keep')}
-      </Row>
+      </Inline>
       {rangeIsGuess && (
-        <Row spread wrap style={styles.line}>
+        <Inline spread wrap style={styles.line}>
           <Tag tone="caution" icon="flag" label={t('FLAG_RANGE')} />
           {button('pin')}
-        </Row>
+        </Inline>
       )}
     </View>
   )

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native'
 import type { SliderKey } from '@ctc/contract'
 import { fieldLabel, formatValue, pinnedEnds, type PlanTab, sliderRange } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import Tag from '@/components/ui/Tag'
 import { t } from '@/lang/i18n'
 import type { CarPlan } from '@/services/PlanService'
@@ -26,14 +26,14 @@ const OwnPanel = ({ plan, view: { setup }, context, tab, onAction }: OwnPanelPro
   }
 
   const row = (action: RowAction, field: SliderKey, text: string | undefined) => (
-    <Row key={field} testID={`${action}-${field}`}>
+    <Inline key={field} testID={`${action}-${field}`}>
       <View accessible style={styles.words}>
         <AppText variant="label">{fieldLabel(field, t)}</AppText>
         <AppText>{text}</AppText>
       </View>
       {action === 'release' && <Tag tone="accent" icon="person" label={t('OWN_TAG')} />}
       <RowButton action={action} field={field} onPress={() => onAction(action, field)} />
-    </Row>
+    </Inline>
   )
 
   return (

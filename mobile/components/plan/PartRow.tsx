@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import type { PartAdvice } from '@ctc/tuning'
 import ActionButton from '@/components/ui/ActionButton'
 import ChoiceRow from '@/components/ui/ChoiceRow'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import type { PlanActions } from '@/hooks/useCarPlan'
 import { t } from '@/lang/i18n'
 
@@ -23,7 +23,7 @@ const PartRow = ({ advice: { part, kind, state, name, benefit, params, movesUpCl
   const warning = kind === 'required' && movesUpClass && !isInstalled ? ` ${t('PART_MOVES_UP')}` : ''
 
   return (
-    <Row style={styles.row}>
+    <Inline style={styles.row}>
       <View style={styles.choice}>
         <ChoiceRow
           role="checkbox"
@@ -42,7 +42,7 @@ const PartRow = ({ advice: { part, kind, state, name, benefit, params, movesUpCl
           onPress={() => replan({ type: side.event, part })}
         />
       )}
-    </Row>
+    </Inline>
   )
 }
 

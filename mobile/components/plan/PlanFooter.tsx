@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 import ActionButton from '@/components/ui/ActionButton'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import type { PlanStep } from '@/database/tables/plans'
 import type { PlanActions } from '@/hooks/useCarPlan'
 import type { SetupTabs } from '@/hooks/useSetupTabs'
@@ -36,7 +36,7 @@ const PlanFooter = ({ step, tabs, record, onNext }: PlanFooterProps) => {
   }
 
   return (
-    <Row style={styles.row}>
+    <Inline style={styles.row}>
       {open.status === 'toSet' && <ActionButton label={t('SETUP_SET')} style={styles.main} onPress={set} />}
       {open.status === 'set' && (
         <ActionButton
@@ -58,7 +58,7 @@ const PlanFooter = ({ step, tabs, record, onNext }: PlanFooterProps) => {
         style={styles.next}
         onPress={onNext}
       />
-    </Row>
+    </Inline>
   )
 }
 

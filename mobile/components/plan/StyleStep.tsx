@@ -5,9 +5,9 @@ import RenameCar from '@/components/garage/RenameCar'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
 import ChoiceRow from '@/components/ui/ChoiceRow'
+import Inline from '@/components/ui/Inline'
 import Notice from '@/components/ui/Notice'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import type { PlanActions } from '@/hooks/useCarPlan'
 import { t, type TextKey } from '@/lang/i18n'
 import type { CarPlan } from '@/services/PlanService'
@@ -33,13 +33,13 @@ const StyleStep = ({
   actions,
 }: StyleStepProps) => (
   <>
-    <Row>
+    <Inline>
       <PiBadge car={car} />
       <AppText variant="caption" style={styles.figures}>
         {`${figuresText(car, unitSystem)} · ${t('CAR_FRONT_WEIGHT', { percent: car.frontWeightPct })}`}
       </AppText>
       <RenameCar car={car} />
-    </Row>
+    </Inline>
     {requestSources.length > 0 && (
       <Notice message={requestSources.map((source) => t(textKey('REQUESTED', source))).join(' ')}>
         <ActionButton

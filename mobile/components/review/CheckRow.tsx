@@ -4,7 +4,7 @@ import { fieldLabel, isUnanswered } from '@ctc/tuning'
 import PhotoViewer from '@/components/capture/PhotoViewer'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import { colors, radius, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 import { rowText } from '@/utils/fieldText'
@@ -38,7 +38,7 @@ const CheckRow = (editor: FieldEditorProps) => {
     <View testID={`check-${row.field}`} style={[styles.frame, isUnanswered(row) && styles.unanswered]}>
       <FieldEditor {...editor} />
       {(shot ?? acceptButton) && (
-        <Row wrap>
+        <Inline wrap>
           {shot && row.box && (
             <ValueCrop
               shot={shot}
@@ -59,7 +59,7 @@ const CheckRow = (editor: FieldEditorProps) => {
             />
           )}
           {acceptButton}
-        </Row>
+        </Inline>
       )}
       {viewing && shot && (
         <PhotoViewer shot={shot} title={shotTitle(shot)} onClose={() => setViewing(false)}>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 import AppText from '@/components/ui/AppText'
 import Icon from '@/components/ui/Icon'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import Tappable from '@/components/ui/Tappable'
 import { colors, radius, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
@@ -17,7 +17,7 @@ interface ChipsProps {
 
 /** A few short options side by side, of which one holds. */
 const Chips = ({ subject, options, selected, onSelect }: ChipsProps) => (
-  <Row wrap role="radiogroup">
+  <Inline wrap role="radiogroup">
     {options.map(({ value, label }) => {
       const checked = value === selected
       return (
@@ -34,7 +34,7 @@ const Chips = ({ subject, options, selected, onSelect }: ChipsProps) => (
         </Tappable>
       )
     })}
-  </Row>
+  </Inline>
 )
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { fieldLabel, type ReviewRow, suffixOf } from '@ctc/tuning'
 import NumberField from '@/components/NumberField'
 import AppText from '@/components/ui/AppText'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import { colors, space } from '@/config/theme.config'
 import type { Shot } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
@@ -32,10 +32,10 @@ const FieldEditor = ({ row, editing, strict, autoFocus }: FieldEditorProps) => {
   if (choices) {
     return (
       <View style={styles.choice}>
-        <Row spread>
+        <Inline spread>
           <AppText variant="label">{label}</AppText>
           <RowBadge row={row} />
-        </Row>
+        </Inline>
         <Chips subject={label} options={choices} selected={text} onSelect={(value) => editing.type(row, value)} />
         {error && <AppText variant="caption" role="alert" color={colors.error}>{error}</AppText>}
       </View>

@@ -5,8 +5,8 @@ import { fieldLabel, type ReviewRow } from '@ctc/tuning'
 import Thumbnail from '@/components/capture/Thumbnail'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import { sizes, space } from '@/config/theme.config'
 import type { Shot } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
@@ -44,7 +44,7 @@ const PagePanel = ({ page, rows, shots, ...editor }: PagePanelProps) => {
 
   return (
     <Panel style={styles.panel}>
-      <Row wrap style={styles.head}>
+      <Inline wrap style={styles.head}>
         <AppText variant="heading" role="heading" style={styles.name}>{name}</AppText>
         {folded.length > 0 && (
           <ActionButton
@@ -56,7 +56,7 @@ const PagePanel = ({ page, rows, shots, ...editor }: PagePanelProps) => {
           />
         )}
         {shots.map((shot) => <Thumbnail key={shot.id} shot={shot} />)}
-      </Row>
+      </Inline>
       {unfolded && page === 'gearing' && <AppText variant="caption">{t('GEARS_HELP')}</AppText>}
       {shown.map((row) =>
         isOneLine(row)

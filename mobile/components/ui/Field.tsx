@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native'
 import { colors, radius, sizes, space, typography } from '@/config/theme.config'
 import AppText from './AppText'
-import Row from './Row'
+import Inline from './Inline'
 
 interface FieldProps extends TextInputProps {
   label: string
@@ -17,11 +17,11 @@ interface FieldProps extends TextInputProps {
 
 const Field = ({ label, badge, unit, help, error, accessory, style, ...input }: FieldProps) => (
   <View style={styles.field}>
-    <Row spread>
+    <Inline spread>
       <AppText variant="label" style={styles.label}>{label}</AppText>
       {badge}
-    </Row>
-    <Row>
+    </Inline>
+    <Inline>
       <TextInput
         aria-label={label}
         autoCorrect={false}
@@ -31,7 +31,7 @@ const Field = ({ label, badge, unit, help, error, accessory, style, ...input }: 
       />
       {unit && <AppText color={colors.muted}>{unit}</AppText>}
       {accessory}
-    </Row>
+    </Inline>
     {error
       ? (
           <AppText variant="caption" role="alert" color={colors.error}>

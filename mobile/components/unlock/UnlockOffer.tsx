@@ -3,8 +3,8 @@ import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
 import EmptyState from '@/components/ui/EmptyState'
 import Icon from '@/components/ui/Icon'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import Screen from '@/components/ui/Screen'
 import { colors } from '@/config/theme.config'
 import { useUnlock } from '@/context/UnlockContext'
@@ -39,10 +39,10 @@ const UnlockOffer = ({ onUnlocked }: UnlockOfferProps) => {
       <EmptyState icon="lock-open" title={trialStatus} message={t('PAYWALL_OFFER')} />
       <Panel>
         {FEATURES.map((feature) => (
-          <Row key={feature}>
+          <Inline key={feature}>
             <Icon name="check" color={colors.success} />
             <AppText style={styles.feature}>{t(feature)}</AppText>
-          </Row>
+          </Inline>
         ))}
       </Panel>
       <AppText variant="caption" centered>{t('PAYWALL_KEPT')}</AppText>

@@ -2,8 +2,8 @@ import type { BySlider } from '@ctc/contract'
 import { isSymptom, type Offer } from '@ctc/telemetry'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import Tag from '@/components/ui/Tag'
 import { useApply } from '@/hooks/useProposal'
 import { t } from '@/lang/i18n'
@@ -37,12 +37,12 @@ const AdviceCard = ({ carId, offer: { advice, status, proposal, replaces }, rank
   return (
     <Panel testID="advice" heading={t('ADVICE_RANKED', { rank, change: title })}>
       {(tag || gainS !== undefined) && (
-        <Row wrap>
+        <Inline wrap>
           {tag && <Tag {...STATUS_TAGS[tag]} label={t(`ADVICE_STATUS_${tag}`)} />}
           {gainS !== undefined && status !== 'outdated' && (
             <Tag tone="success" icon="timer" label={t('ADVICE_GAIN', { time: formatSeconds(gainS) })} />
           )}
-        </Row>
+        </Inline>
       )}
       <SliderMoves from={from} to={values} units={proposal.units} />
       {scaled && <SliderMove field={scaled.field} to={t('ADVICE_TIMES', { factor: scaled.factor.toFixed(2) })} />}

@@ -4,7 +4,7 @@ import type { RunSummary, Verdict } from '@ctc/telemetry'
 import DeltaTag from '@/components/drive/DeltaTag'
 import Stat from '@/components/drive/Stat'
 import AppText from '@/components/ui/AppText'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import Tag from '@/components/ui/Tag'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
@@ -37,17 +37,17 @@ const RunHeadline = ({ report: { run, verdict, summary, setup, record }, childre
 
   return (
     <>
-      <Row>
+      <Inline>
         <Tag tone="accent" label={typeText(verdict.type)} />
         {run.demo && <Tag tone="caution" label={t('DEMO_TAG')} />}
         {children}
-      </Row>
+      </Inline>
       <Stat main {...mainFigure(verdict, summary, unitSystem)} />
       {record?.deltaMs !== undefined && (
-        <Row wrap>
+        <Inline wrap>
           <AppText variant="caption">{t('RECORD_LAST_CHANGE')}</AppText>
           <DeltaTag deltaMs={record.deltaMs} />
-        </Row>
+        </Inline>
       )}
       <AppText variant="caption">
         {t('VERDICT_DRIVEN', { when: formatMoment(run.startedAt), version: setup.version })}

@@ -5,7 +5,7 @@ import { slidersIn } from '@ctc/telemetry'
 import { fieldLabel, formatValue, type Units, withUnits } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
 import Icon from '@/components/ui/Icon'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import { colors } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 
@@ -19,14 +19,14 @@ interface SliderMoveProps {
 
 /** One slider, with where it stood if that is known, and where it goes. */
 export const SliderMove = ({ field, from, to }: SliderMoveProps) => (
-  <Row accessible wrap style={styles.line}>
+  <Inline accessible wrap style={styles.line}>
     <AppText style={styles.field}>{fieldLabel(field, t)}</AppText>
-    <Row>
+    <Inline>
       {from && <AppText color={colors.muted}>{from}</AppText>}
       <Icon name="arrow-forward" size={ARROW_SIZE} />
       <AppText variant="heading" color={colors.primaryText}>{to}</AppText>
-    </Row>
-  </Row>
+    </Inline>
+  </Inline>
 )
 
 interface SliderMovesProps {

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native'
 import type { UnitSystem } from '@ctc/contract'
 import type { Split } from '@ctc/telemetry'
 import AppText from '@/components/ui/AppText'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
 import { formatMeasure } from '@/utils/measures'
@@ -28,11 +28,11 @@ const SplitTable = ({ splits }: SplitTableProps) => {
   return (
     <Panel heading={t('VERDICT_SPLITS')}>
       {splits.filter((split) => (split.unitSystem ?? unitSystem) === unitSystem).map((split, index) => (
-        <Row key={index} accessible>
+        <Inline key={index} accessible>
           <AppText style={styles.name}>{t(`SPLIT_${split.key}`, { number: index + 1 })}</AppText>
           <AppText variant="caption">{detailOf(split, unitSystem)}</AppText>
           <AppText variant="heading" style={styles.time}>{formatTime(split.timeMs)}</AppText>
-        </Row>
+        </Inline>
       ))}
     </Panel>
   )

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native'
 import { type SliderKey, slidersOn, type TuningPage } from '@ctc/contract'
 import { fieldLabel, settingOf, type SetupState, textKey } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
+import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
-import Row from '@/components/ui/Row'
 import { t } from '@/lang/i18n'
 import { settingText } from '@/utils/settingText'
 
@@ -33,13 +33,13 @@ const VersionPage = ({ page, state }: VersionPageProps) => {
     rows.length > 0 && (
       <Panel heading={t(textKey('PAGE', page))}>
         {rows.map(({ field, setting, remark }) => (
-          <Row key={field} accessible testID={`setting-${field}`}>
+          <Inline key={field} accessible testID={`setting-${field}`}>
             <AppText style={styles.label}>{fieldLabel(field, t)}</AppText>
             <View style={styles.values}>
               {setting && <AppText variant="heading">{setting}</AppText>}
               {remark && <AppText variant="caption">{remark}</AppText>}
             </View>
-          </Row>
+          </Inline>
         ))}
       </Panel>
     )

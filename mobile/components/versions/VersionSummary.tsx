@@ -1,7 +1,7 @@
 import { textKey } from '@ctc/tuning'
 import { format } from 'date-fns'
 import AppText from '@/components/ui/AppText'
-import Row from '@/components/ui/Row'
+import Inline from '@/components/ui/Inline'
 import Tag from '@/components/ui/Tag'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
@@ -20,11 +20,11 @@ const VersionSummary = ({ setup }: VersionSummaryProps) => {
 
   return (
     <>
-      <Row spread wrap>
+      <Inline spread wrap>
         <AppText variant="heading">{title}</AppText>
         {standing === 'inGame' && <Tag tone="success" icon="check" label={t('VERSION_CURRENT')} />}
         {standing === 'toSet' && <Tag label={t('VERSION_PENDING')} />}
-      </Row>
+      </Inline>
       {version && createdAt && (
         <AppText variant="caption">
           {`${t('VERSION_NUMBER', { number: version })} · ${format(createdAt, 'PPp')}`}
