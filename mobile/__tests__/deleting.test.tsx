@@ -52,7 +52,7 @@ test('a car is deleted on a nearly full disk, tells its progress, and gives back
   expect(fileBytes()).toBeGreaterThan(bytesBefore * 1.8)
   await leaveRoomFor(5)
   const progress = []
-  await StorageService.remove({ kind: 'car', id: carId }, (share) => progress.push(share))
+  await StorageService.removeCar(carId, (share) => progress.push(share))
 
   expect(['cars', 'runs', 'sampleChunks'].map(rowCount)).toEqual([1, 1, chunksBefore])
   expect(keptScenes()).toEqual(['Kept'])

@@ -1,6 +1,6 @@
-/** Something that the player knows by name, and can delete. */
+/** Something that can be damaged, and that the player can then delete. */
 export interface StoredThing {
-  kind: 'car' | 'plan' | 'version' | 'run' | 'capture'
+  kind: 'plan' | 'version' | 'run' | 'capture'
   /** A plan goes by the id of its car, and a capture by that of its draft. */
   id: string
 }

@@ -59,7 +59,7 @@ const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
         <DeletePrompt
           title={t('REMOVE_CAR_QUESTION')}
           message={t('REMOVE_CAR_DETAIL', { name: carName(carToRemove) })}
-          remove={(onProgress) => StorageService.remove({ kind: 'car', id: carToRemove.id }, onProgress)}
+          remove={(onProgress) => StorageService.removeCar(carToRemove.id, onProgress)}
           onClose={() => setCarToRemove(undefined)}
         />
       )}

@@ -79,7 +79,6 @@ const removeCars = async (carId: string | undefined, onProgress?: OnProgress) =>
 }
 
 const REMOVERS: Record<StoredThing['kind'], (id: string, onProgress?: OnProgress) => Promise<unknown>> = {
-  car: removeCars,
   plan: PlanService.restart,
   version: (id) => write((db) => db.delete(setups).where(eq(setups.id, id))),
   run: async (id, onProgress) => {
@@ -97,6 +96,12 @@ const giveSpaceBack = async () => {
 /** Deletes a thing with all that belongs to it, whether or not it can be read. */
 export const remove = async ({ kind, id }: StoredThing, onProgress?: OnProgress): Promise<void> => {
   await REMOVERS[kind](id, onProgress)
+  await giveSpaceBack()
+}
+
+/** Deletes a car with its photos, versions and runs. */
+export const removeCar = async (carId: string, onProgress?: OnProgress): Promise<void> => {
+  await removeCars(carId, onProgress)
   await giveSpaceBack()
 }
 

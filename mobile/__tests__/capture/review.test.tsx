@@ -331,7 +331,7 @@ describe('keeping a review', () => {
     await review('stats')
     const { car } = await save()
     await review('tires')
-    await StorageService.remove({ kind: 'car', id: car.id })
+    await StorageService.removeCar(car.id)
     expect(keptScenes()).toEqual(['tires'])
     await StorageService.removeEverything()
     expect(keptScenes()).toEqual([])

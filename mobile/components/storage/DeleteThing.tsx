@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StackActions, useNavigation, useRoute } from '@react-navigation/native'
+import { useNavigation, useRoute } from '@react-navigation/native'
 import ActionButton from '@/components/ui/ActionButton'
 import type { StoredThing } from '@/database/errors'
 import { t } from '@/lang/i18n'
@@ -18,9 +18,7 @@ const DeleteThing = ({ thing, onDeleted }: DeleteThingProps) => {
   const [asking, setAsking] = useState(false)
 
   const moveOn = () => {
-    if (thing.kind === 'car') {
-      navigation.dispatch(StackActions.popTo('Garage'))
-    } else if ((thing.kind === 'run' || thing.kind === 'version') && Object.values(params).includes(thing.id)) {
+    if ((thing.kind === 'run' || thing.kind === 'version') && Object.values(params).includes(thing.id)) {
       navigation.goBack()
     } else {
       onDeleted?.()
