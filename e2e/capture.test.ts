@@ -201,7 +201,7 @@ test('a photo of no page gets the reader\'s own reason', async () => {
 })
 
 describeWithReference('a reference car', () => {
-  test('a stock car goes from its Ratings view to a tune with nothing typed, and is asked for each page once', async () => {
+  test('a stock car goes from its Ratings view to a tune with nothing typed, and one round of shots', async () => {
     const { page } = await install()
     await openCapture(page)
     await pick(page, referencePath('screens/real/fh6-stats-17.jpg'))
