@@ -5,8 +5,8 @@ import type { Network } from '@/reader/ocr/network'
 /** Work is counted in pixels of the detector's input. One of the recogniser's takes about five times as long. */
 const RECOGNISER_WORK_PER_PIXEL = 5
 
-/** About twice what a photo of the garage takes, and more than the hardest one that can be read. */
-export const MAX_WORK = 7_000_000
+/** About twice what a photo of the garage takes, and a quarter more than the hardest one that could be read. */
+export const MAX_WORK = 8_000_000
 
 /**
  * The models for one photo, which refuse it once it has asked for more than its share of their work.
