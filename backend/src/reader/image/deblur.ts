@@ -77,7 +77,10 @@ export const sampleUnshaken = (
   height: number,
 ): Raster => {
   const lengthPx = Math.hypot(trail.x, trail.y)
-  const source = grow(boxInPhoto(plane, region), lengthPx)
+  // Seen from far to the side, a region's corner can lie any distance beyond the photo.
+  const { left, top, right, bottom } = boxInPhoto(plane, region)
+  const [x, y] = [full.width, full.height].map((side) => (px: number) => clampFast(px, 0, side))
+  const source = grow({ left: x(left), top: y(top), right: x(right), bottom: y(bottom) }, lengthPx)
   const stepPx = Math.max(1, heightOf(region) / height, lengthPx / MAX_TRAIL_PX)
   const [columns, rows] = [widthOf(source), heightOf(source)].map((side) => Math.ceil(side / stepPx))
   const toPhoto = chain(shift(Math.floor(source.left), Math.floor(source.top)), scale(stepPx))
