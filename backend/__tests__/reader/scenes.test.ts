@@ -1,7 +1,12 @@
 import fs from 'node:fs'
 import { type Cause, CAUSE_MESSAGES, isTrusted, type PageType, ReadoutError } from '@ctc/contract'
+import { range } from 'es-toolkit'
 import sharp from 'sharp'
 import { createReader, type Reader } from '@/reader'
+import { findCells } from '@/reader/image/edges'
+import { decodePhoto } from '@/reader/image/photo'
+import { samplePlane } from '@/reader/image/plane'
+import { straighten } from '@/reader/image/straighten'
 import { drawPlate } from '../../../__scripts/pages/chrome'
 import { drawPage } from '../../../__scripts/pages/drawPage'
 import { Pen } from '../../../__scripts/pages/pen'
@@ -33,6 +38,17 @@ describe('a page reads as it does from straight ahead', () => {
   ])('%s', async (_, scene, changes) => {
     expectPage(await reader.read(await shoot('damping', scene, changes)), SAMPLE_LABELS.damping)
   })
+})
+
+test('a curved screen\'s rows are laid level from end to end', async () => {
+  const photo = await decodePhoto(await shoot('damping', 'curved', { bend: 0.7, pitchDeg: 12, yawDeg: 0 }))
+  const plane = straighten(photo, findCells(photo.overview), 0)
+  const { width, height, data } = samplePlane(photo, plane, plane.content!, 400, 500)
+  // The tab strip is the first white thing under the header.
+  const isWhite = (x: number, y: number) => [0, 1, 2].every((channel) => data[3 * (y * width + x) + channel] > 190)
+  const stripTop = (x: number) => range(height).find((y) => range(x, x + 12).every((along) => isWhite(along, y)))!
+  const tops = [35, 110, 160, 270, 355].map(stripTop)
+  expect(Math.max(...tops) - Math.min(...tops)).toBeLessThanOrEqual(5)
 })
 
 test('from a side seat, a garage gives its own car, with each box on its value', async () => {
