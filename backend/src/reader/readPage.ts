@@ -1,7 +1,8 @@
 import type { PageType, Readout } from '@ctc/contract'
-import { withCauses } from '@/reader/causes'
+import { causeOfRefusal, withCauses } from '@/reader/causes'
 import { enclose, grow, widthOf } from '@/reader/image/box'
-import { refusalOf } from '@/reader/refusal'
+import { OverBudgetError } from '@/reader/ocr/budget'
+import { refusalOf, spoiledRefusal } from '@/reader/refusal'
 import type { Screen } from '@/reader/screen'
 import { readStats } from '@/reader/stats'
 import { readTuning } from '@/reader/tuning'
@@ -31,11 +32,18 @@ const lookCloser = async (screen: Screen): Promise<Screen> => {
   return { ...screen, boxes: await screen.findText(grow(text, CLOSER_MARGIN * widthOf(text)), CLOSER_ZOOM) }
 }
 
-/** Finds which of the ten pages a screen shows, and reads it. */
-export const readPage = async (screen: Screen, hint?: PageType): Promise<Readout> => {
+const search = async (screen: Screen, hint?: PageType): Promise<Readout> => {
   const readout = screen.boxes.length > 0 && (await parse(screen, hint) ?? await parse(await lookCloser(screen), hint))
   if (!readout) {
     throw await refusalOf(screen)
   }
   return readout
 }
+
+/** Finds which of the ten pages a screen shows, and reads it. */
+export const readPage = (screen: Screen, hint?: PageType): Promise<Readout> =>
+  search(screen, hint).catch((error: unknown) => {
+    // Illegible words are read again and again, so a spoiled photo can use up its budget with little text.
+    const cause = error instanceof OverBudgetError && causeOfRefusal(screen)
+    throw cause ? spoiledRefusal(cause) : error
+  })

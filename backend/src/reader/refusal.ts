@@ -52,7 +52,7 @@ const motorsportRefusal = () => new ReadoutError(
 )
 
 /** A spoiled photo may be of the wrong screen as well, and nothing can tell. */
-const spoiledRefusal = (cause: Cause) => new ReadoutError(
+export const spoiledRefusal = (cause: Cause): ReadoutError => new ReadoutError(
   'UNKNOWN_PAGE',
   `${CAUSE_MESSAGES[cause]} It must show a car's stats or a tab of the Tune menu.`,
   cause,

@@ -8,6 +8,9 @@ const RECOGNISER_WORK_PER_PIXEL = 5
 /** About twice what a photo of the garage takes, and a quarter more than the hardest one that could be read. */
 export const MAX_WORK = 8_000_000
 
+/** The refusal of a photo that has used up its share. */
+export class OverBudgetError extends ReadoutError {}
+
 /**
  * The models for one photo, which refuse it once it has asked for more than its share of their work.
  * Work is counted and not timed, so a photo gets the same answer on any machine and under any load.
@@ -22,7 +25,7 @@ export const withBudget = (models: Models): Models => {
       // Lines that are asked for together are all counted first, so that none runs in vain.
       await Promise.resolve()
       if (workAsked > MAX_WORK) {
-        throw new ReadoutError(
+        throw new OverBudgetError(
           'UNKNOWN_PAGE',
           'The photo holds too much text to search. Fill the frame with a car\'s stats or a tab of the Tune menu, '
           + 'and try again.',
