@@ -29,9 +29,9 @@ jest.mock('node:worker_threads', () => {
 const newspaper = () => {
   const random = seeded(1)
   const words = 'the council said that new roads would open after winter while prices rose again'.split(' ')
-  const lines = Array.from({ length: 250 }, (_, index) =>
-    `<text x="${40 + 640 * (index % 5)}" y="${80 + 46 * Math.floor(index / 5)}" font-size="30">`
-    + `${random.sample(words, 6).join(' ')}</text>`)
+  const lines = Array.from({ length: 400 }, (_, index) =>
+    `<text x="${80 + 390 * (index % 8)}" y="${80 + 46 * Math.floor(index / 8)}" font-size="30">`
+    + `${random.sample(words, 3).join(' ')}</text>`)
   const page = `<svg xmlns="http://www.w3.org/2000/svg" width="3264" height="2448">${lines.join('')}</svg>`
   return sharp(Buffer.from(page)).flatten({ background: '#eee' }).jpeg().toBuffer()
 }
