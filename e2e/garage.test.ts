@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core'
 import { SMALL_PHONE, tap } from '../__scripts/browser'
 import { addSampleCar } from '../__scripts/sampleCar'
+import { DOUBLE_TAP_MS } from '../mobile/config/touch.config'
 import { setUpStage } from './support/stage'
 
 const { install } = setUpStage()
@@ -60,4 +61,36 @@ test('a whole tune is set tab by tab on a small phone, then the car is swiped aw
   expect(await page.getByRole('button', { name: 'Next' }).count()).toBe(0)
   await tap(page, 'Delete')
   await page.getByText('Snap your first car').waitFor()
+})
+
+test('a double tap sets one tab, and on the last Next stops at the Garage', async () => {
+  const { page } = await install()
+  const touch = await page.context().newCDPSession(page)
+  // The touches carry their own times, so they are 250 ms apart however busy the machine is.
+  const doubleTap = async (name: string, between: () => Promise<unknown>) => {
+    await page.waitForTimeout(DOUBLE_TAP_MS)
+    const box = await page.getByRole('button', { name, exact: true }).boundingBox()
+    const first = Date.now() / 1000
+    const tapAt = async (timestamp: number) => {
+      const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }]
+      await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp })
+      await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp })
+    }
+    await tapAt(first)
+    await between()
+    await tapAt(first + 0.25)
+    await page.waitForTimeout(2 * DOUBLE_TAP_MS)
+  }
+  await addSampleCar(page)
+  await tap(page, 'Step 3: Setup', 'tab')
+  const tabs = parseInt(await page.getByText(/tabs left$/).textContent())
+  const oneIsSet = () => page.getByText(`${tabs - 1} tabs left`).waitFor()
+  await doubleTap('Set in game', oneIsSet)
+  await oneIsSet()
+
+  await tap(page, 'Step 5: Review', 'tab')
+  await page.getByRole('tab', { name: 'Step 5: Review', selected: true }).waitFor()
+  const garage = () => page.getByRole('heading', { name: 'Garage' }).waitFor()
+  await doubleTap('Next', garage)
+  await garage()
 })
