@@ -1,12 +1,15 @@
+import fs from 'node:fs'
+import path from 'node:path'
 import type { Page } from 'playwright-core'
 import { execSql, watchDatabase } from '../__scripts/bench/pageDatabase'
 import { tap } from '../__scripts/browser'
-import { addSampleCar } from '../__scripts/sampleCar'
+import schema from '../mobile/database/format2/schema.json'
 import { setUpStage } from './support/stage'
 
 const { install } = setUpStage()
 
 const MB = 2 ** 20
+const GARAGE = fs.readFileSync(path.join(__dirname, '../mobile/__tests__/formats/1.sql'), 'utf8')
 
 const usedBytes = (page: Page) => page.evaluate(async () => (await navigator.storage.estimate()).usage)
 
@@ -14,19 +17,14 @@ test('a car with 4 MB of driving is deleted with 200 KB to spare, and its space 
   const { page, url } = await install()
   await watchDatabase(page)
   await page.reload()
-  await addSampleCar(page)
-  await tap(page, 'Step 4: Drive', 'tab')
-  await tap(page, 'Live Dash')
-  await tap(page, 'Start run')
-  await page.getByText(/^Recording [2-9]/).waitFor()
-  await tap(page, 'Stop run')
-  await page.getByRole('heading', { name: 'Run Verdict' }).waitFor()
+  await tap(page, 'Get started')
+  await page.getByText('Snap your first car').waitFor()
   await execSql(page, `
+    PRAGMA foreign_keys = OFF;
+    ${Object.keys(schema.tables).map((name) => `DROP TABLE ${name};`).join('')}
+    ${GARAGE}
     WITH RECURSIVE later(position) AS (SELECT 100 UNION SELECT position + 1 FROM later LIMIT 500)
-    INSERT INTO sampleChunks (runId, position, samples) SELECT id, position, hex(randomblob(4000)) FROM later, runs;
-    DELETE FROM photos`)
-  // Without its photos, which would make room by themselves.
-  await page.evaluate(() => caches.delete('photos'))
+    INSERT INTO sampleChunks (runId, position, samples) SELECT id, position, hex(randomblob(4000)) FROM later, runs`)
   await page.reload()
   await page.getByRole('button', { name: /^Delete 2002/ }).waitFor()
   const full = await usedBytes(page)
@@ -42,4 +40,16 @@ test('a car with 4 MB of driving is deleted with 200 KB to spare, and its space 
   await page.getByRole('progressbar', { name: 'Deleting' }).waitFor()
   await page.getByText('Snap your first car').waitFor()
   expect(await usedBytes(page)).toBeLessThan(0.5 * MB)
+})
+
+test('a second tab says that the app is open elsewhere, and opens once the first is closed', async () => {
+  const { page, url } = await install()
+  await tap(page, 'Get started')
+  const second = await page.context().newPage()
+  await second.goto(url)
+  await second.getByText(/open somewhere else/).waitFor()
+
+  await page.close()
+  await tap(second, 'Try again')
+  await second.getByText('Snap your first car').waitFor()
 })

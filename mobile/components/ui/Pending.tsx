@@ -1,5 +1,6 @@
 import { use } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
+import { reloadAppAsync } from 'expo'
 import DeleteEverything from '@/components/storage/DeleteEverything'
 import DeleteThing from '@/components/storage/DeleteThing'
 import { colors } from '@/config/theme.config'
@@ -27,9 +28,11 @@ const Pending = ({ error, reload }: PendingProps) => {
   }
   if (error) {
     const fault = faultOf(error)
+    // In a browser, SQLite never tries a second time for a file that another tab held.
+    const retry = fault === 'IN_USE' ? () => reloadAppAsync() : reload
     return (
       <EmptyState icon="storage" title={t('LOAD_FAILED')} message={t(`FAULT_${fault}`)}>
-        <ActionButton label={t('TRY_AGAIN')} onPress={reload} />
+        <ActionButton label={t('TRY_AGAIN')} onPress={retry} />
         {fault === 'CORRUPT' && <DeleteEverything onDeleted={reload} />}
         {fault === 'UNKNOWN' && subject && <DeleteThing thing={subject} onDeleted={reload} />}
       </EmptyState>
