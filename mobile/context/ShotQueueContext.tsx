@@ -45,11 +45,16 @@ export const ShotQueueProvider = ({ children }: { children: ReactNode }) => {
       return
     }
     tried.current.set(id, 'underWay')
-    void enqueue(id).then(() => undefined, failureOf).then((failure) => {
-      tried.current.set(id, 'ended')
-      pauseMs.current = failure ? pauseMs.current : FIRST_PAUSE_MS
-      setFailures((known) => failure ? { ...known, [id]: failure } : id in known ? omit(known, [id]) : known)
-    })
+    enqueue(id).finally(() => tried.current.set(id, 'ended')).then(
+      () => {
+        pauseMs.current = FIRST_PAUSE_MS
+        setFailures((known) => id in known ? omit(known, [id]) : known)
+      },
+      (error: unknown) => {
+        const failure = failureOf(error)
+        setFailures((known) => ({ ...known, [id]: failure }))
+      },
+    )
   }, [enqueue])
 
   const readNew = useCallback((ids: string[]) => ids.filter((id) => !tried.current.has(id)).forEach(start), [start])

@@ -11,11 +11,8 @@ export interface RowEditing {
 /** The next of the units that the game can print a field in, going round. */
 const nextUnit = ({ field, unit }: ReviewRow): ReviewRow['unit'] => {
   const quantity = quantityOf(field)
-  const units: readonly ReviewRow['unit'][] = isConvertedFigure(field)
-    ? FIGURE_UNITS[field]
-    : quantity
-      ? unitsOf(quantity)
-      : []
+  const ofQuantity = quantity ? unitsOf(quantity) : []
+  const units: readonly ReviewRow['unit'][] = isConvertedFigure(field) ? FIGURE_UNITS[field] : ofQuantity
   return units[(units.indexOf(unit) + 1) % units.length]
 }
 

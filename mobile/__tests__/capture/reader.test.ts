@@ -71,6 +71,14 @@ describe('readPage over HTTP', () => {
     await expect(send()).rejects.toThrow(cause)
   })
 
+  test.each([
+    ['UNKNOWN_PAGE', 422, true],
+    ['BUSY', 503, false],
+  ])('tells whether %s is the photo’s fault', async (code, status, isFinal) => {
+    await serve((_, response) => response.writeHead(status).end(JSON.stringify({ error: { code, message: 'No.' } })))
+    await expect(send()).rejects.toMatchObject({ isFinal })
+  })
+
   test('says so when the connection fails', async () => {
     await serve((incoming) => incoming.socket.destroy())
     await expect(send()).rejects.toThrow('cannot be reached')
