@@ -345,15 +345,25 @@ describe('when reading fails', () => {
   })
 
   test('failed photos are sent again unasked', async () => {
-    const timers = jest.spyOn(globalThis, 'setTimeout')
-    standIn.failure = 'offline'
-    await openCapture()
-    await shoot('stats')
-    await seePage('Stats: failed')
-    standIn.failure = undefined
-    const [sendAgain] = await waitFor(() => timers.mock.calls.findLast(([, delayMs]) => delayMs === 15_000))
-    sendAgain()
-    await seePage('Stats: read')
+    // Shortens the pause. The testing library would take a spy for Jest's fake timers.
+    const { setTimeout } = globalThis
+    globalThis.setTimeout = ((work, delayMs, ...rest) =>
+      setTimeout(work, delayMs === 15_000 ? 1 : delayMs, ...rest)) as any
+    try {
+      standIn.slow = true
+      await openCapture()
+      await shoot('stats')
+      await waitFor(() => expect(standIn.held).toHaveLength(1))
+      standIn.failure = 'offline'
+      await letOneThrough()
+      await waitFor(() => expect(standIn.held).toHaveLength(1))
+      await seePage('Stats: failed')
+      standIn.failure = undefined
+      await letOneThrough()
+      await seePage('Stats: read')
+    } finally {
+      globalThis.setTimeout = setTimeout
+    }
   })
 })
 
