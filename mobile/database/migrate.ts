@@ -14,14 +14,14 @@ const ROWS_AT_ONCE = 50
 interface Column {
   name: string
   isRequired: number
+  /** Its default, as SQL. */
+  fallback: string | null
 }
 
 const columnsOf = (sqlite: SQLiteDatabase, table: string) => sqlite.getAllAsync<Column>(
-  'SELECT name, "notnull" AND dflt_value IS NULL AS isRequired FROM pragma_table_info(?)',
+  'SELECT name, dflt_value AS fallback, "notnull" AND dflt_value IS NULL AS isRequired FROM pragma_table_info(?)',
   table,
 )
-
-const quoted = (names: string[]) => names.map((name) => `"${name}"`).join()
 
 const toBound = (value: unknown) =>
   (typeof value === 'object' && value !== null ? JSON.stringify(value) : value) as SQLiteBindValue
@@ -46,16 +46,18 @@ const converted = (row: object, convert: RowConversion, columns: Column[]): Reco
 const copyRows = async (sqlite: SQLiteDatabase, table: string, convert: RowConversion = () => ({})) => {
   const columns = await columnsOf(sqlite, `new_${table}`)
   const page = `SELECT * FROM "${table}" ORDER BY rowid LIMIT ${ROWS_AT_ONCE} OFFSET ?`
+  // One statement for a page of rows, since each is a round trip to SQLite's thread.
+  const slots = `(${columns.map(({ fallback }) => `coalesce(?, ${fallback ?? 'NULL'})`).join()})`
   for (let offset = 0, isFull = true; isFull; offset += ROWS_AT_ONCE) {
-    const rows = await sqlite.getAllAsync<object>(page, offset)
-    for (const row of compact(rows.map((old) => converted(old, convert, columns)))) {
-      const given = columns.map(({ name }) => name).filter((name) => row[name] !== undefined)
+    const old = await sqlite.getAllAsync<object>(page, offset)
+    const rows = compact(old.map((row) => converted(row, convert, columns)))
+    if (rows.length > 0) {
       await sqlite.runAsync(
-        `INSERT OR IGNORE INTO "new_${table}" (${quoted(given)}) VALUES (${given.map(() => '?').join()})`,
-        given.map((column) => toBound(row[column])),
+        `INSERT OR IGNORE INTO "new_${table}" VALUES ${rows.map(() => slots).join()}`,
+        rows.flatMap((row) => columns.map(({ name }) => toBound(row[name] ?? null))),
       )
     }
-    isFull = rows.length === ROWS_AT_ONCE
+    isFull = old.length === ROWS_AT_ONCE
   }
 }
 

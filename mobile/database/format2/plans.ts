@@ -219,9 +219,8 @@ export const upgradePlans: DataStep = async (old) => {
     const rows = await old.getAllAsync<{ id: number, carId: string, buildKey: string }>(
       `SELECT rowid AS id, carId, buildKey FROM ${table}`,
     )
-    for (const { id, carId, buildKey } of rows) {
-      await old.runAsync(`UPDATE OR IGNORE ${table} SET buildKey = ? WHERE rowid = ?`, buildIdFor(carId)(buildKey), id)
-    }
+    const ids = Object.fromEntries(rows.map(({ id, carId, buildKey }) => [id, buildIdFor(carId)(buildKey)]))
+    await old.runAsync(`UPDATE OR IGNORE ${table} SET buildKey = json_extract(?, '$.' || rowid)`, JSON.stringify(ids))
   }
 
   return {
