@@ -1,5 +1,6 @@
 import { type Fields, isTrusted, type Readout, scaleOf } from '@ctc/contract'
-import { readHeader } from '@/reader/header'
+import { noop } from 'es-toolkit'
+import { findHeader, readHeader } from '@/reader/header'
 import { type Box, enclose } from '@/reader/image/box'
 import type { Stretch } from '@/reader/numbers'
 import { refuseMotorsport } from '@/reader/refusal'
@@ -47,17 +48,20 @@ const readSliders = async (screen: Screen, sliders: Slider[]): Promise<SliderRea
 
 /** Reads a tab of the Tune menu, or gives nothing if the screen is not one. */
 export const readTuning = async (screen: Screen): Promise<Readout | undefined> => {
-  const found = await findSliders(screen)
+  // The header's name is the longest line, so it is read while the rows are sought. Its readings are then free.
+  let headStart: Promise<unknown> | undefined
+  const found = await findSliders(screen, (label) => {
+    headStart ??= findHeader(screen, { ...label, kind: 'sliders' }).catch(noop)
+  })
   if (!found) {
+    await headStart
     return undefined
   }
   const { page, sliders } = found
   const region = enclose(sliders.flatMap((slider) => [rowBoxOf(slider), (slider.heading ?? slider).label.box]))
-  // The header's name is the longest line to read, so it goes first.
-  const naming = readHeader(screen, region)
   const reading = readSliders(screen, sliders)
   const [header, read, speeds, balance] = await Promise.all([
-    naming,
+    readHeader(screen, region),
     reading,
     page === 'gearing' ? readSpeeds(screen, sliders, region, reading.then(({ fields }) => fields)) : {},
     page === 'antiroll' ? readMechBalance(screen, region) : {},

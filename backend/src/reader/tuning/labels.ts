@@ -13,6 +13,8 @@ const MIN_HEADING_ROOM = 4
 const MAX_LABEL_LENGTH = 12
 const MIN_LINE_PITCH = 1.1
 const MAX_LINE_PITCH = 3.5
+/** Lines further apart than this are not one list. */
+const MAX_LINE_GAP = 7.5
 /** How unevenly lines seem to be spaced when they are not, in pitches. */
 const PITCH_ERROR = 0.1
 /** The room for a label that was not detected. */
@@ -59,7 +61,7 @@ const linesAlong = (seed: Box, boxes: Box[]): Box[] => {
   )
   const lines = near.filter((box) => !near.some((other) => other.left < box.left && onSameLine(box, other))).sort(byTop)
   const breaks = lines.slice(1)
-    .filter((box, index) => box.top - lines[index].bottom > MAX_MISSED_LINES * MAX_LINE_PITCH * heightOf(seed))
+    .filter((box, index) => box.top - lines[index].bottom > MAX_LINE_GAP * heightOf(seed))
   return lines.filter((box) => breaks.every(({ top }) => (top <= box.top) === (top <= centreY(seed))))
 }
 
@@ -105,7 +107,7 @@ const insetHeadings = (labels: Box[], boxes: Box[], lines: Box[]): Box[] =>
   })
 
 const readColumn = async (screen: Screen, seed: Box, boxes: Box[]): Promise<Reading[]> => {
-  // In this column every box may be a label, however its skim came out.
+  // In this column every box may be a label, so one whose skim is unclear is read properly.
   const lines = await Promise.all((await skimFor(screen, linesAlong(seed, boxes), labelLikeness)).map(async (line) =>
     isLabel(line.text) || likenessTo(line.text, ALL_TAB_NAMES) >= ALIKE ? line : (await screen.read([line.box]))[0]))
   const known = () => lines.filter(({ text }) => isLabel(text)).map(({ box }) => box)
@@ -115,13 +117,13 @@ const readColumn = async (screen: Screen, seed: Box, boxes: Box[]): Promise<Read
   }
   add(await skimFor(screen, [...new Set(insetHeadings(known(), boxes, lines.map(({ box }) => box)))], labelLikeness))
   for (let round = 0; round < MAX_MISSED_LINES; round++) {
-    add(await screen.read(missedLines(known(), lines.map(({ box }) => box))))
+    add(await skimFor(screen, missedLines(known(), lines.map(({ box }) => box)), labelLikeness))
   }
   return known().length > 1 ? lines : []
 }
 
 /** The columns that could be the sliders' labels, likeliest first. Each is read only when it is asked for. */
-export async function* findLabelColumns(screen: Screen): AsyncGenerator<Reading[]> {
+export async function* findLabelColumns(screen: Screen, onLabel: (label: Box) => void): AsyncGenerator<Reading[]> {
   const boxes = screen.boxes.filter((box) => aspectOf(box) < MAX_LABEL_LENGTH)
   const columns = columnsOf(boxes).filter((column) => column.length > 1)
   const probes = columns
@@ -138,6 +140,7 @@ export async function* findLabelColumns(screen: Screen): AsyncGenerator<Reading[
       ({ text, box }) => isLabel(text) && !tried.includes(box),
     )
     for (const [seed] of columnsOf(seeds.map(({ box }) => box))) {
+      onLabel(seed)
       const lines = await readColumn(screen, seed, boxes)
       tried.push(...lines.map(({ box }) => box))
       if (lines.length) {

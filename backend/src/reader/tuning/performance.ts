@@ -2,7 +2,7 @@ import { type Fields, GEAR_KEYS, isTrusted, type NumberField, type Unit, unitsOf
 import { chunk, round } from 'es-toolkit'
 import { toField } from '@/reader/field'
 import { readGearGraph } from '@/reader/graph'
-import { aspectOf, type Box, heightOf, holds, onSameLine } from '@/reader/image/box'
+import { aspectOf, type Box, heightOf, holds, onSameLine, widthOf } from '@/reader/image/box'
 import { DOUBTFUL_CONFIDENCE, readValue } from '@/reader/ocr/consensus'
 import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
@@ -17,6 +17,8 @@ const SPEEDS: Partial<Record<Unit, Format>> = {
   'km/h': { ...SPEED, range: { min: 25, max: 600 }, usual: { min: 120, max: 515 } },
 }
 const BALANCE: Format = { decimals: 2, step: 0.01, range: { min: 0, max: 1 }, usual: { min: 0.2, max: 0.85 } }
+/** The sliders' own values may stand this many text heights beyond their tracks. */
+const VALUES_WIDTH = 5
 /** Labels are skimmed a few at a time, so that the search can stop early. */
 const BATCH = 3
 /** No car outruns its top gear or the graph's axis, so either was misread if it falls this far short of the panel. */
@@ -30,7 +32,8 @@ interface Figure {
 
 /** The boxes beside the sliders that have a neighbour on their right. */
 const figuresBeside = (boxes: Box[], sliders: Box): Figure[] => {
-  const others = boxes.filter((box) => box.top >= sliders.top && !holds({ ...sliders, bottom: Infinity }, box))
+  const others = boxes.filter((box) =>
+    box.top >= sliders.top && !holds({ ...sliders, right: sliders.right + VALUES_WIDTH * heightOf(box), bottom: Infinity }, box))
   const isLeft = (box: Box) => box.left < sliders.left
   return others.flatMap((label) => {
     const value = others.filter((box) => box.left > label.left && onSameLine(label, box))
@@ -80,7 +83,7 @@ const likenessToMechBalance = (text: string) => {
 
 /** FH6's Mech. Balance, which stands near the panel's foot. */
 export const readMechBalance = async (screen: Screen, sliders: Box): Promise<Fields> => {
-  const figures = figuresBeside(screen.boxes, sliders).filter(({ label, value }) => aspectOf(label) > aspectOf(value))
+  const figures = figuresBeside(screen.boxes, sliders).filter(({ label, value }) => widthOf(label) > 2 * widthOf(value))
   const box = await findValue(screen, figures.sort((a, b) => b.label.top - a.label.top), likenessToMechBalance)
   const mechBalance = box && await readFigure(screen, box, BALANCE)
   return mechBalance ? { mechBalance } : {}

@@ -53,10 +53,10 @@ export const measureLines = (screen: Screen, labels: Reading[]): MeasuredLine[] 
     ({ ...line, ...settings[index], label: labels[index], text: labels[index].text, track, hasTrack }))
 }
 
-/** Tells which tab of the Tune menu a screen shows, and finds its sliders. */
-export const findSliders = async (screen: Screen): Promise<{ page: TuningPage, sliders: Slider[] } | undefined> => {
+/** Tells which tab of the Tune menu a screen shows, and finds its sliders. `onLabel` hears of each early find. */
+export const findSliders = async (screen: Screen, onLabel: (label: Box) => void): Promise<{ page: TuningPage, sliders: Slider[] } | undefined> => {
   const matches: PageMatch<MeasuredLine>[] = []
-  for await (const labels of findLabelColumns(screen)) {
+  for await (const labels of findLabelColumns(screen, onLabel)) {
     const lines = measureLines(screen, labels)
     const firstRow = lines.find(({ hasTrack }) => hasTrack)?.label.box
     const match = await matchSections(lines, async () => firstRow && findOpenTab(screen, firstRow.top))
