@@ -3,24 +3,14 @@ import { clamp, maxBy, range, sumBy } from 'es-toolkit'
 import { CHANNELS } from '@/reader/image/raster'
 import { lengthOf, median, smooth, type Stretch, within } from '@/reader/numbers'
 import type { InkLine } from '@/reader/tuning/marks'
-import { MIDDLE, px, type Strip } from '@/reader/tuning/strip'
+import { BLUR, INK_SHARE, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
 
-const MAX_RADIUS = px(0.5)
-/** A knob's centre is on the track, give or take the error in finding its ends. */
-const OVERHANG = px(0.15)
+/** That of the largest knob. */
+export const KNOB_RADIUS = px(0.5)
 /** As a share of the label's ink, summed over the knob's height. */
 const MIN_BULGE = 0.55
 /** The hollow marker that some tracks carry bulges less than this. A faint knob may too. */
 const MARKER_BULGE = 2.2
-/** Rows with more than this share of the track's ink are still the track. */
-const TRACK_ROW_INK = 0.7
-const SMOOTHING = px(0.15)
-/** A knob's edge is where its bulge falls to this share of the peak, for longer than a ring's hollow could explain. */
-const EDGE_BULGE = 0.3
-const MAX_HOLLOW = px(0.1)
-/** A track's rounded end is paler than the rest. Its colours are taken over this length inside that. */
-const TRACK_CAP = px(0.06)
-const FILL_SAMPLE = px(0.2)
 /** The least change of colour at a fill's edge. */
 const MIN_FILL_CONTRAST = 30
 
@@ -38,12 +28,12 @@ const bulgeOf = ({ ink, width }: Strip, row: number, track: Stretch): Float32Arr
   const inkAlong = (y: number) => ink.subarray(y * width, (y + 1) * width)
   const middle = smooth(inkAlong(row), 1)
   const middleInk = median(within(middle, track.start, track.end))
-  for (let offset = 1; offset <= Math.min(MAX_RADIUS, row, 2 * MIDDLE - row); offset++) {
+  for (let offset = 1; offset <= Math.min(KNOB_RADIUS, row, 2 * MIDDLE - row); offset++) {
     const [above, below] = [inkAlong(row - offset), inkAlong(row + offset)]
     const both = above.map((value, x) => Math.min(value, below[x]))
     const usual = median(within(both, track.start, track.end))
     const trackShare = usual / Math.max(1, middleInk)
-    for (let x = 0; x < width && trackShare < TRACK_ROW_INK; x++) {
+    for (let x = 0; x < width && trackShare < INK_SHARE.core; x++) {
       bulge[x] += Math.max(0, both[x] - Math.max(usual, trackShare * middle[x]))
     }
   }
@@ -58,15 +48,16 @@ export const knobAround = (
   zone: Stretch,
 ): Knob | undefined => {
   const bulge = bulgeOf(strip, row, track)
-  const broad = smooth(bulge, SMOOTHING)
+  const broad = smooth(bulge, BLUR)
   const peak = maxBy(range(Math.max(0, Math.round(zone.start)), Math.round(zone.end) + 1), (x) => broad[x] ?? 0) ?? 0
   if (!(broad[peak] >= MIN_BULGE * labelInk)) {
     return undefined
   }
+  // A ring's hollow makes a dip, which is too short to be its edge.
   const edge = (outwards: number) => {
     let last = peak
-    for (let x = peak; Math.abs(x - last) <= MAX_HOLLOW && Math.abs(x - peak) <= 2 * MAX_RADIUS; x += outwards) {
-      last = bulge[x] >= EDGE_BULGE * broad[peak] ? x : last
+    for (let x = peak; Math.abs(x - last) <= BLUR && Math.abs(x - peak) <= 2 * KNOB_RADIUS; x += outwards) {
+      last = bulge[x] >= INK_SHARE.edge * broad[peak] ? x : last
     }
     return last
   }
@@ -75,7 +66,7 @@ export const knobAround = (
 
 /** The columns that a track's knob covers, if it has one. */
 export const findKnob = (line: InkLine, row: number, track: Stretch): Knob | undefined =>
-  knobAround(line, row, track, { start: track.start - OVERHANG, end: track.end + OVERHANG })
+  knobAround(line, row, track, { start: track.start - BLUR, end: track.end + BLUR })
 
 type Colour = number[]
 
@@ -92,8 +83,8 @@ interface Fill {
  * Splits a track where the colour of its start gives way to that of its end. Glare changes a colour too, but gradually.
  */
 const fillOf = ({ colours, width }: Strip, row: number, track: Stretch): Fill => {
-  const start = Math.round(track.start) + TRACK_CAP
-  const along = range(start, Math.round(track.end) - TRACK_CAP)
+  const start = Math.round(track.start) + 1
+  const along = range(start, Math.round(track.end) - 1)
     .map((x) => [...colours.subarray((row * width + x) * CHANNELS, (row * width + x + 1) * CHANNELS)])
   const colourOf = (from: number, to: number): Colour =>
     [0, 1, 2].map((channel) => median(along.slice(Math.max(0, from), to).map((colour) => colour[channel])))
@@ -105,11 +96,11 @@ const fillOf = ({ colours, width }: Strip, row: number, track: Stretch): Fill =>
     return maxIndex(leads) + 1
   }
   const whole = colourOf(0, along.length)
-  const ends = [[colourOf(0, FILL_SAMPLE), whole], [whole, colourOf(along.length - FILL_SAMPLE, along.length)]]
+  const ends = [[colourOf(0, 2 * BLUR), whole], [whole, colourOf(along.length - 2 * BLUR, along.length)]]
   const [first, last] = maxBy(ends, ([from, to]) => apart(from, to)) ?? ends[0]
   const edge = edgeBetween(first, last)
   const [before, after] = [colourOf(0, edge), colourOf(edge, along.length)]
-  const step = apart(colourOf(edge - 4 * MAX_RADIUS, edge), colourOf(edge, edge + 4 * MAX_RADIUS))
+  const step = apart(colourOf(edge - 4 * KNOB_RADIUS, edge), colourOf(edge, edge + 4 * KNOB_RADIUS))
   const isSplit = step > Math.max(MIN_FILL_CONTRAST, apart(before, after) / 2)
   return isSplit ? { edge: start + edge, before, after } : { before: whole, after: whole }
 }
@@ -131,9 +122,9 @@ export const findSettings = (rows: { line: InkLine, row: number, hasTrack: boole
   const fills = rows.map(({ line, row, hasTrack }) => hasTrack ? fillOf(line.strip, row, track) : undefined)
   const split = fills.flatMap((fill) => fill?.edge === undefined ? [] : [fill])
   const isAtKnob = ({ edge = NaN }: Fill, knob?: Stretch) =>
-    !!knob && edge > knob.start - FILL_SAMPLE && edge < knob.end + FILL_SAMPLE
+    !!knob && edge > knob.start - 2 * BLUR && edge < knob.end + 2 * BLUR
   // Near an end, a change of colour may be only the track's cap or a marker.
-  const isInner = ({ edge = NaN }: Fill) => edge > track.start + 2 * MAX_RADIUS && edge < track.end - 2 * MAX_RADIUS
+  const isInner = ({ edge = NaN }: Fill) => edge > track.start + 2 * KNOB_RADIUS && edge < track.end - 2 * KNOB_RADIUS
   const votesForKnobs = sumBy(rows, (_, index) => {
     const [fill, knob] = [fills[index], knobs[index]]
     if (fill && knob && (isAtKnob(fill, knob) || !knob.isSlight)) {

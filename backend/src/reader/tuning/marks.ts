@@ -11,18 +11,16 @@ import {
   stretchesWhere,
   within,
 } from '@/reader/numbers'
-import { inkBetween, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
+import { BLUR, INK_SHARE, inkBetween, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
 
 /** Half the height of a digit. */
 const TEXT_REACH = px(0.25)
 /** Wider than the space between a number and its unit. */
 const WORD_GAP = px(0.5)
-const MIN_MARK_WIDTH = px(0.12)
 /** A mark's strongest ink is at least this share of the label's. */
 const MIN_MARK_INK = 0.2
 const CLEAR_INK = 0.55
-/** A mark reaches as far as this share of the strongest ink nearby. */
-const EDGE_INK = 0.3
+/** A mark's edge is judged against the strongest ink within this distance. */
 const NEARBY = px(2)
 /** At least this share of a line is blank, and ink must be this many times as strong. */
 const BLANK_SHARE = 0.25
@@ -30,21 +28,16 @@ const NOISE_MARGIN = 2
 const MIN_CHARACTER = { width: px(0.2), height: px(0.42) }
 const DASH = { width: px(0.17), height: px(0.33) }
 const ICON_REACH = px(0.6)
-const ICON_WIDTH = { min: px(0.35), max: px(1.7) }
 const ICON_ASPECT = { min: 0.5, max: 1.45 }
 /** How alike a padlock's left and right are, and how much more ink its lower half has than its upper. */
 const PADLOCK = { symmetry: 0.82, weightBelow: 1.12 }
 
-const TRACK_MARGIN = px(0.12)
 /** A value starts no further than this from its track, and is no longer than this with its unit. */
 const MAX_VALUE_DISTANCE = px(9)
 const MAX_VALUE_LENGTH = px(7.5)
-/** A selected row may have arrows at its track's ends. */
-const MAX_ARROW_LENGTH = px(0.5)
 const MAX_DIGIT_LENGTH = px(0.55)
 const MAX_THOUSANDS_GAP = px(0.85)
-/** A label's ink may run this far past its box, and whatever follows it starts no sooner than this after. */
-const LABEL_OVERRUN = px(0.5)
+/** Whatever follows a label starts no sooner than this after it. */
 const LABEL_MARGIN = px(0.3)
 
 /** A strip, and what its label says about it. */
@@ -64,11 +57,11 @@ export const findMarks = (strip: Strip, zone: Stretch, labelInk: number): Stretc
   const noise = NOISE_MARGIN * quantile(ink, BLANK_SHARE)
   const isInked = (x: number) =>
     ink[x] > noise
-    && ink[x] > EDGE_INK * peakOf(within(ink, Math.max(zone.start, x - NEARBY), Math.min(zone.end, x + NEARBY)))
+    && ink[x] > INK_SHARE.edge * peakOf(within(ink, Math.max(zone.start, x - NEARBY), Math.min(zone.end, x + NEARBY)))
   const strokes = stretchesWhere(zone, isInked).filter(
     (run) => peakOf(within(ink, run.start, run.end)) > MIN_MARK_INK * labelInk,
   )
-  return bridge(strokes, WORD_GAP).filter((run) => lengthOf(run) >= MIN_MARK_WIDTH)
+  return bridge(strokes, WORD_GAP).filter((run) => lengthOf(run) >= BLUR)
 }
 
 const rowsOfInk = ({ ink, width }: Strip, { start, end }: Stretch): Float32Array[] =>
@@ -95,7 +88,7 @@ const isClear = ({ strip, labelInk }: InkLine, mark: Stretch): boolean =>
 export const isPadlock = (line: InkLine, mark: Stretch): boolean => {
   const all = rowsOfInk(line.strip, mark)
   const peak = Math.max(...all.map(peakOf))
-  const hasInk = (row: Float32Array) => peakOf(row) > EDGE_INK * peak
+  const hasInk = (row: Float32Array) => peakOf(row) > INK_SHARE.edge * peak
   const rows = all.slice(all.findIndex(hasInk), all.findLastIndex(hasInk) + 1)
   const inkIn = (some: Float32Array[]) => sumBy(some, mean)
   // The mark's edges are known only to a pixel.
@@ -103,7 +96,6 @@ export const isPadlock = (line: InkLine, mark: Stretch): boolean => {
     inkIn(rows.map((row) => row.map((ink, x) => Math.min(ink, row[row.length - 1 - x + shift] ?? 0)))))
   const half = Math.floor(rows.length / 2)
   return isClear(line, mark)
-    && isWithin(lengthOf(mark), ICON_WIDTH)
     && isWithin(lengthOf(mark) / rows.length, ICON_ASPECT)
     && Math.max(...mirrored) >= PADLOCK.symmetry * inkIn(rows)
     && inkIn(rows.slice(-half)) >= PADLOCK.weightBelow * inkIn(rows.slice(0, half))
@@ -119,7 +111,7 @@ export const opensWithDash = ({ strip, labelInk }: InkLine, { left, right }: Box
 export const measureLabel = (strip: Strip, label: Box): InkLine => {
   const zone = { start: strip.toColumn(label.left), end: strip.toColumn(label.right) }
   const labelInk = peakOf(within(textInkOf(strip), zone.start, zone.end))
-  const words = findMarks(strip, { start: zone.start, end: zone.end + LABEL_OVERRUN }, labelInk)
+  const words = findMarks(strip, { start: zone.start, end: zone.end + WORD_GAP }, labelInk)
   return { strip, labelInk, labelEnd: (words.at(-1)?.end ?? zone.end) + LABEL_MARGIN }
 }
 
@@ -137,14 +129,14 @@ const charactersIn = (line: InkLine, zone: Stretch): Stretch[] =>
 
 /** Whatever stands beside a track, nearest first: a value or a padlock. */
 export const marksBeside = (line: InkLine, track: Stretch, knob?: Stretch): Stretch[] => {
-  const start = Math.min(track.start, knob?.start ?? Infinity) - TRACK_MARGIN
-  const end = Math.max(track.end, knob?.end ?? 0) + TRACK_MARGIN
+  const start = Math.min(track.start, knob?.start ?? Infinity) - BLUR
+  const end = Math.max(track.end, knob?.end ?? 0) + BLUR
   const before = charactersIn(line, { start: line.labelEnd, end: start })
   const after = charactersIn(line, { start: end, end: end + MAX_VALUE_DISTANCE + MAX_VALUE_LENGTH }).filter(
     (mark) => mark.start < end + MAX_VALUE_DISTANCE,
   )
-  // What follows the first clear mark on the right is most likely the Description.
-  const clear = after.findIndex((mark) => isClear(line, mark) && lengthOf(mark) > MAX_ARROW_LENGTH)
+  // What follows the first clear mark on the right is most likely the Description, unless that mark is an arrow.
+  const clear = after.findIndex((mark) => isClear(line, mark) && lengthOf(mark) > MAX_DIGIT_LENGTH)
   return [...before.reverse(), ...after.slice(0, clear < 0 ? undefined : clear + 1)].filter(
     (mark) => lengthOf(mark) <= MAX_VALUE_LENGTH,
   )

@@ -32,8 +32,11 @@ interface Figure {
 
 /** The boxes beside the sliders that have a neighbour on their right. */
 const figuresBeside = (boxes: Box[], sliders: Box): Figure[] => {
-  const others = boxes.filter((box) =>
-    box.top >= sliders.top && !holds({ ...sliders, right: sliders.right + VALUES_WIDTH * heightOf(box), bottom: Infinity }, box))
+  const others = boxes.filter(
+    (box) =>
+      box.top >= sliders.top
+      && !holds({ ...sliders, right: sliders.right + VALUES_WIDTH * heightOf(box), bottom: Infinity }, box),
+  )
   const isLeft = (box: Box) => box.left < sliders.left
   return others.flatMap((label) => {
     const value = others.filter((box) => box.left > label.left && onSameLine(label, box))

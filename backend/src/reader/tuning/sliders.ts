@@ -54,7 +54,10 @@ export const measureLines = (screen: Screen, labels: Reading[]): MeasuredLine[] 
 }
 
 /** Tells which tab of the Tune menu a screen shows, and finds its sliders. `onLabel` hears of each early find. */
-export const findSliders = async (screen: Screen, onLabel: (label: Box) => void): Promise<{ page: TuningPage, sliders: Slider[] } | undefined> => {
+export const findSliders = async (
+  screen: Screen,
+  onLabel: (label: Box) => void,
+): Promise<{ page: TuningPage, sliders: Slider[] } | undefined> => {
   const matches: PageMatch<MeasuredLine>[] = []
   for await (const labels of findLabelColumns(screen, onLabel)) {
     const lines = measureLines(screen, labels)

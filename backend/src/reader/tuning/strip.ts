@@ -57,6 +57,11 @@ export interface Strip {
 /** A length in text heights, in a strip's pixels. */
 export const px = (textHeights: number): number => Math.round(textHeights * TEXT_PX)
 
+/** How far blur spreads an edge. */
+export const BLUR = px(0.13)
+/** Whatever is inked ends where it falls below the first share of its strength, and its core is above the second. */
+export const INK_SHARE = { edge: 0.3, core: 0.7 }
+
 /** The length of the colour at one index. */
 export const sizeAt = (planes: Planes, index: number): number =>
   Math.sqrt(planes[0][index] ** 2 + planes[1][index] ** 2 + planes[2][index] ** 2)

@@ -1,8 +1,8 @@
 import { maxBy, range } from 'es-toolkit'
 import { bridge, lengthOf, mean, median, smooth, type Stretch, stretchesWhere, within } from '@/reader/numbers'
-import { findKnob, knobAround } from '@/reader/tuning/knob'
+import { findKnob, KNOB_RADIUS, knobAround } from '@/reader/tuning/knob'
 import type { InkLine } from '@/reader/tuning/marks'
-import { inkBetween, MIDDLE, px, sizeAt, type Strip } from '@/reader/tuning/strip'
+import { BLUR, INK_SHARE, inkBetween, MIDDLE, px, sizeAt, type Strip } from '@/reader/tuning/strip'
 
 const MAX_OFFSET = px(0.2)
 /** From a track's middle to just clear of the thickest one. */
@@ -10,30 +10,16 @@ const CLEARANCE = px(0.27)
 /** Averaging along the track cancels moiré and noise. */
 const SMOOTHING = px(0.3)
 const MIN_CONTRAST = 7
-/**
- * A change of ink from column to column, as a share of the label's ink, that a character makes and a track does not.
- */
-const BUSY_INK = 0.3
 /** Longer than any minus sign. */
 const MIN_PIECE = px(0.6)
-const MAX_KNOB_GAP = px(1.4)
 /**
  * Moiré can leave short streaks in line with a track, but none this strong, whether outright or as a share of the
  * track.
  */
 const STREAK = { contrast: 2 * MIN_CONTRAST, share: 0.25 }
+const MOST = 0.7
 const MIN_TRACK = px(3)
-/** A thick track is at least this share as strong on several rows, and its middle is among them. */
-const SAME_LINE = 0.7
 
-/** How far past a track's core a knob may start, and how far the track may show beyond the knob. */
-const KNOB_REACH = px(0.45)
-const MAX_STUB = px(0.9)
-/** The blurred rim of a knob, or the gap that some looks leave around it. */
-const KNOB_RIM = px(0.13)
-/** The unfilled part of a track may be this faint beside the filled part. */
-const STUB_INK = 0.3
-const SAME_END = px(0.3)
 /**
  * For an end that a knob hides. A line without a legible label may be only the edge of a bar, and counts less still.
  */
@@ -83,7 +69,7 @@ const withoutStreaks = (pieces: Stretch[], ridge: Float32Array): Stretch[] => {
   const contrastOf = ({ start, end }: Stretch) => median(within(ridge, start, end))
   const longest = maxBy(pieces, lengthOf)
   const faint = Math.min(STREAK.contrast, longest ? STREAK.share * contrastOf(longest) : 0)
-  return pieces.filter((piece) => lengthOf(piece) > MAX_KNOB_GAP || contrastOf(piece) >= faint)
+  return pieces.filter((piece) => lengthOf(piece) > 3 * KNOB_RADIUS || contrastOf(piece) >= faint)
 }
 
 /** The strip's row along the middle of whatever lies in these columns: a track, or only its knob. */
@@ -91,7 +77,7 @@ export const middleRowOf = ({ ink, width }: Strip, { start, end }: Stretch): num
   const rows = range(MIDDLE - CLEARANCE, MIDDLE + CLEARANCE + 1)
     .map((row) => ({ row, level: mean(within(ink, row * width + start, row * width + end)) }))
   const peak = Math.max(...rows.map(({ level }) => level))
-  return Math.round(mean(rows.filter(({ level }) => level >= SAME_LINE * peak).map(({ row }) => row))) || MIDDLE
+  return Math.round(mean(rows.filter(({ level }) => level >= INK_SHARE.core * peak).map(({ row }) => row))) || MIDDLE
 }
 
 /** Finds the track in a row, right of its label. */
@@ -99,9 +85,10 @@ export const findTrackLine = ({ strip, labelEnd, labelInk }: InkLine): TrackLine
   const changes = changesAcross(strip)
   const lines = range(MIDDLE - MAX_OFFSET, MIDDLE + MAX_OFFSET + 1, 2).flatMap((row) => {
     const ridge = ridgeAlong(strip, row)
+    // A character changes the ink from column to column, and a track does not.
     const pieces = stretchesWhere(
       { start: labelEnd, end: strip.width },
-      (x) => ridge[x] > MIN_CONTRAST && changes[x] < BUSY_INK * labelInk,
+      (x) => ridge[x] > MIN_CONTRAST && changes[x] < INK_SHARE.edge * labelInk,
     )
     const core = maxBy(
       bridge(
@@ -109,7 +96,7 @@ export const findTrackLine = ({ strip, labelEnd, labelInk }: InkLine): TrackLine
           pieces.filter((run) => lengthOf(run) >= MIN_PIECE),
           ridge,
         ),
-        MAX_KNOB_GAP,
+        3 * KNOB_RADIUS,
       ),
       lengthOf,
     )
@@ -148,30 +135,30 @@ const clearEnd = ({ ridge, core }: TrackLine, outwards: Outwards): number => {
 /** Where a knob is near an end, the track ends with the stub that shows beyond it, or else under its centre. */
 const hiddenEnd = ({ strip }: InkLine, { row, core }: TrackLine, knob: Stretch, outwards: Outwards): number => {
   const ink = strip.ink.subarray(row * strip.width, (row + 1) * strip.width)
-  const threshold = STUB_INK * median(within(ink, core.start, core.end))
-  const first = edgeOf(knob, outwards) + outwards * KNOB_RIM
-  const stub = range(MAX_STUB).findIndex((step) => !(ink[first + outwards * step] > threshold))
+  const threshold = INK_SHARE.edge * median(within(ink, core.start, core.end))
+  const first = edgeOf(knob, outwards) + outwards * BLUR
+  const stub = range(2 * KNOB_RADIUS).findIndex((step) => !(ink[first + outwards * step] > threshold))
   return stub > 1 ? first + outwards * stub : (knob.start + knob.end) / 2
 }
 
 const endOf = (line: InkLine, track: TrackLine, outwards: Outwards): End => {
   const edge = edgeOf(track.core, outwards)
-  const inner = findKnob(line, track.row, { start: track.core.start + KNOB_REACH, end: track.core.end - KNOB_REACH })
+  const inner = findKnob(line, track.row, { start: track.core.start + KNOB_RADIUS, end: track.core.end - KNOB_RADIUS })
   // With the knob elsewhere, what stands at the edge is a marker or the value's first digit.
-  const isElsewhere = inner && Math.abs(edgeOf(inner, outwards) - edge) > KNOB_REACH
+  const isElsewhere = inner && Math.abs(edgeOf(inner, outwards) - edge) > KNOB_RADIUS
   const knob
-    = !isElsewhere && knobAround(line, track.row, track.core, { start: edge - KNOB_REACH, end: edge + KNOB_REACH })
+    = !isElsewhere && knobAround(line, track.row, track.core, { start: edge - KNOB_RADIUS, end: edge + KNOB_RADIUS })
   if (knob) {
     return { x: hiddenEnd(line, track, knob, outwards), isClear: false }
   }
   const x = clearEnd(track, outwards)
-  const beyond = inkBetween(line.strip, track.row - MAX_OFFSET, track.row + MAX_OFFSET)[x + outwards * 2 * KNOB_RIM]
-  return { x, isClear: !(beyond > BUSY_INK * line.labelInk) }
+  const beyond = inkBetween(line.strip, track.row - MAX_OFFSET, track.row + MAX_OFFSET)[x + outwards * 2 * BLUR]
+  return { x, isClear: !(beyond > INK_SHARE.edge * line.labelInk) }
 }
 
 /** Glare shortens a track and a knob hides its end, so the rows vote, and the outermost wins a tie. */
 const agreeOn = (ends: Vote[], outwards: Outwards): number => {
-  const near = (end: End) => ends.filter((other) => Math.abs(other.x - end.x) <= SAME_END)
+  const near = (end: End) => ends.filter((other) => Math.abs(other.x - end.x) <= SMOOTHING)
   const votesFor = (end: End) => near(end).reduce((votes, { weight }) => votes + weight, 0)
   const winners = near(maxBy(ends.toSorted((a, b) => outwards * (b.x - a.x)), votesFor) ?? ends[0])
   const clear = winners.filter(({ isClear }) => isClear)
@@ -180,7 +167,7 @@ const agreeOn = (ends: Vote[], outwards: Outwards): number => {
 
 /** Whether most of a line lies on a track. */
 export const liesOn = (core: Stretch, track: Stretch): boolean =>
-  Math.min(core.end, track.end) - Math.max(core.start, track.start) > SAME_LINE * lengthOf(core)
+  Math.min(core.end, track.end) - Math.max(core.start, track.start) > MOST * lengthOf(core)
 
 /** The columns that a page's tracks share, if any row has a track. */
 export const agreeOnTrack = (
