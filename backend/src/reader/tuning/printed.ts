@@ -34,8 +34,8 @@ const PLAUSIBLE: Partial<Record<Unit, Pick<Format, 'range' | 'usual'>>> = {
 /** What is left of a text's probability when it has to be mended: a lost point, a blurred suffix, a stray mark. */
 const MENDED = 0.5
 const LOST_MINUS = 0.25
-/** With fewer decimals than expected, as many, or more. Fewer may mean a lost last digit, which no knob would show. */
-const AS_PRINTED = [0.05, 1, 0.3]
+/** For other decimals than expected. Too few to show one step may mean a lost last digit, which no knob would show. */
+const OTHER_DECIMALS = { enough: 0.3, tooFew: 0.05 }
 /** For the other ways to take a text, beside its cleanest. They win only if that one is contradicted. */
 const FAR_FETCHED = 0.01
 /** A blurred suffix can come out as this many digits, as % does in 96. */
@@ -92,10 +92,11 @@ export const supportFrom = ({ step, usual }: Format, value: number): number => {
 const foldValue: Fold = (character) => foldDigits(character).toLowerCase().replace(/[ac-z/]/, 'x')
 
 /** Digits and points as they stand, and with a lost point put back. Adding 0 turns a toe's −0.0 into 0. */
-const numbersIn = (digits: string, decimals: number): Decoded<number>[] => {
+const numbersIn = (digits: string, { decimals, step }: Format): Decoded<number>[] => {
   const plain = PLAIN_NUMBER.exec(digits)
-  const extraDecimals = (plain?.[1]?.length ?? 0) - decimals
-  const asPrinted = { value: Number(digits) + 0, probability: AS_PRINTED[Math.sign(extraDecimals) + 1] }
+  const printed = plain?.[1]?.length ?? 0
+  const ifOther = 1 / 10 ** printed <= step ? OTHER_DECIMALS.enough : OTHER_DECIMALS.tooFew
+  const asPrinted = { value: Number(digits) + 0, probability: printed === decimals ? 1 : ifOther }
   const hasLostPoint = decimals > 0 && /^-?\d+$/.test(digits) && digits.replace('-', '').length > decimals
   return [
     ...plain ? [asPrinted] : [],
@@ -111,7 +112,7 @@ const interpret = (text: string, format: Format): Decoded<number>[] => {
     const [number, suffix] = [digits.slice(0, length), digits.slice(length) + rest]
     const kept = (clean.test(suffix) ? 1 : Number(blurred.test(suffix)) * MENDED) * (stray ? MENDED : 1)
     return [number, ...THOUSANDS_MARK.test(number) ? [number.replace(THOUSANDS_MARK, '')] : []]
-      .flatMap((whole) => kept ? numbersIn(whole, format.decimals) : [])
+      .flatMap((whole) => kept ? numbersIn(whole, format) : [])
       .filter(({ value }) => isWithin(value, format.range))
       .map(({ value, probability }) => ({ value, probability: probability * kept }))
   })
