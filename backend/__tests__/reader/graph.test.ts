@@ -52,6 +52,11 @@ describe('top gear\'s speed, on an axis that ends at 216', () => {
     ['locked gears', { ...gearbox(SIX_GEARS, true), topGearSpeed: 170 }, {}],
     ['locked gears, the top one running off', { ...gearbox(SIX_GEARS, true), topGearSpeed: 236 }, {}],
     ['no number at the middle', { topGearSpeed: 190 }, { numbersMidAxis: false }],
+    [
+      'a graph right under the rows, whose limiter is no gear\'s track',
+      { ...gearbox([4.17, 0.86]), topGearSpeed: 145 },
+      { numbersMidAxis: false, graph: { ...SAMPLE_LOOK.graph, banded: true, underSliders: true } },
+    ],
     ['a single gear', { ...gearbox([1.2]), topGearSpeed: 150 }, {}],
     ['a single locked gear that runs off', { ...gearbox([1.2], true), topGearSpeed: 270 }, {}],
     ['a very short first gear', { ...gearbox([6, 1.43, 0.48]), topGearSpeed: 245 }, {}],

@@ -10,7 +10,7 @@ import { type InkLine, isPadlock, marksBeside, measureLabel } from '@/reader/tun
 import { DECIMALS, decodeValue, formatsOf } from '@/reader/tuning/printed'
 import { findOpenTab, matchSections, type PageMatch } from '@/reader/tuning/sections'
 import { MIDDLE, sampleStrips } from '@/reader/tuning/strip'
-import { agreeOnTrack, findTrackLine, liesOn, middleRowOf } from '@/reader/tuning/track'
+import { agreeOnTrack, findTrackLine, isOnTrack, middleRowOf } from '@/reader/tuning/track'
 import { isLabel } from '@/reader/tuning/wording'
 
 const MAX_PLACES = 4
@@ -46,7 +46,7 @@ export const measureLines = (screen: Screen, labels: Reading[]): MeasuredLine[] 
   const rows = lines.map(({ line, track: own }) => ({
     line,
     row: track ? middleRowOf(line.strip, track) : MIDDLE,
-    hasTrack: !!own && !!track && liesOn(own.core, track),
+    hasTrack: !!own && !!track && isOnTrack(line, own, track),
   }))
   const settings = track ? findSettings(rows, track) : []
   return rows.map(({ line, hasTrack }, index) =>

@@ -1,5 +1,15 @@
 import { maxBy, range } from 'es-toolkit'
-import { bridge, lengthOf, mean, median, smooth, type Stretch, stretchesWhere, within } from '@/reader/numbers'
+import {
+  bridge,
+  lengthOf,
+  mean,
+  median,
+  quantile,
+  smooth,
+  type Stretch,
+  stretchesWhere,
+  within,
+} from '@/reader/numbers'
 import { findKnob, KNOB_RADIUS, knobAround } from '@/reader/tuning/knob'
 import type { InkLine } from '@/reader/tuning/marks'
 import { BLUR, INK_SHARE, inkBetween, MIDDLE, px, sizeAt, type Strip } from '@/reader/tuning/strip'
@@ -165,9 +175,16 @@ const agreeOn = (ends: Vote[], outwards: Outwards): number => {
   return median((clear.length ? clear : winners).map(({ x }) => x))
 }
 
-/** Whether most of a line lies on a track. */
-export const liesOn = (core: Stretch, track: Stretch): boolean =>
+const liesOn = (core: Stretch, track: Stretch): boolean =>
   Math.min(core.end, track.end) - Math.max(core.start, track.start) > MOST * lengthOf(core)
+
+/**
+ * Whether a row's line is one of the page's tracks. The gear graph's lines may lie there too, but start further left.
+ */
+export const isOnTrack = ({ labelEnd }: InkLine, { core, ridge }: TrackLine, track: Stretch): boolean =>
+  liesOn(core, track)
+  && !(quantile(within(ridge, labelEnd, track.start), INK_SHARE.edge)
+    > INK_SHARE.edge * median(within(ridge, core.start, core.end)))
 
 /** The columns that a page's tracks share, if any row has a track. */
 export const agreeOnTrack = (
