@@ -82,9 +82,16 @@ interface Fill {
 /**
  * Splits a track where the colour of its start gives way to that of its end. Glare changes a colour too, but gradually.
  */
-const fillOf = ({ colours, width }: Strip, row: number, track: Stretch): Fill => {
-  const start = Math.round(track.start) + 1
-  const along = range(start, Math.round(track.end) - 1)
+const fillOf = ({ colours, ink, width }: Strip, row: number, track: Stretch): Fill => {
+  // This row's track may stop a little short of the page's, and the bar behind it is no second colour.
+  const line = ink.subarray(row * width, (row + 1) * width)
+  const endNear = (x: number, inwards: number) => {
+    const steps = range(KNOB_RADIUS).map((step) => Math.round(x) + inwards * step)
+    const full = line[steps[KNOB_RADIUS - 1]]
+    return (steps.find((at) => line[at] >= INK_SHARE.edge * full) ?? steps[0]) + inwards * (BLUR - 1)
+  }
+  const start = endNear(track.start, 1)
+  const along = range(start, endNear(track.end, -1))
     .map((x) => [...colours.subarray((row * width + x) * CHANNELS, (row * width + x + 1) * CHANNELS)])
   const colourOf = (from: number, to: number): Colour =>
     [0, 1, 2].map((channel) => median(along.slice(Math.max(0, from), to).map((colour) => colour[channel])))
@@ -130,9 +137,9 @@ export const findSettings = (rows: { line: InkLine, row: number, hasTrack: boole
     if (fill && knob && (isAtKnob(fill, knob) || !knob.isSlight)) {
       return 1
     }
-    return fill && (isInner(fill) || (!knob && fill.edge)) ? -1 : 0
+    return fill && isInner(fill) ? -1 : 0
   })
-  const hasKnobs = votesForKnobs >= 0
+  const hasKnobs = votesForKnobs ? votesForKnobs > 0 : !fills.some((fill, index) => fill?.edge && !knobs[index])
   const isFilled = !hasKnobs || fills.some((fill, index) => fill && isAtKnob(fill, knobs[index]))
   return fills.map((fill, index) => {
     const knob = knobs[index]
