@@ -26,7 +26,7 @@ jest.mock('node:worker_threads', () => {
   }
 })
 
-const newspaper = () => {
+const pageOfWords = () => {
   const random = seeded(1)
   const words = 'the council said that new roads would open after winter while prices rose again'.split(' ')
   const lines = Array.from({ length: 400 }, (_, index) =>
@@ -76,9 +76,9 @@ describe('the budget', () => {
     expect(run).not.toHaveBeenCalled()
   })
 
-  test('stops the search of a newspaper', async () => {
+  test('stops the search of a page full of words', async () => {
     const reader = await createReader({ threads: 2 })
-    await expect(reader.read(await newspaper())).rejects.toThrow(/too much text/)
+    await expect(reader.read(await pageOfWords())).rejects.toThrow(/too much text/)
     await reader.close()
   })
 })
