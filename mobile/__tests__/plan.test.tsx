@@ -202,7 +202,7 @@ test('a double tap on Set in game sets one tab', async () => {
 
 test('a custom strip is remembered, and Setup names it in the player\'s units', async () => {
   const carId = await openPlan()
-  expect(await screen.findByText(/for 1320 ft/)).toBeOnTheScreen()
+  expect(await screen.findByText(/for 1320\sft/)).toBeOnTheScreen()
   await choose(/custom/i)
   await type('Strip length', '800')
   await waitFor(async () => expect((await PlanService.load(carId)).setup.stripM).toBe(800))

@@ -14,5 +14,8 @@ export const styleText = ({ style, stripM }: Pick<Origin, 'style' | 'stripM'>, u
   [t(textKey('STYLE', style)), ...stripM === null ? [] : [customStripText(stripM, unitSystem)]].join(', ')
 
 /** What a style is for, with its strip in the player's units. */
-export const styleHint = (style: TuneStyle, unitSystem: UnitSystem): string =>
-  t(textKey('STYLE_HINT', style), { length: formatMeasure(stripLengthM(style) ?? 0, 'distance', unitSystem) })
+export const styleHint = (style: TuneStyle, unitSystem: UnitSystem): string => {
+  const length = formatMeasure(stripLengthM(style) ?? 0, 'distance', unitSystem)
+  // A no-break space keeps the number with its unit.
+  return t(textKey('STYLE_HINT', style), { length: length.replace(' ', '\u00a0') })
+}
