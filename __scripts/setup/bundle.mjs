@@ -25,9 +25,9 @@ const writeBundle = async () => {
 
   // Renamed into place, so that a command that starts meanwhile never loads half a file.
   fs.mkdirSync(BUNDLE_DIR, { recursive: true })
-  const draft = `${CLI_FILE}.${process.pid}`
-  fs.writeFileSync(draft, bundle.contents, { mode: 0o755 })
-  fs.renameSync(draft, CLI_FILE)
+  const unfinishedFile = `${CLI_FILE}.${process.pid}`
+  fs.writeFileSync(unfinishedFile, bundle.contents, { mode: 0o755 })
+  fs.renameSync(unfinishedFile, CLI_FILE)
 }
 
 /** Brings the backend's bundle up to date. The checkout's commands and the packed package both run it. */

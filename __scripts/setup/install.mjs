@@ -30,7 +30,7 @@ export const ensureInstalled = () => {
     cwd: fromRoot('.'),
     // Standard output is for the command's own result.
     stdio: ['inherit', process.stderr, process.stderr],
-    // Otherwise onnxruntime downloads GPU libraries that the reader does not use.
+    // An npm that ignores `allowScripts` would let onnxruntime download GPU libraries, which the reader does not use.
     env: { ...process.env, ONNXRUNTIME_NODE_INSTALL: 'skip' },
   })
 }
