@@ -36,6 +36,8 @@ test.each<[string, string[], Format, number | undefined, number, boolean]>([
   ['a knob that the digits allow', ['1.1', '11.2'], DAMPER, 11.3, 11.2, false],
   ['a knob that shows a lost 1', ['1.2', '11.2'], DAMPER, 11.3, 11.2, true],
   ['a knob that places a lost point', ['74'], DAMPER, 7.4, 7.4, true],
+  ['a lost point that must be there', ['1222'], SPRING, undefined, 122.2, true],
+  ['a lost point, or a lost last digit', ['512'], SPRING, undefined, 51.2, false],
   ['a knob elsewhere', ['7.4'], DAMPER, 14, 7.4, false],
   ['a lost last digit, which no knob shows', ['7'], DAMPER, 7.2, 7, false],
   ['a plain number off the step', ['24.63'], formatOf('antirollFront'), 24.6, 24.63, true],

@@ -33,6 +33,8 @@ const PLAUSIBLE: Partial<Record<Unit, Pick<Format, 'range' | 'usual'>>> = {
 
 /** What is left of a text's probability when it has to be mended: a lost point, a blurred suffix, a stray mark. */
 const MENDED = 0.5
+/** For a point that must be there, since few cars go as high as the bare digits. */
+const NEEDED_POINT = 0.7
 const LOST_MINUS = 0.25
 /** For other decimals than expected. Too few to show one step may mean a lost last digit, which no knob would show. */
 const OTHER_DECIMALS = { enough: 0.3, tooFew: 0.05 }
@@ -92,15 +94,16 @@ export const supportFrom = ({ step, usual }: Format, value: number): number => {
 const foldValue: Fold = (character) => foldDigits(character).toLowerCase().replace(/[ac-z/]/, 'x')
 
 /** Digits and points as they stand, and with a lost point put back. Adding 0 turns a toe's −0.0 into 0. */
-const numbersIn = (digits: string, { decimals, step }: Format): Decoded<number>[] => {
+const numbersIn = (digits: string, { decimals, step, usual }: Format): Decoded<number>[] => {
   const plain = PLAIN_NUMBER.exec(digits)
   const printed = plain?.[1]?.length ?? 0
   const ifOther = 1 / 10 ** printed <= step ? OTHER_DECIMALS.enough : OTHER_DECIMALS.tooFew
   const asPrinted = { value: Number(digits) + 0, probability: printed === decimals ? 1 : ifOther }
   const hasLostPoint = decimals > 0 && /^-?\d+$/.test(digits) && digits.replace('-', '').length > decimals
+  const ifLost = usual && Number(digits) > usual.max ? NEEDED_POINT : MENDED
   return [
     ...plain ? [asPrinted] : [],
-    ...hasLostPoint ? [{ value: Number(digits) / 10 ** decimals + 0, probability: MENDED }] : [],
+    ...hasLostPoint ? [{ value: Number(digits) / 10 ** decimals + 0, probability: ifLost }] : [],
   ]
 }
 
