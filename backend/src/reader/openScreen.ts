@@ -32,7 +32,7 @@ const WORD_ASPECT = 2
 /** A few words show that a photo is upright and steady. Finding otherwise takes more, and a clear lead. */
 const FIRST_PROBES = 3
 const ALL_PROBES = 10
-const CLEAR_LEAD = 0.2
+const CLEAR_LEAD = 0.12
 /** Upside-down words score well below the first, and shaken ones below the second. */
 const LEGIBILITY = { upright: 0.88, crisp: 0.97 }
 /** A photo whose edges are this sharp was not shaken, however its words read. */
@@ -86,7 +86,11 @@ const isSideways = (boxes: Box[]) =>
 
 /** The mean probability of the characters in each of some words of middling length. The shortest are often icons. */
 const legibilitiesOf = async (screen: Screen, probes: number): Promise<number[]> => {
-  const words = screen.boxes.filter((box) => aspectOf(box) > WORD_ASPECT).sort((a, b) => aspectOf(a) - aspectOf(b))
+  // Blur breaks faint lines into slivers, which no way of looking can read.
+  const lowest = quantile(screen.boxes.map(heightOf), 0.5)
+  const words = screen.boxes
+    .filter((box) => aspectOf(box) > WORD_ASPECT && heightOf(box) >= lowest)
+    .sort((a, b) => aspectOf(a) - aspectOf(b))
   const readings = await screen.read(words.slice(words.length / 3).slice(0, probes), 'skim')
   return readings.map(({ characters }) => meanBy(characters, ({ probability }) => probability) || 0)
 }
