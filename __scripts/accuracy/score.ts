@@ -1,4 +1,4 @@
-import { type FieldKey, type Fields, isSliderKey, isTrusted, type Readout, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { type FieldKey, type Fields, isSliderKey, isTrusted, isTrustedMatch, type Readout } from '@ctc/contract'
 import type { Truth } from './labels'
 
 /** Power and weight are converted, so they are right to the nearest kW or kg. */
@@ -46,7 +46,7 @@ const trustedMistakes = (truth: Truth, readout: Readout): string[] => {
   const { fields, locked, candidates: [first] } = readout
   const isJudged = (key: string) =>
     key in valuesOf(truth) || isSliderKey(key) || ALWAYS_LABELLED.includes(key) || (key === 'tires' && 'tires' in truth)
-  const isOtherCar = truth.car && first?.score >= TRUSTED_CONFIDENCE && rankOf(truth, readout) !== 0
+  const isOtherCar = truth.car && isTrustedMatch(first) && rankOf(truth, readout) !== 0
   const isOtherGame = truth.game && !truth.mayRefuse && isTrusted(fields.game) && fields.game?.value !== truth.game
   const isOtherGraph = isTrusted(fields.topGearSpeed) && graphErrorOf(truth, readout) > GRAPH_TOLERANCE.wrong
   return [

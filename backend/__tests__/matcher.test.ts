@@ -1,4 +1,4 @@
-import { type Game, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { type Game, isTrustedMatch, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import fc from 'fast-check'
 import { gameOfCar, matchCar, type ShownCar } from '@/cars'
 import { labelOf, readCars, type Listing } from '@/cars/lists'
@@ -7,7 +7,6 @@ import { createMatcher } from '@/cars/matcher'
 const cars = readCars()
 const rows = cars.flatMap((car) => car.listings.map((listing) => ({ car, listing })))
 const firstLabel = (shown: ShownCar) => matchCar(shown)[0]?.label
-const isTrusted = ({ score }: { score: number }) => score >= TRUSTED_CONFIDENCE
 
 describe('the car lists', () => {
   test('hold each car once, under an id of its own', () => {
@@ -142,7 +141,7 @@ describe('matching a name', () => {
   test('is sure of none of several cars that fit equally', () => {
     const candidates = matchCar({ place: 'card', title: 'M3', subtitle: 'BMW' })
     expect(candidates.map(({ model }) => model)).toEqual(['M3', 'M3', 'M3'])
-    expect(candidates.filter(isTrusted)).toEqual([])
+    expect(candidates.filter(isTrustedMatch)).toEqual([])
   })
 
   test('lets stock figures break a tie, but never overrule a name', () => {
@@ -167,10 +166,10 @@ describe('matching a name', () => {
     '2016 Ferrari 488 Spider', '2004 Skoda Fabia RS', '2022 Toyota GR', '2019 Honda Civic', '2008 Dacia Sandero',
   ])('is sure of no car for the unlisted %s', (title) => {
     const [year, make, ...model] = title.split(' ')
-    expect(matchCar({ place: 'header', title }).filter(isTrusted)).toEqual([])
-    expect(matchCar({ place: 'card', title: model.join(' '), subtitle: `${year} ${make}` }).filter(isTrusted)).toEqual(
-      [],
-    )
+    expect(matchCar({ place: 'header', title }).filter(isTrustedMatch)).toEqual([])
+    expect(
+      matchCar({ place: 'card', title: model.join(' '), subtitle: `${year} ${make}` }).filter(isTrustedMatch),
+    ).toEqual([])
   })
 
   test.each(['', '...', 'Jump to Manufacturer', '我的车辆'])('offers nothing for "%s"', (title) => {
@@ -237,7 +236,7 @@ describe('every listed car', () => {
   test('comes first, and is trusted, under its own header', () => {
     const missed = rows.filter(({ car, listing }) => {
       const [first] = matchCar({ place: 'header', title: labelOf(listing), game: listing.game })
-      return first.carId !== car.carId || !isTrusted(first)
+      return first.carId !== car.carId || !isTrustedMatch(first)
     })
     expect(missed.map(({ listing }) => labelOf(listing))).toEqual([])
   }, 60_000)
@@ -248,7 +247,7 @@ describe('every listed car', () => {
       const shown = damaged(listing, () => dice.next().value / 10_000)
       const candidates = matchCar(shown)
       const rank = candidates.findIndex(({ carId }) => carId === car.carId)
-      return { rank, isSure: candidates.some(isTrusted) }
+      return { rank, isSure: candidates.some(isTrustedMatch) }
     })
     const share = (has: (result: typeof results[number]) => boolean) => results.filter(has).length / results.length
     expect(share(({ rank }) => rank >= 0)).toBeGreaterThanOrEqual(0.99)
@@ -264,7 +263,7 @@ describe('every listed car', () => {
         .filter((_, index) => index % FOLDS === fold)
         .flatMap(({ listings: [listing] }) =>
           match({ place: 'header', title: labelOf(listing) })
-            .filter(isTrusted)
+            .filter(isTrustedMatch)
             .map(({ label }) => `${labelOf(listing)} as ${label}`),
         )
     })

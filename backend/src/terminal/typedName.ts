@@ -1,4 +1,4 @@
-import { TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { isTrustedMatch } from '@ctc/contract'
 import type { TypedCar } from '@ctc/tuning'
 import { maxBy } from 'es-toolkit'
 import { matchCar } from '@/cars'
@@ -9,7 +9,7 @@ export const matchTypedName = (typed: TypedCar, name: string): { typed: TypedCar
   const matches = (['header', 'card'] as const).map((place) => matchCar({ place, title: name, game, figures }))
   const candidates = maxBy(matches, ([best]) => best?.score ?? 0) ?? []
   const [listed] = candidates
-  if (listed && listed.score >= TRUSTED_CONFIDENCE) {
+  if (isTrustedMatch(listed)) {
     return { typed: { ...typed, listed, figures: { ...typed.figures, name: listed.label } }, warnings: [] }
   }
   const nearest = listed ? ` The nearest: ${candidates.map(({ label }) => label).join('; ')}.` : ''

@@ -91,6 +91,10 @@ const candidateSchema = z.object({
 })
 export type Candidate = z.infer<typeof candidateSchema>
 
+/** Whether a listed car fits the name well enough that the player need not choose. */
+export const isTrustedMatch = (candidate?: { score: number }): boolean =>
+  isTrusted(candidate && { confidence: candidate.score })
+
 export const readoutSchema = z.object({
   pageType: z.enum(PAGE_TYPES),
   fields: fieldsSchema,

@@ -1,4 +1,4 @@
-import { type Candidate, type Fields, gamesWithPi, isTrusted, type Readout, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { type Candidate, type Fields, gamesWithPi, isTrusted, isTrustedMatch, type Readout } from '@ctc/contract'
 import { round } from 'es-toolkit'
 import { gameOfCar, type matchCar } from '@/cars'
 import { toField } from '@/reader/field'
@@ -27,7 +27,7 @@ export const YEAR_AND_MAKE = /[12I][\dO]{3}(\s?[A-Z]|\s0)[A-Z01].*/i
 export const scoreOf = (naming?: Naming): number => naming?.candidates.at(0)?.score ?? 0
 
 /** Whether the best candidate fits well enough to be trusted. */
-export const isMatched = (naming?: Naming): boolean => scoreOf(naming) >= TRUSTED_CONFIDENCE
+export const isMatched = (naming?: Naming): boolean => isTrustedMatch(naming?.candidates.at(0))
 
 /** The same candidates, none of them trusted. */
 export const doubtNaming = (naming: Naming): Naming => ({

@@ -1,4 +1,4 @@
-import { isTrusted, type Readout, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { isTrusted, isTrustedMatch, type Readout } from '@ctc/contract'
 import { deburr } from 'es-toolkit'
 import type { CarName } from './types'
 
@@ -7,7 +7,7 @@ const LIKELY_SCORE = 0.3
 
 /** The car that a shot names, if its name is in the frame. */
 export const carNameOf = ({ candidates: [best], fields: { name } }: Readout): CarName | undefined => {
-  if (best && best.score >= TRUSTED_CONFIDENCE) {
+  if (isTrustedMatch(best)) {
     return { text: best.label, listId: best.carId }
   }
   if (name && isTrusted(name)) {

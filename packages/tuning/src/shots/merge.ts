@@ -5,11 +5,11 @@ import {
   type Fields,
   gamesWithPi,
   isTrusted,
+  isTrustedMatch,
   type NumberField,
   PAGE_TYPES,
   type Readout,
   SLIDER_KEYS,
-  TRUSTED_CONFIDENCE,
   type Unit,
 } from '@ctc/contract'
 import { last, partition, pick, takeRightWhile } from 'es-toolkit'
@@ -70,7 +70,7 @@ export const mergeReadouts = (shots: Readout[]): MergedReadout => {
     locked,
     unread: [],
     candidates,
-    listed: candidates.find(({ score }) => score >= TRUSTED_CONFIDENCE),
+    listed: candidates.find(isTrustedMatch),
     earlier: earlierReadings(tuning, fields),
   }
 }
