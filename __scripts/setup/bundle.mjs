@@ -18,7 +18,8 @@ const writeBundle = async () => {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    // The workspace packages go inside, since they are not published.
+    // The workspace packages go inside, since they are not published. So do the few helpers used from es-toolkit and
+    // d3-array, which would otherwise load hundreds of files at every start.
     external: Object.keys(dependencies),
     write: false,
   })

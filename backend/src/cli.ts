@@ -1,7 +1,6 @@
 #!/usr/bin/env node
 import { InputError, TUNE_STYLES } from '@ctc/tuning'
 import { Command, CommanderError } from 'commander'
-import { read } from '@/terminal/readCommand'
 import { tune } from '@/terminal/tuneCommand'
 import { UsageError } from '@/utils/UsageError'
 import { watchOutput } from '@/utils/watchOutput'
@@ -24,16 +23,17 @@ program.command('tune')
   .option('--json', 'print JSON in place of the table')
   .action(tune)
 
+// These two load their code when they run, so that a typed car's tune waits for neither the reader nor the server.
 program.command('read')
   .description('print what the reader makes of one photo, as JSON')
   .argument('<photo>', 'a photo or a screenshot of any of the ten pages')
   .option('--explain <file>', 'also save the straightened photo as a PNG, with all that was found marked on it')
-  .action(read)
+  .action(async (photo: string, options: { explain?: string }) =>
+    (await import('@/terminal/readCommand')).read(photo, options))
 
 program.command('serve')
   .description('run the photo reader, on CTC_HOST and CTC_PORT')
   .option('--web <folder>', 'also serve this web export of the app')
-  // Loaded here, so that `tune` does not wait for the server's libraries.
   .action(async ({ web }: { web?: string }) => (await import('@/index')).serve(web))
 
 watchOutput()
