@@ -1,7 +1,7 @@
 const node = require('../jest.node.config')
 
 /** These are published as ES modules only, so Babel has to see them. */
-const ES_MODULES = 'p-queue|p-timeout|file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit'
+const ES_MODULES = 'onnx-buf|p-queue|p-timeout|file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit'
 
 module.exports = {
   ...node,

@@ -1,9 +1,13 @@
 import fs from 'node:fs'
 import type { Worker } from 'node:worker_threads'
+import { fromBinary } from '@bufbuild/protobuf'
+import { ModelProtoSchema } from 'onnx-buf'
 import sharp from 'sharp'
 import { createReader } from '@/reader'
 import { MAX_WORK, withBudget } from '@/reader/ocr/budget'
+import { MODEL_FILES } from '@/reader/ocr/models'
 import { loadNetwork } from '@/reader/ocr/network'
+import { streamline } from '@/reader/ocr/streamline'
 import { SAMPLE_LABELS } from '../../../__scripts/pages/sample'
 import { seeded } from '../../../__scripts/pages/seeded'
 import { samplePath } from '../samples'
@@ -48,8 +52,28 @@ describe('the workers', () => {
   })
 
   test('report a model that cannot be loaded', async () => {
-    await expect(loadNetwork('missing.onnx', 1, 1)).rejects.toMatchObject({ message: expect.stringMatching(/missing/) })
+    await expect(loadNetwork(Buffer.from('no model'), 1, 1))
+      .rejects.toMatchObject({ message: expect.stringMatching(/model/) })
   })
+})
+
+test.each(['detector', 'recogniser'] as const)('the streamlined %s answers as the published one does', async (name) => {
+  const [width, height] = [320, name === 'detector' ? 64 : 48]
+  const line = `<svg width="${width}" height="${height}"><text x="9" y="36" font-size="30">Springs 512.7</text></svg>`
+  const grey = await sharp(Buffer.from(line)).flatten({ background: '#eee' }).greyscale().raw().toBuffer()
+  const draw = () => Float32Array.from([...grey, ...grey, ...grey], (level) => level / 128 - 1)
+  const file = fs.readFileSync(MODEL_FILES[name])
+  const models = [file, streamline(file)]
+  const [published, streamlined] = await Promise.all(models.map(async (model) => {
+    const network = await loadNetwork(model, 1, 1)
+    return network.run(draw, width, height).finally(network.close)
+  }))
+  const [before, after] = models.map((model) =>
+    fromBinary(ModelProtoSchema, model).graph!.node.filter(({ opType }) => opType === 'Add').length)
+
+  expect(published.some((chance) => chance > 0.1 && chance < 0.9)).toBe(true)
+  expect(published.every((chance, at) => Math.abs(chance - streamlined[at]) < 0.001)).toBe(true)
+  expect(after).toBeLessThan(before / 3)
 })
 
 describe('the budget', () => {

@@ -19,14 +19,14 @@ const WORKER_LIMITS = { maxYoungGenerationSizeMb: 1 }
  * With `sparseFrom`, the output holds only the values that reach it, each after its index.
  */
 export const loadNetwork = async (
-  file: string,
+  model: Uint8Array,
   copies: number,
   threads: number,
   sparseFrom?: number,
 ): Promise<Network> => {
   const pool = new Piscina<unknown, Float32Array>({
     filename: NETWORK_WORKER_FILE,
-    workerData: { file, threads, sparseFrom },
+    workerData: { model, threads, sparseFrom },
     minThreads: copies,
     maxThreads: copies,
     stricterFIFO: true,

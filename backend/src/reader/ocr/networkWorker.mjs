@@ -15,7 +15,7 @@ let session
 /** Loading is part of a task, because the pool would leave tasks waiting on a worker that failed to start. */
 export const load = async () => {
   runtime ??= await import('onnxruntime-node')
-  session ??= await runtime.InferenceSession.create(workerData.file, SESSION_OPTIONS)
+  session ??= await runtime.InferenceSession.create(workerData.model, SESSION_OPTIONS)
 }
 
 /** Nearly all of a recogniser's output is 0, and sending it whole keeps the main thread's collector busy. */
