@@ -2,7 +2,7 @@ import { type Cause, type Fields, isTrusted, type Readout, slidersOn } from '@ct
 import { findKey, isEqual, mapValues } from 'es-toolkit'
 import { aspectOf, type Box, centreX, enclose, grow, heightOf } from '@/reader/image/box'
 import { CHANNELS, greyOf } from '@/reader/image/raster'
-import { evenSample, median, quantile } from '@/reader/numbers'
+import { evenSample, median, quantile, quantiles } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 
 /**
@@ -15,8 +15,9 @@ const LIMITS = {
 }
 type Limits = typeof LIMITS.severe
 
-/** A line of text is measured at this height, and a screen on this many of its lines. */
+/** A line of text is measured at this height for this many heights, and a screen on this many of its lines. */
 const LINE_PX = 32
+const LENGTH_MEASURED = 3
 const LINES_MEASURED = 40
 /** It takes this many lines to show that a fault is the photo's. */
 const FEWEST_LINES = 3
@@ -51,10 +52,10 @@ interface Print {
 const measurePrint = (screen: Screen, box: Box): Print => {
   const patch = screen.patch(box, LINE_PX * aspectOf(box), LINE_PX)
   const grey = greyOf(patch)
-  const [darkest, ground, lightest] = [OUTLIERS, 0.5, 1 - OUTLIERS].map((share) => quantile(grey, share))
+  const [darkest, ground, lightest] = quantiles(grey, [OUTLIERS, 0.5, 1 - OUTLIERS])
   const steepest = (stride: number) =>
     quantile(grey.subarray(2 * stride).map((level, at) => Math.abs(level - grey[at]) / 2), 1 - OUTLIERS)
-  const isClipped = (at: number) => patch.data.subarray(at, at + CHANNELS).some((level) => level >= CLIPPED_LEVEL)
+  const isClipped = (at: number) => Math.max(patch.data[at], patch.data[at + 1], patch.data[at + 2]) >= CLIPPED_LEVEL
   return {
     isDarkOnLight: ground - darkest > lightest - ground,
     contrast: lightest - darkest,
@@ -79,7 +80,8 @@ const burnOf = (prints: Print[]): number => {
 const faultsOf = (screen: Screen): Faults => {
   const { boxes, view: { fill, obliquityDeg, edgeSpread } } = screen
   const lines = evenSample(boxes, LINES_MEASURED)
-  const prints = lines.map((box) => measurePrint(screen, box))
+  const prints = lines.map((box) =>
+    measurePrint(screen, { ...box, right: Math.min(box.right, box.left + LENGTH_MEASURED * heightOf(box)) }))
   const [burn, softness] = [burnOf(prints), median(prints.map((print) => print.softness))]
   const linePx = lines.length < FEWEST_LINES ? NaN : median(lines.map(heightOf))
   // Large print in a small part of the frame is a sparse screen, and not a far one.

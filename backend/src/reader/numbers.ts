@@ -2,16 +2,30 @@ import type { Range } from '@ctc/contract'
 
 // Sums over rows of pixels. The libraries' own either refuse typed arrays or are several times slower on them.
 
-/** The number that `share` of them are below. NaN for none. */
-export const quantile = (numbers: ArrayLike<number>, share: number): number =>
-  Float64Array.from(numbers).sort()[Math.floor(numbers.length * share)] ?? NaN
+/** For each share, the number that so many of them are below, interpolated as d3's is. NaN for none. */
+export const quantiles = (numbers: ArrayLike<number>, shares: number[]): number[] => {
+  const sorted = new Float64Array(numbers).sort()
+  return shares.map((share) => {
+    const place = (sorted.length - 1) * share
+    const [below, above] = [sorted[Math.floor(place)], sorted[Math.ceil(place)]]
+    return below + (above - below) * (place % 1)
+  })
+}
 
-/** The middle number, or the upper of the middle two. */
+/** The number that `share` of them are below. */
+export const quantile = (numbers: ArrayLike<number>, share: number): number => quantiles(numbers, [share])[0]
+
+/** The middle number, or halfway between the middle two. */
 export const median = (numbers: ArrayLike<number>): number => quantile(numbers, 0.5)
 
 /** The average. NaN for none. */
-export const mean = (numbers: ArrayLike<number>): number =>
-  Float64Array.from(numbers).reduce((sum, number) => sum + number, 0) / numbers.length
+export const mean = (numbers: ArrayLike<number>): number => {
+  let sum = 0
+  for (let at = 0; at < numbers.length; at++) {
+    sum += numbers[at]
+  }
+  return sum / numbers.length
+}
 
 /**
  * The nearest number within bounds. In a loop over pixels, comparing is several times as fast as `Math.min` and
@@ -33,7 +47,22 @@ export interface Stretch {
 export const lengthOf = ({ start, end }: Stretch): number => end - start
 
 /** The highest value, or 0 for none. */
-export const peakOf = (profile: Float32Array): number => profile.reduce((peak, value) => Math.max(peak, value), 0)
+export const peakOf = (profile: Float32Array): number => {
+  let peak = 0
+  for (let x = 0; x < profile.length; x++) {
+    peak = profile[x] > peak ? profile[x] : peak
+  }
+  return peak
+}
+
+/** The lower of two profiles in each column. */
+export const lowerOf = (one: Float32Array, other: Float32Array): Float32Array => {
+  const lower = new Float32Array(one.length)
+  for (let x = 0; x < lower.length; x++) {
+    lower[x] = Math.min(one[x], other[x])
+  }
+  return lower
+}
 
 /** The part of a profile between two columns, either of which may lie outside it. */
 export const within = (profile: Float32Array, start: number, end: number): Float32Array =>

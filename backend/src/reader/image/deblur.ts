@@ -5,7 +5,7 @@ import { boxInPhoto, type Plane } from '@/reader/image/plane'
 import { chain, invert, scale, shift } from '@/reader/image/projection'
 import { CHANNELS, lightOf, type Raster, warp } from '@/reader/image/raster'
 import type { Trail } from '@/reader/image/shake'
-import { clampFast, quantile } from '@/reader/numbers'
+import { clampFast, quantiles } from '@/reader/numbers'
 
 /** A longer trail takes more rounds to undo. Still more would only bring up noise. */
 const ROUNDS_PER_PX = 4
@@ -47,7 +47,7 @@ const spreadOut = (light: Float32Array, spread: Spread): Float32Array => {
  */
 const deconvolve = (seen: Float32Array, spreads: Spread[], rounds: number): Float32Array => {
   const sample = seen.filter((_, at) => at % Math.ceil(Math.cbrt(seen.length)) === 0)
-  const [darkest, ground, lightest] = [OUTLIERS, 0.5, 1 - OUTLIERS].map((share) => quantile(sample, share))
+  const [darkest, ground, lightest] = quantiles(sample, [OUTLIERS, 0.5, 1 - OUTLIERS])
   const [min, max] = ground - darkest < lightest - ground ? [darkest, 1] : [0, lightest]
   const sharp = seen.slice()
   const ahead = seen.slice()

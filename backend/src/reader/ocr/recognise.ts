@@ -50,10 +50,12 @@ const toPlanes = (patch: Raster, inset: { x: number, y: number }, look: Look) =>
     }
   }
   const gain = 2 * polarity / Math.max(MIN_CONTRAST, lightest - darkest)
-  const plane = grey.map((value) => clampFast((value - (darkest + lightest) / 2) * gain, -1, 1))
-  const planes = new Float32Array(plane.length * CHANNELS)
-  for (let channel = 0; channel < CHANNELS; channel++) {
-    planes.set(plane, channel * plane.length)
+  const planes = new Float32Array(grey.length * CHANNELS)
+  for (let at = 0; at < grey.length; at++) {
+    planes[at] = clampFast((grey[at] - (darkest + lightest) / 2) * gain, -1, 1)
+  }
+  for (let channel = 1; channel < CHANNELS; channel++) {
+    planes.copyWithin(channel * grey.length, 0, grey.length)
   }
   return planes
 }

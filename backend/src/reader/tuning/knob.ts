@@ -1,7 +1,7 @@
 import { cumsum, maxIndex } from 'd3-array'
 import { clamp, maxBy, range, sumBy } from 'es-toolkit'
 import { CHANNELS } from '@/reader/image/raster'
-import { lengthOf, median, smooth, type Stretch, within } from '@/reader/numbers'
+import { lengthOf, lowerOf, median, smooth, type Stretch, within } from '@/reader/numbers'
 import type { InkLine } from '@/reader/tuning/marks'
 import { BLUR, INK_SHARE, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
 
@@ -29,8 +29,7 @@ const bulgeOf = ({ ink, width }: Strip, row: number, track: Stretch): Float32Arr
   const middle = smooth(inkAlong(row), 1)
   const middleInk = median(within(middle, track.start, track.end))
   for (let offset = 1; offset <= Math.min(KNOB_RADIUS, row, 2 * MIDDLE - row); offset++) {
-    const [above, below] = [inkAlong(row - offset), inkAlong(row + offset)]
-    const both = above.map((value, x) => Math.min(value, below[x]))
+    const both = lowerOf(inkAlong(row - offset), inkAlong(row + offset))
     const usual = median(within(both, track.start, track.end))
     const trackShare = usual / Math.max(1, middleInk)
     for (let x = 0; x < width && trackShare < INK_SHARE.core; x++) {

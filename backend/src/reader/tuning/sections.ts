@@ -2,7 +2,7 @@ import { GEAR_KEYS, type SliderKey, TUNING_PAGES, type TuningPage } from '@ctc/c
 import { maxBy } from 'es-toolkit'
 import { aspectOf, type Box } from '@/reader/image/box'
 import { CHANNELS } from '@/reader/image/raster'
-import { quantile } from '@/reader/numbers'
+import { quantiles } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 import { ALIKE, isLabel, likenessTo, type Section, SECTIONS, skimFor, TAB_NAMES } from '@/reader/tuning/wording'
 
@@ -149,7 +149,7 @@ export const matchSections = async <T extends LabelLine>(
 const coloursOf = (screen: Screen, box: Box): number[] => {
   const { data } = screen.patch(box, TAB_PATCH.width, TAB_PATCH.height)
   return [0, 1, 2].flatMap((channel) =>
-    [0.1, 0.5, 0.9].map((share) => quantile(data.filter((_, at) => at % CHANNELS === channel), share)))
+    quantiles(data.filter((_, at) => at % CHANNELS === channel), [0.1, 0.5, 0.9]))
 }
 
 /** The tab that is open above the sliders: the only one that is named, or the one whose colours are like no other's. */

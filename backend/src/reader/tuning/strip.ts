@@ -62,9 +62,14 @@ export const BLUR = px(0.13)
 /** Whatever is inked ends where it falls below the first share of its strength, and its core is above the second. */
 export const INK_SHARE = { edge: 0.3, core: 0.7 }
 
-/** The length of the colour at one index. */
-export const sizeAt = (planes: Planes, index: number): number =>
-  Math.sqrt(planes[0][index] ** 2 + planes[1][index] ** 2 + planes[2][index] ** 2)
+/** The length of each pixel's colour. */
+export const sizesOf = ([brightness, redness, blueness]: Planes): Float32Array => {
+  const sizes = new Float32Array(brightness.length)
+  for (let at = 0; at < sizes.length; at++) {
+    sizes[at] = Math.sqrt(brightness[at] * brightness[at] + redness[at] * redness[at] + blueness[at] * blueness[at])
+  }
+  return sizes
+}
 
 const toPlanes = (data: Uint8Array): Planes => {
   const [brightness, redness, blueness] = [0, 1, 2].map(() => new Float32Array(data.length / CHANNELS))
@@ -86,10 +91,10 @@ const medianOfFive = (a: number, b: number, c: number, d: number, e: number): nu
 /** Takes from each pixel the median of its column's background rows. */
 const subtractBackground = (plane: Float32Array, width: number, rows: number[]) => {
   const [first, second, third, fourth, fifth] = rows.map((row) => plane.slice(row * width, (row + 1) * width))
-  for (let x = 0; x < width; x++) {
-    const background = medianOfFive(first[x], second[x], third[x], fourth[x], fifth[x])
-    for (let at = x; at < plane.length; at += width) {
-      plane[at] -= background
+  const background = first.map((level, x) => medianOfFive(level, second[x], third[x], fourth[x], fifth[x]))
+  for (let start = 0; start < plane.length; start += width) {
+    for (let x = 0; x < width; x++) {
+      plane[start + x] -= background[x]
     }
   }
 }
@@ -110,14 +115,10 @@ const sampleStrip = (screen: Screen, label: Box, { left, textHeight }: Grid, rea
   const difference = toPlanes(colours)
   const backgroundRows = BACKGROUND_AT.map((share) => MIDDLE + Math.round(share * Math.min(MIDDLE, px(reach))))
   difference.forEach((plane) => subtractBackground(plane, width, backgroundRows))
-  const ink = new Float32Array(width * STRIP_ROWS)
-  for (let at = 0; at < ink.length; at++) {
-    ink[at] = sizeAt(difference, at)
-  }
   return {
     width,
     difference,
-    ink,
+    ink: sizesOf(difference),
     colours,
     toColumn: (screenX) => Math.round((screenX - left) / unit),
     toBox: (from, to) => ({

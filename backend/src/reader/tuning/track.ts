@@ -2,6 +2,7 @@ import { maxBy, range } from 'es-toolkit'
 import {
   bridge,
   lengthOf,
+  lowerOf,
   mean,
   median,
   quantile,
@@ -12,7 +13,7 @@ import {
 } from '@/reader/numbers'
 import { findKnob, KNOB_RADIUS, knobAround } from '@/reader/tuning/knob'
 import type { InkLine } from '@/reader/tuning/marks'
-import { BLUR, INK_SHARE, inkBetween, MIDDLE, px, sizeAt, type Strip } from '@/reader/tuning/strip'
+import { BLUR, INK_SHARE, inkBetween, MIDDLE, px, sizesOf, type Strip } from '@/reader/tuning/strip'
 
 const MAX_OFFSET = px(0.2)
 /** From a track's middle to just clear of the thickest one. */
@@ -49,17 +50,15 @@ export interface TrackLine {
 
 /** How far each column's pixel in this row stands out from those above and below it. */
 const ridgeAlong = ({ difference, ink, width }: Strip, row: number): Float32Array => {
-  const planes = difference.map((plane) => {
+  const sizes = sizesOf(difference.map((plane) => {
     const ridge = new Float32Array(width)
     for (let x = 0, at = row * width; x < width; x++, at++) {
       ridge[x] = plane[at] - (plane[at - CLEARANCE * width] + plane[at + CLEARANCE * width]) / 2
     }
     return smooth(ridge, SMOOTHING)
-  })
+  }))
   // The blank beside a line of text stands out from it too, but has no ink of its own.
-  return smooth(ink.subarray(row * width, (row + 1) * width), SMOOTHING).map((own, x) =>
-    Math.min(own, sizeAt(planes, x)),
-  )
+  return lowerOf(sizes, smooth(ink.subarray(row * width, (row + 1) * width), SMOOTHING))
 }
 
 /**
@@ -151,9 +150,8 @@ const hiddenEnd = ({ strip }: InkLine, { row, core }: TrackLine, knob: Stretch, 
   return stub > 1 ? first + outwards * stub : (knob.start + knob.end) / 2
 }
 
-const endOf = (line: InkLine, track: TrackLine, outwards: Outwards): End => {
+const endOf = (line: InkLine, track: TrackLine, inner: Stretch | undefined, outwards: Outwards): End => {
   const edge = edgeOf(track.core, outwards)
-  const inner = findKnob(line, track.row, { start: track.core.start + KNOB_RADIUS, end: track.core.end - KNOB_RADIUS })
   // With the knob elsewhere, what stands at the edge is a marker or the value's first digit.
   const isElsewhere = inner && Math.abs(edgeOf(inner, outwards) - edge) > KNOB_RADIUS
   const knob
@@ -193,10 +191,19 @@ export const agreeOnTrack = (
   // A line beside the sliders, such as the gear graph's, has no vote.
   const strongest = maxBy(rows, ({ track, isLabelled }) => (track?.strength ?? 0) * (isLabelled ? 1 : WEAK_VOTE))?.track
   const isOurs = ({ core }: TrackLine) => !!strongest && (liesOn(core, strongest.core) || liesOn(strongest.core, core))
-  const endsTo = (outwards: Outwards) => rows.flatMap(({ line, track, isLabelled }) => {
-    const end = track && isOurs(track) && endOf(line, track, outwards)
-    return end ? [{ ...end, weight: (end.isClear ? 1 : WEAK_VOTE) * (isLabelled ? 1 : WEAK_VOTE ** 2) }] : []
+  const votes = rows.flatMap(({ line, track, isLabelled }) => {
+    if (!track || !isOurs(track)) {
+      return []
+    }
+    const { row, core } = track
+    const inner = findKnob(line, row, { start: core.start + KNOB_RADIUS, end: core.end - KNOB_RADIUS })
+    const voteOn = (outwards: Outwards): Vote => {
+      const end = endOf(line, track, inner, outwards)
+      return { ...end, weight: (end.isClear ? 1 : WEAK_VOTE) * (isLabelled ? 1 : WEAK_VOTE ** 2) }
+    }
+    return { start: voteOn(-1), end: voteOn(1) }
   })
-  const shared = strongest && { start: agreeOn(endsTo(-1), -1), end: agreeOn(endsTo(1), 1) }
+  const shared = strongest
+    && { start: agreeOn(votes.map(({ start }) => start), -1), end: agreeOn(votes.map(({ end }) => end), 1) }
   return shared && shared.end > shared.start ? shared : undefined
 }
