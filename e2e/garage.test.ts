@@ -94,3 +94,18 @@ test('a double tap sets one tab, and on the last Next stops at the Garage', asyn
   await doubleTap('Next', garage)
   await garage()
 })
+
+test('a tap on a tire compound moves none of them', async () => {
+  const { page } = await install({ viewport: SMALL_PHONE })
+  await addSampleCar(page)
+  await tap(page, 'Step 2: Parts', 'tab')
+  const placesAfterTap = async (compound: string) => {
+    const name = `Tires on the car: ${compound}`
+    await tap(page, name, 'radio')
+    await page.getByRole('radio', { name, checked: true }).waitFor()
+    return page.getByRole('radio').evaluateAll((chips: HTMLElement[]) =>
+      chips.map((chip) => [chip.offsetLeft, chip.offsetTop, chip.offsetWidth]))
+  }
+
+  expect(await placesAfterTap('Snow')).toEqual(await placesAfterTap('Semi-slick'))
+})

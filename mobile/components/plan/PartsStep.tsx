@@ -1,7 +1,7 @@
 import { TIRES, type Tires } from '@ctc/contract'
 import { type PartAdvice, textKey } from '@ctc/tuning'
-import Chips from '@/components/review/Chips'
 import AppText from '@/components/ui/AppText'
+import Chips from '@/components/ui/Chips'
 import Notice from '@/components/ui/Notice'
 import Panel from '@/components/ui/Panel'
 import type { PlanActions } from '@/hooks/useCarPlan'

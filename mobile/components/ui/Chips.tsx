@@ -5,21 +5,21 @@ import Inline from '@/components/ui/Inline'
 import Tappable from '@/components/ui/Tappable'
 import { colors, radius, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
-import type { Option } from '@/utils/fieldText'
 
 interface ChipsProps {
   /** What is being chosen, which is spoken with each option. */
   subject: string
-  options: Option[]
+  options: { value: string, label: string }[]
   selected: string
   onSelect: (value: string) => void
 }
 
-/** A few short options side by side, of which one holds. */
+/** A few short options side by side, of which one holds. Each has an icon, so that a tap moves none of them. */
 const Chips = ({ subject, options, selected, onSelect }: ChipsProps) => (
   <Inline wrap role="radiogroup">
     {options.map(({ value, label }) => {
       const checked = value === selected
+      const color = checked ? colors.primaryText : colors.text
       return (
         <Tappable
           key={value}
@@ -29,8 +29,8 @@ const Chips = ({ subject, options, selected, onSelect }: ChipsProps) => (
           onPress={() => onSelect(value)}
           style={[styles.chip, checked && styles.checked]}
         >
-          {checked && <Icon name="check" color={colors.primaryText} size={16} />}
-          <AppText variant="label" color={checked ? colors.primaryText : colors.text}>{label}</AppText>
+          <Icon name={checked ? 'check-circle' : 'radio-button-unchecked'} color={color} size={16} />
+          <AppText variant="label" color={color}>{label}</AppText>
         </Tappable>
       )
     })}
