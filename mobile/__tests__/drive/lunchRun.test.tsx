@@ -13,6 +13,7 @@ import * as PlanService from '@/services/PlanService'
 import * as RunService from '@/services/RunService'
 import * as VerdictService from '@/services/VerdictService'
 import { formatTime } from '@/utils/times'
+import { rawDatabase } from '../support/sqliteEngine'
 import { addDrivenCar, addRun, openLink, passDatagrams, press, setTabs, type } from './support'
 
 const DATE = '2030-05-17'
@@ -51,6 +52,8 @@ const typeGears = async (gearing) => {
   }
 }
 
+const EASY_TARGET_MS = 90_000
+
 const playPass = async () => {
   await press('Go to the strip')
   await screen.findByRole('button', { name: 'Hold to stage' })
@@ -58,9 +61,13 @@ const playPass = async () => {
   await skipToResult()
 }
 
-const openLunchRun = async (car = {}) => {
+const openLunchRun = async (car = {}, targetMs?: number) => {
   const carId = await addDrivenCar(car)
   await addRun(carId)
+  if (targetMs) {
+    await ChallengeService.open({ carId, date: format(new Date(), 'yyyy-MM-dd') })
+    rawDatabase().exec(`UPDATE challenges SET terms = json_set(terms, '$.targetMs', ${targetMs})`)
+  }
   await openLink('Lunch Run')
   await screen.findByText('Target')
   return carId
@@ -77,13 +84,13 @@ test('acceptance 9: without a dyno curve, Lunch Run asks the player to drive fir
 })
 
 test('a pass is staged, driven, kept as the day\'s best, and its gears are saved', async () => {
-  const carId = await openLunchRun()
+  const carId = await openLunchRun({}, EASY_TARGET_MS)
   await typeGears(OWN_GEARS)
   await type('Final drive', '3,9')
   await press('Go to the strip')
   await hold(State.END)
   await skipToResult()
-  expect(screen.getByText(/^Target missed by/)).toBeOnTheScreen()
+  expect(screen.getByText(/^Target beaten by/)).toBeOnTheScreen()
   await waitFor(async () =>
     expect(await storedChallenges()).toMatchObject([{ bestMs: expect.any(Number), bestGearing: { finalDrive: 3.9 } }]),
   )
@@ -95,6 +102,20 @@ test('a pass is staged, driven, kept as the day\'s best, and its gears are saved
   const { plan, view } = await PlanService.load(carId)
   expect(view.tune.changes).toContainEqual(expect.objectContaining({ field: 'finalDrive', from: 3.42, to: 3.9 }))
   expect(await storedChallenges()).toMatchObject([{ savedSetupId: plan.versions.at(-1).id, provenRunId: null }])
+})
+
+test('a pass that misses the target cannot be saved, even as the day\'s best', async () => {
+  await openLunchRun()
+  await typeGears({ ...OWN_GEARS, finalDrive: 3.9 })
+  await playPass()
+  expect(screen.getByText(/^Target missed by/)).toBeOnTheScreen()
+  expect(screen.getByText(/^Beat the target to save/)).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: /^Save/ })).toBeNull()
+
+  await press('Gearing', 'tab')
+  await screen.findByLabelText('Final drive')
+  await waitFor(() => expect(screen.queryByText('No time yet')).toBeNull())
+  expect(screen.queryByRole('button', { name: /^Save/ })).toBeNull()
 })
 
 test('letting go before the car is staged launches nothing', async () => {
@@ -137,7 +158,7 @@ test('a gear that is shorter than the one before is refused', async () => {
 })
 
 test('a result outlives a look at the gears, a saved setup opens, and another asks before replacing it', async () => {
-  await openLunchRun()
+  await openLunchRun({}, EASY_TARGET_MS)
   await typeGears({ ...OWN_GEARS, finalDrive: 3.9 })
   await playPass()
   await press('Gearing', 'tab')

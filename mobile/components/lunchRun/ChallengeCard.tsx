@@ -11,7 +11,7 @@ import { formatTime } from '@/utils/times'
 
 interface ChallengeCardProps {
   day: LunchDay
-  /** Left out where the day's best has no gears to save. */
+  /** Only where the day's best has won, on gears that are not saved yet. */
   onSaveBest?: () => unknown
 }
 

@@ -76,7 +76,9 @@ const DailyChallenge = ({ day, today, onHoldDate }: DailyChallengeProps) => {
     setReplacing(undefined)
     return saveToPlan(() => ChallengeService.saveSetup(challenge, gearing, timeMs))
   }
-  const saverOf = (pass: PlayedPass) => terms.gearbox.open.length > 0
+  const hasGearsToSave = terms.gearbox.open.length > 0
+  // The day starts on poor gears on purpose, so only a winning pass is worth setting in the game.
+  const saverOf = (pass: PlayedPass) => hasGearsToSave && pass.timeMs <= terms.targetMs
     ? () => ChallengeService.wouldReplace(challenge, pass.gearing) ? setReplacing(pass) : save(pass)
     : undefined
   const saveOutcome = outcome && outcome.status !== 'TIMED_OUT' ? saverOf(outcome) : undefined
@@ -103,7 +105,7 @@ const DailyChallenge = ({ day, today, onHoldDate }: DailyChallengeProps) => {
       )}
       {tab === 'STRIP' && outcome && (
         <>
-          <ResultCard terms={terms} outcome={outcome} savable={saveOutcome !== undefined} />
+          <ResultCard terms={terms} outcome={outcome} hasGearsToSave={hasGearsToSave} />
           <ChallengeCard day={day} />
         </>
       )}

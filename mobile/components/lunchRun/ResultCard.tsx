@@ -14,10 +14,11 @@ import { formatTime } from '@/utils/times'
 interface ResultCardProps {
   terms: Challenge
   outcome: Outcome
-  savable: boolean
+  hasGearsToSave: boolean
 }
 
-const ResultCard = ({ terms: { targetMs, stripM }, outcome: { status, timeMs }, savable }: ResultCardProps) => {
+const ResultCard = ({ terms, outcome: { status, timeMs }, hasGearsToSave }: ResultCardProps) => {
+  const { targetMs, stripM } = terms
   const { unitSystem } = usePreferences()
   const time = formatTime(Math.abs(timeMs - targetMs))
   if (status === 'TIMED_OUT') {
@@ -32,7 +33,11 @@ const ResultCard = ({ terms: { targetMs, stripM }, outcome: { status, timeMs }, 
           ? <Tag tone="success" icon="emoji-events" label={t('LUNCH_BEATEN', { time })} />
           : <Tag tone="error" icon="timer" label={t('LUNCH_MISSED', { time })} />}
       </Inline>
-      {savable && <AppText variant="caption">{t('LUNCH_SAVE_HELP', { strip: stripText(stripM, unitSystem) })}</AppText>}
+      {hasGearsToSave && (
+        <AppText variant="caption">
+          {t(status === 'BEATEN' ? 'LUNCH_SAVE_HELP' : 'LUNCH_WIN_TO_SAVE', { strip: stripText(stripM, unitSystem) })}
+        </AppText>
+      )}
     </Panel>
   )
 }

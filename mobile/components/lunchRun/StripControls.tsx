@@ -11,7 +11,7 @@ import ThrottleSlider from './ThrottleSlider'
 interface StripControlsProps {
   attempt: Attempt
   gearing: Gearing
-  /** Left out where there is no gearing to save. */
+  /** Only for a winning pass with gearing to save. */
   onSave?: () => unknown
 }
 
@@ -31,12 +31,11 @@ const StripControls = ({
       </>
     )
   }
-  const won = outcome.status === 'BEATEN' && onSave !== undefined
 
   return (
     <>
-      {onSave && <ActionButton small kind={won ? 'primary' : 'outline'} label={t('LUNCH_SAVE')} onPress={onSave} />}
-      <ActionButton kind={won ? 'outline' : 'primary'} icon="replay" label={t('LUNCH_AGAIN')} onPress={reset} />
+      {onSave && <ActionButton small label={t('LUNCH_SAVE')} onPress={onSave} />}
+      <ActionButton kind={onSave ? 'outline' : 'primary'} icon="replay" label={t('LUNCH_AGAIN')} onPress={reset} />
     </>
   )
 }

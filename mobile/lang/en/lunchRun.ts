@@ -46,6 +46,7 @@ export const lunchRun = {
   LUNCH_REPLACE_DETAIL:
     'Lunch Run keeps one setup a day. The earlier one stays among the car\'s versions, but loses any proof.',
   LUNCH_REPLACE: 'Replace',
+  LUNCH_WIN_TO_SAVE: 'Beat the target to save your setup. Try other gears, or another launch.',
   LUNCH_SAVE_HELP: 'Save these gears and set them in the game. One real pass over %{strip} then proves them.',
 
   LUNCH_SAVED_HEADING: 'Saved setups',
