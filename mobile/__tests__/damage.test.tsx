@@ -3,7 +3,7 @@ import './capture/device'
 import { addDrivenCar, openApp, press } from './drive/support'
 import fs from 'node:fs'
 import path from 'node:path'
-import { screen, waitForElementToBeRemoved } from '@testing-library/react-native'
+import { screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native'
 import { getTableColumns, getTableName, is, Table } from 'drizzle-orm'
 import { DamagedError } from '@/database/errors'
 import { billing } from '@/services/BillingService'
@@ -56,7 +56,7 @@ const FORMAT_1_JSON = {
 }
 
 /** What damage in a table may cost. In any other table it must mend itself, or be done without. */
-const AT_STAKE = { setups: ['version', 'run'], plans: ['plan'], drafts: ['capture'], runs: ['run'] }
+const AT_STAKE = { setups: ['version'], plans: ['plan'], drafts: ['capture'], runs: ['run'] }
 
 const damage = (table: string, column: string, value = DAMAGES.cut) => {
   rawDatabase().exec(`
@@ -98,7 +98,7 @@ const expectOnlyItselfLost = async (table: string) => {
   }
 
   expect(['cars', 'photos'].map(rowCount)).toEqual([1, 10])
-  if (table !== 'setups' && table !== 'runs') {
+  if (table !== 'runs') {
     expect(firstColumn('SELECT status FROM runs')).toEqual(['saved'])
   }
   if (table !== 'drafts') {
@@ -175,15 +175,26 @@ describe('on screen', () => {
     expect(rowCount('runs')).toBe(0)
   })
 
-  test('a damaged version is deleted from the list, and the others stay', async () => {
-    await openDamaged('setups', 'state')
+  test('a damaged version is deleted from the list, and the others stay, as does the run on it', async () => {
+    await restoreUpgraded()
+    rawDatabase().exec('UPDATE runs SET setupId = (SELECT id FROM setups WHERE version = 1)')
+    damage('setups', 'state')
+    await billing.purchaseUnlock()
+    await openApp()
     await press(CAR)
     await press('Setup versions')
     await press('Delete this version')
     await press('Delete')
     await waitForElementToBeRemoved(() => screen.queryByLabelText('Deleting'))
+    await screen.findByRole('button', { name: 'Version 2' })
+    await waitFor(() => expect(screen.queryByText(/Version 1/)).toBeNull())
 
-    expect(firstColumn('SELECT version FROM setups')).toEqual([2])
+    await press('Back')
+    await press(/: Review$/, 'tab')
+    await press('Open verdict')
+    await screen.findByText(/driven on is damaged/)
+    expect(screen.getByRole('heading', { name: 'Splits' })).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull()
   })
 
   test('a screen that throws while it draws can be left, or its subject deleted', async () => {

@@ -30,3 +30,22 @@ test.each([
   const apart = screen.queryAllByTestId('up-a-class')
   expect(apart.map((list) => within(list).queryAllByText('Weight reduction').length)).toEqual(Array(lists).fill(1))
 })
+
+test('once a part is on, the PI and figures from before it no longer pass for the car\'s', async () => {
+  const carId = await openParts()
+  expect(screen.getByText(/leaves 46 to spend/)).toBeOnTheScreen()
+  await press('Weight reduction', 'checkbox')
+  await screen.findByText(/so watch its class/)
+  expect(screen.queryByText(/to spend/)).toBeNull()
+
+  await press(/: Style$/, 'tab')
+  await screen.findByText(/from before the parts changed/)
+  await press('Setup versions')
+  expect(await screen.findByRole('button', { name: 'In the game now' })).toHaveTextContent(/from before the parts/)
+  expect(screen.getByRole('button', { name: 'Version 1' })).not.toHaveTextContent(/from before the parts/)
+
+  await addCar({ carId, figures: { weightKg: 1400, piValue: 580 } })
+  await press('Back')
+  await press(/: Parts$/, 'tab')
+  await screen.findByText(/leaves 20 to spend/)
+})

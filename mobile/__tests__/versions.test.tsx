@@ -35,6 +35,22 @@ test('an earlier version opens in Setup as current → its values, and is in the
   expect(screen.getByRole('button', { name: 'Version 2' })).toHaveTextContent(/^Balanced tune/)
 })
 
+test('putting a version back names the tabs where the player\'s own values stand in its way', async () => {
+  const carId = await openPlan()
+  const values = { antirollFront: { value: 7 }, caster: { value: VALUES.caster } }
+  await PlanService.dispatch(carId, { type: 'kept', values })
+  await setTabs(carId)
+  await press('Setup versions')
+  await press('Version 1')
+  await press('Put this version back')
+  await screen.findByText(/^Your own values on the Antiroll Bars tab differ/)
+
+  await press('Antiroll Bars', 'tab')
+  await press('Release my value of Front antiroll bar')
+  await screen.findByTestId('change-antirollFront')
+  expect(screen.queryByText(/^Your own values on/)).toBeNull()
+})
+
 test('"In the game now" shows what is on the car, and nothing that is only planned', async () => {
   const carId = await openPlan({ locked: GEAR_KEYS })
   await setTabs(carId, ['tires', 'springs'])
@@ -59,6 +75,8 @@ test('a version shows the photos that it was read from, and no others', async ()
   await openApp()
   await press(CAR_NAME)
   await press('Setup versions')
+  expect(await screen.findByRole('button', { name: 'Version 2' })).toHaveTextContent(/^From photos/)
+  expect(screen.getByRole('button', { name: 'Version 1' })).toHaveTextContent(/^Typed in/)
   await press('Version 2')
   await screen.findByRole('button', { name: /Alignment/ })
 

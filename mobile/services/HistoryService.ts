@@ -2,7 +2,7 @@ import { asSet, type CarHistory, type Progress, progressOf, type RunRecord } fro
 import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit'
 import { type Database, read } from '@/database/connection'
-import { isWhole } from '@/database/jsonColumn'
+import { DAMAGED, isWhole } from '@/database/jsonColumn'
 import { runs } from '@/database/tables/runs'
 import { setups } from '@/database/tables/setups'
 import * as PreferencesService from './PreferencesService'
@@ -39,8 +39,10 @@ export const runsOf = async ({ carId, buildId }: Pick<CarSetup, 'carId' | 'build
   )
 
   return rows
+    // A run on a damaged version still measured the car, though on sliders that nobody knows.
+    .map(({ state, ...run }) => ({ ...run, values: state === DAMAGED ? {} : asSet(state).values }))
     .filter(isWhole)
-    .flatMap(({ id, demo, startedAt, summary, verdict, state }) =>
+    .flatMap(({ id, demo, startedAt, summary, verdict, values }) =>
       summary && verdict
         ? {
             id,
@@ -48,7 +50,7 @@ export const runsOf = async ({ carId, buildId }: Pick<CarSetup, 'carId' | 'build
             startedAt,
             summary,
             type: verdict.type,
-            values: asSet(state).values,
+            values,
             advised: verdict.changes.map(({ values }) => values),
           }
         : [],

@@ -1,7 +1,9 @@
 import { type Dyno, offerAdvice, type Offers, type RunSummary, type Verdict } from '@ctc/telemetry'
 import { and, desc, eq, lte } from 'drizzle-orm'
+import { takeWhile } from 'es-toolkit'
 import { type Database, read } from '@/database/connection'
 import { DamagedError } from '@/database/errors'
+import { DAMAGED } from '@/database/jsonColumn'
 import { challenges } from '@/database/tables/challenges'
 import { runs } from '@/database/tables/runs'
 import { setups } from '@/database/tables/setups'
@@ -21,8 +23,8 @@ export interface UnclaimedReport extends DrivenRun {
 export interface JudgedReport extends DrivenRun {
   summary: RunSummary
   verdict: Verdict
-  /** The verdict's changes, as they stand today. */
-  advice: Offers
+  /** The verdict's changes, as they stand today. They are lost with the values of the run's version. */
+  advice?: Offers
   /** As it stood after this run. */
   record?: HistoryService.CarRecord
   /** Of the build that it was driven on. */
@@ -56,7 +58,8 @@ const reportOn = async (runId: string): Promise<UnclaimedReport | JudgedReport |
     return { ...driven, summary, verdict: null, doubt: await read((db) => VerdictService.doubtAbout(db, driven)) }
   }
   const { plan } = await PlanService.openExisting(driven.run.carId)
-  const advice = offerAdvice(verdict, driven.setup.state, plan)
+  const { state } = driven.setup
+  const advice = state === DAMAGED ? undefined : offerAdvice(verdict, state, plan)
   return { ...driven, summary, verdict, advice, ...await read((db) => resultsOf(db, driven)) }
 }
 
@@ -85,15 +88,17 @@ const unlessDamaged = (error: unknown) => {
   throw error
 }
 
-/** A car's latest verdict, and its other runs from the newest back. */
+/** A car's latest verdict, any newer runs that have none yet, and its other runs from the newest back. */
 export const review = async (carId: string, limit: number) => {
   const listed = await read((db) => list(db, carId, limit + 1))
   const latestId = listed.find(({ status }) => status === 'saved')?.id
   const report = latestId ? await reportOn(latestId).catch(unlessDamaged) : null
   const latest = report?.verdict ? report : undefined
+  const waiting = takeWhile(listed.slice(0, limit), ({ status }) => status !== 'saved')
   return {
+    waiting,
     latest,
-    others: listed.slice(0, limit).filter(({ id }) => id !== latest?.run.id),
+    others: listed.slice(waiting.length, limit).filter(({ id }) => id !== latest?.run.id),
     hasMore: listed.length > limit,
   }
 }

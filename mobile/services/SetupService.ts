@@ -1,10 +1,10 @@
 import { buildIdOf, currentSetup, customStripOf, type PlanState } from '@ctc/tuning'
-import { eq } from 'drizzle-orm'
+import { eq, getTableColumns } from 'drizzle-orm'
 import type { Database } from '@/database/connection'
 import { isWhole, requireWhole } from '@/database/jsonColumn'
 import { cars, type GarageCar } from '@/database/tables/cars'
 import { plans, type PlanStep } from '@/database/tables/plans'
-import { type Setup, setups } from '@/database/tables/setups'
+import { DELETED_STATE, type Setup, setups } from '@/database/tables/setups'
 
 /** A version, or what is in the game now with the style that the plan is on. */
 export type CarSetup = Pick<Setup, 'carId' | 'buildId' | 'state' | 'style' | 'stripM'>
@@ -52,12 +52,17 @@ export const currentOf = async (db: Database, carId: string): Promise<CarSetup> 
 /** A car with its whole plan state, if it is in the garage. */
 export const findPlan = async (db: Database, carId: string): Promise<StoredPlan | undefined> => {
   const found = await findWithoutVersions(db, carId)
-  const rows = await db.select().from(setups).where(eq(setups.carId, carId)).orderBy(setups.version)
-  const versions = rows.flatMap((row) => (isWhole(row) ? [row] : []))
+  const rows = await db
+    .select({ row: getTableColumns(setups), isDeleted: eq(setups.state, DELETED_STATE).mapWith(Boolean) })
+    .from(setups)
+    .where(eq(setups.carId, carId))
+    .orderBy(setups.version)
+  const kept = rows.filter(({ isDeleted }) => !isDeleted).map(({ row }) => row)
+  const versions = kept.flatMap((row) => (isWhole(row) ? [row] : []))
   return found && {
     ...found,
-    plan: { ...found.plan, versions, versionCount: rows.at(-1)?.version ?? 0 },
-    damaged: rows.filter((row) => !isWhole(row)),
+    plan: { ...found.plan, versions, versionCount: rows.at(-1)?.row.version ?? 0 },
+    damaged: kept.filter((row) => !isWhole(row)),
   }
 }
 

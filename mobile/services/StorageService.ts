@@ -8,11 +8,11 @@ import { drafts } from '@/database/tables/drafts'
 import { entitlement } from '@/database/tables/entitlement'
 import { photos } from '@/database/tables/photos'
 import { runs, sampleChunks } from '@/database/tables/runs'
-import { setups } from '@/database/tables/setups'
 import * as PhotoFileService from './PhotoFileService'
 import * as PhotoService from './PhotoService'
 import * as PlanService from './PlanService'
 import * as VerdictService from './VerdictService'
+import * as VersionService from './VersionService'
 
 export { onWrite } from '@/database/connection'
 
@@ -80,7 +80,7 @@ const removeCars = async (carId: string | undefined, onProgress?: OnProgress) =>
 
 const REMOVERS: Record<StoredThing['kind'], (id: string, onProgress?: OnProgress) => Promise<unknown>> = {
   plan: PlanService.restart,
-  version: (id) => write((db) => db.delete(setups).where(eq(setups.id, id))),
+  version: VersionService.remove,
   run: async (id, onProgress) => {
     await deleteInBatches([samplesOf(eq(runs.id, id))], onProgress)
     await VerdictService.remove(id)
@@ -93,7 +93,7 @@ const giveSpaceBack = async () => {
   await shrinkFile()
 }
 
-/** Deletes a thing with all that belongs to it, whether or not it can be read. */
+/** Deletes a thing, whether or not it can be read. */
 export const remove = async ({ kind, id }: StoredThing, onProgress?: OnProgress): Promise<void> => {
   await REMOVERS[kind](id, onProgress)
   await giveSpaceBack()

@@ -28,8 +28,8 @@ const CHUNKS_AT_ONCE = 10
 export interface DrivenRun {
   run: StoredRun
   car: GarageCar
-  /** The version that it was driven on. */
-  setup: Setup
+  /** The version that it was driven on, whose values may be damaged. */
+  setup: typeof setups.$inferSelect
 }
 
 /** Why a run may not be the garage car's own. */
@@ -48,12 +48,15 @@ export const findRun = async (db: Database, runId: string): Promise<DrivenRun | 
     .innerJoin(cars, eq(cars.id, runs.carId))
     .innerJoin(setups, eq(setups.id, runs.setupId))
     .where(eq(runs.id, runId))
-  const thing = { kind: 'run', id: runId } as const
-  return found && { car: found.car, run: requireWhole(found.run, thing), setup: requireWhole(found.setup, thing) }
+  return found && { ...found, run: requireWhole(found.run, { kind: 'run', id: runId }) }
 }
 
+/** A verdict can be read without its version's values, but none can be worked out. */
+const versionToJudge = ({ run, setup }: DrivenRun): Setup => requireWhole(setup, { kind: 'run', id: run.id })
+
 /** What to ask the player about before a run counts. */
-export const doubtAbout = async (db: Database, { run, setup }: DrivenRun): Promise<Doubt | undefined> => {
+export const doubtAbout = async (db: Database, driven: DrivenRun): Promise<Doubt | undefined> => {
+  const [run, setup] = [driven.run, versionToJudge(driven)]
   const lastDriven = async (condition?: SQL) => {
     const [last] = await db
       .select({ car: runs.drivenCar })
@@ -94,8 +97,9 @@ const summaryColumns = (summary: RunSummary) =>
   ({ summary, type: summary.detectedType, durationMs: summary.durationMs, maxDriftDeg: summary.maxDriftDeg })
 
 /** Gives a run its verdict as a type, and lets it count towards its build's dyno and Lunch Run. */
-const judge = async ({ run, setup }: DrivenRun, summary: RunSummary, type: RunType) => {
-  const { id, demo, startedAt, style, stripM } = run
+const judge = async (driven: DrivenRun, summary: RunSummary, type: RunType) => {
+  const setup = versionToJudge(driven)
+  const { id, demo, startedAt, style, stripM } = driven.run
   const judged = { id, demo, startedAt, type, summary, values: asSet(setup.state).values }
   const others = (await HistoryService.runsOf(setup)).filter((other) => other.id !== id)
   const earlier = others.filter((other) => other.startedAt <= startedAt)

@@ -260,10 +260,25 @@ test('a demo drive is asked about, stays marked, and never shapes a tune', async
   await screen.findByText(/This was the demo drive/)
   await press('Save to this car')
   await screen.findByText('Demo')
+  expect(screen.getByText(/^These changes suit the demo/)).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Apply' })).toHaveTextContent(/From the demo drive/)
 
   await press('Dyno Room')
   await screen.findByText(/come from the demo drive/)
   expect(await factsOf(carId)).toBeUndefined()
+})
+
+test('a new run that waits for an answer comes first in Review, and an older one last', async () => {
+  const carId = await addDrivenCar()
+  for (const demo of [true, false, true]) {
+    await addRun(carId, passDatagrams(), demo)
+  }
+  await openStep('Review')
+  await screen.findByText('How did it feel?')
+
+  const unsaved = expect.stringMatching(/^Not saved yet/)
+  expect(screen.getAllByText(/^Not saved yet|^Latest run|^How did it feel/).map(({ props }) => props.children))
+    .toEqual([unsaved, 'Latest run', 'How did it feel?', unsaved])
 })
 
 test('new figures retire the curve, and the old run keeps its own', async () => {

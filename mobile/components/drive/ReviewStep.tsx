@@ -27,8 +27,8 @@ const ReviewStep = ({ carId }: ReviewStepProps) => {
     // What failed to load is runs, so starting the plan again would not help.
     return <SubjectContext value={undefined}><Pending {...loading} /></SubjectContext>
   }
-  const { latest, others, hasMore } = data
-  if (!latest && others.length === 0) {
+  const { waiting, latest, others, hasMore } = data
+  if (!latest && waiting.length + others.length === 0) {
     return (
       <>
         <FeelPanel carId={carId} />
@@ -46,6 +46,11 @@ const ReviewStep = ({ carId }: ReviewStepProps) => {
 
   return (
     <>
+      {waiting.length > 0 && (
+        <Panel heading={t('REVIEW_NEW_RUNS', { count: waiting.length })}>
+          {waiting.map((run) => <RunLink key={run.id} run={run} />)}
+        </Panel>
+      )}
       {latest && <Contained thing={{ kind: 'run', id: latest.run.id }}><LatestVerdict report={latest} /></Contained>}
       <Panel>
         <LinkRow
@@ -56,7 +61,7 @@ const ReviewStep = ({ carId }: ReviewStepProps) => {
         />
       </Panel>
       <FeelPanel carId={carId} />
-      {others.length > 0 && (
+      {(others.length > 0 || hasMore) && (
         <Panel heading={t('REVIEW_OTHER_RUNS')}>
           {others.map((run) => (
             <RunLink key={run.id} run={run} />

@@ -9,6 +9,7 @@ import type { PlanActions } from '@/hooks/useCarPlan'
 import type { SetupTabs } from '@/hooks/useSetupTabs'
 import { t } from '@/lang/i18n'
 import type { CarPlan } from '@/services/PlanService'
+import { tabsText } from '@/utils/runText'
 import { styleText } from '@/utils/styleText'
 import ChangeList from './ChangeList'
 import KeepPrompt from './KeepPrompt'
@@ -94,6 +95,9 @@ const SetupStep = (props: SetupStepProps) => {
       {open.status === 'toSet'
         ? <AppText variant="caption">{`${targetName} · ${path}`}</AppText>
         : <Notice tone="success" message={t(left.length > 0 ? done : 'SETUP_ALL_SET')} />}
+      {view.notPutBack.length > 0 && (
+        <Notice tone="caution" message={t('SETUP_OWN_STAYS', { tabs: tabsText(view.notPutBack) })} />
+      )}
       <PlanNotes carId={car.id} notes={notes.filter(({ topic }) => topic === open.page)} />
       <ChangeList tab={open} onAction={act} />
       <OwnPanel {...props} tab={open} onAction={act} />

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { textKey, type TuneStyle } from '@ctc/tuning'
+import { hasOldFigures, textKey, type TuneStyle } from '@ctc/tuning'
 import PiBadge from '@/components/garage/PiBadge'
 import RenameCar from '@/components/garage/RenameCar'
 import ActionButton from '@/components/ui/ActionButton'
@@ -28,7 +28,7 @@ interface StyleStepProps extends CarPlan {
 const StyleStep = ({
   car,
   plan: { target },
-  view: { requestSources },
+  view: { setup, requestSources },
   context: { unitSystem },
   actions,
 }: StyleStepProps) => (
@@ -40,6 +40,7 @@ const StyleStep = ({
       </AppText>
       <RenameCar car={car} />
     </Inline>
+    {hasOldFigures(setup) && <AppText variant="caption">{t('CAR_OLD_FIGURES')}</AppText>}
     {requestSources.length > 0 && (
       <Notice message={requestSources.map((source) => t(textKey('REQUESTED', source))).join(' ')}>
         <ActionButton

@@ -25,24 +25,31 @@ interface FullVerdictProps {
 
 const FullVerdict = ({ report }: FullVerdictProps) => {
   const {
-    run: { id, carId },
+    run: { id, carId, demo },
     verdict: { type, worked, tips, splits, loss },
-    advice: { together },
+    advice,
     dyno,
     proves,
   } = report
   const navigation = useNavigation()
   const { unitSystem } = usePreferences()
   const apply = useApply(carId)
+  const together = advice?.together
 
   return (
     <Screen
       title={t('RUN_VERDICT')}
       actions={<DeleteRun runId={id} />}
-      footer={together && <ActionButton label={t('VERDICT_APPLY')} onPress={() => apply(together)} />}
+      footer={together && (
+        <ActionButton
+          label={t('VERDICT_APPLY')}
+          detail={demo ? t('DEMO_APPLY') : undefined}
+          onPress={() => apply(together)}
+        />
+      )}
     >
       <Panel>
-        <RunHeadline report={report}><TypeCorrection runId={id} type={type} /></RunHeadline>
+        <RunHeadline report={report}>{advice && <TypeCorrection runId={id} type={type} />}</RunHeadline>
       </Panel>
       {proves && (
         <Notice

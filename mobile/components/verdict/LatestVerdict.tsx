@@ -30,7 +30,7 @@ const LatestVerdict = ({ report }: LatestVerdictProps) => {
   const navigation = useNavigation()
   const { unitSystem } = usePreferences()
   const { worked: [worked], tips: [tip] } = report.verdict
-  const next = nextStep(report.advice)
+  const next = report.advice && nextStep(report.advice)
 
   return (
     <Panel heading={t('REVIEW_LATEST')}>

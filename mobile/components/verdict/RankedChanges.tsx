@@ -15,12 +15,16 @@ const whyNone = ({ verdict: { gap, tips } }: JudgedReport) =>
   gap ? gapText(gap) : t(tips.some(({ key }) => isSymptom(key)) ? 'VERDICT_NO_CURE' : 'VERDICT_NO_CHANGES')
 
 const RankedChanges = ({ report }: RankedChangesProps) => {
-  const { run: { carId }, advice: { offers, from, unread } } = report
+  if (!report.advice) {
+    return <Notice tone="caution" message={t('VERDICT_VERSION_DAMAGED')} />
+  }
+  const { run: { carId, demo }, advice: { offers, from, unread } } = report
 
   return (
     <>
       <AppText variant="heading" role="heading">{t('VERDICT_CHANGES')}</AppText>
       {offers.length + unread.length === 0 && <Notice message={whyNone(report)} />}
+      {demo && offers.some(isLive) && <Notice tone="caution" message={t('DEMO_CHANGES')} />}
       {offers.filter(isLive).length > 1 && <AppText variant="caption">{t('VERDICT_APPLY_HELP')}</AppText>}
       {offers.map((offer, index) => (
         <AdviceCard key={offer.advice.key} carId={carId} offer={offer} rank={index + 1} from={from} />

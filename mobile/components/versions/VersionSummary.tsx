@@ -1,4 +1,4 @@
-import { textKey } from '@ctc/tuning'
+import { hasOldFigures, textKey } from '@ctc/tuning'
 import { format } from 'date-fns'
 import AppText from '@/components/ui/AppText'
 import Inline from '@/components/ui/Inline'
@@ -14,9 +14,10 @@ interface VersionSummaryProps {
 }
 
 const VersionSummary = ({ setup }: VersionSummaryProps) => {
-  const { version, source, isPartial, standing, state, createdAt } = setup
+  const { version, source, isPartial, isTyped, standing, state, createdAt } = setup
   const { unitSystem } = usePreferences()
-  const title = t(isPartial ? 'VERSION_PARTIAL' : textKey('VERSION', source), { style: styleText(setup, unitSystem) })
+  const origin = isTyped ? 'VERSION_TYPED' : textKey('VERSION', source)
+  const title = t(isPartial ? 'VERSION_PARTIAL' : origin, { style: styleText(setup, unitSystem) })
 
   return (
     <>
@@ -31,6 +32,7 @@ const VersionSummary = ({ setup }: VersionSummaryProps) => {
         </AppText>
       )}
       <AppText variant="caption">{figuresText(state.car, unitSystem)}</AppText>
+      {hasOldFigures(state) && <AppText variant="caption">{t('CAR_OLD_FIGURES')}</AppText>}
     </>
   )
 }

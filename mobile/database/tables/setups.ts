@@ -1,4 +1,5 @@
 import type { Origin, SetupState, TuneStyle } from '@ctc/tuning'
+import { sql } from 'drizzle-orm'
 import { integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core'
 import { z } from 'zod'
 import { jsonColumn, type Whole } from '../jsonColumn'
@@ -25,7 +26,10 @@ export const SETUP_OUTLINE = z.object({
   build: z.object({ pinned: z.object({}), sightings: z.object({}) }),
 })
 
-/** A car's versions. A row is written once and never changed. */
+/** The state of a damaged version that the player has deleted. */
+export const DELETED_STATE = sql`''`
+
+/** A car's versions. A row is written once, and changes only to be deleted. */
 export const setups = sqliteTable('setups', {
   id: text().primaryKey(),
   carId: ownerCarId(),

@@ -7,6 +7,7 @@ export const garage = {
   GARAGE_RESUME_HELP: 'Your shots are kept, but not saved to a car yet.',
   CAR_FIGURES: '%{power} · %{weight} · %{drivetrain}',
   CAR_FRONT_WEIGHT: '%{percent}% front',
+  CAR_OLD_FIGURES: 'These figures are from before the parts changed.',
   REMOVE_CAR_NAMED: 'Delete %{name}',
   REMOVE_CAR_QUESTION: 'Delete this car?',
   REMOVE_CAR_DETAIL: '%{name} goes for good, with its tunes, runs and photos.',
@@ -63,6 +64,7 @@ export const garage = {
   SETUP_TAB_UNTOUCHED: 'Nothing to change on this tab.',
   SETUP_NEXT_TAB: 'Next tab',
   SETUP_PUTTING_BACK: 'Earlier version',
+  SETUP_OWN_STAYS: 'Your own values on %{tabs} differ from this version. Release them to put all of it back.',
   SETUP_ALL_SET: 'Every tab is set. Apply the tune in the game, then go and drive.',
   SETUP_UNDO: 'Undo',
   SETUP_PARTS_MISSING: {
@@ -92,7 +94,8 @@ export const garage = {
   OWN_LEFT_ALONE: 'Left as it is',
   KEEP_LABEL: 'My value',
   KEEP_HELP: 'Keep the value that is in the game, or type another. No tune changes it until you release it.',
-  KEEP_HELP_UNKNOWN: 'Type a value, or nothing to leave this slider as it is. No tune changes it until you release it.',
+  KEEP_HELP_UNKNOWN:
+    'Type a value, or leave the field empty to keep whatever the game has. No tune changes it until you release it.',
   KEEP_SAVE: 'Keep my value',
   PIN_HEADING: 'Ranges that you pinned',
   PIN_ENDS: '%{min} to %{max}',
@@ -109,6 +112,7 @@ export const garage = {
   VERSIONS_TITLE: 'Setup versions',
   VERSION_NUMBER: 'Version %{number}',
   VERSION_PHOTO: 'From photos',
+  VERSION_TYPED: 'Typed in',
   VERSION_GENERATED: '%{style} tune',
   VERSION_PARTIAL: '%{style} tune, partly set',
   VERSION_PARTS: 'After changes to the car',
@@ -120,10 +124,10 @@ export const garage = {
   VERSION_RESTORE: 'Put this version back',
   VERSION_PHOTOS: 'Read from',
   VERSION_LOCKED: 'Locked',
-  VERSION_FROM_PLAN: 'from the plan',
+  VERSION_FROM_PLAN: 'marked as set',
   VERSION_UNCONFIRMED: 'Not confirmed',
   VERSION_UNCONFIRMED_HELP:
     'A slider is not confirmed if it may be locked, or had no exact number. Shoot its tab to record it.',
   VERSION_EMPTY: 'No sliders in this version',
-  VERSION_EMPTY_HELP: 'Only the car\'s figures were read. Shoot its tuning pages to keep their values here.',
+  VERSION_EMPTY_HELP: 'Only the car\'s figures were known. Tabs that you shoot or set go into a later version.',
 }

@@ -34,6 +34,9 @@ export const verdict = {
   RUN_DELETE_QUESTION: 'Delete this run?',
   RUN_DELETE_DETAIL: 'Its time and verdict go for good, and the dyno curve is measured again without it.',
 
+  VERDICT_VERSION_DAMAGED: 'The version that this run was driven on is damaged. Drive again to get changes.',
+  DEMO_CHANGES: 'These changes suit the demo drive\'s made-up car. Do not set them on yours.',
+  DEMO_APPLY: 'From the demo drive',
   DEMO_TAG: 'Demo',
   DEMO_FIGURES: 'These figures come from the demo drive, not from your car.',
   CLAIM_QUESTION: 'Save this run to %{name}?',
@@ -67,6 +70,7 @@ export const verdict = {
   DRIVE_AFTER: 'After a run',
   REVIEW_NO_RUNS: 'No runs yet',
   REVIEW_NO_RUNS_HELP: 'Record one on the Live Dash, and its verdict shows here.',
+  REVIEW_NEW_RUNS: { one: 'New run', other: 'New runs' },
   REVIEW_LATEST: 'Latest run',
   REVIEW_OPEN: 'Open verdict',
   REVIEW_NEXT_CHANGE: 'Change next: %{change}',

@@ -1,15 +1,16 @@
 import { PAGE_TYPES, type SliderKey, slidersOn, TUNING_PAGES } from '@ctc/contract'
 import { classRoomOf } from './parts/advice'
 import { closedSliders, installedSpringKind } from './parts/evidence'
+import { hasOldFigures } from './setup/build'
 import { isSeen } from './sliders'
 import type { Recipe } from './styles/recipe'
-import type { CarFigures, Note, SetupState } from './setup/types'
+import type { Note, SetupState } from './setup/types'
 import type { PartAdvice } from './types'
 
 const when = (condition: boolean, note: Note): Note[] => condition ? [note] : []
 
-const piNote = (car: CarFigures): Note => {
-  const room = classRoomOf(car)
+const piNote = (setup: SetupState): Note => {
+  const room = hasOldFigures(setup) ? undefined : classRoomOf(setup.car)
   return room
     ? { key: room.points === 0 ? 'NOTE_PI_AT_CAP' : 'NOTE_PI_HEADROOM', topic: 'parts', params: room }
     : { key: 'NOTE_PI_RISES', topic: 'parts' }
@@ -24,7 +25,7 @@ export const partNotes = (setup: SetupState, parts: PartAdvice[]): Note[] => {
   const needed = unseen.filter((page) => slidersOn(page).some((field) => !closed.includes(field)))
   const toShoot = PAGE_TYPES.filter((page) => [...setup.reshoot, ...needed].includes(page))
   return [
-    ...when(parts.some(({ state }) => state === 'open'), piNote(setup.car)),
+    ...when(parts.some(({ state }) => state === 'open'), piNote(setup)),
     ...setup.reshoot.length > 0
       ? [{ key: 'NOTE_RESHOOT', topic: 'parts', pages: toShoot } satisfies Note]
       : when(unseen.length > 0, { key: 'NOTE_NOT_SHOT', topic: 'parts', pages: unseen }),

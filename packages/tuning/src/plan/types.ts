@@ -138,4 +138,6 @@ export interface PlanView {
   tabs: PlanTab[]
   /** Who has asked for values in place of the style's. */
   requestSources: RequestSource[]
+  /** The tabs on which the player's own values keep an earlier version from coming back whole. */
+  notPutBack: TuningPage[]
 }

@@ -1,9 +1,9 @@
-import { SLIDER_KEYS, slidersOn, TUNING_PAGES, type TuningPage } from '@ctc/contract'
+import { SLIDER_KEYS, type SliderKey, slidersOn, TUNING_PAGES, type TuningPage } from '@ctc/contract'
 import { uniq } from 'es-toolkit'
 import type { Change } from '../setup/types'
 import { generateTune } from '../tune'
 import { currentSetup, setSteps } from './game'
-import { activeRequests, fixedSettings } from './target'
+import { activeRequests, fixedSettings, isAt } from './target'
 import type { PlanState, PlanTab, PlanTarget, PlanView, TuneContext } from './types'
 
 /** The strip's length if the style is custom drag. */
@@ -40,10 +40,15 @@ export const viewPlan = (plan: PlanState, { unitSystem, engine }: TuneContext): 
   const requested = activeRequests(plan)
   // The style's notes on its gears are not true of somebody else's.
   const notes = tune.notes.filter(({ topic }) => topic !== 'gearing' || !requested.finalDrive)
+  const isOverruled = (field: SliderKey) => {
+    const [own, wanted] = [plan.own[field], requested[field]]
+    return own && wanted?.source === 'putBack' && wanted.value !== undefined && !isAt(setup, field, own, wanted)
+  }
   return {
     setup,
     tune: { ...tune, notes },
     tabs: TUNING_PAGES.flatMap((page) => tabOf(plan, page, tune.changes.filter((change) => change.page === page))),
     requestSources: uniq(SLIDER_KEYS.flatMap((field) => requested[field]?.source ?? [])),
+    notPutBack: TUNING_PAGES.filter((page) => slidersOn(page).some(isOverruled)),
   }
 }

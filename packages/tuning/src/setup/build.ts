@@ -69,3 +69,6 @@ export const retireBuild = (
   }
   return { ...setup, build, reshoot }
 }
+
+/** Whether parts have been changed since the car's PI, power and weight were read. */
+export const hasOldFigures = ({ reshoot }: SetupState): boolean => reshoot.includes('stats')

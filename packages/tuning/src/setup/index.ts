@@ -1,6 +1,6 @@
 export { sliderRange, snapValue } from '../changes'
 export { isOpen } from '../parts/evidence'
-export { blankSetup, buildIdOf } from './build'
+export { blankSetup, buildIdOf, hasOldFigures } from './build'
 export { confirmSetup, setupFromTyped } from './confirm'
 export { keptValue, requireRoomForGears, settingOf, typedValue, withUnits } from './fixedValues'
 export { installPart, removePart } from './parts'

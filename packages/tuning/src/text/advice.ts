@@ -5,7 +5,7 @@ export const ADVICE_TEXT = {
   NOTE_PI_AT_CAP:
     'The car is at the top of class %{piClass} (%{cap}), so any part that raises its PI moves it up a class.',
   NOTE_RESHOOT: 'The car has changed. Take new shots of: %{pages}.',
-  NOTE_NOT_SHOT: 'Not seen yet: %{pages}. Their values are targets; skip any slider that has a padlock.',
+  NOTE_NOT_SHOT: 'Not shot yet: %{pages}. There the tune gives every value to set, so skip any slider with a padlock.',
   NOTE_OTHER_SPRINGS:
     'These values stay within the springs that are on the car. The style’s own springs would suit it better.',
   NOTE_FH5_BRAKES: 'Players report that Forza Horizon 5 labels brake balance backward, so it stays at 50%.',
