@@ -52,8 +52,9 @@ const handlingChanges = async (page: Page) => {
   await page.getByRole('button', { name: 'Set in game' }).waitFor()
   const changes = {}
   for (const tab of await page.getByRole('tab', { name: /^(?!Step)/ }).all()) {
-    await tab.click()
-    await page.getByText(`Tune › ${await tab.getAttribute('aria-label')}`).waitFor()
+    const name = await tab.getAttribute('aria-label')
+    await tap(page, name, 'tab')
+    await page.getByText(`Tune › ${name}`).waitFor()
     for (const card of await page.getByTestId(/^change-/).all()) {
       const field = (await card.getAttribute('data-testid')).replace('change-', '')
       changes[field] = {
