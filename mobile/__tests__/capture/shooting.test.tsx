@@ -323,7 +323,7 @@ describe('when reading fails', () => {
     await waitFor(() => expect(firstColumn('SELECT id FROM shots WHERE readout IS NULL')).toEqual([]))
     await press(/^Project car/)
     await press('Review 3 photos of this car')
-    await screen.findByText(/2 photos are of a 2005 BMW M3. Is that your Project car\?/)
+    await screen.findByText(/2 photos are of a 2005 BMW M3. Is “Project car” the same car\?/)
     await press('Same car')
     const { car, state } = await save('Update car')
     expect([car.powerKw, state.values.tirePressureRear, state.values.brakePressure]).toEqual([248, 31.5, 100])

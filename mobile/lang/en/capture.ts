@@ -109,8 +109,8 @@ export const capture = {
       + 'To tune that car, retake Stats on Current Car.',
   },
   PROBLEM_TYPED_CAR: {
-    one: 'The %{title} is of a %{car}. Is that your %{own}? Until you say so, it is left out.',
-    other: '%{count} photos are of a %{car}. Is that your %{own}? Until you say so, they are left out.',
+    one: 'The %{title} is of a %{car}. Is “%{own}” the same car? Until you say so, it is left out.',
+    other: '%{count} photos are of a %{car}. Is “%{own}” the same car? Until you say so, they are left out.',
   },
   PROBLEM_TYPED_BEFORE:
     'You typed in a car before these photos. What you typed is left out, unless it is the same car.',

@@ -7,7 +7,7 @@ export const garage = {
   GARAGE_RESUME_HELP: 'Your shots are kept, but not saved to a car yet.',
   CAR_FIGURES: '%{power} · %{weight} · %{drivetrain}',
   CAR_FRONT_WEIGHT: '%{percent}% front',
-  CAR_OLD_FIGURES: 'These figures are from before the parts changed.',
+  CAR_OLD_FIGURES: 'Its PI, power and weight are from before the parts changed.',
   REMOVE_CAR_NAMED: 'Delete %{name}',
   REMOVE_CAR_QUESTION: 'Delete this car?',
   REMOVE_CAR_DETAIL: '%{name} goes for good, with its tunes, runs and photos.',

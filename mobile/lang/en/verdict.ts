@@ -35,7 +35,7 @@ export const verdict = {
   RUN_DELETE_DETAIL: 'Its time and verdict go for good, and the dyno curve is measured again without it.',
 
   VERDICT_VERSION_DAMAGED: 'The version that this run was driven on is damaged. Drive again to get changes.',
-  DEMO_CHANGES: 'These changes suit the demo drive\'s made-up car. Do not set them on yours.',
+  DEMO_CHANGES: 'These changes suit the demo drive\'s made-up car, not yours. They only show how advice works.',
   DEMO_APPLY: 'From the demo drive',
   DEMO_TAG: 'Demo',
   DEMO_FIGURES: 'These figures come from the demo drive, not from your car.',
