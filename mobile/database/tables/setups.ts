@@ -27,7 +27,7 @@ export const SETUP_OUTLINE = z.object({
 })
 
 /** The state of a damaged version that the player has deleted. */
-export const DELETED_STATE = sql`''`
+export const DELETED_STATE = sql`'deleted'`
 
 /** A car's versions. A row is written once, and changes only to be deleted. */
 export const setups = sqliteTable('setups', {
