@@ -5,6 +5,18 @@ import { setUpStage } from './support/stage'
 
 const { install } = setUpStage()
 
+/** A half mile with nearly full grip, which good gears win at full throttle. */
+const LUNCH_TIME = '2025-02-01T12:00'
+const GOOD_GEARS = {
+  'Final drive': '3,1',
+  '1st': '3.4',
+  '2nd': '2.3',
+  '3rd': '1.7',
+  '4th': '1.35',
+  '5th': '1.12',
+  '6th': '0.97',
+}
+
 const see = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor()
 
@@ -43,7 +55,7 @@ const floorTheThrottle = async (page: Page) => {
   await see(page, 'Throttle 100%')
 }
 
-test('the demo drive gives a dyno curve, and a Lunch Run on it is played and saved', async () => {
+test('the demo drive gives a dyno curve, and a Lunch Run on it is lost, then won and saved', async () => {
   const { page, requests, url } = await install()
   await startDemoRun(page)
   await see(page, /^Recording (1[4-9]|[2-9]\d) s$/)
@@ -57,16 +69,26 @@ test('the demo drive gives a dyno curve, and a Lunch Run on it is played and sav
   const curve = page.getByRole('img', { name: /^Chart of Torque/ }).getByTestId('curve').first()
   expect((await curve.boundingBox()).width).toBeGreaterThan(250)
 
+  await page.clock.setSystemTime(LUNCH_TIME)
   await page.reload()
   await see(page, /^Best 1\/4 mile: 11\.\d\d s$/)
   await tap(page, '2002 Nissan Silvia Spec-R')
   await tap(page, 'Lunch Run')
-  await page.getByLabel('Final drive').fill('3,1')
   await tap(page, 'Go to the strip')
   await stageAndLaunch(page)
   await floorTheThrottle(page)
-  await see(page, /^Target (beaten|missed) by \d\.\d\d s$/)
+  await see(page, /^Target missed by \d\.\d\d s$/)
+  expect(await page.getByRole('button', { name: 'Save setup' }).count()).toBe(0)
 
+  await tap(page, 'Gearing', 'tab')
+  for (const [name, ratio] of Object.entries(GOOD_GEARS)) {
+    await page.getByRole('textbox', { name }).fill(ratio)
+  }
+  await tap(page, 'Go to the strip')
+  await floorTheThrottle(page)
+  await stageAndLaunch(page)
+  await see(page, /^Target (beaten|missed) by/)
+  expect(await page.getByText(/^Target \w+ by/).innerText()).toMatch(/beaten/)
   await tap(page, 'Save setup')
   expect(await page.getByTestId('change-finalDrive').innerText()).toMatch(/3\.42[\s\S]*3\.10/)
   expect(requests.filter((address) => !address.startsWith(url) && !/^(blob|data):/.test(address))).toEqual([])
