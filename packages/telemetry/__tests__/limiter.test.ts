@@ -44,6 +44,16 @@ describe('a soft limiter', () => {
     },
   )
 
+  test('is where the torque ends, though spinning wheels carry the revs past it', () => {
+    const overrun = inTime(60, [
+      ...sweep(5, 60, (share) => floored(4000 + 2440 * share, 400)),
+      ...sweep(0.2, 60, (share) => floored(6440 + 60 * share, 400 - 398 * share)),
+      ...sweep(0.4, 60, (share) => floored(6500 + 260 * share, 2)),
+      ...sweep(1, 60, () => floored(6560, 2)),
+    ])
+    expectWithin(0.002, analyse(overrun).limiterRpm, 6500)
+  })
+
   test('is not seen in a shift, in traction control, or at a top speed set by the air', () => {
     const pull = sweep(4, 60, (share) => floored(4000 + 2200 * share, 400))
     const reinedIn = sweep(1, 60, (share) => floored(6200 + 500 * share, 200))

@@ -10,6 +10,8 @@ const HIT_SPREAD = 0.03
 const MAX_HITS = 25
 /** No torque curve falls to this share of itself within `HIT_SPREAD` of the revs. */
 const FADED_SHARE = 0.75
+/** Revs that rise on less than this share of the torque are carried by spinning wheels, past the limiter. */
+const CUT_SHARE = 0.1
 /** A shift, or a pull under traction control, does not keep the revs this steady for this long. */
 const HELD_SPREAD = 0.01
 const HELD_MS = 300
@@ -46,13 +48,19 @@ const watchForBounce = (): HitWatch => {
   }
 }
 
-/** A soft limiter leaves just enough torque to hold the revs. */
+/** A soft limiter leaves just enough torque to hold the revs. Where it leaves none, they can settle a little higher. */
 const watchForHold = (): HitWatch => {
   let strong: Motion | undefined
   let held: { rpm: number, dueMs: number } | undefined
+  let cutRpm = Infinity
 
   return (motion, tMs) => {
     const { rpm, torqueNm } = motion
+    if (!strong || torqueNm >= strong.torqueNm * CUT_SHARE) {
+      cutRpm = Infinity
+    } else if (rpm > strong.rpm) {
+      cutRpm = Math.min(cutRpm, rpm)
+    }
     if (!strong || torqueNm >= strong.torqueNm * FADED_SHARE) {
       const isOutdated = !strong || torqueNm > strong.torqueNm || Math.abs(rpm / strong.rpm - 1) > HIT_SPREAD
       strong = isOutdated && torqueNm > 0 ? motion : strong
@@ -61,7 +69,7 @@ const watchForHold = (): HitWatch => {
       held = { rpm, dueMs: tMs + HELD_MS }
     } else if (tMs >= held.dueMs && rpm > strong.rpm) {
       held.dueMs = Infinity
-      return rpm
+      return Math.min(rpm, cutRpm)
     }
     return undefined
   }
@@ -79,13 +87,15 @@ export const createLimiterWatch = (car: TelemetryCar): (motion: Motion, tMs: num
   const hitsRpm: number[] = []
   let limiterRpm: number | undefined
   let highestRpm = car.maxRpm * MIN_SHARE_OF_DIAL
+  let mostNm = 0
   let last: Motion | undefined
   let watches: HitWatch[] = []
 
   const notePull = (motion: Motion, tMs: number) => {
+    mostNm = Math.max(mostNm, motion.torqueNm)
     if (motion.gear !== last?.gear) {
       watches = [watchForBounce(), watchForHold()]
-    } else if (motion.torqueNm > 0 && motion.rpm > last.rpm) {
+    } else if (motion.torqueNm > mostNm * CUT_SHARE && motion.rpm > last.rpm) {
       highestRpm = Math.max(highestRpm, motion.rpm)
     }
     for (const watch of watches) {
