@@ -62,15 +62,15 @@ describe('a ten-speed over a quarter mile', () => {
   }
 
   test('uses only the gears that pay for the game’s shifts', () => {
-    expect([passIn('fh5').used, passIn('fh6').used]).toEqual([4, 6])
+    expect([passIn('fh5').used, passIn('fh6').used]).toEqual([5, 7])
   })
 
   test('has the rest in order just beyond the trap speed, and says so', () => {
     const { result, used, speeds } = passIn('fh5')
     expect(speeds).toEqual([...new Set(speeds)].sort((a, b) => a - b))
     expect(speeds[9] / speeds[used - 1]).toBeLessThan(1.14)
-    expect(notesOf(result)).toContain('ends in gear 4')
-    expect(english(result.changes.find(({ field }) => field === 'gear5')!.reason)).toMatch(/^A spare/)
+    expect(notesOf(result)).toContain('ends in gear 5')
+    expect(english(result.changes.find(({ field }) => field === 'gear6')!.reason)).toMatch(/^A spare/)
   })
 
   test('with no graph, names the gear to line up', () => {
@@ -81,9 +81,10 @@ describe('a ten-speed over a quarter mile', () => {
 })
 
 describe.each([['fh5', 0.135], ['fh6', 0.025]] as const)('in %s, against the best gearbox', (game, shiftS) => {
-  const lossS = (shares: number[], style: TuneStyle, isMeasured: boolean) => {
-    const model = modelOf(shares)
-    const car = gameCar({ game }, { gears: 10, speedPerRatioKmh: 3.6 * speedPerRatioOf(model), topSpeedKmh: 290 })
+  const lossS = (shares: number[], style: TuneStyle, isMeasured: boolean, { powerKw = 300, gripG = 0.9 } = {}) => {
+    const model = modelOf(shares, { powerKw, gripG })
+    const speeds = { speedPerRatioKmh: 3.6 * speedPerRatioOf(model), topSpeedKmh: 290 * Math.cbrt(powerKw / 300) }
+    const car = gameCar({ game, powerKw }, { gears: 10, ...speeds })
     const { values: gearing } = tune(setupOf(car), style, isMeasured ? { engine: { model } } : {})
     const course = { model, shiftS, stripM: stripLengthM(style)! }
     return (
@@ -97,6 +98,10 @@ describe.each([['fh5', 0.135], ['fh6', 0.025]] as const)('in %s, against the bes
 
   test.each(['dragQuarter', 'dragHalf', 'dragMile'] as const)('%s from photos alone loses under 0.1 s', (style) => {
     expect(lossS(ENGINES.peaky, style, false)).toBeLessThan(0.1)
+  })
+
+  test('from photos alone, a strong car whose turbo comes in late does not bog at the line', () => {
+    expect(lossS(ENGINES.laggy, 'dragQuarter', false, { powerKw: 700, gripG: 1.05 })).toBeLessThan(0.1)
   })
 })
 
@@ -133,17 +138,17 @@ describe('the transmission to buy', () => {
 
   test('is the car’s own race one where that has gears enough', () => {
     expect(transmissions(setupWith(10), 'dragQuarter'))
-      .toEqual(['required, open: Race transmission, 10-speed. Opens every gear. The quickest pass uses 6 of them.'])
+      .toEqual(['required, open: Race transmission, 10-speed. Opens every gear. The quickest pass uses 7 of them.'])
   })
 
   test('has more gears where those are quicker, and ticking it changes the tune’s gearbox until it is unticked', () => {
     const setup = setupWith(3)
-    expect(transmissions(setup, 'dragHalf')[1]).toMatch(/^upgrade, open: Race transmission, 7-speed/)
-    const ticked = installPart(setup, 'sevenSpeed')
+    expect(transmissions(setup, 'dragHalf')[1]).toMatch(/^upgrade, open: Race transmission, 8-speed/)
+    const ticked = installPart(setup, 'eightSpeed')
     expect(transmissions(ticked, 'dragHalf')).toEqual([expect.stringMatching(/^upgrade, installed/)])
     expect(
-      [setup, ticked, removePart(ticked, 'sevenSpeed')].map((each) => gearRatios(tune(each, 'dragHalf').values).length),
-    ).toEqual([3, 7, 3])
+      [setup, ticked, removePart(ticked, 'eightSpeed')].map((each) => gearRatios(tune(each, 'dragHalf').values).length),
+    ).toEqual([3, 8, 3])
   })
 })
 

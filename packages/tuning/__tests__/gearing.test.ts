@@ -20,6 +20,7 @@ import {
   expectWithin,
   follow,
   gameCar,
+  type GameCar,
   GEAR_COUNTS,
   gearingOf,
   gearSpeedsKmh,
@@ -134,6 +135,20 @@ describe('the top speed', () => {
 
   test('is estimated where the limiter stopped the panel’s figure', () => {
     expect(speedOf(typed({ values: { topSpeed: 140, topGearSpeed: 140.5 } }))).toBe(301)
+  })
+
+  test('is the listed car’s where the panel, with no graph, reads far under it', () => {
+    const speedAt = (topSpeed: number) =>
+      speedOf(typed({ powerKw: 468, values: { topSpeed } }, { powerKw: 468, topSpeedKmh: 392 }))
+    expect([speedAt(175), speedAt(230)]).toEqual([404, 385])
+  })
+
+  test('does not pay for a wing again at each new graph, while the Aero tab is unseen', () => {
+    const car = gameCar({ powerKw: 470 }, { topSpeedKmh: 400, speedPerRatioKmh: 1250 })
+    const gearingOnly = (shot: GameCar) => confirmSetup(mergeReadouts([shoot(shot, 'stats'), shoot(shot, 'gearing')]))
+    const first = tune(gearingOnly(car).setup, 'handling')
+    const tuned = { ...follow(car, gearingOf(first)), topSpeedKmh: first.gearing.topSpeedKmh * 1.11 / 1.12 }
+    expect(gearingOf(tune(gearingOnly(tuned).setup, 'handling'))).toEqual([])
   })
 
   test('takes the wings from a later shot, if they were not touched in between', () => {
@@ -279,6 +294,16 @@ describe('the player’s own gearing', () => {
   })
 })
 
+test('gears laid with no graph stay when a wing that was typed before is left out', () => {
+  const car = { powerKw: 152, weightKg: 1057, frontWeightPct: 51 }
+  const stock = { powerKw: 95, topSpeedKmh: 202 }
+  const gears = { gear1: 3.4, gear2: 2.79, gear3: 2.29, gear4: 1.87 }
+  for (let gear5 = 0.8; gear5 < 1.7; gear5 += 0.01) {
+    const { values } = tune(typed({ ...car, values: { ...gears, gear5, aeroRear: 200 } }, stock), 'rally')
+    expect(tune(typed({ ...car, values }, stock), 'rally').changes).toEqual([])
+  }
+})
+
 test('first gear follows the compound’s grip', () => {
   const [street, slick] = (['street', 'slick'] as const).map((tires) => {
     const car = gameCar()
@@ -301,10 +326,19 @@ describe.each(TUNE_STYLES)('%s, with nothing remembered,', (style) => {
     expect(tune(setupOf({ ...tuned, speedPerRatioKmh: error * car.speedPerRatioKmh }), style).changes).toEqual([])
   })
 
-  test('changes nothing when its values are typed in', () => {
-    const { values } = tune(setupOf({ ...car, rollBias: undefined }), style)
-    expect(tune(typed({ values }), style).changes).toEqual([])
+  test.each([4, 6, 10] as const)('moves none of its own %d gears on shots with no graph', (gears) => {
+    const stock = gameCar({}, { gears, hasGraph: false })
+    const { changes } = tune(setupOf(follow(stock, tune(setupOf(stock), style).changes)), style)
+    expect(changes.filter(({ instruction }) => !instruction)).toEqual([])
   })
+
+  test.each([780, 1050, 1250])(
+    'changes nothing when its values for %d km/h a ratio are typed in',
+    (speedPerRatioKmh) => {
+      const { values } = tune(setupOf({ ...car, speedPerRatioKmh, rollBias: undefined }), style)
+      expect(tune(typed({ values }), style).changes).toEqual([])
+    },
+  )
 })
 
 test('a locked gearbox gets no change and no advice', () => {

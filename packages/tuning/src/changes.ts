@@ -179,7 +179,9 @@ export const settleTargets = (settlement: Settlement) => {
       values[field] = value
     }
     if (value !== null && track.range) {
-      ranges[field] = track.range
+      // A kept value beyond ends that were only a guess shows that the slider goes further.
+      const [min, max] = [Math.min(track.range.min, value), Math.max(track.range.max, value)]
+      ranges[field] = fixed ? { min, max } : track.range
     }
     if (change && !(fixed && !fixed.needsPart ? current.locked : closed).includes(field) && onCar.includes(field)) {
       changes.push(change)

@@ -61,14 +61,16 @@ export const roadAim = (car: CarFigures, recipe: Recipe, top: TopSpeed, gripG: n
     GEAR_STEP.min ** (count - 1),
     WIDEST_MEAN_STEP ** (count - 1),
   )
-  const allowedMs = { min: topGearEndMs(recipe, top.leastMs), max: topGearEndMs(recipe, top.speedMs) }
+  const allowedMs = { min: topGearEndMs(recipe, top.leastMs), max: topGearEndMs(recipe, top.mostMs) }
   const usedOf = (gears: number[]) => {
     const doubt = top.isEstimate ? ESTIMATE_ERROR : 0
-    const [least, most] = [spanAt(allowedMs.min * (1 - doubt)), spanAt(allowedMs.max * (1 + doubt))]
+    // Dirt and drift gears hold the panel's figure down to their own end, so gears that are spaced for it stay.
+    const tallestMs = Math.max(allowedMs.max * (1 + doubt), top.maybeLimiterMs ?? 0)
+    const [least, most] = [spanAt(allowedMs.min * (1 - doubt)), spanAt(tallestMs)]
     const span = clamp(gears[0] / gears[count - 1], least, most)
     const wanted = gearSpeeds({ firstMs: 1 / span, lastMs: 1, used: count }).map((share) => gears[count - 1] / share)
     return areNear(gears, wanted) ? count : undefined
   }
-  const lastMs = allowedMs.max
+  const lastMs = topGearEndMs(recipe, top.speedMs)
   return { spread: { firstMs: lastMs / spanAt(lastMs), lastMs, used: count }, allowedMs, usedOf }
 }

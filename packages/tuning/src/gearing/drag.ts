@@ -14,8 +14,8 @@ export const SHIFT_S: Record<Game, number> = { fh5: 0.135, fh6: 0.025 }
 const gearWorthS = ({ shiftS }: Course) => 0.01 + shiftS / 5
 /** A larger transmission costs PI, so it must gain more than a gear does. */
 const TRANSMISSION_WORTH_S = 0.05
-/** Today's gears stay if they lose no more than a gear's worth and this, which is the search's own noise. */
-const SEARCH_NOISE_S = 0.02
+/** Today's gears stay if they lose no more than a gear's worth and this share of the pass, the search's own noise. */
+const SEARCH_NOISE = 0.002
 /** A gear that follows the one before more closely than this is a spare. */
 const WIDEST_SPARE_STEP = 1.05
 /** Rounding two ratios to 0.01 can widen their step by this much. */
@@ -77,7 +77,7 @@ export const dragAim = (course: Course, engine: EngineFacts, count: number, canB
     const used = dropRightWhile(steps, (step) => step > 1 && step < WIDEST_SPARE_STEP).length + 1
     const widest = spread === ruled ? torqueStepOf(engine) : Infinity
     const timeS = finishOn(course, gears.slice(0, used).map((ratio) => lastMs * gears[used - 1] / ratio)).tS
-    const isAsQuick = timeS <= spread.timeS + gearWorthS(course) + SEARCH_NOISE_S
+    const isAsQuick = timeS <= spread.timeS * (1 + SEARCH_NOISE) + gearWorthS(course)
     return isAsQuick && used <= spread.used + 1 && steps.every((step) => step > 1 && step <= widest) ? used : undefined
   }
   const gainS = spread.timeS - quickest.timeS

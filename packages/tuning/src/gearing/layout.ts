@@ -11,11 +11,18 @@ import {
   USUAL_FINAL_DRIVE,
 } from './ratios'
 
-const ROOMY_FINAL_DRIVE: Range = { min: 2.9, max: 4.7 }
+/**
+ * The final drives that leave room to move either way. While speed per ratio is a guess, new gears leave more room and
+ * today's need less, so that gears once laid survive another guess of the top speed.
+ */
+const ROOMY_FINAL_DRIVE = {
+  known: { min: 2.9, max: 4.7 },
+  guessedNew: { min: 3.1, max: 4.2 },
+  guessedToday: { min: 2.6, max: 5.3 },
+} satisfies Record<string, Range>
 
-/** Whether a final drive leaves room to move either way, by the player or for an error in speed per ratio. */
-export const isRoomy = (finalDrive: number): boolean =>
-  finalDrive >= ROOMY_FINAL_DRIVE.min && finalDrive <= ROOMY_FINAL_DRIVE.max
+export const isRoomy = (finalDrive: number, kind: keyof typeof ROOMY_FINAL_DRIVE): boolean =>
+  finalDrive >= ROOMY_FINAL_DRIVE[kind].min && finalDrive <= ROOMY_FINAL_DRIVE[kind].max
 
 /** Keeps the final drive on its slider once the last gear has been rounded. */
 const ROUNDING_ROOM = 1.01
@@ -26,6 +33,7 @@ interface Layout {
   spread: Spread
   /** Final drive × the last gear in use. */
   overall: number
+  isGuess: boolean
   /** One for each gear: the player's own ratios, and those in the game. */
   kept: Ratios
   current: Ratios
@@ -36,7 +44,8 @@ interface Layout {
  * The ratio of the last gear in use. It stays as it is where the final drive can do the rest, since that is one slider
  * less to move.
  */
-const lastGearOf = ({ spread: { used }, overall, kept, current, keptFinalDrive }: Layout, shape: number[]): number => {
+const lastGearOf = (layout: Layout, shape: number[]): number => {
+  const { spread: { used }, overall, isGuess, kept, current, keptFinalDrive } = layout
   const last = used - 1
   if (keptFinalDrive) {
     return overall / keptFinalDrive
@@ -49,7 +58,7 @@ const lastGearOf = ({ spread: { used }, overall, kept, current, keptFinalDrive }
     ...keptGears.map(({ gear, ratio }) => ratio / shape[gear] ** (1 / 2)),
   )
   const today = current[last] ?? NaN
-  if (today >= tallest && today <= shortest && isRoomy(overall / today)) {
+  if (today >= tallest && today <= shortest && isRoomy(overall / today, isGuess ? 'guessedNew' : 'known')) {
     return today
   }
   const nearest = keptGears.pop()

@@ -1,8 +1,9 @@
 import { type BySlider, GEAR_KEYS, type SliderKey } from '@ctc/contract'
 import { launchGripG } from '../formulas/tires'
+import { isNear } from '../numbers'
 import { falls } from '../setup/fixedValues'
 import type { SetupState } from '../setup/types'
-import { estimateModel, USUAL_SPEED_PER_RATIO_MS } from '../simulator/usualEngine'
+import { estimateModel, USUAL_SPEED_PER_RATIO_ERROR, USUAL_SPEED_PER_RATIO_MS } from '../simulator/usualEngine'
 import { gearCountOf, isElectric } from '../sliders'
 import type { Recipe } from '../styles/recipe'
 import type { EngineFacts } from '../types'
@@ -37,7 +38,7 @@ export interface GearingPlan {
 }
 
 /** Gears for too much grip cost a shift, while gears for too little bog at the launch and run out before the line. */
-const GRIP_MARGIN = 1.15
+const GRIP_MARGIN = 1.25
 
 const aimOf = ({ setup, recipe, stripM, engine, topSpeed }: GearingInput, count: number): DragAim => {
   const { car, tires } = setup
@@ -64,7 +65,8 @@ const chooseGears = ({ setup: { values }, kept }: GearingInput, aim: Aim, keys: 
   const overall = keptFinalDrive && !perRatioMs
     ? keptFinalDrive * (current[spread.used - 1] ?? NaN)
     : (perRatioMs ?? USUAL_SPEED_PER_RATIO_MS) / spread.lastMs
-  const laid = layGears({ spread, overall, kept: keys.map((key) => kept.get(key)), current, keptFinalDrive })
+  const keptGears = keys.map((key) => kept.get(key))
+  const laid = layGears({ spread, overall, isGuess: !perRatioMs, kept: keptGears, current, keptFinalDrive })
   if (!isWhole(current)) {
     return { gears: laid, used: spread.used }
   }
@@ -72,8 +74,12 @@ const chooseGears = ({ setup: { values }, kept }: GearingInput, aim: Aim, keys: 
   const used = keys.some((key) => kept.has(key)) ? undefined : aim.usedOf(current)
   const canEndWell = (last: number) => {
     const finalDrive = keptFinalDrive ?? values.finalDrive
-    const doesToday = perRatioMs ? endsWell(aim, perRatioMs / (finalDrive ?? NaN) / last) : keptFinalDrive !== undefined
-    return doesToday || (!keptFinalDrive && isRoomy(overall / last))
+    if (!perRatioMs) {
+      const mayBeSet = isNear(finalDrive ?? NaN, overall / last, USUAL_SPEED_PER_RATIO_ERROR)
+      return keptFinalDrive !== undefined || mayBeSet || isRoomy(overall / last, 'guessedToday')
+    }
+    return endsWell(aim, perRatioMs / (finalDrive ?? NaN) / last)
+      || (!keptFinalDrive && isRoomy(overall / last, 'known'))
   }
   if (used && canEndWell(current[used - 1])) {
     return { gears: current, used }

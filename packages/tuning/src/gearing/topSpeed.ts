@@ -36,10 +36,13 @@ export interface WingSetting {
   position: number
 }
 
-/** The car's top speed, erring tall, and the least that the same evidence allows. */
+/** The car's top speed, erring tall, and the least and most that the same evidence allows. */
 export interface TopSpeed {
   speedMs: number
   leastMs: number
+  mostMs: number
+  /** The panel's figure, where no graph shows whether it is only the end of today's top gear. */
+  maybeLimiterMs?: number
   /** No shot has shown it. */
   isEstimate: boolean
 }
@@ -89,32 +92,47 @@ const estimateMs = (setup: SetupState, wings: WingSetting[]): number => {
     ({ range, thenN: installed.includes(wing.part) ? 0 : valueAt(range, isStock ? MIDDLE : 0) }))
 }
 
-/** Without top gear's speed, only a figure that is low for both the power and the listed car shows a cap. */
-const isCapped = (setup: SetupState, panelMs: number, topGearMs?: number): boolean => topGearMs
-  ? panelMs >= CAPPED_SHARE * topGearMs
-  : panelMs < Math.min(
-    TOP_SPEED_PER_ROOT_KW.low * Math.cbrt(setup.car.powerKw),
-    SHORT_OF_STOCK * (scaledStockMs(setup) ?? Infinity),
-  )
+/**
+ * Without top gear's speed, a cap shows in a figure well under the stock car's, or in one that is low for both the
+ * power and the listed car at that power.
+ */
+const isCapped = (setup: SetupState, panelMs: number, topGearMs?: number): boolean => {
+  if (topGearMs) {
+    return panelMs >= CAPPED_SHARE * topGearMs
+  }
+  const isLowForPower = panelMs < TOP_SPEED_PER_ROOT_KW.low * Math.cbrt(setup.car.powerKw)
+  const isUnderStock = panelMs < SHORT_OF_STOCK * toSi(setup.stock?.topSpeedKmh ?? 0, 'km/h')
+  return (isLowForPower || isUnderStock) && panelMs < SHORT_OF_STOCK * (scaledStockMs(setup) ?? Infinity)
+}
+
+/** A wing that was not seen may already stand where the tune wants it, and then costs no more speed. */
+const withSeenWings = (setup: SetupState, reading: PanelReading, wings: WingSetting[]): number =>
+  fromReading(setup, reading, wings.filter(({ wing }) => reading.sliders[wing.field] !== undefined))
 
 /** The speed that the car can reach with these wings, from the best evidence that there is. */
 export const topSpeedOf = (setup: SetupState, wings: WingSetting[]): TopSpeed => {
   const { axisMs, topSpeedMs: panel } = setup.build.panel
   const leastMs = panel ? fromReading(setup, panel, wings) : 0
   if (axisMs) {
-    const speedMs = Math.max(
-      leastMs,
-      fromReading(setup, { ...axisMs, value: axisMs.value / AXIS_OVER_TOP_SPEED }, wings),
-    )
-    return { speedMs, leastMs: speedMs, isEstimate: false }
+    const reading = { ...axisMs, value: axisMs.value / AXIS_OVER_TOP_SPEED }
+    const speedMs = Math.max(leastMs, fromReading(setup, reading, wings))
+    const mostMs = Math.max(speedMs, withSeenWings(setup, reading, wings))
+    return { speedMs, leastMs: speedMs, mostMs, isEstimate: false }
   }
   if (!panel) {
     const speedMs = estimateMs(setup, wings)
-    return { speedMs, leastMs: speedMs, isEstimate: true }
+    return { speedMs, leastMs: speedMs, mostMs: speedMs, isEstimate: true }
   }
   const { most, fromShare, toShare } = PANEL_SHORTFALL
   const share = panel.value / (panel.topGearMs ?? panel.value)
   const uncappedMs = leastMs * (1 + most * clamp((share - fromShare) / (toShare - fromShare), 0, 1))
   const floorMs = isCapped(setup, panel.value, panel.topGearMs) ? estimateMs(setup, wings) : 0
-  return { speedMs: Math.max(uncappedMs, floorMs), leastMs, isEstimate: floorMs > uncappedMs }
+  const speedMs = Math.max(uncappedMs, floorMs)
+  return {
+    speedMs,
+    leastMs,
+    mostMs: Math.max(speedMs, withSeenWings(setup, panel, wings)),
+    maybeLimiterMs: panel.topGearMs ? undefined : panel.value,
+    isEstimate: floorMs > uncappedMs,
+  }
 }

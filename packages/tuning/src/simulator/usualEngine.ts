@@ -10,11 +10,14 @@ interface EngineKind {
   power: number[]
 }
 
-/** The middle of the recorded power curves. */
+/**
+ * Like the recorded engines that are weakest at low revs. Gears for such an engine cost a stronger one a shift, while
+ * gears for a stronger one leave it bogged at the line.
+ */
 const COMBUSTION: EngineKind = {
   limiterRpm: 7500,
   peakShare: 0.92,
-  power: [0, 0.06, 0.16, 0.28, 0.41, 0.53, 0.65, 0.77, 0.87, 0.96, 1, 0.97, 0.94, 0.92, 0.9, 0.88, 0.86],
+  power: [0, 0.05, 0.12, 0.21, 0.31, 0.42, 0.56, 0.72, 0.85, 0.95, 1, 0.96, 0.94, 0.92, 0.9, 0.88, 0.86],
 }
 
 /** A motor has all its torque from rest, then holds its power and fades slowly. */
@@ -26,6 +29,7 @@ const ELECTRIC: EngineKind = {
 
 /** A 0.33 m tire at 7,500 rpm. It can be a quarter out either way, and says nothing of an electric car. */
 export const USUAL_SPEED_PER_RATIO_MS = COMBUSTION.limiterRpm * RAD_S_PER_RPM * USUAL_CAR.tireRadiusM
+export const USUAL_SPEED_PER_RATIO_ERROR = 0.25
 
 interface CarEstimate {
   powerKw: number

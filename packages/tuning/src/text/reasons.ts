@@ -38,10 +38,10 @@ export const REASON_TEXT = {
   REASON_DRAG_SPRINGS: 'A soft front and a firm rear plant the car without bottoming out.',
   REASON_DRAG_HEIGHT: 'A low nose cuts drag, and the rear keeps room to squat.',
   REASON_DRAG_REBOUND: 'Keeps weight on the driven tires through the launch.',
-  REASON_DRAG_BUMP: 'Stops the car pitching at each shift and unloading the driven tires.',
+  REASON_DRAG_BUMP: 'Stops the car pitching and unloading the driven tires.',
   REASON_DRAG_AERO: 'Downforce is drag, and a strip has no corners.',
   REASON_DRAG_ACCEL: 'Both driven tires pull together, so neither spins alone.',
-  REASON_DRAG_DECEL: 'A little lock keeps the car straight through shifts.',
+  REASON_DRAG_DECEL: 'A little lock keeps the car straight off the throttle.',
   REASON_DRAG_CENTER: 'Sends power to the rear, where the weight goes at the launch.',
 
   REASON_FWD_DRAG_PRESSURE: 'Soft front tires bite at the launch; hard rear ones roll freely.',
