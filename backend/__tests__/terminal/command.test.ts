@@ -52,7 +52,7 @@ describe('with photos', () => {
 describe('with a typed car', () => {
   test('the table gives each target with its reason, and a knob position where the range is unknown', () => {
     const { stdout } = run(['--style', 'Drift', '--car', 'car.json'])
-    expect(stdout).toContain('300 kW, 1400 kg, 52.5% front, RWD, FH5')
+    expect(stdout).toContain('402 hp / 300 kW, 3086 lb / 1400 kg, 52.5% front, RWD, FH5')
     expect(stdout).toMatch(/Rear acceleration +unknown +→ +100%\n +\w.+\./)
     expect(stdout).toMatch(/Front ride height +unknown +→ +a tenth/)
     expect(stdout).toContain('Required parts')
@@ -141,6 +141,11 @@ describe('a typed name, tires, gears and kept sliders', () => {
   test('a name that fits several cars brings none, and says which', () => {
     const { car, warnings } = tuneFor({ name: 'BMW M3' })
     expect([car.label, warnings]).toEqual(['BMW M3', [expect.stringMatching(/The nearest: \d+ BMW M3; /)]])
+  })
+
+  test('a kept spring beyond the guessed ends is inside the range that is printed', () => {
+    const { values, ranges } = tuneFor({ values: { springFront: 900, springRear: 200 }, keep: ['springRear'] })
+    expect([values.springRear, ranges.springRear.min]).toEqual([200, 200])
   })
 
   test('the tune is for those tires and gears, around the kept sliders', () => {

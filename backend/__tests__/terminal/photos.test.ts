@@ -41,6 +41,26 @@ const tires = (readout: Partial<Readout> = {}) =>
   photo('tires.jpg', { pageType: 'tires', fields: PRESSURES, ...readout })
 const carOf = (read: ReturnType<typeof photo>[], typed = {}) => gatherCar({ read, refused: [] }, parseCar(typed))
 
+describe('the text', () => {
+  const BALANCED = { style: 'balanced', unitSystem: 'imperial' } as const
+  const textOf = (car: ReturnType<typeof carOf>, keep = () => true) => {
+    const tune = generateTune(car.setup, BALANCED)
+    return tuneText(car, BALANCED, { ...tune, changes: tune.changes.filter(keep) })
+  }
+
+  test('names the padlocked pages that a second run will tune', () => {
+    const locked = ['antirollFront', 'antirollRear'] as Readout['locked']
+    const car = carOf([photo('stats.jpg', {}), photo('bars.jpg', { pageType: 'antiroll', fields: {}, locked })])
+    expect(textOf(car)).toMatch(/run this again .* to tune: Antiroll Bars\./)
+  })
+
+  test('does not ask for the final drive again when all else is set', () => {
+    const text = textOf(carOf([photo('stats.jpg', {})]), ({ instruction }) => instruction)
+    expect(text).toMatch(/Nothing to change, .*- Move the final drive .*\n {2}- If you have already done that/s)
+    expect(text).not.toContain('→')
+  })
+})
+
 test('clean photos give the matched car and no warning', () => {
   expect(carOf([tires(), photo('stats.jpg', {})])).toMatchObject({
     label: '2005 BMW M3', setup: { values: { tirePressureFront: 50 } }, doubtful: [], warnings: [],
@@ -106,7 +126,7 @@ test('a ratings panel is enough for a stock car, and says where the figures come
   })
   expect(carOf([ratings(540)])).toMatchObject({
     setup: { car: { powerKw: 246, weightKg: 1570 } },
-    warnings: [expect.stringMatching(/stock power, weight, front weight from the car list/)],
+    warnings: [expect.stringMatching(/stock power, weight and front weight from the car list/)],
   })
   expect(() => carOf([ratings(541)])).toThrow(/shows ratings/)
 })

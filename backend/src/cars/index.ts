@@ -1,6 +1,7 @@
 import type { Game } from '@ctc/contract'
 import { readCars } from './lists'
 import { createMatcher } from './matcher'
+import { createNameSearch } from './nameSearch'
 
 export type { ShownCar } from './matcher'
 
@@ -8,6 +9,9 @@ const cars = readCars()
 
 /** The cars of the bundled lists that a screen most likely shows, best first. */
 export const matchCar = createMatcher(cars)
+
+/** The full names of the listed cars that a typed, shortened name can mean. */
+export const searchNames = createNameSearch(cars)
 
 /**
  * The game that a car gives away: FH5's roster is final, so a car that it lacks is FH6's, and a stock PI differs

@@ -1,5 +1,6 @@
-import { english, noteText, type Tune } from '@ctc/tuning'
+import { english, type Tune } from '@ctc/tuning'
 import type { GatheredCar } from '@/terminal/gatherCar'
+import { tuneNotes } from '@/terminal/tuneNotes'
 
 /**
  * What `--json` prints. Other programs read it, so its names and shapes stay as they are. An instruction has neither a
@@ -28,9 +29,7 @@ export const tuneJson = ({ label, setup, doubtful, warnings }: GatheredCar, tune
   })),
   gearing: tune.gearing,
   mechBalance: tune.mechBalance,
-  notes: [...tune.changes.flatMap(({ instruction }) => instruction?.note ?? []), ...tune.notes].map((note) =>
-    noteText(note),
-  ),
+  notes: tuneNotes(setup, tune, true),
   doubtful,
   warnings,
 })

@@ -1,10 +1,10 @@
-import { convertUnit, type FieldKey } from '@ctc/contract'
+import { convertUnit, DEFAULT_FIGURE_UNITS, type FieldKey, FIGURE_UNIT_SIZES } from '@ctc/contract'
 import {
+  type CarFigures,
   type Change,
   english,
   fieldLabel,
   formatValue,
-  noteText,
   type PartAdvice,
   targetText,
   textKey,
@@ -13,21 +13,36 @@ import {
 } from '@ctc/tuning'
 import { partition } from 'es-toolkit'
 import type { GatheredCar } from '@/terminal/gatherCar'
+import { isAllButFinalDrive, tuneNotes } from '@/terminal/tuneNotes'
+
+const ALL_BUT_FINAL_DRIVE = 'Nothing to change, but only the gear graph can check the final drive. See the notes.'
 
 type MarkDoubt = (text: string, ...fields: FieldKey[]) => string
 
-const heading = ({ label, setup: { car } }: GatheredCar, { style, stripM }: TuneOptions, mark: MarkDoubt): string => {
+/** Drag, dirt and drift gears end below it. */
+const topSpeedLine = ({ gearing: { topSpeedKmh, isEstimate }, units: { speed } }: Tune): string =>
+  `Top speed, where the gears allow it: about ${Math.round(convertUnit(topSpeedKmh, 'km/h', speed))} ${speed}`
+  + (isEstimate ? ' (an estimate)' : '')
+
+/** Beside mph a figure leads as such a game prints it. The car file's own unit is always there. */
+const figureText = (car: CarFigures, field: 'powerKw' | 'weightKg', { units }: Tune): string => {
+  const [metric, imperial] = [DEFAULT_FIGURE_UNITS.metric[field], DEFAULT_FIGURE_UNITS.imperial[field]]
+    .map((unit) => `${Math.round(car[field] / FIGURE_UNIT_SIZES[unit])} ${unit}`)
+  return units.speed === 'mph' ? `${imperial} / ${metric}` : metric
+}
+
+const heading = ({ label, setup: { car } }: GatheredCar, options: TuneOptions, tune: Tune, mark: MarkDoubt): string => {
+  const { style, stripM } = options
   const figures = [
-    mark(`${Math.round(car.powerKw)} kW`, 'powerKw'),
-    mark(`${Math.round(car.weightKg)} kg`, 'weightKg'),
+    mark(figureText(car, 'powerKw', tune), 'powerKw'),
+    mark(figureText(car, 'weightKg', tune), 'weightKg'),
     mark(`${car.frontWeightPct}% front`, 'frontWeightPct'),
     mark(car.drivetrain, 'drivetrain'),
     ...car.piClass && car.piValue ? [mark(`${car.piClass} ${car.piValue}`, 'piClass', 'piValue')] : [],
     mark(car.game.toUpperCase(), 'game'),
   ]
-  return [label, figures.join(', '), `Style: ${english(textKey('STYLE', style))}${stripM ? `, ${stripM} m` : ''}`].join(
-    '\n',
-  )
+  const styleLine = `Style: ${english(textKey('STYLE', style))}${stripM ? `, ${stripM} m` : ''}`
+  return [label, figures.join(', '), styleLine, topSpeedLine(tune)].join('\n')
 }
 
 /** Each page is a block of rows. A reason follows the rows that share it, so the table fits a narrow terminal. */
@@ -58,24 +73,21 @@ const list = (title: string, lines: string[]): string[] =>
 const partLines = (parts: PartAdvice[]): string[] => parts.map(({ name, benefit, params, kind, movesUpClass }) =>
   `${english(name, params)}. ${english(benefit, params)}${movesUpClass && kind === 'required' ? ' Raises PI.' : ''}`)
 
-const topSpeedLine = ({ gearing: { topSpeedKmh, isEstimate }, units: { speed } }: Tune): string =>
-  `Top speed with this tune: about ${Math.round(convertUnit(topSpeedKmh, 'km/h', speed))} ${speed}`
-  + (isEstimate ? ' (an estimate)' : '')
-
 /** The tune for a person to read. Warnings come last, where a terminal leaves them in view. */
 export const tuneText = (car: GatheredCar, options: TuneOptions, tune: Tune): string => {
-  const { changes, parts, notes } = tune
+  const { changes, parts } = tune
+  const isSet = isAllButFinalDrive(tune)
   const [required, upgrades] = partition(parts, ({ kind }) => kind === 'required')
   const [upAClass, inClass] = partition(upgrades, ({ movesUpClass }) => movesUpClass)
   const mark: MarkDoubt = (text, ...fields) =>
     fields.some((field) => car.doubtful.includes(field)) ? `${text} (?)` : text
   return [
-    `${heading(car, options, mark)}\n${topSpeedLine(tune)}`,
+    heading(car, options, tune, mark),
     ...list('Required parts', partLines(required)),
-    changes.length === 0 ? 'Nothing to change.' : changeTable(changes, mark),
+    isSet ? ALL_BUT_FINAL_DRIVE : changeTable(changes, mark) || 'Nothing to change.',
     ...list('Upgrades', partLines(inClass)),
     ...list('Upgrades that move the car up a class', partLines(upAClass)),
-    ...list('Notes', notes.map((note) => noteText(note))),
+    ...list('Notes', tuneNotes(car.setup, tune, isSet)),
     ...list('Check before you use this tune', car.warnings),
   ].join('\n\n')
 }

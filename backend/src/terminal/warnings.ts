@@ -8,6 +8,8 @@ import {
   type ShotProblem,
 } from '@ctc/tuning'
 
+const inWords = new Intl.ListFormat('en-GB')
+
 /** The other kinds need a garage car or earlier typing, but for ratings, which stop the tune. */
 const photoWarning = (problem: ShotProblem): string | undefined => {
   const file = problem.shot.id
@@ -47,7 +49,7 @@ export const stockWarnings = (rows: ReviewRow[]): string[] => {
   return labels.length === 0
     ? []
     : [
-        `The car has its stock PI, so the tune takes its stock ${labels.join(', ')} from the car list. `
+        `The car has its stock PI, so the tune takes its stock ${inWords.format(labels)} from the car list. `
         + 'If it has upgrades, photograph the stats view with power and weight.',
       ]
 }
