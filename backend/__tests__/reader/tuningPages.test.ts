@@ -131,6 +131,21 @@ test.each(['ring', 'none'] as const)('a smudged value is missing and not locked,
   expect(locked).toEqual([])
 })
 
+test('a value that is far out of focus comes back doubtful, with its place', async () => {
+  const { image } = await variant('springs', {})
+  const { box } = (await reader.read(image)).fields.springFront!
+  const place = { left: Math.round(box![0] * 1920) - 8, top: Math.round(box![1] * 1080) - 4, width: 102, height: 38 }
+  const smudge = await sharp(image).extract(place).blur({ sigma: 4.5, minAmplitude: 0.01 }).toBuffer()
+  const { fields } = await reader.read(await sharp(image).composite([{ input: smudge, ...place }]).toBuffer())
+  expect(fields.springFront).toMatchObject({ value: 742.5, box: box!.map((share) => expect.closeTo(share, 1.7)) })
+  expect(fields.springFront!.confidence).toBeLessThan(TRUSTED_CONFIDENCE)
+})
+
+test('places the knobs on tracks that are long for the size of their labels', async () => {
+  const { image, label } = await variant('springs', {}, { textSize: 15 })
+  expect((await reader.read(image)).fields.springFront?.position).toBeCloseTo(label.positions!.springFront!, 1.5)
+})
+
 test('refuses a page that reads well but is Forza Motorsport\'s', async () => {
   const { image } = await variant('springs', {}, { wording: { ...DESCRIBED_WORDING, title: 'Tune Setup' } })
   await expect(reader.read(image)).rejects.toThrow('Motorsport')

@@ -7,9 +7,9 @@ import type { Reading } from '@/reader/ocr/reading'
 /**
  * How a box is shown to the recogniser. `skim` squeezes it, which is cheaper and enough to find a known word.
  * `second` differs from `plain` in margin, width and tone, so the two seldom make the same mistake.
- * `wide` enlarges it until the narrowest characters stand apart.
+ * `wide` enlarges it until the narrowest characters stand apart. `soft` and `softer` undo a blur of two sizes.
  */
-export type Look = 'skim' | 'plain' | 'second' | 'wide'
+export type Look = 'skim' | 'plain' | 'second' | 'wide' | 'soft' | 'softer'
 
 /** Something that a parser found. `unread` is the place of a row that it expected and could not read. */
 export interface Finding {

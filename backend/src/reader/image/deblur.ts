@@ -1,9 +1,9 @@
 import { range, sumBy } from 'es-toolkit'
-import { type Box, grow, heightOf, widthOf } from '@/reader/image/box'
+import { aspectOf, type Box, grow, heightOf, widthOf } from '@/reader/image/box'
 import type { Photo } from '@/reader/image/photo'
 import { boxInPhoto, type Plane } from '@/reader/image/plane'
 import { chain, invert, scale, shift } from '@/reader/image/projection'
-import { CHANNELS, lightOf, type Raster, warp } from '@/reader/image/raster'
+import { CHANNELS, greyOf, lightOf, type Raster, warp } from '@/reader/image/raster'
 import type { Trail } from '@/reader/image/shake'
 import { clampFast, quantiles } from '@/reader/numbers'
 
@@ -15,6 +15,8 @@ const MAX_PIXEL_ROUNDS = 8_000_000
 const TRAIL_SAMPLES = 50
 /** The share of a patch's darkest and lightest pixels that may be noise. */
 const OUTLIERS = 0.02
+/** A line is refocused at this size, which is small, since blur has left no finer detail. */
+const DEFOCUS = { rows: 24, maxColumns: 120, rounds: 100 }
 
 /** The shares of a pixel's light that land some pixels further on. */
 type Spread = { offset: number, share: number }[]
@@ -27,6 +29,10 @@ const spreadAlong = ({ x, y }: Trail, width: number): Spread => {
   return [...new Set(offsets)]
     .map((offset) => ({ offset, share: sumBy(offsets, (other) => Number(other === offset)) / offsets.length }))
 }
+
+/** A lens spreads this share of a pixel's light to each neighbour, across and then down. */
+const spreadsOfLens = (share: number, width: number): Spread[] => [1, width].map((stride) =>
+  [-1, 0, 1].map((side) => ({ offset: side * stride, share: side ? share : 1 - 2 * share })))
 
 /** Pixels that would draw on light from beyond the first or the last are left as they are. */
 const spreadOut = (light: Float32Array, spread: Spread): Float32Array => {
@@ -67,6 +73,23 @@ const deconvolve = (seen: Float32Array, spreads: Spread[], rounds: number): Floa
   return sharp
 }
 
+const paint = ({ data }: Raster, lights: Float32Array) => lights.forEach((light, at) => {
+  for (let channel = 0; channel < CHANNELS; channel++) {
+    data[at * CHANNELS + channel] = 255 * light
+  }
+})
+
+type Sampler = (region: Box, width: number, height: number) => Raster
+
+/** Samples a line of text that a lens has spread this many times over, with that undone. */
+export const refocusing = (sample: Sampler, times: number): Sampler => (region, width, height) => {
+  const columns = Math.min(DEFOCUS.maxColumns, Math.ceil(DEFOCUS.rows * aspectOf(region)))
+  const line = sample(region, columns, DEFOCUS.rows)
+  const spreads = range(times).flatMap(() => spreadsOfLens(0.25, columns))
+  paint(line, deconvolve(greyOf(line).map((level) => level / 255), spreads, DEFOCUS.rounds))
+  return warp(line, scale(1), { left: 0, top: 0, right: columns, bottom: DEFOCUS.rows }, width, height)
+}
+
 /** Samples a region of the plane with a shake undone. It is grey and in linear light, which keeps pale text thin. */
 export const sampleUnshaken = (
   { full }: Photo,
@@ -85,15 +108,10 @@ export const sampleUnshaken = (
   const [columns, rows] = [widthOf(source), heightOf(source)].map((side) => Math.ceil(side / stepPx))
   const toPhoto = chain(shift(Math.floor(source.left), Math.floor(source.top)), scale(stepPx))
   const crop = warp(full, toPhoto, { left: 0, top: 0, right: columns, bottom: rows }, columns, rows)
-  // Even a steady lens spreads light a little, across and down.
-  const lens = [1, columns].map((stride) =>
-    [-1, 0, 1].map((side) => ({ offset: side * stride, share: side ? 0.25 / stepPx : 1 - 0.5 / stepPx })))
+  // Even a steady lens spreads light a little.
+  const lens = spreadsOfLens(0.25 / stepPx, columns)
   const shake = spreadAlong({ x: trail.x / stepPx, y: trail.y / stepPx }, columns)
   const rounds = Math.min(ROUNDS_PER_PX * lengthPx / stepPx, MAX_PIXEL_ROUNDS / (columns * rows))
-  deconvolve(lightOf(crop), [shake, ...lens], rounds).forEach((light, at) => {
-    for (let channel = 0; channel < CHANNELS; channel++) {
-      crop.data[at * CHANNELS + channel] = 255 * light
-    }
-  })
+  paint(crop, deconvolve(lightOf(crop), [shake, ...lens], rounds))
   return warp(crop, chain(invert(toPhoto), plane.toPhoto), region, width, height, plane.bow)
 }

@@ -1,5 +1,5 @@
 import { TRUSTED_CONFIDENCE } from '@ctc/contract'
-import { sumBy, uniq } from 'es-toolkit'
+import { sum, sumBy, uniq } from 'es-toolkit'
 import type { Box } from '@/reader/image/box'
 import { byProbability, type Decoded } from '@/reader/ocr/decode'
 import type { Reading, Step } from '@/reader/ocr/reading'
@@ -57,15 +57,22 @@ const allowingTwinOnes = (reading: Reading, chance: number): Reading => ({
 
 const nonsenseIn = (values: Decoded<unknown>[]) => Math.max(0, 1 - sumBy(values, ({ probability }) => probability))
 
-/** A value's probability is the geometric mean of what each look gave it, so it is high only when they all agree. */
+/**
+ * A value's probability is the geometric mean of what each look gave it, so it is high only when they all agree. The
+ * last look is the most easily spoiled, and counts only as far as it made out any value.
+ */
 const pool = <T>(looks: Decoded<T>[][]): Decoded<T>[] => {
   const chanceIn = (look: Decoded<T>[], value: T) => Math.max(
     look.find((decoded) => decoded.value === value)?.probability ?? 0,
     UNSEEN.least + UNSEEN.ofNonsense * nonsenseIn(look),
   )
+  const weights = looks.map((look, index) => index === LOOKS.length - 1 ? 1 - nonsenseIn(look) : 1)
   return uniq(looks.flat().map(({ value }) => value)).map((value) => ({
     value,
-    probability: looks.reduce((product, look) => product * chanceIn(look, value), 1) ** (1 / looks.length),
+    probability: looks.reduce(
+      (mean, look, index) => mean * chanceIn(look, value) ** (weights[index] / sum(weights)),
+      1,
+    ),
   }))
 }
 
@@ -93,4 +100,15 @@ export const readValue = async <T>(
     }
   }
   return best
+}
+
+/** A guess at a value that is too blurred for any look. Undoing a blur can invent strokes, so it is never trusted. */
+export const guessValue = async <T>(
+  screen: Screen,
+  box: Box,
+  evidence: Evidence<T>,
+): Promise<Decoded<T> | undefined> => {
+  const readings = await Promise.all([screen.read([box], 'soft'), screen.read([box], 'softer')])
+  const best = readings.flatMap(([reading]) => weigh(evidence.decode(reading), evidence)).sort(byProbability).at(0)
+  return best && best.probability >= DOUBTFUL_CONFIDENCE ? doubt(best) : undefined
 }

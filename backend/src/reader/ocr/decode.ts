@@ -18,9 +18,10 @@ interface Path {
   probability: number
 }
 
-const DIGIT_LOOKALIKES: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', '|': '1', ',': '.', ' ': '' }
+const DIGIT_LOOKALIKES: Record<string, string>
+  = { O: '0', o: '0', I: '1', l: '1', '|': '1', ',': '.', ':': '.', ' ': '' }
 
-/** For a bare number: letters that look like digits become them, a comma becomes a point, and spaces go. */
+/** For a bare number: letters that look like digits become them, a comma or a colon becomes a point, and spaces go. */
 export const foldDigits: Fold = (character) => DIGIT_LOOKALIKES[character] ?? character
 
 /** For words and units: lower case, without spaces. */

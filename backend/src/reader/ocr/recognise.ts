@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit'
 import { aspectOf, type Box, grow, heightOf, widthOf } from '@/reader/image/box'
+import { refocusing } from '@/reader/image/deblur'
 import { CHANNELS, greyOf, type Raster } from '@/reader/image/raster'
 import { clampFast, smooth } from '@/reader/numbers'
 import type { Models } from '@/reader/ocr/models'
@@ -14,17 +15,27 @@ const MAX_WIDTH_PX = 1280
 /** Contrast is stretched to the full range, but a blank patch must not turn into noise. */
 const MIN_CONTRAST = 20
 
-/**
- * Margins are in box heights; `stretch` widens the text. Only the later looks sharpen it, since that can invent
- * strokes.
- */
-const LOOKS: Record<Look, { marginX: number, marginY: number, stretch: number, polarity: number, sharpening: number }>
-  = {
-    skim: { marginX: 0.15, marginY: 0.1, stretch: 0.8, polarity: 1, sharpening: 0 },
-    plain: { marginX: 0.25, marginY: 0.1, stretch: 1.25, polarity: 1, sharpening: 0 },
-    second: { marginX: 0.35, marginY: 0.22, stretch: 1.45, polarity: -1, sharpening: 1.5 },
-    wide: { marginX: 0.25, marginY: -0.1, stretch: 1.55, polarity: 1, sharpening: 1 },
-  }
+interface Treatment {
+  /** In box heights. */
+  marginX: number
+  marginY: number
+  /** Widens the text. */
+  stretch: number
+  polarity: number
+  /** Only for the later looks, since it can invent strokes. */
+  sharpening: number
+  /** How much blur to undo. */
+  defocus?: number
+}
+
+const LOOKS: Record<Look, Treatment> = {
+  skim: { marginX: 0.15, marginY: 0.1, stretch: 0.8, polarity: 1, sharpening: 0 },
+  plain: { marginX: 0.25, marginY: 0.1, stretch: 1.25, polarity: 1, sharpening: 0 },
+  second: { marginX: 0.35, marginY: 0.22, stretch: 1.45, polarity: -1, sharpening: 1.5 },
+  wide: { marginX: 0.25, marginY: -0.1, stretch: 1.55, polarity: 1, sharpening: 1 },
+  soft: { marginX: 0.3, marginY: 0.2, stretch: 1.25, polarity: 1, sharpening: 0, defocus: 5 },
+  softer: { marginX: 0.3, marginY: 0.2, stretch: 1.25, polarity: 1, sharpening: 0, defocus: 8 },
+}
 
 /** The model was trained on Chinese too, and sometimes picks that script's twin of a mark. */
 const TWINS: Record<string, string> = { '—': '-', '–': '-', '−': '-', 一: '-', '。': '°', '、': ',', '·': '.' }
@@ -79,7 +90,7 @@ export const recogniseLine = async (
   box: Box,
   look: Look,
 ): Promise<Reading> => {
-  const { marginX, marginY, stretch } = LOOKS[look]
+  const { marginX, marginY, stretch, defocus } = LOOKS[look]
   const span = grow(box, marginX * heightOf(box), marginY * heightOf(box))
   const wantedPx = Math.round(aspectOf(span) * stretch * LINE_HEIGHT_PX / STEP_PX) * STEP_PX
   const width = clamp(wantedPx, MIN_WIDTH_PX, MAX_WIDTH_PX)
@@ -87,10 +98,8 @@ export const recogniseLine = async (
     x: Math.round(width * (box.left - span.left) / widthOf(span)),
     y: Math.round(LINE_HEIGHT_PX * Math.max(0, box.top - span.top) / heightOf(span)),
   }
-  const chances = await recogniser.run(
-    () => toPlanes(patch(span, width, LINE_HEIGHT_PX), inset, look),
-    width,
-    LINE_HEIGHT_PX,
-  )
+  const sample = defocus ? refocusing(patch, defocus) : patch
+  const draw = () => toPlanes(sample(span, width, LINE_HEIGHT_PX), inset, look)
+  const chances = await recogniser.run(draw, width, LINE_HEIGHT_PX)
   return toReading(box, toSteps(chances, alphabet, width / STEP_PX), span)
 }

@@ -94,13 +94,13 @@ export const supportFrom = ({ step, usual }: Format, value: number): number => {
 const foldValue: Fold = (character) => foldDigits(character).toLowerCase().replace(/[ac-z/]/, 'x')
 
 /** Digits and points as they stand, and with a lost point put back. Adding 0 turns a toe's −0.0 into 0. */
-const numbersIn = (digits: string, { decimals, step, usual }: Format): Decoded<number>[] => {
+const numbersIn = (digits: string, { decimals, step, range: ends, usual = ends }: Format): Decoded<number>[] => {
   const plain = PLAIN_NUMBER.exec(digits)
   const printed = plain?.[1]?.length ?? 0
   const ifOther = 1 / 10 ** printed <= step ? OTHER_DECIMALS.enough : OTHER_DECIMALS.tooFew
   const asPrinted = { value: Number(digits) + 0, probability: printed === decimals ? 1 : ifOther }
   const hasLostPoint = decimals > 0 && /^-?\d+$/.test(digits) && digits.replace('-', '').length > decimals
-  const ifLost = usual && Number(digits) > usual.max ? NEEDED_POINT : MENDED
+  const ifLost = Math.abs(Number(digits)) > usual.max ? NEEDED_POINT : MENDED
   return [
     ...plain ? [asPrinted] : [],
     ...hasLostPoint ? [{ value: Number(digits) / 10 ** decimals + 0, probability: ifLost }] : [],

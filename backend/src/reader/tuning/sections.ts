@@ -67,14 +67,15 @@ const wordScoreOf = (text: string): WordScore => {
   return (names) => scores.get(names) ?? 0
 }
 
-/** Gears count upwards, whatever else moves. */
+/** Gears count upwards and stand together, whatever else moves. */
 const orderScore = (key: SliderKey, section: Section, above: SliderKey[]): number => {
   const gear = GEAR_KEYS.indexOf(key)
   const lastGear = Math.max(-1, ...above.map((other) => GEAR_KEYS.indexOf(other)))
   if (gear < 0) {
     return section.rows.find((row) => !above.includes(row.key))?.key === key ? SCORES.usualOrder : 0
   }
-  return gear < lastGear ? -Infinity : gear === lastGear + 1 ? 0 : SCORES.gap
+  const isNext = gear === lastGear + 1 && (gear === 0 || above.at(-1) === GEAR_KEYS[lastGear])
+  return gear < lastGear ? -Infinity : isNext ? 0 : SCORES.gap
 }
 
 /** Every way to go on with one more line: as a row, as a heading, or as neither. */

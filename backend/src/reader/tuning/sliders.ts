@@ -9,10 +9,12 @@ import { findLabelColumns } from '@/reader/tuning/labels'
 import { type InkLine, isPadlock, marksBeside, measureLabel } from '@/reader/tuning/marks'
 import { DECIMALS, decodeValue, formatsOf } from '@/reader/tuning/printed'
 import { findOpenTab, matchSections, type PageMatch } from '@/reader/tuning/sections'
-import { MIDDLE, sampleStrips } from '@/reader/tuning/strip'
+import { MIDDLE, px, sampleStrips } from '@/reader/tuning/strip'
 import { agreeOnTrack, findTrackLine, isOnTrack, middleRowOf } from '@/reader/tuning/track'
 import { isLabel } from '@/reader/tuning/wording'
 
+/** Lines are sampled this far. Faded labels measure too small, and then their tracks run on beyond the first. */
+const LINE_LENGTH = { usual: px(45), most: px(80) }
 const MAX_PLACES = 4
 const MAX_VALUE_ASPECT = 6
 /** From the first probability up, a mark is the row's value. From the second, it is all of it. */
@@ -38,11 +40,14 @@ export interface Slider extends MeasuredLine {
 }
 
 /** Finds the tracks to the right of a column of labels, and where each is set. */
-export const measureLines = (screen: Screen, labels: Reading[]): MeasuredLine[] => {
-  const lines = sampleStrips(screen, labels.map(({ box }) => box))
+export const measureLines = (screen: Screen, labels: Reading[], columns = LINE_LENGTH.usual): MeasuredLine[] => {
+  const lines = sampleStrips(screen, labels.map(({ box }) => box), columns)
     .map((strip, index) => measureLabel(strip, labels[index].box))
     .map((line, index) => ({ line, track: findTrackLine(line), isLabelled: isLabel(labels[index].text) }))
   const track = agreeOnTrack(lines)
+  if (track && track.end + px(MAX_VALUE_ASPECT) > columns && columns < LINE_LENGTH.most) {
+    return measureLines(screen, labels, LINE_LENGTH.most)
+  }
   const rows = lines.map(({ line, track: own }) => ({
     line,
     row: track ? middleRowOf(line.strip, track) : MIDDLE,
@@ -106,6 +111,8 @@ const findPrinted = async (screen: Screen, slider: Slider): Promise<Printed | un
   return padlock ? { padlock: strip.toBox(padlock.start, padlock.end) } : first && { first }
 }
 
+const overlaps = (one: Box, other: Box) => other.left < one.right && other.right > one.left
+
 /**
  * What each slider prints. The values share a column, so where a row's own ink is too faint to show all of its value,
  * that column is read.
@@ -115,7 +122,7 @@ export const findValues = async (screen: Screen, sliders: Slider[]): Promise<(Pr
   const firsts = found.map((printed) => printed && 'first' in printed ? printed.first : undefined)
   const numbers = firsts.flatMap((first, index) =>
     first && chanceOf(sliders[index], first) >= LIKE_A_NUMBER ? [first.box] : [])
-  const overlapping = (box: Box) => numbers.filter((other) => other.left < box.right && other.right > box.left)
+  const overlapping = (box: Box) => numbers.filter((other) => overlaps(box, other))
   const column = maxBy(numbers.map(overlapping), (boxes) => sumBy(boxes, widthOf))
   return Promise.all(sliders.map(async (slider, index) => {
     const own = firsts[index]
@@ -123,7 +130,8 @@ export const findValues = async (screen: Screen, sliders: Slider[]): Promise<(Pr
     if (!column || (own ? column.includes(own.box) && fitOf(own) >= WHOLE_NUMBER : found[index])) {
       return found[index]
     }
-    const { left, right } = enclose(column)
+    // The row's own value may be the column's longest, and must not be cut to the others' length.
+    const { left, right } = enclose([...column, ...own && overlaps(own.box, enclose(column)) ? [own.box] : []])
     const [first] = await screen.read([{ ...slider.strip.toBox(0, 0), left, right }])
     return own && fitOf(own) * LIKE_A_NUMBER > fitOf(first) ? found[index] : { first }
   }))

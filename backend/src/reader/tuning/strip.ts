@@ -13,7 +13,6 @@ const STRIP_ROWS = 2 * MIDDLE + 1
 const BACKGROUND_AT = [-1, -0.9, -0.8, 0.85, 1]
 /** Colour tells a track from a bar of the same brightness, but moiré is mostly colour. */
 const COLOUR_WEIGHT = 0.3
-const MAX_LENGTH = 45
 
 // Fitting a line to its label's letters.
 const SAMPLE_ROWS = 44
@@ -103,12 +102,14 @@ const subtractBackground = (plane: Float32Array, width: number, rows: number[]) 
 interface Grid {
   left: number
   textHeight: number
+  /** The most columns that a strip may have. */
+  columns: number
 }
 
 /** Samples the line that `label` is on. `reach` is how many text heights its bar extends above and below its middle. */
-const sampleStrip = (screen: Screen, label: Box, { left, textHeight }: Grid, reach: number): Strip => {
+const sampleStrip = (screen: Screen, label: Box, { left, textHeight, columns }: Grid, reach: number): Strip => {
   const unit = textHeight / TEXT_PX
-  const width = Math.max(1, Math.min(px(MAX_LENGTH), Math.floor((screen.bounds.right - left) / unit)))
+  const width = Math.max(1, Math.min(columns, Math.floor((screen.bounds.right - left) / unit)))
   const y = centreY(label)
   const region = { left, right: left + width * unit, top: y - STRIP_ROWS * unit / 2, bottom: y + STRIP_ROWS * unit / 2 }
   const colours = screen.patch(region, width, STRIP_ROWS).data
@@ -205,8 +206,8 @@ const reachOf = (screen: Screen, label: Box, { textHeight }: Grid): number => {
 }
 
 /** Samples the lines of a column of labels, all from the same left edge and at the same scale. */
-export const sampleStrips = (screen: Screen, detected: Box[]): Strip[] => {
+export const sampleStrips = (screen: Screen, detected: Box[], columns: number): Strip[] => {
   const labels = fitLabels(screen, detected)
-  const grid = { left: Math.min(...labels.map(({ left }) => left)), textHeight: heightOf(labels[0]) }
+  const grid = { left: Math.min(...labels.map(({ left }) => left)), textHeight: heightOf(labels[0]), columns }
   return labels.map((label) => sampleStrip(screen, label, grid, reachOf(screen, label, grid)))
 }

@@ -11,7 +11,7 @@ import { groupBy, maxBy, sumBy } from 'es-toolkit'
 import { isSure, toField } from '@/reader/field'
 import { type Box, centreX, grow, heightOf } from '@/reader/image/box'
 import { isWithin, lengthOf } from '@/reader/numbers'
-import { DOUBTFUL_CONFIDENCE, readValue, SUPPORT } from '@/reader/ocr/consensus'
+import { DOUBTFUL_CONFIDENCE, type Evidence, guessValue, readValue, SUPPORT } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
@@ -131,11 +131,15 @@ const readField = async (
   unit?: Decoded<Unit>,
 ): Promise<NumberField | undefined> => {
   const { box } = row.first
-  const best = await readValue(screen, box, {
+  const evidence: Evidence<number> = {
     decode: (reading) => decodeValue(reading, formats),
     support: (value) => supportOf(row, formats, value),
-  })
-  if (!best || (best.probability < MIN_PROBABILITY && row.first.confidence < DOUBTFUL_CONFIDENCE)) {
+  }
+  const read = await readValue(screen, box, evidence)
+  const isLegible = read && (read.probability >= MIN_PROBABILITY || row.first.confidence >= DOUBTFUL_CONFIDENCE)
+  const guess = read && read.probability >= DOUBTFUL_CONFIDENCE ? undefined : await guessValue(screen, box, evidence)
+  const best = guess ?? (isLegible ? read : undefined)
+  if (!best) {
     return undefined
   }
   const { value } = best
