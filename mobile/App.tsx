@@ -12,11 +12,13 @@ import { PreferencesProvider } from '@/context/PreferencesContext'
 import { TelemetryProvider } from '@/context/TelemetryContext'
 import { ShotQueueProvider } from '@/context/ShotQueueContext'
 import { UnlockProvider } from '@/context/UnlockContext'
+import { useStorageAwake } from '@/hooks/useStorageAwake'
 import RootStack from '@/navigation/RootStack'
 
 void SplashScreen.preventAutoHideAsync()
 
 const App = () => {
+  useStorageAwake()
   const [fontsLoaded, fontError] = useFonts(FONT_FILES)
   const ready = fontsLoaded || fontError !== null
 

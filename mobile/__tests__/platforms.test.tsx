@@ -1,7 +1,9 @@
-// Where Android and iOS differ, in ways that a browser does not show.
+// Where Android, iOS and browsers differ, in ways that the browser tests do not show.
 import { device } from './capture/device'
 import { Keyboard, Platform } from 'react-native'
-import { screen } from '@testing-library/react-native'
+import { renderHook, screen } from '@testing-library/react-native'
+import { useStorageAwake } from '@/hooks/useStorageAwake.web'
+import * as StorageService from '@/services/StorageService'
 import { openCapture } from './capture/steps'
 import { openApp, press } from './support/app'
 
@@ -56,4 +58,16 @@ test('a dialog puts the keyboard away', async () => {
   await press('Delete all data')
 
   expect(dismiss).toHaveBeenCalled()
+})
+
+test('a browser reads the garage well before a private window would drop it as unused', async () => {
+  const touch = jest.spyOn(StorageService, 'touch')
+  jest.useFakeTimers()
+  const { unmount } = await renderHook(useStorageAwake)
+  jest.advanceTimersByTime(5 * 60_000)
+  await unmount()
+  jest.useRealTimers()
+
+  expect(touch).toHaveBeenCalled()
+  await expect(touch.mock.results[0].value).resolves.toEqual(expect.any(Number))
 })

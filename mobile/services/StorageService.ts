@@ -105,6 +105,9 @@ export const removeCar = async (carId: string, onProgress?: OnProgress): Promise
   await giveSpaceBack()
 }
 
+/** Reads the file, only so that it counts as in use. */
+export const touch = (): Promise<unknown> => read(async (db) => db.$count(entitlement))
+
 const replaceFile = async () => {
   const kept = await read((db) => db.select().from(entitlement)).catch(() => [])
   await discardFile()
