@@ -92,7 +92,10 @@ describe('a column of labels', () => {
     ['Springs|Tyre Pressure (PSI)|Front|Rear', 'tirePressureFront tirePressureRear'],
     ['Anti-Roll Bars|~=|Rear=', 'antirollFront antirollRear'],
     ['REAR|ACCELERATION|DECELERATION', 'diffRearAccel diffRearDecel'],
-    ['Transm=|Final Drive=|Gear=|ear=|Gear=|Gear4=|Gear=', 'finalDrive gear1 gear2 gear3 gear4 gear5'],
+    [
+      'ALIGNMENT|Transm=|finalDrveRati=|Gear.=|ear=|Gear=|Gear4=|Gear=|Gearb=',
+      'finalDrive gear1 gear2 gear3 gear4 gear5 gear6',
+    ],
     ['Centre|Balance=|Rear Axle|Accel=|Front Axle|Accel=', 'diffCenterBalance diffRearAccel diffFrontAccel'],
     ['Braking Force|Pressure=|Balance=', 'brakePressure brakeBalance'],
     ['Forward Gears|Final Drive=|lst=|2nd=|Jrd=|4th=|6th=|6th=', 'finalDrive gear1 gear2 gear3 gear4 gear5 gear6'],
