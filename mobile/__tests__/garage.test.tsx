@@ -1,5 +1,6 @@
 import { render, screen, waitFor } from '@testing-library/react-native'
 import App from '@/App'
+import * as PlanService from '@/services/PlanService'
 import { openApp, press, type } from './support/app'
 import { addCar, CAR_NAME } from './support/cars'
 import { rawDatabase, rowCount } from './support/sqliteEngine'
@@ -80,4 +81,17 @@ test('a car is renamed, keeps its name through new shots, and gets the game\'s b
   await type('Name', ' ')
   await press('Save name')
   expect(await screen.findByRole('button', { name: CAR_NAME })).toBeOnTheScreen()
+})
+
+test('a card says when its figures are from before a part, and an odd plan costs no other card', async () => {
+  const carId = await addCar()
+  await PlanService.dispatch(carId, { type: 'partTicked', part: 'weightReduction' })
+  const oddId = await addCar({ name: 'Odd plan' })
+  rawDatabase().run(`UPDATE plans SET game = json_set(game, '$.steps', json('[{"type":"x"}]')) WHERE carId = ?`, [
+    oddId,
+  ])
+  await openApp()
+
+  expect(await screen.findByRole('button', { name: CAR_NAME })).toHaveTextContent(/from before the parts changed/)
+  expect(screen.getByRole('button', { name: 'Odd plan' })).not.toHaveTextContent(/from before/)
 })

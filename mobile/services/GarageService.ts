@@ -1,7 +1,17 @@
 import type { Candidate } from '@ctc/contract'
-import { confirmSetup, type MergedReadout, startPlan, type TuneStyle, type Version } from '@ctc/tuning'
+import {
+  confirmSetup,
+  currentSetup,
+  hasOldFigures,
+  type MergedReadout,
+  startPlan,
+  type TuneStyle,
+  type Version,
+} from '@ctc/tuning'
 import { and, desc, eq, isNull } from 'drizzle-orm'
+import { attempt } from 'es-toolkit'
 import { type Database, read, write } from '@/database/connection'
+import { DAMAGED } from '@/database/jsonColumn'
 import { cars, type GarageCar } from '@/database/tables/cars'
 import { type Photo, photos } from '@/database/tables/photos'
 import { plans } from '@/database/tables/plans'
@@ -29,6 +39,8 @@ export interface ConfirmedReadout {
 export interface GarageListing {
   car: GarageCar
   style: TuneStyle
+  /** Parts have changed since its stats were last shot. */
+  areFiguresOld: boolean
   record?: HistoryService.CarRecord
 }
 
@@ -89,13 +101,20 @@ export const loadCar = (carId: string): Promise<SetupService.CarWithSetup | unde
 export const listCars = (): Promise<GarageCar[]> => read((db) => db.select().from(cars).orderBy(desc(cars.createdAt)))
 
 /** What the Garage's cards show, newest first. */
-export const listEntries = (): Promise<GarageListing[]> =>
-  read(async (db) => {
-    const rows = await db
-      .select({ car: cars, style: plans.style })
+export const listEntries = async (): Promise<GarageListing[]> => {
+  const { rows, records } = await read(async (db) => ({
+    rows: await db
+      .select({ car: cars, style: plans.style, game: plans.game })
       .from(cars)
       .innerJoin(plans, eq(plans.carId, cars.id))
-      .orderBy(desc(cars.createdAt))
-    const records = await HistoryService.recordsByCar(db)
-    return rows.map((row) => ({ ...row, record: records.get(row.car.id) }))
-  })
+      .orderBy(desc(cars.createdAt)),
+    records: await HistoryService.recordsByCar(db),
+  }))
+  return rows.map(({ car, style, game }) => ({
+    car,
+    style,
+    // A plan that cannot be replayed says so when it is opened, and must not cost the other cars their list.
+    areFiguresOld: attempt(() => game !== DAMAGED && hasOldFigures(currentSetup({ game })))[1] === true,
+    record: records.get(car.id),
+  }))
+}

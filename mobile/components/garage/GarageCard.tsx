@@ -28,7 +28,7 @@ const renderBin = () => (
   <View style={styles.bin}><Icon name="delete" color={colors.onColor} /></View>
 )
 
-const GarageCard = ({ listing: { car, style, record }, onOpen, onRemove }: GarageCardProps) => {
+const GarageCard = ({ listing: { car, style, areFiguresOld, record }, onOpen, onRemove }: GarageCardProps) => {
   const { unitSystem } = usePreferences()
   const swipeable = useRef<SwipeableMethods>(null)
   const name = carName(car)
@@ -59,6 +59,7 @@ const GarageCard = ({ listing: { car, style, record }, onOpen, onRemove }: Garag
           <AppText variant="heading">{name}</AppText>
           {name !== car.gameCarName && <AppText variant="caption">{car.gameCarName}</AppText>}
           <AppText variant="caption">{figures}</AppText>
+          {areFiguresOld && <AppText variant="caption">{t('CAR_OLD_FIGURES')}</AppText>}
           <Inline wrap>
             <PiBadge car={car} />
             <Tag tone="accent" label={styleName} />
