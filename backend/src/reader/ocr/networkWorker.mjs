@@ -15,7 +15,11 @@ let session
 /** Loading is part of a task, because the pool would leave tasks waiting on a worker that failed to start. */
 export const load = async () => {
   runtime ??= await import('onnxruntime-node')
-  session ??= await runtime.InferenceSession.create(workerData.model, SESSION_OPTIONS)
+  if (!session) {
+    session = await runtime.InferenceSession.create(workerData.model, SESSION_OPTIONS)
+    // The session has its own copy. Moving ours into a clone that nothing holds frees it at the next sweep.
+    structuredClone(undefined, { transfer: [workerData.model.buffer] })
+  }
 }
 
 /** Nearly all of a recogniser's output is 0, and sending it whole keeps the main thread's collector busy. */
