@@ -82,7 +82,7 @@ const linedUp = (edges: number[], pitch: number): number[] => {
 }
 
 /** Values end at the panel's right side. Where they start in line instead, that side is some way beyond them. */
-const sidesOf = (boxes: Box[], cells: NamedCell[], pitch: number) => {
+const sidesOf = (boxes: Box[], { mode, cells }: Column, pitch: number) => {
   const values = cells.flatMap((cell) => valueOf(boxes, cell, pitch) ?? [])
   const labels = cells.flatMap(({ isLabel, reading }) =>
     isLabel ? reading.box : (beside(boxes, reading.box, 'left', pitch) ?? []),
@@ -93,7 +93,8 @@ const sidesOf = (boxes: Box[], cells: NamedCell[], pitch: number) => {
     values.map(({ right }) => right),
   ].map((edges) => linedUp(edges, pitch))
   const known = enclose(cells.map(({ reading }) => reading.box))
-  const isRagged = valueStarts.length > valueEnds.length
+  // Ratings are all of one width, so one that ends out of line was only boxed badly.
+  const isRagged = mode === 'specs' && valueStarts.length > valueEnds.length
   const valuesEnd = valueEnds.length ? median(valueEnds) : known.left + USUAL_WIDTH * pitch
   const right = isRagged ? median(valueStarts) + RAGGED_WIDTH * pitch : valuesEnd
   return {
@@ -105,7 +106,7 @@ const sidesOf = (boxes: Box[], cells: NamedCell[], pitch: number) => {
 
 /** Lays the panel out around one of its columns. A value that was not detected gets the place where it must be. */
 export const layOutPanel = (boxes: Box[], { mode, cells }: Column, pitch: number): Panel => {
-  const { left, right, isRagged } = sidesOf(boxes, cells, pitch)
+  const { left, right, isRagged } = sidesOf(boxes, { mode, cells }, pitch)
   const halfHeight = median(cells.map(({ reading }) => heightOf(reading.box))) / 2
 
   const expected = (row: PanelRow): Box => {
