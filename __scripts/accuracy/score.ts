@@ -19,7 +19,7 @@ export interface Check {
 
 type Field = NonNullable<Fields[FieldKey]>
 
-const plain = (text: string) => text.toLowerCase().replace(/[^a-z0-9]/g, '')
+const plain = (text: string) => text.normalize('NFD').toLowerCase().replace(/[^a-z0-9]/g, '')
 
 const describe = (field?: Field) =>
   field ? `${field.value}${'unit' in field && field.unit ? ` ${field.unit}` : ''} at ${field.confidence}` : 'nothing'

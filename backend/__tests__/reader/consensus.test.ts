@@ -1,8 +1,9 @@
 import { TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { readValue, SUPPORT } from '@/reader/ocr/consensus'
+import { decodeValue, type Format, supportFrom } from '@/reader/ocr/printed'
 import { type Step, toReading } from '@/reader/ocr/reading'
-import { decodeValue, type Format, formatOf, supportFrom } from '@/reader/tuning/printed'
-import { fakeScreen } from './fakeScreen'
+import { formatOf } from '@/reader/tuning/formats'
+import { fakeReading, fakeScreen } from './fakeScreen'
 
 const BOX = { left: 300, right: 400, top: 300, bottom: 330 }
 
@@ -48,6 +49,24 @@ test.each<[string, string[], Format, number | undefined, number, boolean]>([
 ])('%s', async (_name, texts, format, knobAt, value, isTrusted) => {
   const best = (await read(screenSeeing(...texts), format, knobAt))!
   expect([best.value, best.probability >= TRUSTED_CONFIDENCE]).toEqual([value, isTrusted])
+})
+
+describe('a digit that the recogniser slightly doubts', () => {
+  const readAs = (text: string, shake: number, format: Format, knobAt?: number) => read(
+    { ...screenSeeing(), shake, read: jest.fn(async () => [fakeReading({ box: BOX, text, probability: 0.9 })]) },
+    format,
+    knobAt,
+  )
+
+  test('is trusted in a steady photo, but an 8 is not after a long shake', async () => {
+    const [steady, shaken] = await Promise.all([0, 12].map((shake) => readAs('285', shake, formatOf('aeroRear', 'lb'))))
+    expect([steady!.value, steady!.probability >= TRUSTED_CONFIDENCE]).toEqual([285, true])
+    expect([shaken!.value, shaken!.probability >= TRUSTED_CONFIDENCE]).toEqual([285, false])
+  })
+
+  test('gives way to its twin where the knob shows that', async () => {
+    expect((await readAs('8.4', 12, DAMPER, 6.4))!.value).toBe(6.4)
+  })
 })
 
 test('one look is enough only where the knob bears it out', async () => {

@@ -12,6 +12,11 @@ export interface FakeLine {
 export const fakeReading = ({ box, text, probability = 0.99 }: FakeLine): Reading =>
   toReading(box, [...text].flatMap((character): Step[] => [[[character, probability]], [['', 1]]]))
 
+const blank: Screen['patch'] = (_region, wantedWidth, wantedHeight) => {
+  const [width, height] = [wantedWidth, wantedHeight].map((side) => Math.max(1, Math.round(side)))
+  return { width, height, data: new Uint8Array(width * height * 3) }
+}
+
 /** A blank screen with these lines on it. A box reads as the lines whose centres it holds. */
 export const fakeScreen = (lines: FakeLine[]): Screen => {
   const within = (region: Box) => lines.filter(({ box }) => holds(region, box)).sort((a, b) => a.box.left - b.box.left)
@@ -25,15 +30,14 @@ export const fakeScreen = (lines: FakeLine[]): Screen => {
       return fakeReading({ box, text: found.map(({ text }) => text).join(' '), probability: found[0]?.probability })
     }),
     view: { obliquityDeg: 0, fill: 1, edgeSpread: 0 },
+    shake: 0,
     shows: () => true,
     placeInPhoto: (box) =>
       [share(box.left, 1920), share(box.top, 1080), share(box.right, 1920), share(box.bottom, 1080)],
     findings,
     note: (finding) => findings.push(finding),
     findText: async (region) => within(region).map(({ box }) => box),
-    patch: (_region, wantedWidth, wantedHeight) => {
-      const [width, height] = [wantedWidth, wantedHeight].map((side) => Math.max(1, Math.round(side)))
-      return { width, height, data: new Uint8Array(width * height * 3) }
-    },
+    patch: blank,
+    print: blank,
   }
 }

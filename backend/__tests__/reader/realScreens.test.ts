@@ -30,7 +30,7 @@ describeWithReference('the sliders of the game\'s settings pages', () => {
       const screen = await openScreen(models, await decodePhoto(screenshot(file)))
       const lines = await screen.read(screen.boxes, 'skim')
       const labels = Object.keys(positions).map((words) => lines.find(({ text }) => likeness(text, words) > 0.85)!)
-      const measured = measureLines(screen, labels)
+      const measured = await measureLines(screen, labels)
       for (const [index, position] of Object.values(positions).entries()) {
         const line = measured[index]
         const [{ start, end }] = marksBeside(line, line.track!, line.knob)

@@ -1,7 +1,8 @@
 import { type FieldKey, type Readout, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { readHeader } from '@/reader/header'
+import { readBadge } from '@/reader/header/badge'
 import { readStats } from '@/reader/stats'
-import { type FakeLine, fakeScreen } from './fakeScreen'
+import { type FakeLine, fakeReading, fakeScreen } from './fakeScreen'
 import {
   badge,
   card,
@@ -296,6 +297,13 @@ test.each<[string, Rows]>([
   ],
 ])('%s is no stats panel', async (_, rows) => {
   expect(await read(table(rows))).toBeUndefined()
+})
+
+test('a PI is in doubt if the reading that found it saw another', async () => {
+  const screen = fakeScreen([line('S2 845', 100, 50)])
+  const foundAs = async (text: string) => (await readBadge(screen, fakeReading(line(text, 100, 50))))!.piValue
+  expect((await foundAs('S2 845')).probability).toBeGreaterThanOrEqual(TRUSTED_CONFIDENCE)
+  expect((await foundAs('S2 945')).probability).toBeLessThan(TRUSTED_CONFIDENCE)
 })
 
 describe('a tuning page\'s header', () => {

@@ -20,6 +20,10 @@ test('streaks of moiré beyond a track do not lengthen it', () => {
   expect(Math.abs(trackEndAmong([370, 690, 55], [705, 730, 10], [742, 768, 10]) - 690)).toBeLessThan(8)
 })
 
+test('a stronger line further right, such as a blurred sentence, is not the track', () => {
+  expect(Math.abs(trackEndAmong([150, 420, 30], [540, 880, 55]) - 420)).toBeLessThan(8)
+})
+
 test('a faint unfilled part is still track', () => {
   expect(Math.abs(trackEndAmong([370, 580, 55], [600, 690, 10]) - 690)).toBeLessThan(8)
 })

@@ -2,7 +2,7 @@ import { isSliderKey, ReadoutError, readoutSchema, SLIDERS, TUNING_PAGES } from 
 import fc from 'fast-check'
 import { readPage } from '@/reader/readPage'
 import type { Screen } from '@/reader/screen'
-import { formatOf } from '@/reader/tuning/printed'
+import { formatOf } from '@/reader/tuning/formats'
 import { SECTIONS } from '@/reader/tuning/wording'
 import type { Box } from '@/reader/image/box'
 import { type FakeLine, fakeScreen } from './fakeScreen'
@@ -20,6 +20,9 @@ const rectangle = (left: number, middle: number, width: number, height: number):
 /** A screen whose pixels are white on these rectangles and black elsewhere. */
 const inked = (screen: Screen, shapes: Box[]): Screen => ({
   ...screen,
+  print(...place) {
+    return this.patch(...place)
+  },
   patch: (region, wantedWidth, wantedHeight) => {
     const patch = screen.patch(region, wantedWidth, wantedHeight)
     const toPixel = (at: number, from: number, to: number, size: number) =>
@@ -103,3 +106,10 @@ test('random screens give a well-formed readout within bounds, or a refusal', as
   )
   expect(valuesRead).toBeGreaterThan(20)
 }, 120_000)
+
+test('a few words like labels, one level edge and a number are no tuning page', async () => {
+  const words = ['Toe', '89 ft-lb', 'Boost', '0.0', 'Gear']
+  const lines = words.map((text, index) => ({ text, box: rectangle(400, 200 + PITCH * index, 120, 30) }))
+  const edge = rectangle(TRACK.left, 200 + PITCH, TRACK.right - TRACK.left, 6)
+  await expect(readPage(inked(fakeScreen(lines), [edge, ...lines.flatMap(strokesOf)]))).rejects.toThrow(ReadoutError)
+})

@@ -92,6 +92,17 @@ describe('reads', () => {
       { rideHeightRear: { value: 6.5 } },
       { knob: 'none', hasTrimmings: true },
     ],
+    [
+      'a last 1 before the unit, among other decimals',
+      'tires',
+      { tirePressureFront: { value: 26.31, decimals: 2 }, tirePressureRear: { value: 37.67, decimals: 2 } },
+      { unitPlace: 'value' },
+    ],
+    [
+      'more decimals on the only open row',
+      'aero',
+      { aeroFront: { value: 117.7, decimals: 1 }, aeroRear: { locked: true } },
+    ],
     ['a padlock in a ring', 'aero', { aeroFront: { locked: true } }, { padlock: 'ringed' }],
     ['British spelling in capitals', 'tires', {}, { tireWord: 'Tyre', capitals: true }],
   ]

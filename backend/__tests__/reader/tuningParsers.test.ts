@@ -1,8 +1,10 @@
 import { type SliderKey, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { decode, foldDigits } from '@/reader/ocr/decode'
+import { decodeValue } from '@/reader/ocr/printed'
 import { toReading } from '@/reader/ocr/reading'
+import { decodeUnit, readUnit } from '@/reader/ocr/units'
 import { refusalOf, refuseMotorsport } from '@/reader/refusal'
-import { decodeUnit, decodeValue, formatsOf } from '@/reader/tuning/printed'
+import { formatsOf, unitsFor } from '@/reader/tuning/formats'
 import { matchSections } from '@/reader/tuning/sections'
 import { doubtRisingGears } from '@/reader/tuning/values'
 import { fakeReading, fakeScreen } from './fakeScreen'
@@ -36,6 +38,8 @@ describe('a printed value', () => {
     ['tirePressureFront', '2.1 BAR', 2.1],
     ['tirePressureFront', '2,1bar', 2.1],
     ['brakePressure', '1OO%', 100],
+    ['rideHeightFront', '5.2 IN', 5.2],
+    ['bumpRear', '6.B', 6.8],
   ])('%s "%s" is clearly %d', (key, text, value) => {
     expect(valuesOf(key, text)[0].value).toBe(value)
     expect(valuesOf(key, text)[0].probability).toBeGreaterThan(TRUSTED_CONFIDENCE)
@@ -46,6 +50,8 @@ describe('a printed value', () => {
     ['diffRearAccel', '4296', 42],
     ['caster', '5.59', 5.5],
     ['gear1', '3.6', 3.6],
+    ['tirePressureFront', '26.31 PSI', 26.31],
+    ['toeRear', '-3.19°', -3.19],
   ])('%s "%s" is %d, in doubt', (key, text, value) => {
     expect(valuesOf(key, text)[0].value).toBe(value)
     expect(valuesOf(key, text)[0].probability).toBeLessThan(TRUSTED_CONFIDENCE)
@@ -135,4 +141,28 @@ test('Forza Motorsport is told by its title', async () => {
     })
   await expect(under('TUNE SETUP')).rejects.toThrow('Motorsport')
   await expect(under('Tune')).resolves.toBeUndefined()
+})
+
+describe('a unit', () => {
+  const SPRING_UNITS = unitsFor('springFront')
+  const unitOf = (texts: string[], suits?: (unit: string) => boolean) =>
+    readUnit(fakeScreen([]), SPRING_UNITS, { readings: texts.map(readingOf), boxes: () => [], suits })
+
+  test('is in doubt after one garbled sign, and sure after two', async () => {
+    expect((await unitOf(['KOFNMM']))!.probability).toBeLessThan(TRUSTED_CONFIDENCE)
+    expect(await unitOf(['KOFNMM', 'KOFNMM'])).toEqual({ value: 'kgf/mm', probability: expect.closeTo(0.81) })
+  })
+
+  test('stays in doubt however often it reads as like one as another', async () => {
+    expect((await unitOf(Array(5).fill('GFNMM')))!.probability).toBeLessThan(TRUSTED_CONFIDENCE)
+  })
+
+  test('is in doubt beside a sign of another, unless the numbers rule that out', async () => {
+    expect((await unitOf(['KGF/MM', 'N/M']))!.probability).toBeLessThan(TRUSTED_CONFIDENCE)
+    expect((await unitOf(['KGF/MM', 'N/M'], (unit) => unit === 'kgf/mm'))!.probability).toBeGreaterThan(0.9)
+  })
+
+  test('never comes from the size of the numbers alone', async () => {
+    expect(await unitOf(['57.6', 'STIFF'], (unit) => unit === 'kgf/mm')).toBeUndefined()
+  })
 })

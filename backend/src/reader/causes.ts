@@ -86,7 +86,7 @@ const faultsOf = (screen: Screen): Faults => {
   const linePx = lines.length < FEWEST_LINES ? NaN : median(lines.map(heightOf))
   // Large print in a small part of the frame is a sparse screen, and not a far one.
   const isSmall = (limits: Limits) => fill > 0 && fill < limits.fill
-    ? !(linePx > limits.sparseLinePx)
+    ? (lines.length ? !(linePx > limits.sparseLinePx) : edgeSpread < limits.edgeSpread)
     : linePx < limits.linePx && edgeSpread < limits.edgeSpread
   const faultBy = (limits: Limits) => findKey({
     tooOblique: obliquityDeg > limits.obliquityDeg,
@@ -105,12 +105,13 @@ export const causeOfRefusal = (screen: Screen): Cause | undefined => faultsOf(sc
 
 /** Whether the photo's edge runs through the screen's text. */
 export const isTextCut = (screen: Screen): boolean =>
-  screen.boxes.filter((box) => !screen.shows(grow(box, heightOf(box) / 2))).length >= FEWEST_LINES
+  screen.boxes.filter((box) => !screen.shows(grow(box, heightOf(box) / 8))).length >= FEWEST_LINES
 
 /** The count of gears and of driven axles varies, so these two pages can lose rows with no sign of it. */
 const hasOpenEnd = ({ pageType }: Readout) => pageType === 'gearing' || pageType === 'diff'
 
-const lacksRows = (screen: Screen, readout: Readout): boolean => {
+/** Whether rows that a page must have, or that were found on it, have neither a value nor a padlock. */
+export const lacksRows = (screen: Screen, readout: Readout): boolean => {
   const { pageType, fields, locked } = readout
   const expected = pageType === 'stats' || hasOpenEnd(readout) ? [] : slidersOn(pageType)
   return screen.findings.some(({ kind }) => kind === 'unread')

@@ -1,10 +1,11 @@
-import { clamp, mean, meanBy, median } from 'es-toolkit'
+import { clamp, meanBy, median, sumBy } from 'es-toolkit'
 import { areaOf, aspectOf, type Box, grow, heightOf, holds, pointBox, widthOf } from '@/reader/image/box'
 import { sampleUnshaken } from '@/reader/image/deblur'
 import { type Cell, findCells } from '@/reader/image/edges'
 import type { Photo } from '@/reader/image/photo'
 import { boxInPhoto, frameOf, type Plane, samplePlane } from '@/reader/image/plane'
 import { chain, invert, project, projectBox, scale, turn } from '@/reader/image/projection'
+import { toLinear } from '@/reader/image/raster'
 import { findTrail, type Trail } from '@/reader/image/shake'
 import { straighten, textAmong } from '@/reader/image/straighten'
 import { quantile } from '@/reader/numbers'
@@ -15,7 +16,7 @@ import { recogniseLine } from '@/reader/ocr/recognise'
 import type { Finding, Screen } from '@/reader/screen'
 
 /** Enough for text that is 1.5% of the screen's height. */
-const DETECTION_PIXELS = 960 * 544
+const DETECTION_PIXELS = 896 * 496
 /** The most that a closer look may take, which bounds the detector's memory. */
 const MAX_DETECTION_PIXELS = 1216 * 704
 const MAX_DETECTION_ZOOM = 1.5
@@ -32,11 +33,11 @@ const WORD_ASPECT = 2
 /** A few words show that a photo is upright and steady. Finding otherwise takes more, and a clear lead. */
 const FIRST_PROBES = 3
 const ALL_PROBES = 10
-const CLEAR_LEAD = 0.12
+const CLEAR_LEAD = 1.2
 /** Upside-down words score well below the first, and shaken ones below the second. */
 const LEGIBILITY = { upright: 0.88, crisp: 0.97 }
-/** A photo whose edges are this sharp was not shaken, however its words read. */
-const SHARP_EDGE_SPREAD = 0.135
+/** With edges under the first, a legible photo was not shaken. Over the second, even a crisp one may have been. */
+const EDGE_SPREAD = { sharp: 0.135, smeared: 0.18 }
 
 const zoomFor = (region: Box, pixels: number) => Math.sqrt(pixels / areaOf(region))
 
@@ -45,14 +46,18 @@ const screenOn = (models: Models, photo: Photo, plane: Plane, signal?: AbortSign
   const { width, height } = photo.full
   const readings = new Map<string, Promise<Reading>>()
   const findings: Finding[] = []
-  const patch: Screen['patch'] = (region, ...sides) =>
-    samplePlane(photo, plane, region, Math.max(1, Math.round(sides[0])), Math.max(1, Math.round(sides[1])))
-  const text: Screen['patch'] = trail ? (...place) => sampleUnshaken(photo, plane, trail, ...place) : patch
+  const whole = (px: number) => Math.max(1, Math.round(px))
+  const patch: Screen['patch'] = (region, across, down) => samplePlane(photo, plane, region, whole(across), whole(down))
+  const print: Screen['print'] = (region, across, down, isRough) => trail
+    ? sampleUnshaken(photo, plane, trail, region, whole(across), whole(down), isRough)
+    : patch(region, across, down)
   return {
     bounds: projectBox(invert(plane.toPhoto), frameOf(photo)),
     boxes: [],
     view: plane.view,
+    shake: trail ? Math.hypot(trail.x, trail.y) : 0,
     patch,
+    print,
     shows: (box) => {
       const { left, top, right, bottom } = boxInPhoto(plane, box)
       return left >= 0 && top >= 0 && right <= width && bottom <= height
@@ -64,15 +69,16 @@ const screenOn = (models: Models, photo: Photo, plane: Plane, signal?: AbortSign
     },
     findings,
     note: (finding) => findings.push(finding),
-    findText: async (region, zoom) => {
+    findText: async (region, zoom, inLinearLight) => {
       signal?.throwIfAborted()
-      return detectText(models.detector, text, region, Math.min(zoom, zoomFor(region, MAX_DETECTION_PIXELS)))
+      const sample: Screen['patch'] = inLinearLight ? (...place) => toLinear(print(...place)) : print
+      return detectText(models.detector, sample, region, Math.min(zoom, zoomFor(region, MAX_DETECTION_PIXELS)))
     },
     read: async (boxes, look = 'plain') => {
       signal?.throwIfAborted()
       return Promise.all(boxes.map(async (box) => {
         const key = [look, box.left, box.top, box.right, box.bottom].join()
-        const reading = readings.get(key) ?? recogniseLine(models, text, box, look)
+        const reading = readings.get(key) ?? recogniseLine(models, print, box, look)
         readings.set(key, reading)
         return { ...await reading, box }
       }))
@@ -84,15 +90,26 @@ const isSideways = (boxes: Box[]) =>
   boxes.filter((box) => aspectOf(box) < 1 / WORD_ASPECT).length
   > boxes.filter((box) => aspectOf(box) > WORD_ASPECT).length
 
-/** The mean probability of the characters in each of some words of middling length. The shortest are often icons. */
-const legibilitiesOf = async (screen: Screen, probes: number): Promise<number[]> => {
+/** Skims some words of middling length. The shortest are often icons. */
+const probe = (screen: Screen, count: number): Promise<Reading[]> => {
   // Blur breaks faint lines into slivers, which no way of looking can read.
   const lowest = quantile(screen.boxes.map(heightOf), 0.5)
   const words = screen.boxes
     .filter((box) => aspectOf(box) > WORD_ASPECT && heightOf(box) >= lowest)
     .sort((a, b) => aspectOf(a) - aspectOf(b))
-  const readings = await screen.read(words.slice(words.length / 3).slice(0, probes), 'skim')
-  return readings.map(({ characters }) => meanBy(characters, ({ probability }) => probability) || 0)
+  return screen.read(words.slice(words.length / 3).slice(0, count), 'skim')
+}
+
+/** The mean probability of the characters in a middling word. */
+const legibilityOf = async (screen: Screen, probes: number): Promise<number> => median(
+  (await probe(screen, probes)).map(({ characters }) => meanBy(characters, ({ probability }) => probability) || 0),
+) || 0
+
+/** How many times as many clear characters one way of looking gives. A mean would miss those that are left out. */
+const leadOf = async (...ways: [Screen, Screen]): Promise<number> => {
+  const [one, other] = (await Promise.all(ways.map((way) => probe(way, ALL_PROBES))))
+    .map((words) => sumBy(words.flatMap(({ characters }) => characters), ({ probability }) => probability ** 4))
+  return one / other
 }
 
 const growBy = (box: Box, share: number) => grow(box, share * widthOf(box), share * heightOf(box))
@@ -124,6 +141,7 @@ interface Attempt {
  * Straightens a photo, turns it upright and detects its text. Once `signal` aborts, the screen refuses further work.
  */
 export const openScreen = async (models: Models, photo: Photo, signal?: AbortSignal): Promise<Screen> => {
+  const allCells = findCells(photo.overview)
   const attempt = async (cells: Cell[], quarters: number, trail?: Trail): Promise<Attempt> => {
     const plane = straighten(photo, cells, quarters)
     const screen = screenOn(models, photo, plane, signal, trail)
@@ -135,42 +153,39 @@ export const openScreen = async (models: Models, photo: Photo, signal?: AbortSig
   }
 
   // In a cluttered room the whole frame has detail, and the screen's text comes out too small.
-  const closeIn = async (first: Attempt): Promise<Attempt> => {
-    const { cells, plane, screen: { boxes } } = first
+  const locate = async (quarters: number, trail?: Trail): Promise<Attempt> => {
+    const first = await attempt(allCells, quarters, trail)
+    const { plane, screen: { boxes } } = first
     const focus = plane.content && focusWithin(plane.content, boxes)
     if (!focus) {
       return first
     }
     const toPlane = invert(chain(scale(photo.overview.width / photo.full.width), plane.toPhoto))
-    const closer = await attempt(cells.filter(({ x, y }) => holds(focus, pointBox(...project(toPlane, x, y)))), 0)
+    const inFocus = allCells.filter(({ x, y }) => holds(focus, pointBox(...project(toPlane, x, y))))
+    const closer = await attempt(inFocus, quarters, trail)
     const lost = boxes.filter((box) => !holds(focus, box)).length
     return closer.screen.boxes.length >= boxes.length + lost ? closer : first
   }
 
-  const found = await closeIn(await attempt(findCells(photo.overview), 0))
+  const found = await locate(0)
   const quarters = isSideways(found.screen.boxes) ? 1 : 0
   const { cells, plane, screen } = quarters ? await attempt(found.cells, quarters) : found
-  const glance = median(await legibilitiesOf(screen, FIRST_PROBES))
-  const isSoft = glance < LEGIBILITY.crisp && plane.view.edgeSpread > SHARP_EDGE_SPREAD
-  const trail = isSoft ? findTrail(photo, textAmong(cells)) : undefined
+  const glance = await legibilityOf(screen, FIRST_PROBES)
+  const isSoft = plane.view.edgeSpread > EDGE_SPREAD[glance < LEGIBILITY.crisp ? 'sharp' : 'smeared']
 
-  // Hard words may be upside down, or shaken. Whichever way of looking reads them clearly better is taken.
-  const turnedOver = screen.boxes.map((box) => projectBox(turn(Math.PI), box))
-  const remedies = [
-    ...trail ? [{ plane, boxes: screen.boxes, quarters, trail }] : [],
-    ...glance < LEGIBILITY.upright
-      ? [{ plane: straighten(photo, cells, quarters + 2), boxes: turnedOver, quarters: quarters + 2, trail: undefined }]
-      : [],
-  ]
-  if (!remedies.length) {
-    return screen
+  // Hard words may be shaken, upside down, or both. Whichever way of looking reads them better is taken.
+  const trail = isSoft || glance < LEGIBILITY.upright ? findTrail(photo, textAmong(cells)) : undefined
+  const seenOn = (way: Plane, boxes: Box[], undone?: Trail) =>
+    ({ ...screenOn(models, photo, way, signal, undone), boxes })
+  const isShaken = trail?.isCertain || (trail && isSoft && await leadOf(seenOn(plane, screen.boxes, trail), screen) > 1)
+  const undone = isShaken ? trail : undefined
+  const steady = undone ? await locate(quarters, undone) : { cells, screen }
+  for (const probes of [FIRST_PROBES, ALL_PROBES]) {
+    if (await legibilityOf(steady.screen, probes) >= LEGIBILITY.upright) {
+      return steady.screen
+    }
   }
-  const tries = remedies.map((way) => ({ ...screenOn(models, photo, way.plane, signal, way.trail), boxes: way.boxes }))
-  const [asItIs, ...scores] = await Promise.all(
-    [screen, ...tries].map(async (way) => mean(await legibilitiesOf(way, ALL_PROBES))),
-  )
-  const best = remedies[scores.indexOf(Math.max(...scores))]
-  // The lead is a share of the doubt that is left, since a slight shake leaves easy words almost sure.
-  const isBetter = 1 - Math.max(...scores) < (1 - CLEAR_LEAD) * (1 - asItIs)
-  return isBetter ? (await attempt(cells, best.quarters, best.trail)).screen : screen
+  const turnedOver = steady.screen.boxes.map((box) => projectBox(turn(Math.PI), box))
+  const lead = await leadOf(seenOn(straighten(photo, steady.cells, quarters + 2), turnedOver, undone), steady.screen)
+  return lead > CLEAR_LEAD ? (await attempt(steady.cells, quarters + 2, undone)).screen : steady.screen
 }

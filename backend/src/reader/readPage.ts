@@ -1,5 +1,5 @@
-import type { PageType, Readout } from '@ctc/contract'
-import { causeOfRefusal, withCauses } from '@/reader/causes'
+import { isTrusted, type PageType, type Readout, ReadoutError } from '@ctc/contract'
+import { causeOfRefusal, lacksRows, withCauses } from '@/reader/causes'
 import { enclose, grow, widthOf } from '@/reader/image/box'
 import { OverBudgetError } from '@/reader/ocr/budget'
 import { refusalOf, spoiledRefusal } from '@/reader/refusal'
@@ -24,20 +24,41 @@ const parse = async (screen: Screen, hint?: PageType): Promise<Readout | undefin
 }
 
 /**
- * The screen with its text detected again, larger. That finds small or blurred words, and a screen that is far off in a
- * cluttered room.
+ * The screen with its text detected again, larger and in linear light. That finds small, blurred or swollen words, and
+ * a screen that is far off in a cluttered room.
  */
 const lookCloser = async (screen: Screen): Promise<Screen> => {
   const text = enclose(screen.boxes)
-  return { ...screen, boxes: await screen.findText(grow(text, CLOSER_MARGIN * widthOf(text)), CLOSER_ZOOM) }
+  return { ...screen, boxes: await screen.findText(grow(text, CLOSER_MARGIN * widthOf(text)), CLOSER_ZOOM, true) }
+}
+
+const settledIn = ({ fields, locked }: Readout) => Object.values(fields).filter(isTrusted).length + locked.length
+
+/** A page with rows missing gets a closer look, which replaces it only if it settles more of the same page. */
+const completed = async (screen: Screen, first: Readout): Promise<Readout> => {
+  const findings = screen.findings.splice(0)
+  const second = await lookCloser(screen).then((closer) => parse(closer, first.pageType)).catch((error: unknown) => {
+    if (!(error instanceof ReadoutError)) {
+      throw error
+    }
+  })
+  if (second && second.pageType === first.pageType && settledIn(second) > settledIn(first)) {
+    return second
+  }
+  screen.findings.splice(0, Infinity, ...findings)
+  return first
 }
 
 const search = async (screen: Screen, hint?: PageType): Promise<Readout> => {
-  const readout = screen.boxes.length > 0 && (await parse(screen, hint) ?? await parse(await lookCloser(screen), hint))
-  if (!readout) {
+  const first = screen.boxes.length > 0 && await parse(screen, hint)
+  if (first) {
+    return lacksRows(screen, first) ? completed(screen, first) : first
+  }
+  const second = screen.boxes.length > 0 && await parse(await lookCloser(screen), hint)
+  if (!second) {
     throw await refusalOf(screen)
   }
-  return readout
+  return second
 }
 
 /** Finds which of the ten pages a screen shows, and reads it. */

@@ -28,10 +28,12 @@ export interface Screen {
   /** Where text was detected, top to bottom. A box is about 1.7 times as high as its capitals. */
   boxes: Box[]
   view: View
+  /** The length of the trail of a shake that is undone for reading, or 0. */
+  shake: number
   /** Recognises any boxes, detected or not. The cost follows their total length, and a repeat is free. */
   read(boxes: Box[], look?: Look): Promise<Reading[]>
   /** Detects again in one region, enlarged `zoom` times, for text that was missed or run together. */
-  findText(region: Box, zoom: number): Promise<Box[]>
+  findText(region: Box, zoom: number, inLinearLight?: boolean): Promise<Box[]>
   /** Whether all of a box lies inside the photo's frame. */
   shows(box: Box): boolean
   /** Where a box lies in the photo, for a field's `box`. */
@@ -42,4 +44,6 @@ export interface Screen {
   findings: Finding[]
   /** The region's pixels, resampled to the given size. */
   patch(region: Box, width: number, height: number): Raster
+  /** The same as the networks see them, which is with any shake undone. That is slow, and loses the colours. */
+  print(region: Box, width: number, height: number, isRough?: boolean): Raster
 }

@@ -6,6 +6,7 @@ import { guessPlots } from '@/reader/graph/plot'
 import { readSpeedAxis } from '@/reader/graph/speedAxis'
 import type { Box } from '@/reader/image/box'
 import { DOUBTFUL_CONFIDENCE } from '@/reader/ocr/consensus'
+import type { Decoded } from '@/reader/ocr/decode'
 import type { Screen } from '@/reader/screen'
 
 /** What the rest of the Gearing tab says. */
@@ -13,7 +14,8 @@ export interface GearingTab {
   /** Encloses the slider rows, whose tracks look much like the graph's limiter line. */
   sliders: Box
   gears: Ratios
-  speedUnit?: Unit
+  /** Finds the unit of speed, in the graph's caption or elsewhere on the tab. */
+  readUnit: (caption: Box) => Promise<Decoded<Unit> | undefined>
 }
 
 /** A measured line is never as sure as a printed number. */
@@ -32,14 +34,17 @@ const unlistedGears = (listedCount: number, ratios: number[]): Fields =>
  * Reads the end of the graph's axis and top gear's speed at the limiter. The graph is the only place where a photo ties
  * ratios to speed.
  */
-export const readGearGraph = async (screen: Screen, { sliders, gears, speedUnit }: GearingTab): Promise<Fields> => {
+export const readGearGraph = async (screen: Screen, { sliders, gears, readUnit }: GearingTab): Promise<Fields> => {
   for (const limiter of findLimiters(screen, sliders)) {
     const anchored = anchorPlot(guessPlots(screen, limiter))
-    const axis = anchored && await readSpeedAxis(screen, limiter, anchored.plot.axisY, speedUnit)
+    const axis = anchored && await readSpeedAxis(screen, limiter, anchored.plot.axisY)
     const topGear = anchored && axis && findTopGear(anchored, gears)
     // Any number under a level line could pass for the axis's end, so its half or the gears' lines must go with it.
-    if (axis?.unit && (axis.isHalved || (topGear?.isConfirmed && isSure(axis.endSpeed)))) {
-      const { endSpeed: { value, probability }, box, unit } = axis
+    const isAxis = axis && (axis.isHalved || (topGear?.isConfirmed && isSure(axis.endSpeed)))
+    const speedUnit = isAxis && await readUnit(axis.caption)
+    if (axis && speedUnit) {
+      const [{ endSpeed: { value }, box }, unit] = [axis, speedUnit.value]
+      const probability = Math.min(axis.endSpeed.probability, speedUnit.probability)
       const graphEndSpeed = { ...toField(screen, { value, probability, box }), unit }
       if (!topGear) {
         return { graphEndSpeed }

@@ -1,13 +1,12 @@
-import { TRUSTED_CONFIDENCE, type Unit, unitsOf } from '@ctc/contract'
+import { TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { mean, sumBy } from 'es-toolkit'
 import type { Limiter } from '@/reader/graph/limiter'
 import { type Box, enclose, grow, holds } from '@/reader/image/box'
 import { chain, projectBox, scale, shift } from '@/reader/image/projection'
 import { isWithin } from '@/reader/numbers'
-import { doubt, DOUBTFUL_CONFIDENCE, readValue, SUPPORT } from '@/reader/ocr/consensus'
+import { doubt, readValue, SUPPORT } from '@/reader/ocr/consensus'
 import { decode, type Decoded, foldDigits } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
-import { skeletonOf } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
 
 /** What the speed axis prints. */
@@ -15,7 +14,8 @@ export interface SpeedAxis {
   endSpeed: Decoded<number>
   /** Where that number stands. */
   box: Box
-  unit?: Unit
+  /** Where its unit stands. */
+  caption: Box
   /** Whether the middle number is half of it. */
   isHalved: boolean
 }
@@ -51,32 +51,24 @@ const END_SPEEDS = { min: 30, max: 700 }
 const speedsIn = (reading: Reading): Decoded<number>[] =>
   decode(reading, foldDigits, (text) => /^[1-9]\d{1,2}$/.test(text) ? Number(text) : undefined)
 
-const readUnit = async (screen: Screen, caption: Box): Promise<Unit | undefined> => {
-  const [reading] = await screen.read([caption])
-  return decode(reading, skeletonOf, (text) => unitsOf('speed').find((unit) => skeletonOf(unit) === text))
-    .find(({ probability }) => probability >= DOUBTFUL_CONFIDENCE)?.value
-}
-
-/** Reads the number at the axis's end against the middle one, if any, and the caption unless the unit is known. */
+/** Reads the number at the axis's end against the middle one, if there is one. */
 export const readSpeedAxis = async (
   screen: Screen,
   limiter: Limiter,
   axisY: number,
-  knownUnit?: Unit,
 ): Promise<SpeedAxis | undefined> => {
   const { left, right, textHeight } = limiter
   const length = right - left
   const onScreen = (along: number, box: Box) =>
     projectBox(chain(shift(left + along * length, axisY), scale(textHeight)), box)
   const strip = enclose([MIDDLE, END, CAPTION].map(({ along, within }) => onScreen(along, grow(within, 1, 0))))
-  const detected = await screen.findText(strip, DETECTION_LINE_PX / textHeight)
-  const boxAt = ({ along, within, usual }: Place) =>
-    detected.find((box) => holds(onScreen(along, within), box)) ?? onScreen(along, usual)
+  const among = (boxes: Box[], { along, within }: Place) => boxes.find((box) => holds(onScreen(along, within), box))
+  const detected = among(screen.boxes, END)
+    ? screen.boxes
+    : await screen.findText(strip, DETECTION_LINE_PX / textHeight)
+  const boxAt = (place: Place) => among(detected, place) ?? onScreen(place.along, place.usual)
   const box = boxAt(END)
-  const [[middle], unit] = await Promise.all([
-    screen.read([boxAt(MIDDLE)]),
-    knownUnit ?? readUnit(screen, boxAt(CAPTION)),
-  ])
+  const [[middle]] = await Promise.all([screen.read([boxAt(MIDDLE)]), screen.read([box])])
   const halves = speedsIn(middle)
   const hasMiddle = halves[0]?.probability >= TRUSTED_CONFIDENCE
   const agreementWith = (speed: number) =>
@@ -91,7 +83,7 @@ export const readSpeedAxis = async (
   return endSpeed && {
     endSpeed: isAskew ? doubt(endSpeed) : endSpeed,
     box,
-    unit,
+    caption: boxAt(CAPTION),
     isHalved: agreementWith(endSpeed.value) > 0,
   }
 }

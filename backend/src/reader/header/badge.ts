@@ -67,10 +67,14 @@ const readClass = async (screen: Screen, box: Box, allowed: PiClass[]): Promise<
 }
 
 /**
- * Reads the badge whose digits are in this box. Its class is seldom detected, so is looked for where it must be.
- * A PI is trusted only beside a class that allows it.
+ * Reads the badge whose digits this reading found, if any. Its class is seldom detected, so is looked for where it must
+ * be. A PI is trusted only beside a class that allows it, and if the first reading saw no other.
  */
-export const readBadge = async (screen: Screen, digits: Box): Promise<Badge | undefined> => {
+export const readBadge = async (screen: Screen, first: Reading): Promise<Badge | undefined> => {
+  const digits = locatePi(first)
+  if (!digits) {
+    return undefined
+  }
   const leftOfDigits = (widths: number) => centreX(digits) - widths * Math.max(widthOf(digits), heightOf(digits))
   const letter = { ...digits, left: leftOfDigits(CLASS_PLACE.left), right: leftOfDigits(CLASS_PLACE.right) }
   const box = { ...digits, left: letter.left }
@@ -84,8 +88,9 @@ export const readBadge = async (screen: Screen, digits: Box): Promise<Badge | un
   const alone = isSure(beside) ? undefined : await readClass(screen, letter, allowed)
   const implied = allowed.length === 1 ? { value: allowed[0], probability: DOUBTFUL_CONFIDENCE } : undefined
   const piClass = maxBy([beside, alone, implied], (one) => one?.probability ?? 0)
+  const isDisputed = decodePi(first).some((other) => isSure(other) && other.value !== pi.value)
   return {
-    piValue: isSure(piClass) ? { ...pi, box } : doubted({ ...pi, box }),
+    piValue: isSure(piClass) && !isDisputed ? { ...pi, box } : doubted({ ...pi, box }),
     piClass: piClass && { ...piClass, box },
   }
 }

@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit'
 import { matchCar } from '@/cars'
-import { type Badge, locatePi, readBadge } from '@/reader/header/badge'
+import { type Badge, readBadge } from '@/reader/header/badge'
 import { joinLines, locate } from '@/reader/header/lines'
 import {
   badgeFields,
@@ -84,8 +84,7 @@ const findBadge = async (screen: Screen, name: Box): Promise<Badge | undefined> 
   const beside = detected.filter((box) => box.right < name.left + heightOf(name) / 2).sort((a, b) => b.right - a.right)
   const after = detected.filter((box) => box.left > name.right)
   for (const box of [...beside.slice(0, 1), before, ...after]) {
-    const digits = locatePi((await screen.read([box]))[0])
-    const badge = digits && await readBadge(screen, digits)
+    const badge = await readBadge(screen, (await screen.read([box]))[0])
     if (badge?.piClass) {
       return badge
     }

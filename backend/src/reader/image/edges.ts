@@ -1,3 +1,4 @@
+import { mean, range } from 'es-toolkit'
 import { greyOf, type Raster } from '@/reader/image/raster'
 
 export const CELL_PX = 16
@@ -5,6 +6,10 @@ export const CELL_PX = 16
 const SAMPLES = CELL_PX ** 2 / 2
 /** Mean squared gradient below which a cell is blank wall or noise. */
 const MIN_ENERGY = 15
+const MIN_STRAIGHTNESS = 0.85
+/** An edge is followed for this many cells each way, while it turns by less than this slope. */
+const EDGE_CELLS = 3
+const MAX_TURN = 0.2
 
 /** A small square of the image that has some contrast. */
 export interface Cell {
@@ -18,6 +23,9 @@ export interface Cell {
   /** The share of the cell that its contrast covers: little for an edge, most of it for moiré. */
   spread: number
 }
+
+/** Whether a cell holds one straight edge. */
+export const isStraight = ({ straightness }: Cell): boolean => straightness >= MIN_STRAIGHTNESS
 
 /** Scharr's gradient, whose angle is true to a fraction of a degree, summed into a structure tensor. */
 const measureCell = (grey: Float32Array, width: number, left: number, top: number): Cell => {
@@ -47,6 +55,25 @@ const measureCell = (grey: Float32Array, width: number, left: number, top: numbe
   }
 }
 
+/**
+ * In an enlarged or coarse photo a slanting edge is a staircase, whose cells are mostly level. So each straight cell
+ * takes the mean direction of those that carry its edge on.
+ */
+const alongEdges = (cells: Cell[], width: number): Cell[] => {
+  const straight = new Map(cells.filter(isStraight).map((cell) => [cell.y * width + cell.x, cell]))
+  return cells.map((cell) => {
+    if (!isStraight(cell)) {
+      return cell
+    }
+    const turns = range(-EDGE_CELLS, EDGE_CELLS + 1).flatMap((step) => {
+      const [x, y] = [Math.cos(cell.angle), Math.sin(cell.angle)].map((share) => CELL_PX * Math.round(step * share))
+      const turn = Math.tan((straight.get((cell.y + y) * width + cell.x + x)?.angle ?? NaN) - cell.angle)
+      return Math.abs(turn) < MAX_TURN ? turn : []
+    })
+    return { ...cell, angle: cell.angle + mean(turns) }
+  })
+}
+
 /** Every cell of the image that is not blank. */
 export const findCells = (image: Raster): Cell[] => {
   const grey = greyOf(image)
@@ -56,5 +83,5 @@ export const findCells = (image: Raster): Cell[] => {
       cells.push(measureCell(grey, image.width, left, top))
     }
   }
-  return cells.filter((cell) => cell.energy >= MIN_ENERGY)
+  return alongEdges(cells.filter((cell) => cell.energy >= MIN_ENERGY), image.width)
 }

@@ -1,4 +1,5 @@
 import { once } from 'node:events'
+import { availableParallelism } from 'node:os'
 import { setFlagsFromString } from 'node:v8'
 import { Worker } from 'node:worker_threads'
 import PQueue from 'p-queue'
@@ -10,6 +11,8 @@ import { CHANNELS, type Raster } from '@/reader/image/raster'
 /** More pixels than this add time and memory, and no legibility. */
 const FULL_SIDE_PX = 4096
 const OVERVIEW_SIDE_PX = 1280
+/** Each holds its own part of the photo. */
+const MAX_DECODING_THREADS = 4
 /** Enough for a phone's largest HEIC. A file with colour at full resolution needs more, which sharp cannot tell. */
 const HEIC_MEMORY_MB = 320
 const WASM_PAGES_PER_MB = 16
@@ -22,6 +25,8 @@ export interface Photo {
 
 // Each photo is decoded once, and must not linger in memory.
 sharp.cache(false)
+// On Linux it would use one core.
+sharp.concurrency(Math.min(availableParallelism(), MAX_DECODING_THREADS))
 
 /** Most formats are held whole while they are decoded, so photos take turns. */
 const decoding = new PQueue({ concurrency: 1 })

@@ -9,6 +9,8 @@ export interface Raster {
   width: number
   height: number
   data: Uint8Array
+  /** Whether the bytes are in proportion to light. A photo's are not. */
+  isLinear?: boolean
 }
 
 /** Each pixel's brightness, 0 to 255. The channels count equally, because a TV's coloured moiré then cancels out. */
@@ -20,16 +22,23 @@ export const greyOf = ({ width, height, data }: Raster): Float32Array => {
   return grey
 }
 
-const LINEAR_LIGHT = Float32Array.from({ length: 256 }, (_, level) => (level / 255) ** 2.2 / CHANNELS)
+const [PHOTO_LIGHTS, LINEAR_LIGHTS]
+  = [2.2, 1].map((gamma) => Float32Array.from({ length: 256 }, (_, level) => (level / 255) ** gamma / CHANNELS))
 
 /** Each pixel's light, from 0 to 1. A lens blurs light, and not the levels that stand for it. */
-export const lightOf = ({ width, height, data }: Raster): Float32Array => {
+export const lightOf = ({ width, height, data, isLinear }: Raster): Float32Array => {
+  const lights = isLinear ? LINEAR_LIGHTS : PHOTO_LIGHTS
   const light = new Float32Array(width * height)
   for (let i = 0, at = 0; i < light.length; i++, at += CHANNELS) {
-    light[i] = LINEAR_LIGHT[data[at]] + LINEAR_LIGHT[data[at + 1]] + LINEAR_LIGHT[data[at + 2]]
+    light[i] = lights[data[at]] + lights[data[at + 1]] + lights[data[at + 2]]
   }
   return light
 }
+
+/** The same picture, with its bytes in proportion to light. */
+export const toLinear = (image: Raster): Raster => image.isLinear
+  ? image
+  : { ...image, data: image.data.map((level) => 255 * CHANNELS * PHOTO_LIGHTS[level]), isLinear: true }
 
 /** Positions between pixels are whole numbers of 256ths, which keeps the blending in fast integer arithmetic. */
 const SUBPIXEL_BITS = 8
@@ -99,5 +108,5 @@ export const warp = (
     const rowY = region.top + (row + 0.5) * heightOf(region) / height
     warpRow(source, toSubpixels, columns, rowY, data.subarray(row * width * CHANNELS, (row + 1) * width * CHANNELS))
   }
-  return { width, height, data }
+  return { width, height, data, isLinear: source.isLinear }
 }

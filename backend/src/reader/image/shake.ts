@@ -13,8 +13,8 @@ const TILE_PX = 64
 const MEASURED_SIDE_PX = 2560
 /** A shorter trail does little harm, and a longer one leaves nothing to save. */
 const TRAIL_PX = { min: 4, max: 16 }
-/** The print itself makes dips as deep as this, and sometimes deeper. */
-const MIN_DIP = 0.04
+/** The print itself often makes dips as deep as the first, and hardly ever as deep as the second. */
+const DIP = { possible: 0.04, certain: 0.1 }
 
 /** How far the picture moved while the shutter was open, in pixels. */
 export interface Trail {
@@ -59,8 +59,8 @@ const cepstrumOf = (tiles: Float32Array[]): (lag: Trail) => number => {
   return ({ x, y }) => cepstrum[2 * ((y & (TILE_PX - 1)) * TILE_PX + (x & (TILE_PX - 1)))] / power.length
 }
 
-/** The likeliest trail of a photo, from its cells of text. Only reading with it undone shows that it is real. */
-export const findTrail = ({ full, overview }: Photo, text: Cell[]): Trail | undefined => {
+/** A photo's likeliest trail, from its cells of text. Unless it is certain, only reading shows that it is real. */
+export const findTrail = ({ full, overview }: Photo, text: Cell[]): Trail & { isCertain: boolean } | undefined => {
   const zoom = full.width / overview.width
   const stepPx = Math.max(1, Math.max(full.width, full.height) / MEASURED_SIDE_PX)
   const cepstrum = cepstrumOf(evenSample(text, TILES).map(({ x, y }) => {
@@ -76,5 +76,6 @@ export const findTrail = ({ full, overview }: Photo, text: Cell[]): Trail | unde
   const deepest = maxBy(dips, (dip) => sumBy(dip, dipAt)) ?? []
   const depth = sumBy(deepest, dipAt)
   const centre = (axis: keyof Trail) => stepPx * sumBy(deepest, (lag) => lag[axis] * dipAt(lag)) / depth
-  return depth >= MIN_DIP ** 2 ? { x: centre('x'), y: centre('y') } : undefined
+  const isCertain = depth >= DIP.certain ** 2
+  return depth >= DIP.possible ** 2 ? { x: centre('x'), y: centre('y'), isCertain } : undefined
 }

@@ -1,6 +1,6 @@
 import { partition, sumBy } from 'es-toolkit'
 import { type Box, enclose, grow, holds, pointBox, widthOf } from '@/reader/image/box'
-import { type Cell, CELL_PX } from '@/reader/image/edges'
+import { type Cell, CELL_PX, isStraight } from '@/reader/image/edges'
 import type { Photo } from '@/reader/image/photo'
 import type { Plane } from '@/reader/image/plane'
 import { chain, invert, project, type Projection, scale, shift, turn } from '@/reader/image/projection'
@@ -8,7 +8,6 @@ import { type Bow, FLAT } from '@/reader/image/raster'
 import { clampFast, evenSample, quantile } from '@/reader/numbers'
 
 // Lengths are in the photo's long side.
-const MIN_STRAIGHTNESS = 0.85
 /** Moiré fringes are straight too, but fill their cell. */
 const MAX_EDGE_SPREAD = 0.33
 /** A phone's main camera. Taking a longer lens for it leaves text a little narrow, which does no harm. */
@@ -22,6 +21,8 @@ const CONVERGENCE_COST = 0.08
 const VOTERS = 500
 const MAX_TILT = 0.45
 const TILT_STEP = 0.01
+/** A tilt that is this far from the expected one loses half of its votes. */
+const TILT_DOUBT = 0.1
 /** A fit forgets edges that miss it by more than these slopes, round after round. */
 const TOLERANCES = [0.04, 0.03, 0.02, 0.015, 0.015]
 /** With few edges, this weight holds each term of a fit to 0. */
@@ -31,6 +32,8 @@ const CURVED_GAIN = 1.15
 /** Text is strong contrast in several directions. */
 const TEXT_ENERGY = 60
 const MAX_TEXT_STRAIGHTNESS = 0.7
+/** At least this share of a screen's strong contrast is text. */
+const TEXT_SHARE = 0.25
 const CONTENT_MARGIN = 0.025
 
 /** A piece of a line that would be level on the screen itself. */
@@ -79,7 +82,7 @@ const fitSlopes = (samples: Sample[], start: number[], tolerances: number[]): nu
  * The tilt and convergence of the vanishing point that most edges agree on, whatever else is in the room. Lines through
  * one obey slope = tilt + convergence × (slope × along − across).
  */
-const fitVanishingPoint = (edges: Edge[]): number[] => {
+const fitVanishingPoint = (edges: Edge[], expectedTilt?: (convergence: number) => number): number[] => {
   const samples = edges.map(({ along, across, slope }) => ({ terms: [1, slope * along - across], slope }))
   const voters = evenSample(samples, VOTERS)
   const bins = new Float32Array(Math.round(2 * MAX_TILT / TILT_STEP) + 1)
@@ -91,9 +94,12 @@ const fitVanishingPoint = (edges: Edge[]): number[] => {
       bins[clampFast((slope - convergence * terms[1] + MAX_TILT) / TILT_STEP + 0.5, 0, bins.length - 1) | 0]++
     }
     for (let bin = 2; bin < bins.length - 2; bin++) {
-      const votes = (bins[bin] + (bins[bin - 1] + bins[bin + 1]) / 2) * (1 - CONVERGENCE_COST * Math.abs(convergence))
+      const tilt = bin * TILT_STEP - MAX_TILT
+      const surprise = expectedTilt ? (tilt - expectedTilt(convergence)) / TILT_DOUBT : 0
+      const votes = (bins[bin] + (bins[bin - 1] + bins[bin + 1]) / 2)
+        * (1 - CONVERGENCE_COST * Math.abs(convergence)) / (1 + surprise ** 2)
       if (votes > best.votes) {
-        best = { weights: [bin * TILT_STEP - MAX_TILT, convergence], votes }
+        best = { weights: [tilt, convergence], votes }
       }
     }
   }
@@ -126,7 +132,10 @@ const rollOf = (cells: Cell[]): number => {
 /** The perspective that is left once the roll is taken out. It gives foreshortened text its width back. */
 const fitPerspective = (cells: Cell[], toLevel: Projection): { perspective: Projection, obliquityDeg: number } => {
   const { rows, columns } = edgesOn(cells, toLevel)
-  const [[rowTilt, rowConvergence], [columnTilt, columnConvergence]] = [rows, columns].map(fitVanishingPoint)
+  const [rowTilt, rowConvergence] = fitVanishingPoint(rows)
+  // A page has few plumb edges, which the gear graph's lines can outvote. Columns are square to the rows, though.
+  const [columnTilt, columnConvergence]
+    = fitVanishingPoint(columns, (convergence) => -rowTilt - FOCAL_LENGTH ** 2 * rowConvergence * convergence)
   const foreshortening = (convergence: number) => 1 / Math.hypot(1, FOCAL_LENGTH * convergence)
   return {
     perspective: chain(
@@ -157,7 +166,10 @@ const fitBow = (rows: Edge[], unitPx: number): Bow => {
 
 /** The cells that look like text and have others near them. A lone one is a corner of something in the room. */
 export const textAmong = (cells: Cell[]): Cell[] => {
-  const marks = cells.filter((cell) => cell.energy >= TEXT_ENERGY && cell.straightness <= MAX_TEXT_STRAIGHTNESS)
+  const strong = cells.filter(({ energy }) => energy >= TEXT_ENERGY)
+  // A shake leaves only the strokes that run its own way, and then all text is fairly straight.
+  const most = Math.max(MAX_TEXT_STRAIGHTNESS, quantile(strong.map(({ straightness }) => straightness), TEXT_SHARE))
+  const marks = strong.filter(({ straightness }) => straightness <= most)
   const places = new Set(marks.map(({ x, y }) => `${x} ${y}`))
   const steps = [-CELL_PX, 0, CELL_PX]
   return marks.filter(({ x, y }) =>
@@ -167,7 +179,7 @@ export const textAmong = (cells: Cell[]): Cell[] => {
 
 /** A shake spreads the edges of one direction only. The lower quartile leaves out thin lines, which have two edges. */
 const edgeSpreadOf = (cells: Cell[]): number => {
-  const edges = cells.filter(({ straightness, energy }) => straightness >= MIN_STRAIGHTNESS && energy >= TEXT_ENERGY)
+  const edges = cells.filter((cell) => isStraight(cell) && cell.energy >= TEXT_ENERGY)
   return Math.max(...partition(edges, ({ angle }) => Math.cos(2 * angle) > 0)
     .map((alike) => quantile(alike.map(({ spread }) => spread), 0.25) || 0))
 }
@@ -177,7 +189,7 @@ const edgeSpreadOf = (cells: Cell[]): number => {
  * origin is the photo's centre, and `quarters` turns it by right angles.
  */
 export const straighten = ({ full, overview }: Photo, cells: Cell[], quarters: number): Plane => {
-  const straight = cells.filter((cell) => cell.straightness >= MIN_STRAIGHTNESS && cell.spread <= MAX_EDGE_SPREAD)
+  const straight = cells.filter((cell) => isStraight(cell) && cell.spread <= MAX_EDGE_SPREAD)
   const longSidePx = Math.max(full.width, full.height)
   const toOverview = scale(overview.width / full.width)
   const roll = rollOf(straight) + quarters * Math.PI / 2

@@ -1,12 +1,15 @@
-import { TRUSTED_CONFIDENCE } from '@ctc/contract'
-import { sum, sumBy, uniq } from 'es-toolkit'
-import type { Box } from '@/reader/image/box'
+import { noop, sum, sumBy, uniq } from 'es-toolkit'
+import { type Box, heightOf } from '@/reader/image/box'
 import { byProbability, type Decoded } from '@/reader/ocr/decode'
-import type { Reading, Step } from '@/reader/ocr/reading'
+import type { Reading } from '@/reader/ocr/reading'
+import { allowingMergedOnes, allowingTwins } from '@/reader/ocr/slips'
 import type { Look, Screen } from '@/reader/screen'
 
 /** The most that a field scores once any evidence is against it. */
-export const DOUBTFUL_CONFIDENCE = TRUSTED_CONFIDENCE - 0.2
+export const DOUBTFUL_CONFIDENCE = 0.5
+
+/** From here up, another look is not worth its time. */
+export const SURE_ENOUGH = 0.9
 
 /** The same value, now that some evidence is against it. */
 export const doubt = <T>({ value, probability }: Decoded<T>): Decoded<T> => ({
@@ -35,25 +38,16 @@ export interface Evidence<T> {
  */
 const LOOKS: { look: Look, enough: number, twinOnes: number }[] = [
   { look: 'plain', enough: 0.99, twinOnes: 0.2 },
-  { look: 'second', enough: 0.9, twinOnes: 0.1 },
+  { look: 'second', enough: SURE_ENOUGH, twinOnes: 0.1 },
   { look: 'wide', enough: 0, twinOnes: 0.01 },
 ]
 
 /** Text that is no value at all, such as one with a garbled unit, is a weaker rival than another value. */
-const NONSENSE = 0.45
+const NONSENSE = 0.3
 /** The odds that the looks are all sure, and all wrong. */
 const SHARED_SLIP = 0.02
 /** What a look gives to a value that it did not see: almost nothing if it saw another, more if it made out none. */
 const UNSEEN = { least: 0.001, ofNonsense: 0.05 }
-
-const mayBeOne = (step: Step = []) => step.some(([character, chance]) => character === '1' && chance > SHARED_SLIP)
-
-/** The same reading, in which each 1 may be followed by another. */
-const allowingTwinOnes = (reading: Reading, chance: number): Reading => ({
-  ...reading,
-  steps: reading.steps.flatMap((step, index, steps): Step[] =>
-    step[0][0] === '1' && !mayBeOne(steps[index + 1]) ? [step, [['', 1]], [['', 1], ['1', chance]]] : [step]),
-})
 
 const nonsenseIn = (values: Decoded<unknown>[]) => Math.max(0, 1 - sumBy(values, ({ probability }) => probability))
 
@@ -83,6 +77,9 @@ const weigh = <T>(values: Decoded<T>[], { support }: Evidence<T>): Decoded<T>[] 
   return odds.map(({ value, probability }) => ({ value, probability: probability / total })).sort(byProbability)
 }
 
+/** Starts the second look at some boxes. `readValue` then finds it done, and meets any failure itself. */
+export const lookAhead = (screen: Screen, boxes: Box[]): void => void screen.read(boxes, 'second').catch(noop)
+
 /** Reads the value in a box against its evidence, and looks again for as long as it is unsure. */
 export const readValue = async <T>(
   screen: Screen,
@@ -90,12 +87,17 @@ export const readValue = async <T>(
   evidence: Evidence<T>,
 ): Promise<Decoded<T> | undefined> => {
   const seen: Decoded<T>[][] = []
+  // With nothing to bear a value out, the second look will be needed, and may as well run beside the first.
+  if (!evidence.support) {
+    lookAhead(screen, [evidence.roomier ?? box])
+  }
   let best: Decoded<T> | undefined
   for (const { look, enough, twinOnes } of LOOKS) {
     const [reading] = await screen.read([seen.length ? evidence.roomier ?? box : box], look)
-    seen.push(evidence.decode(allowingTwinOnes(reading, twinOnes)))
+    seen.push(evidence.decode(allowingMergedOnes(allowingTwins(reading, screen.shake / heightOf(box)), twinOnes)))
     best = weigh(pool(seen), evidence).at(0)
-    if (best && best.probability >= enough) {
+    // What a shake leaves of a digit is never settled by one look.
+    if (best && best.probability >= enough && (seen.length > 1 || !screen.shake)) {
       break
     }
   }

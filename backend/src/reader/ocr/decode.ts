@@ -44,6 +44,11 @@ const advance = (paths: Path[], step: Step, fold: Fold): Path[] => {
   return [...next.values()].sort(byProbability).slice(0, BEAM_WIDTH)
 }
 
+/** The likeliest texts of a reading, once folded. The same one may come twice. */
+export const likelyTexts = ({ steps }: Reading, fold: Fold): Decoded<string>[] => steps
+  .reduce((beam, step) => advance(beam, step, fold), [{ text: '', running: '', probability: 1 }])
+  .map(({ text, probability }) => ({ value: text, probability }))
+
 /**
  * Like `decode`, where a text may stand for several values. `parse` says how much of the text's probability each keeps:
  * less, if it had to be mended.
@@ -53,14 +58,10 @@ export const decodeWeighted = <T extends string | number>(
   fold: Fold,
   parse: (text: string) => Decoded<T>[],
 ): Decoded<T>[] => {
-  const paths = reading.steps.reduce(
-    (beam, step) => advance(beam, step, fold),
-    [{ text: '', running: '', probability: 1 }],
-  )
   const totals = new Map<T, number>()
-  for (const path of paths) {
-    for (const { value, probability } of parse(path.text)) {
-      totals.set(value, (totals.get(value) ?? 0) + path.probability * probability)
+  for (const text of likelyTexts(reading, fold)) {
+    for (const { value, probability } of parse(text.value)) {
+      totals.set(value, (totals.get(value) ?? 0) + text.probability * probability)
     }
   }
   return [...totals]

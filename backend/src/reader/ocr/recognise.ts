@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit'
 import { aspectOf, type Box, grow, heightOf, widthOf } from '@/reader/image/box'
 import { refocusing } from '@/reader/image/deblur'
-import { CHANNELS, greyOf, type Raster } from '@/reader/image/raster'
+import { CHANNELS, lightOf, type Raster } from '@/reader/image/raster'
 import { clampFast, smooth } from '@/reader/numbers'
 import type { Models } from '@/reader/ocr/models'
 import { type Reading, type Step, toReading } from '@/reader/ocr/reading'
@@ -12,8 +12,8 @@ const STEP_PX = 8
 const STROKE_PX = 4
 const MIN_WIDTH_PX = 32
 const MAX_WIDTH_PX = 1280
-/** Contrast is stretched to the full range, but a blank patch must not turn into noise. */
-const MIN_CONTRAST = 20
+/** Contrast is stretched, but a blank patch must not turn into noise. */
+const MIN_CONTRAST = 0.025
 
 interface Treatment {
   /** In box heights. */
@@ -21,7 +21,8 @@ interface Treatment {
   marginY: number
   /** Widens the text. */
   stretch: number
-  polarity: number
+  /** The share of the network's range that the print spans. A negative one inverts it. */
+  contrast: number
   /** Only for the later looks, since it can invent strokes. */
   sharpening: number
   /** How much blur to undo. */
@@ -29,12 +30,12 @@ interface Treatment {
 }
 
 const LOOKS: Record<Look, Treatment> = {
-  skim: { marginX: 0.15, marginY: 0.1, stretch: 0.8, polarity: 1, sharpening: 0 },
-  plain: { marginX: 0.25, marginY: 0.1, stretch: 1.25, polarity: 1, sharpening: 0 },
-  second: { marginX: 0.35, marginY: 0.22, stretch: 1.45, polarity: -1, sharpening: 1.5 },
-  wide: { marginX: 0.25, marginY: -0.1, stretch: 1.55, polarity: 1, sharpening: 1 },
-  soft: { marginX: 0.3, marginY: 0.2, stretch: 1.25, polarity: 1, sharpening: 0, defocus: 5 },
-  softer: { marginX: 0.3, marginY: 0.2, stretch: 1.25, polarity: 1, sharpening: 0, defocus: 8 },
+  skim: { marginX: 0.15, marginY: 0.1, stretch: 0.8, contrast: 0.8, sharpening: 0 },
+  plain: { marginX: 0.2, marginY: 0.05, stretch: 1.3, contrast: 0.8, sharpening: 0 },
+  second: { marginX: 0.3, marginY: 0.18, stretch: 1.45, contrast: -1, sharpening: 1.5 },
+  wide: { marginX: 0.2, marginY: -0.05, stretch: 1.6, contrast: 0.8, sharpening: 1 },
+  soft: { marginX: 0.3, marginY: 0.2, stretch: 1.25, contrast: 1, sharpening: 0, defocus: 5 },
+  softer: { marginX: 0.3, marginY: 0.2, stretch: 1.25, contrast: 1, sharpening: 0, defocus: 8 },
 }
 
 /** The model was trained on Chinese too, and sometimes picks that script's twin of a mark. */
@@ -48,11 +49,14 @@ const sharpened = (grey: Float32Array, width: number, amount: number): Float32Ar
     value + amount * (value - (around(at, -STROKE_PX) + across[at] + around(at, STROKE_PX)) / 3))
 }
 
-/** Stretches the contrast of what lies inside the margins, which may take in the edge of a darker or brighter bar. */
+/**
+ * Stretches the contrast of what lies inside the margins, which may take in the edge of a darker or brighter bar.
+ * The network is shown light and not levels, in which blur would fatten pale print and thin dark print.
+ */
 const toPlanes = (patch: Raster, inset: { x: number, y: number }, look: Look) => {
-  const { polarity, sharpening } = LOOKS[look]
-  const grey = sharpening ? sharpened(greyOf(patch), patch.width, sharpening) : greyOf(patch)
-  let darkest = 255
+  const { contrast, sharpening } = LOOKS[look]
+  const grey = sharpening ? sharpened(lightOf(patch), patch.width, sharpening) : lightOf(patch)
+  let darkest = 1
   let lightest = 0
   for (let y = inset.y; y < patch.height - inset.y; y++) {
     for (let at = y * patch.width + inset.x; at < (y + 1) * patch.width - inset.x; at++) {
@@ -60,10 +64,10 @@ const toPlanes = (patch: Raster, inset: { x: number, y: number }, look: Look) =>
       lightest = Math.max(lightest, grey[at])
     }
   }
-  const gain = 2 * polarity / Math.max(MIN_CONTRAST, lightest - darkest)
+  const gain = 2 / Math.max(MIN_CONTRAST, lightest - darkest)
   const planes = new Float32Array(grey.length * CHANNELS)
   for (let at = 0; at < grey.length; at++) {
-    planes[at] = clampFast((grey[at] - (darkest + lightest) / 2) * gain, -1, 1)
+    planes[at] = contrast * clampFast((grey[at] - (darkest + lightest) / 2) * gain, -1, 1)
   }
   for (let channel = 1; channel < CHANNELS; channel++) {
     planes.copyWithin(channel * grey.length, 0, grey.length)
@@ -86,7 +90,7 @@ const toSteps = (chances: Float32Array, alphabet: string[], count: number): Step
 /** Reads the one line of text in a box. */
 export const recogniseLine = async (
   { recogniser, alphabet }: Models,
-  patch: Screen['patch'],
+  print: Screen['print'],
   box: Box,
   look: Look,
 ): Promise<Reading> => {
@@ -98,8 +102,8 @@ export const recogniseLine = async (
     x: Math.round(width * (box.left - span.left) / widthOf(span)),
     y: Math.round(LINE_HEIGHT_PX * Math.max(0, box.top - span.top) / heightOf(span)),
   }
-  const sample = defocus ? refocusing(patch, defocus) : patch
-  const draw = () => toPlanes(sample(span, width, LINE_HEIGHT_PX), inset, look)
+  const sample: Screen['print'] = defocus ? refocusing(print, defocus) : print
+  const draw = () => toPlanes(sample(span, width, LINE_HEIGHT_PX, look === 'second'), inset, look)
   const chances = await recogniser.run(draw, width, LINE_HEIGHT_PX)
   return toReading(box, toSteps(chances, alphabet, width / STEP_PX), span)
 }

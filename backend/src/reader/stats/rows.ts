@@ -39,7 +39,7 @@ type PanelUnit = keyof typeof UNIT_SIZES
 const SPELLINGS = {
   power: { hp: /^b?hp$/, kW: /^kw$/, PS: /^(p[s5]|cv|ch)$/ },
   torque: { ft·lb: /^(f.{1,3}b|[l1i]?b.?ft)s?$/, N·m: /^n.?m$/, kgf·m: /^kgf?.?m$/ },
-  weight: { kg: /^k[g9]$/, lb: /^[l1i|!]?bs?$/ },
+  weight: { kg: /^k[g9]$/, lb: /^[l1i|!]?[bh]s?$/ },
   front: { '%': /^%$/ },
 } satisfies Partial<Record<PanelRow, Partial<Record<PanelUnit, RegExp>>>>
 
@@ -67,6 +67,10 @@ export const parseAmount = (row: MeasuredRow, text: string): Amount | undefined 
   const unit = unitOf(row, rest)
   return unit && { value: Number(digits.replace(/\D/g, '')), unit }
 }
+
+/** The unit that follows a row's number. A share can have no other, however its sign came out. */
+export const parseUnit = (row: MeasuredRow, text: string): PanelUnit | undefined =>
+  row === 'front' ? '%' : parseAmount(row, text)?.unit
 
 /** The PWR row's power to weight, in kW per kg. */
 export const parsePwr = (text: string): number | undefined => {

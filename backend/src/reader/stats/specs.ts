@@ -1,14 +1,16 @@
-import { FIGURE_RANGES, type Fields } from '@ctc/contract'
-import { round } from 'es-toolkit'
+import { FIGURE_RANGES, type Fields, type Range } from '@ctc/contract'
+import { mapValues, round } from 'es-toolkit'
 import { doubted, isSure, type Placed, toField } from '@/reader/field'
 import { type Box, heightOf } from '@/reader/image/box'
 import { isWithin } from '@/reader/numbers'
 import { readValue, SUPPORT } from '@/reader/ocr/consensus'
 import { decode, foldWords } from '@/reader/ocr/decode'
+import { decodeValue } from '@/reader/ocr/printed'
+import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 import type { Panel } from '@/reader/stats/panel'
 import { ARROW_ROOM, asPreviewed, besideArrow, findArrow } from '@/reader/stats/preview'
-import { type Amount, parseAmount, parsePwr, UNIT_SIZES } from '@/reader/stats/rows'
+import { type Amount, parseAmount, parsePwr, parseUnit, UNIT_SIZES } from '@/reader/stats/rows'
 
 /** Beyond `usual`, a figure is far more often a lost or added digit than a real car's. */
 const FIGURES = [
@@ -36,7 +38,16 @@ interface ReadFigure extends Placed<number> {
   isPreviewed: boolean
 }
 
-const sizeOf = (amount?: Amount): number | undefined => amount && round(amount.value * UNIT_SIZES[amount.unit], 1)
+const sizeOf = ({ value, unit }: Amount): number => round(value * UNIT_SIZES[unit], 1)
+
+const parseTorque = (text: string) => {
+  const amount = parseAmount('torque', text)
+  return amount && sizeOf(amount)
+}
+
+const decodeWhole = (reading: Reading, range: Range, unit: Amount['unit']) => decodeValue(reading, [
+  { decimals: 0, step: 1, range, suffix: unit === '%' ? unit : 'unit', ...unit === 'lb' && { unit } },
+]).filter(({ value }) => Number.isInteger(value))
 
 const readFigure = async (
   screen: Screen,
@@ -52,25 +63,24 @@ const readFigure = async (
   const box = besideArrow(place, arrow)
   const leadIn = row === 'front' ? 0 : LEAD_IN * heightOf(box)
   const roomier = besideArrow({ ...box, left: box.left - leadIn }, arrow)
-  const amounts = new Map<number, Amount>()
-  const parse = (text: string) => {
-    const amount = parseAmount(row, text)
-    const size = sizeOf(amount)
-    if (amount && size && isWithin(size, FIGURE_RANGES[key])) {
-      amounts.set(size, amounts.get(size) ?? amount)
-      return size
-    }
-  }
-  const best = await readValue(screen, box, {
-    decode: (reading) => decode(reading, foldWords, parse),
-    support: (value) => isWithin(value, usual) ? SUPPORT.neutral : SUPPORT.contradicted,
+  const unit = await readValue(screen, box, {
+    decode: (reading) => decode(reading, foldWords, (text) => parseUnit(row, text)),
+    // The row always has one of so few units.
+    support: () => SUPPORT.borneOut,
     roomier,
   })
-  const printed = best && amounts.get(best.value)
+  const inUnit = (kwOrKg: Range) => mapValues(kwOrKg, (end) => end / UNIT_SIZES[unit?.value ?? '%'])
+  const number = unit && await readValue(screen, box, {
+    decode: (reading) => decodeWhole(reading, inUnit(FIGURE_RANGES[key]), unit.value),
+    support: (value) => isWithin(value, inUnit(usual)) ? SUPPORT.neutral : SUPPORT.contradicted,
+    roomier,
+  })
+  const printed = unit && number && { value: number.value, unit: unit.value }
   screen.note({ kind: printed ? 'row' : 'unread', box: line, text: row })
   if (!printed) {
     return undefined
   }
+  const best = { value: sizeOf(printed), probability: Math.min(number.probability, unit.probability) }
   // Its first digit could be outside the photo.
   const isCut = !screen.shows({ ...roomier, right: box.left })
   return { ...isCut ? doubted({ ...best, box }) : { ...best, box }, printed, isPreviewed: arrow !== undefined }
@@ -84,7 +94,7 @@ const readCheck = async (screen: Screen, box: Box | undefined, parse: (text: str
 export const readSpecs = async (screen: Screen, panel: Panel): Promise<Fields> => {
   const [[power, weight, front], torques, [pwr]] = await Promise.all([
     Promise.all(FIGURES.map((figure) => readFigure(screen, panel, figure))),
-    readCheck(screen, panel.values.torque, (text) => sizeOf(parseAmount('torque', text))),
+    readCheck(screen, panel.values.torque, parseTorque),
     readCheck(screen, panel.values.pwr, parsePwr),
   ])
   const torquesNm = torques.filter(({ probability }) => probability >= LIKELY_TORQUE).map(({ value }) => value)

@@ -1,7 +1,7 @@
 import { type Drivetrain, DRIVETRAINS, SHOWN_TIRES } from '@ctc/contract'
 import { maxBy } from 'es-toolkit'
 import { isSure, type Placed } from '@/reader/field'
-import { type Badge, locatePi, readBadge, surerBadge } from '@/reader/header/badge'
+import { type Badge, readBadge, surerBadge } from '@/reader/header/badge'
 import { locate } from '@/reader/header/lines'
 import { aspectOf, type Box, centreX, centreY, holds } from '@/reader/image/box'
 import { isWithin } from '@/reader/numbers'
@@ -73,8 +73,8 @@ const surer = <T>(...values: (Placed<T> | undefined)[]) => maxBy(values, (one) =
 const readAmong = async (screen: Screen, panel: Panel, readings: Reading[], known: Tags): Promise<Tags> => {
   const bestBadge = async () => {
     let best = known.badge
-    for (const digits of readings.flatMap((reading) => locatePi(reading) ?? [])) {
-      best = isSure(best?.piValue) ? best : surerBadge(best, await readBadge(screen, digits))
+    for (const reading of readings) {
+      best = isSure(best?.piValue) ? best : surerBadge(best, await readBadge(screen, reading))
     }
     return best
   }

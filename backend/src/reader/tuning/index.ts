@@ -1,5 +1,5 @@
 import { type Fields, isTrusted, type Readout, scaleOf } from '@ctc/contract'
-import { noop } from 'es-toolkit'
+import { noop, sumBy } from 'es-toolkit'
 import { findHeader, readHeader } from '@/reader/header'
 import { type Box, enclose } from '@/reader/image/box'
 import type { Stretch } from '@/reader/numbers'
@@ -8,6 +8,7 @@ import type { Finding, Screen } from '@/reader/screen'
 import { readMechBalance, readSpeeds } from '@/reader/tuning/performance'
 import { findSliders, findValues, type Printed, type Slider } from '@/reader/tuning/sliders'
 import { readValues } from '@/reader/tuning/values'
+import { isLabel } from '@/reader/tuning/wording'
 
 const boxOn = ({ strip }: Slider, columns?: Stretch) => columns && strip.toBox(columns.start, columns.end)
 
@@ -46,6 +47,16 @@ const readSliders = async (screen: Screen, sliders: Slider[]): Promise<SliderRea
   return readout
 }
 
+/**
+ * Whether some rows are truly sliders. Any screen may hold a word like a label, a level edge or a number, so it takes
+ * two tracks, or three such signs in one row.
+ */
+const areSliders = (rows: Slider[], { fields, locked }: SliderReadout): boolean => {
+  const signsIn = ({ key, heading, text, hasTrack }: Slider) =>
+    sumBy([isLabel(heading?.text ?? ''), isLabel(text), hasTrack, isTrusted(fields[key]), locked.includes(key)], Number)
+  return rows.filter(({ hasTrack }) => hasTrack).length > 1 || rows.some((row) => signsIn(row) > 2)
+}
+
 /** Reads a tab of the Tune menu, or gives nothing if the screen is not one. */
 export const readTuning = async (screen: Screen): Promise<Readout | undefined> => {
   // The header's name is the longest line, so it is read while the rows are sought. Its readings are then free.
@@ -68,6 +79,5 @@ export const readTuning = async (screen: Screen): Promise<Readout | undefined> =
     refuseMotorsport(screen, region),
   ])
   const fields = { ...header.fields, ...read.fields, ...speeds, ...balance }
-  const hasSliders = sliders.some(({ hasTrack }) => hasTrack) || Object.values(read.fields).some(isTrusted)
-  return hasSliders ? { pageType: page, ...read, fields, candidates: header.candidates } : undefined
+  return areSliders(sliders, read) ? { pageType: page, ...read, fields, candidates: header.candidates } : undefined
 }

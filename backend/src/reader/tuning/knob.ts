@@ -116,6 +116,8 @@ export interface Setting {
   knob?: Stretch
   /** From 0 to 1. */
   position?: number
+  /** Where else it may be, since a marker can pass for a knob, and one colour be a full track or an empty one. */
+  rivals?: number[]
 }
 
 /**
@@ -133,23 +135,27 @@ export const findSettings = (rows: { line: InkLine, row: number, hasTrack: boole
   const isInner = ({ edge = NaN }: Fill) => edge > track.start + 2 * KNOB_RADIUS && edge < track.end - 2 * KNOB_RADIUS
   const votesForKnobs = sumBy(rows, (_, index) => {
     const [fill, knob] = [fills[index], knobs[index]]
-    if (fill && knob && (isAtKnob(fill, knob) || !knob.isSlight)) {
-      return 1
+    if (fill && isInner(fill)) {
+      return isAtKnob(fill, knob) ? 1 : -1
     }
-    return fill && isInner(fill) ? -1 : 0
+    return Number(!!fill && !!knob && (isAtKnob(fill, knob) || !knob.isSlight))
   })
   const hasKnobs = votesForKnobs ? votesForKnobs > 0 : !fills.some((fill, index) => fill?.edge && !knobs[index])
   const isFilled = !hasKnobs || fills.some((fill, index) => fill && isAtKnob(fill, knobs[index]))
   return fills.map((fill, index) => {
     const knob = knobs[index]
+    const atKnob = knob ? [shareAt((knob.start + knob.end) / 2)] : []
+    const atEnds = !knob || knob.isSlight || !hasKnobs ? [0, 1] : []
+    const rivals = [...atKnob, ...fill?.edge === undefined ? atEnds : [shareAt(fill.edge)]]
     if (hasKnobs && knob) {
-      return { knob, position: shareAt((knob.start + knob.end) / 2) }
+      return { knob, position: atKnob[0], rivals }
     }
     if (!fill || !isFilled || (hasKnobs && !isInner(fill))) {
       return {}
     }
     // A track in one colour is full or empty, and the other rows show which colour is which.
     const nearest = (side: 'before' | 'after') => Math.min(...split.map((other) => apart(fill.before, other[side])))
-    return { position: fill.edge === undefined ? Number(nearest('before') < nearest('after')) : shareAt(fill.edge) }
+    const position = fill.edge === undefined ? Number(nearest('before') < nearest('after')) : shareAt(fill.edge)
+    return { position, rivals }
   })
 }

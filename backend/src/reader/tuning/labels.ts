@@ -1,5 +1,5 @@
-import { maxBy, meanBy, median, minBy, range } from 'es-toolkit'
-import { aspectOf, type Box, centreY, heightOf, onSameLine } from '@/reader/image/box'
+import { maxBy, meanBy, median, minBy, range, uniq } from 'es-toolkit'
+import { aspectOf, type Box, centreY, grow, heightOf, holds, onSameLine } from '@/reader/image/box'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 import { ALIKE, isLabel, labelLikeness, likenessTo, skimFor, TAB_NAMES } from '@/reader/tuning/wording'
@@ -56,18 +56,19 @@ const probesOf = (column: Box[], boxes: Box[]) =>
 
 /** The leftmost box of each line that starts about where the seed does, as far up and down as the lines run on. */
 const linesAlong = (seed: Box, boxes: Box[]): Box[] => {
-  const near = boxes.filter(
-    (box) => Math.abs(box.left - seed.left) < MAX_INDENT * heightOf(seed) && heightOf(box) > heightOf(seed) / 2,
-  )
+  const near = boxes.filter((box) =>
+    Math.abs(box.left - seed.left) < MAX_INDENT * heightOf(seed)
+    && heightOf(box) > heightOf(seed) / 2
+    // The Performance panel's short values start as near, and end where the labels begin.
+    && box.right > seed.left + heightOf(seed) / 2)
   const lines = near.filter((box) => !near.some((other) => other.left < box.left && onSameLine(box, other))).sort(byTop)
   const breaks = lines.slice(1)
     .filter((box, index) => box.top - lines[index].bottom > MAX_LINE_GAP * heightOf(seed))
   return lines.filter((box) => breaks.every(({ top }) => (top <= box.top) === (top <= centreY(seed))))
 }
 
-/** Detection misses short labels, so lines are added wherever the pitch of the known ones leaves room. */
-const missedLines = (known: Box[], all: Box[]): Box[] => {
-  const height = median(known.map(heightOf))
+/** The middles of the lines that must lie among the known ones, or next to them, for all to be evenly spaced. */
+const spacedAmong = (known: Box[], height: number): number[] => {
   const gaps = known.slice(1).map((box, index) => centreY(box) - centreY(known[index]))
   const misfitOf = (step: number) => meanBy(gaps, (gap) => Math.abs(gap / step - Math.round(gap / step)))
   const pitches = range(1, MAX_MISSED_LINES + 1)
@@ -81,10 +82,31 @@ const missedLines = (known: Box[], all: Box[]): Box[] => {
       ? range(1, steps).map((step) => centreY(known[index]) + (gap * step) / steps)
       : []
   })
+  return pitch ? [centreY(known[0]) - pitch, ...between, centreY(known[known.length - 1]) + pitch] : []
+}
+
+/** Some boxes, and those that follow one another over and under them. */
+const stackedWith = (stack: Box[], boxes: Box[], gap: number): Box[] => {
+  const more = boxes.filter((box) => !stack.includes(box) && stack.some((other) => holds(grow(other, 0, gap), box)))
+  return more.length ? stackedWith([...stack, ...more], boxes, gap) : stack
+}
+
+/** The middles of the boxes in the column of what first follows each known label, as its value does. */
+const besideValues = (known: Box[], boxes: Box[], height: number): number[] => {
+  const short = boxes.filter((box) => aspectOf(box) < GUESSED_LABEL_LENGTH)
+  const values = known.flatMap((label) =>
+    minBy(boxes.filter((box) => box.left > label.right && onSameLine(label, box)), ({ left }) => left) ?? [])
+  return stackedWith(values.filter((value) => short.includes(value)), short, MAX_LINE_PITCH * height / 2).map(centreY)
+}
+
+/** Detection misses short labels and glare erases them, so lines are added wherever the rest of the page has one. */
+const missedLines = (known: Box[], all: Box[], boxes: Box[]): Box[] => {
+  const height = median(known.map(heightOf))
   const left = Math.min(...known.map((box) => box.left))
-  return (pitch ? [centreY(known[0]) - pitch, ...between, centreY(known[known.length - 1]) + pitch] : [])
+  return [...besideValues(known, boxes, height), ...spacedAmong(known, height)]
     .map((y) => ({ left, right: left + GUESSED_LABEL_LENGTH * height, top: y - height / 2, bottom: y + height / 2 }))
-    .filter((guess) => !all.some((box) => onSameLine(guess, box)))
+    .reduce((lines, guess) => lines.some((line) => onSameLine(guess, line)) ? lines : [...lines, guess], all)
+    .slice(all.length)
 }
 
 /** The boxes that could be headings set further in than their rows: first on their line, and just above a label. */
@@ -115,9 +137,10 @@ const readColumn = async (screen: Screen, seed: Box, boxes: Box[]): Promise<Read
     lines.push(...readings)
     lines.sort((a, b) => byTop(a.box, b.box))
   }
-  add(await skimFor(screen, [...new Set(insetHeadings(known(), boxes, lines.map(({ box }) => box)))], labelLikeness))
   for (let round = 0; round < MAX_MISSED_LINES; round++) {
-    add(await skimFor(screen, missedLines(known(), lines.map(({ box }) => box)), labelLikeness))
+    const seen = lines.map(({ box }) => box)
+    const inset = uniq(insetHeadings(known(), boxes, seen))
+    add(await skimFor(screen, [...inset, ...missedLines(known(), [...seen, ...inset], boxes)], labelLikeness))
   }
   return known().length > 1 ? lines : []
 }
@@ -129,13 +152,13 @@ export async function* findLabelColumns(screen: Screen, onLabel: (label: Box) =>
   const probes = columns
     .map((column) => probesOf(column, screen.boxes))
     .sort((a, b) => roomAfter(b[1], screen.boxes) - roomAfter(a[1], screen.boxes))
-  // In a blurred photo, short labels are illegible and their headings may not be.
-  const widest = columns.map((column) =>
+  // In a spoiled photo, some labels are illegible, and their neighbours or their headings may not be.
+  const others = columns.map((column) =>
     column.filter((box) => roomAfter(box, screen.boxes) > MIN_HEADING_ROOM * heightOf(box))
       .sort((a, b) => aspectOf(b) - aspectOf(a))
-      .slice(0, 1))
+      .slice(0, 2 * PROBES_PER_COLUMN))
   const tried: Box[] = []
-  for (const wave of [probes.slice(0, 1), probes.slice(1, 2), probes.slice(2), widest]) {
+  for (const wave of [probes.slice(0, 1), probes.slice(1, 2), probes.slice(2), others]) {
     const seeds = (await skimFor(screen, wave.flat(), labelLikeness)).filter(
       ({ text, box }) => isLabel(text) && !tried.includes(box),
     )

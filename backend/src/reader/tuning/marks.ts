@@ -19,6 +19,8 @@ const TEXT_REACH = px(0.25)
 const WORD_GAP = px(0.5)
 /** A mark's strongest ink is at least this share of the label's. */
 const MIN_MARK_INK = 0.2
+/** Where glare has erased a label, the rest of its line is measured against this. */
+const MIN_LABEL_INK = 30
 const CLEAR_INK = 0.55
 /** A mark's edge is judged against the strongest ink within this distance. */
 const NEARBY = px(2)
@@ -110,7 +112,7 @@ export const opensWithDash = ({ strip, labelInk }: InkLine, { left, right }: Box
 /** Finds how strong a line's label is, and where its ink ends. */
 export const measureLabel = (strip: Strip, label: Box): InkLine => {
   const zone = { start: strip.toColumn(label.left), end: strip.toColumn(label.right) }
-  const labelInk = peakOf(within(textInkOf(strip), zone.start, zone.end))
+  const labelInk = Math.max(MIN_LABEL_INK, peakOf(within(textInkOf(strip), zone.start, zone.end)))
   const words = findMarks(strip, { start: zone.start, end: zone.end + WORD_GAP }, labelInk)
   return { strip, labelInk, labelEnd: (words.at(-1)?.end ?? zone.end) + LABEL_MARGIN }
 }

@@ -1,14 +1,15 @@
 import { type Fields, GEAR_KEYS, isTrusted, type NumberField, type Unit, unitsOf } from '@ctc/contract'
-import { chunk, round } from 'es-toolkit'
+import { round } from 'es-toolkit'
 import { toField } from '@/reader/field'
 import { readGearGraph } from '@/reader/graph'
 import { aspectOf, type Box, heightOf, holds, onSameLine, widthOf } from '@/reader/image/box'
 import { DOUBTFUL_CONFIDENCE, readValue } from '@/reader/ocr/consensus'
+import { decodeValue, type Format, supportFrom } from '@/reader/ocr/printed'
+import { readUnit } from '@/reader/ocr/units'
 import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
-import { decodeUnit, decodeValue, type Format, supportFrom } from '@/reader/tuning/printed'
 import type { Slider } from '@/reader/tuning/sliders'
-import { ALIKE, skimFor } from '@/reader/tuning/wording'
+import { ALIKE } from '@/reader/tuning/wording'
 
 const SPEED = { decimals: 1, step: 0.1, suffix: 'unit' } as const
 /** From a microcar to a hypercar. */
@@ -19,8 +20,8 @@ const SPEEDS: Partial<Record<Unit, Format>> = {
 const BALANCE: Format = { decimals: 2, step: 0.01, range: { min: 0, max: 1 }, usual: { min: 0.2, max: 0.85 } }
 /** The sliders' own values may stand this many text heights beyond their tracks. */
 const VALUES_WIDTH = 5
-/** Labels are skimmed a few at a time, so that the search can stop early. */
-const BATCH = 3
+/** The likeliest labels are tried, one at a time so that the search can stop early. */
+const LABELS_TRIED = 6
 /** No car outruns its top gear or the graph's axis, so either was misread if it falls this far short of the panel. */
 const MIN_SHARE_OF_TOP_SPEED = 0.9
 
@@ -48,11 +49,9 @@ const figuresBeside = (boxes: Box[], sliders: Box): Figure[] => {
 
 /** The value of the first figure whose label is the wanted one. */
 const findValue = async (screen: Screen, figures: Figure[], likenessOf: (text: string) => number) => {
-  for (const batch of chunk(figures, BATCH)) {
-    const labels = await skimFor(screen, batch.map(({ label }) => label), likenessOf)
-    const found = batch.find((_, index) => likenessOf(labels[index].text) >= ALIKE)
-    if (found) {
-      return found.value
+  for (const { label, value } of figures.slice(0, LABELS_TRIED)) {
+    if (likenessOf((await screen.read([label]))[0].text) >= ALIKE) {
+      return value
     }
   }
   return undefined
@@ -70,13 +69,17 @@ const readFigure = async (screen: Screen, box: Box, format: Format): Promise<Num
 const readTopSpeed = async (screen: Screen, sliders: Box): Promise<NumberField | undefined> => {
   const figures = figuresBeside(screen.boxes, sliders).sort((a, b) => aspectOf(b.value) - aspectOf(a.value))
   const box = await findValue(screen, figures, (text) => likeness(text, 'Top Speed'))
-  const unit = box && await readValue(screen, box, { decode: (reading) => decodeUnit(reading, unitsOf('speed')) })
+  const unit = box && await readUnit(screen, unitsOf('speed'), { readings: [], boxes: () => [box] })
   const format = unit && SPEEDS[unit.value]
   const speed = box && format && (await readFigure(screen, box, format))
   return (
     unit && speed && { ...speed, unit: unit.value, confidence: Math.min(speed.confidence, round(unit.probability, 2)) }
   )
 }
+
+/** The panel's lines that may name a speed, such as "0 - 60 mph". They are in the graph's unit. */
+const speedsBeside = (screen: Screen, sliders: Box): Box[] =>
+  figuresBeside(screen.boxes, sliders).slice(0, LABELS_TRIED).map(({ label }) => label)
 
 /** Its neighbour, Aero Balance, differs only in the first word. */
 const likenessToMechBalance = (text: string) => {
@@ -114,7 +117,9 @@ export const readSpeeds = async (
   const graph = await readGearGraph(screen, {
     sliders,
     gears: showsEveryGear(screen, gearRows) ? gears : [],
-    speedUnit: sureSpeed?.unit,
+    readUnit: async (caption) => sureSpeed?.unit
+      ? { value: sureSpeed.unit, probability: 1 }
+      : readUnit(screen, unitsOf('speed'), { readings: [], boxes: () => [caption, ...speedsBeside(screen, sliders)] }),
   })
   for (const speed of [graph.topGearSpeed, graph.graphEndSpeed]) {
     if (speed && sureSpeed && speed.value < MIN_SHARE_OF_TOP_SPEED * sureSpeed.value) {

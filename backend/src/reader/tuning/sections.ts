@@ -1,8 +1,8 @@
 import { GEAR_KEYS, type SliderKey, TUNING_PAGES, type TuningPage } from '@ctc/contract'
 import { maxBy } from 'es-toolkit'
 import { aspectOf, type Box } from '@/reader/image/box'
-import { CHANNELS } from '@/reader/image/raster'
-import { quantiles } from '@/reader/numbers'
+import { CHANNELS, greyOf } from '@/reader/image/raster'
+import { median, quantiles } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 import { ALIKE, isLabel, likenessTo, type Section, SECTIONS, skimFor, TAB_NAMES } from '@/reader/tuning/wording'
 
@@ -146,11 +146,13 @@ export const matchSections = async <T extends LabelLine>(
   return best && { page: best.page, score: best.score, rows: best.rows.map((row) => ({ ...row, isSure: isSure(row) })) }
 }
 
-/** The darkest, the middle and the lightest of each of a box's channels: its ground and its letters. */
+/** The colours of a box's ground and of its letters. Its upper edge shows which is which. */
 const coloursOf = (screen: Screen, box: Box): number[] => {
-  const { data } = screen.patch(box, TAB_PATCH.width, TAB_PATCH.height)
-  return [0, 1, 2].flatMap((channel) =>
-    quantiles(data.filter((_, at) => at % CHANNELS === channel), [0.1, 0.5, 0.9]))
+  const patch = screen.patch(box, TAB_PATCH.width, TAB_PATCH.height)
+  const [darkest, lightest] = quantiles(greyOf(patch), [0.1, 0.9])
+  const ground = median(greyOf(screen.patch({ ...box, bottom: box.top }, TAB_PATCH.width, 1)))
+  const shares = ground - darkest < lightest - ground ? [0.1, 0.9] : [0.9, 0.1]
+  return [0, 1, 2].flatMap((channel) => quantiles(patch.data.filter((_, at) => at % CHANNELS === channel), shares))
 }
 
 /** The tab that is open above the sliders: the only one that is named, or the one whose colours are like no other's. */

@@ -1,16 +1,18 @@
+import { setImmediate } from 'node:timers/promises'
 import type { SliderKey, TuningPage } from '@ctc/contract'
 import { maxBy, sumBy } from 'es-toolkit'
 import { aspectOf, type Box, enclose, holds, onSameLine, widthOf } from '@/reader/image/box'
 import type { Stretch } from '@/reader/numbers'
+import { DECIMALS, decodeValue } from '@/reader/ocr/printed'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
+import { formatsOf } from '@/reader/tuning/formats'
 import { findSettings, type Setting } from '@/reader/tuning/knob'
 import { findLabelColumns } from '@/reader/tuning/labels'
 import { type InkLine, isPadlock, marksBeside, measureLabel } from '@/reader/tuning/marks'
-import { DECIMALS, decodeValue, formatsOf } from '@/reader/tuning/printed'
 import { findOpenTab, matchSections, type PageMatch } from '@/reader/tuning/sections'
 import { MIDDLE, px, sampleStrips } from '@/reader/tuning/strip'
-import { agreeOnTrack, findTrackLine, isOnTrack, middleRowOf } from '@/reader/tuning/track'
+import { agreeOnTrack, findTrackLine, isOnTrack, middleRowOf, type RowOnPage } from '@/reader/tuning/track'
 import { isLabel } from '@/reader/tuning/wording'
 
 /** Lines are sampled this far. Faded labels measure too small, and then their tracks run on beyond the first. */
@@ -40,10 +42,19 @@ export interface Slider extends MeasuredLine {
 }
 
 /** Finds the tracks to the right of a column of labels, and where each is set. */
-export const measureLines = (screen: Screen, labels: Reading[], columns = LINE_LENGTH.usual): MeasuredLine[] => {
-  const lines = sampleStrips(screen, labels.map(({ box }) => box), columns)
-    .map((strip, index) => measureLabel(strip, labels[index].box))
-    .map((line, index) => ({ line, track: findTrackLine(line), isLabelled: isLabel(labels[index].text) }))
+export const measureLines = async (
+  screen: Screen,
+  labels: Reading[],
+  columns = LINE_LENGTH.usual,
+): Promise<MeasuredLine[]> => {
+  const lines: RowOnPage[] = []
+  for (const strip of sampleStrips(screen, labels.map(({ box }) => box), columns)) {
+    const { box, text } = labels[lines.length]
+    const line = measureLabel(strip, box)
+    lines.push({ line, track: findTrackLine(line), isLabelled: isLabel(text) })
+    // The header is being read meanwhile, and each of its looks waits for a turn on this thread.
+    await setImmediate()
+  }
   const track = agreeOnTrack(lines)
   if (track && track.end + px(MAX_VALUE_ASPECT) > columns && columns < LINE_LENGTH.most) {
     return measureLines(screen, labels, LINE_LENGTH.most)
@@ -65,7 +76,7 @@ export const findSliders = async (
 ): Promise<{ page: TuningPage, sliders: Slider[] } | undefined> => {
   const matches: PageMatch<MeasuredLine>[] = []
   for await (const labels of findLabelColumns(screen, onLabel)) {
-    const lines = measureLines(screen, labels)
+    const lines = await measureLines(screen, labels)
     const firstRow = lines.find(({ hasTrack }) => hasTrack)?.label.box
     const match = await matchSections(lines, async () => firstRow && findOpenTab(screen, firstRow.top))
     matches.push(...match ? [match] : [])
@@ -97,12 +108,14 @@ const findPrinted = async (screen: Screen, slider: Slider): Promise<Printed | un
   const { strip, track, knob } = slider
   const marks = track ? marksBeside(slider, track, knob) : []
   const padlock = marks.find((mark) => isPadlock(slider, mark))
-  // The recogniser can take a padlock for a digit, so it has a say only where a knob makes a padlock unlikely.
-  const boxes = marks.filter((mark) => mark !== padlock || knob).map(({ start, end }) => strip.toBox(start, end))
+  const boxes = marks.map(({ start, end }) => strip.toBox(start, end))
+  // The recogniser can take a padlock for a lone digit, which counts only where a knob makes a padlock unlikely.
+  const isNumber = (reading: Reading) => chanceOf(slider, reading) >= LIKE_A_NUMBER
+    && (!padlock || knob || reading.box !== boxes[marks.indexOf(padlock)] || reading.characters.length > 1)
   const found: Reading[] = []
   for (const box of [...boxes, ...padlock ? [] : detectedOn(screen, slider)].slice(0, MAX_PLACES)) {
     const [first] = await screen.read([box])
-    if (chanceOf(slider, first) >= LIKE_A_NUMBER) {
+    if (isNumber(first)) {
       return { first }
     }
     found.push(first)

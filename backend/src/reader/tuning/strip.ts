@@ -146,7 +146,7 @@ export const inkBetween = ({ ink, width }: Strip, firstRow: number, lastRow: num
 const lettersOf = (screen: Screen, detected: Box): Box => {
   const box = grow(detected, 0, SLACK * heightOf(detected))
   const unit = heightOf(box) / SAMPLE_ROWS
-  const patch = screen.patch(grow(box, -INSET_PX * unit, 0), widthOf(box) / unit, SAMPLE_ROWS)
+  const patch = screen.print(grow(box, -INSET_PX * unit, 0), widthOf(box) / unit, SAMPLE_ROWS)
   const grey = greyOf(patch)
   const strokes = new Float32Array(SAMPLE_ROWS).map((_, y) => {
     const row = grey.subarray(y * patch.width, (y + 1) * patch.width)
@@ -205,9 +205,11 @@ const reachOf = (screen: Screen, label: Box, { textHeight }: Grid): number => {
   return reach
 }
 
-/** Samples the lines of a column of labels, all from the same left edge and at the same scale. */
-export const sampleStrips = (screen: Screen, detected: Box[], columns: number): Strip[] => {
+/** Samples the lines of a column of labels one by one, all from the same left edge and at the same scale. */
+export function* sampleStrips(screen: Screen, detected: Box[], columns: number): Generator<Strip> {
   const labels = fitLabels(screen, detected)
   const grid = { left: Math.min(...labels.map(({ left }) => left)), textHeight: heightOf(labels[0]), columns }
-  return labels.map((label) => sampleStrip(screen, label, grid, reachOf(screen, label, grid)))
+  for (const label of labels) {
+    yield sampleStrip(screen, label, grid, reachOf(screen, label, grid))
+  }
 }

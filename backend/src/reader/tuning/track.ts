@@ -1,4 +1,4 @@
-import { maxBy, range } from 'es-toolkit'
+import { maxBy, range, sumBy } from 'es-toolkit'
 import {
   bridge,
   lengthOf,
@@ -99,21 +99,16 @@ export const findTrackLine = ({ strip, labelEnd, labelInk }: InkLine): TrackLine
       { start: labelEnd, end: strip.width },
       (x) => ridge[x] > MIN_CONTRAST && changes[x] < INK_SHARE.edge * labelInk,
     )
-    const core = maxBy(
-      bridge(
-        withoutStreaks(
-          pieces.filter((run) => lengthOf(run) >= MIN_PIECE),
-          ridge,
-        ),
-        3 * KNOB_RADIUS,
-      ),
-      lengthOf,
-    )
-    return core && lengthOf(core) >= MIN_TRACK
-      ? [{ row, core, ridge, strength: median(within(ridge, core.start, core.end)) * lengthOf(core) }]
-      : []
+    return bridge(withoutStreaks(pieces.filter((run) => lengthOf(run) >= MIN_PIECE), ridge), 3 * KNOB_RADIUS)
+      .filter((core) => lengthOf(core) >= MIN_TRACK)
+      .map((core) => ({ row, core, ridge, strength: median(within(ridge, core.start, core.end)) * lengthOf(core) }))
   })
-  const best = maxBy(lines, ({ strength }) => strength)
+  // Further right, a blurred sentence of the Description or the gear graph's limiter may be the stronger line.
+  const isBehind = ({ core, strength }: TrackLine) => lines.some((nearer) =>
+    nearer.core.end < core.start
+    && lengthOf(nearer.core) > lengthOf(core) / 2
+    && nearer.strength > Math.min(STREAK.contrast * lengthOf(nearer.core), STREAK.share * strength))
+  const best = maxBy(lines.filter((line) => !isBehind(line)), ({ strength }) => strength)
   return best && { ...best, row: middleRowOf(strip, best.core) }
 }
 
@@ -184,15 +179,23 @@ export const isOnTrack = ({ labelEnd }: InkLine, { core, ridge }: TrackLine, tra
   && !(quantile(within(ridge, labelEnd, track.start), INK_SHARE.edge)
     > INK_SHARE.edge * median(within(ridge, core.start, core.end)))
 
+/** A line of the page, and what may be its track. */
+export interface RowOnPage {
+  line: InkLine
+  track?: TrackLine
+  isLabelled: boolean
+}
+
 /** The columns that a page's tracks share, if any row has a track. */
-export const agreeOnTrack = (
-  rows: { line: InkLine, track?: TrackLine, isLabelled: boolean }[],
-): Stretch | undefined => {
-  // A line beside the sliders, such as the gear graph's, has no vote.
-  const strongest = maxBy(rows, ({ track, isLabelled }) => (track?.strength ?? 0) * (isLabelled ? 1 : WEAK_VOTE))?.track
-  const isOurs = ({ core }: TrackLine) => !!strongest && (liesOn(core, strongest.core) || liesOn(strongest.core, core))
+export const agreeOnTrack = (rows: RowOnPage[]): Stretch | undefined => {
+  // The line that most rows share is the page's. One beside the sliders, such as the gear graph's, has no vote.
+  const areAlike = (one: TrackLine, other?: TrackLine) =>
+    !!other && (liesOn(one.core, other.core) || liesOn(other.core, one.core))
+  const lines = rows.flatMap(({ track }) => track ?? []).sort((a, b) => b.strength - a.strength)
+  const commonest = maxBy(lines, (line) => sumBy(rows, ({ track, isLabelled }) =>
+    areAlike(line, track) ? lengthOf(track?.core ?? line.core) * (isLabelled ? 1 : WEAK_VOTE) : 0))
   const votes = rows.flatMap(({ line, track, isLabelled }) => {
-    if (!track || !isOurs(track)) {
+    if (!track || !areAlike(track, commonest)) {
       return []
     }
     const { row, core } = track
@@ -203,7 +206,7 @@ export const agreeOnTrack = (
     }
     return { start: voteOn(-1), end: voteOn(1) }
   })
-  const shared = strongest
+  const shared = commonest
     && { start: agreeOn(votes.map(({ start }) => start), -1), end: agreeOn(votes.map(({ end }) => end), 1) }
   return shared && shared.end > shared.start ? shared : undefined
 }

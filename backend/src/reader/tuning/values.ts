@@ -1,30 +1,16 @@
-import {
-  type Fields,
-  GEAR_KEYS,
-  type NumberField,
-  scaleOf,
-  SLIDERS,
-  TRUSTED_CONFIDENCE,
-  type Unit,
-} from '@ctc/contract'
-import { groupBy, maxBy, sumBy } from 'es-toolkit'
-import { isSure, toField } from '@/reader/field'
+import { type Fields, GEAR_KEYS, type NumberField, type Range, scaleOf, SLIDERS, type Unit } from '@ctc/contract'
+import { groupBy, maxBy, minBy, sumBy } from 'es-toolkit'
+import { toField } from '@/reader/field'
 import { type Box, centreX, grow, heightOf } from '@/reader/image/box'
 import { isWithin, lengthOf } from '@/reader/numbers'
-import { DOUBTFUL_CONFIDENCE, type Evidence, guessValue, readValue, SUPPORT } from '@/reader/ocr/consensus'
+import { DOUBTFUL_CONFIDENCE, type Evidence, guessValue, lookAhead, readValue, SUPPORT } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
+import { DECIMALS, decodeValue, type Format, supportFrom } from '@/reader/ocr/printed'
 import type { Reading } from '@/reader/ocr/reading'
+import { readUnit } from '@/reader/ocr/units'
 import type { Screen } from '@/reader/screen'
+import { formatOf, formatsOf, unitsFor } from '@/reader/tuning/formats'
 import { findMarks, opensWithDash } from '@/reader/tuning/marks'
-import {
-  DECIMALS,
-  decodeUnit,
-  decodeValue,
-  type Format,
-  formatsOf,
-  supportFrom,
-  unitsFor,
-} from '@/reader/tuning/printed'
 import type { Slider } from '@/reader/tuning/sliders'
 import { px } from '@/reader/tuning/strip'
 
@@ -32,6 +18,8 @@ import { px } from '@/reader/tuning/strip'
 const KNOB_ERROR = 0.015
 /** What is left of a value's odds when the pixels show the other sign, and there is a knob to settle it. */
 const SIGN_AMISS = 0.25
+/** The expected decimals have one row's vote. More of them, on a row with no neighbour to agree, have this much. */
+const LONE_ROW = 0.5
 /** Where the text is illegible, a value less likely than this is no better than none. */
 const MIN_PROBABILITY = 0.12
 /** In text heights. */
@@ -60,33 +48,29 @@ const wordsBeside = ({ heading, first }: PrintedRow): Box[] => {
   return words.slice(0, MAX_HEADING_MARKS).toSpliced(1, 0, column)
 }
 
-/**
- * A section's unit, which may follow its values, follow its heading or stand alone on the heading's bar. A slider's
- * units look nothing alike, so one clear reading is enough.
- */
-const readUnit = async (screen: Screen, rows: PrintedRow[]): Promise<Decoded<Unit> | undefined> => {
+/** A section's unit, which may follow its values, follow its heading or stand alone on the heading's bar. */
+const readUnitOf = (screen: Screen, rows: PrintedRow[]): Promise<Decoded<Unit> | undefined> => {
   const { key, heading } = rows[0]
-  const decode = (reading: Reading) => decodeUnit(reading, unitsFor(key))
-  const found = [...rows.map(({ first }) => first), ...heading ? [heading.label] : []].flatMap(decode)
-  const best = () => maxBy(found, ({ probability }) => probability)
-  const afterValues = rows.map(({ first: { box } }) => ({
-    ...box,
-    right: box.right + MAX_UNIT_LENGTH * heightOf(box),
-  }))
-  const places = isSure(best())
-    ? []
-    : [...wordsBeside(rows[0]), ...rows.map(({ first }) => first.box), ...afterValues]
-  for (const look of ['plain', 'second'] as const) {
-    for (const box of places) {
-      found.push(...isSure(best()) ? [] : decode((await screen.read([box], look))[0]))
-    }
-  }
-  const unit = best()
-  const rival = Math.max(0, ...found.map(({ value, probability }) => value === unit?.value ? 0 : probability))
-  return unit && unit.probability > 1 - TRUSTED_CONFIDENCE
-    ? { ...unit, probability: unit.probability * (1 - rival) }
-    : undefined
+  const boxes = rows.map(({ first }) => first.box)
+  const isUsual = ({ first }: PrintedRow, format: Format) =>
+    decodeValue(first, [format]).slice(0, 1).some(({ value }) => isWithin(value, format.usual ?? format.range))
+  return readUnit(screen, unitsFor(key), {
+    readings: [...rows.map(({ first }) => first), ...heading ? [heading.label] : []],
+    boxes: () => [
+      ...wordsBeside(rows[0]),
+      ...boxes,
+      ...boxes.map((box) => ({ ...box, right: box.right + MAX_UNIT_LENGTH * heightOf(box) })),
+    ],
+    suits: (unit) => rows.every((row) => isUsual(row, formatOf(key, unit))),
+  })
 }
+
+/** Of the places where a row seems to be set, the nearest to a value's own, and how many usual errors off it is. */
+const nearestPlace = ({ position, rivals = [] }: PrintedRow, ends: Range, value: number) => minBy(
+  (position === undefined ? [] : [position, ...rivals])
+    .map((place) => ({ place, errors: Math.abs((value - ends.min) / (ends.max - ends.min) - place) / KNOB_ERROR })),
+  ({ errors }) => errors,
+)
 
 /** What a row's format, its knob and the shape of its sign say of a value. */
 const supportIn = (row: PrintedRow, format: Format, value: number): number => {
@@ -96,18 +80,21 @@ const supportIn = (row: PrintedRow, format: Format, value: number): number => {
     return support
   }
   const isSignAmiss = ends.min < 0 && value !== 0 && opensWithDash(row, row.first.box) !== (value < 0)
-  if (row.position === undefined) {
+  const nearest = nearestPlace(row, ends, value)
+  if (!nearest) {
     return isSignAmiss ? SUPPORT.contradicted : support
   }
-  const errors = ((value - ends.min) / (ends.max - ends.min) - row.position) / KNOB_ERROR
-  const fromKnob = SUPPORT.contradicted + SUPPORT.borneOut * Math.exp(-(errors ** 2) / 2)
+  const fromKnob = SUPPORT.contradicted + SUPPORT.borneOut * Math.exp(-(nearest.errors ** 2) / 2)
   return support * fromKnob * (isSignAmiss ? SIGN_AMISS : 1)
 }
 
 const supportOf = (row: PrintedRow, formats: Format[], value: number) =>
   Math.max(...formats.map((format) => supportIn(row, format, value)))
 
-/** The formats with the decimals that these rows print. It takes more than one row to overrule the expected ones. */
+/**
+ * The formats with the decimals that these rows print. It takes more than one row to overrule the expected ones, unless
+ * it stands alone and plainly prints more: blur loses a point or a digit, and seldom adds both.
+ */
 const withPrintedDecimals = (rows: PrintedRow[], unit?: Unit): ((row: PrintedRow) => Format[]) => {
   const expected = formatsOf(rows[0].key, unit)[0].decimals
   const formatsWith = (decimals: number) => (row: PrintedRow) =>
@@ -115,13 +102,14 @@ const withPrintedDecimals = (rows: PrintedRow[], unit?: Unit): ((row: PrintedRow
       decimals === expected ? format : { ...format, decimals, step: 10 ** -decimals },
     )
   const fitOf = (decimals: number) =>
-    Number(decimals === expected)
+    (decimals === expected ? 1 : Number(decimals > expected && rows.length === 1) * LONE_ROW)
     + sumBy(rows, (row) => {
       const formats = formatsWith(decimals)(row)
       const best = decodeValue(row.first, formats).at(0)
       return best ? best.probability * Math.min(1, supportOf(row, formats, best.value)) : 0
     })
-  return formatsWith(fitOf(expected) >= rows.length ? expected : (maxBy(DECIMALS, fitOf) ?? expected))
+  const isUnbeatable = fitOf(expected) > Math.max(rows.length, 1 + LONE_ROW)
+  return formatsWith(isUnbeatable ? expected : (maxBy(DECIMALS, fitOf) ?? expected))
 }
 
 const readField = async (
@@ -145,15 +133,17 @@ const readField = async (
   const { value } = best
   const possible = formats.filter((format) => isWithin(value, format.range))
   const likeliest = maxBy(possible, (format) => supportIn(row, format, value))?.unit
+  const ends = scaleOf(row.key, likeliest).range
   // The size of a pressure tells psi from bar, but that of a spring rate or a height tells nothing.
-  const isUnitImplied = possible.length === 1 && !!scaleOf(row.key, likeliest).range
+  const isUnitImplied = possible.length === 1 && !!ends
   const isWhole = screen.shows(grow(box, heightOf(box) / 4, 0))
   const probability = Math.min(
     best.probability,
     isUnitImplied ? 1 : unit?.probability ?? DOUBTFUL_CONFIDENCE,
     isWhole && row.isSure ? 1 : DOUBTFUL_CONFIDENCE,
   )
-  return { ...toField(screen, { value, probability, box }), unit: likeliest, position: row.position }
+  const position = ends ? nearestPlace(row, ends, value)?.place : row.position
+  return { ...toField(screen, { value, probability, box }), unit: likeliest, position }
 }
 
 /** Each gear is taller than the one before. Where one is not, either may be misread. */
@@ -172,9 +162,11 @@ export const doubtRisingGears = (fields: Fields): Fields => {
 /** Reads each row's value against its unit, its knob, its sign and its neighbours. An illegible one is left out. */
 export const readValues = async (screen: Screen, rows: PrintedRow[]): Promise<Fields> => {
   const fields: Fields = {}
+  // Where the ends differ from car to car, no knob can spare a value its second look.
+  lookAhead(screen, rows.filter(({ key }) => !scaleOf(key, unitsFor(key)[0]).range).map(({ first }) => first.box))
   const alike = Object.values(groupBy(rows, ({ key }) => SLIDERS[key].quantity ?? 'none'))
   const read = await Promise.all(alike.map(async (group) => {
-    const unit = SLIDERS[group[0].key].quantity && await readUnit(screen, group)
+    const unit = SLIDERS[group[0].key].quantity && await readUnitOf(screen, group)
     const formatsFor = withPrintedDecimals(group, unit?.value)
     return Promise.all(group.map(async (row) => ({
       key: row.key,
