@@ -1,5 +1,5 @@
-import { clamp, meanBy, median, sumBy } from 'es-toolkit'
-import { areaOf, aspectOf, type Box, grow, heightOf, holds, pointBox, widthOf } from '@/reader/image/box'
+import { clamp } from 'es-toolkit'
+import { areaOf, type Box, grow, heightOf, holds, pointBox, widthOf } from '@/reader/image/box'
 import { sampleUnshaken } from '@/reader/image/deblur'
 import { type Cell, findCells } from '@/reader/image/edges'
 import type { Photo } from '@/reader/image/photo'
@@ -8,6 +8,7 @@ import { chain, invert, project, projectBox, scale, turn } from '@/reader/image/
 import { toLinear } from '@/reader/image/raster'
 import { findTrail, type Trail } from '@/reader/image/shake'
 import { straighten, textAmong } from '@/reader/image/straighten'
+import { ALL_PROBES, FIRST_PROBES, isSideways, leadOf, legibilityOf } from '@/reader/legibility'
 import { quantile } from '@/reader/numbers'
 import { detectText } from '@/reader/ocr/detect'
 import type { Models } from '@/reader/ocr/models'
@@ -29,10 +30,7 @@ const STRAYS = 0.04
 const TEXT_MARGIN = 0.12
 /** Detecting again pays only if the region shrinks to this share of its area. */
 const MAX_AREA_SHARE = 0.55
-const WORD_ASPECT = 2
-/** A few words show that a photo is upright and steady. Finding otherwise takes more, and a clear lead. */
-const FIRST_PROBES = 3
-const ALL_PROBES = 10
+/** Upside-down text must read this much better to be turned over. */
 const CLEAR_LEAD = 1.2
 /** Upside-down words score well below the first, and shaken ones below the second. */
 const LEGIBILITY = { upright: 0.88, crisp: 0.97 }
@@ -84,32 +82,6 @@ const screenOn = (models: Models, photo: Photo, plane: Plane, signal?: AbortSign
       }))
     },
   }
-}
-
-const isSideways = (boxes: Box[]) =>
-  boxes.filter((box) => aspectOf(box) < 1 / WORD_ASPECT).length
-  > boxes.filter((box) => aspectOf(box) > WORD_ASPECT).length
-
-/** Skims some words of middling length. The shortest are often icons. */
-const probe = (screen: Screen, count: number): Promise<Reading[]> => {
-  // Blur breaks faint lines into slivers, which no way of looking can read.
-  const lowest = quantile(screen.boxes.map(heightOf), 0.5)
-  const words = screen.boxes
-    .filter((box) => aspectOf(box) > WORD_ASPECT && heightOf(box) >= lowest)
-    .sort((a, b) => aspectOf(a) - aspectOf(b))
-  return screen.read(words.slice(words.length / 3).slice(0, count), 'skim')
-}
-
-/** The mean probability of the characters in a middling word. */
-const legibilityOf = async (screen: Screen, probes: number): Promise<number> => median(
-  (await probe(screen, probes)).map(({ characters }) => meanBy(characters, ({ probability }) => probability) || 0),
-) || 0
-
-/** How many times as many clear characters one way of looking gives. A mean would miss those that are left out. */
-const leadOf = async (...ways: [Screen, Screen]): Promise<number> => {
-  const [one, other] = (await Promise.all(ways.map((way) => probe(way, ALL_PROBES))))
-    .map((words) => sumBy(words.flatMap(({ characters }) => characters), ({ probability }) => probability ** 4))
-  return one / other
 }
 
 const growBy = (box: Box, share: number) => grow(box, share * widthOf(box), share * heightOf(box))

@@ -1,4 +1,4 @@
-import { isTrusted, type PageType, type Readout, ReadoutError } from '@ctc/contract'
+import { isTrusted, type PageType, type Readout } from '@ctc/contract'
 import { causeOfRefusal, lacksRows, withCauses } from '@/reader/causes'
 import { enclose, grow, widthOf } from '@/reader/image/box'
 import { OverBudgetError } from '@/reader/ocr/budget'
@@ -38,7 +38,7 @@ const settledIn = ({ fields, locked }: Readout) => Object.values(fields).filter(
 const completed = async (screen: Screen, first: Readout): Promise<Readout> => {
   const findings = screen.findings.splice(0)
   const second = await lookCloser(screen).then((closer) => parse(closer, first.pageType)).catch((error: unknown) => {
-    if (!(error instanceof ReadoutError)) {
+    if (!(error instanceof OverBudgetError)) {
       throw error
     }
   })
