@@ -1,5 +1,5 @@
 import fs from 'node:fs'
-import { type BySlider, TRUSTED_CONFIDENCE, TUNING_PAGES, type TuningPage } from '@ctc/contract'
+import { type BySlider, isTrusted, TRUSTED_CONFIDENCE, TUNING_PAGES, type TuningPage } from '@ctc/contract'
 import sharp from 'sharp'
 import { createReader, type Reader } from '@/reader'
 import type { Setting } from '../../../__scripts/pages/build'
@@ -177,6 +177,17 @@ test('never trusts twin ones that merged in a narrow font', async () => {
   for (const key of ['springFront', 'springRear'] as const) {
     expect(fields[key]!.value === label.fields[key] || fields[key]!.confidence < TRUSTED_CONFIDENCE).toBe(true)
   }
+})
+
+test('doubts a positive angle whose track is lost to glare, as its minus may be', async () => {
+  const { image } = await variant('alignment', { camberRear: { value: 1.2 }, toeFront: { value: -0.3 } })
+  const { fields: clean } = await reader.read(image)
+  const glare = { create: { width: 560, height: 48, channels: 3, background: 'white' } } as const
+  const overTracks = [clean.camberRear!, clean.toeFront!]
+    .map(({ box }) => ({ input: glare, left: 730, top: Math.round(box![1] * 1080) - 9 }))
+  const { fields } = await reader.read(await sharp(image).composite(overTracks).toBuffer())
+  expect([clean.camberRear, fields.camberRear, fields.toeFront].map((field) => [field!.value, isTrusted(field)]))
+    .toEqual([[1.2, true], [1.2, false], [-0.3, true]])
 })
 
 test('doubts a value that its knob contradicts', async () => {

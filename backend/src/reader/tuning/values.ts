@@ -67,7 +67,8 @@ const readUnitOf = (screen: Screen, rows: PrintedRow[]): Promise<Decoded<Unit> |
 
 /** Of the places where a row seems to be set, the nearest to a value's own, and how many usual errors off it is. */
 const nearestPlace = ({ position, rivals = [] }: PrintedRow, ends: Range, value: number) => minBy(
-  (position === undefined ? [] : [position, ...rivals])
+  // A sign rests on the likeliest place alone, since the other end would bear out a lost minus.
+  (position === undefined ? [] : [position, ...ends.min < 0 ? [] : rivals])
     .map((place) => ({ place, errors: Math.abs((value - ends.min) / (ends.max - ends.min) - place) / KNOB_ERROR })),
   ({ errors }) => errors,
 )
@@ -82,7 +83,8 @@ const supportIn = (row: PrintedRow, format: Format, value: number): number => {
   const isSignAmiss = ends.min < 0 && value !== 0 && opensWithDash(row, row.first.box) !== (value < 0)
   const nearest = nearestPlace(row, ends, value)
   if (!nearest) {
-    return isSignAmiss ? SUPPORT.contradicted : support
+    // Glare that hides a knob can as well erase a minus.
+    return isSignAmiss || (ends.min < 0 && value > 0) ? SUPPORT.contradicted : support
   }
   const fromKnob = SUPPORT.contradicted + SUPPORT.borneOut * Math.exp(-(nearest.errors ** 2) / 2)
   return support * fromKnob * (isSignAmiss ? SIGN_AMISS : 1)
