@@ -190,6 +190,12 @@ test('doubts a positive angle whose track is lost to glare, as its minus may be'
     .toEqual([[1.2, true], [1.2, false], [-0.3, true]])
 })
 
+test('doubts the rows that print fewer decimals than a neighbour, as they may have lost one', async () => {
+  const { image } = await variant('damping', { bumpFront: { value: 7.43, decimals: 2 } })
+  const { fields } = await reader.read(image)
+  expect([fields.reboundRear?.value, isTrusted(fields.reboundRear)]).toEqual([10.9, false])
+})
+
 test('doubts a value that its knob contradicts', async () => {
   const { image } = await variant('antiroll', { antirollFront: { range: { min: 1, max: 30 } } })
   const { fields } = await reader.read(image)

@@ -1,7 +1,7 @@
 import { TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { mean, sumBy } from 'es-toolkit'
 import type { Limiter } from '@/reader/graph/limiter'
-import { type Box, enclose, grow, holds } from '@/reader/image/box'
+import { type Box, enclose, grow, heightOf, holds } from '@/reader/image/box'
 import { chain, projectBox, scale, shift } from '@/reader/image/projection'
 import { isWithin } from '@/reader/numbers'
 import { doubt, readValue, SUPPORT } from '@/reader/ocr/consensus'
@@ -44,6 +44,8 @@ const CAPTION: Place = {
   usual: { left: -1, right: 1, top: 1.3, bottom: 2.3 },
 }
 const DETECTION_LINE_PX = 24
+/** A box that is lower than this many lines may hold only part of a number. */
+const WHOLE_LINE = 0.7
 const MIDDLE_TOLERANCE = 0.02
 /** No car's axis is shorter or longer. */
 const END_SPEEDS = { min: 30, max: 700 }
@@ -63,9 +65,8 @@ export const readSpeedAxis = async (
     projectBox(chain(shift(left + along * length, axisY), scale(textHeight)), box)
   const strip = enclose([MIDDLE, END, CAPTION].map(({ along, within }) => onScreen(along, grow(within, 1, 0))))
   const among = (boxes: Box[], { along, within }: Place) => boxes.find((box) => holds(onScreen(along, within), box))
-  const detected = among(screen.boxes, END)
-    ? screen.boxes
-    : await screen.findText(strip, DETECTION_LINE_PX / textHeight)
+  const whole = screen.boxes.filter((box) => heightOf(box) > WHOLE_LINE * textHeight)
+  const detected = among(whole, END) ? whole : await screen.findText(strip, DETECTION_LINE_PX / textHeight)
   const boxAt = (place: Place) => among(detected, place) ?? onScreen(place.along, place.usual)
   const box = boxAt(END)
   const [[middle]] = await Promise.all([screen.read([boxAt(MIDDLE)]), screen.read([box])])

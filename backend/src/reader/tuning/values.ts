@@ -1,5 +1,5 @@
 import { type Fields, GEAR_KEYS, type NumberField, type Range, scaleOf, SLIDERS, type Unit } from '@ctc/contract'
-import { groupBy, maxBy, minBy, sumBy } from 'es-toolkit'
+import { groupBy, maxBy, memoize, minBy, sum } from 'es-toolkit'
 import { toField } from '@/reader/field'
 import { type Box, centreX, grow, heightOf } from '@/reader/image/box'
 import { isWithin, lengthOf } from '@/reader/numbers'
@@ -20,6 +20,8 @@ const KNOB_ERROR = 0.015
 const SIGN_AMISS = 0.25
 /** The expected decimals have one row's vote. More of them, on a row with no neighbour to agree, have this much. */
 const LONE_ROW = 0.5
+/** A row fits more decimals up to this many times as well when its ° or % is only read as a digit. */
+const DISSENT = 3
 /** Where the text is illegible, a value less likely than this is no better than none. */
 const MIN_PROBABILITY = 0.12
 /** In text heights. */
@@ -93,34 +95,36 @@ const supportIn = (row: PrintedRow, format: Format, value: number): number => {
 const supportOf = (row: PrintedRow, formats: Format[], value: number) =>
   Math.max(...formats.map((format) => supportIn(row, format, value)))
 
-/**
- * The formats with the decimals that these rows print. It takes more than one row to overrule the expected ones, unless
- * it stands alone and plainly prints more: blur loses a point or a digit, and seldom adds both.
- */
-const withPrintedDecimals = (rows: PrintedRow[], unit?: Unit): ((row: PrintedRow) => Format[]) => {
-  const expected = formatsOf(rows[0].key, unit)[0].decimals
-  const formatsWith = (decimals: number) => (row: PrintedRow) =>
-    formatsOf(row.key, unit).map((format) =>
-      decimals === expected ? format : { ...format, decimals, step: 10 ** -decimals },
-    )
-  const fitOf = (decimals: number) =>
-    (decimals === expected ? 1 : Number(decimals > expected && rows.length === 1) * LONE_ROW)
-    + sumBy(rows, (row) => {
-      const formats = formatsWith(decimals)(row)
-      const best = decodeValue(row.first, formats).at(0)
-      return best ? best.probability * Math.min(1, supportOf(row, formats, best.value)) : 0
-    })
-  const isUnbeatable = fitOf(expected) > Math.max(rows.length, 1 + LONE_ROW)
-  return formatsWith(isUnbeatable ? expected : (maxBy(DECIMALS, fitOf) ?? expected))
+/** A row, and what it can print. */
+interface FormattedRow extends PrintedRow {
+  formats: Format[]
 }
 
-const readField = async (
-  screen: Screen,
-  row: PrintedRow,
-  formats: Format[],
-  unit?: Decoded<Unit>,
-): Promise<NumberField | undefined> => {
-  const { box } = row.first
+/**
+ * The rows with the decimals that they print. It takes more than one row to overrule the expected ones, unless it
+ * stands alone and plainly prints more: blur loses a point or a digit, and seldom adds both.
+ */
+const withPrintedDecimals = (rows: PrintedRow[], unit?: Unit): FormattedRow[] => {
+  const expected = formatsOf(rows[0].key, unit)[0].decimals
+  const formatsWith = (row: PrintedRow, decimals: number) => formatsOf(row.key, unit)
+    .map((format) => decimals === expected ? format : { ...format, decimals, step: 10 ** -decimals })
+  const fitsOf = memoize((decimals: number) => rows.map((row) => {
+    const formats = formatsWith(row, decimals)
+    const best = decodeValue(row.first, formats).at(0)
+    return best ? best.probability * Math.min(1, supportOf(row, formats, best.value)) : 0
+  }))
+  const votesFor = (decimals: number) => sum(fitsOf(decimals))
+    + (decimals === expected ? 1 : Number(decimals > expected && rows.length === 1) * LONE_ROW)
+  const rivals = fitsOf(expected).every((fit) => fit > DOUBTFUL_CONFIDENCE) ? [] : DECIMALS
+  const printed = maxBy(rivals, votesFor) ?? expected
+  // If an outvoted row prints more all the same, the others may have lost their last digit.
+  const isDisputed = rivals.filter((decimals) => decimals > printed).some((decimals) =>
+    fitsOf(decimals).some((fit, index) => fit > MIN_PROBABILITY + DISSENT * fitsOf(printed)[index]))
+  return rows.map((row) => ({ ...row, formats: formatsWith(row, printed), isSure: row.isSure && !isDisputed }))
+}
+
+const readField = async (screen: Screen, row: FormattedRow, unit?: Decoded<Unit>): Promise<NumberField | undefined> => {
+  const { first: { box }, formats } = row
   const evidence: Evidence<number> = {
     decode: (reading) => decodeValue(reading, formats),
     support: (value) => supportOf(row, formats, value),
@@ -169,11 +173,8 @@ export const readValues = async (screen: Screen, rows: PrintedRow[]): Promise<Fi
   const alike = Object.values(groupBy(rows, ({ key }) => SLIDERS[key].quantity ?? 'none'))
   const read = await Promise.all(alike.map(async (group) => {
     const unit = SLIDERS[group[0].key].quantity && await readUnitOf(screen, group)
-    const formatsFor = withPrintedDecimals(group, unit?.value)
-    return Promise.all(group.map(async (row) => ({
-      key: row.key,
-      field: await readField(screen, row, formatsFor(row), unit),
-    })))
+    return Promise.all(withPrintedDecimals(group, unit?.value)
+      .map(async (row) => ({ key: row.key, field: await readField(screen, row, unit) })))
   }))
   for (const { key, field } of read.flat()) {
     Object.assign(fields, field && { [key]: field })
