@@ -22,6 +22,8 @@ const MAX_VALUE_ASPECT = 6
 /** From the first probability up, a mark is the row's value. From the second, it is all of it. */
 const LIKE_A_NUMBER = 0.3
 const WHOLE_NUMBER = 0.8
+/** Any mark is this like a number, which is no reason to prefer it to a smudge in the values' column. */
+const STRAY_FIT = 0.01
 
 /** A line of the label column, with what its pixels show. */
 export interface MeasuredLine extends InkLine, Setting {
@@ -146,6 +148,6 @@ export const findValues = async (screen: Screen, sliders: Slider[]): Promise<(Pr
     // The row's own value may be the column's longest, and must not be cut to the others' length.
     const { left, right } = enclose([...column, ...own && overlaps(own.box, enclose(column)) ? [own.box] : []])
     const [first] = await screen.read([{ ...slider.strip.toBox(0, 0), left, right }])
-    return own && fitOf(own) * LIKE_A_NUMBER > fitOf(first) ? found[index] : { first }
+    return own && fitOf(own) * LIKE_A_NUMBER > fitOf(first) + STRAY_FIT ? found[index] : { first }
   }))
 }
