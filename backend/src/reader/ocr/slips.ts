@@ -5,7 +5,7 @@ import type { Reading, Step } from '@/reader/ocr/reading'
 /** From this chance up, a step may hold the second of two ones already. */
 const SOME_CHANCE = 0.02
 /** A shake of this many text heights is about as long as the gap in a 6 is wide. */
-const CLOSING_SHAKE = 0.12
+const CLOSING_SHAKE = 0.11
 
 /** A twin that no look saw may cast doubt on a digit, but takes its place only on other evidence. */
 const LEAST_KEPT = 0.55
