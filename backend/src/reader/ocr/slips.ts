@@ -31,7 +31,7 @@ export const allowingTwins = (reading: Reading, shake: number): Reading => {
     }
     // A digit that runs over two steps is decided once, in the clearer.
     const chanceAt = (near?: Step) => near?.[0][0] === digit ? near[0][1] : 0
-    const kept = chance * Math.max(LEAST_KEPT, 1 / (1 + odds * (1 - chance)))
+    const kept = chance * Math.max(LEAST_KEPT, 1 / (1 + twins.length * odds * (1 - chance)))
     const slips: Step = twins.map((twin) => [twin, (chance - kept) / twins.length])
     const isClearest = chanceAt(all[index - 1]) < chance && chanceAt(all[index + 1]) <= chance
     return isClearest ? [[[digit, kept], ...slips, ...others]] : []
