@@ -51,7 +51,7 @@ const spreadOut = (light: Float32Array, spread: Spread): Float32Array => {
   const start = Math.max(...spread.map(({ offset }) => Math.abs(offset)))
   const end = light.length - start
   const out = light.slice().fill(0, start, Math.max(start, end))
-  // Three at a pass are twice as fast as one.
+  // Three at a time make a third as many passes over the pixels.
   for (const [first, second = NO_LIGHT, third = NO_LIGHT] of chunk(spread, 3)) {
     const [a, b, c] = [first.offset, second.offset, third.offset]
     const [ofA, ofB, ofC] = [first.share, second.share, third.share]

@@ -50,16 +50,15 @@ export const likelyTexts = ({ steps }: Reading, fold: Fold): Decoded<string>[] =
   .map(({ text, probability }) => ({ value: text, probability }))
 
 /**
- * Like `decode`, where a text may stand for several values. `parse` says how much of the text's probability each keeps:
+ * The values that some texts stand for, likeliest first. `parse` says how much of a text's probability each keeps:
  * less, if it had to be mended.
  */
-export const decodeWeighted = <T extends string | number>(
-  reading: Reading,
-  fold: Fold,
+export const valuesIn = <T extends string | number>(
+  texts: Decoded<string>[],
   parse: (text: string) => Decoded<T>[],
 ): Decoded<T>[] => {
   const totals = new Map<T, number>()
-  for (const text of likelyTexts(reading, fold)) {
+  for (const text of texts) {
     for (const { value, probability } of parse(text.value)) {
       totals.set(value, (totals.get(value) ?? 0) + text.probability * probability)
     }
@@ -79,7 +78,7 @@ export const decode = <T extends string | number>(
   fold: Fold,
   parse: (text: string) => T | undefined,
 ): Decoded<T>[] =>
-  decodeWeighted(reading, fold, (text) => {
+  valuesIn(likelyTexts(reading, fold), (text) => {
     const value = parse(text)
     return value === undefined ? [] : [{ value, probability: 1 }]
   })

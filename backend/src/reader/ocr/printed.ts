@@ -2,7 +2,7 @@ import type { Range, Scale, Unit } from '@ctc/contract'
 import { range } from 'es-toolkit'
 import { isWithin } from '@/reader/numbers'
 import { SUPPORT } from '@/reader/ocr/consensus'
-import { byProbability, type Decoded, decodeWeighted, type Fold, foldDigits } from '@/reader/ocr/decode'
+import { byProbability, type Decoded, type Fold, foldDigits, likelyTexts, valuesIn } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 
 /** What a field may hold. Its `step` and `decimals` are what is expected, and the page may prove them wrong. */
@@ -93,7 +93,7 @@ const spellingsOf = (folded: string, { unit }: Format): string[] => {
 
 /** The values that a reading may hold in any of these formats, likeliest first. */
 export const decodeValue = (reading: Reading, formats: Format[]): Decoded<number>[] =>
-  decodeWeighted(reading, foldValue, (text) => {
+  valuesIn(likelyTexts(reading, foldValue), (text) => {
     const [cleanest, ...others] = formats
       .flatMap((format) => spellingsOf(text, format).flatMap((spelling) => interpret(spelling, format)))
       .sort(byProbability)

@@ -27,12 +27,14 @@ interface Treatment {
   sharpening: number
   /** How much blur to undo. */
   defocus?: number
+  /** Undoes a shake the other way, so that a digit which one way invents is disputed. */
+  isRough?: boolean
 }
 
 const LOOKS: Record<Look, Treatment> = {
   skim: { marginX: 0.15, marginY: 0.1, stretch: 0.8, contrast: 0.8, sharpening: 0 },
   plain: { marginX: 0.2, marginY: 0.05, stretch: 1.3, contrast: 0.8, sharpening: 0 },
-  second: { marginX: 0.3, marginY: 0.18, stretch: 1.45, contrast: -1, sharpening: 1.5 },
+  second: { marginX: 0.3, marginY: 0.18, stretch: 1.45, contrast: -1, sharpening: 1.5, isRough: true },
   wide: { marginX: 0.2, marginY: -0.05, stretch: 1.6, contrast: 0.8, sharpening: 1 },
   soft: { marginX: 0.3, marginY: 0.2, stretch: 1.25, contrast: 1, sharpening: 0, defocus: 5 },
   softer: { marginX: 0.3, marginY: 0.2, stretch: 1.25, contrast: 1, sharpening: 0, defocus: 8 },
@@ -94,7 +96,7 @@ export const recogniseLine = async (
   box: Box,
   look: Look,
 ): Promise<Reading> => {
-  const { marginX, marginY, stretch, defocus } = LOOKS[look]
+  const { marginX, marginY, stretch, defocus, isRough } = LOOKS[look]
   const span = grow(box, marginX * heightOf(box), marginY * heightOf(box))
   const wantedPx = Math.round(aspectOf(span) * stretch * LINE_HEIGHT_PX / STEP_PX) * STEP_PX
   const width = clamp(wantedPx, MIN_WIDTH_PX, MAX_WIDTH_PX)
@@ -103,7 +105,7 @@ export const recogniseLine = async (
     y: Math.round(LINE_HEIGHT_PX * Math.max(0, box.top - span.top) / heightOf(span)),
   }
   const sample: Screen['print'] = defocus ? refocusing(print, defocus) : print
-  const draw = () => toPlanes(sample(span, width, LINE_HEIGHT_PX, look === 'second'), inset, look)
+  const draw = () => toPlanes(sample(span, width, LINE_HEIGHT_PX, isRough), inset, look)
   const chances = await recogniser.run(draw, width, LINE_HEIGHT_PX)
   return toReading(box, toSteps(chances, alphabet, width / STEP_PX), span)
 }

@@ -2,7 +2,7 @@ import type { Unit } from '@ctc/contract'
 import { sumBy } from 'es-toolkit'
 import type { Box } from '@/reader/image/box'
 import { SURE_ENOUGH, SUPPORT } from '@/reader/ocr/consensus'
-import { byProbability, type Decoded, likelyTexts } from '@/reader/ocr/decode'
+import { byProbability, type Decoded, likelyTexts, valuesIn } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
@@ -35,12 +35,8 @@ const unitIn = (text: string, units: Unit[]): Decoded<Unit>[] => {
 export const decodeUnit = (reading: Reading, units: Unit[]): Decoded<Unit>[] => {
   const texts = likelyTexts(reading, (character) => character.trim())
   const total = sumBy(texts, ({ probability }) => probability)
-  const named = texts.flatMap(({ value: text, probability: chance }) =>
-    unitIn(text, units).map(({ value, probability }) => ({ value, probability: probability * chance / total })))
-  return units
-    .map((value) => ({ value, probability: sumBy(named, (one) => one.value === value ? one.probability : 0) }))
-    .filter(({ probability }) => probability > 0)
-    .sort(byProbability)
+  const shares = texts.map(({ value, probability }) => ({ value, probability: probability / total }))
+  return valuesIn(shares, (text) => unitIn(text, units))
 }
 
 /** Where a unit may be printed. */

@@ -43,13 +43,12 @@ const columnsOf = (boxes: Box[]): Box[][] => {
   return columns
 }
 
+/** The first box after another on its line. */
+const nextAfter = (box: Box, boxes: Box[]): Box | undefined =>
+  minBy(boxes.filter((other) => other.left > box.right && onSameLine(box, other)), ({ left }) => left)
+
 /** A slider's label has a long stretch without text after it, and then a value. */
-const roomAfter = (box: Box, boxes: Box[]): number => {
-  const gaps = boxes
-    .filter((other) => other.left > box.right && onSameLine(box, other))
-    .map(({ left }) => left - box.right)
-  return gaps.length ? Math.min(...gaps) : 0
-}
+const roomAfter = (box: Box, boxes: Box[]): number => (nextAfter(box, boxes)?.left ?? box.right) - box.right
 
 const probesOf = (column: Box[], boxes: Box[]) =>
   column.toSorted((a, b) => roomAfter(b, boxes) - roomAfter(a, boxes)).slice(0, PROBES_PER_COLUMN)
@@ -94,8 +93,7 @@ const stackedWith = (stack: Box[], boxes: Box[], gap: number): Box[] => {
 /** The middles of the boxes in the column of what first follows each known label, as its value does. */
 const besideValues = (known: Box[], boxes: Box[], height: number): number[] => {
   const short = boxes.filter((box) => aspectOf(box) < GUESSED_LABEL_LENGTH)
-  const values = known.flatMap((label) =>
-    minBy(boxes.filter((box) => box.left > label.right && onSameLine(label, box)), ({ left }) => left) ?? [])
+  const values = known.flatMap((label) => nextAfter(label, boxes) ?? [])
   return stackedWith(values.filter((value) => short.includes(value)), short, MAX_LINE_PITCH * height / 2).map(centreY)
 }
 

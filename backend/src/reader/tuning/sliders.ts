@@ -109,11 +109,11 @@ const detectedOn = (screen: Screen, { label: { box: label }, strip, track }: Sli
 const findPrinted = async (screen: Screen, slider: Slider): Promise<Printed | undefined> => {
   const { strip, track, knob } = slider
   const marks = track ? marksBeside(slider, track, knob) : []
-  const padlock = marks.find((mark) => isPadlock(slider, mark))
   const boxes = marks.map(({ start, end }) => strip.toBox(start, end))
+  const padlock = boxes.find((_, index) => isPadlock(slider, marks[index]))
   // The recogniser can take a padlock for a lone digit, which counts only where a knob makes a padlock unlikely.
   const isNumber = (reading: Reading) => chanceOf(slider, reading) >= LIKE_A_NUMBER
-    && (!padlock || knob || reading.box !== boxes[marks.indexOf(padlock)] || reading.characters.length > 1)
+    && (reading.box !== padlock || knob || reading.characters.length > 1)
   const found: Reading[] = []
   for (const box of [...boxes, ...padlock ? [] : detectedOn(screen, slider)].slice(0, MAX_PLACES)) {
     const [first] = await screen.read([box])
@@ -123,7 +123,7 @@ const findPrinted = async (screen: Screen, slider: Slider): Promise<Printed | un
     found.push(first)
   }
   const first = maxBy(found, (reading) => chanceOf(slider, reading))
-  return padlock ? { padlock: strip.toBox(padlock.start, padlock.end) } : first && { first }
+  return padlock ? { padlock } : first && { first }
 }
 
 const overlaps = (one: Box, other: Box) => other.left < one.right && other.right > one.left

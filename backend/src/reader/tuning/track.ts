@@ -193,7 +193,7 @@ export const agreeOnTrack = (rows: RowOnPage[]): Stretch | undefined => {
     !!other && (liesOn(one.core, other.core) || liesOn(other.core, one.core))
   const lines = rows.flatMap(({ track }) => track ?? []).sort((a, b) => b.strength - a.strength)
   const commonest = maxBy(lines, (line) => sumBy(rows, ({ track, isLabelled }) =>
-    areAlike(line, track) ? lengthOf(track?.core ?? line.core) * (isLabelled ? 1 : WEAK_VOTE) : 0))
+    track && areAlike(track, line) ? lengthOf(track.core) * (isLabelled ? 1 : WEAK_VOTE) : 0))
   const votes = rows.flatMap(({ line, track, isLabelled }) => {
     if (!track || !areAlike(track, commonest)) {
       return []

@@ -63,7 +63,7 @@ const readUnitOf = (screen: Screen, rows: PrintedRow[]): Promise<Decoded<Unit> |
       ...boxes,
       ...boxes.map((box) => ({ ...box, right: box.right + MAX_UNIT_LENGTH * heightOf(box) })),
     ],
-    suits: (unit) => rows.every((row) => isUsual(row, formatOf(key, unit))),
+    suits: memoize((unit: Unit) => rows.every((row) => isUsual(row, formatOf(key, unit)))),
   })
 }
 
