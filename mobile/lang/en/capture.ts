@@ -93,43 +93,6 @@ export const capture = {
   SHOT_USE_NAMED: 'Use the photo with %{value}',
   SHOT_DROP_TYPING: 'Start fresh',
   NOTICE_DISMISS: 'Dismiss',
-  PROBLEM_UNREAD: { one: '%{title} not read. %{cause}', other: '%{count} photos not read. %{cause}' },
-  PROBLEM_POOR_PHOTO: '%{title}: %{cause}',
-  PROBLEM_RATINGS:
-    'The Stats photo shows ratings. In the game, press Toggle Stats until Power and Weight show, then retake it.',
-  PROBLEM_OTHER_CAR: {
-    one: 'The %{title} is of another car, the %{car}, so it is left out.',
-    other: '%{count} photos are of another car, the %{car}, so they are left out.',
-  },
-  PROBLEM_NOT_AS_STATS: {
-    one: 'The %{title} is of another car, the %{car}, so it is left out. '
-      + 'To tune that car, retake Stats on Current Car.',
-    other:
-      '%{count} photos are of another car, the %{car}, so they are left out. '
-      + 'To tune that car, retake Stats on Current Car.',
-  },
-  PROBLEM_TYPED_CAR: {
-    one: 'The %{title} is of a %{car}. Is “%{own}” the same car? Until you say so, it is left out.',
-    other: '%{count} photos are of a %{car}. Is “%{own}” the same car? Until you say so, they are left out.',
-  },
-  PROBLEM_TYPED_BEFORE:
-    'You typed in a car before these photos. What you typed is left out, unless it is the same car.',
-  PROBLEM_OTHER_BUILD: {
-    one: 'The %{title} shows PI %{pi}, not %{ownPi}, so it is left out. '
-      + 'If parts have changed, shoot Stats and this page as they are now.',
-    other:
-      '%{count} photos show PI %{pi}, not %{ownPi}, so they are left out. '
-      + 'If parts have changed, shoot Stats and these pages as they are now.',
-  },
-  PROBLEM_NEW_BUILD:
-    'The %{title} shows PI %{pi}, where the car had %{ownPi}. Shoot Stats too, for its new power and weight.',
-  PROBLEM_OTHER_DRIVETRAIN: 'The %{title} is of a car with another drivetrain, so it is left out.',
-  PROBLEM_UNNAMED: 'The %{title} names no car, and has other figures or units than this one, so it is left out.',
-  PROBLEM_OUTDATED: {
-    one: 'The %{title} is from before that page last changed, so it is left out.',
-    other: '%{count} photos are from before their pages last changed, so they are left out.',
-  },
-  PROBLEM_DISAGREES: 'Two %{title}s disagree. Which shows the car as it is now?',
   PARTS_FIRST: 'Style and parts first',
   PARTS_FIRST_STOCK: 'This car is stock. New parts reset its tabs, so choose them first and shoot the tabs only once.',
   PARTS_FIRST_PADLOCKS: 'That tab is all padlocks. New parts reset the tabs, so choose them first and shoot only once.',
@@ -143,68 +106,4 @@ export const capture = {
   READ_UNREACHABLE: 'The reader cannot be reached. Check your connection.',
   READ_ODD_REPLY: 'The reader sent no readout (HTTP %{status}). Try again in a moment.',
   READ_BAD_FILE: 'The file cannot be opened as a photo. Take or pick it again.',
-
-  REVIEW_TITLE: 'Review Readout',
-  REVIEW_SAVE: 'Save car',
-  REVIEW_SAVE_STOCK: 'With its stock figures',
-  REVIEW_SAVE_UNREAD: { one: '1 unread photo is kept for later', other: '%{count} unread photos are kept for later' },
-  REVIEW_UPDATE: 'Update car',
-  REVIEW_READING: { one: 'Reading 1 photo…', other: 'Reading %{count} photos…' },
-  REVIEW_STILL_READING: 'Values appear as their photos are read.',
-  REVIEW_CLEAN: {
-    one: '1 page read, and every value is clear.',
-    other: '%{count} pages read, and every value is clear.',
-  },
-  REVIEW_FOOTNOTE: 'Tuning pages are optional. For one that is left out, the tune gives every value to set.',
-  REVIEW_FOOTNOTE_UPDATE: 'Pages that are left out keep the values that they have.',
-  NOTHING_TO_SAVE: 'There is nothing of this car to save yet. Shoot a page, or type a value.',
-
-  CAR_HEADING: 'Which car is it?',
-  CAR_MATCH: '%{percent}% match',
-  CAR_OTHER: 'None of these',
-  CAR_NAME_EXAMPLE: 'Year, make and model',
-  CAR_NO_MATCH: 'No car in the list matched the photos.',
-  CAR_NEEDED: 'Choose the car, or type its name.',
-  GAME_FH5: 'Horizon 5',
-  GAME_FH6: 'Horizon 6',
-
-  CHECK_HEADING: { zero: 'All checked', one: '1 value to check', other: '%{count} values to check' },
-  CHECK_BY_HAND: 'Its figures',
-  CHECK_BY_HAND_HELP: 'In My Cars, open Current Car and press Toggle Stats until Power and Weight show.',
-  CHECK_STOCK: 'Stock figures',
-  CHECK_STOCK_HELP: 'The car has its stock PI, so these come from the car list. If it has upgrades, correct them.',
-  CONFIDENCE: '%{percent}%',
-  CONFIDENCE_LOW: '%{percent}% sure',
-  FIELD_CHECKED: 'By you',
-  FIELD_CHECK_AGAIN: 'Check again',
-  FIELD_STOCK: 'Stock',
-  FIELD_LOCKED: 'Locked',
-  FIELD_NOT_READ: 'Not read',
-  FIELD_NEEDED: '%{field} is needed for a tune.',
-  FIELD_IS: '%{field}: %{value}',
-  FIELD_FIND: 'Look for: %{field}',
-  OPTION_OF: '%{subject}: %{option}',
-  CHANGE_UNIT: '%{field} is in %{unit}. Change unit',
-  ACCEPT: 'It\'s right',
-  ACCEPT_NAMED: '%{field} is right',
-  SEE_PHOTO: 'Photo',
-  SEE_PHOTO_NAMED: 'See the photo of %{field}',
-  EDIT_READ: '%{field}: %{value}, %{percent}% sure. Edit',
-  EDIT_LOCKED: '%{field}: locked. Edit',
-  PAGE_TYPE_IN: 'Type in',
-  PAGE_TYPE_MORE: 'Add more',
-  PAGE_TYPE_ONE: 'Add %{field}',
-  PAGE_TYPE_IN_NAMED: 'Type in %{page}',
-  GEARS_HELP: 'Fill in every gear that the car has, and leave the rest empty.',
-
-  UNCHECKED_QUESTION: { one: 'Is this right?', other: 'Are these right?' },
-  UNCHECKED_DETAIL: 'Check against the game, since the tune builds on what you save.',
-  GEAR_COUNT: { one: 'The gearbox has 1 gear', other: 'The gearbox has %{count} gears' },
-  PHOTOS_LEFT_OUT: { one: 'Left out: 1 photo (%{pages})', other: 'Left out: %{count} photos (%{pages})' },
-  UNCHECKED_CONFIRM: 'Yes, save',
-  BUILD_QUESTION: 'Is this a new build?',
-  BUILD_DETAIL: 'Your garage already has this model.',
-  BUILD_NEW: 'Add it as a new build',
-  BUILD_UPDATE: 'Update my %{car}',
-  BUILD_CONFIRM: 'Save',
 }

@@ -5,6 +5,7 @@ import { drive } from './drive'
 import { dyno } from './dyno'
 import { garage } from './garage'
 import { lunchRun } from './lunchRun'
+import { review } from './review'
 import { storage } from './storage'
 import { verdict } from './verdict'
 
@@ -14,6 +15,7 @@ export const en = {
   ...storage,
   ...garage,
   ...capture,
+  ...review,
   ...drive,
   ...verdict,
   ...dyno,
