@@ -213,7 +213,7 @@ describeWithReference('a reference car', () => {
 
     await tap(page, 'Handling', 'radio')
     await tap(page, /^Step 2/, 'tab')
-    for (const name of [/^Race springs/, /^Race differential/]) {
+    for (const name of [/^Race Spring/, /^Race Diff/]) {
       await tap(page, name, 'checkbox')
       await page.getByRole('checkbox', { name, checked: true }).waitFor()
     }

@@ -48,7 +48,7 @@ test('the Garage says so when the trial ends while it is open', async () => {
 
 test.each([
   ['a new style', [[/^Handling/, 'radio']]],
-  ['a part', [[/: Parts$/, 'tab'], [/^Weight reduction/i, 'checkbox']]],
+  ['a part', [[/: Parts$/, 'tab'], [/^Race Weight Reduction/i, 'checkbox']]],
   ['new shots', [['New shots of this car']]],
   ['Live Dash', [[/: Drive$/, 'tab'], [/Live Dash/]]],
   ['Telemetry Setup', [[/: Drive$/, 'tab'], [/Telemetry Setup/]]],

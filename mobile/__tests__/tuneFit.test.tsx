@@ -15,11 +15,11 @@ const openParts = async (figures = {}) => {
 test('one tap on a compound moves the pressure, and those tires are no longer offered', async () => {
   const carId = await openParts()
   const frontPsi = async () => (await PlanService.load(carId)).view.tune.values.tirePressureFront
-  expect([await frontPsi(), screen.queryByText('Semi-slick tires')]).toEqual([30, expect.anything()])
+  expect([await frontPsi(), screen.queryByText('Semi-Slick Race Tire Compound')]).toEqual([30, expect.anything()])
 
   await press(/Semi-slick$/, 'radio')
   await screen.findByRole('radio', { name: /Semi-slick$/, checked: true })
-  expect([await frontPsi(), screen.queryByText('Semi-slick tires')]).toEqual([30.5, null])
+  expect([await frontPsi(), screen.queryByText('Semi-Slick Race Tire Compound')]).toEqual([30.5, null])
 })
 
 test.each([
@@ -28,13 +28,13 @@ test.each([
 ])('at PI %d, %d list sets apart what moves the car up a class', async (piValue, lists) => {
   await openParts({ piValue })
   const apart = screen.queryAllByTestId('up-a-class')
-  expect(apart.map((list) => within(list).queryAllByText('Weight reduction').length)).toEqual(Array(lists).fill(1))
+  expect(apart.map((list) => within(list).queryAllByText('Race Weight Reduction').length)).toEqual(Array(lists).fill(1))
 })
 
 test('once a part is on, the PI and figures from before it no longer pass for the car\'s', async () => {
   const carId = await openParts()
   expect(screen.getByText(/leaves 46 to spend/)).toBeOnTheScreen()
-  await press('Weight reduction', 'checkbox')
+  await press('Race Weight Reduction', 'checkbox')
   await screen.findByText(/so watch its class/)
   expect(screen.queryByText(/to spend/)).toBeNull()
 

@@ -153,6 +153,6 @@ describe('a typed name, tires, gears and kept sliders', () => {
     const tune = tuneFor({ tires: 'Semi-Slick', gears: 8, values, keep: ['antirollFront'] }, 'balanced')
     expect(tune).toMatchObject({ mechBalance: 0.55, gearing: { gearsUsed: 8 }, values: { antirollFront: 15 } })
     expect(tune.changes.map(({ field }) => field)).not.toContain('antirollFront')
-    expect(tune.parts.map(({ part }) => part)).not.toContain('Semi-slick tires')
+    expect(tune.parts.map(({ part }) => part)).not.toContain('Semi-Slick Race Tire Compound')
   })
 })

@@ -138,12 +138,12 @@ describe('the transmission to buy', () => {
 
   test('is the car’s own race one where that has gears enough', () => {
     expect(transmissions(setupWith(10), 'dragQuarter'))
-      .toEqual(['required, open: Race transmission, 10-speed. Opens every gear. The quickest pass uses 7 of them.'])
+      .toEqual(['required, open: Race Transmission. Opens every gear. The quickest pass uses 7 of them.'])
   })
 
   test('has more gears where those are quicker, and ticking it changes the tune’s gearbox until it is unticked', () => {
     const setup = setupWith(3)
-    expect(transmissions(setup, 'dragHalf')[1]).toMatch(/^upgrade, open: Race transmission, 8-speed/)
+    expect(transmissions(setup, 'dragHalf')[1]).toMatch(/^upgrade, open: Race Transmission: 8 Speed/)
     const ticked = installPart(setup, 'eightSpeed')
     expect(transmissions(ticked, 'dragHalf')).toEqual([expect.stringMatching(/^upgrade, installed/)])
     expect(

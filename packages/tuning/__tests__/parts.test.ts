@@ -29,7 +29,7 @@ const notesOf = (setup: SetupState, style: TuneStyle) =>
 
 describe('advice', () => {
   test('a stock car needs the parts that open the style’s sliders', () => {
-    expect(partsOf(STOCK, 'balanced')).toEqual(['raceSprings', 'frontBar', 'rearBar', 'raceDiff', 'sportTransmission'])
+    expect(partsOf(STOCK, 'balanced')).toEqual(['raceSprings', 'frontBar', 'rearBar', 'sportTransmission', 'raceDiff'])
     expect(partsOf(STOCK, 'handling')).toEqual(expect.arrayContaining(['raceBrakes', 'frontAero', 'rearAero']))
     expect(tune(STOCK, 'dragQuarter').parts.map(({ part }) => part).join()).not.toMatch(/Aero|Wing|Brakes/)
   })
@@ -64,8 +64,8 @@ describe('advice', () => {
       partsOf(setupOf(gameCar({ powerKw: 100, weightKg: 850, drivetrain: 'FWD' })), 'balanced', 'upgrade'),
     ).toEqual(['sportTires', 'widerFronts'])
     expect(partsOf(setupOf(gameCar({ powerKw: 600 })), 'balanced', 'upgrade')).toEqual([
-      'slicks',
       'weightReduction',
+      'slicks',
       'widerRears',
     ])
     expect(partsOf(setupOf(gameCar({}, { gears: 1, locked: ['gear1'] })), 'topSpeed')).toEqual([])
@@ -98,7 +98,7 @@ describe('ticking a part', () => {
   test('opens its sliders with no current value, and asks for new shots', () => {
     const setup = installPart(STOCK, 'raceSprings')
     expect(changeOf(tune(setup, 'balanced').changes, 'camberFront')).toMatchObject({ from: null, to: -1.4 })
-    expect(tune(setup, 'balanced').parts[0]).toMatchObject({
+    expect(tune(setup, 'balanced').parts.find(({ kind }) => kind === 'required')).toMatchObject({
       part: 'raceSprings',
       state: 'installed',
       pages: ['stats', 'alignment', 'springs', 'damping'],

@@ -1,7 +1,8 @@
 import type { BySlider, PageType, Range, UnitSystem } from '@ctc/contract'
-import type { PartKey } from './parts/catalog'
+import type { PartKey, ShopSection } from './parts/partKey'
 import type { Change, FixedValue, Note, Units } from './setup/types'
 import type { CarModel } from './simulator/carModel'
+import type { Bias } from './styles/bias'
 import type { TuneStyle } from './styles/names'
 import type { TextKey, TextParams } from './text/english'
 
@@ -24,6 +25,8 @@ export interface TuneOptions {
   style: TuneStyle
   /** For `dragCustom`. */
   stripM?: number
+  /** A style ignores a preference that it has no use for. */
+  bias?: Bias
   /** For the pages that were not shot. */
   unitSystem: UnitSystem
   engine?: EngineFacts
@@ -33,12 +36,15 @@ export interface TuneOptions {
 
 export interface PartAdvice {
   part: PartKey
+  section: ShopSection
   kind: 'required' | 'upgrade'
   state: 'open' | 'installed' | 'skipped'
   name: TextKey
   benefit: TextKey
   /** For the placeholders of both. */
   params?: TextParams
+  /** What serves on a car that is not offered it. */
+  instead?: TextKey
   /** The car is at its class's cap, and this part raises PI. */
   movesUpClass: boolean
   /** The pages to shoot again once it is installed. */
@@ -52,13 +58,18 @@ export interface Tune {
   ranges: BySlider<Range>
   /** In the game's order, and never of a locked slider. */
   changes: Change[]
+  /** In the shop's order. */
   parts: PartAdvice[]
   notes: Note[]
-  /**
-   * The top speed that the car should reach with this tune's aero, how many of its gears the style uses, and whether
-   * that speed is an estimate that no shot bears out.
-   */
-  gearing: { topSpeedKmh: number, gearsUsed: number, isEstimate: boolean }
+  gearing: {
+    /** What the car should reach with this tune's aero. */
+    topSpeedKmh: number
+    /** No shot bears that speed out. */
+    isEstimate: boolean
+    gearsUsed: number
+    /** Where the final drive is a place across the game's graph: how far across top gear's line should end. */
+    graphShare?: number
+  }
   /** What FH6's panel should read once the tune is set, where it was read before. */
   mechBalance?: number
 }

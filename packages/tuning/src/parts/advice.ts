@@ -1,13 +1,14 @@
 import { PAGE_TYPES, type PageType, PI_CAPS, piClassOf, type SliderKey, SLIDERS } from '@ctc/contract'
-import { union } from 'es-toolkit'
+import { intersection, union } from 'es-toolkit'
 import type { GearingPlan } from '../gearing/plan'
 import { gearCountOf } from '../sliders'
 import type { Recipe } from '../styles/recipe'
-import { textKey } from '../text/english'
+import { isTextKey, textKey } from '../text/english'
 import type { CarFigures, SetupState } from '../setup/types'
 import type { PartAdvice } from '../types'
 import { GEAR_SETS, type PartKey, PARTS } from './catalog'
 import { closedSliders, evidentlyHas } from './evidence'
+import { SHOP } from './partKey'
 
 /** The sliders whose values are lost when the part goes on. */
 export const slidersResetBy = (key: PartKey): SliderKey[] => {
@@ -33,15 +34,19 @@ export const classRoomOf = ({ game, piValue }: CarFigures) => {
   return piValue && piClass && cap && piClass !== 'X' ? { piClass, cap, points: cap - piValue } : undefined
 }
 
-const adviceOn = (setup: SetupState, part: PartKey, kind: PartAdvice['kind']): PartAdvice => ({
-  part,
-  kind,
-  state: stateOf(setup, part),
-  name: textKey('PART', part),
-  benefit: textKey('BENEFIT', part),
-  movesUpClass: !PARTS[part].keepsPi && classRoomOf(setup.car)?.points === 0,
-  pages: pagesTouchedBy(part),
-})
+/** Advice on some parts, in the shop's order. */
+const adviceOn = (setup: SetupState, keys: PartKey[], required: PartKey[]): PartAdvice[] =>
+  SHOP.flatMap(({ section, parts }) => intersection(parts, keys).map((part) => ({
+    part,
+    section,
+    kind: required.includes(part) ? 'required' : 'upgrade',
+    state: stateOf(setup, part),
+    name: textKey('PART', part),
+    benefit: textKey('BENEFIT', part),
+    instead: [textKey('INSTEAD', part) as string].find(isTextKey),
+    movesUpClass: !PARTS[part].keepsPi && classRoomOf(setup.car)?.points === 0,
+    pages: pagesTouchedBy(part),
+  })))
 
 /** The style's parts that this car lacks, and those already ticked, so that a tick can be taken back. */
 export const adviseParts = (setup: SetupState, recipe: Recipe): PartAdvice[] => {
@@ -51,21 +56,17 @@ export const adviseParts = (setup: SetupState, recipe: Recipe): PartAdvice[] => 
   const [required, upgrades] = [recipe.required.map(fitting), recipe.upgrades.map(fitting)]
   const isWorthNaming = (key: PartKey) =>
     setup.installed.includes(key) || (!evidentlyHas(setup, key) && (PARTS[key].suits?.(setup) ?? true))
-  return union(required, upgrades)
-    .filter(isWorthNaming)
-    .map((key) => adviceOn(setup, key, required.includes(key) ? 'required' : 'upgrade'))
+  return adviceOn(setup, union(required, upgrades).filter(isWorthNaming), required)
 }
 
-/** Says which race transmission a drag pass needs, and adds one with more gears where that is clearly quicker. */
+/** Says how many gears a drag pass uses, and adds a transmission with more where that is clearly quicker. */
 export const withDragTransmission = (setup: SetupState, parts: PartAdvice[], plan: GearingPlan): PartAdvice[] => {
-  const { spread, gearsWorthBuying } = plan.aim
-  const params = { gears: plan.gears.length, used: spread.used }
-  const named = parts.map((advice): PartAdvice => advice.part === 'raceTransmission'
-    ? { ...advice, name: 'PART_DRAG_TRANSMISSION', benefit: 'BENEFIT_DRAG_TRANSMISSION', params }
-    : advice)
+  const { spread: { used }, gearsWorthBuying } = plan.aim
   const larger = gearsWorthBuying && GEAR_SETS.find((key) => (PARTS[key].gearCount ?? 0) >= gearsWorthBuying)
   const offered = GEAR_SETS.filter((key) => key === larger || setup.installed.includes(key))
-  return [...named, ...offered.map((key) => adviceOn(setup, key, 'upgrade'))]
+  const required = parts.filter(({ kind }) => kind === 'required').map(({ part }) => part)
+  return adviceOn(setup, [...parts.map(({ part }) => part), ...offered], required).map((advice) =>
+    advice.part === 'raceTransmission' ? { ...advice, benefit: 'BENEFIT_DRAG_TRANSMISSION', params: { used } } : advice)
 }
 
 /**

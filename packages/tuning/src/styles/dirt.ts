@@ -3,6 +3,7 @@ import type { Recipe } from './recipe'
 export const RALLY: Recipe = {
   family: 'dirt',
   surface: 'loose',
+  biasKeys: ['balance', 'stiffness'],
   usualTires: 'rally',
   dials: {
     tirePressureFront: { base: 26.5, heavy: 1.5, nose: 0.5 },

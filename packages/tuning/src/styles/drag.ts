@@ -13,6 +13,7 @@ const FIRM_LOCK: Dial = { base: 94, power: 6 }
 export const DRAG: Recipe = {
   family: 'drag',
   surface: 'tarmac',
+  biasKeys: [],
   usualTires: 'sport',
   dials: {
     tirePressureFront: { FWD: DRIVEN_PSI, RWD: FREE_ROLLING_PSI, AWD: { ...DRIVEN_PSI, base: 21 } },

@@ -4,6 +4,7 @@ import type { Recipe } from './recipe'
 export const DRIFT: Recipe = {
   family: 'drift',
   surface: 'tarmac',
+  biasKeys: ['balance', 'stiffness'],
   usualTires: 'drift',
   dials: {
     tirePressureFront: { base: 30, heavy: 1.5, nose: 0.5 },

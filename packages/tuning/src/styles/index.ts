@@ -1,3 +1,4 @@
+import type { BiasKey } from './bias'
 import { CROSS_COUNTRY, RALLY } from './dirt'
 import { DRAG } from './drag'
 import { COMPETITION_DRIFT, DRIFT } from './drift'
@@ -18,3 +19,6 @@ export const RECIPES: Record<TuneStyle, Recipe> = {
   rally: RALLY,
   crossCountry: CROSS_COUNTRY,
 }
+
+/** The preferences that bear on a style. */
+export const biasKeysOf = (style: TuneStyle): BiasKey[] => RECIPES[style].biasKeys

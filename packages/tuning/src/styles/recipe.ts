@@ -1,6 +1,7 @@
 import type { Drivetrain, SliderKey, Tires } from '@ctc/contract'
 import type { PartKey } from '../parts/catalog'
 import type { SpringKind } from '../setup/types'
+import type { BiasKey } from './bias'
 
 /** A value for the middling car, and how far it moves on the heaviest, the most powerful and the most nose-heavy. */
 export interface Dial {
@@ -24,6 +25,8 @@ export interface Recipe {
   /** Chooses the wording of the reasons. */
   family: 'grip' | 'speed' | 'drag' | 'drift' | 'dirt'
   surface: Surface
+  /** The driver's preferences that it has a use for. */
+  biasKeys: BiasKey[]
   /** The compound that the pressures are for, and that is assumed while the car's own is unknown. */
   usualTires: Tires
   /** A slider that is left out stays as it is. */

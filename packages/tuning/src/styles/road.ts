@@ -3,6 +3,7 @@ import type { Recipe } from './recipe'
 export const BALANCED: Recipe = {
   family: 'grip',
   surface: 'tarmac',
+  biasKeys: ['balance', 'stiffness'],
   usualTires: 'sport',
   dials: {
     tirePressureFront: {
@@ -62,6 +63,7 @@ export const BALANCED: Recipe = {
 export const HANDLING: Recipe = {
   family: 'grip',
   surface: 'tarmac',
+  biasKeys: ['balance', 'stiffness'],
   usualTires: 'sport',
   dials: {
     tirePressureFront: {
@@ -121,6 +123,7 @@ export const HANDLING: Recipe = {
 export const TOP_SPEED: Recipe = {
   ...BALANCED,
   family: 'speed',
+  biasKeys: ['stiffness'],
   dials: {
     ...BALANCED.dials,
     tirePressureFront: { base: 37, heavy: 1.5, nose: 0.5 },
