@@ -13,6 +13,9 @@ export const TRUSTED_CONFIDENCE = 0.7
 /** Whether a field was read well enough that the player need not look. */
 export const isTrusted = (field?: { confidence: number }): boolean => (field?.confidence ?? 0) >= TRUSTED_CONFIDENCE
 
+/** The most that a value gets when something speaks against it, however well it was read. */
+export const DOUBTED_CONFIDENCE = 0.5
+
 export const MAX_PHOTO_BYTES = 25 * 1024 * 1024
 
 const share = z.number().min(0).max(1)
@@ -99,6 +102,10 @@ export const readoutSchema = z.object({
   pageType: z.enum(PAGE_TYPES),
   fields: fieldsSchema,
   locked: z.array(z.enum(SLIDER_KEYS)),
+  /** Rows whose label was seen, with neither a value nor a padlock. */
+  unread: z.array(z.enum(SLIDER_KEYS)).optional(),
+  /** On Gearing: whether the list plainly ends below its last gear, and how many lines the graph has. */
+  gearList: z.object({ endSeen: z.boolean(), graphLines: z.number().int().positive().optional() }).optional(),
   ranges: z.partialRecord(z.enum(SLIDER_KEYS), z.object({ min: z.number(), max: z.number() })),
   candidates: z.array(candidateSchema).max(3),
   /** On a stats page: which of its two modes the panel was in. Ratings has no power or weight. */

@@ -1,5 +1,5 @@
 import type { TuningPage } from './pages'
-import type { Quantity, Unit } from './units'
+import { fromSi, type Quantity, type Unit, UNITS } from './units'
 
 export interface Range {
   min: number
@@ -41,6 +41,24 @@ const UNIT_SCALES: Partial<Record<Unit, Scale>> = {
   cm: { step: 0.1, decimals: 1 },
   lb: { step: 1, decimals: 0 },
   kgf: { step: 1, decimals: 0 },
+}
+
+/** In SI units, well beyond any car in the game. */
+const PLAUSIBLE: Record<Exclude<Quantity, 'pressure'>, Range> = {
+  springRate: { min: 1500, max: 2_500_000 },
+  height: { min: 0.01, max: 1.5 },
+  downforce: { min: 10, max: 40_000 },
+  speed: { min: 5, max: 300 },
+}
+
+/** All that any car could show in a unit, whether it is read or typed. */
+export const plausibleRangeOf = (unit: Unit): Range => {
+  const { quantity } = UNITS[unit]
+  if (quantity === 'pressure') {
+    return UNIT_SCALES[unit]!.range!
+  }
+  const printed = (si: number) => Number(fromSi(si, unit).toFixed(1))
+  return { min: printed(PLAUSIBLE[quantity].min), max: printed(PLAUSIBLE[quantity].max) }
 }
 
 const GEAR = { page: 'gearing', section: 'Forward Gears', scale: scale(0.48, 6, 0.01, 2) } as const

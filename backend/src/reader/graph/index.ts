@@ -1,11 +1,10 @@
-import { type Fields, GEAR_KEYS, scaleOf, type Unit } from '@ctc/contract'
+import { DOUBTED_CONFIDENCE, type Fields, GEAR_KEYS, scaleOf, type Unit } from '@ctc/contract'
 import { isSure, toField } from '@/reader/field'
 import { anchorPlot, findTopGear, type Ratios } from '@/reader/graph/gearLines'
 import { findLimiters } from '@/reader/graph/limiter'
 import { guessPlots } from '@/reader/graph/plot'
 import { readSpeedAxis } from '@/reader/graph/speedAxis'
 import type { Box } from '@/reader/image/box'
-import { DOUBTFUL_CONFIDENCE } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
 import type { Screen } from '@/reader/screen'
 
@@ -26,7 +25,7 @@ const unlistedGears = (listedCount: number, ratios: number[]): Fields =>
   Object.fromEntries(
     ratios.map((ratio, index) => {
       const key = GEAR_KEYS[listedCount + index]
-      return [key, { value: Number(ratio.toFixed(scaleOf(key).decimals)), confidence: DOUBTFUL_CONFIDENCE }]
+      return [key, { value: Number(ratio.toFixed(scaleOf(key).decimals)), confidence: DOUBTED_CONFIDENCE }]
     }),
   )
 
@@ -54,7 +53,7 @@ export const readGearGraph = async (screen: Screen, { sliders, gears, readUnit }
         unit,
         confidence: Math.min(
           graphEndSpeed.confidence,
-          topGear.isConfirmed ? CONFIRMED_CONFIDENCE : DOUBTFUL_CONFIDENCE,
+          topGear.isConfirmed ? CONFIRMED_CONFIDENCE : DOUBTED_CONFIDENCE,
         ),
         box: screen.placeInPhoto({ ...box, left: limiter.left, top: limiter.y - limiter.textHeight }),
       }

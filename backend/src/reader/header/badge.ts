@@ -1,9 +1,9 @@
-import { FIGURE_RANGES, GAMES, piClassOf, type PiClass } from '@ctc/contract'
+import { DOUBTED_CONFIDENCE, FIGURE_RANGES, GAMES, type PiClass, piClassOf } from '@ctc/contract'
 import { maxBy, uniq } from 'es-toolkit'
 import { doubted, isSure, type Placed } from '@/reader/field'
 import { locate } from '@/reader/header/lines'
 import { type Box, centreX, heightOf, widthOf } from '@/reader/image/box'
-import { DOUBTFUL_CONFIDENCE, readValue, SUPPORT } from '@/reader/ocr/consensus'
+import { readValue, SUPPORT } from '@/reader/ocr/consensus'
 import { decode, type Decoded, type Fold } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
@@ -86,7 +86,7 @@ export const readBadge = async (screen: Screen, first: Reading): Promise<Badge |
   const beside = await readClass(screen, box, allowed)
   // Read alone, a pale letter has all the contrast to itself.
   const alone = isSure(beside) ? undefined : await readClass(screen, letter, allowed)
-  const implied = allowed.length === 1 ? { value: allowed[0], probability: DOUBTFUL_CONFIDENCE } : undefined
+  const implied = allowed.length === 1 ? { value: allowed[0], probability: DOUBTED_CONFIDENCE } : undefined
   const piClass = maxBy([beside, alone, implied], (one) => one?.probability ?? 0)
   const isDisputed = decodePi(first).some((other) => isSure(other) && other.value !== pi.value)
   return {

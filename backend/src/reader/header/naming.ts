@@ -1,10 +1,17 @@
-import { type Candidate, type Fields, gamesWithPi, isTrusted, isTrustedMatch, type Readout } from '@ctc/contract'
+import {
+  type Candidate,
+  DOUBTED_CONFIDENCE,
+  type Fields,
+  gamesWithPi,
+  isTrusted,
+  isTrustedMatch,
+  type Readout,
+} from '@ctc/contract'
 import { round } from 'es-toolkit'
 import { gameOfCar, type matchCar } from '@/cars'
 import { toField } from '@/reader/field'
 import type { Badge } from '@/reader/header/badge'
 import type { Box } from '@/reader/image/box'
-import { DOUBTFUL_CONFIDENCE } from '@/reader/ocr/consensus'
 import type { Screen } from '@/reader/screen'
 
 /** The part of a readout that says which car a page shows. */
@@ -32,7 +39,7 @@ export const isMatched = (naming?: Naming): boolean => isTrustedMatch(naming?.ca
 /** The same candidates, none of them trusted. */
 export const doubtNaming = (naming: Naming): Naming => ({
   ...naming,
-  candidates: naming.candidates.map((car) => ({ ...car, score: round(car.score * DOUBTFUL_CONFIDENCE, 2) })),
+  candidates: naming.candidates.map((car) => ({ ...car, score: round(car.score * DOUBTED_CONFIDENCE, 2) })),
 })
 
 /** The class and the PI, and the game where their bands allow only one. */

@@ -1,3 +1,4 @@
+import { DOUBTED_CONFIDENCE } from '@ctc/contract'
 import { noop, sum, sumBy, uniq } from 'es-toolkit'
 import { type Box, heightOf } from '@/reader/image/box'
 import { byProbability, type Decoded } from '@/reader/ocr/decode'
@@ -5,16 +6,13 @@ import type { Reading } from '@/reader/ocr/reading'
 import { allowingMergedOnes, allowingTwins } from '@/reader/ocr/slips'
 import type { Look, Screen } from '@/reader/screen'
 
-/** The most that a field scores once any evidence is against it. */
-export const DOUBTFUL_CONFIDENCE = 0.5
-
 /** From here up, another look is not worth its time. */
 export const SURE_ENOUGH = 0.9
 
 /** The same value, now that some evidence is against it. */
 export const doubt = <T>({ value, probability }: Decoded<T>): Decoded<T> => ({
   value,
-  probability: Math.min(probability, DOUBTFUL_CONFIDENCE),
+  probability: Math.min(probability, DOUBTED_CONFIDENCE),
 })
 
 /**
@@ -112,5 +110,5 @@ export const guessValue = async <T>(
 ): Promise<Decoded<T> | undefined> => {
   const readings = await Promise.all([screen.read([box], 'soft'), screen.read([box], 'softer')])
   const best = readings.flatMap(([reading]) => weigh(evidence.decode(reading), evidence)).sort(byProbability).at(0)
-  return best && best.probability >= DOUBTFUL_CONFIDENCE ? doubt(best) : undefined
+  return best && best.probability >= DOUBTED_CONFIDENCE ? doubt(best) : undefined
 }

@@ -1,10 +1,10 @@
+import { DOUBTED_CONFIDENCE } from '@ctc/contract'
 import { range, round } from 'es-toolkit'
 import { type Blob, findBlobs } from '@/reader/image/blobs'
 import { aspectOf, type Box, centreX, grow, heightOf, widthOf } from '@/reader/image/box'
 import { chain, projectBox, scale, shift } from '@/reader/image/projection'
 import { CHANNELS, type Raster } from '@/reader/image/raster'
 import { isWithin, median, quantile } from '@/reader/numbers'
-import { DOUBTFUL_CONFIDENCE } from '@/reader/ocr/consensus'
 import type { Screen } from '@/reader/screen'
 
 /** A row is searched at this many pixels to the panel's pitch. The sizes that follow are in pitches. */
@@ -77,6 +77,6 @@ export const besideArrow = (box: Box, arrow?: Box): Box => {
 /** A field that shows what a part would give, and not what the car has. */
 export const asPreviewed = <F extends { confidence: number }>(field: F) => ({
   ...field,
-  confidence: round(Math.min(field.confidence, DOUBTFUL_CONFIDENCE), 2),
+  confidence: round(Math.min(field.confidence, DOUBTED_CONFIDENCE), 2),
   cause: 'preview' as const,
 })

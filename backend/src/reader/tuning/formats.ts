@@ -1,17 +1,17 @@
-import { type Range, scaleOf, type SliderKey, SLIDERS, type Unit, unitsOf } from '@ctc/contract'
+import { plausibleRangeOf, type Range, scaleOf, type SliderKey, SLIDERS, type Unit, unitsOf } from '@ctc/contract'
 import type { Format } from '@/reader/ocr/printed'
 
 const between = (min: number, max: number): Range => ({ min, max })
 
-/** Where the ends differ from car to car: what any car could show, from a microcar to a lorry, and what most do. */
-const PLAUSIBLE: Partial<Record<Unit, Pick<Format, 'range' | 'usual'>>> = {
-  'lb/in': { range: between(10, 9999), usual: between(100, 3000) },
-  'kgf/mm': { range: between(2, 2000), usual: between(20, 540) },
-  'N/mm': { range: between(20, 9999), usual: between(200, 5300) },
-  in: { range: between(0.5, 40), usual: between(2, 20) },
-  cm: { range: between(1, 100), usual: between(5, 50) },
-  lb: { range: between(0, 3000), usual: between(15, 1100) },
-  kgf: { range: between(0, 1400), usual: between(7, 500) },
+/** What most cars show, where the ends differ from car to car. */
+const USUAL: Partial<Record<Unit, Range>> = {
+  'lb/in': between(100, 3000),
+  'kgf/mm': between(20, 540),
+  'N/mm': between(200, 5300),
+  in: between(2, 20),
+  cm: between(5, 50),
+  lb: between(15, 1100),
+  kgf: between(7, 500),
 }
 
 /** The units in which a slider can print. Most have none. */
@@ -23,7 +23,7 @@ export const unitsFor = (key: SliderKey): Unit[] => {
 /** What a slider can print in one unit. */
 export const formatOf = (key: SliderKey, unit?: Unit): Format => ({
   range: between(0, 0),
-  ...unit && PLAUSIBLE[unit],
+  ...unit && { range: plausibleRangeOf(unit), usual: USUAL[unit] },
   ...scaleOf(key, unit),
   unit,
   suffix: unit ? 'unit' : SLIDERS[key].symbol,

@@ -1,9 +1,17 @@
-import { type Fields, GEAR_KEYS, isTrusted, type NumberField, type Unit, unitsOf } from '@ctc/contract'
+import {
+  DOUBTED_CONFIDENCE,
+  type Fields,
+  GEAR_KEYS,
+  isTrusted,
+  type NumberField,
+  type Unit,
+  unitsOf,
+} from '@ctc/contract'
 import { round } from 'es-toolkit'
 import { toField } from '@/reader/field'
 import { readGearGraph } from '@/reader/graph'
 import { aspectOf, type Box, heightOf, holds, onSameLine, widthOf } from '@/reader/image/box'
-import { DOUBTFUL_CONFIDENCE, readValue } from '@/reader/ocr/consensus'
+import { readValue } from '@/reader/ocr/consensus'
 import { decodeValue, type Format, supportFrom } from '@/reader/ocr/printed'
 import { readUnit } from '@/reader/ocr/units'
 import { likeness } from '@/reader/ocr/words'
@@ -123,7 +131,7 @@ export const readSpeeds = async (
   })
   for (const speed of [graph.topGearSpeed, graph.graphEndSpeed]) {
     if (speed && sureSpeed && speed.value < MIN_SHARE_OF_TOP_SPEED * sureSpeed.value) {
-      speed.confidence = Math.min(speed.confidence, DOUBTFUL_CONFIDENCE)
+      speed.confidence = Math.min(speed.confidence, DOUBTED_CONFIDENCE)
     }
   }
   return { ...topSpeed && { topSpeed }, ...graph }

@@ -1,9 +1,18 @@
-import { type Fields, GEAR_KEYS, type NumberField, type Range, scaleOf, SLIDERS, type Unit } from '@ctc/contract'
+import {
+  DOUBTED_CONFIDENCE,
+  type Fields,
+  GEAR_KEYS,
+  type NumberField,
+  type Range,
+  scaleOf,
+  SLIDERS,
+  type Unit,
+} from '@ctc/contract'
 import { groupBy, maxBy, memoize, minBy, sum } from 'es-toolkit'
 import { toField } from '@/reader/field'
 import { type Box, centreX, grow, heightOf } from '@/reader/image/box'
 import { isWithin, lengthOf } from '@/reader/numbers'
-import { DOUBTFUL_CONFIDENCE, type Evidence, guessValue, lookAhead, readValue, SUPPORT } from '@/reader/ocr/consensus'
+import { type Evidence, guessValue, lookAhead, readValue, SUPPORT } from '@/reader/ocr/consensus'
 import type { Decoded } from '@/reader/ocr/decode'
 import { DECIMALS, decodeValue, type Format, supportFrom } from '@/reader/ocr/printed'
 import type { Reading } from '@/reader/ocr/reading'
@@ -115,7 +124,7 @@ const withPrintedDecimals = (rows: PrintedRow[], unit?: Unit): FormattedRow[] =>
   }))
   const votesFor = (decimals: number) => sum(fitsOf(decimals))
     + (decimals === expected ? 1 : Number(decimals > expected && rows.length === 1) * LONE_ROW)
-  const rivals = fitsOf(expected).every((fit) => fit > DOUBTFUL_CONFIDENCE) ? [] : DECIMALS
+  const rivals = fitsOf(expected).every((fit) => fit > DOUBTED_CONFIDENCE) ? [] : DECIMALS
   const printed = maxBy(rivals, votesFor) ?? expected
   // If an outvoted row prints more all the same, the others may have lost their last digit.
   const isDisputed = rivals.filter((decimals) => decimals > printed).some((decimals) =>
@@ -130,8 +139,8 @@ const readField = async (screen: Screen, row: FormattedRow, unit?: Decoded<Unit>
     support: (value) => supportOf(row, formats, value),
   }
   const read = await readValue(screen, box, evidence)
-  const isLegible = read && (read.probability >= MIN_PROBABILITY || row.first.confidence >= DOUBTFUL_CONFIDENCE)
-  const guess = read && read.probability >= DOUBTFUL_CONFIDENCE ? undefined : await guessValue(screen, box, evidence)
+  const isLegible = read && (read.probability >= MIN_PROBABILITY || row.first.confidence >= DOUBTED_CONFIDENCE)
+  const guess = read && read.probability >= DOUBTED_CONFIDENCE ? undefined : await guessValue(screen, box, evidence)
   const best = guess ?? (isLegible ? read : undefined)
   if (!best) {
     return undefined
@@ -145,8 +154,8 @@ const readField = async (screen: Screen, row: FormattedRow, unit?: Decoded<Unit>
   const isWhole = screen.shows(grow(box, heightOf(box) / 4, 0))
   const probability = Math.min(
     best.probability,
-    isUnitImplied ? 1 : unit?.probability ?? DOUBTFUL_CONFIDENCE,
-    isWhole && row.isSure ? 1 : DOUBTFUL_CONFIDENCE,
+    isUnitImplied ? 1 : unit?.probability ?? DOUBTED_CONFIDENCE,
+    isWhole && row.isSure ? 1 : DOUBTED_CONFIDENCE,
   )
   const position = ends ? nearestPlace(row, ends, value)?.place : row.position
   return { ...toField(screen, { value, probability, box }), unit: likeliest, position }
@@ -158,8 +167,8 @@ export const doubtRisingGears = (fields: Fields): Fields => {
   GEAR_KEYS.slice(1).forEach((key, index) => {
     const [lower, higher] = [checked[GEAR_KEYS[index]], checked[key]]
     if (lower && higher && higher.value > lower.value) {
-      checked[GEAR_KEYS[index]] = { ...lower, confidence: Math.min(lower.confidence, DOUBTFUL_CONFIDENCE) }
-      checked[key] = { ...higher, confidence: Math.min(higher.confidence, DOUBTFUL_CONFIDENCE) }
+      checked[GEAR_KEYS[index]] = { ...lower, confidence: Math.min(lower.confidence, DOUBTED_CONFIDENCE) }
+      checked[key] = { ...higher, confidence: Math.min(higher.confidence, DOUBTED_CONFIDENCE) }
     }
   })
   return checked

@@ -6,13 +6,12 @@ import {
   FIGURE_RANGES,
   FIGURE_UNIT_SIZES,
   type FigureUnit,
-  fromSi,
   GAMES,
   isConvertedFigure,
   isSliderKey,
   PI_CLASSES,
+  plausibleRangeOf,
   type Quantity,
-  type Range,
   scaleOf,
   type SliderKey,
   SLIDERS,
@@ -20,21 +19,13 @@ import {
   type Unit,
 } from '@ctc/contract'
 import type { z } from 'zod'
-import { mapRange, roundTo } from '../numbers'
+import { roundTo } from '../numbers'
 import { STRIP_RANGE_M } from '../styles/names'
 import { check, type InputError } from './error'
 import { typedChoice, typedNumber, typedText } from './schemas'
 
 /** A number that has its unit in the game's settings, or none. */
 export type MeasureKey = SliderKey | 'topSpeed' | 'topGearSpeed' | 'graphEndSpeed' | 'mechBalance'
-
-/** In SI units, well beyond any car in the game, where the ends differ from car to car. */
-const PLAUSIBLE: Record<Exclude<Quantity, 'pressure'>, Range> = {
-  springRate: { min: 1500, max: 2_500_000 },
-  height: { min: 0.01, max: 1.5 },
-  downforce: { min: 10, max: 40_000 },
-  speed: { min: 5, max: 300 },
-}
 
 const isSpeedKey = (field: string) => field === 'topSpeed' || field === 'topGearSpeed' || field === 'graphEndSpeed'
 
@@ -75,10 +66,7 @@ export const measureSchema = (field: MeasureKey, unit: Unit | undefined) => {
   }
   const quantity = quantityOf(field)
   const fixed = isSliderKey(field) ? scaleOf(field, unit).range : undefined
-  const plausible
-    = unit && quantity && quantity !== 'pressure'
-      ? mapRange(PLAUSIBLE[quantity], (end) => roundTo(fromSi(end, unit), 1))
-      : undefined
+  const plausible = unit && quantity && plausibleRangeOf(unit)
   const symbol = isSliderKey(field) ? SLIDERS[field].symbol : undefined
   return typedNumber({ range: fixed ?? plausible ?? { min: 0, max: Infinity }, suffix: quantity ? unit : symbol })
 }

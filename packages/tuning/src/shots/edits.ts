@@ -1,4 +1,12 @@
-import { type FieldKey, isConvertedFigure, isSliderKey, isTrusted, piClassOf, type Unit } from '@ctc/contract'
+import {
+  DOUBTED_CONFIDENCE,
+  type FieldKey,
+  isConvertedFigure,
+  isSliderKey,
+  isTrusted,
+  piClassOf,
+  type Unit,
+} from '@ctc/contract'
 import { pickBy } from 'es-toolkit'
 import type { InputError } from '../input/error'
 import { parseField } from '../input/fields'
@@ -17,7 +25,7 @@ import type {
 import { carNameOf, namesDiffer, typedNameFits } from './carName'
 import { pageOfField } from './fieldList'
 import { editField } from './merge'
-import { DOUBTED_CONFIDENCE, type Reading, readingsDiffer } from './sheets'
+import { type Reading, readingsDiffer } from './sheets'
 import { answeredAtMs } from './sorting'
 
 export type FieldErrors = Partial<Record<FieldKey, InputError>>

@@ -1,5 +1,6 @@
 import {
   convertUnit,
+  DOUBTED_CONFIDENCE,
   type FieldKey,
   type Fields,
   GEAR_KEYS,
@@ -22,9 +23,6 @@ import type { SetupState } from '../setup/types'
 /** What one shot of a page, or several laid together, show of the car. */
 export type Sheet = Pick<Readout, 'fields' | 'locked'>
 export type Reading = NonNullable<Fields[FieldKey]>
-
-/** Given to a value that was read well, but may no longer be the car's. */
-export const DOUBTED_CONFIDENCE = 0.5
 
 /** The figures that only the stats panel's Specs view shows. */
 export const SPECS = ['powerKw', 'weightKg', 'frontWeightPct'] as const
