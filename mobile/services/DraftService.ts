@@ -1,8 +1,9 @@
+import type { Readout } from '@ctc/contract'
 import { hasText } from '@ctc/tuning'
 import { count, eq, sql } from 'drizzle-orm'
 import { type Database, read, write } from '@/database/connection'
 import { isWhole, requireWhole } from '@/database/jsonColumn'
-import { type Draft, type DraftInput, drafts, shots } from '@/database/tables/drafts'
+import { type Draft, type DraftInput, drafts, shots, type StoredShot } from '@/database/tables/drafts'
 
 /** An unfinished capture, as the Garage and a car's plan mention it. */
 export interface DraftSummary {
@@ -18,6 +19,20 @@ export const draftIdOf = (carId: string | undefined): string => carId ?? 'new'
 /** Makes sure that the capture has its row. */
 export const begin = (db: Database, carId: string | undefined): Promise<unknown> =>
   db.insert(drafts).values({ id: draftIdOf(carId), carId, edits: {} }).onConflictDoNothing()
+
+type ShotRow = Omit<typeof shots.$inferInsert, 'draftId' | 'takenAtMs' | 'readAtMs'>
+
+/** Puts shots that were given at once after all else in their capture. */
+export const fileShots = async (db: Database, carId: string | undefined, rows: ShotRow[]): Promise<void> => {
+  const [draftId, nowMs] = [draftIdOf(carId), Date.now()]
+  await begin(db, carId)
+  await db.insert(shots)
+    .values(rows.map((row) => ({ ...row, draftId, takenAtMs: nowMs, readAtMs: row.readout ? nowMs : null })))
+}
+
+/** Stores what a shot shows, as news to all that was typed so far. */
+export const fileReadout = (db: Database, { id }: Pick<StoredShot, 'id' | 'draftId'>, readout: Readout) =>
+  db.update(shots).set({ readout, readAtMs: Date.now() }).where(eq(shots.id, id))
 
 /** The capture in progress for a garage car, or with no id for a new car. It is blank if there is none. */
 export const loadDraft = (carId: string | undefined): Promise<Draft> => read(async (db) => {

@@ -30,10 +30,9 @@ const UPLOADS_AT_ONCE = 2
  * decoded yet, so the shutter is soon free again.
  */
 export const addShots = (carId: string | undefined, added: NewShot[], carWas?: CarSnapshot): Promise<unknown> => {
-  const shared = { draftId: DraftService.draftIdOf(carId), carWas, isEncoded: false, takenAtMs: Date.now() }
   const rows = added.map((shot) => {
     const id = newId()
-    return { ...shot, ...shared, id, localUri: `original-${id}.jpg` }
+    return { ...shot, id, carWas, isEncoded: false, localUri: `original-${id}.jpg` }
   })
   return PhotoService.whileFiling(async () => {
     try {
@@ -43,10 +42,7 @@ export const addShots = (carId: string | undefined, added: NewShot[], carWas?: C
     } finally {
       rows.filter(({ isBundled }) => !isBundled).forEach(({ uri }) => PhotoFileService.dropOriginal(uri))
     }
-    await write(async (db) => {
-      await DraftService.begin(db, carId)
-      await db.insert(shots).values(rows)
-    })
+    await write((db) => DraftService.fileShots(db, carId, rows))
   })
 }
 
@@ -81,7 +77,7 @@ const send = async (id: string) => {
   const shot = await find(id)
   if (shot) {
     const readout = await reader.readPage(await PhotoFileService.asFormPart(shot.localUri).catch(unopenable), shot.hint)
-    await change(id, { readout, readAtMs: Date.now() })
+    await write((db) => DraftService.fileReadout(db, shot, readout))
   }
 }
 

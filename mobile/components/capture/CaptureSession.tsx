@@ -18,14 +18,12 @@ import CaptureDesk from './CaptureDesk'
  * car's, whose plan changes sliders, or one that was only typed, which no photo ties to a car.
  */
 const staleMessage = (draft: OpenDraft): string | undefined => {
-  const { shots, edits, choice, owned } = draft
-  if (!DraftService.holdsWork(draft)) {
-    return undefined
+  const { shots, choice, owned } = draft
+  if (shots.length === 0) {
+    const car = owned ? carName(owned.car) : choice?.typedName.trim() || t('START_OVER_NAMELESS')
+    return DraftService.holdsWork(draft) ? t('START_OVER_TYPED', { car }) : undefined
   }
-  if (!owned && shots.length === 0) {
-    return t('START_OVER_TYPED', { car: choice?.typedName.trim() || t('START_OVER_NAMELESS') })
-  }
-  const leftAtMs = Math.max(...shots.map(({ takenAtMs }) => takenAtMs), ...Object.values(edits).map(({ atMs }) => atMs))
+  const leftAtMs = Math.max(...shots.map(({ takenAtMs }) => takenAtMs))
   return owned || Date.now() - leftAtMs > millisecondsInHour
     ? t('START_OVER_STALE', { age: formatDistanceToNowStrict(leftAtMs) })
     : undefined
