@@ -59,7 +59,7 @@ const StyleStep = ({
             label={t(textKey('STYLE', style))}
             detail={styleHint(style, unitSystem)}
             checked={style === target.style}
-            onPress={() => actions.replan({ type: 'styleChosen', style })}
+            onPress={() => style !== target.style && actions.replan({ type: 'styleChosen', style })}
           />
         ))}
       </Panel>
