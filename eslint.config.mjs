@@ -61,4 +61,13 @@ export default defineConfig(
       '@react-native-async-storage/*',
     ]),
   },
+  {
+    files: ['mobile/database/format*/**'],
+    rules: restrictImports('An upgrade must give the same rows in every later release, so it uses no live rule.', [
+      '@ctc/*',
+      '../tables/*',
+      '@/*/*',
+      '!@/services/PhotoFileService',
+    ]),
+  },
 )

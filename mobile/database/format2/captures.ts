@@ -1,4 +1,3 @@
-import { DEFAULT_FIGURE_UNITS, isConvertedFigure, type UnitSystem } from '@ctc/contract'
 import { mapValues } from 'es-toolkit'
 import * as PhotoFileService from '@/services/PhotoFileService'
 import type { DataStep } from '../format'
@@ -11,7 +10,7 @@ interface OldDraft {
 /** Power and weight were typed in the units of `unitSystem`. */
 interface OldEntry {
   unit?: string
-  unitSystem: UnitSystem
+  unitSystem: 'metric' | 'imperial'
 }
 
 interface OldShot {
@@ -22,6 +21,11 @@ interface OldShot {
   localUri: string
   takenAt: number
   readAt: number | null
+}
+
+const FIGURE_UNITS = {
+  metric: { powerKw: 'kW', weightKg: 'kg' },
+  imperial: { powerKw: 'hp', weightKg: 'lb' },
 }
 
 const originalOf = ({ localUri }: OldShot) => `original-${localUri}`
@@ -36,7 +40,7 @@ export const upgradeCaptures: DataStep = async (old) => {
   return {
     drafts: ({ entries, choice }: OldDraft) => ({
       edits: mapValues(JSON.parse(entries) as Record<string, OldEntry>, ({ unitSystem, ...entry }, field) =>
-        isConvertedFigure(field) ? { ...entry, unit: DEFAULT_FIGURE_UNITS[unitSystem][field] } : entry),
+        field === 'powerKw' || field === 'weightKg' ? { ...entry, unit: FIGURE_UNITS[unitSystem][field] } : entry),
       choice: choice && { ...JSON.parse(choice) as object, atMs: Date.now() },
     }),
     shots: (shot: OldShot) => ({

@@ -1,31 +1,49 @@
-import { type BySlider, SLIDER_KEYS, type SliderKey, SLIDERS, slidersOn, type TuningPage } from '@ctc/contract'
-import {
-  buildIdOf,
-  type Change,
-  type GameRecord,
-  type GameStep,
-  isOpen,
-  type Origin,
-  type PartKey,
-  type PlanTarget,
-  type SetupState,
-  type Units,
-  withUnits,
-} from '@ctc/tuning'
 import { attempt, groupBy, mapValues, omit, pickBy, uniq } from 'es-toolkit'
 import type { DataStep } from '../format'
 import { convertSpeeds, type OldSpeeds } from './speeds'
+import { asSettings, type ByField, FIELDS, fieldsOpenedBy, PAGE_FIELDS, quantityIn } from './vocabulary'
 
-type Added = 'sources' | 'unconfirmed' | 'setByKnob' | 'displaced' | 'revision'
-
-/** Format 1 took every value that the player was told to set for a current one. */
-interface OldState extends Omit<SetupState, Added | 'build'> {
-  build: Omit<SetupState['build'], 'panel'> & OldSpeeds
-  flagged: SliderKey[]
+/** Format 1 took every value that the player was told to set for a current one. Other keys are carried over. */
+interface OldState {
+  car: { powerKw: number, drivetrain: string }
+  values: ByField<number>
+  knobs: ByField<number>
+  units: ByField<string>
+  locked: string[]
+  springKind?: string
+  installed: string[]
+  skipped: string[]
+  build: { pinned: ByField<object>, sightings: object } & OldSpeeds
+  flagged: string[]
   beforeTicks?: OldState
 }
 
-type OldChange = Omit<Change, 'rangeIsGuess' | 'fits'>
+interface OldChange {
+  field: string
+  page: string
+  to: number | null
+  unit?: string
+  position: number
+  flagged: boolean
+  byKnob: boolean
+  reason: string
+}
+
+interface Origin {
+  source: string
+  style: string
+  stripM: number | null
+}
+
+type GameStep
+  = | { type: 'install', part: string }
+    | { type: 'pin', field: string, ends?: object }
+    | { type: 'set', page: string, changes: OldChange[], origin: Origin }
+
+interface GameRecord {
+  base: { values: ByField<number> }
+  steps: GameStep[]
+}
 
 interface OldSetup extends Origin {
   id: string
@@ -54,11 +72,11 @@ interface OldPlan extends Omit<Origin, 'source'> {
 
 interface OldWanted {
   source: 'applied' | 'lunchRun'
-  values: BySlider<number>
-  units?: Units
+  values: ByField<number>
+  units?: ByField<string>
 }
 
-type Requests = PlanTarget['requested']
+type Requests = ByField<object>
 
 const FIGURES_IN_KEY = 5
 
@@ -75,64 +93,58 @@ const revisionOf = (history: OldSetup[], buildKey: string): number => {
 }
 
 /** What a part took the place of shows in the latest version without it. */
-const displacedBy = (part: PartKey, state: OldState, history: OldSetup[]) => {
+const displacedBy = (part: string, state: OldState, history: OldSetup[]) => {
   const earlier = history.flatMap((setup) => {
     const found = tryParsing<Partial<OldState>>(setup.state)
     return [found?.beforeTicks, found].filter((each) => each?.installed && !each.installed.includes(part))
   })
   const { car = state.car, locked = state.locked, springKind } = earlier.at(-1) ?? {}
-  return { drivetrain: part === 'rwdSwap' ? 'FWD' as const : car.drivetrain, locked, springKind }
+  return { drivetrain: part === 'rwdSwap' ? 'FWD' : car.drivetrain, locked, springKind }
 }
 
 /** A value stays current only where a shot, typing or a ticked part had shown that its slider moves. */
-const convertState = (old: OldState, buildKey: string, history: OldSetup[]): SetupState => {
+const convertState = (old: OldState, buildKey: string, history: OldSetup[]) => {
   const shots = history
     .filter(({ source }) => source === 'photo')
-    .map(({ values }) => tryParsing<BySlider<number>>(values))
-  const fields = SLIDER_KEYS.filter((field) => (old.values[field] ?? old.knobs[field]) !== undefined)
-  const wasShot = (field: SliderKey) => shots.some((values) => !values || values[field] !== undefined)
-  const sourceOf = (field: SliderKey) =>
+    .map(({ values }) => tryParsing<ByField<number>>(values))
+  const fields = FIELDS.filter((field) => (old.values[field] ?? old.knobs[field]) !== undefined)
+  const wasShot = (field: string) => shots.some((values) => !values || values[field] !== undefined)
+  const sourceOf = (field: string) =>
     shots.some((values) => values && field in values && values[field] === old.values[field]) ? 'read' : 'set'
-  const sourcesOf = (some: SliderKey[]) => Object.fromEntries(some.map((field) => [field, sourceOf(field)]))
-  const evidence: SetupState = {
+  const opened = fieldsOpenedBy(old.installed)
+  const isFact = (field: string) => opened.includes(field) || (fields.includes(field) && wasShot(field))
+  const told = asSettings(old.values, old.units)
+  return {
     ...omit(old, ['flagged', 'beforeTicks']),
-    sources: sourcesOf(fields.filter(wasShot)),
+    values: pickBy(old.values, (_, field) => isFact(field)),
+    knobs: pickBy(old.knobs, (_, field) => isFact(field)),
+    sources: Object.fromEntries(fields.filter(isFact).map((field) => [field, sourceOf(field)])),
     build: {
       pinned: old.build.pinned,
       sightings: old.build.sightings,
       panel: convertSpeeds(old.build, old.car.powerKw),
     },
-    unconfirmed: {},
-    setByKnob: old.flagged,
-    displaced: Object.fromEntries(old.installed.map((part) => [part, displacedBy(part, old, history)])),
-    revision: revisionOf(history, buildKey),
-  }
-  const isFact = (field: SliderKey) => isOpen(evidence, field)
-  const told = withUnits(old.values, old.units)
-  return {
-    ...evidence,
-    values: pickBy(old.values, (_, field) => isFact(field)),
-    knobs: pickBy(old.knobs, (_, field) => isFact(field)),
-    sources: sourcesOf(fields.filter(isFact)),
     unconfirmed: Object.fromEntries(
       fields.filter((field) => !isFact(field)).map((field) => [field, told[field] ?? { position: old.knobs[field] }]),
     ),
     setByKnob: old.flagged.filter(isFact),
+    displaced: Object.fromEntries(old.installed.map((part) => [part, displacedBy(part, old, history)])),
+    revision: revisionOf(history, buildKey),
   }
 }
 
 /** What a version stands for: what a run was driven on, what was shot, what was set, or else what was asked for. */
 const stateOfVersion = (setup: OldSetup): OldState => {
   const state = parse<OldState>(setup.state)
-  const [values, knobs] = [parse<BySlider<number>>(setup.values), parse<BySlider<number>>(setup.knobs)]
+  const [values, knobs] = [parse<ByField<number>>(setup.values), parse<ByField<number>>(setup.knobs)]
   if (setup.source === 'photo' && !setup.isDriven) {
     return { ...state.beforeTicks ?? state, values, knobs }
   }
   if (setup.setAt !== null) {
     return state
   }
-  const byKnob = SLIDER_KEYS.filter((field) => field in knobs)
-  const units = { ...parse<Units>(setup.units), ...state.units }
+  const byKnob = FIELDS.filter((field) => field in knobs)
+  const units = { ...parse<ByField<string>>(setup.units), ...state.units }
   return { ...state, values: omit(values, byKnob), knobs, units, flagged: uniq([...state.flagged, ...byKnob]) }
 }
 
@@ -142,18 +154,18 @@ const convertSetup = (setup: OldSetup, history: OldSetup[]) => {
     return undefined
   }
   const state = convertState(stateOfVersion(setup), setup.buildKey, history)
-  const wanted = parse<BySlider<number>>(setup.values)
+  const wanted = parse<ByField<number>>(setup.values)
   const isPartial
     = setup.source === 'generated'
-      && SLIDER_KEYS.some(
+      && FIELDS.some(
         (field) => field in state.values && state.values[field] !== (wanted[field] ?? state.values[field]),
       )
-  return { state, buildId: buildIdOf(state), isPartial }
+  return { state, buildId: [state.revision, ...[...state.installed].sort()].join('/'), isPartial }
 }
 
-const convertChange = (change: OldChange): Change => ({
+const convertChange = (change: OldChange) => ({
   ...change,
-  to: change.byKnob && SLIDERS[change.field].quantity !== 'springRate' ? null : change.to,
+  to: change.byKnob && quantityIn(change.field) !== 'springRate' ? null : change.to,
   rangeIsGuess: change.byKnob,
   fits: !change.byKnob,
 })
@@ -164,11 +176,11 @@ const convertGame = (plan: OldPlan, origin: Origin, history: OldSetup[], buildKe
   const { beforeTicks = old } = old
   const changes = parse<OldChange[]>(plan.changes).map(convertChange)
   const ticks = old.installed.filter((part) => !beforeTicks.installed.includes(part))
-  const pins = ticks.length > 0 ? SLIDER_KEYS.filter((field) => old.build.pinned[field]) : []
+  const pins = ticks.length > 0 ? FIELDS.filter((field) => old.build.pinned[field]) : []
   const steps: GameStep[] = [
     ...ticks.map((part) => ({ type: 'install' as const, part })),
     ...pins.map((field) => ({ type: 'pin' as const, field, ends: old.build.pinned[field] })),
-    ...parse<TuningPage[]>(plan.setPages).map((page) =>
+    ...parse<string[]>(plan.setPages).map((page) =>
       ({ type: 'set' as const, page, changes: changes.filter((change) => change.page === page), origin })),
   ]
   return { base: convertState({ ...beforeTicks, skipped: old.skipped }, buildKey, history), steps }
@@ -176,9 +188,9 @@ const convertGame = (plan: OldPlan, origin: Origin, history: OldSetup[], buildKe
 
 /** Advice for some gears is for the gearbox that it was worked out with. */
 const convertWanted = ({ source, values, units = {} }: OldWanted, { base }: GameRecord, buildId: string): Requests => {
-  const gearing = slidersOn('gearing').some((field) => field in values) ? slidersOn('gearing') : []
-  const settings = withUnits({ ...pickBy(base.values, (_, field) => gearing.includes(field)), ...values }, units)
-  return mapValues(settings, (setting) => ({ ...setting, source, buildId, reason: 'REASON_DRIVEN' as const }))
+  const gearing = PAGE_FIELDS.gearing.some((field) => field in values) ? PAGE_FIELDS.gearing : []
+  const settings = asSettings({ ...pickBy(base.values, (_, field) => gearing.includes(field)), ...values }, units)
+  return mapValues(settings, (setting) => ({ ...setting, source, buildId, reason: 'REASON_DRIVEN' }))
 }
 
 /** The formulas have changed, so tabs that were set are held as they are. Gears that were an estimate are not. */
@@ -186,7 +198,7 @@ const holdSetTabs = ({ steps }: GameRecord, buildId: string): Requests => Object
   steps
     .filter((step) => step.type === 'set')
     .filter(({ page, changes }) => page !== 'gearing' || !changes.some(({ flagged }) => flagged))
-    .flatMap(({ page, changes }) => slidersOn(page).map((field) => {
+    .flatMap(({ page, changes }) => PAGE_FIELDS[page].map((field) => {
       const { to = null, unit, position, reason } = changes.find((change) => change.field === field) ?? {}
       const setting = to === null ? { position } : { value: to, unit }
       return [field, { ...setting, reason, source: 'generated', buildId, needsPart: true }]
@@ -196,7 +208,7 @@ const holdSetTabs = ({ steps }: GameRecord, buildId: string): Requests => Object
 const convertPlan = (plan: OldPlan, history: OldSetup[], buildIdFor: (buildKey: string) => string) => {
   const { buildKey, state } = history.find(({ isCurrent }) => isCurrent) ?? history[history.length - 1]
   const wanted = plan.wanted === null ? undefined : tryParsing<OldWanted>(plan.wanted)
-  const origin = { source: wanted?.source ?? 'generated', style: plan.style, stripM: plan.stripM } as const
+  const origin = { source: wanted?.source ?? 'generated', style: plan.style, stripM: plan.stripM }
   const game = attempt(() => convertGame(plan, origin, history, buildKey))[1]
     ?? { base: convertState(parse<OldState>(state), buildKey, history), steps: [] }
   const buildId = buildIdFor(buildKey)

@@ -1,15 +1,14 @@
-import type { BySlider } from '@ctc/contract'
-import { provenTimeMs, type RunSummary, type SavedPass } from '@ctc/telemetry'
-import type { Gearing, TuneStyle } from '@ctc/tuning'
 import { attempt, omit } from 'es-toolkit'
 import type { DataStep } from '../format'
+import { type OldSummary, recheckProof, type SavedGears } from './proofs'
+import type { ByField } from './vocabulary'
 
 /** A run with the setup that it was driven on, which also gave it its style. */
 interface OldRun {
   id: string
   carId: string
   status: string
-  style: TuneStyle
+  style: string
   stripM: number | null
 }
 
@@ -27,7 +26,7 @@ interface OldTerms {
   date: string
   stripM: number
   targetMs: number
-  gearbox: { gearing: Gearing, open: string[], measured: boolean, undriven: string[] }
+  gearbox: { gearing: ByField<number>, open: string[], measured: boolean, undriven: string[] }
 }
 
 interface OldProof {
@@ -39,15 +38,14 @@ interface OldProof {
 const parse = <Value>(text: string) => JSON.parse(text) as Value
 
 /** Format 1 kept no time with a save, so the day's best stands for it. */
-const savedPassOf = (row: OldChallenge, { stripM, targetMs, gearbox }: OldTerms, savedAtMs = 0): SavedPass | null => {
-  const values = attempt(() => parse<BySlider<number> | null>(row.savedGearing ?? ''))[1]
+const savedPassOf = (row: OldChallenge, { stripM, targetMs, gearbox }: OldTerms, savedAtMs = 0) => {
+  const values = attempt(() => parse<ByField<number> | null>(row.savedGearing ?? ''))[1]
   const virtualMs = row.bestMs ?? targetMs
   return values && { gearing: { ...gearbox.gearing, ...values }, values, stripM, virtualMs, savedAtMs }
 }
 
-/** Format 1 took any pass within 2% for a proof, so each is checked again. */
-const provenMsOf = (saved: SavedPass, { summary, state }: OldProof) => attempt(() =>
-  provenTimeMs(saved, { summary: parse<RunSummary>(summary), values: parse<{ values: Gearing }>(state).values }))[1]
+const provenMsOf = (saved: SavedGears, { summary, state }: OldProof) => attempt(() =>
+  recheckProof(saved, parse<OldSummary>(summary), parse<{ values: ByField<number> }>(state).values))[1]
 
 /** Runs, dyno curves and challenges. The plans' step has already put a build id in each `buildKey`. */
 export const upgradeRuns: DataStep = async (old) => {

@@ -1,6 +1,3 @@
-import { toSi } from '@ctc/contract'
-import type { PanelEvidence } from '@ctc/tuning'
-
 /** Format 1 kept guesses beside what the Gearing tab had shown. */
 export interface OldSpeeds {
   speedPerRatioMs?: number
@@ -10,10 +7,10 @@ export interface OldSpeeds {
   topSpeedMs?: number
 }
 
-const GUESSED_MS_PER_ROOT_KW = toSi(43, 'km/h')
+const GUESSED_MS_PER_ROOT_KW = 43 / 3.6
 
 /** Only what was read becomes evidence. */
-export const convertSpeeds = (old: OldSpeeds, powerKw: number): PanelEvidence => {
+export const convertSpeeds = (old: OldSpeeds, powerKw: number) => {
   const { speedPerRatioMs, speedPerFinalDriveMs, speedSource, topSpeedMs } = old
   const wasRead = topSpeedMs && Math.abs(topSpeedMs - GUESSED_MS_PER_ROOT_KW * Math.cbrt(powerKw)) > 1e-6
   return {
