@@ -16,6 +16,6 @@ const tables = statements.flatMap((statement) => {
 const indexes = statements.filter((statement) => !statement.startsWith('CREATE TABLE'))
 
 fs.writeFileSync(
-  path.join(mobile, 'database/format2/schema.json'),
+  path.join(mobile, 'database/format3/schema.json'),
   `${JSON.stringify({ tables: Object.fromEntries(tables), indexes }, null, 2)}\n`,
 )

@@ -68,7 +68,9 @@ describe('migrating', () => {
       ...FIRST.tables,
       notes: ['CREATE TABLE `notes` (id integer PRIMARY KEY, words NOT NULL, done DEFAULT 0)'],
     },
-    steps: [async () => ({ notes: ({ body }) => ({ words: JSON.parse(body).words }) })],
+    steps: [async () => ({
+      notes: ({ body }) => (body === 'needless' ? undefined : { words: JSON.parse(body).words }),
+    })],
   }
 
   const atFirstFormat = async (bodies: string[]) => {
@@ -92,13 +94,36 @@ describe('migrating', () => {
   })
 
   test('a damaged row stays, emptied, and one that is left out takes only what hangs on it', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => {})
-    const sqlite = await atFirstFormat(['{"wor', '{}', '{"words":"kept"}'])
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {}).mockImplementationOnce(() => {})
+    const sqlite = await atFirstFormat(['{"wor', 'needless', '{"words":"kept"}', '{}'])
     await migrate(sqlite, [FIRST, SECOND])
 
-    expect(await sqlite.getAllAsync('SELECT words FROM notes')).toEqual([{ words: '' }, { words: 'kept' }])
-    expect(await sqlite.getAllAsync('SELECT * FROM tags')).toEqual([{ noteId: 1 }, { noteId: 3 }])
-    expect(await sqlite.getAllAsync('SELECT * FROM pins')).toEqual([{ noteId: 1 }, { noteId: null }, { noteId: 3 }])
+    expect(await sqlite.getAllAsync('SELECT words FROM notes'))
+      .toEqual([{ words: '' }, { words: 'kept' }, { words: '' }])
+    expect(await sqlite.getAllAsync('SELECT * FROM tags')).toEqual([1, 3, 4].map((noteId) => ({ noteId })))
+    expect(await sqlite.getAllAsync('SELECT * FROM pins')).toEqual([1, null, 3, 4].map((noteId) => ({ noteId })))
+  })
+
+  test.each([
+    ['a required column with no step', 'words, title NOT NULL', /NOT NULL/],
+    ['a key that two rows share', 'words UNIQUE', /UNIQUE/],
+  ])('a format with %s leaves the database as the last release had it', async (_, columns, cause) => {
+    const bodies = ['{"words":"same"}', '{"words":"same"}']
+    const sqlite = await atFirstFormat(bodies)
+    const notes = [`CREATE TABLE \`notes\` (id integer PRIMARY KEY, ${columns})`]
+    const third = { ...FIRST, number: 3, tables: { ...FIRST.tables, notes } }
+
+    await expect(migrate(sqlite, [FIRST, SECOND, third])).rejects.toThrow(cause)
+    expect(await sqlite.getAllAsync('SELECT body FROM notes')).toEqual(bodies.map((body) => ({ body })))
+    expect(await sqlite.getFirstAsync('PRAGMA user_version')).toEqual({ user_version: 1 })
+  })
+
+  test('two steps each convert their own columns of a table', async () => {
+    const sqlite = await atFirstFormat(['{"words":"a","done":1}'])
+    const second = async () => ({ notes: ({ body }) => ({ done: JSON.parse(body).done }) })
+    await migrate(sqlite, [FIRST, { ...SECOND, steps: [...SECOND.steps, second] }])
+
+    expect(await sqlite.getAllAsync('SELECT * FROM notes')).toEqual([{ id: 1, words: 'a', done: 1 }])
   })
 
   test('refuses a database from a newer release', async () => {

@@ -2,7 +2,8 @@ import type { SQLiteDatabase } from 'expo-sqlite'
 
 /**
  * Gives the columns of a row that change; the others are copied. An object or an array is stored as JSON. If it gives
- * nothing, the row is left out. If it throws, the row is kept with its JSON columns empty, which reads as damaged.
+ * nothing, the row is left out. If it throws, or finds no value for a column that needs one, the row is kept with its
+ * JSON columns empty, which reads as damaged.
  */
 export type RowConversion<OldRow = never> = (row: OldRow) => object | undefined
 
@@ -16,6 +17,6 @@ export interface StoredFormat {
   /** Each table's `CREATE` statement, as lines. */
   tables: Record<string, string[]>
   indexes: string[]
-  /** How to get here from the format before. Each table is converted by one step at most. */
+  /** How to get here from the format before. Steps that convert the same table each get its old row. */
   steps: DataStep[]
 }

@@ -1,12 +1,13 @@
-import { compact, mapValues } from 'es-toolkit'
+import { compact, isNil, mapValues } from 'es-toolkit'
 import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite'
 import { NewerFormatError } from './errors'
 import type { RowConversion, StoredFormat } from './format'
 import { FORMAT_2 } from './format2'
+import { FORMAT_3 } from './format3'
 import { inTransaction } from './transaction'
 
 /** Oldest first. Format 1 needs no entry, since nothing is upgraded to it. */
-const FORMATS = [FORMAT_2]
+const FORMATS = [FORMAT_2, FORMAT_3]
 
 /** A run's row can be hundreds of kilobytes, so a table is never in memory whole. */
 const ROWS_AT_ONCE = 50
@@ -32,28 +33,38 @@ const asDamaged = (row: object, columns: Column[]) => ({
   ...mapValues(row, (value) => (typeof value === 'string' && /^[{[]/.test(value) ? '' : value)),
 })
 
-const converted = (row: object, convert: RowConversion, columns: Column[]): Record<string, unknown> | undefined => {
+type Row = Record<string, unknown>
+
+const converted = (row: Row, conversions: RowConversion[], columns: Column[]): Row | undefined => {
   try {
-    const changed = convert(row as never)
-    return changed && { ...row, ...changed }
+    const changes = conversions.map((convert) => convert(row as never))
+    if (changes.includes(undefined)) {
+      return undefined
+    }
+    const changed = Object.assign({}, ...changes) as Row
+    const lost = columns.find(({ name, isRequired }) => isRequired && name in changed && isNil(changed[name]))
+    if (lost) {
+      throw new Error(`It holds nothing for ${lost.name}`)
+    }
+    return { ...row, ...changed }
   } catch (error) {
     console.warn('A damaged row could not be upgraded', error)
     return asDamaged(row, columns)
   }
 }
 
-/** Fills `new_<table>` from the table, in the same order. A row that breaks a constraint is left out. */
-const copyRows = async (sqlite: SQLiteDatabase, table: string, convert: RowConversion = () => ({})) => {
+/** Fills `new_<table>` from the table, in the same order. A row that breaks a constraint fails the whole upgrade. */
+const copyRows = async (sqlite: SQLiteDatabase, table: string, conversions: RowConversion[]) => {
   const columns = await columnsOf(sqlite, `new_${table}`)
   const page = `SELECT * FROM "${table}" ORDER BY rowid LIMIT ${ROWS_AT_ONCE} OFFSET ?`
   // One statement for a page of rows, since each is a round trip to SQLite's thread.
   const slots = `(${columns.map(({ fallback }) => `coalesce(?, ${fallback ?? 'NULL'})`).join()})`
   for (let offset = 0, isFull = true; isFull; offset += ROWS_AT_ONCE) {
-    const old = await sqlite.getAllAsync<object>(page, offset)
-    const rows = compact(old.map((row) => converted(row, convert, columns)))
+    const old = await sqlite.getAllAsync<Row>(page, offset)
+    const rows = compact(old.map((row) => converted(row, conversions, columns)))
     if (rows.length > 0) {
       await sqlite.runAsync(
-        `INSERT OR IGNORE INTO "new_${table}" VALUES ${rows.map(() => slots).join()}`,
+        `INSERT INTO "new_${table}" VALUES ${rows.map(() => slots).join()}`,
         rows.flatMap((row) => columns.map(({ name }) => toBound(row[name] ?? null))),
       )
     }
@@ -80,18 +91,19 @@ const upgrade = async (sqlite: SQLiteDatabase, { number, tables, indexes, steps 
     'SELECT type, name, sql FROM sqlite_master WHERE sql IS NOT NULL AND name NOT LIKE \'sqlite%\'',
   )
   const oldSql = new Map(stored.filter(({ type }) => type === 'table').map(({ name, sql }) => [name, sql]))
-  const conversions: Record<string, RowConversion> = {}
+  const byStep: Record<string, RowConversion>[] = []
   for (const step of steps) {
-    Object.assign(conversions, await step(sqlite))
+    byStep.push(await step(sqlite))
   }
+  const conversionsOf = (table: string) => compact(byStep.map((conversions) => conversions[table]))
 
   const rebuilt = Object.keys(tables).filter(
-    (name) => conversions[name] || oldSql.get(name) !== tables[name].join('\n'),
+    (name) => conversionsOf(name).length > 0 || oldSql.get(name) !== tables[name].join('\n'),
   )
   for (const name of rebuilt) {
     await sqlite.execAsync(tables[name].join('\n').replace(`\`${name}\``, `\`new_${name}\``))
     if (oldSql.has(name)) {
-      await copyRows(sqlite, name, conversions[name])
+      await copyRows(sqlite, name, conversionsOf(name))
     }
   }
 
@@ -105,7 +117,7 @@ const upgrade = async (sqlite: SQLiteDatabase, { number, tables, indexes, steps 
   await mendLinks(sqlite)
 }
 
-/** Brings a database to this release's format. Each upgrade is one transaction, and foreign keys must be off. */
+/** Brings a database to this release's format. It gets there or stays as it was. Foreign keys must be off. */
 export const migrate = async (sqlite: SQLiteDatabase, formats: StoredFormat[] = FORMATS): Promise<void> => {
   const stored = (await sqlite.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0
   const latest = formats[formats.length - 1]
@@ -115,7 +127,11 @@ export const migrate = async (sqlite: SQLiteDatabase, formats: StoredFormat[] = 
     )
   }
   const missing = stored === 0 ? [{ ...latest, steps: [] }] : formats.filter(({ number }) => number > stored)
-  for (const format of missing) {
-    await inTransaction(sqlite, () => upgrade(sqlite, format))
+  if (missing.length > 0) {
+    await inTransaction(sqlite, async () => {
+      for (const format of missing) {
+        await upgrade(sqlite, format)
+      }
+    })
   }
 }

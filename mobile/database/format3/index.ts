@@ -1,0 +1,8 @@
+import type { StoredFormat } from '../format'
+import schema from './schema.json'
+
+export const FORMAT_3: StoredFormat = {
+  number: 3,
+  ...schema,
+  steps: [],
+}
