@@ -18,7 +18,9 @@ interface PromptProps {
   /** Fields or choices under the message. They render outside the navigator, so they take props rather than hooks. */
   children?: ReactNode
   onConfirm: () => unknown
-  onCancel: () => void
+  onCancel: () => unknown
+  /** For a tap outside it, where that must not do what the cancel button does. */
+  onDismiss?: () => unknown
 }
 
 /** A dialog that asks before acting. It is open for as long as it is rendered. */
@@ -32,6 +34,7 @@ const Prompt = ({
   children,
   onConfirm,
   onCancel,
+  onDismiss = onCancel,
 }: PromptProps) => {
   // KeyboardAvoidingView knows nothing of a keyboard that was open before it, so the dialog would open underneath.
   useLayoutEffect(() => Keyboard.dismiss(), [])
@@ -42,7 +45,7 @@ const Prompt = ({
         <Dialog
           visible
           dismissable={!busy}
-          onDismiss={(event?: GestureResponderEvent) => acceptTap({ label: cancelLabel }, event) && onCancel()}
+          onDismiss={(event?: GestureResponderEvent) => acceptTap({ label: cancelLabel }, event) && onDismiss()}
           style={styles.dialog}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
