@@ -130,7 +130,7 @@ describe('the transmission to buy', () => {
   const setupWith = (gears: number) => ({ ...setupFromTyped(parseCar(COUPE)), stock: { gears } })
   const transmissions = (...args: Parameters<typeof tune>) =>
     tune(...args)
-      .parts.filter(({ name }) => english(name).includes('transmission'))
+      .parts.filter(({ name }) => english(name).includes('Transmission'))
       .map(
         ({ kind, state, name, benefit, params }) =>
           `${kind}, ${state}: ${english(name, params)}. ${english(benefit, params)}`,

@@ -73,7 +73,7 @@ describe('advice', () => {
 
   test('a FWD car gets its drift tune for the RWD swap', () => {
     const hatch = setupOf(gameCar({ drivetrain: 'FWD' }))
-    expect(partsOf(hatch, 'drift')).toEqual(['rwdSwap', 'driftSprings'])
+    expect(partsOf(hatch, 'drift')).toEqual(['driftSprings', 'rwdSwap'])
     expect(tune(hatch, 'drift').changes.filter(({ page }) => page === 'diff')).toEqual([])
     expect(tune(hatch, 'drift').values.diffRearAccel).toBe(100)
     expect(installPart(hatch, 'rwdSwap').car.drivetrain).toBe('RWD')
