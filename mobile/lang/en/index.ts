@@ -8,6 +8,7 @@ import { lunchRun } from './lunchRun'
 import { review } from './review'
 import { storage } from './storage'
 import { verdict } from './verdict'
+import { versions } from './versions'
 
 export const en = {
   ...TUNING_TEXT,
@@ -18,6 +19,7 @@ export const en = {
   ...review,
   ...drive,
   ...verdict,
+  ...versions,
   ...dyno,
   ...lunchRun,
 }

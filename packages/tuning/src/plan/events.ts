@@ -84,20 +84,23 @@ const chooseTires = (plan: PlanState, tires: Tires): PlanState => {
   return currentSetup(before).tires === tires ? before : addStep(before, { type: 'tires', tires })
 }
 
-const tabOf = (plan: PlanState, page: TuningPage, context: EventContext) =>
-  viewPlan(plan, context).tabs.find((tab) => tab.page === page)
-
-const setTab = (plan: PlanState, page: TuningPage, context: EventContext): PlanState => {
-  const tab = tabOf(plan, page, context)
-  return tab?.status === 'toSet'
-    ? addStep(plan, { type: 'set', page, changes: tab.changes, origin: originOfChanges(plan, tab.changes) })
-    : plan
+/** Marks a tab as set, or with no page all of them. */
+const setTabs = (plan: PlanState, context: EventContext, page?: TuningPage): PlanState => {
+  const changes = viewPlan(plan, context).tune.changes.filter((change) => change.page === (page ?? change.page))
+  return changes.length > 0 ? addStep(plan, { type: 'set', changes, origin: originOfChanges(plan, changes) }) : plan
 }
 
-const undoTab = (plan: PlanState, page: TuningPage, context: EventContext): PlanState =>
-  tabOf(plan, page, context)?.status === 'set'
-    ? { ...plan, game: withoutStep(plan.game, undoableStep(plan, page)) }
-    : plan
+const undoTabs = (plan: PlanState, page?: TuningPage): PlanState => {
+  const undone = undoableStep(plan, page)
+  const steps = plan.game.steps.flatMap((step) => {
+    if (step !== undone) {
+      return [step]
+    }
+    const changes = undone.changes.filter((change) => page && change.page !== page)
+    return changes.length > 0 ? [{ ...undone, changes }] : []
+  })
+  return { ...plan, game: { ...plan.game, steps } }
+}
 
 const keep = (plan: PlanState, values: PlanState['own']): PlanState => {
   const own = { ...plan.own, ...values }
@@ -126,15 +129,23 @@ export const applyEvent = (plan: PlanState, event: PlanEvent, context: EventCont
     case 'partTicked':
     case 'partUnticked':
       return { ...plan, game: withPart(plan.game, event.part, event.type === 'partTicked') }
+    case 'partsTicked':
+      return { ...plan, game: event.parts.reduce((game, part) => withPart(game, part, true), plan.game) }
     case 'partSkipped':
     case 'partUnskipped':
       return withSkip(plan, event.part, event.type === 'partSkipped')
     case 'tiresChosen':
       return chooseTires(plan, event.tires)
     case 'tabSet':
-      return setTab(plan, event.page, context)
+      return setTabs(plan, context, event.page)
+    case 'allSet':
+      return setTabs(plan, context)
     case 'tabUndone':
-      return undoTab(plan, event.page, context)
+      return viewPlan(plan, context).tabs.some(({ page, status }) => page === event.page && status === 'set')
+        ? undoTabs(plan, event.page)
+        : plan
+    case 'allUndone':
+      return undoTabs(plan)
     case 'pinned':
       return isEqual(currentSetup(plan).build.pinned[event.field], event.ends)
         ? plan

@@ -83,10 +83,11 @@ const wholeGearbox = (plan: PlanState, wanted: BySlider<FixedValue>): BySlider<F
 }
 
 /** The target with a proposal added to what it already asks for. */
-export const withProposal = (plan: PlanState, { source, buildId, values, units }: Proposal): PlanTarget => {
+export const withProposal = (plan: PlanState, { source, demo, buildId, values, units }: Proposal): PlanTarget => {
   const wanted = withUnits(values, units)
   const settings = GEARING.some((field) => wanted[field]) ? wholeGearbox(plan, wanted) : wanted
-  const added = mapValues(settings, (setting) => ({ ...setting, source, buildId, reason: 'REASON_DRIVEN' as const }))
+  const asker: RequestedValue = demo ? { source: 'demo', reason: 'REASON_DEMO' } : { source, reason: 'REASON_DRIVEN' }
+  const added = mapValues(settings, (setting) => ({ ...setting, ...asker, buildId }))
   return { ...plan.target, requested: { ...activeRequests(plan), ...added } }
 }
 

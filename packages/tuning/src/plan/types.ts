@@ -9,7 +9,7 @@ import type { EngineFacts, Tune } from '../types'
  * Who asked for values other than the style's: a run's advice, Lunch Run or an earlier version. `generated` is the
  * style itself, as an earlier release worked it out.
  */
-export type RequestSource = 'applied' | 'lunchRun' | 'putBack' | 'generated'
+export type RequestSource = 'applied' | 'lunchRun' | 'demo' | 'putBack' | 'generated'
 
 /** Where a version's values came from. `parts` is the car after ticks alone. */
 export interface Origin {
@@ -23,7 +23,7 @@ export interface Origin {
 export type GameStep
   = | { type: 'install' | 'remove', part: PartKey }
     | { type: 'skip', part: PartKey, isSkipped: boolean }
-    | { type: 'set', page: TuningPage, changes: Change[], origin: Origin }
+    | { type: 'set', changes: Change[], origin: Origin }
     | { type: 'forget', fields: SliderKey[] }
     | { type: 'pin', field: SliderKey, ends?: Range }
     | { type: 'tires', tires: Tires }
@@ -94,6 +94,8 @@ export interface EventContext extends TuneContext {
 /** Values that a run's advice or Lunch Run asks for. */
 export interface Proposal {
   source: 'applied' | 'lunchRun'
+  /** It was worked out from the demo drive. */
+  demo?: boolean
   buildId: string
   values: BySlider<number>
   /** Of `values` and `from`. */
@@ -109,8 +111,11 @@ export type PlanEvent
   = | { type: 'read', readout: MergedReadout }
     | { type: 'styleChosen', style: TuneStyle, stripM?: number }
     | { type: 'partTicked' | 'partUnticked' | 'partSkipped' | 'partUnskipped', part: PartKey }
+    | { type: 'partsTicked', parts: PartKey[] }
     | { type: 'tiresChosen', tires: Tires }
     | { type: 'tabSet' | 'tabUndone', page: TuningPage }
+  /** Every waiting tab as one step, and the latest step that set anything. */
+    | { type: 'allSet' | 'allUndone' }
   /** In SI units, from `parseEnds`. With no ends, it clears the pin. */
     | { type: 'pinned', field: SliderKey, ends?: Range }
     | { type: 'kept', values: BySlider<FixedValue> }
@@ -127,6 +132,8 @@ export interface PlanTab {
   status: 'toSet' | 'set' | 'untouched'
   /** Those still to make, or once the tab is set, those that were made. */
   changes: Change[]
+  /** Who asked for those of them that are not the style's. */
+  sources: RequestSource[]
   own: SliderKey[]
   pinned: SliderKey[]
 }
@@ -136,6 +143,8 @@ export interface PlanView {
   setup: SetupState
   tune: Tune
   tabs: PlanTab[]
+  /** Whether `allUndone` has anything to take back. */
+  canUndo: boolean
   /** Who has asked for values in place of the style's. */
   requestSources: RequestSource[]
   /** The tabs on which the player's own values keep an earlier version from coming back whole. */

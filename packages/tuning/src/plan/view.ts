@@ -10,25 +10,24 @@ import type { PlanState, PlanTab, PlanTarget, PlanView, TuneContext } from './ty
 export const customStripOf = ({ style, customStripM }: PlanTarget): number | null =>
   style === 'dragCustom' ? customStripM : null
 
-/** The step that Undo would take back: the tab's latest, if it was set for the style that is chosen now. */
-export const undoableStep = ({ game, target }: PlanState, page: TuningPage) => {
-  const step = setSteps(game).filter((each) => each.page === page).pop()
+/** The step that Undo would take back: the latest that set the tab, or any tab, if it was for the chosen style. */
+export const undoableStep = ({ game, target }: PlanState, page?: TuningPage) => {
+  const step = setSteps(game).filter(({ changes }) => !page || changes.some((change) => change.page === page)).pop()
   return step?.origin.style === target.style ? step : undefined
 }
 
 const tabOf = (plan: PlanState, page: TuningPage, toSet: Change[]): PlanTab[] => {
-  const { build, sources, unconfirmed } = currentSetup(plan)
+  const { build, sources: known, unconfirmed } = currentSetup(plan)
   const own = slidersOn(page).filter((field) => plan.own[field])
   const pinned = slidersOn(page).filter((field) => build.pinned[field])
   // A part that was ticked afterwards may have reset some of them.
-  const made = undoableStep(plan, page)?.changes.filter(({ field }) => sources[field] ?? unconfirmed[field]) ?? []
-  if (toSet.length > 0) {
-    return [{ page, status: 'toSet', changes: toSet, own, pinned }]
-  }
-  if (made.length > 0) {
-    return [{ page, status: 'set', changes: made, own, pinned }]
-  }
-  return own.length + pinned.length > 0 ? [{ page, status: 'untouched', changes: [], own, pinned }] : []
+  const made = (undoableStep(plan, page)?.changes ?? [])
+    .filter((change) => change.page === page && (known[change.field] ?? unconfirmed[change.field]))
+  const changes = toSet.length > 0 ? toSet : made
+  const status = toSet.length > 0 ? 'toSet' : made.length > 0 ? 'set' : 'untouched'
+  const requested = activeRequests(plan)
+  const sources = uniq(changes.flatMap(({ field }) => plan.own[field] ? [] : requested[field]?.source ?? []))
+  return changes.length + own.length + pinned.length > 0 ? [{ page, status, changes, sources, own, pinned }] : []
 }
 
 /** The target's tune, and what must change on each tab to get there from what is in the game. */
@@ -48,6 +47,7 @@ export const viewPlan = (plan: PlanState, { unitSystem, engine }: TuneContext): 
     setup,
     tune: { ...tune, notes },
     tabs: TUNING_PAGES.flatMap((page) => tabOf(plan, page, tune.changes.filter((change) => change.page === page))),
+    canUndo: undoableStep(plan) !== undefined,
     requestSources: uniq(SLIDER_KEYS.flatMap((field) => requested[field]?.source ?? [])),
     notPutBack: TUNING_PAGES.filter((page) => slidersOn(page).some(isOverruled)),
   }

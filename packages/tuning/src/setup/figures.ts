@@ -2,10 +2,10 @@ import { type Candidate, type Fields, piClassOf, type Game, type Stock } from '@
 import { omit } from 'es-toolkit'
 import { parseOrThrow } from '../input/error'
 import { FIGURE_SCHEMAS } from '../input/fields'
+import { conflict, ROUNDING } from '../model/build'
 import type { CarFigures } from './types'
 
-/** The game rounds each figure in the unit that it prints, so the same build can read this differently. */
-export const ROUNDING = { powerKw: 1, weightKg: 1, frontWeightPct: 0.5 }
+export { conflict, ROUNDING }
 
 /** The car's figures from the fields, over those that it had. Throws for one that is missing or impossible. */
 export const figuresOf = (fields: Fields, old?: CarFigures): CarFigures => {
@@ -13,7 +13,8 @@ export const figuresOf = (fields: Fields, old?: CarFigures): CarFigures => {
     parseOrThrow(FIGURE_SCHEMAS[field], fields[field]?.value ?? old?.[field], field)
   const game = fields.game?.value ?? old?.game ?? 'fh6'
   const piValue = fields.piValue?.value ?? old?.piValue
-  const piClass = fields.piClass?.value ?? (piValue === undefined ? old?.piClass : piClassOf(game, piValue))
+  // The games draw their classes differently, so a class that was read does not outlive a change of game.
+  const piClass = piValue === undefined ? fields.piClass?.value ?? old?.piClass : piClassOf(game, piValue)
   return {
     powerKw: figure('powerKw'),
     weightKg: figure('weightKg'),
@@ -24,10 +25,6 @@ export const figuresOf = (fields: Fields, old?: CarFigures): CarFigures => {
     ...(piValue !== undefined && { piValue }),
   }
 }
-
-/** Whether two facts are both known, and differ. */
-export const conflict = <T>(a: T | undefined, b: T | undefined): boolean =>
-  a !== undefined && b !== undefined && a !== b
 
 /** Whether two sets of figures are of different builds. */
 export const figuresDiffer = (a: CarFigures, b: CarFigures): boolean =>

@@ -12,6 +12,7 @@ import type {
   TuningPage,
   Unit,
 } from '@ctc/contract'
+import type { SpringKind } from '../model/build'
 import type { PartKey } from '../parts/partKey'
 import type { TextKey, TextParams } from '../text/english'
 
@@ -29,8 +30,7 @@ export interface CarFigures {
 /** The unit that the player's game prints, for each quantity seen so far. */
 export type Units = Partial<Record<Quantity, Unit>>
 
-/** Drift springs have the range of race springs, so a photo shows them as race. */
-export type SpringKind = 'race' | 'rally'
+export type { SpringKind }
 
 /** A value and its knob in one shot. */
 export interface KnobReading {

@@ -83,4 +83,5 @@ export const REASON_TEXT = {
   REASON_OWN: 'Your own value. It stays until you release it.',
   REASON_PUT_BACK: 'As it was in the version that you are putting back.',
   REASON_DRIVEN: 'From a run’s verdict or your Lunch Run.',
+  REASON_DEMO: 'From the demo drive, not from your own car.',
 }

@@ -1,0 +1,50 @@
+import type { Drivetrain, SliderKey, Tires } from '@ctc/contract'
+import type { PartKey } from '../parts/partKey'
+
+/** Drift springs have the range of race springs, so a photo shows them as race. */
+export type SpringKind = 'race' | 'rally'
+
+/** With whether each slider moves, and whether each part is on. */
+interface Traits extends Record<SliderKey | PartKey, boolean> {
+  powerKw: number
+  weightKg: number
+  frontWeightPct: number
+  piValue: number
+  drivetrain: Drivetrain
+  gearCount: number
+  springKind: SpringKind
+  tires: Tires
+}
+
+export type Trait = keyof Traits
+
+/** A car's figures and hardware, as far as they are known. It has no id: the same again is the same build. */
+export type Build = Partial<Traits>
+
+export interface Difference {
+  trait: Trait
+  was: Build[Trait]
+  is: Traits[Trait]
+  isSure: boolean
+}
+
+/** The game rounds each figure in the unit that it prints, so the same build can read this differently. */
+export const ROUNDING = { powerKw: 1, weightKg: 1, frontWeightPct: 0.5 }
+const SLACK: Partial<Record<Trait, number>> = ROUNDING
+
+/** Whether two facts are both known, and differ. */
+export const conflict = <T>(a: T | undefined, b: T | undefined): boolean =>
+  a !== undefined && b !== undefined && a !== b
+
+/**
+ * What differs between a known build and what was seen. Learning a trait is no difference, unless it was seen badly:
+ * those are the `unsure` ones, which the player has to settle.
+ */
+export const differences = (known: Build, seen: Build, unsure: Trait[] = []): Difference[] =>
+  (Object.keys(seen) as Trait[]).flatMap((trait) => {
+    const [was, is, isSure] = [known[trait], seen[trait], !unsure.includes(trait)]
+    const isAlike = typeof was === 'number' && typeof is === 'number'
+      ? Math.abs(was - is) <= (SLACK[trait] ?? 0)
+      : was === is || (was === undefined && isSure)
+    return is === undefined || isAlike ? [] : [{ trait, was, is, isSure }]
+  })
