@@ -75,3 +75,11 @@ test('Delete all data empties the Garage and keeps the purchase', async () => {
   expect(['cars', 'setups', 'plans'].map(rowCount)).toEqual([0, 0, 0])
   expect(await billing.getEntitlement()).toEqual(bought)
 })
+
+test('Settings says what leaves the phone', async () => {
+  await openApp()
+  await press('Settings')
+
+  expect(await screen.findByText(/iPhone’s own backup includes them/)).toBeOnTheScreen()
+  expect(screen.getByText(/goes to the reader/)).toBeOnTheScreen()
+})

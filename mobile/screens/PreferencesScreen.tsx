@@ -16,6 +16,8 @@ const UNIT_CHOICES = [
   { system: 'imperial', label: 'UNITS_IMPERIAL', example: 'UNITS_IMPERIAL_EXAMPLE' },
 ] as const
 
+const PRIVACY_TEXT = ['PRIVACY_NO_TRACKING', 'PRIVACY_STORED', 'PRIVACY_SENT', 'PRIVACY_DELETING'] as const
+
 const PreferencesScreen = () => {
   const { unitSystem, update } = usePreferences()
   const { restore } = useUnlock()
@@ -40,8 +42,8 @@ const PreferencesScreen = () => {
         <AppText>{trialStatus}</AppText>
         <ActionButton small kind="outline" label={t('PAYWALL_RESTORE')} onPress={restore} />
       </Panel>
-      <Panel heading={t('DATA_HEADING')}>
-        <AppText variant="caption">{t('DATA_HELP')}</AppText>
+      <Panel heading={t('PRIVACY_HEADING')}>
+        {PRIVACY_TEXT.map((key) => <AppText key={key} variant="caption">{t(key)}</AppText>)}
         <DeleteEverything onDeleted={() => announce(t('ERASE_ALL_DONE'))} />
       </Panel>
       <AppText variant="caption" centered>{t('INDEPENDENT')}</AppText>

@@ -32,8 +32,13 @@ export const common = {
   PORT_HELP: 'The same number as Data Out IP Port in the game.',
   PORT_INVALID: 'Type digits only, from %{min} to %{max}. Still using %{port}.',
   PURCHASE_HEADING: 'Purchase',
-  DATA_HEADING: 'Your data',
-  DATA_HELP: 'Everything stays on this phone. A photo is sent to the reader only to be read, and is not kept there.',
+  PRIVACY_HEADING: 'Privacy',
+  PRIVACY_NO_TRACKING: 'There is no account, advertising or tracking.',
+  PRIVACY_STORED: 'Cars, tunes, runs and photos are stored on this phone. An iPhone’s own backup includes them.',
+  PRIVACY_SENT:
+    'Each photo, and each frame of a sweep, goes to the reader without its location. The reader sees your network '
+    + 'address, and stores neither that nor the picture. The app sends nothing else unless you share it.',
+  PRIVACY_DELETING: 'Deleting a car deletes all that belongs to it.',
   ERASE_ALL: 'Delete all data',
   ERASE_ALL_QUESTION: 'Delete all data?',
   ERASE_ALL_DETAIL: 'Every car, tune, run and photo goes for good. Your trial or purchase stays as it is.',
