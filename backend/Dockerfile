@@ -10,7 +10,6 @@ RUN npm pkg delete devDependencies workspaces && npm prune --ignore-scripts
 FROM node:22-slim
 WORKDIR /app
 COPY --from=build /app/node_modules node_modules
-COPY --from=build /app/backend/assets backend/assets
 COPY --from=build /app/backend/dist backend/dist
 COPY --from=build /app/backend/src/reader/image/heicWorker.mjs backend/src/reader/image/
 COPY --from=build /app/backend/src/reader/ocr/networkWorker.mjs backend/src/reader/ocr/

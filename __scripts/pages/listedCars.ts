@@ -1,7 +1,7 @@
+import { allCars, labelOf, type Listing } from '@ctc/cars'
 import type { Game } from '@ctc/contract'
-import { labelOf, type Listing, readCars } from '@/cars/lists'
 
-const LISTINGS = readCars()
+const LISTINGS = allCars()
   .flatMap((car) => car.listings)
   .sort((a, b) => a.make.localeCompare(b.make, 'en') || labelOf(a).localeCompare(labelOf(b), 'en'))
 

@@ -2,11 +2,11 @@ import { generateTune, parseCar, type TuneStyle } from '@ctc/tuning'
 import { gatherCar } from '@/terminal/gatherCar'
 import { tuneJson } from '@/terminal/tuneJson'
 import { tuneText } from '@/terminal/tuneText'
-import { matchTypedName } from '@/terminal/typedName'
+import { asStockCar, matchTypedName } from '@/terminal/typedName'
 import { CAR } from './scratch'
 
 describe('a shortened name', () => {
-  const match = (name: string, more = {}) => matchTypedName(parseCar({ ...CAR, ...more }), name)
+  const match = (name: string, more = {}) => matchTypedName(parseCar({ ...CAR, ...more, name }))
 
   test.each([
     ['unimog', {}, '2014 Mercedes-Benz Unimog U5023'],
@@ -24,6 +24,40 @@ describe('a shortened name', () => {
   test.each(['my car', 'Tesla Model S'])('%s is no listed car, and none is suggested', (name) => {
     const { typed, warnings } = match(name)
     expect([typed.listed, warnings]).toEqual([undefined, [expect.stringMatching(/come from it\.$/)]])
+  })
+})
+
+describe('a name with no figures', () => {
+  const NO_PHOTOS = { read: [], refused: [] }
+  const stockCar = (typed: object, batch: any = NO_PHOTOS) => asStockCar(matchTypedName(parseCar(typed)).typed, batch)
+  const setupOf = (typed: object) => gatherCar(NO_PHOTOS, stockCar(typed)!).setup
+  const shot = (pageType: string, fields = {}) => ({ ...NO_PHOTOS, read: [{ readout: { pageType, fields } }] })
+
+  test('is the stock car, with its class and gearbox', () => {
+    const setup = setupOf({ name: 'nsx type s' })
+    expect(setup.car).toMatchObject({ game: 'fh6', drivetrain: 'AWD', powerKw: 447, piClass: 'S1' })
+    expect(generateTune(setup, { style: 'balanced', unitSystem: 'metric' }).values).toHaveProperty('gear9')
+  })
+
+  test.each([
+    [{ name: 'Abarth 131' }, ['fh6', 399]],
+    [{ name: 'Abarth 131', game: 'fh5' }, ['fh5', 510]],
+    [{ name: 'Peel Trident' }, ['fh5', 100]],
+    [{ name: 'Peel Trident', game: 'fh6' }, ['fh6', undefined]],
+  ])('%j has the PI of a game that lists it, and no other', (typed, expected) => {
+    const { game, piValue } = setupOf(typed).car
+    expect([game, piValue]).toEqual(expected)
+  })
+
+  test.each([
+    ['a name that fits several cars', { name: 'BMW M3' }, NO_PHOTOS],
+    ['one typed figure', { name: 'Abarth 131', powerKw: 300 }, NO_PHOTOS],
+    ['a typed PI', { name: 'Abarth 131', piValue: 700 }, NO_PHOTOS],
+    ['a stats photo', { name: 'Abarth 131' }, shot('stats')],
+    ['a header with another PI', { name: 'Abarth 131' }, shot('gearing', { piValue: { value: 700 } })],
+    ['a photo that was not read', { name: 'Abarth 131' }, { ...NO_PHOTOS, refused: [{}] }],
+  ])('is not taken for stock with %s', (_, typed, batch) => {
+    expect(stockCar(typed, batch)).toBeUndefined()
   })
 })
 

@@ -6,6 +6,8 @@ import { listPhotos } from '@/terminal/inputFiles'
 import type { PhotoBatch } from '@/terminal/readPhotos'
 import { tuneJson } from '@/terminal/tuneJson'
 import { tuneText } from '@/terminal/tuneText'
+import { asStockCar, matchTypedName } from '@/terminal/typedName'
+import { UsageError } from '@/utils/UsageError'
 
 interface TuneFlags {
   style: string
@@ -21,23 +23,24 @@ const readBatch = async (inputs: string[]): Promise<PhotoBatch> => {
   return files.length === 0 ? { read: [], refused: [] } : (await import('@/terminal/readPhotos')).readPhotos(files)
 }
 
-const readTyped = async (file: string | undefined) => {
-  const typed = file === undefined ? parseCar({}) : await readCarFile(file)
-  const { name } = typed.figures
-  // A car with no name starts sooner without the lists.
-  return name ? (await import('@/terminal/typedName')).matchTypedName(typed, name) : { typed, warnings: [] }
-}
-
 /** The `tune` command. Only the tune goes to standard output. */
 export const tune = async (photos: string[], flags: TuneFlags): Promise<void> => {
   const style = parseStyle(flags.style, flags.strip)
-  const { typed, warnings } = await readTyped(flags.car)
+  const { typed, warnings } = matchTypedName(flags.car === undefined ? parseCar({}) : await readCarFile(flags.car))
   const hasInput = photos.length > 0 || flags.car !== undefined
   if (!hasInput) {
     console.error('No photos and no --car, so these are the sample pages.')
   }
 
-  const gathered = gatherCar(await readBatch(hasInput ? photos : [SAMPLES_DIR]), typed)
+  const batch = await readBatch(hasInput ? photos : [SAMPLES_DIR])
+  const stockCar = asStockCar(typed, batch)
+  if (stockCar) {
+    console.error(`No figures were given, so this is the stock ${stockCar.figures.name}.`)
+  } else if (warnings.length > 0 && photos.length === 0 && typed.figures.powerKw === undefined) {
+    throw new UsageError(`${warnings[0]} Give its full name, or powerKw, weightKg, frontWeightPct and drivetrain.`)
+  }
+
+  const gathered = gatherCar(batch, stockCar ?? typed)
   const car = { ...gathered, warnings: [...gathered.warnings, ...warnings] }
   const options: TuneOptions = {
     ...style,

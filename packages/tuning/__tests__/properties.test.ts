@@ -1,5 +1,4 @@
-import fs from 'node:fs'
-import path from 'node:path'
+import { allCars } from '@ctc/cars'
 import {
   DEFAULT_UNITS,
   DRIVETRAINS,
@@ -13,7 +12,6 @@ import {
   toSi,
   unitsOf,
 } from '@ctc/contract'
-import { parse } from 'csv-parse/sync'
 import fc from 'fast-check'
 import {
   type CarFigures,
@@ -41,19 +39,11 @@ import {
   tune,
 } from './game'
 
-const LISTED: CarFigures[] = GAMES.flatMap((game) =>
-  parse<Record<string, string>>(fs.readFileSync(path.join(__dirname, `../../../backend/assets/cars/${game}.csv`)), {
-    columns: true,
-  })
-    .filter((row) => row.weightKg && row.drivetrain)
-    .map((row) => ({
-      game,
-      powerKw: +row.powerKw,
-      weightKg: +row.weightKg,
-      frontWeightPct: +row.frontWeightPct,
-      drivetrain: row.drivetrain as CarFigures['drivetrain'],
-    })),
-)
+const LISTED = allCars()
+  .flatMap(({ listings }) => listings)
+  .map(({ game, stock: { powerKw, weightKg, frontWeightPct, drivetrain } }) =>
+    ({ game, powerKw, weightKg, frontWeightPct, drivetrain }))
+  .filter((figures) => Object.values(figures).every(Boolean)) as CarFigures[]
 
 const METRIC_SETS = [DEFAULT_UNITS.metric, { ...DEFAULT_UNITS.metric, springRate: 'N/mm' as const }]
 

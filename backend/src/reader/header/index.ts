@@ -1,5 +1,5 @@
+import { matchCar } from '@ctc/cars'
 import { maxBy } from 'es-toolkit'
-import { matchCar } from '@/cars'
 import { type Badge, readBadge } from '@/reader/header/badge'
 import { joinLines, locate } from '@/reader/header/lines'
 import {

@@ -1,3 +1,4 @@
+import { gameOfCar, type matchCar } from '@ctc/cars'
 import {
   type Candidate,
   DOUBTED_CONFIDENCE,
@@ -8,7 +9,6 @@ import {
   type Readout,
 } from '@ctc/contract'
 import { round } from 'es-toolkit'
-import { gameOfCar, type matchCar } from '@/cars'
 import { toField } from '@/reader/field'
 import type { Badge } from '@/reader/header/badge'
 import type { Box } from '@/reader/image/box'

@@ -1,4 +1,4 @@
-import { matchCar } from '@/cars'
+import { matchCar } from '@ctc/cars'
 import { type Clues, doubtNaming, isMatched, type Naming, scoreOf } from '@/reader/header/naming'
 import { enclose } from '@/reader/image/box'
 import type { ReadCharacter, Reading } from '@/reader/ocr/reading'

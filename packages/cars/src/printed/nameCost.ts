@@ -1,4 +1,4 @@
-import { labelOf, type Listing } from './lists'
+import { labelOf, type Listing } from '../lists'
 import { sliceCost, spell, wholeCost } from './spelling'
 
 /** One way in which the game prints a line of a car's name. */

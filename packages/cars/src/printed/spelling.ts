@@ -1,3 +1,5 @@
+import { plainWords } from '../plainText'
+
 /** Characters that OCR mixes up, each with the one that stands for both. */
 const LOOKALIKES: Record<string, string> = { O: '0', Q: '0', I: '1', L: '1', Z: '2', S: '5', G: '6', B: '8' }
 
@@ -17,10 +19,6 @@ export interface Spelling {
   letters: string
   slipCosts: number[]
 }
-
-/** The words of a name in capitals, without accents or punctuation. */
-export const plainWords = (text: string): string[] =>
-  text.normalize('NFKD').replace(/\p{M}/gu, '').toUpperCase().match(/[A-Z0-9]+/g) ?? []
 
 /**
  * A text without all that OCR cannot be relied on for: case, accents, spaces, punctuation and look-alike characters.

@@ -1,10 +1,9 @@
 import { type Game, isTrustedMatch, TRUSTED_CONFIDENCE } from '@ctc/contract'
 import fc from 'fast-check'
-import { gameOfCar, matchCar, type ShownCar } from '@/cars'
-import { labelOf, readCars, type Listing } from '@/cars/lists'
-import { createMatcher } from '@/cars/matcher'
+import { allCars, gameOfCar, labelOf, type Listing, matchCar, type ShownCar } from '../src'
+import { createMatcher } from '../src/printed/matcher'
 
-const cars = readCars()
+const cars = allCars()
 const rows = cars.flatMap((car) => car.listings.map((listing) => ({ car, listing })))
 const firstLabel = (shown: ShownCar) => matchCar(shown)[0]?.label
 
@@ -42,6 +41,7 @@ describe('the stock facts of a candidate', () => {
       fh6: { piValue: 555, drivetrain: 'AWD', topSpeedKmh: 281.5, gears: 5, electric: false },
     })
     expect(best('2021 Rimac Nevera').stock?.fh6).toMatchObject({ gears: 1, electric: true })
+    expect(best('2022 Acura NSX Type S').stock?.fh6).toMatchObject({ gears: 9, electric: false })
   })
 
   test('leave out what the lists lack', () => {

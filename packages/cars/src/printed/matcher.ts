@@ -1,5 +1,15 @@
 import type { Candidate, Game } from '@ctc/contract'
-import { labelOf, STOCK_FIGURES, type ListedCar, type Listing, type StockFigures } from './lists'
+import { once } from 'es-toolkit'
+import {
+  allCars,
+  byCost,
+  type Fit,
+  type ListedCar,
+  type Listing,
+  STOCK_FIGURES,
+  type StockFigures,
+  toCandidate,
+} from '../lists'
 import { nameCost, type PrintedName } from './nameCost'
 import { createShortlist } from './shortlist'
 import { fold } from './spelling'
@@ -12,7 +22,7 @@ export interface ShownCar extends PrintedName {
   figures?: StockFigures
 }
 
-export type Matcher = (shown: ShownCar) => Candidate[]
+type Matcher = (shown: ShownCar) => Candidate[]
 
 const MAX_CANDIDATES = 3
 /** No listed name is nearly this long. */
@@ -30,12 +40,6 @@ const STOCK_SPREAD = 0.1
 /** The lead at which a rival's claim has fallen to about a third. */
 const CLEAR_LEAD = 0.1
 
-interface Fit {
-  car: ListedCar
-  listing: Listing
-  cost: number
-}
-
 const stockCost = (figures: StockFigures, stock: StockFigures): number => {
   const gaps = STOCK_FIGURES
     .map((figure) => Math.abs((figures[figure] ?? NaN) / (stock[figure] ?? NaN) - 1))
@@ -49,24 +53,11 @@ const contextCost = ({ game, isForzaEdition, figures = {} }: ShownCar, listing: 
   return (isOtherGame ? OTHER_GAME : 0) + (isWrongEdition ? WRONG_EDITION : 0) + stockCost(figures, listing.stock)
 }
 
-const byCost = (a: Fit, b: Fit): number => a.cost - b.cost
-
 /** A car scores by how well it fits, and half of that when another fits as well. */
-const toCandidate = (fit: Fit, ranked: Fit[]): Candidate => {
-  const { car, listing, cost } = fit
-  const lead = (ranked.find((other) => other !== fit)?.cost ?? Infinity) - cost
+const scoreOf = (fit: Fit, ranked: Fit[]): number => {
+  const lead = (ranked.find((other) => other !== fit)?.cost ?? Infinity) - fit.cost
   const rivalry = Math.min(1, Math.exp(-lead / CLEAR_LEAD))
-  return {
-    carId: car.carId,
-    label: labelOf(listing),
-    score: Number((Math.exp(-cost) * (1 - rivalry / 2)).toFixed(2)),
-    ordinal: listing.likelyOrdinal,
-    year: listing.year,
-    make: listing.make,
-    model: listing.model,
-    games: car.listings.map(({ game }) => game),
-    stock: Object.fromEntries(car.listings.map(({ game, stock }) => [game, stock])),
-  }
+  return Math.exp(-fit.cost) * (1 - rivalry / 2)
 }
 
 /** A matcher over these cars. It answers with the best three at most, and none for text that is no car's name. */
@@ -86,6 +77,11 @@ export const createMatcher = (cars: ListedCar[]): Matcher => {
       .map(fitOf)
       .filter(({ cost }) => cost < HOPELESS_COST)
       .sort(byCost)
-    return ranked.slice(0, MAX_CANDIDATES).map((fit) => toCandidate(fit, ranked))
+    return ranked.slice(0, MAX_CANDIDATES).map((fit) => toCandidate(fit, scoreOf(fit, ranked)))
   }
 }
+
+const listedMatcher = once(() => createMatcher(allCars()))
+
+/** The listed cars that a screen most likely shows, best first. */
+export const matchCar: Matcher = (shown) => listedMatcher()(shown)

@@ -1,4 +1,4 @@
-import type { ListedCar } from './lists'
+import type { ListedCar } from '../lists'
 import { fold } from './spelling'
 
 /** Enough for every car that shares a model's first word, such as the Mustangs. */
