@@ -18,13 +18,12 @@ export type SaveQuestion
     | { kind: 'build', builds: GarageCar[], answer: (carId: string | undefined) => Promise<unknown> }
 
 /** What a save would settle without the player's word. */
-const openPoints = ({ review: { toCheck, problems, discarded, doubtfulGearCount } }: OpenDraft): string[] => {
+const openPoints = ({ review: { toCheck, problems, discarded } }: OpenDraft): string[] => {
   const leftOut = problems
     .filter(({ kind, shot }) => kind === 'disagrees' || discarded.includes(shot))
     .flatMap(({ shot }) => shot.readout?.pageType ?? [])
   return [
     ...toCheck.filter(({ state }) => state === 'doubtful').map(rowText),
-    ...(doubtfulGearCount ? [t('GEAR_COUNT', { count: doubtfulGearCount })] : []),
     ...(leftOut.length > 0
       ? [t('PHOTOS_LEFT_OUT', { count: leftOut.length, pages: uniq(leftOut).map(pageName).join(', ') })]
       : []),

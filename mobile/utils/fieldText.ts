@@ -1,4 +1,4 @@
-import { DRIVETRAINS, type FieldKey, GAMES, isSliderKey, PI_CLASSES, SLIDERS, TIRES } from '@ctc/contract'
+import { DRIVETRAINS, type FieldKey, GAMES, GEAR_KEYS, isSliderKey, PI_CLASSES, SLIDERS, TIRES } from '@ctc/contract'
 import { errorText, fieldLabel, type PrintedValue, printedValue, type ReviewRow, textKey } from '@ctc/tuning'
 import { t } from '@/lang/i18n'
 
@@ -12,6 +12,7 @@ const plainOptions = (values: readonly string[]): Option[] => values.map((value)
 const CHOICES: Partial<Record<FieldKey, () => Option[]>> = {
   drivetrain: () => plainOptions(DRIVETRAINS),
   piClass: () => plainOptions(PI_CLASSES),
+  gearCount: () => plainOptions(GEAR_KEYS.map((_, index) => String(index + 1))),
   game: () => GAMES.map((value) => ({ value, label: t(textKey('GAME', value)) })),
   tires: () => TIRES.map((value) => ({ value, label: t(textKey('COMPOUND', value)) })),
 }

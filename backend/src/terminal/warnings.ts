@@ -57,6 +57,10 @@ export const stockWarnings = (rows: ReviewRow[]): string[] => {
 /** A line for each field that is doubtful or was not found, with its key for a `--car` file. */
 export const fieldWarnings = (rows: ReviewRow[]): string[] => rows.flatMap((row) => {
   const { field, state } = row
+  if (field === 'gearCount' && state !== 'entered') {
+    return `The photos do not show where the list of gears ends${row.text && `, so the tune is for ${row.text}`}. `
+      + 'Photograph the end of the list, or give "gears" in a --car file.'
+  }
   if (state === 'doubtful') {
     return `${fieldLabel(field)} is doubtful: read as ${printedValue(row)}. `
       + `If that is wrong, retake the photo or give ${field} in a --car file.`

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { isUnanswered, type ProblemKind } from '@ctc/tuning'
+import type { ProblemKind } from '@ctc/tuning'
 import ActionButton from '@/components/ui/ActionButton'
 import Inline from '@/components/ui/Inline'
 import Notice from '@/components/ui/Notice'
@@ -27,7 +27,7 @@ const ACTIONS: Record<ProblemKind, Action[]> = {
   newBuild: ['retake', 'use'],
   typedBefore: ['dropTyping', 'use'],
   ratings: ['retake'],
-  poorPhoto: ['retake', 'use'],
+  poorPhoto: ['retake'],
 }
 
 const labelOfUse = (group: ProblemGroup, { owned }: OpenDraft): TextKey => {
@@ -62,16 +62,12 @@ const ProblemNotice = ({ group, draft, shutter }: ProblemNoticeProps) => {
     })
   }
 
-  // The rows that a poor photo left open are answered one by one, and that settles it too.
-  const hasOpenRows
-    = kind === 'poorPhoto' && draft.review.toCheck.some((row) => row.shot === problem.shot && isUnanswered(row))
-
   const offers: Record<Action, [label: TextKey, onPress: (() => unknown) | undefined]> = {
     retry: ['SHOT_RETRY', () => retry(ids)],
     type: ['TYPE_IT_IN', isOfNoPage ? undefined : shutter?.onType],
     retake: [kind === 'newBuild' ? 'SHOT_STATS_TOO' : 'SHOT_RETAKE', isOfNoPage ? undefined : shutter?.onRetake],
     remove: ['SHOT_REMOVE_SHORT', () => trySaving(() => PhotoService.removeShots(ids))],
-    use: [labelOfUse(group, draft), hasOpenRows ? undefined : () => answer(shots)],
+    use: [labelOfUse(group, draft), () => answer(shots)],
     dropTyping: [
       'SHOT_DROP_TYPING',
       () => draft.change({ edits: draft.review.edits, choice: draft.review.choice ?? null }),

@@ -37,6 +37,9 @@ const CheckRow = (editor: FieldEditorProps) => {
   return (
     <View testID={`check-${row.field}`} style={[styles.frame, isUnanswered(row) && styles.unanswered]}>
       <FieldEditor {...editor} />
+      {row.field === 'gearCount' && row.state === 'doubtful' && !row.isTyped && (
+        <AppText variant="caption">{t('GEARS_UNSURE')}</AppText>
+      )}
       {(shot ?? acceptButton) && (
         <Inline wrap>
           {shot && row.box && (

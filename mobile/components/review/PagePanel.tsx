@@ -57,7 +57,6 @@ const PagePanel = ({ page, rows, shots, ...editor }: PagePanelProps) => {
         )}
         {shots.map((shot) => <Thumbnail key={shot.id} shot={shot} />)}
       </Inline>
-      {unfolded && page === 'gearing' && <AppText variant="caption">{t('GEARS_HELP')}</AppText>}
       {shown.map((row) =>
         isOneLine(row)
           ? (

@@ -88,11 +88,10 @@ export const review = {
   PAGE_TYPE_MORE: 'Add more',
   PAGE_TYPE_ONE: 'Add %{field}',
   PAGE_TYPE_IN_NAMED: 'Type in %{page}',
-  GEARS_HELP: 'Fill in every gear that the car has, and leave the rest empty.',
+  GEARS_UNSURE: 'The photo does not show where the list of gears ends.',
 
   UNCHECKED_QUESTION: { one: 'Is this right?', other: 'Are these right?' },
   UNCHECKED_DETAIL: 'Check against the game, since the tune builds on what you save.',
-  GEAR_COUNT: { one: 'The gearbox has 1 gear', other: 'The gearbox has %{count} gears' },
   PHOTOS_LEFT_OUT: { one: 'Left out: 1 photo (%{pages})', other: 'Left out: %{count} photos (%{pages})' },
   UNCHECKED_CONFIRM: 'Yes, save',
   BUILD_QUESTION: 'Is this a new build?',

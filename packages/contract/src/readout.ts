@@ -59,6 +59,8 @@ const fieldsSchema = z.object({
   topGearSpeed: numberField,
   graphEndSpeed: numberField,
   mechBalance: numberField,
+  /** In no reply: Review works it out from `gearList`, or the player gives it. */
+  gearCount: numberField,
   ...sliderFields,
 }).partial()
 export type Fields = z.infer<typeof fieldsSchema>

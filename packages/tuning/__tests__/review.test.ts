@@ -1,4 +1,4 @@
-import { errorText, reviewCapture, snapshotOf } from '../src'
+import { confirmSetup, errorText, installPart, reviewCapture, snapshotOf } from '../src'
 import { gameCar, readout, setupOf } from './game'
 
 const STOCK = { piValue: 551, drivetrain: 'RWD', powerKw: 170, weightKg: 1275, frontWeightPct: 53 }
@@ -21,10 +21,12 @@ const springs = (front: number, unit: string, car: any = GR86) => page('springs'
   springFront: { value: front, unit, position: front / 1000 },
   springRear: { value: front, unit, position: front / 1000 },
 }, car, { locked: ['rideHeightFront', 'rideHeightRear'] })
-const gearing = (ratios: number[], from = 1) => page('gearing', {
+const WHOLE = { endSeen: true }
+const IN_PART = { endSeen: false }
+const gearing = (ratios: any[], gearList: object, from = 1) => page('gearing', {
   ...from === 1 && { finalDrive: 3.5 },
   ...Object.fromEntries(ratios.map((ratio, index) => [`gear${from + index}`, ratio])),
-})
+}, GR86, { gearList })
 
 /** Reviews readouts or whole shots. Shot "0" is taken and read at 10 ms, "1" at 20 ms, and so on. */
 const review = (given: any[], more: any = {}) => reviewCapture({
@@ -84,12 +86,55 @@ describe('another car', () => {
     expect(result.discarded.map(({ id }) => id)).toEqual(['1'])
   })
 
-  test('is told by a name that is in no list', () => {
-    expect(told(review([stats(), page('aero', { name: 'KIT CAR' }, null)]))).toEqual(['1 otherCar'])
+  const M4 = listed('2014 BMW M4 Coupé')
+  const headed = (name: any, car: any = null) => page('antiroll', { ...BADGE, name, antirollFront: 20 }, car)
+
+  test.each([
+    ['is in no list', headed('2026 Zenvo Aurora')],
+    ['is unlisted and unclear', headed({ value: '2026 Zenvo Aurora', confidence: 0.1 }, listed('Zenvo', 0.1))],
+    ['shares the make', headed('2025 BMW M5', listed('2018 BMW M5', 0.45))],
+    ['is most like this car’s, but was read clearly', headed('2014 BMW M5 Coupe', { ...M4, score: 0.6 })],
+    ['goes on where this car’s ends', headed('2014 BMW M4 Coupe Forza Edition', { ...M4, score: 0.3 })],
+  ])('is told by a name that %s', (_, shot) => {
+    expect(told(review([stats({}, M4), shot]))).toEqual(['1 otherCar'])
   })
 
-  test('is not assumed from a shortened name', () => {
-    expect(told(review([stats(), bars(20, 30, listed('2013 Toyota 86', 0.45))]))).toEqual([])
+  test.each([
+    ['shortened', headed('BMW M4', listed('2021 BMW M4', 0.45))],
+    ['caught while it scrolled', headed('2014 BMW OUPE M4')],
+    ['read without its spaces', headed('BMWM4 COU')],
+    ['unclear, and like this car’s', headed({ value: '2014 BNW N4 Coupe', confidence: 0.4 }, { ...M4, score: 0.4 })],
+  ])('is not assumed from a name that is %s', (_, shot) => {
+    expect(told(review([stats({}, M4), shot]))).toEqual([])
+  })
+
+  test('is told between two unlisted cars of one make', () => {
+    const aurora = stats({ name: '2026 ZENVO AURORA' }, null)
+    expect(told(review([aurora, headed('2026 Zenvo Aurora'), headed('2026 Zenvo Borealis')]))).toEqual(['2 otherCar'])
+  })
+
+  describe('is suspected of a page with no name', () => {
+    const inPounds = stats({ weightKg: { value: 1084, printed: { value: 2390, unit: 'lb' } } })
+    const nameless = (unit: string) =>
+      page('springs', { springFront: { value: 119.4, unit: 'kgf/mm' }, rideHeightFront: { value: 10, unit } }, null)
+
+    test('that is metric beside imperial ones, until the player says otherwise', () => {
+      const result = review([inPounds, nameless('cm')])
+      expect([told(result), valueOf(result, 'springFront')]).toEqual([['1 unnamed'], undefined])
+      const inMph = page('gearing', { topSpeed: { value: 160, unit: 'mph' } })
+      expect(told(review([nameless('cm'), inMph]))).toEqual(['0 unnamed'])
+      const answered = review([inPounds, nameless('cm')], { answers: [answer('unnamed', '1')] })
+      expect([told(answered), valueOf(answered, 'springFront')]).toEqual([[], 119.4])
+    })
+
+    test('that is metric beside a garage car whose springs were never shot', () => {
+      const setup = { ...SETUP, values: {}, units: { speed: 'mph' } }
+      expect(told(review([nameless('cm')], { owned: { ...OWNED, setup } }))).toEqual(['0 unnamed'])
+    })
+
+    test('but not for its spring unit, which the game sets apart', () => {
+      expect(told(review([inPounds, nameless('in')]))).toEqual([])
+    })
   })
 
   test('cannot overwrite the garage car, even as a stats page', () => {
@@ -229,18 +274,73 @@ describe('two shots of a page', () => {
         .position,
     ).toBe(0.6)
   })
+})
 
-  test('a last gear that a retake lacks is not dropped unasked', () => {
-    expect(asked(review([stats(), gearing([4, 3, 2, 1]), gearing([4, 3, 2])]))).toEqual(['gear4 doubtful'])
-    expect(review([stats(), gearing([4, 3, 2, 1]), gearing([3.5, 2.5, 2])])).toMatchObject({
-      doubtfulGearCount: 3,
-      isClear: false,
-    })
+describe('the gearbox', () => {
+  const TEN = [4.2, 3.1, 2.4, 1.9, 1.6, 1.3, 1.1, 1, 0.9, 0.8]
+  const SIX = TEN.slice(0, 6)
+  const UNREAD = ['gear7', 'gear8', 'gear9', 'gear10']
+  const owning = (setup) => ({ owned: { ...OWNED, setup } })
+  const TEN_SPEED = confirmSetup(review([gearing(TEN, WHOLE)]).readout, SETUP).setup
+  const countOf = (result: Review) => `${valueOf(result, 'gearCount')} ${rowOf(result, 'gearCount').state}`
+
+  test.each([
+    ['its end is seen', gearing(SIX, WHOLE), '6 trusted'],
+    ['the graph agrees', gearing(SIX, { endSeen: false, graphLines: 6 }), '6 trusted'],
+    ['it ends, and a tall gear is off the graph', gearing(SIX, { endSeen: true, graphLines: 5 }), '6 trusted'],
+    ['no gearbox is longer', gearing(TEN, IN_PART), '10 trusted'],
+    ['its last rows have labels alone', { ...gearing(SIX, WHOLE), unread: ['gear7'] }, '7 trusted'],
+    ['nothing shows its end', gearing(SIX, IN_PART), '6 doubtful'],
+    ['the graph has more lines', gearing(SIX, { endSeen: true, graphLines: 8 }), '8 doubtful'],
+  ])('when %s', (_, shot, count) => {
+    expect(countOf(review([stats(), shot]))).toBe(count)
   })
 
-  test('the halves of a list that scrolls join, unless the gears changed in between', () => {
-    expect(review([stats(), gearing([4, 3, 2]), gearing([2, 1.5, 1], 3)]).isClear).toBe(true)
-    expect(asked(review([stats(), gearing([4, 3, 2]), gearing([2.2, 1.5, 1], 3)]))).toContain('gear1 doubtful')
+  test('the player’s count settles it, and its further gears are asked for', () => {
+    const shots = [stats(), gearing(SIX, IN_PART)]
+    expect(review(shots).isClear).toBe(false)
+    expect(review(shots, { edits: typed({ gearCount: '6' }, 99) }).isClear).toBe(true)
+    expect(review(shots, { edits: typed({ gearCount: '10' }, 99) }).readout.unread).toEqual(UNREAD)
+    expect(rowOf(review(shots, { edits: typed({ gearCount: '5' }, 99) }), 'gear6').error).toBeDefined()
+    const retaken = review([...shots, gearing(TEN, WHOLE)], { edits: typed({ gearCount: '6' }, 25) })
+    expect(countOf(retaken)).toBe('10 trusted')
+  })
+
+  test.each([
+    ['ticked', installPart(SETUP, 'tenSpeed'), SIX],
+    ['known, and retaken with a doubtful digit', TEN_SPEED, [blurred(4.7), ...SIX.slice(1)]],
+  ])('a ten-speed that was %s is not shortened by a shot of six gears', (_, setup, ratios) => {
+    const result = review([gearing(ratios, IN_PART)], owning(setup))
+    expect([countOf(result), result.isClear, result.readout.unread]).toEqual(['10 doubtful', false, UNREAD])
+  })
+
+  test('a last gear that a retake lacks is dropped only if the list plainly ends above it', () => {
+    const after = (retake) => review([stats(), gearing([4, 3, 2, 1], WHOLE), retake])
+    expect(asked(after(gearing([4, 3, 2], IN_PART)))).toEqual(['gear4 doubtful'])
+    expect(asked(after(gearing([3.5, 2.5, 2], IN_PART)))).toEqual(['gear4 blank', 'gearCount doubtful'])
+    const shorter = after(gearing([4, 3, 2], WHOLE))
+    expect([countOf(shorter), valueOf(shorter, 'gear4'), shorter.isClear]).toEqual(['3 trusted', undefined, true])
+  })
+
+  test('the halves of a list that scrolls join in any order, unless the gears changed in between', () => {
+    const [top, bottom] = [gearing([4, 3, 2], IN_PART), gearing([2, 1.5, 1], WHOLE, 3)]
+    for (const shots of [[top, bottom], [bottom, top], [top, bottom, top]]) {
+      expect([review([stats(), ...shots]).isClear, countOf(review(shots))]).toEqual([true, '5 trusted'])
+    }
+    expect(asked(review([stats(), top, gearing([2.2, 1.5, 1], WHOLE, 3)]))).toContain('gear1 doubtful')
+  })
+
+  test('typed gears must fall, and say nothing of how many there are', () => {
+    const errors = (values: object, more = {}) =>
+      review([], { edits: typed(values, 1), ...more }).others.flatMap(({ error }) => error ? errorText(error) : [])
+    expect(errors({ gear1: '1.0', gear2: '2.5', gear5: '4.0' })).toEqual([
+      'Number of gears is missing.',
+      '2nd gear must be lower than the gear before it, which is 1.00.',
+      '5th gear must be lower than the gear before it, which is 2.50.',
+    ])
+    expect(errors({ gearCount: '6', gear1: '3', gear2: '2' })).toEqual([])
+    expect(errors({ gear3: '1.9' }, { owned: OWNED })).toEqual([])
+    expect(errors({ gear3: '2.9' }, { owned: OWNED })).toEqual([expect.stringMatching(/^3rd gear must be lower/)])
   })
 })
 
@@ -267,13 +367,6 @@ describe('unread shots', () => {
     expect(review([stats(), poor]).problems).toMatchObject([{ kind: 'poorPhoto', cause: 'tooBright' }])
     expect(told(review([stats(), poor, bars(20, 30)]))).toEqual([])
     expect(told(review([stats(), poor], { edits: typed({ antirollFront: '20' }, 99) }))).toEqual([])
-  })
-
-  test('a cause is told even where no value is open, since it may hide gears', () => {
-    const shots = [stats(), { ...gearing([4, 3, 2]), cause: 'cutOff' }]
-    expect([told(review(shots)), review(shots).doubtfulGearCount]).toEqual([['1 poorPhoto'], 3])
-    expect(told(review(shots, { answers: [answer('poorPhoto', '1')] }))).toEqual([])
-    expect(review([...shots, gearing([4, 3, 2, 1])]).isClear).toBe(true)
   })
 })
 
@@ -335,18 +428,8 @@ describe('edits', () => {
     expect(valueOf(review([stats({ weightKg: 1218 }, CIVIC)], { edits }), 'weightKg')).toBe(1218)
   })
 
-  test('typed gears must fall, with no gap', () => {
-    const errors = (values: object, more = {}) =>
-      review([], { edits: typed(values, 1), ...more }).others.flatMap(({ error }) => error ? errorText(error) : [])
-    expect(errors({ gear1: '1.0', gear2: '2.5', gear5: '4.0' })).toEqual([
-      '2nd gear must be lower than the gear before it, which is 1.00.',
-      '3rd gear is missing, though a higher gear is filled in.',
-      '4th gear is missing, though a higher gear is filled in.',
-      '5th gear must be lower than the gear before it, which is 2.50.',
-    ])
-    expect(errors({ gear1: '3', gear2: '2' })).toEqual([])
-    expect(errors({ gear3: '1.9' }, { owned: OWNED })).toEqual([])
-    expect(errors({ gear3: '2.9' }, { owned: OWNED })).toEqual([expect.stringMatching(/^3rd gear must be lower/)])
+  test('another game brings its own class', () => {
+    expect(valueOf(review([stats()], { edits: typed({ game: 'fh5' }, 99) }), 'piClass')).toBe('A')
   })
 })
 

@@ -12,8 +12,8 @@ import { z } from 'zod'
 import { TUNE_STYLES, type TuneStyle } from '../styles/names'
 import type { CarFigures, Units } from '../setup/types'
 import { parseOrThrow, InputError } from './error'
-import { FIGURE_SCHEMAS, type MeasureKey, measureSchema, quantityOf, stripSchema } from './fields'
-import { typedChoice, typedNumber, typedObject } from './schemas'
+import { FIGURE_SCHEMAS, gearCountSchema, type MeasureKey, measureSchema, quantityOf, stripSchema } from './fields'
+import { typedChoice, typedObject } from './schemas'
 
 /** A car as typed into a file. What is left out can come from photos. */
 export interface TypedCar {
@@ -36,7 +36,7 @@ const BY_MEASURE = Object.fromEntries(MEASURE_KEYS.map((field) => [field, z.unkn
 const byMeasure = typedObject(BY_MEASURE, () => true)
 const CAR_SHAPE = z.object({
   ...FIGURE_SCHEMAS,
-  gears: typedNumber({ range: { min: 1, max: GEAR_KEYS.length }, whole: true }),
+  gears: gearCountSchema,
   keep: z.unknown(),
   values: byMeasure,
   units: byMeasure,

@@ -7,6 +7,7 @@ import {
   FIGURE_UNIT_SIZES,
   type FigureUnit,
   GAMES,
+  GEAR_KEYS,
   isConvertedFigure,
   isSliderKey,
   PI_CLASSES,
@@ -57,6 +58,8 @@ export const FIGURE_SCHEMAS = {
   piValue: typedNumber({ range: FIGURE_RANGES.piValue, whole: true }),
 }
 
+export const gearCountSchema = typedNumber({ range: { min: 1, max: GEAR_KEYS.length }, whole: true })
+
 export const stripSchema = typedNumber({ range: STRIP_RANGE_M, suffix: 'm' })
 
 /** The rule of a measure typed in a unit. */
@@ -81,7 +84,7 @@ const schemaOf = (field: FieldKey | 'stripM', unit: Unit | FigureUnit | undefine
   if (isConvertedFigure(field) && unit) {
     return figureSchema(field, unit as FigureUnit)
   }
-  return field === 'stripM' ? stripSchema : FIGURE_SCHEMAS[field]
+  return { ...FIGURE_SCHEMAS, gearCount: gearCountSchema, stripM: stripSchema }[field]
 }
 
 /**

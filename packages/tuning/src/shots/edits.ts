@@ -7,7 +7,7 @@ import {
   piClassOf,
   type Unit,
 } from '@ctc/contract'
-import { pickBy } from 'es-toolkit'
+import { difference, pickBy } from 'es-toolkit'
 import type { InputError } from '../input/error'
 import { parseField } from '../input/fields'
 import type {
@@ -22,10 +22,10 @@ import type {
   ReadShot,
   ShotProblem,
 } from './types'
-import { carNameOf, namesDiffer, typedNameFits } from './carName'
+import { carNameOf, namesDiffer } from './carName'
 import { pageOfField } from './fieldList'
-import { editField } from './merge'
-import { type Reading, readingsDiffer } from './sheets'
+import { editField, withReading } from './merge'
+import { type Reading, readingIn, readingsDiffer } from './sheets'
 import { answeredAtMs } from './sorting'
 
 export type FieldErrors = Partial<Record<FieldKey, InputError>>
@@ -53,7 +53,7 @@ export const editsForCar = <Shot extends CapturedShot>(
     return { edits, choice: choice ?? undefined, problems: [] }
   }
   const isSameCar = shots.some((each) => answeredAtMs(answers, 'typedBefore', each) > 0)
-    || (!!choice && !!carName && typedNameFits({ text: choice.typedName }, carName))
+    || (!!choice && !!carName && !namesDiffer({ text: choice.typedName }, carName))
   const isLeftOver = (stamp: EditStamp) => !stamp.carName && stamp.atMs < shots[0].takenAtMs && !isSameCar
   const isForOtherCar = (stamp: EditStamp) => !!stamp.carName && !!carName && namesDiffer(stamp.carName, carName)
   const isMeant = (stamp: EditStamp) => !isForOtherCar(stamp) && !isLeftOver(stamp)
@@ -73,15 +73,18 @@ const standingOf = (field: FieldKey, edit: FieldEdit, shots: ReadShot<CapturedSh
   const unseen = shots.filter(({ readAtMs }) => readAtMs > edit.atMs)
   const onPage = unseen.filter(({ readout }) => readout.pageType === pageOfField(field))
   if (!hasText(edit)) {
-    return onPage.some(({ readout }) => readout.fields[field]) ? 'replaced' : 'stands'
+    return onPage.some(({ readout }) => readingIn(readout, field)) ? 'replaced' : 'stands'
   }
 
-  const seen = shots.filter((shot) => !unseen.includes(shot)).flatMap(({ readout }) => readout.fields[field] ?? [])
+  const seen = difference(shots, unseen).flatMap(({ readout }) => readingIn(readout, field) ?? [])
   const isNews = (reading: Reading, among: Reading[]) => among.every((other) => readingsDiffer(field, other, reading))
   const retakes = onPage.filter(({ takenAtMs }) => takenAtMs > edit.atMs)
-  const isReplaced = retakes.some(({ readout: { fields: { [field]: reading }, locked } }) => reading
-    ? isTrusted(reading) && isNews(reading, seen.filter(isTrusted))
-    : isSliderKey(field) && locked.includes(field))
+  const isReplaced = retakes.some(({ readout }) => {
+    const reading = readingIn(readout, field)
+    return reading
+      ? isTrusted(reading) && isNews(reading, seen.filter(isTrusted))
+      : isSliderKey(field) && readout.locked.includes(field)
+  })
   if (isReplaced) {
     return 'replaced'
   }
@@ -89,7 +92,7 @@ const standingOf = (field: FieldKey, edit: FieldEdit, shots: ReadShot<CapturedSh
   const parsed = parseField(field, edit.text, edit)
   const typed = 'value' in parsed ? [{ ...parsed, unit: unitKept(field, edit), confidence: 1 } as Reading] : []
   const contradicts = (shot: ReadShot<CapturedShot>) => {
-    const reading = shot.readout.fields[field]
+    const reading = readingIn(shot.readout, field)
     if (!reading) {
       return retakes.includes(shot) && field !== 'game'
     }
@@ -99,9 +102,6 @@ const standingOf = (field: FieldKey, edit: FieldEdit, shots: ReadShot<CapturedSh
 }
 
 type Applied = { readout: MergedReadout, error?: InputError }
-
-const withReading = (readout: MergedReadout, field: FieldKey, changed: object): MergedReadout =>
-  ({ ...readout, fields: { ...readout.fields, [field]: { ...readout.fields[field], ...changed } } })
 
 /** Digits that were read stay as sure as they were, but must be possible in their new unit. */
 const withUnit = (readout: MergedReadout, field: FieldKey, unit: Unit | undefined): Applied => {
@@ -125,7 +125,7 @@ const withEdit = (readout: MergedReadout, field: FieldKey, edit: FieldEdit, isDo
   return { readout: isDoubted ? withReading(edited, field, { confidence: DOUBTED_CONFIDENCE }) : edited }
 }
 
-/** A corrected PI can fall in another class than the one that was read beside it. */
+/** With a corrected PI or game, the car can be in another class than the one that was read. */
 const withClassOfPi = (readout: MergedReadout): MergedReadout => {
   const { game, piValue } = readout.fields
   return game && piValue ? editField(readout, 'piClass', piClassOf(game.value, piValue.value)) : readout
@@ -150,9 +150,6 @@ export const applyEdits = (
       ({ readout, error: errors[field] } = withEdit(readout, field, edit, verdict === 'doubted'))
     }
   }
-  return {
-    readout: hasText(standing.piValue) && !standing.piClass ? withClassOfPi(readout) : readout,
-    standing,
-    errors,
-  }
+  const isReclassed = [standing.piValue, standing.game].some(hasText) && !standing.piClass
+  return { readout: isReclassed ? withClassOfPi(readout) : readout, standing, errors }
 }

@@ -7,7 +7,7 @@ export const NEEDED_FIGURES: FieldKey[] = [...SPECS, 'drivetrain']
 /** A page's fields, in Review's order. The name is left out, since choosing the car settles it. */
 export const fieldsOn = (page: PageType): FieldKey[] => page === 'stats'
   ? [...NEEDED_FIGURES, 'game', 'piValue', 'piClass', 'tires']
-  : [...factsOn(page), ...PANEL_FIGURES[page] ?? []]
+  : [...page === 'gearing' ? ['gearCount' as const] : [], ...factsOn(page), ...PANEL_FIGURES[page] ?? []]
 
 const PAGES = new Map(PAGE_TYPES.flatMap((page) => fieldsOn(page).map((field) => [field, page] as const)))
 

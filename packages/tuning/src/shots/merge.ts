@@ -75,6 +75,10 @@ export const mergeReadouts = (shots: Readout[]): MergedReadout => {
   }
 }
 
+/** The readout with some of one field's reading changed. */
+export const withReading = (readout: MergedReadout, field: FieldKey, changed: Partial<NumberField>): MergedReadout =>
+  ({ ...readout, fields: { ...readout.fields, [field]: { ...readout.fields[field], ...changed } } })
+
 /** Corrects a field with a checked value, or clears it. The knob stays, since it is the digits that were misread. */
 export const editField = (
   merged: MergedReadout,

@@ -12,11 +12,19 @@ import type {
   ShotProblem,
 } from './types'
 import { applyEdits, editsForCar, hasText } from './edits'
-import { doubtfulGearCount, gearErrors } from './gears'
-import { editField, mergeReadouts, piOf } from './merge'
+import { gearErrors } from './gears'
+import { editField, mergeReadouts, piOf, withReading } from './merge'
 import { blocksSave, expectedSliders, isUnanswered, rowsOf } from './rows'
 import { sheetOf, SPECS } from './sheets'
-import { answeredAtMs, sortByAgreement, sortByBuild, sortByCar, sortByDrivetrain, sortByGarage } from './sorting'
+import {
+  answeredAtMs,
+  sortByAge,
+  sortByAgreement,
+  sortByBuild,
+  sortByCar,
+  sortByDrivetrain,
+  sortByLooks,
+} from './sorting'
 import { partsFirstOf, stockOf } from './stock'
 
 const isRead = <Shot extends CapturedShot>(shot: Shot): shot is ReadShot<Shot> => shot.readout !== null
@@ -33,7 +41,8 @@ const sortShots = <Shot extends CapturedShot>(capture: Capture<Shot>) => {
   const statsOf = (shots: ReadShot<Shot>[]) =>
     applyEdits(mergeShots(shotsOf('stats', shots)), meant.edits, shotsOf('stats', shots))
 
-  const current = sortByGarage(ofCar.kept, capture)
+  const alike = sortByLooks(ofCar.kept, capture)
+  const current = sortByAge(alike.kept, capture)
   const { readout: { fields: { piValue } }, standing } = statsOf(current.kept)
   const ofBuild = sortByBuild(current.kept, capture, hasText(standing.piValue) ? piValue?.value : undefined)
   const agreed = sortByAgreement(ofBuild.kept, capture)
@@ -44,8 +53,16 @@ const sortShots = <Shot extends CapturedShot>(capture: Capture<Shot>) => {
     ...meant,
     carName: ofCar.carName,
     used: fitting.kept,
-    problems: [ofCar, current, ofBuild, agreed, fitting, meant].flatMap(({ problems }) => problems),
+    problems: [ofCar, alike, current, ofBuild, agreed, fitting, meant].flatMap(({ problems }) => problems),
   }
+}
+
+/** A list that was seen in part does not shorten the garage car's gearbox, unless the player says so. */
+const withKnownGearbox = (merged: MergedReadout, { owned }: Capture): MergedReadout => {
+  const [{ gearCount }, known = 0] = [merged.fields, owned?.setup.gearCount]
+  return gearCount && !isTrusted(gearCount) && gearCount.value < known
+    ? withReading(merged, 'gearCount', { value: known })
+    : merged
 }
 
 /** A sure match starts out chosen, so that saving confirms it. With no match, the name that was read is offered. */
@@ -86,17 +103,10 @@ const withoutDoubtfulKnobs = (fields: Fields): Fields =>
   ) as Fields
 
 /** The fault that the reader saw in a photo, until a retake or the player has made up for it. */
-const causeOf = (
-  shot: ReadShot<CapturedShot>,
-  used: ReadShot<CapturedShot>[],
-  toCheck: ReviewRow[],
-): Cause | undefined => {
-  const { pageType, fields, cause } = shot.readout
-  const asked = toCheck.filter((row) => row.shot === shot && row.field !== 'game' && row.state !== 'stock')
-  const [ofOpenRow] = asked.filter(isUnanswered).flatMap(({ field }) => fields[field]?.cause ?? cause ?? [])
-  // With no row to show for it, the fault may have hidden rows that nothing asks for, such as the last gears.
-  return ofOpenRow ?? (asked.length === 0 && shot === last(shotsOf(pageType, used)) ? cause : undefined)
-}
+const causeOf = (shot: ReadShot<CapturedShot>, toCheck: ReviewRow[]): Cause | undefined => toCheck
+  .filter((row) => row.shot === shot && row.field !== 'game' && isUnanswered(row))
+  .flatMap(({ field }) => shot.readout.fields[field]?.cause ?? shot.readout.cause ?? [])
+  .at(0)
 
 /** What is wrong with the shots that are used, for as long as it leaves something open. */
 const shortcomings = <Shot extends CapturedShot>(
@@ -118,8 +128,8 @@ const shortcomings = <Shot extends CapturedShot>(
     if (shot === newestBadge && piValue !== undefined && isNewBuild) {
       return [{ kind: 'newBuild', shot, piValue }]
     }
-    const cause = causeOf(shot, used, toCheck)
-    return cause && !answeredAtMs(answers, 'poorPhoto', shot) ? [{ kind: 'poorPhoto', shot, cause }] : []
+    const cause = causeOf(shot, toCheck)
+    return cause ? [{ kind: 'poorPhoto', shot, cause }] : []
   })
 }
 
@@ -130,7 +140,7 @@ const shortcomings = <Shot extends CapturedShot>(
 export const reviewCapture = <Shot extends CapturedShot>(capture: Capture<Shot>): CaptureReview<Shot> => {
   const { shots, owned } = capture
   const { used, carName, edits, choice, problems: misfits } = sortShots(capture)
-  const merged = mergeShots(used)
+  const merged = withKnownGearbox(mergeShots(used), capture)
   const { listed, typedName } = chooseCar(merged, choice, capture)
   const { readout: typed, standing, errors } = applyEdits({ ...merged, listed }, edits, used)
   const edited = withStockFigures(typed, standing, shotsOf('stats', used), capture)
@@ -145,7 +155,6 @@ export const reviewCapture = <Shot extends CapturedShot>(capture: Capture<Shot>)
     : [])
   const problems = [...failures, ...misfits, ...shortcomings(used, toCheck, capture)]
   const waiting = shots.filter(({ readout, failure }) => !readout && !failure)
-  const gearCount = doubtfulGearCount(edited, used, owned?.setup)
   const isTypedOn = (page: PageType) => rows.some((row) => row.page === page && row.isTyped)
 
   return {
@@ -165,11 +174,9 @@ export const reviewCapture = <Shot extends CapturedShot>(capture: Capture<Shot>)
     edits,
     choice,
     typedName,
-    doubtfulGearCount: gearCount,
     partsFirst: !owned && merged.pages.includes('stats') ? partsFirstOf(edited) : undefined,
     isClear: used.length > 0
       && waiting.length + problems.length === 0
-      && gearCount === undefined
       && Boolean(owned ?? listed ?? typedName?.trim())
       && !toCheck.some((row) => isUnanswered(row) || row.state === 'stock')
       && !others.some(blocksSave),

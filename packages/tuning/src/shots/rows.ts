@@ -2,7 +2,6 @@ import {
   DEFAULT_FIGURE_UNITS,
   DEFAULT_UNITS,
   type FieldKey,
-  GEAR_KEYS,
   isConvertedFigure,
   isSliderKey,
   isTrusted,
@@ -14,13 +13,11 @@ import {
 } from '@ctc/contract'
 import { last, partition, sortBy } from 'es-toolkit'
 import { quantityOf } from '../input/fields'
-import { highestGear, slidersOf } from '../sliders'
+import { slidersOf } from '../sliders'
 import type { Capture, CapturedShot, FieldEdits, MergedReadout, ReadShot, ReviewRow } from './types'
 import { type FieldErrors, hasText } from './edits'
 import { fieldsOn, NEEDED_FIGURES } from './fieldList'
-import { gearsToAskFor } from './gears'
 import { textOf } from './printing'
-import { rowsScrolledAway, sheetOf, sheetsDiffer, slidersShown } from './sheets'
 
 export interface RowSources<Shot extends CapturedShot> {
   capture: Capture<Shot>
@@ -41,12 +38,12 @@ const drivetrainOf = ({ edited, capture }: RowSources<CapturedShot>) =>
 
 /** The sliders that these pages must have open. While the drivetrain is unknown, that is no differential. */
 export const expectedSliders = (pages: PageType[], sources: RowSources<CapturedShot>): SliderKey[] => {
-  const { merged, capture: { owned } } = sources
+  const { merged, edited, capture: { owned } } = sources
   const drivetrain = drivetrainOf(sources)
-  const isSameGearbox = owned && !sheetsDiffer(sheetOf(owned.setup), merged, GEAR_KEYS)
-  const known = [...merged.locked, ...isSameGearbox ? rowsScrolledAway(merged) : []]
-  return slidersOf(drivetrain ?? 'AWD', Math.max(1, highestGear(slidersShown(merged)))).filter((field) =>
-    pages.includes(SLIDERS[field].page) && !known.includes(field) && (drivetrain || SLIDERS[field].page !== 'diff'))
+  const gearCount = edited.fields.gearCount?.value ?? owned?.setup.gearCount ?? 1
+  return slidersOf(drivetrain ?? 'AWD', gearCount).filter((field) => pages.includes(SLIDERS[field].page)
+    && !merged.locked.includes(field)
+    && (drivetrain || SLIDERS[field].page !== 'diff'))
 }
 
 /** A garage car has its figures already, unless its stats page shows another build. */
@@ -65,13 +62,13 @@ const expectedFigures = (
 
 /** The fields that should have been read. All of a page whose photo failed are among them. */
 const expectedFields = (sources: RowSources<CapturedShot>): FieldKey[] => {
-  const { capture, merged, edited } = sources
+  const { capture, merged } = sources
   const failedPages = capture.shots.flatMap(
     ({ readout, failure, askedPage }) => (!readout && failure && askedPage) || [],
   )
   const pages = [...merged.pages, ...failedPages]
-  const gears = pages.includes('gearing') && !merged.pages.includes('gearing') ? gearsToAskFor(edited) : []
-  return [...expectedFigures(sources, pages), ...expectedSliders(pages, sources), ...gears]
+  const gearbox: FieldKey[] = pages.includes('gearing') ? ['gearCount'] : []
+  return [...expectedFigures(sources, pages), ...expectedSliders(pages, sources), ...gearbox]
 }
 
 /** The unit that the player chose, or the photo's, or the garage car's, or that of Settings. */
@@ -137,12 +134,12 @@ const rowOf = <Shot extends CapturedShot>(
 export const rowsOf = <Shot extends CapturedShot>(
   sources: RowSources<Shot>,
 ): { toCheck: ReviewRow<Shot>[], others: ReviewRow<Shot>[] } => {
-  const { merged, edits } = sources
+  const { capture, merged, edited, edits } = sources
   const expected = expectedFields(sources)
   const drivetrain = drivetrainOf(sources)
-  const sliders = drivetrain ? slidersOf(drivetrain) : []
+  const sliders = slidersOf(drivetrain ?? 'AWD', edited.fields.gearCount?.value ?? capture.owned?.setup.gearCount)
   const canBeTyped = ({ field, page }: ReviewRow) =>
-    page === 'diff' ? sliders.some((slider) => slider === field) : !NOT_TYPED.includes(field)
+    isSliderKey(field) ? sliders.includes(field) && (!!drivetrain || page !== 'diff') : !NOT_TYPED.includes(field)
   const isListed = (row: ReviewRow) => row.state !== 'blank' || row.confidence !== undefined || canBeTyped(row)
   const isToCheck = ({ field, state }: ReviewRow) =>
     (merged.fields[field] ? !isTrusted(merged.fields[field]) : expected.includes(field))

@@ -97,6 +97,30 @@ export const rowsScrolledAway = (shot: Sheet): SliderKey[] => {
   return first > rows.indexOf('gear1') ? rows.slice(0, first) : []
 }
 
+/** How many gears a shot shows the car to have. Unless the list's end or the graph bears it out, there may be more. */
+const gearCountIn = (shot: Readout): NumberField | undefined => {
+  const { endSeen = !shot.cause, graphLines = 0 } = shot.gearList ?? {}
+  const rows = highestGear([...slidersShown(shot), ...shot.unread ?? []])
+  const isSure = rows === GEAR_KEYS.length || rows === graphLines || (endSeen && rows > graphLines)
+  return rows > 0 ? { value: Math.max(rows, graphLines), confidence: isSure ? 1 : DOUBTED_CONFIDENCE } : undefined
+}
+
+/** What one shot says of a field. */
+export const readingIn = (shot: Readout, field: FieldKey): Reading | undefined =>
+  field === 'gearCount' ? gearCountIn(shot) : shot.fields[field]
+
+const doubted = <T extends Reading>(reading: T): T =>
+  ({ ...reading, confidence: Math.min(reading.confidence, DOUBTED_CONFIDENCE) })
+
+/** A shot of part of the list leaves the count as it was, unless its gears are another gearbox's. */
+const gearCountAfter = (older: Sheet, shot: Readout): NumberField | undefined => {
+  const [before, after] = [older.fields.gearCount, gearCountIn(shot)]
+  if (!before || isTrusted(after) || (after && after.value > before.value)) {
+    return after
+  }
+  return sheetsDiffer(older, shot, GEAR_KEYS) ? doubted(before) : before
+}
+
 /** The newer reading wins, unless it is doubtful and the older is surer. */
 export const overlay = (older: Fields, newer: Fields): Fields => ({
   ...older,
@@ -145,9 +169,11 @@ const newerOf = (field: FieldKey, before: Reading | undefined, after: Reading, h
 const withShot = (older: PageSheet, shot: Readout): PageSheet => {
   const facts = factsOn(shot.pageType)
   const hasChanged = sheetsDiffer(older, shot, facts)
-  const fields: Partial<Record<FieldKey, Reading>> = {}
+  const gearCount = shot.pageType === 'gearing' ? gearCountAfter(older, shot) : undefined
+  const gone: FieldKey[] = isTrusted(gearCount) ? GEAR_KEYS.slice(gearCount?.value) : []
+  const fields: Partial<Record<FieldKey, Reading>> = { ...gearCount && { gearCount } }
   const locked = [...shot.locked]
-  for (const field of facts.filter((each) => !isLocked(shot, each))) {
+  for (const field of facts.filter((each) => !isLocked(shot, each) && !gone.includes(each))) {
     const [before, after] = [older.fields[field], shot.fields[field]]
     if (after) {
       fields[field] = newerOf(field, before, after, hasChanged)
@@ -155,8 +181,7 @@ const withShot = (older: PageSheet, shot: Readout): PageSheet => {
     }
     const fate = before || isLocked(older, field) ? fateOf(field, older, shot, hasChanged) : 'drop'
     if (fate !== 'drop' && before) {
-      const doubted = { ...before, confidence: Math.min(before.confidence, DOUBTED_CONFIDENCE) }
-      fields[field] = fate === 'keep' ? before : doubted
+      fields[field] = fate === 'keep' ? before : doubted(before)
     } else if (fate !== 'drop') {
       locked.push(field as SliderKey)
     }

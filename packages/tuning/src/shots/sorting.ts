@@ -1,16 +1,7 @@
-import {
-  type Drivetrain,
-  type FieldKey,
-  isTrusted,
-  PAGE_TYPES,
-  type SliderKey,
-  SLIDERS,
-  slidersOn,
-} from '@ctc/contract'
+import { type Drivetrain, type FieldKey, isTrusted, PAGE_TYPES, SLIDERS, slidersOn } from '@ctc/contract'
 import { last, memoize, sortBy } from 'es-toolkit'
 import { pagesTouchedBy } from '../parts/advice'
-import { conflict } from '../setup/figures'
-import { slidersOf, unitOf } from '../sliders'
+import { slidersOf } from '../sliders'
 import type { SetupState } from '../setup/types'
 import type {
   Capture,
@@ -22,9 +13,10 @@ import type {
   ShotAnswer,
   ShotProblem,
 } from './types'
-import { carNameOf, namesDiffer, typedNameFits } from './carName'
+import { carNameOf, namesDiffer } from './carName'
 import { piOf } from './merge'
-import { factsOn, knobMoved, sheetOf, sheetsDiffer, slidersShown } from './sheets'
+import { factsOn, knobMoved, sheetsDiffer, slidersShown } from './sheets'
+import { isStray } from './strays'
 
 /** The shots that pass a test, and why each of the others does not. */
 interface Sorted<Shot> {
@@ -72,8 +64,7 @@ export const sortByCar = <Shot extends CapturedShot>(
   const best = (some: typeof named) => last(sortBy(some, ['chosenAtMs', ({ name }) => support(name)]))?.name
 
   const base = owned?.name ?? best(statsOrAll(named))
-  const fits = (name: CarName) =>
-    !base || (owned && !base.listId ? typedNameFits(base, name) : !namesDiffer(base, name))
+  const fits = (name: CarName) => !base || !namesDiffer(base, name)
   // A loose name fits several cars, of which only one can be this.
   const sureName = best(named.filter(({ name }) => name.listId && fits(name)))
   // Choosing a new car's stats page changes the car. For any other shot, the player says that it is the same car.
@@ -110,30 +101,29 @@ export const snapshotOf = ({ car, values, knobs, unconfirmed, installed }: Setup
 
 const isNamed = ({ readout }: ReadShot<unknown>) => carNameOf(readout) !== undefined
 
-/** With no name to go by, other figures may mean another car, and so may other values in other units. */
-const isUnlike = (shot: ReadShot<CapturedShot>, setup: SetupState): boolean => {
-  const { readout } = shot
-  const isInOtherUnit = (field: SliderKey) => conflict(readout.fields[field]?.unit, unitOf(setup.units, field))
-  const telling = isStats(shot) ? factsOn('stats') : slidersShown(readout).filter(isInOtherUnit)
-  return !isNamed(shot) && sheetsDiffer(sheetOf(setup), readout, telling)
-}
-
-/** Keeps the shots that can be of the garage car as it is now. */
-export const sortByGarage = <Shot extends CapturedShot>(
+/** Keeps the shots that were taken since their page last changed on the garage car. */
+export const sortByAge = <Shot extends CapturedShot>(
   shots: ReadShot<Shot>[],
   { owned, answers }: Capture<Shot>,
 ): Sorted<Shot> => {
   const carIs = owned && snapshotOf(owned.setup)
   return sift(shots, (shot) => {
     const { carWas, readout: { pageType } } = shot
-    const faults = {
-      outdated: carIs && carWas && carWas[pageType] !== carIs[pageType],
-      unnamed: owned && isUnlike(shot, owned.setup),
-    }
-    const kind = (['outdated', 'unnamed'] as const).find(
-      (each) => faults[each] && !answeredAtMs(answers, each, shot),
-    )
-    return kind && { kind, shot }
+    const isOutdated = carIs && carWas && carWas[pageType] !== carIs[pageType]
+    return isOutdated && !answerOf(answers, 'outdated', shot) ? { kind: 'outdated', shot } : undefined
+  })
+}
+
+/** Keeps the shots that name the car, and those without a name that look like it. */
+export const sortByLooks = <Shot extends CapturedShot>(
+  shots: ReadShot<Shot>[],
+  { owned, answers }: Capture<Shot>,
+): Sorted<Shot> => {
+  // A new car is whatever its stats page shows.
+  const sure = shots.filter((shot) => isNamed(shot) || (!owned && isStats(shot))).map(({ readout }) => readout)
+  return sift(shots, (shot) => {
+    const isUnlike = !sure.includes(shot.readout) && isStray(shot.readout, sure, owned?.setup)
+    return isUnlike && !answerOf(answers, 'unnamed', shot) ? { kind: 'unnamed', shot } : undefined
   })
 }
 

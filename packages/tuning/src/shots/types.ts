@@ -35,6 +35,8 @@ export interface CarName {
   text: string
   /** Its entry in the car lists, where that is sure. */
   listId?: string
+  /** Where its letters were unclear, the entries that it is like. */
+  mayBe?: string[]
 }
 
 /** A garage car's pages at one moment, each as a text that differs once the page has been changed. */
@@ -95,7 +97,7 @@ type ProblemDetail<Shot>
     | { kind: 'otherBuild', piValue: number }
     /** Left out: its differential is another drivetrain's. */
     | { kind: 'otherDrivetrain' }
-    /** Left out: it names no car, and has other figures or units than the garage car. */
+    /** Left out: it names no car, and has other figures or units than the car in hand. */
     | { kind: 'unnamed' }
     /** Left out: its page was changed on the garage car after it was taken. */
     | { kind: 'outdated' }
@@ -107,7 +109,7 @@ type ProblemDetail<Shot>
     | { kind: 'typedBefore' }
     /** Used, but power and weight are on the panel's other view. */
     | { kind: 'ratings' }
-    /** Used, but values may be missing or doubtful for this cause. */
+    /** Used, but values are missing or doubtful for this cause. */
     | { kind: 'poorPhoto', cause: Cause }
 
 export type ShotProblem<Shot = CapturedShot> = ProblemDetail<Shot> & { shot: Shot }
@@ -184,8 +186,6 @@ export interface CaptureReview<Shot = CapturedShot> {
   choice?: CarChoice
   /** The name to save, if no listed car is chosen. */
   typedName?: string
-  /** Set where the gearbox may have more gears than were read or typed. */
-  doubtfulGearCount?: number
   /** Why a new car's tabs are better shot once its parts are on, which would reset them. */
   partsFirst?: 'stock' | 'padlocks'
   /** Every shot is read and used, and nothing is left to ask. */

@@ -51,7 +51,7 @@ export const ADVICE_TEXT = {
   INPUT_BEYOND_GEARS: '%{field} has a value, but "gears" says that the car has only %{gears}.',
   INPUT_STRIP_UNUSED: '%{field} is only for the dragCustom style.',
   INPUT_GEAR_ORDER: '%{field} must be lower than the gear before it, which is %{before}.',
-  INPUT_GEAR_GAP: '%{field} is missing, though a higher gear is filled in.',
+  INPUT_NO_SUCH_GEAR: '%{field} is beyond the number of gears, which is %{gears}.',
   INPUT_ENDS_REVERSED: '%{field}: the left end must be lower than the right end.',
   INPUT_GEAR_NO_ROOM: '%{field} leaves no room for the other gears: each must be lower than the one before.',
   INPUT_ENDS_EXCLUDE: '%{field} is now %{value}, which is not between those ends.',

@@ -52,6 +52,7 @@ export const LABEL_TEXT = {
   FIELD_STRIP_M: 'Strip length',
   FIELD_TIRE_PRESSURE_FRONT: 'Front tire pressure',
   FIELD_TIRE_PRESSURE_REAR: 'Rear tire pressure',
+  FIELD_GEAR_COUNT: 'Number of gears',
   FIELD_FINAL_DRIVE: 'Final drive',
   FIELD_GEAR1: '1st gear',
   FIELD_GEAR2: '2nd gear',
