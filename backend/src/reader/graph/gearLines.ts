@@ -24,6 +24,8 @@ export interface AnchoredPlot {
 export interface TopGear {
   end: number
   isConfirmed: boolean
+  /** How many gears' lines were found. A tall gear's may lie wholly beyond the axis. */
+  lines: number
   /** The measured ratios of gears that are drawn but whose rows were not seen, such as under glare. */
   unlistedRatios: number[]
 }
@@ -97,13 +99,14 @@ const endsAfter = (anchored: AnchoredPlot, from: number, expected: number): numb
  */
 const followLines = (anchored: AnchoredPlot, gears: Ratios): TopGear | undefined => {
   const ends = [anchored.first.end, ...endsAfter(anchored, anchored.first.end, gears.length - 1)]
-  const end = ends[ends.length - 1]
-  if (ends.length >= gears.length) {
-    return { end, isConfirmed: gears.length ? ends.length === gears.length : end < LAST_CLEAR_END, unlistedRatios: [] }
+  const lines = ends.length
+  const end = ends[lines - 1]
+  if (lines >= gears.length) {
+    return { end, lines, isConfirmed: gears.length ? lines === gears.length : end < LAST_CLEAR_END, unlistedRatios: [] }
   }
-  const [lastSeenRatio, topRatio] = [gears[ends.length - 1], gears[gears.length - 1]]
+  const [lastSeenRatio, topRatio] = [gears[lines - 1], gears[gears.length - 1]]
   return lastSeenRatio && topRatio
-    ? { end: (end * lastSeenRatio) / topRatio, isConfirmed: false, unlistedRatios: [] }
+    ? { end: (end * lastSeenRatio) / topRatio, lines, isConfirmed: false, unlistedRatios: [] }
     : undefined
 }
 
@@ -128,6 +131,7 @@ const fitRatios = (anchored: AnchoredPlot, ratios: number[]): TopGear | undefine
   const unlistedEnds = endsAfter(anchored, end, 0).slice(0, GEAR_KEYS.length - ratios.length)
   return {
     end: unlistedEnds.at(-1) ?? end,
+    lines: contrastsAt(end).length + unlistedEnds.length,
     isConfirmed: unlistedEnds.length === 0,
     unlistedRatios: unlistedEnds.map((unlistedEnd) => lastRatio * end / unlistedEnd),
   }

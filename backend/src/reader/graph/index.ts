@@ -17,6 +17,14 @@ export interface GearingTab {
   readUnit: (caption: Box) => Promise<Decoded<Unit> | undefined>
 }
 
+/** What the graph shows. */
+interface GearGraph {
+  fields: Fields
+  /** Around the plot. */
+  box?: Box
+  lines?: number
+}
+
 /** A measured line is never as sure as a printed number. */
 const CONFIRMED_CONFIDENCE = 0.9
 
@@ -33,7 +41,7 @@ const unlistedGears = (listedCount: number, ratios: number[]): Fields =>
  * Reads the end of the graph's axis and top gear's speed at the limiter. The graph is the only place where a photo ties
  * ratios to speed.
  */
-export const readGearGraph = async (screen: Screen, { sliders, gears, readUnit }: GearingTab): Promise<Fields> => {
+export const readGearGraph = async (screen: Screen, { sliders, gears, readUnit }: GearingTab): Promise<GearGraph> => {
   for (const limiter of findLimiters(screen, sliders)) {
     const anchored = anchorPlot(guessPlots(screen, limiter))
     const axis = anchored && await readSpeedAxis(screen, limiter, anchored.plot.axisY)
@@ -45,8 +53,9 @@ export const readGearGraph = async (screen: Screen, { sliders, gears, readUnit }
       const [{ endSpeed: { value }, box }, unit] = [axis, speedUnit.value]
       const probability = Math.min(axis.endSpeed.probability, speedUnit.probability)
       const graphEndSpeed = { ...toField(screen, { value, probability, box }), unit }
+      const plot = { ...box, left: limiter.left, top: limiter.y - limiter.textHeight }
       if (!topGear) {
-        return { graphEndSpeed }
+        return { fields: { graphEndSpeed }, box: plot }
       }
       const topGearSpeed = {
         value: Math.round(topGear.end * value),
@@ -55,10 +64,11 @@ export const readGearGraph = async (screen: Screen, { sliders, gears, readUnit }
           graphEndSpeed.confidence,
           topGear.isConfirmed ? CONFIRMED_CONFIDENCE : DOUBTED_CONFIDENCE,
         ),
-        box: screen.placeInPhoto({ ...box, left: limiter.left, top: limiter.y - limiter.textHeight }),
+        box: screen.placeInPhoto(plot),
       }
-      return { graphEndSpeed, topGearSpeed, ...unlistedGears(gears.length, topGear.unlistedRatios) }
+      const fields = { graphEndSpeed, topGearSpeed, ...unlistedGears(gears.length, topGear.unlistedRatios) }
+      return { fields, box: plot, lines: Math.min(topGear.lines, GEAR_KEYS.length) }
     }
   }
-  return {}
+  return { fields: {} }
 }

@@ -5,7 +5,7 @@ import { type Box, enclose } from '@/reader/image/box'
 import type { Stretch } from '@/reader/numbers'
 import { refuseMotorsport } from '@/reader/refusal'
 import type { Finding, Screen } from '@/reader/screen'
-import { readMechBalance, readSpeeds } from '@/reader/tuning/performance'
+import { readGearing, readMechBalance } from '@/reader/tuning/performance'
 import { findSliders, findValues, type Printed, type Slider } from '@/reader/tuning/sliders'
 import { readValues } from '@/reader/tuning/values'
 import { isLabel } from '@/reader/tuning/wording'
@@ -71,13 +71,16 @@ export const readTuning = async (screen: Screen): Promise<Readout | undefined> =
   const { page, sliders } = found
   const region = enclose(sliders.flatMap((slider) => [rowBoxOf(slider), (slider.heading ?? slider).label.box]))
   const reading = readSliders(screen, sliders)
-  const [header, read, speeds, balance] = await Promise.all([
+  const [header, read, gearing, balance] = await Promise.all([
     readHeader(screen, region),
     reading,
-    page === 'gearing' ? readSpeeds(screen, sliders, region, reading.then(({ fields }) => fields)) : {},
+    page === 'gearing' ? readGearing(screen, sliders, region, reading.then(({ fields }) => fields)) : undefined,
     page === 'antiroll' ? readMechBalance(screen, region) : {},
     refuseMotorsport(screen, region),
   ])
-  const fields = { ...header.fields, ...read.fields, ...speeds, ...balance }
-  return areSliders(sliders, read) ? { pageType: page, ...read, fields, candidates: header.candidates } : undefined
+  const fields = { ...header.fields, ...read.fields, ...gearing?.fields, ...balance }
+  const unread = sliders.map(({ key }) => key).filter((key) => !fields[key] && !read.locked.includes(key))
+  return areSliders(sliders, read)
+    ? { pageType: page, ...read, ...gearing, fields, ...unread.length > 0 && { unread }, candidates: header.candidates }
+    : undefined
 }

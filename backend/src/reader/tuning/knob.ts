@@ -1,5 +1,6 @@
 import { cumsum, maxIndex } from 'd3-array'
 import { clamp, maxBy, range, sumBy } from 'es-toolkit'
+import { apart, type Colour } from '@/reader/image/ground'
 import { CHANNELS } from '@/reader/image/raster'
 import { lengthOf, lowerOf, median, smooth, type Stretch, within } from '@/reader/numbers'
 import type { InkLine } from '@/reader/tuning/marks'
@@ -66,10 +67,6 @@ export const knobAround = (
 /** The columns that a track's knob covers, if it has one. */
 export const findKnob = (line: InkLine, row: number, track: Stretch): Knob | undefined =>
   knobAround(line, row, track, { start: track.start - BLUR, end: track.end + BLUR })
-
-type Colour = number[]
-
-const apart = (a: Colour, b: Colour) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2])
 
 /** A track in one colour up to `edge`, and in another from there on. */
 interface Fill {

@@ -4,18 +4,20 @@ import {
   GEAR_KEYS,
   isTrusted,
   type NumberField,
+  type Readout,
   type Unit,
   unitsOf,
 } from '@ctc/contract'
 import { round } from 'es-toolkit'
 import { toField } from '@/reader/field'
 import { readGearGraph } from '@/reader/graph'
-import { aspectOf, type Box, heightOf, holds, onSameLine, widthOf } from '@/reader/image/box'
+import { aspectOf, type Box, grow, heightOf, holds, onSameLine, widthOf } from '@/reader/image/box'
 import { readValue } from '@/reader/ocr/consensus'
 import { decodeValue, type Format, supportFrom } from '@/reader/ocr/printed'
 import { readUnit } from '@/reader/ocr/units'
 import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
+import { showsListEnd } from '@/reader/tuning/gearList'
 import type { Slider } from '@/reader/tuning/sliders'
 import { ALIKE } from '@/reader/tuning/wording'
 
@@ -32,6 +34,8 @@ const VALUES_WIDTH = 5
 const LABELS_TRIED = 6
 /** No car outruns its top gear or the graph's axis, so either was misread if it falls this far short of the panel. */
 const MIN_SHARE_OF_TOP_SPEED = 0.9
+/** In text heights. A graph that starts nearer than this under the sliders has only its own margin above it. */
+const GRAPH_GAP = 2.5
 
 /** A line of the Performance panel. */
 interface Figure {
@@ -103,7 +107,7 @@ export const readMechBalance = async (screen: Screen, sliders: Box): Promise<Fie
   return mechBalance ? { mechBalance } : {}
 }
 
-/** Whether the list starts at first gear, and the photo shows that no row follows its last. */
+/** Whether the list starts at first gear, and the place under its last row is in the photo. */
 const showsEveryGear = (screen: Screen, gears: Slider[]): boolean => {
   const last = gears.at(-1)?.label.box
   return !!last
@@ -111,13 +115,17 @@ const showsEveryGear = (screen: Screen, gears: Slider[]): boolean => {
     && screen.shows({ ...last, bottom: last.bottom + 2 * heightOf(last) })
 }
 
-/** What the Gearing tab shows beside its sliders: the panel's top speed and the graph. */
-export const readSpeeds = async (
+/** Whether the graph stands right under the sliders, where it leaves no room for another row. */
+const closesList = (graph: Box, sliders: Box, rows: Slider[]): boolean =>
+  holds(grow(sliders, 0, GRAPH_GAP * heightOf(rows[0].label.box)), { ...graph, bottom: graph.top })
+
+/** What the Gearing tab shows besides its sliders: the panel's top speed, the graph and the end of the list. */
+export const readGearing = async (
   screen: Screen,
   rows: Slider[],
   sliders: Box,
   read: Promise<Fields>,
-): Promise<Fields> => {
+): Promise<Pick<Readout, 'fields' | 'gearList'>> => {
   const [topSpeed, ratios] = await Promise.all([readTopSpeed(screen, sliders), read])
   const sureSpeed = isTrusted(topSpeed) ? topSpeed : undefined
   const gearRows = rows.filter(({ key }) => GEAR_KEYS.includes(key))
@@ -129,10 +137,11 @@ export const readSpeeds = async (
       ? { value: sureSpeed.unit, probability: 1 }
       : readUnit(screen, unitsOf('speed'), { readings: [], boxes: () => [caption, ...speedsBeside(screen, sliders)] }),
   })
-  for (const speed of [graph.topGearSpeed, graph.graphEndSpeed]) {
+  for (const speed of [graph.fields.topGearSpeed, graph.fields.graphEndSpeed]) {
     if (speed && sureSpeed && speed.value < MIN_SHARE_OF_TOP_SPEED * sureSpeed.value) {
       speed.confidence = Math.min(speed.confidence, DOUBTED_CONFIDENCE)
     }
   }
-  return { ...topSpeed && { topSpeed }, ...graph }
+  const endSeen = showsListEnd(screen, rows) || (!!graph.box && closesList(graph.box, sliders, rows))
+  return { fields: { ...topSpeed && { topSpeed }, ...graph.fields }, gearList: { endSeen, graphLines: graph.lines } }
 }

@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit'
 import { type Box, centreY, grow, heightOf, widthOf } from '@/reader/image/box'
-import { CHANNELS, greyOf } from '@/reader/image/raster'
+import { type Planes, planesOf } from '@/reader/image/ground'
+import { greyOf } from '@/reader/image/raster'
 import { clampFast, lengthOf, median, peakOf, stretchesWhere } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 
@@ -11,8 +12,6 @@ export const MIDDLE = 19
 const STRIP_ROWS = 2 * MIDDLE + 1
 /** The bar's colour is taken at these shares of its reach above and below the middle. */
 const BACKGROUND_AT = [-1, -0.9, -0.8, 0.85, 1]
-/** Colour tells a track from a bar of the same brightness, but moiré is mostly colour. */
-const COLOUR_WEIGHT = 0.3
 
 // Fitting a line to its label's letters.
 const SAMPLE_ROWS = 44
@@ -36,9 +35,6 @@ const REACH = { min: 0.42, max: 0.75, step: 0.04 }
 const EDGE_STEPS = 2
 const BAR_EDGE_CONTRAST = 20
 const BAR_SAMPLE = { length: 10, columns: 40 }
-
-/** Brightness and two colour differences. */
-type Planes = Float32Array[]
 
 /** One line of a page, from its label rightwards, with the bar behind it taken away. */
 export interface Strip {
@@ -68,16 +64,6 @@ export const sizesOf = ([brightness, redness, blueness]: Planes): Float32Array =
     sizes[at] = Math.sqrt(brightness[at] * brightness[at] + redness[at] * redness[at] + blueness[at] * blueness[at])
   }
   return sizes
-}
-
-const toPlanes = (data: Uint8Array): Planes => {
-  const [brightness, redness, blueness] = [0, 1, 2].map(() => new Float32Array(data.length / CHANNELS))
-  for (let i = 0, at = 0; at < data.length; i++, at += CHANNELS) {
-    brightness[i] = (data[at] + data[at + 1] + data[at + 2]) / CHANNELS
-    redness[i] = COLOUR_WEIGHT * (data[at] - data[at + 1])
-    blueness[i] = COLOUR_WEIGHT * (data[at + 2] - (data[at] + data[at + 1]) / 2)
-  }
-  return [brightness, redness, blueness]
 }
 
 /** Without sorting, since it runs for every column: the lowest and the highest of any four cannot be the median. */
@@ -112,15 +98,15 @@ const sampleStrip = (screen: Screen, label: Box, { left, textHeight, columns }: 
   const width = Math.max(1, Math.min(columns, Math.floor((screen.bounds.right - left) / unit)))
   const y = centreY(label)
   const region = { left, right: left + width * unit, top: y - STRIP_ROWS * unit / 2, bottom: y + STRIP_ROWS * unit / 2 }
-  const colours = screen.patch(region, width, STRIP_ROWS).data
-  const difference = toPlanes(colours)
+  const patch = screen.patch(region, width, STRIP_ROWS)
+  const difference = planesOf(patch)
   const backgroundRows = BACKGROUND_AT.map((share) => MIDDLE + Math.round(share * Math.min(MIDDLE, px(reach))))
   difference.forEach((plane) => subtractBackground(plane, width, backgroundRows))
   return {
     width,
     difference,
     ink: sizesOf(difference),
-    colours,
+    colours: patch.data,
     toColumn: (screenX) => Math.round((screenX - left) / unit),
     toBox: (from, to) => ({
       left: left + from * unit,
