@@ -79,3 +79,24 @@ describe('the header alone decides what is too costly', () => {
     expect(await verdictOn(image, width, height)).toBe(verdict)
   })
 })
+
+describe('a progressive JPEG', () => {
+  const SCAN = Buffer.from([0xff, 0xda])
+
+  /** The encoder writes ten scans, and this repeats the last. A comment and a trailer only seem to hold more. */
+  const withScans = async (count: number) => {
+    const jpeg = await plain().jpeg({ progressive: true }).toBuffer()
+    const comment = Buffer.from([0xff, 0xfe, 0, 8, ...SCAN, 0, 2, 0xff, 0xd9])
+    const repeats = Array(count - 10).fill(jpeg.subarray(jpeg.lastIndexOf(SCAN), -2))
+    return Buffer.concat([jpeg.subarray(0, 2), comment, jpeg.subarray(2, -2), ...repeats, jpeg.subarray(-2), jpeg])
+  }
+
+  test('of 32 scans is taken', async () => {
+    expect((await checkHeader(await withScans(32))).width).toBe(64)
+  })
+
+  test('of 33 is refused, with the limit', async () => {
+    await expect(checkHeader(await withScans(33)))
+      .rejects.toMatchObject({ code: 'TOO_LARGE', message: expect.stringContaining('over 32 scans') })
+  })
+})

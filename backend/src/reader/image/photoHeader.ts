@@ -1,6 +1,7 @@
 import { MAX_PHOTO_BYTES, ReadoutError } from '@ctc/contract'
 import { fileTypeFromBuffer } from 'file-type/core'
 import sharp, { type Metadata } from 'sharp'
+import { countScans } from '@/reader/image/jpegScans'
 
 const BYTES_PER_MB = 1024 * 1024
 /** A file's format is plain from this much of its start. */
@@ -10,6 +11,8 @@ const MIN_SIDE_PX = 32
 const MAX_ASPECT = 32
 /** Resizing holds many whole rows at once, so a wide image costs more than its pixels suggest. */
 const MAX_SIDE_PX = 16_384
+/** A scan of a few bytes can cost a pass over the whole image. Encoders write about 10, and 18 for CMYK. */
+const MAX_JPEG_SCANS = 32
 
 interface PhotoKind {
   name: string
@@ -70,7 +73,7 @@ const refusalOfFormat = async (file: Buffer) => {
 
 export const tooLarge = (fault: string) => new ReadoutError('TOO_LARGE', `${fault}. Send a smaller copy.`)
 
-/** Reads a file's header, and refuses by that alone what cannot be decoded or would cost too much to decode. */
+/** Refuses, by its headers alone, a file that cannot be decoded or would cost too much to decode. */
 export const checkHeader = async (file: Buffer): Promise<Metadata> => {
   if (file.length > MAX_PHOTO_BYTES) {
     throw tooLarge(`The photo is over ${MAX_PHOTO_BYTES / BYTES_PER_MB} MB`)
@@ -90,6 +93,9 @@ export const checkHeader = async (file: Buffer): Promise<Metadata> => {
   }
   if (longSide > MAX_SIDE_PX) {
     throw tooLarge(`The photo has a side of over ${MAX_SIDE_PX} pixels`)
+  }
+  if (header.format === 'jpeg' && header.isProgressive && countScans(file) > MAX_JPEG_SCANS) {
+    throw new ReadoutError('TOO_LARGE', `The JPEG has over ${MAX_JPEG_SCANS} scans. Save it as a baseline JPEG.`)
   }
   return header
 }
