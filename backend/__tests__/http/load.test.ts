@@ -151,6 +151,18 @@ describe('the rate limit', () => {
       await from(url, '192.0.2.9, 192.0.2.1').expect(429)
     },
   )
+
+  test.each([
+    ['1', '192.0.2.1:50001', '192.0.2.1:50002', '192.0.2.2:50001'],
+    ['1', '[2001:db8:1::1]:50001', '2001:db8:1::2', '[2001:db8:2::1]:50001'],
+    ['1', '2001:db8:1::1:50001', '2001:db8:1::1:50002', '2001:db8:2::1:50001'],
+    ['loopback, 10.0.0.0/8', '192.0.2.1:1, 10.0.0.5:2', '192.0.2.1:3, 10.0.0.6:4', '192.0.2.2:1, 10.0.0.5:2'],
+  ])('behind the proxies %j, counts %s and %s as one client, and %s as another', async (proxy, first, same, other) => {
+    const { url } = await serveWith(quickRead, { CTC_RATE_LIMIT: '1', CTC_TRUST_PROXY: proxy })
+    await from(url, first).expect(200)
+    await from(url, same).expect(429)
+    await from(url, other).expect(200)
+  })
 })
 
 test('a closing server answers the photos under way and takes no more', async () => {

@@ -2,6 +2,7 @@ import { READOUT_PATH } from '@ctc/contract'
 import { Router } from 'express'
 import { CONCURRENT_READS, type RuntimeConfig } from '@/config/runtime.config'
 import * as readoutController from '@/controllers/readoutController'
+import { dropForwardedPorts } from '@/middlewares/dropForwardedPorts'
 import { limitRate } from '@/middlewares/limitRate'
 import { logReply } from '@/middlewares/logReply'
 import { receivePhoto } from '@/middlewares/receivePhoto'
@@ -19,6 +20,7 @@ export const readoutRoutes = (reader: Reader, config: RuntimeConfig): Router => 
   return Router().post(
     READOUT_PATH,
     logReply,
+    dropForwardedPorts,
     limitRate(config.CTC_RATE_LIMIT),
     receivePhoto(config.CTC_UPLOAD_MEMORY_MB),
     readoutController.readPhoto(reader, enqueue, config.CTC_REPLY_SECONDS * 1000),
