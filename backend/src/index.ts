@@ -1,7 +1,9 @@
+import { ReadoutError } from '@ctc/contract'
 import { createApp } from '@/app'
 import { loadConfig } from '@/config/runtime.config'
-import { createReader } from '@/reader'
+import type { Reader } from '@/reader'
 import { listen } from '@/services/httpServer'
+import { loadReader, NO_READER } from '@/services/loadReader'
 import { log } from '@/utils/log'
 import { limitMemory } from '@/utils/limitMemory'
 
@@ -10,13 +12,21 @@ const stopSignal = () => new Promise<NodeJS.Signals>((resolve) => {
   process.on('SIGINT', resolve).on('SIGTERM', resolve)
 })
 
+const refusePhoto = () => Promise.reject(new ReadoutError('NO_READER', `${NO_READER} You can pick a car by its name.`))
+
+/** The app is of use without photos, so it is served even where the reader cannot load. */
+const withoutReader = (error: Error): Reader => {
+  log.warn(`${error.message}\nThe app still tunes a car that is picked by its name.`)
+  return { read: refusePhoto, examine: refusePhoto, close: () => Promise.resolve() }
+}
+
 /** Serves until the process is told to stop, then finishes the photos under way. */
 export const serve = async (webDir?: string): Promise<void> => {
   const config = loadConfig()
   log.level = config.CTC_LOG_LEVEL
   await limitMemory()
 
-  const reader = await createReader({ threads: config.CTC_READER_THREADS })
+  const reader = await loadReader(config).catch(webDir ? withoutReader : undefined)
   try {
     const server = await listen(createApp(reader, config, webDir), config)
     const stopped = stopSignal()

@@ -1,7 +1,7 @@
 import path from 'node:path'
 import { type ErrorReply, MAX_PHOTO_BYTES, ReadoutError } from '@ctc/contract'
 import { loadConfig } from '@/config/runtime.config'
-import { createReader } from '@/reader'
+import { loadReader } from '@/services/loadReader'
 import { readUpTo, writeTo } from '@/terminal/inputFiles'
 import { UsageError } from '@/utils/UsageError'
 
@@ -14,7 +14,7 @@ export const read = async (file: string, { explain }: { explain?: string }) => {
     throw new UsageError('The picture would replace the photo. Give --explain another file.')
   }
   const photo = await readUpTo(file, MAX_PHOTO_BYTES)
-  const reader = await createReader({ threads: loadConfig().CTC_READER_THREADS })
+  const reader = await loadReader(loadConfig())
   try {
     const { outcome, drawFindings } = await reader.examine(photo)
     const isRefused = outcome instanceof ReadoutError

@@ -3,7 +3,8 @@ import { MAX_PHOTO_BYTES, type Readout, ReadoutError } from '@ctc/contract'
 import { english, textKey } from '@ctc/tuning'
 import PQueue from 'p-queue'
 import { CONCURRENT_READS, loadConfig } from '@/config/runtime.config'
-import { createReader, type Reader } from '@/reader'
+import type { Reader } from '@/reader'
+import { loadReader } from '@/services/loadReader'
 import { readUpTo } from '@/terminal/inputFiles'
 import { UsageError } from '@/utils/UsageError'
 
@@ -36,7 +37,7 @@ const readOne = async (reader: Reader, file: string): Promise<ReadPhoto | Refuse
 
 /** Reads a few photos at a time, with progress on standard error. */
 export const readPhotos = async (files: string[]): Promise<PhotoBatch> => {
-  const reader = await createReader({ threads: loadConfig().CTC_READER_THREADS })
+  const reader = await loadReader(loadConfig())
   let doneCount = 0
 
   const readAndReport = async (file: string) => {
