@@ -5,7 +5,7 @@ import { CAR_NAME } from './support/cars'
 
 const PLAN_STEP_COUNT = 5
 
-const tabsLeft = () => parseInt(screen.getByRole('button', { name: 'Next' }).props.accessibilityHint)
+const tabsLeft = () => parseInt(screen.getByText(/tabs left$/).props.children)
 
 beforeEach(() => addDrivenCar())
 

@@ -95,3 +95,38 @@ test('a card says when its figures are from before a part, and an odd plan costs
   expect(await screen.findByRole('button', { name: CAR_NAME })).toHaveTextContent(/from before the parts changed/)
   expect(screen.getByRole('button', { name: 'Odd plan' })).not.toHaveTextContent(/from before/)
 })
+
+test('a second build of a model has a name of its own, on its card and its plan, until it is renamed', async () => {
+  await addCar()
+  await addCar()
+  await openApp()
+  await press(`${CAR_NAME} (build 2)`)
+  await screen.findByRole('heading', { name: `${CAR_NAME} (build 2)` })
+
+  await press(`Rename ${CAR_NAME}`)
+  await type('Name', 'Dirt M3')
+  await press('Save name')
+  await screen.findByRole('heading', { name: 'Dirt M3' })
+})
+
+test('a search box comes once the cars outgrow the screen, and finds them as people type', async () => {
+  const [MIATA, GR86, LAMBO] = ['1994 Mazda MX-5 Miata', '2022 Toyota GR86', '2020 Lamborghini Huracán EVO']
+  await addCar({ name: MIATA })
+  await addCar({ name: GR86 })
+  await addCar({ name: LAMBO, figures: { drivetrain: 'AWD', piClass: 'S1', piValue: 780 } })
+  await openApp()
+  await screen.findByText(MIATA)
+  expect(screen.queryByLabelText('Search your cars')).toBeNull()
+
+  for (const name of ['Beat', 'Civic', 'Focus']) {
+    await addCar({ name })
+  }
+  for (const [typed, name] of [['mx5', MIATA], ['GR 86 ', GR86], ['evo huracan', LAMBO], ['s1 awd', LAMBO]]) {
+    await type('Search your cars', typed)
+    expect(screen.getByRole('button', { name: /^Delete/ })).toHaveAccessibleName(`Delete ${name}`)
+  }
+  await type('Search your cars', 'ferrari')
+  await screen.findByText('No such car')
+  await press('Clear the search')
+  await screen.findByText('Focus')
+})

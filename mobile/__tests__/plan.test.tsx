@@ -1,6 +1,6 @@
 import { SLIDERS, toSi } from '@ctc/contract'
 import { gearRatios } from '@ctc/tuning'
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { screen, waitFor, within } from '@testing-library/react-native'
 import { omit } from 'es-toolkit'
 import { write } from '@/database/connection'
 import { dynoCurves } from '@/database/tables/dynoCurves'
@@ -9,6 +9,11 @@ import { openApp, press, tapInPlace, type } from './support/app'
 import { addCar, CAR_NAME, rangeOf, topGearMph, VALUES } from './support/cars'
 import { choose, currentValues, goTo, isAt, numberIn, openPlan, openTab, shownFields } from './support/plan'
 import { rawDatabase } from './support/sqliteEngine'
+
+const inRow = async (field: string, button: string) => {
+  await press(new RegExp(`^${field}:`))
+  await press(button)
+}
 
 test('acceptance 4: Handling shows only the fields that differ, each within its range', async () => {
   const probe = await addCar({ name: 'Probe' })
@@ -71,13 +76,15 @@ test('acceptance 6: five presses of Next run the steps in order and return to th
   await isAt('Style')
 })
 
-test('an impossible strip is named, and the tune keeps the last good one', async () => {
+test('a strip shows its feet as it is typed; an impossible one is named, and the last good one is kept', async () => {
   const carId = await openPlan()
   await choose(/custom/i)
+  await type('Strip length', '1320')
+  await screen.findByText('m = 4331 ft')
   await type('Strip length', '0')
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/strip.*still for 1000 m/i)
-  expect((await PlanService.load(carId)).setup.stripM).toBe(1000)
+  await waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent(/strip.*still for 1320 m/i))
+  expect((await PlanService.load(carId)).setup.stripM).toBe(1320)
 })
 
 test('Set in game changes one tab and moves on; Undo takes it back, also after a restart', async () => {
@@ -134,7 +141,7 @@ test('a locked slider gets no change until its part is ticked, and unticking los
   await screen.findByRole('button', { name: 'Take the shots' })
   await goTo('Setup')
   await openTab('Antiroll Bars')
-  expect(within(screen.getByTestId('change-antirollFront')).getByText('Set to')).toBeOnTheScreen()
+  expect(within(screen.getByTestId('change-antirollFront')).queryByTestId('from')).toBeNull()
   expect((await PlanService.load(carId)).setup.buildId).not.toBe(before.buildId)
 
   await goTo('Parts')
@@ -147,11 +154,11 @@ test('a guessed range leads with the knob, and typed ends turn it into a number'
   await openPlan()
   await goTo('Setup')
   await openTab('Springs')
-  const card = () => within(screen.getByTestId('change-rideHeightFront'))
-  expect(card().getByText('Range is a guess')).toBeOnTheScreen()
+  const row = () => screen.getByTestId('change-rideHeightFront')
+  expect(row()).toHaveProp('accessibilityHint', 'Range is a guess')
   expect(numberIn('rideHeightFront', 'to')).toBeNaN()
 
-  fireEvent.press(card().getByRole('button', { name: /^Pin/ }))
+  await inRow('Front ride height', 'Pin range')
   await type('Left end', '6,4')
   await type('Right end', 'low')
   await press('Save ends')
@@ -160,7 +167,7 @@ test('a guessed range leads with the knob, and typed ends turn it into a number'
   await type('Left end', '4,8')
   await type('Right end', '6,4')
   await press('Save ends')
-  await waitFor(() => expect(card().queryByText('Range is a guess')).toBeNull())
+  await waitFor(() => expect(row()).toHaveProp('accessibilityHint', ''))
   expect(numberIn('rideHeightFront', 'to')).toBeGreaterThanOrEqual(4.8)
   expect(numberIn('rideHeightFront', 'to')).toBeLessThan(5.4)
 })
@@ -218,17 +225,16 @@ test('a kept value is marked, outlasts new shots and another style, and is a cha
   const carId = await openPlan()
   await goTo('Setup')
   await openTab('Antiroll Bars')
-  await press(/^Keep my value of front/i)
-  await press('Keep my value')
-  expect(await screen.findByTestId('release-antirollFront')).toHaveTextContent(/50\.00.*Yours/)
+  await inRow('Front antiroll bar', 'Keep mine')
+  expect(await screen.findByTestId('unchanged-antirollFront')).toHaveTextContent(/Yours.*50\.00/)
 
-  await press(/^Keep my value of rear/i)
+  await press(/^Rear antiroll bar:/)
   await type('My value', '70')
-  await press('Keep my value')
+  await press('Keep mine')
   expect(await screen.findByRole('alert')).toHaveTextContent(/from 1.* to 65/)
   await type('My value', '60,5')
-  await press('Keep my value')
-  await waitFor(() => expect(screen.getByTestId('change-antirollRear')).toHaveTextContent(/5\.00.*60\.50.*Yours/))
+  await press('Keep mine')
+  await waitFor(() => expect(screen.getByTestId('change-antirollRear')).toHaveTextContent(/Yours.*5\.00.*60\.50/))
 
   await addCar({ carId, values: { ...VALUES, antirollRear: 60.5 } })
   await goTo('Style')
@@ -236,7 +242,7 @@ test('a kept value is marked, outlasts new shots and another style, and is a cha
   await goTo('Setup')
   await openTab('Antiroll Bars')
   expect(shownFields()).toEqual([])
-  await press(/^Release my value of front/i)
+  await inRow('Front antiroll bar', 'Release')
   await waitFor(() => expect(shownFields()).toEqual(['antirollFront']))
 })
 
@@ -244,20 +250,21 @@ test('a pin with a slip is questioned, and can be edited and cleared', async () 
   await openPlan()
   await goTo('Setup')
   await openTab('Springs')
-  await press(/^Pin the range of front ride height/i)
+  await inRow('Front ride height', 'Pin range')
   await type('Left end', '0.48')
   await type('Right end', '6.4')
   await press('Save ends')
   await screen.findByText(/0\.48 to 6\.4 in is unlikely/)
   await press('They are right')
 
-  await press(/^Edit the range of front ride height/i)
+  await inRow('Front ride height', 'Edit range')
   await type('Left end', '4.8')
   await press('Save ends')
-  await waitFor(() => expect(screen.getByTestId('editPin-rideHeightFront')).toHaveTextContent(/4\.8 in to 6\.4 in/))
-  await press(/^Edit the range of front ride height/i)
+  await press(/^Front ride height:/)
+  await screen.findByText('Pinned: 4.8 in to 6.4 in')
+  await press('Edit range')
   await press('Clear this pin')
-  await screen.findByRole('button', { name: /^Pin the range of front ride height/i })
+  await inRow('Front ride height', 'Pin range')
 })
 
 test('what runs measured reaches the tune, and retires when shots show another gearbox', async () => {

@@ -27,7 +27,7 @@ test.each([
   [554, 0],
 ])('at PI %d, %d list sets apart what moves the car up a class', async (piValue, lists) => {
   await openParts({ piValue })
-  const apart = screen.queryAllByTestId('up-a-class')
+  const apart = screen.queryAllByTestId('parts-upAClass')
   expect(apart.map((list) => within(list).queryAllByText('Race Weight Reduction').length)).toEqual(Array(lists).fill(1))
 })
 

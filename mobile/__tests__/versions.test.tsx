@@ -46,7 +46,8 @@ test('putting a version back names the tabs where the player\'s own values stand
   await screen.findByText(/^Your own values on the Antiroll Bars tab differ/)
 
   await press('Antiroll Bars', 'tab')
-  await press('Release my value of Front antiroll bar')
+  await press(/^Front antiroll bar:/)
+  await press('Release')
   await screen.findByTestId('change-antirollFront')
   expect(screen.queryByText(/^Your own values on/)).toBeNull()
 })

@@ -39,10 +39,12 @@ export const fonts = { regular: 'Roboto-Regular', semibold: 'Roboto-SemiBold' } 
 export const typography = {
   figure: { fontFamily: fonts.semibold, fontSize: 34, lineHeight: 40 },
   title: { fontFamily: fonts.semibold, fontSize: 22, lineHeight: 28 },
+  sheetFigure: { fontFamily: fonts.semibold, fontSize: 21, lineHeight: 24 },
   heading: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
+  fine: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
 } as const
 
 /** Text and ground for each kind of message. */

@@ -28,7 +28,7 @@ export const PreferencesProvider = ({ children }: { children: ReactNode }) => {
   return value && <PreferencesContext value={value}>{children}</PreferencesContext>
 }
 
-/** The player's units and telemetry port. */
+/** The player's units, telemetry port and view of Setup. */
 export const usePreferences = (): PreferencesValue => {
   const value = use(PreferencesContext)
   if (!value) {

@@ -26,6 +26,8 @@ const preferencesSchema = z.object({
   unitSystem: z.enum(UNIT_SYSTEMS).catch(localeUnitSystem),
   port: portSchema.catch(DEFAULT_PORT),
   onboarded: z.boolean().catch(false),
+  /** Setup shows all the changes on one sheet, in place of one tab at a time. */
+  showsSheet: z.boolean().catch(false),
 })
 
 export type Preferences = z.infer<typeof preferencesSchema>

@@ -15,3 +15,10 @@ export const figuresText = ({ powerKw, weightKg, drivetrain }: Figures, unitSyst
 
 /** What the player calls a car: their own name for it, or else the game's. */
 export const carName = ({ nickname, gameCarName }: GarageCar): string => nickname ?? gameCarName
+
+/** The same, with a number from the second car of that name on, in the order that they came into the garage. */
+export const distinctName = (car: GarageCar, garage: GarageCar[]): string => {
+  const name = carName(car)
+  const earlier = garage.filter((other) => carName(other) === name && other.createdAt < car.createdAt)
+  return earlier.length > 0 ? t('CAR_NUMBERED', { name, number: earlier.length + 1 }) : name
+}

@@ -13,8 +13,8 @@ const SETUP_STEP = { name: /: Setup$/, selected: true }
 test('a complaint goes to Setup as the player\'s own values, and its opposite takes it back', async () => {
   const carId = await addDrivenCar()
   await complain('Pushes wide mid-corner', 'Set it up')
-  await screen.findByTestId('change-antirollFront')
-  expect(screen.getByText(/moves grip to the front/)).toBeOnTheScreen()
+  await press(/^Front antiroll bar:/)
+  expect(await screen.findByText(/moves grip to the front/)).toBeOnTheScreen()
   await PlanService.dispatch(carId, { type: 'styleChosen', style: 'handling' })
   expect(await toSet(carId)).toMatchObject({ antirollFront: 44, antirollRear: 5.6 })
 

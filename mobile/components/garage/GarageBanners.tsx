@@ -4,17 +4,18 @@ import LinkRow from '@/components/ui/LinkRow'
 import Panel from '@/components/ui/Panel'
 import { space } from '@/config/theme.config'
 import { useUnlock } from '@/context/UnlockContext'
-import { useStored } from '@/hooks/useStored'
 import { useTrialStatus } from '@/hooks/useTrialStatus'
 import { t } from '@/lang/i18n'
-import * as DraftService from '@/services/DraftService'
+
+interface GarageBannersProps {
+  hasCapture: boolean
+}
 
 /** Above the cars: the trial, and a capture that was left unfinished. */
-const GarageBanners = () => {
+const GarageBanners = ({ hasCapture }: GarageBannersProps) => {
   const navigation = useNavigation()
   const { entitlement } = useUnlock()
   const trialStatus = useTrialStatus()
-  const hasCapture = useStored(DraftService.listUnfinished).data?.some(({ carId }) => !carId)
 
   return (
     <>

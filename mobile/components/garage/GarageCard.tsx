@@ -1,6 +1,7 @@
 import { useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { textKey } from '@ctc/tuning'
+import { compact } from 'es-toolkit'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import RecordLine from '@/components/drive/RecordLine'
 import AppText from '@/components/ui/AppText'
@@ -14,12 +15,15 @@ import { colors, radius, space } from '@/config/theme.config'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
 import type { GarageListing } from '@/services/GarageService'
-import { carName, figuresText } from '@/utils/carText'
+import { figuresText } from '@/utils/carText'
 import PiBadge from './PiBadge'
 import RenameCar from './RenameCar'
 
 interface GarageCardProps {
   listing: GarageListing
+  name: string
+  /** Its shots that are not saved to it yet. */
+  waitingShots: number
   onOpen: () => void
   onRemove: () => void
 }
@@ -28,12 +32,13 @@ const renderBin = () => (
   <View style={styles.bin}><Icon name="delete" color={colors.onColor} /></View>
 )
 
-const GarageCard = ({ listing: { car, style, areFiguresOld, record }, onOpen, onRemove }: GarageCardProps) => {
+const GarageCard = ({ listing, name, waitingShots, onOpen, onRemove }: GarageCardProps) => {
+  const { car, style, areFiguresOld, record } = listing
   const { unitSystem } = usePreferences()
   const swipeable = useRef<SwipeableMethods>(null)
-  const name = carName(car)
   const figures = figuresText(car, unitSystem)
   const styleName = t(textKey('STYLE', style))
+  const waiting = waitingShots > 0 && t('GARAGE_WAITING', { count: waitingShots })
 
   // The card springs back at once: the dialog decides, and the list reuses cards for other cars.
   const askToRemove = () => {
@@ -52,17 +57,18 @@ const GarageCard = ({ listing: { car, style, areFiguresOld, record }, onOpen, on
       <Panel style={styles.card}>
         <Tappable
           label={name}
-          accessibilityHint={`${figures}, ${styleName}`}
+          accessibilityHint={compact([figures, styleName, waiting]).join(', ')}
           onPress={onOpen}
           style={styles.summary}
         >
           <AppText variant="heading">{name}</AppText>
-          {name !== car.gameCarName && <AppText variant="caption">{car.gameCarName}</AppText>}
+          {!name.includes(car.gameCarName) && <AppText variant="caption">{car.gameCarName}</AppText>}
           <AppText variant="caption">{figures}</AppText>
           {areFiguresOld && <AppText variant="caption">{t('CAR_OLD_FIGURES')}</AppText>}
           <Inline wrap>
             <PiBadge car={car} />
             <Tag tone="accent" label={styleName} />
+            {waiting && <Tag tone="caution" icon="photo-camera" label={waiting} />}
           </Inline>
           <RecordLine record={record} />
         </Tappable>

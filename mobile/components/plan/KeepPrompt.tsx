@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { scaleOf, type SliderKey, type UnitSystem } from '@ctc/contract'
 import {
   currentSetup,
@@ -20,12 +20,15 @@ interface KeepPromptProps {
   field: SliderKey
   plan: PlanState
   unitSystem: UnitSystem
+  reason?: string
+  /** What else can be done to the slider. */
+  children: ReactNode
   onKeep: (value: FixedValue) => unknown
   onCancel: () => void
 }
 
-/** Asks for the player's own value of a slider, starting from the one in the game. */
-const KeepPrompt = ({ field, plan, unitSystem, onKeep, onCancel }: KeepPromptProps) => {
+/** Says why a slider gets its value, and offers to keep the player's own, starting from the one in the game. */
+const KeepPrompt = ({ field, plan, unitSystem, reason, children, onKeep, onCancel }: KeepPromptProps) => {
   const setup = currentSetup(plan)
   const { unit, range } = sliderRange(setup, field, unitSystem)
   const current = setup.values[field]?.toFixed(scaleOf(field, unit).decimals) ?? ''
@@ -45,13 +48,16 @@ const KeepPrompt = ({ field, plan, unitSystem, onKeep, onCancel }: KeepPromptPro
   return (
     <Prompt
       title={fieldLabel(field, t)}
-      message={t(current ? 'KEEP_HELP' : 'KEEP_HELP_UNKNOWN')}
+      message={reason}
       confirmLabel={t('KEEP_SAVE')}
+      cancelLabel={t('KEEP_CLOSE')}
       onConfirm={keep}
       onCancel={onCancel}
     >
+      {children}
       <NumberField
         label={t('KEEP_LABEL')}
+        help={t(current ? 'KEEP_HELP' : 'KEEP_HELP_UNKNOWN')}
         unit={unit}
         signed={(range?.min ?? 0) < 0}
         value={text}

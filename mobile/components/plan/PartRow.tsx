@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import type { PartAdvice } from '@ctc/tuning'
+import { compact } from 'es-toolkit'
 import ActionButton from '@/components/ui/ActionButton'
 import ChoiceRow from '@/components/ui/ChoiceRow'
 import Inline from '@/components/ui/Inline'
@@ -16,11 +17,16 @@ interface PartRowProps {
   replan: PlanActions['replan']
 }
 
-const PartRow = ({ advice: { part, kind, state, name, benefit, params, movesUpClass }, replan }: PartRowProps) => {
+const PartRow = ({ advice, replan }: PartRowProps) => {
+  const { part, kind, state, name, benefit, instead, params } = advice
   const isInstalled = state === 'installed'
   const side = kind === 'required' && !isInstalled && SIDE_BUTTONS[state]
-  // Upgrades that do so have a list of their own.
-  const warning = kind === 'required' && movesUpClass && !isInstalled ? ` ${t('PART_MOVES_UP')}` : ''
+  const details = {
+    // Upgrades that move the car up a class have a list of their own.
+    open: compact([benefit, instead, kind === 'required' && advice.movesUpClass && 'PART_MOVES_UP' as const]),
+    installed: ['PARTS_FITTED'],
+    skipped: ['PART_SKIPPED'],
+  } as const
 
   return (
     <Inline style={styles.row}>
@@ -28,7 +34,7 @@ const PartRow = ({ advice: { part, kind, state, name, benefit, params, movesUpCl
         <ChoiceRow
           role="checkbox"
           label={t(name, params)}
-          detail={state === 'skipped' ? t('PART_SKIPPED') : `${t(benefit, params)}${warning}`}
+          detail={details[state].map((key) => t(key, params)).join(' ')}
           checked={isInstalled}
           onPress={() => replan({ type: isInstalled ? 'partUnticked' : 'partTicked', part })}
         />

@@ -1,71 +1,107 @@
+import type { ComponentProps } from 'react'
 import { StyleSheet } from 'react-native'
+import { noteText, textKey } from '@ctc/tuning'
+import { useNavigation } from '@react-navigation/native'
 import ActionButton from '@/components/ui/ActionButton'
+import AppText from '@/components/ui/AppText'
 import Inline from '@/components/ui/Inline'
-import type { PlanStep } from '@/database/tables/plans'
+import { PLAN_STEPS } from '@/database/tables/plans'
 import type { PlanActions } from '@/hooks/useCarPlan'
+import type { Reveal } from '@/hooks/useReveal'
 import type { SetupTabs } from '@/hooks/useSetupTabs'
 import { t } from '@/lang/i18n'
+import type { CarPlan } from '@/services/PlanService'
+import { partsToFit } from './partsToFit'
 
-interface PlanFooterProps {
-  step: PlanStep
+type Button = ComponentProps<typeof ActionButton>
+
+interface PlanFooterProps extends CarPlan {
   tabs: SetupTabs
-  record: PlanActions['record']
-  onNext: () => void
+  reveal: Reveal
+  actions: PlanActions
 }
 
-/** Next is on every step. Inside Setup it stands beside the main button until every tab is set. */
-const PlanFooter = ({ step, tabs, record, onNext }: PlanFooterProps) => {
-  const { open, left } = tabs
-  if (step !== 'setup' || !open) {
-    return (
-      <ActionButton
-        label={t('PLAN_NEXT')}
-        detail={step === 'review' ? t('PLAN_NEXT_GARAGE') : undefined}
-        repeatable={step !== 'review'}
-        onPress={onNext}
-      />
-    )
-  }
+const setupButton = ({ view, tabs, reveal, actions: { record } }: PlanFooterProps): Button | undefined => {
+  const { open, left, showsSheet } = tabs
+  const undo = (onPress: Button['onPress']): Button =>
+    ({ kind: 'outline', icon: 'undo', label: t('SETUP_UNDO'), onPress })
+  // No value is recorded as set before it has been on screen.
+  const mark = (label: string, onPress: Button['onPress']): Button =>
+    reveal.hidesMore ? { label, detail: t('SETUP_MORE_BELOW'), onPress: reveal.showMore } : { label, onPress }
 
-  const set = async () => {
-    // The tab stays on screen until the save has ended.
-    tabs.select(open.page)
-    if (await record({ type: 'tabSet', page: open.page })) {
-      tabs.advance()
+  if (showsSheet || !open) {
+    if (left.length > 0) {
+      return mark(t('SETUP_SET_ALL'), () => record({ type: 'allSet' }))
+    }
+    return view.canUndo ? undo(() => record({ type: 'allUndone' })) : undefined
+  }
+  const { page, status } = open
+  if (status === 'toSet') {
+    return mark(t('SETUP_SET'), async () => {
+      // The tab stays on screen until the save has ended.
+      tabs.select(page)
+      if (await record({ type: 'tabSet', page })) {
+        tabs.advance()
+      }
+    })
+  }
+  if (status === 'set') {
+    return undo(() => record({ type: 'tabUndone', page }))
+  }
+  return left.length > 0 ? { label: t('SETUP_NEXT_TAB'), onPress: tabs.advance } : undefined
+}
+
+/** Next is on every step and names the one after. Beside it is the button for the step's own work. */
+const PlanFooter = (props: PlanFooterProps) => {
+  const { car, step, view: { tune }, actions } = props
+  const navigation = useNavigation()
+  const nextStep = PLAN_STEPS.at(PLAN_STEPS.indexOf(step) + 1)
+  const place = t(nextStep ? textKey('PLAN', nextStep) : 'GARAGE_TITLE')
+  const parts = partsToFit(tune)
+  const shots = step === 'parts' && parts.length === 0
+    ? tune.notes.find(({ topic, pages }) => topic === 'parts' && pages)
+    : undefined
+
+  const stepButton = (): Button | undefined => {
+    if (step === 'setup') {
+      return setupButton(props)
+    }
+    if (step === 'parts' && parts.length > 0) {
+      // It does not lead, or a thumb on its way through the steps would land on it.
+      const onPress = () => actions.replan({ type: 'partsTicked', parts })
+      return { kind: 'outline', label: t('PARTS_FITTED_ALL'), onPress }
+    }
+    return shots && {
+      label: t('PLAN_SHOOT_PAGES'),
+      onPress: () => navigation.navigate('Capture', { carId: car.id, pages: shots.pages }),
     }
   }
+  const button = stepButton()
+  const nextLeads = !button || button.kind === 'outline'
 
   return (
-    <Inline style={styles.row}>
-      {open.status === 'toSet' && <ActionButton label={t('SETUP_SET')} style={styles.main} onPress={set} />}
-      {open.status === 'set' && (
+    <>
+      {shots && <AppText variant="caption">{noteText(shots, t)}</AppText>}
+      <Inline style={styles.row}>
+        {button && <ActionButton {...button} style={nextLeads ? styles.lesser : styles.leading} />}
         <ActionButton
-          kind="outline"
-          icon="undo"
-          label={t('SETUP_UNDO')}
-          style={styles.main}
-          onPress={() => record({ type: 'tabUndone', page: open.page })}
+          kind={nextLeads ? 'primary' : 'outline'}
+          label={t('PLAN_NEXT_NAMED', { place })}
+          spokenLabel={t('PLAN_NEXT')}
+          hint={place}
+          repeatable={nextStep !== undefined}
+          style={nextLeads ? styles.leading : styles.lesser}
+          onPress={() => void actions.next()}
         />
-      )}
-      {open.status === 'untouched' && left.length > 0 && (
-        <ActionButton label={t('SETUP_NEXT_TAB')} style={styles.main} onPress={tabs.advance} />
-      )}
-      <ActionButton
-        kind={left.length > 0 ? 'outline' : 'primary'}
-        label={t('PLAN_NEXT')}
-        detail={left.length > 0 ? t('PLAN_TABS_LEFT', { count: left.length }) : undefined}
-        repeatable
-        style={styles.next}
-        onPress={onNext}
-      />
-    </Inline>
+      </Inline>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  main: { flex: 3 },
-  next: { flex: 2 },
+  leading: { flex: 3 },
+  lesser: { flex: 2 },
 })
 
 export default PlanFooter

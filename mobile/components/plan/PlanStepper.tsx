@@ -1,18 +1,20 @@
-import { textKey } from '@ctc/tuning'
 import { useNavigation } from '@react-navigation/native'
 import WaitingShots from '@/components/capture/WaitingShots'
 import DriveStep from '@/components/drive/DriveStep'
 import ReviewStep from '@/components/drive/ReviewStep'
 import IconAction from '@/components/ui/IconAction'
 import Screen from '@/components/ui/Screen'
-import TabStrip from '@/components/ui/TabStrip'
 import type { PlanActions } from '@/hooks/useCarPlan'
+import { useReveal } from '@/hooks/useReveal'
 import { useSetupTabs } from '@/hooks/useSetupTabs'
+import { useStored } from '@/hooks/useStored'
 import { t } from '@/lang/i18n'
+import * as GarageService from '@/services/GarageService'
 import type { CarPlan } from '@/services/PlanService'
-import { carName } from '@/utils/carText'
+import { distinctName } from '@/utils/carText'
 import PartsStep from './PartsStep'
 import PlanFooter from './PlanFooter'
+import SetupBar from './SetupBar'
 import SetupStep from './SetupStep'
 import StepBar from './StepBar'
 import StripField from './StripField'
@@ -26,7 +28,10 @@ const PlanStepper = (props: PlanStepperProps) => {
   const { car, step, plan: { target }, actions } = props
   const carId = car.id
   const navigation = useNavigation()
+  const garage = useStored(GarageService.listCars).data ?? []
   const tabs = useSetupTabs(props)
+  const scrollKey = step === 'setup' ? tabs.viewKey : step
+  const reveal = useReveal(scrollKey)
 
   const barActions = (
     <>
@@ -46,17 +51,7 @@ const PlanStepper = (props: PlanStepperProps) => {
   const subheader = (
     <>
       <StepBar current={step} onSelect={actions.goToStep} />
-      {step === 'setup' && tabs.open && (
-        <TabStrip
-          tabs={tabs.all.map(({ page, status }) => ({
-            key: page,
-            label: t(textKey('PAGE', page)),
-            icon: status === 'toSet' ? undefined : 'check',
-          }))}
-          selected={tabs.open.page}
-          onSelect={tabs.select}
-        />
-      )}
+      {step === 'setup' && <SetupBar {...props} tabs={tabs} />}
     </>
   )
 
@@ -69,22 +64,23 @@ const PlanStepper = (props: PlanStepperProps) => {
           onChange={(stripM) => actions.replan({ type: 'styleChosen', style: 'dragCustom', stripM })}
         />
       )}
-      <PlanFooter step={step} tabs={tabs} record={actions.record} onNext={() => void actions.next()} />
+      <PlanFooter {...props} tabs={tabs} reveal={reveal} />
     </>
   )
 
   return (
     <Screen
-      title={carName(car)}
+      title={distinctName(car, garage)}
       actions={barActions}
       subheader={subheader}
-      scrollKey={step === 'setup' ? tabs.open?.page : step}
+      scrollKey={scrollKey}
+      scrollProps={reveal.scrollProps}
       footer={footer}
     >
-      <WaitingShots carId={carId} />
+      {step !== 'setup' && <WaitingShots carId={carId} />}
       {step === 'style' && <StyleStep {...props} />}
       {step === 'parts' && <PartsStep {...props} />}
-      {step === 'setup' && <SetupStep {...props} tabs={tabs} />}
+      {step === 'setup' && <SetupStep {...props} tabs={tabs} onRowsLayout={reveal.onBlockLayout} />}
       {step === 'drive' && <DriveStep carId={carId} />}
       {step === 'review' && <ReviewStep carId={carId} />}
     </Screen>

@@ -1,114 +1,71 @@
 import { useState } from 'react'
-import { type SliderKey, SLIDERS } from '@ctc/contract'
-import { type PlanEvent, sliderRange, textKey } from '@ctc/tuning'
-import { useNavigation } from '@react-navigation/native'
+import { StyleSheet, View } from 'react-native'
+import type { SliderKey } from '@ctc/contract'
+import type { Note } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
-import EmptyState from '@/components/ui/EmptyState'
+import Inline from '@/components/ui/Inline'
 import Notice from '@/components/ui/Notice'
+import Tag from '@/components/ui/Tag'
+import { space } from '@/config/theme.config'
 import type { PlanActions } from '@/hooks/useCarPlan'
+import type { Reveal } from '@/hooks/useReveal'
 import type { SetupTabs } from '@/hooks/useSetupTabs'
 import { t } from '@/lang/i18n'
 import type { CarPlan } from '@/services/PlanService'
+import { restsOnGuess } from '@/utils/changeText'
 import { tabsText } from '@/utils/runText'
-import { styleText } from '@/utils/styleText'
 import ChangeList from './ChangeList'
-import KeepPrompt from './KeepPrompt'
-import OwnPanel from './OwnPanel'
-import PinRangePrompt from './PinRangePrompt'
+import ChangeSheet from './ChangeSheet'
 import PlanNotes from './PlanNotes'
-import type { RowAction } from './RowButton'
+import SetupStatus from './SetupStatus'
+import SliderPrompt from './SliderPrompt'
 
 interface SetupStepProps extends CarPlan {
   tabs: SetupTabs
   actions: PlanActions
+  onRowsLayout: Reveal['onBlockLayout']
 }
 
 const SetupStep = (props: SetupStepProps) => {
-  const { car, setup, plan, view, context: { unitSystem }, tabs: { open, left, select }, actions } = props
-  const { parts, notes } = view.tune
-  const navigation = useNavigation()
-  const [asking, setAsking] = useState<{ action: RowAction, field: SliderKey }>()
-  const missingParts = parts.filter(({ kind, state }) => kind === 'required' && state === 'open')
-  const partsNotice = missingParts.length > 0 && (
-    <Notice tone="caution" message={t('SETUP_PARTS_MISSING', { count: missingParts.length })} />
-  )
+  const { car, view, tabs: { all, open, showsSheet, isFirstView, select }, onRowsLayout } = props
+  const [openField, setOpenField] = useState<SliderKey>()
+  const shown = all.filter((tab) => showsSheet || tab === open)
+  const changes = shown.flatMap((tab) => tab.changes)
+  const demoPages = shown.filter(({ sources }) => sources.includes('demo')).map(({ page }) => page)
 
-  if (!open) {
-    return (
-      <>
-        {partsNotice}
-        <EmptyState icon="check" title={t('SETUP_NOTHING')} message={t('SETUP_NOTHING_HELP')} />
-      </>
-    )
+  // A note on a tab that has nothing to show goes with the last one.
+  const belongsHere = ({ topic }: Note) => {
+    const home = all.find(({ page }) => page === topic) ?? all.at(-1)
+    return topic !== 'parts' && (!home || shown.includes(home))
   }
 
-  const close = () => setAsking(undefined)
-
-  const answer = (event: PlanEvent) => {
-    close()
-    return actions.replan(event)
-  }
-
-  const act = (action: RowAction, field: SliderKey) => {
+  const openRow = (field: SliderKey) => {
     // The tab stays open, though it may be left with nothing to set.
-    select(open.page)
-    if (action === 'release') {
-      return actions.replan({ type: 'released', fields: [field] })
-    }
-    if (action === 'shoot') {
-      close()
-      return navigation.navigate('Capture', { carId: car.id, pages: [SLIDERS[field].page] })
-    }
-    setAsking({ action, field })
+    select(open?.page)
+    setOpenField(field)
   }
-
-  const prompt = ({ action, field }: NonNullable<typeof asking>) => {
-    const { unit } = sliderRange(view.setup, field, unitSystem)
-    return action === 'keep' || !unit
-      ? (
-          <KeepPrompt
-            field={field}
-            plan={plan}
-            unitSystem={unitSystem}
-            onKeep={(value) => answer({ type: 'kept', values: { [field]: value } })}
-            onCancel={close}
-          />
-        )
-      : (
-          <PinRangePrompt
-            field={field}
-            unit={unit}
-            setup={view.setup}
-            onPin={(ends) => answer({ type: 'pinned', field, ends })}
-            onShoot={() => void act('shoot', field)}
-            onCancel={close}
-          />
-        )
-  }
-
-  const targetName = view.requestSources.includes('putBack') ? t('SETUP_PUTTING_BACK') : styleText(setup, unitSystem)
-  const path = t('SETUP_GAME_PATH', { page: t(textKey('PAGE', open.page)), count: open.changes.length })
-  const done = open.status === 'set' ? 'SETUP_TAB_SET' : 'SETUP_TAB_UNTOUCHED'
 
   return (
     <>
-      {open.status === 'toSet'
-        ? <AppText variant="caption">{`${targetName} · ${path}`}</AppText>
-        : <Notice tone="success" message={t(left.length > 0 ? done : 'SETUP_ALL_SET')} />}
-      {view.notPutBack.length > 0 && (
-        <Notice tone="caution" message={t('SETUP_OWN_STAYS', { tabs: tabsText(view.notPutBack) })} />
+      <View testID="setup-rows" style={styles.rows} onLayout={onRowsLayout}>
+        <SetupStatus {...props} />
+        {demoPages.length > 0 && <Notice tone="caution" message={t('SETUP_DEMO', { tabs: tabsText(demoPages) })} />}
+        {showsSheet && changes.length > 0 && <ChangeSheet view={view} />}
+        {!showsSheet && open && <ChangeList {...props} tab={open} onOpen={openRow} />}
+      </View>
+      {changes.some(restsOnGuess) && <Inline><Tag tone="caution" icon="flag" label={t('FLAG_RANGE')} /></Inline>}
+      {changes.some(({ nearest, byKnob }) => nearest && !byKnob) && (
+        <AppText variant="caption">{t('CHANGE_NEAREST')}</AppText>
       )}
-      <PlanNotes carId={car.id} notes={notes.filter(({ topic }) => topic === open.page)} />
-      <ChangeList tab={open} onAction={act} />
-      <OwnPanel {...props} tab={open} onAction={act} />
-      <PlanNotes
-        carId={car.id}
-        notes={notes.filter(({ topic, pages }) => topic === 'parts' && pages?.includes(open.page))}
-      />
-      {partsNotice}
-      {asking && prompt(asking)}
+      <PlanNotes carId={car.id} notes={view.tune.notes.filter(belongsHere)} />
+      {isFirstView && !showsSheet && open?.status === 'toSet' && <AppText variant="caption">{t('TUNING_WAY')}</AppText>}
+      {openField && <SliderPrompt {...props} field={openField} onClose={() => setOpenField(undefined)} />}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  rows: { gap: space.sm },
+})
 
 export default SetupStep

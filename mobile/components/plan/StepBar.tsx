@@ -1,17 +1,10 @@
 import { StyleSheet, View } from 'react-native'
+import { textKey } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
 import Tappable from '@/components/ui/Tappable'
 import { colors, radius, space } from '@/config/theme.config'
 import { PLAN_STEPS, type PlanStep } from '@/database/tables/plans'
 import { t } from '@/lang/i18n'
-
-const NAMES = {
-  style: 'PLAN_STYLE',
-  parts: 'PLAN_PARTS',
-  setup: 'PLAN_SETUP',
-  drive: 'PLAN_DRIVE',
-  review: 'PLAN_REVIEW',
-} as const
 
 interface StepBarProps {
   current: PlanStep
@@ -24,7 +17,7 @@ const StepBar = ({ current, onSelect }: StepBarProps) => (
       <Tappable
         key={step}
         role="tab"
-        label={t('PLAN_STEP_LABEL', { number: index + 1, name: t(NAMES[step]) })}
+        label={t('PLAN_STEP_LABEL', { number: index + 1, name: t(textKey('PLAN', step)) })}
         aria-selected={step === current}
         onPress={() => onSelect(step)}
         style={styles.step}
@@ -37,7 +30,7 @@ const StepBar = ({ current, onSelect }: StepBarProps) => (
           adjustsFontSizeToFit
           centered
         >
-          {t(NAMES[step])}
+          {t(textKey('PLAN', step))}
         </AppText>
       </Tappable>
     ))}

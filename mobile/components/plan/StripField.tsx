@@ -1,7 +1,9 @@
 import { useState } from 'react'
 import { errorText, parseField, STRIP_RANGE_M } from '@ctc/tuning'
 import NumberField from '@/components/NumberField'
+import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
+import { formatMeasure } from '@/utils/measures'
 
 interface StripFieldProps {
   stripM: number
@@ -12,6 +14,9 @@ interface StripFieldProps {
 const StripField = ({ stripM, onChange }: StripFieldProps) => {
   const [text, setText] = useState(String(stripM))
   const parsed = parseField('stripM', text)
+  const { unitSystem } = usePreferences()
+  // The other strips are named in feet, so a player may well type 1320.
+  const feet = unitSystem === 'imperial' && 'value' in parsed && formatMeasure(parsed.value, 'distance', unitSystem)
 
   const change = (next: string) => {
     setText(next)
@@ -24,7 +29,7 @@ const StripField = ({ stripM, onChange }: StripFieldProps) => {
   return (
     <NumberField
       label={t('STRIP_LABEL')}
-      unit="m"
+      unit={feet ? t('STRIP_IN_FEET', { feet }) : 'm'}
       help={t('STRIP_HELP', { ...STRIP_RANGE_M })}
       error={'error' in parsed ? `${errorText(parsed.error, t)} ${t('STRIP_KEPT', { stripM })}` : undefined}
       value={text}

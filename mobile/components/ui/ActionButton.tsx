@@ -19,6 +19,8 @@ interface ActionButtonProps {
   spokenLabel?: string
   /** A second, smaller line. */
   detail?: string
+  /** Spoken after the label. By default it is the detail. */
+  hint?: string
   kind?: keyof typeof KINDS
   icon?: IconName
   small?: boolean
@@ -33,6 +35,7 @@ const ActionButton = ({
   label,
   spokenLabel,
   detail,
+  hint = detail,
   kind = 'primary',
   icon,
   small,
@@ -57,7 +60,7 @@ const ActionButton = ({
   return (
     <Tappable
       label={spokenLabel ?? label}
-      accessibilityHint={detail}
+      accessibilityHint={hint}
       disabled={disabled}
       repeatable={repeatable}
       onPress={press}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import type { ComponentPropsWithRef, ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native'
 import { SafeAreaView } from 'react-native-safe-area-context'
@@ -17,10 +17,12 @@ interface ScreenProps {
   body?: 'scroll' | 'column' | 'full'
   /** The scroll starts from the top again when this changes. */
   scrollKey?: string
+  scrollProps?: ComponentPropsWithRef<typeof ScrollView>
   children: ReactNode
 }
 
-const Screen = ({ title, actions, subheader, footer, body = 'scroll', scrollKey, children }: ScreenProps) => {
+const Screen = (props: ScreenProps) => {
+  const { title, actions, subheader, footer, body = 'scroll', scrollKey, scrollProps, children } = props
   const navigation = useNavigation()
   const { key } = useRoute()
   const isFirst = useNavigationState((state) => state.routes[0].key === key)
@@ -40,6 +42,7 @@ const Screen = ({ title, actions, subheader, footer, body = 'scroll', scrollKey,
                 key={scrollKey}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.column, styles.content]}
+                {...scrollProps}
               >
                 {children}
               </ScrollView>

@@ -5,6 +5,7 @@ import { drive } from './drive'
 import { dyno } from './dyno'
 import { garage } from './garage'
 import { lunchRun } from './lunchRun'
+import { plan } from './plan'
 import { review } from './review'
 import { storage } from './storage'
 import { verdict } from './verdict'
@@ -15,6 +16,7 @@ export const en = {
   ...common,
   ...storage,
   ...garage,
+  ...plan,
   ...capture,
   ...review,
   ...drive,

@@ -2,10 +2,13 @@ import { ADVICE_TEXT } from './advice'
 import { LABEL_TEXT } from './labels'
 import { PART_TEXT } from './parts'
 import { REASON_TEXT } from './reasons'
+import { SHEET_TEXT } from './sheet'
 import { SYMPTOM_TEXT } from './symptoms'
 
 /** Every line of the tuning rules' wording, with placeholders as i18n-js writes them. */
-export const TUNING_TEXT = { ...LABEL_TEXT, ...REASON_TEXT, ...PART_TEXT, ...ADVICE_TEXT, ...SYMPTOM_TEXT }
+export const TUNING_TEXT = {
+  ...LABEL_TEXT, ...REASON_TEXT, ...PART_TEXT, ...ADVICE_TEXT, ...SYMPTOM_TEXT, ...SHEET_TEXT,
+}
 
 export type TextKey = keyof typeof TUNING_TEXT
 export type TextParams = Record<string, string | number>

@@ -1,0 +1,1 @@
+export { type SheetLine, sheetLines, shortKnobText } from './lines'
