@@ -1,9 +1,11 @@
 import { createContext, type ReactNode, use, useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import type { ErrorReply } from '@ctc/contract'
 import type { ShotFailure } from '@ctc/tuning'
 import { omit } from 'es-toolkit'
 import { useForeground } from '@/hooks/useForeground'
 import { t } from '@/lang/i18n'
 import { ReadFailure } from '@/services/ReaderService'
+import * as ShotQueueService from '@/services/ShotQueueService'
 import * as ShotService from '@/services/ShotService'
 import { saveFailureText } from '@/utils/toasts'
 
@@ -11,7 +13,8 @@ import { saveFailureText } from '@/utils/toasts'
 const FIRST_PAUSE_MS = 15_000
 const LONGEST_PAUSE_MS = 300_000
 
-type Failures = Record<string, ShotFailure>
+type Failure = ShotFailure & { reply?: ErrorReply }
+type Failures = Record<string, Failure>
 
 interface ShotQueueValue {
   /** By shot. Not stored, so a shot that failed is tried again when the app next starts. */
@@ -25,16 +28,16 @@ interface ShotQueueValue {
 
 const ShotQueueContext = createContext<ShotQueueValue | undefined>(undefined)
 
-const failureOf = (error: unknown): ShotFailure => {
+const failureOf = (error: unknown): Failure => {
   if (error instanceof ReadFailure) {
-    return { message: error.message, isFinal: error.isFinal }
+    return { message: error.message, isFinal: error.kind === 'refused', reply: error.reply }
   }
   console.warn(error)
   return { message: saveFailureText(error), isFinal: false }
 }
 
 export const ShotQueueProvider = ({ children }: { children: ReactNode }) => {
-  const [enqueue] = useState(ShotService.createShotQueue)
+  const [enqueue] = useState(ShotQueueService.createShotQueue)
   const [failures, setFailures] = useState<Failures>({})
   const tried = useRef(new Map<string, 'underWay' | 'ended'>())
   const pauseMs = useRef(FIRST_PAUSE_MS)

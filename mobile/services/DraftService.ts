@@ -42,12 +42,11 @@ export const loadDraft = (carId: string | undefined): Promise<Draft> => read(asy
     edits: row ? requireWhole(row, { kind: 'capture', id }).edits : {},
     choice: row?.choice ?? null,
     answers: row?.answers ?? [],
-    skipped: row?.skipped ?? [],
     shots: await db.select().from(shots).where(eq(shots.draftId, id)).orderBy(sql`rowid`),
   }
 })
 
-/** Stores what the player has typed, chosen, answered or skipped. */
+/** Stores what the player has typed, chosen or answered. */
 export const updateDraft = (carId: string | undefined, changed: Partial<DraftInput>): Promise<void> =>
   write(async (db) => {
     await begin(db, carId)

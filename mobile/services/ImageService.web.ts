@@ -1,19 +1,18 @@
 // In a browser expo-image-manipulator resizes in JavaScript, which freezes the page for over a second a photo.
-import { JPEG_QUALITY, LONG_SIDE_PX } from '@/config/photo.config'
+import { PHOTO_SIZES, type PhotoSize } from '@/config/photo.config'
+import { framingOf } from '@/utils/framing'
 
-/**
- * Draws any photo anew as an upright JPEG no larger than the reader needs. Only pixels carry over, so no location does.
- */
-export const reencode = async (uri: string): Promise<string> => {
+/** Draws any photo anew as a temporary, upright JPEG. Only pixels carry over, so no location does. */
+export const reencode = async (uri: string, size: PhotoSize, zoom = 1): Promise<string> => {
   const full = await createImageBitmap(await (await fetch(uri)).blob())
-  const scale = Math.min(1, LONG_SIDE_PX / Math.max(full.width, full.height))
-  const canvas = new OffscreenCanvas(Math.round(full.width * scale), Math.round(full.height * scale))
+  const { crop, drawn } = framingOf(full, size, zoom)
+  const canvas = new OffscreenCanvas(drawn.width, drawn.height)
   const pen = canvas.getContext('2d')
   if (!pen) {
     throw new Error('The browser has no canvas to draw on')
   }
   pen.imageSmoothingQuality = 'high'
-  pen.drawImage(full, 0, 0, canvas.width, canvas.height)
+  pen.drawImage(full, crop.originX, crop.originY, crop.width, crop.height, 0, 0, drawn.width, drawn.height)
   full.close()
-  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }))
+  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_SIZES[size].quality }))
 }

@@ -15,8 +15,8 @@ export const copyIn = async (uri: string, name: string): Promise<void> => {
   await new File(uri).copy(new File(folder(), name), { overwrite: true })
 }
 
-/** Deletes the copy that the camera or the picker left in the cache, which may hold a location. */
-export const dropOriginal = (uri: string): void => {
+/** Deletes an image in the cache, such as the camera's or the picker's copy, which may hold a location. */
+export const dropTemporary = (uri: string): void => {
   if (uri.startsWith(Paths.cache.uri) && new File(uri).exists) {
     new File(uri).delete()
   }
@@ -25,9 +25,12 @@ export const dropOriginal = (uri: string): void => {
 /** An address at which a kept photo can be shown or sent. */
 export const uriOf = (name: string): Promise<string> => Promise.resolve(new File(folder(), name).uri)
 
-/** A kept photo as a part of a form. React Native sends the file that the `uri` names. */
-export const asFormPart = async (name: string): Promise<Blob> =>
-  ({ uri: await uriOf(name), name, type: 'image/jpeg' }) as unknown as Blob
+/** A JPEG as a part of a form. React Native sends the file that the `uri` names. */
+export const asFormPart = (uri: string): Promise<Blob> =>
+  Promise.resolve({ uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob)
+
+/** What a kept photo's file holds. */
+export const bytesOf = (name: string): Promise<Uint8Array> => new File(folder(), name).bytes()
 
 /** The names of all kept photos. */
 export const list = (): Promise<string[]> =>

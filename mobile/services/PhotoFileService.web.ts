@@ -15,11 +15,13 @@ export const keep = async (uri: string, name: string): Promise<void> => {
   URL.revokeObjectURL(uri)
 }
 
-/** Lets go of a picked file. */
-export const dropOriginal = (uri: string): void => URL.revokeObjectURL(uri)
+/** Lets go of a picked file or a temporary image. */
+export const dropTemporary = (uri: string): void => URL.revokeObjectURL(uri)
 
-/** A kept photo as a part of a form. */
-export const asFormPart = async (name: string): Promise<Blob> => {
+/** A JPEG as a part of a form. */
+export const asFormPart = async (uri: string): Promise<Blob> => (await fetch(uri)).blob()
+
+const blobOf = async (name: string): Promise<Blob> => {
   const stored = await (await folder()).match(name)
   if (!stored) {
     throw new Error(`The browser no longer has ${name}`)
@@ -27,9 +29,13 @@ export const asFormPart = async (name: string): Promise<Blob> => {
   return stored.blob()
 }
 
-/** An address at which a kept photo can be shown. */
+/** What a kept photo's file holds. */
+export const bytesOf = async (name: string): Promise<Uint8Array> =>
+  new Uint8Array(await (await blobOf(name)).arrayBuffer())
+
+/** An address at which a kept photo can be shown or sent. */
 export const uriOf = async (name: string): Promise<string> => {
-  const uri = shownUris.get(name) ?? URL.createObjectURL(await asFormPart(name))
+  const uri = shownUris.get(name) ?? URL.createObjectURL(await blobOf(name))
   shownUris.set(name, uri)
   return uri
 }

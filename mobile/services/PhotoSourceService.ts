@@ -29,15 +29,18 @@ const SAMPLES: Record<PageType, number> = {
 /** Two of every page. */
 export const MAX_PICKED = PAGE_TYPES.length * 2
 
+/** A phone decodes a photo whole, at four bytes a pixel. This admits the 48 and 50 MP of most cameras. */
+export const MAX_MEGAPIXELS = 52
+
 /** Opens the system's picker, which needs no permission. Resolves to nothing if it is cancelled. */
-export const pickPhotos = async (): Promise<Pick<NewShot, 'uri' | 'fileName'>[]> => {
+export const pickPhotos = async (): Promise<(Pick<NewShot, 'uri' | 'fileName'> & { megapixels: number })[]> => {
   const { assets } = await launchImageLibraryAsync({
     allowsMultipleSelection: true,
     selectionLimit: MAX_PICKED,
     orderedSelection: true,
     shouldDownloadFromNetwork: true,
   })
-  return assets?.map(({ uri, fileName }) => ({ uri, fileName })) ?? []
+  return assets?.map(({ uri, fileName, width, height }) => ({ uri, fileName, megapixels: width * height / 1e6 })) ?? []
 }
 
 /** The bundled pages of the sample car. */

@@ -1,5 +1,6 @@
 import {
   type ErrorCode,
+  type ErrorReply,
   errorReplySchema,
   type PageType,
   type Readout,
@@ -17,14 +18,23 @@ const PHOTO_FAULTS: ErrorCode[] = ['TOO_LARGE', 'UNREADABLE_IMAGE', 'UNKNOWN_PAG
 
 /** Why a photo was not read, in words for the player. */
 export class ReadFailure extends Error {
-  /** The fault is the photo's own, so sending it again would not help. */
-  readonly isFinal: boolean
+  /** A photo is `refused` for a fault of its own, so sending it again would not help. */
+  readonly kind: 'refused' | 'timedOut' | 'failed'
+  readonly reply?: ErrorReply
 
-  constructor(message: string, { isFinal = false } = {}) {
+  constructor(message: string, kind: ReadFailure['kind'] = 'failed', reply?: ErrorReply) {
     super(message)
-    this.isFinal = isFinal
+    this.kind = kind
+    this.reply = reply
   }
 }
+
+/** Whether a reading failed for the photo's own fault. */
+export const isRefusal = (error: unknown): error is ReadFailure =>
+  error instanceof ReadFailure && error.kind === 'refused'
+
+/** Whether a reading failed for want of time. */
+export const isTimeout = (error: unknown): boolean => error instanceof ReadFailure && error.kind === 'timedOut'
 
 /** Reads one photo of a page. It rejects with a `ReadFailure`. */
 export interface PageReader {
@@ -42,9 +52,9 @@ const post = async (form: FormData): Promise<AxiosResponse<unknown>> => {
   try {
     return await axios.postForm(READOUT_PATH, form, { baseURL, signal: deadline.signal, validateStatus: null })
   } catch {
-    throw new ReadFailure(
-      deadline.signal.aborted ? t('READ_TIMED_OUT', { seconds: TIMEOUT_SECONDS }) : t('READ_UNREACHABLE'),
-    )
+    throw deadline.signal.aborted
+      ? new ReadFailure(t('READ_TIMED_OUT', { seconds: TIMEOUT_SECONDS }), 'timedOut')
+      : new ReadFailure(t('READ_UNREACHABLE'))
   } finally {
     clearTimeout(timer)
   }
@@ -59,10 +69,10 @@ export const reader: PageReader = {
     const { status, data } = await post(form)
     const readout = readoutSchema.safeParse(data).data
     if (!readout) {
-      const error = errorReplySchema.safeParse(data).data?.error
+      const reply = errorReplySchema.safeParse(data).data
       // A proxy or a hotel's Wi-Fi page can answer in the reader's place.
-      throw error
-        ? new ReadFailure(error.message, { isFinal: PHOTO_FAULTS.includes(error.code) })
+      throw reply
+        ? new ReadFailure(reply.error.message, PHOTO_FAULTS.includes(reply.error.code) ? 'refused' : 'failed', reply)
         : new ReadFailure(t('READ_ODD_REPLY', { status }))
     }
     return readout

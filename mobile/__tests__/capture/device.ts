@@ -10,7 +10,14 @@ const freshDevice = () => ({
   asked: 0,
   canAskAgain: false,
   cameraStarts: true,
-  zoom: 0,
+  /** While set, a picture lands only once this has resolved. */
+  exposure: undefined as Promise<void> | undefined,
+  /** What each picture was taken with. */
+  taken: [] as object[],
+  /** What the next pictures show, before `scene` again. */
+  film: [] as string[],
+  sounds: [] as string[],
+  shared: [] as string[],
   /** What is on the TV. */
   scene: '',
   picked: [] as string[],
@@ -31,13 +38,15 @@ const mockCacheFile = (scene: string, folder = 'originals') => {
 }
 
 const mockSceneOf = (uri: string) => new File(uri).textSync()
-export { mockSceneOf as sceneOf }
+export { mockCacheFile as cacheFile, mockSceneOf as sceneOf }
 
 const scenesIn = (folder: Directory) => folder.exists ? folder.list().map(({ uri }) => mockSceneOf(uri)) : []
 
 /** The scenes of the photos that the app keeps, and of the originals left in the cache. */
 export const keptScenes = () => scenesIn(new Directory(Paths.document, 'photos'))
 export const cachedOriginals = () => scenesIn(new Directory(Paths.cache, 'originals'))
+
+export const cachedCopies = () => ['small', 'large'].flatMap((size) => scenesIn(new Directory(Paths.cache, size)))
 
 export const emptyCache = () => new Directory(Paths.cache).list().forEach((entry) => entry.delete())
 
@@ -46,10 +55,10 @@ beforeEach(() => {
   jest
     .spyOn(Image, 'getSize')
     .mockImplementation((_, measured) => measured(mockDevice.size.width, mockDevice.size.height))
-  for (const folder of [new Directory(Paths.document, 'photos'), new Directory(Paths.cache, 'originals')].filter(
-    ({ exists }) => exists,
-  )) {
-    folder.delete()
+  emptyCache()
+  const photos = new Directory(Paths.document, 'photos')
+  if (photos.exists) {
+    photos.delete()
   }
 })
 
@@ -71,9 +80,14 @@ jest.mock('expo-camera', () => {
       }
       return [current, ask, check]
     },
-    CameraView: ({ ref, zoom, onCameraReady, onMountError }) => {
-      mockDevice.zoom = zoom
-      useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: mockCacheFile(mockDevice.scene) }) }))
+    CameraView: ({ ref, animateShutter, onCameraReady, onMountError }) => {
+      useImperativeHandle(ref, () => ({
+        takePictureAsync: async ({ shutterSound }) => {
+          mockDevice.taken.push({ shutterSound, animateShutter })
+          await mockDevice.exposure
+          return { uri: mockCacheFile(mockDevice.film.shift() ?? mockDevice.scene) }
+        },
+      }))
       useEffect(() => void (mockDevice.cameraStarts ? onCameraReady() : onMountError()), [])
       return null
     },
@@ -82,26 +96,27 @@ jest.mock('expo-camera', () => {
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: async () => ({
-    assets:
-      mockDevice.picked.length > 0
-        ? mockDevice.picked.map((scene) => ({ uri: mockCacheFile(scene), fileName: `${scene}.jpg` }))
-        : null,
+    assets: mockDevice.picked.length > 0
+      ? mockDevice.picked.map((scene) => ({ uri: mockCacheFile(scene), fileName: `${scene}.jpg`, ...mockDevice.size }))
+      : null,
   }),
 }))
 
+jest.mock('expo-sharing', () => ({ shareAsync: async (uri) => void mockDevice.shared.push(uri) }))
+
+jest.mock('@/hooks/useChime', () => ({ useChime: () => (chime) => mockDevice.sounds.push(chime) }))
+
 jest.mock('expo-image-manipulator', () => {
   const manipulate = (uri: string) => {
-    let resized = {}
+    const steps = {}
     const saveAsync = async (options) => {
-      mockDevice.encoded.push({ ...resized, format: options.format })
-      return { uri: mockCacheFile(mockSceneOf(uri), 'encoded') }
+      mockDevice.encoded.push({ ...steps, format: options.format })
+      return { uri: mockCacheFile(mockSceneOf(uri), options.compress < 0.8 ? 'small' : 'large') }
     }
     const context = {
       release: () => {},
-      resize: (size) => {
-        resized = size
-        return context
-      },
+      crop: (crop) => Object.assign(steps, { crop }) && context,
+      resize: (size) => Object.assign(steps, size) && context,
       renderAsync: async () => {
         if (mockSceneOf(uri) === 'not an image') {
           throw new Error('Could not load the image')

@@ -72,11 +72,11 @@ describe('readPage over HTTP', () => {
   })
 
   test.each([
-    ['UNKNOWN_PAGE', 422, true],
-    ['BUSY', 503, false],
-  ])('tells whether %s is the photo’s fault', async (code, status, isFinal) => {
+    ['UNKNOWN_PAGE', 422, 'refused'],
+    ['BUSY', 503, 'failed'],
+  ])('tells whether %s is the photo’s fault', async (code, status, kind) => {
     await serve((_, response) => response.writeHead(status).end(JSON.stringify({ error: { code, message: 'No.' } })))
-    await expect(send()).rejects.toMatchObject({ isFinal })
+    await expect(send()).rejects.toMatchObject({ kind })
   })
 
   test('says so when the connection fails', async () => {
@@ -94,6 +94,6 @@ describe('readPage over HTTP', () => {
     expect(failed).not.toHaveBeenCalled()
     await jest.advanceTimersByTimeAsync(1)
     await sending
-    expect(failed.mock.calls[0][0].message).toContain('within 20 seconds')
+    expect(failed.mock.calls[0][0]).toMatchObject({ kind: 'timedOut', message: expect.stringMatching('20 seconds') })
   })
 })

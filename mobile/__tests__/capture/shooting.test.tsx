@@ -1,11 +1,13 @@
 import { openCapture, pick, save, seePage, shoot, typeCar, withFullDisk } from './steps'
 import { render, screen, waitFor } from '@testing-library/react-native'
+import { File } from 'expo-file-system'
+import { strFromU8, unzipSync } from 'fflate'
 import * as Linking from 'expo-linking'
 import App from '@/App'
-import { openApp, press, type } from '../support/app'
+import { openApp, press, settle, type } from '../support/app'
 import { firstColumn } from '../support/dumps'
 import { rawDatabase, rowCount } from '../support/sqliteEngine'
-import { cachedOriginals, device, emptyCache, keptScenes } from './device'
+import { cachedCopies, cachedOriginals, device, emptyCache, keptScenes } from './device'
 import { BUSY_MESSAGE, M3, standIn } from './standIn'
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }))
@@ -52,7 +54,7 @@ describe('shooting', () => {
     await openCapture()
     await shoot('stats')
     await seePage('Stats: waiting')
-    await seePage('Tires: not shot', true)
+    await seePage('Gearing: not shot', true)
     await letOneThrough()
     await seePage('Stats: read')
   })
@@ -65,17 +67,42 @@ describe('shooting', () => {
     expect(standIn.sent).toEqual([{ scene: 'brakes', pageType: 'stats' }])
   })
 
-  test('pages can be skipped or jumped to, and the skipped are not asked for again', async () => {
+  test('Stats and Gearing are all that is asked for, and any other tab can follow', async () => {
     await openCapture()
-    await press('Skip this page')
-    await seePage('Stats: skipped')
-    await press('Differential: not shot', 'tab')
-    await press('Skip this page')
-    await seePage('Tires: not shot', true)
+    await shoot('stats')
+    await shoot('gearing')
+    await screen.findByText('That\'s enough for a whole tune')
+    expect(screen.queryByRole('tab', { selected: true })).toBeNull()
+    await shoot('brakes')
+    await seePage('Brake: read')
+    screen.getByText('That\'s enough for a whole tune')
+  })
 
+  test('a slow camera shows that it is busy, and Review waits for its picture', async () => {
     await openCapture()
-    await seePage('Differential: skipped')
-    await seePage('Tires: not shot', true)
+    await shoot('stats')
+    let land
+    Object.assign(device, { scene: 'gearing', exposure: new Promise((resolve) => land = resolve) })
+    await press('Take photo')
+    await screen.findByText('Hold still')
+    for (const name of ['Take photo', 'Start sweep', 'Review']) {
+      screen.getByRole('button', { name, disabled: true })
+    }
+    land()
+    await press('Review')
+    expect((await save()).state.values.finalDrive).toBe(3.62)
+  })
+
+  test('the zoom keeps the middle of the picture, whatever the lens', async () => {
+    await openCapture()
+    await press('Zoom in')
+    await settle()
+    await press('Zoom in')
+    await settle()
+    await shoot('stats')
+    await seePage('Stats: read')
+    expect(device.encoded[0])
+      .toMatchObject({ width: 2016, crop: { originX: 1008, originY: 756, width: 2016, height: 1512 } })
   })
 
   test('the reader’s cause is shown at the shutter, with what to do', async () => {
@@ -106,12 +133,38 @@ describe('shooting', () => {
       await shoot(scene)
       await seePage(`${page}: read`)
     }
-    expect(device.encoded).toEqual([
-      { format: 'jpeg', width: 2560 },
-      { format: 'jpeg', height: 2560 },
-      { format: 'jpeg' },
-    ])
-    expect(cachedOriginals()).toEqual([])
+    expect(device.encoded.map(({ format, width, height }: any) => `${format} ${width}×${height}`)).toEqual(
+      ['2560×1920', '1600×1200', '1920×2560', '1200×1600', '1280×720', '1280×720'].map((size) => `jpeg ${size}`),
+    )
+    expect([cachedOriginals(), cachedCopies()]).toEqual([[], []])
+  })
+
+  test.each([
+    ['tires', 'Tires', ['small']],
+    ['faint tires', 'Tires', ['small', 'large']],
+    ['distant brakes', 'Brake', ['small', 'large']],
+  ])('the large copy is sent only when the small one falls short: %s', async (scene, page, sizes) => {
+    await openCapture()
+    await shoot(scene)
+    await seePage(`${page}: read`)
+    expect(standIn.sizes).toEqual(sizes)
+  })
+
+  test('when the large copy times out the small one counts, and photos then go one at a time', async () => {
+    standIn.slow = true
+    await openCapture()
+    await shoot('faint tires')
+    await waitFor(() => expect(standIn.held).toHaveLength(1))
+    await letOneThrough()
+    await waitFor(() => expect(standIn.held).toHaveLength(1))
+    standIn.failure = 'timeout'
+    await letOneThrough()
+    await seePage('Tires: doubtful')
+
+    await pick('stats', 'brakes')
+    await waitFor(() => expect(firstColumn('SELECT id FROM shots WHERE isEncoded')).toHaveLength(3))
+    await settle()
+    expect(standIn.held).toHaveLength(1)
   })
 
   test('picked photos upload two at a time, in order, and Save waits for them', async () => {
@@ -139,6 +192,30 @@ describe('shooting', () => {
     await pick(...Array(21).fill('stats'))
     await screen.findByText('Pick at most 20 photos at a time.')
     expect(rowCount('shots')).toBe(0)
+  })
+
+  test('a photo too large to decode is refused unopened', async () => {
+    device.size = { width: 12_000, height: 9000 }
+    await openCapture()
+    await pick('stats')
+    await screen.findByText(/over 52 megapixels was left out/)
+    expect([rowCount('shots'), cachedOriginals()]).toEqual([0, []])
+  })
+
+  test.each([
+    ['blurred stats', { fields: { weightKg: { value: 1649 } } }],
+    ['a far screen', { error: { code: 'UNKNOWN_PAGE', cause: 'tooFar' } }],
+  ])('a photo of %s is shared with the reader’s reply, and only when asked', async (scene, reply) => {
+    await openCapture()
+    await shoot(scene)
+    await press('Stats photo: open')
+    await screen.findByRole('button', { name: 'Share this photo' })
+    expect(device.shared).toEqual([])
+    await press('Share this photo')
+    await waitFor(() => expect(device.shared).toHaveLength(1))
+    const files = unzipSync(await new File(device.shared[0]).bytes())
+    expect(strFromU8(files['photo.jpg'])).toBe(scene)
+    expect(JSON.parse(strFromU8(files['reply.json']))).toMatchObject(reply)
   })
 
   test('a removed photo takes its values and its file along', async () => {
@@ -227,7 +304,8 @@ describe('style and parts first', () => {
   test('a stock car is saved from its Ratings view, with nothing typed and no tab shot', async () => {
     await openCapture()
     await shoot('stock ratings')
-    await press('Style and parts first')
+    await screen.findByText(/This car is stock/)
+    await press('Review')
     expect(await screen.findAllByText('Stock')).toHaveLength(3)
     expect((await save()).car).toMatchObject({
       gameCarName: M3.label,
@@ -236,22 +314,11 @@ describe('style and parts first', () => {
       frontWeightPct: 50,
     })
   })
-
-  test('a built car gets the offer once its first tab is all padlocks, and can decline it', async () => {
-    await openCapture()
-    await shoot('stats')
-    await seePage('Stats: read')
-    expect(screen.queryByText('Style and parts first')).toBeNull()
-    await shoot('locked aero')
-    await screen.findByText('Style and parts first')
-    await press('Dismiss')
-    expect(screen.queryByText('Style and parts first')).toBeNull()
-  })
 })
 
 describe('when reading fails', () => {
   test.each([
-    ['timeout', 'did not answer within 20 seconds'],
+    ['timeout', 'The connection may be slow'],
     [503, BUSY_MESSAGE],
     ['offline', 'cannot be reached'],
   ] as const)('%s: the cause is named, the photos are kept, and one Retry reads them all', async (failure, cause) => {
@@ -260,7 +327,7 @@ describe('when reading fails', () => {
     await shoot('stats')
     await seePage('Stats: failed')
     await shoot('tires')
-    await seePage('Tires: failed')
+    await seePage('Gearing: failed')
     await screen.findByText(cause, { exact: false })
 
     standIn.failure = undefined
@@ -275,6 +342,8 @@ describe('when reading fails', () => {
     await shoot('stats')
     await seePage('Stats: read')
     standIn.failure = 'timeout'
+    await press('Tires: not shot', 'tab')
+    await seePage('Tires: not shot', true)
     await shoot('tires')
     await seePage('Tires: failed')
     await press('Type it in')
@@ -291,11 +360,22 @@ describe('when reading fails', () => {
     await press('Stats: failed', 'tab')
     standIn.failure = undefined
     await shoot('stats')
+    await seePage('Stats: read')
     await press('Review')
     await screen.findByRole('button', { name: /^Power: 248 kW/ })
     expect(screen.queryByText(/every value is clear/)).toBeNull()
     await press('Retry')
     await screen.findByText('2 pages read, and every value is clear.')
+  })
+
+  test('a refused photo goes once its page is shot again', async () => {
+    await openCapture()
+    await shoot('a cat')
+    await press('Stats: failed', 'tab')
+    await seePage('Stats: failed', true)
+    await pick('stats')
+    await seePage('Stats: read')
+    expect([screen.queryByText(/not read/), rowCount('shots')]).toEqual([null, 1])
   })
 
   test('a reader that hangs can be left at once for the fields', async () => {
@@ -424,13 +504,28 @@ describe('keeping a capture', () => {
     await waitFor(() => expect(keptScenes()).toEqual(['stats']))
   })
 
+  test('a photo that the app died on is opened again only on Retry', async () => {
+    standIn.failure = 'offline'
+    await openCapture()
+    await shoot('stats')
+    await seePage('Stats: failed')
+    rawDatabase().exec('UPDATE shots SET isEncoded = 0, isOpening = 1')
+    standIn.failure = undefined
+    device.encoded = []
+    await openCapture()
+    await screen.findByText(/The app closed while opening it/)
+    expect(device.encoded).toEqual([])
+    await press('Retry')
+    await seePage('Stats: read')
+  })
+
   test('shots from days ago are not carried on with unasked', async () => {
     await openCapture()
     await shoot('stats')
     await seePage('Stats: read')
     rawDatabase().exec('UPDATE shots SET takenAtMs = takenAtMs - 2 * 86400000')
     await openCapture()
-    await screen.findByText(/left 2 days ago/)
+    await screen.findByText(/1 photo from 2 days ago is waiting/)
     await press('Keep')
     await seePage('Stats: read')
   })

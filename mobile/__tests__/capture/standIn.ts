@@ -1,5 +1,5 @@
 // The reader's stand-in: a fixed reply for each scene.
-import type { Readout } from '@ctc/contract'
+import { type Readout, slidersOn } from '@ctc/contract'
 import { t } from '@/lang/i18n'
 import { type PageReader, reader, ReadFailure } from '@/services/ReaderService'
 import { sceneOf } from './device'
@@ -60,6 +60,8 @@ const REPLIES: Record<string, Readout> = {
     ...sure({ tirePressureFront: 33 }, 'psi'),
     tirePressureRear: { ...doubtful(37.5, 'psi'), box: [0.7, 0.4, 0.74, 0.43] },
   }, MATCHED),
+  'faint tires': reply('tires', sure({ tirePressureFront: 33, tirePressureRear: 31.5 }, 'psi'), MATCHED),
+  'distant brakes': reply('brakes', sure({ brakeBalance: 50, brakePressure: 100 })),
   'overexposed tires': reply('tires', sure({ tirePressureFront: 33 }, 'psi'), { ...MATCHED, cause: 'tooBright' }),
   'metric tires with no header': reply('tires', sure({ tirePressureFront: 1.5, tirePressureRear: 1.6 }, 'bar')),
   'tires of a Supra': reply(
@@ -67,10 +69,21 @@ const REPLIES: Record<string, Readout> = {
     { ...sure({ tirePressureFront: 22, tirePressureRear: 22 }, 'psi'), ...sure({ piValue: 700 }) },
     { candidates: [SUPRA] },
   ),
+  gearing: reply('gearing', {
+    ...sure({ finalDrive: 3.62, gear1: 4.23, gear2: 2.53, gear3: 1.67, gear4: 1.23, gear5: 1, gear6: 0.83 }),
+    ...sure({ topSpeed: 170, topGearSpeed: 185, graphEndSpeed: 190 }, 'mph'),
+  }, { gearList: { endSeen: true } }),
+  'locked alignment': reply('alignment', {}, { locked: slidersOn('alignment') }),
+  'locked springs': reply('springs', {}, { locked: slidersOn('springs') }),
+  'locked damping': reply('damping', {}, { locked: slidersOn('damping') }),
+  diff: reply('diff', sure({ diffRearAccel: 40, diffRearDecel: 20 })),
   antiroll: reply('antiroll', sure({ antirollFront: 24.6, antirollRear: 31.2 })),
   brakes: reply('brakes', sure({ brakeBalance: 50, brakePressure: 100 })),
   'locked aero': reply('aero', {}, { locked: ['aeroFront', 'aeroRear'] }),
 }
+
+/** What a scene looks like in the small copy, where that loses something. */
+const IN_SMALL = { 'faint tires': 'blurred tires', 'distant brakes': 'a far screen' }
 
 const FAILURES = {
   timeout: () => t('READ_TIMED_OUT', { seconds: 20 }),
@@ -84,21 +97,26 @@ const freshStandIn = () => ({
   slow: false,
   held: [] as (() => void)[],
   sent: [] as { scene: string, pageType: string }[],
+  sizes: [] as string[],
 })
 
 export const standIn = freshStandIn()
 
 const readPage: PageReader['readPage'] = async (image: any, pageType) => {
-  const scene = sceneOf(image.uri)
+  const size = image.uri.includes('/small/') ? 'small' : 'large'
+  const scene = (size === 'small' && IN_SMALL[sceneOf(image.uri)]) || sceneOf(image.uri)
+  standIn.sizes.push(size)
   standIn.sent.push({ scene, pageType })
   if (standIn.slow) {
     await new Promise<void>((resolve) => standIn.held.push(resolve))
   }
   if (standIn.failure) {
-    throw new ReadFailure(FAILURES[standIn.failure]())
+    throw new ReadFailure(FAILURES[standIn.failure](), standIn.failure === 'timeout' ? 'timedOut' : 'failed')
   }
   if (!REPLIES[scene]) {
-    throw new ReadFailure(`That is ${scene}, not the game.`, { isFinal: true })
+    const message = `That is ${scene}, not the game.`
+    const cause = scene === 'a far screen' ? 'tooFar' : undefined
+    throw new ReadFailure(message, 'refused', { error: { code: 'UNKNOWN_PAGE', message, cause } })
   }
   return REPLIES[scene]
 }

@@ -20,7 +20,7 @@ export const shoot = async (scene: string) => {
   device.scene = scene
   await press('Take photo')
   await waitFor(() => expect(rowCount('shots')).toBe(before + 1))
-  await screen.findByRole('button', { name: 'Review' })
+  await screen.findByRole('button', { name: 'Review', disabled: false })
 }
 
 export const pick = async (...scenes: string[]) => {

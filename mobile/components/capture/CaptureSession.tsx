@@ -8,6 +8,8 @@ import Prompt from '@/components/ui/Prompt'
 import Screen from '@/components/ui/Screen'
 import { useCapture } from '@/hooks/useCapture'
 import type { OpenDraft } from '@/hooks/useDraft'
+import { useShutter } from '@/hooks/useShutter'
+import { useSweep } from '@/hooks/useSweep'
 import { t } from '@/lang/i18n'
 import * as DraftService from '@/services/DraftService'
 import { carName } from '@/utils/carText'
@@ -25,7 +27,7 @@ const staleMessage = (draft: OpenDraft): string | undefined => {
   }
   const leftAtMs = Math.max(...shots.map(({ takenAtMs }) => takenAtMs))
   return owned || Date.now() - leftAtMs > millisecondsInHour
-    ? t('START_OVER_STALE', { age: formatDistanceToNowStrict(leftAtMs) })
+    ? t('START_OVER_STALE', { count: shots.length, age: formatDistanceToNowStrict(leftAtMs) })
     : undefined
 }
 
@@ -37,11 +39,16 @@ interface CaptureSessionProps {
 const CaptureSession = ({ draft, asked }: CaptureSessionProps) => {
   const navigation = useNavigation()
   const capture = useCapture(draft, asked)
-  const [question, setQuestion] = useState(() => staleMessage(draft))
+  const [leftOver] = useState(() => staleMessage(draft))
+  const [question, setQuestion] = useState<'carryOn' | 'startOver' | undefined>(leftOver ? 'carryOn' : undefined)
   const car = draft.owned?.car
+  const openReview = () => navigation.navigate('ReviewReadout', { carId: car?.id })
+  const shutter = useShutter(capture.addPicture)
+  const sweep = useSweep(draft, capture, shutter, openReview)
 
+  const close = () => setQuestion(undefined)
   const startOver = () => {
-    setQuestion(undefined)
+    close()
     return capture.startOver()
   }
 
@@ -50,25 +57,32 @@ const CaptureSession = ({ draft, asked }: CaptureSessionProps) => {
       title={car ? t('CAPTURE_TITLE_OF', { car: carName(car) }) : t('CAPTURE_TITLE')}
       body="full"
       actions={
-        DraftService.holdsWork(draft) && (
-          <IconAction icon="delete-sweep" label={t('START_OVER')} onPress={() => setQuestion(t('START_OVER_DETAIL'))} />
+        DraftService.holdsWork(draft) && !sweep.progress && (
+          <IconAction icon="delete-sweep" label={t('START_OVER')} onPress={() => setQuestion('startOver')} />
         )
       }
     >
-      <CaptureDesk
-        draft={draft}
-        capture={capture}
-        onReview={() => navigation.navigate('ReviewReadout', { carId: car?.id })}
-      />
-      {question && (
+      <CaptureDesk draft={draft} capture={capture} shutter={shutter} sweep={sweep} onReview={openReview} />
+      {question === 'carryOn' && (
+        <Prompt
+          title={t('CARRY_ON_QUESTION')}
+          message={leftOver}
+          confirmLabel={t('START_OVER_KEEP')}
+          cancelLabel={t('START_OVER_CONFIRM')}
+          onConfirm={close}
+          onCancel={startOver}
+          onDismiss={close}
+        />
+      )}
+      {question === 'startOver' && (
         <Prompt
           destructive
           title={t('START_OVER_QUESTION')}
-          message={question}
+          message={t('START_OVER_DETAIL')}
           confirmLabel={t('START_OVER_CONFIRM')}
           cancelLabel={t('START_OVER_KEEP')}
           onConfirm={startOver}
-          onCancel={() => setQuestion(undefined)}
+          onCancel={close}
         />
       )}
     </Screen>

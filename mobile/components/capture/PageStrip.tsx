@@ -14,7 +14,6 @@ const NAME_MAX_SCALE = 1.2
 
 const MARKS: Record<PageStatus, { word: TextKey, color: string, icon?: IconName }> = {
   open: { word: 'STATUS_OPEN', color: colors.outline, icon: 'radio-button-unchecked' },
-  skipped: { word: 'STATUS_SKIPPED', color: colors.outline, icon: 'redo' },
   waiting: { word: 'STATUS_WAITING', color: colors.primary },
   read: { word: 'STATUS_READ', color: colors.success, icon: 'check-circle' },
   doubtful: { word: 'STATUS_DOUBTFUL', color: colors.caution, icon: 'warning' },
@@ -31,13 +30,13 @@ interface PageStripProps {
 /** Every page at a glance, with nothing to scroll. */
 const PageStrip = ({ pages, aim, perRow, onSelect }: PageStripProps) => (
   <View role="tablist" style={styles.strip}>
-    {pages.map(({ page, status }) => {
+    {pages.map(({ page, status, isAsked }) => {
       const aimed = page === aim
       const { word, color, icon } = MARKS[status]
       const mark
         = aimed && status === 'open'
           ? ({ name: 'photo-camera', color: colors.primary } as const)
-          : icon && { name: icon, color }
+          : icon && { name: status === 'open' && !isAsked ? 'add' as const : icon, color }
       return (
         <Tappable
           key={page}
@@ -45,7 +44,7 @@ const PageStrip = ({ pages, aim, perRow, onSelect }: PageStripProps) => (
           label={t('PAGE_STATUS', { page: pageName(page), status: t(word) })}
           aria-selected={aimed}
           onPress={() => onSelect(page)}
-          style={[styles.cell, { width: `${100 / Math.min(perRow, pages.length)}%` }, aimed && styles.aimed]}
+          style={[styles.cell, { width: `${100 / perRow}%` }, aimed && styles.aimed]}
         >
           {mark ? <Icon {...mark} size={MARK_SIZE} /> : <ActivityIndicator color={color} aria-hidden />}
           <AppText

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import type { ProblemKind } from '@ctc/tuning'
 import ActionButton from '@/components/ui/ActionButton'
 import Inline from '@/components/ui/Inline'
@@ -81,6 +81,15 @@ const ProblemNotice = ({ group, draft, shutter }: ProblemNoticeProps) => {
     return onPress ? { label: t(label), onPress } : []
   })
 
+  const ways = (
+    <Inline wrap={!shutter} style={styles.buttons}>
+      {(!shutter || isOfNoPage) && shots.map((shot) => <Thumbnail key={shot.id} shot={shot} />)}
+      {buttons.map((button, index) => (
+        <ActionButton key={button.label} small kind={index === 0 ? 'primary' : 'outline'} {...button} />
+      ))}
+    </Inline>
+  )
+
   return (
     <Notice
       tone={problem.shot.readout ? 'caution' : 'error'}
@@ -88,17 +97,8 @@ const ProblemNotice = ({ group, draft, shutter }: ProblemNoticeProps) => {
       onDismiss={shutter?.onDismiss}
     >
       {problem.kind === 'disagrees'
-        ? (
-            <RivalShots shots={[problem.rival, problem.shot]} onChoose={(shot, over) => answer([shot], over)} />
-          )
-        : (
-            <Inline wrap style={styles.buttons}>
-              {(!shutter || isOfNoPage) && shots.map((shot) => <Thumbnail key={shot.id} shot={shot} />)}
-              {buttons.map((button, index) => (
-                <ActionButton key={button.label} small kind={index === 0 ? 'primary' : 'outline'} {...button} />
-              ))}
-            </Inline>
-          )}
+        ? <RivalShots shots={[problem.rival, problem.shot]} onChoose={(shot, over) => answer([shot], over)} />
+        : shutter ? <ScrollView horizontal>{ways}</ScrollView> : ways}
     </Notice>
   )
 }

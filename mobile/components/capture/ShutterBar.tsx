@@ -1,12 +1,13 @@
-import { StyleSheet, View } from 'react-native'
-import ActionButton from '@/components/ui/ActionButton'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import AppText from '@/components/ui/AppText'
 import Icon, { type IconName } from '@/components/ui/Icon'
 import Tappable from '@/components/ui/Tappable'
 import { colors, radius, space } from '@/config/theme.config'
+import type { Shutter } from '@/hooks/useShutter'
+import type { SweepControls } from '@/hooks/useSweep'
 import { t } from '@/lang/i18n'
 
-const SHUTTER_SIZE = 80
+const SHUTTER_SIZE = 72
 
 interface SideButtonProps {
   icon: IconName
@@ -23,48 +24,61 @@ const SideButton = ({ icon, word, ...button }: SideButtonProps) => (
   </Tappable>
 )
 
-interface ShutterBarProps {
-  /** Undefined while the camera cannot shoot, which makes picking the main button. */
-  onShoot: (() => unknown) | undefined
-  starting: boolean
-  onPick: () => unknown
-  /** Undefined when no page is left to skip. */
-  onSkip: (() => unknown) | undefined
+interface RoundButtonProps {
+  /** With none, it is busy. */
+  icon?: IconName
+  label: string
+  disabled?: boolean
+  onPress: () => unknown
 }
 
-const ShutterBar = ({ onShoot, starting, onPick, onSkip }: ShutterBarProps) => (
-  <View style={styles.bar}>
-    {onShoot
-      ? (
-          <>
-            <SideButton icon="photo-library" word={t('PICK_SHORT')} label={t('PICK_PHOTOS')} onPress={onPick} />
-            <Tappable label={t('SHUTTER')} disabled={starting} onPress={onShoot} style={styles.ring}>
-              <View style={styles.disc}>
-                <Icon name="photo-camera" color={colors.onColor} size={32} />
-              </View>
-            </Tappable>
-          </>
-        )
-      : (
-          <ActionButton
-            kind={onSkip ? 'primary' : 'outline'}
-            label={t('PICK_PHOTOS')}
-            onPress={onPick}
-            style={styles.pick}
-          />
-        )}
-    <SideButton
-      icon="redo"
-      word={t('SKIP_SHORT')}
-      label={t('SKIP_PAGE')}
-      disabled={!onSkip}
-      onPress={() => onSkip?.()}
-    />
-  </View>
+const RoundButton = ({ icon, ...button }: RoundButtonProps) => (
+  <Tappable aria-busy={!icon} style={styles.ring} {...button}>
+    <View style={styles.disc}>
+      {icon
+        ? <Icon name={icon} color={colors.onColor} size={32} />
+        : <ActivityIndicator color={colors.onColor} size="large" aria-hidden />}
+    </View>
+  </Tappable>
 )
 
+interface ShutterBarProps {
+  shutter: Shutter
+  sweep: SweepControls
+  onPick: () => unknown
+}
+
+const ShutterBar = ({ shutter: { state, busy, shoot }, sweep, onPick }: ShutterBarProps) => {
+  const disabled = busy || state === 'starting'
+  const start = t('SWEEP_START')
+
+  return (
+    <View>
+      <View style={styles.bar}>
+        {sweep.progress
+          ? <RoundButton icon="stop" label={t('SWEEP_STOP')} onPress={sweep.stop} />
+          : (
+              <>
+                <SideButton icon="photo-library" word={t('PICK_SHORT')} label={t('PICK_PHOTOS')} onPress={onPick} />
+                <RoundButton
+                  icon={busy ? undefined : 'photo-camera'}
+                  label={t('SHUTTER')}
+                  disabled={disabled}
+                  onPress={shoot}
+                />
+                <SideButton icon="burst-mode" word={start} label={start} disabled={disabled} onPress={sweep.start} />
+              </>
+            )}
+      </View>
+      <AppText variant="caption" centered style={styles.note}>
+        {t(sweep.progress ? 'SWEEP_SENDING' : 'SWEEP_SENDS')}
+      </AppText>
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
   side: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   ring: {
     width: SHUTTER_SIZE,
@@ -81,7 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.primary,
   },
-  pick: { flex: 4 },
+  note: { marginTop: space.xs, fontSize: 12, lineHeight: 16 },
 })
 
 export default ShutterBar

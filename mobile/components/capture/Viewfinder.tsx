@@ -1,5 +1,4 @@
-import { useState } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useIsFocused } from '@react-navigation/native'
 import { CameraView } from 'expo-camera'
 import Svg, { G, Path } from 'react-native-svg'
@@ -9,21 +8,21 @@ import type { Shutter } from '@/hooks/useShutter'
 import ZoomButtons from './ZoomButtons'
 
 /**
- * Shares of the lens's range that come to about 1×, 2×, 3× and 4×: enough for a TV across the room. Android multiplies
- * the longest zoom (usually 8×) by the share, and iOS raises its own (over 100×) to that power.
+ * The zoom is a crop of the whole picture, and so the same on every phone. The library's own is a share of a range
+ * that it does not tell. At 3×, a 12 MP photo still has the pixels that a page needs.
  */
-const ZOOM_LEVELS = { linear: [0, 0.25, 0.375, 0.5], exponential: [0, 0.15, 0.22, 0.3] }
+const ZOOMS = [1, 1.5, 2, 3]
 
 /** The four corners of a 16:9 screen. */
 const GUIDE = 'M1 13V1h12M147 1h12v12M159 77v12h-12M13 89H1V77'
 
 interface ViewfinderProps {
-  cameraProps: Shutter['cameraProps']
+  shutter: Shutter
+  sweeping: boolean
 }
 
-const Viewfinder = ({ cameraProps }: ViewfinderProps) => {
-  const levels = Platform.OS === 'android' ? ZOOM_LEVELS.linear : ZOOM_LEVELS.exponential
-  const [level, setLevel] = useState(0)
+const Viewfinder = ({ shutter: { cameraProps, zoom, setZoom }, sweeping }: ViewfinderProps) => {
+  const stepZoom = (steps: number) => setZoom(ZOOMS[ZOOMS.indexOf(zoom) + steps] ?? zoom)
   // Only one screen may hold the camera, and it drains the battery behind another.
   const focused = useIsFocused()
   useFullResolution()
@@ -31,12 +30,14 @@ const Viewfinder = ({ cameraProps }: ViewfinderProps) => {
   return (
     <View style={styles.frame}>
       {focused && (
-        <CameraView
-          {...cameraProps}
-          zoom={levels[level]}
-          responsiveOrientationWhenOrientationLocked
-          style={StyleSheet.absoluteFill}
-        />
+        <View style={[StyleSheet.absoluteFill, { transform: [{ scale: zoom }] }]}>
+          <CameraView
+            {...cameraProps}
+            animateShutter={!sweeping}
+            responsiveOrientationWhenOrientationLocked
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
       )}
       <View style={styles.guide} aria-hidden>
         <Svg width="100%" height="100%" viewBox="0 0 160 90">
@@ -46,14 +47,9 @@ const Viewfinder = ({ cameraProps }: ViewfinderProps) => {
           </G>
         </Svg>
       </View>
-      {Platform.OS !== 'web' && (
-        <View style={styles.zoom}>
-          <ZoomButtons
-            onIn={() => setLevel(Math.min(level + 1, levels.length - 1))}
-            onOut={() => setLevel(Math.max(level - 1, 0))}
-          />
-        </View>
-      )}
+      <View style={styles.zoom}>
+        <ZoomButtons onIn={() => stepZoom(1)} onOut={() => stepZoom(-1)} />
+      </View>
     </View>
   )
 }

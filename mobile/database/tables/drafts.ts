@@ -1,6 +1,6 @@
-import { PAGE_TYPES, type PageType, type Readout, readoutSchema } from '@ctc/contract'
+import { type PageType, type Readout, readoutSchema } from '@ctc/contract'
 import type { CarChoice, CarSnapshot, FieldEdits, ShotAnswer } from '@ctc/tuning'
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { z } from 'zod'
 import { jsonColumn, spareJsonColumn } from '../jsonColumn'
 import { cars } from './cars'
@@ -14,7 +14,6 @@ export const drafts = sqliteTable('drafts', {
   edits: jsonColumn<FieldEdits>(z.record(z.string(), stamp)).notNull(),
   choice: spareJsonColumn<CarChoice>(stamp.extend({ typedName: z.string() })),
   answers: spareJsonColumn<ShotAnswer[]>(z.array(stamp.extend({ kind: z.string(), shotId: z.string() }))),
-  skipped: spareJsonColumn<PageType[]>(z.array(z.enum(PAGE_TYPES))),
 })
 
 export const shots = sqliteTable('shots', {
@@ -30,6 +29,10 @@ export const shots = sqliteTable('shots', {
   localUri: text().notNull(),
   /** Until then the file is the original, which may be large and hold a location. */
   isEncoded: integer({ mode: 'boolean' }).notNull(),
+  /** How far the original's middle is to be enlarged. */
+  zoom: real().notNull().default(1),
+  /** Set while the original is decoded. Still set at a start, it tells that the app died of it. */
+  isOpening: integer({ mode: 'boolean' }).notNull().default(false),
   readout: spareJsonColumn<Readout>(readoutSchema),
   carWas: spareJsonColumn<CarSnapshot>(z.record(z.string(), z.string())),
   takenAtMs: integer().notNull(),
@@ -38,12 +41,11 @@ export const shots = sqliteTable('shots', {
 
 export type StoredShot = typeof shots.$inferSelect
 
-/** What the player has typed, chosen, answered and skipped in a capture. */
+/** What the player has typed, chosen and answered in a capture. */
 export interface DraftInput {
   edits: FieldEdits
   choice: CarChoice | null
   answers: ShotAnswer[]
-  skipped: PageType[]
 }
 
 /** Its shots are oldest first. */

@@ -64,12 +64,14 @@ export const seeFrame = (sweep: Sweep, frame: Frame): { sweep: Sweep, caught?: C
   const isNews = !kept || contradict(kept, readout)
   const caught = counts && (isNews || meritOf(readout) > meritOf(kept)) ? { view, readout, isNews } : undefined
   const isPoor = !caught && !isComplete(tally(frames, 1))
+  const trouble = readout.cause ?? (kept ? undefined : 'unclear')
 
   return {
     caught,
     sweep: {
       views: { ...views, [view]: { frames: frames.slice(-MEMORY), kept: caught?.readout ?? kept } },
-      ...isPoor ? afterPoorFrame(sweep, readout.cause ?? 'unclear') : { poorFrames: 0 },
+      // A good frame's witness is taken at the size that worked.
+      ...isPoor ? afterPoorFrame(sweep, trouble) : { poorFrames: counts ? 0 : sweep.poorFrames },
     },
   }
 }
