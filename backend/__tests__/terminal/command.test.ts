@@ -135,7 +135,7 @@ describe('a typed name, tires, gears and kept sliders', () => {
     const { car, gearing, values, notes } = tuneFor({ name: 'nevera', powerKw: 1427 })
     expect([car.label, gearing]).toEqual(['2021 Rimac Nevera', { topSpeedKmh: 430, gearsUsed: 1, isEstimate: true }])
     expect([values.finalDrive, values.gear1]).toEqual([undefined, undefined])
-    expect(notes[0]).toMatch(/^Move the final drive until top gear’s line on the graph ends at \d+ mph/)
+    expect(notes[0]).toMatch(/^Move the final drive until top gear’s line ends 92% of the way across the graph/)
   })
 
   test('a name that fits several cars brings none, and says which', () => {

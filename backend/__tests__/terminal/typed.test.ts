@@ -74,7 +74,7 @@ test('the heading has one system of units in a metric game', () => {
 test('the balance that the panel will read is said once', () => {
   const values = { antirollFront: 48, antirollRear: 23, springFront: 400, springRear: 900, mechBalance: 0.55 }
   expect(outputOf({ values }, 'balanced').notes.filter((note) => note.includes('Mech. Balance')))
-    .toEqual([expect.stringContaining('The new springs then take it to')])
+    .toEqual([expect.stringContaining('Mech. Balance should read')])
 })
 
 test('a drift tune that waits for its swap says that the differential is still to come', () => {

@@ -44,6 +44,7 @@ export const tune = async (photos: string[], flags: TuneFlags): Promise<void> =>
   const car = { ...gathered, warnings: [...gathered.warnings, ...warnings] }
   const options: TuneOptions = {
     ...style,
+    bias: typed.bias,
     unitSystem: flags.metric ? 'metric' : 'imperial',
     own: Object.fromEntries(typed.keep.map((field) => [field, keptValue(car.setup, field)])),
   }

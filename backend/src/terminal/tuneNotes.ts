@@ -19,15 +19,15 @@ const secondRunNotes = ({ locked }: SetupState, { parts }: Tune): string[] => {
     : [`Fit the required parts, then run this again with the car as it is then, to tune: ${names.join(', ')}.`]
 }
 
-/** The app repeats the last balance on the Springs tab, which one list of notes does not need. */
-const withoutRepeats = (notes: Note[]): Note[] => notes.some(({ key }) => key === 'NOTE_BALANCE_BEFORE_SPRINGS')
-  ? notes.filter(({ key }) => key !== 'NOTE_BALANCE_AT_END')
-  : notes
+const unreadNotes = ({ changes }: Tune): string[] => changes.some(({ from, page }) => from === null && page !== 'tires')
+  ? ['Where a current value is unknown, skip the slider if it has a padlock.']
+  : []
 
 /** The tune's notes as sentences, and those that only a terminal needs. Instructions lead, if they are wanted. */
 export const tuneNotes = (setup: SetupState, tune: Tune, withInstructions: boolean): string[] => [
   ...withInstructions ? tune.changes.flatMap(({ instruction }) => instruction ? noteText(instruction.note) : []) : [],
   ...isAllButFinalDrive(tune) ? [LEAVE_IF_SET] : [],
   ...secondRunNotes(setup, tune),
-  ...withoutRepeats(tune.notes).map((note) => noteText(note)),
+  ...unreadNotes(tune),
+  ...tune.notes.map((note) => noteText(note)),
 ]

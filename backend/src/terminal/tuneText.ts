@@ -1,5 +1,8 @@
 import { convertUnit, DEFAULT_FIGURE_UNITS, type FieldKey, FIGURE_UNIT_SIZES } from '@ctc/contract'
 import {
+  BIAS_KEYS,
+  biasKeysOf,
+  biasText,
   type CarFigures,
   type Change,
   english,
@@ -16,6 +19,7 @@ import type { GatheredCar } from '@/terminal/gatherCar'
 import { isAllButFinalDrive, tuneNotes } from '@/terminal/tuneNotes'
 
 const ALL_BUT_FINAL_DRIVE = 'Nothing to change, but only the gear graph can check the final drive. See the notes.'
+const UNUSED_BIAS = 'not used by this style'
 
 type MarkDoubt = (text: string, ...fields: FieldKey[]) => string
 
@@ -31,6 +35,9 @@ const figureText = (car: CarFigures, field: 'powerKw' | 'weightKg', { units }: T
   return units.speed === 'mph' ? `${imperial} / ${metric}` : metric
 }
 
+const biasLines = ({ style, bias = {} }: TuneOptions): string[] => BIAS_KEYS.filter((key) => bias[key]).map((key) =>
+  `${english(textKey('BIAS', key))}: ${biasKeysOf(style).includes(key) ? biasText(key, bias[key]) : UNUSED_BIAS}`)
+
 const heading = ({ label, setup: { car } }: GatheredCar, options: TuneOptions, tune: Tune, mark: MarkDoubt): string => {
   const { style, stripM } = options
   const figures = [
@@ -42,7 +49,7 @@ const heading = ({ label, setup: { car } }: GatheredCar, options: TuneOptions, t
     mark(car.game.toUpperCase(), 'game'),
   ]
   const styleLine = `Style: ${english(textKey('STYLE', style))}${stripM ? `, ${stripM} m` : ''}`
-  return [label, figures.join(', '), styleLine, topSpeedLine(tune)].join('\n')
+  return [label, figures.join(', '), styleLine, ...biasLines(options), topSpeedLine(tune)].join('\n')
 }
 
 /** Each page is a block of rows. A reason follows the rows that share it, so the table fits a narrow terminal. */
@@ -70,8 +77,21 @@ const changeTable = (changes: Change[], mark: MarkDoubt): string => {
 const list = (title: string, lines: string[]): string[] =>
   lines.length === 0 ? [] : [[title, ...lines.map((line) => `  - ${line}`)].join('\n')]
 
-const partLines = (parts: PartAdvice[]): string[] => parts.map(({ name, benefit, params, kind, movesUpClass }) =>
-  `${english(name, params)}. ${english(benefit, params)}${movesUpClass && kind === 'required' ? ' Raises PI.' : ''}`)
+const partLine = ({ name, benefit, instead, params, kind, movesUpClass }: PartAdvice): string => [
+  `    - ${english(name, params)}.`,
+  english(benefit, params),
+  ...instead ? [english(instead)] : [],
+  ...movesUpClass && kind === 'required' ? ['Raises PI.'] : [],
+].join(' ')
+
+/** Under the shop's own sections. */
+const partList = (title: string, parts: PartAdvice[], intro: string[] = []): string[] => {
+  const lines = parts.flatMap((advice, index) => [
+    ...advice.section === parts[index - 1]?.section ? [] : [`  ${english(textKey('SECTION', advice.section))}`],
+    partLine(advice),
+  ])
+  return parts.length === 0 ? [] : [[title, ...intro.map((line) => `  ${line}`), ...lines].join('\n')]
+}
 
 /** The tune for a person to read. Warnings come last, where a terminal leaves them in view. */
 export const tuneText = (car: GatheredCar, options: TuneOptions, tune: Tune): string => {
@@ -83,10 +103,10 @@ export const tuneText = (car: GatheredCar, options: TuneOptions, tune: Tune): st
     fields.some((field) => car.doubtful.includes(field)) ? `${text} (?)` : text
   return [
     heading(car, options, tune, mark),
-    ...list('Required parts', partLines(required)),
+    ...partList('Required parts', required, [english('SHOP_WAY'), english('SHOP_MISSING')]),
     isSet ? ALL_BUT_FINAL_DRIVE : changeTable(changes, mark) || 'Nothing to change.',
-    ...list('Upgrades', partLines(inClass)),
-    ...list('Upgrades that move the car up a class', partLines(upAClass)),
+    ...partList('Upgrades', inClass),
+    ...partList('Upgrades that move the car up a class', upAClass),
     ...list('Notes', tuneNotes(car.setup, tune, isSet)),
     ...list('Check before you use this tune', car.warnings),
   ].join('\n\n')

@@ -69,7 +69,7 @@ describe('a ten-speed over a quarter mile', () => {
     const { result, used, speeds } = passIn('fh5')
     expect(speeds).toEqual([...new Set(speeds)].sort((a, b) => a - b))
     expect(speeds[9] / speeds[used - 1]).toBeLessThan(1.14)
-    expect(notesOf(result)).toContain('ends in gear 5')
+    expect(notesOf(result)).toContain('pass in gear 5')
     expect(english(result.changes.find(({ field }) => field === 'gear6')!.reason)).toMatch(/^A spare/)
   })
 

@@ -108,10 +108,12 @@ describe('signs and units', () => {
     expect(tune(setup, 'balanced').values.tirePressureRear).toBe(2)
   })
 
-  test.each(TUNE_STYLES)('FH5 brake balance stays at 50 for %s, and the player is told why', (style) => {
-    const { values, notes } = tune(setupOf(gameCar({ game: 'fh5' }, { settings: { brakeBalance: 56 } })), style)
-    expect(values.brakeBalance).toBe(50)
-    expect(notes.map((note) => noteText(note)).join()).toContain('labels brake balance backward')
+  test.each(TUNE_STYLES)('FH5 brake balance is left alone by %s, with the reason where FH6’s would move', (style) => {
+    const car = gameCar({ game: 'fh5' }, { settings: { brakeBalance: 55 } })
+    const { values, changes, notes } = tune(setupOf(car), style)
+    expect([values.brakeBalance, changeOf(changes, 'brakeBalance')]).toEqual([55, undefined])
+    expect(notes.map((note) => noteText(note)).join().includes('balance backward')).toBe(!style.startsWith('drag'))
+    expect(tune(setupFromTyped(parseCar(car.figures)), style).settings).not.toHaveProperty('brakeBalance')
   })
 
   test('a current value off its slider’s step is changed from as it is, or stays as it is', () => {
@@ -146,7 +148,7 @@ describe('styles', () => {
       const { antirollFront, antirollRear } = valuesFor('balanced', { drivetrain, frontWeightPct })
       return 100 * antirollFront! / (antirollFront! + antirollRear!)
     }
-    expect(frontPct(62) - frontPct(50)).toBeCloseTo(12, 0)
+    expect(frontPct(64) - frontPct(52)).toBeCloseTo(12, 0)
     expect(frontPct(50)).toBeLessThan(46)
   })
 

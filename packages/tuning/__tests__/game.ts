@@ -1,3 +1,4 @@
+import { allCars } from '@ctc/cars'
 import {
   type BySlider,
   DEFAULT_UNITS,
@@ -59,6 +60,12 @@ export const COUPE: CarFigures = {
   piClass: 'A',
   piValue: 680,
 }
+
+export const LISTED = allCars()
+  .flatMap(({ listings }) => listings)
+  .map(({ game, stock: { powerKw, weightKg, frontWeightPct, drivetrain } }) =>
+    ({ game, powerKw, weightKg, frontWeightPct, drivetrain }))
+  .filter((figures) => Object.values(figures).every(Boolean)) as CarFigures[]
 
 const STOCK_GEARS = {
   1: [1.1],
@@ -222,8 +229,10 @@ export const follow = (car: GameCar, changes: Change[]): GameCar => {
     const printed = byKnob ? min + position * (max - min) : to!
     settings[field] = unit ? toSi(printed, unit) : printed
   }
-  const { speedMs, note } = changes.find(({ instruction }) => instruction)?.instruction ?? {}
-  if (speedMs) {
+  const { speedMs: namedMs, note } = changes.find(({ instruction }) => instruction)?.instruction ?? {}
+  if (namedMs) {
+    const axisMs = toSi(1.12 * trueTopSpeedKmh(car), 'km/h')
+    const speedMs = note!.params!.percent ? Number(note!.params!.percent) / 100 * axisMs : namedMs
     const gears = gearsOf({ ...car, settings })
     const ratio = note!.key === 'NOTE_MOVE_TO_END_GEAR' ? gears[Number(note!.params!.gear) - 1] : gears.at(-1)!
     settings.finalDrive = snapRatio('finalDrive', toSi(car.speedPerRatioKmh, 'km/h') / speedMs / ratio)

@@ -1,4 +1,5 @@
 import { type BySlider, GEAR_KEYS, type SliderKey, slidersOn, type Stock, toSi } from '@ctc/contract'
+import { mapValues, uniq } from 'es-toolkit'
 import {
   confirmSetup,
   editField,
@@ -163,8 +164,33 @@ describe('without speed per ratio', () => {
     const result = tune(typed({ powerKw: 252 }, { powerKw: 252, topSpeedKmh: 263 }), 'balanced')
     const [change, ...gears] = gearingOf(result)
     expect([change.to, gears, result.values.finalDrive]).toEqual([null, [], undefined])
-    expect(targetText(change)).toBe('Move the final drive until top gear’s line on the graph ends at 172 mph.')
-    expect(notesOf(result)).toContain('shoot the Gearing tab')
+    expect(targetText(change))
+      .toBe('Move the final drive until top gear’s line ends 92% of the way across the graph.')
+  })
+
+  test.each([[216, 141.1], [239, 166.5]])('a place on the graph gears %d kW for its real %d mph', (powerKw, mph) => {
+    const car = gameCar({ powerKw }, { topSpeedKmh: mph * MPH, locked: slidersOn('aero') })
+    const { changes, gearing } = tune(typed({ powerKw }), 'balanced')
+    expect(gearing.graphShare).toBe(0.92)
+    expectWithin(0.98 * gearSpeedsKmh(follow(car, changes)).at(-1)!, mph * MPH, 0.015)
+  })
+
+  test('dirt ends sooner on the graph, and drag names a speed, with a stop where the graph may end first', () => {
+    const setup = typed({})
+    expect([tune(setup, 'rally').gearing.graphShare, tune(setup, 'dragMile').gearing.graphShare])
+      .toEqual([0.78, undefined])
+    expect(targetText(gearingOf(tune(setup, 'dragMile'))[0])).toMatch(/ends at \d+ mph/)
+    expect((['dragQuarter', 'dragMile'] as const).map((style) => notesOf(tune(setup, style)).includes('Stop sooner')))
+      .toEqual([false, true])
+  })
+
+  test('a final drive that has a number, a padlock or the player’s own value has no place on the graph', () => {
+    const tunes = [
+      tune(setupOf(gameCar()), 'balanced'),
+      tune(setupOf(gameCar({}, { locked: slidersOn('gearing'), hasGraph: false })), 'balanced'),
+      tune(typed({}), 'balanced', { own: { finalDrive: {} } }),
+    ]
+    expect(tunes.map(({ gearing }) => gearing.graphShare)).toEqual([undefined, undefined, undefined])
   })
 
   test('each style has its own speed and gears, which come true when the instruction is followed', () => {
@@ -173,7 +199,8 @@ describe('without speed per ratio', () => {
     expect(new Set(results.map(instructedKmh)).size).toBe(ROAD_STYLES.length)
     expect(new Set(results.map(({ values }) => gearRatios(values).join())).size).toBeGreaterThanOrEqual(5)
     for (const result of results) {
-      expectWithin(gearSpeedsKmh(follow(car, result.changes)).at(-1)!, instructedKmh(result), 0.005)
+      const axisKmh = 1.12 * trueTopSpeedKmh(car)
+      expectWithin(gearSpeedsKmh(follow(car, result.changes)).at(-1)!, result.gearing.graphShare! * axisKmh, 0.005)
     }
   })
 
@@ -204,17 +231,26 @@ describe('without speed per ratio', () => {
 })
 
 describe('drift', () => {
+  const slideGearOf = (result: ReturnType<typeof tune>) => Number(/Slide in gear (\d+)/.exec(notesOf(result))![1])
+
   test.each([[4, true], [6, true], [10, true], [6, false]] as const)(
-    'with %d gears names one that spins past 130 km/h before the limiter (graph: %p)',
+    'with %d gears names one up to fourth that spins past 130 km/h before the limiter (graph: %p)',
     (gears, hasGraph) => {
       const car = gameCar({}, { gears, hasGraph })
-      const [, gear, mph] = /Slide in gear (\d+).* (\d+) mph/.exec(notesOf(tune(setupOf(car), 'drift')))!
-      const speed = speedsAfter(car, 'drift')[Number(gear) - 1]
-      expect(speed).toBeGreaterThan(130)
-      expect(speed).toBeLessThan(175)
-      expectWithin(Number(mph) * MPH, speed, 0.01)
+      const gear = slideGearOf(tune(setupOf(car), 'drift'))
+      expect([2, 3, 4]).toContain(gear)
+      expect(speedsAfter(car, 'drift')[gear - 1]).toBeGreaterThan(130)
+      expect(speedsAfter(car, 'drift')[gear - 1]).toBeLessThan(175)
     },
   )
+
+  test.each([5, 6, 10])('a 63 hp car with %d gears slides low in the box, and has an ordinary first gear', (gears) => {
+    const result = tune(typed({ powerKw: 47, weightKg: 760, gears }, { powerKw: 47, topSpeedKmh: 135 }), 'drift')
+    const ratios = gearRatios(result.values)
+    expect([2, 3, 4]).toContain(slideGearOf(result))
+    expectWithin(ratios.at(-1)! / ratios[slideGearOf(result) - 1], 0.77, 0.1)
+    expect(ratios[0]).toBeLessThan(4.7)
+  })
 
   test('with hidden gears names the speed', () => {
     expect(notesOf(tune(setupOf(gameCar({}, { locked: GEAR_KEYS })), 'compDrift'))).toContain('reaches 93 mph')
@@ -228,6 +264,12 @@ describe('the listed car', () => {
   test('gives the gear count until a shot or typing does', () => {
     const countOf = (car: object) => gearRatios(tune(typed(car, { gears: 8 }), 'rally').values).length
     expect([countOf({}), countOf({ gears: 5 })]).toEqual([8, 5])
+  })
+
+  test('says that six gears are assumed only where nothing gives the count', () => {
+    const says = (setup: SetupState) => notesOf(tune(setup, 'rally')).includes('Six gears are assumed')
+    expect([typed({}), typed({ gears: 6 }), typed({}, { gears: 6 }), setupOf(gameCar())].map(says))
+      .toEqual([true, false, false, false])
   })
 
   test.each([1, 2])('if electric with %d gears, gets no ratio from a petrol engine’s revs, and no clutch', (gears) => {
@@ -283,6 +325,20 @@ describe('the player’s own gearing', () => {
     expect(result.values).toMatchObject({ finalDrive: 3.4, gear6: 0.8 })
     expect(gearingOf(result).some(({ instruction }) => instruction)).toBe(false)
     expect(notesOf(result)).toContain('around your final drive')
+  })
+
+  test.each([
+    [{ gear6: 0.5 }, 'Gear 6 at 0.50 leaves no room for the other gears, so it goes to 0.52.'],
+    [{ gear3: 6 }, 'Gear 3 at 6.00 leaves no room for the other gears, so it goes to 5.98.'],
+    [{ gear2: 1.5, gear4: 1.5 }, 'Gear 2 at 1.50 leaves no room for the other gears, so it goes to 1.52.'],
+    [{ gear6: 0.52 }, undefined],
+  ])('ten gears fall around %j', (kept, note) => {
+    for (const tenSpeed of [typed({ gears: 10 }), setupOf(gameCar({}, { gears: 10 }))]) {
+      const result = tune(tenSpeed, 'topSpeed', { own: mapValues(kept, (value) => ({ value })) })
+      const gears = gearRatios(result.values)
+      expect([gears.length, gears]).toEqual([10, uniq(gears).sort((a, b) => b - a)])
+      expect(/.*no room.*/.exec(notesOf(result))?.[0]).toBe(note)
+    }
   })
 
   test('a cure on first gear is not cancelled by the other sliders', () => {

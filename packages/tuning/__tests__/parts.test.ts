@@ -1,6 +1,8 @@
 import { GEAR_KEYS, slidersOn } from '@ctc/contract'
+import { uniq } from 'es-toolkit'
 import {
   confirmSetup,
+  english,
   mergeReadouts,
   noteText,
   parseCar,
@@ -13,7 +15,7 @@ import {
   TUNE_STYLES,
   type TuneStyle,
 } from '../src'
-import { ALL_BUT_TIRES, changeOf, COUPE, gameCar, readout, setupOf, shoot, tune } from './game'
+import { ALL_BUT_TIRES, changeOf, COUPE, gameCar, readout, setupOf, tune } from './game'
 
 const STOCK = setupOf(gameCar({}, { locked: ALL_BUT_TIRES }))
 const BUILT = setupOf(gameCar())
@@ -62,13 +64,44 @@ describe('advice', () => {
   test('upgrades follow the car', () => {
     expect(
       partsOf(setupOf(gameCar({ powerKw: 100, weightKg: 850, drivetrain: 'FWD' })), 'balanced', 'upgrade'),
-    ).toEqual(['sportTires', 'widerFronts'])
+    ).toEqual(['enginePower', 'sportTires', 'widerFronts'])
     expect(partsOf(setupOf(gameCar({ powerKw: 600 })), 'balanced', 'upgrade')).toEqual([
+      'enginePower',
       'weightReduction',
       'slicks',
       'widerRears',
     ])
     expect(partsOf(setupOf(gameCar({}, { gears: 1, locked: ['gear1'] })), 'topSpeed')).toEqual([])
+  })
+
+  test('parts stand under the shop’s sections, in its order, with what serves if one is missing', () => {
+    const { parts } = tune(STOCK, 'rally')
+    expect(uniq(parts.map(({ section }) => section)))
+      .toEqual(['engine', 'platform', 'drivetrain', 'tires', 'conversions'])
+    expect(parts.slice(1, 5).map(({ name }) => english(name)))
+      .toEqual(['Race Brakes', 'Rally Spring and Dampers', 'Race Front Anti-roll Bars', 'Race Rear Anti-roll Bars'])
+    expect(english(parts.find(({ part }) => part === 'rallyDiff')!.instead!)).toContain('Race Diff serves')
+  })
+
+  test.each(TUNE_STYLES)('%s offers a weak car power', (style) => {
+    expect(tune(setupOf(gameCar({ powerKw: 47, weightKg: 760 })), style).parts[0].section).toBe('engine')
+  })
+
+  test('more power than the tires can use between corners is offered only for a straight', () => {
+    const setup = setupOf(gameCar({ powerKw: 900 }))
+    expect(TUNE_STYLES.filter((style) => partsOf(setup, style, 'upgrade').includes('enginePower')))
+      .toEqual(['dragQuarter', 'dragHalf', 'dragMile', 'dragCustom', 'topSpeed'])
+  })
+
+  test.each([
+    [47, 760, ['required: Engine upgrades to 210 hp (160 kW) or more']],
+    [310, 2800, ['required: Engine upgrades to 790 hp (590 kW) or more']],
+    [184, 1240, ['upgrade: Engine upgrades to 350 hp (260 kW) or more']],
+    [200, 760, []],
+  ])('a slide needs power for the weight: %d kW and %d kg', (powerKw, weightKg, advice) => {
+    const parts = tune(setupOf(gameCar({ powerKw, weightKg })), 'drift')
+      .parts.filter(({ section }) => section === 'engine')
+    expect(parts.map(({ kind, name, params }) => `${kind}: ${english(name, params)}`)).toEqual(advice)
   })
 
   test('a FWD car gets its drift tune for the RWD swap', () => {
@@ -103,10 +136,7 @@ describe('ticking a part', () => {
       state: 'installed',
       pages: ['stats', 'alignment', 'springs', 'damping'],
     })
-    expect(notesOf(setup, 'balanced')).toContain('Take new shots of: Stats, Alignment, Springs, Damping.')
-    expect(
-      confirmSetup(mergeReadouts([shoot(gameCar(), 'stats'), shoot(gameCar(), 'springs')]), setup).setup.reshoot,
-    ).toEqual(['alignment', 'damping'])
+    expect(notesOf(setup, 'balanced')).toContain('Take new shots of: Stats, Gearing.')
   })
 
   test('moves springs to the new kind’s range; until then the installed range holds', () => {
@@ -151,6 +181,28 @@ test('skipping a part drops its sliders from a page that was not shot, until it 
   expect(aeroOf(setup)).toEqual(['aeroFront'])
   expect(tune(setup, 'handling').values.springRear).toBe(tune(setup, 'balanced').values.springRear)
   expect(aeroOf({ ...setup, skipped: [] })).toEqual(['aeroFront', 'aeroRear'])
+})
+
+test('sliders that already move are tuned whether or not their part is skipped', () => {
+  expect(tune({ ...BUILT, skipped: ['rallySprings'] }, 'rally').changes).toEqual(tune(BUILT, 'rally').changes)
+})
+
+describe('wings that were not shot', () => {
+  const unshot = setupFromTyped(parseCar(COUPE))
+  const aeroOf = (setup: SetupState, style: TuneStyle) =>
+    tune(setup, style).changes.filter(({ page }) => page === 'aero')
+
+  test.each(['topSpeed', 'dragQuarter', 'dragCustom'] as const)('go to the minimum for %s, if they adjust', (style) => {
+    expect(aeroOf(unshot, style)).toMatchObject([{ to: null, position: 0 }, { to: null, position: 0 }])
+    expect(notesOf(unshot, style)).toContain('only for a wing or bumper that adjusts')
+    expect([aeroOf(STOCK, style), notesOf(BUILT, style)]).toEqual([[], expect.not.stringContaining('adjusts')])
+  })
+
+  test('are asked for once, which is no evidence of a wing', () => {
+    const set = setInGame(unshot, aeroOf(unshot, 'topSpeed'))
+    expect([aeroOf(set, 'topSpeed'), aeroOf(set, 'balanced')]).toEqual([[], []])
+    expect(partsOf(set, 'handling')).toContain('rearAero')
+  })
 })
 
 describe('tires', () => {

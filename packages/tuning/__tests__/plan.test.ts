@@ -165,10 +165,9 @@ describe('parts', () => {
     expect(after(both, untick('rallySprings'), untick('awdSwap'))).toEqual(BUILT)
   })
 
-  test('a skipped part’s sliders stay, though they are open', () => {
+  test('a skipped part’s sliders are still tuned where they already move', () => {
     const plan = after(HATCH, skip('driftSprings'))
-    expect(pagesOf(HATCH, 'toSet')).toEqual(expect.arrayContaining(['alignment', 'springs', 'damping']))
-    expect(pagesOf(plan, 'toSet').filter((page) => /alignment|springs|damping/.test(page))).toEqual([])
+    expect(pagesOf(plan, 'toSet')).toEqual(expect.arrayContaining(['alignment', 'springs', 'damping']))
     expect(changesOf(after(plan, { type: 'partUnskipped', part: 'driftSprings' }))).toEqual(changesOf(HATCH))
   })
 

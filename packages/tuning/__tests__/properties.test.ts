@@ -1,4 +1,3 @@
-import { allCars } from '@ctc/cars'
 import {
   DEFAULT_UNITS,
   DRIVETRAINS,
@@ -33,17 +32,12 @@ import {
   type GameCar,
   GEAR_COUNTS,
   gearSpeedsKmh,
+  LISTED,
   setupOf,
   shootAll,
   trueRange,
   tune,
 } from './game'
-
-const LISTED = allCars()
-  .flatMap(({ listings }) => listings)
-  .map(({ game, stock: { powerKw, weightKg, frontWeightPct, drivetrain } }) =>
-    ({ game, powerKw, weightKg, frontWeightPct, drivetrain }))
-  .filter((figures) => Object.values(figures).every(Boolean)) as CarFigures[]
 
 const METRIC_SETS = [DEFAULT_UNITS.metric, { ...DEFAULT_UNITS.metric, springRate: 'N/mm' as const }]
 

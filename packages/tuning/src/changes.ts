@@ -7,6 +7,7 @@ import {
   type Unit,
   type UnitSystem,
 } from '@ctc/contract'
+import { pick } from 'es-toolkit'
 import { clampTo, EPSILON, isNear, positionIn, roundTo, snap, TRACK, valueAt } from './numbers'
 import { installedSpringKind } from './parts/evidence'
 import { holdsValue } from './ranges/ends'
@@ -15,6 +16,7 @@ import { fallingGears, fixedNumber, valueIn } from './setup/fixedValues'
 import type { Change, FixedValue, Instruction, SetupState } from './setup/types'
 import { isSpring, resolveUnits, slidersOf } from './sliders'
 import type { TextKey } from './text/english'
+import type { Tune } from './types'
 
 /** A knob is set by eye to about this share of its track. */
 const KNOB_TOLERANCE = 0.05
@@ -170,6 +172,7 @@ export const settleTargets = (settlement: Settlement) => {
   const onCar = slidersOf(current.car.drivetrain, GEAR_KEYS.length)
   const values: BySlider<number> = {}
   const ranges: BySlider<Range> = {}
+  const settings: Tune['settings'] = {}
   const changes: Change[] = []
   for (const field of sliders) {
     const [target, track, fixed] = [targets[field], tracks(field), own[field]]
@@ -183,11 +186,14 @@ export const settleTargets = (settlement: Settlement) => {
       const [min, max] = [Math.min(track.range.min, value), Math.max(track.range.max, value)]
       ranges[field] = fixed ? { min, max } : track.range
     }
-    if (change && !(fixed && !fixed.needsPart ? current.locked : closed).includes(field) && onCar.includes(field)) {
-      changes.push(change)
+    if (target && !(fixed && !fixed.needsPart ? current.locked : closed).includes(field) && onCar.includes(field)) {
+      changes.push(...change ? [change] : [])
+      if (!target.optional || field in current.values) {
+        settings[field] = value === null ? pick(target, ['position', 'instruction']) : { value, unit: track.unit }
+      }
     }
   }
-  return { values, ranges, changes }
+  return { values, ranges, settings, changes }
 }
 
 /** A slider's unit, step and ends on this car. It is flagged while the ends are a guess or unknown. */

@@ -13,7 +13,7 @@ import {
 import type { SetupState, Units } from './setup/types'
 
 /** Most cars have six, so that is assumed of an unlisted car until the Gearing page is seen. */
-const USUAL_GEAR_COUNT = 6
+export const USUAL_GEAR_COUNT = 6
 /** Nearly every car with fewer is electric. */
 export const FEWEST_ENGINE_GEARS = 3
 
@@ -30,9 +30,17 @@ export const slidersOf = (drivetrain: Drivetrain, gearCount = USUAL_GEAR_COUNT):
     SLIDERS[field].page === 'diff' ? DIFFS[drivetrain].includes(field) : GEAR_KEYS.indexOf(field) < gearCount,
   )
 
-/** How many gears the tune is for. */
-export const gearCountOf = ({ gearCount, stock }: SetupState): number =>
-  gearCount ?? stock?.gears ?? (stock?.electric ? 1 : USUAL_GEAR_COUNT)
+/** The number of the highest gear among these sliders, or 0. */
+export const highestGear = (fields: string[]): number =>
+  Math.max(0, ...GEAR_KEYS.map((gear, index) => (fields.includes(gear) ? index + 1 : 0)))
+
+/** How many gears the tune is for. Until their count is sure, that is at least as many as were seen. */
+export const gearCountOf = ({ gearCount, stock, sources }: SetupState): number => gearCount
+  ?? Math.max(highestGear(Object.keys(sources)), stock?.gears ?? (stock?.electric ? 1 : USUAL_GEAR_COUNT))
+
+/** Whether neither a shot, the player nor the car list tells how many gears the car has. */
+export const isGearCountAssumed = ({ gearCount, stock }: SetupState): boolean =>
+  (gearCount ?? stock?.gears) === undefined && !stock?.electric
 
 /** Whether the car has an electric motor. A listed one with a whole gearbox has had an engine swap. */
 export const isElectric = (setup: SetupState): boolean =>
@@ -40,10 +48,6 @@ export const isElectric = (setup: SetupState): boolean =>
 
 /** The slider of the car's top gear. */
 export const topGearOf = (setup: SetupState): SliderKey => GEAR_KEYS[gearCountOf(setup) - 1]
-
-/** The number of the highest gear among these sliders, or 0. */
-export const highestGear = (fields: string[]): number =>
-  Math.max(0, ...GEAR_KEYS.map((gear, index) => (fields.includes(gear) ? index + 1 : 0)))
 
 /** The gears' ratios from first upward, as far as they are known without a gap. */
 export const gearRatios = (values: BySlider<number>): number[] => {
@@ -61,9 +65,9 @@ export const gearRatios = (values: BySlider<number>): number[] => {
 /** The padlocks to expect after a drivetrain swap: a differential that was locked is locked on the new axle too. */
 export const locksAfterSwap = (locked: SliderKey[], drivetrain: Drivetrain): SliderKey[] => {
   const lockedRows = locked.filter((field) => SLIDERS[field].page === 'diff').map((field) => SLIDERS[field].row)
-  const isLocked = (field: SliderKey) =>
+  const staysLocked = (field: SliderKey) =>
     field === 'diffCenterBalance' ? lockedRows.length > 0 : lockedRows.includes(SLIDERS[field].row)
-  return [...locked.filter((field) => SLIDERS[field].page !== 'diff'), ...DIFFS[drivetrain].filter(isLocked)]
+  return [...locked.filter((field) => SLIDERS[field].page !== 'diff'), ...DIFFS[drivetrain].filter(staysLocked)]
 }
 
 /** Whether a shot or the player has shown that the slider moves. */

@@ -1,10 +1,12 @@
 import { type BySlider, fromSi, GEAR_KEYS, slidersOn, toSi, type Unit } from '@ctc/contract'
+import { difference, intersection, pick } from 'es-toolkit'
 import { settleTargets, type Target } from './changes'
-import { planBalance } from './formulas/balance'
-import { type ChassisInput, chassisTargets } from './formulas/chassis'
+import { planSuspension } from './formulas/balance'
+import { type ChassisInput, dialTargets } from './formulas/chassis'
 import { reasonsOf } from './formulas/reasons'
-import { finalDriveInstruction, gearingNotes } from './gearing/notes'
+import { finalDriveInstruction, gearingNotes, graphShareOf } from './gearing/notes'
 import { type GearingInput, type GearingPlan, planGearing } from './gearing/plan'
+import { withRoomForGears } from './gearing/room'
 import { topSpeedOf, WINGS, type WingSetting } from './gearing/topSpeed'
 import { parseStyle } from './input/car'
 import { chassisNotes, partNotes } from './notes'
@@ -16,6 +18,7 @@ import type { Change, FixedValue, Note, SetupState } from './setup/types'
 import { gearCountOf, resolveUnits, slidersOf } from './sliders'
 import { RECIPES } from './styles'
 import { stripLengthM } from './styles/names'
+import { hasCorners } from './styles/recipe'
 import type { Tune, TuneOptions } from './types'
 
 /** The wings as the tune leaves them. One that is closed, or left alone at an unknown value, changes nothing. */
@@ -34,17 +37,21 @@ const wingSettings = ({ setup, units }: ChassisInput, targets: BySlider<Target>,
   })
 }
 
+/** A wing that no shot has shown may be there all the same, and on a straight it only costs speed. */
+const unseenWingsToLower = (current: SetupState, { setup, recipe }: ChassisInput) =>
+  hasCorners(recipe) ? [] : difference(intersection(slidersOn('aero'), setup.locked), current.locked)
+
 const keptGearing = ({ setup, units }: ChassisInput, own: BySlider<FixedValue>): GearingInput['kept'] => {
   const values = fixedValues(own, setup, units)
   const sliders = slidersOn('gearing').slice(0, 1 + gearCountOf(setup))
   return new Map(sliders.filter((field) => isWorkedAround(own[field])).map((field) => [field, values[field]]))
 }
 
-const gearingTargets = (plan: GearingPlan, speedUnit: Unit): BySlider<Target> => {
+const gearingTargets = (input: GearingInput, plan: GearingPlan, speedUnit: Unit): BySlider<Target> => {
   const { finalDrive, gears } = plan
   const unsure = plan.endMs === undefined
   return {
-    finalDrive: finalDrive ? { value: finalDrive } : { instruction: finalDriveInstruction(plan, speedUnit) },
+    finalDrive: finalDrive ? { value: finalDrive } : { instruction: finalDriveInstruction(input, plan, speedUnit) },
     ...Object.fromEntries(gears.flatMap((value, gear) => (value ? [[GEAR_KEYS[gear], { value, unsure }]] : []))),
   }
 }
@@ -63,16 +70,18 @@ const reminder = ({ field, page, position, instruction }: Change): Note =>
 
 /** The tune of a style for a car, and what must change to get there from its current setup. */
 export const generateTune = (current: SetupState, options: TuneOptions): Tune => {
-  const { own = {}, engine = {}, unitSystem } = options
+  const { engine = {}, unitSystem } = options
   const { style, stripM } = parseStyle(options.style, options.style === 'dragCustom' ? options.stripM : undefined)
   const recipe = RECIPES[style]
   const parts = adviseParts(current, recipe)
   const setup = carToTune(current, parts)
   const units = resolveUnits(setup.units, unitSystem)
-  const car: ChassisInput = { setup, recipe, units, tracks: tracksOf(setup, units, recipe.springs.kind) }
+  const bias = pick(options.bias ?? {}, recipe.biasKeys)
+  const { own, notes: roomNotes } = withRoomForGears(options.own ?? {}, current)
+  const car: ChassisInput = { setup, recipe, bias, units, tracks: tracksOf(setup, units, recipe.springs.kind) }
 
-  const chassis = chassisTargets(car)
-  const balance = planBalance(car, chassis, own)
+  const chassis = dialTargets(car)
+  const suspension = planSuspension(car, own)
   const topSpeed = topSpeedOf(setup, wingSettings(car, chassis, own))
   const gearingInput = {
     setup,
@@ -84,23 +93,26 @@ export const generateTune = (current: SetupState, options: TuneOptions): Tune =>
   }
   const gearing = planGearing(gearingInput)
 
-  const { values, ranges, changes } = settleTargets({
+  const unseenWings = unseenWingsToLower(current, car)
+  const { values, ranges, settings, changes } = settleTargets({
     current,
     sliders: slidersOf(setup.car.drivetrain, gearing.gears.length),
-    closed: gearing.setsGears ? setup.locked : [...setup.locked, ...GEAR_KEYS],
+    closed: [...difference(setup.locked, unseenWings), ...gearing.setsGears ? [] : GEAR_KEYS],
     tracks: car.tracks,
-    targets: { ...chassis, ...balance.targets, ...gearingTargets(gearing, units.speed) },
+    targets: { ...chassis, ...suspension.targets, ...gearingTargets(gearingInput, gearing, units.speed) },
     own,
-    reasonOf: reasonsOf(recipe, setup.car, gearing.used, balance.targets.antirollFront !== undefined),
+    reasonOf: reasonsOf(recipe, setup.car, gearing.used, suspension.isTrimmed),
   })
   const notes = [
     ...partNotes(current, parts),
+    ...roomNotes,
     ...gearingNotes(gearingInput, gearing, units.speed),
-    ...balance.notes,
-    ...chassisNotes(setup, recipe),
+    ...suspension.notes,
+    ...chassisNotes(setup, recipe, unseenWings),
   ]
   return {
     values,
+    settings,
     units,
     ranges,
     ...isTypedCopy(setup, changes) ? { changes: [], notes: [...changes.map(reminder), ...notes] } : { changes, notes },
@@ -109,7 +121,8 @@ export const generateTune = (current: SetupState, options: TuneOptions): Tune =>
       topSpeedKmh: Math.round(fromSi(topSpeed.speedMs, 'km/h')),
       gearsUsed: gearing.used,
       isEstimate: topSpeed.isEstimate,
+      graphShare: own.finalDrive ? undefined : graphShareOf(gearingInput, gearing),
     },
-    mechBalance: balance.expected,
+    mechBalance: suspension.mechBalance,
   }
 }

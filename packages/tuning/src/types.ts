@@ -1,6 +1,6 @@
 import type { BySlider, PageType, Range, UnitSystem } from '@ctc/contract'
 import type { PartKey, ShopSection } from './parts/partKey'
-import type { Change, FixedValue, Note, Units } from './setup/types'
+import type { Change, FixedValue, Instruction, Note, SliderSetting, Units } from './setup/types'
 import type { CarModel } from './simulator/carModel'
 import type { Bias } from './styles/bias'
 import type { TuneStyle } from './styles/names'
@@ -54,6 +54,8 @@ export interface PartAdvice {
 export interface Tune {
   /** The whole tune, locked sliders included, but for those of which only the knob's position is known. */
   values: BySlider<number>
+  /** Where it leaves each open slider, changed or not: at a value, or else a knob position or an instruction. */
+  settings: BySlider<SliderSetting & { instruction?: Instruction }>
   units: Required<Units>
   ranges: BySlider<Range>
   /** In the game's order, and never of a locked slider. */

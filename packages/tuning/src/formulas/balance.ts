@@ -1,98 +1,125 @@
-import { type BySlider, type SliderKey, slidersOn, toSi } from '@ctc/contract'
-import { isNotNil, pickBy } from 'es-toolkit'
-import type { Target } from '../changes'
-import { clampTo, roundTo, valueAt } from '../numbers'
+import { type BySlider, fromSi, type SliderKey, toSi } from '@ctc/contract'
+import { isNotNil, mapValues, pickBy } from 'es-toolkit'
+import { isSameValue, type Target } from '../changes'
+import { clampTo, positionIn, roundTo, valueAt } from '../numbers'
+import { springRule } from '../ranges/springRule'
 import { isWorkedAround, valueIn } from '../setup/fixedValues'
 import type { FixedValue, Note } from '../setup/types'
 import { isSpring } from '../sliders'
-import { BALANCE_SLIDERS, balanceModel, isRollSetup, trimBars } from './balanceModel'
+import { BALANCE_SLIDERS, balanceModel, isRollSetup, type RollSetup } from './balanceModel'
 import type { ChassisInput } from './chassis'
+import { damperTargets, leaningOf, rollTargets, turningHelpOf } from './suspension'
+import { BALANCE_PER_BIAS, leanByTaste, leansFor } from './trim'
 
-export interface Balance {
-  /** The trimmed bars, if the style trims them. */
-  targets: BySlider<Target>
+type RollKey = keyof RollSetup
+
+const SPRINGS: RollKey[] = ['springFront', 'springRear']
+const BARS: RollKey[] = ['antirollFront', 'antirollRear']
+
+/** Those of the bars and springs that have a value. */
+const bySlider = (valueOf: (field: RollKey) => number | undefined): BySlider<number> =>
+  pickBy(Object.fromEntries(BALANCE_SLIDERS.map((field) => [field, valueOf(field)])), isNotNil)
+
+/** The car's bars and springs in SI units: where they stand, which of them the tune may move, and where to. */
+const rollOf = (input: ChassisInput, own: BySlider<FixedValue>) => {
+  const { setup, recipe } = input
+  const leaning = leaningOf(input)
+  const tracks = mapValues(leaning(0), (_, field) => input.tracks(field))
+  const si = (field: RollKey, value: number | undefined) => {
+    const { unit } = tracks[field]
+    return unit && value !== undefined ? toSi(value, unit) : value
+  }
+  const fixed = bySlider((field) => {
+    const [{ unit, range }, setting = {}] = [tracks[field], own[field]]
+    const atKnob = range && setting.position !== undefined ? valueAt(range, setting.position) : undefined
+    return si(field, valueIn(setting, unit) ?? atKnob)
+  })
+  const today = bySlider((field) => si(field, setup.values[field]))
+  const stays = (field: SliderKey) => fixed[field] === undefined && (setup.locked.includes(field) || field in own)
+  const movable = BALANCE_SLIDERS.filter((field) => !stays(field) && !isWorkedAround(own[field]))
+
+  /** As the slider would print it. */
+  const printed = (field: RollKey, wanted: number) => {
+    const { source, unit, range, safe = range } = tracks[field]
+    if (!unit || !range || !safe) {
+      return wanted
+    }
+    const position = positionIn(springRule(recipe.springs.kind, field, setup.car.weightKg), wanted)
+    return clampTo(source === 'placed' ? valueAt(range, position) : fromSi(wanted, unit), safe)
+  }
+  const onSliders = (roll: RollSetup) => mapValues(roll, (wanted, field) => si(field, printed(field, wanted)) ?? wanted)
+  const isSetAt = (sliders: RollKey[]) => (lean: number) => {
+    const fields = sliders.filter((field) => movable.includes(field))
+    return fields.length > 0 && fields.every((field) =>
+      isSameValue(field, tracks[field], setup.values[field] ?? NaN, printed(field, leaning(lean)[field])))
+  }
+  const kept = bySlider((field) => (movable.includes(field) ? undefined : fixed[field] ?? today[field]))
+  return { leaning, onSliders, isSetAt, fixed, kept, stays, movable }
+}
+
+interface Balance {
+  lean: number
   /** What the panel should read once the whole tune is set. */
   expected?: number
   notes: Note[]
 }
 
-const BARS = slidersOn('antiroll')
-
-const bySlider = (valueOf: (field: SliderKey) => number | undefined): BySlider<number> =>
-  Object.fromEntries(BALANCE_SLIDERS.map((field) => [field, valueOf(field)]))
-
-const balanceNotes = (afterBars: number | undefined, expected: number, movesBars: boolean): Note[] => {
-  const [now, later] = [afterBars ?? expected, expected].map((balance) => balance.toFixed(2))
-  const atEnd: Note = { key: 'NOTE_BALANCE_AT_END', topic: 'springs', params: { balance: later } }
-  if (!movesBars || afterBars === undefined) {
-    return [atEnd]
+/** Why a tune stops short of its Mech. Balance. */
+const shortfallKey = (isHeld: boolean, weight: number): Note['key'] => {
+  if (isHeld && weight > 0) {
+    return 'NOTE_BALANCE_HELD'
   }
-  return now === later
-    ? [{ key: 'NOTE_BALANCE', topic: 'antiroll', params: { balance: now } }]
-    : [{ key: 'NOTE_BALANCE_BEFORE_SPRINGS', topic: 'antiroll', params: { balance: now, later } }, atEnd]
+  return weight < 1 ? 'NOTE_BALANCE_TAIL_HEAVY' : 'NOTE_BALANCE_AT_LIMITS'
 }
 
-/** Trims the bars to the style's Mech. Balance, around any bar or spring that stays, and says what it will read. */
-export const planBalance = (
-  { setup, recipe, tracks }: ChassisInput,
-  targets: BySlider<Target>,
-  own: BySlider<FixedValue>,
-): Balance => {
+/** The lean that meets the style's Mech. Balance, around any bar or spring that stays. */
+const balanceOf = (input: ChassisInput, roll: ReturnType<typeof rollOf>): Balance => {
+  const { setup, recipe, bias: { balance: bias = 0 } } = input
   const reading = setup.build.panel.mechBalance
+  const target = recipe.mechBalance?.target
+  const untrimmed = leanByTaste(bias)
   if (!reading) {
-    return { targets: {}, notes: [] }
+    return { lean: untrimmed, notes: [] }
   }
-  const si = (field: SliderKey, value: number | undefined) => {
-    const { unit } = tracks(field)
-    return unit && value !== undefined ? toSi(value, unit) : value
-  }
-  const atKnob = (field: SliderKey, position: number | undefined) => {
-    const { range } = tracks(field)
-    return range && position !== undefined ? valueAt(range, position) : undefined
-  }
-  const styles = bySlider((field) => {
-    const { range, safe = range } = tracks(field)
-    const value = targets[field]?.value ?? atKnob(field, targets[field]?.position)
-    return si(field, value !== undefined && safe ? clampTo(value, safe) : value)
-  })
-  const owns = bySlider((field) => {
-    const fixed = own[field]
-    return fixed && si(field, valueIn(fixed, tracks(field).unit) ?? atKnob(field, fixed.position))
-  })
-  const stays = (field: SliderKey) => owns[field] === undefined && (setup.locked.includes(field) || field in own)
-
+  const { leaning, onSliders, isSetAt, fixed, kept, stays, movable } = roll
   // A spring that is unknown but never moves weighs about the same in every reading, whatever its rate is taken to be.
-  const readWith = bySlider(
-    (field) => reading.sliders[field] ?? (isSpring(field) && stays(field) ? styles[field] : undefined),
-  )
-  const current = bySlider((field) => si(field, setup.values[field]) ?? (stays(field) ? readWith[field] : undefined))
-  const isKept = (field: SliderKey) => isWorkedAround(own[field])
-  const untrimmed = bySlider((field) => stays(field) ? current[field] : (isKept(field) ? owns : styles)[field])
-  if (!isRollSetup(readWith) || !isRollSetup(untrimmed)) {
-    return {
-      targets: {},
-      notes: recipe.mechBalance
-        ? [{ key: 'NOTE_BALANCE_NEEDS_SHOTS', topic: 'antiroll', pages: ['antiroll', 'springs'] }]
-        : [],
-    }
+  const readWith = bySlider((field) =>
+    reading.sliders[field] ?? (isSpring(field) && stays(field) ? leaning(0)[field] : undefined))
+  if (!isRollSetup(readWith)) {
+    const note: Note = { key: 'NOTE_BALANCE_NEEDS_SHOTS', topic: 'antiroll', pages: ['antiroll', 'springs'] }
+    return { lean: untrimmed, notes: target ? [note] : [] }
   }
 
-  const balanceOf = balanceModel(reading.value, readWith)
-  const movable = BARS.filter((field) => !stays(field) && !isKept(field))
-  const target = recipe.mechBalance
-  const trimmed = target ? trimBars({ balanceOf, target, untrimmed, movable, current }) : untrimmed
-  const tuned = { ...trimmed, ...pickBy(owns, isNotNil) }
-  const beforeSprings = { ...tuned, springFront: current.springFront, springRear: current.springRear }
-  const expected = roundTo(balanceOf(tuned), 2)
-  return {
-    targets: target
-      ? { antirollFront: { value: trimmed.antirollFront }, antirollRear: { value: trimmed.antirollRear } }
-      : {},
-    expected,
-    notes: balanceNotes(
-      isRollSetup(beforeSprings) ? roundTo(balanceOf(beforeSprings), 2) : undefined,
-      expected,
-      !BARS.every((field) => setup.locked.includes(field)),
-    ),
+  const model = balanceModel(reading.value, readWith)
+  const held = bySlider((field) => (movable.includes(field) ? undefined : kept[field] ?? readWith[field]))
+  const balanceAt = (lean: number, requested = {}) => model({ ...onSliders(leaning(lean)), ...held, ...requested })
+  const weight = turningHelpOf(setup.car)
+  const leans = target ? leansFor({ balanceAt, target, bias, weight }) : [untrimmed]
+  // Bars or springs that were set for one of these leans stay, so that a new reading does not move them again.
+  const [lean = leans[0]] = [BALANCE_SLIDERS, BARS, SPRINGS].flatMap((fields) => leans.filter(isSetAt(fields)))
+  const expected = roundTo(balanceAt(lean, fixed), 2)
+
+  const wanted = roundTo(target ? target + bias * BALANCE_PER_BIAS : expected, 2)
+  // To end beyond the aim, the way that the driver asked for, is no miss.
+  const misses = (balance: number) => roundTo(balance, 2) !== wanted && (wanted - balance) * bias >= 0
+  const stopsShort = misses(expected) && misses(balanceAt(leans[0]))
+  const note: Note = {
+    key: stopsShort ? shortfallKey(movable.length < BALANCE_SLIDERS.length, weight) : 'NOTE_BALANCE',
+    topic: SPRINGS.some((field) => movable.includes(field)) ? 'springs' : 'antiroll',
+    params: { balance: expected.toFixed(2), wanted: wanted.toFixed(2) },
   }
+  return { lean, expected, notes: BALANCE_SLIDERS.every((field) => setup.locked.includes(field)) ? [] : [note] }
+}
+
+/** The bars, springs and dampers of a style, leaned to the driver's taste and to the game's Mech. Balance. */
+export const planSuspension = (input: ChassisInput, own: BySlider<FixedValue>) => {
+  const roll = rollOf(input, own)
+  const { lean, expected, notes } = balanceOf(input, roll)
+  const [leaned, usual] = [roll.leaning(lean), leaningOf({ ...input, bias: {} })(0)]
+  const targets: BySlider<Target> = {
+    ...rollTargets(input, leaned),
+    ...damperTargets(input, { ...leaned, ...roll.kept }, usual),
+  }
+  const isTrimmed = expected !== undefined && !!input.recipe.mechBalance && turningHelpOf(input.setup.car) > 0
+  return { targets, mechBalance: expected, isTrimmed, notes }
 }

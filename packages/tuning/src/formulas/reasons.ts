@@ -1,7 +1,8 @@
-import { type BySlider, GEAR_KEYS, type SliderKey, SLIDERS } from '@ctc/contract'
+import { type BySlider, GEAR_KEYS, type SliderKey } from '@ctc/contract'
 import type { CarFigures } from '../setup/types'
 import type { Recipe } from '../styles/recipe'
 import { isTextKey, type TextKey, textKey } from '../text/english'
+import { BALANCE_SLIDERS } from './balanceModel'
 
 /** The first pattern that matches a slider's key names its topic. */
 const TOPICS = [
@@ -40,7 +41,7 @@ const lines: Partial<Record<Voice, BySlider<TextKey>>> = {}
 /**
  * Why each slider gets its value. The last gear in use has the final drive's reason, since the two set one speed.
  */
-export const reasonsOf = ({ family }: Recipe, car: CarFigures, gearsUsed: number, areBarsTrimmed: boolean) => {
+export const reasonsOf = ({ family }: Recipe, car: CarFigures, gearsUsed: number, isTrimmed: boolean) => {
   const voice = family === 'drag' && car.drivetrain === 'FWD' ? 'fwdDrag' : family
   const known = lines[voice] ??= {}
   return (field: SliderKey): TextKey => {
@@ -48,10 +49,7 @@ export const reasonsOf = ({ family }: Recipe, car: CarFigures, gearsUsed: number
     if (gear > gearsUsed) {
       return 'REASON_SPARE_GEAR'
     }
-    if (field === 'brakeBalance' && car.game === 'fh5') {
-      return 'REASON_FH5_BRAKE_BALANCE'
-    }
-    if (areBarsTrimmed && SLIDERS[field].page === 'antiroll') {
+    if (isTrimmed && BALANCE_SLIDERS.some((slider) => slider === field)) {
       return 'REASON_TRIMMED_BARS'
     }
     const slider = gear === gearsUsed ? 'finalDrive' : field

@@ -27,6 +27,15 @@ const USUAL_FIRST_GEAR_MS = toSi(65, 'km/h')
 /** A first gear that runs past this bogs out of slow corners, however strong the engine. */
 const TALLEST_FIRST_GEAR_MS = toSi(115, 'km/h')
 
+/** A slide belongs in these gears: first is too abrupt, and a fifth has too little pull to keep the tires spinning. */
+export const SLIDE_GEARS: Range = { min: 2, max: 4 }
+/** Beyond this share of top gear's speed, the air leaves too little power for a slide. */
+const SLIDE_SHARE_OF_TOP = 0.7
+
+/** The wheel speed of a slide, which a slow car must make do with less of. */
+export const slideSpeedMs = (slideKmh: number, lastMs: number): number =>
+  Math.min(toSi(slideKmh, 'km/h'), SLIDE_SHARE_OF_TOP * lastMs)
+
 /** What the gears should do, whatever their ratios. */
 export interface Aim {
   spread: Spread
@@ -54,10 +63,22 @@ const topGearEndMs = ({ gearing: { topSpeedShare, slideKmh = 0 } }: Recipe, topS
   return (topSpeedShare === 1 ? topSpeedMs : Math.min(topSpeedMs, looseMs)) / TARGET_SHARE_OF_LIMITER
 }
 
+/** The widest span from first gear to top with which the last of the slide's gears still reaches its speed. */
+const widestSlidingSpan = ({ gearing: { slideKmh } }: Recipe, lastMs: number, count: number): number => {
+  if (slideKmh === undefined || count <= SLIDE_GEARS.max) {
+    return Infinity
+  }
+  const shareAbove = -Math.log(gearSpeeds({ firstMs: 1 / Math.E, lastMs: 1, used: count })[SLIDE_GEARS.max - 1])
+  return (lastMs / slideSpeedMs(slideKmh, lastMs) / (1 + READING_ERROR)) ** (1 / shareAbove)
+}
+
 /** The aim of every style but drag: all the gears, from a first that suits the tires to the style's top speed. */
 export const roadAim = (car: CarFigures, recipe: Recipe, top: TopSpeed, gripG: number, count: number): Aim => {
   const spanAt = (lastMs: number) => clamp(
-    Math.max(LEAST_CORNERING_SPREAD, lastMs / firstGearSpeedMs(car, gripG)),
+    Math.min(
+      Math.max(LEAST_CORNERING_SPREAD, lastMs / firstGearSpeedMs(car, gripG)),
+      widestSlidingSpan(recipe, lastMs, count),
+    ),
     GEAR_STEP.min ** (count - 1),
     WIDEST_MEAN_STEP ** (count - 1),
   )

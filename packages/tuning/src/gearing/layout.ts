@@ -24,6 +24,9 @@ const ROOMY_FINAL_DRIVE = {
 export const isRoomy = (finalDrive: number, kind: keyof typeof ROOMY_FINAL_DRIVE): boolean =>
   finalDrive >= ROOMY_FINAL_DRIVE[kind].min && finalDrive <= ROOMY_FINAL_DRIVE[kind].max
 
+/** A slow car gets a shorter final drive rather than a first gear beyond this, at the end of its slider. */
+const SHORTEST_USUAL_FIRST = 4.5
+
 /** Keeps the final drive on its slider once the last gear has been rounded. */
 const ROUNDING_ROOM = 1.01
 
@@ -62,7 +65,8 @@ const lastGearOf = (layout: Layout, shape: number[]): number => {
     return today
   }
   const nearest = keptGears.pop()
-  const wanted = Math.min(nearest ? nearest.ratio / shape[nearest.gear] : overall / USUAL_FINAL_DRIVE, shortest)
+  const finalDrive = clamp(overall * shape[0] / SHORTEST_USUAL_FIRST, USUAL_FINAL_DRIVE, ROOMY_FINAL_DRIVE.known.max)
+  const wanted = Math.min(nearest ? nearest.ratio / shape[nearest.gear] : overall / finalDrive, shortest)
   // Where the sliders cannot give both ends, the last gear's speed comes first.
   const { min, max } = FINAL_DRIVE_RANGE
   const reaching = clamp(wanted, overall / max * ROUNDING_ROOM, overall / min / ROUNDING_ROOM)

@@ -1,31 +1,50 @@
 import { fromSi, toSi, type Unit } from '@ctc/contract'
-import { EPSILON, isNear } from '../numbers'
+import { clampTo, EPSILON, isNear, roundTo } from '../numbers'
 import type { Instruction, Note } from '../setup/types'
-import { READING_ERROR } from './aim'
+import { isGearCountAssumed, USUAL_GEAR_COUNT } from '../sliders'
+import { READING_ERROR, SLIDE_GEARS, slideSpeedMs } from './aim'
 import { torqueStepOf } from './drag'
 import type { GearingInput, GearingPlan } from './plan'
+import { AXIS_OVER_TOP_SPEED } from './topSpeed'
 
 /** Power that peaks under this share of the limiter has faded by the time top gear meets its target. */
 const EARLY_PEAK_SHARE = 0.9
+/** An estimated top speed can be a fifth too high, which puts a speed this far across past the real one. */
+const NEAR_GRAPH_END = 0.75
 
 const speedText = (speedMs: number, unit: Unit) => `${Math.round(fromSi(speedMs, unit))} ${unit}`
 
 const note = (key: Note['key'], params?: Note['params']): Note => ({ key, topic: 'gearing', params })
 
-/** Names the lowest gear that spins the tires fast enough for a slide, or else top gear. */
+/** Names the lowest gear that spins the tires fast enough for a slide. */
 const slideNote = ({ aim, gears, setsGears, endMs = aim.spread.lastMs }: GearingPlan, slideKmh: number, unit: Unit) => {
-  const slideMs = Math.min(toSi(slideKmh, 'km/h'), endMs)
+  const slideMs = slideSpeedMs(slideKmh, endMs)
   if (!setsGears) {
     return note('NOTE_SLIDE_SPEED', { speed: speedText(slideMs, unit) })
   }
-  const speeds = gears.map((ratio = NaN) => endMs * (gears[gears.length - 1] ?? NaN) / ratio)
-  const tooShort = speeds.slice(0, -1).filter((speedMs) => speedMs < slideMs).length
-  return note('NOTE_SLIDE_GEAR', { gear: tooShort + 1, speed: speedText(speeds[tooShort], unit) })
+  const tooShort = gears.filter((ratio = NaN) => endMs * (gears[gears.length - 1] ?? NaN) / ratio < slideMs).length
+  return note('NOTE_SLIDE_GEAR', { gear: clampTo(tooShort + 1, SLIDE_GEARS) })
+}
+
+const shareOfGraph = ({ topSpeed }: GearingInput, { aim }: GearingPlan): number =>
+  roundTo(aim.spread.lastMs / (AXIS_OVER_TOP_SPEED * topSpeed.speedMs), 2)
+
+/**
+ * How far across the game's graph top gear should end, where the final drive moves and has no number. The graph's
+ * axis follows the true top speed, so an error in our estimate cancels. A trap speed is better known than its share.
+ */
+export const graphShareOf = (input: GearingInput, plan: GearingPlan): number | undefined => {
+  const moves = !input.kept.has('finalDrive') && !input.setup.locked.includes('finalDrive')
+  return moves && !plan.finalDrive && input.stripM === undefined ? shareOfGraph(input, plan) : undefined
 }
 
 /** What to do with the final drive while speed per ratio is unknown. The game's own graph does the sum. */
-export const finalDriveInstruction = ({ aim, gears, used }: GearingPlan, unit: Unit): Instruction => {
-  const speedMs = aim.spread.lastMs
+export const finalDriveInstruction = (input: GearingInput, plan: GearingPlan, unit: Unit): Instruction => {
+  const { aim: { spread: { lastMs: speedMs } }, gears, used } = plan
+  const share = graphShareOf(input, plan)
+  if (share) {
+    return { speedMs, note: note('NOTE_MOVE_ACROSS_GRAPH', { percent: Math.round(100 * share) }) }
+  }
   const key = used < gears.length ? 'NOTE_MOVE_TO_END_GEAR' : 'NOTE_MOVE_TO_END_TOP_GEAR'
   return { speedMs, note: note(key, { gear: used, speed: speedText(speedMs, unit) }) }
 }
@@ -38,17 +57,19 @@ export const gearingNotes = (input: GearingInput, plan: GearingPlan, unit: Unit)
   }
   const { aim: { spread, allowedMs }, gears, setsGears, used, endMs } = plan
   const { limiterRpm = 0, peakPowerRpm = Infinity } = engine
-  const wanted = speedText(spread.lastMs, unit)
   const notes: Note[] = []
-  if (endMs === undefined) {
-    const offer = setsGears ? 'NOTE_GEARS_FIRST' : 'NOTE_SHOOT_GEARING'
-    notes.push(
-      kept.has('finalDrive') ? { ...note('NOTE_KEPT_FINAL_DRIVE', { wanted }), pages: ['gearing'] } : note(offer),
-    )
-  } else if (!isNear(endMs, Math.min(Math.max(endMs, allowedMs.min), allowedMs.max), READING_ERROR + EPSILON)) {
-    notes.push(note('NOTE_GEARING_FALLS_SHORT', { gear: used, speed: speedText(endMs, unit), wanted }))
+  if (setsGears && isGearCountAssumed(setup)) {
+    notes.push(note(gears.length === USUAL_GEAR_COUNT ? 'NOTE_GEARS_ASSUMED' : 'NOTE_GEARS_UNCOUNTED'))
   }
-  if (slideKmh !== undefined) {
+  if (endMs === undefined && kept.has('finalDrive')) {
+    notes.push({ ...note('NOTE_KEPT_FINAL_DRIVE'), pages: ['gearing'] })
+  } else if (endMs === undefined && stripM !== undefined && shareOfGraph(input, plan) > NEAR_GRAPH_END) {
+    notes.push(note('NOTE_STAY_ON_GRAPH'))
+  } else if (endMs !== undefined && !isNear(endMs, clampTo(endMs, allowedMs), READING_ERROR + EPSILON)) {
+    const [speed, wanted] = [endMs, spread.lastMs].map((speedMs) => speedText(speedMs, unit))
+    notes.push(note('NOTE_GEARING_FALLS_SHORT', { gear: used, speed, wanted }))
+  }
+  if (slideKmh !== undefined && gears.length > 1) {
     notes.push(slideNote(plan, slideKmh, unit))
   }
   if (used < gears.length) {

@@ -55,7 +55,7 @@ const aimOf = ({ setup, recipe, stripM, engine, topSpeed }: GearingInput, count:
 const endsWell = ({ allowedMs }: Aim, endMs: number) =>
   endMs >= allowedMs.min * (1 - READING_ERROR) && endMs <= allowedMs.max * (1 + READING_ERROR)
 
-const isWhole = (gears: (number | undefined)[]): gears is number[] => gears.every((ratio) => ratio !== undefined)
+const areKnown = (gears: (number | undefined)[]): gears is number[] => gears.every((ratio) => ratio !== undefined)
 
 /** Today's gears if they are as good as any, or else new ones. */
 const chooseGears = ({ setup: { values }, kept }: GearingInput, aim: Aim, keys: SliderKey[], perRatioMs?: number) => {
@@ -67,7 +67,7 @@ const chooseGears = ({ setup: { values }, kept }: GearingInput, aim: Aim, keys: 
     : (perRatioMs ?? USUAL_SPEED_PER_RATIO_MS) / spread.lastMs
   const keptGears = keys.map((key) => kept.get(key))
   const laid = layGears({ spread, overall, isGuess: !perRatioMs, kept: keptGears, current, keptFinalDrive })
-  if (!isWhole(current)) {
+  if (!areKnown(current)) {
     return { gears: laid, used: spread.used }
   }
   // A kept gear can sit anywhere, so the steps around it say nothing of which gears are in use.

@@ -5,7 +5,7 @@ import type { PanelReading, SetupState } from '../setup/types'
 import { airDragKgM } from '../simulator/usualEngine'
 
 /** The gear graph's axis ends at 1.11 to 1.13 times the top speed. */
-const AXIS_OVER_TOP_SPEED = 1.11
+export const AXIS_OVER_TOP_SPEED = 1.11
 /** Three stock cars in four top out under 45 km/h × ∛kW, and nine in ten over 34. */
 const TOP_SPEED_PER_ROOT_KW = { high: toSi(45, 'km/h'), low: toSi(34, 'km/h') }
 /** Some stock figures are held back by the stock gears. */

@@ -9,6 +9,7 @@ import {
   unitsOf,
 } from '@ctc/contract'
 import { z } from 'zod'
+import { type Bias, BIAS_RANGE } from '../styles/bias'
 import { TUNE_STYLES, type TuneStyle } from '../styles/names'
 import type { CarFigures, Units } from '../setup/types'
 import { parseOrThrow, InputError } from './error'
@@ -23,6 +24,7 @@ export interface TypedCar {
   gearCount?: number
   /** The sliders to leave alone. */
   keep: SliderKey[]
+  bias: Bias
   /** The listed car that its name means. */
   listed?: Candidate
 }
@@ -30,14 +32,16 @@ export interface TypedCar {
 const MEASURE_KEYS: MeasureKey[] = [...SLIDER_KEYS, 'topSpeed', 'topGearSpeed', 'graphEndSpeed', 'mechBalance']
 
 /** Other keys, such as a label, are harmless. These would be settings that the tune silently went without. */
-const MISPLACED = new RegExp(`^(value|unit|game|gear|keep|t[iy]re)|^(${MEASURE_KEYS.join('|')})$`, 'i')
+const MISPLACED = new RegExp(`^(value|unit|game|gear|keep|t[iy]re|bias|balance|stiffness)|^(${MEASURE_KEYS.join('|')})$`, 'i')
 
 const BY_MEASURE = Object.fromEntries(MEASURE_KEYS.map((field) => [field, z.unknown().optional()]))
 const byMeasure = typedObject(BY_MEASURE, () => true)
+const biasStep = typedNumber({ range: BIAS_RANGE, whole: true }).optional()
 const CAR_SHAPE = z.object({
   ...FIGURE_SCHEMAS,
   gears: gearCountSchema,
   keep: z.unknown(),
+  bias: typedObject({ balance: biasStep, stiffness: biasStep }, () => true),
   values: byMeasure,
   units: byMeasure,
 }).partial().shape
@@ -56,6 +60,7 @@ export const parseCar = (json: unknown): TypedCar => {
     units: unitNames = {},
     gears,
     keep = [],
+    bias = {},
     mechBalance,
     values: typed,
     ...figures
@@ -79,7 +84,7 @@ export const parseCar = (json: unknown): TypedCar => {
     measures[field] = { value: parseOrThrow(measureSchema(field, unit), values[field], field), confidence: 1, unit }
   }
   const kept = [keep].flat().map((field) => parseOrThrow(sliderSchema, field, 'keep'))
-  return { figures, measures, units, gearCount: gears, keep: kept }
+  return { figures, measures, units, gearCount: gears, keep: kept, bias }
 }
 
 /** Checks a typed style, and the strip length that custom drag needs and no other style takes. */

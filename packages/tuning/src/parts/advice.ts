@@ -1,12 +1,20 @@
-import { PAGE_TYPES, type PageType, PI_CAPS, piClassOf, type SliderKey, SLIDERS } from '@ctc/contract'
+import {
+  FIGURE_UNIT_SIZES,
+  PAGE_TYPES,
+  type PageType,
+  PI_CAPS,
+  piClassOf,
+  type SliderKey,
+  SLIDERS,
+} from '@ctc/contract'
 import { intersection, union } from 'es-toolkit'
 import type { GearingPlan } from '../gearing/plan'
 import { gearCountOf } from '../sliders'
-import type { Recipe } from '../styles/recipe'
+import { hasCorners, type Recipe } from '../styles/recipe'
 import { isTextKey, textKey } from '../text/english'
 import type { CarFigures, SetupState } from '../setup/types'
 import type { PartAdvice } from '../types'
-import { GEAR_SETS, type PartKey, PARTS } from './catalog'
+import { GEAR_SETS, LONG_SLIDE_FROM, type PartKey, PARTS } from './catalog'
 import { closedSliders, evidentlyHas } from './evidence'
 import { SHOP } from './partKey'
 
@@ -34,15 +42,21 @@ export const classRoomOf = ({ game, piValue }: CarFigures) => {
   return piValue && piClass && cap && piClass !== 'X' ? { piClass, cap, points: cap - piValue } : undefined
 }
 
+const slidingPower = ({ weightKg }: CarFigures) => {
+  const [hp, kW] = [FIGURE_UNIT_SIZES.hp, 1].map((size) => 10 * Math.ceil(LONG_SLIDE_FROM * weightKg / size / 10))
+  return { hp, kW }
+}
+
 /** Advice on some parts, in the shop's order. */
 const adviceOn = (setup: SetupState, keys: PartKey[], required: PartKey[]): PartAdvice[] =>
   SHOP.flatMap(({ section, parts }) => intersection(parts, keys).map((part) => ({
     part,
     section,
-    kind: required.includes(part) ? 'required' : 'upgrade',
+    kind: required.includes(part) || PARTS[part].isNeeded?.(setup) ? 'required' : 'upgrade',
     state: stateOf(setup, part),
     name: textKey('PART', part),
     benefit: textKey('BENEFIT', part),
+    params: part === 'driftPower' ? slidingPower(setup.car) : undefined,
     instead: [textKey('INSTEAD', part) as string].find(isTextKey),
     movesUpClass: !PARTS[part].keepsPi && classRoomOf(setup.car)?.points === 0,
     pages: pagesTouchedBy(part),
@@ -55,7 +69,7 @@ export const adviseParts = (setup: SetupState, recipe: Recipe): PartAdvice[] => 
     key === 'raceTransmission' && gearCountOf(setup) === 1 && !setup.installed.includes(key) ? 'sportTransmission' : key
   const [required, upgrades] = [recipe.required.map(fitting), recipe.upgrades.map(fitting)]
   const isWorthNaming = (key: PartKey) =>
-    setup.installed.includes(key) || (!evidentlyHas(setup, key) && (PARTS[key].suits?.(setup) ?? true))
+    setup.installed.includes(key) || (!evidentlyHas(setup, key) && (PARTS[key].suits?.(setup, hasCorners(recipe)) ?? true))
   return adviceOn(setup, union(required, upgrades).filter(isWorthNaming), required)
 }
 

@@ -23,15 +23,20 @@ interface Part {
   /** It moves PI by a point at most, or lowers it. */
   keepsPi?: boolean
   /** Whether it is worth naming for this car. */
-  suits?: (setup: SetupState) => boolean
+  suits?: (setup: SetupState, hasCorners: boolean) => boolean
+  /** Whether this car cannot do without it, in a style that lists it only as an upgrade. */
+  isNeeded?: (setup: SetupState) => boolean
 }
 
 /** Power for weight, in kW/kg, from which each tire pays for its PI, and from which two driven wheels mostly spin. */
 const SEMI_SLICK_FROM = 0.15
 const SLICK_FROM = 0.32
 const WHEELSPIN_FROM = 0.2
-/** 400 hp, the least that holds a long slide. */
-const DRIFT_POWER_KW = 300
+/** Under the first, about a stock GR86's, no slide lasts. The second is the guides' 400 hp on a car of 1,400 kg. */
+const SLIDE_FROM = 0.12
+export const LONG_SLIDE_FROM = 0.21
+/** Between corners, tires put down no more than this. */
+const CORNERING_UP_TO = 0.6
 /** About the most that engine upgrades reach. */
 const FULLY_BUILT_KW = 1100
 /** A car this light has little left to remove. */
@@ -101,8 +106,14 @@ export const PARTS: Record<PartKey, Part> = {
   widerFronts: { suits: ({ car }) => car.drivetrain !== 'RWD' },
   trackWidth: { keepsPi: true },
   weightReduction: { suits: ({ car }) => car.weightKg > STRIPPED_KG },
-  enginePower: { suits: (setup) => hasEngine(setup) && setup.car.powerKw < FULLY_BUILT_KW },
-  driftPower: { suits: (setup) => hasEngine(setup) && setup.car.powerKw < DRIFT_POWER_KW },
+  enginePower: {
+    suits: (setup, hasCorners) =>
+      hasEngine(setup) && setup.car.powerKw < FULLY_BUILT_KW && (!hasCorners || kwPerKg(setup) < CORNERING_UP_TO),
+  },
+  driftPower: {
+    suits: (setup) => hasEngine(setup) && kwPerKg(setup) < LONG_SLIDE_FROM,
+    isNeeded: (setup) => kwPerKg(setup) < SLIDE_FROM,
+  },
   raceDriveline: { suits: (setup) => hasEngine(setup) && gearCountOf(setup) > 1 },
 }
 

@@ -1,5 +1,5 @@
 import { type SliderKey, SLIDERS } from '@ctc/contract'
-import { isSeen, slidersOf } from '../sliders'
+import { gearCountOf, isSeen, slidersOf } from '../sliders'
 import type { SetupState, SpringKind } from '../setup/types'
 import type { PartAdvice } from '../types'
 import { type PartKey, PARTS } from './catalog'
@@ -29,24 +29,13 @@ export const evidentlyHas = (setup: SetupState, key: PartKey): boolean => {
   return !opened.some((field) => setup.locked.includes(field)) && shownBy.some((field) => isOpen(setup, field))
 }
 
-/** A skipped race transmission holds the gears, but not a final drive that a lesser one has opened. */
-const slidersHeldBy = (key: PartKey): SliderKey[] => {
-  const { unlocks: opened = [], shownBy = [] } = PARTS[key]
-  return shownBy.length > 0 ? shownBy : opened
-}
-
-/**
- * The sliders that a tune must leave alone: those with a padlock, those of a skipped part, and unseen ones that none of
- * the car's or the plan's parts opens.
- */
+/** The sliders that a tune must leave alone: padlocked ones, and unseen ones that no part of car or plan opens. */
 export const closedSliders = (setup: SetupState, parts: PartAdvice[]): SliderKey[] => {
   const toBuy = parts.filter(({ kind, state }) => kind === 'required' && state === 'open').map(({ part }) => part)
-  const skipped = parts.filter(({ state }) => state === 'skipped').flatMap(({ part }) => slidersHeldBy(part))
   const awaitsSwap = toBuy.some((key) => PARTS[key].drivetrain)
   const opening = [...toBuy, ...(Object.keys(PARTS) as PartKey[]).filter((key) => evidentlyHas(setup, key))]
-  return slidersOf('AWD', setup.gearCount).filter((field) =>
+  return slidersOf('AWD', gearCountOf(setup)).filter((field) =>
     setup.locked.includes(field)
-    || skipped.includes(field)
     || (awaitsSwap && SLIDERS[field].page === 'diff')
     || !(isOpen(setup, field) || opening.some((key) => unlocks(key, field))))
 }

@@ -32,7 +32,7 @@ export const RALLY: Recipe = {
   bumpShare: { front: 0.38, rear: 0.38 },
   gearing: { topSpeedShare: 0.85 },
   required: ['rallySprings', 'rallyDiff', 'frontBar', 'rearBar', 'raceTransmission'],
-  upgrades: ['rallyTires', 'awdSwap', 'weightReduction', 'raceBrakes'],
+  upgrades: ['rallyTires', 'awdSwap', 'weightReduction', 'raceBrakes', 'enginePower'],
 }
 
 /** Softer and taller than rally, for landings and ruts, with firmer bars to hold the tall body up. */

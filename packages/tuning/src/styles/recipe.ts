@@ -1,4 +1,4 @@
-import type { Drivetrain, SliderKey, Tires } from '@ctc/contract'
+import type { Drivetrain, Range, SliderKey, Tires } from '@ctc/contract'
 import type { PartKey } from '../parts/catalog'
 import type { SpringKind } from '../setup/types'
 import type { BiasKey } from './bias'
@@ -34,8 +34,8 @@ export interface Recipe {
   springs: { kind: SpringKind, frontHz: number, rearHz: number, downforceStiffening?: number }
   /** Both bars together, and by how many points the front bar's share is under the front weight. */
   bars: { total: Setting, rearwardPct: Setting }
-  /** What the bars are trimmed to, where FH6's panel was read. */
-  mechBalance?: number
+  /** What FH6's panel should read, and the softest and stiffest bars that players run to get there. */
+  mechBalance?: { target: number, bars: Record<Drivetrain, Range> }
   /** Bump as a share of the same axle's rebound. */
   bumpShare: { front: Setting, rear: Setting }
   gearing: {
@@ -47,3 +47,6 @@ export interface Recipe {
   required: PartKey[]
   upgrades: PartKey[]
 }
+
+/** Top speed and drag go straight, where power always pays and downforce never does. */
+export const hasCorners = ({ family }: Recipe): boolean => family !== 'speed' && family !== 'drag'

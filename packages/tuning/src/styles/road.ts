@@ -44,7 +44,10 @@ export const BALANCED: Recipe = {
     total: { FWD: { base: 44, heavy: 4 }, RWD: { base: 51, heavy: 4 }, AWD: { base: 58, heavy: 4 } },
     rearwardPct: { FWD: 33, RWD: { base: 7, power: -2 }, AWD: 11 },
   },
-  mechBalance: 0.55,
+  mechBalance: {
+    target: 0.55,
+    bars: { FWD: { min: 8, max: 40 }, RWD: { min: 15, max: 40 }, AWD: { min: 15, max: 45 } },
+  },
   bumpShare: { front: 0.55, rear: 0.55 },
   gearing: { topSpeedShare: 1 },
   required: ['raceSprings', 'frontBar', 'rearBar', 'raceDiff', 'sportTransmission'],
@@ -57,6 +60,7 @@ export const BALANCED: Recipe = {
     'widerFronts',
     'raceBrakes',
     'raceTransmission',
+    'enginePower',
   ],
 }
 
@@ -104,7 +108,10 @@ export const HANDLING: Recipe = {
     total: { FWD: { base: 48, heavy: 4 }, RWD: { base: 54, heavy: 4 }, AWD: { base: 61, heavy: 4 } },
     rearwardPct: { FWD: 35, RWD: { base: 9, power: -2 }, AWD: 13 },
   },
-  mechBalance: 0.58,
+  mechBalance: {
+    target: 0.58,
+    bars: { FWD: { min: 6, max: 50 }, RWD: { min: 15, max: 50 }, AWD: { min: 8, max: 58 } },
+  },
   bumpShare: { front: 0.57, rear: 0.57 },
   gearing: { topSpeedShare: 1 },
   required: [...BALANCED.required, 'raceBrakes', 'frontAero', 'rearAero'],
@@ -117,6 +124,7 @@ export const HANDLING: Recipe = {
     'trackWidth',
     'weightReduction',
     'raceTransmission',
+    'enginePower',
   ],
 }
 

@@ -1,6 +1,7 @@
 import { type FieldKey, scaleOf, type SliderKey, SLIDERS, type Unit } from '@ctc/contract'
 import { nearestStop } from '../ranges/knobStops'
 import type { Change, Note } from '../setup/types'
+import { BIAS_STEPS, type BiasKey } from '../styles/bias'
 import { english, textKey, type Translate } from './english'
 
 /** A field's name for a player. */
@@ -16,6 +17,12 @@ export const formatValue = (field: SliderKey, value: number, unit?: Unit, t: Tra
     ? t(value < 0 ? 'VALUE_TOE_IN' : 'VALUE_TOE_OUT', { value: printed })
     : printed
 }
+
+const BIAS_STEP_NAMES = ['lowest', 'low', 'middle', 'high', 'highest'] as const
+
+/** A step of one of the driver's preferences, in words. */
+export const biasText = (key: BiasKey, step = 0, t: Translate = english): string =>
+  t(textKey(textKey('BIAS', key), BIAS_STEP_NAMES[BIAS_STEPS.indexOf(step)]))
 
 /** Where to put a knob, in words. */
 export const knobText = (position: number, t: Translate = english): string => t(nearestStop(position).phrase)

@@ -24,6 +24,19 @@ export const LABEL_TEXT = {
   STYLE_HINT_RALLY: 'Grip and rotation on dirt and gravel.',
   STYLE_HINT_CROSS_COUNTRY: 'Soft and tall, for jumps and open ground.',
 
+  BIAS_BALANCE: 'Balance',
+  BIAS_BALANCE_LOWEST: 'Very steady',
+  BIAS_BALANCE_LOW: 'Steady',
+  BIAS_BALANCE_MIDDLE: 'Neutral',
+  BIAS_BALANCE_HIGH: 'Eager',
+  BIAS_BALANCE_HIGHEST: 'Very eager',
+  BIAS_STIFFNESS: 'Stiffness',
+  BIAS_STIFFNESS_LOWEST: 'Very soft',
+  BIAS_STIFFNESS_LOW: 'Soft',
+  BIAS_STIFFNESS_MIDDLE: 'Medium',
+  BIAS_STIFFNESS_HIGH: 'Stiff',
+  BIAS_STIFFNESS_HIGHEST: 'Very stiff',
+
   PAGE_STATS: 'Stats',
   PAGE_TIRES: 'Tires',
   PAGE_GEARING: 'Gearing',
@@ -101,7 +114,7 @@ export const LABEL_TEXT = {
   COMPOUND_DRAG: 'Drag',
 
   KNOB_LEFT: 'all the way left',
-  KNOB_NEAR_LEFT: 'just off the left end',
+  KNOB_NEAR_LEFT: 'almost all the way left',
   KNOB_TENTH: 'a tenth along',
   KNOB_SEVENTH: 'a seventh along',
   KNOB_FIFTH: 'a fifth along',
@@ -116,7 +129,7 @@ export const LABEL_TEXT = {
   KNOB_THREE_QUARTERS: 'three quarters along',
   KNOB_FOUR_FIFTHS: 'four fifths along',
   KNOB_NINE_TENTHS: 'nine tenths along',
-  KNOB_NEAR_RIGHT: 'just off the right end',
+  KNOB_NEAR_RIGHT: 'almost all the way right',
   KNOB_RIGHT: 'all the way right',
 
   VALUE_TOE_IN: '%{value} (in)',

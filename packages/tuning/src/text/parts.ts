@@ -19,7 +19,7 @@ export const PART_TEXT = {
   PART_ENGINE_POWER: 'Engine upgrades',
   BENEFIT_ENGINE_POWER: 'Quicker out of every corner and down every straight.',
   INSTEAD_ENGINE_POWER: 'None left? An Engine Swap serves.',
-  PART_DRIFT_POWER: 'Engine upgrades to 400 hp (300 kW) or more',
+  PART_DRIFT_POWER: 'Engine upgrades to %{hp} hp (%{kW} kW) or more',
   BENEFIT_DRIFT_POWER: 'Enough power to keep the tires spinning through long corners.',
   INSTEAD_DRIFT_POWER: 'Not enough? An Engine Swap serves.',
 

@@ -79,7 +79,7 @@ export const REASON_TEXT = {
   REASON_DIRT_ACCEL: 'Keeps the car pulling when one tire is on loose ground.',
   REASON_DIRT_CENTER: 'Enough power at the rear to turn the car, and enough in front to pull it straight.',
 
-  REASON_FH5_BRAKE_BALANCE: 'Even braking is right whichever way this game’s slider really runs.',
+  REASON_FH5_BRAKE_BALANCE: 'Players report that Forza Horizon 5 labels brake balance backward, so it is left alone.',
   REASON_OWN: 'Your own value. It stays until you release it.',
   REASON_PUT_BACK: 'As it was in the version that you are putting back.',
   REASON_DRIVEN: 'From a run’s verdict or your Lunch Run.',

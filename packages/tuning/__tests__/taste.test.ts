@@ -1,0 +1,96 @@
+import { isEqual } from 'es-toolkit'
+import fc from 'fast-check'
+import { type Bias, BIAS_KEYS, BIAS_STEPS, biasKeysOf, parseCar, type Tune, TUNE_STYLES, type TuneStyle } from '../src'
+import { COUPE, follow, gameCar, type GameCar, LISTED, setupOf, trueMechBalance, tune } from './game'
+
+/** The softest front bar and the stiffest rear one that players' tunes have. */
+const BAR_LIMITS = {
+  balanced: { RWD: [15, 40], AWD: [15, 45], FWD: [8, 40] },
+  handling: { RWD: [15, 50], AWD: [8, 58], FWD: [6, 50] },
+}
+
+/** Which way a step up moves each slider. It moves no other. */
+const WAYS = {
+  balance: (field: string) => /^(antiroll|spring|rebound|bump)/.test(field) ? (field.endsWith('Rear') ? 1 : -1) : 0,
+  stiffness: (field: string) => (/^(spring|rebound|bump)/.test(field) ? 1 : 0),
+}
+
+const reading = (car: GameCar, balance: number): GameCar => {
+  const odds = (share: number) => share / (1 - share)
+  return { ...car, rollBias: odds(balance) / odds(trueMechBalance({ ...car, rollBias: 1 })) }
+}
+
+const limitFaults = (car: GameCar, style: TuneStyle, { values }: Tune, base: Tune['values']) => {
+  const [softest, stiffest] = BAR_LIMITS[style]?.[car.figures.drivetrain] ?? [1, 65]
+  return [
+    ...['antirollFront', 'antirollRear'].filter((bar) => !(values[bar] >= softest && values[bar] <= stiffest)),
+    // A spring within its slider's smallest change stays as it is.
+    ...['springFront', 'springRear'].filter((spring) => !(Math.abs(values[spring] / base[spring] - 1) < 0.156)),
+  ].map((field) => `${field} is past its limit`)
+}
+
+const stepFaults = (key: keyof Bias, style: TuneStyle, lower: Tune, higher: Tune) => {
+  if (!biasKeysOf(style).includes(key)) {
+    return isEqual(lower, higher) ? [] : [`${key} moves a style that has no use for it`]
+  }
+  const movedBy = (field: string) => Math.sign(higher.values[field] - lower.values[field])
+  // Other springs take other bars to hold the same Mech. Balance.
+  const isRetrimmed = (field: string) => key === 'stiffness' && style in BAR_LIMITS && field.startsWith('antiroll')
+  return Object.keys(lower.values)
+    .filter((field) => movedBy(field) !== 0 && movedBy(field) !== WAYS[key](field) && !isRetrimmed(field))
+    .map((field) => `${key} moves ${field} the wrong way`)
+}
+
+test('every listed car and style, at any reading: within limits, one way by taste, and settled once set', () => {
+  const anyStep = fc.constantFrom(...BIAS_STEPS)
+  const draws = fc.sample(fc.record({
+    percent: fc.noBias(fc.integer({ min: 40, max: 65 })),
+    bias: fc.record({ balance: anyStep, stiffness: anyStep }),
+    key: fc.constantFrom(...BIAS_KEYS),
+  }), { seed: 22, numRuns: LISTED.length })
+  // The four strips share one chassis and their search is slow, so each car takes one of them.
+  const stylesFor = (index: number) => TUNE_STYLES.filter((style, place) => !/^drag/.test(style) || place === index % 4)
+
+  const faults = LISTED.flatMap((figures, index) => {
+    const { percent, bias, key } = draws[index]
+    const car = reading(gameCar(figures), percent / 100)
+    const [setup, unread] = [setupOf(car), setupOf(gameCar(figures))]
+    return stylesFor(index).flatMap((style) => {
+      const result = tune(setup, style, { bias })
+      const step = bias[key] > 0 ? -1 : 1
+      const stepped = tune(setup, style, { bias: { ...bias, [key]: bias[key] + step } })
+      const again = tune(setupOf(follow(car, result.changes)), style, { bias })
+      return [
+        ...limitFaults(car, style, result, tune(unread, style, { bias: { stiffness: bias.stiffness } }).values),
+        ...step > 0 ? stepFaults(key, style, result, stepped) : stepFaults(key, style, stepped, result),
+        ...again.changes.map(({ field }) => `${field} changes again`),
+      ].map((fault) => `${JSON.stringify([figures, percent, bias])} ${style}: ${fault}`)
+    })
+  })
+  expect([faults.length, faults.slice(0, 10)]).toEqual([0, []])
+}, 300_000)
+
+test.each(TUNE_STYLES)('each step of a preference that %s uses moves its springs, and the middle nothing', (style) => {
+  const setup = setupOf(gameCar({}, { springs: /rally|cross/.test(style) ? 'rally' : 'race' }))
+  for (const key of biasKeysOf(style)) {
+    const rates = BIAS_STEPS.map((step) => tune(setup, style, { bias: { [key]: step } }).values.springFront)
+    expect(new Set(rates).size).toBe(5)
+  }
+  expect(tune(setup, style, { bias: { balance: 0, stiffness: 0 } })).toEqual(tune(setup, style))
+})
+
+describe('a typed bias', () => {
+  test('is read as people type it', () => {
+    expect(parseCar({ ...COUPE, Bias: { Balance: '+2', stiffness: '−1' } }).bias).toEqual({ balance: 2, stiffness: -1 })
+  })
+
+  test.each([
+    [{ bias: { balance: 3 } }, '"balance" must be from -2 to 2'],
+    [{ bias: { stiffness: 0.5 } }, '"stiffness" must be a whole number'],
+    [{ bias: { stifness: 1 } }, '"bias" holds balance and stiffness'],
+    [{ balance: 1 }, '"bias" holds balance and stiffness'],
+    [{ bias: 1 }, '"bias" must be a JSON object'],
+  ])('%j is refused', (typed, message) => {
+    expect(() => parseCar({ ...COUPE, ...typed })).toThrow(message)
+  })
+})
