@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit'
+import { isEqual, omit, uniqBy } from 'es-toolkit'
 import fc from 'fast-check'
 import { type Bias, BIAS_KEYS, BIAS_STEPS, biasKeysOf, parseCar, type Tune, TUNE_STYLES, type TuneStyle } from '../src'
 import { COUPE, follow, gameCar, type GameCar, LISTED, setupOf, trueMechBalance, tune } from './game'
@@ -42,16 +42,17 @@ const stepFaults = (key: keyof Bias, style: TuneStyle, lower: Tune, higher: Tune
 }
 
 test('every listed car and style, at any reading: within limits, one way by taste, and settled once set', () => {
+  const cars = uniqBy(LISTED, (figures) => Object.values(omit(figures, ['game'])).join())
   const anyStep = fc.constantFrom(...BIAS_STEPS)
   const draws = fc.sample(fc.record({
     percent: fc.noBias(fc.integer({ min: 40, max: 65 })),
     bias: fc.record({ balance: anyStep, stiffness: anyStep }),
     key: fc.constantFrom(...BIAS_KEYS),
-  }), { seed: 22, numRuns: LISTED.length })
+  }), { seed: 22, numRuns: cars.length })
   // The four strips share one chassis and their search is slow, so each car takes one of them.
   const stylesFor = (index: number) => TUNE_STYLES.filter((style, place) => !/^drag/.test(style) || place === index % 4)
 
-  const faults = LISTED.flatMap((figures, index) => {
+  const faults = cars.flatMap((figures, index) => {
     const { percent, bias, key } = draws[index]
     const car = reading(gameCar(figures), percent / 100)
     const [setup, unread] = [setupOf(car), setupOf(gameCar(figures))]

@@ -32,9 +32,9 @@ export const SLIDE_GEARS: Range = { min: 2, max: 4 }
 /** Beyond this share of top gear's speed, the air leaves too little power for a slide. */
 const SLIDE_SHARE_OF_TOP = 0.7
 
-/** The wheel speed of a slide, which a slow car must make do with less of. */
+/** Where a slide's gear should end, with a reading's error to spare. A slow car makes do with less. */
 export const slideSpeedMs = (slideKmh: number, lastMs: number): number =>
-  Math.min(toSi(slideKmh, 'km/h'), SLIDE_SHARE_OF_TOP * lastMs)
+  (1 + READING_ERROR) * Math.min(toSi(slideKmh, 'km/h'), SLIDE_SHARE_OF_TOP * lastMs)
 
 /** What the gears should do, whatever their ratios. */
 export interface Aim {
@@ -42,12 +42,12 @@ export interface Aim {
   /** The ends of the last gear in use that the evidence cannot call wrong. */
   allowedMs: Range
   /** How many of these gears the style would use, if they are spaced well enough to stay as they are. */
-  usedOf: (gears: number[]) => number | undefined
+  usedOf: (gears: number[], tolerance: number) => number | undefined
 }
 
-/** Whether each gear is within a reading's error of the wanted one. */
-export const areNear = (gears: number[], wanted: number[]): boolean =>
-  gears.every((ratio, gear) => isNear(ratio, wanted[gear], READING_ERROR))
+/** Whether each gear is within a share of the wanted one. */
+export const areNear = (gears: number[], wanted: number[], tolerance = READING_ERROR): boolean =>
+  gears.every((ratio, gear) => isNear(ratio, wanted[gear], tolerance))
 
 /**
  * Where first gear should end: halfway, by ratio, between a stock first gear and the gear whose pull just matches the
@@ -69,7 +69,7 @@ const widestSlidingSpan = ({ gearing: { slideKmh } }: Recipe, lastMs: number, co
     return Infinity
   }
   const shareAbove = -Math.log(gearSpeeds({ firstMs: 1 / Math.E, lastMs: 1, used: count })[SLIDE_GEARS.max - 1])
-  return (lastMs / slideSpeedMs(slideKmh, lastMs) / (1 + READING_ERROR)) ** (1 / shareAbove)
+  return (lastMs / slideSpeedMs(slideKmh, lastMs)) ** (1 / shareAbove)
 }
 
 /** The aim of every style but drag: all the gears, from a first that suits the tires to the style's top speed. */
@@ -83,14 +83,14 @@ export const roadAim = (car: CarFigures, recipe: Recipe, top: TopSpeed, gripG: n
     WIDEST_MEAN_STEP ** (count - 1),
   )
   const allowedMs = { min: topGearEndMs(recipe, top.leastMs), max: topGearEndMs(recipe, top.mostMs) }
-  const usedOf = (gears: number[]) => {
+  const usedOf = (gears: number[], tolerance: number) => {
     const doubt = top.isEstimate ? ESTIMATE_ERROR : 0
     // Dirt and drift gears hold the panel's figure down to their own end, so gears that are spaced for it stay.
     const tallestMs = Math.max(allowedMs.max * (1 + doubt), top.maybeLimiterMs ?? 0)
     const [least, most] = [spanAt(allowedMs.min * (1 - doubt)), spanAt(tallestMs)]
     const span = clamp(gears[0] / gears[count - 1], least, most)
     const wanted = gearSpeeds({ firstMs: 1 / span, lastMs: 1, used: count }).map((share) => gears[count - 1] / share)
-    return areNear(gears, wanted) ? count : undefined
+    return areNear(gears, wanted, tolerance) ? count : undefined
   }
   const lastMs = topGearEndMs(recipe, top.speedMs)
   return { spread: { firstMs: lastMs / spanAt(lastMs), lastMs, used: count }, allowedMs, usedOf }

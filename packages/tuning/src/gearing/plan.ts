@@ -57,8 +57,15 @@ const endsWell = ({ allowedMs }: Aim, endMs: number) =>
 
 const areKnown = (gears: (number | undefined)[]): gears is number[] => gears.every((ratio) => ratio !== undefined)
 
+/** Without speed per ratio: whether the player may already have moved the final drive as this aim asks. */
+const mayBeSet = ({ setup: { values, unconfirmed }, topSpeed }: GearingInput, { spread }: Aim, lastRatio: number) =>
+  isNear(unconfirmed.finalDrive?.speedMs ?? NaN, spread.lastMs, READING_ERROR)
+  || [spread.lastMs, topSpeed.maybeLimiterMs ?? NaN].some((endMs) =>
+    isNear(values.finalDrive ?? NaN, USUAL_SPEED_PER_RATIO_MS / endMs / lastRatio, USUAL_SPEED_PER_RATIO_ERROR))
+
 /** Today's gears if they are as good as any, or else new ones. */
-const chooseGears = ({ setup: { values }, kept }: GearingInput, aim: Aim, keys: SliderKey[], perRatioMs?: number) => {
+const chooseGears = (input: GearingInput, aim: Aim, keys: SliderKey[], perRatioMs?: number) => {
+  const { setup: { values }, kept } = input
   const { spread } = aim
   const keptFinalDrive = kept.get('finalDrive')
   const current = keys.map((key) => kept.get(key) ?? values[key])
@@ -70,16 +77,17 @@ const chooseGears = ({ setup: { values }, kept }: GearingInput, aim: Aim, keys: 
   if (!areKnown(current)) {
     return { gears: laid, used: spread.used }
   }
+  const endsWellToday = (last: number) =>
+    endsWell(aim, (perRatioMs ?? NaN) / (keptFinalDrive ?? values.finalDrive ?? NaN) / last)
+  // Gears that only just passed, and then got their final drive, must pass again on the next graph.
+  const tolerance = READING_ERROR * (endsWellToday(current[current.length - 1]) ? 2 : 1)
   // A kept gear can sit anywhere, so the steps around it say nothing of which gears are in use.
-  const used = keys.some((key) => kept.has(key)) ? undefined : aim.usedOf(current)
+  const used = keys.some((key) => kept.has(key)) ? undefined : aim.usedOf(current, tolerance)
   const canEndWell = (last: number) => {
-    const finalDrive = keptFinalDrive ?? values.finalDrive
     if (!perRatioMs) {
-      const mayBeSet = isNear(finalDrive ?? NaN, overall / last, USUAL_SPEED_PER_RATIO_ERROR)
-      return keptFinalDrive !== undefined || mayBeSet || isRoomy(overall / last, 'guessedToday')
+      return keptFinalDrive !== undefined || mayBeSet(input, aim, last) || isRoomy(overall / last, 'guessedToday')
     }
-    return endsWell(aim, perRatioMs / (finalDrive ?? NaN) / last)
-      || (!keptFinalDrive && isRoomy(overall / last, 'known'))
+    return endsWellToday(last) || (!keptFinalDrive && isRoomy(overall / last, 'known'))
   }
   if (used && canEndWell(current[used - 1])) {
     return { gears: current, used }

@@ -14,7 +14,7 @@ import { TUNE_STYLES, type TuneStyle } from '../styles/names'
 import type { CarFigures, Units } from '../setup/types'
 import { parseOrThrow, InputError } from './error'
 import { FIGURE_SCHEMAS, gearCountSchema, type MeasureKey, measureSchema, quantityOf, stripSchema } from './fields'
-import { typedChoice, typedObject } from './schemas'
+import { typedChoice, typedNumber, typedObject } from './schemas'
 
 /** A car as typed into a file. What is left out can come from photos. */
 export interface TypedCar {

@@ -43,8 +43,8 @@ export const classRoomOf = ({ game, piValue }: CarFigures) => {
 }
 
 const slidingPower = ({ weightKg }: CarFigures) => {
-  const [hp, kW] = [FIGURE_UNIT_SIZES.hp, 1].map((size) => 10 * Math.ceil(LONG_SLIDE_FROM * weightKg / size / 10))
-  return { hp, kW }
+  const hp = 10 * Math.ceil(LONG_SLIDE_FROM * weightKg / FIGURE_UNIT_SIZES.hp / 10)
+  return { hp, kW: Math.round(hp * FIGURE_UNIT_SIZES.hp) }
 }
 
 /** Advice on some parts, in the shop's order. */
