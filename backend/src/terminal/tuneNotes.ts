@@ -1,5 +1,5 @@
 import { PAGE_TYPES, SLIDERS } from '@ctc/contract'
-import { english, type Note, noteText, type SetupState, textKey, type Tune } from '@ctc/tuning'
+import { english, noteText, type SetupState, textKey, type Tune } from '@ctc/tuning'
 
 /** Whether the car has all the tune's values, and only a final drive without a number is left. */
 export const isAllButFinalDrive = ({ changes }: Tune): boolean =>

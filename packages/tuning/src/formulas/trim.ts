@@ -38,8 +38,11 @@ export const leansFor = ({ balanceAt, target, bias, weight }: Trim): number[] =>
     }
     return snap(weight * lean + (1 - weight) * leanByTaste(bias), LEAN_STEP, LEAN)
   }
-  const [from, best, to] = [-BALANCE_ERROR, 0, BALANCE_ERROR].map(leanFor)
+  const best = leanFor(0)
+  // Another reading can always round to the next step.
+  const from = Math.min(leanFor(-BALANCE_ERROR), best - LEAN_STEP)
+  const to = Math.max(leanFor(BALANCE_ERROR), best + LEAN_STEP)
   return range(Math.round((to - from) / LEAN_STEP) + 1)
-    .map((steps) => snap(from + steps * LEAN_STEP, LEAN_STEP))
+    .map((steps) => snap(from + steps * LEAN_STEP, LEAN_STEP, LEAN))
     .sort((a, b) => Math.abs(a - best) - Math.abs(b - best))
 }

@@ -86,7 +86,7 @@ export const roadAim = (car: CarFigures, recipe: Recipe, top: TopSpeed, gripG: n
   const usedOf = (gears: number[], tolerance: number) => {
     const doubt = top.isEstimate ? ESTIMATE_ERROR : 0
     // Dirt and drift gears hold the panel's figure down to their own end, so gears that are spaced for it stay.
-    const tallestMs = Math.max(allowedMs.max * (1 + doubt), top.maybeLimiterMs ?? 0)
+    const tallestMs = Math.max(allowedMs.max * (1 + doubt), (top.maybeLimiterMs ?? 0) * (1 + ESTIMATE_ERROR))
     const [least, most] = [spanAt(allowedMs.min * (1 - doubt)), spanAt(tallestMs)]
     const span = clamp(gears[0] / gears[count - 1], least, most)
     const wanted = gearSpeeds({ firstMs: 1 / span, lastMs: 1, used: count }).map((share) => gears[count - 1] / share)

@@ -1,4 +1,4 @@
-import { fromSi, toSi, type Unit } from '@ctc/contract'
+import { fromSi, type Unit } from '@ctc/contract'
 import { clampTo, EPSILON, isNear, roundTo } from '../numbers'
 import type { Instruction, Note } from '../setup/types'
 import { isGearCountAssumed, USUAL_GEAR_COUNT } from '../sliders'

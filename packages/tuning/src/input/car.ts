@@ -32,7 +32,8 @@ export interface TypedCar {
 const MEASURE_KEYS: MeasureKey[] = [...SLIDER_KEYS, 'topSpeed', 'topGearSpeed', 'graphEndSpeed', 'mechBalance']
 
 /** Other keys, such as a label, are harmless. These would be settings that the tune silently went without. */
-const MISPLACED = new RegExp(`^(value|unit|game|gear|keep|t[iy]re|bias|balance|stiffness)|^(${MEASURE_KEYS.join('|')})$`, 'i')
+const MISPLACED
+  = new RegExp(`^(value|unit|game|gear|keep|t[iy]re|bias|balance|stiffness)|^(${MEASURE_KEYS.join('|')})$`, 'i')
 
 const BY_MEASURE = Object.fromEntries(MEASURE_KEYS.map((field) => [field, z.unknown().optional()]))
 const byMeasure = typedObject(BY_MEASURE, () => true)

@@ -68,8 +68,8 @@ export const adviseParts = (setup: SetupState, recipe: Recipe): PartAdvice[] => 
   const fitting = (key: PartKey): PartKey =>
     key === 'raceTransmission' && gearCountOf(setup) === 1 && !setup.installed.includes(key) ? 'sportTransmission' : key
   const [required, upgrades] = [recipe.required.map(fitting), recipe.upgrades.map(fitting)]
-  const isWorthNaming = (key: PartKey) =>
-    setup.installed.includes(key) || (!evidentlyHas(setup, key) && (PARTS[key].suits?.(setup, hasCorners(recipe)) ?? true))
+  const isWorthNaming = (key: PartKey) => setup.installed.includes(key)
+    || (!evidentlyHas(setup, key) && (PARTS[key].suits?.(setup, hasCorners(recipe)) ?? true))
   return adviceOn(setup, union(required, upgrades).filter(isWorthNaming), required)
 }
 
