@@ -39,7 +39,7 @@ export const plan = {
   PART_SKIP_NAMED: 'Skip %{name}',
   PART_UNSKIP: 'Undo',
   PART_UNSKIP_NAMED: 'Stop skipping %{name}',
-  PART_SKIPPED: 'Skipped. Its sliders stay as they are.',
+  PART_SKIPPED: 'Skipped. The tune does without it.',
 
   SETUP_GAME_PATH: '%{target} · Tune › %{page}',
   SETUP_TABS_LEFT: { one: '1 tab left', other: '%{count} tabs left' },

@@ -165,9 +165,10 @@ describe('parts', () => {
     expect(after(both, untick('rallySprings'), untick('awdSwap'))).toEqual(BUILT)
   })
 
-  test('a skipped part’s sliders are still tuned where they already move', () => {
+  test('a skipped part’s sliders stay, though they are open', () => {
     const plan = after(HATCH, skip('driftSprings'))
-    expect(pagesOf(plan, 'toSet')).toEqual(expect.arrayContaining(['alignment', 'springs', 'damping']))
+    expect(pagesOf(HATCH, 'toSet')).toEqual(expect.arrayContaining(['alignment', 'springs', 'damping']))
+    expect(pagesOf(plan, 'toSet').filter((page) => /alignment|springs|damping/.test(page))).toEqual([])
     expect(changesOf(after(plan, { type: 'partUnskipped', part: 'driftSprings' }))).toEqual(changesOf(HATCH))
   })
 

@@ -5,7 +5,6 @@ import { clampTo, positionIn, roundTo, valueAt } from '../numbers'
 import { springRule } from '../ranges/springRule'
 import { isWorkedAround, valueIn } from '../setup/fixedValues'
 import type { FixedValue, Note } from '../setup/types'
-import { isSpring } from '../sliders'
 import { BALANCE_SLIDERS, balanceModel, isRollSetup, type RollSetup } from './balanceModel'
 import type { ChassisInput } from './chassis'
 import { damperTargets, leaningOf, rollTargets, turningHelpOf } from './suspension'
@@ -82,9 +81,8 @@ const balanceOf = (input: ChassisInput, roll: ReturnType<typeof rollOf>): Balanc
     return { lean: untrimmed, notes: [] }
   }
   const { leaning, onSliders, isSetAt, fixed, kept, stays, movable } = roll
-  // A spring that is unknown but never moves weighs about the same in every reading, whatever its rate is taken to be.
-  const readWith = bySlider((field) =>
-    reading.sliders[field] ?? (isSpring(field) && stays(field) ? leaning(0)[field] : undefined))
+  // A slider that is unknown but never moves weighs about the same in every reading, whatever it is taken to be.
+  const readWith = bySlider((field) => reading.sliders[field] ?? (stays(field) ? leaning(0)[field] : undefined))
   if (!isRollSetup(readWith)) {
     const note: Note = { key: 'NOTE_BALANCE_NEEDS_SHOTS', topic: 'antiroll', pages: ['antiroll', 'springs'] }
     return { lean: untrimmed, notes: target ? [note] : [] }
