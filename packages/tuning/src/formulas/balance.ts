@@ -106,7 +106,8 @@ const balanceOf = (input: ChassisInput, roll: ReturnType<typeof rollOf>): Balanc
     topic: SPRINGS.some((field) => movable.includes(field)) ? 'springs' : 'antiroll',
     params: { balance: expected.toFixed(2), wanted: wanted.toFixed(2) },
   }
-  return { lean, expected, notes: BALANCE_SLIDERS.every((field) => setup.locked.includes(field)) ? [] : [note] }
+  const isAnyOpen = BALANCE_SLIDERS.some((field) => !setup.locked.includes(field))
+  return { lean, expected, notes: target && isAnyOpen ? [note] : [] }
 }
 
 /** The bars, springs and dampers of a style, leaned to the driver's taste and to the game's Mech. Balance. */

@@ -31,6 +31,8 @@ const TALLEST_FIRST_GEAR_MS = toSi(115, 'km/h')
 export const SLIDE_GEARS: Range = { min: 2, max: 4 }
 /** Beyond this share of top gear's speed, the air leaves too little power for a slide. */
 const SLIDE_SHARE_OF_TOP = 0.7
+/** The game's own drift transmission runs from 2.89 to 1.00. */
+const DRIFT_GEARBOX_SPAN = 2.89
 
 /** Where a slide's gear should end, with a reading's error to spare. A slow car makes do with less. */
 export const slideSpeedMs = (slideKmh: number, lastMs: number): number =>
@@ -64,20 +66,21 @@ const topGearEndMs = ({ gearing: { topSpeedShare, slideKmh = 0 } }: Recipe, topS
 }
 
 /** The widest span from first gear to top with which the last of the slide's gears still reaches its speed. */
-const widestSlidingSpan = ({ gearing: { slideKmh } }: Recipe, lastMs: number, count: number): number => {
-  if (slideKmh === undefined || count <= SLIDE_GEARS.max) {
-    return Infinity
+const widestSlidingSpan = (slideKmh: number, lastMs: number, count: number): number => {
+  if (count <= SLIDE_GEARS.max) {
+    return DRIFT_GEARBOX_SPAN
   }
   const shareAbove = -Math.log(gearSpeeds({ firstMs: 1 / Math.E, lastMs: 1, used: count })[SLIDE_GEARS.max - 1])
-  return (lastMs / slideSpeedMs(slideKmh, lastMs)) ** (1 / shareAbove)
+  return Math.min(DRIFT_GEARBOX_SPAN, (lastMs / slideSpeedMs(slideKmh, lastMs)) ** (1 / shareAbove))
 }
 
 /** The aim of every style but drag: all the gears, from a first that suits the tires to the style's top speed. */
 export const roadAim = (car: CarFigures, recipe: Recipe, top: TopSpeed, gripG: number, count: number): Aim => {
+  const { slideKmh } = recipe.gearing
   const spanAt = (lastMs: number) => clamp(
     Math.min(
       Math.max(LEAST_CORNERING_SPREAD, lastMs / firstGearSpeedMs(car, gripG)),
-      widestSlidingSpan(recipe, lastMs, count),
+      slideKmh ? widestSlidingSpan(slideKmh, lastMs, count) : Infinity,
     ),
     GEAR_STEP.min ** (count - 1),
     WIDEST_MEAN_STEP ** (count - 1),

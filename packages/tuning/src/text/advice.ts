@@ -1,5 +1,4 @@
-const BALANCE = 'With this tune, Mech. Balance should read %{balance}'
-const BALANCE_SHORT = `${BALANCE}, short of %{wanted}:`
+const BALANCE = 'With this tune, Mech. Balance should read %{balance}.'
 
 /** A tune's notes, and what is wrong with typed input. */
 export const ADVICE_TEXT = {
@@ -25,10 +24,10 @@ export const ADVICE_TEXT = {
   NOTE_SLIDE_GEAR: 'Slide in gear %{gear}.',
   NOTE_TORQUE_GAP: 'Shifts drop below peak torque. A transmission with more gears closes the gap.',
   NOTE_EARLY_PEAK: 'Power peaks at %{rpm} rpm, well before the limiter. A lower final drive may add top speed.',
-  NOTE_BALANCE: `${BALANCE}.`,
-  NOTE_BALANCE_AT_LIMITS: `${BALANCE_SHORT} more trim would be extreme.`,
-  NOTE_BALANCE_HELD: `${BALANCE_SHORT} a locked or kept slider holds it back.`,
-  NOTE_BALANCE_TAIL_HEAVY: `${BALANCE_SHORT} a tail-heavy car gets less trim.`,
+  NOTE_BALANCE: BALANCE,
+  NOTE_BALANCE_AT_LIMITS: `${BALANCE} It stops short of %{wanted}, which would take extreme bars.`,
+  NOTE_BALANCE_HELD: `${BALANCE} A locked or kept slider puts %{wanted} out of reach.`,
+  NOTE_BALANCE_TAIL_HEAVY: `${BALANCE} It stops short of %{wanted}, as the car is tail-heavy.`,
   NOTE_BALANCE_NEEDS_SHOTS: 'To trim to Mech. Balance, shoot the Antiroll Bars and Springs tabs one after the other.',
   NOTE_CHECK_KNOB: '%{field}: check that the knob is %{knob}.',
 

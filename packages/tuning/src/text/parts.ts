@@ -6,7 +6,7 @@ const ANY_ADJUSTABLE = 'Any one badged Adjustable serves.'
 /** The shop's sections and parts under its own names, what each part gives, and what serves in its place. */
 export const PART_TEXT = {
   SHOP_WAY: 'Parts are under Upgrades › Custom Upgrade.',
-  SHOP_MISSING: 'A slider that already moves needs no part. Skip any other part that the car is not offered.',
+  SHOP_MISSING: 'A slider that already moves needs no part: count that one as fitted.',
   TUNING_WAY: 'The sliders are under Upgrades › Custom Tuning, or Cars › Tune Car in the pause menu.',
 
   SECTION_ENGINE: 'Engine',
