@@ -64,6 +64,3 @@ export const knobPositionOf = ({ value, range }: Setting): number => (value - ra
 /** First gear to top gear. */
 export const gearRatiosOf = ({ settings }: Pick<Build, 'settings'>): number[] =>
   GEAR_KEYS.flatMap((key) => settings[key]?.value ?? [])
-
-/** The number that would be printed with this many decimals. */
-export const roundTo = (value: number, decimals: number): number => Number(value.toFixed(decimals)) || 0

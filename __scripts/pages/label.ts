@@ -10,7 +10,8 @@ import {
   type TuningPage,
   type Unit,
 } from '@ctc/contract'
-import { type Build, type CarName, knobPositionOf, mechBalanceOf, powerKwOf, roundTo, weightKgOf } from './build'
+import { roundTo } from '@ctc/tuning'
+import { type Build, type CarName, knobPositionOf, mechBalanceOf, powerKwOf, weightKgOf } from './build'
 import type { Look } from './look'
 import { shownTiresOf } from './stats/figures'
 

@@ -1,6 +1,7 @@
 import { convertUnit, DRIVETRAINS, GAMES } from '@ctc/contract'
+import { roundTo } from '@ctc/tuning'
 import type { Random } from 'random-js'
-import { type Build, gearRatiosOf, KG_PER_WEIGHT_UNIT, KW_PER_POWER_UNIT, roundTo } from './build'
+import { type Build, gearRatiosOf, KG_PER_WEIGHT_UNIT, KW_PER_POWER_UNIT } from './build'
 import { listedCars } from './listedCars'
 import { randomSettings } from './randomSettings'
 

@@ -15,9 +15,10 @@ import {
   UNITS,
   unitsOf,
 } from '@ctc/contract'
+import { roundTo } from '@ctc/tuning'
 import { clamp, mapValues } from 'es-toolkit'
 import type { Random } from 'random-js'
-import { roundTo, type Setting } from './build'
+import type { Setting } from './build'
 
 /** Sliders that one part opens together. Groups overlap, since a Sport part opens only some of a page. */
 const LOCK_GROUPS: SliderKey[][] = [

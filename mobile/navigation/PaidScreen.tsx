@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useState } from 'react'
 import { useFocusEffect } from '@react-navigation/native'
 import UnlockOffer from '@/components/unlock/UnlockOffer'
 import { useUnlock } from '@/context/UnlockContext'
-import { isLocked } from '@/utils/trial'
+import { needsPurchase } from '@/utils/trial'
 
 interface PaidScreenProps {
   children: ReactNode
@@ -13,8 +13,8 @@ interface PaidScreenProps {
  */
 const PaidScreen = ({ children }: PaidScreenProps) => {
   const { entitlement } = useUnlock()
-  const [locked, setLocked] = useState(() => isLocked(entitlement))
-  useFocusEffect(useCallback(() => setLocked(isLocked(entitlement)), [entitlement]))
+  const [locked, setLocked] = useState(() => needsPurchase(entitlement))
+  useFocusEffect(useCallback(() => setLocked(needsPurchase(entitlement)), [entitlement]))
   return locked ? <UnlockOffer /> : children
 }
 

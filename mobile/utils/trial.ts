@@ -8,7 +8,7 @@ const msLeft = ({ trialStart }: Entitlement): number =>
   TRIAL_DAYS * millisecondsInDay - (Date.now() - trialStart.getTime())
 
 /** The one check behind every locked action. */
-export const isLocked = (entitlement: Entitlement): boolean => !entitlement.unlocked && msLeft(entitlement) < 0
+export const needsPurchase = (entitlement: Entitlement): boolean => !entitlement.unlocked && msLeft(entitlement) < 0
 
 /** Where the trial stands, in words. A started day counts, and a clock that was set back adds none. */
 export const trialStatus = (entitlement: Entitlement): string => {

@@ -2,6 +2,7 @@ export { byGearKey, fitGears, type Gearbox, type Gearing, overallRatios, snapRat
 export { parseCar, parseStyle, type TypedCar } from './input/car'
 export { errorText, InputError, tryInput } from './input/error'
 export { parseField, quantityOf } from './input/fields'
+export { roundTo } from './numbers'
 export type { PartKey, ShopSection } from './parts/partKey'
 export * from './plan'
 export * from './setup'
