@@ -3,14 +3,14 @@ import { launchChromium, newPhone, webExport } from '../../__scripts/browser'
 import { type ReaderProcess, startReader } from '../../__scripts/readerProcess'
 
 /** Gives a test file the real reader, the web build and a Chromium. Any uncaught error in a page fails its test. */
-export const setUpStage = (chromiumArgs: () => string[] | Promise<string[]> = () => []) => {
+export const setUpStage = () => {
   let reader: ReaderProcess
   let browser: Browser
   const pageErrors: string[] = []
 
   beforeAll(async () => {
     reader = await startReader({ webDir: webExport() })
-    browser = await launchChromium(await chromiumArgs())
+    browser = await launchChromium()
   })
 
   afterEach(async () => {
