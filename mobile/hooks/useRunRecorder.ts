@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react'
-import { MAX_RUN_MS, type StopReason } from '@ctc/telemetry'
+import { LATE_TIME_MS, MAX_RUN_MS, type StopReason } from '@ctc/telemetry'
 import { useNavigation } from '@react-navigation/native'
 import { millisecondsInMinute } from 'date-fns/constants'
 import { useTelemetry } from '@/context/TelemetryContext'
@@ -20,18 +20,19 @@ interface RunRecorder {
   stop: () => Promise<void>
 }
 
-const saveAndFinish = async (recording: Recording) => {
+const saveAnd = (next: (runId: string) => Promise<unknown>, recording: Recording) => trySaving(async () => {
   const runId = await recording.flush()
   if (runId) {
-    await VerdictService.finish(runId)
+    await next(runId)
   }
-}
+})
 
 /** Start and Stop for a car's runs. Leaving the screen ends a run and keeps it. */
 export const useRunRecorder = (carId: string): RunRecorder => {
   const navigation = useNavigation()
   const { subscribe, reopen } = useTelemetry()
   const [recording, setRecording] = useState<Recording>()
+  const [ended, setEnded] = useState<Recording>()
 
   const start = () => {
     if (source.demo) {
@@ -42,12 +43,14 @@ export const useRunRecorder = (carId: string): RunRecorder => {
 
   // If the save fails the run stays open, with its samples in memory, so that Stop can be pressed again.
   const end = async (reason?: StopReason) => void await trySaving(async () => {
+    recording?.stop()
     const runId = await recording?.flush()
     setRecording(undefined)
     if (!runId) {
       complain(t('RUN_EMPTY'))
       return
     }
+    setEnded(recording)
     if (reason) {
       announce(t(`RUN_ENDED_${reason}`, { minutes: MAX_RUN_MS / millisecondsInMinute }))
     }
@@ -73,9 +76,26 @@ export const useRunRecorder = (carId: string): RunRecorder => {
     return () => {
       unsubscribe()
       clearInterval(timer)
-      void trySaving(() => saveAndFinish(recording))
+      void saveAnd(VerdictService.finish, recording)
     }
   }, [recording, subscribe])
+
+  // A race's last time can come after the run has ended, while its verdict is open over the dash.
+  useEffect(() => {
+    if (!ended) {
+      return
+    }
+    const unsubscribe = subscribe((datagram, nowMs) => {
+      if (ended.push(datagram, nowMs)) {
+        void saveAnd(VerdictService.sumUpAgain, ended)
+      }
+    })
+    const timer = setTimeout(() => setEnded(undefined), LATE_TIME_MS)
+    return () => {
+      unsubscribe()
+      clearTimeout(timer)
+    }
+  }, [ended, subscribe])
 
   return { recording, start, stop: () => end() }
 }

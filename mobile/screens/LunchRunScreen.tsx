@@ -21,7 +21,7 @@ const LunchRunScreen = ({ route: { params: { carId } } }: ScreenPropsOf<'LunchRu
     const { challenge } = data
     // Other terms start the form and the strip afresh.
     const key = [challenge.date, challenge.buildId, challenge.runIds].join()
-    return <DailyChallenge key={key} day={data} today={today} onHoldDate={holdDate} />
+    return <DailyChallenge key={key} day={data} onHoldDate={holdDate} />
   }
   return (
     <Screen title={t('LUNCH_RUN')}>{data ? <GapPrompt carId={carId} gap={data} /> : <Pending {...loading} />}</Screen>

@@ -1,25 +1,18 @@
 import {
-  buildDouble,
-  type Challenge,
-  createChallenge,
-  type Gap,
-  passToSave,
-  provenTimeMs,
-  runsOfLatestCar,
-  type SavedPass,
+  buildDouble, type CarHistory, type Challenge, createChallenge, type Gap, isWorthSaving, passToSave, proofOf,
+  type RunRecord, runsOfLatestCar, type SavedPass, shortOfProofM, shownRuns,
 } from '@ctc/telemetry'
-import type { Gearing } from '@ctc/tuning'
+import { type Gearing, type PlanState, type Proposal, proposalStatus } from '@ctc/tuning'
 import { and, desc, eq, gt, isNotNull, isNull, or } from 'drizzle-orm'
-import { isEqual, isSubset, minBy } from 'es-toolkit'
+import { isEqual, isSubset, pick } from 'es-toolkit'
 import pLimit from 'p-limit'
 import { type Database, read, write } from '@/database/connection'
 import { challenges, type StoredChallenge } from '@/database/tables/challenges'
 import { yieldToScreen } from '@/utils/longMaths'
 import * as HistoryService from './HistoryService'
 import * as PlanService from './PlanService'
-import * as SetupService from './SetupService'
 
-const SAVED_SETUPS_SHOWN = 5
+const DAYS_SHOWN = 5
 
 type Day = Pick<StoredChallenge, 'carId' | 'date'>
 type Build = Pick<StoredChallenge, 'carId' | 'buildId'>
@@ -27,10 +20,23 @@ type Build = Pick<StoredChallenge, 'carId' | 'buildId'>
 export type DayChallenge = StoredChallenge & { terms: Challenge }
 export type SavedSetup = Pick<StoredChallenge, 'date' | 'savedSetupId' | 'provenRunId' | 'provenMs'> & SavedPass
 
+/** A winning attempt, with its day. */
+export interface Win {
+  challenge: DayChallenge
+  gearing: Gearing
+  timeMs: number
+}
+
+/** What a run did for a saved setup: it proved it, or it would have if its pass had been longer. */
+export type ProofNews = { virtualMs: number, provenMs: number } | { stripM: number, reachedM: number }
+
 export interface LunchDay {
   challenge: DayChallenge
   /** The build's latest saved setups, today's among them. */
   saved: SavedSetup[]
+  /** Each day's best that has won and is not saved, the latest first. */
+  unsaved: Win[]
+  plan: PlanState
   demo: boolean
 }
 
@@ -51,12 +57,29 @@ const savedSetups = async ({ carId, buildId }: Build): Promise<SavedSetup[]> => 
   return rows.flatMap(({ saved, ...row }) => saved ? { ...row, ...saved } : [])
 }
 
-/** The day is set again for another build, and when a run that it came from is gone or has given way to others. */
-const findOrSet = async (day: Day, buildId: string, history: HistoryService.BuildHistory) => {
+const unsavedWins = async ({ carId, buildId }: Build): Promise<Win[]> => {
+  const played = await read((db) => db
+    .select()
+    .from(challenges)
+    .where(and(eq(challenges.carId, carId), eq(challenges.buildId, buildId), isNotNull(challenges.bestMs)))
+    .orderBy(desc(challenges.date)))
+  return played.flatMap((row) => {
+    const { terms, bestMs: timeMs, bestGearing: gearing, saved } = row
+    return terms && timeMs && gearing && isWorthSaving(terms, timeMs) && !isEqual(gearing, saved?.gearing)
+      ? { challenge: { ...row, terms }, gearing, timeMs }
+      : []
+  })
+}
+
+const runIdsOf = ({ runs }: CarHistory) => runsOfLatestCar(runs).map(({ id }) => id)
+
+/** A day's terms fall when a run that they came from is gone or has given way to others. */
+const stillStands = ({ runIds }: StoredChallenge, history: CarHistory) => runIds && isSubset(runIdsOf(history), runIds)
+
+const findOrSet = async (day: Day, buildId: string, history: CarHistory) => {
   const [stored]: (StoredChallenge | undefined)[] = await read((db) => db.select().from(challenges).where(isDay(day)))
   const ofBuild = stored?.buildId === buildId ? stored : undefined
-  const runIds = runsOfLatestCar(history.runs).map(({ id }) => id)
-  if (ofBuild?.terms && ofBuild.runIds && isSubset(runIds, ofBuild.runIds)) {
+  if (ofBuild?.terms && stillStands(ofBuild, history)) {
     return { ...ofBuild, terms: ofBuild.terms }
   }
   const { double, gap } = buildDouble(history)
@@ -67,7 +90,7 @@ const findOrSet = async (day: Day, buildId: string, history: HistoryService.Buil
   const fresh: DayChallenge = {
     ...ofBuild ?? { ...day, ...NO_PROOF, buildId, saved: null, savedSetupId: null },
     terms: createChallenge(double, day.date),
-    runIds,
+    runIds: runIdsOf(history),
     bestMs: null,
     bestGearing: null,
   }
@@ -78,14 +101,19 @@ const findOrSet = async (day: Day, buildId: string, history: HistoryService.Buil
 
 /** A car's challenge for a day, set on the first visit, or what must be driven before there can be one. */
 export const open = (day: Day): Promise<LunchDay | Gap> => inTurn(async () => {
-  const setup = await read((db) => SetupService.currentOf(db, day.carId))
-  const history = await HistoryService.historyOf(setup, await HistoryService.runsOf(setup))
+  const { setup, plan } = await PlanService.openExisting(day.carId)
+  const history = await HistoryService.historyOf(setup, shownRuns(await HistoryService.runsOf(setup)))
   const challenge = await findOrSet(day, setup.buildId, history)
   if ('key' in challenge) {
     return challenge
   }
-  const saved = (await savedSetups(setup)).slice(0, SAVED_SETUPS_SHOWN)
-  return { challenge, saved, demo: history.runs.some(({ demo }) => demo) }
+  return {
+    challenge,
+    saved: (await savedSetups(setup)).slice(0, DAYS_SHOWN),
+    unsaved: (await unsavedWins(setup)).filter((win) => stillStands(win.challenge, history)).slice(0, DAYS_SHOWN),
+    plan,
+    demo: history.runs.some(({ standing }) => standing === 'demo'),
+  }
 })
 
 /** Keeps a finished attempt if it is the day's best. */
@@ -94,37 +122,49 @@ export const recordAttempt = (day: Day, timeMs: number, gearing: Gearing) => wri
   .set({ bestMs: timeMs, bestGearing: gearing })
   .where(and(isDay(day), or(isNull(challenges.bestMs), gt(challenges.bestMs, timeMs)))))
 
-/** Whether saving some gears would take the place of others that were saved that day. */
-export const wouldReplace = ({ saved }: DayChallenge, gearing: Gearing): boolean =>
+/** Whether saving a win would take the place of other gears that were saved for its day. */
+export const wouldReplace = ({ challenge: { saved }, gearing }: Win): boolean =>
   saved !== null && !isEqual(saved.gearing, gearing)
 
-/** Adds the gears of an attempt to what is still to set. The same gears again keep their proof and their best time. */
-export const saveSetup = (challenge: DayChallenge, gearing: Gearing, timeMs: number) => {
-  const { carId, buildId, terms } = challenge
-  const before = wouldReplace(challenge, gearing) ? null : challenge.saved
+const proposalOf = ({ challenge: { buildId, terms }, gearing }: Win): Proposal =>
+  ({ source: 'lunchRun', buildId, values: pick(gearing, terms.gearbox.open), units: {} })
+
+/** Whether a value that the player keeps would turn a win's gears into a gearbox that was never raced. */
+export const isKeptOut = (win: Win, plan: PlanState): boolean => proposalStatus(plan, proposalOf(win)) === 'kept'
+
+/** Adds the gears of a win to what is still to set. The same gears again keep their proof and their best time. */
+export const saveSetup = (challenge: DayChallenge, gearing: Gearing, timeMs: number, demo = false) => {
+  const win = { challenge, gearing, timeMs }
+  const before = wouldReplace(win) ? null : challenge.saved
   const saved = before
     ? { ...before, virtualMs: Math.min(before.virtualMs, timeMs) }
-    : passToSave(terms, gearing, timeMs, Date.now())
-  const proposal = { source: 'lunchRun', buildId, values: saved.values, units: {} } as const
-  return PlanService.propose(carId, proposal, (db, { version }) => db
-    .update(challenges)
-    .set({ saved, savedSetupId: version?.id ?? null, ...!before && NO_PROOF })
-    .where(isDay(challenge)))
+    : passToSave(challenge.terms, gearing, timeMs, Date.now())
+  return PlanService.propose(challenge.carId, { ...proposalOf(win), demo }, async (db, { plan, version }) => {
+    if (!isKeptOut(win, plan)) {
+      const savedSetupId = version?.id ?? null
+      await db.update(challenges).set({ saved, savedSetupId, ...!before && NO_PROOF }).where(isDay(challenge))
+    }
+  })
 }
 
 /** Works out which of a build's runs prove its saved setups, and gives the function that stores that. */
-export const findProofs = async (build: Build, buildRuns: HistoryService.BuildRun[]) => {
-  const own = buildRuns.filter(({ demo }) => !demo)
-  const proofs = (await savedSetups(build)).map((saved) => {
-    const proving = own.flatMap((run) => {
-      const provenMs = run.startedAt.getTime() >= saved.savedAtMs && provenTimeMs(saved, run)
-      return provenMs ? { provenRunId: run.id, provenMs } : []
-    })
-    return { date: saved.date, proof: minBy(proving, ({ provenMs }) => provenMs) ?? NO_PROOF }
-  })
+export const findProofs = async (build: Build, runs: RunRecord[]) => {
+  const proofs = (await savedSetups(build))
+    .map((saved) => ({ date: saved.date, proof: proofOf(saved, runs) ?? NO_PROOF }))
   return async (db: Database) => {
     for (const { date, proof } of proofs) {
       await db.update(challenges).set(proof).where(isDay({ carId: build.carId, date }))
     }
   }
 }
+
+/** What a run did for its build's saved setups, if anything. */
+export const newsOf = async (build: Build, run: RunRecord): Promise<ProofNews | undefined> =>
+  (await savedSetups(build)).flatMap((saved): ProofNews | [] => {
+    const { provenRunId, provenMs, virtualMs, stripM } = saved
+    if (provenRunId) {
+      return provenRunId === run.id && provenMs ? { virtualMs, provenMs } : []
+    }
+    const reachedM = shortOfProofM(saved, run)
+    return reachedM ? { stripM, reachedM } : []
+  }).at(0)

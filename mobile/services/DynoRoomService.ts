@@ -1,4 +1,4 @@
-import { type DynoRoom, offerAdvice, type Offers, openDynoRoom } from '@ctc/telemetry'
+import { type DynoRoom, offerAdvice, type Offers, openDynoRoom, shownRuns } from '@ctc/telemetry'
 import { yieldToScreen } from '@/utils/longMaths'
 import * as HistoryService from './HistoryService'
 import * as PlanService from './PlanService'
@@ -6,8 +6,6 @@ import * as PlanService from './PlanService'
 export interface OpenRoom extends DynoRoom {
   /** The crew chief's changes, with where each stands. */
   advice: Offers
-  /** When each pass's run was driven. */
-  runDates: Record<string, Date>
   demo: boolean
   /** Whether the runs have measured what a tune needs for exact gearing. */
   gearsTunes: boolean
@@ -16,14 +14,14 @@ export interface OpenRoom extends DynoRoom {
 /** All six tabs, for the build that is in the game now. */
 export const open = async (carId: string): Promise<OpenRoom> => {
   const { setup, plan, context } = await PlanService.openExisting(carId)
-  const history = await HistoryService.historyOf(setup, await HistoryService.runsOf(setup))
+  const history = await HistoryService.historyOf(setup, shownRuns(await HistoryService.runsOf(setup)))
   await yieldToScreen()
   const room = openDynoRoom(history)
+  const standing = history.runs.at(0)?.standing ?? 'own'
   return {
     ...room,
-    advice: offerAdvice({ changes: room.crewChief, tips: [] }, setup.state, plan),
-    runDates: Object.fromEntries(history.runs.map(({ id, startedAt }) => [id, startedAt])),
-    demo: history.runs.some(({ demo }) => demo),
+    advice: offerAdvice({ changes: room.crewChief, tips: [], stripM: room.stripM, standing }, setup.state, plan),
+    demo: standing === 'demo',
     gearsTunes: context.engine?.speedPerRatioMs !== undefined,
   }
 }

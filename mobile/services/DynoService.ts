@@ -1,9 +1,8 @@
-import { asSet, type Dyno, measureDyno, measureEngine } from '@ctc/telemetry'
+import { asSet, type Dyno, measureDyno, measureEngine, type RunRecord, shownRuns } from '@ctc/telemetry'
 import type { EngineFacts, SetupState } from '@ctc/tuning'
 import { and, eq } from 'drizzle-orm'
 import type { Database } from '@/database/connection'
 import { dynoCurves } from '@/database/tables/dynoCurves'
-import { type BuildRun, ownOrElseDemo } from './HistoryService'
 
 type Build = Pick<typeof dynoCurves.$inferSelect, 'carId' | 'buildId'>
 type Measured = Pick<typeof dynoCurves.$inferSelect, 'engineFacts' | 'dyno'>
@@ -23,13 +22,10 @@ export const dynoOf = async (db: Database, { carId, buildId }: Build): Promise<D
 }
 
 /** Measures a build afresh from its runs, after one was added or deleted. */
-export const measure = (state: SetupState, buildRuns: BuildRun[]): Measured => {
-  const runs = ownOrElseDemo(buildRuns)
-  return {
-    engineFacts: runs.some(({ demo }) => !demo) ? measureEngine({ setup: asSet(state), runs }) : null,
-    dyno: measureDyno(runs.map(({ summary }) => summary), state.car.weightKg) ?? null,
-  }
-}
+export const measure = (state: SetupState, runs: RunRecord[]): Measured => ({
+  engineFacts: measureEngine({ setup: asSet(state), runs }) ?? null,
+  dyno: measureDyno(shownRuns(runs).map(({ summary }) => summary), state.car.weightKg) ?? null,
+})
 
 /** Replaces what is stored for a build. */
 export const store = (db: Database, { carId, buildId }: Build, measured: Measured) => db

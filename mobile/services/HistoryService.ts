@@ -1,92 +1,88 @@
-import { asSet, type CarHistory, type Progress, progressOf, type RunRecord } from '@ctc/telemetry'
-import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm'
+import {
+  asSet, type CarHistory, type Progress, progressOf, type RunRecord, shownRuns, withStandings,
+} from '@ctc/telemetry'
+import { and, eq, or, type SQL, sql } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit'
 import { type Database, read } from '@/database/connection'
 import { DAMAGED, isWhole } from '@/database/jsonColumn'
+import { cars } from '@/database/tables/cars'
 import { runs } from '@/database/tables/runs'
 import { setups } from '@/database/tables/setups'
 import * as PreferencesService from './PreferencesService'
 import type { CarSetup } from './SetupService'
-
-export interface BuildRun extends RunRecord {
-  demo: boolean
-  startedAt: Date
-}
-
-export interface BuildHistory extends CarHistory {
-  runs: BuildRun[]
-}
 
 export interface CarRecord extends Progress {
   /** The times come from the demo drive. */
   demo: boolean
 }
 
-/** The demo drive stands in only until the player has driven. */
-export const ownOrElseDemo = <Run extends { demo: boolean }>(all: Run[]): Run[] =>
-  all.some(({ demo }) => !demo) ? all.filter(({ demo }) => !demo) : all
+export type RunEntry = Awaited<ReturnType<typeof entriesByCar>>[number][number]
 
-/** Every saved run of a build that can be read, oldest first. */
-export const runsOf = async ({ carId, buildId }: Pick<CarSetup, 'carId' | 'buildId'>): Promise<BuildRun[]> => {
-  const { id, demo, startedAt, drivenCar, summary, verdict } = runs
-  const rows = await read((db) =>
-    db
-      .select({ id, demo, startedAt, drivenCar, summary, verdict, state: setups.state })
+const isSaved = eq(runs.status, 'saved')
+
+/** Runs without their bulky summaries, oldest first. */
+const entriesByCar = async (db: Database, condition?: SQL) => {
+  const { id, carId, demo, startedAt, drivenCar: car, resultTimeMs: timeMs, course } = runs
+  const setupId = sql<string>`coalesce(${setups.sameTuneAs}, ${setups.id})`
+  const rows = await db
+    .select({ id, carId, setupId, buildId: setups.buildId, demo, startedAt, car, timeMs, course, listed: cars.ordinal })
+    .from(runs)
+    .innerJoin(setups, eq(setups.id, runs.setupId))
+    .innerJoin(cars, eq(cars.id, runs.carId))
+    .where(condition)
+    .orderBy(startedAt)
+  return Object.values(groupBy(rows.filter(isWhole), (row) => row.carId))
+    .map((ofCar) => withStandings(ofCar, ofCar[0].listed))
+}
+
+/** A car's saved runs in short, and one more as it would stand if it were saved. */
+export const entriesOf = async (db: Database, carId: string, withRunId = ''): Promise<RunEntry[]> =>
+  (await entriesByCar(db, and(eq(runs.carId, carId), or(isSaved, eq(runs.id, withRunId))))).flat()
+
+/** Every saved run of a build that can be read, oldest first, with one more that is about to be saved. */
+export const runsOf = async (
+  { carId, buildId }: Pick<CarSetup, 'carId' | 'buildId'>,
+  withRunId?: string,
+): Promise<RunRecord[]> => {
+  const { id, type, summary, verdict } = runs
+  const [entries, rows] = await read(async (db) => [
+    await entriesOf(db, carId, withRunId),
+    await db
+      .select({ id, type, summary, verdict, state: setups.state })
       .from(runs)
       .innerJoin(setups, eq(setups.id, runs.setupId))
-      .where(and(eq(runs.carId, carId), eq(runs.status, 'saved'), eq(setups.buildId, buildId)))
-      .orderBy(startedAt),
-  )
-
-  return rows
+      .where(and(eq(runs.carId, carId), eq(setups.buildId, buildId))),
+  ] as const)
+  const byId = new Map(rows
     // A run on a damaged version still measured the car, though on sliders that nobody knows.
     .map(({ state, ...run }) => ({ ...run, values: state === DAMAGED ? {} : asSet(state).values }))
     .filter(isWhole)
-    .flatMap(({ id, demo, startedAt, summary, verdict, values }) =>
-      summary && verdict
-        ? {
-            id,
-            demo,
-            startedAt,
-            summary,
-            type: verdict.type,
-            values,
-            advised: verdict.changes.map(({ values }) => values),
-          }
-        : [],
-    )
+    .map((run) => [run.id, run]))
+
+  return entries.flatMap(({ id, standing, startedAt }) => {
+    const { type, summary, verdict, values = {} } = byId.get(id) ?? {}
+    const advised = verdict?.changes.map((change) => change.values)
+    return type && summary ? { id, standing, startedAt, type, summary, values, advised } : []
+  })
 }
 
 /** A setup and some runs of its build, as the maths takes them. */
-export const historyOf = async ({ state, style, stripM }: CarSetup, buildRuns: BuildRun[]): Promise<BuildHistory> => ({
+export const historyOf = async ({ state, style, stripM }: CarSetup, buildRuns: RunRecord[]): Promise<CarHistory> => ({
   setup: asSet(state),
   style,
   stripM: stripM ?? undefined,
   unitSystem: (await PreferencesService.load()).unitSystem,
-  runs: ownOrElseDemo(buildRuns),
+  runs: buildRuns,
 })
 
-/** Each car's best time and what its last change did, from the timed runs that meet a condition. */
-export const recordsByCar = async (db: Database, condition?: SQL): Promise<Map<string, CarRecord>> => {
-  const { carId, demo, resultTimeMs: timeMs, course } = runs
-  const setupId = sql<string>`coalesce(${setups.sameTuneAs}, ${setups.id})`
-  const rows = await db
-    .select({ carId, setupId, demo, timeMs, course })
-    .from(runs)
-    .innerJoin(setups, eq(setups.id, runs.setupId))
-    .where(and(isNotNull(timeMs), condition))
-    .orderBy(runs.startedAt)
-
-  return new Map(
-    Object.entries(groupBy(rows, (row) => row.carId)).flatMap(([id, all]) => {
-      const timed = ownOrElseDemo(all)
-      const progress = progressOf(
-        timed.map(({ setupId, timeMs, course }) => ({
-          setupId,
-          result: timeMs && course ? { ...course, timeMs } : undefined,
-        })),
-      )
-      return progress ? [[id, { ...progress, demo: timed[0].demo }] as const] : []
-    }),
-  )
+/** The best time of some of a car's runs, and what the last change among them did. */
+export const recordOf = (entries: RunEntry[]): CarRecord | undefined => {
+  const timed = shownRuns(entries.flatMap(({ timeMs, course, ...entry }) =>
+    timeMs && course ? { ...entry, result: { ...course, timeMs } } : []))
+  const progress = progressOf(timed)
+  return progress && { ...progress, demo: timed[0].demo }
 }
+
+/** Every car's record. */
+export const recordsByCar = async (db: Database): Promise<Map<string, CarRecord | undefined>> =>
+  new Map((await entriesByCar(db, isSaved)).map((entries) => [entries[0].carId, recordOf(entries)]))

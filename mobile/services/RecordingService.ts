@@ -7,14 +7,17 @@ import * as PlanService from './PlanService'
 import * as SetupService from './SetupService'
 
 export interface Recording {
-  push: (datagram: Datagram, nowMs: number) => void
+  /** Whether the datagram added to the run. */
+  push: (datagram: Datagram, nowMs: number) => boolean
+  /** After this only a race's last time is taken. */
+  stop: () => void
   /** Why the run has ended by itself, if it has. */
   stopReason: (nowMs: number) => StopReason | undefined
   /** The driving time so far. Undefined until the car has been heard from. */
   drivenMs: () => number | undefined
   /**
-   * Stores the samples that came since the last call. Resolves to the run's id once it has any. After a failure they
-   * wait for the next call.
+   * Stores the samples that came since the last call. Resolves to the run's id once the car has been driven. After
+   * a failure they wait for the next call.
    */
   flush: () => Promise<string | undefined>
 }
@@ -52,11 +55,12 @@ export const start = (carId: string, demo: boolean): Recording => {
 
   return {
     push: (datagram, nowMs) => {
-      for (const sample of recorder.push(datagram, nowMs)) {
-        unsaved.push(sample)
-        drivenMs = sample.tMs
-      }
+      const samples = recorder.push(datagram, nowMs)
+      unsaved.push(...samples)
+      drivenMs = samples.at(-1)?.tMs ?? drivenMs
+      return samples.length > 0
     },
+    stop: recorder.stop,
     stopReason: recorder.stopReason,
     drivenMs: () => drivenMs,
     flush: () => inTurn(save),

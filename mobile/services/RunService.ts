@@ -1,12 +1,14 @@
-import { type Dyno, offerAdvice, type Offers, type RunSummary, type Verdict } from '@ctc/telemetry'
-import { and, desc, eq, lte } from 'drizzle-orm'
+import {
+  asSet, type Dyno, offerAdvice, type Offers, type RunSummary, type Standing, stripOf, type Verdict,
+} from '@ctc/telemetry'
+import { desc, eq } from 'drizzle-orm'
 import { takeWhile } from 'es-toolkit'
 import { type Database, read } from '@/database/connection'
 import { DamagedError } from '@/database/errors'
 import { DAMAGED } from '@/database/jsonColumn'
-import { challenges } from '@/database/tables/challenges'
 import { runs } from '@/database/tables/runs'
 import { setups } from '@/database/tables/setups'
+import * as ChallengeService from './ChallengeService'
 import * as DynoService from './DynoService'
 import * as HistoryService from './HistoryService'
 import * as PlanService from './PlanService'
@@ -23,30 +25,17 @@ export interface UnclaimedReport extends DrivenRun {
 export interface JudgedReport extends DrivenRun {
   summary: RunSummary
   verdict: Verdict
+  standing: Standing
   /** The verdict's changes, as they stand today. They are lost with the values of the run's version. */
   advice?: Offers
   /** As it stood after this run. */
   record?: HistoryService.CarRecord
   /** Of the build that it was driven on. */
   dyno?: Dyno
-  /** The virtual time of the Lunch Run setup that it proves, and its own over that strip. */
-  proves?: { virtualMs: number, provenMs: number }
+  lunchRun?: ChallengeService.ProofNews
 }
 
 export type ListedRun = Awaited<ReturnType<typeof list>>[number]
-
-const resultsOf = async (db: Database, { run: { id, carId, demo, startedAt, resultTimeMs }, setup }: DrivenRun) => {
-  const alike = and(eq(runs.carId, carId), eq(runs.demo, demo), lte(runs.startedAt, startedAt))
-  const [{ saved, provenMs } = {}] = await db
-    .select({ saved: challenges.saved, provenMs: challenges.provenMs })
-    .from(challenges)
-    .where(eq(challenges.provenRunId, id))
-  return {
-    record: resultTimeMs ? (await HistoryService.recordsByCar(db, alike)).get(carId) : undefined,
-    dyno: await DynoService.dynoOf(db, setup),
-    proves: saved && provenMs ? { virtualMs: saved.virtualMs, provenMs } : undefined,
-  }
-}
 
 const reportOn = async (runId: string): Promise<UnclaimedReport | JudgedReport | null> => {
   const driven = await read((db) => VerdictService.findRun(db, runId))
@@ -57,10 +46,24 @@ const reportOn = async (runId: string): Promise<UnclaimedReport | JudgedReport |
   if (!verdict) {
     return { ...driven, summary, verdict: null, doubt: await read((db) => VerdictService.doubtAbout(db, driven)) }
   }
-  const { plan } = await PlanService.openExisting(driven.run.carId)
-  const { state } = driven.setup
-  const advice = state === DAMAGED ? undefined : offerAdvice(verdict, state, plan)
-  return { ...driven, summary, verdict, advice, ...await read((db) => resultsOf(db, driven)) }
+  const { run: { id, carId, startedAt, style, stripM }, setup } = driven
+  const { plan } = await PlanService.openExisting(carId)
+  const entries = await read((db) => HistoryService.entriesOf(db, carId))
+  const standing = entries.find((entry) => entry.id === id)?.standing ?? 'own'
+  const upToIt = entries.filter((entry) => entry.standing === standing && entry.startedAt <= startedAt)
+  const state = setup.state === DAMAGED ? undefined : setup.state
+  const advised = { ...verdict, standing, stripM: stripOf({ style, stripM: stripM ?? undefined }) }
+  const asDriven = { id, standing, startedAt, summary, type: verdict.type, values: state ? asSet(state).values : {} }
+  return {
+    ...driven,
+    summary,
+    verdict,
+    standing,
+    advice: state && offerAdvice(advised, state, plan),
+    record: verdict.result && HistoryService.recordOf(upToIt),
+    dyno: standing === 'otherCar' ? undefined : await read((db) => DynoService.dynoOf(db, setup)),
+    lunchRun: await ChallengeService.newsOf(setup, asDriven),
+  }
 }
 
 /** All that a verdict shows, or null for a run that is gone. */
@@ -69,15 +72,17 @@ export const load = async (runId: string): Promise<UnclaimedReport | JudgedRepor
   return reportOn(runId)
 }
 
-const list = (db: Database, carId: string, limit: number) => {
-  const { id, status, demo, type, startedAt, resultTimeMs, course } = runs
-  return db
-    .select({ id, status, demo, type, startedAt, resultTimeMs, course, version: setups.version })
+const list = async (db: Database, carId: string, limit: number) => {
+  const { id, status, type, startedAt, resultTimeMs, course } = runs
+  const entries = await HistoryService.entriesOf(db, carId)
+  const rows = await db
+    .select({ id, status, type, startedAt, resultTimeMs, course, version: setups.version })
     .from(runs)
     .innerJoin(setups, eq(setups.id, runs.setupId))
     .where(eq(runs.carId, carId))
     .orderBy(desc(startedAt))
     .limit(limit)
+  return rows.map((row) => ({ ...row, standing: entries.find((entry) => entry.id === row.id)?.standing }))
 }
 
 /** A damaged run is listed with the others, and opening it offers to delete it. */
@@ -91,7 +96,7 @@ const unlessDamaged = (error: unknown) => {
 /** A car's latest verdict, any newer runs that have none yet, and its other runs from the newest back. */
 export const review = async (carId: string, limit: number) => {
   const listed = await read((db) => list(db, carId, limit + 1))
-  const latestId = listed.find(({ status }) => status === 'saved')?.id
+  const latestId = listed.find(({ status, standing }) => status === 'saved' && standing !== 'otherCar')?.id
   const report = latestId ? await reportOn(latestId).catch(unlessDamaged) : null
   const latest = report?.verdict ? report : undefined
   const waiting = takeWhile(listed.slice(0, limit), ({ status }) => status !== 'saved')

@@ -1,17 +1,9 @@
 import {
-  asSet,
-  carMismatch,
-  judgeRun,
-  type Mismatch,
-  type RunSummary,
-  type RunType,
-  type Sample,
-  summariseInSteps,
-  unpackSamples,
+  carMismatch, judgeRun, type Mismatch, ownRuns, type RunType, type Sample, summariseInSteps, unpackSamples,
 } from '@ctc/telemetry'
-import { and, desc, eq, gte, ne, type SQL } from 'drizzle-orm'
+import { and, eq, gte } from 'drizzle-orm'
 import pLimit from 'p-limit'
-import { type Database, read, write } from '@/database/connection'
+import { type Database, read, write, writeQuietly } from '@/database/connection'
 import { DamagedError } from '@/database/errors'
 import { isWhole, requireWhole } from '@/database/jsonColumn'
 import { cars, type GarageCar } from '@/database/tables/cars'
@@ -57,25 +49,14 @@ const versionToJudge = ({ run, setup }: DrivenRun): Setup => requireWhole(setup,
 /** What to ask the player about before a run counts. */
 export const doubtAbout = async (db: Database, driven: DrivenRun): Promise<Doubt | undefined> => {
   const [run, setup] = [driven.run, versionToJudge(driven)]
-  const lastDriven = async (condition?: SQL) => {
-    const [last] = await db
-      .select({ car: runs.drivenCar })
-      .from(runs)
-      .innerJoin(setups, eq(setups.id, runs.setupId))
-      .where(
-        and(eq(runs.carId, run.carId), eq(runs.status, 'saved'), eq(runs.demo, false), ne(runs.id, run.id), condition),
-      )
-      .orderBy(desc(runs.startedAt))
-      .limit(1)
-    return last && isWhole(last) ? last.car : undefined
-  }
+  const own = ownRuns(await HistoryService.entriesOf(db, run.carId, run.id)).filter(({ id }) => id !== run.id)
   const { car, stock } = setup.state
   return run.demo
     ? 'DEMO'
     : carMismatch(run.drivenCar, {
         garage: { ordinal: stock?.ordinal, piValue: car.piValue, drivetrain: car.drivetrain },
-        lastDriven: await lastDriven(),
-        lastOnBuild: await lastDriven(eq(setups.buildId, setup.buildId)),
+        lastDriven: own.at(-1)?.car,
+        lastOnBuild: own.filter(({ buildId }) => buildId === setup.buildId).at(-1)?.car,
       })
 }
 
@@ -93,25 +74,21 @@ const samplesOf = async (runId: string) => {
   }
 }
 
-const summaryColumns = (summary: RunSummary) =>
-  ({ summary, type: summary.detectedType, durationMs: summary.durationMs, maxDriftDeg: summary.maxDriftDeg })
-
 /** Gives a run its verdict as a type, and lets it count towards its build's dyno and Lunch Run. */
-const judge = async (driven: DrivenRun, summary: RunSummary, type: RunType) => {
+const judge = async (driven: DrivenRun, type: RunType) => {
   const setup = versionToJudge(driven)
-  const { id, demo, startedAt, style, stripM } = driven.run
-  const judged = { id, demo, startedAt, type, summary, values: asSet(setup.state).values }
-  const others = (await HistoryService.runsOf(setup)).filter((other) => other.id !== id)
-  const earlier = others.filter((other) => other.startedAt <= startedAt)
-  const history = await HistoryService.historyOf(
-    { ...setup, style, stripM },
-    earlier.filter((other) => other.demo === demo),
-  )
+  const { id, style, stripM } = driven.run
+  const all = await HistoryService.runsOf(setup, id)
+  const judged = all.find((run) => run.id === id)
+  if (!judged) {
+    return
+  }
+  const earlier = all.slice(0, all.indexOf(judged)).filter(({ standing }) => standing === judged.standing)
+  const history = await HistoryService.historyOf({ ...setup, style, stripM }, earlier)
 
   await yieldToScreen()
-  const verdict = judgeRun(judged, history)
+  const verdict = judgeRun({ ...judged, type, advised: undefined }, history)
   await yieldToScreen()
-  const all = [...earlier, judged, ...others.slice(earlier.length)]
   const measured = DynoService.measure(setup.state, all)
   const storeProofs = await ChallengeService.findProofs(setup, all)
 
@@ -120,7 +97,7 @@ const judge = async (driven: DrivenRun, summary: RunSummary, type: RunType) => {
   await write(async (db) => {
     const updated = await db
       .update(runs)
-      .set({ ...summaryColumns(summary), status: 'saved', type, verdict, resultTimeMs: result?.timeMs ?? null, course })
+      .set({ status: 'saved', type, verdict, resultTimeMs: result?.timeMs ?? null, course })
       .where(eq(runs.id, id))
       .returning({ id: runs.id })
     // The car may have been deleted during the maths.
@@ -131,21 +108,39 @@ const judge = async (driven: DrivenRun, summary: RunSummary, type: RunType) => {
   })
 }
 
+/** Works through a run's samples, and stores what they show. A run that has none is deleted. */
+const sumUp = async ({ id, drivenCar }: StoredRun) => {
+  const samples = await samplesOf(id)
+  if (samples.length === 0) {
+    return void await write((db) => db.delete(runs).where(eq(runs.id, id)))
+  }
+  const summary = await runInSteps(summariseInSteps(samples, drivenCar))
+  const { detectedType: type, durationMs, maxDriftDeg } = summary
+  await writeQuietly((db) => db.update(runs).set({ summary, type, durationMs, maxDriftDeg }).where(eq(runs.id, id)))
+  return summary
+}
+
 /** Sums up a run that has stopped, if that is not yet done, and judges it unless the player must say whose it is. */
 export const finish = (runId: string): Promise<unknown> => inTurn(async () => {
   const isRun = eq(runs.id, runId)
   const driven = await read(async (db) => await db.$count(runs, and(isRun, isRecording)) > 0 && findRun(db, runId))
-  if (!driven) {
+  const summary = driven && await sumUp(driven.run)
+  if (!summary) {
     return
   }
-  const samples = await samplesOf(runId)
-  if (samples.length === 0) {
-    return write((db) => db.delete(runs).where(isRun))
-  }
-  const summary = await runInSteps(summariseInSteps(samples, driven.run.drivenCar))
   return await read((db) => doubtAbout(db, driven))
-    ? write((db) => db.update(runs).set({ ...summaryColumns(summary), status: 'unclaimed' }).where(isRun))
-    : judge(driven, summary, summary.detectedType)
+    ? write((db) => db.update(runs).set({ status: 'unclaimed' }).where(isRun))
+    : judge(driven, summary.detectedType)
+})
+
+/** Takes in samples that came after a run had ended. A type that the player has corrected stays. */
+export const sumUpAgain = (runId: string): Promise<void> => inTurn(async () => {
+  const driven = await read((db) => findRun(db, runId))
+  const summary = driven && await sumUp(driven.run)
+  if (summary && driven.run.verdict) {
+    const { type } = driven.run.verdict
+    await judge(driven, type === driven.run.summary?.detectedType ? summary.detectedType : type)
+  }
 })
 
 /** Finishes the runs that were being recorded when the app was last killed. A damaged one waits to be deleted. */
@@ -163,8 +158,8 @@ export const finishInterrupted = async (): Promise<void> => {
 /** Saves a run to its car, judged as a type. It answers the question of whose run it is, and corrects a wrong type. */
 export const keepAs = (runId: string, type: RunType): Promise<void> => inTurn(async () => {
   const driven = await read((db) => findRun(db, runId))
-  if (driven?.run.summary) {
-    await judge(driven, driven.run.summary, type)
+  if (driven) {
+    await judge(driven, type)
   }
 })
 

@@ -1,5 +1,5 @@
 import { MILE_M, type TuningPage, type UnitSystem } from '@ctc/contract'
-import { type Finding, type Gap, type RunResult, type RunType, type TipKey, type WorkedKey } from '@ctc/telemetry'
+import type { Finding, Gap, RunResult, RunType, Standing, TipKey, WorkedKey } from '@ctc/telemetry'
 import { t, type TextKey } from '@/lang/i18n'
 import { formatMeasure } from './measures'
 import { pageName } from './pageText'
@@ -28,6 +28,10 @@ export const tabsText = (pages: TuningPage[]): string =>
 
 /** A run's type by name. */
 export const typeText = (type: RunType): string => t(`RUN_TYPE_${type.toUpperCase() as Uppercase<RunType>}`)
+
+/** The mark of a run that is not the car's own. */
+export const standingText = (standing: Standing = 'own'): string | undefined =>
+  standing === 'own' ? undefined : t(standing === 'demo' ? 'DEMO_TAG' : 'OTHER_CAR_TAG')
 
 /** Something that worked, or a tip, as a sentence. */
 export const findingText = (

@@ -14,6 +14,7 @@ import {
   PHONE_ADDRESS,
   press,
   receive,
+  sendAll,
   type,
 } from './support'
 
@@ -29,12 +30,6 @@ const openSetup = async (figures = {}) => {
 const enterPort = async (text: string) => {
   await type('Telemetry port', text)
   fireEvent(screen.getByLabelText('Telemetry port'), 'submitEditing')
-}
-
-const sendAll = async (datagrams: Uint8Array[]) => {
-  for (const bytes of datagrams) {
-    await sendDatagram(bytes, 5300)
-  }
 }
 
 const moveAppTo = (state: string) =>
@@ -136,7 +131,7 @@ test.each(['android', 'ios'] as const)('on %s a port in use is named, and works 
   await light('Green')
 })
 
-describe('going to the background in mid-run', () => {
+describe('a run over a real socket', () => {
   const PASS = passDatagrams()
   const storedRuns = () => rawDatabase().exec('SELECT status, resultTimeMs FROM runs')[0].values
 
@@ -145,17 +140,20 @@ describe('going to the background in mid-run', () => {
     moveAppTo('active')
   })
 
-  const driveAndLeave = async (datagrams: Uint8Array[]) => {
+  const drive = async (datagrams: Uint8Array[]) => {
     await addDrivenCar()
     await openDash()
     await press('Start run')
     await screen.findByText('Drive to begin')
     await sendAll(datagrams)
+  }
+  const driveAndLeave = async (datagrams: Uint8Array[]) => {
+    await drive(datagrams)
     moveAppTo('background')
     await waitFor(() => expect(bound.size).toBe(0))
   }
 
-  test('for a moment, the same run goes on over a new socket', async () => {
+  test('goes on over a new socket after a moment in the background', async () => {
     const half = Math.floor(PASS.length / 2)
     await driveAndLeave(PASS.slice(0, half))
     moveAppTo('active')
@@ -167,7 +165,7 @@ describe('going to the background in mid-run', () => {
     expect(storedRuns()).toEqual([['saved', expect.closeTo(11_700, -3)]])
   })
 
-  test('for long, what was driven is kept and its verdict is waiting', async () => {
+  test('has its verdict waiting after long in the background', async () => {
     await driveAndLeave(PASS)
     await waitFor(() => expect(rowCount('sampleChunks')).toBeGreaterThan(0))
     jest.mocked(performance.now).mockImplementation(() => Date.now() + 60_000)
@@ -175,6 +173,31 @@ describe('going to the background in mid-run', () => {
 
     await screen.findByText('0–60 mph')
     expect(storedRuns()).toEqual([['saved', expect.closeTo(11_700, -3)]])
+  })
+
+  test('goes on through a change of port', async () => {
+    await drive(PASS.slice(0, 400))
+    await press('Telemetry Setup')
+    await enterPort('6000')
+    await waitFor(() => expect([...bound.values()]).toMatchObject([{ port: 6000 }]))
+    await sendAll(PASS.slice(400), 6000)
+    await press('Back')
+    await press('Stop run')
+
+    await screen.findByText('0–60 mph')
+    expect(storedRuns()).toEqual([['saved', expect.closeTo(11_700, -3)]])
+  })
+
+  test('stops 5 s after a sprint, and its verdict takes the time that comes later', async () => {
+    await drive(PASS)
+    jest.mocked(performance.now).mockReturnValue(Date.now() + 5000)
+    await screen.findByText('0–60 mph')
+    const last = passPackets().at(-1)
+    const motion = { ...last.motion, lastLapS: 15.91 }
+    await sendAll([encodePacket({ ...last, timestampMs: last.timestampMs + 9000, lapsDone: 1, motion })])
+
+    await screen.findAllByText('15.91 s')
+    expect(storedRuns()).toEqual([['saved', 15_910]])
   })
 })
 

@@ -135,9 +135,9 @@ describe('a run', () => {
     ])
   })
 
-  test('with no driving in it is not kept', async () => {
+  test('of menus and a standstill is not kept', async () => {
     await startRun()
-    await receive([MENU_PACKET])
+    await receive([...passDatagrams().slice(0, 40), MENU_PACKET])
     await press('Stop run')
 
     await screen.findByText(/No driving came in/)

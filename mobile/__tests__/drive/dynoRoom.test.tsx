@@ -2,7 +2,9 @@ import { screen, within } from '@testing-library/react-native'
 import * as DynoRoomService from '@/services/DynoRoomService'
 import * as PlanService from '@/services/PlanService'
 import { rowCount } from '../support/sqliteEngine'
-import { addDrivenCar, addRun, curvesOf, DYNO_TABS, openApp, openLink, passDatagrams, press } from './support'
+import {
+  addDrivenCar, addRun, addTypedCar, curvesOf, DYNO_TABS, forTheQuarter, openApp, openLink, passDatagrams, press,
+} from './support'
 
 test('acceptance 11: deleting a car takes its runs out of the Dyno Room, and no other car\'s', async () => {
   const kept = await addDrivenCar()
@@ -76,7 +78,7 @@ test('passes are stepped through from the latest, each with its time loss', asyn
 })
 
 test('the crew chief ranks by gain, and a button sets up that change alone', async () => {
-  const carId = await addDrivenCar()
+  const carId = await forTheQuarter(addDrivenCar())
   await addRun(carId)
   await openLink('Dyno Room')
   await press('Crew chief', 'tab')
@@ -95,4 +97,14 @@ test('the crew chief ranks by gain, and a button sets up that change alone', asy
   await screen.findByTestId('change-tirePressureRear')
   expect((await PlanService.load(carId)).view.tune.changes)
     .toContainEqual(expect.objectContaining({ field: 'tirePressureRear', from: 24, to: 20 }))
+})
+
+test('gears that were only driven show as speeds, down to the last that the advice sets', async () => {
+  await addRun(await forTheQuarter(addTypedCar()))
+  await openLink('Dyno Room')
+  await press('Gearing', 'tab')
+
+  await screen.findByText('6th gear')
+  expect(screen.getAllByText(/^to \d+ mph$|^Not driven$/)).toHaveLength(12)
+  expect(screen.queryByText(/^\d\.\d\d$/)).toBeNull()
 })

@@ -1,6 +1,5 @@
 import { AppState } from 'react-native'
 import { GEAR_KEYS } from '@ctc/contract'
-import { DEMO_CAR } from '@ctc/telemetry'
 import { fieldLabel, overallRatios } from '@ctc/tuning'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { addDays, format } from 'date-fns'
@@ -10,11 +9,10 @@ import { read } from '@/database/connection'
 import { challenges } from '@/database/tables/challenges'
 import * as ChallengeService from '@/services/ChallengeService'
 import * as PlanService from '@/services/PlanService'
-import * as RunService from '@/services/RunService'
 import * as VerdictService from '@/services/VerdictService'
 import { formatTime } from '@/utils/times'
 import { rawDatabase } from '../support/sqliteEngine'
-import { addDrivenCar, addRun, openLink, passDatagrams, press, setTabs, type } from './support'
+import { addDrivenCar, addRun, openDash, openLink, passDatagrams, press, sendAll, setTabs, settle, type } from './support'
 
 const DATE = '2030-05-17'
 
@@ -145,7 +143,11 @@ test('a ratio outside its slider is refused beside its field', async () => {
   await press('Go to the strip')
 
   expect(screen.getByText(/0\.48.*6/)).toBeOnTheScreen()
+  expect(screen.getByText(/^Correct the marked ratio/)).toBeOnTheScreen()
   expect(screen.queryByRole('slider')).toBeNull()
+
+  await typeGears(OWN_GEARS)
+  expect(screen.queryByText(/^Correct the marked ratio/)).toBeNull()
 })
 
 test('a gear that is shorter than the one before is refused', async () => {
@@ -162,7 +164,7 @@ test('a result outlives a look at the gears, a saved setup opens, and another as
   await typeGears({ ...OWN_GEARS, finalDrive: 3.9 })
   await playPass()
   await press('Gearing', 'tab')
-  await screen.findByRole('button', { name: 'Save today\'s best' })
+  await screen.findByText('Win not saved yet')
   await press('Strip', 'tab')
   await press('Save setup')
   await screen.findByRole('button', { name: 'Set in game' })
@@ -171,7 +173,7 @@ test('a result outlives a look at the gears, a saved setup opens, and another as
   await type('Final drive', '3.5')
   await playPass()
   await press('Save setup')
-  await screen.findByText('Replace today\'s saved setup?')
+  await screen.findByText('Replace the day\'s saved setup?')
   await press('Cancel')
   expect(await storedChallenges()).toMatchObject([{ saved: { values: { finalDrive: 3.9 } } }])
 
@@ -180,16 +182,23 @@ test('a result outlives a look at the gears, a saved setup opens, and another as
   await screen.findByRole('heading', { name: /^Version 2/ })
 })
 
-test('left open past midnight, it moves on to the new day', async () => {
-  await openLunchRun()
+test('left open past midnight, it keeps a result up, and then moves on with the win still to save', async () => {
+  await openLunchRun({}, EASY_TARGET_MS)
+  await playPass()
   const tomorrow = addDays(new Date(), 1)
   jest.useFakeTimers({ now: tomorrow, advanceTimers: true, doNotFake: ['performance', 'setTimeout', 'clearTimeout'] })
   jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active'))
+  await settle()
+  expect(screen.getByText(/^Target beaten by/)).toBeOnTheScreen()
+  await press('Gearing', 'tab')
 
   await waitFor(async () => expect(await storedChallenges()).toHaveLength(2)).finally(jest.useRealTimers)
   const [, { date, terms }] = await storedChallenges()
   expect(date).toBe(format(tomorrow, 'yyyy-MM-dd'))
   await screen.findByText(formatTime(terms.targetMs))
+  await press('Save setup')
+  await screen.findByRole('button', { name: 'Set in game' })
+  expect(await storedChallenges()).toMatchObject([{ saved: { stripM: expect.any(Number) } }, { saved: null }])
 })
 
 test('locked gears cannot be edited', async () => {
@@ -239,8 +248,18 @@ describe('a day\'s challenge', () => {
     await VerdictService.keepAs(await driveOn(day.carId, 3.47, true), 'drag')
     expect(await storedChallenges()).toMatchObject([{ provenRunId: null }])
 
-    const runId = await driveOn(day.carId, 3.47)
-    expect(await RunService.load(runId)).toMatchObject({ proves: { virtualMs: 12_340 } })
+    const driveLive = async (distanceM: number) => {
+      await openDash()
+      await press('Start run')
+      await screen.findByText('Drive to begin')
+      await sendAll(passDatagrams({ ratios: overallRatios(gearing) }, { distanceM, packetsPerS: 30 }))
+      await press('Stop run')
+    }
+    await driveLive(180)
+    await screen.findByText(/^This pass ended after \d+ ft\. To prove your Lunch Run setup/)
+    await driveLive(850)
+    await screen.findByText(/^This pass proves your Lunch Run setup: .* 12\.34 s virtual/)
+    const [{ provenRunId: runId }] = await storedChallenges()
     await ChallengeService.saveSetup(await reopen(day), gearing, 12_900)
     await openLink('Lunch Run')
     expect(await screen.findByText(/^Proven: \d+\.\d\d s real, 12\.34 s virtual$/)).toBeOnTheScreen()
@@ -249,15 +268,14 @@ describe('a day\'s challenge', () => {
     await screen.findByText(/Not proven/)
   })
 
-  test('is built again when a run that it came from is deleted', async () => {
+  test('is built again, without its win, when a run that it came from is deleted', async () => {
     const { day, challenge } = await openDay()
-    const other = { car: { ...DEMO_CAR.car, ordinal: 7 }, weightKg: 2400 }
-    const otherId = await addRun(day.carId, passDatagrams(other))
-    await VerdictService.keepAs(otherId, 'drag')
-    expect((await reopen(day)).terms.targetMs).toBeGreaterThan(challenge.terms.targetMs)
-    await ChallengeService.recordAttempt(day, 15_000, OWN_GEARS)
+    await ChallengeService.recordAttempt(day, 1000, OWN_GEARS)
+    await addRun(day.carId, passDatagrams({ weightKg: 2400 }, { distanceM: 850 }))
+    await VerdictService.remove(challenge.runIds[0])
 
-    await VerdictService.remove(otherId)
-    expect(await reopen(day)).toEqual(challenge)
+    expect(await ChallengeService.open({ ...day, date: '2030-05-18' })).toMatchObject({ unsaved: [] })
+    expect((await reopen(day)).terms.targetMs).toBeGreaterThan(challenge.terms.targetMs)
+    expect((await reopen(day)).bestMs).toBeNull()
   })
 })

@@ -52,6 +52,15 @@ test('a damaged challenge is set again', async () => {
   expect(await ChallengeService.open({ carId, date: '2030-05-17' })).toEqual(day)
 })
 
+test('a run that format 2 left unfinished is summed up from its two seconds of samples', async () => {
+  restoreDump(2)
+  const [runId] = firstColumn('SELECT runId FROM sampleChunks') as string[]
+  rawDatabase().run('UPDATE runs SET status = \'recording\', summary = NULL, verdict = NULL WHERE id = ?', [runId])
+  await upgrade()
+
+  expect((await RunService.load(runId)).summary).toMatchObject({ durationMs: 1983, topGear: 1, maxDriftDeg: 0 })
+})
+
 describe('format 1', () => {
   const stored = () => read((db) => db.select().from(challenges))
 

@@ -9,12 +9,12 @@ import * as RecordingService from '@/services/RecordingService'
 import * as VerdictService from '@/services/VerdictService'
 import { openApp, press } from '../support/app'
 import { addCar, CAR_NAME, FIGURES, VALUES } from '../support/cars'
-import { bound, flood, refusals } from '../support/udpSockets'
+import { bound, flood, refusals, sendDatagram } from '../support/udpSockets'
 
 jest.mock('expo-network', () => ({ getIpAddressAsync: jest.fn() }))
 
 // From here, so that the app loads after this mock.
-export { openApp, press, type } from '../support/app'
+export { openApp, press, settle, type } from '../support/app'
 
 export const PHONE_ADDRESS = '192.168.1.23'
 export const DYNO_TABS = ['Power', 'Passes', 'Crew chief', 'Launch', 'Race', 'Gearing']
@@ -44,6 +44,12 @@ export const addTypedCar = () => GarageService.saveReadout({
     candidates: [],
   }]),
 })
+
+/** Puts a car on the style that the crew chief advises for. */
+export const forTheQuarter = async (adding: Promise<string>) => {
+  await PlanService.dispatch(await adding, { type: 'styleChosen', style: 'dragQuarter' })
+  return adding
+}
 
 export const setTabs = async (carId: string, ...pages) => {
   for (const page of pages) {
@@ -100,6 +106,13 @@ export const openDash = async (preferences = {}) => {
 }
 
 export const receive = async (datagrams: Uint8Array[]) => flood(datagrams)
+
+/** Sends datagrams one by one over a real loopback socket. */
+export const sendAll = async (datagrams: Uint8Array[], port = 5300) => {
+  for (const bytes of datagrams) {
+    await sendDatagram(bytes, port)
+  }
+}
 
 /** The lines of the chart with this label, once it has been given a width. */
 export const curvesOf = async (label: string) => {

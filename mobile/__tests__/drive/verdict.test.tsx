@@ -19,6 +19,7 @@ import {
   addRun,
   addTypedCar,
   curvesOf,
+  forTheQuarter,
   openApp,
   openLink,
   openStep,
@@ -41,7 +42,7 @@ const openVerdict = async () => {
 }
 
 test('Apply makes a pending version and shows only its changed values', async () => {
-  const carId = await addDrivenCar()
+  const carId = await forTheQuarter(addDrivenCar())
   const runId = await addRun(carId)
   const { verdict: { changes: [best] } } = await RunService.load(runId)
   await openVerdict()
@@ -51,6 +52,16 @@ test('Apply makes a pending version and shows only its changed values', async ()
   const { plan, view } = await PlanService.load(carId)
   expect(plan.versions.map(({ source }) => source)).toEqual(['photo', 'applied'])
   expect(Object.fromEntries(view.tune.changes.map(({ field, to }) => [field, to]))).toMatchObject(best.values)
+})
+
+test('a pass in a Top speed car is timed, and offers no quarter-mile gears', async () => {
+  const carId = await addDrivenCar()
+  await PlanService.dispatch(carId, { type: 'styleChosen', style: 'topSpeed' })
+  await addRun(carId)
+  await openVerdict()
+
+  expect(screen.getByText(/are for drag racing over 1\/4 mile/)).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: /^(Apply|Set it up)/ })).toBeNull()
 })
 
 describe('advice', () => {
@@ -64,7 +75,7 @@ describe('advice', () => {
   }
 
   test('says card by card what is set, and Review moves on', async () => {
-    const carId = await addDrivenCar()
+    const carId = await forTheQuarter(addDrivenCar())
     const { verdict: { changes: [{ key }] } } = await RunService.load(await addRun(carId))
     const best = t(`ADVICE_${key}`)
     await takeCard(best)
@@ -85,7 +96,7 @@ describe('advice', () => {
   })
 
   test('adds up over two cards, and to the tabs still to set', async () => {
-    const carId = await addDrivenCar()
+    const carId = await forTheQuarter(addDrivenCar())
     const { verdict: { changes } } = await RunService.load(await addRun(carId))
     const { antirollFront } = await toSet(carId)
     await takeCard(t(`ADVICE_${changes[0].key}`))
@@ -94,10 +105,9 @@ describe('advice', () => {
     expect(await toSet(carId)).toMatchObject({ ...changes[0].values, tirePressureRear: 20, antirollFront })
   })
 
-  test('is out of date once another style\'s values are set', async () => {
-    const carId = await addDrivenCar()
+  test('is out of date once the style\'s own values are set', async () => {
+    const carId = await forTheQuarter(addDrivenCar())
     await addRun(carId)
-    await PlanService.dispatch(carId, { type: 'styleChosen', style: 'drift' })
     await setTabs(carId, 'gearing', 'tires')
     await openVerdict()
 
@@ -106,7 +116,7 @@ describe('advice', () => {
   })
 
   test('keeps its units when the game has since been switched to others', async () => {
-    const carId = await addDrivenCar({ values: { ...VALUES, finalDrive: 3.42, tirePressureRear: 29 } })
+    const carId = await forTheQuarter(addDrivenCar({ values: { ...VALUES, finalDrive: 3.42, tirePressureRear: 29 } }))
     await addRun(carId)
     const inBar = (value: number) => ({ value, unit: 'bar', confidence: 1 } as const)
     const fields = { tirePressureFront: inBar(2.5), tirePressureRear: inBar(2) }
@@ -119,7 +129,7 @@ describe('advice', () => {
   })
 
   test('for measured gears reaches Setup, and once set leaves no gearing to advise', async () => {
-    const carId = await addTypedCar()
+    const carId = await forTheQuarter(addTypedCar())
     await addRun(carId, passDatagrams({ ratios: DEMO_CAR.ratios.map((ratio) => ratio * 0.55) }))
     await openVerdict()
     expect(cardOf('Move the final drive').getByText(/^× \d\.\d\d$/)).toBeOnTheScreen()
@@ -177,6 +187,10 @@ test('the Garage shows the best time, and that the last change made the car fast
 
   expect(await screen.findByText(/^0\.\d\d s faster$/)).toBeOnTheScreen()
   expect(screen.getByText(/^Best 1\/4 mile: 1[01]\.\d\d s$/)).toBeOnTheScreen()
+
+  await addRun(carId, passDatagrams({}, { shiftS: 1 }))
+  await openVerdict()
+  expect(screen.getByText(/^Best on this setup 11\.\d\d s, on the one before 11\.72 s/)).toBeOnTheScreen()
 })
 
 test('correcting the type judges the run again and takes its time off the record', async () => {
@@ -228,14 +242,26 @@ describe('another car\'s run', () => {
     await screen.findByText('No runs yet')
   })
 
-  test('is asked about on a car with no ordinal, once earlier runs name another', async () => {
+  test('is asked about on a car with no ordinal, and once saved is still not its best time', async () => {
     const carId = await addTypedCar()
     await addRun(carId)
-    const before = await DynoRoomService.open(carId)
-    const runId = await addRun(carId, passDatagrams({ car: { ...DEMO_CAR.car, ordinal: 7 } }))
+    const { dyno } = await DynoRoomService.open(carId)
+    await setTabs(carId, 'tires')
+    const quicker = { car: { ...DEMO_CAR.car, ordinal: 7 }, weightKg: 800, gripG: 1.5 }
+    const runId = await addRun(carId, passDatagrams(quicker))
 
     expect(await RunService.load(runId)).toMatchObject({ verdict: null, doubt: 'OTHER_CAR' })
-    expect(await DynoRoomService.open(carId)).toEqual(before)
+    await openStep('Review')
+    await press(/^Not saved yet/)
+    await press('Save to this car')
+    await screen.findByText('Another car')
+    expect(screen.getByText(/says nothing about yours/)).toBeOnTheScreen()
+
+    await openApp()
+    await screen.findByText('Best 1/4 mile: 11.72 s')
+    expect(screen.queryByText(/faster$/)).toBeNull()
+    expect((await DynoRoomService.open(carId)).dyno).toEqual(dyno)
+    expect((await RunService.load(await addRun(carId))).verdict).not.toBeNull()
   })
 
   test('is not suspected on an ordinal that the list only guesses', async () => {
@@ -253,7 +279,7 @@ describe('another car\'s run', () => {
 })
 
 test('a demo drive is asked about, stays marked, and never shapes a tune', async () => {
-  const carId = await addDrivenCar()
+  const carId = await forTheQuarter(addDrivenCar())
   await addRun(carId, passDatagrams(), true)
   await openStep('Review')
   await press(/^Not saved yet/)
@@ -282,7 +308,7 @@ test('a new run that waits for an answer comes first in Review, and an older one
 })
 
 test('new figures retire the curve, and the old run keeps its own', async () => {
-  const carId = await addDrivenCar()
+  const carId = await forTheQuarter(addDrivenCar())
   await addRun(carId)
   await addDrivenCar({ carId, figures: { powerKw: 420, piValue: 699 } })
   await openLink('Dyno Room')
@@ -295,7 +321,7 @@ test('new figures retire the curve, and the old run keeps its own', async () => 
 })
 
 test('after the trial a verdict can be read, and Apply leads to the Paywall', async () => {
-  await addRun(await addDrivenCar())
+  await addRun(await forTheQuarter(addDrivenCar()))
   await write((db) => db.insert(entitlement).values({ trialStart: subHours(new Date(), 73), unlocked: false }))
   await openVerdict()
   await press('Apply')

@@ -1,21 +1,19 @@
 import Tag from '@/components/ui/Tag'
 import { t } from '@/lang/i18n'
-import { formatTime } from '@/utils/times'
-
-/** Less than this would print as 0.00 s. */
-const SMALLEST_SHOWN_MS = 5
+import { formatTime, shownGapMs } from '@/utils/times'
 
 interface DeltaTagProps {
-  /** Negative is faster. */
-  deltaMs: number
+  beforeMs: number
+  afterMs: number
 }
 
-const DeltaTag = ({ deltaMs }: DeltaTagProps) => {
-  const time = formatTime(Math.abs(deltaMs))
-  if (Math.abs(deltaMs) < SMALLEST_SHOWN_MS) {
+const DeltaTag = ({ beforeMs, afterMs }: DeltaTagProps) => {
+  const gapMs = shownGapMs(beforeMs, afterMs)
+  const time = formatTime(gapMs)
+  if (gapMs === 0) {
     return <Tag label={t('RECORD_SAME')} />
   }
-  return deltaMs < 0
+  return afterMs < beforeMs
     ? <Tag tone="success" icon="arrow-downward" label={t('RECORD_FASTER', { time })} />
     : <Tag tone="error" icon="arrow-upward" label={t('RECORD_SLOWER', { time })} />
 }

@@ -24,7 +24,12 @@ const RecordLine = ({ record }: RecordLineProps) => {
       <AppText variant="label">
         {t('RECORD_BEST', { course: courseText(record.best, unitSystem), time: formatTime(record.best.timeMs) })}
       </AppText>
-      {record.deltaMs !== undefined && <DeltaTag deltaMs={record.deltaMs} />}
+      {record.change && (
+        <Inline>
+          <AppText variant="caption">{t('RECORD_LAST_CHANGE')}</AppText>
+          <DeltaTag {...record.change} />
+        </Inline>
+      )}
       {record.demo && <Tag tone="caution" label={t('DEMO_TAG')} />}
     </Inline>
   )

@@ -4,14 +4,14 @@ import LinkRow from '@/components/ui/LinkRow'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
 import type { ListedRun } from '@/services/RunService'
-import { courseText, typeText } from '@/utils/runText'
+import { courseText, standingText, typeText } from '@/utils/runText'
 import { formatMoment, formatTime } from '@/utils/times'
 
 interface RunLinkProps {
   run: ListedRun
 }
 
-const titleOf = ({ status, type, demo, resultTimeMs, course }: ListedRun, unitSystem: UnitSystem) => {
+const titleOf = ({ status, type, standing, resultTimeMs, course }: ListedRun, unitSystem: UnitSystem) => {
   if (status !== 'saved' || !type) {
     return t(status === 'unclaimed' ? 'REVIEW_UNCLAIMED' : 'REVIEW_UNFINISHED')
   }
@@ -19,7 +19,7 @@ const titleOf = ({ status, type, demo, resultTimeMs, course }: ListedRun, unitSy
     = resultTimeMs && course
       ? t('PASS_RESULT', { strip: courseText(course, unitSystem), time: formatTime(resultTimeMs) })
       : undefined
-  return [typeText(type), result, demo && t('DEMO_TAG')].filter(Boolean).join(' · ')
+  return [typeText(type), result, standingText(standing)].filter(Boolean).join(' · ')
 }
 
 const RunLink = ({ run }: RunLinkProps) => {

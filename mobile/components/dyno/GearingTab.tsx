@@ -7,13 +7,14 @@ import AppText from '@/components/ui/AppText'
 import Notice from '@/components/ui/Notice'
 import Panel from '@/components/ui/Panel'
 import ShootPages from '@/components/verdict/ShootPages'
+import WithheldAdvice from '@/components/verdict/WithheldAdvice'
 import { useApply } from '@/hooks/useProposal'
 import { t } from '@/lang/i18n'
 import { stripText } from '@/utils/runText'
 import GearingTable from './GearingTable'
 import type { TabProps } from './tabProps'
 
-const GearingTab = ({ carId, room: { race, gap, advice: { offers }, stripM }, unitSystem }: TabProps) => {
+const GearingTab = ({ carId, room: { race, gap, advice, stripM }, unitSystem }: TabProps) => {
   const apply = useApply(carId)
   if (!race) {
     return <GapPrompt carId={carId} gap={gap} />
@@ -23,13 +24,14 @@ const GearingTab = ({ carId, room: { race, gap, advice: { offers }, stripM }, un
     { label: 'GEARING_CURRENT', pen: 'main', lane: current } as const,
     ...proposed ? [{ label: 'GEARING_PROPOSED', pen: 'other', lane: proposed } as const] : [],
   ]
-  const regearing = offers.find(({ advice }) => isGearing(advice))
-  const needsShot = !proposed && offers.some(({ status }) => status === 'unread')
+  const regearing = advice.offers.find((offer) => isGearing(offer.advice))
+  const needsShot = !proposed && advice.offers.some(({ status }) => status === 'unread')
 
   return (
     <>
+      <WithheldAdvice advice={advice} />
       {needsShot && <Notice message={t('ADVICE_WHY_unread')}><ShootPages carId={carId} pages={['gearing']} /></Notice>}
-      {!proposed && !needsShot && <Notice tone="success" message={t('GEARING_KEEP')} />}
+      {!proposed && !needsShot && advice.withheld.length === 0 && <Notice tone="success" message={t('GEARING_KEEP')} />}
       <Panel>
         <LineChart
           x={measureAxis('speed', unitSystem)}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
-import { GEAR_KEYS, type SliderKey, type UnitSystem } from '@ctc/contract'
+import { GEAR_KEYS, type UnitSystem } from '@ctc/contract'
 import type { GearedLane } from '@ctc/telemetry'
-import { fieldLabel, formatValue } from '@ctc/tuning'
+import { fieldLabel } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
 import Inline from '@/components/ui/Inline'
 import { colors, space } from '@/config/theme.config'
@@ -17,39 +17,31 @@ interface GearingTableProps {
 interface TableRow {
   label: string
   value: (lane: GearedLane) => string
-  detail?: (lane: GearedLane) => string
 }
-
-const ratioRow = (key: SliderKey): TableRow => ({
-  label: fieldLabel(key, t),
-  value: ({ gearing }) => formatValue(key, gearing[key] ?? 0),
-})
 
 const rowsFor = (gearCount: number, unitSystem: UnitSystem): TableRow[] => [
   { label: t('GEARING_TIME'), value: ({ timeS }) => formatSeconds(timeS) },
   { label: t('GEARING_TRAP'), value: ({ trapSpeedMs }) => formatMeasure(trapSpeedMs, 'speed', unitSystem) },
-  ratioRow('finalDrive'),
   ...GEAR_KEYS.slice(0, gearCount).map((key, index): TableRow => ({
-    ...ratioRow(key),
-    detail: ({ gearSpeedsMs }) => t('GEAR_REACH', { speed: formatMeasure(gearSpeedsMs[index], 'speed', unitSystem) }),
+    label: fieldLabel(key, t),
+    value: ({ gearSpeedsMs }) => index < gearSpeedsMs.length
+      ? t('GEAR_REACH', { speed: formatMeasure(gearSpeedsMs[index], 'speed', unitSystem) })
+      : t('GEAR_NOT_DRIVEN'),
   })),
 ]
 
-/** Gearings side by side. */
+/** Gearings side by side, by their speeds: driving does not show what the sliders read. */
 const GearingTable = ({ columns, unitSystem }: GearingTableProps) => (
   <>
     <Inline>
       <View style={styles.cell} />
       {columns.map(({ heading }) => <AppText key={heading} variant="caption" style={styles.cell}>{heading}</AppText>)}
     </Inline>
-    {rowsFor(columns[0].lane.gearSpeedsMs.length, unitSystem).map(({ label, value, detail }) => (
+    {rowsFor(Math.max(...columns.map(({ lane }) => lane.gearSpeedsMs.length)), unitSystem).map(({ label, value }) => (
       <Inline key={label} accessible style={styles.line}>
         <AppText style={styles.cell}>{label}</AppText>
         {columns.map(({ heading, lane }) => (
-          <View key={heading} style={styles.cell}>
-            <AppText variant="heading">{value(lane)}</AppText>
-            {detail && <AppText variant="caption">{detail(lane)}</AppText>}
-          </View>
+          <AppText key={heading} variant="label" style={styles.cell}>{value(lane)}</AppText>
         ))}
       </Inline>
     ))}

@@ -16,7 +16,7 @@ interface PassPickerProps extends TabProps {
 }
 
 /** Steps through the drag passes, starting at the latest. */
-const PassPicker = ({ carId, room: { passes, runDates, stripM }, unitSystem, children }: PassPickerProps) => {
+const PassPicker = ({ carId, room: { passes, stripM }, unitSystem, children }: PassPickerProps) => {
   const [wanted, setWanted] = useState(0)
   if (passes.length === 0) {
     return (
@@ -28,7 +28,8 @@ const PassPicker = ({ carId, room: { passes, runDates, stripM }, unitSystem, chi
     )
   }
   const back = Math.min(wanted, passes.length - 1)
-  const pass = passes[back]
+  const { startedAt, chart } = passes[back]
+  const pass = chart()
 
   return (
     <>
@@ -47,7 +48,7 @@ const PassPicker = ({ carId, room: { passes, runDates, stripM }, unitSystem, chi
           </AppText>
           <AppText variant="caption" centered>
             {t('PASS_PLACE', {
-              when: formatMoment(runDates[pass.runId]),
+              when: formatMoment(startedAt),
               number: passes.length - back,
               total: passes.length,
             })}

@@ -1,5 +1,4 @@
 import Stat from '@/components/drive/Stat'
-import ActionButton from '@/components/ui/ActionButton'
 import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
 import Tag from '@/components/ui/Tag'
@@ -11,11 +10,9 @@ import { formatTime } from '@/utils/times'
 
 interface ChallengeCardProps {
   day: LunchDay
-  /** Only where the day's best has won, on gears that are not saved yet. */
-  onSaveBest?: () => unknown
 }
 
-const ChallengeCard = ({ day: { challenge, demo }, onSaveBest }: ChallengeCardProps) => {
+const ChallengeCard = ({ day: { challenge, demo } }: ChallengeCardProps) => {
   const { terms: { stripM, gripShare, targetMs }, bestMs } = challenge
   const { unitSystem } = usePreferences()
   const beaten = bestMs !== null && bestMs <= targetMs
@@ -32,7 +29,6 @@ const ChallengeCard = ({ day: { challenge, demo }, onSaveBest }: ChallengeCardPr
           {demo && <Tag tone="caution" label={t('LUNCH_DEMO')} />}
         </Inline>
       )}
-      {onSaveBest && <ActionButton small kind="outline" label={t('LUNCH_SAVE_BEST')} onPress={onSaveBest} />}
     </Panel>
   )
 }

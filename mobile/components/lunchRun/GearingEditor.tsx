@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { GEAR_KEYS } from '@ctc/contract'
 import { type Challenge, gearSpeedsOf } from '@ctc/telemetry'
-import { fieldLabel } from '@ctc/tuning'
+import { fieldLabel, overallRatios } from '@ctc/tuning'
 import NumberField from '@/components/NumberField'
 import AppText from '@/components/ui/AppText'
 import Notice from '@/components/ui/Notice'
@@ -19,7 +19,7 @@ interface GearingEditorProps {
 
 const GearingEditor = ({ terms: { model, gearbox: { open } }, form }: GearingEditorProps) => {
   const { unitSystem } = usePreferences()
-  const endSpeeds = new Map(gearSpeedsOf(model, form.gearing).map((speedMs, index) =>
+  const endSpeeds = new Map(gearSpeedsOf(model, overallRatios(form.gearing)).map((speedMs, index) =>
     [GEAR_KEYS[index], t('GEAR_REACH', { speed: formatMeasure(speedMs, 'speed', unitSystem) })]))
   if (open.length === 0) {
     return <Notice message={t('LUNCH_GEARS_LOCKED')} />

@@ -9,18 +9,18 @@ import { usePreferences } from '@/context/PreferencesContext'
 import type { Outcome } from '@/hooks/useAttempt'
 import { t } from '@/lang/i18n'
 import { stripText } from '@/utils/runText'
-import { formatTime } from '@/utils/times'
+import { formatTime, shownGapMs } from '@/utils/times'
 
 interface ResultCardProps {
   terms: Challenge
   outcome: Outcome
-  hasGearsToSave: boolean
 }
 
-const ResultCard = ({ terms, outcome: { status, timeMs }, hasGearsToSave }: ResultCardProps) => {
+const ResultCard = ({ terms, outcome: { status, timeMs } }: ResultCardProps) => {
   const { targetMs, stripM } = terms
   const { unitSystem } = usePreferences()
-  const time = formatTime(Math.abs(timeMs - targetMs))
+  const gapMs = shownGapMs(timeMs, targetMs)
+  const time = gapMs > 0 ? formatTime(gapMs) : t('LUNCH_BY_A_HAIR')
   if (status === 'TIMED_OUT') {
     return <Notice tone="caution" message={t('LUNCH_TIMED_OUT')} />
   }
@@ -33,7 +33,7 @@ const ResultCard = ({ terms, outcome: { status, timeMs }, hasGearsToSave }: Resu
           ? <Tag tone="success" icon="emoji-events" label={t('LUNCH_BEATEN', { time })} />
           : <Tag tone="error" icon="timer" label={t('LUNCH_MISSED', { time })} />}
       </Inline>
-      {hasGearsToSave && (
+      {terms.gearbox.open.length > 0 && (
         <AppText variant="caption">
           {t(status === 'BEATEN' ? 'LUNCH_SAVE_HELP' : 'LUNCH_WIN_TO_SAVE', { strip: stripText(stripM, unitSystem) })}
         </AppText>

@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native'
-import { format, parseISO } from 'date-fns'
 import LinkRow from '@/components/ui/LinkRow'
 import Panel from '@/components/ui/Panel'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
 import type { SavedSetup } from '@/services/ChallengeService'
 import { stripText } from '@/utils/runText'
-import { formatTime } from '@/utils/times'
+import { formatDay, formatTime } from '@/utils/times'
 
 interface SavedSetupsProps {
   carId: string
   saved: SavedSetup[]
 }
 
-const standingOf = ({ virtualMs, provenRunId, provenMs }: SavedSetup) => provenRunId && provenMs
+const proofText = ({ virtualMs, provenRunId, provenMs }: SavedSetup) => provenRunId && provenMs
   ? t('LUNCH_PROVEN', { real: formatTime(provenMs), virtual: formatTime(virtualMs) })
   : t('LUNCH_UNPROVEN', { virtual: formatTime(virtualMs) })
 
@@ -29,10 +28,10 @@ const SavedSetups = ({ carId, saved }: SavedSetupsProps) => {
           key={setup.date}
           icon={setup.provenRunId ? 'verified' : 'schedule'}
           label={t('LUNCH_SAVED_ON', {
-            day: format(parseISO(setup.date), 'MMM d'),
+            day: formatDay(setup.date),
             strip: stripText(setup.stripM, unitSystem),
           })}
-          detail={standingOf(setup)}
+          detail={proofText(setup)}
           onPress={() => setup.savedSetupId
             ? navigation.navigate('Version', { carId, setupId: setup.savedSetupId })
             : navigation.navigate('Versions', { carId })}

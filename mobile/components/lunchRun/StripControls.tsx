@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { Gearing } from '@ctc/tuning'
 import ActionButton from '@/components/ui/ActionButton'
@@ -11,15 +12,15 @@ import ThrottleSlider from './ThrottleSlider'
 interface StripControlsProps {
   attempt: Attempt
   gearing: Gearing
-  /** Only for a winning pass with gearing to save. */
-  onSave?: () => unknown
+  /** The way to save a winning pass. */
+  saving?: ReactNode
 }
 
 /** The footer at the strip: the throttle and the line lock, and after a pass what to do with it. */
 const StripControls = ({
   attempt: { outcome, running, throttle, setThrottle, launch, reset },
   gearing,
-  onSave,
+  saving,
 }: StripControlsProps) => {
   if (!outcome) {
     return (
@@ -34,8 +35,8 @@ const StripControls = ({
 
   return (
     <>
-      {onSave && <ActionButton small label={t('LUNCH_SAVE')} onPress={onSave} />}
-      <ActionButton kind={onSave ? 'outline' : 'primary'} icon="replay" label={t('LUNCH_AGAIN')} onPress={reset} />
+      {saving}
+      <ActionButton kind={saving ? 'outline' : 'primary'} icon="replay" label={t('LUNCH_AGAIN')} onPress={reset} />
     </>
   )
 }

@@ -11,9 +11,9 @@ import { useApply } from '@/hooks/useProposal'
 import { t } from '@/lang/i18n'
 import type { JudgedReport } from '@/services/RunService'
 import { findingText } from '@/utils/runText'
-import { formatTime } from '@/utils/times'
 import Bullet from './Bullet'
 import DeleteRun from './DeleteRun'
+import ProofNotice from './ProofNotice'
 import RankedChanges from './RankedChanges'
 import RunHeadline from './RunHeadline'
 import SplitTable from './SplitTable'
@@ -29,7 +29,7 @@ const FullVerdict = ({ report }: FullVerdictProps) => {
     verdict: { type, worked, tips, splits, loss },
     advice,
     dyno,
-    proves,
+    lunchRun,
   } = report
   const navigation = useNavigation()
   const { unitSystem } = usePreferences()
@@ -51,12 +51,7 @@ const FullVerdict = ({ report }: FullVerdictProps) => {
       <Panel>
         <RunHeadline report={report}>{advice && <TypeCorrection runId={id} type={type} />}</RunHeadline>
       </Panel>
-      {proves && (
-        <Notice
-          tone="success"
-          message={t('VERDICT_PROVES', { real: formatTime(proves.provenMs), virtual: formatTime(proves.virtualMs) })}
-        />
-      )}
+      {lunchRun && <ProofNotice news={lunchRun} />}
       {splits.length > 0 && <SplitTable splits={splits} />}
       {worked.length > 0 && (
         <Panel heading={t('VERDICT_WORKED')}>

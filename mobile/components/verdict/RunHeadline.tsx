@@ -10,7 +10,7 @@ import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
 import type { JudgedReport } from '@/services/RunService'
 import { formatMeasure } from '@/utils/measures'
-import { stripText, typeText } from '@/utils/runText'
+import { standingText, stripText, typeText } from '@/utils/runText'
 import { formatMoment, formatTime } from '@/utils/times'
 
 interface RunHeadlineProps {
@@ -32,26 +32,30 @@ const mainFigure = ({ type, result }: Verdict, { maxDriftDeg, topSpeedMs }: RunS
 }
 
 /** A run's one figure, its type, and how its setup compares with the one before. */
-const RunHeadline = ({ report: { run, verdict, summary, setup, record }, children }: RunHeadlineProps) => {
+const RunHeadline = ({ report: { run, verdict, summary, setup, record, standing }, children }: RunHeadlineProps) => {
   const { unitSystem } = usePreferences()
+  const mark = standingText(standing)
+  const change = record?.change
 
   return (
     <>
       <Inline>
         <Tag tone="accent" label={typeText(verdict.type)} />
-        {run.demo && <Tag tone="caution" label={t('DEMO_TAG')} />}
+        {mark && <Tag tone="caution" label={mark} />}
         {children}
       </Inline>
       <Stat main {...mainFigure(verdict, summary, unitSystem)} />
-      {record?.deltaMs !== undefined && (
-        <Inline wrap>
-          <AppText variant="caption">{t('RECORD_LAST_CHANGE')}</AppText>
-          <DeltaTag deltaMs={record.deltaMs} />
-        </Inline>
-      )}
       <AppText variant="caption">
         {t('VERDICT_DRIVEN', { when: formatMoment(run.startedAt), version: setup.version })}
       </AppText>
+      {change && (
+        <Inline wrap>
+          <AppText variant="caption">
+            {t('RECORD_COMPARED', { after: formatTime(change.afterMs), before: formatTime(change.beforeMs) })}
+          </AppText>
+          <DeltaTag {...change} />
+        </Inline>
+      )}
     </>
   )
 }

@@ -1,8 +1,9 @@
 import type { StoredFormat } from '../format'
+import { addBoost } from './samples'
 import schema from './schema.json'
 
 export const FORMAT_3: StoredFormat = {
   number: 3,
   ...schema,
-  steps: [],
+  steps: [addBoost],
 }

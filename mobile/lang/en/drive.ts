@@ -53,7 +53,7 @@ export const drive = {
   RUN_STOP: 'Stop run',
   RUN_ARMED: 'Drive to begin',
   RUN_RECORDING: 'Recording %{seconds} s',
-  RUN_EMPTY: 'No driving came in, so there is no run to save. Start again once the light is green.',
+  RUN_EMPTY: 'No driving came in, so there is no run to save. Start again, and drive while the light is green.',
   RUN_ENDED_NOT_RACING: 'The driving stopped, so the run ended.',
   RUN_ENDED_CAR_CHANGED: 'You changed car, so the run ended.',
   RUN_ENDED_MAX_LENGTH: 'A run ends by itself after %{minutes} minutes.',

@@ -72,6 +72,7 @@ export const dyno = {
   GEARING_TIME: 'Time',
   GEARING_TRAP: 'At the line',
   GEAR_REACH: 'to %{speed}',
+  GEAR_NOT_DRIVEN: 'Not driven',
   GEARING_KEEP: 'The crew chief finds no quicker gearing among the open sliders.',
   GEARING_SET_UP: 'Set up these gears',
 }

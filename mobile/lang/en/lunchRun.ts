@@ -14,7 +14,7 @@ export const lunchRun = {
     'The day starts on gears of its own, which may not be your car\'s. '
     + 'Reach the line near the top of a gear, with a first gear that the tires can hold.',
   LUNCH_GEARS_LOCKED: 'This car\'s gearing is locked, so it is all down to your throttle.',
-  LUNCH_FIX_GEARING: 'Correct the marked ratio first.',
+  LUNCH_FIX_GEARING: 'Correct the marked ratio first',
   LUNCH_TO_STRIP: 'Go to the strip',
 
   LUNCH_THROTTLE: 'Throttle',
@@ -38,19 +38,22 @@ export const lunchRun = {
   LUNCH_YOUR_TIME: 'Your time',
   LUNCH_BEATEN: 'Target beaten by %{time}',
   LUNCH_MISSED: 'Target missed by %{time}',
+  LUNCH_BY_A_HAIR: 'less than 0.01 s',
   LUNCH_TIMED_OUT: 'That pass took too long and was called off. Give it more throttle.',
   LUNCH_AGAIN: 'Run again',
   LUNCH_SAVE: 'Save setup',
-  LUNCH_SAVE_BEST: 'Save today\'s best',
-  LUNCH_REPLACE_QUESTION: 'Replace today\'s saved setup?',
+  LUNCH_KEPT: 'You keep a ratio of your own, and these gears won without it. Release it in Setup to save them.',
+  LUNCH_REPLACE_QUESTION: 'Replace the day\'s saved setup?',
   LUNCH_REPLACE_DETAIL:
     'Lunch Run keeps one setup a day. The earlier one stays among the car\'s versions, but loses any proof.',
   LUNCH_REPLACE: 'Replace',
   LUNCH_WIN_TO_SAVE: 'Beat the target to save your setup. Try other gears, or another launch.',
   LUNCH_SAVE_HELP: 'Save these gears and set them in the game. One real pass over %{strip} then proves them.',
 
+  LUNCH_UNSAVED_HEADING: { one: 'Win not saved yet', other: 'Wins not saved yet' },
+  LUNCH_WON_ON: '%{day} · %{strip} in %{time}',
   LUNCH_SAVED_HEADING: 'Saved setups',
   LUNCH_SAVED_ON: '%{day} · %{strip}',
   LUNCH_PROVEN: 'Proven: %{real} real, %{virtual} virtual',
-  LUNCH_UNPROVEN: '%{virtual} virtual. Not proven: set it in the game and drive a pass.',
+  LUNCH_UNPROVEN: '%{virtual} virtual. Not proven: set it in the game and drive the whole strip.',
 }

@@ -10,11 +10,9 @@ export const verdict = {
   VERDICT_NO_CHANGES: 'This run shows no slider worth moving.',
   VERDICT_APPLY: 'Apply',
   VERDICT_APPLY_HELP: 'Apply takes them together. Where two overlap, the higher one wins.',
-  VERDICT_NO_CURE:
-    'When this run was driven, the sliders that would help were locked, at their ends or not shot. '
-    + 'Drive again once that has changed.',
   VERDICT_UNREAD: 'To say what to change, the app needs this car\'s values. Shoot %{tabs}, then drive again.',
   VERDICT_PROVES: 'This pass proves your Lunch Run setup: %{real} real, %{virtual} virtual.',
+  VERDICT_SHORT_OF_PROOF: 'This pass ended after %{reached}. To prove your Lunch Run setup, it must cover %{strip}.',
   VERDICT_TOP_SPEED: 'Top speed',
   VERDICT_MAX_ANGLE: 'Largest angle',
   VERDICT_BEST_LAP: 'Best lap',
@@ -22,6 +20,18 @@ export const verdict = {
   TAB_NAMED: 'the %{names} tab',
   TABS_NAMED: 'these tabs (%{names})',
   COURSE_LAP: 'lap',
+
+  WITHHELD_OTHER_CAR: 'Another car was driven, so this run says nothing about yours.',
+  WITHHELD_OTHER_STRIP:
+    'The crew chief\'s changes are for drag racing over %{strip}, and would spoil the style that you are on. '
+    + 'Choose that strip as your style to get them.',
+  WITHHELD_OTHER_STYLE: 'Changes for this kind of run that would spoil your style are left out.',
+  WITHHELD_FH5_BRAKES:
+    'Players report that Forza Horizon 5 labels brake balance backward, so the app leaves it alone. Brake more gently.',
+  WITHHELD_WOULD_UNDO: 'A change that would undo advice that you took is left out.',
+  WITHHELD_NO_SLIDER:
+    'When this run was driven, sliders that would help were locked, at their ends, not shot or of unknown range. '
+    + 'Drive again once that has changed.',
 
   RUN_TYPE_DRAG: 'Drag',
   RUN_TYPE_DRIFT: 'Drift',
@@ -38,14 +48,15 @@ export const verdict = {
   DEMO_CHANGES: 'These changes suit the demo drive\'s made-up car, not yours. They only show how advice works.',
   DEMO_APPLY: 'From the demo drive',
   DEMO_TAG: 'Demo',
+  OTHER_CAR_TAG: 'Another car',
   DEMO_FIGURES: 'These figures come from the demo drive, not from your car.',
   CLAIM_QUESTION: 'Save this run to %{name}?',
   CLAIM_DEMO:
     'This was the demo drive, not your car. If you save it, it is marked as a demo, and the tunes that you generate '
     + 'take nothing from it.',
   CLAIM_OTHER_CAR:
-    'The game says that another model was driven. If you save the run, this car\'s dyno curve and passes become that '
-    + 'model\'s.',
+    'The game says that another model was driven. If you save the run, it counts for this car only while the '
+    + 'car has no run of its own.',
   CLAIM_OTHER_DRIVETRAIN:
     'The game says that the car driven was %{drivetrain}, and this one is not. '
     + 'If you have swapped its drivetrain, take new shots first.',
@@ -63,7 +74,8 @@ export const verdict = {
   RECORD_FASTER: '%{time} faster',
   RECORD_SLOWER: '%{time} slower',
   RECORD_SAME: 'Same time',
-  RECORD_LAST_CHANGE: 'Against the setup before:',
+  RECORD_LAST_CHANGE: 'Last change:',
+  RECORD_COMPARED: 'Best on this setup %{after}, on the one before %{before}:',
 
   DRIVE_HEADING: 'Take it for a drive',
   DRIVE_HELP: 'Record a run, and the app measures the car and tells you what to change next.',

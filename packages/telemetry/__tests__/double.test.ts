@@ -3,6 +3,7 @@ import { gearRatios, overallRatios, timeGearing, timeOver } from '@ctc/tuning'
 import { combineAdvice, DEMO_CAR, judgeRun, openDynoRoom, type CarHistory } from '../src'
 import { keepUpWith } from '../src/double/calibration'
 import { drivenAs } from '../src/double/drivers'
+import { asSliders } from '../src/double/gearbox'
 import { timeAt } from '../src/run/passes'
 import {
   DEMO_GEARING, doubleOf, expectWithin, geared, historyOf, passOf, QUARTER_M, runOf, setupOf, TALL_GEARING, withTorque,
@@ -62,9 +63,10 @@ describe('the simulator', () => {
 
   test('it takes the gears driven over an outdated setup, and the setup\'s once that has changed', () => {
     const stale = historyOf([tall])
-    expectWithin(0.005, overallRatios(doubleOf(stale).gearbox.gearing)[0], 2.4 * 2.6)
+    expectWithin(0.005, doubleOf(stale).gearbox.ratios[0], 2.4 * 2.6)
     const changed = { ...DEMO_GEARING, finalDrive: 3.9 }
-    expect(doubleOf({ ...stale, setup: setupOf(changed) }).gearbox).toMatchObject({ gearing: changed, measured: false })
+    expect(doubleOf({ ...stale, setup: setupOf(changed) }).gearbox)
+      .toMatchObject({ ratios: overallRatios(changed), measured: false })
   })
 
   test('measured gears do not stand for others that were set since', () => {
@@ -78,7 +80,7 @@ describe('the simulator', () => {
     const rolling = { ...demo, passes: [], readings: { ratios: { 3: demo.readings.ratios[3] } } }
     const runs = [runOf(demo), runOf(rolling, changed)]
     expect(doubleOf({ ...historyOf([], changed), runs }).gearbox).toMatchObject({
-      gearing: { gear1: 3.5 },
+      ratios: overallRatios(changed.values),
       measured: false,
     })
   })
@@ -153,7 +155,8 @@ describe('the crew chief', () => {
     const advice = adviceFor(tallHistory({ gearCount: 10 }, { finalDrive: 2.4 }))
     const valuesOf = (key: string) => advice.find((each) => each.key === key)!.values
     expect([valuesOf('FINAL_DRIVE'), valuesOf('FIRST_GEAR')].map(Object.keys)).toEqual([['finalDrive'], ['gear1']])
-    const gears = gearRatios({ ...doubleOf(tallHistory({}, { finalDrive: 2.4 })).gearbox.gearing, ...advice[0].values })
+    const { gearing } = asSliders(doubleOf(tallHistory({}, { finalDrive: 2.4 })).gearbox)
+    const gears = gearRatios({ ...gearing, ...advice[0].values })
     expect(gears).toHaveLength(10)
     expect(gears.slice(1).every((gear, index) => gear < gears[index])).toBe(true)
   })
@@ -221,7 +224,7 @@ describe('the Dyno Room', () => {
   test('every lane ends on the line, and the proposed gears win by the gain promised', () => {
     const { race, crewChief, passes } = openDynoRoom(historyOf([tall], setupOf(TALL_GEARING)))
     const { real, current, proposed } = race!
-    for (const { trace, timeS } of [real!, current, proposed!, passes[0]]) {
+    for (const { trace, timeS } of [real!, current, proposed!, passes[0].chart()]) {
       expect(trace.at(-1)).toMatchObject({ distanceM: QUARTER_M, tS: timeS })
       expect(trace.length).toBeLessThanOrEqual(150)
     }
@@ -232,7 +235,7 @@ describe('the Dyno Room', () => {
   test('the launch coach shows the throttle over the limit while the tires spin, and under it when held back', () => {
     const coach = (throttle: number) =>
       openDynoRoom(historyOf([demo, passOf(DEMO_CAR, { throttleAt: (tS) => (tS < 2.5 ? throttle : 1) })])).passes[0]
-        .launch!
+        .chart().launch!
     const floored = coach(1)
     expect(floored.points.find(({ tS }) => tS > 1)!.limit).toBeLessThan(0.9)
     expect(floored).toMatchObject({ heldBackS: 0 })
@@ -240,9 +243,13 @@ describe('the Dyno Room', () => {
     expect(coach(0.5).heldBackS).toBeGreaterThan(2)
   })
 
+  test('it has every pass, however many', () => {
+    expect(openDynoRoom(historyOf(Array(15).fill(demo))).passes).toHaveLength(15)
+  })
+
   test('without a dyno it still draws the passes, and says what to drive', () => {
     const room = openDynoRoom(historyOf([{ ...demo, pulls: { engine: [], wheels: [] } }]))
     expect(room).toMatchObject({ gap: { key: 'NO_DYNO' }, dyno: undefined, crewChief: [] })
-    expect(room.passes[0].shifts.map(({ toGear }) => toGear)).toEqual([2, 3, 4, 5])
+    expect(room.passes[0].chart().shifts.map(({ toGear }) => toGear)).toEqual([2, 3, 4, 5])
   })
 })

@@ -50,6 +50,7 @@ const CRUISING: Motion = {
   handbrake: 0,
   powerKw: 60,
   torqueNm: 115,
+  boostPsi: 0,
   accelMs2: 0,
   lateralMs2: 0,
   pitchRad: 0,
@@ -66,6 +67,7 @@ const CRUISING: Motion = {
 export const packetAt = (atMs: number, motion: Partial<Motion> = {}, rest: Partial<Packet> = {}): Packet => ({
   timestampMs: 500_000 + atMs,
   raceTimeMs: 10_000 + atMs,
+  lapsDone: 0,
   car: DEMO_CAR.car,
   motion: { ...CRUISING, ...motion },
   ...rest,
@@ -112,6 +114,8 @@ export const setupOf = (
 
 export const runOf = (summary: RunSummary, setup = setupOf()): RunRecord => ({
   id: 'run',
+  standing: 'own',
+  startedAt: new Date(0),
   type: summary.detectedType,
   summary,
   values: setup.values,

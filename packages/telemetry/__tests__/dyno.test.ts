@@ -7,6 +7,7 @@ import {
   geared,
   historyOf,
   passOf,
+  runOf,
   setupOf,
   summaryOf,
   TALL_GEARING,
@@ -78,6 +79,27 @@ describe('the curves', () => {
   })
 })
 
+describe('boost', () => {
+  const pull = tallPackets.filter(({ motion }) => motion.gear === 2)
+  /** Half the power comes from boost, which is given as a share of the full. */
+  const boosted = (shareAt: (tS: number, rpm: number) => number) => pull.map((packet) => {
+    const { rpm, powerKw } = packet.motion
+    const share = shareAt((packet.raceTimeMs - pull[0].raceTimeMs) / 1000, rpm)
+    return { ...packet, motion: { ...packet.motion, boostPsi: 16 * share, powerKw: powerKw * (1 + share) / 2 } }
+  })
+  const { engine: full } = dynoOf(pull)!
+
+  test.each([0.25, 0.5])('a turbo with a lag of %p s gives no point until it has spooled', (lagS) => {
+    const { engine } = dynoOf(boosted((tS) => 1 - Math.exp(-tS / lagS)))!
+    expect(engine.length).toBeGreaterThan(3)
+    engine.forEach(({ rpm, powerKw }) => expectWithin(0.025, powerKw, interpolate(full, 'rpm', rpm, 'powerKw')))
+  })
+
+  test('a supercharger whose boost rises with the revs keeps its whole curve', () => {
+    expect(dynoOf(boosted((_, rpm) => rpm / 7600))!.engine).toHaveLength(full.length)
+  })
+})
+
 describe('what is missing', () => {
   const gapOf = (some: Packet[], setup = setupOf()) => buildDouble(historyOf([summaryOf(some)], setup)).gap
 
@@ -121,6 +143,10 @@ describe('facts for the tune', () => {
 
   test('wheelspin that overshoots the limiter does not raise it', () => {
     expectWithin(0.02, passOf(withTorque(2.5), { packetsPerS: 30 }).readings.limiterRpm, DEMO_CAR.limiterRpm)
+  })
+
+  test.each(['demo', 'otherCar'] as const)('a run that stands as %s gives none', (standing) => {
+    expect(measureEngine({ setup: setupOf(), runs: [{ ...runOf(passOf()), standing }] })).toBeUndefined()
   })
 
   test('what a run did not reach is not reported', () => {

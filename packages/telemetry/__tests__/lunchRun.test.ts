@@ -4,13 +4,14 @@ import {
   createChallenge,
   DEMO_CAR,
   passToSave,
-  provenTimeMs,
+  proofOf,
+  shortOfProofM,
   startLunchRun,
   type Challenge,
   type LunchRunState,
 } from '../src'
 import { timeAt } from '../src/run/passes'
-import { DEMO_GEARING, doubleOf, geared, historyOf, passOf, setupOf, TALL_GEARING, withTorque } from './drives'
+import { DEMO_GEARING, doubleOf, geared, historyOf, passOf, runOf, setupOf, TALL_GEARING, withTorque } from './drives'
 
 const demo = doubleOf(historyOf([passOf()]))
 const DATES = Array.from({ length: 8 }, (_, day) => `2027-02-${10 + day}`)
@@ -150,8 +151,9 @@ describe('a saved setup', () => {
   const gearing = { ...DEMO_GEARING, finalDrive: 3.76 }
   const saved = passToSave(challenge, gearing, 9000, 0)
   const nearly = { ...gearing, finalDrive: 3.7 }
-  const proof = (values: Gearing, driven: Gearing, share = 1.05) =>
-    provenTimeMs(saved, { values, summary: passOf(geared(driven), { distanceM: challenge.stripM * share }) })
+  const runOn = (values: Gearing, driven: Gearing, share = 1.05) =>
+    ({ ...runOf(passOf(geared(driven), { distanceM: challenge.stripM * share })), values })
+  const proof = (...drive: Parameters<typeof runOn>) => proofOf(saved, [runOn(...drive)])?.provenMs
 
   test('is proven by a whole pass on its gears, with that pass\'s time', () => {
     const [pass] = passOf(geared(gearing), { distanceM: challenge.stripM * 1.05 }).passes
@@ -161,5 +163,17 @@ describe('a saved setup', () => {
   test('is not proven by a short pass, by gears that were never set, or by gears that were only said to be', () => {
     expect([proof(gearing, gearing, 0.8), proof(nearly, nearly), proof(nearly, gearing), proof(gearing, nearly)])
       .toEqual([undefined, undefined, undefined, undefined])
+  })
+
+  test('is not proven by a run from before the save, by the demo drive or by another car', () => {
+    const run = runOn(gearing, gearing)
+    expect(proofOf({ ...saved, savedAtMs: 1 }, [run])).toBeUndefined()
+    expect(proofOf(saved, [{ ...run, standing: 'demo' }, { ...run, standing: 'otherCar' }])).toBeUndefined()
+  })
+
+  test('a pass is called too short only where that is all it lacks', () => {
+    expect(shortOfProofM(saved, runOn(gearing, gearing, 0.8))).toBeCloseTo(challenge.stripM * 0.8, -1)
+    expect([runOn(gearing, gearing), runOn(nearly, nearly, 0.8)].map((run) => shortOfProofM(saved, run)))
+      .toEqual([undefined, undefined])
   })
 })

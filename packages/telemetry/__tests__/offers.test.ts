@@ -1,7 +1,7 @@
 import type { BySlider, TuningPage } from '@ctc/contract'
 import { applyEvent, buildIdOf, startPlan, viewPlan, type PlanEvent } from '@ctc/tuning'
 import { offerAdvice, type Advice } from '../src'
-import { CONTEXT, DEMO_GEARING, setupOf } from './drives'
+import { CONTEXT, DEMO_GEARING, QUARTER_M, setupOf } from './drives'
 
 const BASIS = setupOf({ ...DEMO_GEARING, tirePressureRear: 31.5, antirollFront: 30, antirollRear: 30 })
 const CHANGES: Advice[] = [
@@ -11,10 +11,12 @@ const CHANGES: Advice[] = [
   { key: 'LAUNCH_PRESSURE', values: { tirePressureRear: 27.5 } },
 ]
 
-const verdictWith = (changes = CHANGES, basis = BASIS) => {
+const verdictWith = (changes = CHANGES, basis = BASIS, rest = {}) => {
   let plan = startPlan(basis, CONTEXT)
   const does = (event: PlanEvent) => void (plan = applyEvent(plan, event, CONTEXT))
-  const offers = () => offerAdvice({ changes, tips: [{ key: 'EXIT_SPIN' }] }, basis, plan)
+  does({ type: 'styleChosen', style: 'dragQuarter' })
+  const offers = () =>
+    offerAdvice({ changes, tips: [{ key: 'EXIT_SPIN' }], stripM: QUARTER_M, standing: 'own', ...rest }, basis, plan)
   return {
     does,
     offers,
@@ -54,9 +56,8 @@ test.each([
   expect(verdict.toSet('gearing')).toEqual(CHANGES[second].values)
 })
 
-test('another style\'s gears and pressures put the advice out of date', () => {
+test('the style\'s own gears and pressures put the advice out of date', () => {
   const verdict = verdictWith()
-  verdict.does({ type: 'styleChosen', style: 'crossCountry' })
   verdict.sets('gearing')
   expect(verdict.statuses()).toEqual(['outdated', 'outdated', 'outdated', 'open'])
   verdict.sets('tires')
@@ -73,7 +74,6 @@ test('gears from Lunch Run that are still waiting are not mixed into a card\'s',
 
 test('gears that were set with no shot of their tab put advice out of date too', () => {
   const verdict = verdictWith([{ key: 'GEAR_SET', values: DEMO_GEARING }], setupOf({}))
-  verdict.does({ type: 'styleChosen', style: 'dragQuarter' })
   expect(verdict.statuses()).toEqual(['open'])
   verdict.sets('gearing')
   expect(verdict.statuses()).toEqual(['outdated'])
@@ -86,4 +86,30 @@ test('no advice survives a new build, with numbers or without', () => {
   verdict.does({ type: 'partTicked', part: 'weightReduction' })
   expect(verdict.statuses()).toEqual(Array(5).fill('outdated'))
   expect(verdict.offers().unread).toEqual([])
+})
+
+test.each(['topSpeed', 'balanced', 'drift', 'dragHalf'] as const)('quarter-mile advice is not offered on %s', (style) => {
+  const verdict = verdictWith()
+  verdict.does({ type: 'styleChosen', style })
+  expect(verdict.offers()).toMatchObject({ offers: [], together: undefined, withheld: ['OTHER_STRIP'] })
+})
+
+test.each([
+  ['handling', ['OVERSTEER', 'REAR_BOTTOMS']],
+  ['drift', ['SHALLOW_SLIDES', 'REAR_BOTTOMS']],
+  ['dragMile', ['REAR_BOTTOMS']],
+] as const)('%s is not cured of what it is tuned for', (style, keys) => {
+  const symptoms = ['OVERSTEER', 'SHALLOW_SLIDES', 'REAR_BOTTOMS'] as const
+  const verdict = verdictWith(symptoms.map((key) => ({ key, values: { antirollRear: 20 } })))
+  verdict.does({ type: 'styleChosen', style })
+  expect(verdict.offers().offers.map(({ advice }) => advice.key)).toEqual(keys)
+  expect(verdict.offers().withheld).toEqual(['OTHER_STYLE'])
+})
+
+test.each([
+  ['FH5_BRAKES', setupOf({ brakeBalance: 50 }, {}, { game: 'fh5' })],
+  ['NO_SLIDER', setupOf({ brakeBalance: 50 }, { locked: ['brakeBalance'] })],
+  ['WOULD_UNDO', setupOf({ brakeBalance: 50 })],
+])('locked front brakes that got no change are put down to %s', (reason, basis) => {
+  expect(verdictWith([], basis, { tips: [{ key: 'FRONT_LOCKS' }] }).offers().withheld).toEqual([reason])
 })

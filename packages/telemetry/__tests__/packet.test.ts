@@ -32,6 +32,7 @@ const laidOut = (length: number, dash: number) => {
   bytes.writeFloatLE(-11, dash + 40)
   bytes.writeFloatLE(81.5, dash + 56)
   bytes.writeFloatLE(12.5, dash + 64)
+  bytes.writeUInt16LE(3, dash + 68)
   bytes.set([255, 10, 20, 30, 4], dash + 71)
   return bytes
 }
@@ -43,10 +44,11 @@ describe('parsing', () => {
       packet: {
         timestampMs: 4_000_000_000,
         raceTimeMs: 12_500,
+        lapsDone: 3,
         car: { ordinal: 3761, piValue: 998, drivetrain: 'AWD', maxRpm: 8500 },
         motion: {
           speedMs: 28, rpm: 6000, powerKw: 300, torqueNm: 477, lastLapS: 81.5, driftDeg: 45, slipRatio: [0, 0, 1.5, 0],
-          throttle: 255, brake: 10, clutch: 20, handbrake: 30, gear: 4,
+          throttle: 255, brake: 10, clutch: 20, handbrake: 30, gear: 4, boostPsi: -11,
         },
       },
     })

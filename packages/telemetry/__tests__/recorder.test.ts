@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit'
 import {
   AUTO_STOP_MS,
   carMismatch,
@@ -5,10 +6,14 @@ import {
   DEMO_CAR,
   DEMO_PLAN,
   drivePass,
+  encodePacket,
   MAX_RUN_MS,
   packSamples,
+  parseDatagram,
+  shownRuns,
   summariseRun,
   unpackSamples,
+  withStandings,
 } from '../src'
 import type { Packet } from '../src/live/packet'
 import { createSampler } from '../src/live/sampler'
@@ -140,6 +145,58 @@ describe('stopping', () => {
     }
     expect([atMs, recorder.stopReason(atMs)]).toEqual([MAX_RUN_MS, 'MAX_LENGTH'])
   })
+})
+
+describe('a race whose last time comes late', () => {
+  const lapOf = (atMs: number) => Math.floor(atMs / 10_000)
+  /** Laps of 10 s, of which nothing is sent from 0.2 s before the finish. */
+  const race = (laps: number) => range(0, laps * 10_000 - 100, 100).map((atMs) =>
+    packetAt(atMs, { lastLapS: lapOf(atMs) && 10, mapXM: 70 }, { lapsDone: lapOf(atMs) }))
+  const timeAfter = (laps: number, lateMs: number, rest = {}) =>
+    packetAt(laps * 10_000 + lateMs, { lastLapS: 9.9, speedMs: 0, mapXM: NaN }, { lapsDone: laps, ...rest })
+  const feed = (recorder, packets: Packet[]) =>
+    packets.flatMap((packet) => recorder.push(parseDatagram(encodePacket(packet)), packet.timestampMs - 500_000))
+  const lapsOf = (samples) => summariseRun(samples, DEMO_CAR.car).laps
+
+  test.each([[1, 3000], [1, 11_000], [2, 3000], [2, 11_000]])('of %i laps takes it %i ms on', (laps, lateMs) => {
+    const recorder = createRecorder()
+    const found = lapsOf(feed(recorder, [...race(laps), timeAfter(laps, lateMs)]))
+    expect(found).toHaveLength(laps)
+    expect(found.at(-1)).toEqual({ timeMs: 9900, distanceM: expect.closeTo(295, -1), lineM: [70, 0] })
+    expect(recorder.stopReason(laps * 10_000 + AUTO_STOP_MS)).toBe('NOT_RACING')
+  })
+
+  test('takes it once from many packets, though the race clock stood still', () => {
+    const late = [0, 20, 40].map((ms) => timeAfter(1, 3000 + ms, { raceTimeMs: 20_000 + ms }))
+    expect(lapsOf(feed(createRecorder(), [...race(1), ...late]))).toMatchObject([{ timeMs: 9900, lineM: [70, 0] }])
+  })
+
+  test('takes it after Stop, unless the driving went on, it is too late or it is another car\'s', () => {
+    const afterStop = (stopAt: number, late: Packet) => {
+      const recorder = createRecorder()
+      feed(recorder, race(1).slice(0, stopAt))
+      recorder.stop()
+      return feed(recorder, [...race(1).slice(stopAt), late]).length
+    }
+    const car = { ...DEMO_CAR.car, ordinal: 7 }
+    expect([timeAfter(1, 4000), timeAfter(1, 20_000), timeAfter(1, 4000, { car })].map((late) => afterStop(99, late)))
+      .toEqual([1, 0, 0])
+    expect(afterStop(90, timeAfter(1, 4000))).toBe(0)
+  })
+})
+
+test('a car that only stood still has no run', () => {
+  const recorder = createRecorder()
+  range(0, 200, 20).forEach((atMs) => recorder.push(driving(packetAt(atMs, { speedMs: 0.4 })), atMs))
+  expect(recorder.car()).toBeUndefined()
+})
+
+test('a car is its listed model once that was driven, or else the first; the demo only stands in', () => {
+  const shown = (ordinals: number[], listed?: number) => {
+    const runs = ordinals.map((ordinal) => ({ demo: ordinal === 0, car: { ...DEMO_CAR.car, ordinal } }))
+    return shownRuns(withStandings(runs, listed)).map(({ car }) => car.ordinal)
+  }
+  expect([shown([0]), shown([0, 1, 2, 2, 1]), shown([2, 1, 0], 1), shown([2], 1)]).toEqual([[0], [1, 1], [1], [2]])
 })
 
 test('the driven car is checked against as much as the garage knows', () => {

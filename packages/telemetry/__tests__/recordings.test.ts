@@ -26,8 +26,8 @@ const WEIGHT_KG = 1400
 describeWithReference('real recordings', () => {
   const index = JSON.parse(fs.readFileSync(referencePath('captures/index.json'), 'utf8'))
   const entries: [string, any][] = index.map((entry: any) => [entry.file.replace('.fdo.gz', ''), entry])
-  const load = (name: string) =>
-    decodeRecording(gunzipSync(fs.readFileSync(referencePath('captures', `${name}.fdo.gz`))))
+  const load = (name: string, folder = 'captures') =>
+    decodeRecording(gunzipSync(fs.readFileSync(referencePath(folder, `${name}.fdo.gz`))))
   const summaryOf = (name: string) => readRecording(load(name)).summary!
   const packetsOf = (name: string) =>
     load(name)
@@ -158,12 +158,22 @@ describeWithReference('real recordings', () => {
   test.each([['soft-limiter', 8100], ['jump-cut', 7600], ['jump-pinned', 7600]])(
     '%s has its limiter at %i rpm, and no curve past it',
     (name, rpm) => {
-      const recording = decodeRecording(gunzipSync(fs.readFileSync(referencePath('cases', `${name}.fdo.gz`))))
-      const { limiterRpm, dyno } = analyseRecording(recording, WEIGHT_KG)
+      const { limiterRpm, dyno } = analyseRecording(load(name, 'cases'), WEIGHT_KG)
       expectWithin(0.005, limiterRpm, rpm)
       expect(dyno.at(-1)!.rpm).toBeLessThan(rpm)
     },
   )
+
+  test('a sprint takes the time that comes after its finish', () => {
+    expect(analyseRecording(load('sprint-late-time', 'cases'), WEIGHT_KG).lapsMs).toEqual([40_200])
+  })
+
+  test('a pull made while the turbo spools does not read low', () => {
+    const inSecond = load('fh5-dyno-sweeps').filter(({ atMs }) => [18, 78].some((s) => Math.abs(atMs / 1000 - s) < 3))
+    for (const [recording, flatNm] of [[load('turbo-spool', 'cases'), 471], [inSecond, 749]] as const) {
+      expectWithin(0.02, analyseRecording([...recording], WEIGHT_KG).dyno[0].torqueNm, flatNm)
+    }
+  })
 
   test('a live run keeps to the car that it began with', () => {
     const recorder = createRecorder()

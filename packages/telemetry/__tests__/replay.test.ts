@@ -35,6 +35,7 @@ test('it prints a recording\'s analysis', async () => {
     durationMs: expect.closeTo(drive.at(-1)!.atMs, -1),
     maxDriftDeg: 0,
     limiterRpm: expect.closeTo(7600, -2),
+    lapsMs: [],
     dyno: expect.arrayContaining([point]),
     wheelDyno: expect.arrayContaining([point]),
   })

@@ -266,7 +266,7 @@ describe('progress', () => {
         drag('c', 11_400),
         { setupId: 'd' },
       ]),
-    ).toEqual({ best: { timeMs: 10_900, distanceM: 400 }, deltaMs: -300 })
+    ).toEqual({ best: { timeMs: 10_900, distanceM: 400 }, change: { afterMs: 11_200, beforeMs: 11_500 } })
     expect(progressOf([{ setupId: 'a' }])).toBeUndefined()
   })
 
@@ -280,7 +280,7 @@ describe('progress', () => {
         lap('a', 70_000, 3600, 900),
         lap('a', 60_000, 2500, 0),
         lap('b', 82_000, 3580, 0),
-      ])!.deltaMs,
-    ).toBe(1000)
+      ])!.change,
+    ).toEqual({ afterMs: 82_000, beforeMs: 81_000 })
   })
 })

@@ -15,6 +15,8 @@ export interface RecordingAnalysis {
   maxDriftDeg: number
   /** Left out if the drive never met it. */
   limiterRpm?: number
+  /** The game's own times, for the laps and sprints that were recorded whole. */
+  lapsMs: number[]
   dyno: DynoPoint[]
   wheelDyno: DynoPoint[]
 }
@@ -52,6 +54,7 @@ export const analyseRecording = (datagrams: RecordedDatagram[], weightKg: number
     durationMs: summary?.durationMs ?? 0,
     maxDriftDeg: round(summary?.maxDriftDeg ?? 0, 1),
     limiterRpm: limiterRpm && Math.round(limiterRpm),
+    lapsMs: summary?.laps.map(({ timeMs }) => timeMs) ?? [],
     dyno: dyno?.engine ?? [],
     wheelDyno: dyno?.wheels ?? [],
   }

@@ -3,10 +3,13 @@ import { stripLengthM, type SetupState, type TuneStyle } from '@ctc/tuning'
 import { isUndefined, mapValues, omitBy } from 'es-toolkit'
 import { isSameCar } from './live/packet'
 import type { RunSummary, RunType } from './run/summary'
+import type { Standing } from './standing'
 
 /** A stored run. */
 export interface RunRecord {
   id: string
+  standing: Standing
+  startedAt: Date
   /** As detected, or as the player corrected it. */
   type: RunType
   summary: RunSummary

@@ -1,8 +1,8 @@
 import { type BySlider, convertUnit, type Drivetrain, type SliderKey } from '@ctc/contract'
-import { bestFinalDrive, bestFirstGear, bestGearing, type Course, timeGearing } from '@ctc/tuning'
+import { bestFinalDrive, bestFirstGear, bestGearing, type Course, type Gearing, timeGearing } from '@ctc/tuning'
 import { pickBy, round, sum } from 'es-toolkit'
 import type { Double } from '../double/double'
-import { wholeGearbox, type KnownGearbox } from '../double/gearbox'
+import { asSliders, wholeGearbox, type KnownGearbox } from '../double/gearbox'
 import { stripOf, type CarHistory } from '../history'
 import { slidersIn, undoesAdvice, type Advice } from './advice'
 import { nudged } from './nudges'
@@ -31,7 +31,7 @@ const GRIP_PER_PSI = 0.004
 /** A change with its simulated time. */
 type Trial = Advice & { timeS: number }
 
-const lowerPressure = (course: Course, { gearing }: KnownGearbox, history: CarHistory): Trial[] => {
+const lowerPressure = (course: Course, gearing: Gearing, history: CarHistory): Trial[] => {
   const { car, units, values: current } = history.setup
   const psiPerUnit = convertUnit(1, units.pressure ?? 'psi', 'psi')
   const letDown = (value: number) =>
@@ -51,8 +51,9 @@ const lowerPressure = (course: Course, { gearing }: KnownGearbox, history: CarHi
 /** Where the slider's present value is not known, the change is given as a multiple of it. */
 const moveOneSlider = (course: Course, gearbox: KnownGearbox): Trial[] =>
   ONE_SLIDER.flatMap(({ key, field, find }) => {
-    const found = find(course, gearbox)
-    const [from, to] = [gearbox.gearing[field], found?.gearing[field]]
+    const start = asSliders(gearbox)
+    const found = find(course, start)
+    const [from, to] = [start.gearing[field], found?.gearing[field]]
     if (!found || !from || !to) {
       return []
     }
@@ -64,8 +65,9 @@ const moveOneSlider = (course: Course, gearbox: KnownGearbox): Trial[] =>
 /** The best gearing of all, after which no slider is left to gain from. */
 const respace = (course: Course, gearbox: KnownGearbox, onRecord: BySlider<number>): Trial => {
   const { gearing, timeS } = bestGearing(course, wholeGearbox(gearbox))
+  const start = asSliders(gearbox)
   const values = {
-    known: pickBy(gearing, (value, key) => value !== gearbox.gearing[key]),
+    known: pickBy(gearing, (value, key) => value !== start.gearing[key]),
     unread: gearing,
     // Setup leaves out a value that is on record already, and the game may not have it.
     outdated: slidersIn(gearing).some((key) => gearing[key] === onRecord[key]) ? {} : gearing,
@@ -87,8 +89,9 @@ const regear = (course: Course, gearbox: KnownGearbox, { setup }: CarHistory): T
 export const askCrewChief = (double: Double, history: CarHistory): Advice[] => {
   const { model, shiftS, gearbox } = double
   const course = { model, shiftS, stripM: stripOf(history) }
-  const todayS = timeGearing(course, gearbox.gearing).timeS
-  return [...regear(course, gearbox, history), ...lowerPressure(course, gearbox, history)]
+  const { gearing } = asSliders(gearbox)
+  const todayS = timeGearing(course, gearing).timeS
+  return [...regear(course, gearbox, history), ...lowerPressure(course, gearing, history)]
     .map(({ timeS, ...advice }) => ({ ...advice, gainS: round(todayS - timeS, 3) }))
     .filter(({ gainS }) => gainS >= MIN_GAIN_S)
     .filter(

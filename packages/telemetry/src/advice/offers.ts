@@ -4,10 +4,12 @@ import {
 } from '@ctc/tuning'
 import { isEqual, partition, pick, uniq } from 'es-toolkit'
 import { asSet } from '../history'
+import type { Standing } from '../standing'
 import { combineAdvice, isGearing, slidersIn, type Advice } from './advice'
 import type { Findings } from './findings'
-import { unreadPages } from './nudges'
-import { cureFor, isSymptom } from './symptoms'
+import { nudged, unreadPages } from './nudges'
+import { suitsStyle } from './styleFit'
+import { cureFor, isSymptom, type SymptomKey } from './symptoms'
 
 /** A piece of advice as it stands today. */
 export interface Offer {
@@ -19,6 +21,8 @@ export interface Offer {
   replaces: boolean
 }
 
+type Withheld = 'OTHER_CAR' | 'OTHER_STRIP' | 'OTHER_STYLE' | 'FH5_BRAKES' | 'WOULD_UNDO' | 'NO_SLIDER'
+
 export interface Offers {
   offers: Offer[]
   /** What the sliders held when the advice was worked out. */
@@ -27,6 +31,16 @@ export interface Offers {
   together?: Proposal
   /** The tabs without which some symptom has no cure. */
   unread: TuningPage[]
+  /** Why there are not more. */
+  withheld: Withheld[]
+  /** What the crew chief's changes are for. */
+  stripM: number
+}
+
+/** What a run or the Dyno Room advised, with the strip that it was timed over and whose driving it came from. */
+interface Advised extends Pick<Findings, 'changes' | 'tips'> {
+  stripM: number
+  standing: Standing
 }
 
 const GEARING = slidersOn('gearing')
@@ -47,17 +61,28 @@ const wasSetBlind = (advice: Advice, basis: SetupState, current: SetupState) =>
 /** A whole set of gears was simulated as it stands, so it is never mixed with another gearing change. */
 const excludes = (a: Advice, b: Advice) => a !== b && [a.key, b.key].includes('GEAR_SET')
 
-/** Checks advice that was worked out on `basis` against the car as it is now. */
-export const offerAdvice = (
-  { changes, tips }: Pick<Findings, 'changes' | 'tips'>,
-  basis: SetupState,
-  plan: PlanState,
-): Offers => {
+/** Why a symptom came with no change. */
+const whyNoCure = (key: SymptomKey, basis: SetupState): Withheld => {
+  const cure = cureFor(key, basis)
+  if (slidersIn(cure).length === 0) {
+    return 'FH5_BRAKES'
+  }
+  const couldMove = slidersIn(nudged({ setup: asSet(basis), unitSystem: 'imperial' }, cure)).length > 0
+  return couldMove ? 'WOULD_UNDO' : 'NO_SLIDER'
+}
+
+/** Checks advice that was worked out on `basis` against the car as it is now, and the style that it is tuned for. */
+export const offerAdvice = (advised: Advised, basis: SetupState, plan: PlanState): Offers => {
+  const { tips, stripM, standing } = advised
+  if (standing === 'otherCar') {
+    return { offers: [], from: {}, unread: [], withheld: ['OTHER_CAR'], stripM }
+  }
+  const [changes, unsuited] = partition(advised.changes, (advice) => suitsStyle(advice, stripM, plan.target))
   const current = currentSetup(plan)
   const buildId = buildIdOf(basis)
   const isSameBuild = buildId === buildIdOf(current)
   const propose = (values: BySlider<number>): Proposal =>
-    ({ source: 'applied', buildId, values, units: basis.units, from: basis.values })
+    ({ source: 'applied', demo: standing === 'demo', buildId, values, units: basis.units, from: basis.values })
 
   const statusOf = (advice: Advice): Offer['status'] => {
     if (slidersIn(advice.values).length === 0) {
@@ -79,11 +104,17 @@ export const offerAdvice = (
     return { advice, status, proposal: propose(gearing), replaces: replaced.length > 0 }
   })
   const live = offers.filter(isLive).map(({ advice, proposal: { values } }) => ({ ...advice, values }))
-  const symptoms = isSameBuild ? tips.flatMap(({ key }) => isSymptom(key) ? key : []) : []
+  const pagesFor = (key: SymptomKey) => isSameBuild ? unreadPages(asSet(current), cureFor(key, current)) : []
+  const symptoms = tips.flatMap(({ key }) => isSymptom(key) ? key : [])
   return {
     offers,
+    stripM,
     from: asSet(basis).values,
     together: live.length > 0 ? propose(combineAdvice(live)) : undefined,
-    unread: uniq(symptoms.flatMap((key) => unreadPages(asSet(current), cureFor(key, current)))),
+    unread: uniq(symptoms.flatMap(pagesFor)),
+    withheld: uniq([
+      ...unsuited.map(({ key }): Withheld => isSymptom(key) ? 'OTHER_STYLE' : 'OTHER_STRIP'),
+      ...symptoms.filter((key) => pagesFor(key).length === 0).map((key) => whyNoCure(key, basis)),
+    ]),
   }
 }

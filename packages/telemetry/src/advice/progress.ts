@@ -9,8 +9,8 @@ export interface RunResult {
 export interface Progress {
   /** The best time over the course of the latest timed run. */
   best: RunResult
-  /** The latest setup's best there minus that of the setup before it, so negative is faster. */
-  deltaMs?: number
+  /** The best there on the latest setup, and on the one before it. */
+  change?: { afterMs: number, beforeMs: number }
 }
 
 /** Two laps of one track differ by the line taken, and by the width of the road at the finish. */
@@ -41,6 +41,6 @@ export const progressOf = (runs: { setupId: string, result?: RunResult }[]): Pro
   const before = alike.find(({ setupId }) => setupId !== latest.setupId)
   return {
     best: alike.map(({ result }) => result).reduce((best, result) => result.timeMs < best.timeMs ? result : best),
-    deltaMs: before && bestMsOn(latest.setupId) - bestMsOn(before.setupId),
+    change: before && { afterMs: bestMsOn(latest.setupId), beforeMs: bestMsOn(before.setupId) },
   }
 }

@@ -1,5 +1,5 @@
 import type { Range } from '@ctc/contract'
-import { advance, bestDriven, type CarModel, overallRatios, QUICK_SHIFT_S, rpmPerMs, START_LINE } from '@ctc/tuning'
+import { advance, bestDriven, type CarModel, QUICK_SHIFT_S, rpmPerMs, START_LINE } from '@ctc/tuning'
 import { median } from 'es-toolkit'
 import { runsOfLatestCar, stripOf, type CarHistory, type RunRecord } from '../history'
 import { lengthOf, type Pass } from '../run/passes'
@@ -38,14 +38,13 @@ export const passesOf = (runs: RunRecord[]): RunPass[] =>
 
 /** The gears that a run was driven on: those that it measured, and the gearbox's for the rest. */
 export const ratiosOfRun = ({ summary }: RunRecord, gearbox: KnownGearbox): number[] =>
-  fromFirst({ ...byGear(overallRatios(gearbox.gearing)), ...summary.readings.ratios })
+  fromFirst({ ...byGear(gearbox.ratios), ...summary.readings.ratios })
 
 /**
  * A gearbox known only from driving may have more gears than were driven, which matters if the known ones run out on
  * the strip.
  */
-const runsOutOfGears = ({ model, gearbox }: Double, stripM: number) => {
-  const ratios = overallRatios(gearbox.gearing)
+const runsOutOfGears = ({ model, gearbox: { ratios } }: Double, stripM: number) => {
   const unlimited = bestDriven({ model, shiftS: QUICK_SHIFT_S, stripM }, [
     ...ratios,
     ratios[ratios.length - 1] * USUAL_STEP,
@@ -71,7 +70,7 @@ export const buildDouble = (history: CarHistory): DoubleOrGap => {
   if (!gearbox) {
     return { gap: { key: 'MISSING_GEAR', gear: 1 } }
   }
-  const ratios = overallRatios(gearbox.gearing)
+  const { ratios } = gearbox
   const revs = missingRevs(bins, summaries, ratios)
   if (revs.length > 0) {
     return { gap: { key: 'MISSING_REVS', revs } }

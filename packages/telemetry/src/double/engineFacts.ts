@@ -1,17 +1,21 @@
 import { GRAVITY_MS2 } from '@ctc/contract'
-import { BIN_RPM, type EngineFacts, overallRatios, RAD_S_PER_RPM } from '@ctc/tuning'
+import { BIN_RPM, type EngineFacts, RAD_S_PER_RPM } from '@ctc/tuning'
 import { runsOfLatestCar, type CarHistory } from '../history'
+import { ownRuns } from '../standing'
 import { mergeEngineBins, peaksOf, toPoints } from './dyno'
 import { findGearbox, lastDriven } from './gearbox'
 import { gripOf, limiterOf, measureModel, missingRevs } from './model'
 import { tireRadiusOf } from './roadLoad'
 
 /**
- * What a build's runs measured, for the tune's gearing. A peak at the edge of the measured revs is left out, since the
- * true one may lie beyond.
+ * What the player's own runs measured, for the tune's gearing. A peak at the edge of the measured revs is left out,
+ * since the true one may lie beyond.
  */
-export const measureEngine = (history: Pick<CarHistory, 'setup' | 'runs'>): EngineFacts => {
-  const runs = runsOfLatestCar(history.runs)
+export const measureEngine = (history: Pick<CarHistory, 'setup' | 'runs'>): EngineFacts | undefined => {
+  const runs = runsOfLatestCar(ownRuns(history.runs))
+  if (runs.length === 0) {
+    return undefined
+  }
   const summaries = runs.map(({ summary }) => summary)
   const bins = mergeEngineBins(summaries)
   const points = toPoints(bins)
@@ -29,7 +33,7 @@ export const measureEngine = (history: Pick<CarHistory, 'setup' | 'runs'>): Engi
     facts.peakTorqueRpm = isTruePeak(peaks.peakTorque.rpm) ? peaks.peakTorque.rpm : undefined
   }
   const gearbox = findGearbox(history.setup, runs)
-  if (limiterRpm && peaks && gearbox && missingRevs(bins, summaries, overallRatios(gearbox.gearing)).length === 0) {
+  if (limiterRpm && peaks && gearbox && missingRevs(bins, summaries, gearbox.ratios).length === 0) {
     facts.model = measureModel(bins, summaries, history.setup.car.weightKg)
   }
   if (limiterRpm && tireRadiusM) {

@@ -15,13 +15,16 @@ import {
 import type { RunRecord } from '../history'
 import { isSameRatio, type Ratios } from '../run/readings'
 
-/** A gearbox as its setup and its runs show it. */
-export interface KnownGearbox extends Gearbox {
-  /**
-   * Driving shows only final drive × gear, so without a final drive to divide by the sliders' own values are `unread`:
-   * `gearing` then gives the right ratios only when set whole. They are `outdated` when the game has others than the
-   * setup says.
-   */
+/**
+ * A gearbox as its setup and its runs show it. Driving shows only final drive × gear, so it holds those ratios and no
+ * value for a gear's slider, which could then pass for one that was read.
+ */
+export interface KnownGearbox extends Pick<Gearbox, 'open'> {
+  /** From first up. */
+  ratios: number[]
+  /** As the setup has it. */
+  finalDrive?: number
+  /** `unread` without a final drive to divide by, and `outdated` when the game has others than the setup says. */
   sliders: 'known' | 'unread' | 'outdated'
   /** Open gears above the highest whose ratio is known. */
   undriven: SliderKey[]
@@ -33,8 +36,8 @@ export interface KnownGearbox extends Gearbox {
 export const USUAL_STEP = 0.82
 
 /** The speed at which each gear runs out, from first up. */
-export const gearSpeedsOf = (model: CarModel, gearing: Gearing): number[] =>
-  overallRatios(gearing).map((ratio) => speedPerRatioOf(model) / ratio)
+export const gearSpeedsOf = (model: CarModel, ratios: number[]): number[] =>
+  ratios.map((ratio) => speedPerRatioOf(model) / ratio)
 
 /** The ratios from first gear up to the first that is unknown. */
 export const fromFirst = (ratios: Ratios): number[] => {
@@ -96,7 +99,8 @@ export const findGearbox = (setup: SetupState, runs: RunRecord[]): KnownGearbox 
   const finalOpen = !locked.includes('finalDrive') && (gearsOpen || values.finalDrive !== undefined)
   const openGears = finalOpen && gearsOpen ? GEAR_KEYS : []
   return {
-    gearing: toGearing(ratios, values.finalDrive),
+    ratios: overallRatios(toGearing(ratios, values.finalDrive)),
+    finalDrive: values.finalDrive,
     open: [...finalOpen ? ['finalDrive' as const] : [], ...openGears.slice(0, ratios.length)],
     sliders: isStale ? 'outdated' : values.finalDrive === undefined ? 'unread' : 'known',
     measured,
@@ -104,8 +108,14 @@ export const findGearbox = (setup: SetupState, runs: RunRecord[]): KnownGearbox 
   }
 }
 
+/** Made-up sliders that give a gearbox's ratios, for a search to start from. */
+export const asSliders = ({ ratios, finalDrive, open }: KnownGearbox): Gearbox =>
+  ({ gearing: toGearing(ratios, finalDrive), open })
+
 /** The gearbox to choose a whole set for: gears that were never driven follow on at an ordinary step. */
-export const wholeGearbox = ({ gearing, open, undriven }: KnownGearbox): Gearbox => {
+export const wholeGearbox = (gearbox: KnownGearbox): Gearbox => {
+  const { gearing, open } = asSliders(gearbox)
+  const { undriven } = gearbox
   const gears = gearRatios(gearing)
   const above = undriven.map((_, index) => gears[gears.length - 1] * USUAL_STEP ** (index + 1))
   return { gearing: { ...gearing, ...byGearKey(fitGears([...gears, ...above])) }, open: [...open, ...undriven] }

@@ -1,10 +1,11 @@
-import { bestDriven, type Gearing, overallRatios, traceOver, type TracePoint } from '@ctc/tuning'
-import { combineAdvice, isGearing, type Advice } from '../advice/advice'
+import { bestDriven, overallRatios, traceOver, type TracePoint } from '@ctc/tuning'
+import { once } from 'es-toolkit'
+import { isGearing, type Advice } from '../advice/advice'
 import { askCrewChief } from '../advice/crewChief'
 import { bestPassOf } from '../double/calibration'
 import { buildDouble, passesOf, type Double, type Gap, type RunPass } from '../double/double'
 import { measureDyno, type Dyno } from '../double/dyno'
-import { gearSpeedsOf } from '../double/gearbox'
+import { asSliders, gearSpeedsOf } from '../double/gearbox'
 import { runsOfLatestCar, stripOf, type CarHistory } from '../history'
 import { interpolate } from '../maths'
 import { lengthOf, timeAt, type Pass } from '../run/passes'
@@ -20,7 +21,6 @@ export interface Lane {
 }
 
 export interface PassChart extends Lane {
-  runId: string
   /** The strip's length, or less if the pass ended early. */
   distanceM: number
   shifts: Shift[]
@@ -30,7 +30,6 @@ export interface PassChart extends Lane {
 
 /** The double on some gears, with the player's usual shift time. */
 export interface GearedLane extends Lane {
-  gearing: Gearing
   /** The speed at which each gear runs out, from first up. */
   gearSpeedsMs: number[]
 }
@@ -39,8 +38,8 @@ export interface GearedLane extends Lane {
 export interface DynoRoom {
   stripM: number
   dyno?: Dyno
-  /** The latest first. */
-  passes: PassChart[]
+  /** The latest first. Each is simulated only when it is looked at, since a car can have hundreds. */
+  passes: { runId: string, startedAt: Date, chart: () => PassChart }[]
   gap?: Gap
   crewChief: Advice[]
   /**
@@ -50,7 +49,6 @@ export interface DynoRoom {
   race?: { real?: Lane, current: GearedLane, proposed?: GearedLane }
 }
 
-const MAX_PASSES = 10
 /** About one for every two points of a phone's width. */
 const MAX_CHART_POINTS = 150
 
@@ -68,7 +66,6 @@ const chartPass = (driven: RunPass, stripM: number, double?: Double): PassChart 
   const lane = toLane(driven.pass, stripM)
   return {
     ...lane,
-    runId: driven.run.id,
     distanceM: lengthOf(lane),
     shifts: driven.pass.shifts.filter(({ tS }) => tS < lane.timeS),
     loss: double && findTimeLoss(double, driven, stripM),
@@ -76,10 +73,9 @@ const chartPass = (driven: RunPass, stripM: number, double?: Double): PassChart 
   }
 }
 
-const gearedLane = ({ model, shiftS }: Double, gearing: Gearing, stripM: number): GearedLane => ({
-  ...toLane({ trace: traceOver(bestDriven({ model, shiftS, stripM }, overallRatios(gearing)), stripM) }, stripM),
-  gearing,
-  gearSpeedsMs: gearSpeedsOf(model, gearing),
+const gearedLane = ({ model, shiftS }: Double, ratios: number[], stripM: number): GearedLane => ({
+  ...toLane({ trace: traceOver(bestDriven({ model, shiftS, stripM }, ratios), stripM) }, stripM),
+  gearSpeedsMs: gearSpeedsOf(model, ratios),
 })
 
 /** Everything that the Dyno Room shows for one build. */
@@ -88,20 +84,25 @@ export const openDynoRoom = (history: CarHistory): DynoRoom => {
   const { double, gap } = buildDouble(history)
   const driven = passesOf(runsOfLatestCar(history.runs).filter(({ type }) => type === 'drag'))
   const dyno = measureDyno(history.runs.map(({ summary }) => summary), history.setup.car.weightKg)
-  const passes = driven.slice(-MAX_PASSES).reverse().map((pass) => chartPass(pass, stripM, double))
+  const passes = driven
+    .map((pass) => ({
+      runId: pass.run.id,
+      startedAt: pass.run.startedAt,
+      chart: once(() => chartPass(pass, stripM, double)),
+    }))
+    .reverse()
   if (!double) {
     return { stripM, dyno, passes, gap, crewChief: [] }
   }
 
   const crewChief = askCrewChief(double, history)
-  const regearing = crewChief.filter(isGearing)
-  const { gearing } = double.gearbox
+  const regearing = crewChief.find(isGearing)
+  const { gearing } = asSliders(double.gearbox)
   const best = bestPassOf(driven.filter(({ pass }) => lengthOf(pass) >= stripM), stripM)
   const race = {
     real: best && toLane(best.pass, stripM),
-    current: gearedLane(double, gearing, stripM),
-    proposed:
-      regearing.length > 0 ? gearedLane(double, { ...gearing, ...combineAdvice(regearing) }, stripM) : undefined,
+    current: gearedLane(double, double.gearbox.ratios, stripM),
+    proposed: regearing && gearedLane(double, overallRatios({ ...gearing, ...regearing.values }), stripM),
   }
   return { stripM, dyno, passes, crewChief, race }
 }

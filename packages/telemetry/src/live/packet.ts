@@ -1,4 +1,5 @@
 import { DRIVETRAINS, type Drivetrain } from '@ctc/contract'
+import { clamp } from 'es-toolkit'
 import { DEG_PER_RAD, MS_PER_S, W_PER_KW } from '../maths'
 import type { Motion, Wheels } from './sample'
 
@@ -16,6 +17,7 @@ export interface Packet {
   timestampMs: number
   /** The race clock, which is the one to time by. It also runs in free roam. */
   raceTimeMs: number
+  lapsDone: number
   car: TelemetryCar
   motion: Motion
 }
@@ -35,8 +37,10 @@ export const DASH = {
   speed: 12,
   power: 16,
   torque: 20,
+  boost: 40,
   lastLap: 56,
   raceTime: 64,
+  lapsDone: 68,
   throttle: 71,
   brake: 72,
   clutch: 73,
@@ -80,6 +84,9 @@ const readDriving = (view: DataView, dash: number): Datagram => {
   }
   const wheels = (offset: number): Wheels => [float(offset), float(offset + 4), float(offset + 8), float(offset + 12)]
   const byte = (offset: number) => view.getUint8(dash + offset)
+  // The packet with a race's last time has a garbage position, and must not be dropped for it.
+  const place = (offset: number) =>
+    clamp(view.getFloat32(dash + DASH.position + offset, true) || 0, -MAX_MAGNITUDE, MAX_MAGNITUDE)
 
   const rightMs = float(COMMON.velocity)
   const upMs = float(COMMON.velocity + 4)
@@ -99,13 +106,14 @@ const readDriving = (view: DataView, dash: number): Datagram => {
     handbrake: byte(DASH.handbrake),
     powerKw: float(dash + DASH.power) / W_PER_KW,
     torqueNm: float(dash + DASH.torque),
+    boostPsi: float(dash + DASH.boost),
     accelMs2: float(COMMON.acceleration + 8),
     lateralMs2: float(COMMON.acceleration),
     // The game's pitch is positive nose down.
     pitchRad: headsForward ? Math.atan2(upMs, forwardMs) - pitchRad : 0,
     driftDeg: headsForward ? Math.atan2(rightMs, forwardMs) * DEG_PER_RAD : 0,
-    mapXM: float(dash + DASH.position),
-    mapZM: float(dash + DASH.position + 8),
+    mapXM: place(0),
+    mapZM: place(8),
     lastLapS: float(dash + DASH.lastLap),
     slipRatio: wheels(COMMON.slipRatio),
     slipAngle: wheels(COMMON.slipAngle),
@@ -121,6 +129,7 @@ const readDriving = (view: DataView, dash: number): Datagram => {
   const packet = {
     timestampMs: view.getUint32(COMMON.timestamp, true),
     raceTimeMs: float(dash + DASH.raceTime) * MS_PER_S,
+    lapsDone: view.getUint16(dash + DASH.lapsDone, true),
     car,
     motion,
   }

@@ -18,6 +18,8 @@ export interface Motion {
   /** At the engine. Negative on the overrun, at the limiter and during shifts. */
   powerKw: number
   torqueNm: number
+  /** Above the air outside, so never positive without a turbo or a supercharger. */
+  boostPsi: number
   accelMs2: number
   lateralMs2: number
   /** The pitch of the car's path, positive uphill, so without the body's squat and dive. */
@@ -87,7 +89,7 @@ export const createAirWatch = (drivetrain: Drivetrain): (motion: Motion) => bool
 /** The stored order of a sample's numbers. */
 const SCALARS = [
   'tMs', 'stint', 'speedMs', 'rpm', 'gear', 'throttle', 'brake', 'clutch', 'handbrake', 'powerKw', 'torqueNm',
-  'accelMs2', 'lateralMs2', 'pitchRad', 'driftDeg', 'mapXM', 'mapZM', 'lastLapS',
+  'accelMs2', 'lateralMs2', 'pitchRad', 'driftDeg', 'mapXM', 'mapZM', 'lastLapS', 'boostPsi',
 ] as const
 const PER_WHEEL = ['slipRatio', 'slipAngle', 'wheelRadS', 'travel'] as const
 const FLOATS_PER_SAMPLE = SCALARS.length + PER_WHEEL.length * 4

@@ -33,6 +33,10 @@ const relate = (from: Packet, to: Packet): 'NEXT' | 'SKIP' | 'BREAK' => {
   return rewound ? 'BREAK' : 'SKIP'
 }
 
+/** The game sends nothing of the car from just before a race's finish until, seconds later, the packet with its time. */
+const isLateTime = (from: Packet, to: Packet) =>
+  isSameCar(from.car, to.car) && to.lapsDone === from.lapsDone + 1 && sentApartMs(from, to) > MAX_STEP_MS
+
 /**
  * Puts packets on one unbroken time line, and gives the samples that each one adds.
  * A stint's first packet is held until the next one follows on from it, which sheds stale and stray packets.
@@ -51,6 +55,12 @@ export const createSampler = (): (packet: Packet) => Sample[] => {
   }
 
   return (packet) => {
+    if (last && isLateTime(last, packet)) {
+      // Only the time is real, so the lap ends where the car was last seen.
+      const finish = { ...keep(last, MIN_STEP_MS), lastLapS: packet.motion.lastLapS }
+      last = undefined
+      return [finish]
+    }
     const toLast = last ? relate(last, packet) : 'BREAK'
     if (last && toLast !== 'BREAK') {
       return toLast === 'NEXT' ? [keep(packet, stepMs(last, packet))] : []

@@ -25,14 +25,15 @@ export const findLaps = (samples: Sample[]): Lap[] => {
   const laps: Lap[] = []
   let start = 0
   for (let index = 1; index < samples.length; index++) {
-    const { tMs, stint, lastLapS, mapXM, mapZM } = samples[index]
+    const { tMs, stint, lastLapS } = samples[index]
+    const before = samples[index - 1]
     if (stint !== samples[start].stint) {
       start = index
-    } else if (lastLapS > 0 && lastLapS !== samples[index - 1].lastLapS) {
+    } else if (lastLapS > 0 && lastLapS !== before.lastLapS) {
       const timeMs = Math.round(lastLapS * MS_PER_S)
       if (tMs - samples[start].tMs >= timeMs - START_SLACK_MS) {
         const lap = samples.slice(start, index + 1).filter((sample) => sample.tMs >= tMs - timeMs)
-        laps.push({ timeMs, distanceM: distanceOf(lap), lineM: [mapXM, mapZM] })
+        laps.push({ timeMs, distanceM: distanceOf(lap), lineM: [before.mapXM, before.mapZM] })
       }
       start = index
     }

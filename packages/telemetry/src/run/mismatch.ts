@@ -7,7 +7,7 @@ export type Mismatch = 'OTHER_CAR' | 'OTHER_DRIVETRAIN' | 'OTHER_PI' | 'OTHER_EN
 export interface ExpectedCar {
   /** From its pages. An ordinal belongs here only where the car list is sure of it for this game. */
   garage: { ordinal?: number, piValue?: number, drivetrain: Drivetrain }
-  /** From the packets of its latest saved run, and of its latest on this build. */
+  /** From the packets of its latest own run, and of its latest on this build. */
   lastDriven?: TelemetryCar
   lastOnBuild?: TelemetryCar
 }

@@ -1,7 +1,6 @@
 import { BIN_RPM } from '@ctc/tuning'
-import type { Drivetrain } from '@ctc/contract'
-import { groupBy, median } from 'es-toolkit'
-import { isForward } from '../live/packet'
+import { groupBy, maxBy, median, minBy } from 'es-toolkit'
+import { isForward, type TelemetryCar } from '../live/packet'
 import { createAirWatch, drivenOf, drivenSlip, isFloored, type Sample } from '../live/sample'
 import { interpolate, W_PER_KW } from '../maths'
 import { IMPACT_MS2, isSameRatio, levelAccelMs2, ratioOf, ROLLING_MS, STRAIGHT_DEG, type Readings } from './readings'
@@ -31,8 +30,15 @@ export interface Pulls {
   wheels: WheelBin[]
 }
 
-/** Boost, and the game's smoothed acceleration, take this long to recover from a lift, a shift or the limiter. */
+/** The engine, and the game's smoothed acceleration, take this long to recover from a lift, a shift or the limiter. */
 const SETTLE_MS = 400
+/** A turbo has spooled at this share of its full boost. */
+const FULL_BOOST_SHARE = 0.96
+/** It has by now from any revs, so boost that is still low is all that these revs give. */
+const SPOOL_MS = 3000
+const MIN_BOOST_PSI = 1
+/** Boost that is full only from this share of the dial, and of the highest revs driven, is a supercharger's. */
+const SUPERCHARGED = { dialShare: 0.75, revsShare: 0.9 }
 /** A soft limiter starts to take power away just short of its revs. */
 const FULL_POWER_SHARE = 0.99
 /** Lag and traction control only ever take power away, so a bin's true power is in its upper part. */
@@ -56,18 +62,32 @@ export const driveShareOf = ({ powerKw, rpm, clutch, gear }: Sample, engine: Eng
   return engine.length > 0 ? Math.min(1, powerKw / powerAt(engine, Math.max(1, rpm))) : 1
 }
 
-const cleanSamples = (samples: Sample[], drivetrain: Drivetrain, { ratios, limiterRpm = Infinity }: Readings) => {
+/** The boost that a pull must wait for. A centrifugal supercharger has none: it follows the revs, with no lag. */
+const spooledPsiOf = (samples: Sample[], maxRpm: number) => {
+  const floored = samples.filter((sample) => isFloored(sample) && sample.boostPsi > MIN_BOOST_PSI)
+  const fullPsi = (maxBy(floored, ({ boostPsi }) => boostPsi)?.boostPsi ?? 0) * FULL_BOOST_SHARE
+  const fullFromRpm = minBy(floored.filter(({ boostPsi }) => boostPsi >= fullPsi), ({ rpm }) => rpm)?.rpm ?? Infinity
+  const topRpm = maxBy(floored, ({ rpm }) => rpm)?.rpm ?? 0
+  return fullFromRpm < Math.max(maxRpm * SUPERCHARGED.dialShare, topRpm * SUPERCHARGED.revsShare) ? fullPsi : -Infinity
+}
+
+const cleanSamples = (samples: Sample[], { drivetrain, maxRpm }: TelemetryCar, readings: Readings) => {
+  const { ratios, limiterRpm = Infinity } = readings
   const isInAir = createAirWatch(drivetrain)
+  const spooledPsi = spooledPsiOf(samples, maxRpm)
   let upsetMs = 0
+  let hasSpooled = false
   return samples.filter((sample, index) => {
     const before = samples[index - 1] as Sample | undefined
     const pulls = !isInAir(sample) && isFloored(sample) && sample.powerKw > 0
+    hasSpooled ||= sample.boostPsi >= spooledPsi
     if (!pulls || sample.gear !== before?.gear || sample.stint !== before.stint) {
       upsetMs = sample.tMs
+      hasSpooled = false
     }
     const ratio = ratios[sample.gear]
     return (
-      sample.tMs - upsetMs >= SETTLE_MS
+      sample.tMs - upsetMs >= (hasSpooled ? SETTLE_MS : SPOOL_MS)
       && sample.speedMs > ROLLING_MS
       && sample.rpm < limiterRpm * FULL_POWER_SHARE
       && ratio !== undefined
@@ -83,9 +103,10 @@ const toEngineBin = (bin: Sample[]): EngineBin => {
   return { rpm, powerKw, count: bin.length }
 }
 
-/** Bins a run's full-throttle samples by revs, leaving out shifts, jumps, the limiter and clutch slip. */
-export const findPulls = (samples: Sample[], drivetrain: Drivetrain, readings: Readings): Pulls => {
-  const bins = Object.values(groupBy(cleanSamples(samples, drivetrain, readings), binOf))
+/** Bins a run's full-throttle samples by revs, leaving out shifts, jumps, turbo lag, the limiter and clutch slip. */
+export const findPulls = (samples: Sample[], car: TelemetryCar, readings: Readings): Pulls => {
+  const { drivetrain } = car
+  const bins = Object.values(groupBy(cleanSamples(samples, car, readings), binOf))
   const grips = (sample: Sample) =>
     drivenSlip(sample, drivetrain) < 1
     && Math.abs(sample.driftDeg) < STRAIGHT_DEG

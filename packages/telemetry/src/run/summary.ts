@@ -58,7 +58,7 @@ export function* summariseInSteps(samples: Sample[], car: TelemetryCar): Generat
   const { drivetrain } = car
   const readings = takeReadings(samples, car)
   yield
-  const pulls = findPulls(samples, drivetrain, readings)
+  const pulls = findPulls(samples, car, readings)
   yield
   const passes = findPasses(samples, drivetrain, pulls.engine)
   yield
