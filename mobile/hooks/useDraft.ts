@@ -1,5 +1,12 @@
 import { useCallback, useEffect, useMemo, useState } from 'react'
-import { type CapturedShot, type CaptureReview, type EditStamp, type OwnedCar, reviewCapture } from '@ctc/tuning'
+import {
+  type CapturedShot,
+  type CaptureReview,
+  type EditStamp,
+  nextTurn,
+  type OwnedCar,
+  reviewCapture,
+} from '@ctc/tuning'
 import { useFocusEffect } from '@react-navigation/native'
 import { usePreferences } from '@/context/PreferencesContext'
 import { useShotQueue } from '@/context/ShotQueueContext'
@@ -56,7 +63,7 @@ export const useDraft = (carId: string | undefined): Stored<OpenDraft> => {
     return {
       ...draft,
       review,
-      stamp: () => ({ atMs: Date.now(), carName: review.carName }),
+      stamp: () => ({ turn: nextTurn(draft), carName: review.carName }),
       change: (changed: Partial<DraftInput>) => {
         setChanges((before) => ({ ...before, ...changed }))
         void trySaving(() => DraftService.updateDraft(carId, changed))

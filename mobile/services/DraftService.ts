@@ -1,5 +1,5 @@
 import type { Readout } from '@ctc/contract'
-import { hasText } from '@ctc/tuning'
+import { hasText, nextTurn } from '@ctc/tuning'
 import { count, eq, sql } from 'drizzle-orm'
 import { type Database, read, write } from '@/database/connection'
 import { isWhole, requireWhole } from '@/database/jsonColumn'
@@ -20,19 +20,33 @@ export const draftIdOf = (carId: string | undefined): string => carId ?? 'new'
 export const begin = (db: Database, carId: string | undefined): Promise<unknown> =>
   db.insert(drafts).values({ id: draftIdOf(carId), carId, edits: {} }).onConflictDoNothing()
 
-type ShotRow = Omit<typeof shots.$inferInsert, 'draftId' | 'takenAtMs' | 'readAtMs'>
+/** It counts the shots of every capture, since a save can move an unread one to another. */
+const takeTurn = async (db: Database, draftId: string): Promise<number> => {
+  const row = await db.select().from(drafts).where(eq(drafts.id, draftId)).get()
+  return nextTurn({
+    edits: row && isWhole(row) ? row.edits : {},
+    choice: row?.choice,
+    answers: row?.answers ?? [],
+    shots: await db.select({ takenTurn: shots.takenTurn, readTurn: shots.readTurn }).from(shots),
+  })
+}
+
+type ShotRow = Omit<typeof shots.$inferInsert, 'draftId' | 'takenTurn' | 'readTurn' | 'takenAtMs' | 'readAtMs'>
 
 /** Puts shots that were given at once after all else in their capture. */
 export const fileShots = async (db: Database, carId: string | undefined, rows: ShotRow[]): Promise<void> => {
-  const [draftId, nowMs] = [draftIdOf(carId), Date.now()]
   await begin(db, carId)
-  await db.insert(shots)
-    .values(rows.map((row) => ({ ...row, draftId, takenAtMs: nowMs, readAtMs: row.readout ? nowMs : null })))
+  const draftId = draftIdOf(carId)
+  const taken = { draftId, takenTurn: await takeTurn(db, draftId), takenAtMs: Date.now() }
+  const readAlready = { readTurn: taken.takenTurn, readAtMs: taken.takenAtMs }
+  await db.insert(shots).values(rows.map((row) => ({ ...row, ...taken, ...row.readout && readAlready })))
 }
 
 /** Stores what a shot shows, as news to all that was typed so far. */
-export const fileReadout = (db: Database, { id }: Pick<StoredShot, 'id' | 'draftId'>, readout: Readout) =>
-  db.update(shots).set({ readout, readAtMs: Date.now() }).where(eq(shots.id, id))
+export const fileReadout = async (db: Database, shot: Pick<StoredShot, 'id' | 'draftId'>, readout: Readout) => {
+  const readTurn = await takeTurn(db, shot.draftId)
+  await db.update(shots).set({ readout, readTurn, readAtMs: Date.now() }).where(eq(shots.id, shot.id))
+}
 
 /** The capture in progress for a garage car, or with no id for a new car. It is blank if there is none. */
 export const loadDraft = (carId: string | undefined): Promise<Draft> => read(async (db) => {

@@ -19,7 +19,7 @@ export const findBuilds = async ({ name, candidate }: GarageService.NamedModel):
 /** Ends a capture. Shots that Review has not dealt with stay with the car, to be read and reviewed later. */
 const closeDraft = async (db: Database, draftId: string, carId: string, { used, discarded }: Reviewed) => {
   const reviewed = [...used, ...discarded].map(({ id }) => id)
-  const left = (await db.select().from(shots).where(eq(shots.draftId, draftId)).orderBy(shots.takenAtMs))
+  const left = (await db.select().from(shots).where(eq(shots.draftId, draftId)).orderBy(shots.takenTurn))
     .filter(({ id }) => !reviewed.includes(id))
   await db.delete(drafts).where(eq(drafts.id, draftId))
   if (left.length === 0) {
@@ -27,8 +27,8 @@ const closeDraft = async (db: Database, draftId: string, carId: string, { used, 
   }
   const carIs = snapshotOf((await SetupService.currentOf(db, carId)).state)
   // A page that has been shot again since is already out of date.
-  const retaken = ({ takenAtMs }: StoredShot) =>
-    used.filter((shot) => shot.takenAtMs >= takenAtMs).map(({ readout }) => readout.pageType)
+  const retaken = ({ takenTurn }: StoredShot) =>
+    used.filter((shot) => shot.takenTurn >= takenTurn).map(({ readout }) => readout.pageType)
   await DraftService.begin(db, carId)
   await db.insert(shots).values(left.map((shot) => ({
     ...shot,
@@ -46,8 +46,8 @@ export const saveCapture = async (
   into: Pick<GarageService.ConfirmedReadout, 'carId' | 'identity'>,
   review: Reviewed,
 ): Promise<string> => {
-  const photos = review.used.map(({ id, readout: { pageType }, localUri, readAtMs }) =>
-    ({ id, pageType, localUri, readAt: new Date(readAtMs) }))
+  const photos = review.used.map(({ id, readout: { pageType }, localUri, takenAtMs, readAtMs }) =>
+    ({ id, pageType, localUri, readAt: new Date(readAtMs ?? takenAtMs) }))
   const savedId = await GarageService.saveReadout(
     { ...into, readout: review.readout, photos },
     (db, carId) => closeDraft(db, DraftService.draftIdOf(draftCarId), carId, review),

@@ -25,15 +25,15 @@ export interface GatheredCar {
 /** The typed figures that bear on which photos are of the car, and on whether it is stock. */
 const REVIEWED_FIGURES = ['powerKw', 'weightKg', 'frontWeightPct', 'drivetrain', 'game', 'piValue'] as const
 
-/** The files have no times, so they all count as taken at once, and the car file as typed after them. */
+/** The files' order says nothing, so they all count as taken at once, and the car file as typed after them. */
 const reviewPhotos = ({ read, refused }: PhotoBatch, { figures, gearCount }: TypedCar) => reviewCapture({
   shots: [
     ...refused.map(({ file, refusal }) => ({ id: file, readout: null, failure: { message: refusal, isFinal: true } })),
     ...read.map(({ file, readout }) => ({ id: file, readout })),
-  ].map((shot) => ({ ...shot, takenAtMs: 0, readAtMs: 0 })),
+  ].map((shot) => ({ ...shot, takenTurn: 0, readTurn: 0 })),
   edits: mapValues(
     { ...pick(figures, REVIEWED_FIGURES), ...gearCount && { gearCount } },
-    (text) => ({ text, atMs: 1 }),
+    (text) => ({ text, turn: 1 }),
   ),
   answers: [],
   unitSystem: 'metric',

@@ -14,7 +14,7 @@ const wayTo = (page: PageType, { owned, review }: OpenDraft): string => {
   if (page === 'stats' && owned) {
     return t('HINT_STATS_REFIT')
   }
-  return t(page === 'gearing' && review.partsFirst === 'stock' ? 'HINT_GEARING_STOCK' : PAGE_TEXT[page].hint)
+  return t(page === 'gearing' && review.isStock ? 'HINT_GEARING_STOCK' : PAGE_TEXT[page].hint)
 }
 
 interface GuidanceProps {

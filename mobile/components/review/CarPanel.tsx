@@ -30,8 +30,8 @@ const CarPanel = ({ draft: { review, stamp, change }, strict }: CarPanelProps) =
           key={candidate.carId}
           label={candidate.label}
           detail={t('CAR_MATCH', { percent: percentOf(candidate.score) })}
-          checked={candidate === listed}
-          onPress={() => change({ choice: { listId: candidate.carId, typedName: lastName, ...stamp() } })}
+          checked={candidate.carId === listed?.carId}
+          onPress={() => change({ choice: { listed: candidate, typedName: lastName, ...stamp() } })}
         />
       ))}
       {candidates.length > 0 && (

@@ -5,14 +5,16 @@ import { z } from 'zod'
 import { jsonColumn, spareJsonColumn } from '../jsonColumn'
 import { cars } from './cars'
 
-const stamp = z.object({ atMs: z.number(), carName: z.object({ text: z.string() }).optional() })
+const stamp = z.object({ turn: z.number(), carName: z.object({ text: z.string() }).optional() })
 
 /** A capture in progress. Each garage car can have one, and there is one more for a new car. */
 export const drafts = sqliteTable('drafts', {
   id: text().primaryKey(),
   carId: text().references(() => cars.id, { onDelete: 'cascade' }),
   edits: jsonColumn<FieldEdits>(z.record(z.string(), stamp)).notNull(),
-  choice: spareJsonColumn<CarChoice>(stamp.extend({ typedName: z.string() })),
+  choice: spareJsonColumn<CarChoice>(
+    stamp.extend({ typedName: z.string(), listed: readoutSchema.shape.candidates.element.optional() }),
+  ),
   answers: spareJsonColumn<ShotAnswer[]>(z.array(stamp.extend({ kind: z.string(), shotId: z.string() }))),
 })
 
@@ -35,6 +37,9 @@ export const shots = sqliteTable('shots', {
   isOpening: integer({ mode: 'boolean' }).notNull().default(false),
   readout: spareJsonColumn<Readout>(readoutSchema),
   carWas: spareJsonColumn<CarSnapshot>(z.record(z.string(), z.string())),
+  takenTurn: integer().notNull(),
+  readTurn: integer(),
+  /** The times are only ever shown. The turns give the order. */
   takenAtMs: integer().notNull(),
   readAtMs: integer(),
 })

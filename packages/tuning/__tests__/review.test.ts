@@ -28,12 +28,12 @@ const gearing = (ratios: any[], gearList: object, from = 1) => page('gearing', {
   ...Object.fromEntries(ratios.map((ratio, index) => [`gear${from + index}`, ratio])),
 }, GR86, { gearList })
 
-/** Reviews readouts or whole shots. Shot "0" is taken and read at 10 ms, "1" at 20 ms, and so on. */
+/** Reviews readouts or whole shots. Shot "0" is taken and read at turn 10, "1" at turn 20, and so on. */
 const review = (given: any[], more: any = {}) => reviewCapture({
   shots: given.map((each, index) => ({
     id: String(index),
-    takenAtMs: 10 * index + 10,
-    readAtMs: 10 * index + 10,
+    takenTurn: 10 * index + 10,
+    readTurn: 10 * index + 10,
     ...each.pageType ? { readout: each } : { readout: null, ...each },
   })),
   edits: {},
@@ -47,11 +47,11 @@ const told = ({ problems }: Review) => problems.map(({ kind, shot }) => `${shot.
 const valueOf = ({ readout: { fields } }: Review, field: string) => fields[field]?.value
 const rowOf = ({ toCheck, others }: Review, field: string) => [...toCheck, ...others].find((row) => row.field === field)
 const asked = ({ toCheck }: Review) => toCheck.map(({ field, state }) => `${field} ${state}`)
-const answer = (kind: string, shotId: string, atMs = 100) =>
-  ({ kind, shotId, atMs, carName: { text: GR86.label, listId: GR86.carId } })
+const answer = (kind: string, shotId: string, turn = 100) =>
+  ({ kind, shotId, turn, carName: { text: GR86.label, listId: GR86.carId } })
 const choice = (shotId: string, overId: string) => ({ ...answer('disagrees', shotId), overId })
-const typed = (values: object, atMs: number, more = {}) =>
-  Object.fromEntries(Object.entries(values).map(([field, text]) => [field, { text, atMs, ...more }]))
+const typed = (values: object, turn: number, more = {}) =>
+  Object.fromEntries(Object.entries(values).map(([field, text]) => [field, { text, turn, ...more }]))
 
 const SETUP = setupOf(gameCar({ piValue: 703, piClass: 'S1' }))
 const OWNED = { name: { text: GR86.label, listId: GR86.carId }, setup: SETUP }
@@ -228,7 +228,7 @@ describe('two shots of a page', () => {
   })
 
   test('picked at once, they are asked about, since their order says nothing', () => {
-    const shots = [stats(), bars(20, 30), bars(25, 30)].map((each) => ({ readout: each, takenAtMs: 1 }))
+    const shots = [stats(), bars(20, 30), bars(25, 30)].map((each) => ({ readout: each, takenTurn: 1 }))
     expect(told(review(shots))).toEqual(['1 disagrees'])
     const chosen = review(shots, { answers: [choice('1', '2')] })
     expect([chosen.isClear, valueOf(chosen, 'antirollFront')]).toEqual([true, 20])
@@ -236,7 +236,7 @@ describe('two shots of a page', () => {
 
   test('picked at once, a blurred one whose knob is elsewhere is not overruled unasked', () => {
     const pair = (position: number) => [bars(blurred(48, { position }), 30), bars({ value: 20, position: 0.3 }, 30)]
-      .map((each) => ({ readout: each, takenAtMs: 1 }))
+      .map((each) => ({ readout: each, takenTurn: 1 }))
     expect([told(review(pair(0.7))), told(review(pair(0.3)))]).toEqual([['0 disagrees'], []])
   })
 
@@ -404,14 +404,30 @@ describe('edits', () => {
   })
 
   test('a shot that is read late questions what was typed from it', () => {
-    const result = review([{ readout: stats(), readAtMs: 99 }], {
+    const result = review([{ readout: stats(), readTurn: 99 }], {
       edits: typed({ weightKg: '1048', powerKw: '270' }, 50),
     })
     expect(asked(result)).toEqual(['weightKg doubtful'])
   })
 
+  test('the same digits in another unit are another value, and the photo’s is offered', () => {
+    const inKg = stats({ weightKg: { value: 1218, printed: { value: 1218, unit: 'kg' } } })
+    const result = review([{ readout: inKg, readTurn: 99 }], { edits: typed({ weightKg: '1218' }, 50, { unit: 'lb' }) })
+    expect(result.toCheck).toMatchObject([{ unit: 'lb', state: 'doubtful', photoShows: { text: '1218', unit: 'kg' } }])
+  })
+
+  test.each([
+    ['part of its name', { typedName: 'civic' }, CIVIC],
+    ['another listed car', { typedName: 'su', listed: SUPRA, game: 'fh6' }, CIVIC],
+    ['a name of their own', { typedName: 'Daily' }, undefined],
+    ['“none of these”, with the match in view', { typedName: 'civic', carName: review([stats({}, CIVIC)]).carName }],
+  ])('a sure match that is read after the player gave %s', (...[, given, chosen]) => {
+    const result = review([{ readout: stats({}, CIVIC), readTurn: 99 }], { choice: { ...given, turn: 50 } })
+    expect(result.readout.listed).toBe(chosen)
+  })
+
   test('what was typed before any shot is left out, until the player says that it is the same car', () => {
-    const before = { edits: typed({ antirollFront: '12' }, 1), choice: { typedName: 'Project car', atMs: 1 } }
+    const before = { edits: typed({ antirollFront: '12' }, 1), choice: { typedName: 'Project car', turn: 1 } }
     const fresh = review([stats()], before)
     expect([told(fresh), valueOf(fresh, 'antirollFront'), fresh.readout.listed]).toEqual([
       ['0 typedBefore'],
@@ -433,13 +449,35 @@ describe('edits', () => {
   })
 })
 
+describe('a car that is picked by name', () => {
+  const IN_BOTH = { ...GR86, stock: { fh5: { ...STOCK, piValue: 648, gears: 6 }, fh6: { ...STOCK, electric: true } } }
+  const picked = { choice: { typedName: 'gr', listed: IN_BOTH, game: 'fh6', turn: 1 } }
+  const figuresOf = (result: Review) => result.toCheck.map(({ text, state }) => `${text} ${state}`)
+
+  test('has its stock figures, game, PI and gearbox, marked as stock', () => {
+    expect(figuresOf(review([], picked)))
+      .toEqual(['228 stock', '2811 stock', '53 stock', 'RWD stock', 'fh6 stock', '551 stock', '1 stock'])
+  })
+
+  test('takes corrections, and the other game’s PI with that game', () => {
+    expect(figuresOf(review([], { ...picked, edits: typed({ powerKw: '300', game: 'fh5' }, 2) })))
+      .toEqual(['300 entered', '2811 stock', '53 stock', 'RWD stock', 'fh5 entered', '648 stock', '6 stock'])
+  })
+
+  test('gives way to a photo, and fills no gap in one that shows it built', () => {
+    expect(asked(review([stats({ weightKg: undefined })], picked))).toEqual(['weightKg blank'])
+    const choice = { ...picked.choice, turn: 99, carName: review([stats()]).carName }
+    expect(valueOf(review([bars(20, 30)], { choice }), 'weightKg')).toBeUndefined()
+  })
+})
+
 describe('the Ratings view', () => {
   const AT_STOCK = { piValue: 551, piClass: 'B' }
 
   test('is enough for a stock car, whose figures are marked as stock', () => {
     const result = review([ratings(AT_STOCK)])
     expect(asked(result)).toEqual(['powerKw stock', 'weightKg stock', 'frontWeightPct stock'])
-    expect(result).toMatchObject({ problems: [], isClear: false, partsFirst: 'stock' })
+    expect(result).toMatchObject({ problems: [], isClear: false, isStock: true })
     expect(valueOf(result, 'weightKg')).toBe(1275)
     expect(valueOf(review([ratings(AT_STOCK)], { edits: typed({ weightKg: '1200' }, 99) }), 'weightKg')).toBe(1200)
   })
@@ -455,7 +493,7 @@ describe('the Ratings view', () => {
 
   test('gives none once the player says that it is another car', () => {
     expect(
-      valueOf(review([ratings(AT_STOCK)], { choice: { typedName: 'Kit car', atMs: 99 } }), 'weightKg'),
+      valueOf(review([ratings(AT_STOCK)], { choice: { typedName: 'Kit car', turn: 99 } }), 'weightKg'),
     ).toBeUndefined()
   })
 
@@ -475,17 +513,4 @@ describe('the Ratings view', () => {
   test('asks nothing more of a garage car at its own PI', () => {
     expect(review([ratings({ tires: 'slick' })], { owned: OWNED }).isClear).toBe(true)
   })
-})
-
-test('parts come first while every tab but Tires is padlocked', () => {
-  const shots = [
-    stats(),
-    page('tires', { tirePressureFront: 30 }),
-    page('aero', {}, GR86, { locked: ['aeroFront', 'aeroRear'] }),
-  ]
-  expect([shots.slice(0, 2), shots, [...shots, bars(20, 30)]].map((some) => review(some).partsFirst)).toEqual([
-    undefined,
-    'padlocks',
-    undefined,
-  ])
 })

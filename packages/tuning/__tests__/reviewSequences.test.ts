@@ -18,7 +18,7 @@ interface PlayedShot extends CapturedShot {
   build: number
   page: Page
   /** When the game looked like this, which for a picked photo is before it was added. */
-  momentMs: number
+  moment: number
   truth: Record<string, number>
   reply: Readout
 }
@@ -54,7 +54,7 @@ const anyAction = fc.oneof(
 )
 
 const startSession = () => {
-  let nowMs = 0
+  let now = 0
   let serial = 0
   const nextValue = (field: string) => {
     serial++
@@ -64,7 +64,7 @@ const startSession = () => {
   // Every car starts at the class cap.
   const game = CARS.map(() => ({ build: 0, values: freshValues() }))
   const capture: Capture<PlayedShot> = { shots: [], edits: {}, answers: [], unitSystem: 'metric' }
-  const typedAt: { car: number, field: string, value: number, momentMs: number }[] = []
+  const typedAt: { car: number, field: string, value: number, moment: number }[] = []
 
   const photograph = (car: number, page: Page, hasHeader = true, looks: string[] = []): PlayedShot => {
     const { build, values } = game[car]
@@ -79,18 +79,18 @@ const startSession = () => {
       { ...Object.fromEntries(fields), ...rest, ...(hasHeader && { piValue: 700 + build }) },
       hasHeader ? { candidates } : {},
     )
-    nowMs++
+    now++
     return {
-      id: `shot ${nowMs}`,
+      id: `shot ${now}`,
       car,
       build,
       page,
       truth: { ...values },
       reply,
       readout: reply,
-      momentMs: nowMs,
-      takenAtMs: nowMs,
-      readAtMs: nowMs,
+      moment: now,
+      takenTurn: now,
+      readTurn: now,
     }
   }
   const change = (car: number, fields: string[]) =>
@@ -101,7 +101,7 @@ const startSession = () => {
     { type, car, page, index, changesFirst, hasHeader, looks, fate }: any,
     review: CaptureReview<PlayedShot>,
   ) => {
-    const stamp = { atMs: ++nowMs, carName: review.carName }
+    const stamp = { turn: ++now, carName: review.carName }
     const inHand = CARS.indexOf(review.carName?.listId)
     if (type === 'shoot') {
       const moved = { nothing: [], one: [oneOf(PAGES[page], index)], all: PAGES[page] }[changesFirst]
@@ -109,25 +109,25 @@ const startSession = () => {
       const failure = fate === 'waiting' ? undefined : { message: fate, isFinal: fate === 'refused' }
       capture.shots.push({
         ...photograph(car, page, hasHeader, looks),
-        ...(fate !== 'read' && { readout: null, readAtMs: null, askedPage: page, failure }),
+        ...(fate !== 'read' && { readout: null, readTurn: null, askedPage: page, failure }),
       })
     } else if (type === 'upgrade') {
       game[car] = { build: game[car].build + 1, values: freshValues() }
     } else if (type === 'pickTwo' && page !== 'stats') {
       const before = photograph(car, page)
       change(car, [oneOf(PAGES[page], index)])
-      const pair = [before, photograph(car, page)].map((shot) => ({ ...shot, takenAtMs: nowMs, readAtMs: nowMs }))
+      const pair = [before, photograph(car, page)].map((shot) => ({ ...shot, takenTurn: now, readTurn: now }))
       capture.shots.push(...index % 2 ? pair.reverse() : pair)
     } else if (type === 'type' && inHand >= 0) {
       const field = oneOf(Object.values(PAGES).flat(), index)
       const value = game[inHand].values[field]
       capture.edits[field] = { text: String(value), ...stamp }
-      typedAt.push({ car: inHand, field, value, momentMs: nowMs })
+      typedAt.push({ car: inHand, field, value, moment: now })
     } else if (type === 'remove') {
       capture.shots = capture.shots.filter((shot) => shot !== oneOf(capture.shots, index))
     } else if (type === 'readLate') {
       const shot = oneOf(capture.shots.filter((each) => !each.readout && !each.failure?.isFinal), index)
-      Object.assign(shot ?? {}, { readout: shot?.reply, readAtMs: nowMs })
+      Object.assign(shot ?? {}, { readout: shot?.reply, readTurn: now })
     } else if (type === 'answer') {
       // The player answers truthfully.
       const problem = oneOf(review.problems, index)
@@ -136,7 +136,7 @@ const startSession = () => {
       const shot
         = problem?.kind === 'otherCar' && problem.shot.page === 'stats'
           ? problem.shot
-          : ours.sort((a, b) => a.momentMs - b.momentMs).at(-1)
+          : ours.sort((a, b) => a.moment - b.moment).at(-1)
       const over
         = problem?.kind === 'disagrees' ? [problem.shot, problem.rival].find((each) => each !== shot) : undefined
       capture.answers.push(...(shot ? [{ kind: problem.kind, shotId: shot.id, overId: over?.id, ...stamp }] : []))
@@ -174,12 +174,12 @@ const expectLatestOrTold = (
     const latest = [
       ...read
         .filter((shot) => shot.car === car && shot.page === page)
-        .map(({ truth, momentMs }) => ({ value: truth[field], momentMs })),
+        .map(({ truth, moment }) => ({ value: truth[field], moment })),
       ...typedAt.filter(
-        (each) => each.car === car && each.field === field && each.momentMs === capture.edits[field].atMs,
+        (each) => each.car === car && each.field === field && each.moment === capture.edits[field].turn,
       ),
     ]
-      .sort((a, b) => a.momentMs - b.momentMs)
+      .sort((a, b) => a.moment - b.moment)
       .at(-1)
     const isTold = review.problems.some(
       (problem) =>

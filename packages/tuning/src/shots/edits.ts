@@ -26,7 +26,7 @@ import { carNameOf, namesDiffer } from './carName'
 import { pageOfField } from './fieldList'
 import { editField, withReading } from './merge'
 import { type Reading, readingIn, readingsDiffer } from './sheets'
-import { answeredAtMs } from './sorting'
+import { turnAnswered } from './sorting'
 
 export type FieldErrors = Partial<Record<FieldKey, InputError>>
 
@@ -52,15 +52,18 @@ export const editsForCar = <Shot extends CapturedShot>(
   if (owned || !shot) {
     return { edits, choice: choice ?? undefined, problems: [] }
   }
-  const isSameCar = shots.some((each) => answeredAtMs(answers, 'typedBefore', each) > 0)
-    || (!!choice && !!carName && !namesDiffer({ text: choice.typedName }, carName))
-  const isLeftOver = (stamp: EditStamp) => !stamp.carName && stamp.atMs < shots[0].takenAtMs && !isSameCar
+  const chosenName = { text: choice?.listed?.label ?? choice?.typedName.trim() ?? '', listId: choice?.listed?.carId }
+  const isChosen = !!carName && !namesDiffer(chosenName, carName)
+  const isSameCar = isChosen || shots.some((each) => turnAnswered(answers, 'typedBefore', each) > 0)
+  const isLeftOver = (stamp: EditStamp) => !stamp.carName && stamp.turn < shots[0].takenTurn && !isSameCar
   const isForOtherCar = (stamp: EditStamp) => !!stamp.carName && !!carName && namesDiffer(stamp.carName, carName)
   const isMeant = (stamp: EditStamp) => !isForOtherCar(stamp) && !isLeftOver(stamp)
-  const typed = [...Object.values(edits).filter(hasText), ...choice?.typedName.trim() ? [choice] : []]
+  const typed = [...Object.values(edits).filter(hasText), ...choice && chosenName.text ? [choice] : []]
+  // A sure match that the player had not seen outranks their stab at the list, but not a name of their own.
+  const isOutranked = carName?.listId && !choice?.carName?.listId && (chosenName.listId || isChosen || !chosenName.text)
   return {
     edits: pickBy(edits, (edit) => !!edit && isMeant(edit)),
-    choice: choice && isMeant(choice) ? choice : undefined,
+    choice: choice && isMeant(choice) && !isOutranked ? choice : undefined,
     problems: typed.some(isLeftOver) ? [{ kind: 'typedBefore', shot }] : [],
   }
 }
@@ -70,7 +73,7 @@ export const editsForCar = <Shot extends CapturedShot>(
  * very reading which they corrected. Anything else that may contradict it puts it in doubt.
  */
 const standingOf = (field: FieldKey, edit: FieldEdit, shots: ReadShot<CapturedShot>[]) => {
-  const unseen = shots.filter(({ readAtMs }) => readAtMs > edit.atMs)
+  const unseen = shots.filter(({ readTurn }) => readTurn >= edit.turn)
   const onPage = unseen.filter(({ readout }) => readout.pageType === pageOfField(field))
   if (!hasText(edit)) {
     return onPage.some(({ readout }) => readingIn(readout, field)) ? 'replaced' : 'stands'
@@ -78,7 +81,7 @@ const standingOf = (field: FieldKey, edit: FieldEdit, shots: ReadShot<CapturedSh
 
   const seen = difference(shots, unseen).flatMap(({ readout }) => readingIn(readout, field) ?? [])
   const isNews = (reading: Reading, among: Reading[]) => among.every((other) => readingsDiffer(field, other, reading))
-  const retakes = onPage.filter(({ takenAtMs }) => takenAtMs > edit.atMs)
+  const retakes = onPage.filter(({ takenTurn }) => takenTurn > edit.turn)
   const isReplaced = retakes.some(({ readout }) => {
     const reading = readingIn(readout, field)
     return reading

@@ -5,7 +5,6 @@ import type {
   CapturedShot,
   CaptureReview,
   CarChoice,
-  FieldEdits,
   MergedReadout,
   ReadShot,
   ReviewRow,
@@ -13,11 +12,11 @@ import type {
 } from './types'
 import { applyEdits, editsForCar, hasText } from './edits'
 import { gearErrors } from './gears'
-import { editField, mergeReadouts, piOf, withReading } from './merge'
+import { mergeReadouts, piOf, withReading } from './merge'
 import { blocksSave, expectedSliders, isUnanswered, rowsOf } from './rows'
 import { sheetOf, SPECS } from './sheets'
 import {
-  answeredAtMs,
+  turnAnswered,
   sortByAge,
   sortByAgreement,
   sortByBuild,
@@ -25,7 +24,7 @@ import {
   sortByDrivetrain,
   sortByLooks,
 } from './sorting'
-import { partsFirstOf, stockOf } from './stock'
+import { stockOf, withStock } from './stock'
 
 const isRead = <Shot extends CapturedShot>(shot: Shot): shot is ReadShot<Shot> => shot.readout !== null
 
@@ -74,26 +73,10 @@ const chooseCar = (
   if (owned?.name.listId) {
     return { listed: candidates.find(({ carId }) => carId === owned.name.listId) }
   }
-  return !owned && (candidates.length === 0 || (choice && !choice.listId))
-    ? { listed: undefined, typedName: choice?.typedName ?? fields.name?.value ?? '' }
-    : { listed: candidates.find(({ carId }) => carId === choice?.listId) ?? listed }
-}
-
-/** Ratings has no power or weight, so a stock car's come from the lists. A garage car at its own PI has its own. */
-const withStockFigures = (
-  readout: MergedReadout,
-  edits: FieldEdits,
-  stats: ReadShot<unknown>[],
-  { owned }: Capture,
-) => {
-  const isNeeded
-    = stats.length > 0
-      && stats.every((shot) => shot.readout.panel === 'ratings')
-      && readout.fields.piValue?.value !== owned?.setup.car.piValue
-  const stock = isNeeded ? stockOf(readout) : undefined
-  return SPECS
-    .filter((field) => stock?.[field] && edits[field]?.text === undefined)
-    .reduce((filled, field) => editField(filled, field, stock?.[field]), readout)
+  if (owned || choice?.listed || (!choice && candidates.length > 0)) {
+    return { listed: choice?.listed ?? listed }
+  }
+  return { listed: undefined, typedName: choice?.typedName ?? fields.name?.value ?? '' }
 }
 
 /** A value and its knob together place a slider's ends, which a misread value would put anywhere. */
@@ -119,7 +102,7 @@ const shortcomings = <Shot extends CapturedShot>(
   const newestBadge = last(used.filter(({ readout }) => piOf(readout) !== undefined))
   const [piValue, knownPi] = [newestBadge && piOf(newestBadge.readout), owned?.setup.car.piValue]
   const isNewBuild = stats.length === 0 && knownPi !== undefined && piValue !== knownPi
-    && !used.some((shot) => piOf(shot.readout) === piValue && answeredAtMs(answers, 'newBuild', shot) > 0)
+    && !used.some((shot) => piOf(shot.readout) === piValue && turnAnswered(answers, 'newBuild', shot) > 0)
 
   return used.flatMap((shot): ShotProblem<Shot>[] => {
     if (shot === last(stats) && lacksSpecs && stats.every(({ readout }) => readout.panel === 'ratings')) {
@@ -143,7 +126,7 @@ export const reviewCapture = <Shot extends CapturedShot>(capture: Capture<Shot>)
   const merged = withKnownGearbox(mergeShots(used), capture)
   const { listed, typedName } = chooseCar(merged, choice, capture)
   const { readout: typed, standing, errors } = applyEdits({ ...merged, listed }, edits, used)
-  const edited = withStockFigures(typed, standing, shotsOf('stats', used), capture)
+  const edited = withStock(typed, shotsOf('stats', used), { owned, choice, edits: standing })
 
   const allErrors = { ...gearErrors(merged, edited, owned?.setup), ...pickBy(errors, isNotNil) }
   const sources = { capture, used, merged, edited, edits: standing, errors: allErrors }
@@ -174,7 +157,7 @@ export const reviewCapture = <Shot extends CapturedShot>(capture: Capture<Shot>)
     edits,
     choice,
     typedName,
-    partsFirst: !owned && merged.pages.includes('stats') ? partsFirstOf(edited) : undefined,
+    isStock: stockOf(edited) !== undefined,
     isClear: used.length > 0
       && waiting.length + problems.length === 0
       && Boolean(owned ?? listed ?? typedName?.trim())

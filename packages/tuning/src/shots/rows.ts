@@ -113,12 +113,16 @@ const rowOf = <Shot extends CapturedShot>(
   const unit = unitOf(field, page, sources)
   // Merging copies some readings, but never their boxes.
   const source = read?.box && used.find(({ readout }) => readout.fields[field]?.box === read.box)
+  const state = stateOf(field, sources)
+  const isContradicted = state === 'doubtful' && hasText(edits[field])
+  const readUnit = isContradicted ? unitOf(field, page, { ...sources, edits: {} }) : undefined
   return {
     field,
     page,
     unit,
+    photoShows: isContradicted && read ? { text: textOf(field, read.value, readUnit), unit: readUnit } : undefined,
     text: String(edits[field]?.text ?? (reading ? textOf(field, reading.value, unit) : '')),
-    state: stateOf(field, sources),
+    state,
     isTyped: hasText(edits[field]),
     confidence: read?.confidence,
     required: !capture.owned && (NEEDED_FIGURES.includes(field) || field === 'game'),
@@ -144,6 +148,7 @@ export const rowsOf = <Shot extends CapturedShot>(
   const isToCheck = ({ field, state }: ReviewRow) =>
     (merged.fields[field] ? !isTrusted(merged.fields[field]) : expected.includes(field))
     || state === 'doubtful'
+    || state === 'stock'
     || edits[field]?.wasAsked === true
 
   const rows = PAGE_TYPES.flatMap((page) => fieldsOn(page).map((field) => rowOf(field, page, sources))).filter(isListed)

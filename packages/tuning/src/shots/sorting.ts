@@ -28,8 +28,8 @@ const answerOf = (answers: ShotAnswer[], kind: ProblemKind, { id }: CapturedShot
   last(answers.filter((answer) => answer.kind === kind && answer.shotId === id))
 
 /** When the player last said to use a shot in spite of a kind of problem, or 0. */
-export const answeredAtMs = (answers: ShotAnswer[], kind: ProblemKind, shot: CapturedShot): number =>
-  answerOf(answers, kind, shot)?.atMs ?? 0
+export const turnAnswered = (answers: ShotAnswer[], kind: ProblemKind, shot: CapturedShot): number =>
+  answerOf(answers, kind, shot)?.turn ?? 0
 
 const isStats = ({ readout }: ReadShot<unknown>) => readout.pageType === 'stats'
 
@@ -55,13 +55,13 @@ export const sortByCar = <Shot extends CapturedShot>(
 ): Sorted<Shot> & { carName?: CarName } => {
   const named = shots.flatMap((shot) => {
     const name = carNameOf(shot.readout)
-    return name ? { ...shot, name, chosenAtMs: answeredAtMs(answers, 'otherCar', shot) } : []
+    return name ? { ...shot, name, chosenTurn: turnAnswered(answers, 'otherCar', shot) } : []
   })
   const support = memoize(
     (name: CarName) => named.filter((other) => !namesDiffer(name, other.name)).length,
     { getCacheKey: ({ text }) => text },
   )
-  const best = (some: typeof named) => last(sortBy(some, ['chosenAtMs', ({ name }) => support(name)]))?.name
+  const best = (some: typeof named) => last(sortBy(some, ['chosenTurn', ({ name }) => support(name)]))?.name
 
   const base = owned?.name ?? best(statsOrAll(named))
   const fits = (name: CarName) => !base || !namesDiffer(base, name)
@@ -72,7 +72,7 @@ export const sortByCar = <Shot extends CapturedShot>(
     const saidOf = answerOf(answers, 'otherCar', shot)?.carName
     return owned ?? (!isStats(shot) && saidOf && base && !namesDiffer(saidOf, base))
   }
-  const alias = best(named.filter((shot) => shot.chosenAtMs > 0 && isSameCar(shot)))
+  const alias = best(named.filter((shot) => shot.chosenTurn > 0 && isSameCar(shot)))
   const isOurs = (name: CarName) =>
     (fits(name) && !(sureName && namesDiffer(sureName, name))) || (alias && !namesDiffer(alias, name))
 
@@ -135,16 +135,16 @@ export const sortByBuild = <Shot extends CapturedShot>(
 ): Sorted<Shot> => {
   const badged = shots.filter(({ readout }) => piOf(readout) !== undefined)
   // A stats page that the player chose counts as taken at that moment.
-  const timeOf = (shot: ReadShot<Shot>) =>
-    Math.max(shot.takenAtMs, isStats(shot) ? answeredAtMs(answers, 'otherBuild', shot) : 0)
+  const turnOf = (shot: ReadShot<Shot>) =>
+    Math.max(shot.takenTurn, isStats(shot) ? turnAnswered(answers, 'otherBuild', shot) : 0)
   const newest = last(sortBy(statsOrAll(badged), [
-    timeOf,
+    turnOf,
     (shot) => badged.filter(({ readout }) => piOf(readout) === piOf(shot.readout)).length,
   ]))
   const accepted = [newest && piOf(newest.readout), typedPi]
   return sift(shots, (shot) => {
     const piValue = piOf(shot.readout)
-    const isVouchedFor = !isStats(shot) && newest && answeredAtMs(answers, 'otherBuild', shot) > timeOf(newest)
+    const isVouchedFor = !isStats(shot) && newest && turnAnswered(answers, 'otherBuild', shot) > turnOf(newest)
     return piValue === undefined || accepted.includes(piValue) || isVouchedFor
       ? undefined
       : { kind: 'otherBuild', shot, piValue }
@@ -162,7 +162,7 @@ export const sortByDrivetrain = <Shot extends CapturedShot>(
     const misfits = slidersShown(shot.readout).some(
       (field) => SLIDERS[field].page === 'diff' && !sliders.includes(field),
     )
-    return misfits && !answeredAtMs(answers, 'otherDrivetrain', shot) ? { kind: 'otherDrivetrain', shot } : undefined
+    return misfits && !turnAnswered(answers, 'otherDrivetrain', shot) ? { kind: 'otherDrivetrain', shot } : undefined
   })
 }
 
@@ -174,10 +174,10 @@ const rivalsOf = <Shot extends CapturedShot>(shot: ReadShot<Shot>, earlier: Read
     ({ readout }) => isTrusted(readout.fields[field]) || readout.locked.some((locked) => locked === field),
   ))
   return onPage.filter((other) => {
-    const isRetaken = isNamed(other) && isNamed(shot) && other.takenAtMs < shot.takenAtMs
+    const isRetaken = isNamed(other) && isNamed(shot) && other.takenTurn < shot.takenTurn
     const standing = isNamed(other) ? facts.filter((field) => lastSureOf(field) === other) : facts
     // Of photos given at once, a blurred one may be the newer, whatever its place among them.
-    const mayBeNewer = other.takenAtMs === shot.takenAtMs
+    const mayBeNewer = other.takenTurn === shot.takenTurn
       && facts.some((field) => !isTrusted(other.readout.fields[field]) && knobMoved(other.readout, shot.readout, field))
     return mayBeNewer || (!isRetaken && sheetsDiffer(other.readout, shot.readout, standing))
   })

@@ -5,6 +5,7 @@ import type {
   FieldKey,
   Fields,
   FigureUnit,
+  Game,
   NumberField,
   PageType,
   Readout,
@@ -56,18 +57,18 @@ export interface CapturedShot {
   /** The page that it was shot for. One of several photos that were picked at once has none. */
   askedPage?: PageType | null
   failure?: ShotFailure
-  /** Photos that were given at once share this time, since their order says nothing. */
-  takenAtMs: number
-  readAtMs: number | null
+  /** See `nextTurn`. Photos that were given at once share theirs, since their order says nothing. */
+  takenTurn: number
+  readTurn: number | null
   /** The garage car when the shot was filed under it. */
   carWas?: CarSnapshot | null
 }
 
-export type ReadShot<Shot> = Shot & { readout: Readout, readAtMs: number }
+export type ReadShot<Shot> = Shot & { readout: Readout, readTurn: number }
 
 /** When the player typed, chose or answered a thing, and which car the shots then showed. */
 export interface EditStamp {
-  atMs: number
+  turn: number
   carName?: CarName
 }
 
@@ -82,9 +83,11 @@ export interface FieldEdit extends EditStamp {
 
 export type FieldEdits = Partial<Record<FieldKey, FieldEdit>>
 
-/** The candidate that the player chose, or with no `listId`, the name that they typed. */
+/** The listed car that the player chose, or else the name that they typed. */
 export interface CarChoice extends EditStamp {
-  listId?: string
+  listed?: Candidate
+  /** Set if it was picked by name, as that game sells it. */
+  game?: Game
   typedName: string
 }
 
@@ -153,6 +156,8 @@ export interface ReviewRow<Shot = CapturedShot> {
   state: 'blank' | 'locked' | 'doubtful' | 'trusted' | 'stock' | 'entered'
   /** The text is the player's. */
   isTyped: boolean
+  /** What a later photo shows in place of the player's text. */
+  photoShows?: Pick<ReviewRow, 'text' | 'unit'>
   /** The reader's, if it read the field. */
   confidence?: number
   /** The car cannot be saved without it. */
@@ -186,8 +191,8 @@ export interface CaptureReview<Shot = CapturedShot> {
   choice?: CarChoice
   /** The name to save, if no listed car is chosen. */
   typedName?: string
-  /** Why a new car's tabs are better shot once its parts are on, which would reset them. */
-  partsFirst?: 'stock' | 'padlocks'
+  /** It has the PI and the drivetrain that it is sold with. */
+  isStock: boolean
   /** Every shot is read and used, and nothing is left to ask. */
   isClear: boolean
 }
