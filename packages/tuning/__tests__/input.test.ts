@@ -216,3 +216,7 @@ describe('a typed car’s gears and kept sliders', () => {
     expect([gearCount, stock]).toEqual([8, { gears: 8 }])
   })
 })
+
+test('a typed name is one line, with no control characters', () => {
+  expect(parseCar({ name: '\u001b[2JMy\r\nHuracán 🏁' }).figures.name).toBe('[2JMy Huracán 🏁')
+})

@@ -70,9 +70,9 @@ export const typedChoice = <T extends string>(choices: readonly T[]) =>
     return choice ?? refuse(context, 'INPUT_NOT_A_CHOICE', { choices: choices.join(', ') })
   })
 
-/** Text that is not blank. */
+/** One line that is not blank. It holds no control character, which a terminal would obey. */
 export const typedText = z.unknown().transform((raw, context) =>
-  typeof raw === 'string' && !isBlank(raw) ? raw.trim() : refuse(context, 'INPUT_MISSING'))
+  (typeof raw === 'string' && raw.replace(/[^ -~\u00a0-\uffff]+/g, ' ').trim()) || refuse(context, 'INPUT_MISSING'))
 
 /**
  * An object whose keys are matched as choices are. A null, which a tune prints for what it does not know, is the same
