@@ -47,6 +47,9 @@ test('a whole tune is set tab by tab on a small phone, then the car is swiped aw
   for (let left = tabs; left > 0; left--) {
     await page.getByText(new RegExp(`^${left} tabs? left$`)).waitFor()
     expect(await poorControls(page)).toEqual([])
+    while (await page.getByText('more below').isVisible()) {
+      await tap(page, 'Set in game')
+    }
     await tap(page, 'Set in game')
   }
   await page.getByText(/^Every tab is set/).waitFor()

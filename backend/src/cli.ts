@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { InputError, TUNE_STYLES } from '@ctc/tuning'
-import { Command, CommanderError } from 'commander'
+import { Command, CommanderError, Option } from 'commander'
 import { tune } from '@/terminal/tuneCommand'
 import { UsageError } from '@/utils/UsageError'
 import { watchOutput } from '@/utils/watchOutput'
@@ -21,6 +21,7 @@ program.command('tune')
   .option('--car <file>', 'a JSON file with the car\'s figures and values, which win over the photos')
   .option('--metric', 'use metric units where the photos and the file show none')
   .option('--json', 'print JSON in place of the table')
+  .addOption(new Option('--sheet', 'print every value and part, to paste into Discord or a forum').conflicts('json'))
   .action(tune)
 
 // These two load their code when they run, so that a typed car's tune waits for neither the reader nor the server.

@@ -1,3 +1,4 @@
+import { Share } from 'react-native'
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import * as PlanService from '@/services/PlanService'
 import { openApp, press, settle } from './support/app'
@@ -26,6 +27,18 @@ test('the sheet holds every change and is remembered, and Undo takes back only w
   await press('Undo')
   await screen.findByRole('button', { name: 'All set in game' })
   expect(await currentValues(carId)).toEqual(withTiresSet)
+})
+
+test('the sheet shares every value, also those that are set already', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' })
+  const carId = await openPlan()
+  await PlanService.dispatch(carId, { type: 'allSet' })
+  await goTo('Setup')
+  await press('Sheet')
+  await press('Share as text')
+
+  const { caster } = await currentValues(carId)
+  expect(share.mock.calls[0][0].message).toMatch(new RegExp(`${CAR_NAME}.*Balanced.*B 554.*Caster +${caster}`, 's'))
 })
 
 test('while rows are below the screen, Set in game shows them and records nothing, on each tab anew', async () => {

@@ -1,3 +1,4 @@
+import { Share } from 'react-native'
 import { File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
@@ -7,4 +8,10 @@ export const shareZip = (name: string, bytes: Uint8Array<ArrayBuffer>): Promise<
   file.create({ overwrite: true })
   file.write(bytes)
   return shareAsync(file.uri, { mimeType: 'application/zip' })
+}
+
+/** Hands text to the share sheet. */
+export const shareText = async (message: string): Promise<'shared' | 'copied'> => {
+  await Share.share({ message })
+  return 'shared'
 }

@@ -4,3 +4,9 @@ export const shareZip = (name: string, bytes: Uint8Array<ArrayBuffer>): Promise<
   Object.assign(document.createElement('a'), { href, download: name }).click()
   return Promise.resolve()
 }
+
+/** Puts text on the clipboard. */
+export const shareText = async (message: string): Promise<'copied'> => {
+  await navigator.clipboard.writeText(message)
+  return 'copied'
+}

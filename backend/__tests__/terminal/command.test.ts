@@ -58,6 +58,11 @@ describe('with a typed car', () => {
     expect(stdout).toContain('Required parts')
   })
 
+  test('--sheet prints the text to share, and nothing else', () => {
+    const { stdout } = run(['--style', 'drift', '--car', 'car.json', '--sheet'])
+    expect(stdout).toMatch(/^```\n.*\nStyle: Drift\n.*\nAccel +- +100%\n.*\n```\n$/s)
+  })
+
   test('the JSON has the published shape', () => {
     const { car, values, ranges, changes, parts } = tuneOf(
       '--style',

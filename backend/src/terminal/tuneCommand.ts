@@ -1,4 +1,4 @@
-import { generateTune, keptValue, parseCar, parseStyle, type TuneOptions } from '@ctc/tuning'
+import { generateTune, keptValue, parseCar, parseStyle, sharedText, type TuneOptions } from '@ctc/tuning'
 import { SAMPLES_DIR } from '@/paths'
 import { readCarFile } from '@/terminal/carFile'
 import { gatherCar } from '@/terminal/gatherCar'
@@ -15,6 +15,7 @@ interface TuneFlags {
   car?: string
   metric?: boolean
   json?: boolean
+  sheet?: boolean
 }
 
 const readBatch = async (inputs: string[]): Promise<PhotoBatch> => {
@@ -50,9 +51,11 @@ export const tune = async (photos: string[], flags: TuneFlags): Promise<void> =>
   }
   const result = generateTune(car.setup, options)
 
-  if (flags.json) {
+  if (flags.json || flags.sheet) {
     car.warnings.forEach((warning) => console.error(warning))
-    console.log(JSON.stringify(tuneJson(car, result), null, 2))
+    console.log(flags.sheet
+      ? sharedText({ name: car.label, ...style, setup: car.setup, tune: result })
+      : JSON.stringify(tuneJson(car, result), null, 2))
   } else {
     console.log(tuneText(car, options, result))
   }

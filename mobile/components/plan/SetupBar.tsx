@@ -7,6 +7,7 @@ import { colors, space } from '@/config/theme.config'
 import type { SetupTabs } from '@/hooks/useSetupTabs'
 import { t } from '@/lang/i18n'
 import type { CarPlan } from '@/services/PlanService'
+import ShareTune from './ShareTune'
 import { targetName } from './targetName'
 
 interface SetupBarProps extends CarPlan {
@@ -15,7 +16,7 @@ interface SetupBarProps extends CarPlan {
 
 /** The game's tabs or the sheet's name, and the switch between the two views. */
 const SetupBar = (props: SetupBarProps) => {
-  const { all, open, showsSheet, select, toggleSheet } = props.tabs
+  const { car, setup: { style, stripM }, view, tabs: { all, open, showsSheet, select, toggleSheet } } = props
 
   return (
     <View style={styles.bar}>
@@ -34,6 +35,7 @@ const SetupBar = (props: SetupBarProps) => {
               />
             )}
       </View>
+      {showsSheet && <ShareTune {...view} car={car} style={style} stripM={stripM} color={colors.primaryText} />}
       <View style={styles.switch}>
         <ActionButton
           small

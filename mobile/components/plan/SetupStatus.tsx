@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { textKey } from '@ctc/tuning'
+import { partsToFit, textKey } from '@ctc/tuning'
 import WaitingShots from '@/components/capture/WaitingShots'
 import AppText from '@/components/ui/AppText'
 import EmptyState from '@/components/ui/EmptyState'
@@ -9,7 +9,6 @@ import type { SetupTabs } from '@/hooks/useSetupTabs'
 import { t } from '@/lang/i18n'
 import type { CarPlan } from '@/services/PlanService'
 import { tabsText } from '@/utils/runText'
-import { partsToFit } from './partsToFit'
 import { targetName } from './targetName'
 
 const TAB_STATES = { toSet: 'SETUP_GAME_PATH', set: 'SETUP_TAB_SET', untouched: 'SETUP_TAB_UNTOUCHED' } as const
@@ -22,7 +21,7 @@ interface SetupStatusProps extends CarPlan {
 const SetupStatus = (props: SetupStatusProps) => {
   const { car, view: { tune, notPutBack }, tabs: { open, left, showsSheet, isFirstView } } = props
   const isOver = left.length === 0
-  const count = partsToFit(tune).length
+  const count = partsToFit(tune.parts).length
   const obstacles = [
     ...count > 0 ? [t(isOver ? 'SETUP_PARTS_LEFT' : 'SETUP_PARTS_MISSING', { count })] : [],
     ...notPutBack.length > 0 ? [t('SETUP_OWN_STAYS', { tabs: tabsText(notPutBack) })] : [],

@@ -29,9 +29,13 @@ export const evidentlyHas = (setup: SetupState, key: PartKey): boolean => {
   return !opened.some((field) => setup.locked.includes(field)) && shownBy.some((field) => isOpen(setup, field))
 }
 
+/** The needed parts that are neither ticked nor skipped. */
+export const partsToFit = (parts: PartAdvice[]): PartKey[] =>
+  parts.filter(({ kind, state }) => kind === 'required' && state === 'open').map(({ part }) => part)
+
 /** The sliders that a tune must leave alone: padlocked ones, and unseen ones that no part of car or plan opens. */
 export const closedSliders = (setup: SetupState, parts: PartAdvice[]): SliderKey[] => {
-  const toBuy = parts.filter(({ kind, state }) => kind === 'required' && state === 'open').map(({ part }) => part)
+  const toBuy = partsToFit(parts)
   const awaitsSwap = toBuy.some((key) => PARTS[key].drivetrain)
   const opening = [...toBuy, ...(Object.keys(PARTS) as PartKey[]).filter((key) => evidentlyHas(setup, key))]
   return slidersOf('AWD', gearCountOf(setup)).filter((field) =>

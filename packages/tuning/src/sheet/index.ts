@@ -1,1 +1,2 @@
 export { type SheetLine, sheetLines, shortKnobText } from './lines'
+export { type SharedTune, sharedText } from './sharedText'

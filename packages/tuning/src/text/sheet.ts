@@ -20,7 +20,7 @@ export const SHEET_TEXT = {
   SHEET_R: 'R',
   SHEET_FIGURES: '%{hp} hp (%{kw} kW), %{lb} lb (%{kg} kg)',
   SHEET_LAYOUT: '%{drivetrain}, %{percent}% front',
-  SHEET_BEFORE_PARTS: 'Class and figures are before the parts.',
+  SHEET_BEFORE_PARTS: 'The parts may change class and figures.',
   SHEET_STYLE: 'Style: %{style}',
   SHEET_STRIP: 'Style: %{style}, %{stripM} m',
   SHEET_TIRES: 'Tire compound: %{compound}',

@@ -1,0 +1,99 @@
+import { KG_PER_LB, KW_PER_HP, SLIDER_KEYS, type SliderKey, TUNING_PAGES } from '@ctc/contract'
+import { compact } from 'es-toolkit'
+import { partsToFit } from '../parts/evidence'
+import type { PartKey } from '../parts/partKey'
+import { hasOldFigures } from '../setup/build'
+import { settingOf } from '../setup/fixedValues'
+import type { SetupState } from '../setup/types'
+import type { TuneStyle } from '../styles/names'
+import { english, textKey, type Translate } from '../text/english'
+import { formatValue, noteText } from '../text/format'
+import type { Tune } from '../types'
+import { sheetLines, shortKnobText } from './lines'
+import { sharedParts } from './sharedParts'
+
+/** Discord and forums print what is between two of these as it is, in columns. */
+const FENCE = '```'
+const NO_VALUE = '-'
+
+export interface SharedTune {
+  name: string
+  /** Null for a setup that is no style's. */
+  style: TuneStyle | null
+  stripM?: number | null
+  setup: SetupState
+  /** The tune for that setup. Without one, the setup's own values are shared. */
+  tune?: Tune
+}
+
+type Settings = Tune['settings']
+
+/** A typed name can neither end the fence, nor start a line, nor steer a terminal. */
+const plainName = (name: string): string =>
+  name.replace(/[\s\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu, ' ').replaceAll('`', '\'').trim()
+
+const carLines = ({ name, style, stripM, setup }: SharedTune, lacksParts: boolean, t: Translate): string[] => {
+  const { car: { powerKw, weightKg, frontWeightPct, drivetrain, game, piClass, piValue }, tires } = setup
+  const [hp, kw, lb, kg] = [powerKw / KW_PER_HP, powerKw, weightKg / KG_PER_LB, weightKg].map(Math.round)
+  const layout = t('SHEET_LAYOUT', { drivetrain, percent: frontWeightPct })
+  return compact([
+    plainName(name),
+    style && t(stripM ? 'SHEET_STRIP' : 'SHEET_STYLE', { style: t(textKey('STYLE', style)), stripM: stripM ?? '' }),
+    compact([game.toUpperCase(), compact([piClass, piValue]).join(' '), layout]).join(', '),
+    t('SHEET_FIGURES', { hp, kw, lb, kg }),
+    (lacksParts || hasOldFigures(setup)) && t('SHEET_BEFORE_PARTS'),
+    tires && t('SHEET_TIRES', { compound: t(textKey('COMPOUND', tires)) }),
+  ])
+}
+
+/** Only a tune knows how much power a slide needs. */
+const partName = (part: PartKey, tune: Tune | undefined, t: Translate): string => {
+  const params = tune?.parts.find((advice) => advice.part === part)?.params
+  return t(textKey('PART', part === 'driftPower' && !params ? 'enginePower' : part), params)
+}
+
+const settingsOf = (setup: SetupState): Settings =>
+  Object.fromEntries(SLIDER_KEYS.map((field) => [field, settingOf(setup, field) ?? setup.unconfirmed[field]]))
+
+const cellText = (field: SliderKey, setting: Settings[SliderKey], t: Translate): string => {
+  if (setting?.value !== undefined) {
+    return formatValue(field, setting.value, setting.unit, t)
+  }
+  if (setting?.position !== undefined) {
+    return shortKnobText(setting.position, t)
+  }
+  return setting ? t('SHEET_BY_GRAPH') : NO_VALUE
+}
+
+/** A block for each tab, with their columns in line. */
+const tabBlocks = (settings: Settings, sliders: SliderKey[], t: Translate): string[][] => {
+  const tabs = TUNING_PAGES.flatMap((page) => {
+    const lines = sheetLines(page, sliders)
+    const ends = lines.some(({ fields }) => fields.length > 1) ? [t('SHEET_F'), t('SHEET_R')] : []
+    const rows = lines.map(({ label, fields }) =>
+      [t(label), ...fields.map((field) => cellText(field, settings[field], t))])
+    const notes = lines.flatMap(({ fields }) => settings[fields[0]]?.instruction?.note ?? [])
+    return rows.length > 0 ? [{ rows: [[t(textKey('PAGE', page)).toUpperCase(), ...ends], ...rows], notes }] : []
+  })
+  const widths = [0, 1].map((column) =>
+    Math.max(...tabs.flatMap(({ rows }) => rows.map((cells) => cells.at(column)?.length ?? 0))))
+  return tabs.map(({ rows, notes }) => [
+    ...rows.map((cells) => cells.map((cell, column) => cell.padEnd(widths.at(column) ?? 0)).join('  ').trimEnd()),
+    ...notes.map((note) => noteText(note, t)),
+  ])
+}
+
+/** A whole tune as text to paste, with every value and part, since it is for another player's car. */
+export const sharedText = (shared: SharedTune, t: Translate = english): string => {
+  const { style, setup, tune } = shared
+  const settings = tune?.settings ?? settingsOf(setup)
+  const sliders = SLIDER_KEYS.filter((field) => settings[field])
+  const toFit = tune ? partsToFit(tune.parts) : []
+  const parts = sharedParts(setup, style, sliders, toFit).map((part) => partName(part, tune, t))
+  const blocks = [
+    carLines(shared, toFit.length > 0, t),
+    ...parts.length > 0 ? [[t('SHEET_PARTS').toUpperCase(), ...parts]] : [],
+    ...tabBlocks(settings, sliders, t),
+  ]
+  return [FENCE, blocks.map((lines) => lines.join('\n')).join('\n\n'), FENCE].join('\n')
+}
