@@ -13,7 +13,8 @@ let lastTap: (TappedControl & { x: number, y: number, atMs: number }) | undefine
  * button, or another screen, under the finger. Keys and screen readers press at no point, and always count.
  */
 export const acceptTap = (control: TappedControl, event?: GestureResponderEvent): boolean => {
-  if (event?.nativeEvent.pageX === undefined) {
+  // A browser hands over a key press bare, with no `nativeEvent`.
+  if (event?.nativeEvent?.pageX === undefined) {
     return true
   }
   // The touch's own time, since the first tap's work may have kept the second waiting.
