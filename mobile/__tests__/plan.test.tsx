@@ -1,5 +1,5 @@
 import { SLIDERS, toSi } from '@ctc/contract'
-import { gearRatios } from '@ctc/tuning'
+import { gearRatios, isSameBuild } from '@ctc/tuning'
 import { screen, waitFor, within } from '@testing-library/react-native'
 import { omit } from 'es-toolkit'
 import { write } from '@/database/connection'
@@ -142,7 +142,7 @@ test('a locked slider gets no change until its part is ticked, and unticking los
   await goTo('Setup')
   await openTab('Antiroll Bars')
   expect(within(screen.getByTestId('change-antirollFront')).queryByTestId('from')).toBeNull()
-  expect((await PlanService.load(carId)).setup.buildId).not.toBe(before.buildId)
+  expect(isSameBuild((await PlanService.load(carId)).setup.state, before.state)).toBe(false)
 
   await goTo('Parts')
   await press(/front anti-?roll/i, 'checkbox')
@@ -267,18 +267,20 @@ test('a pin with a slip is questioned, and can be edited and cleared', async () 
   await inRow('Front ride height', 'Pin range')
 })
 
-test('what runs measured reaches the tune, and retires when shots show another gearbox', async () => {
+test('what runs measured reaches the tune, and retires when shots show another engine', async () => {
   const carId = await addCar()
   const load = async () => {
-    const { setup, view: { tune: { values } } } = await PlanService.load(carId)
-    return { buildId: setup.buildId, topRatio: values.finalDrive * gearRatios(values).at(-1) }
+    const { plan, view: { tune: { values } } } = await PlanService.load(carId)
+    return { setupId: plan.versions[0].id, topRatio: values.finalDrive * gearRatios(values).at(-1) }
   }
   const before = await load()
   const engineFacts = { limiterRpm: 8000, speedPerRatioMs: toSi(565, 'mph') * 1.2 }
-  await write((db) => db.insert(dynoCurves).values({ carId, buildId: before.buildId, engineFacts }))
+  await write((db) => db.insert(dynoCurves).values({ carId, setupId: before.setupId, engineFacts }))
   expect((await load()).topRatio / before.topRatio).toBeCloseTo(1.2, 1)
 
   await addCar({ carId, values: omit(VALUES, ['gear5', 'gear6']) })
+  expect((await PlanService.load(carId)).context.engine).toEqual(engineFacts)
+  await addCar({ carId, figures: { powerKw: 400 } })
   expect((await PlanService.load(carId)).context.engine).toBeUndefined()
 })
 
@@ -301,5 +303,5 @@ test('a damaged plan starts again from the car\'s figures, and its versions stay
   await waitFor(async () => expect(await currentValues(carId)).toEqual({}))
   const { plan, setup } = await PlanService.load(carId)
   expect(plan.versions).toHaveLength(1)
-  expect(setup.buildId).not.toBe(plan.versions[0].buildId)
+  expect(setup.state.car).toEqual(plan.versions[0].state.car)
 })

@@ -1,4 +1,8 @@
 import { slidersOn } from '@ctc/contract'
+import { hasOldFigures, isSameBuild } from '@ctc/tuning'
+import * as ChallengeService from '@/services/ChallengeService'
+import * as FeelService from '@/services/FeelService'
+import * as HistoryService from '@/services/HistoryService'
 import * as PlanService from '@/services/PlanService'
 import * as VersionService from '@/services/VersionService'
 import { firstColumn, restoreDump, runDump, upgrade } from './support/dumps'
@@ -43,9 +47,10 @@ test('gears that were set on a tab that was never shot are no longer current, an
 
 test('a ticked swap keeps its pin and its tab, and can be unticked', async () => {
   const car = await upgraded('Swapped')
-  expect(car.setup.state).toMatchObject({ car: { drivetrain: 'RWD' }, build: { pinned: { aeroFront: {} } } })
+  expect(car.setup.state).toMatchObject({ car: { drivetrain: 'RWD' }, measured: { pinned: { aeroFront: {} } } })
   expect(tabsSet(car)).toEqual(['diff'])
 
+  await after(car, { type: 'tabUndone', page: 'diff' })
   const unticked = await after(car, { type: 'partUnticked', part: 'rwdSwap' })
   expect([unticked.car.drivetrain, unticked.setup.state.values.diffFrontAccel]).toEqual(['FWD', 30])
   expect(car.plan.versions[0].state.car.drivetrain).toBe('FWD')
@@ -57,7 +62,7 @@ test('half-set advice is still to set, and each build keeps what was measured on
   expect(car.view.tune.values.tirePressureRear).toBe(27.5)
   expect(car.setup.state.values.tirePressureRear).toBe(27.5)
   expect(car.context.engine.limiterRpm).toBe(8200)
-  expect(car.plan.versions.map(({ buildId }) => buildId === car.setup.buildId)).toEqual([false, true, true])
+  expect(car.plan.versions.map(({ state }) => isSameBuild(state, car.setup.state))).toEqual([false, true, true])
 })
 
 test('a plan whose changes are damaged falls back to what was in the game', async () => {
@@ -70,4 +75,44 @@ test('a damaged version costs neither its car nor its other versions', async () 
   const car = await upgraded('Advised', 'UPDATE setups SET state = \'{"car\', "values" = \'\' WHERE version = 1')
   expect([car.damaged, car.plan.versions].map((some) => some.map(({ version }) => version))).toEqual([[1], [2, 3]])
   expect(car.setup.state.values.caster).toBe(4)
+})
+
+describe('format 2', () => {
+  const upgradedM3 = async (change = '') => {
+    restoreDump(2)
+    rawDatabase().exec(change)
+    await upgrade()
+    return PlanService.load(idOf('2005 BMW M3'))
+  }
+
+  test('keeps each run, curve and saved Lunch Run on its build', async () => {
+    const car = await upgradedM3()
+    const runsOn = async ({ setup }) => (await HistoryService.runsOf(setup)).map(({ id }) => id)
+    expect(await runsOn(car)).toEqual(firstColumn(`SELECT id FROM runs WHERE carId = '${car.car.id}'`))
+    expect([car.context.engine.launchGripG.toFixed(2), hasOldFigures(car.plan.versions[1].state)])
+      .toEqual(['1.10', true])
+    expect((await ChallengeService.open({ carId: car.car.id, date: '2030-05-17' })).saved).toHaveLength(1)
+    expect((await after(car, { type: 'runStarted' })).plan.versions.map(({ style }) => style))
+      .toEqual([null, 'dragCustom', 'dragCustom'])
+
+    const unticked = await after(car, { type: 'partUnticked', part: 'dragTires' })
+    expect([await runsOn(unticked), unticked.context.engine.launchGripG]).toEqual([[], undefined])
+    expect([car, unticked].map(({ view }) => view.tune.values.finalDrive === 3.9)).toEqual([true, false])
+  })
+
+  test('makes requests of fixes by feel, which their opposite still takes back', async () => {
+    const { car, plan, view } = await upgradedM3()
+    expect(plan.own).toEqual({ antirollFront: { value: 5 } })
+    expect(view.tune.values).toMatchObject({ tirePressureRear: 17, gear1: 3.93 })
+    expect((await FeelService.list(car.id)).slice(0, 2).map(({ kind }) => kind)).toEqual(['waiting', 'cancels'])
+  })
+
+  test('keeps a deleted version deleted, and a forgotten slider unknown', async () => {
+    const { plan, damaged, setup } = await upgradedM3(`
+      UPDATE setups SET state = 'deleted' WHERE version = 1;
+      UPDATE plans
+      SET game = json_insert(game, '$.steps[#]', json('{"type":"forget","fields":["caster","springRear"]}'))`)
+    expect([plan.versions.map(({ version }) => version), damaged]).toEqual([[2, 3], []])
+    expect(Object.keys({ ...setup.state.values, ...setup.state.unconfirmed }).join()).not.toMatch(/caster|springRear/)
+  })
 })

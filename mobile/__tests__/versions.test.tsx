@@ -1,9 +1,10 @@
 import { GEAR_KEYS, TUNING_PAGES } from '@ctc/contract'
 import { mergeReadouts } from '@ctc/tuning'
-import { screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { omit } from 'es-toolkit'
 import * as GarageService from '@/services/GarageService'
 import * as PlanService from '@/services/PlanService'
+import * as RunService from '@/services/RunService'
 import { addDrivenCar, addRun, openApp, passDatagrams, press } from './drive/support'
 import { addCar, CAR_NAME, VALUES } from './support/cars'
 import { firstColumn } from './support/dumps'
@@ -21,7 +22,8 @@ test('an earlier version opens in Setup as current → its values, and is in the
   await setTabs(carId)
   const tuned = await currentValues(carId)
   await press('Setup versions')
-  expect(await screen.findByRole('button', { name: 'In the game now' })).toHaveTextContent(/^Balanced tune[^,]/)
+  expect(await screen.findByRole('button', { name: 'In the game now' }))
+    .toHaveTextContent(/^Balanced · B 554.*The whole tune/s)
   await press('Version 1')
   await press('Put this version back')
 
@@ -32,7 +34,80 @@ test('an earlier version opens in Setup as current → its values, and is in the
   expect(await currentValues(carId)).toEqual(VALUES)
   await press('Setup versions')
   expect(await screen.findByRole('button', { name: 'Version 1' })).toHaveTextContent(/In the game now/)
-  expect(screen.getByRole('button', { name: 'Version 2' })).toHaveTextContent(/^Balanced tune/)
+  expect(screen.getByRole('button', { name: 'Version 2' })).toHaveTextContent(/^Balanced · B 554/)
+})
+
+/** Version 2 is a road tune, and the car has since been swapped and tuned for dirt. */
+const openRoadVersion = async () => {
+  const carId = await openPlan()
+  for (const event of [
+    { type: 'styleChosen', style: 'handling' }, { type: 'allSet' }, { type: 'styleChosen', style: 'rally' },
+    { type: 'partsTicked', parts: ['awdSwap', 'rallyTires'] }, { type: 'allSet' },
+  ]) {
+    await PlanService.dispatch(carId, event)
+  }
+  await press('Setup versions')
+  await press('Version 2')
+  return carId
+}
+
+test('a version of another build lists its parts, and then its sliders', async () => {
+  const carId = await openRoadVersion()
+  await press('Put this version back')
+  await isAt('Setup')
+  expect(await screen.findByTestId('refit')).toHaveTextContent(/Swap back to RWD.*Take off Rally Tire.*B 554/)
+  expect(screen.queryByRole('button', { name: 'Set in game' })).toBeNull()
+
+  await press('They are fitted')
+  await press('Gearing', 'tab')
+  const { car, plan } = await PlanService.load(carId)
+  await screen.findByTestId('change-gear6')
+  expect([car.drivetrain, numberIn('gear6', 'to')]).toEqual(['RWD', plan.versions[1].state.values.gear6])
+})
+
+test('"I loaded it in the game" is one tap, with undo', async () => {
+  const carId = await openRoadVersion()
+  const dirt = await currentValues(carId)
+  await press('I loaded it in the game')
+  await screen.findByText('The car is now as it was in that version.')
+  const { plan, view } = await PlanService.load(carId)
+  expect([view.setup.values, view.tune.changes]).toEqual([plan.versions[1].state.values, []])
+
+  await press('Undo going back to the version')
+  await waitFor(async () => expect(await currentValues(carId)).toEqual(dirt))
+})
+
+test('a version can be renamed and deleted, and its runs and their curve stay', async () => {
+  const carId = await addDrivenCar()
+  await addRun(carId, passDatagrams())
+  await setTabs(carId, ['tires'])
+  await openApp()
+  await press(CAR_NAME)
+  await press('Setup versions')
+  await press('Version 1')
+  await press('Rename this version')
+  fireEvent.changeText(await screen.findByLabelText('Name'), ' Ed\'s "wet" tune ')
+  await press('Save name')
+  await screen.findAllByText('Ed\'s "wet" tune')
+
+  await press('Delete this version')
+  await press('Delete')
+  await screen.findByRole('button', { name: 'In the game now' })
+  expect(screen.queryByRole('button', { name: 'Version 1' })).toBeNull()
+  expect((await RunService.review(carId, 5)).latest.dyno).toBeDefined()
+})
+
+test('a mistyped figure that is corrected loses no curve, and a front bar loses none at all', async () => {
+  const carId = await addDrivenCar()
+  await addRun(carId, passDatagrams())
+  const factsNow = async () => (await PlanService.load(carId)).context.engine
+  const facts = await factsNow()
+  await addCar({ carId, figures: { powerKw: 30 } })
+  expect([facts.limiterRpm > 0, await factsNow()]).toEqual([true, undefined])
+
+  await addDrivenCar({ carId })
+  await PlanService.dispatch(carId, { type: 'partsTicked', parts: ['frontBar', 'widerRears'] })
+  expect(await factsNow()).toEqual(facts)
 })
 
 test('putting a version back names the tabs where the player\'s own values stand in its way', async () => {
@@ -76,8 +151,8 @@ test('a version shows the photos that it was read from, and no others', async ()
   await openApp()
   await press(CAR_NAME)
   await press('Setup versions')
-  expect(await screen.findByRole('button', { name: 'Version 2' })).toHaveTextContent(/^From photos/)
-  expect(screen.getByRole('button', { name: 'Version 1' })).toHaveTextContent(/^Typed in/)
+  expect(await screen.findByRole('button', { name: 'Version 2' })).toHaveTextContent(/From photos/)
+  expect(screen.getByRole('button', { name: 'Version 1' })).toHaveTextContent(/^Before tuning.*Typed in/s)
   await press('Version 2')
   await screen.findByRole('button', { name: /Alignment/ })
 
@@ -102,7 +177,7 @@ test('no event rewrites the version that a run was driven on', async () => {
   expect(before[0].values).toHaveLength(1)
 })
 
-test('a damaged version costs only itself, and the next takes a new number', async () => {
+test('a damaged version costs only itself, and what was on the car is recorded again', async () => {
   const carId = await addCar()
   rawDatabase().exec('UPDATE setups SET state = \'{"car":\'')
   await addCar({ carId, values: { ...VALUES, caster: 6 } })
@@ -111,14 +186,15 @@ test('a damaged version costs only itself, and the next takes a new number', asy
   await press('Setup versions')
 
   await screen.findByText(/Version 1\s+This version is damaged/)
-  await waitFor(() => expect(firstColumn('SELECT version FROM setups')).toEqual([1, 2]))
+  await waitFor(() => expect(firstColumn('SELECT version FROM setups')).toEqual([1, 2, 3]))
 })
 
 test('shots that only show more of a car are no change for the Garage to report', async () => {
   const carId = await addDrivenCar({ values: { ...omit(VALUES, ['aeroFront', 'aeroRear']), finalDrive: 3.42 } })
   const deltaAfterRun = async (gripG: number) => {
     await addRun(carId, passDatagrams({ gripG }))
-    return (await GarageService.listEntries())[0].record.deltaMs
+    const { change } = (await GarageService.listEntries())[0].record
+    return change && change.afterMs - change.beforeMs
   }
   await deltaAfterRun(1)
   await addDrivenCar({ carId })

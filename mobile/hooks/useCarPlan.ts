@@ -1,5 +1,5 @@
-import { useCallback } from 'react'
-import type { PlanEvent } from '@ctc/tuning'
+import { useCallback, useState } from 'react'
+import { dropsWaitingRequests, type PlanEvent } from '@ctc/tuning'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import type { PlanStep } from '@/database/tables/plans'
 import * as PlanService from '@/services/PlanService'
@@ -14,6 +14,8 @@ export const useCarPlan = (carId: string) => {
   const navigation = useNavigation()
   const paid = usePaidAction()
   const stored = useStored(useCallback(() => PlanService.load(carId), [carId]))
+  const [held, hold] = useState<PlanEvent>()
+  const { data } = stored
 
   const record = (event: PlanEvent) => trySaving(() => PlanService.dispatch(carId, event))
 
@@ -27,8 +29,15 @@ export const useCarPlan = (carId: string) => {
     /** For following the tune that is there, which stays free after the trial. */
     record,
     /** For whatever gives another tune. */
-    replan: (event: PlanEvent) => paid(() => record(event)),
+    replan: (event: PlanEvent) =>
+      paid(() => data && dropsWaitingRequests(data.plan, data.view, event) ? hold(event) : record(event)),
   }
 
-  return { ...stored, actions }
+  /** Set while an event waits for the player's word that it may drop requests. */
+  const answerDrop = held && ((drops: boolean) => {
+    hold(undefined)
+    return drops && record(held)
+  })
+
+  return { ...stored, actions, answerDrop }
 }

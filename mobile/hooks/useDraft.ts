@@ -14,7 +14,7 @@ import type { DraftInput, StoredShot } from '@/database/tables/drafts'
 import * as DraftService from '@/services/DraftService'
 import * as GarageService from '@/services/GarageService'
 import * as PhotoService from '@/services/PhotoService'
-import type { CarWithSetup } from '@/services/SetupService'
+import type { CarWithSetup } from '@/services/PlanStoreService'
 import { trySaving } from '@/utils/toasts'
 import { type Stored, useStored } from './useStored'
 

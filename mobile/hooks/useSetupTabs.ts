@@ -1,22 +1,20 @@
 import { useState } from 'react'
 import type { TuningPage } from '@ctc/contract'
-import { pickBy } from 'es-toolkit'
 import { usePreferences } from '@/context/PreferencesContext'
 import type { CarPlan } from '@/services/PlanService'
 
 export type SetupTabs = ReturnType<typeof useSetupTabs>
 
 /** Setup's tabs, and which one is open: the player's pick, else the first that is not set, with advice coming first. */
-export const useSetupTabs = ({ view: { tabs }, plan: { target, own } }: CarPlan) => {
+export const useSetupTabs = ({ view: { tabs }, plan: { target } }: CarPlan) => {
   const { showsSheet, update } = usePreferences()
   const [lastPick, setPick] = useState<{ page?: TuningPage, firstPage?: TuningPage, targetKey: string }>()
   // Another target is gone through from its first tab.
-  const advised = { ...target.requested, ...pickBy(own, (fixed) => fixed?.reason !== undefined) }
-  const targetKey = JSON.stringify([target, advised])
+  const targetKey = JSON.stringify(target)
   const pick = lastPick?.targetKey === targetKey ? lastPick : undefined
   const left = tabs.filter(({ status }) => status === 'toSet')
   const open = tabs.find(({ page }) => page === pick?.page)
-    ?? left.find(({ changes }) => changes.some(({ field }) => advised[field]))
+    ?? left.find(({ changes }) => changes.some(({ field }) => target.requested[field]))
     ?? left.at(0)
     ?? tabs.at(-1)
   const firstPage = pick?.firstPage ?? open?.page

@@ -20,7 +20,7 @@ const LunchRunScreen = ({ route: { params: { carId } } }: ScreenPropsOf<'LunchRu
   if (data && 'challenge' in data) {
     const { challenge } = data
     // Other terms start the form and the strip afresh.
-    const key = [challenge.date, challenge.buildId, challenge.runIds].join()
+    const key = [challenge.date, challenge.runIds].join()
     return <DailyChallenge key={key} day={data} onHoldDate={holdDate} />
   }
   return (

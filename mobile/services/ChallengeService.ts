@@ -2,8 +2,10 @@ import {
   buildDouble, type CarHistory, type Challenge, createChallenge, type Gap, isWorthSaving, passToSave, proofOf,
   type RunRecord, runsOfLatestCar, type SavedPass, shortOfProofM, shownRuns,
 } from '@ctc/telemetry'
-import { type Gearing, type PlanState, type Proposal, proposalStatus } from '@ctc/tuning'
-import { and, desc, eq, gt, isNotNull, isNull, or } from 'drizzle-orm'
+import {
+  buildOf, currentSetup, type Gearing, type PlanState, type Proposal, proposalStatus, stillHolds,
+} from '@ctc/tuning'
+import { and, desc, eq, gt, inArray, isNotNull, isNull, or } from 'drizzle-orm'
 import { isEqual, isSubset, pick } from 'es-toolkit'
 import pLimit from 'p-limit'
 import { type Database, read, write } from '@/database/connection'
@@ -11,11 +13,11 @@ import { challenges, type StoredChallenge } from '@/database/tables/challenges'
 import { yieldToScreen } from '@/utils/longMaths'
 import * as HistoryService from './HistoryService'
 import * as PlanService from './PlanService'
+import * as PlanStoreService from './PlanStoreService'
 
 const DAYS_SHOWN = 5
 
 type Day = Pick<StoredChallenge, 'carId' | 'date'>
-type Build = Pick<StoredChallenge, 'carId' | 'buildId'>
 
 export type DayChallenge = StoredChallenge & { terms: Challenge }
 export type SavedSetup = Pick<StoredChallenge, 'date' | 'savedSetupId' | 'provenRunId' | 'provenMs'> & SavedPass
@@ -47,21 +49,22 @@ const inTurn = pLimit(1)
 
 const isDay = ({ carId, date }: Day) => and(eq(challenges.carId, carId), eq(challenges.date, date))
 
-const savedSetups = async ({ carId, buildId }: Build): Promise<SavedSetup[]> => {
+const savedSetups = async ({ carId, state }: PlanStoreService.OnBuild): Promise<SavedSetup[]> => {
+  const alike = await read((db) => PlanStoreService.versionIds(db, carId, (then) => stillHolds('pass', then, state)))
   const { date, saved, savedSetupId, provenRunId, provenMs } = challenges
   const rows = await read((db) => db
     .select({ date, saved, savedSetupId, provenRunId, provenMs })
     .from(challenges)
-    .where(and(eq(challenges.carId, carId), eq(challenges.buildId, buildId), isNotNull(saved)))
+    .where(and(eq(challenges.carId, carId), or(isNull(savedSetupId), inArray(savedSetupId, alike)), isNotNull(saved)))
     .orderBy(desc(date)))
   return rows.flatMap(({ saved, ...row }) => saved ? { ...row, ...saved } : [])
 }
 
-const unsavedWins = async ({ carId, buildId }: Build): Promise<Win[]> => {
+const unsavedWins = async ({ carId }: PlanStoreService.OnBuild): Promise<Win[]> => {
   const played = await read((db) => db
     .select()
     .from(challenges)
-    .where(and(eq(challenges.carId, carId), eq(challenges.buildId, buildId), isNotNull(challenges.bestMs)))
+    .where(and(eq(challenges.carId, carId), isNotNull(challenges.bestMs)))
     .orderBy(desc(challenges.date)))
   return played.flatMap((row) => {
     const { terms, bestMs: timeMs, bestGearing: gearing, saved } = row
@@ -76,11 +79,10 @@ const runIdsOf = ({ runs }: CarHistory) => runsOfLatestCar(runs).map(({ id }) =>
 /** A day's terms fall when a run that they came from is gone or has given way to others. */
 const stillStands = ({ runIds }: StoredChallenge, history: CarHistory) => runIds && isSubset(runIdsOf(history), runIds)
 
-const findOrSet = async (day: Day, buildId: string, history: CarHistory) => {
+const findOrSet = async (day: Day, history: CarHistory) => {
   const [stored]: (StoredChallenge | undefined)[] = await read((db) => db.select().from(challenges).where(isDay(day)))
-  const ofBuild = stored?.buildId === buildId ? stored : undefined
-  if (ofBuild?.terms && stillStands(ofBuild, history)) {
-    return { ...ofBuild, terms: ofBuild.terms }
+  if (stored?.terms && stillStands(stored, history)) {
+    return { ...stored, terms: stored.terms }
   }
   const { double, gap } = buildDouble(history)
   if (!double) {
@@ -88,7 +90,7 @@ const findOrSet = async (day: Day, buildId: string, history: CarHistory) => {
   }
   await yieldToScreen()
   const fresh: DayChallenge = {
-    ...ofBuild ?? { ...day, ...NO_PROOF, buildId, saved: null, savedSetupId: null },
+    ...stored ?? { ...day, ...NO_PROOF, saved: null, savedSetupId: null },
     terms: createChallenge(double, day.date),
     runIds: runIdsOf(history),
     bestMs: null,
@@ -103,7 +105,7 @@ const findOrSet = async (day: Day, buildId: string, history: CarHistory) => {
 export const open = (day: Day): Promise<LunchDay | Gap> => inTurn(async () => {
   const { setup, plan } = await PlanService.openExisting(day.carId)
   const history = await HistoryService.historyOf(setup, shownRuns(await HistoryService.runsOf(setup)))
-  const challenge = await findOrSet(day, setup.buildId, history)
+  const challenge = await findOrSet(day, history)
   if ('key' in challenge) {
     return challenge
   }
@@ -126,20 +128,21 @@ export const recordAttempt = (day: Day, timeMs: number, gearing: Gearing) => wri
 export const wouldReplace = ({ challenge: { saved }, gearing }: Win): boolean =>
   saved !== null && !isEqual(saved.gearing, gearing)
 
-const proposalOf = ({ challenge: { buildId, terms }, gearing }: Win): Proposal =>
-  ({ source: 'lunchRun', buildId, values: pick(gearing, terms.gearbox.open), units: {} })
+const proposalOf = ({ challenge: { terms }, gearing }: Win, plan: PlanState): Proposal =>
+  ({ source: 'lunchRun', build: buildOf(currentSetup(plan)), values: pick(gearing, terms.gearbox.open), units: {} })
 
 /** Whether a value that the player keeps would turn a win's gears into a gearbox that was never raced. */
-export const isKeptOut = (win: Win, plan: PlanState): boolean => proposalStatus(plan, proposalOf(win)) === 'kept'
+export const isKeptOut = (win: Win, plan: PlanState): boolean => proposalStatus(plan, proposalOf(win, plan)) === 'kept'
 
 /** Adds the gears of a win to what is still to set. The same gears again keep their proof and their best time. */
-export const saveSetup = (challenge: DayChallenge, gearing: Gearing, timeMs: number, demo = false) => {
+export const saveSetup = async (challenge: DayChallenge, gearing: Gearing, timeMs: number, demo = false) => {
   const win = { challenge, gearing, timeMs }
   const before = wouldReplace(win) ? null : challenge.saved
   const saved = before
     ? { ...before, virtualMs: Math.min(before.virtualMs, timeMs) }
     : passToSave(challenge.terms, gearing, timeMs, Date.now())
-  return PlanService.propose(challenge.carId, { ...proposalOf(win), demo }, async (db, { plan, version }) => {
+  const proposal = proposalOf(win, (await PlanService.openExisting(challenge.carId)).plan)
+  return PlanService.propose(challenge.carId, { ...proposal, demo }, async (db, { plan, version }) => {
     if (!isKeptOut(win, plan)) {
       const savedSetupId = version?.id ?? null
       await db.update(challenges).set({ saved, savedSetupId, ...!before && NO_PROOF }).where(isDay(challenge))
@@ -148,7 +151,7 @@ export const saveSetup = (challenge: DayChallenge, gearing: Gearing, timeMs: num
 }
 
 /** Works out which of a build's runs prove its saved setups, and gives the function that stores that. */
-export const findProofs = async (build: Build, runs: RunRecord[]) => {
+export const findProofs = async (build: PlanStoreService.OnBuild, runs: RunRecord[]) => {
   const proofs = (await savedSetups(build))
     .map((saved) => ({ date: saved.date, proof: proofOf(saved, runs) ?? NO_PROOF }))
   return async (db: Database) => {
@@ -159,7 +162,7 @@ export const findProofs = async (build: Build, runs: RunRecord[]) => {
 }
 
 /** What a run did for its build's saved setups, if anything. */
-export const newsOf = async (build: Build, run: RunRecord): Promise<ProofNews | undefined> =>
+export const newsOf = async (build: PlanStoreService.OnBuild, run: RunRecord): Promise<ProofNews | undefined> =>
   (await savedSetups(build)).flatMap((saved): ProofNews | [] => {
     const { provenRunId, provenMs, virtualMs, stripM } = saved
     if (provenRunId) {

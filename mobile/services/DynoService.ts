@@ -1,25 +1,32 @@
 import { asSet, type Dyno, measureDyno, measureEngine, type RunRecord, shownRuns } from '@ctc/telemetry'
-import type { EngineFacts, SetupState } from '@ctc/tuning'
-import { and, eq } from 'drizzle-orm'
+import { type EngineFacts, engineFactsFor, type SetupState, stillHolds } from '@ctc/tuning'
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm'
 import type { Database } from '@/database/connection'
+import { isWhole } from '@/database/jsonColumn'
 import { dynoCurves } from '@/database/tables/dynoCurves'
+import { type Setup, setups } from '@/database/tables/setups'
+import type { OnBuild } from './PlanStoreService'
 
-type Build = Pick<typeof dynoCurves.$inferSelect, 'carId' | 'buildId'>
 type Measured = Pick<typeof dynoCurves.$inferSelect, 'engineFacts' | 'dyno'>
 
-const isBuild = (carId: string, buildId: string) => and(eq(dynoCurves.carId, carId), eq(dynoCurves.buildId, buildId))
-
-/** What the player's own runs measured on a build, for its tune. */
-export const engineFactsOf = async (db: Database, carId: string, buildId: string): Promise<EngineFacts | undefined> => {
-  const [stored] = await db.select({ facts: dynoCurves.engineFacts }).from(dynoCurves).where(isBuild(carId, buildId))
-  return stored?.facts ?? undefined
+/** A car's curves, each with the setup that it was measured on, oldest first. */
+const curvesOf = async (db: Database, carId: string) => {
+  const rows = await db
+    .select({ ...getTableColumns(dynoCurves), state: setups.state })
+    .from(dynoCurves)
+    .innerJoin(setups, eq(setups.id, dynoCurves.setupId))
+    .where(eq(setups.carId, carId))
+    .orderBy(sql`${dynoCurves}.rowid`)
+  return rows.filter(isWhole)
 }
 
-/** The curves of a build. */
-export const dynoOf = async (db: Database, { carId, buildId }: Build): Promise<Dyno | undefined> => {
-  const [stored] = await db.select({ dyno: dynoCurves.dyno }).from(dynoCurves).where(isBuild(carId, buildId))
-  return stored?.dyno ?? undefined
-}
+/** What the player's own runs measured, as far as it holds for a build. */
+export const engineFactsOf = async (db: Database, { carId, state }: OnBuild): Promise<EngineFacts | undefined> =>
+  engineFactsFor(state, (await curvesOf(db, carId)).map((row) => ({ state: row.state, facts: row.engineFacts ?? {} })))
+
+/** The latest curves of a build's engine. */
+export const dynoOf = async (db: Database, { carId, state }: OnBuild): Promise<Dyno | undefined> =>
+  (await curvesOf(db, carId)).flatMap((row) => stillHolds('curve', row.state, state) ? row.dyno ?? [] : []).at(-1)
 
 /** Measures a build afresh from its runs, after one was added or deleted. */
 export const measure = (state: SetupState, runs: RunRecord[]): Measured => ({
@@ -27,8 +34,9 @@ export const measure = (state: SetupState, runs: RunRecord[]): Measured => ({
   dyno: measureDyno(shownRuns(runs).map(({ summary }) => summary), state.car.weightKg) ?? null,
 })
 
-/** Replaces what is stored for a build. */
-export const store = (db: Database, { carId, buildId }: Build, measured: Measured) => db
-  .insert(dynoCurves)
-  .values({ carId, buildId, ...measured })
-  .onConflictDoUpdate({ target: [dynoCurves.carId, dynoCurves.buildId], set: measured })
+/** Replaces what was stored from the same runs. */
+export const store = async (db: Database, { id, carId, state }: OnBuild & Pick<Setup, 'id'>, measured: Measured) => {
+  const replaced = (await curvesOf(db, carId)).filter((row) => stillHolds('pass', row.state, state))
+  await db.delete(dynoCurves).where(inArray(dynoCurves.setupId, replaced.map(({ setupId }) => setupId)))
+  await db.insert(dynoCurves).values({ carId, setupId: id, ...measured })
+}

@@ -12,11 +12,8 @@ export const list = async (carId: string): Promise<FeelAnswer[]> => {
     .map((complaint) => fixByFeel(complaint, plan, stored?.fixes ?? [], context.unitSystem))
 }
 
-/** Makes a complaint's change the player's own, and opens the plan at Setup. */
-export const take = async (carId: string, { keep, release, fixes }: FeelAnswer): Promise<void> => {
-  if (release.length > 0) {
-    await PlanService.dispatch(carId, { type: 'released', fields: release })
-  }
-  await PlanService.dispatchToSetup(carId, { type: 'kept', values: keep }, (db) =>
+/** Adds a complaint's change to what is still to set. */
+export const take = async (carId: string, { requested, fixes }: FeelAnswer): Promise<void> => {
+  await PlanService.dispatchToSetup(carId, { type: 'felt', requested }, (db) =>
     db.insert(feelFixes).values({ carId, fixes }).onConflictDoUpdate({ target: feelFixes.carId, set: { fixes } }))
 }

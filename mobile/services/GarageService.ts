@@ -19,7 +19,7 @@ import { newId } from '@/utils/newId'
 import * as PlanService from './PlanService'
 import * as PreferencesService from './PreferencesService'
 import * as HistoryService from './HistoryService'
-import * as SetupService from './SetupService'
+import * as PlanStoreService from './PlanStoreService'
 
 /** Which car it is: one from the reader's list, or only a typed name. */
 export interface NamedModel {
@@ -78,12 +78,12 @@ export const saveReadout = async (
   }
   const { unitSystem } = await PreferencesService.load()
   const context = PlanService.eventContext({ unitSystem })
-  const plan = startPlan(confirmSetup(listed).setup, context)
+  const plan = startPlan(confirmSetup(listed), context)
   await write(async (db) => {
     await db
       .insert(cars)
-      .values({ id: carId, gameCarName: name, ...SetupService.figuresOf(plan), createdAt: context.now })
-    await SetupService.savePlan(db, carId, plan, 0)
+      .values({ id: carId, gameCarName: name, ...PlanStoreService.figuresOf(plan), createdAt: context.now })
+    await PlanStoreService.savePlan(db, carId, plan, [])
     await storeTheRest(db, plan.versions[0])
   })
   return carId
@@ -94,20 +94,20 @@ export const rename = (carId: string, nickname: string) =>
   write((db) => db.update(cars).set({ nickname: nickname.trim() || null }).where(eq(cars.id, carId)))
 
 /** A car with its current setup. */
-export const loadCar = (carId: string): Promise<SetupService.CarWithSetup | undefined> =>
-  read((db) => SetupService.findCar(db, carId))
+export const loadCar = (carId: string): Promise<PlanStoreService.CarWithSetup | undefined> =>
+  read((db) => PlanStoreService.findCar(db, carId))
 
 /** Every car, newest first. */
 export const listCars = (): Promise<GarageCar[]> => read((db) => db.select().from(cars).orderBy(desc(cars.createdAt)))
 
-/** What the Garage's cards show, newest first. */
+/** What the Garage's cards show, with the car last worked on first. */
 export const listEntries = async (): Promise<GarageListing[]> => {
   const { rows, records } = await read(async (db) => ({
     rows: await db
       .select({ car: cars, style: plans.style, game: plans.game })
       .from(cars)
       .innerJoin(plans, eq(plans.carId, cars.id))
-      .orderBy(desc(cars.createdAt)),
+      .orderBy(desc(cars.workedAt), desc(cars.createdAt)),
     records: await HistoryService.recordsByCar(db),
   }))
   return rows.map(({ car, style, game }) => ({

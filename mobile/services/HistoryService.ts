@@ -1,7 +1,8 @@
 import {
   asSet, type CarHistory, type Progress, progressOf, type RunRecord, shownRuns, withStandings,
 } from '@ctc/telemetry'
-import { and, eq, or, type SQL, sql } from 'drizzle-orm'
+import { stillHolds } from '@ctc/tuning'
+import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit'
 import { type Database, read } from '@/database/connection'
 import { DAMAGED, isWhole } from '@/database/jsonColumn'
@@ -9,7 +10,7 @@ import { cars } from '@/database/tables/cars'
 import { runs } from '@/database/tables/runs'
 import { setups } from '@/database/tables/setups'
 import * as PreferencesService from './PreferencesService'
-import type { CarSetup } from './SetupService'
+import * as PlanStoreService from './PlanStoreService'
 
 export interface CarRecord extends Progress {
   /** The times come from the demo drive. */
@@ -25,7 +26,7 @@ const entriesByCar = async (db: Database, condition?: SQL) => {
   const { id, carId, demo, startedAt, drivenCar: car, resultTimeMs: timeMs, course } = runs
   const setupId = sql<string>`coalesce(${setups.sameTuneAs}, ${setups.id})`
   const rows = await db
-    .select({ id, carId, setupId, buildId: setups.buildId, demo, startedAt, car, timeMs, course, listed: cars.ordinal })
+    .select({ id, carId, setupId, versionId: setups.id, demo, startedAt, car, timeMs, course, listed: cars.ordinal })
     .from(runs)
     .innerJoin(setups, eq(setups.id, runs.setupId))
     .innerJoin(cars, eq(cars.id, runs.carId))
@@ -39,11 +40,12 @@ const entriesByCar = async (db: Database, condition?: SQL) => {
 export const entriesOf = async (db: Database, carId: string, withRunId = ''): Promise<RunEntry[]> =>
   (await entriesByCar(db, and(eq(runs.carId, carId), or(isSaved, eq(runs.id, withRunId))))).flat()
 
-/** Every saved run of a build that can be read, oldest first, with one more that is about to be saved. */
-export const runsOf = async (
-  { carId, buildId }: Pick<CarSetup, 'carId' | 'buildId'>,
-  withRunId?: string,
-): Promise<RunRecord[]> => {
+/**
+ * Every saved run that can be read and had this build's engine, drivetrain and tires, oldest first, with one more that
+ * is about to be saved.
+ */
+export const runsOf = async ({ carId, state }: PlanStoreService.OnBuild, withRunId?: string): Promise<RunRecord[]> => {
+  const alike = await read((db) => PlanStoreService.versionIds(db, carId, (then) => stillHolds('pass', then, state)))
   const { id, type, summary, verdict } = runs
   const [entries, rows] = await read(async (db) => [
     await entriesOf(db, carId, withRunId),
@@ -51,7 +53,7 @@ export const runsOf = async (
       .select({ id, type, summary, verdict, state: setups.state })
       .from(runs)
       .innerJoin(setups, eq(setups.id, runs.setupId))
-      .where(and(eq(runs.carId, carId), eq(setups.buildId, buildId))),
+      .where(inArray(runs.setupId, alike)),
   ] as const)
   const byId = new Map(rows
     // A run on a damaged version still measured the car, though on sliders that nobody knows.
@@ -67,7 +69,10 @@ export const runsOf = async (
 }
 
 /** A setup and some runs of its build, as the maths takes them. */
-export const historyOf = async ({ state, style, stripM }: CarSetup, buildRuns: RunRecord[]): Promise<CarHistory> => ({
+export const historyOf = async (
+  { state, style, stripM }: PlanStoreService.CarSetup,
+  buildRuns: RunRecord[],
+): Promise<CarHistory> => ({
   setup: asSet(state),
   style,
   stripM: stripM ?? undefined,

@@ -1,6 +1,5 @@
 import {
   applyEvent,
-  askedFor,
   blankPlan,
   blankSetup,
   currentSetup,
@@ -10,6 +9,7 @@ import {
   type PlanState,
   type PlanView,
   type Proposal,
+  requestedSetup,
   type TuneContext,
   type Version,
   viewPlan,
@@ -19,13 +19,12 @@ import pLimit from 'p-limit'
 import { type Database, read, write } from '@/database/connection'
 import { cars } from '@/database/tables/cars'
 import { PLAN_STEPS, plans, type PlanStep } from '@/database/tables/plans'
-import { setups } from '@/database/tables/setups'
 import { newId } from '@/utils/newId'
 import * as DynoService from './DynoService'
 import * as PreferencesService from './PreferencesService'
-import * as SetupService from './SetupService'
+import * as PlanStoreService from './PlanStoreService'
 
-export interface OpenPlan extends SetupService.StoredPlan {
+export interface OpenPlan extends PlanStoreService.StoredPlan {
   context: TuneContext
 }
 
@@ -49,8 +48,8 @@ const inTurn = pLimit(1)
 export const open = async (carId: string): Promise<OpenPlan | undefined> => {
   const { unitSystem } = await PreferencesService.load()
   return read(async (db) => {
-    const stored = await SetupService.findPlan(db, carId)
-    const engine = stored && await DynoService.engineFactsOf(db, carId, stored.setup.buildId)
+    const stored = await PlanStoreService.findPlan(db, carId)
+    const engine = stored && await DynoService.engineFactsOf(db, stored.setup)
     return stored && { ...stored, context: { unitSystem, engine } }
   })
 }
@@ -82,10 +81,10 @@ export const dispatch = (carId: string, event: PlanEvent, alongside?: Alongside)
   inTurn(async () => {
     const before = await openExisting(carId)
     const plan = applyEvent(before.plan, event, eventContext(before.context))
-    const setup = event.type === 'proposed' ? askedFor(plan, before.context).state : currentSetup(plan)
+    const setup = event.type === 'proposed' ? requestedSetup(plan, before.context).state : currentSetup(plan)
     const outcome = { plan, version: findVersion(plan, setup) }
     await write(async (db) => {
-      await SetupService.savePlan(db, carId, plan, before.plan.versionCount)
+      await PlanStoreService.savePlan(db, carId, plan, before.plan.versions)
       await alongside?.(db, outcome)
     })
     return outcome
@@ -120,13 +119,11 @@ export const advance = (carId: string): Promise<boolean> => write(async (db) => 
   return next === undefined
 })
 
-/** Replaces a damaged plan by one that knows only the car's figures. Its versions and runs stay, as earlier builds. */
+/** Replaces a damaged plan by one that knows only the car's figures. Its versions and runs stay. */
 export const restart = (carId: string): Promise<void> => write(async (db) => {
   const [car] = await db.select().from(cars).where(eq(cars.id, carId))
-  const builds = await db.select({ id: setups.buildId }).from(setups).where(eq(setups.carId, carId))
   const { powerKw, weightKg, frontWeightPct, drivetrain, game, piClass, piValue } = car
   const pi = { piClass: piClass ?? undefined, piValue: piValue ?? undefined }
-  const revision = Math.max(0, ...builds.map(({ id }) => parseInt(id) || 0)) + 1
-  const setup = { ...blankSetup({ powerKw, weightKg, frontWeightPct, drivetrain, game, ...pi }), revision }
-  await SetupService.savePlan(db, carId, blankPlan(setup), 0)
+  const setup = blankSetup({ powerKw, weightKg, frontWeightPct, drivetrain, game, ...pi })
+  await PlanStoreService.savePlan(db, carId, blankPlan(setup), [])
 })

@@ -4,7 +4,7 @@ import { writeQuietly } from '@/database/connection'
 import { runs, sampleChunks } from '@/database/tables/runs'
 import { newId } from '@/utils/newId'
 import * as PlanService from './PlanService'
-import * as SetupService from './SetupService'
+import * as PlanStoreService from './PlanStoreService'
 
 export interface Recording {
   /** Whether the datagram added to the run. */
@@ -41,7 +41,7 @@ export const start = (carId: string, demo: boolean): Recording => {
     if (!runId) {
       const run = { id: newId(), carId, status: 'recording', demo, drivenCar, startedAt } as const
       await PlanService.startRun(carId, async (db, version) => {
-        const { style, stripM } = await SetupService.currentOf(db, carId)
+        const { style, stripM } = await PlanStoreService.currentOf(db, carId)
         await db.insert(runs).values({ ...run, setupId: version.id, style, stripM })
       })
       runId = run.id

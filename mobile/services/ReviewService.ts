@@ -7,7 +7,7 @@ import { drafts, shots, type StoredShot } from '@/database/tables/drafts'
 import * as DraftService from './DraftService'
 import * as GarageService from './GarageService'
 import * as PhotoService from './PhotoService'
-import * as SetupService from './SetupService'
+import * as PlanStoreService from './PlanStoreService'
 
 type Reviewed = Pick<CaptureReview<StoredShot>, 'readout' | 'used' | 'discarded'>
 
@@ -25,7 +25,7 @@ const closeDraft = async (db: Database, draftId: string, carId: string, { used, 
   if (left.length === 0) {
     return
   }
-  const carIs = snapshotOf((await SetupService.currentOf(db, carId)).state)
+  const carIs = snapshotOf((await PlanStoreService.currentOf(db, carId)).state)
   // A page that has been shot again since is already out of date.
   const retaken = ({ takenTurn }: StoredShot) =>
     used.filter((shot) => shot.takenTurn >= takenTurn).map(({ readout }) => readout.pageType)

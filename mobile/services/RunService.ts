@@ -61,8 +61,8 @@ const reportOn = async (runId: string): Promise<UnclaimedReport | JudgedReport |
     standing,
     advice: state && offerAdvice(advised, state, plan),
     record: verdict.result && HistoryService.recordOf(upToIt),
-    dyno: standing === 'otherCar' ? undefined : await read((db) => DynoService.dynoOf(db, setup)),
-    lunchRun: await ChallengeService.newsOf(setup, asDriven),
+    dyno: standing === 'otherCar' ? undefined : state && await read((db) => DynoService.dynoOf(db, { carId, state })),
+    lunchRun: state && await ChallengeService.newsOf({ carId, state }, asDriven),
   }
 }
 

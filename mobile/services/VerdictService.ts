@@ -1,6 +1,7 @@
 import {
   carMismatch, judgeRun, type Mismatch, ownRuns, type RunType, type Sample, summariseInSteps, unpackSamples,
 } from '@ctc/telemetry'
+import { isSameBuild } from '@ctc/tuning'
 import { and, eq, gte } from 'drizzle-orm'
 import pLimit from 'p-limit'
 import { type Database, read, write, writeQuietly } from '@/database/connection'
@@ -13,6 +14,7 @@ import { runInSteps, yieldToScreen } from '@/utils/longMaths'
 import * as ChallengeService from './ChallengeService'
 import * as DynoService from './DynoService'
 import * as HistoryService from './HistoryService'
+import * as PlanStoreService from './PlanStoreService'
 
 /** About ten seconds of driving, which unpacks within a frame or two. */
 const CHUNKS_AT_ONCE = 10
@@ -50,13 +52,14 @@ const versionToJudge = ({ run, setup }: DrivenRun): Setup => requireWhole(setup,
 export const doubtAbout = async (db: Database, driven: DrivenRun): Promise<Doubt | undefined> => {
   const [run, setup] = [driven.run, versionToJudge(driven)]
   const own = ownRuns(await HistoryService.entriesOf(db, run.carId, run.id)).filter(({ id }) => id !== run.id)
+  const onBuild = await PlanStoreService.versionIds(db, run.carId, (state) => isSameBuild(state, setup.state))
   const { car, stock } = setup.state
   return run.demo
     ? 'DEMO'
     : carMismatch(run.drivenCar, {
         garage: { ordinal: stock?.ordinal, piValue: car.piValue, drivetrain: car.drivetrain },
         lastDriven: own.at(-1)?.car,
-        lastOnBuild: own.filter(({ buildId }) => buildId === setup.buildId).at(-1)?.car,
+        lastOnBuild: own.filter(({ versionId }) => onBuild.includes(versionId)).at(-1)?.car,
       })
 }
 
@@ -166,21 +169,19 @@ export const keepAs = (runId: string, type: RunType): Promise<void> => inTurn(as
 /** Deletes a run with its samples, even a damaged one, and takes it out of the dyno curve and of Lunch Run's proofs. */
 export const remove = (runId: string): Promise<void> => inTurn(async () => {
   const [setup] = await read((db) => db
-    .select({ carId: setups.carId, buildId: setups.buildId, state: setups.state })
+    .select({ id: setups.id, carId: setups.carId, state: setups.state })
     .from(runs)
     .innerJoin(setups, eq(setups.id, runs.setupId))
     .where(eq(runs.id, runId)))
-  if (!setup) {
-    return
+  if (!setup || !isWhole(setup)) {
+    return void await write((db) => db.delete(runs).where(eq(runs.id, runId)))
   }
   const others = (await HistoryService.runsOf(setup)).filter(({ id }) => id !== runId)
-  const measured = isWhole(setup) && DynoService.measure(setup.state, others)
+  const measured = DynoService.measure(setup.state, others)
   const storeProofs = await ChallengeService.findProofs(setup, others)
   await write(async (db) => {
     await db.delete(runs).where(eq(runs.id, runId))
-    if (measured) {
-      await DynoService.store(db, setup, measured)
-    }
+    await DynoService.store(db, setup, measured)
     await storeProofs(db)
   })
 })

@@ -1,5 +1,5 @@
 import type { UnitSystem } from '@ctc/contract'
-import { type Origin, stripLengthM, textKey, type TuneStyle } from '@ctc/tuning'
+import { stripLengthM, textKey, type TuneStyle } from '@ctc/tuning'
 import { t } from '@/lang/i18n'
 import { formatMeasure } from './measures'
 
@@ -10,7 +10,10 @@ const customStripText = (stripM: number, unitSystem: UnitSystem): string => {
 }
 
 /** A style's name, with the length of a custom strip. */
-export const styleText = ({ style, stripM }: Pick<Origin, 'style' | 'stripM'>, unitSystem: UnitSystem): string =>
+export const styleText = (
+  { style, stripM }: { style: TuneStyle, stripM: number | null },
+  unitSystem: UnitSystem,
+): string =>
   [t(textKey('STYLE', style)), ...stripM === null ? [] : [customStripText(stripM, unitSystem)]].join(', ')
 
 /** What a style is for, with its strip in the player's units. */

@@ -10,18 +10,33 @@ const complain = async (complaint: string, answer: string) => {
 
 const SETUP_STEP = { name: /: Setup$/, selected: true }
 
-test('a complaint goes to Setup as the player\'s own values, and its opposite takes it back', async () => {
+test('a complaint goes to Setup, and its opposite takes it back', async () => {
   const carId = await addDrivenCar()
   await complain('Pushes wide mid-corner', 'Set it up')
   await press(/^Front antiroll bar:/)
   expect(await screen.findByText(/moves grip to the front/)).toBeOnTheScreen()
-  await PlanService.dispatch(carId, { type: 'styleChosen', style: 'handling' })
   expect(await toSet(carId)).toMatchObject({ antirollFront: 44, antirollRear: 5.6 })
 
   await setTabs(carId, 'antiroll')
   await complain('Loose mid-corner', 'Set it up')
   await screen.findByRole('tab', SETUP_STEP)
   expect(await toSet(carId)).toMatchObject({ antirollFront: 50, antirollRear: 5 })
+})
+
+test('another style asks before it drops a fix that is still to set', async () => {
+  const carId = await addDrivenCar()
+  await complain('Pushes wide mid-corner', 'Set it up')
+  await screen.findByRole('tab', SETUP_STEP)
+  await press(/: Style$/, 'tab')
+  await press(/^Rally/, 'radio')
+  await screen.findByText(/fixes by feel\. Not all of that is set/)
+  await press('Keep it')
+  expect(await toSet(carId)).toMatchObject({ antirollFront: 44 })
+
+  await press(/^Drift/, 'radio')
+  await press('Drop it')
+  await screen.findByRole('radio', { name: /^Drift/, checked: true })
+  expect((await toSet(carId)).antirollFront).not.toBe(44)
 })
 
 test('the complaints suit the style', async () => {

@@ -32,7 +32,7 @@ import {
 
 const factsOf = async (carId: string) => {
   const { setup } = await GarageService.loadCar(carId)
-  return read((db) => DynoService.engineFactsOf(db, carId, setup.buildId))
+  return read((db) => DynoService.engineFactsOf(db, setup))
 }
 
 const openVerdict = async () => {

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react'
 import type { Complaint, FeelAnswer } from '@ctc/telemetry'
+import { textKey } from '@ctc/tuning'
 import { useNavigation } from '@react-navigation/native'
 import AppText from '@/components/ui/AppText'
 import type { IconName } from '@/components/ui/Icon'
@@ -52,7 +53,7 @@ const FeelPanel = ({ carId }: FeelPanelProps) => {
     const { kind, fix, unread } = answer
     if (kind !== 'none') {
       return {
-        message: t(kind === 'cancels' ? 'FEEL_CANCELS' : `CURE_${fix.complaint}`),
+        message: t(kind === 'cancels' || kind === 'kept' ? textKey('FEEL', kind) : `CURE_${fix.complaint}`),
         confirmLabel: t(`FEEL_TAKE_${kind}`),
         act: () => saveToPlan(() => FeelService.take(carId, answer)),
       }

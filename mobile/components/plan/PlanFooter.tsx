@@ -53,16 +53,19 @@ const setupButton = ({ view, tabs, reveal, actions: { record } }: PlanFooterProp
 
 /** Next is on every step and names the one after. Beside it is the button for the step's own work. */
 const PlanFooter = (props: PlanFooterProps) => {
-  const { car, step, view: { tune }, actions } = props
+  const { car, step, view: { tune, refit }, actions } = props
   const navigation = useNavigation()
   const nextStep = PLAN_STEPS.at(PLAN_STEPS.indexOf(step) + 1)
   const place = t(nextStep ? textKey('PLAN', nextStep) : 'GARAGE_TITLE')
   const parts = partsToFit(tune)
-  const shots = step === 'parts' && parts.length === 0
+  const shots = step === 'parts' && !refit && parts.length === 0
     ? tune.notes.find(({ topic, pages }) => topic === 'parts' && pages)
     : undefined
 
   const stepButton = (): Button | undefined => {
+    if (refit && (step === 'parts' || step === 'setup')) {
+      return { label: t('REFIT_DONE'), onPress: () => actions.record({ type: 'refitted' }) }
+    }
     if (step === 'setup') {
       return setupButton(props)
     }

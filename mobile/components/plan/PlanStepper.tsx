@@ -4,6 +4,8 @@ import DriveStep from '@/components/drive/DriveStep'
 import ReviewStep from '@/components/drive/ReviewStep'
 import IconAction from '@/components/ui/IconAction'
 import Screen from '@/components/ui/Screen'
+import LoadNotice from '@/components/versions/LoadNotice'
+import RefitPanel from '@/components/versions/RefitPanel'
 import type { PlanActions } from '@/hooks/useCarPlan'
 import { useReveal } from '@/hooks/useReveal'
 import { useSetupTabs } from '@/hooks/useSetupTabs'
@@ -25,7 +27,7 @@ interface PlanStepperProps extends CarPlan {
 }
 
 const PlanStepper = (props: PlanStepperProps) => {
-  const { car, step, plan: { target }, actions } = props
+  const { car, step, plan: { target }, view: { refit }, actions } = props
   const carId = car.id
   const navigation = useNavigation()
   const garage = useStored(GarageService.listCars).data ?? []
@@ -51,7 +53,7 @@ const PlanStepper = (props: PlanStepperProps) => {
   const subheader = (
     <>
       <StepBar current={step} onSelect={actions.goToStep} />
-      {step === 'setup' && <SetupBar {...props} tabs={tabs} />}
+      {step === 'setup' && !refit && <SetupBar {...props} tabs={tabs} />}
     </>
   )
 
@@ -79,8 +81,10 @@ const PlanStepper = (props: PlanStepperProps) => {
     >
       {step !== 'setup' && <WaitingShots carId={carId} />}
       {step === 'style' && <StyleStep {...props} />}
-      {step === 'parts' && <PartsStep {...props} />}
-      {step === 'setup' && <SetupStep {...props} tabs={tabs} onRowsLayout={reveal.onBlockLayout} />}
+      {(step === 'parts' || step === 'setup') && refit && <RefitPanel {...refit} record={actions.record} />}
+      {step === 'setup' && <LoadNotice {...props} />}
+      {step === 'parts' && !refit && <PartsStep {...props} />}
+      {step === 'setup' && !refit && <SetupStep {...props} tabs={tabs} onRowsLayout={reveal.onBlockLayout} />}
       {step === 'drive' && <DriveStep carId={carId} />}
       {step === 'review' && <ReviewStep carId={carId} />}
     </Screen>

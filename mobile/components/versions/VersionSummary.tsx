@@ -1,5 +1,6 @@
 import { hasOldFigures, textKey } from '@ctc/tuning'
 import { format } from 'date-fns'
+import { compact } from 'es-toolkit'
 import AppText from '@/components/ui/AppText'
 import Inline from '@/components/ui/Inline'
 import Tag from '@/components/ui/Tag'
@@ -7,32 +8,37 @@ import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
 import type { ListedSetup } from '@/services/VersionService'
 import { figuresText } from '@/utils/carText'
-import { styleText } from '@/utils/styleText'
+import { versionName } from '@/utils/versionText'
 
 interface VersionSummaryProps {
   setup: ListedSetup
 }
 
 const VersionSummary = ({ setup }: VersionSummaryProps) => {
-  const { version, source, isPartial, isTyped, standing, state, createdAt } = setup
+  const { version, name, source, isPartial, isTyped, standing, state, createdAt } = setup
   const { unitSystem } = usePreferences()
   const origin = isTyped ? 'VERSION_TYPED' : textKey('VERSION', source)
-  const title = t(isPartial ? 'VERSION_PARTIAL' : origin, { style: styleText(setup, unitSystem) })
+  const lines = [
+    [
+      name && versionName({ ...setup, name: null }, unitSystem),
+      hasOldFigures(state) ? state.car.drivetrain : figuresText(state.car, unitSystem),
+      state.tires && t(textKey('COMPOUND', state.tires)),
+    ],
+    [
+      version && t('VERSION_NUMBER', { number: version }),
+      t(isPartial ? 'VERSION_PARTIAL' : origin),
+      createdAt && format(createdAt, 'PP'),
+    ],
+  ].map((words) => compact(words).join(' · '))
 
   return (
     <>
       <Inline spread wrap>
-        <AppText variant="heading">{title}</AppText>
+        <AppText variant="heading">{versionName(setup, unitSystem)}</AppText>
         {standing === 'inGame' && <Tag tone="success" icon="check" label={t('VERSION_CURRENT')} />}
         {standing === 'toSet' && <Tag label={t('VERSION_PENDING')} />}
       </Inline>
-      {version && createdAt && (
-        <AppText variant="caption">
-          {`${t('VERSION_NUMBER', { number: version })} · ${format(createdAt, 'PPp')}`}
-        </AppText>
-      )}
-      <AppText variant="caption">{figuresText(state.car, unitSystem)}</AppText>
-      {hasOldFigures(state) && <AppText variant="caption">{t('CAR_OLD_FIGURES')}</AppText>}
+      <AppText variant="caption">{lines.join('\n')}</AppText>
     </>
   )
 }

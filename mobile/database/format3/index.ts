@@ -1,4 +1,5 @@
 import type { StoredFormat } from '../format'
+import { upgradeBuilds } from './builds'
 import { upgradeCaptures } from './captures'
 import { addBoost } from './samples'
 import schema from './schema.json'
@@ -6,5 +7,5 @@ import schema from './schema.json'
 export const FORMAT_3: StoredFormat = {
   number: 3,
   ...schema,
-  steps: [upgradeCaptures, addBoost],
+  steps: [upgradeBuilds, upgradeCaptures, addBoost],
 }

@@ -21,6 +21,8 @@ export const cars = sqliteTable('cars', {
   piClass: text().$type<PiClass>(),
   piValue: integer(),
   createdAt: integer({ mode: 'timestamp_ms' }).notNull(),
+  /** When its plan was last changed, or a run of it began. */
+  workedAt: integer({ mode: 'timestamp_ms' }),
 })
 
 export type GarageCar = typeof cars.$inferSelect

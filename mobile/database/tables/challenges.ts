@@ -22,7 +22,6 @@ export const challenges = sqliteTable('challenges', {
   carId: ownerCarId(),
   /** The phone's own day, as yyyy-MM-dd. */
   date: text().notNull(),
-  buildId: text().notNull(),
   /** The strip, the car and the target, kept whole so that more driving does not move them during the day. */
   terms: spareJsonColumn<Challenge>(TERMS_OUTLINE),
   /** The runs that the virtual car was built from. */

@@ -3,7 +3,7 @@ import { real, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 import { z } from 'zod'
 import { jsonColumn } from '../jsonColumn'
 import { ownerCarId } from './cars'
-import { SETUP_OUTLINE } from './setups'
+import { biasColumn, SETUP_OUTLINE } from './setups'
 
 export const PLAN_STEPS = ['style', 'parts', 'setup', 'drive', 'review'] as const
 export type PlanStep = typeof PLAN_STEPS[number]
@@ -18,6 +18,8 @@ export const plans = sqliteTable('plans', {
   game: jsonColumn<GameRecord>(GAME_OUTLINE).notNull(),
   style: text().$type<TuneStyle>().notNull(),
   customStripM: real().notNull(),
+  bias: biasColumn(),
+  refitTo: text(),
   requested: jsonColumn<PlanTarget['requested']>(SETTINGS_OUTLINE).notNull(),
   own: jsonColumn<PlanState['own']>(SETTINGS_OUTLINE).notNull(),
 })

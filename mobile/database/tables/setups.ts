@@ -1,8 +1,7 @@
-import type { Origin, SetupState, TuneStyle } from '@ctc/tuning'
-import { sql } from 'drizzle-orm'
+import type { Bias, Origin, SetupState, TuneStyle } from '@ctc/tuning'
 import { integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core'
 import { z } from 'zod'
-import { jsonColumn, type Whole } from '../jsonColumn'
+import { jsonColumn, spareJsonColumn, type Whole } from '../jsonColumn'
 import { ownerCarId } from './cars'
 
 const bySlider = <Value extends z.ZodType>(value: Value) => z.record(z.string(), value.optional())
@@ -21,25 +20,26 @@ export const SETUP_OUTLINE = z.object({
   installed: keys,
   displaced: z.object({}),
   skipped: keys,
-  reshoot: keys,
-  revision: z.number(),
-  build: z.object({ pinned: z.object({}), sightings: z.object({}) }),
+  measured: z.object({ pinned: z.object({}), sightings: z.object({}), retired: z.array(z.object({})) }),
 })
 
-/** The state of a damaged version that the player has deleted. */
-export const DELETED_STATE = sql`'deleted'`
+/** The driver's taste. Null is the middle of each preference. */
+export const biasColumn = () => spareJsonColumn<Bias>(z.record(z.string(), z.number().min(-2).max(2)))
 
-/** A car's versions. A row is written once, and changes only to be deleted. */
+/** A car's versions. Their sliders never change. */
 export const setups = sqliteTable('setups', {
   id: text().primaryKey(),
   carId: ownerCarId(),
   version: integer().notNull(),
   source: text().$type<Origin['source']>().notNull(),
-  style: text().$type<TuneStyle>().notNull(),
+  name: text(),
+  style: text().$type<TuneStyle>(),
   stripM: real(),
+  bias: biasColumn(),
   isPartial: integer({ mode: 'boolean' }).notNull().default(false),
   sameTuneAs: text(),
-  buildId: text().notNull(),
+  /** The row stays, since it tells its runs' build and sliders. */
+  isDeleted: integer({ mode: 'boolean' }).notNull().default(false),
   state: jsonColumn<SetupState>(SETUP_OUTLINE).notNull(),
   createdAt: integer({ mode: 'timestamp_ms' }).notNull(),
 }, (table) => [uniqueIndex('setupsByCar').on(table.carId, table.version)])

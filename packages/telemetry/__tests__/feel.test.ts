@@ -34,8 +34,7 @@ const playerWith = (setup: SetupState) => {
     does: (event: PlanEvent) => void (player.plan = applyEvent(player.plan, event, CONTEXT)),
     feels: (complaint: Complaint) => {
       const answer = fixByFeel(complaint, player.plan, player.fixes, 'imperial')
-      player.does({ type: 'released', fields: answer.release })
-      player.does({ type: 'kept', values: answer.keep })
+      player.does({ type: 'felt', requested: answer.requested })
       player.fixes = answer.fixes
       return answer
     },
@@ -116,19 +115,35 @@ test.each<[Complaint, Complaint, BySlider<number>]>([
   expect(pick(player.values(), fields)).toEqual(pick(before.values, fields))
 })
 
-test('a fix goes to Setup with its reason, as the player\'s own', () => {
+test('a fix goes to Setup with its reason, and belongs to its style', () => {
   const player = playerWith(carOf('RWD'))
+  const bars = ({ changes }) => changes().filter(({ page }) => page === 'antiroll')
   player.feels('UNDERSTEER')
-  player.does({ type: 'styleChosen', style: 'rally' })
-  expect(player.changes().filter(({ page }) => page === 'antiroll')).toMatchObject([
+  expect(bars(player)).toMatchObject([
     { from: 30, to: 26.4, reason: 'CURE_UNDERSTEER' },
     { from: 30, to: 33.6, reason: 'CURE_UNDERSTEER' },
   ])
+  player.setsEverything()
+
+  const [fixed, unfixed] = [player, playerWith(carOf('RWD'))].map((each) => {
+    each.does({ type: 'styleChosen', style: 'rally' })
+    return bars(each).map(({ to }) => to)
+  })
+  expect([fixed, player.plan.own]).toEqual([unfixed, {}])
+  expect(fixed).toHaveLength(2)
+})
+
+test('a fix leaves the player\'s own values alone', () => {
+  const player = playerWith(carOf('RWD'))
+  player.does({ type: 'kept', values: { antirollFront: { value: 30 } } })
+  expect(player.feels('UNDERSTEER').fix.to).toEqual({ antirollRear: 33.6 })
+  player.does({ type: 'kept', values: { antirollRear: { value: 30 } } })
+  expect(player.feels('UNDERSTEER').kind).toBe('kept')
 })
 
 test('before it is set, a complaint counts once, and its opposite leaves the plan as it was', () => {
   const player = playerWith(carOf('RWD'))
-  player.does({ type: 'kept', values: { antirollFront: { value: 30 } } })
+  player.does({ type: 'proposed', proposal: { source: 'applied', build: {}, values: { antirollFront: 9 }, units: {} } })
   const before = player.plan
   const kinds = (['UNDERSTEER', 'UNDERSTEER', 'OVERSTEER'] as const).map((complaint) => player.feels(complaint).kind)
   expect(kinds).toEqual(['change', 'waiting', 'cancels'])

@@ -1,5 +1,5 @@
 import type { BySlider, TuningPage } from '@ctc/contract'
-import { applyEvent, buildIdOf, startPlan, viewPlan, type PlanEvent } from '@ctc/tuning'
+import { applyEvent, buildOf, startPlan, viewPlan, type PlanEvent } from '@ctc/tuning'
 import { offerAdvice, type Advice } from '../src'
 import { CONTEXT, DEMO_GEARING, QUARTER_M, setupOf } from './drives'
 
@@ -66,7 +66,7 @@ test('the style\'s own gears and pressures put the advice out of date', () => {
 
 test('gears from Lunch Run that are still waiting are not mixed into a card\'s', () => {
   const verdict = verdictWith()
-  const proposal = { source: 'lunchRun', buildId: buildIdOf(BASIS), values: { gear5: 1.1 }, units: {} } as const
+  const proposal = { source: 'lunchRun', build: buildOf(BASIS), values: { gear5: 1.1 }, units: {} } as const
   verdict.does({ type: 'proposed', proposal })
   verdict.takes(1)
   expect(verdict.toSet('gearing')).toEqual({ finalDrive: 3.9 })
@@ -79,16 +79,16 @@ test('gears that were set with no shot of their tab put advice out of date too',
   expect(verdict.statuses()).toEqual(['outdated'])
 })
 
-test('no advice survives a new build, with numbers or without', () => {
+test('no advice survives a new engine, with numbers or without', () => {
   const verdict = verdictWith([...CHANGES, { key: 'FINAL_DRIVE', values: {} }])
   expect(verdict.statuses()[4]).toBe('unread')
   expect(verdict.offers().unread).toEqual(['diff'])
-  verdict.does({ type: 'partTicked', part: 'weightReduction' })
+  verdict.does({ type: 'partTicked', part: 'enginePower' })
   expect(verdict.statuses()).toEqual(Array(5).fill('outdated'))
   expect(verdict.offers().unread).toEqual([])
 })
 
-test.each(['topSpeed', 'balanced', 'drift', 'dragHalf'] as const)('quarter-mile advice is not offered on %s', (style) => {
+test.each(['topSpeed', 'balanced', 'drift', 'dragHalf'])('quarter-mile advice is not offered on %s', (style) => {
   const verdict = verdictWith()
   verdict.does({ type: 'styleChosen', style })
   expect(verdict.offers()).toMatchObject({ offers: [], together: undefined, withheld: ['OTHER_STRIP'] })

@@ -153,12 +153,12 @@ describe('a car whose panel was read', () => {
   })
 
   test('before its springs were shot is asked for them, unless they were set in between', () => {
-    const { setup: barsOnly } = confirmSetup(mergeReadouts([shoot(car, 'stats'), shoot(car, 'antiroll')]))
+    const barsOnly = confirmSetup(mergeReadouts([shoot(car, 'stats'), shoot(car, 'antiroll')]))
     const first = tune(barsOnly, 'balanced')
     expect([first.mechBalance, notesOf(first)]).toEqual([undefined, expect.stringContaining('To trim to Mech')])
 
     const withSprings = (shown: typeof car, before: typeof setup) =>
-      tune(confirmSetup(mergeReadouts([shoot(shown, 'springs')]), before).setup, 'balanced')
+      tune(confirmSetup(mergeReadouts([shoot(shown, 'springs')]), before), 'balanced')
     expect(barsOf(withSprings(car, barsOnly))).toEqual(barsOf(tune(setup, 'balanced')))
     const springs = first.changes.filter(({ page }) => page === 'springs')
     expect(withSprings(follow(car, springs), setInGame(barsOnly, springs)).mechBalance).toBeUndefined()
@@ -168,5 +168,5 @@ describe('a car whose panel was read', () => {
 test('a doubtful reading trims nothing', () => {
   const shots = (['stats', 'antiroll', 'springs'] as const).map((page) => shoot(gameCar(COUPE, { rollBias: 1 }), page))
   shots[1].fields.mechBalance!.confidence = 0.5
-  expect(tune(confirmSetup(mergeReadouts(shots)).setup, 'balanced').mechBalance).toBeUndefined()
+  expect(tune(confirmSetup(mergeReadouts(shots)), 'balanced').mechBalance).toBeUndefined()
 })

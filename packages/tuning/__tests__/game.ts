@@ -216,7 +216,7 @@ export const shoot = (car: GameCar, page: PageType): Readout => {
 export const shootAll = (car: GameCar) =>
   mergeReadouts((['stats', ...TUNING_PAGES] as const).map((page) => shoot(car, page)))
 
-export const setupOf = (car: GameCar, previous?: SetupState) => confirmSetup(shootAll(car), previous).setup
+export const setupOf = (car: GameCar, previous?: SetupState) => confirmSetup(shootAll(car), previous)
 
 /**
  * The car after a player has followed the changes: by the knob where they lead with it, else by the number, and last by

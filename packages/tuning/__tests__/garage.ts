@@ -5,15 +5,17 @@ import {
   SLIDER_KEYS,
   type SliderKey,
   SLIDERS,
-  slidersOn,
   toSi,
 } from '@ctc/contract'
-import { clamp, omit } from 'es-toolkit'
+import { clamp, omit, pick } from 'es-toolkit'
 import { type Change, mergeReadouts, type PartKey } from '../src'
 import { PARTS } from '../src/parts/catalog'
 import { gameCar, type GameCar, shoot, trueRange } from './game'
 
-const resets = (part: PartKey, field: SliderKey) =>
+export const menuOf = (part: PartKey) => PARTS[part].slot ?? part
+const areRivals = (a: PartKey, b: PartKey) => menuOf(a) === menuOf(b)
+
+export const resets = (part: PartKey, field: SliderKey) =>
   [PARTS[part].unlocks, PARTS[part].resets, PARTS[part].locks].some((fields) => fields?.includes(field))
 
 /**
@@ -22,12 +24,23 @@ const resets = (part: PartKey, field: SliderKey) =>
  * back.
  */
 export class Garage {
-  parts: PartKey[] = []
+  ticked: PartKey[] = []
+  /** Parts that the player told the app of only by photos. */
+  bought: PartKey[] = []
   private moved = new Map<string, number | undefined>()
+  private hasKnownTires: boolean
 
-  constructor(public bare: GameCar, public gears: number) {}
+  constructor(public bare: GameCar, public gears: number) {
+    this.hasKnownTires = bare.tires !== undefined
+  }
 
-  private keyOf = (field: SliderKey) => [field, ...this.parts.filter((part) => resets(part, field)).sort()].join()
+  get parts(): PartKey[] {
+    return [...this.bought.filter((part) => !this.ticked.some((other) => areRivals(part, other))), ...this.ticked]
+  }
+
+  private keyOf = (field: SliderKey) => SLIDERS[field].page === 'tires' && this.hasKnownTires
+    ? `${field},${this.bare.tires}`
+    : [field, ...this.parts.filter((part) => resets(part, field)).sort()].join()
 
   private fact = (name: string) => this.parts.map((part) => PARTS[part][name]).findLast(Boolean)
 
@@ -36,7 +49,11 @@ export class Garage {
     const isLocked = (field: SliderKey) => parts.some((part) => PARTS[part].locks?.includes(field))
       || (bare.locked.includes(field) && !parts.some((part) => PARTS[part].unlocks?.includes(field)))
     const car = gameCar(
-      { ...bare.figures, drivetrain: this.fact('drivetrain') ?? bare.figures.drivetrain },
+      {
+        ...bare.figures,
+        drivetrain: this.fact('drivetrain') ?? bare.figures.drivetrain,
+        piValue: 500 + parts.filter((part) => !PARTS[part].keepsPi).join('').length,
+      },
       {
         ...omit(bare, ['figures', 'settings']),
         springs: this.fact('springKind') ?? bare.springs,
@@ -79,12 +96,17 @@ export class Garage {
     return this.move(field, instruction ? 4.44 : byKnob ? min + position * (max - min) : asked, car)
   }
 
-  /** Another gearbox, bought without a word to the app. */
-  regear(gears: number) {
-    this.gears = gears
-    for (const key of [...this.moved.keys()].filter((each) => slidersOn('gearing').includes(each.split(',')[0]))) {
-      this.moved.delete(key)
-    }
+  /** Fits a part, or takes it off, without a tick. */
+  toggle(part: PartKey) {
+    const others = (parts: PartKey[]) => parts.filter((other) => !areRivals(part, other))
+    this.bought = [...others(this.bought), ...this.bought.includes(part) ? [] : [part]]
+    this.ticked = others(this.ticked)
+  }
+
+  /** Saves the setup, as the game can. Gives a function that brings back its parts, and if asked its sliders. */
+  save() {
+    const [parts, moved] = [pick(this, ['bare', 'ticked', 'bought']), [...this.moved]]
+    return (withSliders: boolean) => Object.assign(this, parts, { moved: new Map(withSliders ? moved : []) })
   }
 
   shots(pages: readonly PageType[]) {

@@ -73,7 +73,7 @@ describe('with speed per ratio', () => {
   test('only the final drive and top gear need to have been read', () => {
     const car = gameCar()
     const { changes } = tune(
-      confirmSetup(editField(editField(shootAll(car), 'gear1', undefined), 'gear3', undefined)).setup,
+      confirmSetup(editField(editField(shootAll(car), 'gear1', undefined), 'gear3', undefined)),
       'balanced',
     )
     expect(gearSpeedsKmh(follow(car, changes))).toEqual(speedsAfter(car, 'balanced'))
@@ -147,15 +147,15 @@ describe('the top speed', () => {
   test('does not pay for a wing again at each new graph, while the Aero tab is unseen', () => {
     const car = gameCar({ powerKw: 470 }, { topSpeedKmh: 400, speedPerRatioKmh: 1250 })
     const gearingOnly = (shot: GameCar) => confirmSetup(mergeReadouts([shoot(shot, 'stats'), shoot(shot, 'gearing')]))
-    const first = tune(gearingOnly(car).setup, 'handling')
+    const first = tune(gearingOnly(car), 'handling')
     const tuned = { ...follow(car, gearingOf(first)), topSpeedKmh: first.gearing.topSpeedKmh * 1.11 / 1.12 }
-    expect(gearingOf(tune(gearingOnly(tuned).setup, 'handling'))).toEqual([])
+    expect(gearingOf(tune(gearingOnly(tuned), 'handling'))).toEqual([])
   })
 
   test('takes the wings from a later shot, if they were not touched in between', () => {
     const car = gameCar({}, { settings: { aeroFront: toSi(166, 'lb'), aeroRear: toSi(282, 'lb') } })
-    const { setup } = confirmSetup(mergeReadouts([shoot(car, 'stats'), shoot(car, 'gearing')]))
-    expect(speedOf(confirmSetup(mergeReadouts([shoot(car, 'aero')]), setup).setup)).toBe(speedOf(setupOf(car)))
+    const setup = confirmSetup(mergeReadouts([shoot(car, 'stats'), shoot(car, 'gearing')]))
+    expect(speedOf(confirmSetup(mergeReadouts([shoot(car, 'aero')]), setup))).toBe(speedOf(setupOf(car)))
   })
 })
 
@@ -220,7 +220,7 @@ describe('without speed per ratio', () => {
       topGearSpeed: { ...graph, unit: 'mph' },
       graphEndSpeed: { ...graph, unit: 'mph' },
     })
-    const result = tune(confirmSetup(mergeReadouts([readout('stats', { ...COUPE }), shot])).setup, 'topSpeed')
+    const result = tune(confirmSetup(mergeReadouts([readout('stats', { ...COUPE }), shot])), 'topSpeed')
     expectWithin(instructedKmh(result), 170 * MPH * 1.04 / 0.98, 0.002)
   })
 

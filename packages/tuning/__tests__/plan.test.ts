@@ -1,60 +1,12 @@
-import { DEFAULT_UNITS, GEAR_KEYS, PAGE_TYPES, slidersOn, TUNING_PAGES } from '@ctc/contract'
+import { DEFAULT_UNITS, GEAR_KEYS, slidersOn } from '@ctc/contract'
 import {
-  applyEvent,
-  askedFor,
-  buildIdOf,
-  confirmSetup,
-  currentSetup,
-  findVersion,
-  gearRatios,
-  keptValue,
-  mergeReadouts,
-  parseEnds,
-  type PlanEvent,
-  type PlanState,
-  proposalStatus,
-  startPlan,
-  typedValue,
-  viewPlan,
+  currentSetup, dropsWaitingRequests, gearRatios, keptValue, mergeReadouts, parseEnds, proposalStatus, typedValue,
 } from '../src'
-import { ALL_BUT_TIRES, changeOf, follow, gameCar, shoot, shootAll } from './game'
-
-const CONTEXT = { unitSystem: 'imperial', versionId: 'v', now: new Date(0) } as const
-
-const planOf = (car = gameCar(), pages: readonly string[] = PAGE_TYPES) =>
-  startPlan(confirmSetup(mergeReadouts(pages.map((page) => shoot(car, page)))).setup, CONTEXT)
-
-const after = (plan: PlanState, ...events: PlanEvent[]) =>
-  events.reduce((state, event) => applyEvent(state, event, CONTEXT), plan)
-
-const view = (plan: PlanState, more = {}) => viewPlan(plan, { ...CONTEXT, ...more })
-const changesOf = (plan: PlanState) => view(plan).tune.changes
-const pagesOf = (plan: PlanState, status, more = {}) =>
-  view(plan, more).tabs.filter((tab) => tab.status === status).map(({ page }) => page)
-const required = (plan: PlanState) =>
-  view(plan).tune.parts.filter(({ kind, state }) => kind === 'required' && state === 'open').map(({ part }) => part)
-
-const style = (name, stripM?) => ({ type: 'styleChosen', style: name, stripM }) as const
-const set = (page) => ({ type: 'tabSet', page }) as const
-const undo = (page) => ({ type: 'tabUndone', page }) as const
-const tick = (part) => ({ type: 'partTicked', part }) as const
-const untick = (part) => ({ type: 'partUnticked', part }) as const
-const skip = (part) => ({ type: 'partSkipped', part }) as const
-const read = (car) => ({ type: 'read', readout: shootAll(car) }) as const
-const keep = (values) => ({ type: 'kept', values }) as const
-const SET_ALL = TUNING_PAGES.map(set)
-const RUN = { type: 'runStarted' } as const
-
-/** Advice worked out on what the plan's game holds now. */
-const adviceOn = (plan: PlanState, values) => {
-  const setup = currentSetup(plan)
-  return { source: 'applied', buildId: buildIdOf(setup), values, units: setup.units, from: setup.values } as const
-}
-const propose = (proposal) => ({ type: 'proposed', proposal }) as const
-
-const BUILT = planOf()
-const TUNED = after(BUILT, ...SET_ALL)
-const ONE_PHOTO = planOf(gameCar(), ['stats'])
+import { ALL_BUT_TIRES, changeOf, gameCar, shoot } from './game'
+import {
+  adviceOn, after, BUILT, changesOf, keep, ONE_PHOTO, pagesOf, planOf, propose, putBack, read, required, RUN, set,
+  SET_ALL, skip, style, tick, tires, TUNED, undo, untick, view,
+} from './planSteps'
 
 describe('a proposal', () => {
   test('is out of date once the gears that it rests on have moved, and then changes nothing', () => {
@@ -108,14 +60,39 @@ describe('a proposal', () => {
     }
   })
 
-  test('does not survive a new build, but comes back with the old one', () => {
-    const advice = adviceOn(BUILT, { antirollRear: 3 })
-    const plan = after(BUILT, propose(advice))
-    const barOf = (each) => changeOf(changesOf(each), 'antirollRear').to
-    for (const rebuilt of [after(plan, tick('weightReduction')), after(plan, read(gameCar({ powerKw: 400 })))]) {
-      expect([barOf(rebuilt) === 3, proposalStatus(rebuilt, advice)]).toEqual([false, 'outdated'])
-    }
-    expect(barOf(after(plan, tick('weightReduction'), untick('weightReduction')))).toBe(3)
+  test('waits while its slider has another part, or its gears another engine, and outlasts any other change', () => {
+    const [bar, gear] = [{ antirollRear: 3 }, { gear1: 3.9 }].map((values) => adviceOn(BUILT, values))
+    const pressure = adviceOn(BUILT, { tirePressureRear: 22 })
+    const plan = after(BUILT, ...[bar, gear, pressure].map(propose))
+    const statusesAfter = (...events) =>
+      [bar, gear, pressure].map((advice) => proposalStatus(after(plan, ...events), advice))
+    expect(statusesAfter(tick('weightReduction'))).toEqual(['pending', 'pending', 'pending'])
+    expect(statusesAfter(read(gameCar({ powerKw: 400 })))).toEqual(['pending', 'outdated', 'pending'])
+    expect(statusesAfter(tick('slicks'))).toEqual(['pending', 'pending', 'outdated'])
+    expect(statusesAfter(tick('slicks'), untick('slicks'))).toEqual(['pending', 'pending', 'pending'])
+    expect(view(after(plan, tick('slicks'))).tune.values.tirePressureRear).not.toBe(22)
+    expect(proposalStatus(after(BUILT, tick('slicks')), gear)).toBe('outdated')
+  })
+
+  test('for a gearbox is refused while the player keeps any of it otherwise', () => {
+    const advice = adviceOn(BUILT, { finalDrive: 3.9, gear1: 3.9 })
+    const plan = after(BUILT, keep({ finalDrive: { value: 3.4 } }))
+    expect([proposalStatus(plan, advice), after(plan, propose(advice))]).toEqual(['kept', plan])
+  })
+
+  test('from the demo drive says so on its tab and its version', () => {
+    const plan = after(TUNED, propose({ ...adviceOn(TUNED, { tirePressureRear: 22 }), demo: true }))
+    expect(view(plan).tabs[0]).toMatchObject({ sources: ['demo'], changes: [{ reason: 'REASON_DEMO' }] })
+    expect(plan.versions.at(-1).source).toBe('demo')
+  })
+
+  test('is worth a question before another style or taste drops it, until it is set', () => {
+    const [bar, pressure] = [{ antirollRear: 3 }, { tirePressureRear: 22 }]
+      .map((values) => after(BUILT, propose(adviceOn(BUILT, values))))
+    const events = [style('rally'), style('balanced'), { type: 'biasChosen', bias: { balance: 1 } }]
+    const asks = (plan) => events.map((event) => dropsWaitingRequests(plan, view(plan), event))
+    expect([bar, pressure, after(bar, set('antiroll'))].map(asks))
+      .toEqual([[true, false, true], [true, false, false], [false, false, false]])
   })
 
   test('stays when the same style is tapped, and goes with another or on request', () => {
@@ -137,7 +114,7 @@ describe('parts', () => {
       expect(currentSetup(plan).values).not.toHaveProperty('diffRearAccel')
       expect(required(plan)).toContain('rwdSwap')
     }
-    expect(currentSetup(after(swapped, untick('rwdSwap'))))
+    expect(currentSetup(after(swapped, undo('diff'), untick('rwdSwap'))))
       .toEqual(currentSetup(after(HATCH, set('tires'))))
   })
 
@@ -154,8 +131,9 @@ describe('parts', () => {
   })
 
   test('sliders that were set on a part are unknown once it is unticked, but still open if they were before', () => {
-    const plan = after(HATCH, tick('rwdSwap'), set('gearing'), untick('rwdSwap'))
-    expect(currentSetup(plan).values).not.toHaveProperty('finalDrive')
+    const plan = after(HATCH, tick('driftSprings'), set('damping'), untick('driftSprings'))
+    expect(Object.keys(currentSetup(plan).values).join()).not.toMatch(/bump|camber|spring/)
+    expect(currentSetup(plan).sources).toHaveProperty('bumpFront')
     expect(required(plan)).toEqual(required(HATCH))
   })
 
@@ -165,11 +143,11 @@ describe('parts', () => {
     expect(after(both, untick('rallySprings'), untick('awdSwap'))).toEqual(BUILT)
   })
 
-  test('a skipped part’s sliders stay, though they are open', () => {
-    const plan = after(HATCH, skip('driftSprings'))
-    expect(pagesOf(HATCH, 'toSet')).toEqual(expect.arrayContaining(['alignment', 'springs', 'damping']))
-    expect(pagesOf(plan, 'toSet').filter((page) => /alignment|springs|damping/.test(page))).toEqual([])
-    expect(changesOf(after(plan, { type: 'partUnskipped', part: 'driftSprings' }))).toEqual(changesOf(HATCH))
+  test('a skipped part’s sliders stay, unless they are seen to move', () => {
+    const suspensionOf = (plan) => pagesOf(plan, 'toSet').filter((page) => /alignment|springs|damping/.test(page))
+    const plan = after(ONE_PHOTO, skip('raceSprings'))
+    expect([after(HATCH, skip('driftSprings')), plan].map(suspensionOf)).toEqual([suspensionOf(ONE_PHOTO), []])
+    expect(changesOf(after(plan, { type: 'partUnskipped', part: 'raceSprings' }))).toEqual(changesOf(ONE_PHOTO))
   })
 
   test('a FWD car gets no rear differential before its swap is ticked', () => {
@@ -178,25 +156,21 @@ describe('parts', () => {
       .toEqual([[], ['diffFrontAccel', 'diffFrontDecel'], ['diffRearAccel', 'diffRearDecel']])
   })
 
-  test('a slip among the compounds costs nothing, but other tires after a run are another build', () => {
-    const tires = (compound) => ({ type: 'tiresChosen', tires: compound }) as const
-    const onSport = after(BUILT, tires('sport'), RUN)
-    const idOf = (plan) => buildIdOf(currentSetup(plan))
+  test('a slip among the compounds costs nothing, but a part that was driven on was really there', () => {
     expect(after(BUILT, tires('slick'), tires('sport'))).toEqual(after(BUILT, tires('sport')))
-    const onSlicks = after(onSport, set('tires'), tires('slick'), RUN)
-    expect(new Set([onSport, onSlicks, after(onSlicks, tires('drag'))].map(idOf)).size).toBe(3)
+    const driven = after(BUILT, tick('rallySprings'), RUN, untick('rallySprings'))
+    expect(currentSetup(driven).values).not.toHaveProperty('caster')
   })
 
-  test('one note asks for the tabs that new parts changed, and the open ones that were never shot', () => {
-    const notes = view(after(ONE_PHOTO, tick('frontBar'))).tune.notes.filter(({ pages }) => pages?.includes('tires'))
-    expect(notes.map(({ pages }) => pages)).toEqual([PAGE_TYPES.filter((page) => !/aero|brakes/.test(page))])
+  test('ticking several at once is ticking each', () => {
+    const parts = required(ONE_PHOTO)
+    expect(after(ONE_PHOTO, { type: 'partsTicked', parts })).toEqual(after(ONE_PHOTO, ...parts.map(tick)))
   })
 
-  test('parts, figures and the gear count each move the build id, and nothing else does', () => {
-    const idAfter = (...events) => buildIdOf(currentSetup(after(BUILT, ...events)))
-    const moves = [tick('slicks'), read(gameCar({ weightKg: 1300 })), read(gameCar({}, { gears: 4 }))]
-    moves.forEach((event) => expect(idAfter(event)).not.toBe(idAfter()))
-    expect(idAfter(...SET_ALL, style('rally'), skip('rallySprings'), read(gameCar()), RUN)).toBe(idAfter())
+  test('after new parts, only Stats and Gearing are asked for', () => {
+    const { notes } = view(after(ONE_PHOTO, tick('raceSprings'))).tune
+    expect(notes.filter(({ topic }) => topic === 'parts').flatMap(({ pages = [] }) => pages))
+      .toEqual(['stats', 'gearing'])
   })
 })
 
@@ -229,6 +203,25 @@ describe('what is in the game', () => {
     })
   })
 
+  test('takes no number that may be off its slider', () => {
+    const plan = after(BUILT, keep({ rideHeightFront: { value: 9.5, unit: 'in' } }), set('springs'))
+    const { values, unconfirmed } = currentSetup(plan)
+    expect([values.rideHeightFront, unconfirmed.rideHeightFront.value]).toEqual([undefined, 9.5])
+  })
+
+  test('forgets a row that a new shot of its page left unread', () => {
+    const readout = { ...mergeReadouts([]), fields: { bumpFront: { value: 5, confidence: 1 } }, unread: ['bumpRear'] }
+    const { values } = currentSetup(after(BUILT, { type: 'read', readout }))
+    expect([values.bumpFront, values.bumpRear, values.reboundRear]).toEqual([5, undefined, 11.3])
+  })
+
+  test('takes every tab in one step, which is undone whole or a tab at a time', () => {
+    const all = after(BUILT, set('tires'), { type: 'allSet' })
+    expect([currentSetup(all), view(all).canUndo, view(BUILT).canUndo]).toEqual([currentSetup(TUNED), true, false])
+    expect(after(all, { type: 'allUndone' })).toEqual(after(BUILT, set('tires')))
+    expect(pagesOf(after(all, undo('damping')), 'toSet')).toEqual(['damping'])
+  })
+
   test('is as before after Undo, so a run on either side has the same version', () => {
     expect(after(BUILT, set('tires'), undo('tires'), RUN)).toEqual(BUILT)
     expect(after(BUILT, set('tires'), RUN, undo('tires'), set('tires'), RUN).versions).toHaveLength(2)
@@ -257,14 +250,6 @@ describe('what is in the game', () => {
       expect.objectContaining({ field: 'rideHeightFront', from: null, to: 4.5 }),
     )
     expect(changeOf(changesOf(after(slipped, pin())), 'rideHeightFront')).toMatchObject({ from: null, byKnob: true })
-  })
-
-  test('keeps a pin through new tires and the shots that they ask for', () => {
-    const ends = parseEnds(currentSetup(BUILT), 'aeroFront', { min: 99, max: 166 }, 'lb')
-    const pinned = after(BUILT, { type: 'pinned', field: 'aeroFront', ends })
-    const heavier = read(gameCar({ weightKg: 1410, piValue: 700 }))
-    expect(currentSetup(after(pinned, tick('slicks'), heavier)).build.pinned).toEqual({ aeroFront: ends })
-    expect(currentSetup(after(pinned, heavier)).build.pinned).toEqual({})
   })
 
   test('is the same when old steps have been folded away', () => {
@@ -296,12 +281,19 @@ describe('the player’s own values', () => {
 
   test('stand through styles, shots, advice and an earlier version, until they are released', () => {
     const advice = adviceOn(BUILT, { antirollRear: 40 })
-    const putBack = { type: 'putBack', versionId: BUILT.versions[0].id }
-    for (const event of [style('drift'), read(gameCar({ powerKw: 400 })), propose(advice), putBack]) {
+    const events = [style('drift'), read(gameCar({ powerKw: 400 })), propose(advice), putBack(BUILT.versions[0])]
+    for (const event of events) {
       expect(barsOf(after(BUILT, BARS, event))).toEqual([['antirollFront', 5]])
     }
     expect(proposalStatus(after(BUILT, BARS), advice)).toBe('kept')
     expect(after(BUILT, BARS, { type: 'released', fields: slidersOn('antiroll') })).toEqual(BUILT)
+  })
+
+  test('follow the game where the player moves them, but not where a new part does', () => {
+    const kept = after(BUILT, BARS, keep({ caster: { value: 5 } }))
+    const plan = after(kept, read(gameCar({}, { springs: 'rally', settings: { antirollRear: 33, caster: 6 } })))
+    expect(plan.own).toEqual({ antirollFront: { value: 5 }, antirollRear: { value: 33 }, caster: { value: 5 } })
+    expect(barsOf(plan)).toEqual([['antirollFront', 5]])
   })
 
   test('are not moved onto a step, or inside a range that is a guess', () => {
@@ -337,54 +329,5 @@ describe('the player’s own values', () => {
     expect(() => typedValue(SETUP, 'springFront', '9000', 'imperial')).toThrow(/from 319.8 lb\/in to 1598.8/)
     expect(() => after(BUILT, keep({ gear2: { value: 1.5 } }), keep({ gear3: { value: 1.82 } }))).toThrow(/3rd gear/)
     expect(() => after(BUILT, keep({ gear2: { value: 0.49 } }))).toThrow(/no room/)
-  })
-})
-
-describe('versions', () => {
-  test('browsing styles and ticking parts leave none, and shots of the same setup add none', () => {
-    expect(after(BUILT, style('rally'), style('drift'), tick('slicks'), untick('slicks'), read(gameCar())).versions)
-      .toEqual(BUILT.versions)
-  })
-
-  test('a tune that was set is kept when the plan moves on, and says if it was only partly set', () => {
-    const latest = (plan) => after(plan, style('rally')).versions.at(-1)
-    expect(latest(TUNED)).toMatchObject({ version: 2, source: 'generated', style: 'balanced', isPartial: false })
-    expect(latest(after(BUILT, set('tires')))).toMatchObject({ version: 2, isPartial: true })
-  })
-
-  test('shots of a tune that was set are its one version, and other shots leave it on record', () => {
-    const sourcesAfter = (car) => after(TUNED, read(car)).versions.map(({ source }) => source)
-    expect(sourcesAfter(follow(gameCar(), changesOf(BUILT)))).toEqual(['photo', 'photo'])
-    expect(sourcesAfter(gameCar())).toEqual(['photo', 'generated'])
-  })
-
-  test('a run’s version stays as it was driven', () => {
-    const driven = after(BUILT, set('tires'), RUN)
-    const stored = JSON.stringify(driven.versions)
-    const later = after(driven, ...SET_ALL, tick('slicks'), read(gameCar({ powerKw: 400 })))
-    expect(JSON.stringify(later.versions.slice(0, 2))).toBe(stored)
-    expect(findVersion(later, currentSetup(driven)).version).toBe(2)
-  })
-
-  test('putting one back leads to exactly its values, and to no new version', () => {
-    const plan = after(TUNED, { type: 'putBack', versionId: BUILT.versions[0].id })
-    expect(changeOf(changesOf(plan), 'rideHeightFront')).toMatchObject({ to: 5.4, byKnob: false })
-    expect(findVersion(plan, askedFor(plan, CONTEXT).state).version).toBe(1)
-    expect(after(plan, ...SET_ALL, RUN).versions).toHaveLength(2)
-  })
-
-  test('a road tune comes back after a dirt one, with the springs that it needs', () => {
-    const road = follow(gameCar(), changesOf(BUILT))
-    const dirt = after(planOf(road), style('rally'), tick('rallySprings'), ...SET_ALL)
-    const back = after(dirt, { type: 'putBack', versionId: dirt.versions[0].id })
-    expect(required(back)).toEqual(['raceSprings'])
-    const { values, unconfirmed } = currentSetup(after(back, tick('raceSprings'), ...SET_ALL))
-    const told = Object.fromEntries(Object.entries(unconfirmed).map(([field, { value }]) => [field, value]))
-    expect({ ...values, ...told }).toEqual(dirt.versions[0].state.values)
-  })
-
-  test('another gearbox’s ratios are not put back', () => {
-    const plan = after(BUILT, read(gameCar({}, { gears: 4 })), { type: 'putBack', versionId: BUILT.versions[0].id })
-    expect(changesOf(plan)).toEqual([])
   })
 })

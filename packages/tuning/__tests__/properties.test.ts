@@ -15,6 +15,7 @@ import fc from 'fast-check'
 import {
   type CarFigures,
   confirmSetup,
+  isSameBuild,
   gearRatios,
   keptValue,
   parseCar,
@@ -190,8 +191,8 @@ test('a tune that was set changes nothing, also after storage and after new shot
       setup = JSON.parse(JSON.stringify(setInGame(setup, changes)))
       expect(tune(setup, style, { stripM }).changes).toEqual([])
       const reshot = confirmSetup(shootAll(car), setup)
-      setup = reshot.setup
-      expect(reshot.buildChanged).toBe(false)
+      expect(isSameBuild(setup, reshot)).toBe(true)
+      setup = reshot
       // With no graph, gears that had capped the panel can hide that the car is faster until they are changed.
       const wasCapped = !stock.hasGraph && gearSpeedsKmh(stock).at(-1)! < stock.topSpeedKmh
       expect(tune(setup, style, { stripM }).changes.filter(({ page }) => !wasCapped || page !== 'gearing')).toEqual([])

@@ -2,6 +2,7 @@ import { DEFAULT_UNITS, type SliderKey, toSi } from '@ctc/contract'
 import fc from 'fast-check'
 import {
   confirmSetup,
+  installPart,
   mergeReadouts,
   parseEnds,
   pinRange,
@@ -15,7 +16,7 @@ import {
 import { changeOf, COUPE, gameCar, readout, setupOf, shoot, trueRange, tune } from './game'
 
 const STATS = readout('stats', { ...COUPE })
-const setupWith = (...shots: ReturnType<typeof readout>[]) => confirmSetup(mergeReadouts([STATS, ...shots])).setup
+const setupWith = (...shots: ReturnType<typeof readout>[]) => confirmSetup(mergeReadouts([STATS, ...shots]))
 const height = (value: number, position: number, unit = 'in') =>
   readout('springs', { rideHeightFront: { value, position, unit } })
 
@@ -86,7 +87,7 @@ describe('one shot', () => {
 
 describe('two shots', () => {
   test('half a track apart pin the range, in one capture or in two', () => {
-    const inTwo = confirmSetup(mergeReadouts([height(6, 1)]), setupWith(height(4.8, 0.2))).setup
+    const inTwo = confirmSetup(mergeReadouts([height(6, 1)]), setupWith(height(4.8, 0.2)))
     for (const setup of [setupWith(height(4.8, 0.2), height(6, 1)), inTwo]) {
       expect(sliderRange(setup, 'rideHeightFront', 'metric')).toMatchObject({
         range: { min: 4.5, max: 6 },
@@ -98,8 +99,8 @@ describe('two shots', () => {
   test('do not when closer, contradictory, or of different builds', () => {
     const rebuilt = confirmSetup(
       mergeReadouts([readout('stats', { weightKg: 1300 }), height(6, 1)]),
-      setupWith(height(4.8, 0.2)),
-    ).setup
+      installPart(setupWith(height(4.8, 0.2)), 'rallySprings'),
+    )
     for (const setup of [
       setupWith(height(4.8, 0.2), height(5.4, 0.6)),
       setupWith(height(6, 0.2), height(4.8, 1)),

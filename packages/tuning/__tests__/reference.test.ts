@@ -19,12 +19,12 @@ describeWithReference('the drawn cars', () => {
           topGearSpeed: topGearSpeed && { value: topGearSpeed, unit: units.topSpeed },
           game,
         },
-        { locked },
+        { locked, gearList: { endSeen: true } },
       ),
     )
     expect(shots).toHaveLength(PAGE_TYPES.length)
     const trueRanges: Record<string, Range> = Object.assign({}, ...labels.map((label: any) => label.trueRanges))
-    return { setup: confirmSetup(mergeReadouts(shots)).setup, trueRanges }
+    return { setup: confirmSetup(mergeReadouts(shots)), trueRanges }
   }
 
   test.each(['gr86', 'civic', 'supra', 'quattro', 'focus'])(

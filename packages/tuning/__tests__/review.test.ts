@@ -281,7 +281,7 @@ describe('the gearbox', () => {
   const SIX = TEN.slice(0, 6)
   const UNREAD = ['gear7', 'gear8', 'gear9', 'gear10']
   const owning = (setup) => ({ owned: { ...OWNED, setup } })
-  const TEN_SPEED = confirmSetup(review([gearing(TEN, WHOLE)]).readout, SETUP).setup
+  const TEN_SPEED = confirmSetup(review([gearing(TEN, WHOLE)]).readout, SETUP)
   const countOf = (result: Review) => `${valueOf(result, 'gearCount')} ${rowOf(result, 'gearCount').state}`
 
   test.each([

@@ -4,7 +4,7 @@ import { gameCar, setupOf, shoot, tune } from './game'
 
 const NAME = '2020 Coupe'
 
-const fromStats = (car = gameCar()) => confirmSetup(mergeReadouts([shoot(car, 'stats')])).setup
+const fromStats = (car = gameCar()) => confirmSetup(mergeReadouts([shoot(car, 'stats')]))
 
 const textOf = (setup, style, name = NAME) => sharedText({ name, style, setup, tune: tune(setup, style) })
 

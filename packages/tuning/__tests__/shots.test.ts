@@ -1,6 +1,6 @@
 import { DEFAULT_UNITS, PAGE_TYPES } from '@ctc/contract'
 import fc from 'fast-check'
-import { confirmSetup, editField, gearRatios, mergeReadouts } from '../src'
+import { confirmSetup, editField, gearRatios, hasOldFigures, isSameBuild, mergeReadouts } from '../src'
 import { COUPE, gameCar, readout, setupOf, shoot, shootAll } from './game'
 
 const STATS = readout('stats', { ...COUPE })
@@ -83,14 +83,14 @@ describe('updating a car', () => {
   const update = (...shots: ReturnType<typeof readout>[]) => confirmSetup(mergeReadouts(shots), setup)
 
   test('keeps the build through other units and their rounding', () => {
-    const { setup: next, buildChanged } = update(
+    const next = update(
       readout('stats', { powerKw: 299.8, weightKg: 1400.4 }),
       readout('tires', { tirePressureFront: { value: 2.1, unit: 'bar' } }),
     )
-    expect(buildChanged).toBe(false)
+    expect(isSameBuild(setup, next)).toBe(true)
     expect(next).toMatchObject({
       car: COUPE,
-      build: setup.build,
+      measured: setup.measured,
       units: { ...DEFAULT_UNITS.imperial, pressure: 'bar' },
       values: { tirePressureFront: 2.1, tirePressureRear: 2.3 },
     })
@@ -101,18 +101,18 @@ describe('updating a car', () => {
     ['a header’s PI', readout('tires', { piValue: 700 })],
     ['a padlock', readout('aero', {}, { locked: ['aeroRear'] })],
     ['the kind of springs', shoot(gameCar({}, { springs: 'rally' }), 'springs')],
-  ])('retires the build for %s', (_, shot) => {
-    const { setup: next, buildChanged } = update(shot)
-    expect([buildChanged, next.build.panel.speedPerRatioMs, next.values.brakeBalance]).toEqual([true, undefined, 50])
-    expect(next.reshoot).toContain('gearing')
+  ])('is another build, whose figures are asked for, after %s', (_, shot) => {
+    const next = update(shot)
+    expect([isSameBuild(setup, next), hasOldFigures(next), next.values.brakeBalance]).toEqual([false, true, 50])
   })
 
   test('takes a new gearbox whole', () => {
-    const { setup: next, buildChanged } = confirmSetup(
+    const next = confirmSetup(
       shootAll(gameCar({}, { gears: 4, speedPerRatioKmh: 900 })),
       setup,
     )
-    expect([buildChanged, next.gearCount, gearRatios(next.values)]).toEqual([true, 4, [2.89, 1.99, 1.35, 1]])
-    expect(next.build.panel.speedPerRatioMs).toBeCloseTo(250, 0)
+    expect([isSameBuild(setup, next), next.gearCount, gearRatios(next.values)])
+      .toEqual([false, 4, [2.89, 1.99, 1.35, 1]])
+    expect(next.measured.panel.speedPerRatioMs).toBeCloseTo(250, 0)
   })
 })

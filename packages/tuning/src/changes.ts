@@ -72,7 +72,7 @@ const reachableValue = ({ value, position = 0, isFixed }: Target, { range, safe,
 /** Whether the slider surely reaches a value: by its ends, by the springs on the car, or between values seen on it. */
 const surelyReaches = (setup: SetupState, field: SliderKey, track: Track, value: number): boolean => {
   const { source, safe, sureFrom = -Infinity, unit } = track
-  const seen = (setup.build.sightings[field] ?? []).map(({ si }) => si)
+  const seen = (setup.measured.sightings[field] ?? []).map(({ si }) => si)
   const isInRule = source === 'rule' && installedSpringKind(setup) && safe && value === clampTo(value, safe)
   return ((source === 'certain' || !!isInRule) && value >= sureFrom)
     || (!!unit && holdsValue({ min: Math.min(...seen), max: Math.max(...seen) }, field, value, unit))
@@ -135,7 +135,7 @@ interface Settlement {
   current: SetupState
   /** Those of the car that the tune is for, in the game's order. */
   sliders: SliderKey[]
-  /** Those that the tune may not move. Only a padlock stops a fixed value, unless it `needsPart`. */
+  /** Those that the tune may not move. Only a padlock stops a fixed value. */
   closed: SliderKey[]
   tracks: Tracks
   targets: BySlider<Target>
@@ -186,7 +186,7 @@ export const settleTargets = (settlement: Settlement) => {
       const [min, max] = [Math.min(track.range.min, value), Math.max(track.range.max, value)]
       ranges[field] = fixed ? { min, max } : track.range
     }
-    if (target && !(fixed && !fixed.needsPart ? current.locked : closed).includes(field) && onCar.includes(field)) {
+    if (target && !(fixed ? current.locked : closed).includes(field) && onCar.includes(field)) {
       changes.push(...change ? [change] : [])
       if (!target.optional || field in current.values) {
         settings[field] = value === null ? pick(target, ['position', 'instruction']) : { value, unit: track.unit }

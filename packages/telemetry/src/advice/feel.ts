@@ -1,5 +1,8 @@
-import type { BySlider, SliderKey, TuningPage, UnitSystem } from '@ctc/contract'
-import { currentSetup, type PlanState, type TuneStyle, type Units, withUnits } from '@ctc/tuning'
+import type { BySlider, TuningPage, UnitSystem } from '@ctc/contract'
+import {
+  activeRequests, asRequests, buildOf, currentSetup, type PlanState, type PlanTarget, type TuneStyle, type Units,
+  withUnits,
+} from '@ctc/tuning'
 import { mapValues, omit, pick } from 'es-toolkit'
 import { asSet } from '../history'
 import { slidersIn } from './advice'
@@ -40,19 +43,21 @@ export interface FeelFix {
   from: BySlider<number>
   to: BySlider<number>
   units: Units
-  /** The own values that it took the place of. */
-  replaced: PlanState['own']
+  /** The requests that it took the place of. */
+  replaced: PlanTarget['requested']
 }
 
 export interface FeelAnswer {
-  /** `waiting` was asked for and is not set yet. `cancels` takes back an opposite fix that was never set. */
-  kind: 'change' | 'waiting' | 'cancels' | 'none'
+  /**
+   * `waiting` was asked for and is not set yet. `cancels` takes back an opposite fix that was never set. `kept` could
+   * move only the player's own values.
+   */
+  kind: 'change' | 'waiting' | 'cancels' | 'kept' | 'none'
   fix: FeelFix
   /** With nothing to move: the tabs whose shots could change that. */
   unread: TuningPage[]
-  /** What taking it does to the player's own values, and the list of fixes afterwards. */
-  release: SliderKey[]
-  keep: PlanState['own']
+  /** The plan's requests and the list of fixes, once it is taken. */
+  requested: PlanTarget['requested']
   fixes: FeelFix[]
 }
 
@@ -61,9 +66,6 @@ const MAX_FIXES = 30
 
 /** What a player may have felt while driving a style. */
 export const complaintsFor = (style: TuneStyle): Complaint[] => COMPLAINTS[style]
-
-const asOwn = ({ complaint, to, units }: FeelFix, fields: SliderKey[]): PlanState['own'] =>
-  mapValues(withUnits(pick(to, fields), units), (setting) => ({ ...setting, reason: `CURE_${complaint}` as const }))
 
 /**
  * The change for a complaint, after the `earlier` fixes, oldest first. It starts from what is in the game, since that
@@ -77,25 +79,31 @@ export const fixByFeel = (
   unitSystem: UnitSystem,
 ): FeelAnswer => {
   const setup = asSet(currentSetup(plan))
+  const requested = activeRequests(plan)
+  const unchanged = { unread: [], requested, fixes: earlier }
   const stands = ({ from, to }: FeelFix) => slidersIn(to).every((field) =>
-    plan.own[field]?.value === to[field] && [from[field], to[field]].includes(setup.values[field]))
+    !plan.own[field] && requested[field]?.value === to[field]
+    && [from[field], to[field]].includes(setup.values[field]))
   const latest = (key?: SymptomKey) => earlier.filter((fix) => fix.complaint === key && stands(fix)).pop()
   const unset = ({ from }: FeelFix) => slidersIn(from).filter((field) => setup.values[field] === from[field])
 
   const same = latest(complaint)
   if (same && unset(same).length > 0) {
-    return { kind: 'waiting', fix: same, unread: [], release: [], keep: {}, fixes: earlier }
+    return { ...unchanged, kind: 'waiting', fix: same }
   }
 
   const opposite = latest(oppositeOf(complaint))
   const cure = cureFor(complaint, setup)
-  const to = opposite?.from ?? nudged({ setup, unitSystem }, cure)
+  const wanted = opposite?.from ?? nudged({ setup, unitSystem }, cure)
+  const to = pick(wanted, slidersIn(wanted).filter((field) => !plan.own[field]))
   const fields = slidersIn(to)
   const { units } = opposite ?? setup
   const from = opposite?.to ?? pick(setup.values, fields)
-  const fix = { complaint, from, to, units, replaced: pick(plan.own, fields) }
+  const fix = { complaint, from, to, units, replaced: pick(requested, fields) }
   if (fields.length === 0) {
-    return { kind: 'none', fix, unread: unreadPages(setup, cure), release: [], keep: {}, fixes: earlier }
+    return slidersIn(wanted).length > 0
+      ? { ...unchanged, kind: 'kept', fix }
+      : { ...unchanged, kind: 'none', fix, unread: unreadPages(setup, cure) }
   }
 
   // A slider that the opposite fix never got to move is left as if that had not been asked for.
@@ -103,12 +111,17 @@ export const fixByFeel = (
   const moved = slidersIn(omit(to, untouched))
   const others = earlier.filter((each) => each !== opposite || untouched.length === 0)
   const made = { ...fix, from: pick(from, moved), to: pick(to, moved) }
+  const reason = `CURE_${complaint}` as const
+  const settings = mapValues(withUnits(made.to, units), (setting) => ({ ...setting, reason }))
   return {
     kind: moved.length > 0 ? 'change' : 'cancels',
     fix: moved.length > 0 ? made : fix,
     unread: [],
-    release: untouched,
-    keep: { ...pick(opposite?.replaced ?? {}, untouched), ...asOwn(fix, moved) },
+    requested: {
+      ...omit(requested, untouched),
+      ...pick(opposite?.replaced ?? {}, untouched),
+      ...asRequests(settings, 'feel', buildOf(currentSetup(plan))),
+    },
     fixes: moved.length > 0 ? [...others, made].slice(-MAX_FIXES) : others,
   }
 }

@@ -1,6 +1,7 @@
 import { slidersOn, type BySlider, type TuningPage } from '@ctc/contract'
 import {
-  buildIdOf, currentSetup, type PlanState, type Proposal, proposalStatus, type ProposalStatus, type SetupState,
+  buildOf, currentSetup, type PlanState, type Proposal, proposalStatus, type ProposalStatus, type SetupState,
+  stillHolds,
 } from '@ctc/tuning'
 import { isEqual, partition, pick, uniq } from 'es-toolkit'
 import { asSet } from '../history'
@@ -79,14 +80,14 @@ export const offerAdvice = (advised: Advised, basis: SetupState, plan: PlanState
   }
   const [changes, unsuited] = partition(advised.changes, (advice) => suitsStyle(advice, stripM, plan.target))
   const current = currentSetup(plan)
-  const buildId = buildIdOf(basis)
-  const isSameBuild = buildId === buildIdOf(current)
+  const build = buildOf(basis)
+  const isLikeCar = stillHolds('pass', basis, current)
   const propose = (values: BySlider<number>): Proposal =>
-    ({ source: 'applied', demo: standing === 'demo', buildId, values, units: basis.units, from: basis.values })
+    ({ source: 'applied', demo: standing === 'demo', build, values, units: basis.units, from: basis.values })
 
   const statusOf = (advice: Advice): Offer['status'] => {
     if (slidersIn(advice.values).length === 0) {
-      return isSameBuild && isEqual(gearingOf(basis), gearingOf(current)) ? 'unread' : 'outdated'
+      return isLikeCar && isEqual(gearingOf(basis), gearingOf(current)) ? 'unread' : 'outdated'
     }
     const status = proposalStatus(plan, propose(advice.values))
     return status !== 'set' && wasSetBlind(advice, basis, current) ? 'outdated' : status
@@ -104,7 +105,7 @@ export const offerAdvice = (advised: Advised, basis: SetupState, plan: PlanState
     return { advice, status, proposal: propose(gearing), replaces: replaced.length > 0 }
   })
   const live = offers.filter(isLive).map(({ advice, proposal: { values } }) => ({ ...advice, values }))
-  const pagesFor = (key: SymptomKey) => isSameBuild ? unreadPages(asSet(current), cureFor(key, current)) : []
+  const pagesFor = (key: SymptomKey) => isLikeCar ? unreadPages(asSet(current), cureFor(key, current)) : []
   const symptoms = tips.flatMap(({ key }) => isSymptom(key) ? key : [])
   return {
     offers,

@@ -74,7 +74,7 @@ const shortfallKey = (isHeld: boolean, weight: number): Note['key'] => {
 /** The lean that meets the style's Mech. Balance, around any bar or spring that stays. */
 const balanceOf = (input: ChassisInput, roll: ReturnType<typeof rollOf>): Balance => {
   const { setup, recipe, bias: { balance: bias = 0 } } = input
-  const reading = setup.build.panel.mechBalance
+  const reading = setup.measured.panel.mechBalance
   const target = recipe.mechBalance?.target
   const untrimmed = leanByTaste(bias)
   if (!reading) {

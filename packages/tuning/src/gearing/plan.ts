@@ -122,7 +122,7 @@ const canSpace = ({ setup, stripM, kept }: GearingInput, keys: SliderKey[], perR
 /** The final drive and every gear for a style. */
 export const planGearing = (input: GearingInput): GearingPlan => {
   const { setup, engine, kept } = input
-  const { values, locked, build: { panel } } = setup
+  const { values, locked, measured: { panel } } = setup
   const keys = GEAR_KEYS.slice(0, gearCountOf(setup))
   const aim = aimOf(input, keys.length)
   const perRatioMs = engine.speedPerRatioMs ?? panel.speedPerRatioMs

@@ -111,7 +111,7 @@ const withSeenWings = (setup: SetupState, reading: PanelReading, wings: WingSett
 
 /** The speed that the car can reach with these wings, from the best evidence that there is. */
 export const topSpeedOf = (setup: SetupState, wings: WingSetting[]): TopSpeed => {
-  const { axisMs, topSpeedMs: panel } = setup.build.panel
+  const { axisMs, topSpeedMs: panel } = setup.measured.panel
   const leastMs = panel ? fromReading(setup, panel, wings) : 0
   if (axisMs) {
     const reading = { ...axisMs, value: axisMs.value / AXIS_OVER_TOP_SPEED }

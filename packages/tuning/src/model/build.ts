@@ -24,7 +24,7 @@ export type Build = Partial<Traits>
 export interface Difference {
   trait: Trait
   was: Build[Trait]
-  is: Traits[Trait]
+  is: Build[Trait]
   isSure: boolean
 }
 
@@ -36,15 +36,21 @@ const SLACK: Partial<Record<Trait, number>> = ROUNDING
 export const conflict = <T>(a: T | undefined, b: T | undefined): boolean =>
   a !== undefined && b !== undefined && a !== b
 
+const isAlike = (trait: Trait, was: Build[Trait], is: Build[Trait]): boolean =>
+  typeof was === 'number' && typeof is === 'number' ? Math.abs(was - is) <= (SLACK[trait] ?? 0) : was === is
+
 /**
  * What differs between a known build and what was seen. Learning a trait is no difference, unless it was seen badly:
  * those are the `unsure` ones, which the player has to settle.
  */
 export const differences = (known: Build, seen: Build, unsure: Trait[] = []): Difference[] =>
-  (Object.keys(seen) as Trait[]).flatMap((trait) => {
-    const [was, is, isSure] = [known[trait], seen[trait], !unsure.includes(trait)]
-    const isAlike = typeof was === 'number' && typeof is === 'number'
-      ? Math.abs(was - is) <= (SLACK[trait] ?? 0)
-      : was === is || (was === undefined && isSure)
-    return is === undefined || isAlike ? [] : [{ trait, was, is, isSure }]
-  })
+  (Object.keys(seen) as Trait[])
+    .filter((trait) => seen[trait] !== undefined && (known[trait] !== undefined || unsure.includes(trait)))
+    .filter((trait) => !isAlike(trait, known[trait], seen[trait]))
+    .map((trait) => ({ trait, was: known[trait], is: seen[trait], isSure: !unsure.includes(trait) }))
+
+/** The traits in which two builds are known to differ. */
+export const changedTraits = (a: Build, b: Build): Trait[] => differences(a, b).map(({ trait }) => trait)
+
+/** Whether a build has these traits, for all that is known of it. */
+export const isTrueOf = (traits: Build, build: Build): boolean => differences(build, traits).length === 0

@@ -1,67 +1,68 @@
-import { GEAR_KEYS, type Tires, type TuningPage } from '@ctc/contract'
-import { isEqual, omit } from 'es-toolkit'
-import type { PartKey } from '../parts/catalog'
-import { buildIdOf } from '../setup/build'
-import { confirmSetup } from '../setup/confirm'
-import { requireRoomForGears } from '../setup/fixedValues'
-import type { SetupState } from '../setup/types'
-import type { MergedReadout } from '../shots/types'
+import { GEAR_KEYS, SLIDER_KEYS, SLIDERS, type TuningPage } from '@ctc/contract'
+import { isEqual, omit, pick } from 'es-toolkit'
 import { parseStyle } from '../input/car'
+import type { PartKey } from '../parts/catalog'
+import { forgetSettings } from '../setup/build'
+import { requireRoomForGears } from '../setup/fixedValues'
+import { isSameBuild } from '../setup/restsOn'
+import type { SetupState } from '../setup/types'
+import { filterSliders } from '../sliders'
+import type { Bias } from '../styles/bias'
 import type { TuneStyle } from '../styles/names'
-import { currentSetup, withoutStep, withPart, withStep } from './game'
-import { proposalStatus, targetOfVersion, withProposal } from './target'
-import type { EventContext, GameStep, PlanEvent, PlanState, PlanTarget, Proposal } from './types'
-import {
-  askedFor,
-  bearsOut,
-  findVersion,
-  inGame,
-  originOf,
-  originOfChanges,
-  withSetTabsRecorded,
-  withVersion,
-} from './versions'
+import { asDriven, currentSetup, withoutSlip, withStep } from './game'
+import { asLoaded, needsRefit, targetOfVersion } from './putBack'
+import { withReading } from './read'
+import { activeRequests, proposalStatus, withProposal, withRequests } from './target'
+import type { EventContext, GameStep, PlanEvent, PlanState, PlanTarget, PlanView, Proposal, RefitStep } from './types'
+import { inGame, originOfChanges, requestedSetup, UNTUNED, withCarOnRecord, withVersion } from './versions'
 import { undoableStep, viewPlan } from './view'
+
+/** The tabs that the driver's taste moves. */
+const BIASED_PAGES: TuningPage[] = ['antiroll', 'springs', 'damping']
 
 /** A plan for a setup, with nothing chosen and no version yet. */
 export const blankPlan = (setup: SetupState): PlanState => ({
   game: { base: setup, steps: [] },
-  target: { style: 'balanced', customStripM: 1000, requested: {} },
+  target: { style: 'balanced', customStripM: 1000, bias: {}, requested: {}, refitTo: null },
   own: {},
   versions: [],
   versionCount: 0,
 })
 
-/** Shots replace the record of what was done, so nothing before them can be undone. */
-const withShots = (plan: PlanState, state: SetupState, context: EventContext, sameTuneAs?: string): PlanState =>
-  withVersion(
-    { ...plan, game: { base: state, steps: [] } },
-    { ...originOf(plan, 'photo'), isPartial: false, state, sameTuneAs },
-    context,
-  )
-
 /** The plan of a car that is new to the garage. */
-export const startPlan = (setup: SetupState, context: EventContext): PlanState =>
-  withShots(blankPlan(setup), setup, context)
+export const startPlan = (state: SetupState, context: EventContext): PlanState =>
+  withVersion(blankPlan(state), { ...UNTUNED, source: 'photo', state }, context)
 
-/** Shots that only bear out the tabs that were set are the one version of them. */
-const read = (plan: PlanState, readout: MergedReadout, context: EventContext): PlanState => {
-  const before = currentSetup(plan)
-  const { setup } = confirmSetup(readout, before)
-  const earlier = findVersion(plan, before)
-  return bearsOut(before, setup)
-    ? withShots(plan, setup, context, earlier?.sameTuneAs ?? earlier?.id)
-    : withShots(withSetTabsRecorded(plan, context), setup, context)
-}
+const withTarget = (plan: PlanState, target: PlanTarget): PlanState =>
+  ({ ...plan, target, game: plan.game.beforeLoad ? omit(plan.game, ['beforeLoad']) : plan.game })
 
 const retarget = (plan: PlanState, target: PlanTarget, context: EventContext): PlanState =>
-  isEqual(target, plan.target) ? plan : { ...withSetTabsRecorded(plan, context), target }
+  isEqual(target, plan.target) ? plan : withTarget(withCarOnRecord(plan, context), target)
 
 /** Another style is another whole tune, so it drops what was requested. The same one again changes nothing. */
-const chooseStyle = (plan: PlanState, style: TuneStyle, stripM: number | undefined, context: EventContext) => {
-  const customStripM = (stripM === undefined ? undefined : parseStyle(style, stripM).stripM) ?? plan.target.customStripM
-  const isSame = style === plan.target.style && customStripM === plan.target.customStripM
-  return isSame ? plan : retarget(plan, { style, customStripM, requested: {} }, context)
+const forStyle = (plan: PlanState, style: TuneStyle, stripM?: number): PlanTarget => {
+  const { target } = plan
+  const customStripM = (stripM === undefined ? undefined : parseStyle(style, stripM).stripM) ?? target.customStripM
+  const isSame = style === target.style && customStripM === target.customStripM
+  return isSame ? target : { ...withRequests(plan, {}), style, customStripM }
+}
+
+const forBias = (plan: PlanState, chosen: Bias): PlanTarget => {
+  const bias = { ...plan.target.bias, ...chosen }
+  const others = filterSliders(activeRequests(plan), (field) => !BIASED_PAGES.includes(SLIDERS[field].page))
+  return isEqual(bias, plan.target.bias) ? plan.target : { ...withRequests(plan, others), bias }
+}
+
+/** Whether an event chooses another tune at the cost of requests that are still to set. */
+export const dropsWaitingRequests = (plan: PlanState, { refit, tune }: PlanView, event: PlanEvent): boolean => {
+  if (event.type !== 'styleChosen' && event.type !== 'biasChosen') {
+    return false
+  }
+  const next = event.type === 'styleChosen' ? forStyle(plan, event.style, event.stripM) : forBias(plan, event.bias)
+  const requested = activeRequests(plan)
+  return refit
+    ? !next.refitTo
+    : tune.changes.some(({ field }) => requested[field] && !plan.own[field] && !next.requested[field])
 }
 
 const addStep = (plan: PlanState, step: GameStep): PlanState => ({ ...plan, game: withStep(plan.game, step) })
@@ -73,15 +74,15 @@ const withSkip = (plan: PlanState, part: PartKey, isSkipped: boolean): PlanState
     : addStep(plan, { type: 'skip', part, isSkipped })
 }
 
-/** A tap straight after another corrects it, unless a version was made on the first compound in between. */
-const chooseTires = (plan: PlanState, tires: Tires): PlanState => {
-  const setup = currentSetup(plan)
-  const last = plan.game.steps[plan.game.steps.length - 1]
-  const isOnRecord = plan.versions.some(
-    ({ buildId, state }) => buildId === buildIdOf(setup) && state.tires === setup.tires,
-  )
-  const before = last?.type === 'tires' && !isOnRecord ? { ...plan, game: withoutStep(plan.game, last) } : plan
-  return currentSetup(before).tires === tires ? before : addStep(before, { type: 'tires', tires })
+const withRefit = (old: PlanState, step: RefitStep, context: EventContext): PlanState => {
+  const isDone = ({ tires, installed }: SetupState) =>
+    step.type === 'tires' ? tires === step.tires : installed.includes(step.part) === (step.type === 'install')
+  const plan = isDone(currentSetup(old)) ? old : { ...old, game: withoutSlip(old.game, step) }
+  if (isDone(currentSetup(plan))) {
+    return plan
+  }
+  const game = withStep(plan.game, step)
+  return { ...isSameBuild(currentSetup(plan), currentSetup({ game })) ? plan : withCarOnRecord(plan, context), game }
 }
 
 /** Marks a tab as set, or with no page all of them. */
@@ -112,30 +113,45 @@ const keep = (plan: PlanState, values: PlanState['own']): PlanState => {
 }
 
 const propose = (plan: PlanState, proposal: Proposal, context: EventContext): PlanState => {
-  if (proposalStatus(plan, proposal) === 'outdated') {
+  if (['outdated', 'kept'].includes(proposalStatus(plan, proposal))) {
     return plan
   }
-  const next = { ...plan, target: withProposal(plan, proposal) }
-  return withVersion(next, { ...askedFor(next, context), source: proposal.source }, context)
+  const next = withTarget(plan, withProposal(plan, proposal))
+  const source = proposal.demo ? 'demo' : proposal.source
+  return withVersion(next, { ...requestedSetup(next, context), source }, context)
 }
 
-/** The plan after something has happened. Throws an `InputError` for figures or values that cannot be right. */
-export const applyEvent = (plan: PlanState, event: PlanEvent, context: EventContext): PlanState => {
+/** A version's parts are on the car: with its sliders if the game loaded it, and otherwise with none known. */
+const load = (plan: PlanState, versionId: string | null, withSliders: boolean, context: EventContext): PlanState => {
+  const version = plan.versions.find(({ id }) => id === versionId)
+  if (!version) {
+    return plan
+  }
+  const loaded = asLoaded(currentSetup(plan), version.state)
+  const base = withSliders ? loaded : forgetSettings(loaded, SLIDER_KEYS)
+  const beforeLoad = { game: omit(plan.game, ['beforeLoad']), target: plan.target, withSliders }
+  const next = { ...withCarOnRecord(plan, context), game: { base, steps: [], beforeLoad } }
+  return { ...next, target: targetOfVersion(next, version) }
+}
+
+const afterEvent = (plan: PlanState, event: PlanEvent, context: EventContext): PlanState => {
   switch (event.type) {
     case 'read':
-      return read(plan, event.readout, context)
+      return withReading(plan, event.readout, context)
     case 'styleChosen':
-      return chooseStyle(plan, event.style, event.stripM, context)
+      return retarget(plan, forStyle(plan, event.style, event.stripM), context)
+    case 'biasChosen':
+      return retarget(plan, forBias(plan, event.bias), context)
     case 'partTicked':
     case 'partUnticked':
-      return { ...plan, game: withPart(plan.game, event.part, event.type === 'partTicked') }
+      return withRefit(plan, { type: event.type === 'partTicked' ? 'install' : 'remove', part: event.part }, context)
     case 'partsTicked':
-      return { ...plan, game: event.parts.reduce((game, part) => withPart(game, part, true), plan.game) }
+      return event.parts.reduce((each, part) => withRefit(each, { type: 'install', part }, context), plan)
+    case 'tiresChosen':
+      return withRefit(plan, { type: 'tires', tires: event.tires }, context)
     case 'partSkipped':
     case 'partUnskipped':
       return withSkip(plan, event.part, event.type === 'partSkipped')
-    case 'tiresChosen':
-      return chooseTires(plan, event.tires)
     case 'tabSet':
       return setTabs(plan, context, event.page)
     case 'allSet':
@@ -147,7 +163,7 @@ export const applyEvent = (plan: PlanState, event: PlanEvent, context: EventCont
     case 'allUndone':
       return undoTabs(plan)
     case 'pinned':
-      return isEqual(currentSetup(plan).build.pinned[event.field], event.ends)
+      return isEqual(currentSetup(plan).measured.pinned[event.field], event.ends)
         ? plan
         : addStep(plan, { type: 'pin', field: event.field, ends: event.ends })
     case 'kept':
@@ -156,13 +172,32 @@ export const applyEvent = (plan: PlanState, event: PlanEvent, context: EventCont
       return { ...plan, own: omit(plan.own, event.fields) }
     case 'proposed':
       return propose(plan, event.proposal, context)
+    case 'felt':
+      return retarget(plan, withRequests(plan, event.requested), context)
+    case 'requestsDropped':
+      return retarget(plan, withRequests(plan, {}), context)
     case 'putBack': {
       const version = plan.versions.find(({ id }) => id === event.versionId)
       return version ? retarget(plan, targetOfVersion(plan, version), context) : plan
     }
-    case 'requestsDropped':
-      return retarget(plan, { ...plan.target, requested: {} }, context)
+    case 'refitted':
+      return load(plan, plan.target.refitTo, false, context)
+    case 'loaded':
+      return load(plan, event.versionId, true, context)
+    case 'loadUndone':
+      return { ...plan, ...pick(plan.game.beforeLoad ?? plan, ['game', 'target']) }
     case 'runStarted':
-      return withVersion(plan, inGame(plan, context), context)
+    case 'named':
+      return { ...withVersion(plan, inGame(plan, context), context), game: asDriven(plan.game) }
   }
+}
+
+/** The plan after something has happened. Throws an `InputError` for figures or values that cannot be right. */
+export const applyEvent = (before: PlanState, event: PlanEvent, context: EventContext): PlanState => {
+  const plan = afterEvent(before, event, context)
+  const wanted = plan.versions.find(({ id }) => id === plan.target.refitTo)
+  // Ticks and shots can also show that a version's parts are back on.
+  return plan.target.refitTo && !(wanted && needsRefit(currentSetup(plan), wanted.state))
+    ? { ...plan, target: withRequests(plan, wanted ? plan.target.requested : {}) }
+    : plan
 }

@@ -1,12 +1,11 @@
+import { slidersOn } from '@ctc/contract'
 import { difference, union } from 'es-toolkit'
 import { slidersResetBy } from '../parts/advice'
-import type { PartKey } from '../parts/catalog'
-import { forgetSettings } from '../setup/build'
-import { installPart, removePart, withTires } from '../setup/parts'
 import { pinRange } from '../setup/pins'
+import { installPart, refit, removePart } from '../setup/refit'
 import { setInGame } from '../setup/setInGame'
 import type { SetupState } from '../setup/types'
-import type { GameRecord, GameStep, PlanState } from './types'
+import type { GameRecord, GameStep, PlanState, RefitStep } from './types'
 
 /** Enough for a car's parts and four whole tunes. Older steps become part of the base, and can no longer be undone. */
 const STEPS_KEPT = 50
@@ -17,16 +16,14 @@ const afterStep = (setup: SetupState, step: GameStep): SetupState => {
       return installPart(setup, step.part)
     case 'remove':
       return removePart(setup, step.part)
+    case 'tires':
+      return refit(setup, { tires: step.tires })
     case 'skip':
       return { ...setup, skipped: (step.isSkipped ? union : difference)(setup.skipped, [step.part]) }
     case 'set':
       return setInGame(setup, step.changes)
-    case 'forget':
-      return forgetSettings(setup, step.fields)
     case 'pin':
       return pinRange(setup, step.field, step.ends)
-    case 'tires':
-      return withTires(setup, step.tires)
   }
 }
 
@@ -40,46 +37,39 @@ export const currentSetup = ({ game }: Pick<PlanState, 'game'>): SetupState => {
 }
 
 /** The record with one more step. */
-export const withStep = ({ base, steps }: GameRecord, step: GameStep): GameRecord =>
-  steps.length < STEPS_KEPT
+export const withStep = (game: GameRecord, step: GameStep): GameRecord => {
+  const { base, steps } = game
+  const next = steps.length < STEPS_KEPT
     ? { base, steps: [...steps, step] }
     : { base: afterStep(base, steps[0]), steps: [...steps.slice(1), step] }
-
-/** The record without one of its steps. */
-export const withoutStep = ({ base, steps }: GameRecord, step: GameStep | undefined): GameRecord =>
-  ({ base, steps: steps.filter((other) => other !== step) })
+  replayed.set(next, afterStep(currentSetup({ game }), step))
+  return next
+}
 
 /** The steps in which tabs were set, oldest first. */
 export const setSteps = ({ steps }: GameRecord) => steps.filter((step) => step.type === 'set')
 
-/** A later step as it stands if the part was never changed. What was set on the part's sliders is now unknown. */
-const withoutPart = (step: GameStep, part: PartKey): GameStep[] => {
-  const reset = slidersResetBy(part)
-  if (step.type === 'pin') {
-    return reset.includes(step.field) ? [] : [step]
-  }
-  if (step.type !== 'set') {
-    return [step]
-  }
-  const changes = step.changes.filter(({ field }) => !reset.includes(field))
-  const fields = step.changes.map(({ field }) => field).filter((field) => reset.includes(field))
-  return [
-    ...changes.length > 0 ? [{ ...step, changes }] : [],
-    ...fields.length > 0 ? [{ type: 'forget' as const, fields }] : [],
-  ]
-}
+const isRefit = (step: GameStep): step is RefitStep => ['install', 'remove', 'tires'].includes(step.type)
+
+/** The record once a run has shown that its ticks were meant. */
+export const asDriven = ({ base, steps }: GameRecord): GameRecord =>
+  ({ base, steps: steps.map((step) => isRefit(step) ? { ...step, isDriven: true } : step) })
+
+const controlOf = (step: RefitStep) => step.type === 'tires' ? 'tires' : step.part
 
 /**
- * Puts a part on or takes it off. Where that takes back a step since the last shots, all that the step lost returns.
+ * The record without the last tap on the same control, if that was a slip: nothing was set on its sliders, and nobody
+ * drove on it. Otherwise the part was really on the car, and taking it off resets its sliders again.
  */
-export const withPart = (game: GameRecord, part: PartKey, isOn: boolean): GameRecord => {
-  const isAsWanted = (record: GameRecord) => currentSetup({ game: record }).installed.includes(part) === isOn
-  if (isAsWanted(game)) {
+export const withoutSlip = (game: GameRecord, next: RefitStep): GameRecord => {
+  const { base, steps } = game
+  const last = steps.filter(isRefit).filter((step) => controlOf(step) === controlOf(next)).pop()
+  if (!last || last.isDriven) {
     return game
   }
-  const { base, steps } = game
-  const index = steps.map((step) => (step.type === 'install' || step.type === 'remove') && step.part).lastIndexOf(part)
-  const later = steps.slice(index + 1).flatMap((step) => withoutPart(step, part))
-  const takenBack = { base, steps: [...steps.slice(0, index), ...later] }
-  return index >= 0 && isAsWanted(takenBack) ? takenBack : withStep(game, { type: isOn ? 'install' : 'remove', part })
+  const reset = next.type === 'tires' ? slidersOn('tires') : slidersResetBy(next.part)
+  const isUsed = steps.slice(steps.indexOf(last)).some((step) => step.type === 'set'
+    ? step.changes.some(({ field }) => reset.includes(field))
+    : step.type === 'pin' && reset.includes(step.field))
+  return isUsed ? game : { base, steps: steps.filter((step) => step !== last) }
 }

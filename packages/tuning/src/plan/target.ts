@@ -1,25 +1,39 @@
 import { type BySlider, GEAR_KEYS, SLIDER_KEYS, type SliderKey, slidersOn } from '@ctc/contract'
-import { mapValues } from 'es-toolkit'
+import { mapValues, pick, uniq } from 'es-toolkit'
 import { isSameValue } from '../changes'
+import { type Build, isTrueOf } from '../model/build'
 import { tracksOf } from '../ranges/track'
-import { buildIdOf } from '../setup/build'
 import { fallingGears, falls, fixedValues, keptValue, valueIn, withUnits } from '../setup/fixedValues'
-import { conflict } from '../setup/figures'
-import type { FixedValue, SetupState, SliderSetting } from '../setup/types'
+import { partOf, RESTS_ON } from '../setup/restsOn'
+import { buildOf } from '../setup/traits'
+import type { Change, FixedValue, SetupState, SliderSetting } from '../setup/types'
 import { filterSliders, gearRatios, resolveUnits } from '../sliders'
 import { currentSetup } from './game'
-import type { PlanState, PlanTarget, Proposal, ProposalStatus, RequestedValue, Version } from './types'
+import type { PlanState, PlanTarget, Proposal, ProposalStatus, RequestedValue, RequestSource } from './types'
 
 const GEARING = slidersOn('gearing')
 
 const fieldsOf = (settings: BySlider<unknown>) => SLIDER_KEYS.filter((field) => settings[field] !== undefined)
 
+/** A value is asked of a slider's own part, and a gear also of the engine that turns it. */
+const groundsOf = (field: SliderKey, build: Build): Build =>
+  pick(build, [...partOf(field), ...GEARING.includes(field) ? RESTS_ON.curve : []])
+
+/** Settings as requests that were made on a build. */
+export const asRequests = (settings: BySlider<FixedValue>, source: RequestSource, build: Build) =>
+  mapValues(settings, (setting, field): RequestedValue => ({ ...setting, source, on: groundsOf(field, build) }))
+
 /** The requested values that hold for the car as it is built now. */
 export const activeRequests = (plan: PlanState): BySlider<RequestedValue> => {
-  const { requested } = plan.target
-  const buildId = buildIdOf(currentSetup(plan))
-  return filterSliders(requested, (field) => !conflict(requested[field]?.buildId, buildId))
+  const { requested, refitTo } = plan.target
+  const build = buildOf(currentSetup(plan))
+  return refitTo ? {} : filterSliders(requested, (field) => isTrueOf(requested[field]?.on ?? {}, build))
 }
+
+/** Who asked for some of the plan's changes. An instruction for the final drive goes with its gears. */
+export const sourcesOf = (plan: PlanState, changes: Change[], requested = activeRequests(plan)): RequestSource[] =>
+  uniq(changes.flatMap(({ field, instruction }) =>
+    plan.own[field] ? [] : requested[instruction ? 'gear1' : field]?.source ?? []))
 
 /** All that the style's formulas must take as given. Requested gears make way for the player's own. */
 export const fixedSettings = (plan: PlanState): BySlider<FixedValue> => {
@@ -41,7 +55,7 @@ export const isAt = (setup: SetupState, field: SliderKey, a?: SliderSetting, b?:
 }
 
 /** Where a proposal stands. Advice is out of date once a slider that it rests on has moved anywhere else. */
-export const proposalStatus = (plan: PlanState, { buildId, values, units, from }: Proposal): ProposalStatus => {
+export const proposalStatus = (plan: PlanState, { build, values, units, from }: Proposal): ProposalStatus => {
   const setup = currentSetup(plan)
   const [wanted, start] = [withUnits(values, units), withUnits(from ?? {}, units)]
   const fields = fieldsOf(wanted)
@@ -52,7 +66,7 @@ export const proposalStatus = (plan: PlanState, { buildId, values, units, from }
   const restsOn = fields.some((field) => GEARING.includes(field)) ? [...fields, ...GEARING] : fields
   const left = fields.filter((field) => !isSet(field))
 
-  if (buildId !== buildIdOf(setup)) {
+  if (!fields.every((field) => isTrueOf(groundsOf(field, build), buildOf(setup)))) {
     return 'outdated'
   }
   if (left.length === 0) {
@@ -61,19 +75,25 @@ export const proposalStatus = (plan: PlanState, { buildId, values, units, from }
   if (from && restsOn.some((field) => !holds(field, start[field]) && !(wanted[field] && isSet(field)))) {
     return 'outdated'
   }
-  const movable = left.filter((field) => !plan.own[field] || isAt(setup, field, plan.own[field], wanted[field]))
-  if (movable.length === 0) {
+  const isKept = (field: SliderKey) => plan.own[field] && !isAt(setup, field, plan.own[field], wanted[field])
+    && (left.includes(field) || plan.own[field].value !== undefined)
+  const movable = left.filter((field) => !isKept(field))
+  // A gearbox is worked out whole, so one own value in it spoils it.
+  if (movable.length === 0 || fields.some((field) => GEARING.includes(field) && isKept(field))) {
     return 'kept'
   }
   const requested = activeRequests(plan)
-  return movable.every((field) => isAt(setup, field, requested[field], wanted[field])) ? 'pending' : 'open'
+  if (movable.every((field) => isAt(setup, field, requested[field], wanted[field]))) {
+    return 'pending'
+  }
+  return isTrueOf(pick(build, RESTS_ON.pass), buildOf(setup)) ? 'open' : 'outdated'
 }
 
 /**
  * A proposal's gearing as a whole gearbox: the one in the game, with earlier advice for it if the gears still fall. The
  * style's own gears, should they be waiting, would make a box that nobody worked out.
  */
-const wholeGearbox = (plan: PlanState, wanted: BySlider<FixedValue>): BySlider<FixedValue> => {
+const withOtherGears = (plan: PlanState, wanted: BySlider<FixedValue>): BySlider<FixedValue> => {
   const setup = currentSetup(plan)
   const requested = activeRequests(plan)
   const inGame = Object.fromEntries(GEARING.map((field) => [field, keptValue(setup, field)]))
@@ -82,26 +102,16 @@ const wholeGearbox = (plan: PlanState, wanted: BySlider<FixedValue>): BySlider<F
   return falls(gearRatios(fixedValues(together, setup, setup.units))) ? together : { ...inGame, ...wanted }
 }
 
-/** The target with a proposal added to what it already asks for. */
-export const withProposal = (plan: PlanState, { source, demo, buildId, values, units }: Proposal): PlanTarget => {
-  const wanted = withUnits(values, units)
-  const settings = GEARING.some((field) => wanted[field]) ? wholeGearbox(plan, wanted) : wanted
-  const asker: RequestedValue = demo ? { source: 'demo', reason: 'REASON_DEMO' } : { source, reason: 'REASON_DRIVEN' }
-  const added = mapValues(settings, (setting) => ({ ...setting, ...asker, buildId }))
-  return { ...plan.target, requested: { ...activeRequests(plan), ...added } }
-}
+/** The target with other requests, which are for the car as it is built now. */
+export const withRequests = ({ target }: PlanState, requested: PlanTarget['requested']): PlanTarget =>
+  ({ ...target, requested, refitTo: null })
 
-/** The target that leads back to a version. Sliders of which it knows nothing are left alone. */
-export const targetOfVersion = (plan: PlanState, { state, style, stripM }: Version): PlanTarget => {
-  const hasOtherGearbox = conflict(state.gearCount, currentSetup(plan).gearCount)
-  const requested: BySlider<RequestedValue> = {}
-  for (const field of SLIDER_KEYS) {
-    const { speedMs, ...told } = state.unconfirmed[field] ?? {}
-    // An instruction gave no number, so the version's style gives it again.
-    if (speedMs === undefined || field in state.values) {
-      const setting = hasOtherGearbox && GEARING.includes(field) ? {} : { ...told, ...keptValue(state, field) }
-      requested[field] = { ...setting, source: 'putBack', reason: 'REASON_PUT_BACK', needsPart: true }
-    }
-  }
-  return { style, customStripM: stripM ?? plan.target.customStripM, requested }
+/** The target with a proposal added to what it already asks for. */
+export const withProposal = (plan: PlanState, { source, demo, build, values, units }: Proposal): PlanTarget => {
+  const wanted = withUnits(values, units)
+  const settings = mapValues(
+    GEARING.some((field) => wanted[field]) ? withOtherGears(plan, wanted) : wanted,
+    (setting): FixedValue => ({ ...setting, reason: demo ? 'REASON_DEMO' : 'REASON_DRIVEN' }),
+  )
+  return withRequests(plan, { ...activeRequests(plan), ...asRequests(settings, demo ? 'demo' : source, build) })
 }

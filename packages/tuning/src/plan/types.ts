@@ -1,43 +1,49 @@
 import type { BySlider, Range, SliderKey, Tires, TuningPage, UnitSystem } from '@ctc/contract'
+import type { Build } from '../model/build'
 import type { PartKey } from '../parts/catalog'
-import type { Change, FixedValue, SetupState, Units } from '../setup/types'
-import type { MergedReadout } from '../shots/types'
+import type { CarReading, Change, FixedValue, SetupState, Units } from '../setup/types'
+import type { Bias } from '../styles/bias'
 import type { TuneStyle } from '../styles/names'
 import type { EngineFacts, Tune } from '../types'
 
 /**
- * Who asked for values other than the style's: a run's advice, Lunch Run or an earlier version. `generated` is the
- * style itself, as an earlier release worked it out.
+ * Who asked for values other than the style's: a run's advice, Lunch Run, either of them from the demo drive, a fix by
+ * feel or an earlier version. `generated` is the style itself, as an earlier release worked it out.
  */
-export type RequestSource = 'applied' | 'lunchRun' | 'demo' | 'putBack' | 'generated'
+export type RequestSource = 'applied' | 'lunchRun' | 'demo' | 'feel' | 'putBack' | 'generated'
 
-/** Where a version's values came from. `parts` is the car after ticks alone. */
+/** Where a version's values came from, and what they were tuned for. `parts` is the car after ticks alone. */
 export interface Origin {
   source: 'photo' | 'parts' | RequestSource
-  style: TuneStyle
+  /** Null for the car before any tune was set. */
+  style: TuneStyle | null
   /** Only for custom drag. */
   stripM: number | null
+  bias: Bias | null
 }
+
+export type RefitStep
+  = ({ type: 'install' | 'remove', part: PartKey } | { type: 'tires', tires: Tires }) & { isDriven?: boolean }
 
 /** Something that the player has done to the car since its last shots. Taking it out of the list undoes it. */
 export type GameStep
-  = | { type: 'install' | 'remove', part: PartKey }
+  = | RefitStep
     | { type: 'skip', part: PartKey, isSkipped: boolean }
     | { type: 'set', changes: Change[], origin: Origin }
-    | { type: 'forget', fields: SliderKey[] }
     | { type: 'pin', field: SliderKey, ends?: Range }
-    | { type: 'tires', tires: Tires }
 
-/** What is in the game: the car as last shot, and all that was done to it since. */
+/** What is in the game: the car as last shot or loaded, and all that was done to it since. */
 export interface GameRecord {
   base: SetupState
   steps: GameStep[]
+  /** What loading a version replaced, or refitting it without its sliders, until the car or the target moves on. */
+  beforeLoad?: Pick<PlanState, 'game' | 'target'> & { withSliders: boolean }
 }
 
 export interface RequestedValue extends FixedValue {
   source: RequestSource
-  /** Advice holds only for the build that it was worked out on. */
-  buildId?: string
+  /** The traits that it was worked out for. It waits while the car has others. */
+  on: Build
 }
 
 /** What the player is after: a style's tune, with any requested values in place of its own. */
@@ -45,7 +51,10 @@ export interface PlanTarget {
   style: TuneStyle
   /** Remembered while another style is chosen. */
   customStripM: number
+  bias: Bias
   requested: BySlider<RequestedValue>
+  /** The version that is being put back, until the car has its parts. */
+  refitTo: string | null
 }
 
 /** A setup with where it came from. */
@@ -57,12 +66,13 @@ export interface Snapshot extends Origin {
   state: SetupState
 }
 
-/** A setup that was really on the car, or one that was asked for. It never changes. */
+/** A build, its sliders and its style, as they were on the car or were asked for. */
 export interface Version extends Snapshot {
   id: string
   /** Its number among the car's versions, from 1. */
   version: number
-  buildId: string
+  /** The player's own name for it. */
+  name: string | null
   createdAt: Date
 }
 
@@ -74,7 +84,7 @@ export interface PlanState {
   own: BySlider<FixedValue>
   /** Oldest first. */
   versions: Version[]
-  /** The number of the latest version, which may since have been lost. */
+  /** The number of the latest version, which may since have been deleted. */
   versionCount: number
 }
 
@@ -96,7 +106,8 @@ export interface Proposal {
   source: 'applied' | 'lunchRun'
   /** It was worked out from the demo drive. */
   demo?: boolean
-  buildId: string
+  /** The build that it was worked out on. */
+  build: Build
   values: BySlider<number>
   /** Of `values` and `from`. */
   units: Units
@@ -108,8 +119,9 @@ export interface Proposal {
 export type ProposalStatus = 'open' | 'pending' | 'set' | 'outdated' | 'kept'
 
 export type PlanEvent
-  = | { type: 'read', readout: MergedReadout }
+  = | { type: 'read', readout: CarReading }
     | { type: 'styleChosen', style: TuneStyle, stripM?: number }
+    | { type: 'biasChosen', bias: Bias }
     | { type: 'partTicked' | 'partUnticked' | 'partSkipped' | 'partUnskipped', part: PartKey }
     | { type: 'partsTicked', parts: PartKey[] }
     | { type: 'tiresChosen', tires: Tires }
@@ -121,9 +133,13 @@ export type PlanEvent
     | { type: 'kept', values: BySlider<FixedValue> }
     | { type: 'released', fields: SliderKey[] }
     | { type: 'proposed', proposal: Proposal }
-    | { type: 'putBack', versionId: string }
+    | { type: 'felt', requested: PlanTarget['requested'] }
+  /** The player means to put a version back by hand, or has loaded it in the game. */
+    | { type: 'putBack' | 'loaded', versionId: string }
+    | { type: 'refitted' | 'loadUndone' }
     | { type: 'requestsDropped' }
-    | { type: 'runStarted' }
+  /** Both make what is in the game a version. */
+    | { type: 'runStarted' | 'named' }
 
 /** One of the game's tabs, as Setup shows it. */
 export interface PlanTab {
@@ -138,10 +154,17 @@ export interface PlanTab {
   pinned: SliderKey[]
 }
 
+/** One thing to do in the game's shop. */
+export type RefitItem
+  = | { part: PartKey, isOn: boolean }
+    | { trait: 'drivetrain' | 'gearCount' | 'tires' }
+
 /** All that follows from a plan. None of it is stored. */
 export interface PlanView {
   setup: SetupState
   tune: Tune
+  /** What the car needs first, to take a version that is being put back. Until then there are no tabs. */
+  refit?: { version: Version, items: RefitItem[] }
   tabs: PlanTab[]
   /** Whether `allUndone` has anything to take back. */
   canUndo: boolean

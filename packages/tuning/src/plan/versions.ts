@@ -1,55 +1,84 @@
 import { SLIDER_KEYS, type SliderKey } from '@ctc/contract'
+import { pick } from 'es-toolkit'
 import { isSameKnob } from '../changes'
-import { buildIdOf } from '../setup/build'
+import { isTrueOf } from '../model/build'
+import { hasOldFigures } from '../setup/build'
 import { settingOf } from '../setup/fixedValues'
+import { isSameBuild, RESTS_ON, stillHolds } from '../setup/restsOn'
 import { setInGame } from '../setup/setInGame'
+import { buildOf } from '../setup/traits'
 import type { Change, SetupState } from '../setup/types'
 import { currentSetup, setSteps } from './game'
-import { activeRequests, isAt } from './target'
+import { activeRequests, isAt, sourcesOf } from './target'
 import type { EventContext, Origin, PlanState, Snapshot, TuneContext, Version } from './types'
 import { customStripOf, viewPlan } from './view'
 
-const sliderText = (setup: SetupState, field: SliderKey): string =>
-  JSON.stringify([settingOf(setup, field), setup.unconfirmed[field], setup.locked.includes(field)])
+/** The origin of a car on which no tune has been set. */
+export const UNTUNED = { style: null, stripM: null, bias: null, isPartial: false }
 
-const isSameSetup = (a: SetupState, b: SetupState): boolean =>
-  buildIdOf(a) === buildIdOf(b) && SLIDER_KEYS.every((field) => sliderText(a, field) === sliderText(b, field))
+const heldIn = (setup: SetupState, field: SliderKey) => settingOf(setup, field) ?? setup.unconfirmed[field]
 
-/** Whether later shots show the same car with nothing moved, though they may know more of it. */
-export const bearsOut = (before: SetupState, shot: SetupState): boolean =>
-  buildIdOf(before) === buildIdOf(shot) && SLIDER_KEYS.every((field) => {
-    const [was, is] = [settingOf(before, field) ?? before.unconfirmed[field] ?? {}, settingOf(shot, field)]
-    const knob = shot.knobs[field]
-    return was.position === undefined
-      ? was.value === undefined || is?.value === undefined || isAt(shot, field, was, is)
-      : knob === undefined || isSameKnob(knob, was.position)
-  })
+/** Whether a slider stands alike in two setups, where both tell. */
+const standsAlike = (a: SetupState, b: SetupState, field: SliderKey): boolean | undefined => {
+  const [first, second] = [heldIn(a, field), heldIn(b, field)]
+  if (first?.value !== undefined && second?.value !== undefined) {
+    // A value that was set is the slider's nearest to it, but two that were read are exact.
+    const isExact = first.value === second.value || (a.sources[field] === 'read' && b.sources[field] === 'read')
+    return isExact && first.unit === second.unit ? first.value === second.value : isAt(b, field, first, second)
+  }
+  const [knob, other] = [first?.position ?? a.knobs[field], second?.position ?? b.knobs[field]]
+  if (knob !== undefined && other !== undefined) {
+    return isSameKnob(knob, other)
+  }
+  const [speedMs, otherMs] = [a.unconfirmed[field]?.speedMs, b.unconfirmed[field]?.speedMs]
+  return speedMs && otherMs ? speedMs === otherMs : undefined
+}
+
+/** Whether a slider is known to stand elsewhere in a later setup. */
+export const hasMoved = (before: SetupState, after: SetupState, field: SliderKey): boolean =>
+  standsAlike(before, after, field) === false
+
+const holdsAllOf = (holder: SetupState, setup: SetupState): boolean =>
+  SLIDER_KEYS.every((field) => !heldIn(setup, field) || standsAlike(holder, setup, field))
 
 /** The latest version that holds this build with these settings. */
 export const findVersion = ({ versions }: Pick<PlanState, 'versions'>, setup: SetupState): Version | undefined =>
-  versions.filter(({ state }) => isSameSetup(state, setup)).pop()
+  versions
+    .filter(({ state }) => holdsAllOf(state, setup) && holdsAllOf(setup, state) && isSameBuild(state, setup))
+    .pop()
+
+/** The latest version with all the settings that the car has now. Parts may have reset others since. */
+const versionBehind = (plan: PlanState): Version | undefined =>
+  plan.versions.filter(({ state }) => holdsAllOf(state, currentSetup(plan))).pop()
 
 /** The plan's style, with a source. */
 export const originOf = ({ target }: PlanState, source: Origin['source']): Origin =>
-  ({ source, style: target.style, stripM: customStripOf(target) })
+  ({ source, style: target.style, stripM: customStripOf(target), bias: target.bias })
 
 /** Where some of the plan's changes come from: whoever asked for one of them, or else the style. */
-export const originOfChanges = (plan: PlanState, changes: Change[]): Origin => {
-  const requested = activeRequests(plan)
-  return originOf(plan, changes.flatMap(({ field }) => requested[field]?.source ?? [])[0] ?? 'generated')
-}
+export const originOfChanges = (plan: PlanState, changes: Change[]): Origin =>
+  originOf(plan, sourcesOf(plan, changes)[0] ?? 'generated')
 
 /** What is in the game now, and where it came from. */
 export const inGame = (plan: PlanState, context: TuneContext): Snapshot => {
-  const origin = setSteps(plan.game).pop()?.origin ?? originOf(plan, 'parts')
-  const isWhole = () => origin.style === plan.target.style && viewPlan(plan, context).tune.changes.length === 0
-  return { ...origin, isPartial: origin.source === 'generated' && !isWhole(), state: currentSetup(plan) }
+  const state = currentSetup(plan)
+  const origin = setSteps(plan.game).pop()?.origin
+  if (!origin) {
+    const { style, stripM, bias, isPartial } = findVersion(plan, state) ?? versionBehind(plan) ?? UNTUNED
+    return { source: 'parts', style, stripM, bias, isPartial, state }
+  }
+  const isAllSet = () => origin.style === plan.target.style && viewPlan(plan, context).tune.changes.length === 0
+  return { ...origin, isPartial: origin.source === 'generated' && !isAllSet(), state }
 }
 
-/** What would be in the game with every tab set. */
-export const askedFor = (plan: PlanState, context: TuneContext): Snapshot => {
-  const { setup, tune: { changes } } = viewPlan(plan, context)
-  return { ...originOfChanges(plan, changes), isPartial: false, state: setInGame(setup, changes) }
+/** What would be in the game after some of the plan's changes. */
+export const askedFor = (plan: PlanState, changes: Change[]): Snapshot =>
+  ({ ...originOfChanges(plan, changes), isPartial: false, state: setInGame(currentSetup(plan), changes) })
+
+/** What would be in the game once the requests are set. The style's own tabs may never be. */
+export const requestedSetup = (plan: PlanState, context: TuneContext): Snapshot => {
+  const requested = activeRequests(plan)
+  return askedFor(plan, viewPlan(plan, context).tune.changes.filter(({ field }) => requested[field]))
 }
 
 /** The plan with a version of this setup, unless it has one. */
@@ -59,13 +88,31 @@ export const withVersion = (plan: PlanState, snapshot: Snapshot, { versionId, no
   }
   const version = plan.versionCount + 1
   // An event can add two versions.
-  const id = `${versionId}-${version}`
-  const added = { ...snapshot, id, version, buildId: buildIdOf(snapshot.state), createdAt: now }
+  const added = { ...snapshot, id: `${versionId}-${version}`, version, name: null, createdAt: now }
   return { ...plan, versions: [...plan.versions, added], versionCount: version }
 }
 
-/** Keeps a record of tabs that were set, before the plan moves on from them. Browsing styles leaves no trail. */
-export const withSetTabsRecorded = (plan: PlanState, context: EventContext): PlanState =>
-  setSteps(plan.game).length > 0 && !findVersion(plan, currentSetup(plan))
-    ? withVersion(plan, inGame(plan, context), context)
-    : plan
+/**
+ * Makes what is on the car a version, before anything replaces it. Browsing styles, ticking one part after another and
+ * stopping half way back to a version leave no trail.
+ */
+export const withCarOnRecord = (plan: PlanState, context: EventContext): PlanState => {
+  const last = plan.game.steps.filter(({ type }) => type !== 'pin' && type !== 'skip').pop()
+  const isOnRecord = last?.type === 'set' ? last.origin.source === 'putBack' : versionBehind(plan)
+  return isOnRecord || findVersion(plan, currentSetup(plan)) ? plan : withVersion(plan, inGame(plan, context), context)
+}
+
+const hasNewEngine = (setup: SetupState) => !isTrueOf(pick(setup.weighedAs ?? {}, RESTS_ON.curve), buildOf(setup))
+
+/**
+ * Figures that are read after new parts, and show no other change, are also those of every setup since the parts went
+ * on. Gives the function that brings such a setup up to date.
+ */
+export const lateFigures = (before: SetupState, read: SetupState) => {
+  const weighed = (state: SetupState): SetupState =>
+    ({ ...state, car: { ...read.car, drivetrain: state.car.drivetrain }, weighedAs: undefined })
+  const isExplained = hasOldFigures(before) && !hasOldFigures(read) && isSameBuild(weighed(before), read)
+    && (hasNewEngine(before) || stillHolds('curve', before, read))
+  return (state: SetupState) =>
+    isExplained && hasOldFigures(state) && isSameBuild(state, before) ? weighed(state) : state
+}

@@ -1,9 +1,11 @@
 import { SLIDER_KEYS, type SliderKey, slidersOn, TUNING_PAGES, type TuningPage } from '@ctc/contract'
 import { uniq } from 'es-toolkit'
-import type { Change } from '../setup/types'
+import type { Change, SetupState } from '../setup/types'
 import { generateTune } from '../tune'
+import type { Tune } from '../types'
 import { currentSetup, setSteps } from './game'
-import { activeRequests, fixedSettings, isAt } from './target'
+import { refitItems } from './putBack'
+import { activeRequests, fixedSettings, isAt, sourcesOf } from './target'
 import type { PlanState, PlanTab, PlanTarget, PlanView, TuneContext } from './types'
 
 /** The strip's length if the style is custom drag. */
@@ -16,27 +18,40 @@ export const undoableStep = ({ game, target }: PlanState, page?: TuningPage) => 
   return step?.origin.style === target.style ? step : undefined
 }
 
-const tabOf = (plan: PlanState, page: TuningPage, toSet: Change[]): PlanTab[] => {
-  const { build, sources: known, unconfirmed } = currentSetup(plan)
+const tabOf = (plan: PlanState, requested: PlanTarget['requested'], page: TuningPage, toSet: Change[]): PlanTab[] => {
+  const { measured, sources: known, unconfirmed } = currentSetup(plan)
   const own = slidersOn(page).filter((field) => plan.own[field])
-  const pinned = slidersOn(page).filter((field) => build.pinned[field])
+  const pinned = slidersOn(page).filter((field) => measured.pinned[field])
   // A part that was ticked afterwards may have reset some of them.
   const made = (undoableStep(plan, page)?.changes ?? [])
     .filter((change) => change.page === page && (known[change.field] ?? unconfirmed[change.field]))
   const changes = toSet.length > 0 ? toSet : made
   const status = toSet.length > 0 ? 'toSet' : made.length > 0 ? 'set' : 'untouched'
-  const requested = activeRequests(plan)
-  const sources = uniq(changes.flatMap(({ field }) => plan.own[field] ? [] : requested[field]?.source ?? []))
+  const sources = sourcesOf(plan, changes, requested)
   return changes.length + own.length + pinned.length > 0 ? [{ page, status, changes, sources, own, pinned }] : []
 }
 
-/** The target's tune, and what must change on each tab to get there from what is in the game. */
-export const viewPlan = (plan: PlanState, { unitSystem, engine }: TuneContext): PlanView => {
+const tuneOf = (plan: PlanState, { unitSystem, engine }: TuneContext, isPutBack: boolean): Tune => {
   const setup = currentSetup(plan)
-  const { target } = plan
-  const stripM = customStripOf(target) ?? undefined
-  const tune = generateTune(setup, { style: target.style, stripM, unitSystem, engine, own: fixedSettings(plan) })
+  const { style, bias, refitTo } = plan.target
+  const stripM = customStripOf(plan.target) ?? undefined
+  // A version has its own parts, whichever its style would ask for.
+  const tuned: SetupState = isPutBack ? { ...setup, skipped: [...setup.skipped, 'rwdSwap'] } : setup
+  const tune = generateTune(tuned, { style, stripM, bias, unitSystem, engine, own: fixedSettings(plan) })
+  return {
+    ...tune,
+    changes: refitTo ? [] : tune.changes,
+    parts: tune.parts.filter(({ kind, state }) => !isPutBack || kind === 'upgrade' || state === 'installed'),
+  }
+}
+
+/** The target's tune, and what must change on each tab to get there from what is in the game. */
+export const viewPlan = (plan: PlanState, context: TuneContext): PlanView => {
+  const setup = currentSetup(plan)
+  const version = plan.versions.find(({ id }) => id === plan.target.refitTo)
   const requested = activeRequests(plan)
+  const sources = version ? ['putBack' as const] : uniq(SLIDER_KEYS.flatMap((field) => requested[field]?.source ?? []))
+  const tune = tuneOf(plan, context, sources.includes('putBack'))
   // The style's notes on its gears are not true of somebody else's.
   const notes = tune.notes.filter(({ topic }) => topic !== 'gearing' || !requested.finalDrive)
   const isOverruled = (field: SliderKey) => {
@@ -46,9 +61,11 @@ export const viewPlan = (plan: PlanState, { unitSystem, engine }: TuneContext): 
   return {
     setup,
     tune: { ...tune, notes },
-    tabs: TUNING_PAGES.flatMap((page) => tabOf(plan, page, tune.changes.filter((change) => change.page === page))),
+    refit: version && { version, items: refitItems(setup, version.state) },
+    tabs: (version ? [] : TUNING_PAGES)
+      .flatMap((page) => tabOf(plan, requested, page, tune.changes.filter((change) => change.page === page))),
     canUndo: undoableStep(plan) !== undefined,
-    requestSources: uniq(SLIDER_KEYS.flatMap((field) => requested[field]?.source ?? [])),
+    requestSources: sources,
     notPutBack: TUNING_PAGES.filter((page) => slidersOn(page).some(isOverruled)),
   }
 }

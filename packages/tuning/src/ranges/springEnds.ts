@@ -40,7 +40,7 @@ const kindByValue = ({ values, car }: SetupState, unit: Unit): SpringKind | unde
 
 /** A spring's ends in N/m by the weight rule, which is certain when every knob seen agrees with it. */
 export const springEnds = (setup: SetupState, field: SliderKey, unit: Unit, wanted: SpringKind): Ends => {
-  const sightings = setup.build.sightings[field] ?? []
+  const sightings = setup.measured.sightings[field] ?? []
   const [leftmost] = sightings
   const kind = installedSpringKind(setup) ?? (leftmost ? 'race' : kindByValue(setup, unit)) ?? wanted
   const rule = springRule(kind, field, setup.car.weightKg)

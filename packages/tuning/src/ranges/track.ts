@@ -25,7 +25,7 @@ export type Tracks = (field: SliderKey) => Track
 const placedEnds = (setup: SetupState, field: SliderKey, unit: Unit): Ends => {
   const [value, knob] = [setup.values[field], setup.knobs[field]]
   const sighting
-    = value !== undefined && knob !== undefined ? { si: toSi(value, unit), knob } : setup.build.sightings[field]?.[0]
+    = value !== undefined && knob !== undefined ? { si: toSi(value, unit), knob } : setup.measured.sightings[field]?.[0]
   if (!sighting || sighting.si <= 0) {
     return { source: 'unknown' }
   }
@@ -41,7 +41,7 @@ const placedEnds = (setup: SetupState, field: SliderKey, unit: Unit): Ends => {
 
 /** In SI units, from the best evidence that there is. */
 const endsOf = (setup: SetupState, field: SliderKey, unit: Unit, wanted: SpringKind): Ends => {
-  const pinned = setup.build.pinned[field]
+  const pinned = setup.measured.pinned[field]
   if (pinned) {
     return { source: 'certain', range: pinned }
   }
@@ -50,7 +50,7 @@ const endsOf = (setup: SetupState, field: SliderKey, unit: Unit, wanted: SpringK
   const solved
     = usual.source === 'certain'
       ? undefined
-      : solveEnds(setup.build.sightings[field] ?? [], toSi(scaleOf(field, unit).step, unit))
+      : solveEnds(setup.measured.sightings[field] ?? [], toSi(scaleOf(field, unit).step, unit))
   return solved ? { source: 'certain', ...solved } : usual
 }
 

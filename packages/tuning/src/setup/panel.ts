@@ -55,8 +55,8 @@ const speedsOf = (setup: SetupState, fields: Fields) => {
 }
 
 /** Speed per ratio needs top gear's ratio. Where the gears are hidden, speed per final drive does its work. */
-const gearingEvidence = (setup: SetupState, fields: Fields, topGearMs?: number): PanelEvidence => {
-  const { values, build: { panel } } = setup
+const gearingEvidence = (setup: SetupState, fields: Fields, panel: PanelEvidence, topGearMs?: number) => {
+  const { values } = setup
   const topGear = topGearOf(setup)
   if (!topGearMs || values.finalDrive === undefined || !areTrusted(fields, ['finalDrive', topGear])) {
     return {}
@@ -72,8 +72,9 @@ const gearingEvidence = (setup: SetupState, fields: Fields, topGearMs?: number):
 /**
  * Takes what the Performance panel and the gear graph show, once the setup has the same shots' sliders. The top speed
  * stays as first found unless a new shot contradicts it, since a tune's own gearing and aero move the panel's figure.
+ * After new parts, every figure that is shown is taken.
  */
-export const withPanel = (before: SetupState, setup: SetupState, fields: Fields): SetupState => {
+export const withPanel = (before: SetupState, setup: SetupState, fields: Fields, hasNewParts: boolean): SetupState => {
   const { panelMs, topGearMs, axisMs } = speedsOf(setup, fields)
   const balance = areTrusted(fields, BALANCE_SLIDERS) ? trusted(fields.mechBalance)?.value : undefined
   // A slider that is seen for the first time, and was never set, stood the same when the older figures were read.
@@ -83,22 +84,23 @@ export const withPanel = (before: SetupState, setup: SetupState, fields: Fields)
     return reading && { ...reading, sliders: { ...sliders, ...reading.sliders }, ends: { ...ends, ...reading.ends } }
   }
 
-  const old = setup.build.panel
+  const old = setup.measured.panel
+  const steady = hasNewParts ? {} : old
   const wings = slidersOn('aero')
   const aero = standingOf(setup, wings)
   const isFaster = (speedMs: number) => speedMs > topSpeedOf(setup, []).speedMs * (1 + GRAPH_AGREEMENT)
   const panel: PanelEvidence = {
     ...old,
-    ...gearingEvidence(setup, fields, topGearMs),
-    axisMs: axisMs && steadier(old.axisMs?.value, axisMs) !== old.axisMs?.value
+    ...gearingEvidence(setup, fields, steady, topGearMs),
+    axisMs: axisMs && steadier(steady.axisMs?.value, axisMs) !== steady.axisMs?.value
       ? { value: axisMs, ...aero }
       : completed(old.axisMs, wings),
-    topSpeedMs: panelMs && (!old.topSpeedMs || isFaster(panelMs))
+    topSpeedMs: panelMs && (!steady.topSpeedMs || isFaster(panelMs))
       ? { value: panelMs, ...aero, topGearMs }
       : completed(old.topSpeedMs, wings),
     mechBalance: balance
       ? { value: balance, ...standingOf(setup, BALANCE_SLIDERS) }
       : completed(old.mechBalance, BALANCE_SLIDERS),
   }
-  return { ...setup, build: { ...setup.build, panel } }
+  return { ...setup, measured: { ...setup.measured, panel } }
 }

@@ -39,11 +39,11 @@ export const parseEnds = (
 /** Whether possible ends are unlikely enough to ask again: wider than any car's, or at odds with a knob in a shot. */
 export const seemsMistyped = (setup: SetupState, field: SliderKey, ends: Range): boolean =>
   ends.max / ends.min > WIDEST_RATIO[SLIDERS[field].quantity ?? '']
-  || (setup.build.sightings[field] ?? []).some(({ si, knob }) => Math.abs(positionIn(ends, si) - knob) > KNOB_SLACK)
+  || (setup.measured.sightings[field] ?? []).some(({ si, knob }) => Math.abs(positionIn(ends, si) - knob) > KNOB_SLACK)
 
 /** A slider's pinned ends as the game prints them. */
 export const pinnedEnds = (setup: SetupState, field: SliderKey, unit: Unit): Range | undefined => {
-  const ends = setup.build.pinned[field]
+  const ends = setup.measured.pinned[field]
   return ends && mapRange(ends, (end) => roundTo(fromSi(end, unit), scaleOf(field, unit).decimals))
 }
 
@@ -52,11 +52,11 @@ export const pinnedEnds = (setup: SetupState, field: SliderKey, unit: Unit): Ran
  * stands only if the new one holds it.
  */
 export const pinRange = (setup: SetupState, field: SliderKey, ends?: Range): SetupState => {
-  const others = filterSliders(setup.build.pinned, (other) => other !== field)
+  const others = filterSliders(setup.measured.pinned, (other) => other !== field)
   const [value, unit] = [setup.values[field], unitOf(setup.units, field)]
-  const restedOnPin = setup.build.pinned[field] && setup.sources[field] === 'set' && value !== undefined
+  const restedOnPin = setup.measured.pinned[field] && setup.sources[field] === 'set' && value !== undefined
   const kept = restedOnPin && !(ends && unit && holdsValue(ends, field, value, unit))
     ? forgetSettings(setup, [field])
     : setup
-  return { ...kept, build: { ...setup.build, pinned: ends ? { ...others, [field]: ends } : others } }
+  return { ...kept, measured: { ...setup.measured, pinned: ends ? { ...others, [field]: ends } : others } }
 }

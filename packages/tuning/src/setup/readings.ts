@@ -13,8 +13,7 @@ import { roundTo } from '../numbers'
 import { addKnobReading } from '../ranges/sightings'
 import { holdsValue } from '../ranges/ends'
 import { filterSliders, unitOf } from '../sliders'
-import type { SetupState, KnobReading, Units } from './types'
-import type { MergedReadout } from '../shots/types'
+import type { CarReading, KnobReading, SetupState, Units } from './types'
 
 const reprint = (field: SliderKey, value: number, from?: Unit, to?: Unit): number =>
   from && to && from !== to ? roundTo(convertUnit(value, from, to), scaleOf(field, to).decimals) : value
@@ -33,7 +32,7 @@ export const inUnits = (setup: SetupState, changed: Units): SetupState => {
 }
 
 /** The units that the fields show. A value with none is in the unit seen before, or else in the imperial one. */
-export const unitsShown = ({ fields }: MergedReadout, before: Units): Units => {
+export const unitsShown = ({ fields }: CarReading, before: Units): Units => {
   const speed = fields.topSpeed?.unit ?? fields.topGearSpeed?.unit
   const shown: Units = speed ? { speed } : {}
   const assumed: Units = {}
@@ -61,8 +60,8 @@ export const knobReadingOf = (
 }
 
 /** Takes the values and knobs of these sliders from the readout. The setup is already in the readout's units. */
-export const withReadings = (setup: SetupState, merged: MergedReadout, sliders: SliderKey[]): SetupState => {
-  const [values, knobs, sightings] = [{ ...setup.values }, { ...setup.knobs }, { ...setup.build.sightings }]
+export const withReadings = (setup: SetupState, merged: CarReading, sliders: SliderKey[]): SetupState => {
+  const [values, knobs, sightings] = [{ ...setup.values }, { ...setup.knobs }, { ...setup.measured.sightings }]
   for (const field of sliders) {
     const reading = merged.fields[field]
     if (!reading) {
@@ -89,7 +88,7 @@ export const withReadings = (setup: SetupState, merged: MergedReadout, sliders: 
   const showsInstruction = (field: SliderKey) =>
     setup.unconfirmed[field]?.speedMs !== undefined && (setup.values[field] ?? values[field]) === values[field]
   const isPinPlausible = (field: SliderKey) => {
-    const [ends, value, unit] = [setup.build.pinned[field], values[field], unitOf(setup.units, field)]
+    const [ends, value, unit] = [setup.measured.pinned[field], values[field], unitOf(setup.units, field)]
     return !ends || !unit || value === undefined || !read.includes(field) || holdsValue(ends, field, value, unit)
   }
   return {
@@ -98,6 +97,6 @@ export const withReadings = (setup: SetupState, merged: MergedReadout, sliders: 
     knobs,
     sources: { ...setup.sources, ...Object.fromEntries(read.map((field) => [field, 'read'])) },
     unconfirmed: filterSliders(setup.unconfirmed, (field) => !read.includes(field) || showsInstruction(field)),
-    build: { ...setup.build, sightings, pinned: filterSliders(setup.build.pinned, isPinPlausible) },
+    measured: { ...setup.measured, sightings, pinned: filterSliders(setup.measured.pinned, isPinPlausible) },
   }
 }

@@ -1,19 +1,11 @@
 import { SLIDER_KEYS, type SliderKey } from '@ctc/contract'
 import { memoize, uniq } from 'es-toolkit'
-import { differences, type Trait } from '../model/build'
+import { changedTraits, type Trait } from '../model/build'
 import { slidersResetBy } from '../parts/advice'
 import { PARTS } from '../parts/catalog'
 import { hasOldFigures } from './build'
 import { buildOf, KINDS, PART_KEYS } from './traits'
 import type { SetupState } from './types'
-
-const ENGINE: Trait[] = ['powerKw', 'enginePower', 'driftPower']
-
-/** What a run's measurements depend on: the engine's curve with speed per ratio, and a pass's grip and time. */
-export const RESTS_ON = {
-  curve: ENGINE,
-  pass: [...ENGINE, 'drivetrain', 'tires', ...PART_KEYS.filter((key) => PARTS[key].tires)],
-} satisfies Record<string, Trait[]>
 
 const openers = (field: SliderKey) => PART_KEYS.filter((key) => PARTS[key].unlocks?.includes(field)).join()
 
@@ -27,10 +19,25 @@ export const partOf = memoize((field: SliderKey): Trait[] => {
   return uniq([...openedWith(field), ...parts, ...KINDS.filter((kind) => parts.some((key) => PARTS[key][kind]))])
 })
 
+/** The sliders that go back to the game's starting values when these traits change. */
+export const slidersResetWith = (changed: Trait[]): SliderKey[] =>
+  SLIDER_KEYS.filter((field) => changed.some((trait) => partOf(field).includes(trait)))
+
+const ENGINE: Trait[] = ['powerKw', 'enginePower', 'driftPower']
+
+/** What each kind of measurement depends on. Only a change in that retires it. */
+export const RESTS_ON = {
+  /** The engine's curve, and speed per ratio. */
+  curve: ENGINE,
+  /** Top gear's speed, where its ratio is hidden. */
+  topGear: [...ENGINE, ...partOf('finalDrive')],
+  /** Grip and times. */
+  pass: [...ENGINE, 'drivetrain', ...partOf('tirePressureRear')],
+} satisfies Record<string, Trait[]>
+
 /** Ticks tell builds apart only until the figures are read, since the player may have bought a part without ticking. */
-const changedBetween = (a: SetupState, b: SetupState): Trait[] => differences(buildOf(a), buildOf(b))
-  .map(({ trait }) => trait)
-  .filter((trait) => !(trait in PARTS) || hasOldFigures(a) || hasOldFigures(b))
+const changedBetween = (a: SetupState, b: SetupState): Trait[] =>
+  changedTraits(buildOf(a), buildOf(b)).filter((trait) => !(trait in PARTS) || hasOldFigures(a) || hasOldFigures(b))
 
 /** Whether two setups are on one build, however its figures and hardware became known. */
 export const isSameBuild = (a: SetupState, b: SetupState): boolean => changedBetween(a, b).length === 0

@@ -1,16 +1,13 @@
-import { type Fields, isTrusted, type NumberField, SLIDER_KEYS, type SliderKey } from '@ctc/contract'
+import { isTrusted, SLIDER_KEYS } from '@ctc/contract'
 import { pick } from 'es-toolkit'
 import { type Build, type Difference, differences, type Trait } from '../model/build'
 import { type PartKey, PARTS } from '../parts/catalog'
 import { evidentlyHas, installedSpringKind, isOpen } from '../parts/evidence'
 import { springKindOf } from '../ranges/springRule'
 import { knobReadingOf } from './readings'
-import type { SetupState } from './types'
+import type { CarReading, SetupState } from './types'
 
-interface Shown {
-  fields: Fields & { gearCount?: NumberField }
-  locked: SliderKey[]
-}
+type Shown = Pick<CarReading, 'fields' | 'locked'>
 
 export const PART_KEYS = Object.keys(PARTS) as PartKey[]
 export const FIGURES = ['powerKw', 'weightKg', 'frontWeightPct', 'piValue'] as const

@@ -1,7 +1,10 @@
 import type {
   BySlider,
+  Candidate,
   Drivetrain,
+  Fields,
   Game,
+  NumberField,
   PageType,
   PiClass,
   Quantity,
@@ -12,7 +15,7 @@ import type {
   TuningPage,
   Unit,
 } from '@ctc/contract'
-import type { SpringKind } from '../model/build'
+import type { Build, SpringKind } from '../model/build'
 import type { PartKey } from '../parts/partKey'
 import type { TextKey, TextParams } from '../text/english'
 
@@ -59,13 +62,23 @@ export interface PanelEvidence {
   mechBalance?: PanelReading
 }
 
-/** What holds until the car gets new figures or parts. */
-export interface Build {
+/** One entry of `Measured`, with the traits that it rests on as they were. */
+export interface Measurement {
+  group: 'pinned' | 'sightings' | 'panel'
+  key: string
+  value: unknown
+  on: Build
+}
+
+/** What shots and the player have measured on the build. */
+export interface Measured {
   /** Slider ends that the player typed, in SI units. */
   pinned: BySlider<Range>
   /** The leftmost and the rightmost sighting of each slider whose ends differ from car to car. */
   sightings: BySlider<KnobReading[]>
   panel: PanelEvidence
+  /** What held for earlier builds, oldest first. */
+  retired: Measurement[]
 }
 
 /** Where a slider stands or should stand: a value with its unit, or else only its knob's position. */
@@ -78,8 +91,6 @@ export interface SliderSetting {
 /** A setting that the style's formulas must take as given. With no value or position, the slider is left alone. */
 export interface FixedValue extends SliderSetting {
   reason?: TextKey
-  /** Like the style's own values, it moves no slider that the plan's parts leave closed. */
-  needsPart?: boolean
 }
 
 /** Something to tell the player. `noteText` words it. */
@@ -96,11 +107,6 @@ export interface Note {
 export interface Instruction {
   speedMs: number
   note: Note
-}
-
-/** What a ticked part took the place of, so that taking it off brings that back. */
-export interface Displaced extends Pick<SetupState, 'locked' | 'springKind' | 'tires' | 'gearCount'> {
-  drivetrain: Drivetrain
 }
 
 /** All that is known of a car's setup in the game. Plain JSON. */
@@ -127,19 +133,25 @@ export interface SetupState {
   springKind?: SpringKind
   tires?: Tires
   installed: PartKey[]
-  displaced: Partial<Record<PartKey, Displaced>>
+  /** What each ticked part took the place of, so that taking it off brings that back. */
+  displaced: Partial<Record<PartKey, Build>>
   skipped: PartKey[]
-  /** Pages that a new part or new figures have put out of date. */
-  reshoot: PageType[]
-  /** Counts the times that shots or the player showed other figures or hardware. See `buildIdOf`. */
-  revision: number
-  build: Build
+  /** The build that the figures were read on, while the car is another. */
+  weighedAs?: Build
+  measured: Measured
 }
 
-/** A setup, and whether it is now another build, whose dyno curve must be measured anew. */
-export interface SetupUpdate {
-  setup: SetupState
-  buildChanged: boolean
+/** What shots and typing say of a car. */
+export interface CarReading {
+  /** A doubtful `gearCount` is the least that the gearbox has. */
+  fields: Fields & { gearCount?: NumberField }
+  locked: SliderKey[]
+  /** Rows that were not read on a page that was shot, so that what was known of them may no longer hold. */
+  unread: SliderKey[]
+  /** The listed car that the player confirmed, or else a trusted match. */
+  listed?: Candidate
+  /** Older readings of a slider, whose knobs can pin its range. */
+  earlier: BySlider<NumberField[]>
 }
 
 export interface Change {

@@ -16,7 +16,7 @@ import {
   slidersOn,
 } from '@ctc/contract'
 import { isNotNil, mapValues, pick, pickBy } from 'es-toolkit'
-import { ROUNDING } from '../setup/figures'
+import { ROUNDING } from '../model/build'
 import { highestGear, unitOf } from '../sliders'
 import type { SetupState } from '../setup/types'
 

@@ -8,7 +8,7 @@ import {
   type UnitSystem,
 } from '@ctc/contract'
 import { intersection, omit } from 'es-toolkit'
-import { conflict } from '../setup/figures'
+import { conflict } from '../model/build'
 import type { SetupState } from '../setup/types'
 import { unitOf } from '../sliders'
 import { factsOn, sheetOf, sheetsDiffer, slidersShown } from './sheets'

@@ -1,13 +1,17 @@
-import { buildIdOf, currentSetup, customStripOf, type PlanState } from '@ctc/tuning'
-import { eq, getTableColumns } from 'drizzle-orm'
+import { currentSetup, customStripOf, type PlanState, type TuneStyle, type Version } from '@ctc/tuning'
+import { eq } from 'drizzle-orm'
+import { difference, omit } from 'es-toolkit'
 import type { Database } from '@/database/connection'
 import { isWhole, requireWhole } from '@/database/jsonColumn'
 import { cars, type GarageCar } from '@/database/tables/cars'
 import { plans, type PlanStep } from '@/database/tables/plans'
-import { DELETED_STATE, type Setup, setups } from '@/database/tables/setups'
+import { type Setup, setups } from '@/database/tables/setups'
 
-/** A version, or what is in the game now with the style that the plan is on. */
-export type CarSetup = Pick<Setup, 'carId' | 'buildId' | 'state' | 'style' | 'stripM'>
+/** Any setup of a car, which stands for the build that it is on. */
+export type OnBuild = Pick<Setup, 'carId' | 'state'>
+
+/** A setup with the style that it is driven for. */
+export type CarSetup = OnBuild & { style: TuneStyle, stripM: number | null }
 
 export interface CarWithSetup {
   car: GarageCar
@@ -27,10 +31,9 @@ const findWithoutVersions = async (db: Database, carId: string) => {
   if (!found) {
     return undefined
   }
-  const { step, game, style, customStripM, requested, own } = requireWhole(found.plans, { kind: 'plan', id: carId })
-  const target = { style, customStripM, requested }
-  const state = currentSetup({ game })
-  const setup = { carId, buildId: buildIdOf(state), state, style, stripM: customStripOf(target) }
+  const { step, game, own, ...row } = requireWhole(found.plans, { kind: 'plan', id: carId })
+  const target = { ...omit(row, ['carId']), bias: row.bias ?? {} }
+  const setup = { carId, state: currentSetup({ game }), style: target.style, stripM: customStripOf(target) }
   return { car: found.cars, setup, step, plan: { game, target, own } }
 }
 
@@ -52,18 +55,20 @@ export const currentOf = async (db: Database, carId: string): Promise<CarSetup> 
 /** A car with its whole plan state, if it is in the garage. */
 export const findPlan = async (db: Database, carId: string): Promise<StoredPlan | undefined> => {
   const found = await findWithoutVersions(db, carId)
-  const rows = await db
-    .select({ row: getTableColumns(setups), isDeleted: eq(setups.state, DELETED_STATE).mapWith(Boolean) })
-    .from(setups)
-    .where(eq(setups.carId, carId))
-    .orderBy(setups.version)
-  const kept = rows.filter(({ isDeleted }) => !isDeleted).map(({ row }) => row)
+  const rows = await db.select().from(setups).where(eq(setups.carId, carId)).orderBy(setups.version)
+  const kept = rows.filter(({ isDeleted }) => !isDeleted)
   const versions = kept.flatMap((row) => (isWhole(row) ? [row] : []))
   return found && {
     ...found,
-    plan: { ...found.plan, versions, versionCount: rows.at(-1)?.row.version ?? 0 },
+    plan: { ...found.plan, versions, versionCount: rows.at(-1)?.version ?? 0 },
     damaged: kept.filter((row) => !isWhole(row)),
   }
+}
+
+/** The versions of a car that pass a test, deleted ones too. A damaged one passes, so that its runs stay in use. */
+export const versionIds = async (db: Database, carId: string, test: (state: Setup['state']) => boolean) => {
+  const rows = await db.select({ id: setups.id, state: setups.state }).from(setups).where(eq(setups.carId, carId))
+  return rows.filter((row) => !isWhole(row) || test(row.state)).map(({ id }) => id)
 }
 
 /** The columns of a car that mirror its current setup, so that the Garage lists cars without opening their plans. */
@@ -72,15 +77,18 @@ export const figuresOf = (plan: PlanState) => {
   return { ...car, piClass: car.piClass ?? null, piValue: car.piValue ?? null }
 }
 
-/** Stores a plan state, of whose versions the first `storedCount` are stored already. */
-export const savePlan = async (db: Database, carId: string, plan: PlanState, storedCount: number): Promise<void> => {
+/** Stores a plan state, with the versions that it has added to the `stored` ones or brought up to date. */
+export const savePlan = async (db: Database, carId: string, plan: PlanState, stored: Version[]): Promise<void> => {
   const columns = { game: plan.game, ...plan.target, own: plan.own }
   await db
     .insert(plans)
     .values({ carId, step: 'style', ...columns })
     .onConflictDoUpdate({ target: plans.carId, set: columns })
-  await db.update(cars).set(figuresOf(plan)).where(eq(cars.id, carId))
-  for (const version of plan.versions.filter((each) => each.version > storedCount)) {
-    await db.insert(setups).values({ ...version, carId })
+  await db.update(cars).set({ ...figuresOf(plan), workedAt: new Date() }).where(eq(cars.id, carId))
+  for (const version of difference(plan.versions, stored)) {
+    await db
+      .insert(setups)
+      .values({ ...version, carId })
+      .onConflictDoUpdate({ target: setups.id, set: { state: version.state } })
   }
 }
