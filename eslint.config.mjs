@@ -10,6 +10,25 @@ const TESTS = ['**/__tests__/**', 'e2e/**']
 
 const restrictImports = (message, group) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] })
 
+/** The reading order of `packages/tuning/src`. A folder imports only from those before it. */
+const TUNING_ORDER = [
+  'text', 'model', 'styles', 'simulator', 'input', 'parts', 'ranges', 'targets', 'formulas', 'gearing', 'tune', 'setup',
+  'plan', 'sheet', 'shots', 'sweep',
+]
+
+// The plugin's copy of the rule, since a second setting of the plain one would replace that for all packages.
+const tuningFolder = (folder, earlier) => ({
+  files: [`packages/tuning/src/${folder}/*.ts`],
+  rules: {
+    '@typescript-eslint/no-restricted-imports': ['error', {
+      patterns: [{
+        regex: `^[.][.](?!/(${earlier.join('|')})(/|$))`,
+        message: 'Import only from an earlier folder of TUNING_ORDER, in eslint.config.mjs.',
+      }],
+    }],
+  },
+})
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'mobile/android/', 'mobile/ios/']),
   js.configs.recommended,
@@ -48,6 +67,8 @@ export default defineConfig(
       '**/backend/**',
     ]),
   },
+  tuningFolder('*', []),
+  TUNING_ORDER.map((folder, place) => tuningFolder(folder, TUNING_ORDER.slice(0, place))),
   {
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: [...TESTS, 'mobile/{services,database}/**'],

@@ -1,7 +1,7 @@
 import type { Range } from '@ctc/contract'
-import { clampTo } from '../numbers'
+import { clampTo } from '../model/numbers'
+import type { CarFigures } from '../model/types'
 import type { Setting } from '../styles/recipe'
-import type { CarFigures } from '../setup/types'
 
 /**
  * The middling car, and the distance from it at which a dial has moved all the way. Nine cars in ten lie within that.

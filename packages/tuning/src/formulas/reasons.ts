@@ -1,5 +1,5 @@
 import { type BySlider, GEAR_KEYS, type SliderKey } from '@ctc/contract'
-import type { CarFigures } from '../setup/types'
+import type { CarFigures } from '../model/types'
 import type { Recipe } from '../styles/recipe'
 import { isTextKey, type TextKey, textKey } from '../text/english'
 import { BALANCE_SLIDERS } from './balanceModel'

@@ -1,5 +1,5 @@
 import type { Tires } from '@ctc/contract'
-import type { CarFigures } from '../setup/types'
+import type { CarFigures } from '../model/types'
 import { USUAL_GRIP_G } from '../simulator/carModel'
 import type { Recipe, Surface } from '../styles/recipe'
 

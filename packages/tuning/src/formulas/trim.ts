@@ -1,6 +1,6 @@
 import type { Range } from '@ctc/contract'
 import { clamp, range } from 'es-toolkit'
-import { snap } from '../numbers'
+import { snap } from '../model/numbers'
 
 const LEAN: Range = { min: -1, max: 1 }
 /** About a third of the panel's last digit. */

@@ -1,10 +1,10 @@
 import { GRAVITY_MS2, type Range, toSi } from '@ctc/contract'
 import { clamp } from 'es-toolkit'
-import { isNear } from '../numbers'
-import type { CarFigures } from '../setup/types'
+import { isNear } from '../model/numbers'
+import { gearSpeeds, type Spread } from '../model/ratios'
+import type { CarFigures } from '../model/types'
 import { GEAR_STEP } from '../simulator/gearSearch'
 import type { Recipe } from '../styles/recipe'
-import { gearSpeeds, type Spread } from './ratios'
 import type { TopSpeed } from './topSpeed'
 
 /** The last gear in use meets its target at this share of the limiter. */

@@ -1,11 +1,11 @@
 import { type Game, GEAR_KEYS, type Range } from '@ctc/contract'
 import { dropRightWhile } from 'es-toolkit'
-import { clampTo, mapRange } from '../numbers'
+import { clampTo, mapRange } from '../model/numbers'
+import { gearSpeeds, type Spread } from '../model/ratios'
+import type { EngineFacts } from '../simulator/carModel'
 import type { Course } from '../simulator/driver'
 import { finishOn, firstGearRange, freeTrapSpeedMs, GEAR_STEP, leastTime } from '../simulator/gearSearch'
-import type { EngineFacts } from '../types'
 import { type Aim, TARGET_SHARE_OF_LIMITER } from './aim'
-import { gearSpeeds, type Spread } from './ratios'
 
 /** The recordings show shifts of 0.10–0.17 s in FH5, and 0.02–0.03 s in FH6. */
 export const SHIFT_S: Record<Game, number> = { fh5: 0.135, fh6: 0.025 }

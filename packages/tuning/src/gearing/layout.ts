@@ -1,6 +1,5 @@
 import type { Range } from '@ctc/contract'
 import { clamp, range } from 'es-toolkit'
-import { GEAR_STEP } from '../simulator/gearSearch'
 import {
   FINAL_DRIVE_RANGE,
   fitGears,
@@ -9,7 +8,8 @@ import {
   snapRatio,
   type Spread,
   USUAL_FINAL_DRIVE,
-} from './ratios'
+} from '../model/ratios'
+import { GEAR_STEP } from '../simulator/gearSearch'
 
 /**
  * The final drives that leave room to move either way. While speed per ratio is a guess, new gears leave more room and

@@ -1,8 +1,8 @@
 import { type BySlider, GEAR_KEYS } from '@ctc/contract'
-import { fixedValues } from '../setup/fixedValues'
-import type { FixedValue, Note, SetupState } from '../setup/types'
-import { gearCountOf } from '../sliders'
-import { fitGears, snapRatio } from './ratios'
+import { fitGears, snapRatio } from '../model/ratios'
+import { gearCountOf } from '../model/sliders'
+import type { FixedValue, Note, SetupState } from '../model/types'
+import { fixedValues } from '../targets/fixedValues'
 
 /** The fixed settings, with any gear that leaves the others no room to fall moved just far enough, and named. */
 export const withRoomForGears = (fixed: BySlider<FixedValue>, setup: SetupState) => {

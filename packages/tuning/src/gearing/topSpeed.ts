@@ -1,7 +1,7 @@
 import { type Range, toSi } from '@ctc/contract'
 import { clamp, sumBy } from 'es-toolkit'
-import { mapRange, valueAt } from '../numbers'
-import type { PanelReading, SetupState } from '../setup/types'
+import { mapRange, valueAt } from '../model/numbers'
+import type { PanelReading, SetupState } from '../model/types'
 import { airDragKgM } from '../simulator/usualEngine'
 
 /** The gear graph's axis ends at 1.11 to 1.13 times the top speed. */

@@ -9,10 +9,10 @@ import {
   unitsOf,
 } from '@ctc/contract'
 import { z } from 'zod'
-import { type Bias, BIAS_RANGE } from '../styles/bias'
+import { type Bias, BIAS_RANGE } from '../model/bias'
+import type { CarFigures, Units } from '../model/types'
 import { TUNE_STYLES, type TuneStyle } from '../styles/names'
-import type { CarFigures, Units } from '../setup/types'
-import { parseOrThrow, InputError } from './error'
+import { InputError, parseOrThrow } from './error'
 import { FIGURE_SCHEMAS, gearCountSchema, type MeasureKey, measureSchema, quantityOf, stripSchema } from './fields'
 import { typedChoice, typedNumber, typedObject } from './schemas'
 

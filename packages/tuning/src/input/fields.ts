@@ -20,7 +20,7 @@ import {
   type Unit,
 } from '@ctc/contract'
 import type { z } from 'zod'
-import { roundTo } from '../numbers'
+import { roundTo } from '../model/numbers'
 import { STRIP_RANGE_M } from '../styles/names'
 import { check, type InputError } from './error'
 import { typedChoice, typedNumber, typedText } from './schemas'

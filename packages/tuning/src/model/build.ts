@@ -1,5 +1,5 @@
 import type { Drivetrain, SliderKey, Tires } from '@ctc/contract'
-import type { PartKey } from '../parts/partKey'
+import type { PartKey } from './shop'
 
 /** Drift springs have the range of race springs, so a photo shows them as race. */
 export type SpringKind = 'race' | 'rally'

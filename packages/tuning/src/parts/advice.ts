@@ -8,15 +8,14 @@ import {
   SLIDERS,
 } from '@ctc/contract'
 import { intersection, union } from 'es-toolkit'
-import type { GearingPlan } from '../gearing/plan'
-import { gearCountOf } from '../sliders'
+import { type PartKey, SHOP } from '../model/shop'
+import { gearCountOf } from '../model/sliders'
+import type { CarFigures, SetupState } from '../model/types'
 import { hasCorners, type Recipe } from '../styles/recipe'
 import { isTextKey, textKey } from '../text/english'
-import type { CarFigures, SetupState } from '../setup/types'
-import type { PartAdvice } from '../types'
-import { GEAR_SETS, LONG_SLIDE_FROM, type PartKey, PARTS } from './catalog'
+import { GEAR_SETS, LONG_SLIDE_FROM, PARTS } from './catalog'
 import { closedSliders, evidentlyHas } from './evidence'
-import { SHOP } from './partKey'
+import type { PartAdvice } from './types'
 
 /** The sliders whose values are lost when the part goes on. */
 export const slidersResetBy = (key: PartKey): SliderKey[] => {
@@ -74,8 +73,12 @@ export const adviseParts = (setup: SetupState, recipe: Recipe): PartAdvice[] => 
 }
 
 /** Says how many gears a drag pass uses, and adds a transmission with more where that is clearly quicker. */
-export const withDragTransmission = (setup: SetupState, parts: PartAdvice[], plan: GearingPlan): PartAdvice[] => {
-  const { spread: { used }, gearsWorthBuying } = plan.aim
+export const withDragTransmission = (
+  setup: SetupState,
+  parts: PartAdvice[],
+  used: number,
+  gearsWorthBuying?: number,
+): PartAdvice[] => {
   const larger = gearsWorthBuying && GEAR_SETS.find((key) => (PARTS[key].gearCount ?? 0) >= gearsWorthBuying)
   const offered = GEAR_SETS.filter((key) => key === larger || setup.installed.includes(key))
   const required = parts.filter(({ kind }) => kind === 'required').map(({ part }) => part)

@@ -1,9 +1,8 @@
 import { type Drivetrain, GEAR_KEYS, type SliderKey, slidersOn, type Tires } from '@ctc/contract'
-import { gearCountOf, isElectric, isSeen } from '../sliders'
-import type { SetupState, SpringKind } from '../setup/types'
-import type { PartKey } from './partKey'
-
-export type { PartKey }
+import type { SpringKind } from '../model/build'
+import type { PartKey } from '../model/shop'
+import { gearCountOf, isElectric, isSeen } from '../model/sliders'
+import type { SetupState } from '../model/types'
 
 interface Part {
   /** Parts of one slot replace each other. */

@@ -1,8 +1,10 @@
 import { type SliderKey, SLIDERS } from '@ctc/contract'
-import { gearCountOf, isSeen, slidersOf } from '../sliders'
-import type { SetupState, SpringKind } from '../setup/types'
-import type { PartAdvice } from '../types'
-import { type PartKey, PARTS } from './catalog'
+import type { SpringKind } from '../model/build'
+import type { PartKey } from '../model/shop'
+import { gearCountOf, isSeen, slidersOf } from '../model/sliders'
+import type { SetupState } from '../model/types'
+import { PARTS } from './catalog'
+import type { PartAdvice } from './types'
 
 /** The kind of springs on the car, from a photo or else from a ticked part. */
 export const installedSpringKind = (setup: SetupState): SpringKind | undefined =>

@@ -1,7 +1,7 @@
 import { pickBy } from 'es-toolkit'
+import type { SetupState } from '../model/types'
 import { type RESTS_ON, stillHolds } from '../setup/restsOn'
-import type { SetupState } from '../setup/types'
-import type { EngineFacts } from '../types'
+import type { EngineFacts } from '../simulator/carModel'
 
 const KIND_OF: Record<keyof EngineFacts, keyof typeof RESTS_ON> = {
   limiterRpm: 'curve',

@@ -1,10 +1,10 @@
 import { slidersOn } from '@ctc/contract'
 import { difference, union } from 'es-toolkit'
+import type { SetupState } from '../model/types'
 import { slidersResetBy } from '../parts/advice'
 import { pinRange } from '../setup/pins'
 import { installPart, refit, removePart } from '../setup/refit'
 import { setInGame } from '../setup/setInGame'
-import type { SetupState } from '../setup/types'
 import type { GameRecord, GameStep, PlanState, RefitStep } from './types'
 
 /** Enough for a car's parts and four whole tunes. Older steps become part of the base, and can no longer be undone. */

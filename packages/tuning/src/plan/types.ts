@@ -1,10 +1,11 @@
 import type { BySlider, Range, SliderKey, Tires, TuningPage, UnitSystem } from '@ctc/contract'
+import type { Bias } from '../model/bias'
 import type { Build } from '../model/build'
-import type { PartKey } from '../parts/catalog'
-import type { CarReading, Change, FixedValue, SetupState, Units } from '../setup/types'
-import type { Bias } from '../styles/bias'
+import type { PartKey } from '../model/shop'
+import type { CarReading, Change, FixedValue, SetupState, Units } from '../model/types'
+import type { EngineFacts } from '../simulator/carModel'
 import type { TuneStyle } from '../styles/names'
-import type { EngineFacts, Tune } from '../types'
+import type { Tune } from '../tune/types'
 
 /**
  * Who asked for values other than the style's: a run's advice, Lunch Run, either of them from the demo drive, a fix by

@@ -1,6 +1,6 @@
 import { type Range, scaleOf, type SliderKey, toSi, type Unit } from '@ctc/contract'
-import { mapRange, valueAt } from '../numbers'
-import type { KnobReading } from '../setup/types'
+import { mapRange, valueAt } from '../model/numbers'
+import type { KnobReading } from '../model/types'
 
 /** What is known of a slider's ends. */
 export interface Ends {

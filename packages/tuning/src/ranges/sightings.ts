@@ -1,6 +1,6 @@
 import type { Range } from '@ctc/contract'
-import { valueAt } from '../numbers'
-import type { KnobReading } from '../setup/types'
+import { valueAt } from '../model/numbers'
+import type { KnobReading } from '../model/types'
 import { KNOB_AGREEMENT } from './springRule'
 
 /** Two knobs closer than this magnify a reading's error too much to give the ends. */

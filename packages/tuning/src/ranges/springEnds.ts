@@ -1,6 +1,7 @@
 import { type Range, scaleOf, type SliderKey, toSi, type Unit } from '@ctc/contract'
+import type { SpringKind } from '../model/build'
+import type { SetupState } from '../model/types'
 import { installedSpringKind } from '../parts/evidence'
-import type { SetupState, SpringKind } from '../setup/types'
 import { type Ends, scaledThrough } from './ends'
 import { agreesWith, solveRallyRear, springRule } from './springRule'
 

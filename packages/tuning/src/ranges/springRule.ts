@@ -1,6 +1,7 @@
 import type { Range, SliderKey } from '@ctc/contract'
-import { clampTo, mapRange, positionIn } from '../numbers'
-import type { KnobReading, SpringKind } from '../setup/types'
+import type { SpringKind } from '../model/build'
+import { clampTo, mapRange, positionIn } from '../model/numbers'
+import type { KnobReading } from '../model/types'
 
 /** A spring slider's ends in N/m for each kg of the built car, as players have recorded them. */
 const RACE: Range = { min: 40, max: 200 }

@@ -1,15 +1,15 @@
 import { GEAR_KEYS } from '@ctc/contract'
 import { mapValues, omit } from 'es-toolkit'
 import type { TypedCar } from '../input/car'
-import { FEWEST_ENGINE_GEARS, highestGear, slidersOf } from '../sliders'
-import { blankSetup, forgetSettings, hasOldFigures } from './build'
+import { blankSetup, forgetSettings, hasOldFigures } from '../model/setup'
+import { FEWEST_ENGINE_GEARS, highestGear, slidersOf } from '../model/sliders'
+import type { CarReading, SetupState } from '../model/types'
 import { figuresOf, stockIn, withClass } from './figures'
 import { withPanel } from './panel'
 import { inUnits, unitsShown, withReadings } from './readings'
 import { refit } from './refit'
 import { isSameBuild } from './restsOn'
 import { buildSeen } from './traits'
-import type { CarReading, SetupState } from './types'
 
 const NOTHING_READ: CarReading = { fields: {}, locked: [], unread: [], earlier: {} }
 

@@ -3,7 +3,7 @@ import { omit } from 'es-toolkit'
 import { parseOrThrow } from '../input/error'
 import { FIGURE_SCHEMAS } from '../input/fields'
 import type { ROUNDING } from '../model/build'
-import type { CarFigures } from './types'
+import type { CarFigures } from '../model/types'
 
 /** The games draw their classes differently, so a car's class always follows from its game and PI. */
 export const withClass = (car: CarFigures): CarFigures =>

@@ -2,9 +2,9 @@ import type { SliderKey } from '@ctc/contract'
 import { partition, pick } from 'es-toolkit'
 import { BALANCE_SLIDERS } from '../formulas/balanceModel'
 import { type Build, isTrueOf, type Trait } from '../model/build'
-import { isSpring } from '../sliders'
+import { isSpring } from '../model/sliders'
+import type { Measured, Measurement, PanelEvidence, PanelReading } from '../model/types'
 import { partOf, RESTS_ON } from './restsOn'
-import type { Measured, Measurement, PanelEvidence, PanelReading } from './types'
 
 /** Several builds' worth. */
 const RETIRED_KEPT = 40

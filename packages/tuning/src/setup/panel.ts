@@ -13,10 +13,10 @@ import {
 } from '@ctc/contract'
 import { BALANCE_SLIDERS } from '../formulas/balanceModel'
 import { topSpeedOf } from '../gearing/topSpeed'
-import { isNear, mapRange } from '../numbers'
+import { isNear, mapRange } from '../model/numbers'
+import { isSeen, resolveUnits, topGearOf } from '../model/sliders'
+import type { PanelEvidence, PanelReading, SetupState } from '../model/types'
 import { tracksOf } from '../ranges/track'
-import { isSeen, resolveUnits, topGearOf } from '../sliders'
-import type { PanelEvidence, PanelReading, SetupState } from './types'
 
 /** Two readings of one graph agree this well. A newer one further off means that the older no longer holds. */
 const GRAPH_AGREEMENT = 0.05

@@ -1,12 +1,12 @@
 import { fromSi, type Range, scaleOf, type SliderKey, SLIDERS, toSi, type Unit } from '@ctc/contract'
-import { parseOrThrow, InputError } from '../input/error'
+import { InputError, parseOrThrow } from '../input/error'
 import { measureSchema } from '../input/fields'
-import { mapRange, positionIn, roundTo } from '../numbers'
+import { formatValue } from '../model/format'
+import { mapRange, positionIn, roundTo } from '../model/numbers'
+import { forgetSettings } from '../model/setup'
+import { filterSliders, unitOf } from '../model/sliders'
+import type { SetupState } from '../model/types'
 import { holdsValue } from '../ranges/ends'
-import { filterSliders, unitOf } from '../sliders'
-import { formatValue } from '../text/format'
-import { forgetSettings } from './build'
-import type { SetupState } from './types'
 
 /** The right end over the left one. Recorded cars reach 2.2 for ride height, 5 for springs and 4.4 for aero. */
 const WIDEST_RATIO: Record<string, number> = { height: 3, springRate: 8, downforce: 6 }

@@ -9,11 +9,11 @@ import {
   toSi,
   type Unit,
 } from '@ctc/contract'
-import { roundTo } from '../numbers'
-import { addKnobReading } from '../ranges/sightings'
+import { roundTo } from '../model/numbers'
+import { filterSliders, unitOf } from '../model/sliders'
+import type { CarReading, KnobReading, SetupState, Units } from '../model/types'
 import { holdsValue } from '../ranges/ends'
-import { filterSliders, unitOf } from '../sliders'
-import type { CarReading, KnobReading, SetupState, Units } from './types'
+import { addKnobReading } from '../ranges/sightings'
 
 const reprint = (field: SliderKey, value: number, from?: Unit, to?: Unit): number =>
   from && to && from !== to ? roundTo(convertUnit(value, from, to), scaleOf(field, to).decimals) : value

@@ -1,14 +1,15 @@
 import { GEAR_KEYS, SLIDER_KEYS, type SliderKey } from '@ctc/contract'
 import { difference, mapValues, omit, pick, union } from 'es-toolkit'
 import { type Build, changedTraits, type Trait } from '../model/build'
-import { type PartKey, PARTS } from '../parts/catalog'
-import { locksAfterSwap, slidersOf } from '../sliders'
-import { forgetSliders } from './build'
+import { forgetSliders } from '../model/setup'
+import type { PartKey } from '../model/shop'
+import { locksAfterSwap, slidersOf } from '../model/sliders'
+import type { SetupState } from '../model/types'
+import { PARTS } from '../parts/catalog'
 import { withClass } from './figures'
 import { carryMeasured } from './measured'
 import { openedWith, slidersResetWith } from './restsOn'
 import { buildOf, FIGURES, KINDS, PART_KEYS } from './traits'
-import type { SetupState } from './types'
 
 /** What is true of any car with this part. */
 const traitsOf = (key: PartKey): Build => ({

@@ -1,11 +1,11 @@
 import { SLIDER_KEYS, type SliderKey } from '@ctc/contract'
 import { memoize, uniq } from 'es-toolkit'
 import { changedTraits, type Trait } from '../model/build'
+import { hasOldFigures } from '../model/setup'
+import type { SetupState } from '../model/types'
 import { slidersResetBy } from '../parts/advice'
 import { PARTS } from '../parts/catalog'
-import { hasOldFigures } from './build'
 import { buildOf, KINDS, PART_KEYS } from './traits'
-import type { SetupState } from './types'
 
 const openers = (field: SliderKey) => PART_KEYS.filter((key) => PARTS[key].unlocks?.includes(field)).join()
 

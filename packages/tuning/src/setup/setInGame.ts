@@ -1,9 +1,9 @@
 import { GEAR_KEYS, type SliderKey, SLIDERS } from '@ctc/contract'
 import { union } from 'es-toolkit'
+import { forgetSliders } from '../model/setup'
+import type { Change, SetupState } from '../model/types'
 import { isOpen } from '../parts/evidence'
-import { forgetSliders } from './build'
 import { inUnits } from './readings'
-import type { Change, SetupState } from './types'
 
 /** A ticked gearbox opens its gears, but only a shot or typing tells how many it has. */
 const surelyMoves = (setup: SetupState, field: SliderKey): boolean =>

@@ -1,11 +1,12 @@
 import { isTrusted, SLIDER_KEYS } from '@ctc/contract'
 import { pick } from 'es-toolkit'
 import { type Build, type Difference, differences, type Trait } from '../model/build'
-import { type PartKey, PARTS } from '../parts/catalog'
+import type { PartKey } from '../model/shop'
+import type { CarReading, SetupState } from '../model/types'
+import { PARTS } from '../parts/catalog'
 import { evidentlyHas, installedSpringKind, isOpen } from '../parts/evidence'
 import { springKindOf } from '../ranges/springRule'
 import { knobReadingOf } from './readings'
-import type { CarReading, SetupState } from './types'
 
 type Shown = Pick<CarReading, 'fields' | 'locked'>
 

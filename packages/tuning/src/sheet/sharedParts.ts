@@ -1,9 +1,9 @@
 import type { SliderKey } from '@ctc/contract'
 import { intersection, uniqBy } from 'es-toolkit'
+import { type PartKey, SHOP } from '../model/shop'
+import type { SetupState } from '../model/types'
 import { PARTS } from '../parts/catalog'
 import { evidentlyHas, installedSpringKind } from '../parts/evidence'
-import { type PartKey, SHOP } from '../parts/partKey'
-import type { SetupState } from '../setup/types'
 import { RECIPES } from '../styles'
 import type { TuneStyle } from '../styles/names'
 

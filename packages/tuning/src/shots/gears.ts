@@ -1,9 +1,9 @@
 import { GEAR_KEYS, type SliderKey } from '@ctc/contract'
 import { InputError } from '../input/error'
-import { gearCountOf } from '../sliders'
-import type { SetupState } from '../setup/types'
-import type { MergedReadout } from './types'
+import { gearCountOf } from '../model/sliders'
+import type { SetupState } from '../model/types'
 import type { FieldErrors } from './edits'
+import type { MergedReadout } from './types'
 
 /** Typed gears must fall, and the gearbox must be known to have them. What the game itself showed is no error. */
 export const gearErrors = (

@@ -13,11 +13,11 @@ import {
 } from '@ctc/contract'
 import { last, partition, sortBy } from 'es-toolkit'
 import { quantityOf } from '../input/fields'
-import { slidersOf } from '../sliders'
-import type { Capture, CapturedShot, FieldEdits, MergedReadout, ReadShot, ReviewRow } from './types'
+import { slidersOf } from '../model/sliders'
 import { type FieldErrors, hasText } from './edits'
 import { fieldsOn, NEEDED_FIGURES } from './fieldList'
 import { textOf } from './printing'
+import type { Capture, CapturedShot, FieldEdits, MergedReadout, ReadShot, ReviewRow } from './types'
 
 export interface RowSources<Shot extends CapturedShot> {
   capture: Capture<Shot>

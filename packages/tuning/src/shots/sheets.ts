@@ -17,8 +17,8 @@ import {
 } from '@ctc/contract'
 import { isNotNil, mapValues, pick, pickBy } from 'es-toolkit'
 import { ROUNDING } from '../model/build'
-import { highestGear, unitOf } from '../sliders'
-import type { SetupState } from '../setup/types'
+import { highestGear, unitOf } from '../model/sliders'
+import type { SetupState } from '../model/types'
 
 /** What one shot of a page, or several laid together, show of the car. */
 export type Sheet = Pick<Readout, 'fields' | 'locked'>

@@ -1,8 +1,12 @@
 import { type Drivetrain, type FieldKey, isTrusted, PAGE_TYPES, SLIDERS, slidersOn } from '@ctc/contract'
 import { last, memoize, sortBy } from 'es-toolkit'
+import { slidersOf } from '../model/sliders'
+import type { SetupState } from '../model/types'
 import { pagesTouchedBy } from '../parts/advice'
-import { slidersOf } from '../sliders'
-import type { SetupState } from '../setup/types'
+import { carNameOf, namesDiffer } from './carName'
+import { piOf } from './merge'
+import { factsOn, knobMoved, sheetsDiffer, slidersShown } from './sheets'
+import { isStray } from './strays'
 import type {
   Capture,
   CapturedShot,
@@ -13,10 +17,6 @@ import type {
   ShotAnswer,
   ShotProblem,
 } from './types'
-import { carNameOf, namesDiffer } from './carName'
-import { piOf } from './merge'
-import { factsOn, knobMoved, sheetsDiffer, slidersShown } from './sheets'
-import { isStray } from './strays'
 
 /** The shots that pass a test, and why each of the others does not. */
 interface Sorted<Shot> {

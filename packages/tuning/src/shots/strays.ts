@@ -9,8 +9,8 @@ import {
 } from '@ctc/contract'
 import { intersection, omit } from 'es-toolkit'
 import { conflict } from '../model/build'
-import type { SetupState } from '../setup/types'
-import { unitOf } from '../sliders'
+import { unitOf } from '../model/sliders'
+import type { SetupState } from '../model/types'
 import { factsOn, sheetOf, sheetsDiffer, slidersShown } from './sheets'
 
 type Printed = string | undefined

@@ -14,7 +14,7 @@ import type {
   UnitSystem,
 } from '@ctc/contract'
 import type { InputError } from '../input/error'
-import type { SetupState } from '../setup/types'
+import type { SetupState } from '../model/types'
 
 /** Several shots of one build as one readout. */
 export interface MergedReadout {

@@ -57,3 +57,18 @@ export const rpmPerMs = (model: CarModel, ratio: number): number => ratio / mode
 
 /** Speed at the ceiling × final drive × gear ratio, which is the same in every gear. */
 export const speedPerRatioOf = (model: CarModel): number => model.ceilingRpm / rpmPerMs(model, 1)
+
+/** What telemetry measured on this build. */
+export interface EngineFacts {
+  limiterRpm?: number
+  peakTorqueRpm?: number
+  peakPowerRpm?: number
+  /** Speed at the limiter × final drive × gear ratio. */
+  speedPerRatioMs?: number
+  /** Where the gears' ratios are hidden: top gear's speed at the limiter × final drive. */
+  speedPerFinalDriveMs?: number
+  /** The most that the tires gave at a launch, as the car's acceleration in g. */
+  launchGripG?: number
+  /** The whole car, once its curve covers the revs that a pass uses. */
+  model?: CarModel
+}

@@ -12,7 +12,7 @@ import {
   overallRatios,
   snapRatio,
   type Spread,
-} from '../gearing/ratios'
+} from '../model/ratios'
 import { speedPerRatioOf } from './carModel'
 import { type Course, driveBest } from './driver'
 import type { CarState } from './simulator'

@@ -1,4 +1,4 @@
-import type { BiasKey } from './bias'
+import type { BiasKey } from '../model/bias'
 import { CROSS_COUNTRY, RALLY } from './dirt'
 import { DRAG } from './drag'
 import { COMPETITION_DRIFT, DRIFT } from './drift'

@@ -1,7 +1,7 @@
 import type { Drivetrain, Range, SliderKey, Tires } from '@ctc/contract'
-import type { PartKey } from '../parts/catalog'
-import type { SpringKind } from '../setup/types'
-import type { BiasKey } from './bias'
+import type { BiasKey } from '../model/bias'
+import type { SpringKind } from '../model/build'
+import type { PartKey } from '../model/shop'
 
 /** A value for the middling car, and how far it moves on the heaviest, the most powerful and the most nose-heavy. */
 export interface Dial {

@@ -1,7 +1,7 @@
 import { DRIVETRAINS, type FieldKey, isTrusted, isTrustedMatch, type Readout, slidersOn } from '@ctc/contract'
 import { intersection, isSubset } from 'es-toolkit'
+import { highestGear, slidersOf } from '../model/sliders'
 import { slidersShown, SPECS } from '../shots/sheets'
-import { highestGear, slidersOf } from '../sliders'
 
 /** The fields and padlocks that need no second look. */
 export const settledIn = ({ fields, locked }: Readout): FieldKey[] =>

@@ -8,9 +8,9 @@ import {
   SLIDER_KEYS,
 } from '@ctc/contract'
 import { difference, last, median, sortBy, uniq } from 'es-toolkit'
+import { highestGear } from '../model/sliders'
 import { carNameOf, namesDiffer } from '../shots/carName'
 import { knobMoved, type Reading, readingsDiffer, slidersShown } from '../shots/sheets'
-import { highestGear } from '../sliders'
 import { isComplete } from './completeness'
 
 /** Top gear's speed is measured on a graph, so no two pictures give quite the same. */

@@ -10,7 +10,7 @@ import {
   type Unit,
   type UnitSystem,
 } from '@ctc/contract'
-import type { SetupState, Units } from './setup/types'
+import type { SetupState, Units } from './types'
 
 /** Most cars have six, so that is assumed of an unlisted car until the Gearing page is seen. */
 export const USUAL_GEAR_COUNT = 6

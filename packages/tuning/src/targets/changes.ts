@@ -8,15 +8,14 @@ import {
   type UnitSystem,
 } from '@ctc/contract'
 import { pick } from 'es-toolkit'
-import { clampTo, EPSILON, isNear, positionIn, roundTo, snap, TRACK, valueAt } from './numbers'
-import { installedSpringKind } from './parts/evidence'
-import { holdsValue } from './ranges/ends'
-import { type Track, type Tracks, tracksOf } from './ranges/track'
-import { fallingGears, fixedNumber, valueIn } from './setup/fixedValues'
-import type { Change, FixedValue, Instruction, SetupState } from './setup/types'
-import { isSpring, resolveUnits, slidersOf } from './sliders'
-import type { TextKey } from './text/english'
-import type { Tune } from './types'
+import { clampTo, EPSILON, isNear, positionIn, roundTo, snap, TRACK, valueAt } from '../model/numbers'
+import { isSpring, resolveUnits, slidersOf } from '../model/sliders'
+import type { Change, FixedValue, Instruction, SetupState, TunedSetting } from '../model/types'
+import { installedSpringKind } from '../parts/evidence'
+import { holdsValue } from '../ranges/ends'
+import { type Track, type Tracks, tracksOf } from '../ranges/track'
+import type { TextKey } from '../text/english'
+import { fallingGears, fixedNumber, valueIn } from './fixedValues'
 
 /** A knob is set by eye to about this share of its track. */
 const KNOB_TOLERANCE = 0.05
@@ -172,7 +171,7 @@ export const settleTargets = (settlement: Settlement) => {
   const onCar = slidersOf(current.car.drivetrain, GEAR_KEYS.length)
   const values: BySlider<number> = {}
   const ranges: BySlider<Range> = {}
-  const settings: Tune['settings'] = {}
+  const settings: BySlider<TunedSetting> = {}
   const changes: Change[] = []
   for (const field of sliders) {
     const [target, track, fixed] = [targets[field], tracks(field), own[field]]

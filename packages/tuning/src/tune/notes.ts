@@ -1,10 +1,10 @@
 import type { SliderKey } from '@ctc/contract'
-import { classRoomOf } from './parts/advice'
-import { installedSpringKind } from './parts/evidence'
-import { hasOldFigures } from './setup/build'
-import type { Recipe } from './styles/recipe'
-import type { Note, SetupState } from './setup/types'
-import type { PartAdvice } from './types'
+import { hasOldFigures } from '../model/setup'
+import type { Note, SetupState } from '../model/types'
+import { classRoomOf } from '../parts/advice'
+import { installedSpringKind } from '../parts/evidence'
+import type { PartAdvice } from '../parts/types'
+import type { Recipe } from '../styles/recipe'
 
 const when = (condition: boolean, note: Note): Note[] => condition ? [note] : []
 

@@ -1,5 +1,5 @@
 import type { SliderKey } from '@ctc/contract'
-import { filterSliders } from '../sliders'
+import { filterSliders } from './sliders'
 import type { CarFigures, SetupState } from './types'
 
 /** A car of which only the figures are known. */

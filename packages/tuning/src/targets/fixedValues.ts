@@ -8,14 +8,14 @@ import {
   type UnitSystem,
 } from '@ctc/contract'
 import { mapValues, range } from 'es-toolkit'
-import { fitGears, GEAR_RANGE } from '../gearing/ratios'
-import { parseOrThrow, InputError } from '../input/error'
+import { InputError, parseOrThrow } from '../input/error'
 import { measureSchema } from '../input/fields'
-import { clampTo, snap } from '../numbers'
+import { formatValue } from '../model/format'
+import { clampTo, snap } from '../model/numbers'
+import { fitGears, GEAR_RANGE } from '../model/ratios'
+import { gearCountOf, resolveUnits, unitOf } from '../model/sliders'
+import type { FixedValue, SetupState, SliderSetting, Units } from '../model/types'
 import { tracksOf } from '../ranges/track'
-import { gearCountOf, resolveUnits, unitOf } from '../sliders'
-import { formatValue } from '../text/format'
-import type { FixedValue, SetupState, SliderSetting, Units } from './types'
 
 /** Where a slider is known to stand. */
 export const settingOf = ({ values, knobs, units }: SetupState, field: SliderKey): SliderSetting | undefined => {

@@ -1,8 +1,8 @@
 import { type FieldKey, scaleOf, type SliderKey, SLIDERS, type Unit } from '@ctc/contract'
-import { nearestStop } from '../ranges/knobStops'
-import type { Change, Note } from '../setup/types'
-import { BIAS_STEPS, type BiasKey } from '../styles/bias'
-import { english, textKey, type Translate } from './english'
+import { english, textKey, type Translate } from '../text/english'
+import { BIAS_STEPS, type BiasKey } from './bias'
+import { nearestStop } from './knobStops'
+import type { Change, Note } from './types'
 
 /** A field's name for a player. */
 export const fieldLabel = (field: FieldKey | 'stripM' | 'style', t: Translate = english): string =>

@@ -1,24 +1,24 @@
 import { type BySlider, fromSi, GEAR_KEYS, slidersOn, toSi, type Unit } from '@ctc/contract'
 import { difference, intersection, pick } from 'es-toolkit'
-import { settleTargets, type Target } from './changes'
-import { planSuspension } from './formulas/balance'
-import { type ChassisInput, dialTargets } from './formulas/chassis'
-import { reasonsOf } from './formulas/reasons'
-import { finalDriveInstruction, gearingNotes, graphShareOf } from './gearing/notes'
-import { type GearingInput, type GearingPlan, planGearing } from './gearing/plan'
-import { withRoomForGears } from './gearing/room'
-import { topSpeedOf, WINGS, type WingSetting } from './gearing/topSpeed'
-import { parseStyle } from './input/car'
+import { planSuspension } from '../formulas/balance'
+import { type ChassisInput, dialTargets } from '../formulas/chassis'
+import { reasonsOf } from '../formulas/reasons'
+import { finalDriveInstruction, gearingNotes, graphShareOf } from '../gearing/notes'
+import { type GearingInput, type GearingPlan, planGearing } from '../gearing/plan'
+import { withRoomForGears } from '../gearing/room'
+import { topSpeedOf, WINGS, type WingSetting } from '../gearing/topSpeed'
+import { parseStyle } from '../input/car'
+import { mapRange } from '../model/numbers'
+import { gearCountOf, resolveUnits, slidersOf } from '../model/sliders'
+import type { Change, FixedValue, Note, SetupState } from '../model/types'
+import { adviseParts, carToTune, withDragTransmission } from '../parts/advice'
+import { tracksOf } from '../ranges/track'
+import { RECIPES } from '../styles'
+import { stripLengthM } from '../styles/names'
+import { hasCorners } from '../styles/recipe'
+import { settleTargets, type Target } from '../targets/changes'
+import { fixedValues, isWorkedAround, valueIn } from '../targets/fixedValues'
 import { chassisNotes, partNotes } from './notes'
-import { mapRange } from './numbers'
-import { adviseParts, carToTune, withDragTransmission } from './parts/advice'
-import { tracksOf } from './ranges/track'
-import { fixedValues, isWorkedAround, valueIn } from './setup/fixedValues'
-import type { Change, FixedValue, Note, SetupState } from './setup/types'
-import { gearCountOf, resolveUnits, slidersOf } from './sliders'
-import { RECIPES } from './styles'
-import { stripLengthM } from './styles/names'
-import { hasCorners } from './styles/recipe'
 import type { Tune, TuneOptions } from './types'
 
 /** The wings as the tune leaves them. One that is closed, or left alone at an unknown value, changes nothing. */
@@ -116,7 +116,9 @@ export const generateTune = (current: SetupState, options: TuneOptions): Tune =>
     units,
     ranges,
     ...isTypedCopy(setup, changes) ? { changes: [], notes: [...changes.map(reminder), ...notes] } : { changes, notes },
-    parts: recipe.family === 'drag' ? withDragTransmission(current, parts, gearing) : parts,
+    parts: recipe.family === 'drag'
+      ? withDragTransmission(current, parts, gearing.aim.spread.used, gearing.aim.gearsWorthBuying)
+      : parts,
     gearing: {
       topSpeedKmh: Math.round(fromSi(topSpeed.speedMs, 'km/h')),
       gearsUsed: gearing.used,

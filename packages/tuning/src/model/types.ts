@@ -15,9 +15,9 @@ import type {
   TuningPage,
   Unit,
 } from '@ctc/contract'
-import type { Build, SpringKind } from '../model/build'
-import type { PartKey } from '../parts/partKey'
 import type { TextKey, TextParams } from '../text/english'
+import type { Build, SpringKind } from './build'
+import type { PartKey } from './shop'
 
 /** The car as built, which is often far from stock. */
 export interface CarFigures {
@@ -32,8 +32,6 @@ export interface CarFigures {
 
 /** The unit that the player's game prints, for each quantity seen so far. */
 export type Units = Partial<Record<Quantity, Unit>>
-
-export type { SpringKind }
 
 /** A value and its knob in one shot. */
 export interface KnobReading {
@@ -108,6 +106,9 @@ export interface Instruction {
   speedMs: number
   note: Note
 }
+
+/** Where a tune leaves a slider: at a setting, or else as an instruction says. */
+export type TunedSetting = SliderSetting & { instruction?: Instruction }
 
 /** All that is known of a car's setup in the game. Plain JSON. */
 export interface SetupState {

@@ -1,7 +1,7 @@
 import { type BySlider, GEAR_KEYS, type Range, scaleOf, type SliderKey } from '@ctc/contract'
 import { clamp, range } from 'es-toolkit'
-import { snap } from '../numbers'
-import { gearRatios } from '../sliders'
+import { snap } from './numbers'
+import { gearRatios } from './sliders'
 
 /** `finalDrive` and `gear1` upward, as slider values. */
 export type Gearing = BySlider<number>
