@@ -94,7 +94,7 @@ test('ten gears and three diffs hide no row, and on a small phone Set in game sh
   expect(await hiddenOnAnyTab(page)).toEqual([])
   await page.setViewportSize(PHONE)
   await tap(page, 'Sheet')
-  await page.getByTestId('change-gear10').waitFor()
+  await page.getByTestId('change-gear9').waitFor()
   expect(await hiddenRows(page)).toEqual([])
 
   await tap(page, 'Tabs')
@@ -107,7 +107,7 @@ test('ten gears and three diffs hide no row, and on a small phone Set in game sh
   const more = page.getByText('more below')
   await more.waitFor()
   let unseen = await hiddenRows(page)
-  expect(unseen).toContain('change-gear10')
+  expect(unseen).toContain('change-gear9')
   while (await more.isVisible()) {
     await page.evaluate(() => {
       window.scrolled = new Promise((resolve) => document.addEventListener('scrollend', () => resolve(true), true))

@@ -16,13 +16,16 @@ export const useReveal = (scrollKey: string) => {
   const [viewHeight, setViewHeight] = useState(Infinity)
   const [blockHeight, setBlockHeight] = useState(0)
   const [furthest, setFurthest] = useState({ scrollKey, y: 0 })
-  const reached = furthest.scrollKey === scrollKey ? furthest.y : 0
-  const hidesMore = space.md + blockHeight > Math.ceil(reached + viewHeight) + space.xs
+  if (furthest.scrollKey !== scrollKey) {
+    setFurthest({ scrollKey, y: 0 })
+  }
+  // The block starts under the page's padding, and its last few points are only its border.
+  const hidesMore = space.md + blockHeight - space.xs > furthest.y + viewHeight
 
   return {
     hidesMore,
     showMore: () => {
-      const y = reached + viewHeight * SCREENFUL
+      const y = furthest.y + viewHeight * SCREENFUL
       scroll.current?.scrollTo({ y })
       setFurthest({ scrollKey, y })
     },
@@ -32,7 +35,7 @@ export const useReveal = (scrollKey: string) => {
       scrollEventThrottle: 50,
       onLayout: ({ nativeEvent }: LayoutChangeEvent) => setViewHeight(nativeEvent.layout.height),
       onScroll: ({ nativeEvent: { contentOffset: { y } } }: NativeSyntheticEvent<NativeScrollEvent>) => {
-        if (hidesMore && y > reached) {
+        if (hidesMore && y > furthest.y) {
           setFurthest({ scrollKey, y })
         }
       },

@@ -68,7 +68,7 @@ const ChangeList = ({ plan, view: { setup, tune }, context, tab, onOpen }: Chang
             {...frameOf(byGraph.field)}
             spoken={spokenChange(byGraph)}
             testID={`change-${byGraph.field}`}
-            below={<GraphInstruction change={byGraph} tune={tune} />}
+            below={<GraphInstruction change={byGraph} tune={tune} place={gears.length > 0 ? 'underGears' : 'alone'} />}
           />
         )}
       </View>

@@ -7,7 +7,7 @@ const COLUMNS = 10
 const DOT = 5
 
 interface GearGraphProps {
-  /** From first gear up. With none, only top gear's line is drawn. */
+  /** From first gear up. The lower gears' lines only make the picture look like the game's. */
   ratios: number[]
   /** How far across top gear's line ends. */
   share: number
@@ -27,7 +27,7 @@ const GearGraph = ({ ratios, share, width, height }: GearGraphProps) => {
       <Rect x={x(0)} y={y(1)} width={x(1) - x(0)} height={y(0) - y(1)} fill="none" stroke={colors.outline} />
       {ends.map((end, gear) => {
         const [start, isTop] = [ends[gear - 1] ?? 0, gear === ends.length - 1]
-        const pen = isTop ? { stroke: colors.primary, strokeWidth: 3 } : { stroke: colors.muted, strokeWidth: 1.5 }
+        const pen = isTop ? { stroke: colors.primary, strokeWidth: 3 } : { stroke: colors.outline, strokeWidth: 1 }
         return <Line key={gear} x1={x(start)} y1={y(start / end)} x2={x(end)} y2={y(1)} {...pen} />
       })}
       <Circle cx={x(share)} cy={y(1)} r={DOT} fill={colors.primary} />

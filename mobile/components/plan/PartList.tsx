@@ -1,5 +1,6 @@
-import { Fragment } from 'react'
+import { View } from 'react-native'
 import { type PartAdvice, textKey } from '@ctc/tuning'
+import { groupBy } from 'es-toolkit'
 import AppText from '@/components/ui/AppText'
 import { colors } from '@/config/theme.config'
 import type { PlanActions } from '@/hooks/useCarPlan'
@@ -13,15 +14,14 @@ interface PartListProps {
 }
 
 /** Parts under the names of the shop's sections. */
-const PartList = ({ parts, replan }: PartListProps) => parts.map((advice, index) => (
-  <Fragment key={advice.part}>
-    {advice.section !== parts[index - 1]?.section && (
+const PartList = ({ parts, replan }: PartListProps) =>
+  Object.values(groupBy(parts, ({ section }) => section)).map((group) => (
+    <View key={group[0].section}>
       <AppText variant="label" role="heading" color={colors.primaryText}>
-        {t(textKey('SECTION', advice.section))}
+        {t(textKey('SECTION', group[0].section))}
       </AppText>
-    )}
-    <PartRow advice={advice} replan={replan} />
-  </Fragment>
-))
+      {group.map((advice) => <PartRow key={advice.part} advice={advice} replan={replan} />)}
+    </View>
+  ))
 
 export default PartList

@@ -1,7 +1,8 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { SliderKey } from '@ctc/contract'
+import { type SliderKey, SLIDERS } from '@ctc/contract'
 import type { Note } from '@ctc/tuning'
+import { uniq } from 'es-toolkit'
 import AppText from '@/components/ui/AppText'
 import Inline from '@/components/ui/Inline'
 import Notice from '@/components/ui/Notice'
@@ -31,6 +32,7 @@ const SetupStep = (props: SetupStepProps) => {
   const [openField, setOpenField] = useState<SliderKey>()
   const shown = all.filter((tab) => showsSheet || tab === open)
   const changes = shown.flatMap((tab) => tab.changes)
+  const guessed = uniq(changes.filter(restsOnGuess).map(({ field }) => SLIDERS[field].section)).join(', ')
   const demoPages = shown.filter(({ sources }) => sources.includes('demo')).map(({ page }) => page)
 
   // A note on a tab that has nothing to show goes with the last one.
@@ -53,7 +55,7 @@ const SetupStep = (props: SetupStepProps) => {
         {showsSheet && changes.length > 0 && <ChangeSheet view={view} />}
         {!showsSheet && open && <ChangeList {...props} tab={open} onOpen={openRow} />}
       </View>
-      {changes.some(restsOnGuess) && <Inline><Tag tone="caution" icon="flag" label={t('FLAG_RANGE')} /></Inline>}
+      {guessed !== '' && <Inline><Tag tone="caution" icon="flag" label={t('FLAG_RANGES', { guessed })} /></Inline>}
       {changes.some(({ nearest, byKnob }) => nearest && !byKnob) && (
         <AppText variant="caption">{t('CHANGE_NEAREST')}</AppText>
       )}

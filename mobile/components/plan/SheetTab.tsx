@@ -60,8 +60,8 @@ const SheetTab = ({ tab: { page, status, changes }, tune }: SheetTabProps) => {
 
   const gear = (change: Change) => (
     <View key={change.field} style={[styles.third, styles.gear]}>
-      <AppText variant="label" aria-hidden>{SLIDERS[change.field].row}</AppText>
-      <SheetCell change={change} {...look} />
+      <AppText variant="caption" aria-hidden>{SLIDERS[change.field].row}</AppText>
+      <SheetCell change={change} {...look} showsFrom={false} />
     </View>
   )
 
@@ -71,7 +71,7 @@ const SheetTab = ({ tab: { page, status, changes }, tune }: SheetTabProps) => {
       <View style={styles.line}>{gears.map(gear)}</View>
       {byGraph.map((change) => (
         <View key={change.field} testID={`change-${change.field}`}>
-          <GraphInstruction small change={change} tune={tune} />
+          <GraphInstruction place="sheet" change={change} tune={tune} />
         </View>
       ))}
     </View>
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   // A slider that belongs to neither end stands between their columns.
   between: { width: '50%' },
   label: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  gear: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
+  gear: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: space.sm },
 })
 
 export default SheetTab

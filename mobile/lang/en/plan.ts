@@ -77,6 +77,7 @@ export const plan = {
   CHANGE_SPOKEN_UNREAD: '%{field}: set to %{to}',
   CHANGE_NEAREST: 'Where a slider skips the number, take the nearest.',
   FLAG_RANGE: 'Range is a guess',
+  FLAG_RANGES: '%{guessed}: range is a guess',
   SLIDER_RELEASE: 'Release',
   SLIDER_SHOOT: 'Shoot this tab',
   SLIDER_SHOOT_HELP: 'A shot of this tab, with its graph, gives an exact number.',
