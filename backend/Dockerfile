@@ -14,6 +14,8 @@ COPY --from=build /app/backend/dist backend/dist
 COPY --from=build /app/backend/src/reader/image/heicWorker.mjs backend/src/reader/image/
 COPY --from=build /app/backend/src/reader/ocr/networkWorker.mjs backend/src/reader/ocr/
 ENV NODE_ENV=production CTC_HOST=0.0.0.0 CTC_PORT=4730
+# Without these, the server would start a second process to get them.
+ENV MALLOC_ARENA_MAX=1 MALLOC_MMAP_THRESHOLD_=1048576
 USER node
 EXPOSE 4730
 # The server listens only once its models are loaded, so any answer means that it is ready.

@@ -2,6 +2,7 @@
 import { InputError, TUNE_STYLES } from '@ctc/tuning'
 import { Command, CommanderError, Option } from 'commander'
 import { tune } from '@/terminal/tuneCommand'
+import { lacksAllocatorSettings, rerunWithAllocatorSettings } from '@/utils/allocator'
 import { UsageError } from '@/utils/UsageError'
 import { watchOutput } from '@/utils/watchOutput'
 import { description, name, version } from '../../package.json'
@@ -35,7 +36,8 @@ program.command('read')
 program.command('serve')
   .description('run the photo reader, on CTC_HOST and CTC_PORT')
   .option('--web <folder>', 'also serve this web export of the app')
-  .action(async ({ web }: { web?: string }) => (await import('@/index')).serve(web))
+  .action(async ({ web }: { web?: string }) =>
+    lacksAllocatorSettings() ? rerunWithAllocatorSettings(__filename) : (await import('@/index')).serve(web))
 
 watchOutput()
 program.parseAsync().catch((error: unknown) => {

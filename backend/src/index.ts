@@ -4,8 +4,8 @@ import { loadConfig } from '@/config/runtime.config'
 import type { Reader } from '@/reader'
 import { listen } from '@/services/httpServer'
 import { loadReader, NO_READER } from '@/services/loadReader'
+import { stopWithFirstRun } from '@/utils/allocator'
 import { log } from '@/utils/log'
-import { limitMemory } from '@/utils/limitMemory'
 
 // The handlers stay in place, since a Ctrl+C under npm arrives twice.
 const stopSignal = () => new Promise<NodeJS.Signals>((resolve) => {
@@ -24,7 +24,7 @@ const withoutReader = (error: Error): Reader => {
 export const serve = async (webDir?: string): Promise<void> => {
   const config = loadConfig()
   log.level = config.CTC_LOG_LEVEL
-  await limitMemory()
+  stopWithFirstRun()
 
   const reader = await loadReader(config).catch(webDir ? withoutReader : undefined)
   try {

@@ -4,6 +4,7 @@ import sharp from 'sharp'
 import { SAMPLE_LABELS } from '../../../__scripts/pages/sample'
 import { type ReaderProcess, startReader } from '../../../__scripts/readerProcess'
 import { samplePath } from '../samples'
+import { until } from './harness'
 import { postPhoto } from './postPhoto'
 
 jest.setTimeout(120_000)
@@ -64,4 +65,16 @@ const posixTest = process.platform === 'win32' ? test.skip : test
 
 posixTest('the server exits cleanly when asked to stop', async () => {
   expect(await reader.stop()).toBe(0)
+})
+
+const linuxTest = process.platform === 'linux' ? test : test.skip
+
+linuxTest('the server runs with the allocator’s settings, and does not outlive a killed command', async () => {
+  const { pid } = await startReader({ settings: { CTC_READER_THREADS: '1', MALLOC_ARENA_MAX: undefined } })
+  const server = `/proc/${parseInt(fs.readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8'))}`
+  const variables = fs.readFileSync(`${server}/environ`, 'utf8').split('\0')
+  process.kill(pid, 'SIGKILL')
+
+  expect(variables).toEqual(expect.arrayContaining(['MALLOC_ARENA_MAX=1', 'MALLOC_MMAP_THRESHOLD_=1048576']))
+  await until(() => !fs.existsSync(`${server}/exe`))
 })
