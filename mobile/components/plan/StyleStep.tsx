@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { hasOldFigures, textKey, type TuneStyle } from '@ctc/tuning'
+import { biasKeysOf, hasOldFigures, textKey, type TuneStyle } from '@ctc/tuning'
 import PiBadge from '@/components/garage/PiBadge'
 import RenameCar from '@/components/garage/RenameCar'
 import ActionButton from '@/components/ui/ActionButton'
@@ -13,6 +13,7 @@ import { t, type TextKey } from '@/lang/i18n'
 import type { CarPlan } from '@/services/PlanService'
 import { figuresText } from '@/utils/carText'
 import { styleHint } from '@/utils/styleText'
+import BiasScale from './BiasScale'
 
 const GROUPS: { heading: TextKey, styles: TuneStyle[] }[] = [
   { heading: 'STYLES_ROAD', styles: ['balanced', 'handling', 'topSpeed'] },
@@ -64,6 +65,18 @@ const StyleStep = ({
         ))}
       </Panel>
     ))}
+    {biasKeysOf(target.style).length > 0 && (
+      <Panel heading={t('BIAS_HEADING')}>
+        {biasKeysOf(target.style).map((key) => (
+          <BiasScale
+            key={key}
+            biasKey={key}
+            selected={target.bias[key]}
+            onSelect={(step) => actions.replan({ type: 'biasChosen', bias: { [key]: step } })}
+          />
+        ))}
+      </Panel>
+    )}
   </>
 )
 
