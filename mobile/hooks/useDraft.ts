@@ -2,14 +2,17 @@ import { useCallback, useEffect, useMemo, useState } from 'react'
 import {
   type CapturedShot,
   type CaptureReview,
+  type CarName,
   type EditStamp,
   nextTurn,
   type OwnedCar,
   reviewCapture,
 } from '@ctc/tuning'
 import { useFocusEffect } from '@react-navigation/native'
+import { pick } from 'es-toolkit'
 import { usePreferences } from '@/context/PreferencesContext'
 import { useShotQueue } from '@/context/ShotQueueContext'
+import type { GarageCar } from '@/database/tables/cars'
 import type { DraftInput, StoredShot } from '@/database/tables/drafts'
 import * as DraftService from '@/services/DraftService'
 import * as GarageService from '@/services/GarageService'
@@ -26,6 +29,8 @@ export interface OpenDraft extends DraftInput {
   /** The garage car that it updates. */
   owned: CarWithSetup | undefined
   review: CaptureReview<Shot>
+  /** A new car's capture, reviewed as new shots of a garage car. */
+  forCar: (car: CarWithSetup) => OpenDraft
   /** For an edit, a choice or an answer that is made now. */
   stamp: () => EditStamp
   /** Shows at once, and is stored meanwhile. */
@@ -33,8 +38,11 @@ export interface OpenDraft extends DraftInput {
   discard: () => Promise<unknown>
 }
 
-const ownedCarOf = ({ car: { gameCarName, listId }, setup }: CarWithSetup): OwnedCar =>
-  ({ name: { text: gameCarName, listId: listId ?? undefined }, setup: setup.state })
+/** What a garage car is known by, for comparing with what a shot names. */
+export const nameInGarage = ({ gameCarName, listId }: GarageCar): CarName =>
+  ({ text: gameCarName, listId: listId ?? undefined })
+
+const ownedCarOf = ({ car, setup }: CarWithSetup): OwnedCar => ({ name: nameInGarage(car), setup: setup.state })
 
 /** A garage car's capture, or with no id the new car's. Shots that are still unread get read. */
 export const useDraft = (carId: string | undefined): Stored<OpenDraft> => {
@@ -60,9 +68,14 @@ export const useDraft = (carId: string | undefined): Stored<OpenDraft> => {
       shots: stored.shots.map((shot) => ({ ...shot, failure: failures[shot.id] })),
     }
     const review = reviewCapture<Shot>({ ...draft, owned: draft.owned && ownedCarOf(draft.owned), unitSystem })
-    return {
+    const open: OpenDraft = {
       ...draft,
       review,
+      forCar: (owned) => ({
+        ...open,
+        owned,
+        review: reviewCapture({ ...draft, ...pick(review, ['edits', 'choice']), owned: ownedCarOf(owned), unitSystem }),
+      }),
       stamp: () => ({ turn: nextTurn(draft), carName: review.carName }),
       change: (changed: Partial<DraftInput>) => {
         setChanges((before) => ({ ...before, ...changed }))
@@ -70,6 +83,7 @@ export const useDraft = (carId: string | undefined): Stored<OpenDraft> => {
       },
       discard: async () => await trySaving(() => PhotoService.discardCapture(carId)) && setChanges({}),
     }
+    return open
   }, [stored, changes, failures, unitSystem, carId])
 
   return { data, ...loading }

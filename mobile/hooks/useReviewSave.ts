@@ -1,8 +1,9 @@
 import { useState } from 'react'
+import { searchCars } from '@ctc/cars'
+import { isTrustedMatch } from '@ctc/contract'
 import { useNavigation } from '@react-navigation/native'
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
 import { uniq } from 'es-toolkit'
-import type { GarageCar } from '@/database/tables/cars'
 import { t } from '@/lang/i18n'
 import type { Routes } from '@/navigation/routes'
 import type { NamedModel } from '@/services/GarageService'
@@ -11,11 +12,6 @@ import { rowError, rowText } from '@/utils/fieldText'
 import { pageName } from '@/utils/pageText'
 import { complain, trySaving } from '@/utils/toasts'
 import type { OpenDraft } from './useDraft'
-
-/** What the player is asked between pressing Save and the save. */
-export type SaveQuestion
-  = | { kind: 'unchecked', lines: string[], answer: () => Promise<unknown> }
-    | { kind: 'build', builds: GarageCar[], answer: (carId: string | undefined) => Promise<unknown> }
 
 /** What a save would settle without the player's word. */
 const openPoints = ({ review: { toCheck, problems, discarded } }: OpenDraft): string[] => {
@@ -30,34 +26,34 @@ const openPoints = ({ review: { toCheck, problems, discarded } }: OpenDraft): st
   ]
 }
 
-/** Saves a reviewed capture and opens the car's plan. A clean one takes one press. */
-export const useReviewSave = (draft: OpenDraft) => {
+/** A name that can mean only one listed car is that car, unless the player turned the photo's matches down. */
+const identityOf = ({ owned, review }: OpenDraft): NamedModel => {
+  const { readout: { listed, candidates, fields }, typedName } = review
+  const name = owned?.car.gameCarName ?? listed?.label ?? typedName?.trim() ?? ''
+  const meant = typedName && candidates.length === 0 ? searchCars(name, { game: fields.game?.value }) : []
+  return { name, candidate: listed ?? meant.find(isTrustedMatch) }
+}
+
+/** Saves the reviewed capture of `draftCarId`, and opens the car's plan. A clean one takes one press. */
+export const useReviewSave = (draft: OpenDraft, draftCarId: string | undefined) => {
   const navigation = useNavigation<NativeStackNavigationProp<Routes>>()
   const [refused, setRefused] = useState(false)
-  const [question, setQuestion] = useState<SaveQuestion>()
+  const [unchecked, setUnchecked] = useState<string[]>([])
   const [saved, setSaved] = useState(false)
   const { owned, review } = draft
-  const ownedId = owned?.car.id
+  const cancel = () => setUnchecked([])
 
-  const store = (identity: NamedModel, intoId: string | undefined) =>
-    trySaving(async () => {
-      setQuestion(undefined)
-      const carId = await ReviewService.saveCapture(ownedId, { carId: intoId, identity }, review)
-      setSaved(true)
-      if (ownedId) {
-        navigation.popTo('CarPlan', { carId })
-      } else {
-        navigation.reset({ index: 1, routes: [{ name: 'Garage' }, { name: 'CarPlan', params: { carId } }] })
-      }
-    })
-
-  const askWhichBuild = (identity: NamedModel) =>
-    trySaving(async () => {
-      const builds = ownedId ? [] : await ReviewService.findBuilds(identity)
-      return builds.length > 0
-        ? setQuestion({ kind: 'build', builds, answer: (carId) => store(identity, carId) })
-        : store(identity, ownedId)
-    })
+  const store = () => trySaving(async () => {
+    cancel()
+    const into = { carId: owned?.car.id, identity: identityOf(draft) }
+    const carId = await ReviewService.saveCapture(draftCarId, into, review)
+    setSaved(true)
+    if (draftCarId) {
+      navigation.popTo('CarPlan', { carId })
+    } else {
+      navigation.reset({ index: 1, routes: [{ name: 'Garage' }, { name: 'CarPlan', params: { carId } }] })
+    }
+  })
 
   const refuse = (reason: string) => {
     setRefused(true)
@@ -65,20 +61,16 @@ export const useReviewSave = (draft: OpenDraft) => {
   }
 
   const save = () => {
-    const { readout: { listed, pages }, typedName, toCheck, others } = review
-    const name = owned?.car.gameCarName ?? listed?.label ?? typedName?.trim()
-    const error = [...toCheck, ...others].map(rowError).find(Boolean)
-    if (!name || error) {
-      return refuse(error ?? t('CAR_NEEDED'))
+    const error = [...review.toCheck, ...review.others].map(rowError).find(Boolean)
+    if (!identityOf(draft).name) {
+      return refuse(t('CAR_NEEDED'))
     }
-    if (pages.length === 0) {
-      return refuse(t('NOTHING_TO_SAVE'))
+    if (error || (owned && review.readout.pages.length === 0)) {
+      return refuse(error ?? t('NOTHING_TO_SAVE'))
     }
-    const [lines, identity] = [openPoints(draft), { name, candidate: listed }]
-    return lines.length > 0
-      ? setQuestion({ kind: 'unchecked', lines, answer: () => askWhichBuild(identity) })
-      : askWhichBuild(identity)
+    const lines = openPoints(draft)
+    return lines.length > 0 ? setUnchecked(lines) : store()
   }
 
-  return { save, refused, saved, question, cancel: () => setQuestion(undefined) }
+  return { save, refused, saved, unchecked, saveAnyway: store, cancel }
 }

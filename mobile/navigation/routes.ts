@@ -7,7 +7,8 @@ export type Routes = {
   Garage: undefined
   /** With a car, the shots update it, and `pages` are the ones to ask for. */
   Capture: { carId?: string, pages?: PageType[] } | undefined
-  ReviewReadout: { carId?: string } | undefined
+  /** `byName` opens it on the name box, for a car with no photo. */
+  ReviewReadout: { carId?: string, byName?: boolean } | undefined
   CarPlan: { carId: string }
   Versions: { carId: string }
   Version: { carId: string, setupId: string }

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { useWindowDimensions } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import GarageBanners from '@/components/garage/GarageBanners'
 import GarageCard from '@/components/garage/GarageCard'
 import SearchBox from '@/components/garage/SearchBox'
@@ -8,6 +8,7 @@ import ActionButton from '@/components/ui/ActionButton'
 import CardList from '@/components/ui/CardList'
 import EmptyState from '@/components/ui/EmptyState'
 import IconAction from '@/components/ui/IconAction'
+import Inline from '@/components/ui/Inline'
 import Pending from '@/components/ui/Pending'
 import Screen from '@/components/ui/Screen'
 import type { GarageCar } from '@/database/tables/cars'
@@ -39,7 +40,21 @@ const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
     title: t('GARAGE_TITLE'),
     actions: <IconAction icon="settings" label={t('SETTINGS_TITLE')} onPress={() => navigation.navigate('Settings')} />,
     footer: (
-      <ActionButton icon="photo-camera" label={t('GARAGE_CAPTURE')} onPress={() => navigation.navigate('Capture')} />
+      <Inline wrap>
+        <ActionButton
+          kind="outline"
+          label={t('CAR_BY_NAME')}
+          spokenLabel={t('CAR_BY_NAME_SPOKEN')}
+          onPress={() => navigation.navigate('ReviewReadout', { byName: true })}
+          style={styles.minor}
+        />
+        <ActionButton
+          icon="photo-camera"
+          label={t('GARAGE_CAPTURE')}
+          onPress={() => navigation.navigate('Capture')}
+          style={styles.main}
+        />
+      </Inline>
     ),
   }
 
@@ -93,5 +108,10 @@ const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  minor: { flexGrow: 1 },
+  main: { flexGrow: 4 },
+})
 
 export default GarageScreen

@@ -1,8 +1,8 @@
-import { type CaptureReview, snapshotOf } from '@ctc/tuning'
+import type { FieldKey } from '@ctc/contract'
+import { type CaptureReview, differencesSeen, editField, type MergedReadout, snapshotOf } from '@ctc/tuning'
 import { eq } from 'drizzle-orm'
 import { omit } from 'es-toolkit'
 import type { Database } from '@/database/connection'
-import type { GarageCar } from '@/database/tables/cars'
 import { drafts, shots, type StoredShot } from '@/database/tables/drafts'
 import * as DraftService from './DraftService'
 import * as GarageService from './GarageService'
@@ -11,10 +11,9 @@ import * as PlanStoreService from './PlanStoreService'
 
 type Reviewed = Pick<CaptureReview<StoredShot>, 'readout' | 'used' | 'discarded'>
 
-/** The garage's cars of the same model. */
-export const findBuilds = async ({ name, candidate }: GarageService.NamedModel): Promise<GarageCar[]> =>
-  (await GarageService.listCars()).filter(({ listId, gameCarName }) =>
-    listId === candidate?.carId || gameCarName.toLowerCase() === name.toLowerCase())
+/** By saving, the player has vouched for each unsure difference, since Review asks about every one of them. */
+const vouchedFor = (readout: MergedReadout): MergedReadout => differencesSeen(readout)
+  .reduce((sure, { trait, is }) => editField(sure, trait as FieldKey, is as string | number), readout)
 
 /** Ends a capture. Shots that Review has not dealt with stay with the car, to be read and reviewed later. */
 const closeDraft = async (db: Database, draftId: string, carId: string, { used, discarded }: Reviewed) => {
@@ -49,7 +48,7 @@ export const saveCapture = async (
   const photos = review.used.map(({ id, readout: { pageType }, localUri, takenAtMs, readAtMs }) =>
     ({ id, pageType, localUri, readAt: new Date(readAtMs ?? takenAtMs) }))
   const savedId = await GarageService.saveReadout(
-    { ...into, readout: review.readout, photos },
+    { ...into, readout: vouchedFor(review.readout), photos },
     (db, carId) => closeDraft(db, DraftService.draftIdOf(draftCarId), carId, review),
   )
   void PhotoService.removeOrphanFiles()

@@ -107,7 +107,8 @@ jest.mock('expo-sharing', () => ({ shareAsync: async (uri) => void mockDevice.sh
 jest.mock('@/hooks/useChime', () => ({ useChime: () => (chime) => mockDevice.sounds.push(chime) }))
 
 jest.mock('expo-image-manipulator', () => {
-  const manipulate = (uri: string) => {
+  const manipulate = (source: string | { uri: string }) => {
+    const uri = typeof source === 'string' ? source : source.uri
     const steps = {}
     const saveAsync = async (options) => {
       mockDevice.encoded.push({ ...steps, format: options.format })
@@ -121,7 +122,7 @@ jest.mock('expo-image-manipulator', () => {
         if (mockSceneOf(uri) === 'not an image') {
           throw new Error('Could not load the image')
         }
-        return { ...mockDevice.size, saveAsync, release: () => {} }
+        return { ...mockDevice.size, uri, saveAsync, release: () => {} }
       },
     }
     return context

@@ -1,14 +1,16 @@
 import { openCapture, pick, review, save, seePage, seePlan, shoot, typeCar, withFullDisk } from './steps'
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
-import { StyleSheet } from 'react-native'
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import { ImageManipulator } from 'expo-image-manipulator'
+import { DeviceEventEmitter, Dimensions } from 'react-native'
 import { colors } from '@/config/theme.config'
 import * as DraftService from '@/services/DraftService'
 import * as GarageService from '@/services/GarageService'
+import * as PlanService from '@/services/PlanService'
 import * as StorageService from '@/services/StorageService'
 import { openApp, press, type } from '../support/app'
 import { addCar, CAR_NAME, VALUES } from '../support/cars'
 import { rawDatabase, rowCount } from '../support/sqliteEngine'
-import { keptScenes } from './device'
+import { device, keptScenes } from './device'
 import { M3, standIn } from './standIn'
 
 const HIGHLIGHT = { backgroundColor: colors.cautionTint }
@@ -37,9 +39,13 @@ describe('fields', () => {
     screen.getByText('Rear tire pressure: 37.5 psi')
   })
 
-  test('a sure field shows its confidence and can be edited too, and a padlock shows as one', async () => {
+  test('clear pages are folded, with each field, its confidence and its padlock one tap away', async () => {
     await review('stats', 'antiroll', 'locked aero')
+    screen.getByText('1549 kg')
+    expect(screen.queryByText('98%')).toBeNull()
+    await press('Aero: Locked')
     screen.getByRole('button', { name: 'Front downforce: locked. Edit' })
+    await press('Antiroll Bars: 2 values')
     await press('Front antiroll bar: 24.60, 98% sure. Edit')
     await type('Front antiroll bar', '24,8')
     expect((await save()).state).toMatchObject({
@@ -80,22 +86,54 @@ describe('fields', () => {
     screen.getByRole('alert')
   })
 
-  test('a doubtful value shows its own crop of the photo', async () => {
-    await review('stats', 'blurred tires')
-    const { width, height, left, top } = StyleSheet.flatten((await screen.findByTestId('crop')).props.style)
-    const frame = StyleSheet.flatten(
-      screen.getByRole('button', { name: 'See the photo of Rear tire pressure' }).props.style,
-    )
-    expect(left + 0.72 * width).toBeCloseTo(frame.width / 2)
-    expect(top + 0.415 * height).toBeCloseTo(frame.height / 2)
-    expect(0.04 * width).toBeGreaterThan(frame.width / 3)
+  test('doubtful values show small crops, for which their photo is opened once', async () => {
+    await openCapture()
+    await pick('shaken brakes')
+    await seePage('Brake: doubtful')
+    const manipulate = jest.spyOn(ImageManipulator, 'manipulate')
+    await press('Review')
+    await waitFor(() => expect(screen.getAllByTestId('crop')).toHaveLength(2))
+
+    expect(manipulate.mock.calls.map(([source]) => typeof source)).toEqual(['string', 'object', 'object'])
+    const [middle, corner] = device.encoded.slice(-2).map(({ crop }: any) => crop)
+    expect((middle.originX + middle.width / 2) / device.size.width).toBeCloseTo(0.72)
+    expect(middle.width / device.size.width).toBeLessThan(0.1)
+    expect({ width: corner.originX + corner.width, height: corner.originY + corner.height }).toEqual(device.size)
+  })
+
+  test('on a sideways phone, the bars give way to the keyboard', async () => {
+    const window = Dimensions.get('window')
+    const bars = () => ['Back', 'Save car'].filter((name) => screen.queryByRole('button', { name }))
+    const keyboard = (event: string) => act(() => DeviceEventEmitter.emit(event, { endCoordinates: { height: 200 } }))
+    await review('blurred stats')
+    await keyboard('keyboardDidShow')
+    expect(bars()).toHaveLength(2)
+    act(() => Dimensions.set({ window: { ...window, width: 844, height: 390 } }))
+    expect(bars()).toEqual([])
+    await keyboard('keyboardDidHide')
+    expect(bars()).toHaveLength(2)
+    act(() => Dimensions.set({ window }))
+  })
+
+  test('what was typed in an outage gives way to the photo: a value in one tap, and a name by itself', async () => {
+    standIn.failure = 'offline'
+    await openCapture('imperial')
+    await shoot('stats in kg and PS')
+    await press('Type it in')
+    await type('Car name', 'm3')
+    await type('Weight', '1210')
+    standIn.failure = undefined
+    await press('Retry')
+    await screen.findByRole('button', { name: 'Keep my 1210 lb' })
+    await press('Use 1210 kg')
+    expect((await save()).car).toMatchObject({ weightKg: 1210, gameCarName: M3.label })
   })
 
   test('figures are checked in the photo’s units, whatever the settings', async () => {
     await openCapture('imperial')
     await pick('stats in kg and PS')
     await press('Review')
-    await screen.findByRole('button', { name: /^Power: 337 PS/ })
+    await screen.findByText('337 PS')
     expect(screen.getByLabelText('Weight')).toHaveDisplayValue('1210')
     await type('Weight', '1218')
     expect((await save()).car.weightKg).toBe(1218)
@@ -149,6 +187,7 @@ describe('fields', () => {
 
   test('a corrected PI brings its own class, and stays when a tab is added', async () => {
     await review('stats')
+    await press(/^Stats: \d values/)
     await press(/^PI: 554/)
     await type('PI', '654')
     await press('Back')
@@ -188,19 +227,83 @@ describe('the car', () => {
     expect(screen.getByLabelText('Car name')).toHaveDisplayValue('KIT CAR')
   })
 
-  test('a model that is already owned is added as a new build, or updates the old one', async () => {
+  test('“None of these” searches the lists, and the figures stay the photo’s', async () => {
+    await review('stats')
+    await press('None of these', 'radio')
+    await type('Car name', 'gr86')
+    await press('2022 Toyota GR86', 'radio')
+    expect((await save()).car).toMatchObject({ model: 'GR86', powerKw: 248, piValue: 554 })
+  })
+
+  test('picked by name, it has its stock figures, class and gearbox, and they can be corrected', async () => {
+    await openApp({ unitSystem: 'metric' })
+    await press('Add a car by name')
+    await type('Car name', 'never')
+    await press('2021 Rimac Nevera', 'radio')
+    screen.getByRole('button', { name: 'Number of gears: 1, stock. Edit' })
+    await press(/^Weight: .* kg, stock/)
+    await type('Weight', '1900')
+    const { car, state } = await save()
+    expect(car).toMatchObject({ game: 'fh6', drivetrain: 'AWD', weightKg: 1900, piClass: expect.any(String) })
+    expect([car.powerKw > 1000, state.gearCount, standIn.sent]).toEqual([true, 1, []])
+  })
+
+  test('a name that is typed out and not picked is still that car', async () => {
+    await openCapture()
+    await press('Type it in')
+    await typeCar('rimac nevera')
+    expect((await save()).state).toMatchObject({ car: { powerKw: 300 }, stock: { electric: true } })
+  })
+
+  test('by name, it is of the game that the player has, and photos left from before are asked about', async () => {
+    await addCar({ figures: { game: 'fh5' } })
+    await review('tires of a Supra')
+    await openApp()
+    await press('Add a car by name')
+    await press('Discard')
+    await type('Car name', 'gr86')
+    await press('2022 Toyota GR86', 'radio')
+    expect((await save()).state).toMatchObject({ car: { game: 'fh5' } })
+    expect(rowCount('photos')).toBe(0)
+  })
+})
+
+describe('from the Garage, shots of a model that is already owned', () => {
+  test('update it, or add a new build', async () => {
     await addCar({ candidate: M3 })
     await review('upgraded stats')
-    await press('Save car')
     await press(`Update my ${CAR_NAME}`, 'radio')
-    expect((await save('Save')).car.powerKw).toBe(300)
-    expect(rowCount('cars')).toBe(1)
+    expect((await save('Update car')).car.powerKw).toBe(300)
 
     await review('stats')
-    await press('Save car')
-    await save('Save')
+    await save()
     expect((await GarageService.listCars()).map(({ powerKw }) => powerKw)).toEqual([248, 300])
   })
+
+  test('need no figures if they are tabs alone', async () => {
+    await addCar({ candidate: M3 })
+    await openCapture()
+    await pick('changed tires')
+    await press('Review')
+    expect((await save('Update car')).state.values).toEqual({ ...VALUES, tirePressureFront: 28, tirePressureRear: 27 })
+    expect([rowCount('cars'), rowCount('shots')]).toEqual([1, 0])
+  })
+
+  test('get that car’s questions: six gears of its ten-speed leave it a ten-speed', async () => {
+    const carId = await addCar({ candidate: M3 })
+    await PlanService.dispatch(carId, { type: 'partTicked', part: 'tenSpeed' })
+    await review('stats', 'top of the gears')
+    await press(`Update my ${CAR_NAME}`, 'radio')
+    await press('Update car')
+    await screen.findByText('Number of gears: 10')
+    expect((await save('Yes, save')).state).toMatchObject({ gearCount: 10, installed: ['tenSpeed'] })
+  })
+})
+
+test('a count of gears that the player vouches for is the car’s', async () => {
+  await review('stats', 'top of the gears')
+  await press('Save car')
+  expect((await save('Yes, save')).state.gearCount).toBe(6)
 })
 
 test('a car can be entered wholly by hand, offline, in the units that its game prints', async () => {
@@ -252,6 +355,7 @@ test('a failed Gearing photo asks how many gears there are, and then for each', 
 
 test('typed gears that rise, or come without their count, are refused by name', async () => {
   await review('stats')
+  await press('Type in other pages')
   await press('Type in Gearing')
   await type('1st gear', '1.0')
   await type('2nd gear', '2.5')
@@ -330,9 +434,9 @@ describe('keeping a review', () => {
   test('a car\'s photo files go when the car goes, and those of a capture in progress stay', async () => {
     await review('stats')
     const { car } = await save()
-    await review('tires')
+    await review('brakes')
     await StorageService.removeCar(car.id)
-    expect(keptScenes()).toEqual(['tires'])
+    expect(keptScenes()).toEqual(['brakes'])
     await StorageService.removeEverything()
     expect(keptScenes()).toEqual([])
   })
@@ -361,10 +465,20 @@ describe('new shots of a garage car', () => {
     await press(new RegExp(`^${CAR_NAME}`))
     await press(/^Step 3/, 'tab')
     await press(/^Aero/, 'tab')
+    await press(/^Front downforce:/)
     await press('Pin the range of Front downforce')
     await press('Take a second shot')
     await seePage('Aero: not shot', true)
     expect(screen.getAllByRole('tab')).toHaveLength(1)
+  })
+
+  test('one typed gear leaves the others as they are', async () => {
+    await addCar({ candidate: M3 })
+    await openItsCapture()
+    await press('Type it in')
+    await press('Type in Gearing')
+    await type('1st gear', '3,9')
+    expect((await save('Update car')).state).toMatchObject({ gearCount: 6, values: { ...VALUES, gear1: 3.9 } })
   })
 
   test('they and a new car\'s capture neither mix nor displace each other', async () => {

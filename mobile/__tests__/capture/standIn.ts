@@ -62,6 +62,15 @@ const REPLIES: Record<string, Readout> = {
   }, MATCHED),
   'faint tires': reply('tires', sure({ tirePressureFront: 33, tirePressureRear: 31.5 }, 'psi'), MATCHED),
   'distant brakes': reply('brakes', sure({ brakeBalance: 50, brakePressure: 100 })),
+  'shaken brakes': reply('brakes', {
+    brakeBalance: { ...doubtful(50), box: [0.7, 0.4, 0.74, 0.43] },
+    brakePressure: { ...doubtful(100), box: [0.96, 0.97, 1, 1] },
+  }),
+  'top of the gears': reply(
+    'gearing',
+    sure({ finalDrive: 3.5, gear1: 4.2, gear2: 3.1, gear3: 2.4, gear4: 1.9, gear5: 1.6, gear6: 1.3 }),
+    { ...MATCHED, gearList: { endSeen: false } },
+  ),
   'overexposed tires': reply('tires', sure({ tirePressureFront: 33 }, 'psi'), { ...MATCHED, cause: 'tooBright' }),
   'metric tires with no header': reply('tires', sure({ tirePressureFront: 1.5, tirePressureRear: 1.6 }, 'bar')),
   'tires of a Supra': reply(

@@ -4,7 +4,7 @@ import { colors, radius, space } from '@/config/theme.config'
 import type { GarageCar } from '@/database/tables/cars'
 
 interface PiBadgeProps {
-  car: GarageCar
+  car: Pick<GarageCar, 'piClass' | 'piValue'>
 }
 
 const PiBadge = ({ car: { piClass, piValue } }: PiBadgeProps) =>

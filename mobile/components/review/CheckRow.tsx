@@ -1,16 +1,19 @@
-import { useState } from 'react'
+import { type ComponentProps, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { fieldLabel, isUnanswered } from '@ctc/tuning'
+import { fieldLabel, isUnanswered, type ReviewRow } from '@ctc/tuning'
 import PhotoViewer from '@/components/capture/PhotoViewer'
+import SharePhoto from '@/components/capture/SharePhoto'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
 import Inline from '@/components/ui/Inline'
 import { colors, radius, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
-import { rowText } from '@/utils/fieldText'
+import { printedOf, rowText } from '@/utils/fieldText'
 import { shotTitle } from '@/utils/shotText'
 import FieldEditor, { type FieldEditorProps } from './FieldEditor'
 import ValueCrop from './ValueCrop'
+
+type ButtonProps = ComponentProps<typeof ActionButton>
 
 /** A missing or doubtful field, highlighted until it is answered, with the part of the photo that it was read from. */
 const CheckRow = (editor: FieldEditorProps) => {
@@ -19,20 +22,21 @@ const CheckRow = (editor: FieldEditorProps) => {
   const field = fieldLabel(row.field, t)
   const shot = row.field === 'game' || row.state === 'stock' ? undefined : row.shot
 
-  const accept = () => {
+  const accept = (value: ReviewRow) => {
     setViewing(false)
-    editing.type(row, row.text)
+    editing.type(value, value.text)
   }
-  const acceptButton = row.state === 'doubtful' && (
-    <ActionButton
-      small
-      icon="check"
-      label={t('ACCEPT')}
-      spokenLabel={t('ACCEPT_NAMED', { field })}
-      onPress={accept}
-      style={styles.button}
-    />
-  )
+  const answerButton = (value: ReviewRow, button: Pick<ButtonProps, 'label' | 'spokenLabel' | 'kind' | 'icon'>) =>
+    <ActionButton small onPress={() => accept(value)} style={styles.button} {...button} />
+  const inPhoto = row.photoShows && { ...row, ...row.photoShows }
+  const answers = row.state === 'doubtful' && (inPhoto
+    ? (
+        <>
+          {answerButton(inPhoto, { label: t('ACCEPT_PHOTO', { value: printedOf(inPhoto) }) })}
+          {answerButton(row, { label: t('ACCEPT_TYPED', { value: printedOf(row) }), kind: 'outline' })}
+        </>
+      )
+    : answerButton(row, { label: t('ACCEPT'), spokenLabel: t('ACCEPT_NAMED', { field }), icon: 'check' }))
 
   return (
     <View testID={`check-${row.field}`} style={[styles.frame, isUnanswered(row) && styles.unanswered]}>
@@ -40,7 +44,7 @@ const CheckRow = (editor: FieldEditorProps) => {
       {row.field === 'gearCount' && row.state === 'doubtful' && !row.isTyped && (
         <AppText variant="caption">{t('GEARS_UNSURE')}</AppText>
       )}
-      {(shot ?? acceptButton) && (
+      {(shot ?? answers) && (
         <Inline wrap>
           {shot && row.box && (
             <ValueCrop
@@ -61,7 +65,7 @@ const CheckRow = (editor: FieldEditorProps) => {
               style={styles.button}
             />
           )}
-          {acceptButton}
+          {answers}
         </Inline>
       )}
       {viewing && shot && (
@@ -69,7 +73,8 @@ const CheckRow = (editor: FieldEditorProps) => {
           <AppText variant="heading" style={styles.caption}>
             {row.text ? rowText(row) : t('FIELD_FIND', { field })}
           </AppText>
-          {acceptButton}
+          {answers}
+          <SharePhoto shot={shot} />
         </PhotoViewer>
       )}
     </View>
@@ -77,7 +82,14 @@ const CheckRow = (editor: FieldEditorProps) => {
 }
 
 const styles = StyleSheet.create({
-  frame: { gap: space.sm, padding: space.sm, borderWidth: 1, borderColor: colors.border, borderRadius: radius.card },
+  frame: {
+    gap: space.sm,
+    marginVertical: space.xs,
+    padding: space.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+  },
   unanswered: { borderColor: colors.amber, backgroundColor: colors.cautionTint },
   button: { flexGrow: 1 },
   caption: { flexGrow: 1, flexShrink: 1 },

@@ -19,9 +19,8 @@ interface ReadRowProps {
 const ReadRow = ({ row, onEdit }: ReadRowProps) => {
   const field = fieldLabel(row.field, t)
   const locked = row.state === 'locked'
-  const label = locked
-    ? t('EDIT_LOCKED', { field })
-    : t('EDIT_READ', { field, value: printedOf(row), percent: percentOf(row.confidence ?? 0) })
+  const words = { field, value: printedOf(row), percent: percentOf(row.confidence ?? 0) }
+  const label = locked ? t('EDIT_LOCKED', words) : t(row.state === 'stock' ? 'EDIT_STOCK' : 'EDIT_READ', words)
 
   return (
     <Tappable label={label} onPress={() => onEdit(row.field)} style={styles.row}>

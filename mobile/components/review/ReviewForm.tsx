@@ -1,22 +1,30 @@
-import { PAGE_TYPES } from '@ctc/contract'
-import { union } from 'es-toolkit'
+import CarryOnPrompt from '@/components/capture/CarryOnPrompt'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
+import Panel from '@/components/ui/Panel'
+import Pending from '@/components/ui/Pending'
+import Prompt from '@/components/ui/Prompt'
 import Screen from '@/components/ui/Screen'
+import type { GarageCar } from '@/database/tables/cars'
 import type { OpenDraft } from '@/hooks/useDraft'
 import { useReviewSave } from '@/hooks/useReviewSave'
+import { useReviewTarget } from '@/hooks/useReviewTarget'
 import { t } from '@/lang/i18n'
 import { carName } from '@/utils/carText'
 import { editingOf } from '@/utils/rowEditing'
-import { pageOf } from '@/utils/shotText'
+import BuildPanel from './BuildPanel'
+import CarFigures from './CarFigures'
 import CarPanel from './CarPanel'
 import CheckPanel from './CheckPanel'
-import PagePanel from './PagePanel'
+import PagesPanel from './PagesPanel'
 import ReviewNotices from './ReviewNotices'
-import SavePrompt from './SavePrompt'
 
 interface ReviewFormProps {
-  draft: OpenDraft
+  title: string
+  capture: OpenDraft
+  /** Newest first. */
+  garage: GarageCar[]
+  byName: boolean | undefined
 }
 
 /** What else a save does, which the player confirms by pressing the button. */
@@ -28,44 +36,57 @@ const saveDetail = ({ review: { toCheck, problems } }: OpenDraft): string | unde
   return toCheck.some(({ state }) => state === 'stock') ? t('REVIEW_SAVE_STOCK') : undefined
 }
 
-const ReviewForm = ({ draft }: ReviewFormProps) => {
-  const { save, refused, saved, question, cancel } = useReviewSave(draft)
-  const { owned, review: { used, waiting, toCheck, others } } = draft
+const ReviewForm = ({ title, capture, garage, byName }: ReviewFormProps) => {
+  const { draft, loading, ...target } = useReviewTarget(capture, garage)
+  const { save, refused, saved, unchecked, saveAnyway, cancel } = useReviewSave(draft, capture.owned?.car.id)
+  const { owned, review } = draft
+  const { used, waiting, toCheck } = review
   const editor = { editing: editingOf(draft), strict: refused }
 
   // The draft is gone once saved, and its blank form must not flash while the screen slides away.
   if (saved) {
-    return <Screen title={t('REVIEW_TITLE')}>{null}</Screen>
+    return <Screen title={title}>{null}</Screen>
   }
 
   const saveButton = waiting.length > 0
     ? <ActionButton disabled label={t('REVIEW_READING', { count: waiting.length })} onPress={save} />
     : <ActionButton label={t(owned ? 'REVIEW_UPDATE' : 'REVIEW_SAVE')} detail={saveDetail(draft)} onPress={save} />
 
-  const readPages = PAGE_TYPES.filter((page) => used.some((shot) => pageOf(shot) === page))
   // While the stats may still be on their way, the player is not asked to type them.
-  const awaitsStats = waiting.length > 0 && !readPages.includes('stats')
+  const awaitsStats = waiting.length > 0 && used.every(({ readout }) => readout.pageType !== 'stats')
   const asked = toCheck.filter(({ page, state }) => !awaitsStats || page !== 'stats' || state !== 'blank')
-  const byHand = !owned && used.length === 0
-  const check = asked.length > 0 && <CheckPanel key="check" rows={asked} byHand={byHand} {...editor} />
-  const car = !owned && !awaitsStats && <CarPanel key="car" draft={draft} strict={refused} />
-
-  const pages = union(readPages, PAGE_TYPES).map((page) => {
-    const rows = others.filter((row) => row.page === page)
-    const shots = used.filter((shot) => pageOf(shot) === page)
-    const isAwaited = shots.length === 0 && waiting.some(({ hint }) => hint === page)
-    return !isAwaited && rows.length + shots.length > 0
-      && <PagePanel key={page} page={page} rows={rows} shots={shots} {...editor} />
-  })
+  const figures = <CarFigures review={review} />
 
   return (
-    <Screen title={t('REVIEW_TITLE')} footer={saveButton}>
-      {owned && <AppText variant="title" role="heading">{carName(owned.car)}</AppText>}
-      <ReviewNotices draft={draft} />
-      {used.length > 0 ? [check, car] : [car, check]}
-      {pages}
-      <AppText variant="caption" centered>{t(owned ? 'REVIEW_FOOTNOTE_UPDATE' : 'REVIEW_FOOTNOTE')}</AppText>
-      {question && <SavePrompt question={question} onCancel={cancel} />}
+    <Screen title={title} footer={!loading && saveButton}>
+      {capture.owned && <Panel heading={carName(capture.owned.car)}>{figures}</Panel>}
+      {!capture.owned && !awaitsStats && (
+        <CarPanel draft={capture} usualGame={garage.at(0)?.game} strict={refused} autoFocus={byName}>
+          {figures}
+        </CarPanel>
+      )}
+      {target.builds.length > 0 && <BuildPanel {...target} />}
+      {loading
+        ? <Pending {...loading} />
+        : (
+            <>
+              <ReviewNotices draft={draft} />
+              {asked.length > 0 && <CheckPanel rows={asked} byHand={!owned && used.length === 0} {...editor} />}
+              <PagesPanel review={review} startsWhole={!byName && draft.shots.length === 0} {...editor} />
+            </>
+          )}
+      {unchecked.length > 0 && (
+        <Prompt
+          title={t('UNCHECKED_QUESTION', { count: unchecked.length })}
+          message={t('UNCHECKED_DETAIL')}
+          confirmLabel={t('UNCHECKED_CONFIRM')}
+          onConfirm={saveAnyway}
+          onCancel={cancel}
+        >
+          {unchecked.map((line) => <AppText key={line} variant="heading">{line}</AppText>)}
+        </Prompt>
+      )}
+      {byName && <CarryOnPrompt atAnyAge draft={capture} onDiscard={capture.discard} />}
     </Screen>
   )
 }

@@ -14,12 +14,10 @@ interface ReviewNoticesProps {
 /** How the reading is going, and what is wrong with the shots. */
 const ReviewNotices = ({ draft }: ReviewNoticesProps) => {
   const { stopWaiting } = useShotQueue()
-  const { problems, waiting, isClear, used } = draft.review
-  const pageCount = new Set(used.map(({ readout }) => readout.pageType)).size
+  const { problems, waiting } = draft.review
 
   return (
     <>
-      {isClear && <Notice tone="success" message={t('REVIEW_CLEAN', { count: pageCount })} />}
       {waiting.length > 0 && (
         <Notice icon="hourglass-top" message={t('REVIEW_STILL_READING')}>
           <ActionButton

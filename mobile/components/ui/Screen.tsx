@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { colors, sizes, space } from '@/config/theme.config'
+import { useKeyboardCramp } from '@/hooks/useKeyboardCramp'
 import TopBar from './TopBar'
 
 interface ScreenProps {
@@ -26,10 +27,13 @@ const Screen = (props: ScreenProps) => {
   const navigation = useNavigation()
   const { key } = useRoute()
   const isFirst = useNavigationState((state) => state.routes[0].key === key)
+  const isCramped = useKeyboardCramp()
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <TopBar title={title} actions={actions} onBack={isFirst ? undefined : () => navigation.goBack()} />
+      {!isCramped && (
+        <TopBar title={title} actions={actions} onBack={isFirst ? undefined : () => navigation.goBack()} />
+      )}
       <SafeAreaView edges={footer ? ['left', 'right'] : ['left', 'right', 'bottom']} style={styles.fill}>
         {subheader && (
           <View style={styles.subheader}>
@@ -51,7 +55,7 @@ const Screen = (props: ScreenProps) => {
               <View style={[styles.fill, body === 'column' && styles.column]}>{children}</View>
             )}
       </SafeAreaView>
-      {footer && (
+      {footer && !isCramped && (
         <SafeAreaView edges={['left', 'right', 'bottom']} style={styles.footer}>
           <View style={[styles.column, styles.buttons]}>{footer}</View>
         </SafeAreaView>

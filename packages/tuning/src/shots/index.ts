@@ -1,5 +1,6 @@
 export { LIKELY_SCORE, namesDiffer } from './carName'
 export { hasText } from './edits'
+export { NEEDED_FIGURES } from './fieldList'
 export { editField, mergeReadouts } from './merge'
 export { differencesOf, type PrintedValue, printedValue, suffixOf } from './printing'
 export { reviewCapture } from './review'
