@@ -1,5 +1,6 @@
 import { render, screen, waitFor } from '@testing-library/react-native'
 import App from '@/App'
+import * as DraftService from '@/services/DraftService'
 import * as PlanService from '@/services/PlanService'
 import { openApp, press, type } from './support/app'
 import { addCar, CAR_NAME } from './support/cars'
@@ -129,4 +130,20 @@ test('a search box comes once the cars outgrow the screen, and finds them as peo
   await screen.findByText('No such car')
   await press('Clear the search')
   await screen.findByText('Focus')
+})
+
+test('the car last worked on comes first, and a card counts its own waiting photos', async () => {
+  const carId = await addCar()
+  await addCar({ name: 'Newer' })
+  const order = () => screen.getAllByRole('button', { name: /^Delete/ }).map(({ props }) => props.accessibilityLabel)
+  await openApp()
+  await screen.findByText('Newer')
+  expect(order()).toEqual(['Delete Newer', `Delete ${CAR_NAME}`])
+
+  await PlanService.dispatch(carId, { type: 'tabSet', page: 'tires' })
+  jest.spyOn(DraftService, 'listUnfinished').mockResolvedValue([{ carId, shotCount: 2, readCount: 0 }])
+  await openApp()
+  await screen.findByText('2 photos waiting')
+  expect(order()).toEqual([`Delete ${CAR_NAME}`, 'Delete Newer'])
+  expect(screen.getByRole('button', { name: CAR_NAME })).toHaveTextContent(/2 photos waiting/)
 })

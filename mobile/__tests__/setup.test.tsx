@@ -1,4 +1,5 @@
 import { Share } from 'react-native'
+import { buildOf } from '@ctc/tuning'
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 import * as PlanService from '@/services/PlanService'
 import { openApp, press, settle } from './support/app'
@@ -29,7 +30,7 @@ test('the sheet holds every change and is remembered, and Undo takes back only w
   expect(await currentValues(carId)).toEqual(withTiresSet)
 })
 
-test('the sheet shares every value, also those that are set already', async () => {
+test('the sheet shares every value, also those that are set already, and a version shares its own', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' })
   const carId = await openPlan()
   await PlanService.dispatch(carId, { type: 'allSet' })
@@ -39,6 +40,11 @@ test('the sheet shares every value, also those that are set already', async () =
 
   const { caster } = await currentValues(carId)
   expect(share.mock.calls[0][0].message).toMatch(new RegExp(`${CAR_NAME}.*Balanced.*B 554.*Caster +${caster}`, 's'))
+
+  await press('Setup versions')
+  await press(/Version 1/)
+  await press('Share as text')
+  expect(share.mock.calls[1][0].message).toMatch(/Pressure +36\.0 psi +24\.0 psi/)
 })
 
 test('while rows are below the screen, Set in game shows them and records nothing, on each tab anew', async () => {
@@ -112,8 +118,8 @@ test('the end of a track is no guess, and Next names the step that it leads to',
 
 test('advice from the demo drive is marked on its own tab', async () => {
   const carId = await openPlan()
-  const { buildId } = (await PlanService.load(carId)).setup
-  await PlanService.propose(carId, { source: 'applied', demo: true, buildId, values: { finalDrive: 3.1 }, units: {} })
+  const build = buildOf((await PlanService.load(carId)).view.setup)
+  await PlanService.propose(carId, { source: 'applied', demo: true, build, values: { finalDrive: 3.1 }, units: {} })
 
   await screen.findByText(/^From the demo drive/)
   await openTab('Tires')

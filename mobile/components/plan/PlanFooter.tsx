@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react'
 import { StyleSheet } from 'react-native'
-import { noteText, textKey } from '@ctc/tuning'
+import { noteText, partsToFit, textKey } from '@ctc/tuning'
 import { useNavigation } from '@react-navigation/native'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
@@ -11,7 +11,6 @@ import type { Reveal } from '@/hooks/useReveal'
 import type { SetupTabs } from '@/hooks/useSetupTabs'
 import { t } from '@/lang/i18n'
 import type { CarPlan } from '@/services/PlanService'
-import { partsToFit } from './partsToFit'
 
 type Button = ComponentProps<typeof ActionButton>
 
@@ -53,11 +52,11 @@ const setupButton = ({ view, tabs, reveal, actions: { record } }: PlanFooterProp
 
 /** Next is on every step and names the one after. Beside it is the button for the step's own work. */
 const PlanFooter = (props: PlanFooterProps) => {
-  const { car, step, view: { tune, refit }, actions } = props
+  const { car, step, view: { tune, refit }, tabs, actions } = props
   const navigation = useNavigation()
   const nextStep = PLAN_STEPS.at(PLAN_STEPS.indexOf(step) + 1)
   const place = t(nextStep ? textKey('PLAN', nextStep) : 'GARAGE_TITLE')
-  const parts = partsToFit(tune)
+  const parts = partsToFit(tune.parts)
   const shots = step === 'parts' && !refit && parts.length === 0
     ? tune.notes.find(({ topic, pages }) => topic === 'parts' && pages)
     : undefined
@@ -80,7 +79,7 @@ const PlanFooter = (props: PlanFooterProps) => {
     }
   }
   const button = stepButton()
-  const nextLeads = !button || button.kind === 'outline'
+  const nextLeads = !button || (button.kind === 'outline' && (step !== 'setup' || tabs.left.length === 0))
 
   return (
     <>

@@ -76,13 +76,13 @@ const PlanStepper = (props: PlanStepperProps) => {
       actions={barActions}
       subheader={subheader}
       scrollKey={scrollKey}
-      scrollProps={reveal.scrollProps}
+      scrollProps={step === 'setup' ? reveal.scrollProps : undefined}
       footer={footer}
     >
       {step !== 'setup' && <WaitingShots carId={carId} />}
       {step === 'style' && <StyleStep {...props} />}
       {(step === 'parts' || step === 'setup') && refit && <RefitPanel {...refit} record={actions.record} />}
-      {step === 'setup' && <LoadNotice {...props} />}
+      {step === 'setup' && refit && <LoadNotice {...props} />}
       {step === 'parts' && !refit && <PartsStep {...props} />}
       {step === 'setup' && !refit && <SetupStep {...props} tabs={tabs} onRowsLayout={reveal.onBlockLayout} />}
       {step === 'drive' && <DriveStep carId={carId} />}

@@ -5,6 +5,8 @@ import AppText from '@/components/ui/AppText'
 import EmptyState from '@/components/ui/EmptyState'
 import Inline from '@/components/ui/Inline'
 import Notice from '@/components/ui/Notice'
+import LoadNotice from '@/components/versions/LoadNotice'
+import type { PlanActions } from '@/hooks/useCarPlan'
 import type { SetupTabs } from '@/hooks/useSetupTabs'
 import { t } from '@/lang/i18n'
 import type { CarPlan } from '@/services/PlanService'
@@ -15,6 +17,7 @@ const TAB_STATES = { toSet: 'SETUP_GAME_PATH', set: 'SETUP_TAB_SET', untouched: 
 
 interface SetupStatusProps extends CarPlan {
   tabs: SetupTabs
+  actions: PlanActions
 }
 
 /** Where the player stands. What keeps the tune from being whole is said at the start, and in place of the end. */
@@ -29,6 +32,7 @@ const SetupStatus = (props: SetupStatusProps) => {
 
   return (
     <>
+      {isFirstView && <LoadNotice {...props} />}
       {isFirstView && <WaitingShots carId={car.id} />}
       {(isFirstView || isOver) && obstacles.map((message) => <Notice key={message} tone="caution" message={message} />)}
       {isOver && obstacles.length === 0 && (open
