@@ -48,20 +48,19 @@ export const useCapture = (draft: OpenDraft, asked: readonly PageType[]) => {
   const groups = groupProblems(review.problems)
     .filter((group) => !group.every((problem) => dismissed.some((other) => isSame(problem, other))))
 
-  const store = (added: NewShot[]) => {
+  const store = async (added: NewShot[]) => {
     const refused = review.problems.filter(({ kind }) => kind === 'refused').map(({ shot }) => shot)
     // A photo that the reader refused is of no use once its page is shot again.
     const retakes = added.map((shot) => ({
       ...shot,
       replaces: shot.replaces ?? refused.find(({ askedPage }) => askedPage && askedPage === shot.askedPage)?.id,
     }))
-    return ShotService.addShots(owned?.car.id, retakes, owned && snapshotOf(owned.setup.state))
+    const ids = await ShotService.addShots(owned?.car.id, retakes, owned && snapshotOf(owned.setup.state))
+    setChosen(undefined)
+    return ids
   }
 
-  const add = (added: NewShot[] | Promise<NewShot[]>) => trySaving(async () => {
-    await store(await added)
-    setChosen(undefined)
-  })
+  const add = (added: NewShot[] | Promise<NewShot[]>) => trySaving(async () => store(await added))
 
   const pick = async () => {
     const picked = await pickedPhotos()

@@ -34,6 +34,8 @@ const CaptureDesk = ({ draft, capture, shutter, sweep, onReview }: CaptureDeskPr
   const access = useCameraAccess()
   const sideways = width > height
   const roomy = height >= ROOMY_HEIGHT
+  // On a small phone, a problem's notice takes the strip's room and leaves the picture its own.
+  const crowded = !roomy && !sideways && capture.problems && !sweep.progress
   const aim = sweep.progress ? sweep.progress.missing.at(0) : capture.aim
   const obstacle
     = access.state === 'granted' ? shutter.state === 'broken' && 'broken' : access.state !== 'checking' && access.state
@@ -59,12 +61,14 @@ const CaptureDesk = ({ draft, capture, shutter, sweep, onReview }: CaptureDeskPr
 
   return (
     <View style={styles.fill}>
-      <PageStrip
-        pages={capture.pages}
-        aim={aim}
-        perRow={PAGES_PER_ROW[sideways ? 'sideways' : 'upright']}
-        onSelect={capture.choose}
-      />
+      {!crowded && (
+        <PageStrip
+          pages={capture.pages}
+          aim={aim}
+          perRow={PAGES_PER_ROW[sideways ? 'sideways' : 'upright']}
+          onSelect={capture.choose}
+        />
+      )}
       {!sideways && guidance}
       <View style={[styles.fill, sideways && styles.sideBySide]}>
         <View style={styles.fill}>

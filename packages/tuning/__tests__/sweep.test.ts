@@ -85,6 +85,12 @@ describe('a sweep', () => {
     expect(sweeps.flatMap(({ trouble }, index) => trouble ? [index, trouble] : [])).toEqual([3, 'tooFar'])
   })
 
+  test('the blurred menus between Stats and Tune are no trouble, though a camera that never focused is', () => {
+    const blur = Array(4).fill({ cause: 'blurred' })
+    expect([play(stats('m3'), ...blur), play(...blur)].map((steps) => steps.at(-1).sweep.trouble))
+      .toEqual([undefined, 'blurred'])
+  })
+
   test('whatever single frames misread or miss, all that is trusted is true, and two good frames end it', () => {
     const anyReading = fc.constantFrom('right', 'doubted', 'missing', 'misread', 'alwaysMisread')
     fc.assert(fc.property(fc.array(fc.tuple(anyReading, anyReading), { maxLength: 30 }), (kinds) => {

@@ -51,7 +51,9 @@ const meritOf = (readout: Readout) => settledIn(readout).length + Number(isCompl
 export const seeFrame = (sweep: Sweep, frame: Frame): { sweep: Sweep, caught?: Catch } => {
   const { views } = sweep
   if (!frame.readout) {
-    return { sweep: { views, ...frame.cause ? afterPoorFrame(sweep, frame.cause) : { poorFrames: 0 } } }
+    // The game blurs the ground behind its menus, so once a page has been read, blur only means another screen.
+    const isOtherScreen = !frame.cause || (frame.cause === 'blurred' && Object.keys(views).length > 0)
+    return { sweep: { views, ...isOtherScreen ? { poorFrames: 0 } : afterPoorFrame(sweep, frame.cause) } }
   }
 
   const { pageType, panel } = frame.readout
