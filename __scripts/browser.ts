@@ -30,12 +30,12 @@ export const webExport = (): string =>
     ?? ''
 
 /** Starts the Chromium that is on PATH, headless. */
-export const launchChromium = (args: string[] = []): Promise<Browser> => {
+export const launchChromium = (): Promise<Browser> => {
   const executablePath = CHROMIUM_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean)
   if (!executablePath) {
     throw new Error(`Install Chromium: none of ${CHROMIUM_NAMES.join(', ')} is on PATH.`)
   }
-  return chromium.launch({ executablePath, args: [...QUIET, ...args] })
+  return chromium.launch({ executablePath, args: QUIET })
 }
 
 /** A fresh install of the app on a phone-sized touch screen, not yet opened. */
