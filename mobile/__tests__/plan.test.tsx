@@ -123,7 +123,7 @@ test('another style starts from what was set, and the earlier versions stay view
   await press('Setup versions')
   expect(await screen.findByRole('button', { name: 'Not set yet' })).toHaveTextContent(/Drift.*Not set yet/)
   expect(screen.getByRole('button', { name: 'Version 2' })).toHaveTextContent(
-    /Balanced tune, partly set.*In the game now/,
+    /^Balanced.*In the game now.*Partly set/s,
   )
   await press('Version 1')
   expect(await screen.findByText('24.0 psi')).toBeOnTheScreen()

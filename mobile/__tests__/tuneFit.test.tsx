@@ -41,8 +41,8 @@ test('once a part is on, the PI and figures from before it no longer pass for th
   await press(/: Style$/, 'tab')
   await screen.findByText(/from before the parts changed/)
   await press('Setup versions')
-  expect(await screen.findByRole('button', { name: 'In the game now' })).toHaveTextContent(/from before the parts/)
-  expect(screen.getByRole('button', { name: 'Version 1' })).not.toHaveTextContent(/from before the parts/)
+  expect(await screen.findByRole('button', { name: 'In the game now' })).not.toHaveTextContent(/554|hp|lb/)
+  expect(screen.getByRole('button', { name: 'Version 1' })).toHaveTextContent(/554.*hp.*lb/)
 
   await addCar({ carId, figures: { weightKg: 1400, piValue: 580 } })
   await press('Back')

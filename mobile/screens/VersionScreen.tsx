@@ -74,7 +74,7 @@ const VersionScreen = ({ route: { params: { carId, setupId } } }: ScreenPropsOf<
           <AppText variant="caption">{t('VERSION_UNCONFIRMED_HELP')}</AppText>
         )}
       </Panel>
-      {refit && <RefitList items={refit} state={state} />}
+      {standing !== 'inGame' && refit && <RefitList items={refit} state={state} />}
       {standing !== 'inGame' && !refit && current.tires && !state.tires && (
         <Notice tone="caution" message={t('VERSION_TIRES_UNKNOWN', { tires: t(textKey('COMPOUND', current.tires)) })} />
       )}

@@ -88,6 +88,5 @@ export const rename = async (carId: string, setupId: string, name: string): Prom
 /** Deletes a version, even a damaged one. Its runs stay, and a plan that was waiting for its parts stops. */
 export const remove = (setupId: string): Promise<void> => write(async (db) => {
   await db.update(setups).set({ isDeleted: true }).where(eq(setups.id, setupId))
-  await db.delete(photos).where(eq(photos.setupId, setupId))
   await db.update(plans).set({ refitTo: null, requested: {} }).where(eq(plans.refitTo, setupId))
 })

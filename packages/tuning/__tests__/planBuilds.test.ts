@@ -75,6 +75,11 @@ describe('the same again is the same build', () => {
     expect([engine, width].map((plan) => stillHolds('curve', plan.versions[1].state, currentSetup(plan))))
       .toEqual([true, false])
   })
+
+  test('but a run on a power that was typed keeps that power', () => {
+    const { versions } = after(BUILT, typed({ powerKw: 400 }), RUN, stats({}))
+    expect(versions.map(({ state }) => state.car.powerKw)).toEqual([300, 400])
+  })
 })
 
 describe('a measurement is retired only by what it depends on', () => {
@@ -137,6 +142,15 @@ describe('one refit', () => {
     const stock = planOf(gameCar({}, { locked: [...SUSPENSION, ...slidersOn('springs'), 'aeroRear'] }))
     expect(currentSetup(after(stock, read(gameCar(), ['springs']))).locked).toEqual(['aeroRear'])
   })
+})
+
+test.each(['finalDrive', 'gear6'])('a doubtful %s gives no speed per ratio', (field) => {
+  const { readout: shot } = read(gameCar(), ['gearing'])
+  const speedWith = (confidence) => {
+    const fields = { ...shot.fields, [field]: { ...shot.fields[field], confidence } }
+    return currentSetup(after(ONE_PHOTO, { type: 'read', readout: { ...shot, fields } })).measured.panel.speedPerRatioMs
+  }
+  expect([1, 0.5].map(speedWith)).toEqual([expect.closeTo(1050 / 3.6, 0), undefined])
 })
 
 test('a class follows a change of game', () => {

@@ -1,13 +1,15 @@
 import { SLIDER_KEYS } from '@ctc/contract'
-import { changedTraits } from '../model/build'
+import { intersection } from 'es-toolkit'
+import { changedTraits, type Trait } from '../model/build'
+import { hasOldFigures } from '../model/setup'
 import type { CarReading, SetupState } from '../model/types'
 import { confirmSetup } from '../setup/confirm'
-import { isSameBuild, slidersResetWith } from '../setup/restsOn'
+import { isSameBuild, RESTS_ON, slidersResetWith } from '../setup/restsOn'
 import { buildOf } from '../setup/traits'
 import { keptValue } from '../targets/fixedValues'
 import { currentSetup } from './game'
 import type { EventContext, PlanState } from './types'
-import { findVersion, hasMoved, inGame, lateFigures, originOf, withCarOnRecord, withVersion } from './versions'
+import { findVersion, hasMoved, inGame, originOf, withCarOnRecord, withVersion } from './versions'
 import { viewPlan } from './view'
 
 /** An own value follows the game where the player has moved its slider. A new part's starting value is no such move. */
@@ -15,6 +17,22 @@ const followed = (own: PlanState['own'], before: SetupState, read: SetupState): 
   const reset = slidersResetWith(changedTraits(buildOf(before), buildOf(read)))
   const moved = SLIDER_KEYS.filter((field) => own[field] && !reset.includes(field) && hasMoved(before, read, field))
   return { ...own, ...Object.fromEntries(moved.map((field) => [field, keptValue(read, field)])) }
+}
+
+const touchesEngine = (changed: Trait[]) => intersection(changed, RESTS_ON.curve).length > 0
+
+/**
+ * Figures that are read after new parts, and that those parts explain, are also those of every setup since the parts
+ * went on. Gives the function that brings such a setup up to date.
+ */
+const lateFigures = (before: SetupState, read: SetupState) => {
+  const weighed = (state: SetupState): SetupState =>
+    ({ ...state, car: { ...read.car, drivetrain: state.car.drivetrain }, weighedAs: undefined })
+  const [told, shown] = [before.weighedAs ?? {}, buildOf(read)].map((build) => changedTraits(build, buildOf(before)))
+  const isExplained = hasOldFigures(before) && !hasOldFigures(read) && isSameBuild(weighed(before), read)
+    && intersection(told, shown).length === 0 && (touchesEngine(told) || !touchesEngine(shown))
+  return (state: SetupState) =>
+    isExplained && hasOldFigures(state) && isSameBuild(state, before) ? weighed(state) : state
 }
 
 /**

@@ -1,11 +1,7 @@
 import { SLIDER_KEYS, type SliderKey } from '@ctc/contract'
-import { pick } from 'es-toolkit'
-import { isTrueOf } from '../model/build'
-import { hasOldFigures } from '../model/setup'
 import type { Change, SetupState } from '../model/types'
-import { isSameBuild, RESTS_ON, stillHolds } from '../setup/restsOn'
+import { isSameBuild } from '../setup/restsOn'
 import { setInGame } from '../setup/setInGame'
-import { buildOf } from '../setup/traits'
 import { isSameKnob } from '../targets/changes'
 import { settingOf } from '../targets/fixedValues'
 import { currentSetup, setSteps } from './game'
@@ -100,19 +96,4 @@ export const withCarOnRecord = (plan: PlanState, context: EventContext): PlanSta
   const last = plan.game.steps.filter(({ type }) => type !== 'pin' && type !== 'skip').pop()
   const isOnRecord = last?.type === 'set' ? last.origin.source === 'putBack' : versionBehind(plan)
   return isOnRecord || findVersion(plan, currentSetup(plan)) ? plan : withVersion(plan, inGame(plan, context), context)
-}
-
-const hasNewEngine = (setup: SetupState) => !isTrueOf(pick(setup.weighedAs ?? {}, RESTS_ON.curve), buildOf(setup))
-
-/**
- * Figures that are read after new parts, and show no other change, are also those of every setup since the parts went
- * on. Gives the function that brings such a setup up to date.
- */
-export const lateFigures = (before: SetupState, read: SetupState) => {
-  const weighed = (state: SetupState): SetupState =>
-    ({ ...state, car: { ...read.car, drivetrain: state.car.drivetrain }, weighedAs: undefined })
-  const isExplained = hasOldFigures(before) && !hasOldFigures(read) && isSameBuild(weighed(before), read)
-    && (hasNewEngine(before) || stillHolds('curve', before, read))
-  return (state: SetupState) =>
-    isExplained && hasOldFigures(state) && isSameBuild(state, before) ? weighed(state) : state
 }
