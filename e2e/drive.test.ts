@@ -90,6 +90,7 @@ test('the demo drive gives a dyno curve, and a Lunch Run on it is lost, then won
   await see(page, /^Target (beaten|missed) by/)
   expect(await page.getByText(/^Target \w+ by/).innerText()).toMatch(/beaten/)
   await tap(page, 'Save setup')
+  await see(page, /^From the demo drive/)
   expect(await page.getByTestId('change-finalDrive').innerText()).toMatch(/3\.42[\s\S]*3\.10/)
   expect(requests.filter((address) => !address.startsWith(url) && !/^(blob|data):/.test(address))).toEqual([])
 })

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react'
 import GapPrompt from '@/components/drive/GapPrompt'
 import DailyChallenge from '@/components/lunchRun/DailyChallenge'
+import SavedSetups from '@/components/lunchRun/SavedSetups'
 import Pending from '@/components/ui/Pending'
 import Screen from '@/components/ui/Screen'
 import { useScreenAwake } from '@/hooks/useScreenAwake'
@@ -24,7 +25,10 @@ const LunchRunScreen = ({ route: { params: { carId } } }: ScreenPropsOf<'LunchRu
     return <DailyChallenge key={key} day={data} onHoldDate={holdDate} />
   }
   return (
-    <Screen title={t('LUNCH_RUN')}>{data ? <GapPrompt carId={carId} gap={data} /> : <Pending {...loading} />}</Screen>
+    <Screen title={t('LUNCH_RUN')}>
+      {data ? <GapPrompt carId={carId} gap={data.gap} /> : <Pending {...loading} />}
+      {data && <SavedSetups carId={carId} saved={data.saved} />}
+    </Screen>
   )
 }
 

@@ -3,24 +3,31 @@ import {
   type RunRecord, runsOfLatestCar, type SavedPass, shortOfProofM, shownRuns,
 } from '@ctc/telemetry'
 import {
-  buildOf, currentSetup, type Gearing, type PlanState, type Proposal, proposalStatus, stillHolds,
+  buildOf, currentSetup, type Gearing, isSameBuild, type PlanState, type Proposal, proposalStatus, stillHolds,
 } from '@ctc/tuning'
-import { and, desc, eq, gt, inArray, isNotNull, isNull, or } from 'drizzle-orm'
+import { and, desc, eq, gt, isNotNull, isNull, or } from 'drizzle-orm'
 import { isEqual, isSubset, pick } from 'es-toolkit'
 import pLimit from 'p-limit'
 import { type Database, read, write } from '@/database/connection'
+import { DAMAGED } from '@/database/jsonColumn'
 import { challenges, type StoredChallenge } from '@/database/tables/challenges'
+import { setups } from '@/database/tables/setups'
 import { yieldToScreen } from '@/utils/longMaths'
 import * as HistoryService from './HistoryService'
 import * as PlanService from './PlanService'
-import * as PlanStoreService from './PlanStoreService'
+import type { OnBuild } from './PlanStoreService'
 
 const DAYS_SHOWN = 5
 
 type Day = Pick<StoredChallenge, 'carId' | 'date'>
 
 export type DayChallenge = StoredChallenge & { terms: Challenge }
-export type SavedSetup = Pick<StoredChallenge, 'date' | 'savedSetupId' | 'provenRunId' | 'provenMs'> & SavedPass
+
+export interface SavedSetup extends SavedPass, Pick<StoredChallenge, 'date' | 'savedSetupId' | keyof typeof NO_PROOF> {
+  isOtherBuild: boolean
+  /** It was raced on the same engine, drivetrain and tires. */
+  canBeProven: boolean
+}
 
 /** A winning attempt, with its day. */
 export interface Win {
@@ -34,7 +41,7 @@ export type ProofNews = { virtualMs: number, provenMs: number } | { stripM: numb
 
 export interface LunchDay {
   challenge: DayChallenge
-  /** The build's latest saved setups, today's among them. */
+  /** The car's latest saved setups, today's among them. */
   saved: SavedSetup[]
   /** Each day's best that has won and is not saved, the latest first. */
   unsaved: Win[]
@@ -49,18 +56,24 @@ const inTurn = pLimit(1)
 
 const isDay = ({ carId, date }: Day) => and(eq(challenges.carId, carId), eq(challenges.date, date))
 
-const savedSetups = async ({ carId, state }: PlanStoreService.OnBuild): Promise<SavedSetup[]> => {
-  const alike = await read((db) => PlanStoreService.versionIds(db, carId, (then) => stillHolds('pass', then, state)))
+const savedSetups = async ({ carId, state }: OnBuild): Promise<SavedSetup[]> => {
   const { date, saved, savedSetupId, provenRunId, provenMs } = challenges
   const rows = await read((db) => db
-    .select({ date, saved, savedSetupId, provenRunId, provenMs })
+    .select({ date, saved, savedSetupId, provenRunId, provenMs, savedOn: setups.state })
     .from(challenges)
-    .where(and(eq(challenges.carId, carId), or(isNull(savedSetupId), inArray(savedSetupId, alike)), isNotNull(saved)))
+    .leftJoin(setups, eq(setups.id, savedSetupId))
+    .where(and(eq(challenges.carId, carId), isNotNull(saved)))
     .orderBy(desc(date)))
-  return rows.flatMap(({ saved, ...row }) => saved ? { ...row, ...saved } : [])
+  return rows.flatMap(({ saved, savedOn, ...row }) => {
+    const then = savedOn && savedOn !== DAMAGED ? savedOn : state
+    const fit = { isOtherBuild: !isSameBuild(then, state), canBeProven: stillHolds('pass', then, state) }
+    return saved ? { ...row, ...saved, ...fit } : []
+  })
 }
 
-const unsavedWins = async ({ carId }: PlanStoreService.OnBuild): Promise<Win[]> => {
+const provableOn = async (build: OnBuild) => (await savedSetups(build)).filter(({ canBeProven }) => canBeProven)
+
+const unsavedWins = async (carId: string): Promise<Win[]> => {
   const played = await read((db) => db
     .select()
     .from(challenges)
@@ -102,17 +115,18 @@ const findOrSet = async (day: Day, history: CarHistory) => {
 }
 
 /** A car's challenge for a day, set on the first visit, or what must be driven before there can be one. */
-export const open = (day: Day): Promise<LunchDay | Gap> => inTurn(async () => {
+export const open = (day: Day): Promise<LunchDay | { gap: Gap, saved: SavedSetup[] }> => inTurn(async () => {
   const { setup, plan } = await PlanService.openExisting(day.carId)
   const history = await HistoryService.historyOf(setup, shownRuns(await HistoryService.runsOf(setup)))
   const challenge = await findOrSet(day, history)
+  const saved = (await savedSetups(setup)).slice(0, DAYS_SHOWN)
   if ('key' in challenge) {
-    return challenge
+    return { gap: challenge, saved }
   }
   return {
     challenge,
-    saved: (await savedSetups(setup)).slice(0, DAYS_SHOWN),
-    unsaved: (await unsavedWins(setup)).filter((win) => stillStands(win.challenge, history)).slice(0, DAYS_SHOWN),
+    saved,
+    unsaved: (await unsavedWins(day.carId)).filter((win) => stillStands(win.challenge, history)).slice(0, DAYS_SHOWN),
     plan,
     demo: history.runs.some(({ standing }) => standing === 'demo'),
   }
@@ -151,8 +165,8 @@ export const saveSetup = async (challenge: DayChallenge, gearing: Gearing, timeM
 }
 
 /** Works out which of a build's runs prove its saved setups, and gives the function that stores that. */
-export const findProofs = async (build: PlanStoreService.OnBuild, runs: RunRecord[]) => {
-  const proofs = (await savedSetups(build))
+export const findProofs = async (build: OnBuild, runs: RunRecord[]) => {
+  const proofs = (await provableOn(build))
     .map((saved) => ({ date: saved.date, proof: proofOf(saved, runs) ?? NO_PROOF }))
   return async (db: Database) => {
     for (const { date, proof } of proofs) {
@@ -162,8 +176,8 @@ export const findProofs = async (build: PlanStoreService.OnBuild, runs: RunRecor
 }
 
 /** What a run did for its build's saved setups, if anything. */
-export const newsOf = async (build: PlanStoreService.OnBuild, run: RunRecord): Promise<ProofNews | undefined> =>
-  (await savedSetups(build)).flatMap((saved): ProofNews | [] => {
+export const newsOf = async (build: OnBuild, run: RunRecord): Promise<ProofNews | undefined> =>
+  (await provableOn(build)).flatMap((saved): ProofNews | [] => {
     const { provenRunId, provenMs, virtualMs, stripM } = saved
     if (provenRunId) {
       return provenRunId === run.id && provenMs ? { virtualMs, provenMs } : []

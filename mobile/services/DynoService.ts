@@ -1,4 +1,6 @@
-import { asSet, type Dyno, measureDyno, measureEngine, type RunRecord, shownRuns } from '@ctc/telemetry'
+import {
+  asSet, type Dyno, measureDyno, measureEngine, type RunRecord, runsOfLatestCar, shownRuns,
+} from '@ctc/telemetry'
 import { type EngineFacts, engineFactsFor, type SetupState, stillHolds } from '@ctc/tuning'
 import { eq, getTableColumns, inArray, sql } from 'drizzle-orm'
 import type { Database } from '@/database/connection'
@@ -31,7 +33,7 @@ export const dynoOf = async (db: Database, { carId, state }: OnBuild): Promise<D
 /** Measures a build afresh from its runs, after one was added or deleted. */
 export const measure = (state: SetupState, runs: RunRecord[]): Measured => ({
   engineFacts: measureEngine({ setup: asSet(state), runs }) ?? null,
-  dyno: measureDyno(shownRuns(runs).map(({ summary }) => summary), state.car.weightKg) ?? null,
+  dyno: measureDyno(runsOfLatestCar(shownRuns(runs)).map(({ summary }) => summary), state.car.weightKg) ?? null,
 })
 
 /** Replaces what was stored from the same runs. */

@@ -1,8 +1,7 @@
 import {
-  asSet, type CarHistory, type Progress, progressOf, type RunRecord, shownRuns, withStandings,
+  asSet, type CarHistory, type Progress, progressOf, type RunRecord, runsLike, shownRuns, withStandings,
 } from '@ctc/telemetry'
-import { stillHolds } from '@ctc/tuning'
-import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm'
+import { and, eq, or, type SQL, sql } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit'
 import { type Database, read } from '@/database/connection'
 import { DAMAGED, isWhole } from '@/database/jsonColumn'
@@ -10,7 +9,7 @@ import { cars } from '@/database/tables/cars'
 import { runs } from '@/database/tables/runs'
 import { setups } from '@/database/tables/setups'
 import * as PreferencesService from './PreferencesService'
-import * as PlanStoreService from './PlanStoreService'
+import type { CarSetup, OnBuild } from './PlanStoreService'
 
 export interface CarRecord extends Progress {
   /** The times come from the demo drive. */
@@ -26,7 +25,7 @@ const entriesByCar = async (db: Database, condition?: SQL) => {
   const { id, carId, demo, startedAt, drivenCar: car, resultTimeMs: timeMs, course } = runs
   const setupId = sql<string>`coalesce(${setups.sameTuneAs}, ${setups.id})`
   const rows = await db
-    .select({ id, carId, setupId, versionId: setups.id, demo, startedAt, car, timeMs, course, listed: cars.ordinal })
+    .select({ id, carId, setupId, demo, startedAt, car, timeMs, course, listed: cars.ordinal })
     .from(runs)
     .innerJoin(setups, eq(setups.id, runs.setupId))
     .innerJoin(cars, eq(cars.id, runs.carId))
@@ -40,12 +39,8 @@ const entriesByCar = async (db: Database, condition?: SQL) => {
 export const entriesOf = async (db: Database, carId: string, withRunId = ''): Promise<RunEntry[]> =>
   (await entriesByCar(db, and(eq(runs.carId, carId), or(isSaved, eq(runs.id, withRunId))))).flat()
 
-/**
- * Every saved run that can be read and had this build's engine, drivetrain and tires, oldest first, with one more that
- * is about to be saved.
- */
-export const runsOf = async ({ carId, state }: PlanStoreService.OnBuild, withRunId?: string): Promise<RunRecord[]> => {
-  const alike = await read((db) => PlanStoreService.versionIds(db, carId, (then) => stillHolds('pass', then, state)))
+/** A car's saved runs that can be read, oldest first, with one more that is about to be saved. */
+export const allRunsOf = async (carId: string, withRunId?: string): Promise<RunRecord[]> => {
   const { id, type, summary, verdict } = runs
   const [entries, rows] = await read(async (db) => [
     await entriesOf(db, carId, withRunId),
@@ -53,24 +48,29 @@ export const runsOf = async ({ carId, state }: PlanStoreService.OnBuild, withRun
       .select({ id, type, summary, verdict, state: setups.state })
       .from(runs)
       .innerJoin(setups, eq(setups.id, runs.setupId))
-      .where(inArray(runs.setupId, alike)),
+      .where(eq(runs.carId, carId)),
   ] as const)
   const byId = new Map(rows
     // A run on a damaged version still measured the car, though on sliders that nobody knows.
-    .map(({ state, ...run }) => ({ ...run, values: state === DAMAGED ? {} : asSet(state).values }))
+    .map(({ state, ...run }) => ({ ...run, setup: state === DAMAGED ? undefined : state }))
     .filter(isWhole)
     .map((run) => [run.id, run]))
 
   return entries.flatMap(({ id, standing, startedAt }) => {
-    const { type, summary, verdict, values = {} } = byId.get(id) ?? {}
+    const { type, summary, verdict, setup } = byId.get(id) ?? {}
     const advised = verdict?.changes.map((change) => change.values)
-    return type && summary ? { id, standing, startedAt, type, summary, values, advised } : []
+    const values = setup ? asSet(setup).values : {}
+    return type && summary ? { id, standing, startedAt, type, summary, setup, values, advised } : []
   })
 }
 
+/** Those of them whose passes hold for a build. */
+export const runsOf = async ({ carId, state }: OnBuild, withRunId?: string): Promise<RunRecord[]> =>
+  runsLike(state, await allRunsOf(carId, withRunId))
+
 /** A setup and some runs of its build, as the maths takes them. */
 export const historyOf = async (
-  { state, style, stripM }: PlanStoreService.CarSetup,
+  { state, style, stripM }: CarSetup,
   buildRuns: RunRecord[],
 ): Promise<CarHistory> => ({
   setup: asSet(state),

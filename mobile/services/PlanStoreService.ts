@@ -65,12 +65,6 @@ export const findPlan = async (db: Database, carId: string): Promise<StoredPlan 
   }
 }
 
-/** The versions of a car that pass a test, deleted ones too. A damaged one passes, so that its runs stay in use. */
-export const versionIds = async (db: Database, carId: string, test: (state: Setup['state']) => boolean) => {
-  const rows = await db.select({ id: setups.id, state: setups.state }).from(setups).where(eq(setups.carId, carId))
-  return rows.filter((row) => !isWhole(row) || test(row.state)).map(({ id }) => id)
-}
-
 /** The columns of a car that mirror its current setup, so that the Garage lists cars without opening their plans. */
 export const figuresOf = (plan: PlanState) => {
   const { car } = currentSetup(plan)

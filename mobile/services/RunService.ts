@@ -1,5 +1,5 @@
 import {
-  asSet, type Dyno, offerAdvice, type Offers, type RunSummary, type Standing, stripOf, type Verdict,
+  asSet, type Dyno, isOtherBuild, offerAdvice, type Offers, type RunSummary, type Standing, stripOf, type Verdict,
 } from '@ctc/telemetry'
 import { desc, eq } from 'drizzle-orm'
 import { takeWhile } from 'es-toolkit'
@@ -12,6 +12,7 @@ import * as ChallengeService from './ChallengeService'
 import * as DynoService from './DynoService'
 import * as HistoryService from './HistoryService'
 import * as PlanService from './PlanService'
+import * as PlanStoreService from './PlanStoreService'
 import * as VerdictService from './VerdictService'
 import type { DrivenRun } from './VerdictService'
 
@@ -26,6 +27,7 @@ export interface JudgedReport extends DrivenRun {
   summary: RunSummary
   verdict: Verdict
   standing: Standing
+  isOtherBuild: boolean
   /** The verdict's changes, as they stand today. They are lost with the values of the run's version. */
   advice?: Offers
   /** As it stood after this run. */
@@ -44,10 +46,10 @@ const reportOn = async (runId: string): Promise<UnclaimedReport | JudgedReport |
     return null
   }
   if (!verdict) {
-    return { ...driven, summary, verdict: null, doubt: await read((db) => VerdictService.doubtAbout(db, driven)) }
+    return { ...driven, summary, verdict: null, doubt: await VerdictService.doubtAbout(driven) }
   }
   const { run: { id, carId, startedAt, style, stripM }, setup } = driven
-  const { plan } = await PlanService.openExisting(carId)
+  const { plan, setup: now } = await PlanService.openExisting(carId)
   const entries = await read((db) => HistoryService.entriesOf(db, carId))
   const standing = entries.find((entry) => entry.id === id)?.standing ?? 'own'
   const upToIt = entries.filter((entry) => entry.standing === standing && entry.startedAt <= startedAt)
@@ -59,6 +61,7 @@ const reportOn = async (runId: string): Promise<UnclaimedReport | JudgedReport |
     summary,
     verdict,
     standing,
+    isOtherBuild: isOtherBuild({ setup: state }, now.state),
     advice: state && offerAdvice(advised, state, plan),
     record: verdict.result && HistoryService.recordOf(upToIt),
     dyno: standing === 'otherCar' ? undefined : state && await read((db) => DynoService.dynoOf(db, { carId, state })),
@@ -75,14 +78,19 @@ export const load = async (runId: string): Promise<UnclaimedReport | JudgedRepor
 const list = async (db: Database, carId: string, limit: number) => {
   const { id, status, type, startedAt, resultTimeMs, course } = runs
   const entries = await HistoryService.entriesOf(db, carId)
+  const now = await PlanStoreService.findCar(db, carId)
   const rows = await db
-    .select({ id, status, type, startedAt, resultTimeMs, course, version: setups.version })
+    .select({ id, status, type, startedAt, resultTimeMs, course, setup: setups })
     .from(runs)
     .innerJoin(setups, eq(setups.id, runs.setupId))
     .where(eq(runs.carId, carId))
     .orderBy(desc(startedAt))
     .limit(limit)
-  return rows.map((row) => ({ ...row, standing: entries.find((entry) => entry.id === row.id)?.standing }))
+  return rows.map((row) => ({
+    ...row,
+    standing: entries.find((entry) => entry.id === row.id)?.standing,
+    isOtherBuild: row.setup.state !== DAMAGED && isOtherBuild({ setup: row.setup.state }, now?.setup.state),
+  }))
 }
 
 /** A damaged run is listed with the others, and opening it offers to delete it. */

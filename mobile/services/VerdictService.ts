@@ -1,8 +1,10 @@
 import {
-  carMismatch, judgeRun, type Mismatch, ownRuns, type RunType, type Sample, summariseInSteps, unpackSamples,
+  carMismatch, droveWaitingGears, isOtherBuild, judgeRun, type Mismatch, ownRuns, runsLike, type RunType, type Sample,
+  summariseInSteps, unpackSamples,
 } from '@ctc/telemetry'
-import { isSameBuild } from '@ctc/tuning'
+import { hasOldFigures, viewPlan } from '@ctc/tuning'
 import { and, eq, gte } from 'drizzle-orm'
+import { partition } from 'es-toolkit'
 import pLimit from 'p-limit'
 import { type Database, read, write, writeQuietly } from '@/database/connection'
 import { DamagedError } from '@/database/errors'
@@ -14,7 +16,7 @@ import { runInSteps, yieldToScreen } from '@/utils/longMaths'
 import * as ChallengeService from './ChallengeService'
 import * as DynoService from './DynoService'
 import * as HistoryService from './HistoryService'
-import * as PlanStoreService from './PlanStoreService'
+import * as PlanService from './PlanService'
 
 /** About ten seconds of driving, which unpacks within a frame or two. */
 const CHUNKS_AT_ONCE = 10
@@ -26,8 +28,8 @@ export interface DrivenRun {
   setup: typeof setups.$inferSelect
 }
 
-/** Why a run may not be the garage car's own. */
-export type Doubt = Mismatch | 'DEMO'
+/** Why a run may not be the garage car's own, or not its version's. With `WAITING_TUNE`, more than gears are to set. */
+export type Doubt = Mismatch | 'DEMO' | 'WAITING_GEARS' | 'WAITING_TUNE'
 
 /** The database is free during the maths, so changes to runs take turns by themselves. */
 const inTurn = pLimit(1)
@@ -49,18 +51,28 @@ export const findRun = async (db: Database, runId: string): Promise<DrivenRun | 
 const versionToJudge = ({ run, setup }: DrivenRun): Setup => requireWhole(setup, { kind: 'run', id: run.id })
 
 /** What to ask the player about before a run counts. */
-export const doubtAbout = async (db: Database, driven: DrivenRun): Promise<Doubt | undefined> => {
-  const [run, setup] = [driven.run, versionToJudge(driven)]
-  const own = ownRuns(await HistoryService.entriesOf(db, run.carId, run.id)).filter(({ id }) => id !== run.id)
-  const onBuild = await PlanStoreService.versionIds(db, run.carId, (state) => isSameBuild(state, setup.state))
-  const { car, stock } = setup.state
-  return run.demo
-    ? 'DEMO'
-    : carMismatch(run.drivenCar, {
-        garage: { ordinal: stock?.ordinal, piValue: car.piValue, drivetrain: car.drivetrain },
-        lastDriven: own.at(-1)?.car,
-        lastOnBuild: own.filter(({ versionId }) => onBuild.includes(versionId)).at(-1)?.car,
-      })
+export const doubtAbout = async (driven: DrivenRun): Promise<Doubt | undefined> => {
+  const [{ id, carId, demo, drivenCar }, { state }] = [driven.run, versionToJudge(driven)]
+  if (demo) {
+    return 'DEMO'
+  }
+  const [[run], others] = partition(await HistoryService.allRunsOf(carId, id), (each) => each.id === id)
+  const own = ownRuns(others)
+  const mismatch = carMismatch(drivenCar, {
+    garage: {
+      ordinal: state.stock?.ordinal,
+      piValue: hasOldFigures(state) ? undefined : state.car.piValue,
+      drivetrain: state.car.drivetrain,
+    },
+    lastDriven: own.at(-1)?.summary.car,
+    lastOnBuild: own.filter((each) => !isOtherBuild(each, state)).at(-1)?.summary.car,
+  })
+  const { plan, context } = await PlanService.openExisting(carId)
+  const view = viewPlan(plan, context)
+  if (mismatch || !run || !droveWaitingGears(run, runsLike(state, own), view)) {
+    return mismatch
+  }
+  return view.tune.changes.some(({ page }) => page !== 'gearing') ? 'WAITING_TUNE' : 'WAITING_GEARS'
 }
 
 const samplesOf = async (runId: string) => {
@@ -131,7 +143,7 @@ export const finish = (runId: string): Promise<unknown> => inTurn(async () => {
   if (!summary) {
     return
   }
-  return await read((db) => doubtAbout(db, driven))
+  return await doubtAbout(driven)
     ? write((db) => db.update(runs).set({ status: 'unclaimed' }).where(isRun))
     : judge(driven, summary.detectedType)
 })
@@ -165,6 +177,13 @@ export const keepAs = (runId: string, type: RunType): Promise<void> => inTurn(as
     await judge(driven, type)
   }
 })
+
+/** Marks the waiting gears, or every waiting tab, as set before a run, and saves the run to the version that makes. */
+export const keepAsSet = async ({ id, carId }: StoredRun, type: RunType, what: 'gears' | 'all'): Promise<void> => {
+  await PlanService.dispatch(carId, what === 'all' ? { type: 'allSet' } : { type: 'tabSet', page: 'gearing' })
+  await PlanService.startRun(carId, (db, { id: setupId }) => db.update(runs).set({ setupId }).where(eq(runs.id, id)))
+  await keepAs(id, type)
+}
 
 /** Deletes a run with its samples, even a damaged one, and takes it out of the dyno curve and of Lunch Run's proofs. */
 export const remove = (runId: string): Promise<void> => inTurn(async () => {

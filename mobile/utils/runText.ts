@@ -1,9 +1,13 @@
 import { MILE_M, type TuningPage, type UnitSystem } from '@ctc/contract'
 import type { Finding, Gap, RunResult, RunType, Standing, TipKey, WorkedKey } from '@ctc/telemetry'
+import { compact } from 'es-toolkit'
+import { isWhole } from '@/database/jsonColumn'
+import type { setups } from '@/database/tables/setups'
 import { t, type TextKey } from '@/lang/i18n'
 import { formatMeasure } from './measures'
 import { pageName } from './pageText'
-import { formatSeconds } from './times'
+import { formatMoment, formatSeconds } from './times'
+import { versionName } from './versionText'
 
 const NAMED_STRIPS = new Map<number, TextKey>([
   [MILE_M / 8, 'SPLIT_EIGHTH_MILE'],
@@ -29,9 +33,13 @@ export const tabsText = (pages: TuningPage[]): string =>
 /** A run's type by name. */
 export const typeText = (type: RunType): string => t(`RUN_TYPE_${type.toUpperCase() as Uppercase<RunType>}`)
 
-/** The mark of a run that is not the car's own. */
-export const standingText = (standing: Standing = 'own'): string | undefined =>
-  standing === 'own' ? undefined : t(standing === 'demo' ? 'DEMO_TAG' : 'OTHER_CAR_TAG')
+/** The mark of a run that was not driven in the car as it is built now. */
+export const markOf = ({ standing = 'own', isOtherBuild }: { standing?: Standing, isOtherBuild: boolean }): string =>
+  standing === 'own' ? (isOtherBuild ? t('MARK_otherBuild') : '') : t(`MARK_${standing}`)
+
+/** When a run was driven, and on which version. */
+export const drivenText = (startedAt: Date, setup: typeof setups.$inferSelect, unitSystem: UnitSystem): string =>
+  compact([formatMoment(startedAt), isWhole(setup) && versionName(setup, unitSystem)]).join(' · ')
 
 /** Something that worked, or a tip, as a sentence. */
 export const findingText = (

@@ -1,9 +1,11 @@
+import { DEMO_CAR } from '@ctc/telemetry'
 import { screen, within } from '@testing-library/react-native'
 import * as DynoRoomService from '@/services/DynoRoomService'
 import * as PlanService from '@/services/PlanService'
 import { rowCount } from '../support/sqliteEngine'
 import {
-  addDrivenCar, addRun, addTypedCar, curvesOf, DYNO_TABS, forTheQuarter, openApp, openLink, passDatagrams, press,
+  addDrivenCar, addRun, addTypedCar, curvesOf, DYNO_TABS, forTheQuarter, openApp, openLink, openStep, passDatagrams,
+  press,
 } from './support'
 
 test('acceptance 11: deleting a car takes its runs out of the Dyno Room, and no other car\'s', async () => {
@@ -107,4 +109,29 @@ test('gears that were only driven show as speeds, down to the last that the advi
   await screen.findByText('6th gear')
   expect(screen.getAllByText(/^to \d+ mph$|^Not driven$/)).toHaveLength(12)
   expect(screen.queryByText(/^\d\.\d\d$/)).toBeNull()
+})
+
+test('after new tires the curve stays, and passes and runs are marked', async () => {
+  const carId = await addDrivenCar()
+  await addRun(carId)
+  await PlanService.dispatch(carId, { type: 'partTicked', part: 'dragTires' })
+  await openStep('Review')
+  await screen.findByText('Other parts')
+  await press('Dyno Room')
+  await screen.findByText(/^41\d hp$/)
+
+  await press('Passes', 'tab')
+  await screen.findByText('1/4 mile in 11.72 s')
+  expect(screen.getByText('Other parts')).toBeOnTheScreen()
+})
+
+test('a small part that moves the PI is not asked about, and costs nothing that was measured', async () => {
+  const carId = await addDrivenCar()
+  await addRun(carId)
+  await PlanService.dispatch(carId, { type: 'partTicked', part: 'trackWidth' })
+  await addRun(carId, passDatagrams({ car: { ...DEMO_CAR.car, piValue: 686 } }, { distanceM: 60 }))
+
+  const { passes, race } = await DynoRoomService.open(carId)
+  expect(passes.map(({ isOtherBuild }) => isOtherBuild)).toEqual([false, true])
+  expect(race.real.timeS).toBeCloseTo(11.72)
 })

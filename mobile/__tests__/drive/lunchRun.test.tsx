@@ -12,7 +12,9 @@ import * as PlanService from '@/services/PlanService'
 import * as VerdictService from '@/services/VerdictService'
 import { formatTime } from '@/utils/times'
 import { rawDatabase } from '../support/sqliteEngine'
-import { addDrivenCar, addRun, openDash, openLink, passDatagrams, press, sendAll, setTabs, settle, type } from './support'
+import {
+  addDrivenCar, addRun, openDash, openLink, passDatagrams, press, sendAll, setTabs, settle, type,
+} from './support'
 
 const DATE = '2030-05-17'
 
@@ -114,6 +116,18 @@ test('a pass that misses the target cannot be saved, even as the day\'s best', a
   await screen.findByLabelText('Final drive')
   await waitFor(() => expect(screen.queryByText('No time yet')).toBeNull())
   expect(screen.queryByRole('button', { name: /^Save/ })).toBeNull()
+})
+
+test('a win on another final drive than the kept one waits until that is released', async () => {
+  const carId = await openLunchRun({}, EASY_TARGET_MS)
+  await PlanService.dispatch(carId, { type: 'kept', values: { finalDrive: { value: 3.42 } } })
+  await typeGears({ ...OWN_GEARS, finalDrive: 3.9, gear1: 3.5 })
+  await playPass()
+  await screen.findByText(/^You keep a ratio of your own/)
+  expect(screen.queryByRole('button', { name: 'Save setup' })).toBeNull()
+
+  await PlanService.dispatch(carId, { type: 'released', fields: ['finalDrive'] })
+  await screen.findByRole('button', { name: 'Save setup' })
 })
 
 test('letting go before the car is staged launches nothing', async () => {
@@ -263,6 +277,9 @@ describe('a day\'s challenge', () => {
     await ChallengeService.saveSetup(await reopen(day), gearing, 12_900)
     await openLink('Lunch Run')
     expect(await screen.findByText(/^Proven: \d+\.\d\d s real, 12\.34 s virtual$/)).toBeOnTheScreen()
+
+    await PlanService.dispatch(day.carId, { type: 'partTicked', part: 'enginePower' })
+    await screen.findByText(/^Proven: .* · Other parts$/)
 
     await VerdictService.remove(runId)
     await screen.findByText(/Not proven/)

@@ -1,6 +1,6 @@
 import { slidersOn } from '@ctc/contract'
 import { DEMO_CAR, encodePacket } from '@ctc/telemetry'
-import { mergeReadouts } from '@ctc/tuning'
+import { mergeReadouts, overallRatios } from '@ctc/tuning'
 import { screen, within } from '@testing-library/react-native'
 import { subHours } from 'date-fns'
 import { pick } from 'es-toolkit'
@@ -167,7 +167,7 @@ test('a baseline is timed over the plan\'s strip, and compared with the tune', a
   expect(screen.getByText(/^0\.\d\d s faster$/)).toBeOnTheScreen()
 })
 
-test('what a run measured gears the tune, until the car is another build', async () => {
+test('what a run measured gears the tune, until the engine changes', async () => {
   const carId = await addTypedCar()
   await PlanService.dispatch(carId, { type: 'styleChosen', style: 'dragQuarter' })
   const gearing = async () => pick(await toSet(carId), slidersOn('gearing'))
@@ -175,6 +175,8 @@ test('what a run measured gears the tune, until the car is another build', async
   await addRun(carId)
   expect(await gearing()).not.toEqual(guessed)
   await PlanService.dispatch(carId, { type: 'partTicked', part: 'trackWidth' })
+  expect(await gearing()).not.toEqual(guessed)
+  await PlanService.dispatch(carId, { type: 'partTicked', part: 'enginePower' })
   expect(await gearing()).toEqual(guessed)
 })
 
@@ -292,6 +294,28 @@ test('a demo drive is asked about, stays marked, and never shapes a tune', async
   await press('Dyno Room')
   await screen.findByText(/come from the demo drive/)
   expect(await factsOf(carId)).toBeUndefined()
+
+  await press('Back')
+  await press('Apply')
+  await screen.findByText(/^From the demo drive: the advice on/)
+})
+
+test.each([
+  ['Yes, the gears', true],
+  ['Yes, and every other tab', false],
+])('a run on gears that were never marked as set asks, and "%s" files it under them', async (answer, leavesTabs) => {
+  const carId = await forTheQuarter(addDrivenCar())
+  const { advice: { together } } = await RunService.load(await addRun(carId))
+  await PlanService.propose(carId, together)
+  await addRun(carId, passDatagrams({ ratios: overallRatios(together.values) }))
+  await openStep('Review')
+  await press(/^Not saved yet/)
+  await screen.findByText('Had you set the new gears?')
+  await press(answer)
+
+  await screen.findByText(/^Best on this setup 11\.\d\d s, on the one before 11\.72 s/)
+  const left = await toSet(carId)
+  expect([pick(left, slidersOn('gearing')), 'tirePressureRear' in left]).toEqual([{}, leavesTabs])
 })
 
 test('a new run that waits for an answer comes first in Review, and an older one last', async () => {

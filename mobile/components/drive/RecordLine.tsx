@@ -30,7 +30,7 @@ const RecordLine = ({ record }: RecordLineProps) => {
           <DeltaTag {...record.change} />
         </Inline>
       )}
-      {record.demo && <Tag tone="caution" label={t('DEMO_TAG')} />}
+      {record.demo && <Tag tone="caution" label={t('MARK_demo')} />}
     </Inline>
   )
 }

@@ -4,14 +4,14 @@ import LinkRow from '@/components/ui/LinkRow'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
 import type { ListedRun } from '@/services/RunService'
-import { courseText, standingText, typeText } from '@/utils/runText'
-import { formatMoment, formatTime } from '@/utils/times'
+import { courseText, drivenText, markOf, typeText } from '@/utils/runText'
+import { formatTime } from '@/utils/times'
 
 interface RunLinkProps {
   run: ListedRun
 }
 
-const titleOf = ({ status, type, standing, resultTimeMs, course }: ListedRun, unitSystem: UnitSystem) => {
+const titleOf = ({ status, type, resultTimeMs, course, ...run }: ListedRun, unitSystem: UnitSystem) => {
   if (status !== 'saved' || !type) {
     return t(status === 'unclaimed' ? 'REVIEW_UNCLAIMED' : 'REVIEW_UNFINISHED')
   }
@@ -19,7 +19,7 @@ const titleOf = ({ status, type, standing, resultTimeMs, course }: ListedRun, un
     = resultTimeMs && course
       ? t('PASS_RESULT', { strip: courseText(course, unitSystem), time: formatTime(resultTimeMs) })
       : undefined
-  return [typeText(type), result, standingText(standing)].filter(Boolean).join(' · ')
+  return [typeText(type), result, markOf(run)].filter(Boolean).join(' · ')
 }
 
 const RunLink = ({ run }: RunLinkProps) => {
@@ -30,7 +30,7 @@ const RunLink = ({ run }: RunLinkProps) => {
     <LinkRow
       icon={run.status === 'saved' ? 'timer' : 'help-outline'}
       label={titleOf(run, unitSystem)}
-      detail={t('VERDICT_DRIVEN', { when: formatMoment(run.startedAt), version: run.version })}
+      detail={drivenText(run.startedAt, run.setup, unitSystem)}
       onPress={() => navigation.navigate('RunVerdict', { runId: run.id })}
     />
   )

@@ -4,6 +4,7 @@ import GapPrompt from '@/components/drive/GapPrompt'
 import Stat from '@/components/drive/Stat'
 import AppText from '@/components/ui/AppText'
 import Inline from '@/components/ui/Inline'
+import Notice from '@/components/ui/Notice'
 import Panel from '@/components/ui/Panel'
 import { t } from '@/lang/i18n'
 import { formatSeconds } from '@/utils/times'
@@ -33,9 +34,9 @@ const LaunchTab = (props: TabProps) => (
               <AppText variant="caption">{t('LAUNCH_HELP')}</AppText>
             </Panel>
           )
-        : (
-            <GapPrompt carId={props.carId} gap={props.room.gap} />
-          )}
+        : props.room.gap
+          ? <GapPrompt carId={props.carId} gap={props.room.gap} />
+          : <Notice message={t('LAUNCH_OTHER_BUILD')} />}
   </PassPicker>
 )
 

@@ -28,7 +28,7 @@ const PassPicker = ({ carId, room: { passes, stripM }, unitSystem, children }: P
     )
   }
   const back = Math.min(wanted, passes.length - 1)
-  const { startedAt, chart } = passes[back]
+  const { startedAt, isOtherBuild, chart } = passes[back]
   const pass = chart()
 
   return (
@@ -53,6 +53,7 @@ const PassPicker = ({ carId, room: { passes, stripM }, unitSystem, children }: P
               total: passes.length,
             })}
           </AppText>
+          {isOtherBuild && <AppText variant="label" color={colors.caution} centered>{t('MARK_otherBuild')}</AppText>}
         </View>
         <IconAction
           repeatable

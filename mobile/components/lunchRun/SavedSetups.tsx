@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
+import { compact } from 'es-toolkit'
 import LinkRow from '@/components/ui/LinkRow'
 import Panel from '@/components/ui/Panel'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
 import type { SavedSetup } from '@/services/ChallengeService'
-import { stripText } from '@/utils/runText'
+import { markOf, stripText } from '@/utils/runText'
 import { formatDay, formatTime } from '@/utils/times'
 
 interface SavedSetupsProps {
@@ -31,7 +32,7 @@ const SavedSetups = ({ carId, saved }: SavedSetupsProps) => {
             day: formatDay(setup.date),
             strip: stripText(setup.stripM, unitSystem),
           })}
-          detail={proofText(setup)}
+          detail={compact([proofText(setup), markOf(setup)]).join(' · ')}
           onPress={() => setup.savedSetupId
             ? navigation.navigate('Version', { carId, setupId: setup.savedSetupId })
             : navigation.navigate('Versions', { carId })}

@@ -10,8 +10,8 @@ import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
 import type { JudgedReport } from '@/services/RunService'
 import { formatMeasure } from '@/utils/measures'
-import { standingText, stripText, typeText } from '@/utils/runText'
-import { formatMoment, formatTime } from '@/utils/times'
+import { drivenText, markOf, stripText, typeText } from '@/utils/runText'
+import { formatTime } from '@/utils/times'
 
 interface RunHeadlineProps {
   report: JudgedReport
@@ -32,9 +32,10 @@ const mainFigure = ({ type, result }: Verdict, { maxDriftDeg, topSpeedMs }: RunS
 }
 
 /** A run's one figure, its type, and how its setup compares with the one before. */
-const RunHeadline = ({ report: { run, verdict, summary, setup, record, standing }, children }: RunHeadlineProps) => {
+const RunHeadline = ({ report, children }: RunHeadlineProps) => {
+  const { run, verdict, summary, setup, record } = report
   const { unitSystem } = usePreferences()
-  const mark = standingText(standing)
+  const mark = markOf(report)
   const change = record?.change
 
   return (
@@ -45,9 +46,7 @@ const RunHeadline = ({ report: { run, verdict, summary, setup, record, standing 
         {children}
       </Inline>
       <Stat main {...mainFigure(verdict, summary, unitSystem)} />
-      <AppText variant="caption">
-        {t('VERDICT_DRIVEN', { when: formatMoment(run.startedAt), version: setup.version })}
-      </AppText>
+      <AppText variant="caption">{drivenText(run.startedAt, setup, unitSystem)}</AppText>
       {change && (
         <Inline wrap>
           <AppText variant="caption">

@@ -12,7 +12,7 @@ export const dyno = {
   GAP_TITLE: 'Drive first',
   GAP_TITLE_MORE: 'Drive a little more',
   GAP_NO_DYNO:
-    'This build has no dyno curve yet. Record a run at full throttle, from a standstill up through the gears.',
+    'Too little is measured with these parts. Record a run at full throttle, from a standstill up through the gears.',
   GAP_MISSING_GEAR: 'Record a run that pulls at full throttle in gear %{gear}, so that its ratio can be measured.',
   GAP_MISSING_REVS:
     'The dyno curve lacks some revs that a pass uses. Hold full throttle in third gear through %{revs}.',
@@ -60,6 +60,7 @@ export const dyno = {
   LAUNCH_LIMIT: 'Traction limit',
   LAUNCH_SPINNING: 'Spinning',
   LAUNCH_HELD_BACK: 'Holding back',
+  LAUNCH_OTHER_BUILD: 'The car has changed since this pass, so today\'s traction limit says nothing about it.',
   LAUNCH_HELP: 'Follow the traction limit. Above it the tires spin, and below it they have more to give.',
 
   RACE_REAL: 'Your best pass',

@@ -2,7 +2,6 @@ export const verdict = {
   RUN_VERDICT: 'Run Verdict',
   VERDICT_GONE: 'This run is gone',
   VERDICT_GONE_HELP: 'It was deleted, or held no driving. Go back and record another.',
-  VERDICT_DRIVEN: '%{when} · setup version %{version}',
   VERDICT_WORKED: 'What worked',
   VERDICT_TIPS: 'Next time',
   VERDICT_SPLITS: 'Splits',
@@ -47,8 +46,9 @@ export const verdict = {
   VERDICT_VERSION_DAMAGED: 'The version that this run was driven on is damaged. Drive again to get changes.',
   DEMO_CHANGES: 'These changes suit the demo drive\'s made-up car, not yours. They only show how advice works.',
   DEMO_APPLY: 'From the demo drive',
-  DEMO_TAG: 'Demo',
-  OTHER_CAR_TAG: 'Another car',
+  MARK_demo: 'Demo',
+  MARK_otherCar: 'Another car',
+  MARK_otherBuild: 'Other parts',
   DEMO_FIGURES: 'These figures come from the demo drive, not from your car.',
   CLAIM_QUESTION: 'Save this run to %{name}?',
   CLAIM_DEMO:
@@ -66,6 +66,14 @@ export const verdict = {
   CLAIM_OTHER_ENGINE:
     'The game says that the car driven has another engine than in this one\'s earlier runs. '
     + 'If you have fitted parts, take new shots first.',
+  CLAIM_NO_DOUBT: 'It counts for nothing until you save it.',
+  CLAIM_SET_QUESTION: 'Had you set the new gears?',
+  CLAIM_WAITING_GEARS: 'This run was driven on the gears from Setup, before they were marked as set.',
+  CLAIM_WAITING_TUNE:
+    'This run was driven on the gears from Setup, before they were marked as set. Other tabs are waiting there too.',
+  CLAIM_SET_ALL: 'Yes, and every other tab',
+  CLAIM_SET_GEARS: 'Yes, the gears',
+  CLAIM_NOT_SET: 'No',
   CLAIM_KEEP: 'Save to this car',
   CLAIM_DISCARD: 'Discard run',
 
@@ -91,7 +99,7 @@ export const verdict = {
   REVIEW_UNREAD: 'Shoot %{tabs} to get changes from your runs.',
   REVIEW_OTHER_RUNS: 'Other runs',
   REVIEW_MORE: 'Show more',
-  REVIEW_UNCLAIMED: 'Not saved yet: is it this car\'s?',
+  REVIEW_UNCLAIMED: 'Not saved yet: it needs an answer',
   REVIEW_UNFINISHED: 'Verdict not ready',
 
   FEEL_HEADING: 'How did it feel?',

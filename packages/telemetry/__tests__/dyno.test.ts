@@ -1,5 +1,7 @@
 import { generateTune } from '@ctc/tuning'
-import { buildDouble, DEMO_CAR, DEMO_PLAN, drivePass, interpolate, measureDyno, measureEngine } from '../src'
+import {
+  buildDouble, DEMO_CAR, DEMO_PLAN, drivePass, interpolate, measureDyno, measureEngine, runsOfLatestCar,
+} from '../src'
 import type { Packet } from '../src/live/packet'
 import {
   DEMO_GEARING,
@@ -73,9 +75,11 @@ describe('the curves', () => {
     expectWithin(0.01, peakTorque.torqueNm, 470)
   })
 
-  test('another car\'s run is not blended in', () => {
+  test('a run at another PI is blended in only if a known change of parts explains that', () => {
     const other = drivePass({ ...withTorque(2), car: { ...DEMO_CAR.car, piValue: 800 } }, DEMO_PLAN)
-    expect(dynoOf(other, packets)).toEqual(dynoOf(packets))
+    const latest = { ...runOf(summaryOf(packets)), setup: setupOf() }
+    const countWith = (setup) => runsOfLatestCar([{ ...runOf(summaryOf(other)), setup }, latest]).length
+    expect([setupOf(), setupOf(DEMO_GEARING, {}, { weightKg: 1170 })].map(countWith)).toEqual([1, 2])
   })
 })
 

@@ -1,5 +1,5 @@
 import { type BySlider, MILE_M, type UnitSystem } from '@ctc/contract'
-import { stripLengthM, type SetupState, type TuneStyle } from '@ctc/tuning'
+import { isSameBuild, stillHolds, stripLengthM, type SetupState, type TuneStyle } from '@ctc/tuning'
 import { isUndefined, mapValues, omitBy } from 'es-toolkit'
 import { isSameCar } from './live/packet'
 import type { RunSummary, RunType } from './run/summary'
@@ -13,7 +13,8 @@ export interface RunRecord {
   /** As detected, or as the player corrected it. */
   type: RunType
   summary: RunSummary
-  /** The sliders of the setup that was current. */
+  /** The setup that was current, unless that is lost, and its sliders. */
+  setup?: SetupState
   values: BySlider<number>
   /** The values of each change that its verdict advised, so that a later one does not undo it. */
   advised?: BySlider<number>[]
@@ -26,7 +27,7 @@ export interface CarHistory {
   /** For `dragCustom`. */
   stripM?: number
   unitSystem: UnitSystem
-  /** Of this build only, oldest first. */
+  /** With its engine, drivetrain and tires, oldest first. */
   runs: RunRecord[]
 }
 
@@ -39,16 +40,23 @@ export const asSet = (setup: SetupState): SetupState => {
   return { ...setup, values: { ...told, ...setup.values } }
 }
 
-/**
- * The summaries of the car that was driven last. A run saved in spite of a mismatch must not blend two engines into one
- * curve.
- */
-export const ofLatestCar = (summaries: RunSummary[]): RunSummary[] =>
-  summaries.filter(({ car }) => isSameCar(car, summaries[summaries.length - 1].car))
+/** Whether a run is known to have been driven with other parts than a setup has. */
+export const isOtherBuild = ({ setup }: Pick<RunRecord, 'setup'>, other?: SetupState): boolean =>
+  setup !== undefined && other !== undefined && !isSameBuild(setup, other)
 
-/** The runs of the car that was driven last. */
-export const runsOfLatestCar = (runs: RunRecord[]): RunRecord[] =>
-  runs.filter(({ summary }) => isSameCar(summary.car, runs[runs.length - 1].summary.car))
+/** The runs that had a setup's engine, drivetrain and tires. */
+export const runsLike = (now: SetupState, runs: RunRecord[]): RunRecord[] =>
+  runs.filter(({ setup }) => !setup || stillHolds('pass', setup, now))
+
+/**
+ * The runs of the car that was driven last. Packets that differ with no known change of parts to explain it may be
+ * another engine's, and two must not blend into one curve.
+ */
+export const runsOfLatestCar = (runs: RunRecord[]): RunRecord[] => {
+  const latest = runs[runs.length - 1]
+  return runs.filter((run) => isSameCar(run.summary.car, latest.summary.car)
+    || (run.summary.car.maxRpm === latest.summary.car.maxRpm && isOtherBuild(run, latest.setup)))
+}
 
 /** The distance that a car's passes are timed over: its style's strip, or else the quarter mile. */
 export const stripOf = ({ style, stripM }: Pick<CarHistory, 'style' | 'stripM'>): number =>

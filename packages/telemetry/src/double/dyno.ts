@@ -1,6 +1,5 @@
 import { RAD_S_PER_RPM } from '@ctc/tuning'
 import { groupBy, maxBy, round, sum } from 'es-toolkit'
-import { ofLatestCar } from '../history'
 import { W_PER_KW } from '../maths'
 import { binOf, powerAt, type EngineBin } from '../run/pulls'
 import type { RunSummary } from '../run/summary'
@@ -78,8 +77,7 @@ export const peaksOf = (points: DynoPoint[]): Pick<Dyno, 'peakPower' | 'peakTorq
 }
 
 /** Both curves from all the runs of one build, once there are 30 clean samples in 3 bins. */
-export const measureDyno = (all: RunSummary[], weightKg: number): Dyno | undefined => {
-  const summaries = ofLatestCar(all)
+export const measureDyno = (summaries: RunSummary[], weightKg: number): Dyno | undefined => {
   const bins = mergeEngineBins(summaries)
   const engine = toPoints(bins)
   const peaks = peaksOf(engine)

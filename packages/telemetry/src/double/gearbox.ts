@@ -32,6 +32,9 @@ export interface KnownGearbox extends Pick<Gearbox, 'open'> {
   measured: boolean
 }
 
+/** Measuring is good to 0.2%, and a hidden gear is known to two decimals. */
+export const SET_TOLERANCE = 0.01
+
 /** An ordinary step between two upper gears. */
 export const USUAL_STEP = 0.82
 

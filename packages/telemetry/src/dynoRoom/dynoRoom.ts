@@ -4,9 +4,8 @@ import { isGearing, type Advice } from '../advice/advice'
 import { askCrewChief } from '../advice/crewChief'
 import { bestPassOf } from '../double/calibration'
 import { buildDouble, passesOf, type Double, type Gap, type RunPass } from '../double/double'
-import { measureDyno, type Dyno } from '../double/dyno'
 import { asSliders, gearSpeedsOf } from '../double/gearbox'
-import { runsOfLatestCar, stripOf, type CarHistory } from '../history'
+import { isOtherBuild, runsOfLatestCar, stripOf, type CarHistory } from '../history'
 import { interpolate } from '../maths'
 import { lengthOf, timeAt, type Pass } from '../run/passes'
 import type { Shift } from '../run/shifts'
@@ -34,12 +33,11 @@ export interface GearedLane extends Lane {
   gearSpeedsMs: number[]
 }
 
-/** All six tabs. Without a double, `gap` says what to drive. */
+/** The tabs after the power curve. Without a double, `gap` says what to drive. */
 export interface DynoRoom {
   stripM: number
-  dyno?: Dyno
   /** The latest first. Each is simulated only when it is looked at, since a car can have hundreds. */
-  passes: { runId: string, startedAt: Date, chart: () => PassChart }[]
+  passes: { runId: string, startedAt: Date, isOtherBuild: boolean, chart: () => PassChart }[]
   gap?: Gap
   crewChief: Advice[]
   /**
@@ -78,21 +76,21 @@ const gearedLane = ({ model, shiftS }: Double, ratios: number[], stripM: number)
   gearSpeedsMs: gearSpeedsOf(model, ratios),
 })
 
-/** Everything that the Dyno Room shows for one build. */
-export const openDynoRoom = (history: CarHistory): DynoRoom => {
+/** A build's Dyno Room. It lists the passes of `allRuns`, and judges those that the double can stand for. */
+export const openDynoRoom = (history: CarHistory, allRuns = history.runs): DynoRoom => {
   const stripM = stripOf(history)
   const { double, gap } = buildDouble(history)
   const driven = passesOf(runsOfLatestCar(history.runs).filter(({ type }) => type === 'drag'))
-  const dyno = measureDyno(history.runs.map(({ summary }) => summary), history.setup.car.weightKg)
-  const passes = driven
+  const passes = passesOf(allRuns.filter(({ type }) => type === 'drag'))
     .map((pass) => ({
       runId: pass.run.id,
       startedAt: pass.run.startedAt,
-      chart: once(() => chartPass(pass, stripM, double)),
+      isOtherBuild: isOtherBuild(pass.run, history.setup),
+      chart: once(() => chartPass(pass, stripM, driven.some(({ run }) => run === pass.run) ? double : undefined)),
     }))
     .reverse()
   if (!double) {
-    return { stripM, dyno, passes, gap, crewChief: [] }
+    return { stripM, passes, gap, crewChief: [] }
   }
 
   const crewChief = askCrewChief(double, history)
@@ -104,5 +102,5 @@ export const openDynoRoom = (history: CarHistory): DynoRoom => {
     current: gearedLane(double, double.gearbox.ratios, stripM),
     proposed: regearing && gearedLane(double, overallRatios({ ...gearing, ...regearing.values }), stripM),
   }
-  return { stripM, dyno, passes, crewChief, race }
+  return { stripM, passes, crewChief, race }
 }

@@ -3,7 +3,7 @@ import { type Gearing, overallRatios } from '@ctc/tuning'
 import { minBy, pick } from 'es-toolkit'
 import { slidersIn } from '../advice/advice'
 import { passesOf } from '../double/double'
-import { agree, byGear } from '../double/gearbox'
+import { agree, byGear, SET_TOLERANCE } from '../double/gearbox'
 import type { RunRecord } from '../history'
 import { MS_PER_S } from '../maths'
 import { lengthOf, timeAt } from '../run/passes'
@@ -20,9 +20,6 @@ export interface SavedPass {
   /** Only a run from then on can prove it. */
   savedAtMs: number
 }
-
-/** Measuring is good to 0.2%, and a hidden gear is known to two decimals. */
-const PROOF_TOLERANCE = 0.01
 
 /** The day starts on poor gears on purpose, so only a winning attempt's are worth setting in the game. */
 export const isWorthSaving = ({ gearbox, targetMs }: Challenge, timeMs: number): boolean =>
@@ -42,7 +39,7 @@ const passesOn = ({ gearing, values, savedAtMs }: SavedPass, runs: RunRecord[]) 
     startedAt.getTime() >= savedAtMs
     && slidersIn(values).every((key) => inGame[key] === values[key])
     && Object.keys(readings.ratios).length > 0
-    && agree(readings.ratios, byGear(overallRatios(gearing)), PROOF_TOLERANCE)))
+    && agree(readings.ratios, byGear(overallRatios(gearing)), SET_TOLERANCE)))
 
 /** The quickest real pass that was driven on saved gears over their whole strip. */
 export const proofOf = (saved: SavedPass, runs: RunRecord[]): { provenRunId: string, provenMs: number } | undefined => {
