@@ -1,5 +1,4 @@
-import type { FieldKey } from '@ctc/contract'
-import { type CaptureReview, differencesSeen, editField, type MergedReadout, snapshotOf } from '@ctc/tuning'
+import { type CaptureReview, snapshotOf, withBuildAccepted } from '@ctc/tuning'
 import { eq } from 'drizzle-orm'
 import { omit } from 'es-toolkit'
 import type { Database } from '@/database/connection'
@@ -10,10 +9,6 @@ import * as PhotoService from './PhotoService'
 import * as PlanStoreService from './PlanStoreService'
 
 type Reviewed = Pick<CaptureReview<StoredShot>, 'readout' | 'used' | 'discarded'>
-
-/** By saving, the player has vouched for each unsure difference, since Review asks about every one of them. */
-const vouchedFor = (readout: MergedReadout): MergedReadout => differencesSeen(readout)
-  .reduce((sure, { trait, is }) => editField(sure, trait as FieldKey, is as string | number), readout)
 
 /** Ends a capture. Shots that Review has not dealt with stay with the car, to be read and reviewed later. */
 const closeDraft = async (db: Database, draftId: string, carId: string, { used, discarded }: Reviewed) => {
@@ -48,7 +43,7 @@ export const saveCapture = async (
   const photos = review.used.map(({ id, readout: { pageType }, localUri, takenAtMs, readAtMs }) =>
     ({ id, pageType, localUri, readAt: new Date(readAtMs ?? takenAtMs) }))
   const savedId = await GarageService.saveReadout(
-    { ...into, readout: vouchedFor(review.readout), photos },
+    { ...into, readout: withBuildAccepted(review.readout), photos },
     (db, carId) => closeDraft(db, DraftService.draftIdOf(draftCarId), carId, review),
   )
   void PhotoService.removeOrphanFiles()

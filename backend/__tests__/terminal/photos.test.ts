@@ -117,6 +117,22 @@ test('a page of another car is left out, by name', () => {
   expect(warnings).toEqual([expect.stringMatching(/tires.jpg shows another car/)])
 })
 
+test('so is a page with no name in the other system of units', () => {
+  const weightKg = { ...FIGURES.weightKg, printed: { value: 1549, unit: 'kg' as const } }
+  const stats = photo('stats.jpg', { fields: { ...FIGURES, weightKg } })
+  const { setup, warnings } = carOf([stats, tires({ candidates: [] })])
+  expect([setup.values, warnings]).toEqual([{}, [expect.stringMatching(/tires.jpg names no car/)]])
+})
+
+test('a list of gears whose end is not seen is pointed out, until their number is typed', () => {
+  const gearList = { endSeen: false, graphLines: 8 }
+  const fields = { finalDrive: sure(3.5), gear1: sure(4) }
+  const photos = [photo('stats.jpg', {}), photo('gears.jpg', { pageType: 'gearing', fields, gearList })]
+  expect(carOf(photos)).toMatchObject({ setup: { gearCount: 8 }, doubtful: ['gearCount'] })
+  expect(carOf(photos).warnings).toContainEqual(expect.stringMatching(/list of gears ends, so the tune is for 8/))
+  expect(carOf(photos, { gears: 9 })).toMatchObject({ setup: { gearCount: 9 }, doubtful: [] })
+})
+
 test('a ratings panel is enough for a stock car, and says where the figures come from', () => {
   const stock = { fh6: { piValue: 540, drivetrain: 'RWD' as const, powerKw: 246, weightKg: 1570, frontWeightPct: 50 } }
   const ratings = (piValue: number) => photo('stats.jpg', {

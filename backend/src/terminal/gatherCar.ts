@@ -7,6 +7,7 @@ import {
   setupFromTyped,
   type SetupState,
   type TypedCar,
+  withBuildAccepted,
 } from '@ctc/tuning'
 import { mapValues, pick } from 'es-toolkit'
 import type { PhotoBatch } from '@/terminal/readPhotos'
@@ -83,7 +84,7 @@ export const gatherCar = (batch: PhotoBatch, typed: TypedCar): GatheredCar => {
   const sureLabel = typed.figures.name ?? readout.listed?.label
   return {
     label: sureLabel ?? readout.fields.name?.value ?? 'Your car',
-    setup: setupFromTyped(typed, readout),
+    setup: setupFromTyped(typed, withBuildAccepted(readout)),
     doubtful: open.filter(({ state }) => state === 'doubtful').map(({ field }) => field),
     warnings: [
       ...photoWarnings(review),

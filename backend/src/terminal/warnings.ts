@@ -23,6 +23,9 @@ const photoWarning = (problem: ShotProblem): string | undefined => {
         + 'If parts changed in between, photograph the pages again.'
     case 'otherDrivetrain':
       return `${file} shows the differential of another drivetrain, and was left out.`
+    case 'unnamed':
+      return `${file} names no car, is in other units than the other photos, and was left out. `
+        + 'If it is this car, photograph the page again with the name at its top.'
     case 'disagrees':
       return `${file} and ${problem.rival.id} disagree, and the tune takes the second as the car is now. `
         + 'If that is wrong, leave it out.'

@@ -58,6 +58,7 @@ const readoutOf = (pageType: PageType, fields, locked = []): Readout => ({
   locked,
   ranges: {},
   candidates: [],
+  gearList: { endSeen: true },
 })
 
 const tuningReadout = (page, values, locked) => {

@@ -177,6 +177,7 @@ export const readout = (pageType: PageType, values: Record<string, unknown>, mor
   locked: [],
   ranges: {},
   candidates: [],
+  ...pageType === 'gearing' && { gearList: { endSeen: true } },
   ...more,
 })
 

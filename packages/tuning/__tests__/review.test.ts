@@ -75,6 +75,18 @@ test('the missing come before the doubtful, and only for the pages that were sho
   expect([result.isClear, result.readout.unread]).toEqual([false, ['diffRearDecel']])
 })
 
+test('a spring that no car of that weight has is in doubt, until the player has checked it', () => {
+  const rateOf = (lbIn: number, edits = {}) => rowOf(review([stats(), springs(lbIn, 'lb/in')], { edits }), 'springRear')
+  expect([51.2, 125, 1400, 5127].map((lbIn) => rateOf(lbIn).state))
+    .toEqual(['doubtful', 'trusted', 'trusted', 'doubtful'])
+  expect(rateOf(51.2, typed({ springRear: '51.2' }, 99, { unit: 'lb/in' })).state).toBe('entered')
+})
+
+test('a row that was not read does not keep the garage car’s old value', () => {
+  const { values } = confirmSetup(review([bars(undefined, 35)], { owned: OWNED }).readout, SETUP)
+  expect([SETUP.values.antirollFront, values.antirollFront]).toEqual([expect.any(Number), undefined])
+})
+
 describe('another car', () => {
   test.each([
     ['a sure name', CIVIC],

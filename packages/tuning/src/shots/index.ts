@@ -1,4 +1,5 @@
 export { LIKELY_SCORE, namesDiffer } from './carName'
+export { withBuildAccepted } from './doubts'
 export { hasText } from './edits'
 export { NEEDED_FIGURES } from './fieldList'
 export { editField, mergeReadouts } from './merge'

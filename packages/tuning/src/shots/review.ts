@@ -1,5 +1,5 @@
-import { type Cause, type Fields, isTrusted, PAGE_TYPES, type PageType } from '@ctc/contract'
-import { isNotNil, last, mapValues, pickBy, sortBy } from 'es-toolkit'
+import { type Cause, isTrusted, PAGE_TYPES, type PageType } from '@ctc/contract'
+import { isNotNil, last, pickBy, sortBy } from 'es-toolkit'
 import type {
   Capture,
   CapturedShot,
@@ -10,19 +10,20 @@ import type {
   ReviewRow,
   ShotProblem,
 } from './types'
+import { withKnownGearbox, withLikelySprings, withoutDoubtfulKnobs } from './doubts'
 import { applyEdits, editsForCar, hasText } from './edits'
 import { gearErrors } from './gears'
-import { mergeReadouts, piOf, withReading } from './merge'
+import { mergeReadouts, piOf } from './merge'
 import { blocksSave, expectedSliders, isUnanswered, rowsOf } from './rows'
-import { sheetOf, SPECS } from './sheets'
+import { SPECS } from './sheets'
 import {
-  turnAnswered,
   sortByAge,
   sortByAgreement,
   sortByBuild,
   sortByCar,
   sortByDrivetrain,
   sortByLooks,
+  turnAnswered,
 } from './sorting'
 import { stockOf, withStock } from './stock'
 
@@ -45,8 +46,8 @@ const sortShots = <Shot extends CapturedShot>(capture: Capture<Shot>) => {
   const { readout: { fields: { piValue } }, standing } = statsOf(current.kept)
   const ofBuild = sortByBuild(current.kept, capture, hasText(standing.piValue) ? piValue?.value : undefined)
   const agreed = sortByAgreement(ofBuild.kept, capture)
-  const known = capture.owned && sheetOf(capture.owned.setup).fields
-  const { drivetrain } = { ...known, ...statsOf(agreed.kept).readout.fields }
+  const known = capture.owned && { value: capture.owned.setup.car.drivetrain, confidence: 1 }
+  const { drivetrain = known } = statsOf(agreed.kept).readout.fields
   const fitting = sortByDrivetrain(agreed.kept, capture, isTrusted(drivetrain) ? drivetrain?.value : undefined)
   return {
     ...meant,
@@ -54,14 +55,6 @@ const sortShots = <Shot extends CapturedShot>(capture: Capture<Shot>) => {
     used: fitting.kept,
     problems: [ofCar, alike, current, ofBuild, agreed, fitting, meant].flatMap(({ problems }) => problems),
   }
-}
-
-/** A list that was seen in part does not shorten the garage car's gearbox, unless the player says so. */
-const withKnownGearbox = (merged: MergedReadout, { owned }: Capture): MergedReadout => {
-  const [{ gearCount }, known = 0] = [merged.fields, owned?.setup.gearCount]
-  return gearCount && !isTrusted(gearCount) && gearCount.value < known
-    ? withReading(merged, 'gearCount', { value: known })
-    : merged
 }
 
 /** A sure match starts out chosen, so that saving confirms it. With no match, the name that was read is offered. */
@@ -78,12 +71,6 @@ const chooseCar = (
   }
   return { listed: undefined, typedName: choice?.typedName ?? fields.name?.value ?? '' }
 }
-
-/** A value and its knob together place a slider's ends, which a misread value would put anywhere. */
-const withoutDoubtfulKnobs = (fields: Fields): Fields =>
-  mapValues(fields, (reading) =>
-    isTrusted(reading) ? reading : reading && { ...reading, position: undefined },
-  ) as Fields
 
 /** The fault that the reader saw in a photo, until a retake or the player has made up for it. */
 const causeOf = (shot: ReadShot<CapturedShot>, toCheck: ReviewRow[]): Cause | undefined => toCheck
@@ -123,10 +110,11 @@ const shortcomings = <Shot extends CapturedShot>(
 export const reviewCapture = <Shot extends CapturedShot>(capture: Capture<Shot>): CaptureReview<Shot> => {
   const { shots, owned } = capture
   const { used, carName, edits, choice, problems: misfits } = sortShots(capture)
-  const merged = withKnownGearbox(mergeShots(used), capture)
+  const merged = withKnownGearbox(mergeShots(used), owned?.setup)
   const { listed, typedName } = chooseCar(merged, choice, capture)
   const { readout: typed, standing, errors } = applyEdits({ ...merged, listed }, edits, used)
-  const edited = withStock(typed, shotsOf('stats', used), { owned, choice, edits: standing })
+  const filled = withStock(typed, shotsOf('stats', used), { owned, choice, edits: standing })
+  const edited = withLikelySprings(filled, standing, owned?.setup)
 
   const allErrors = { ...gearErrors(merged, edited, owned?.setup), ...pickBy(errors, isNotNil) }
   const sources = { capture, used, merged, edited, edits: standing, errors: allErrors }

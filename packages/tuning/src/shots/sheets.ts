@@ -15,10 +15,9 @@ import {
   type SliderKey,
   slidersOn,
 } from '@ctc/contract'
-import { isNotNil, mapValues, pick, pickBy } from 'es-toolkit'
+import { pick } from 'es-toolkit'
 import { ROUNDING } from '../model/build'
-import { highestGear, unitOf } from '../model/sliders'
-import type { SetupState } from '../model/types'
+import { highestGear } from '../model/sliders'
 
 /** What one shot of a page, or several laid together, show of the car. */
 export type Sheet = Pick<Readout, 'fields' | 'locked'>
@@ -50,16 +49,6 @@ const isLocked = ({ locked }: Sheet, field: FieldKey) => isSliderKey(field) && l
 export const slidersShown = (sheet: Sheet): SliderKey[] =>
   SLIDER_KEYS.filter((field) => sheet.fields[field] || isLocked(sheet, field))
 
-/** A garage car's figures and sliders, as shots of them would read. */
-export const sheetOf = ({ car, values, units }: SetupState): Sheet => ({
-  fields: mapValues(pickBy({ ...car, ...values }, isNotNil), (value, field) => ({
-    value,
-    unit: isSliderKey(field) ? unitOf(units, field) : undefined,
-    confidence: 1,
-  })) as Fields,
-  locked: [],
-})
-
 /** Whether two readings of a field are different values, whatever their units. */
 export const readingsDiffer = (field: FieldKey, a: Reading, b: Reading): boolean => {
   const [first, second] = [a, b] as NumberField[]
@@ -79,9 +68,6 @@ export const sheetsDiffer = (a: Sheet, b: Sheet, fields: FieldKey[]): boolean =>
     : Boolean((first && isLocked(b, field)) ?? (second && isLocked(a, field)))
 })
 
-/** A Gearing tab shows at least this many gears at once, so a shorter list has not been cut by scrolling. */
-export const GEARS_IN_VIEW = 6
-
 /** How far a knob has moved between two readings. NaN if either lacks it. */
 const knobShift = (a?: Reading, b?: Reading): number =>
   Math.abs(((a as NumberField | undefined)?.position ?? NaN) - ((b as NumberField | undefined)?.position ?? NaN))
@@ -99,7 +85,7 @@ export const rowsScrolledAway = (shot: Sheet): SliderKey[] => {
 
 /** How many gears a shot shows the car to have. Unless the list's end or the graph bears it out, there may be more. */
 const gearCountIn = (shot: Readout): NumberField | undefined => {
-  const { endSeen = !shot.cause, graphLines = 0 } = shot.gearList ?? {}
+  const { endSeen, graphLines = 0 } = shot.gearList ?? {}
   const rows = highestGear([...slidersShown(shot), ...shot.unread ?? []])
   const isSure = rows === GEAR_KEYS.length || rows === graphLines || (endSeen && rows > graphLines)
   return rows > 0 ? { value: Math.max(rows, graphLines), confidence: isSure ? 1 : DOUBTED_CONFIDENCE } : undefined

@@ -1,6 +1,7 @@
 import {
   DEFAULT_FIGURE_UNITS,
   DEFAULT_UNITS,
+  isTrusted,
   type NumberField,
   type Readout,
   type SliderKey,
@@ -11,7 +12,8 @@ import { intersection, omit } from 'es-toolkit'
 import { conflict } from '../model/build'
 import { unitOf } from '../model/sliders'
 import type { SetupState } from '../model/types'
-import { factsOn, sheetOf, sheetsDiffer, slidersShown } from './sheets'
+import { differencesSeen } from '../setup/traits'
+import { readingsDiffer, slidersShown } from './sheets'
 
 type Printed = string | undefined
 
@@ -25,9 +27,14 @@ const systemsOf = (units: Printed[]): UnitSystem[] => UNIT_SYSTEMS.filter((syste
 
 /** Other figures may mean another car, and so may other values in other units. */
 const contradicts = (shot: Readout, owned: SetupState): boolean => {
-  const isInOtherUnit = (field: SliderKey) => conflict(shot.fields[field]?.unit, unitOf(owned.units, field))
-  const telling = shot.pageType === 'stats' ? factsOn('stats') : slidersShown(shot).filter(isInOtherUnit)
-  return sheetsDiffer(sheetOf(owned), shot, telling)
+  const isUnlike = (field: SliderKey) => {
+    const [seen, value, unit] = [shot.fields[field], owned.values[field], unitOf(owned.units, field)]
+    return seen && isTrusted(seen) && value !== undefined && conflict(seen.unit, unit)
+      && readingsDiffer(field, seen, { value, unit, confidence: 1 })
+  }
+  return shot.pageType === 'stats'
+    ? differencesSeen(shot, owned).some(({ isSure }) => isSure)
+    : slidersShown(shot).some(isUnlike)
 }
 
 /** Whether a shot that names no car is unlike the shots that are surely of it, or unlike the garage car. */
