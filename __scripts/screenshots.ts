@@ -25,12 +25,13 @@ const takeTour = async (page: Page): Promise<Buffer[]> => {
   }
 
   await tapEach('Get started', 'Capture', 'Try sample photos', 'Review')
-  await shootAt(/^10 pages read/)
+  await shootAt(/every value is clear/i)
   await tap(page, 'Save car')
   await tap(page, 'Handling', 'radio')
-  await shootAt('Road')
   await tapEach('Next', 'Next', 'Set in game')
   await shootAt('8 tabs left')
+  await tap(page, 'Sheet')
+  await shootAt('All set in game')
   await tapEach('Next', 'Live Dash', 'Start run')
   await page.getByText('Recording 15 s').waitFor()
   await tapEach('Stop run', 'Save to this car', 'Dyno Room')

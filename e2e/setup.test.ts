@@ -78,7 +78,6 @@ test('from one photo no row is hidden on any tab or on the sheet, whose text goe
   await openSetup(page, 'Handling')
   expect(await hiddenOnAnyTab(page)).toEqual([])
 
-  await page.setViewportSize(PHONE)
   await tap(page, 'Sheet')
   await page.getByTestId('gear-graph').waitFor()
   expect(await hiddenRows(page)).toEqual([])
@@ -88,7 +87,7 @@ test('from one photo no row is hidden on any tab or on the sheet, whose text goe
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/Silvia.*Handling.*TIRES +F +R/s)
 })
 
-test('ten gears and three diffs hide no row, and on a small phone Set in game shows the rest first', async () => {
+test('ten gears and three diffs hide no row either', async () => {
   const page = await addCar(TEN_SPEED_AWD, PAGE_TYPES)
   await openSetup(page, 'Handling')
   expect(await hiddenOnAnyTab(page)).toEqual([])
@@ -96,9 +95,15 @@ test('ten gears and three diffs hide no row, and on a small phone Set in game sh
   await tap(page, 'Sheet')
   await page.getByTestId('change-gear9').waitFor()
   expect(await hiddenRows(page)).toEqual([])
+})
 
-  await tap(page, 'Tabs')
-  await page.setViewportSize(WITHIN_INSETS)
+test('nor does a ten-speed drag car with no photo, and on a small phone Set in game shows the rest first', async () => {
+  const { page } = await install({ viewport: WITHIN_INSETS })
+  await tap(page, 'Get started')
+  await tap(page, 'Add a car by name')
+  await page.getByLabel('Car name', { exact: true }).fill('mustang rtr spec 5')
+  await tap(page, '2018 Ford Mustang RTR Spec 5', 'radio')
+  await tap(page, 'Save car')
   await openSetup(page, 'Quarter mile')
   expect(await hiddenOnAnyTab(page)).toEqual([])
 
@@ -107,7 +112,7 @@ test('ten gears and three diffs hide no row, and on a small phone Set in game sh
   const more = page.getByText('more below')
   await more.waitFor()
   let unseen = await hiddenRows(page)
-  expect(unseen).toContain('change-gear9')
+  expect(unseen).toContain('change-gear10')
   while (await more.isVisible()) {
     await page.evaluate(() => {
       window.scrolled = new Promise((resolve) => document.addEventListener('scrollend', () => resolve(true), true))

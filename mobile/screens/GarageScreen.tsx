@@ -72,7 +72,7 @@ const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
   }
 
   const cars = entries.map(({ car }) => car)
-  const found = entries.filter((listing) => matchesSearch(listing, distinctName(listing.car, cars), search))
+  const found = search === '' ? entries : entries.filter((listing) => matchesSearch(listing, search))
   const outgrowsScreen = entries.length * CARD_HEIGHT * fontScale > height - BARS_HEIGHT
 
   return (
@@ -82,6 +82,8 @@ const GarageScreen = ({ navigation }: ScreenPropsOf<'Garage'>) => {
       subheader={(outgrowsScreen || search !== '') && <SearchBox text={search} onChange={setSearch} />}
     >
       <CardList
+        // A search starts at the top, however far the whole list was scrolled.
+        key={search === '' ? 'all' : 'found'}
         data={found}
         keyExtractor={({ car }) => car.id}
         keyboardShouldPersistTaps="handled"

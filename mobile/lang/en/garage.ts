@@ -10,7 +10,7 @@ export const garage = {
   GARAGE_NO_MATCH: 'No such car',
   GARAGE_SEARCH_HELP: 'Try a name, a class, a drivetrain or a style.',
   GARAGE_WAITING: { one: '1 photo waiting', other: '%{count} photos waiting' },
-  CAR_NUMBERED: '%{name} (build %{number})',
+  CAR_NUMBERED: '%{name} (build\u00a0%{number})',
   CAR_FIGURES: '%{power} · %{weight} · %{drivetrain}',
   CAR_FRONT_WEIGHT: '%{percent}% front',
   CAR_OLD_FIGURES: 'Its PI, power and weight are from before the parts changed.',
