@@ -71,11 +71,11 @@ export const useDraft = (carId: string | undefined): Stored<OpenDraft> => {
     const open: OpenDraft = {
       ...draft,
       review,
-      forCar: (owned) => ({
-        ...open,
-        owned,
-        review: reviewCapture({ ...draft, ...pick(review, ['edits', 'choice']), owned: ownedCarOf(owned), unitSystem }),
-      }),
+      forCar: (owned) => {
+        const shots = draft.shots.map((shot) => ({ ...shot, carWas: shot.garageWas?.[owned.car.id] ?? null }))
+        const meant = { ...draft, ...pick(review, ['edits', 'choice']), shots }
+        return { ...open, owned, shots, review: reviewCapture({ ...meant, owned: ownedCarOf(owned), unitSystem }) }
+      },
       stamp: () => ({ turn: nextTurn(draft), carName: review.carName }),
       change: (changed: Partial<DraftInput>) => {
         setChanges((before) => ({ ...before, ...changed }))

@@ -1,5 +1,5 @@
 import type { Readout } from '@ctc/contract'
-import { hasText, nextTurn } from '@ctc/tuning'
+import { hasText, nextTurn, type SetupState, snapshotOf } from '@ctc/tuning'
 import { count, eq, sql } from 'drizzle-orm'
 import { type Database, read, write } from '@/database/connection'
 import { isWhole, requireWhole } from '@/database/jsonColumn'
@@ -48,6 +48,17 @@ export const fileReadout = async (db: Database, shot: Pick<StoredShot, 'id' | 'd
   await db.update(shots).set({ readout, readTurn, readAtMs: Date.now() }).where(eq(shots.id, shot.id))
 }
 
+/** A new car's shots may turn out to be of this one, so they are told how it was before it changes. */
+export const rememberCar = async (db: Database, carId: string, before: SetupState): Promise<void> => {
+  const unfiled = await db
+    .select({ id: shots.id, garageWas: shots.garageWas })
+    .from(shots)
+    .where(eq(shots.draftId, draftIdOf(undefined)))
+  for (const { id, garageWas } of unfiled.filter((shot) => !shot.garageWas?.[carId])) {
+    await db.update(shots).set({ garageWas: { ...garageWas, [carId]: snapshotOf(before) } }).where(eq(shots.id, id))
+  }
+}
+
 /** The capture in progress for a garage car, or with no id for a new car. It is blank if there is none. */
 export const loadDraft = (carId: string | undefined): Promise<Draft> => read(async (db) => {
   const id = draftIdOf(carId)
@@ -67,9 +78,8 @@ export const updateDraft = (carId: string | undefined, changed: Partial<DraftInp
     await db.update(drafts).set(changed).where(eq(drafts.id, draftIdOf(carId)))
   })
 
-/** Whether the player has typed anything into a capture. */
-export const holdsTyping = ({ edits, choice }: Pick<DraftInput, 'edits' | 'choice'>): boolean =>
-  Boolean(choice?.typedName) || Object.values(edits).some(hasText)
+/** A name alone does not count: it is a few letters in a search. */
+const holdsTyping = ({ edits }: Pick<DraftInput, 'edits'>): boolean => Object.values(edits).some(hasText)
 
 /** Whether a capture holds anything that the player would miss. */
 export const holdsWork = (draft: Draft): boolean => draft.shots.length > 0 || holdsTyping(draft)

@@ -20,6 +20,7 @@ import { type Database, read, write } from '@/database/connection'
 import { cars } from '@/database/tables/cars'
 import { PLAN_STEPS, plans, type PlanStep } from '@/database/tables/plans'
 import { newId } from '@/utils/newId'
+import * as DraftService from './DraftService'
 import * as DynoService from './DynoService'
 import * as PreferencesService from './PreferencesService'
 import * as PlanStoreService from './PlanStoreService'
@@ -84,6 +85,7 @@ export const dispatch = (carId: string, event: PlanEvent, alongside?: Alongside)
     const setup = event.type === 'proposed' ? requestedSetup(plan, before.context).state : currentSetup(plan)
     const outcome = { plan, version: findVersion(plan, setup) }
     await write(async (db) => {
+      await DraftService.rememberCar(db, carId, currentSetup(before.plan))
       await PlanStoreService.savePlan(db, carId, plan, before.plan.versions)
       await alongside?.(db, outcome)
     })

@@ -27,7 +27,7 @@ const closeDraft = async (db: Database, draftId: string, carId: string, { used, 
   await db.insert(shots).values(left.map((shot) => ({
     ...shot,
     draftId: DraftService.draftIdOf(carId),
-    carWas: omit(shot.carWas ?? carIs, retaken(shot)),
+    carWas: omit(shot.carWas ?? shot.garageWas?.[carId] ?? carIs, retaken(shot)),
   })))
 }
 

@@ -289,6 +289,14 @@ describe('from the Garage, shots of a model that is already owned', () => {
     expect([rowCount('cars'), rowCount('shots')]).toEqual([1, 0])
   })
 
+  test('cannot undo a tab that was set after they were taken', async () => {
+    const carId = await addCar({ candidate: M3 })
+    await review('stats', 'changed tires')
+    await act(() => PlanService.dispatch(carId, { type: 'tabSet', page: 'tires' }))
+    await press(`Update my ${CAR_NAME}`, 'radio')
+    await screen.findByText(/Tires photo is from before that page last changed/)
+  })
+
   test('get that car’s questions: six gears of its ten-speed leave it a ten-speed', async () => {
     const carId = await addCar({ candidate: M3 })
     await PlanService.dispatch(carId, { type: 'partTicked', part: 'tenSpeed' })

@@ -5,7 +5,7 @@ import PiBadge from '@/components/garage/PiBadge'
 import AppText from '@/components/ui/AppText'
 import { colors, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
-import { printedOf } from '@/utils/fieldText'
+import { choicesOf, printedOf } from '@/utils/fieldText'
 
 const SHOWN = [...NEEDED_FIGURES, 'game']
 
@@ -21,7 +21,7 @@ const CarFigures = ({ review: { others, readout: { fields: { piClass, piValue } 
       {rows.map((row) => (
         <View key={row.field} accessible style={styles.cell}>
           <AppText variant="caption">{fieldLabel(row.field, t)}</AppText>
-          <AppText variant="title">{printedOf(row)}</AppText>
+          <AppText variant={choicesOf(row.field) ? 'heading' : 'title'}>{printedOf(row)}</AppText>
         </View>
       ))}
       {piValue && isTrusted(piValue) && (

@@ -6,6 +6,7 @@ import { jsonColumn, spareJsonColumn } from '../jsonColumn'
 import { cars } from './cars'
 
 const stamp = z.object({ turn: z.number(), carName: z.object({ text: z.string() }).optional() })
+const snapshot = z.record(z.string(), z.string())
 
 /** A capture in progress. Each garage car can have one, and there is one more for a new car. */
 export const drafts = sqliteTable('drafts', {
@@ -36,7 +37,9 @@ export const shots = sqliteTable('shots', {
   /** Set while the original is decoded. Still set at a start, it tells that the app died of it. */
   isOpening: integer({ mode: 'boolean' }).notNull().default(false),
   readout: spareJsonColumn<Readout>(readoutSchema),
-  carWas: spareJsonColumn<CarSnapshot>(z.record(z.string(), z.string())),
+  carWas: spareJsonColumn<CarSnapshot>(snapshot),
+  /** For a shot that is filed under no car: by id, the garage cars whose plans have moved on since it was taken. */
+  garageWas: spareJsonColumn<Record<string, CarSnapshot>>(z.record(z.string(), snapshot)),
   takenTurn: integer().notNull(),
   readTurn: integer(),
   /** The times are only ever shown. The turns give the order. */

@@ -58,13 +58,12 @@ export const editsForCar = <Shot extends CapturedShot>(
   const isLeftOver = (stamp: EditStamp) => !stamp.carName && stamp.turn < shots[0].takenTurn && !isSameCar
   const isForOtherCar = (stamp: EditStamp) => !!stamp.carName && !!carName && namesDiffer(stamp.carName, carName)
   const isMeant = (stamp: EditStamp) => !isForOtherCar(stamp) && !isLeftOver(stamp)
-  const typed = [...Object.values(edits).filter(hasText), ...choice && chosenName.text ? [choice] : []]
   // A sure match that the player had not seen outranks their stab at the list, but not a name of their own.
   const isOutranked = carName?.listId && !choice?.carName?.listId && (chosenName.listId || isChosen || !chosenName.text)
   return {
     edits: pickBy(edits, (edit) => !!edit && isMeant(edit)),
     choice: choice && isMeant(choice) && !isOutranked ? choice : undefined,
-    problems: typed.some(isLeftOver) ? [{ kind: 'typedBefore', shot }] : [],
+    problems: Object.values(edits).filter(hasText).some(isLeftOver) ? [{ kind: 'typedBefore', shot }] : [],
   }
 }
 
