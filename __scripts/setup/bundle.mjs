@@ -9,7 +9,7 @@ const BUNDLE_DIR = fromRoot('backend/dist')
 const CLI_FILE = path.join(BUNDLE_DIR, 'cli.js')
 
 const writeBundle = async () => {
-  const { build } = await import('esbuild')
+  const { build, stop } = await import('esbuild')
   const { dependencies } = JSON.parse(fs.readFileSync(fromRoot('package.json'), 'utf8'))
   const { outputFiles: [bundle] } = await build({
     absWorkingDir: fromRoot('backend'),
@@ -23,6 +23,8 @@ const writeBundle = async () => {
     external: Object.keys(dependencies),
     write: false,
   })
+  // Its process would otherwise live as long as the server.
+  await stop()
 
   // Renamed into place, so that a command that starts meanwhile never loads half a file.
   fs.mkdirSync(BUNDLE_DIR, { recursive: true })
