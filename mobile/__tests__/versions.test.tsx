@@ -139,6 +139,18 @@ test('"In the game now" shows what is on the car, and nothing that is only plann
   expect(screen.queryByRole('button', { name: 'Put this version back' })).toBeNull()
 })
 
+test('a version from Apply is in the game once its change is set, whatever else is waiting', async () => {
+  const carId = await openPlan()
+  await PlanService.propose(carId, { source: 'lunchRun', build: {}, values: { finalDrive: 3.9 }, units: {} })
+  await press('Setup versions')
+  expect(await screen.findByRole('button', { name: 'Version 2' })).toHaveTextContent(/Not set yet.*Lunch Run/s)
+
+  await setTabs(carId, ['gearing'])
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Version 2' })).toHaveTextContent(/In the game now/))
+  await press('Version 2')
+  expect(await screen.findByTestId('setting-antirollFront')).toHaveTextContent(/50\.00$/)
+})
+
 test('a version shows the photos that it was read from, and no others', async () => {
   const carId = await addCar()
   const fields = { caster: { value: 6, confidence: 1 } }

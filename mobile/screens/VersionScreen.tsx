@@ -84,7 +84,7 @@ const VersionScreen = ({ route: { params: { carId, setupId } } }: ScreenPropsOf<
         </Panel>
       )}
       {isEmpty && <EmptyState icon="tune" title={t('VERSION_EMPTY')} message={t('VERSION_EMPTY_HELP')} />}
-      {TUNING_PAGES.map((page) => <VersionPage key={page} page={page} state={state} />)}
+      {TUNING_PAGES.map((page) => <VersionPage key={page} page={page} setup={setup} />)}
       {version !== undefined && <DeleteThing thing={{ kind: 'version', id }} />}
     </Screen>
   )

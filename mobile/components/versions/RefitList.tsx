@@ -3,6 +3,7 @@ import { hasOldFigures, type RefitItem, type SetupState, textKey } from '@ctc/tu
 import { compact } from 'es-toolkit'
 import AppText from '@/components/ui/AppText'
 import Panel from '@/components/ui/Panel'
+import { colors } from '@/config/theme.config'
 import { usePreferences } from '@/context/PreferencesContext'
 import { t } from '@/lang/i18n'
 import { figuresText } from '@/utils/carText'
@@ -23,12 +24,13 @@ const itemText = (item: RefitItem, { car: { drivetrain }, gearCount = 0, tires =
 /** What to do in the game's shop for a version. Its figures stand for the parts that the app cannot name. */
 const RefitList = ({ items, state, children }: RefitListProps) => {
   const { unitSystem } = usePreferences()
+  const lines = items.map((item) => itemText(item, state))
   const figures = compact([piText(state), figuresText(state.car, unitSystem)]).join(' · ')
 
   return (
     <Panel heading={t('REFIT_HEADING')} testID="refit">
       {children}
-      {items.map((item) => itemText(item, state)).map((text) => <AppText key={text} variant="label">{text}</AppText>)}
+      {lines.map((line) => <AppText key={line} variant="heading" color={colors.primary}>{line}</AppText>)}
       {!hasOldFigures(state) && <AppText>{t('REFIT_FIGURES', { figures })}</AppText>}
     </Panel>
   )

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { type SliderKey, slidersOn, type TuningPage } from '@ctc/contract'
-import { fieldLabel, settingOf, type SetupState, textKey } from '@ctc/tuning'
+import { fieldLabel, settingOf, type Snapshot, textKey } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
 import Inline from '@/components/ui/Inline'
 import Panel from '@/components/ui/Panel'
@@ -9,24 +9,26 @@ import { settingText } from '@/utils/settingText'
 
 interface VersionPageProps {
   page: TuningPage
-  state: SetupState
+  setup: Snapshot
 }
 
-/** Why a slider has no value to show, or how its value is known where no shot has shown it. */
-const remarkOn = ({ locked, unconfirmed, sources }: SetupState, field: SliderKey) => {
+/** Why a slider's value is missing or no fact, or that it was not read like the rest of a version from photos. */
+const remarkOn = ({ source, state: { locked, unconfirmed, sources } }: Snapshot, field: SliderKey) => {
   if (locked.includes(field)) {
     return t('VERSION_LOCKED')
   }
   if (unconfirmed[field]) {
     return t('VERSION_UNCONFIRMED')
   }
-  return sources[field] === 'set' ? t('VERSION_FROM_PLAN') : undefined
+  return source === 'photo' && sources[field] === 'set' ? t('VERSION_FROM_PLAN') : undefined
 }
 
 /** One tab of a version: only what is known of it. */
-const VersionPage = ({ page, state }: VersionPageProps) => {
+const VersionPage = ({ page, setup }: VersionPageProps) => {
+  const { state } = setup
+  const textOf = (field: SliderKey) => settingText(field, settingOf(state, field) ?? state.unconfirmed[field])
   const rows = slidersOn(page)
-    .map((field) => ({ field, setting: settingText(field, settingOf(state, field)), remark: remarkOn(state, field) }))
+    .map((field) => ({ field, setting: textOf(field), remark: remarkOn(setup, field) }))
     .filter(({ setting, remark }) => setting ?? remark)
 
   return (

@@ -22,7 +22,7 @@ const VersionSummary = ({ setup }: VersionSummaryProps) => {
     [
       name && versionName({ ...setup, name: null }, unitSystem),
       hasOldFigures(state) ? state.car.drivetrain : figuresText(state.car, unitSystem),
-      state.tires && t(textKey('COMPOUND', state.tires)),
+      state.tires && t('VERSION_TIRES', { tires: t(textKey('COMPOUND', state.tires)) }),
     ],
     [
       version && t('VERSION_NUMBER', { number: version }),

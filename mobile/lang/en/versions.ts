@@ -25,10 +25,11 @@ export const versions = {
   VERSION_GONE_HELP: 'The runs that were driven on it are still under Review.',
   VERSION_PHOTOS: 'Read from',
   VERSION_LOCKED: 'Locked',
-  VERSION_FROM_PLAN: 'from the plan',
+  VERSION_FROM_PLAN: 'marked as set',
   VERSION_UNCONFIRMED: 'Not confirmed',
   VERSION_UNCONFIRMED_HELP:
     'A slider is not confirmed if it may be locked, or had no exact number. Shoot its tab to record it.',
+  VERSION_TIRES: '%{tires} tires',
   VERSION_TIRES_UNKNOWN: 'Its tires were not recorded, and may not be the %{tires} that the car has now.',
   VERSION_EMPTY: 'No sliders in this version',
   VERSION_EMPTY_HELP: 'Only the car\'s figures were known. Tabs that you shoot or set go into a later version.',

@@ -100,6 +100,7 @@ describe('putting a version back', () => {
     expect(Object.fromEntries(numbers)).toEqual(road.state.values)
     expect([currentSetup(fitted).car, required(fitted)]).toEqual([road.state.car, []])
     expect(fitted.target).toMatchObject({ style: 'handling', bias: { stiffness: 2 } })
+    expect(after(fitted, RUN).versions.at(-1).style).toBe('handling')
     expect(numberInGame(after(fitted, ...SET_ALL))).toBe(2)
   })
 

@@ -43,9 +43,12 @@ export const findVersion = ({ versions }: Pick<PlanState, 'versions'>, setup: Se
     .filter(({ state }) => holdsAllOf(state, setup) && holdsAllOf(setup, state) && isSameBuild(state, setup))
     .pop()
 
-/** The latest version with all the settings that the car has now. Parts may have reset others since. */
-const versionBehind = (plan: PlanState): Version | undefined =>
-  plan.versions.filter(({ state }) => holdsAllOf(state, currentSetup(plan))).pop()
+/** The latest version with all the settings that the car has now, and if there is one, with its build too. */
+const versionBehind = (plan: PlanState): Version | undefined => {
+  const setup = currentSetup(plan)
+  const holders = plan.versions.filter(({ state }) => holdsAllOf(state, setup))
+  return findVersion(plan, setup) ?? holders.filter(({ state }) => isSameBuild(state, setup)).pop() ?? holders.pop()
+}
 
 /** The plan's style, with a source. */
 export const originOf = ({ target }: PlanState, source: Origin['source']): Origin =>
@@ -60,7 +63,7 @@ export const inGame = (plan: PlanState, context: TuneContext): Snapshot => {
   const state = currentSetup(plan)
   const origin = setSteps(plan.game).pop()?.origin
   if (!origin) {
-    const { style, stripM, bias, isPartial } = findVersion(plan, state) ?? versionBehind(plan) ?? UNTUNED
+    const { style, stripM, bias, isPartial } = versionBehind(plan) ?? UNTUNED
     return { source: 'parts', style, stripM, bias, isPartial, state }
   }
   const isAllSet = () => origin.style === plan.target.style && viewPlan(plan, context).tune.changes.length === 0
