@@ -31,4 +31,10 @@ test('the driver’s taste leans the tune, hides where a style has no use for it
   expect(chosenTaste()).toEqual(['Stiffness: Very soft'])
   await choose(/^Rally/)
   expect(chosenTaste()).toEqual(['Balance: Eager', 'Stiffness: Very soft'])
+
+  await choose(/^Top speed/)
+  await PlanService.dispatch(carId, { type: 'allSet' })
+  await choose(/^Handling/)
+  await press('Setup versions')
+  expect(await screen.findAllByText(/Top speed, Very soft/)).not.toEqual([])
 })

@@ -1,5 +1,5 @@
 import type { UnitSystem } from '@ctc/contract'
-import { hasOldFigures, type SetupState, type Snapshot } from '@ctc/tuning'
+import { biasKeysOf, biasText, hasOldFigures, type SetupState, type Snapshot } from '@ctc/tuning'
 import { compact } from 'es-toolkit'
 import { t } from '@/lang/i18n'
 import { styleText } from './styleText'
@@ -8,9 +8,14 @@ import { styleText } from './styleText'
 export const piText = (state: SetupState): string =>
   hasOldFigures(state) ? '' : compact([state.car.piClass, state.car.piValue]).join(' ')
 
+/** Its style, and any taste that is off the middle. */
+const tuningText = ({ style, stripM, bias }: Snapshot, unitSystem: UnitSystem): string => style
+  ? [
+      styleText({ style, stripM }, unitSystem),
+      ...biasKeysOf(style).flatMap((key) => (bias?.[key] ? biasText(key, bias[key], t) : [])),
+    ].join(', ')
+  : t('VERSION_UNTUNED')
+
 /** The player's name for a version, or else its style and PI. */
-export const versionName = (
-  { name, style, stripM, state }: Snapshot & { name?: string | null },
-  unitSystem: UnitSystem,
-): string =>
-  name ?? compact([style ? styleText({ style, stripM }, unitSystem) : t('VERSION_UNTUNED'), piText(state)]).join(' · ')
+export const versionName = (version: Snapshot & { name?: string | null }, unitSystem: UnitSystem): string =>
+  version.name ?? compact([tuningText(version, unitSystem), piText(version.state)]).join(' · ')

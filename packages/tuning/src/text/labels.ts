@@ -38,7 +38,7 @@ export const LABEL_TEXT = {
   BIAS_STIFFNESS_HIGHEST: 'Very stiff',
   BIAS_HEADING: 'Your taste',
   BIAS_BALANCE_LOW_END: 'Steady: holds its line',
-  BIAS_BALANCE_HIGH_END: 'Eager: turns in sooner',
+  BIAS_BALANCE_HIGH_END: 'Eager: turns sooner',
   BIAS_STIFFNESS_LOW_END: 'Soft: rides bumps',
   BIAS_STIFFNESS_HIGH_END: 'Stiff: reacts faster',
 
