@@ -77,18 +77,15 @@ const chooseGears = (input: GearingInput, aim: Aim, keys: SliderKey[], perRatioM
   if (!areKnown(current)) {
     return { gears: laid, used: spread.used }
   }
-  const endsWellToday = (last: number) =>
-    endsWell(aim, (perRatioMs ?? NaN) / (keptFinalDrive ?? values.finalDrive ?? NaN) / last)
-  // Gears that only just passed, and then got their final drive, must pass again on the next graph.
-  const tolerance = READING_ERROR * (endsWellToday(current[current.length - 1]) ? 2 : 1)
+  const looksSet = (last: number) => perRatioMs
+    ? endsWell(aim, perRatioMs / (keptFinalDrive ?? values.finalDrive ?? NaN) / last)
+    : keptFinalDrive !== undefined || mayBeSet(input, aim, last)
+  // Gears that only just passed, and then got their final drive, must pass again on the next reading.
+  const tolerance = READING_ERROR * (looksSet(current[current.length - 1]) ? 2 : 1)
   // A kept gear can sit anywhere, so the steps around it say nothing of which gears are in use.
   const used = keys.some((key) => kept.has(key)) ? undefined : aim.usedOf(current, tolerance)
-  const canEndWell = (last: number) => {
-    if (!perRatioMs) {
-      return keptFinalDrive !== undefined || mayBeSet(input, aim, last) || isRoomy(overall / last, 'guessedToday')
-    }
-    return endsWellToday(last) || (!keptFinalDrive && isRoomy(overall / last, 'known'))
-  }
+  const canEndWell = (last: number) =>
+    looksSet(last) || (!keptFinalDrive && isRoomy(overall / last, perRatioMs ? 'known' : 'guessedToday'))
   if (used && canEndWell(current[used - 1])) {
     return { gears: current, used }
   }
