@@ -146,6 +146,7 @@ describe('another car', () => {
 
     test('but not for its spring unit, which the game sets apart', () => {
       expect(told(review([inPounds, nameless('in')]))).toEqual([])
+      expect(told(review([inPounds, springs(119.4, 'kgf/mm', null)]))).toEqual([])
     })
   })
 

@@ -58,7 +58,7 @@ export const linesAbove = (screen: Screen, page: Page): Box[] =>
 const namingOf = (reading: Reading, clues?: Clues): Naming => {
   const text = YEAR_AND_MAKE.exec(reading.text)?.[0] ?? reading.text.replace(LEADING_BADGE, '')
   const box = locate(reading, YEAR_AND_MAKE) ?? reading.box
-  return { text, box, candidates: matchCar({ place: 'header', title: text, ...clues }) }
+  return { text, box, clarity: reading.confidence, candidates: matchCar({ place: 'header', title: text, ...clues }) }
 }
 
 /** The first line that has a year and is like a listed name. One will do if the year is misread or the car is new. */

@@ -24,6 +24,8 @@ export type Clues = Pick<Parameters<typeof matchCar>[0], 'game' | 'figures' | 'i
 export interface Naming {
   text: string
   box: Box
+  /** How well its letters were read, which is not how well they fit the lists. */
+  clarity: number
   candidates: Candidate[]
 }
 
@@ -39,6 +41,7 @@ export const isMatched = (naming?: Naming): boolean => isTrustedMatch(naming?.ca
 /** The same candidates, none of them trusted. */
 export const doubtNaming = (naming: Naming): Naming => ({
   ...naming,
+  clarity: Math.min(naming.clarity, DOUBTED_CONFIDENCE),
   candidates: naming.candidates.map((car) => ({ ...car, score: round(car.score * DOUBTED_CONFIDENCE, 2) })),
 })
 
@@ -75,9 +78,9 @@ export const withName = (screen: Screen, fields: Fields, naming?: Naming): Named
   if (!naming?.text) {
     return { fields, candidates: [] }
   }
-  const { text, box, candidates } = naming
+  const { text, box, clarity, candidates } = naming
   const match = isMatched(naming) ? candidates[0] : undefined
-  const name = toField(screen, { value: match?.label ?? text, probability: scoreOf(naming), box })
+  const name = toField(screen, { value: match?.label ?? text, probability: match?.score ?? clarity, box })
   const game = match && gameOfCar(match.carId, trustedValue(fields.piValue))
   return { fields: { name, ...game && { game: { ...name, value: game } }, ...fields }, candidates }
 }

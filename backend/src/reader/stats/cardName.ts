@@ -13,6 +13,7 @@ const LEGIBLE_SHARE = 0.4
 interface Lines {
   title: string
   subtitle: string
+  clarity: number
   hasClearDigits: boolean
 }
 
@@ -38,6 +39,7 @@ const readLines = async (screen: Screen, lines: NameLines, look: Look): Promise<
   return {
     title: title.map(({ text }) => text).join(' '),
     subtitle: faintText(subtitle),
+    clarity: Math.min(...[subtitle, ...title].map(({ confidence }) => confidence)),
     hasClearDigits: digits.every(({ probability }) => probability >= CLEAR_CHARACTER),
   }
 }
@@ -47,20 +49,21 @@ const readLines = async (screen: Screen, lines: NameLines, look: Look): Promise<
  * must agree.
  */
 export const readName = async (screen: Screen, lines: NameLines, clues: Clues): Promise<Naming> => {
-  const namingOf = (title: string, subtitle: string): Naming => ({
+  const namingOf = ({ title, clarity }: Lines, subtitle: string): Naming => ({
     text: `${subtitle.replace(/^\d{4}(?=\S)/, '$& ')} ${title}`.trim(),
     box: enclose([...lines.title, lines.subtitle]),
+    clarity,
     candidates: matchCar({ place: 'card', title, subtitle, ...clues }),
   })
   const plain = await readLines(screen, lines, 'plain')
-  const first = namingOf(plain.title, plain.subtitle)
+  const first = namingOf(plain, plain.subtitle)
   if (isMatched(first) && plain.hasClearDigits) {
     return first
   }
   const looks = [plain, await readLines(screen, lines, 'second')]
   const subtitles = looks.map(({ subtitle }) => subtitle).filter(Boolean)
   const [best, ...others] = looks
-    .flatMap(({ title }) => (subtitles.length ? subtitles : ['']).map((subtitle) => namingOf(title, subtitle)))
+    .flatMap((look) => (subtitles.length ? subtitles : ['']).map((subtitle) => namingOf(look, subtitle)))
     .sort((a, b) => scoreOf(b) - scoreOf(a))
   const isDisputed = others.some(
     (other) => isMatched(other) && other.candidates[0].carId !== best.candidates[0].carId,
