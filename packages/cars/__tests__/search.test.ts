@@ -18,6 +18,8 @@ test.each([
   ['spura rz', '1998 Toyota Supra RZ'],
   ['konigseg jes', '2020 Koenigsegg Jesko'],
   ['mevera', '2021 Rimac Nevera'],
+  ['evera', '2021 Rimac Nevera'],
+  ['envera', '2021 Rimac Nevera'],
   ['supra rz mk4', '1998 Toyota Supra RZ'],
   ['2020 nevera', '2021 Rimac Nevera'],
 ])('"%s" suggests the %s first', (text, label) => {

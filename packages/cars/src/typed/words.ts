@@ -53,11 +53,13 @@ export const asMisspelt = (word: string, names: string): WordPattern | undefined
   if (word.length < SHORTEST_MISSPELT) {
     return undefined
   }
-  // One slip leaves a trace of the first two letters, which spares comparing most words.
-  const [first, second] = word
-  const listed = uniq(names.match(new RegExp(`\\b(?:[${first}${second}]|[A-Z]${second})[A-Z]{2,}`, 'g')) ?? [])
+  const allowed = word.length / LETTERS_PER_SLIP
+  // Most words are spared the comparison: they begin otherwise, even given a slip, or are plainly too far off.
+  const [a, b, c] = word
+  const listed = uniq(names.match(new RegExp(`\\b(?:${a}|${b}${a}|[A-Z]?${b}${c}|[A-Z]${a}${b})[A-Z]+`, 'g')) ?? [])
+    .filter((each) => distance(word, each.slice(0, word.length)) <= allowed + 1)
   const slips = listed.map((each) => slipsFrom(word, each))
-  const fewest = Math.min(word.length / LETTERS_PER_SLIP, ...slips)
+  const fewest = Math.min(allowed, ...slips)
   const meant = listed.filter((_, index) => slips[index] <= fewest)
   return meant.length > 0 ? patternOf(meant) : undefined
 }
