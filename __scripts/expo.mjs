@@ -1,4 +1,4 @@
-// `npm run expo -- ARGUMENTS`: Expo's command line in the app's folder. A bare `npx expo` would report to Expo.
+// `npm run expo "--" ARGUMENTS`: Expo's command line in the app's folder. A bare `npx expo` would report to Expo.
 import { runExpo } from './setup/expo.mjs'
 import { ensureInstalled } from './setup/install.mjs'
 

@@ -10,7 +10,7 @@ const REMEDIES: Partial<Record<NodeJS.Platform, string>> = {
 }
 
 /** Why there is no reader, without the details that only its own computer should show. */
-export const NO_READER = 'Photos cannot be read, since the reader\'s text recognition did not load on its computer. '
+export const NO_READER = 'The reader\'s text recognition did not load on its computer. '
   + (REMEDIES[process.platform] ?? 'It needs Windows, macOS or Linux.')
 
 /** Loads the reader, or says what this computer lacks for it. */
