@@ -116,6 +116,13 @@ describe('putting a version back', () => {
     expect(after(plan, { type: 'loadUndone' })).toMatchObject({ game: BY_TICK.game, target: BY_TICK.target })
   })
 
+  test('brings no slider’s ends to a build on which that slider was never seen', () => {
+    const rebuilt = after(planOf(gameCar(), ['stats']), read(DIRT_CAR))
+    const [first, dirt] = rebuilt.versions
+    expect(currentSetup(after(rebuilt, loaded(first))).measured.sightings).toEqual({})
+    expect(currentSetup(after(rebuilt, loaded(first), loaded(dirt))).measured).toEqual(dirt.state.measured)
+  })
+
   test('and swapping between two adds no third', () => {
     const { versions } = after(BY_TICK, RUN)
     const [, road, dirt] = versions

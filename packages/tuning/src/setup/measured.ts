@@ -34,13 +34,17 @@ const restsOn = ({ group, key, value }: Omit<Measurement, 'on'>): Trait[] => {
   return [...PANEL_RESTS_ON[key as keyof PanelEvidence], ...unseen.flatMap(partOf)]
 }
 
+/** A build on which a slider was never seen may have any part behind it. */
+const holdsOn = ({ group, key, on }: Measurement, build: Build): boolean =>
+  isTrueOf(on, build) && (group === 'panel' || !on[key as SliderKey] || build[key as SliderKey] === true)
+
 /** The measurements after a change of build. Those that it retires are kept, and return with what they rest on. */
 export const carryMeasured = (measured: Measured, from: Build, to: Build): Measured => {
   const current = GROUPS
     .flatMap((group) => Object.entries<unknown>({ ...measured[group] }).map(([key, value]) => ({ group, key, value })))
     .filter(({ value }) => value !== undefined)
     .map((each) => ({ ...each, on: pick(from, restsOn(each)) }))
-  const [holding, retired] = partition([...measured.retired, ...current], ({ on }) => isTrueOf(on, to))
+  const [holding, retired] = partition([...measured.retired, ...current], (each) => holdsOn(each, to))
   const groupOf = (name: Measurement['group']) =>
     Object.fromEntries(holding.filter(({ group }) => group === name).map(({ key, value }) => [key, value]))
   const [pinned, sightings, panel] = GROUPS.map(groupOf)
