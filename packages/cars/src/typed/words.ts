@@ -15,6 +15,8 @@ const NICKNAMES: Partial<Record<string, string>> = {
 /** A shorter word with a wrong letter is another word. */
 const SHORTEST_MISSPELT = 4
 const LETTERS_PER_SLIP = 4
+/** A short word is one slip from the starts of dozens, and each costs a pass over the names. */
+const MOST_GUESSES = 4
 
 /** Finds a typed word in a name in capitals. */
 export interface WordPattern {
@@ -29,15 +31,13 @@ export const typedWords = (text: string): string[] =>
   uniq(plainText(text.slice(0, LONGEST_TEXT)).replace(/[^A-Z0-9\s]/g, '').match(/\S+/g) ?? [])
 
 /** Spaces and punctuation never count, so "rx7" finds RX-7, and a word also ends where letters meet digits. */
-const patternOf = (spellings: string[]): WordPattern => {
+export const asTyped = (typed: string): WordPattern => {
+  const spellings = [typed].concat(NICKNAMES[typed] ?? [])
   const kindOf = (character: string) => character >= 'A' ? 'A-Z' : '0-9'
   const starts = spellings.map((word) => `(?:^|[^${kindOf(word[0])}])${word.split('').join('\\W*')}`)
   const wholes = spellings.map((word, index) => `${starts[index]}(?![${kindOf(word.slice(-1))}])`)
   return { start: new RegExp(starts.join('|')), whole: new RegExp(wholes.join('|')) }
 }
-
-/** The pattern of a word that was typed as it was meant. */
-export const asTyped = (word: string): WordPattern => patternOf([word].concat(NICKNAMES[word] ?? []))
 
 const sortedLetters = (word: string) => word.split('').sort().join('')
 
@@ -61,5 +61,8 @@ export const asMisspelt = (word: string, names: string): WordPattern | undefined
   const slips = listed.map((each) => slipsFrom(word, each))
   const fewest = Math.min(allowed, ...slips)
   const meant = listed.filter((_, index) => slips[index] <= fewest)
-  return meant.length > 0 ? patternOf(meant) : undefined
+    .sort((one, other) => distance(word, one) - distance(word, other))
+    .slice(0, MOST_GUESSES)
+  const whole = new RegExp(`\\b(?:${meant.join('|')})(?![A-Z])`)
+  return meant.length > 0 ? { start: whole, whole } : undefined
 }
