@@ -1,5 +1,5 @@
 import { isTrusted, isTrustedMatch, type Readout } from '@ctc/contract'
-import { deburr } from 'es-toolkit'
+import { deburr, head } from 'es-toolkit'
 import type { CarName } from './types'
 
 /** A name that fits several listed cars equally well, such as a model without its year, scores above this for each. */
@@ -17,7 +17,7 @@ export const carNameOf = ({ candidates, fields: { name } }: Readout): CarName | 
     return { text: best.label, listId: best.carId }
   }
   const likely = isTrusted(name) ? [] : candidates.filter(({ score }) => score >= LIKELY_SCORE)
-  const text = name?.value ?? likely.at(0)?.label
+  const text = name?.value ?? head(likely)?.label
   return text ? { text, mayBe: likely.map(({ carId }) => carId) } : undefined
 }
 

@@ -75,8 +75,8 @@ const chooseCar = (
 /** The fault that the reader saw in a photo, until a retake or the player has made up for it. */
 const causeOf = (shot: ReadShot<CapturedShot>, toCheck: ReviewRow[]): Cause | undefined => toCheck
   .filter((row) => row.shot === shot && row.field !== 'game' && isUnanswered(row))
-  .flatMap(({ field }) => shot.readout.fields[field]?.cause ?? shot.readout.cause ?? [])
-  .at(0)
+  .map(({ field }) => shot.readout.fields[field]?.cause ?? shot.readout.cause)
+  .find(isNotNil)
 
 /** What is wrong with the shots that are used, for as long as it leaves something open. */
 const shortcomings = <Shot extends CapturedShot>(
