@@ -7,7 +7,7 @@ import { colors, space } from '@/config/theme.config'
 import { t } from '@/lang/i18n'
 import { choicesOf, printedOf } from '@/utils/fieldText'
 
-const SHOWN = [...NEEDED_FIGURES, 'game']
+const SHOWN = [...NEEDED_FIGURES, 'game', 'tires']
 
 interface CarFiguresProps {
   review: CaptureReview

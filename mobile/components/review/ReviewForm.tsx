@@ -55,6 +55,7 @@ const ReviewForm = ({ title, capture, garage, byName }: ReviewFormProps) => {
   // While the stats may still be on their way, the player is not asked to type them.
   const awaitsStats = waiting.length > 0 && used.every(({ readout }) => readout.pageType !== 'stats')
   const asked = toCheck.filter(({ page, state }) => !awaitsStats || page !== 'stats' || state !== 'blank')
+  const byHand = !owned && !awaitsStats && used.length === 0
   const figures = <CarFigures review={review} />
 
   return (
@@ -71,7 +72,7 @@ const ReviewForm = ({ title, capture, garage, byName }: ReviewFormProps) => {
         : (
             <>
               <ReviewNotices draft={draft} />
-              {asked.length > 0 && <CheckPanel rows={asked} byHand={!owned && used.length === 0} {...editor} />}
+              {asked.length > 0 && <CheckPanel rows={asked} byHand={byHand} {...editor} />}
               <PagesPanel review={review} startsWhole={!byName && draft.shots.length === 0} {...editor} />
             </>
           )}
