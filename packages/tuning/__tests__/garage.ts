@@ -52,7 +52,8 @@ export class Garage {
       {
         ...bare.figures,
         drivetrain: this.fact('drivetrain') ?? bare.figures.drivetrain,
-        piValue: 500 + parts.filter((part) => !PARTS[part].keepsPi).join('').length,
+        // Nothing could tell the app when an unticked part went on, unless it moves a figure.
+        piValue: 500 + parts.filter((part) => !PARTS[part].keepsPi || this.bought.includes(part)).join('').length,
       },
       {
         ...omit(bare, ['figures', 'settings']),
