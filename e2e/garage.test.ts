@@ -41,12 +41,15 @@ test('a whole tune is set tab by tab on a small phone, then the car is swiped aw
   await tap(page, 'Next')
   await page.getByText('Needed for this tune').waitFor()
   expect(await poorControls(page)).toEqual([])
+  await tap(page, 'Fitted all')
+  await page.getByRole('button', { name: 'Take the shots' }).waitFor()
   await tap(page, 'Next')
 
   const tabs = parseInt(await page.getByText(/tabs left$/).textContent())
   for (let left = tabs; left > 0; left--) {
     await page.getByText(new RegExp(`^${left} tabs? left$`)).waitFor()
     expect(await poorControls(page)).toEqual([])
+    await page.waitForTimeout(DOUBLE_TAP_MS)
     while (await page.getByText('more below').isVisible()) {
       await tap(page, 'Set in game')
     }
