@@ -124,6 +124,7 @@ test('putting a version back names the tabs where the player\'s own values stand
   await press(/^Front antiroll bar:/)
   await press('Release')
   await screen.findByTestId('change-antirollFront')
+  expect(screen.getByRole('tab', { name: 'Antiroll Bars' })).toBeSelected()
   expect(screen.queryByText(/^Your own values on/)).toBeNull()
 })
 
