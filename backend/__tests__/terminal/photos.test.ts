@@ -124,13 +124,20 @@ test('so is a page with no name in the other system of units', () => {
   expect([setup.values, warnings]).toEqual([{}, [expect.stringMatching(/tires.jpg names no car/)]])
 })
 
-test('a list of gears whose end is not seen is pointed out, until their number is typed', () => {
-  const gearList = { endSeen: false, graphLines: 8 }
-  const fields = { finalDrive: sure(3.5), gear1: sure(4) }
+test.each([{}, { graphLines: 8 }])('gears whose end is not seen stay until their number is typed (%j)', (graph) => {
+  const ratios = Object.fromEntries([4.2, 3.1, 2.4, 1.9, 1.6, 1.3].map((ratio, at) => [`gear${at + 1}`, sure(ratio)]))
+  const fields = { ...ratios, finalDrive: sure(3.5), topGearSpeed: { ...sure(140), unit: 'mph' as const } }
+  const gearList = { endSeen: false, ...graph }
   const photos = [photo('stats.jpg', {}), photo('gears.jpg', { pageType: 'gearing', fields, gearList })]
-  expect(carOf(photos)).toMatchObject({ setup: { gearCount: 8 }, doubtful: ['gearCount'] })
-  expect(carOf(photos).warnings).toContainEqual(expect.stringMatching(/list of gears ends, so the tune is for 8/))
-  expect(carOf(photos, { gears: 9 })).toMatchObject({ setup: { gearCount: 9 }, doubtful: [] })
+  const moved = (style, typed = {}) => generateTune(carOf(photos, typed).setup, { style, unitSystem: 'metric' })
+    .changes.filter(({ page, to }) => page === 'gearing' && to).map(({ field }) => field)
+
+  expect(carOf(photos).doubtful).toEqual(['gearCount'])
+  expect(carOf(photos).warnings).toContainEqual(expect.stringMatching(/where the list of gears ends/))
+  expect([moved('handling'), moved('dragQuarter'), moved('rally', { values: { gear1: 4 } })])
+    .toEqual(Array(3).fill(['finalDrive']))
+  expect(carOf(photos, { gears: 9 }).doubtful).toEqual([])
+  expect(moved('handling', { gears: 9 })).toContain('gear9')
 })
 
 test('a ratings panel is enough for a stock car, and says where the figures come from', () => {

@@ -81,10 +81,12 @@ export const gatherCar = (batch: PhotoBatch, typed: TypedCar): GatheredCar => {
     throw new UsageError([...photoWarnings(review), obstacle].join('\n'))
   }
 
+  // Nobody can be asked here, and a wrong count of gears would put them out of order, so that doubt stays.
+  const fields = { ...withBuildAccepted(readout).fields, ...pick(readout.fields, ['gearCount']) }
   const sureLabel = typed.figures.name ?? readout.listed?.label
   return {
     label: sureLabel ?? readout.fields.name?.value ?? 'Your car',
-    setup: setupFromTyped(typed, withBuildAccepted(readout)),
+    setup: setupFromTyped(typed, { ...readout, fields }),
     doubtful: open.filter(({ state }) => state === 'doubtful').map(({ field }) => field),
     warnings: [
       ...photoWarnings(review),

@@ -61,7 +61,7 @@ export const stockWarnings = (rows: ReviewRow[]): string[] => {
 export const fieldWarnings = (rows: ReviewRow[]): string[] => rows.flatMap((row) => {
   const { field, state } = row
   if (field === 'gearCount' && state !== 'entered') {
-    return `The photos do not show where the list of gears ends${row.text && `, so the tune is for ${row.text}`}. `
+    return 'The photos do not show where the list of gears ends. '
       + 'Photograph the end of the list, or give "gears" in a --car file.'
   }
   if (state === 'doubtful') {

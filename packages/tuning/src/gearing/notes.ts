@@ -1,6 +1,6 @@
 import { fromSi, type Unit } from '@ctc/contract'
 import { clampTo, EPSILON, isNear, roundTo } from '../model/numbers'
-import { isGearCountAssumed, USUAL_GEAR_COUNT } from '../model/sliders'
+import { isGearboxPartlySeen, isGearCountAssumed } from '../model/sliders'
 import type { Instruction, Note } from '../model/types'
 import { READING_ERROR, SLIDE_GEARS, slideSpeedMs } from './aim'
 import { torqueStepOf } from './drag'
@@ -58,8 +58,10 @@ export const gearingNotes = (input: GearingInput, plan: GearingPlan, unit: Unit)
   const { aim: { spread, allowedMs }, gears, setsGears, used, endMs } = plan
   const { limiterRpm = 0, peakPowerRpm = Infinity } = engine
   const notes: Note[] = []
-  if (setsGears && isGearCountAssumed(setup)) {
-    notes.push(note(gears.length === USUAL_GEAR_COUNT ? 'NOTE_GEARS_ASSUMED' : 'NOTE_GEARS_UNCOUNTED'))
+  if (isGearboxPartlySeen(setup)) {
+    notes.push(note('NOTE_GEARS_UNCOUNTED'))
+  } else if (setsGears && isGearCountAssumed(setup)) {
+    notes.push(note('NOTE_GEARS_ASSUMED'))
   }
   if (endMs === undefined && kept.has('finalDrive')) {
     notes.push({ ...note('NOTE_KEPT_FINAL_DRIVE'), pages: ['gearing'] })

@@ -2,7 +2,7 @@ import { type BySlider, GEAR_KEYS, type SliderKey } from '@ctc/contract'
 import { launchGripG } from '../formulas/tires'
 import { isNear } from '../model/numbers'
 import { snapRatio } from '../model/ratios'
-import { gearCountOf, isElectric } from '../model/sliders'
+import { gearCountOf, isElectric, isGearboxPartlySeen } from '../model/sliders'
 import type { SetupState } from '../model/types'
 import type { EngineFacts } from '../simulator/carModel'
 import { estimateModel, USUAL_SPEED_PER_RATIO_ERROR, USUAL_SPEED_PER_RATIO_MS } from '../simulator/usualEngine'
@@ -104,10 +104,10 @@ const chooseFinalDrive = ({ setup, kept }: GearingInput, aim: Aim, perFinalDrive
 
 /**
  * Whether the gears can be given numbers. A final drive that may not move, or an electric motor, leaves nothing to go
- * by but speed per ratio or, for spacing alone, today's top gear.
+ * by but speed per ratio or, for spacing alone, today's top gear. A gear that was not seen could end up out of order.
  */
 const canSpace = ({ setup, stripM, kept }: GearingInput, keys: SliderKey[], perRatioMs?: number): boolean => {
-  if ([...kept.values()].includes(undefined)) {
+  if ([...kept.values()].includes(undefined) || isGearboxPartlySeen(setup)) {
     return false
   }
   const topGear = keys[keys.length - 1]
@@ -133,7 +133,7 @@ export const planGearing = (input: GearingInput): GearingPlan => {
     return { aim, gears, setsGears: true, used, ...finalDrive }
   }
   const topRatio = current[keys[keys.length - 1]]
-  const perFinalDriveMs = perRatioMs && topRatio
+  const perFinalDriveMs = perRatioMs && topRatio && !isGearboxPartlySeen(setup)
     ? perRatioMs / topRatio
     : engine.speedPerFinalDriveMs ?? panel.speedPerFinalDriveMs
   return {

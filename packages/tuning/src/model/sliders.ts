@@ -42,6 +42,10 @@ export const gearCountOf = ({ gearCount, stock, sources }: SetupState): number =
 export const isGearCountAssumed = ({ gearCount, stock }: SetupState): boolean =>
   (gearCount ?? stock?.gears) === undefined && !stock?.electric
 
+/** Whether some gears' ratios are known, but not how many follow them. */
+export const isGearboxPartlySeen = ({ gearCount, values }: SetupState): boolean =>
+  gearCount === undefined && GEAR_KEYS.some((gear) => values[gear] !== undefined)
+
 /** Whether the car has an electric motor. A listed one with a whole gearbox has had an engine swap. */
 export const isElectric = (setup: SetupState): boolean =>
   gearCountOf(setup) < FEWEST_ENGINE_GEARS && setup.stock?.electric !== false

@@ -2,7 +2,7 @@ import { GEAR_KEYS } from '@ctc/contract'
 import { mapValues, omit } from 'es-toolkit'
 import type { TypedCar } from '../input/car'
 import { blankSetup, forgetSettings, hasOldFigures } from '../model/setup'
-import { FEWEST_ENGINE_GEARS, highestGear, slidersOf } from '../model/sliders'
+import { FEWEST_ENGINE_GEARS, gearCountOf, highestGear, isGearboxPartlySeen, slidersOf } from '../model/sliders'
 import type { CarReading, SetupState } from '../model/types'
 import { figuresOf, stockIn, withClass } from './figures'
 import { withPanel } from './panel'
@@ -45,8 +45,11 @@ export const confirmSetup = (reading: CarReading, previous?: SetupState): SetupS
 /** A few typed gears change some of those that the shots or the list know of. They are not the whole gearbox. */
 const typedGearCount = ({ gearCount, measures }: TypedCar, setup: SetupState): number | undefined => {
   const highest = highestGear(Object.keys(measures))
-  const known = setup.gearCount ?? (highest > 0 && highest < FEWEST_ENGINE_GEARS ? setup.stock?.gears : undefined)
-  return gearCount ?? (known ? Math.max(known, highest) : measures.gear1 && highest)
+  if (gearCount ?? (highest === 0 || isGearboxPartlySeen(setup))) {
+    return gearCount ?? setup.gearCount
+  }
+  const isWholeBox = !setup.gearCount && measures.gear1 && (highest >= FEWEST_ENGINE_GEARS || !setup.stock?.gears)
+  return isWholeBox ? highest : Math.max(gearCountOf(setup), highest)
 }
 
 /**

@@ -14,7 +14,7 @@ import {
 import { BALANCE_SLIDERS } from '../formulas/balanceModel'
 import { topSpeedOf } from '../gearing/topSpeed'
 import { isNear, mapRange } from '../model/numbers'
-import { isSeen, resolveUnits, topGearOf } from '../model/sliders'
+import { isGearboxPartlySeen, isSeen, resolveUnits, topGearOf } from '../model/sliders'
 import type { PanelEvidence, PanelReading, SetupState } from '../model/types'
 import { tracksOf } from '../ranges/track'
 
@@ -54,7 +54,7 @@ const speedsOf = (setup: SetupState, fields: Fields) => {
   return { panelMs, topGearMs: believed(topGearMs), axisMs: believed(axisMs) }
 }
 
-/** Speed per ratio needs top gear's ratio. Where the gears are hidden, speed per final drive does its work. */
+/** Speed per ratio needs top gear's ratio. Where that gear is hidden, speed per final drive does its work. */
 const gearingEvidence = (setup: SetupState, fields: Fields, panel: PanelEvidence, topGearMs?: number) => {
   const { values } = setup
   const topGear = topGearOf(setup)
@@ -62,11 +62,10 @@ const gearingEvidence = (setup: SetupState, fields: Fields, panel: PanelEvidence
     return {}
   }
   const [perFinalDrive, topRatio] = [topGearMs * values.finalDrive, values[topGear]]
-  if (topRatio !== undefined) {
-    return { speedPerRatioMs: steadier(panel.speedPerRatioMs, perFinalDrive * topRatio) }
+  if (isGearboxPartlySeen(setup) || !GEAR_KEYS.some((gear) => isSeen(setup, gear))) {
+    return { speedPerFinalDriveMs: steadier(panel.speedPerFinalDriveMs, perFinalDrive) }
   }
-  const areHidden = !GEAR_KEYS.some((gear) => isSeen(setup, gear))
-  return areHidden ? { speedPerFinalDriveMs: steadier(panel.speedPerFinalDriveMs, perFinalDrive) } : {}
+  return topRatio ? { speedPerRatioMs: steadier(panel.speedPerRatioMs, perFinalDrive * topRatio) } : {}
 }
 
 /**

@@ -14,7 +14,7 @@ export const ADVICE_TEXT = {
   NOTE_MOVE_TO_END_GEAR: 'Move the final drive until the line of gear %{gear} on the graph ends at %{speed}.',
   NOTE_STAY_ON_GRAPH: 'Stop sooner if that line gets nine tenths of the way across the graph.',
   NOTE_GEARS_ASSUMED: 'Six gears are assumed. If the car has more or fewer, shoot its Gearing tab.',
-  NOTE_GEARS_UNCOUNTED: 'If the car has more gears than these, shoot its Gearing tab.',
+  NOTE_GEARS_UNCOUNTED: 'The gears stay as they are until their number is known. Shoot the end of their list.',
   NOTE_GEAR_NO_ROOM: 'Gear %{gear} at %{from} leaves no room for the other gears, so it goes to %{to}.',
   NOTE_KEPT_FINAL_DRIVE: 'To gear the car around your final drive, shoot the Gearing tab with its graph.',
   NOTE_GEARING_FALLS_SHORT:
