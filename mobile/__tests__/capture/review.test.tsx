@@ -243,6 +243,7 @@ describe('the car', () => {
     screen.getByRole('button', { name: 'Number of gears: 1, stock. Edit' })
     await press(/^Weight: .* kg, stock/)
     await type('Weight', '1900')
+    await press('Game: Horizon 6', 'radio')
     const { car, state } = await save()
     expect(car).toMatchObject({ game: 'fh6', drivetrain: 'AWD', weightKg: 1900, piClass: expect.any(String) })
     expect([car.powerKw > 1000, state.gearCount, standIn.sent]).toEqual([true, 1, []])
@@ -255,15 +256,17 @@ describe('the car', () => {
     expect((await save()).state).toMatchObject({ car: { powerKw: 300 }, stock: { electric: true } })
   })
 
-  test('by name, it is of the game that the player has, and photos left from before are asked about', async () => {
-    await addCar({ figures: { game: 'fh5' } })
+  test('by name, its game is asked for, and so are photos left from before', async () => {
     await review('tires of a Supra')
     await openApp()
     await press('Add a car by name')
     await press('Discard')
     await type('Car name', 'gr86')
     await press('2022 Toyota GR86', 'radio')
-    expect((await save()).state).toMatchObject({ car: { game: 'fh5' } })
+    await press('Save car')
+    await within(screen.getByTestId('check-game')).findByRole('alert')
+    await press('Game: Horizon 5', 'radio')
+    expect((await save()).state).toMatchObject({ car: { game: 'fh5', piValue: expect.any(Number) } })
     expect(rowCount('photos')).toBe(0)
   })
 })
@@ -359,6 +362,15 @@ test('a failed Gearing photo asks how many gears there are, and then for each', 
   await press('Number of gears: 7', 'radio')
   await type('7th gear', '0.8')
   expect(screen.queryByLabelText('8th gear')).toBeNull()
+})
+
+test('what a refused tab leaves open is not among the car’s figures', async () => {
+  await openCapture()
+  await press('Tires: not shot', 'tab')
+  await shoot('a cat')
+  await press('Type it in')
+  await screen.findByRole('heading', { name: 'Its figures' })
+  screen.getByRole('heading', { name: '2 values to check' })
 })
 
 test('typed gears that rise, or come without their count, are refused by name', async () => {

@@ -10,7 +10,7 @@ import ReadRow from './ReadRow'
 
 interface CheckPanelProps extends Omit<FieldEditorProps, 'row'> {
   rows: FieldEditorProps['row'][]
-  byHand: boolean
+  byHand?: boolean
 }
 
 /** The fields that need the player: all that is missing, doubtful or taken from the car lists. */

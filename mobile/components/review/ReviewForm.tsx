@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit'
 import CarryOnPrompt from '@/components/capture/CarryOnPrompt'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
@@ -56,6 +57,8 @@ const ReviewForm = ({ title, capture, garage, byName }: ReviewFormProps) => {
   const awaitsStats = waiting.length > 0 && used.every(({ readout }) => readout.pageType !== 'stats')
   const asked = toCheck.filter(({ page, state }) => !awaitsStats || page !== 'stats' || state !== 'blank')
   const byHand = !owned && !awaitsStats && used.length === 0
+  // What an unread tab leaves open is no figure of the car's.
+  const [toType, toCompare] = partition(asked, ({ page, shot }) => byHand && (page === 'stats' || !shot))
   const figures = <CarFigures review={review} />
 
   return (
@@ -72,7 +75,8 @@ const ReviewForm = ({ title, capture, garage, byName }: ReviewFormProps) => {
         : (
             <>
               <ReviewNotices draft={draft} />
-              {asked.length > 0 && <CheckPanel rows={asked} byHand={byHand} {...editor} />}
+              {toType.length > 0 && <CheckPanel byHand rows={toType} {...editor} />}
+              {toCompare.length > 0 && <CheckPanel rows={toCompare} {...editor} />}
               <PagesPanel review={review} startsWhole={!byName && draft.shots.length === 0} {...editor} />
             </>
           )}

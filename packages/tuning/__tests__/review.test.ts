@@ -463,13 +463,24 @@ describe('edits', () => {
 })
 
 describe('a car that is picked by name', () => {
-  const IN_BOTH = { ...GR86, stock: { fh5: { ...STOCK, piValue: 648, gears: 6 }, fh6: { ...STOCK, electric: true } } }
+  const stock = { fh5: { ...STOCK, piValue: 648, gears: 6 }, fh6: { ...STOCK, electric: true } }
+  const IN_BOTH = { ...GR86, games: ['fh5', 'fh6'], stock }
   const picked = { choice: { typedName: 'gr', listed: IN_BOTH, game: 'fh6', turn: 1 } }
   const figuresOf = (result: Review) => result.toCheck.map(({ text, state }) => `${text} ${state}`)
 
   test('has its stock figures, game, PI and gearbox, marked as stock', () => {
-    expect(figuresOf(review([], picked)))
+    expect(figuresOf(review([], { choice: { ...picked.choice, listed: { ...GR86, stock } } })))
       .toEqual(['228 stock', '2811 stock', '53 stock', 'RWD stock', 'fh6 stock', '551 stock', '1 stock'])
+  })
+
+  test('is asked for its game if both sell it, and has no PI until then', () => {
+    expect([rowOf(review([], picked), 'game'), rowOf(review([], picked), 'piValue')])
+      .toMatchObject([{ state: 'blank', required: true }, { state: 'blank' }])
+  })
+
+  test('keeps its stock figures when a tab shows it at its stock PI', () => {
+    const tab = page('antiroll', { antirollFront: 20, antirollRear: 30, piValue: 551, piClass: 'B' })
+    expect(figuresOf(review([tab], picked))).toEqual(['228 stock', '2811 stock', '53 stock', 'RWD stock', '1 stock'])
   })
 
   test('takes corrections, and the other game’s PI with that game', () => {

@@ -59,7 +59,8 @@ export const editsForCar = <Shot extends CapturedShot>(
   const isForOtherCar = (stamp: EditStamp) => !!stamp.carName && !!carName && namesDiffer(stamp.carName, carName)
   const isMeant = (stamp: EditStamp) => !isForOtherCar(stamp) && !isLeftOver(stamp)
   // A sure match that the player had not seen outranks their stab at the list, but not a name of their own.
-  const isOutranked = carName?.listId && !choice?.carName?.listId && (chosenName.listId || isChosen || !chosenName.text)
+  const isOutranked = carName?.listId && !choice?.carName?.listId
+    && (chosenName.listId ? !isChosen : isChosen || !chosenName.text)
   return {
     edits: pickBy(edits, (edit) => !!edit && isMeant(edit)),
     choice: choice && isMeant(choice) && !isOutranked ? choice : undefined,

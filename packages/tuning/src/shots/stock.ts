@@ -15,15 +15,18 @@ export const stockOf = ({ listed, fields: { game, piValue, drivetrain } }: Merge
         .find((stock) => stock?.piValue === piValue?.value && stock?.drivetrain === drivetrain?.value)
     : undefined
 
-/** All that the lists know of a car that was picked by name, unless a tab's header shows it at another PI. */
+/**
+ * All that the lists know of a car that was picked by name, unless a tab's header shows it at another PI. Of a car that
+ * both games sell, they know neither the player's game nor, until that is told, the PI.
+ */
 const offerByName = ({ listed, fields, pages }: MergedReadout, choice: CarChoice, isPiTyped: boolean): Offer => {
-  const game = choice.game && (fields.game?.value ?? choice.game)
-  const stock = game && stockIn(listed, game)
+  const game = fields.game?.value ?? (listed?.games.length === 1 ? choice.game : undefined)
+  const stock = choice.game && stockIn(listed, game ?? choice.game)
   if (!stock || (fields.piValue && !isPiTyped && fields.piValue.value !== stock.piValue)) {
     return {}
   }
   const gearCount = pages.includes('gearing') ? undefined : stock.gears ?? (stock.electric ? 1 : undefined)
-  return { ...pick(stock, [...SPECS, 'drivetrain', 'piValue']), game, gearCount }
+  return { ...pick(stock, [...SPECS, 'drivetrain']), game, piValue: game && stock.piValue, gearCount }
 }
 
 /**
