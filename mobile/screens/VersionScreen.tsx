@@ -58,7 +58,13 @@ const VersionScreen = ({ route: { params: { carId, setupId } } }: ScreenPropsOf<
             usualName={versionName({ ...setup, name: null }, unitSystem)}
             save={(name) => VersionService.rename(carId, id, name)}
           />
-          {!isEmpty && <ShareTune car={car} style={setup.style} stripM={setup.stripM} setup={state} />}
+          {!isEmpty && (
+            <ShareTune
+              car={car}
+              options={setup.style ? { style: setup.style, stripM: setup.stripM ?? undefined, unitSystem } : undefined}
+              setup={state}
+            />
+          )}
         </>
       )}
       footer={standing !== 'inGame' && (

@@ -54,7 +54,7 @@ export const tune = async (photos: string[], flags: TuneFlags): Promise<void> =>
   if (flags.json || flags.sheet) {
     car.warnings.forEach((warning) => console.error(warning))
     console.log(flags.sheet
-      ? sharedText({ name: car.label, ...style, setup: car.setup, tune: result })
+      ? sharedText({ name: car.label, options, setup: car.setup, tune: result })
       : JSON.stringify(tuneJson(car, result), null, 2))
   } else {
     console.log(tuneText(car, options, result))

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { textKey } from '@ctc/tuning'
+import { textKey, tuneOptionsOf } from '@ctc/tuning'
 import ActionButton from '@/components/ui/ActionButton'
 import AppText from '@/components/ui/AppText'
 import TabStrip from '@/components/ui/TabStrip'
@@ -16,7 +16,7 @@ interface SetupBarProps extends CarPlan {
 
 /** The game's tabs or the sheet's name, and the switch between the two views. */
 const SetupBar = (props: SetupBarProps) => {
-  const { car, setup: { style, stripM }, view, tabs: { all, open, showsSheet, select, toggleSheet } } = props
+  const { car, plan, context, view, tabs: { all, open, showsSheet, select, toggleSheet } } = props
 
   return (
     <View style={styles.bar}>
@@ -35,7 +35,9 @@ const SetupBar = (props: SetupBarProps) => {
               />
             )}
       </View>
-      {showsSheet && <ShareTune {...view} car={car} style={style} stripM={stripM} color={colors.primaryText} />}
+      {showsSheet && (
+        <ShareTune {...view} car={car} options={tuneOptionsOf(plan, context)} color={colors.primaryText} />
+      )}
       <View style={styles.switch}>
         <ActionButton
           small

@@ -1,7 +1,10 @@
 import { isEqual, omit, uniqBy } from 'es-toolkit'
 import fc from 'fast-check'
-import { type Bias, BIAS_KEYS, BIAS_STEPS, biasKeysOf, parseCar, type Tune, TUNE_STYLES, type TuneStyle } from '../src'
-import { COUPE, follow, gameCar, type GameCar, LISTED, setupOf, trueMechBalance, tune } from './game'
+import {
+  type Bias, BIAS_KEYS, BIAS_STEPS, biasKeysOf, isBiasSpent, parseCar, type Tune, TUNE_STYLES, type TuneStyle,
+} from '../src'
+import { ALL_BUT_TIRES, COUPE, follow, gameCar, type GameCar, LISTED, setupOf, trueMechBalance, tune } from './game'
+import { after, changesOf, CONTEXT, planOf, read, set, view } from './planSteps'
 
 /** The softest front bar and the stiffest rear one that players' tunes have. */
 const BAR_LIMITS = {
@@ -78,6 +81,35 @@ test.each(TUNE_STYLES)('each step of a preference that %s uses moves its springs
     expect(new Set(rates).size).toBe(5)
   }
   expect(tune(setup, style, { bias: { balance: 0, stiffness: 0 } })).toEqual(tune(setup, style))
+})
+
+const lean = (balance: number) => ({ type: 'biasChosen', bias: { balance } }) as const
+
+describe.each([[1, 0.56], [-1, 0.54]])('a step of %d, on a set tune whose panel then reads %d,', (step, balance) => {
+  const car = gameCar({}, { rollBias: 1.2 })
+  const tuned = reading(follow(car, changesOf(planOf(car))), balance)
+  const reshot = after(planOf(car), { type: 'allSet' }, read(tuned))
+  const stepped = after(reshot, lean(step))
+
+  test('moves the car that way, and taking it back moves nothing', () => {
+    const { from, to } = changesOf(stepped).find(({ field }) => field === 'antirollRear')
+    expect([changesOf(reshot), Math.sign(to - from), changesOf(after(stepped, lean(0)))]).toEqual([[], step, []])
+  })
+
+  test.each(['antiroll', 'springs'])('holds once %s is set first, and after new shots', (page) => {
+    const halfway = after(stepped, set(page))
+    expect(view(halfway).tune.values).toEqual(view(stepped).tune.values)
+    expect(changesOf(after(halfway, read(follow(tuned, changesOf(stepped)))))).toEqual([])
+  })
+})
+
+test.each([
+  ['with room', { rollBias: 1.22 }, []],
+  ['at its limits', { rollBias: 0.8 }, [1, 2]],
+  ['that awaits its parts', { rollBias: 0.8, locked: ALL_BUT_TIRES }, []],
+])('a car %s knows which steps do no more', (_, more, spent) => {
+  const plans = BIAS_STEPS.map((step) => after(planOf(gameCar({}, more)), lean(step)))
+  expect(BIAS_STEPS.filter((_, at) => isBiasSpent(plans[at], view(plans[at]), CONTEXT, 'balance'))).toEqual(spent)
 })
 
 describe('a typed bias', () => {

@@ -72,7 +72,7 @@ const shortfallKey = (isHeld: boolean, weight: number): Note['key'] => {
 }
 
 /** The lean that meets the style's Mech. Balance, around any bar or spring that stays. */
-const balanceOf = (input: ChassisInput, roll: ReturnType<typeof rollOf>): Balance => {
+const balanceOf = (input: ChassisInput, roll: ReturnType<typeof rollOf>, isNewBalance: boolean): Balance => {
   const { setup, recipe, bias: { balance: bias = 0 } } = input
   const reading = setup.measured.panel.mechBalance
   const target = recipe.mechBalance?.target
@@ -92,9 +92,11 @@ const balanceOf = (input: ChassisInput, roll: ReturnType<typeof rollOf>): Balanc
   const held = bySlider((field) => (movable.includes(field) ? undefined : kept[field] ?? readWith[field]))
   const balanceAt = (lean: number, requested = {}) => model({ ...onSliders(leaning(lean)), ...held, ...requested })
   const weight = turningHelpOf(setup.car)
-  const leans = target ? leansFor({ balanceAt, target, bias, weight }) : [untrimmed]
+  const leans = target && movable.length > 0 ? leansFor({ balanceAt, target, bias, weight }) : [untrimmed]
   // Bars or springs that were set for one of these leans stay, so that a new reading does not move them again.
-  const [lean = leans[0]] = [BALANCE_SLIDERS, BARS, SPRINGS].flatMap((fields) => leans.filter(isSetAt(fields)))
+  const set = leans.find(isSetAt(BALANCE_SLIDERS))
+    ?? leans.find((each) => isSetAt(BARS)(each) || isSetAt(SPRINGS)(each))
+  const lean = isNewBalance ? leans[0] : set ?? leans[0]
   const expected = roundTo(balanceAt(lean, fixed), 2)
 
   const wanted = roundTo(target ? target + bias * BALANCE_PER_BIAS : expected, 2)
@@ -111,9 +113,9 @@ const balanceOf = (input: ChassisInput, roll: ReturnType<typeof rollOf>): Balanc
 }
 
 /** The bars, springs and dampers of a style, leaned to the driver's taste and to the game's Mech. Balance. */
-export const planSuspension = (input: ChassisInput, own: BySlider<FixedValue>) => {
+export const planSuspension = (input: ChassisInput, own: BySlider<FixedValue>, isNewBalance = false) => {
   const roll = rollOf(input, own)
-  const { lean, expected, notes } = balanceOf(input, roll)
+  const { lean, expected, notes } = balanceOf(input, roll, isNewBalance)
   const [leaned, usual] = [roll.leaning(lean), leaningOf({ ...input, bias: {} })(0)]
   const targets: BySlider<Target> = {
     ...rollTargets(input, leaned),

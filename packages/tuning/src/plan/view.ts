@@ -1,12 +1,15 @@
 import { SLIDER_KEYS, type SliderKey, slidersOn, TUNING_PAGES, type TuningPage } from '@ctc/contract'
-import { uniq } from 'es-toolkit'
+import { isEqual, uniq } from 'es-toolkit'
+import { BALANCE_SLIDERS } from '../formulas/balanceModel'
+import type { BiasKey } from '../model/bias'
 import type { Change, SetupState } from '../model/types'
+import { settingOf } from '../targets/fixedValues'
 import { generateTune } from '../tune/generate'
-import type { Tune } from '../tune/types'
+import type { Tune, TuneOptions } from '../tune/types'
 import { currentSetup, setSteps } from './game'
 import { refitItems } from './putBack'
 import { activeRequests, fixedSettings, isAt, sourcesOf } from './target'
-import type { PlanState, PlanTab, PlanTarget, PlanView, TuneContext } from './types'
+import type { PlanState, PlanTab, PlanTarget, PlanView, TuneContext, Version } from './types'
 
 /** The strip's length if the style is custom drag. */
 export const customStripOf = ({ style, customStripM }: PlanTarget): number | null =>
@@ -31,16 +34,34 @@ const tabOf = (plan: PlanState, requested: PlanTarget['requested'], page: Tuning
   return changes.length + own.length + pinned.length > 0 ? [{ page, status, changes, sources, own, pinned }] : []
 }
 
-const tuneOf = (plan: PlanState, { unitSystem, engine }: TuneContext, isPutBack: boolean): Tune => {
+/** The taste that the bars and springs in the game were set for, if a tune set them. */
+const biasInGame = (plan: PlanState) => {
   const setup = currentSetup(plan)
-  const { style, bias, refitTo } = plan.target
+  const step = setSteps(plan.game)
+    .filter(({ changes }) => BALANCE_SLIDERS.some((slider) => changes.some(({ field }) => field === slider)))
+    .pop()
+  const holdsThem = ({ state }: Version) =>
+    BALANCE_SLIDERS.every((field) => isAt(setup, field, settingOf(state, field), settingOf(setup, field)))
+  return (step?.origin ?? [...plan.versions].reverse().find(holdsThem))?.bias
+}
+
+/** What the plan asks of the formulas. */
+export const tuneOptionsOf = (plan: PlanState, { unitSystem, engine }: TuneContext): TuneOptions => {
+  const { style, bias } = plan.target
+  const setFor = currentSetup(plan).measured.panel.mechBalance && biasInGame(plan)
+  const isNewBalance = !!setFor && (setFor.balance ?? 0) !== (bias.balance ?? 0)
   const stripM = customStripOf(plan.target) ?? undefined
+  return { style, stripM, bias, isNewBalance, unitSystem, engine, own: fixedSettings(plan) }
+}
+
+const tuneOf = (plan: PlanState, context: TuneContext, isPutBack: boolean): Tune => {
+  const setup = currentSetup(plan)
   // A version has its own parts, whichever its style would ask for.
   const tuned: SetupState = isPutBack ? { ...setup, skipped: [...setup.skipped, 'rwdSwap'] } : setup
-  const tune = generateTune(tuned, { style, stripM, bias, unitSystem, engine, own: fixedSettings(plan) })
+  const tune = generateTune(tuned, tuneOptionsOf(plan, context))
   return {
     ...tune,
-    changes: refitTo ? [] : tune.changes,
+    changes: plan.target.refitTo ? [] : tune.changes,
     parts: tune.parts.filter(({ kind, state }) => !isPutBack || kind === 'upgrade' || state === 'installed'),
   }
 }
@@ -68,4 +89,11 @@ export const viewPlan = (plan: PlanState, context: TuneContext): PlanView => {
     requestSources: sources,
     notPutBack: TUNING_PAGES.filter((page) => slidersOn(page).some(isOverruled)),
   }
+}
+
+/** Whether a preference stands beyond the car's limits, so that one step nearer the middle gives the same tune. */
+export const isBiasSpent = (plan: PlanState, { setup, tune }: PlanView, context: TuneContext, key: BiasKey) => {
+  const step = plan.target.bias[key] ?? 0
+  const target = { ...plan.target, bias: { ...plan.target.bias, [key]: step - Math.sign(step) } }
+  return step !== 0 && isEqual(tune.values, generateTune(setup, tuneOptionsOf({ ...plan, target }, context)).values)
 }

@@ -15,7 +15,7 @@ const reachOf = (part: PartKey) => PARTS[part].unlocks?.length ?? 0
  * What another car needs to take these sliders' values, in the shop's order. Of parts that replace each other, a ticked
  * one comes first, then the one that opens most, then the style's.
  */
-export const sharedParts = (setup: SetupState, style: TuneStyle | null, sliders: SliderKey[], toFit: PartKey[]) => {
+export const sharedParts = (setup: SetupState, sliders: SliderKey[], toFit: PartKey[], style?: TuneStyle) => {
   const springs = installedSpringKind(setup)
   const opensSliders = (part: PartKey) => {
     const { unlocks = [], shownBy = [], springKind = springs } = PARTS[part]

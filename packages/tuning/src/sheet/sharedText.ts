@@ -1,38 +1,41 @@
-import { KG_PER_LB, KW_PER_HP, SLIDER_KEYS, type SliderKey, TUNING_PAGES } from '@ctc/contract'
-import { compact } from 'es-toolkit'
+import { type BySlider, KG_PER_LB, KW_PER_HP, SLIDER_KEYS, type SliderKey, TUNING_PAGES } from '@ctc/contract'
+import { compact, intersection } from 'es-toolkit'
 import { formatValue, noteText } from '../model/format'
 import { hasOldFigures } from '../model/setup'
 import type { PartKey } from '../model/shop'
-import type { SetupState } from '../model/types'
+import type { SetupState, TunedSetting } from '../model/types'
+import { PARTS } from '../parts/catalog'
 import { partsToFit } from '../parts/evidence'
-import type { TuneStyle } from '../styles/names'
+import { installPart } from '../setup/refit'
 import { settingOf } from '../targets/fixedValues'
 import { english, textKey, type Translate } from '../text/english'
-import type { Tune } from '../tune/types'
+import { generateTune } from '../tune/generate'
+import type { Tune, TuneOptions } from '../tune/types'
 import { sheetLines, shortKnobText } from './lines'
 import { sharedParts } from './sharedParts'
 
 /** Discord and forums print what is between two of these as it is, in columns. */
 const FENCE = '```'
 const NO_VALUE = '-'
+const UNCONFIRMED = '*'
 
 export interface SharedTune {
   name: string
-  /** Null for a setup that is no style's. */
-  style: TuneStyle | null
-  stripM?: number | null
+  /** Absent for a setup that is no style's. */
+  options?: TuneOptions
   setup: SetupState
   /** The tune for that setup. Without one, the setup's own values are shared. */
   tune?: Tune
 }
 
-type Settings = Tune['settings']
+type Settings = BySlider<TunedSetting & { isUnconfirmed?: boolean }>
 
 /** A typed name can neither end the fence, nor start a line, nor steer a terminal. */
 const plainName = (name: string): string =>
   name.replace(/[\s\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu, ' ').replaceAll('`', '\'').trim()
 
-const carLines = ({ name, style, stripM, setup }: SharedTune, lacksParts: boolean, t: Translate): string[] => {
+const carLines = ({ name, options, setup }: SharedTune, lacksParts: boolean, t: Translate): string[] => {
+  const { style, stripM } = options ?? {}
   const { car: { powerKw, weightKg, frontWeightPct, drivetrain, game, piClass, piValue }, tires } = setup
   const [hp, kw, lb, kg] = [powerKw / KW_PER_HP, powerKw, weightKg / KG_PER_LB, weightKg].map(Math.round)
   const layout = t('SHEET_LAYOUT', { drivetrain, percent: frontWeightPct })
@@ -52,8 +55,26 @@ const partName = (part: PartKey, tune: Tune | undefined, t: Translate): string =
   return t(textKey('PART', part === 'driftPower' && !params ? 'enginePower' : part), params)
 }
 
-const settingsOf = (setup: SetupState): Settings =>
-  Object.fromEntries(SLIDER_KEYS.map((field) => [field, settingOf(setup, field) ?? setup.unconfirmed[field]]))
+/** A setup keeps only the speed that its final drive was set for, so the words come from its style. */
+const instructionOf = ({ setup, options }: SharedTune, speedMs?: number) => {
+  const instruction = speedMs && options ? generateTune(setup, options).settings.finalDrive?.instruction : undefined
+  return instruction?.speedMs === speedMs ? instruction : undefined
+}
+
+const settingsOf = (shared: SharedTune): Settings => Object.fromEntries(SLIDER_KEYS.map((field) => {
+  const told = shared.setup.unconfirmed[field]
+  const unconfirmed = told && { ...told, instruction: instructionOf(shared, told.speedMs), isUnconfirmed: true }
+  return [field, settingOf(shared.setup, field) ?? unconfirmed]
+}))
+
+/** This car's padlocks are nothing to the other player, so the needed parts that hold sliders back count as fitted. */
+const withSlidersOpen = (shared: SharedTune): SharedTune => {
+  const { options, setup, tune } = shared
+  const fitted = partsToFit(tune?.parts ?? [])
+    .filter((part) => PARTS[part].drivetrain ?? intersection(PARTS[part].unlocks ?? [], setup.locked).length > 0)
+    .reduce(installPart, setup)
+  return options && fitted !== setup ? { ...shared, setup: fitted, tune: generateTune(fitted, options) } : shared
+}
 
 const cellText = (field: SliderKey, setting: Settings[SliderKey], t: Translate): string => {
   if (setting?.value !== undefined) {
@@ -67,11 +88,12 @@ const cellText = (field: SliderKey, setting: Settings[SliderKey], t: Translate):
 
 /** A block for each tab, with their columns in line. */
 const tabBlocks = (settings: Settings, sliders: SliderKey[], t: Translate): string[][] => {
+  const cell = (field: SliderKey) =>
+    cellText(field, settings[field], t) + (settings[field]?.isUnconfirmed ? UNCONFIRMED : '')
   const tabs = TUNING_PAGES.flatMap((page) => {
     const lines = sheetLines(page, sliders)
     const ends = lines.some(({ fields }) => fields.length > 1) ? [t('SHEET_F'), t('SHEET_R')] : []
-    const rows = lines.map(({ label, fields }) =>
-      [t(label), ...fields.map((field) => cellText(field, settings[field], t))])
+    const rows = lines.map(({ label, fields }) => [t(label), ...fields.map(cell)])
     const notes = lines.flatMap(({ fields }) => settings[fields[0]]?.instruction?.note ?? [])
     return rows.length > 0 ? [{ rows: [[t(textKey('PAGE', page)).toUpperCase(), ...ends], ...rows], notes }] : []
   })
@@ -84,16 +106,18 @@ const tabBlocks = (settings: Settings, sliders: SliderKey[], t: Translate): stri
 }
 
 /** A whole tune as text to paste, with every value and part, since it is for another player's car. */
-export const sharedText = (shared: SharedTune, t: Translate = english): string => {
-  const { style, setup, tune } = shared
-  const settings = tune?.settings ?? settingsOf(setup)
+export const sharedText = (given: SharedTune, t: Translate = english): string => {
+  const shared = withSlidersOpen(given)
+  const { options, setup, tune } = shared
+  const settings: Settings = tune?.settings ?? settingsOf(shared)
   const sliders = SLIDER_KEYS.filter((field) => settings[field])
   const toFit = tune ? partsToFit(tune.parts) : []
-  const parts = sharedParts(setup, style, sliders, toFit).map((part) => partName(part, tune, t))
+  const parts = sharedParts(setup, sliders, toFit, options?.style).map((part) => partName(part, tune, t))
   const blocks = [
     carLines(shared, toFit.length > 0, t),
     ...parts.length > 0 ? [[t('SHEET_PARTS').toUpperCase(), ...parts]] : [],
     ...tabBlocks(settings, sliders, t),
+    ...sliders.some((field) => settings[field]?.isUnconfirmed) ? [[`${UNCONFIRMED} ${t('SHEET_UNCONFIRMED')}`]] : [],
   ]
   return [FENCE, blocks.map((lines) => lines.join('\n')).join('\n\n'), FENCE].join('\n')
 }

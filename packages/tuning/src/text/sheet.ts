@@ -26,4 +26,5 @@ export const SHEET_TEXT = {
   SHEET_TIRES: 'Tire compound: %{compound}',
   SHEET_PARTS: 'Parts',
   SHEET_BY_GRAPH: 'by graph',
+  SHEET_UNCONFIRMED: 'As planned, but not confirmed on the car.',
 }

@@ -81,7 +81,7 @@ export const generateTune = (current: SetupState, options: TuneOptions): Tune =>
   const car: ChassisInput = { setup, recipe, bias, units, tracks: tracksOf(setup, units, recipe.springs.kind) }
 
   const chassis = dialTargets(car)
-  const suspension = planSuspension(car, own)
+  const suspension = planSuspension(car, own, options.isNewBalance)
   const topSpeed = topSpeedOf(setup, wingSettings(car, chassis, own))
   const gearingInput = {
     setup,

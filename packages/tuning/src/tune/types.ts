@@ -11,6 +11,8 @@ export interface TuneOptions {
   stripM?: number
   /** A style ignores a preference that it has no use for. */
   bias?: Bias
+  /** The car was set for another balance, so its bars and springs move however near the panel reads to the new aim. */
+  isNewBalance?: boolean
   /** For the pages that were not shot. */
   unitSystem: UnitSystem
   engine?: EngineFacts
