@@ -125,3 +125,24 @@ test('advice from the demo drive is marked on its own tab', async () => {
   await openTab('Tires')
   await waitFor(() => expect(screen.queryByText(/^From the demo drive/)).toBeNull())
 })
+
+test('a kept gear that has to move is not called the player\'s own', async () => {
+  const carId = await openPlan()
+  await PlanService.dispatch(carId, { type: 'kept', values: { gear2: { value: 2.5 }, gear6: { value: 0.5 } } })
+  await PlanService.dispatch(carId, { type: 'partTicked', part: 'tenSpeed' })
+  await goTo('Setup')
+  await openTab('Gearing')
+
+  expect(screen.getByTestId('change-gear2')).toHaveTextContent(/Yours.*2\.50/)
+  expect(screen.getByTestId('change-gear6')).toHaveTextContent(/^6th( gear)?0\.52$/)
+  await press(/^6th gear/)
+  await screen.findByText(/The nearest to your own value/)
+})
+
+test('a step of taste that can move nothing says so', async () => {
+  const carId = await openPlan()
+  await choose('Stiffness: Stiff')
+  expect(screen.queryByText(/goes no further/)).toBeNull()
+  await PlanService.dispatch(carId, { type: 'kept', values: { springFront: {}, springRear: {} } })
+  await screen.findByText('Stiff: this car goes no further')
+})

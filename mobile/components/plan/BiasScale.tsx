@@ -10,18 +10,21 @@ import { t } from '@/lang/i18n'
 interface BiasScaleProps {
   biasKey: BiasKey
   selected?: number
+  /** The selected step gives the same tune as the one before it. */
+  isSpent: boolean
   onSelect: (step: number) => unknown
 }
 
 /** One of the driver's preferences: five steps in a row, with a caption at each end as on the game's sliders. */
-const BiasScale = ({ biasKey, selected = 0, onSelect }: BiasScaleProps) => {
+const BiasScale = ({ biasKey, selected = 0, isSpent, onSelect }: BiasScaleProps) => {
   const name = textKey('BIAS', biasKey)
+  const chosen = biasText(biasKey, selected, t)
 
   return (
     <View style={styles.scale}>
-      <Inline spread>
+      <Inline spread wrap>
         <AppText>{t(name)}</AppText>
-        <AppText variant="label" color={colors.primaryText}>{biasText(biasKey, selected, t)}</AppText>
+        <AppText variant="label" color={colors.primaryText}>{isSpent ? t('BIAS_SPENT', { chosen }) : chosen}</AppText>
       </Inline>
       <View role="radiogroup" aria-label={t(name)} style={styles.steps}>
         {BIAS_STEPS.map((step) => (

@@ -35,7 +35,7 @@ const ChangeList = ({ plan, view: { setup, tune }, context, tab, onOpen }: Chang
 
   const frameOf = (field: SliderKey) => ({
     label: isSplit && gears.includes(field) ? SLIDERS[field].row : fieldLabel(field, t),
-    isOwn: tab.own.includes(field),
+    isOwn: tab.own.includes(field) && changeOf(field)?.reason !== 'REASON_OWN_MOVED',
     onPress: () => onOpen(field),
   })
 

@@ -35,6 +35,15 @@ const PartsStep = ({ car, view: { setup, tune: { parts, notes } }, actions: { re
 
   return (
     <>
+      <Panel heading={t('PARTS_TIRES')}>
+        <AppText variant="caption">{t('PARTS_TIRES_HELP')}</AppText>
+        <Chips
+          subject={t('PARTS_TIRES')}
+          options={TIRES.map((tires) => ({ value: tires, label: t(textKey('COMPOUND', tires)) }))}
+          selected={setup.tires ?? ''}
+          onSelect={(tires) => void replan({ type: 'tiresChosen', tires: tires as Tires })}
+        />
+      </Panel>
       {lists.required
         ? (
             <Panel heading={t('PARTS_REQUIRED')} testID="parts-required">
@@ -45,15 +54,6 @@ const PartsStep = ({ car, view: { setup, tune: { parts, notes } }, actions: { re
         : <Notice tone="success" message={t('PARTS_NONE_REQUIRED')} />}
       {/* The footer has the note that asks for shots. */}
       <PlanNotes carId={car.id} notes={notes.filter(({ topic, pages }) => topic === 'parts' && !pages)} />
-      <Panel heading={t('PARTS_TIRES')}>
-        <AppText variant="caption">{t(setup.tires ? 'PARTS_TIRES_HELP' : 'PARTS_TIRES_UNKNOWN')}</AppText>
-        <Chips
-          subject={t('PARTS_TIRES')}
-          options={TIRES.map((tires) => ({ value: tires, label: t(textKey('COMPOUND', tires)) }))}
-          selected={setup.tires ?? ''}
-          onSelect={(tires) => void replan({ type: 'tiresChosen', tires: tires as Tires })}
-        />
-      </Panel>
       {UPGRADE_LISTS.map((name) => lists[name] && (
         <Panel key={name} heading={t(textKey('PARTS', name))} testID={`parts-${name}`}>
           <PartList parts={lists[name]} replan={replan} />

@@ -68,7 +68,7 @@ const SliderPrompt = ({ field, car, plan, view, context: { unitSystem }, actions
     ? (
         <Prompt
           title={fieldLabel(field, t)}
-          message={t(plan.own[field].reason ?? 'REASON_OWN')}
+          message={t(change?.reason === 'REASON_OWN_MOVED' ? change.reason : plan.own[field].reason ?? 'REASON_OWN')}
           confirmLabel={t('SLIDER_RELEASE')}
           cancelLabel={t('KEEP_CLOSE')}
           onConfirm={() => answer({ type: 'released', fields: [field] })}

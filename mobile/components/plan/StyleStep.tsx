@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { biasKeysOf, hasOldFigures, textKey, type TuneStyle } from '@ctc/tuning'
+import { biasKeysOf, hasOldFigures, isBiasSpent, textKey, type TuneStyle } from '@ctc/tuning'
 import PiBadge from '@/components/garage/PiBadge'
 import RenameCar from '@/components/garage/RenameCar'
 import ActionButton from '@/components/ui/ActionButton'
@@ -26,24 +26,18 @@ interface StyleStepProps extends CarPlan {
   actions: PlanActions
 }
 
-const StyleStep = ({
-  car,
-  plan: { target },
-  view: { setup, requestSources },
-  context: { unitSystem },
-  actions,
-}: StyleStepProps) => (
+const StyleStep = ({ car, plan, view, context, actions }: StyleStepProps) => (
   <>
     <Inline>
       <PiBadge car={car} />
       <AppText variant="caption" style={styles.figures}>
-        {`${figuresText(car, unitSystem)} · ${t('CAR_FRONT_WEIGHT', { percent: car.frontWeightPct })}`}
+        {`${figuresText(car, context.unitSystem)} · ${t('CAR_FRONT_WEIGHT', { percent: car.frontWeightPct })}`}
       </AppText>
       <RenameCar car={car} />
     </Inline>
-    {hasOldFigures(setup) && <AppText variant="caption">{t('CAR_OLD_FIGURES')}</AppText>}
-    {requestSources.length > 0 && (
-      <Notice message={requestSources.map((source) => t(textKey('REQUESTED', source))).join(' ')}>
+    {hasOldFigures(view.setup) && <AppText variant="caption">{t('CAR_OLD_FIGURES')}</AppText>}
+    {view.requestSources.length > 0 && (
+      <Notice message={view.requestSources.map((source) => t(textKey('REQUESTED', source))).join(' ')}>
         <ActionButton
           small
           kind="outline"
@@ -58,20 +52,21 @@ const StyleStep = ({
           <ChoiceRow
             key={style}
             label={t(textKey('STYLE', style))}
-            detail={styleHint(style, unitSystem)}
-            checked={style === target.style}
-            onPress={() => style !== target.style && actions.replan({ type: 'styleChosen', style })}
+            detail={styleHint(style, context.unitSystem)}
+            checked={style === plan.target.style}
+            onPress={() => style !== plan.target.style && actions.replan({ type: 'styleChosen', style })}
           />
         ))}
       </Panel>
     ))}
-    {biasKeysOf(target.style).length > 0 && (
+    {biasKeysOf(plan.target.style).length > 0 && (
       <Panel heading={t('BIAS_HEADING')}>
-        {biasKeysOf(target.style).map((key) => (
+        {biasKeysOf(plan.target.style).map((key) => (
           <BiasScale
             key={key}
             biasKey={key}
-            selected={target.bias[key]}
+            selected={plan.target.bias[key]}
+            isSpent={isBiasSpent(plan, view, context, key)}
             onSelect={(step) => actions.replan({ type: 'biasChosen', bias: { [key]: step } })}
           />
         ))}

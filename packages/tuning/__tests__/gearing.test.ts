@@ -338,6 +338,8 @@ describe('the player’s own gearing', () => {
       const gears = gearRatios(result.values)
       expect([gears.length, gears]).toEqual([10, uniq(gears).sort((a, b) => b - a)])
       expect(/.*no room.*/.exec(notesOf(result))?.[0]).toBe(note)
+      const calledOwn = result.changes.filter(({ reason }) => reason === 'REASON_OWN')
+      expect(calledOwn.filter(({ field, to }) => to !== kept[field])).toEqual([])
     }
   })
 

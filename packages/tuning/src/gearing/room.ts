@@ -13,7 +13,7 @@ export const withRoomForGears = (fixed: BySlider<FixedValue>, setup: SetupState)
   fitGears(keys.map((key) => ratios[key] ?? 0)).forEach((value, gear) => {
     const [key, ratio] = [keys[gear], ratios[keys[gear]]]
     if (ratio !== undefined && value !== snapRatio(key, ratio) && !setup.locked.includes(key)) {
-      own[key] = { ...fixed[key], value }
+      own[key] = { value, reason: fixed[key]?.reason ?? 'REASON_OWN_MOVED' }
       const params = { gear: gear + 1, from: ratio.toFixed(2), to: value.toFixed(2) }
       notes.push({ key: 'NOTE_GEAR_NO_ROOM', topic: 'gearing', params })
     }

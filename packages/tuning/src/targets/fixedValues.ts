@@ -34,7 +34,7 @@ export const keptValue = (setup: SetupState, field: SliderKey): FixedValue => se
  * meant to change how the car drives, so making up for it would cancel it.
  */
 export const isWorkedAround = (fixed?: FixedValue): boolean =>
-  fixed !== undefined && (fixed.reason === undefined || fixed.reason === 'REASON_PUT_BACK')
+  fixed !== undefined && [undefined, 'REASON_OWN_MOVED', 'REASON_PUT_BACK'].includes(fixed.reason)
 
 /** Values as settings that carry their units. */
 export const withUnits = (values: BySlider<number>, units: Units): BySlider<FixedValue> =>

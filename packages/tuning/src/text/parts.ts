@@ -93,10 +93,11 @@ export const PART_TEXT = {
   BENEFIT_WIDER_REARS: 'Wider rears add traction for little PI.',
   PART_TRACK_WIDTH: 'Track Width',
   BENEFIT_TRACK_WIDTH: 'A wider track rolls less, for almost no PI.',
+  INSTEAD_TRACK_WIDTH: 'Not every car is offered it.',
 
   PART_FRONT_AERO: 'Race Front Bumper',
   BENEFIT_FRONT_AERO: 'Front downforce, for turn-in at speed.',
-  INSTEAD_FRONT_AERO: ANY_ADJUSTABLE,
+  INSTEAD_FRONT_AERO: `${ANY_ADJUSTABLE} With a body kit there may be none.`,
   PART_REAR_AERO: 'Race Rear Wing',
   BENEFIT_REAR_AERO: 'Rear downforce, for a planted car in fast corners.',
   INSTEAD_REAR_AERO: ANY_ADJUSTABLE,

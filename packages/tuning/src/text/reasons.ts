@@ -81,6 +81,7 @@ export const REASON_TEXT = {
 
   REASON_FH5_BRAKE_BALANCE: 'Players report that Forza Horizon 5 labels brake balance backward, so it is left alone.',
   REASON_OWN: 'Your own value. It stays until you release it.',
+  REASON_OWN_MOVED: 'The nearest to your own value that leaves room for the other gears.',
   REASON_PUT_BACK: 'As it was in the version that you are putting back.',
   REASON_DRIVEN: 'From a run’s verdict or your Lunch Run.',
   REASON_DEMO: 'From the demo drive, not from your own car.',
