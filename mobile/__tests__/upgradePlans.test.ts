@@ -107,6 +107,15 @@ describe('format 2', () => {
     expect((await FeelService.list(car.id)).slice(0, 2).map(({ kind }) => kind)).toEqual(['waiting', 'cancels'])
   })
 
+  test('gives a car that was moved to FH5 its class there', async () => {
+    const { car, setup, plan } = await upgradedM3(`
+      UPDATE cars SET game = 'fh5';
+      UPDATE setups SET state = json_set(state, '$.car.game', 'fh5');
+      UPDATE plans SET game = json_set(game, '$.base.car.game', 'fh5')`)
+    expect([car, setup.state.car, plan.versions[0].state.car])
+      .toMatchObject(Array(3).fill({ piClass: 'B', piValue: 684 }))
+  })
+
   test('keeps a deleted version deleted, and a forgotten slider unknown', async () => {
     const { plan, damaged, setup } = await upgradedM3(`
       UPDATE setups SET state = 'deleted' WHERE version = 1;

@@ -1,6 +1,8 @@
+import { unpackSamples } from '@ctc/telemetry'
 import { fireEvent, screen } from '@testing-library/react-native'
 import { read } from '@/database/connection'
 import { challenges } from '@/database/tables/challenges'
+import { sampleChunks } from '@/database/tables/runs'
 import * as ChallengeService from '@/services/ChallengeService'
 import * as DynoRoomService from '@/services/DynoRoomService'
 import * as RunService from '@/services/RunService'
@@ -59,6 +61,17 @@ test('a run that format 2 left unfinished is summed up from its two seconds of s
   await upgrade()
 
   expect((await RunService.load(runId)).summary).toMatchObject({ durationMs: 1983, topGear: 1, maxDriftDeg: 0 })
+})
+
+test('format 2\'s samples keep each wheel\'s figures, and have no boost', async () => {
+  restoreDump(2)
+  const stored = Buffer.from(firstColumn('SELECT samples FROM sampleChunks').at(-1), 'base64')
+  const lastWheels = new Float32Array(new Uint8Array(stored).buffer).slice(-16)
+  await upgrade()
+
+  const last = unpackSamples((await read((db) => db.select().from(sampleChunks))).at(-1).samples).at(-1)
+  expect([last.slipRatio, last.slipAngle, last.wheelRadS, last.travel, last.boostPsi].flat())
+    .toEqual([...lastWheels, 0])
 })
 
 describe('format 1', () => {

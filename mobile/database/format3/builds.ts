@@ -1,11 +1,16 @@
-import { attempt, mapValues, omit, omitBy, pick, pickBy } from 'es-toolkit'
+import { attempt, findKey, mapValues, omit, omitBy, pick, pickBy } from 'es-toolkit'
 import type { DataStep } from '../format'
 
 type Table<Value = unknown> = Record<string, Value>
 
+interface Rated {
+  game: 'fh5' | 'fh6'
+  piValue?: number | null
+}
+
 /** Format 2 named a build by a counter and its ticks, and called its measurements the `build`. */
 interface OldState {
-  car: { powerKw: number, weightKg: number, drivetrain: string }
+  car: Rated & { powerKw: number, weightKg: number, drivetrain: string }
   values: Table
   knobs: Table
   unconfirmed: Table
@@ -53,10 +58,20 @@ interface OldSetup extends OnBuild {
 /** Format 2 did not record the build that old figures were read on. No car is this one, so they stay old. */
 const UNKNOWN_BUILD = { weightKg: 0 }
 
+const CLASS_CAPS = {
+  fh5: { D: 500, C: 600, B: 700, A: 800, S1: 900, S2: 998, X: 999 },
+  fh6: { D: 400, C: 500, B: 600, A: 700, S1: 800, S2: 900, R: 998, X: 999 },
+}
+
+/** Format 2 kept a car's class through a change of game. */
+const classOf = ({ game, piValue }: Rated) =>
+  piValue ? { piClass: findKey(CLASS_CAPS[game], (cap) => piValue <= cap) } : {}
+
 const parse = <Value>(text: string) => JSON.parse(text) as Value
 
 const convertState = (old: OldState) => ({
   ...omit(old, ['reshoot', 'revision', 'build']),
+  car: { ...old.car, ...classOf(old.car) },
   ...old.reshoot.includes('stats') && { weighedAs: UNKNOWN_BUILD },
   displaced: mapValues(old.displaced, ({ locked, ...kinds }) =>
     ({ ...kinds, ...Object.fromEntries(locked.map((field) => [field, false])) })),
@@ -107,7 +122,8 @@ export const upgradeBuilds: DataStep = async (old) => {
   }
 
   return {
-    cars: ({ id }: { id: string }) => ({ workedAt: worked.find(({ carId }) => carId === id)?.at }),
+    cars: (car: Rated & { id: string }) =>
+      ({ ...classOf(car), workedAt: worked.find(({ carId }) => carId === car.id)?.at }),
     setups: ({ version, source, state }: OldSetup) => state === 'deleted'
       ? { isDeleted: true }
       : { state: convertState(parse(state)), ...version === 1 && source === 'photo' && { style: null } },

@@ -1,11 +1,10 @@
 import type { StoredFormat } from '../format'
 import { upgradeBuilds } from './builds'
 import { upgradeCaptures } from './captures'
-import { addBoost } from './samples'
 import schema from './schema.json'
 
 export const FORMAT_3: StoredFormat = {
   number: 3,
   ...schema,
-  steps: [upgradeBuilds, upgradeCaptures, addBoost],
+  steps: [upgradeBuilds, upgradeCaptures],
 }

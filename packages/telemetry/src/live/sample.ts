@@ -86,18 +86,20 @@ export const createAirWatch = (drivetrain: Drivetrain): (motion: Motion) => bool
   }
 }
 
-/** The stored order of a sample's numbers. */
+/** The stored order of a sample's numbers. Boost follows them, in chunks that are wide enough. */
 const SCALARS = [
   'tMs', 'stint', 'speedMs', 'rpm', 'gear', 'throttle', 'brake', 'clutch', 'handbrake', 'powerKw', 'torqueNm',
-  'accelMs2', 'lateralMs2', 'pitchRad', 'driftDeg', 'mapXM', 'mapZM', 'lastLapS', 'boostPsi',
+  'accelMs2', 'lateralMs2', 'pitchRad', 'driftDeg', 'mapXM', 'mapZM', 'lastLapS',
 ] as const
 const PER_WHEEL = ['slipRatio', 'slipAngle', 'wheelRadS', 'travel'] as const
-const FLOATS_PER_SAMPLE = SCALARS.length + PER_WHEEL.length * 4
+const BOOST_AT = SCALARS.length + PER_WHEEL.length * 4
 
-/** A chunk of samples as 32-bit floats, for storage. */
+/** A chunk of samples as 32-bit floats, for storage. It opens with a sample's width, negated so that it is no time. */
 export const packSamples = (samples: Sample[]): Uint8Array => {
-  const floats = new Float32Array(samples.length * FLOATS_PER_SAMPLE)
+  const width = BOOST_AT + 1
+  const floats = new Float32Array(1 + samples.length * width)
   let at = 0
+  floats[at++] = -width
   for (const sample of samples) {
     for (const key of SCALARS) {
       floats[at++] = sample[key]
@@ -106,11 +108,15 @@ export const packSamples = (samples: Sample[]): Uint8Array => {
       floats.set(sample[key], at)
       at += 4
     }
+    floats[at++] = sample.boostPsi
   }
   return new Uint8Array(floats.buffer)
 }
 
-/** The samples of a chunk made by `packSamples`. One that was cut short gives those that are whole. */
+/**
+ * The samples of a stored chunk. One that was cut short gives those that are whole. Formats 1 and 2 stored neither a
+ * width nor boost, and are read as they are, since samples are too large to rewrite while the app starts.
+ */
 export const unpackSamples = (bytes: Uint8Array): Sample[] => {
   // A copy, since a database's bytes need not be aligned for floats.
   const floats = new Float32Array(
@@ -120,7 +126,8 @@ export const unpackSamples = (bytes: Uint8Array): Sample[] => {
   )
   const samples: Sample[] = []
   let at = 0
-  while (at + FLOATS_PER_SAMPLE <= floats.length) {
+  const width = floats[0] < 0 ? Math.max(BOOST_AT, -floats[at++]) : BOOST_AT
+  while (at + width <= floats.length) {
     const sample = {} as Sample
     for (const key of SCALARS) {
       sample[key] = floats[at++]
@@ -128,6 +135,7 @@ export const unpackSamples = (bytes: Uint8Array): Sample[] => {
     for (const key of PER_WHEEL) {
       sample[key] = [floats[at++], floats[at++], floats[at++], floats[at++]]
     }
+    sample.boostPsi = width > BOOST_AT ? floats[at++] : 0
     samples.push(sample)
   }
   return samples
