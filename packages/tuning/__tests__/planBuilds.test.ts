@@ -5,7 +5,8 @@ import {
 } from '../src'
 import { gameCar, readout, shootAll } from './game'
 import {
-  after, BUILT, changesOf, ONE_PHOTO, planOf, read, RUN, SET_ALL, skip, style, tick, tires, untick,
+  adviceOn, after, BUILT, changesOf, keep, ONE_PHOTO, planOf, propose, putBack, read, RUN, SET_ALL, skip, style, tick,
+  tires, TUNED, untick, view,
 } from './planSteps'
 
 const SETUP = currentSetup(BUILT)
@@ -66,6 +67,14 @@ describe('the same again is the same build', () => {
     const shots = read(gameCar({ powerKw: 400, drivetrain: 'AWD' }, { springs: 'rally' }))
     const ticked = setupAfter(tick('awdSwap'), tick('rallySprings'), tick('enginePower'), shots)
     expect(isSameBuild(ticked, setupAfter(shots))).toBe(true)
+  })
+
+  test('for gears that were advised and a graph that was shot between a tick and its figures', () => {
+    const ticked = after(BUILT, tick('enginePower'), read(gameCar(), ['gearing']))
+    const weighed = after(ticked, propose(adviceOn(ticked, { finalDrive: 4.44 })), stats({ powerKw: 400 }))
+    const [same, other] = [weighed, after(weighed, stats({ powerKw: 500 }))].map((plan) => view(plan))
+    expect([same.tune.values.finalDrive, same.setup.measured.panel.speedPerRatioMs]).toEqual([4.44, expect.any(Number)])
+    expect([other.requestSources, other.setup.measured.panel.speedPerRatioMs]).toEqual([[], undefined])
   })
 
   test('for a run between a tick and the figures that it led to, but not if the engine changed unticked', () => {
@@ -158,4 +167,14 @@ test('a class follows a change of game', () => {
   for (const change of [{ game: 'fh5' }, { ...badge, game: 'fh5' }]) {
     expect(setupAfter(stats(badge), typed(change)).car).toMatchObject({ piClass: 'A', piValue: 703 })
   }
+})
+
+test('grip on unknown tires does not pass for that of ticked slicks, unless the PI shows that they were on', () => {
+  const holdsAt = (piValue) => stillHolds('pass', SETUP, setupAfter(tick('slicks'), stats({ piValue })))
+  expect([holdsAt(750), holdsAt(680)]).toEqual([false, true])
+})
+
+test('a version that was put back with an own value is recorded before a part resets it', () => {
+  const back = after(TUNED, putBack(TUNED.versions[0]), keep({ antirollFront: { value: 9.9 } }), ...SET_ALL)
+  expect(after(back, tick('slicks')).versions.at(-1).state.values).toEqual(currentSetup(back).values)
 })

@@ -187,7 +187,6 @@ const afterEvent = (plan: PlanState, event: PlanEvent, context: EventContext): P
     case 'loadUndone':
       return { ...plan, ...pick(plan.game.beforeLoad ?? plan, ['game', 'target']) }
     case 'runStarted':
-    case 'named':
       return { ...withVersion(plan, inGame(plan, context), context), game: asDriven(plan.game) }
   }
 }

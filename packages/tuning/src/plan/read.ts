@@ -1,5 +1,5 @@
 import { SLIDER_KEYS } from '@ctc/contract'
-import { intersection } from 'es-toolkit'
+import { intersection, mapValues } from 'es-toolkit'
 import { changedTraits, type Trait } from '../model/build'
 import { hasOldFigures } from '../model/setup'
 import type { CarReading, SetupState } from '../model/types'
@@ -8,7 +8,8 @@ import { isSameBuild, RESTS_ON, slidersResetWith } from '../setup/restsOn'
 import { buildOf } from '../setup/traits'
 import { keptValue } from '../targets/fixedValues'
 import { currentSetup } from './game'
-import type { EventContext, PlanState } from './types'
+import { activeRequests } from './target'
+import type { EventContext, PlanState, PlanTarget } from './types'
 import { findVersion, hasMoved, inGame, originOf, withCarOnRecord, withVersion } from './versions'
 import { viewPlan } from './view'
 
@@ -35,20 +36,29 @@ const lateFigures = (before: SetupState, read: SetupState) => {
     isExplained && hasOldFigures(state) && isSameBuild(state, before) ? weighed(state) : state
 }
 
+/** What was asked for since an engine's parts went on was asked of the power that they turn out to give. */
+const withPower = (plan: PlanState, powerKw: number): PlanTarget => {
+  const active = mapValues(activeRequests(plan), (request) =>
+    request?.on.powerKw ? { ...request, on: { ...request.on, powerKw } } : request)
+  return { ...plan.target, requested: { ...plan.target.requested, ...active } }
+}
+
 /**
  * The plan after new shots or typing, which replace the record of what was done. Shots that only bear out the tabs
  * that were set are the one version of them.
  */
 export const withReading = (old: PlanState, reading: CarReading, context: EventContext): PlanState => {
   const before = currentSetup(old)
-  const state = confirmSetup(reading, before)
-  const weighed = lateFigures(before, state)
+  const weighed = lateFigures(before, confirmSetup(reading, before))
+  const { powerKw } = weighed(before).car
+  const state = confirmSetup(reading, { ...before, car: { ...before.car, powerKw } })
   const hasStood = !SLIDER_KEYS.some((field) => hasMoved(before, state, field))
   const bearsOut = hasStood && isSameBuild(weighed(before), state)
   const recorded = bearsOut ? old : withCarOnRecord(old, context)
   const plan: PlanState = {
     ...recorded,
     game: { base: state, steps: [] },
+    target: withPower(old, powerKw),
     own: followed(old.own, before, state),
     versions: recorded.versions.map((version) =>
       weighed(version.state) === version.state ? version : { ...version, state: weighed(version.state) }),

@@ -139,8 +139,8 @@ export type PlanEvent
     | { type: 'putBack' | 'loaded', versionId: string }
     | { type: 'refitted' | 'loadUndone' }
     | { type: 'requestsDropped' }
-  /** Both make what is in the game a version. */
-    | { type: 'runStarted' | 'named' }
+  /** Makes what is in the game a version. */
+    | { type: 'runStarted' }
 
 /** One of the game's tabs, as Setup shows it. */
 export interface PlanTab {

@@ -97,6 +97,9 @@ export const withVersion = (plan: PlanState, snapshot: Snapshot, { versionId, no
  */
 export const withCarOnRecord = (plan: PlanState, context: EventContext): PlanState => {
   const last = plan.game.steps.filter(({ type }) => type !== 'pin' && type !== 'skip').pop()
-  const isOnRecord = last?.type === 'set' ? last.origin.source === 'putBack' : versionBehind(plan)
-  return isOnRecord || findVersion(plan, currentSetup(plan)) ? plan : withVersion(plan, inGame(plan, context), context)
+  const setup = currentSetup(plan)
+  const isHalfWayBack = ({ source }: Origin) => source === 'putBack' && SLIDER_KEYS.every((field) =>
+    !heldIn(setup, field) || plan.versions.some(({ state }) => standsAlike(state, setup, field)))
+  const isOnRecord = last?.type === 'set' ? isHalfWayBack(last.origin) : versionBehind(plan)
+  return isOnRecord || findVersion(plan, setup) ? plan : withVersion(plan, inGame(plan, context), context)
 }

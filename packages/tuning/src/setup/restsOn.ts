@@ -35,9 +35,18 @@ export const RESTS_ON = {
   pass: [...ENGINE, 'drivetrain', ...partOf('tirePressureRear')],
 } satisfies Record<string, Trait[]>
 
-/** Ticks tell builds apart only until the figures are read, since the player may have bought a part without ticking. */
-const changedBetween = (a: SetupState, b: SetupState): Trait[] =>
-  changedTraits(buildOf(a), buildOf(b)).filter((trait) => !(trait in PARTS) || hasOldFigures(a) || hasOldFigures(b))
+const COMPOUNDS: Trait[] = PART_KEYS.filter((key) => PARTS[key].tires)
+
+/**
+ * Ticks tell builds apart only until the figures are read, since the player may have bought a part without ticking.
+ * The tires that came off are often unknown, so there another PI bears the tick out.
+ */
+const changedBetween = (a: SetupState, b: SetupState): Trait[] => {
+  const changed = changedTraits(buildOf(a), buildOf(b))
+  return hasOldFigures(a) || hasOldFigures(b)
+    ? changed
+    : changed.filter((trait) => !(trait in PARTS) || (COMPOUNDS.includes(trait) && changed.includes('piValue')))
+}
 
 /** Whether two setups are on one build, however its figures and hardware became known. */
 export const isSameBuild = (a: SetupState, b: SetupState): boolean => changedBetween(a, b).length === 0
