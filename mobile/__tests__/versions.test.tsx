@@ -152,7 +152,7 @@ test('a version from Apply is in the game once its change is set, whatever else 
   expect(await screen.findByTestId('setting-antirollFront')).toHaveTextContent(/50\.00$/)
 })
 
-test('a version shows the photos that it was read from, and no others', async () => {
+test('a version shows the photos that it was read from and no others, and they go with it', async () => {
   const carId = await addCar()
   const fields = { caster: { value: 6, confidence: 1 } }
   await GarageService.saveReadout({
@@ -173,6 +173,12 @@ test('a version shows the photos that it was read from, and no others', async ()
   await press('Version 1')
   await screen.findByRole('button', { name: 'Put this version back' })
   expect(screen.queryByText('Read from')).toBeNull()
+
+  await press('Back')
+  await press('Version 2')
+  await press('Delete this version')
+  await press('Delete')
+  await waitFor(() => expect(firstColumn('SELECT id FROM photos')).toEqual([]))
 })
 
 test('no event rewrites the version that a run was driven on', async () => {

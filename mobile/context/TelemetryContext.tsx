@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use, useCallback, useEffect, useMemo, useState } from 'react'
-import { type Connection, createConnection, type Datagram } from '@ctc/telemetry'
+import { type Connection, createConnection, type Datagram, LATE_TIME_MS } from '@ctc/telemetry'
 import { useForeground } from '@/hooks/useForeground'
+import type { Recording } from '@/services/RecordingService'
 import * as VerdictService from '@/services/VerdictService'
 import { source } from '@/services/UdpService'
 import type { SocketState } from '@/types/listening'
@@ -16,7 +17,16 @@ interface TelemetryValue {
   subscribe: (listener: Listener) => () => void
   /** Makes a new socket, and counts from nothing. */
   reopen: () => void
+  /** Ends a run and keeps it. A race's last time is still taken when it comes, whichever screen is open by then. */
+  finishRun: (recording: Recording) => void
 }
+
+const saveAnd = (next: (runId: string) => Promise<unknown>, recording: Recording) => void trySaving(async () => {
+  const runId = await recording.flush()
+  if (runId) {
+    await next(runId)
+  }
+})
 
 const TelemetryContext = createContext<TelemetryValue | undefined>(undefined)
 
@@ -31,11 +41,13 @@ export const TelemetryProvider = ({ children }: { children: ReactNode }) => {
   const [wanted, setWanted] = useState(false)
   const [socket, setSocket] = useState<SocketState>('CLOSED')
   const [connection, setConnection] = useState(createConnection)
+  const [ended, setEnded] = useState<Recording>()
 
   useEffect(() => void trySaving(VerdictService.finishInterrupted), [])
 
+  const isOpen = (wanted || ended !== undefined) && foreground
   useEffect(() => {
-    if (wanted && foreground) {
+    if (isOpen) {
       const onDatagram = (bytes: Uint8Array) => {
         const nowMs = performance.now()
         const datagram = connection.receive(bytes, nowMs)
@@ -43,7 +55,7 @@ export const TelemetryProvider = ({ children }: { children: ReactNode }) => {
       }
       return source.listen(port, { onDatagram, onState: setSocket })
     }
-  }, [wanted, foreground, port, connection, listeners])
+  }, [isOpen, port, connection, listeners])
 
   const subscribe = useCallback((listener: Listener) => {
     listeners.add(listener)
@@ -54,9 +66,32 @@ export const TelemetryProvider = ({ children }: { children: ReactNode }) => {
     }
   }, [listeners])
 
+  const finishRun = useCallback((recording: Recording) => {
+    recording.stop()
+    saveAnd(VerdictService.finish, recording)
+    setEnded(recording)
+  }, [])
+
+  useEffect(() => {
+    if (!ended) {
+      return
+    }
+    const takeTime: Listener = (datagram, nowMs) => {
+      if (ended.push(datagram, nowMs)) {
+        saveAnd(VerdictService.sumUpAgain, ended)
+      }
+    }
+    listeners.add(takeTime)
+    const timer = setTimeout(() => setEnded(undefined), LATE_TIME_MS)
+    return () => {
+      listeners.delete(takeTime)
+      clearTimeout(timer)
+    }
+  }, [ended, listeners])
+
   const value = useMemo(
-    () => ({ socket, connection, subscribe, reopen: () => setConnection(createConnection()) }),
-    [socket, connection, subscribe],
+    () => ({ socket, connection, subscribe, finishRun, reopen: () => setConnection(createConnection()) }),
+    [socket, connection, subscribe, finishRun],
   )
 
   return <TelemetryContext value={value}>{children}</TelemetryContext>

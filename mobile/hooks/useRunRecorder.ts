@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react'
-import { LATE_TIME_MS, MAX_RUN_MS, type StopReason } from '@ctc/telemetry'
+import { MAX_RUN_MS, type StopReason } from '@ctc/telemetry'
 import { useNavigation } from '@react-navigation/native'
 import { millisecondsInMinute } from 'date-fns/constants'
 import { useTelemetry } from '@/context/TelemetryContext'
@@ -7,7 +7,6 @@ import { t } from '@/lang/i18n'
 import * as RecordingService from '@/services/RecordingService'
 import type { Recording } from '@/services/RecordingService'
 import { source } from '@/services/UdpService'
-import * as VerdictService from '@/services/VerdictService'
 import { announce, complain, trySaving } from '@/utils/toasts'
 
 /** A killed app loses at most this much of its run. */
@@ -20,19 +19,11 @@ interface RunRecorder {
   stop: () => Promise<void>
 }
 
-const saveAnd = (next: (runId: string) => Promise<unknown>, recording: Recording) => trySaving(async () => {
-  const runId = await recording.flush()
-  if (runId) {
-    await next(runId)
-  }
-})
-
 /** Start and Stop for a car's runs. Leaving the screen ends a run and keeps it. */
 export const useRunRecorder = (carId: string): RunRecorder => {
   const navigation = useNavigation()
-  const { subscribe, reopen } = useTelemetry()
+  const { subscribe, reopen, finishRun } = useTelemetry()
   const [recording, setRecording] = useState<Recording>()
-  const [ended, setEnded] = useState<Recording>()
 
   const start = () => {
     if (source.demo) {
@@ -50,7 +41,6 @@ export const useRunRecorder = (carId: string): RunRecorder => {
       complain(t('RUN_EMPTY'))
       return
     }
-    setEnded(recording)
     if (reason) {
       announce(t(`RUN_ENDED_${reason}`, { minutes: MAX_RUN_MS / millisecondsInMinute }))
     }
@@ -76,26 +66,9 @@ export const useRunRecorder = (carId: string): RunRecorder => {
     return () => {
       unsubscribe()
       clearInterval(timer)
-      void saveAnd(VerdictService.finish, recording)
+      finishRun(recording)
     }
-  }, [recording, subscribe])
-
-  // A race's last time can come after the run has ended, while its verdict is open over the dash.
-  useEffect(() => {
-    if (!ended) {
-      return
-    }
-    const unsubscribe = subscribe((datagram, nowMs) => {
-      if (ended.push(datagram, nowMs)) {
-        void saveAnd(VerdictService.sumUpAgain, ended)
-      }
-    })
-    const timer = setTimeout(() => setEnded(undefined), LATE_TIME_MS)
-    return () => {
-      unsubscribe()
-      clearTimeout(timer)
-    }
-  }, [ended, subscribe])
+  }, [recording, subscribe, finishRun])
 
   return { recording, start, stop: () => end() }
 }

@@ -1,5 +1,5 @@
 import {
-  asSet, type CarHistory, type Progress, progressOf, type RunRecord, runsLike, shownRuns, withStandings,
+  asSet, type CarHistory, type CarPages, type Progress, progressOf, type RunRecord, runsLike, shownRuns, withStandings,
 } from '@ctc/telemetry'
 import { and, eq, or, type SQL, sql } from 'drizzle-orm'
 import { groupBy } from 'es-toolkit'
@@ -20,12 +20,18 @@ export type RunEntry = Awaited<ReturnType<typeof entriesByCar>>[number][number]
 
 const isSaved = eq(runs.status, 'saved')
 
+/** Picked out by SQLite, since reading each run's whole version would hold up the Garage. */
+const pages = sql`(
+  SELECT json_group_object(key, json(value)) FROM json_each(iif(json_valid(${setups.state}), ${setups.state}, '{}'))
+  WHERE key IN ('car', 'stock', 'weighedAs') AND json_each.type = 'object'
+)`.mapWith((json: string) => JSON.parse(json) as CarPages)
+
 /** Runs without their bulky summaries, oldest first. */
 const entriesByCar = async (db: Database, condition?: SQL) => {
   const { id, carId, demo, startedAt, drivenCar: car, resultTimeMs: timeMs, course } = runs
   const setupId = sql<string>`coalesce(${setups.sameTuneAs}, ${setups.id})`
   const rows = await db
-    .select({ id, carId, setupId, demo, startedAt, car, timeMs, course, listed: cars.ordinal })
+    .select({ id, carId, setupId, demo, startedAt, car, timeMs, course, pages, listed: cars.ordinal })
     .from(runs)
     .innerJoin(setups, eq(setups.id, runs.setupId))
     .innerJoin(cars, eq(cars.id, runs.carId))
@@ -65,8 +71,8 @@ export const allRunsOf = async (carId: string, withRunId?: string): Promise<RunR
 }
 
 /** Those of them whose passes hold for a build. */
-export const runsOf = async ({ carId, state }: OnBuild, withRunId?: string): Promise<RunRecord[]> =>
-  runsLike(state, await allRunsOf(carId, withRunId))
+export const runsOf = async ({ carId, state }: OnBuild): Promise<RunRecord[]> =>
+  runsLike(state, await allRunsOf(carId))
 
 /** A setup and some runs of its build, as the maths takes them. */
 export const historyOf = async (

@@ -1,4 +1,5 @@
 import { createRecorder, type Datagram, packSamples, type Sample, type StopReason } from '@ctc/telemetry'
+import { eq } from 'drizzle-orm'
 import pLimit from 'p-limit'
 import { writeQuietly } from '@/database/connection'
 import { runs, sampleChunks } from '@/database/tables/runs'
@@ -47,7 +48,9 @@ export const start = (carId: string, demo: boolean): Recording => {
       runId = run.id
     }
     const chunk = { runId, position, samples: packSamples(unsaved.slice(0, count)) }
-    await writeQuietly((db) => db.insert(sampleChunks).values(chunk))
+    // The run may have been deleted before a late time came.
+    await writeQuietly(async (db) =>
+      await db.$count(runs, eq(runs.id, chunk.runId)) > 0 && db.insert(sampleChunks).values(chunk))
     unsaved.splice(0, count)
     position++
     return runId

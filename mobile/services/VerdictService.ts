@@ -1,8 +1,8 @@
 import {
-  carMismatch, droveWaitingGears, isOtherBuild, judgeRun, type Mismatch, ownRuns, runsLike, type RunType, type Sample,
-  summariseInSteps, unpackSamples,
+  carMismatch, carOfPages, droveWaitingGears, isOtherBuild, judgeRun, type Mismatch, ownRuns, type RunRecord, runsLike,
+  type RunType, type Sample, summariseInSteps, unpackSamples,
 } from '@ctc/telemetry'
-import { hasOldFigures, viewPlan } from '@ctc/tuning'
+import { viewPlan } from '@ctc/tuning'
 import { and, eq, gte } from 'drizzle-orm'
 import { partition } from 'es-toolkit'
 import pLimit from 'p-limit'
@@ -50,20 +50,18 @@ export const findRun = async (db: Database, runId: string): Promise<DrivenRun | 
 /** A verdict can be read without its version's values, but none can be worked out. */
 const versionToJudge = ({ run, setup }: DrivenRun): Setup => requireWhole(setup, { kind: 'run', id: run.id })
 
+const runsWith = ({ run }: DrivenRun) => HistoryService.allRunsOf(run.carId, run.id)
+
 /** What to ask the player about before a run counts. */
-export const doubtAbout = async (driven: DrivenRun): Promise<Doubt | undefined> => {
+export const doubtAbout = async (driven: DrivenRun, ofCar?: RunRecord[]): Promise<Doubt | undefined> => {
   const [{ id, carId, demo, drivenCar }, { state }] = [driven.run, versionToJudge(driven)]
   if (demo) {
     return 'DEMO'
   }
-  const [[run], others] = partition(await HistoryService.allRunsOf(carId, id), (each) => each.id === id)
+  const [[run], others] = partition(ofCar ?? await runsWith(driven), (each) => each.id === id)
   const own = ownRuns(others)
   const mismatch = carMismatch(drivenCar, {
-    garage: {
-      ordinal: state.stock?.ordinal,
-      piValue: hasOldFigures(state) ? undefined : state.car.piValue,
-      drivetrain: state.car.drivetrain,
-    },
+    garage: carOfPages(state),
     lastDriven: own.at(-1)?.summary.car,
     lastOnBuild: own.filter((each) => !isOtherBuild(each, state)).at(-1)?.summary.car,
   })
@@ -90,10 +88,10 @@ const samplesOf = async (runId: string) => {
 }
 
 /** Gives a run its verdict as a type, and lets it count towards its build's dyno and Lunch Run. */
-const judge = async (driven: DrivenRun, type: RunType) => {
+const judge = async (driven: DrivenRun, type: RunType, ofCar?: RunRecord[]) => {
   const setup = versionToJudge(driven)
   const { id, style, stripM } = driven.run
-  const all = await HistoryService.runsOf(setup, id)
+  const all = runsLike(setup.state, ofCar ?? await runsWith(driven))
   const judged = all.find((run) => run.id === id)
   if (!judged) {
     return
@@ -143,9 +141,10 @@ export const finish = (runId: string): Promise<unknown> => inTurn(async () => {
   if (!summary) {
     return
   }
-  return await doubtAbout(driven)
+  const ofCar = await runsWith(driven)
+  return await doubtAbout(driven, ofCar)
     ? write((db) => db.update(runs).set({ status: 'unclaimed' }).where(isRun))
-    : judge(driven, summary.detectedType)
+    : judge(driven, summary.detectedType, ofCar)
 })
 
 /** Takes in samples that came after a run had ended. A type that the player has corrected stays. */

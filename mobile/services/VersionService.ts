@@ -85,8 +85,9 @@ export const rename = async (carId: string, setupId: string, name: string): Prom
   await write((db) => db.update(setups).set({ name: name.trim() || null }).where(eq(setups.id, id ?? setupId)))
 }
 
-/** Deletes a version, even a damaged one. Its runs stay, and a plan that was waiting for its parts stops. */
+/** Deletes a version, even a damaged one, and its photos. Its runs stay, and a plan that waits for its parts stops. */
 export const remove = (setupId: string): Promise<void> => write(async (db) => {
   await db.update(setups).set({ isDeleted: true }).where(eq(setups.id, setupId))
+  await db.delete(photos).where(eq(photos.setupId, setupId))
   await db.update(plans).set({ refitTo: null, requested: {} }).where(eq(plans.refitTo, setupId))
 })

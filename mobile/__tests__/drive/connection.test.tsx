@@ -188,16 +188,30 @@ describe('a run over a real socket', () => {
     expect(storedRuns()).toEqual([['saved', expect.closeTo(11_700, -3)]])
   })
 
+  const sendLateTime = () => {
+    const last = passPackets().at(-1)
+    const motion = { ...last.motion, lastLapS: 15.91 }
+    return sendAll([encodePacket({ ...last, timestampMs: last.timestampMs + 9000, lapsDone: 1, motion })])
+  }
+
   test('stops 5 s after a sprint, and its verdict takes the time that comes later', async () => {
     await drive(PASS)
     jest.mocked(performance.now).mockReturnValue(Date.now() + 5000)
     await screen.findByText('0–60 mph')
-    const last = passPackets().at(-1)
-    const motion = { ...last.motion, lastLapS: 15.91 }
-    await sendAll([encodePacket({ ...last, timestampMs: last.timestampMs + 9000, lapsDone: 1, motion })])
+    await sendLateTime()
 
     await screen.findAllByText('15.91 s')
     expect(storedRuns()).toEqual([['saved', 15_910]])
+  })
+
+  test('takes that time after the dash was left, too', async () => {
+    await drive(PASS)
+    jest.mocked(performance.now).mockReturnValue(Date.now())
+    await press('Back')
+    await waitFor(() => expect(storedRuns()[0][0]).toBe('saved'))
+    await sendLateTime()
+
+    await waitFor(() => expect(storedRuns()).toEqual([['saved', 15_910]]))
   })
 })
 

@@ -266,6 +266,14 @@ describe('another car\'s run', () => {
     expect((await RunService.load(await addRun(carId))).verdict).not.toBeNull()
   })
 
+  test('is not the car\'s best time even as its only run', async () => {
+    const carId = await addForeignRun({ ordinal: 7, piValue: 800 })
+    await press('Save to this car')
+
+    await screen.findByText('Another car')
+    expect([(await GarageService.listEntries())[0].record, await factsOf(carId)]).toEqual([undefined, undefined])
+  })
+
   test('is not suspected on an ordinal that the list only guesses', async () => {
     const carId = await addDrivenCar({ candidate: { carId: 'silvia', label: CAR_NAME, score: 1, ordinal: 7 } })
     expect((await RunService.load(await addRun(carId))).verdict).not.toBeNull()

@@ -23,7 +23,7 @@ export const storage = {
   DELETE_capture: 'Delete this capture',
   DELETE_DETAIL_plan:
     'Its ticks and current values go, so shoot its tabs again. The car, its versions and its runs stay.',
-  DELETE_DETAIL_version: 'It goes for good. The runs that were driven on it stay.',
+  DELETE_DETAIL_version: 'It goes for good, with its photos. The runs that were driven on it stay.',
   DELETE_DETAIL_run: 'It goes for good. The car and its other runs stay.',
   DELETE_DETAIL_capture: 'Its shots and what you typed go for good. Your saved cars stay.',
   DELETE_CONFIRM: 'Delete',

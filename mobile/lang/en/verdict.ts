@@ -55,8 +55,8 @@ export const verdict = {
     'This was the demo drive, not your car. If you save it, it is marked as a demo, and the tunes that you generate '
     + 'take nothing from it.',
   CLAIM_OTHER_CAR:
-    'The game says that another model was driven. If you save the run, it counts for this car only while the '
-    + 'car has no run of its own.',
+    'The game says that another model was driven. If you save the run, it counts only if it has this car\'s PI and '
+    + 'drivetrain, and the car has no run of its own.',
   CLAIM_OTHER_DRIVETRAIN:
     'The game says that the car driven was %{drivetrain}, and this one is not. '
     + 'If you have swapped its drivetrain, take new shots first.',

@@ -93,12 +93,13 @@ describe('a pass', () => {
   })
 
   test('saved in chunks and read back from unaligned bytes, it is the same pass', () => {
-    const samples = packets.flatMap(createSampler())
+    const samples = packets.flatMap(createSampler()).map((sample) => ({ ...sample, boostPsi: 9 }))
     const chunks = [samples.slice(0, 100), samples.slice(100)].map((chunk) =>
       Buffer.concat([Buffer.alloc(1), packSamples(chunk)]).subarray(1),
     )
     const restored = chunks.flatMap(unpackSamples)
     expect(Object.keys(restored[0]).sort()).toEqual(Object.keys(samples[0]).sort())
+    expect(restored.at(-1).boostPsi).toBe(9)
     expect(timeAt(summariseRun(restored, DEMO_CAR.car).passes[0], QUARTER_M)).toBeCloseTo(quarterS(packets), 2)
   })
 })
@@ -193,10 +194,22 @@ test('a car that only stood still has no run', () => {
 
 test('a car is its listed model once that was driven, or else the first; the demo only stands in', () => {
   const shown = (ordinals: number[], listed?: number) => {
-    const runs = ordinals.map((ordinal) => ({ demo: ordinal === 0, car: { ...DEMO_CAR.car, ordinal } }))
+    const runs = ordinals.map((ordinal) => ({ demo: ordinal === 0, car: { ...DEMO_CAR.car, ordinal }, pages: {} }))
     return shownRuns(withStandings(runs, listed)).map(({ car }) => car.ordinal)
   }
   expect([shown([0]), shown([0, 1, 2, 2, 1]), shown([2, 1, 0], 1), shown([2], 1)]).toEqual([[0], [1, 1], [1], [2]])
+})
+
+test('another model stands for a listed car only if the car\'s pages bear that out', () => {
+  const standing = (car: object, stock?: object, weighedAs?: object) => {
+    const pages = { car: { piValue: 684, drivetrain: 'RWD', ...car }, stock, weighedAs }
+    return withStandings([{ demo: false, car: DEMO_CAR.car, pages }], 9)[0].standing
+  }
+  const sure = { ordinal: 9 }
+  expect([standing({}), standing({}, sure), standing({ piValue: 700 }, undefined, {})]).toEqual(Array(3).fill('own'))
+  expect([standing({ piValue: 700 }), standing({ drivetrain: 'AWD' }, sure), standing({}, sure, {})])
+    .toEqual(Array(3).fill('otherCar'))
+  expect(standing({ piValue: 700 }, { ordinal: DEMO_CAR.car.ordinal })).toBe('own')
 })
 
 test('the driven car is checked against as much as the garage knows', () => {

@@ -1,18 +1,35 @@
 import type { TelemetryCar } from './live/packet'
+import { carMismatch, carOfPages, type CarPages } from './run/mismatch'
 
 /** Whose run it is: the garage car's own, the demo drive's, or another model's that was saved to it all the same. */
 export type Standing = 'own' | 'demo' | 'otherCar'
 
+interface DrivenOn {
+  demo: boolean
+  car: TelemetryCar
+  pages: CarPages
+}
+
+/** Against an ordinal that the list is sure of, the drivetrain alone is too little. */
+const fitsPages = ({ car, pages }: DrivenOn): boolean => {
+  const { ordinal, ...garage } = carOfPages(pages)
+  return (!ordinal || garage.piValue !== undefined) && !carMismatch(car, { garage })
+}
+
 /**
  * A car's saved runs, oldest first, each with its standing. The car is the model that its list entry names, if that was
- * ever driven. Otherwise it is the first that the player saved to it, since a match or a list can be wrong.
+ * ever driven. Since a match or a list can be wrong, it is otherwise the first with its PI and drivetrain, or for an
+ * unlisted car the first of all.
  */
-export const withStandings = <Run extends { demo: boolean, car: TelemetryCar }>(
+export const withStandings = <Run extends DrivenOn>(
   runs: Run[],
-  listedOrdinal?: number | null,
+  likelyOrdinal?: number | null,
 ): (Run & { standing: Standing })[] => {
-  const driven = runs.filter(({ demo }) => !demo).map(({ car }) => car.ordinal)
-  const own = driven.find((ordinal) => ordinal === listedOrdinal) ?? driven[0]
+  const driven = runs.filter(({ demo }) => !demo)
+  const listed = ({ pages }: Run) => pages.stock?.ordinal ?? likelyOrdinal
+  const first = driven.find((run) => run.car.ordinal === listed(run))
+    ?? driven.find((run) => !listed(run) || fitsPages(run))
+  const own = first?.car.ordinal
   return runs.map((run) => ({ ...run, standing: run.demo ? 'demo' : run.car.ordinal === own ? 'own' : 'otherCar' }))
 }
 

@@ -1,12 +1,19 @@
-import type { Drivetrain } from '@ctc/contract'
+import type { SetupState } from '@ctc/tuning'
 import type { TelemetryCar } from '../live/packet'
 
 export type Mismatch = 'OTHER_CAR' | 'OTHER_DRIVETRAIN' | 'OTHER_PI' | 'OTHER_ENGINE'
 
+/** As much of a setup as names its car. Empty if the setup is lost. */
+export type CarPages = Partial<Pick<SetupState, 'car' | 'stock' | 'weighedAs'>>
+
+/** What a car's packets must say. The list gives an ordinal only where it is sure of it for this game. */
+export const carOfPages = ({ car, stock, weighedAs }: CarPages): Partial<TelemetryCar> =>
+  ({ ordinal: stock?.ordinal, piValue: weighedAs ? undefined : car?.piValue, drivetrain: car?.drivetrain })
+
 /** What is known of the car that a run is meant for. */
 export interface ExpectedCar {
-  /** From its pages. An ordinal belongs here only where the car list is sure of it for this game. */
-  garage: { ordinal?: number, piValue?: number, drivetrain: Drivetrain }
+  /** From its pages. */
+  garage: Partial<TelemetryCar>
   /** From the packets of its latest own run, and of its latest on this build. */
   lastDriven?: TelemetryCar
   lastOnBuild?: TelemetryCar
