@@ -1,5 +1,5 @@
-import { PAGE_TYPES, SLIDERS } from '@ctc/contract'
-import { english, noteText, type SetupState, textKey, type Tune } from '@ctc/tuning'
+import { DEFAULT_UNITS, PAGE_TYPES, SLIDERS } from '@ctc/contract'
+import { english, type Note, noteText, type SetupState, textKey, type Tune } from '@ctc/tuning'
 
 /** Whether the car has all the tune's values, and only a final drive without a number is left. */
 export const isAllButFinalDrive = ({ changes }: Tune): boolean =>
@@ -23,11 +23,20 @@ const unreadNotes = ({ changes }: Tune): string[] => changes.some(({ from, page 
   ? ['Where a current value is unknown, skip the slider if it has a padlock.']
   : []
 
+/** A terminal has a flag where the app has Settings. */
+const terminalText = (note: Note): string => {
+  const { key, params: { seen, unit } = {} } = note
+  const verb = Object.values<unknown>(DEFAULT_UNITS.metric).includes(unit) ? 'leave out' : 'add'
+  return key === 'NOTE_OTHER_UNITS'
+    ? `Your game shows ${seen}. If it has no ${unit}, ${verb} --metric.`
+    : noteText(note)
+}
+
 /** The tune's notes as sentences, and those that only a terminal needs. Instructions lead, if they are wanted. */
 export const tuneNotes = (setup: SetupState, tune: Tune, withInstructions: boolean): string[] => [
   ...withInstructions ? tune.changes.flatMap(({ instruction }) => instruction ? noteText(instruction.note) : []) : [],
   ...isAllButFinalDrive(tune) ? [LEAVE_IF_SET] : [],
   ...secondRunNotes(setup, tune),
   ...unreadNotes(tune),
-  ...tune.notes.map((note) => noteText(note)),
+  ...tune.notes.map(terminalText),
 ]

@@ -1,7 +1,9 @@
 import { DEFAULT_UNITS, DRIVETRAINS, SLIDER_KEYS, slidersOn, toSi } from '@ctc/contract'
 import {
+  confirmSetup,
   english,
   formatValue,
+  mergeReadouts,
   noteText,
   parseCar,
   setupFromTyped,
@@ -9,7 +11,7 @@ import {
   TUNE_STYLES,
   type TuneStyle,
 } from '../src'
-import { changeOf, COUPE, gameCar, setupOf, trueRange, tune } from './game'
+import { changeOf, COUPE, gameCar, setupOf, shoot, trueRange, tune } from './game'
 
 const valuesFor = (style: TuneStyle, figures = {}) =>
   tune(setupFromTyped(parseCar({ ...COUPE, ...figures })), style).values
@@ -197,4 +199,17 @@ describe('styles', () => {
     ])
     expect(english(changeOf(changes, 'bumpRear')!.reason)).toMatch(/^Softer than rebound/)
   })
+})
+
+test.each([
+  ['imperial', ['gearing'], ['tires: psi']],
+  ['imperial', ['gearing', 'tires'], ['springs: lb/in']],
+  ['imperial', ['gearing', 'tires', 'springs'], []],
+  ['imperial', [], []],
+  ['metric', ['gearing'], []],
+] as const)('under %s settings, a metric game’s %j raise doubt on %j', (unitSystem, pages, doubted) => {
+  const car = gameCar({}, { units: DEFAULT_UNITS.metric })
+  const setup = confirmSetup(mergeReadouts(['stats', ...pages].map((page) => shoot(car, page))))
+  const notes = tune(setup, 'balanced', { unitSystem }).notes.filter(({ key }) => key === 'NOTE_OTHER_UNITS')
+  expect(notes.map(({ topic, params }) => `${topic}: ${params.unit}`)).toEqual(doubted)
 })

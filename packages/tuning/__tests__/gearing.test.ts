@@ -327,6 +327,12 @@ describe('the player’s own gearing', () => {
     expect(notesOf(result)).toContain('around your final drive')
   })
 
+  test('a gear that is kept unread holds the others, and says so', () => {
+    const [unread, given] = [{}, { value: 2 }].map((gear2) => tune(typed({ gears: 6 }), 'topSpeed', { own: { gear2 } }))
+    expect([gearingOf(unread).length, gearingOf(given).length]).toEqual([1, 7])
+    expect([unread, given].map((result) => notesOf(result).includes('around your gear 2'))).toEqual([true, false])
+  })
+
   test.each([
     [{ gear6: 0.5 }, 'Gear 6 at 0.50 leaves no room for the other gears, so it goes to 0.52.'],
     [{ gear3: 6 }, 'Gear 3 at 6.00 leaves no room for the other gears, so it goes to 5.98.'],

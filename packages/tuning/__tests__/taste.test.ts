@@ -1,9 +1,15 @@
-import { isEqual, omit, uniqBy } from 'es-toolkit'
+import { fromSi, PAGE_TYPES } from '@ctc/contract'
+import { clamp, isEqual, omit, pick, uniqBy } from 'es-toolkit'
 import fc from 'fast-check'
 import {
-  type Bias, BIAS_KEYS, BIAS_STEPS, biasKeysOf, isBiasSpent, parseCar, type Tune, TUNE_STYLES, type TuneStyle,
+  type Bias, BIAS_KEYS, BIAS_STEPS, biasKeysOf, confirmSetup, isBiasSpent, parseCar,
+  type SetupState, type Tune, TUNE_STYLES, type TuneStyle,
 } from '../src'
-import { ALL_BUT_TIRES, COUPE, follow, gameCar, type GameCar, LISTED, setupOf, trueMechBalance, tune } from './game'
+import { leaningOf } from '../src/formulas/suspension'
+import { RECIPES } from '../src/styles'
+import {
+  ALL_BUT_TIRES, COUPE, follow, gameCar, type GameCar, LISTED, setupOf, shoot, trueMechBalance, tune,
+} from './game'
 import { after, changesOf, CONTEXT, planOf, read, set, view } from './planSteps'
 
 /** The softest front bar and the stiffest rear one that players' tunes have. */
@@ -23,12 +29,21 @@ const reading = (car: GameCar, balance: number): GameCar => {
   return { ...car, rollBias: odds(balance) / odds(trueMechBalance({ ...car, rollBias: 1 })) }
 }
 
-const limitFaults = (car: GameCar, style: TuneStyle, { values }: Tune, base: Tune['values']) => {
-  const [softest, stiffest] = BAR_LIMITS[style]?.[car.figures.drivetrain] ?? [1, 65]
+/** What `setupOf` gives for a six-speed. One clean shot of each page needs no merging, which is half of its cost. */
+const reshotSetup = (car: GameCar) => {
+  const pages = PAGE_TYPES.map((page) => shoot(car, page).fields)
+  const fields = Object.assign({ gearCount: { value: 6, confidence: 1 } }, ...pages)
+  return confirmSetup({ fields, locked: [], unread: [], earlier: {} })
+}
+
+const limitFaults = (setup: SetupState, style: TuneStyle, bias: Bias, { values, ranges }: Tune) => {
+  const [softest, stiffest] = BAR_LIMITS[style]?.[setup.car.drivetrain] ?? [1, 65]
+  const byWeight = leaningOf({ setup, recipe: RECIPES[style], bias: pick(bias, biasKeysOf(style)) })(0)
+  const base = (spring: string) => clamp(fromSi(byWeight[spring], 'lb/in'), ranges[spring].min, ranges[spring].max)
   return [
     ...['antirollFront', 'antirollRear'].filter((bar) => !(values[bar] >= softest && values[bar] <= stiffest)),
     // A spring within its slider's smallest change stays as it is.
-    ...['springFront', 'springRear'].filter((spring) => !(Math.abs(values[spring] / base[spring] - 1) < 0.156)),
+    ...['springFront', 'springRear'].filter((spring) => !(Math.abs(values[spring] / base(spring) - 1) < 0.156)),
   ].map((field) => `${field} is past its limit`)
 }
 
@@ -46,6 +61,7 @@ const stepFaults = (key: keyof Bias, style: TuneStyle, lower: Tune, higher: Tune
 
 test('every listed car and style, at any reading: within limits, one way by taste, and settled once set', () => {
   const cars = uniqBy(LISTED, (figures) => Object.values(omit(figures, ['game'])).join())
+  expect(reshotSetup(reading(gameCar(), 0.5))).toEqual(setupOf(reading(gameCar(), 0.5)))
   const anyStep = fc.constantFrom(...BIAS_STEPS)
   const draws = fc.sample(fc.record({
     percent: fc.noBias(fc.integer({ min: 40, max: 65 })),
@@ -58,14 +74,14 @@ test('every listed car and style, at any reading: within limits, one way by tast
   const faults = cars.flatMap((figures, index) => {
     const { percent, bias, key } = draws[index]
     const car = reading(gameCar(figures), percent / 100)
-    const [setup, unread] = [setupOf(car), setupOf(gameCar(figures))]
+    const setup = setupOf(car)
     return stylesFor(index).flatMap((style) => {
       const result = tune(setup, style, { bias })
       const step = bias[key] > 0 ? -1 : 1
       const stepped = tune(setup, style, { bias: { ...bias, [key]: bias[key] + step } })
-      const again = tune(setupOf(follow(car, result.changes)), style, { bias })
+      const again = tune(reshotSetup(follow(car, result.changes)), style, { bias })
       return [
-        ...limitFaults(car, style, result, tune(unread, style, { bias: { stiffness: bias.stiffness } }).values),
+        ...limitFaults(setup, style, bias, result),
         ...step > 0 ? stepFaults(key, style, result, stepped) : stepFaults(key, style, stepped, result),
         ...again.changes.map(({ field }) => `${field} changes again`),
       ].map((fault) => `${JSON.stringify([figures, percent, bias])} ${style}: ${fault}`)

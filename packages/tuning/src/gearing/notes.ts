@@ -1,4 +1,4 @@
-import { fromSi, type Unit } from '@ctc/contract'
+import { fromSi, GEAR_KEYS, type Unit } from '@ctc/contract'
 import { clampTo, EPSILON, isNear, roundTo } from '../model/numbers'
 import { isGearboxPartlySeen, isGearCountAssumed } from '../model/sliders'
 import type { Instruction, Note } from '../model/types'
@@ -58,7 +58,10 @@ export const gearingNotes = (input: GearingInput, plan: GearingPlan, unit: Unit)
   const { aim: { spread, allowedMs }, gears, setsGears, used, endMs } = plan
   const { limiterRpm = 0, peakPowerRpm = Infinity } = engine
   const notes: Note[] = []
-  if (isGearboxPartlySeen(setup)) {
+  const keptUnread = GEAR_KEYS.findIndex((key) => kept.has(key) && !kept.get(key) && !setup.locked.includes(key))
+  if (keptUnread >= 0) {
+    notes.push({ ...note('NOTE_KEPT_GEAR', { gear: keptUnread + 1 }), pages: ['gearing'] })
+  } else if (isGearboxPartlySeen(setup)) {
     notes.push(note('NOTE_GEARS_UNCOUNTED'))
   } else if (setsGears && isGearCountAssumed(setup)) {
     notes.push(note('NOTE_GEARS_ASSUMED'))

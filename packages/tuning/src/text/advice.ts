@@ -6,6 +6,7 @@ export const ADVICE_TEXT = {
   NOTE_PI_HEADROOM: 'Most parts raise PI. Class %{piClass} ends at %{cap}, which leaves %{points} to spend.',
   NOTE_PI_AT_CAP: 'The car is at the top of class %{piClass} (%{cap}). Any more PI moves it up a class.',
   NOTE_RESHOOT: 'The car has changed. Take new shots of: %{pages}.',
+  NOTE_OTHER_UNITS: 'Your game shows %{seen}. If it has no %{unit}, shoot its %{pages} tab or switch Units in Settings.',
   NOTE_OTHER_SPRINGS: 'These values stay within the springs that are on the car. The style’s own would suit it better.',
   NOTE_WINGS_IF_ANY: 'Downforce is only for a wing or bumper that adjusts.',
   NOTE_FH5_DRIFT_BRAKES: 'For more front braking in a slide, try the balance toward Rear.',
@@ -16,6 +17,7 @@ export const ADVICE_TEXT = {
   NOTE_GEARS_ASSUMED: 'Six gears are assumed. If the car has more or fewer, shoot its Gearing tab.',
   NOTE_GEARS_UNCOUNTED: 'The gears stay as they are until their number is known. Shoot the end of their list.',
   NOTE_GEAR_NO_ROOM: 'Gear %{gear} at %{from} leaves no room for the other gears, so it goes to %{to}.',
+  NOTE_KEPT_GEAR: 'To space the other gears around your gear %{gear}, give its ratio or shoot the Gearing tab.',
   NOTE_KEPT_FINAL_DRIVE: 'To gear the car around your final drive, shoot the Gearing tab with its graph.',
   NOTE_GEARING_FALLS_SHORT:
     'Gear %{gear} will end at %{speed} where this style wants %{wanted}. The open sliders go no further.',

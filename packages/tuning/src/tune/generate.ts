@@ -18,7 +18,7 @@ import { stripLengthM } from '../styles/names'
 import { hasCorners } from '../styles/recipe'
 import { settleTargets, type Target } from '../targets/changes'
 import { fixedValues, isWorkedAround, valueIn } from '../targets/fixedValues'
-import { chassisNotes, partNotes } from './notes'
+import { chassisNotes, partNotes, unitNotes } from './notes'
 import type { Tune, TuneOptions } from './types'
 
 /** The wings as the tune leaves them. One that is closed, or left alone at an unknown value, changes nothing. */
@@ -105,6 +105,7 @@ export const generateTune = (current: SetupState, options: TuneOptions): Tune =>
   })
   const notes = [
     ...partNotes(current, parts),
+    ...unitNotes(setup, unitSystem),
     ...roomNotes,
     ...gearingNotes(gearingInput, gearing, units.speed),
     ...suspension.notes,

@@ -1,4 +1,4 @@
-import type { SliderKey } from '@ctc/contract'
+import { DEFAULT_UNITS, type SliderKey, type UnitSystem } from '@ctc/contract'
 import { hasOldFigures } from '../model/setup'
 import type { Note, SetupState } from '../model/types'
 import { classRoomOf } from '../parts/advice'
@@ -32,4 +32,15 @@ export const chassisNotes = (setup: SetupState, recipe: Recipe, unseenWings: Sli
     ...when(hasFh5Brakes, { key: 'REASON_FH5_BRAKE_BALANCE', topic: 'brakes' }),
     ...when(hasFh5Brakes && recipe.family === 'drift', { key: 'NOTE_FH5_DRIFT_BRAKES', topic: 'brakes' }),
   ]
+}
+
+/** A tab that was not shot is in Settings' units, which another shot may show to be wrong. Springs have their own. */
+export const unitNotes = ({ units, locked }: SetupState, unitSystem: UnitSystem): Note[] => {
+  const usual = DEFAULT_UNITS[unitSystem]
+  const seen = Object.values(units).find((unit) => unit !== units.springRate && !Object.values(usual).includes(unit))
+  const [page, quantity] = units.pressure ? ['springs', 'springRate'] as const : ['tires', 'pressure'] as const
+  const isAssumed = !units[quantity] && (page === 'tires' || !locked.includes('springFront'))
+  return seen && isAssumed
+    ? [{ key: 'NOTE_OTHER_UNITS', topic: page, params: { seen, unit: usual[quantity] }, pages: [page] }]
+    : []
 }
