@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react'
 import { type Game, isTrustedMatch } from '@ctc/contract'
-import { type CarChoice, LIKELY_SCORE } from '@ctc/tuning'
+import type { CarChoice } from '@ctc/tuning'
 import AppText from '@/components/ui/AppText'
 import ChoiceRow from '@/components/ui/ChoiceRow'
 import Panel from '@/components/ui/Panel'
@@ -9,6 +9,9 @@ import type { OpenDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import { percentOf } from '@/utils/fieldText'
 import CarSearch from './CarSearch'
+
+/** A name that fits several listed cars equally well, such as a model without its year, scores above this for each. */
+const LIKELY_SCORE = 0.3
 
 interface CarPanelProps {
   draft: OpenDraft

@@ -106,6 +106,8 @@ describe('another car', () => {
     ['is unlisted and unclear', headed({ value: '2026 Zenvo Aurora', confidence: 0.1 }, listed('Zenvo', 0.1))],
     ['shares the make', headed('2025 BMW M5', listed('2018 BMW M5', 0.45))],
     ['is most like this car’s, but was read clearly', headed('2014 BMW M5 Coupe', { ...M4, score: 0.6 })],
+    ['is one digit off, and unclear', headed({ value: '2014 BMW M5 Coupe', confidence: 0.57 }, { ...M4, score: 0.6 })],
+    ['shares year and make, unclearly', headed({ value: '2014 BMW Aurora', confidence: 0.69 }, { ...M4, score: 0.31 })],
     ['goes on where this car’s ends', headed('2014 BMW M4 Coupe Forza Edition', { ...M4, score: 0.3 })],
   ])('is told by a name that %s', (_, shot) => {
     expect(told(review([stats({}, M4), shot]))).toEqual(['1 otherCar'])
@@ -115,7 +117,10 @@ describe('another car', () => {
     ['shortened', headed('BMW M4', listed('2021 BMW M4', 0.45))],
     ['caught while it scrolled', headed('2014 BMW OUPE M4')],
     ['read without its spaces', headed('BMWM4 COU')],
-    ['unclear, and like this car’s', headed({ value: '2014 BNW N4 Coupe', confidence: 0.4 }, { ...M4, score: 0.4 })],
+    ['cut through a letter', headed({ value: 'BMW M4 COUPI', confidence: 0.1 }, { ...M4, score: 0.66 })],
+    ['run into part of its year', headed('201BMW M4 COUPE', { ...M4, score: 0.58 })],
+    ['read with a zero for an O', headed('2014 BMW M4 C0UPE')],
+    ['ended by its year', headed('BMW M4COUPE2014')],
   ])('is not assumed from a name that is %s', (_, shot) => {
     expect(told(review([stats({}, M4), shot]))).toEqual([])
   })

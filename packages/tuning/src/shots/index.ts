@@ -1,4 +1,4 @@
-export { LIKELY_SCORE, namesDiffer } from './carName'
+export { namesDiffer } from './carName'
 export { withBuildAccepted } from './doubts'
 export { hasText } from './edits'
 export { NEEDED_FIGURES } from './fieldList'

@@ -36,8 +36,8 @@ export interface CarName {
   text: string
   /** Its entry in the car lists, where that is sure. */
   listId?: string
-  /** Where its letters were unclear, the entries that it is like. */
-  mayBe?: string[]
+  /** The entry that it all but matches. */
+  nearId?: string
 }
 
 /** A garage car's pages at one moment, each as a text that differs once the page has been changed. */
