@@ -12,7 +12,7 @@ const IDLE_MS = 60_000
 /** The player is watching the TV, so a hiccup of the camera or the Wi-Fi should not end the sweep. */
 const FAILURES_IN_A_ROW = 3
 
-interface SweepJob {
+interface SweepJob extends Pick<Sweep, 'ownName'> {
   signal: AbortSignal
   takeStill: () => Promise<Picture>
   /** The page that the reader should try first. */
@@ -37,8 +37,9 @@ const readFrame = async (uri: string, hint: PageType): Promise<Frame> => {
  * Reads still after still, one request at a time, until it is stopped or a minute brings no new page. It rejects if
  * the camera, the reader or the storage keeps failing.
  */
-export const runSweep = async ({ signal, takeStill, expectedPage, onCatch, onTrouble }: SweepJob): Promise<void> => {
-  let sweep = NEW_SWEEP
+export const runSweep = async (job: SweepJob): Promise<void> => {
+  const { ownName, signal, takeStill, expectedPage, onCatch, onTrouble } = job
+  let sweep: Sweep = { ...NEW_SWEEP, ownName }
   let newsAtMs = Date.now()
 
   const see = async ({ uri: still, zoom }: Picture) => {

@@ -49,7 +49,7 @@ const REPLIES: Record<string, Readout> = {
   ),
   'stats of a Supra': reply(
     'stats',
-    { ...STATS, ...sure({ name: SUPRA.label, powerKw: 239 }) },
+    { ...STATS, ...sure({ name: SUPRA.label, powerKw: 239, piValue: 700, piClass: 'A' }) },
     { candidates: [SUPRA] },
   ),
   ratings: reply('stats', { ...BADGE, ...sure({ tires: 'sport' }) }, { ...MATCHED, panel: 'ratings' }),
@@ -70,6 +70,11 @@ const REPLIES: Record<string, Readout> = {
     'gearing',
     sure({ finalDrive: 3.5, gear1: 4.2, gear2: 3.1, gear3: 2.4, gear4: 1.9, gear5: 1.6, gear6: 1.3 }),
     { ...MATCHED, gearList: { endSeen: false } },
+  ),
+  'end of the gears': reply(
+    'gearing',
+    sure({ gear4: 1.9, gear5: 1.6, gear6: 1.3, gear7: 1.1, gear8: 1, gear9: 0.9, gear10: 0.8 }),
+    { ...MATCHED, gearList: { endSeen: true } },
   ),
   'overexposed tires': reply('tires', sure({ tirePressureFront: 33 }, 'psi'), { ...MATCHED, cause: 'tooBright' }),
   'metric tires with no header': reply('tires', sure({ tirePressureFront: 1.5, tirePressureRear: 1.6 }, 'bar')),

@@ -3,9 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { delay } from 'es-toolkit'
 import { AppState } from 'react-native'
 import { runSweep } from '@/services/SweepService'
-import { press } from '../support/app'
+import { openApp, press } from '../support/app'
+import { addCar, CAR_NAME } from '../support/cars'
 import { cachedCopies, cacheFile, cachedOriginals, device, keptScenes } from './device'
-import { standIn } from './standIn'
+import { M3, standIn } from './standIn'
 
 const twice = (...scenes: string[]) => scenes.flatMap((scene) => [scene, scene])
 
@@ -55,6 +56,42 @@ test.each([
   await sweep(...twice(...scenes))
   await screen.findByText(reason)
   await waitFor(() => expect(device.sounds.at(-1)).toBe('look'))
+})
+
+test('a page stays asked for until it shows the figures of the car, and what was passed on the way goes', async () => {
+  await sweep(...twice('ratings', 'tires'))
+  await waitFor(() => expect(device.sounds).toEqual(['look', 'next']))
+  screen.getByText('Show the Stats page')
+  device.film = twice('stats of a Supra', 'tires of a Supra')
+  await screen.findByText('Show the Gearing page')
+  await press('Stop sweep')
+  await expectStoppedWith('stats of a Supra', 'tires of a Supra')
+})
+
+test('started again, it carries on, and asks for the rest of a ten-speed', async () => {
+  await sweep(...twice('stats'))
+  await screen.findByText('Show the Tires page')
+  await press('Stop sweep')
+  await press('Start sweep')
+  await screen.findByText('Show the Tires page')
+  device.scene = 'top of the gears'
+  await screen.findByText(/scroll down to the last/)
+  device.scene = 'end of the gears'
+  await waitFor(() => expect(device.sounds.slice(-2)).toEqual(['look', 'next']))
+  await press('Review')
+  expect((await save()).state).toMatchObject({ gearCount: 10, values: { gear1: 4.2, gear10: 0.8 } })
+})
+
+test('from a car’s plan, another car’s card does not cost it its own', async () => {
+  await addCar({ candidate: M3 })
+  await openApp()
+  await press(new RegExp(`^${CAR_NAME}`))
+  await press('New shots of this car')
+  Object.assign(device, { film: twice('upgraded stats', 'stats of a Supra', 'tires'), scene: 'the room' })
+  await press('Start sweep')
+  await waitFor(() => expect(keptScenes()).toEqual(['upgraded stats', 'tires']))
+  await press('Review')
+  expect([(await save('Update car')).car.powerKw, device.sounds]).toEqual([300, ['next', 'look', 'next']])
 })
 
 test('one request is in flight, and a reply after Stop is dropped', async () => {

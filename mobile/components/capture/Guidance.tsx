@@ -6,7 +6,6 @@ import type { OpenDraft } from '@/hooks/useDraft'
 import type { SweepControls } from '@/hooks/useSweep'
 import { t } from '@/lang/i18n'
 import { PAGE_TEXT, pageName } from '@/utils/pageText'
-import { problemText } from '@/utils/shotText'
 import AimHint from './AimHint'
 import ProblemNotice from './ProblemNotice'
 
@@ -36,9 +35,7 @@ const Guidance = ({ draft, capture, sweep, taking, onReview }: GuidanceProps) =>
   if (sweep.progress) {
     const { missing, trouble } = sweep.progress
     const [page = 'stats'] = missing
-    const fault = trouble
-      ? { ...CAUSE_MESSAGES, unclear: t('SWEEP_UNCLEAR') }[trouble]
-      : sweep.snag && problemText([sweep.snag], draft)
+    const fault = trouble ? { ...CAUSE_MESSAGES, unclear: t('SWEEP_UNCLEAR') }[trouble] : sweep.snag
     // From Tires on, every page is one press of the controller away.
     const way = page === 'stats' || page === 'tires' ? wayTo(page, draft) : t('SWEEP_HINT', { count: missing.length })
     return fault

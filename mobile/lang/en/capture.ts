@@ -83,6 +83,7 @@ export const capture = {
   SWEEP_AIM: 'Show the %{page} page',
   SWEEP_HINT: 'Keep the phone on the screen, and go to Tune\'s next tab at each chime. %{count} to go.',
   SWEEP_UNCLEAR: 'This page will not read. Hold the phone still, with the screen filling the frame.',
+  SWEEP_MORE_GEARS: 'The end of the list of gears does not show. If there are more, scroll down to the last.',
   SWEEP_STOPPED: 'The sweep has stopped, and its pages are kept. %{reason}',
   SWEEP_IDLE: 'No new page came for a minute.',
   SWEEP_LEFT: 'It does not run in the background.',

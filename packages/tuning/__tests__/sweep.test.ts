@@ -1,7 +1,7 @@
 import { isTrusted } from '@ctc/contract'
 import { mapValues, omit } from 'es-toolkit'
 import fc from 'fast-check'
-import { isComplete, NEW_SWEEP, seeFrame, tally, wantsDetail } from '../src'
+import { isComplete, mergeReadouts, NEW_SWEEP, seeFrame, tally, wantsDetail } from '../src'
 
 const doubt = (value: number) => ({ value, confidence: 0.6 })
 const page = (pageType, values, rest = {}): any => ({
@@ -10,6 +10,7 @@ const page = (pageType, values, rest = {}): any => ({
   locked: [],
   ranges: {},
   candidates: [],
+  ...pageType === 'gearing' && { gearList: { endSeen: true } },
   ...rest,
 })
 
@@ -77,6 +78,25 @@ describe('a sweep', () => {
     const end = page('gearing', { gear3: 1.5, gear4: 1.2, gear5: 1, ...SPEEDS }, { gearList: { endSeen: true } })
     expect(lastCatch(top, top, top, top, end, end).readout)
       .toMatchObject(page('gearing', { ...GEARS, gear5: 1 }, { gearList: { endSeen: true } }))
+  })
+
+  test('the end of the list needs two frames like any value, and the graph can stand for it', () => {
+    const [open, ended, drawn] = [{ endSeen: false }, { endSeen: true }, { endSeen: false, graphLines: 4 }]
+      .map((gearList) => page('gearing', GEARS, { gearList }))
+    expect(lastCatch(open, ended, open, open).readout.gearList).toEqual({ endSeen: false })
+    expect([caughtAt(open, ended, ended), caughtAt(drawn, drawn)]).toEqual([[2], [1]])
+  })
+
+  test('springs that are moved leave two shots at most, and retire the Mech. Balance that was read before', () => {
+    const { candidates } = stats('m3')
+    const locked = ['rideHeightFront', 'rideHeightRear', 'springRear']
+    const springs = (value: number) =>
+      page('springs', { springFront: { value, position: value / 1000, confidence: 1 } }, { candidates, locked })
+    const balanced = page('antiroll', { antirollFront: 20, antirollRear: 30, mechBalance: 0.5 })
+    const steps = play(...[balanced, springs(500), springs(600), springs(700)].flatMap((frame) => [frame, frame]))
+    const shots = [...new Map(steps.flatMap(({ caught }) => caught ? [[caught.slot, caught.readout]] : [])).values()]
+    const { springFront, mechBalance } = mergeReadouts(shots).fields
+    expect([shots.length, springFront.value, mechBalance]).toEqual([3, 700, undefined])
   })
 
   test('a spoiled picture is tried large before its cause is told, and other screens pass in silence', () => {

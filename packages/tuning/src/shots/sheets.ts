@@ -33,7 +33,7 @@ export const PANEL_FIGURES: Partial<Record<PageType, FieldKey[]>> = {
 }
 
 /** Panel figures that the sliders of another page move as well. */
-const ALSO_MOVES: Partial<Record<PageType, FieldKey[]>> = { aero: ['topSpeed'], springs: ['mechBalance'] }
+export const ALSO_MOVES: Partial<Record<PageType, FieldKey[]>> = { aero: ['topSpeed'], springs: ['mechBalance'] }
 
 /** As shares of the track: a knob that has shifted less has not moved, and one that has shifted more surely has. */
 const STILL_KNOB = 0.01
@@ -77,14 +77,14 @@ export const knobMoved = (a: Sheet, b: Sheet, field: FieldKey): boolean =>
   knobShift(a.fields[field], b.fields[field]) > MOVED_KNOB
 
 /** The Gearing rows that have scrolled off the top of a shot. */
-export const rowsScrolledAway = (shot: Sheet): SliderKey[] => {
+const rowsScrolledAway = (shot: Sheet): SliderKey[] => {
   const rows = slidersOn('gearing')
-  const first = rows.findIndex((field) => slidersShown(shot).includes(field))
+  const first = rows.findIndex((field) => shot.fields[field] ?? isLocked(shot, field))
   return first > rows.indexOf('gear1') ? rows.slice(0, first) : []
 }
 
 /** How many gears a shot shows the car to have. Unless the list's end or the graph bears it out, there may be more. */
-const gearCountIn = (shot: Readout): NumberField | undefined => {
+export const gearCountIn = (shot: Readout): NumberField | undefined => {
   const { endSeen, graphLines = 0 } = shot.gearList ?? {}
   const rows = highestGear([...slidersShown(shot), ...shot.unread ?? []])
   const isSure = rows === GEAR_KEYS.length || rows === graphLines || (endSeen && rows > graphLines)

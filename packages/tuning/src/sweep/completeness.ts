@@ -1,7 +1,7 @@
 import { DRIVETRAINS, type FieldKey, isTrusted, isTrustedMatch, type Readout, slidersOn } from '@ctc/contract'
 import { intersection, isSubset } from 'es-toolkit'
-import { highestGear, slidersOf } from '../model/sliders'
-import { slidersShown, SPECS } from '../shots/sheets'
+import { slidersOf } from '../model/sliders'
+import { gearCountIn, slidersShown, SPECS } from '../shots/sheets'
 
 /** The fields and padlocks that need no second look. */
 export const settledIn = ({ fields, locked }: Readout): FieldKey[] =>
@@ -9,24 +9,24 @@ export const settledIn = ({ fields, locked }: Readout): FieldKey[] =>
 
 /** Each set of rows that would make up the whole page. */
 const layoutsOf = (readout: Readout): FieldKey[][] => {
-  const { pageType, panel, gearList } = readout
+  const { pageType, panel } = readout
   if (pageType === 'stats') {
     return [['name', 'drivetrain', 'piValue', ...panel === 'ratings' ? [] : SPECS]]
   }
-  const gearCount = Math.max(1, highestGear(slidersShown(readout)), gearList?.graphLines ?? 0)
+  const gearCount = gearCountIn(readout)?.value ?? 1
   const speeds: FieldKey[] = pageType === 'gearing' ? ['topSpeed', 'topGearSpeed', 'graphEndSpeed'] : []
   return DRIVETRAINS.map((each) => [...intersection(slidersOn(pageType), slidersOf(each, gearCount)), ...speeds])
 }
 
 /** Whether a readout leaves nothing for a better picture to add. */
 export const isComplete = (readout: Readout): boolean => {
-  const { pageType, fields, cause, unread, gearList, candidates } = readout
+  const { pageType, fields, cause, unread, candidates } = readout
   const settled = settledIn(readout)
   // Where a slider's ends vary from car to car, its knob is all that places them.
   const lacksKnob = (pageType === 'springs' || pageType === 'aero')
     && slidersOn(pageType).some((field) => fields[field] && fields[field].position === undefined)
-  return !cause && !unread?.length && gearList?.endSeen !== false && !lacksKnob
-    && Object.values(fields).every((reading) => !reading || isTrusted(reading))
+  return !cause && !unread?.length && !lacksKnob
+    && [...Object.values(fields), gearCountIn(readout)].every((reading) => !reading || isTrusted(reading))
     && (pageType !== 'stats' || isTrustedMatch(candidates[0]))
     && layoutsOf(readout).some((layout) => isSubset(settled, layout) && isSubset(layout, slidersShown(readout)))
 }

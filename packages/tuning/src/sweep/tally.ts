@@ -10,7 +10,7 @@ import {
 import { difference, last, median, sortBy, uniq } from 'es-toolkit'
 import { highestGear } from '../model/sliders'
 import { carNameOf, namesDiffer } from '../shots/carName'
-import { knobMoved, type Reading, readingsDiffer, slidersShown } from '../shots/sheets'
+import { gearCountIn, knobMoved, type Reading, readingsDiffer, slidersShown } from '../shots/sheets'
 import { isComplete } from './completeness'
 
 /** Top gear's speed is measured on a graph, so no two pictures give quite the same. */
@@ -52,6 +52,13 @@ const tallyField = (field: FieldKey, readouts: Readout[], witnesses: number): Re
   }
 }
 
+/** A band across one picture can pass for the end of the list, so the count of gears needs witnesses too. */
+const tallyGearList = (longest: Readout, readouts: Readout[], witnesses: number): Readout['gearList'] => {
+  const count = gearCountIn(longest)
+  const agreeing = readouts.map(gearCountIn).filter((other) => isTrusted(other) && other?.value === count?.value)
+  return isTrusted(count) && agreeing.length < witnesses ? { endSeen: false } : longest.gearList
+}
+
 /**
  * Makes one readout of several of the same page, with its boxes in the last one's photo. A value is trusted only if
  * that many `witnesses` trust it and none denies it. Doubts never add up, since a still phone repeats its mistakes.
@@ -64,8 +71,10 @@ export const tally = (readouts: Readout[], witnesses: number): Readout => {
   const locked = SLIDER_KEYS.filter((field) =>
     !fields[field] && readouts.filter((readout) => readout.locked.includes(field)).length >= witnesses)
   const seen = uniq(readouts.flatMap((readout) => [...readout.unread ?? [], ...readout.locked]))
+  const longest = bestBy((each) => highestGear(slidersShown(each)), (each) => gearCountIn(each)?.confidence ?? 0)
   const tallied = {
-    ...bestBy((readout) => highestGear(slidersShown(readout)), ({ gearList }) => Number(gearList?.endSeen ?? 0)),
+    ...longest,
+    gearList: tallyGearList(longest, readouts, witnesses),
     fields,
     locked,
     unread: difference(seen, slidersShown({ fields, locked })),
