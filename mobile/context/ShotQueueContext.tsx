@@ -1,9 +1,10 @@
 import { createContext, type ReactNode, use, useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import type { ErrorReply } from '@ctc/contract'
 import type { ShotFailure } from '@ctc/tuning'
-import { omit } from 'es-toolkit'
+import { attempt, omit } from 'es-toolkit'
 import { useForeground } from '@/hooks/useForeground'
 import { t } from '@/lang/i18n'
+import * as PhotoFileService from '@/services/PhotoFileService'
 import { ReadFailure } from '@/services/ReaderService'
 import * as ShotQueueService from '@/services/ShotQueueService'
 import * as ShotService from '@/services/ShotService'
@@ -63,6 +64,7 @@ export const ShotQueueProvider = ({ children }: { children: ReactNode }) => {
   const readNew = useCallback((ids: string[]) => ids.filter((id) => !tried.current.has(id)).forEach(start), [start])
 
   useEffect(() => {
+    attempt(PhotoFileService.dropLeftovers)
     ShotService.listUnread().then(readNew, console.warn)
   }, [readNew])
 

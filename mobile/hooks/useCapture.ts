@@ -42,11 +42,14 @@ export const useCapture = (draft: OpenDraft, asked: readonly PageType[]) => {
 
   const pages = progressOf(asked, draft)
   const open = pages.filter(({ status }) => status === 'open').map(({ page }) => page)
-  const aim = chosen ?? open.find((page) => asked.includes(page))
-  const hint = aim ?? open.at(0) ?? 'stats'
-  const aimedShot = aim && shots.findLast((shot) => pageOf(shot) === aim)
   const groups = groupProblems(review.problems)
     .filter((group) => !group.every((problem) => dismissed.some((other) => isSame(problem, other))))
+  // A photo that only waits for the reader may yet serve, but these never will.
+  const spoiled = pages.find(({ page, status }) => (status === 'failed' || status === 'doubtful')
+    && groups.some(([{ kind, shot }]) => (kind === 'refused' || kind === 'ratings') && pageOf(shot) === page))
+  const aim = chosen ?? spoiled?.page ?? open.find((page) => asked.includes(page))
+  const hint = aim ?? open.at(0) ?? 'stats'
+  const aimedShot = aim && shots.findLast((shot) => pageOf(shot) === aim)
 
   const store = async (added: NewShot[]) => {
     const refused = review.problems.filter(({ kind }) => kind === 'refused').map(({ shot }) => shot)

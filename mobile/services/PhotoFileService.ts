@@ -22,6 +22,23 @@ export const dropTemporary = (uri: string): void => {
   }
 }
 
+const dropCacheFolder = (name: string) => {
+  const cached = new Directory(Paths.cache, name)
+  if (cached.exists) {
+    cached.delete()
+  }
+}
+
+/** Where in the cache a photo goes to be shared. */
+export const SHARED_FOLDER = 'Shared'
+
+/** Deletes the copy of the photo that was last shared. */
+export const dropShared = (): void => dropCacheFolder(SHARED_FOLDER)
+
+/** Deletes the pictures that were in the cache when the app was last closed, in the folders of Expo's modules. */
+export const dropLeftovers = (): void =>
+  ['Camera', 'ImageManipulator', 'ImagePicker', SHARED_FOLDER].forEach(dropCacheFolder)
+
 /** An address at which a kept photo can be shown or sent. */
 export const uriOf = (name: string): Promise<string> => Promise.resolve(new File(folder(), name).uri)
 

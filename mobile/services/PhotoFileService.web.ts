@@ -1,3 +1,6 @@
+// A browser keeps no copy of a shared photo, and lets go of temporary images with the page.
+export { noop as dropLeftovers, noop as dropShared } from 'es-toolkit'
+
 // A browser has no folder for the app, so photos are kept in its Cache Storage, which outlasts a reload.
 const folder = () => caches.open('photos')
 

@@ -1,11 +1,12 @@
 import { Share } from 'react-native'
 import { File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
+import { SHARED_FOLDER } from './PhotoFileService'
 
-/** Hands a zip to the share sheet. It stays in the cache, since the app that gets it may read it much later. */
+/** Hands a zip to the share sheet. It stays until the next start, since the app that gets it may read it later. */
 export const shareZip = (name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> => {
-  const file = new File(Paths.cache, name)
-  file.create({ overwrite: true })
+  const file = new File(Paths.cache, SHARED_FOLDER, name)
+  file.create({ overwrite: true, intermediates: true })
   file.write(bytes)
   return shareAsync(file.uri, { mimeType: 'application/zip' })
 }

@@ -89,6 +89,7 @@ const REMOVERS: Record<StoredThing['kind'], (id: string, onProgress?: OnProgress
 }
 
 const giveSpaceBack = async () => {
+  PhotoFileService.dropShared()
   await PhotoService.removeOrphanFiles()
   await shrinkFile()
 }

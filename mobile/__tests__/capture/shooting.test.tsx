@@ -4,10 +4,11 @@ import { File } from 'expo-file-system'
 import { strFromU8, unzipSync } from 'fflate'
 import * as Linking from 'expo-linking'
 import App from '@/App'
+import * as StorageService from '@/services/StorageService'
 import { openApp, press, settle, type } from '../support/app'
 import { firstColumn } from '../support/dumps'
 import { rawDatabase, rowCount } from '../support/sqliteEngine'
-import { cachedCopies, cachedOriginals, device, emptyCache, keptScenes } from './device'
+import { cachedCopies, cachedOriginals, cacheFile, device, emptyCache, keptScenes } from './device'
 import { BUSY_MESSAGE, M3, standIn } from './standIn'
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }))
@@ -216,6 +217,14 @@ describe('shooting', () => {
     const files = unzipSync(await new File(device.shared[0]).bytes())
     expect(strFromU8(files['photo.jpg'])).toBe(scene)
     expect(JSON.parse(strFromU8(files['reply.json']))).toMatchObject(reply)
+    await StorageService.removeEverything()
+    expect(new File(device.shared[0]).exists).toBe(false)
+  })
+
+  test('a frame that was in the cache when the app was killed goes at the next start', async () => {
+    const frames = ['Camera', 'ImageManipulator'].map((folder) => new File(cacheFile('the room', folder)))
+    await openCapture()
+    expect(frames.map(({ exists }) => exists)).toEqual([false, false])
   })
 
   test('a removed photo takes its values and its file along', async () => {
@@ -368,10 +377,9 @@ describe('when reading fails', () => {
     await screen.findByText('2 pages read, and every value is clear.')
   })
 
-  test('a refused photo goes once its page is shot again', async () => {
+  test('a refused photo keeps the aim on its page, and goes once that is shot again', async () => {
     await openCapture()
     await shoot('a cat')
-    await press('Stats: failed', 'tab')
     await seePage('Stats: failed', true)
     await pick('stats')
     await seePage('Stats: read')

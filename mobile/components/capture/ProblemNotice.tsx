@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import type { ProblemKind } from '@ctc/tuning'
 import ActionButton from '@/components/ui/ActionButton'
 import Inline from '@/components/ui/Inline'
@@ -54,6 +54,8 @@ const ProblemNotice = ({ group, draft, shutter }: ProblemNoticeProps) => {
   const ids = shots.map(({ id }) => id)
   // One of several picked photos may be of any page, or of none.
   const isOfNoPage = kind === 'refused' && !problem.shot.askedPage
+  // Its Retake removes the photo too, and a small phone has no room for a fourth button.
+  const isRetaken = kind === 'refused' && shutter && !isOfNoPage
 
   const answer = (chosen: Shot[], over?: Shot) => {
     const stamp = draft.stamp()
@@ -66,7 +68,7 @@ const ProblemNotice = ({ group, draft, shutter }: ProblemNoticeProps) => {
     retry: ['SHOT_RETRY', () => retry(ids)],
     type: ['TYPE_IT_IN', isOfNoPage ? undefined : shutter?.onType],
     retake: [kind === 'newBuild' ? 'SHOT_STATS_TOO' : 'SHOT_RETAKE', isOfNoPage ? undefined : shutter?.onRetake],
-    remove: ['SHOT_REMOVE_SHORT', () => trySaving(() => PhotoService.removeShots(ids))],
+    remove: ['SHOT_REMOVE_SHORT', isRetaken ? undefined : () => trySaving(() => PhotoService.removeShots(ids))],
     use: [labelOfUse(group, draft), () => answer(shots)],
     dropTyping: [
       'SHOT_DROP_TYPING',
@@ -82,7 +84,7 @@ const ProblemNotice = ({ group, draft, shutter }: ProblemNoticeProps) => {
   })
 
   const ways = (
-    <Inline wrap={!shutter} style={styles.buttons}>
+    <Inline wrap style={styles.buttons}>
       {(!shutter || isOfNoPage) && shots.map((shot) => <Thumbnail key={shot.id} shot={shot} />)}
       {buttons.map((button, index) => (
         <ActionButton key={button.label} small kind={index === 0 ? 'primary' : 'outline'} {...button} />
@@ -98,7 +100,7 @@ const ProblemNotice = ({ group, draft, shutter }: ProblemNoticeProps) => {
     >
       {problem.kind === 'disagrees'
         ? <RivalShots shots={[problem.rival, problem.shot]} onChoose={(shot, over) => answer([shot], over)} />
-        : shutter ? <ScrollView horizontal>{ways}</ScrollView> : ways}
+        : ways}
     </Notice>
   )
 }
