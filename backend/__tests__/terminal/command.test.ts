@@ -58,6 +58,11 @@ describe('with a typed car', () => {
     expect(stdout).toContain('Required parts')
   })
 
+  test('a metric game without --metric is told of the flag', () => {
+    scratchFile('kmh.json', JSON.stringify({ ...CAR, values: { topSpeed: 280 }, units: { topSpeed: 'km/h' } }))
+    expect(tuneOf('--car', 'kmh.json').notes).toContain('Your game shows km/h. If it has no psi, add --metric.')
+  })
+
   test('--sheet prints the text to share, and nothing else', () => {
     const { stdout } = run(['--style', 'drift', '--car', 'car.json', '--sheet'])
     expect(stdout).toMatch(/^```\n.*\nStyle: Drift\n.*\nAccel +- +100%\n.*\n```\n$/s)

@@ -65,7 +65,7 @@ test('from one photo no guess passes for a number, in the tune or in the version
     expect(text).toMatch(/Final drive +by graph\n.*Ride height +(min|\d+% along) .*Downforce +min +min/s)
     expect(blockOf(text, 'PARTS')).toContain('Race Spring and Dampers')
     expect(text).not.toContain('Wing')
-    expect(blockOf(text, 'GEARING').at(-1)).toMatch(/across the graph/)
+    expect(text).toMatch(/6th gear.*\n.*across the graph/)
   }
   expect(planned).not.toContain('*')
   expect(version).toMatch(/psi\n.*Caster +7\.0°\*\n.*\n\* As planned, but not confirmed/s)
@@ -79,6 +79,13 @@ test.each(TUNE_STYLES)('padlocks take no slider or part from a shared %s tune', 
 
   expect(cellsOf(stock)).toEqual(cellsOf(unseen))
   expect(stock).toMatch(/rift/.test(style) ? /RWD, .*Final drive.*Accel +- +100%/s : /Final drive.*Accel +\d+% +-/s)
+})
+
+test('what a value assumes, and how to use it, stands under its tab', () => {
+  const text = textOf(fromStats(gameCar({ game: 'fh5', piClass: 'B' })), 'dragQuarter')
+
+  expect(blockOf(text, 'GEARING').join()).toMatch(/with six gears.*Finish the pass in gear/)
+  expect(blockOf(text, 'AERO').slice(1)).toEqual([expect.stringContaining('wing or bumper that adjusts')])
 })
 
 test('skipped parts are left out with their sliders, and the springs named are those on the car', () => {

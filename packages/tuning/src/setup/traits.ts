@@ -30,13 +30,13 @@ const builds = new WeakMap<SetupState, Build>()
 /** The build that a setup is on. */
 export const buildOf = (setup: SetupState): Build => {
   // One list of entries: spreading an object this wide takes three times as long.
-  const build: Build = builds.get(setup) ?? Object.fromEntries([
+  const build = builds.get(setup) ?? Object.fromEntries([
     ...Object.entries({ ...pick(setup.car, [...FIGURES, 'drivetrain']), ...pick(setup, ['gearCount', 'tires']) }),
     ['springKind', installedSpringKind(setup)] as const,
     ...SLIDER_KEYS.filter((field) => isOpen(setup, field)).map((field) => [field, true] as const),
     ...setup.locked.map((field) => [field, false] as const),
     ...PART_KEYS.map((key) => [key, hasPart(setup, key)] as const),
-  ] as [Trait, never][])
+  ]) as Build
   builds.set(setup, build)
   return build
 }

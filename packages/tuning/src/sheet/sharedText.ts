@@ -3,12 +3,12 @@ import { compact, intersection } from 'es-toolkit'
 import { formatValue, noteText } from '../model/format'
 import { hasOldFigures } from '../model/setup'
 import type { PartKey } from '../model/shop'
-import type { SetupState, TunedSetting } from '../model/types'
+import type { Note, SetupState, TunedSetting } from '../model/types'
 import { PARTS } from '../parts/catalog'
 import { partsToFit } from '../parts/evidence'
 import { installPart } from '../setup/refit'
 import { settingOf } from '../targets/fixedValues'
-import { english, textKey, type Translate } from '../text/english'
+import { english, type TextKey, textKey, type Translate } from '../text/english'
 import { generateTune } from '../tune/generate'
 import type { Tune, TuneOptions } from '../tune/types'
 import { sheetLines, shortKnobText } from './lines'
@@ -18,6 +18,14 @@ import { sharedParts } from './sharedParts'
 const FENCE = '```'
 const NO_VALUE = '-'
 const UNCONFIRMED = '*'
+
+/** The notes without which a value would mislead, in words for a player who has no app. */
+const SHARED_NOTES: Partial<Record<TextKey, TextKey>> = {
+  NOTE_GEARS_ASSUMED: 'SHEET_GEARS_ASSUMED',
+  NOTE_STAY_ON_GRAPH: 'NOTE_STAY_ON_GRAPH',
+  NOTE_SPARE_GEARS: 'NOTE_SPARE_GEARS',
+  NOTE_WINGS_IF_ANY: 'NOTE_WINGS_IF_ANY',
+}
 
 export interface SharedTune {
   name: string
@@ -87,21 +95,24 @@ const cellText = (field: SliderKey, setting: Settings[SliderKey], t: Translate):
 }
 
 /** A block for each tab, with their columns in line. */
-const tabBlocks = (settings: Settings, sliders: SliderKey[], t: Translate): string[][] => {
+const tabBlocks = (settings: Settings, sliders: SliderKey[], tuneNotes: Note[], t: Translate): string[][] => {
   const cell = (field: SliderKey) =>
     cellText(field, settings[field], t) + (settings[field]?.isUnconfirmed ? UNCONFIRMED : '')
   const tabs = TUNING_PAGES.flatMap((page) => {
     const lines = sheetLines(page, sliders)
     const ends = lines.some(({ fields }) => fields.length > 1) ? [t('SHEET_F'), t('SHEET_R')] : []
     const rows = lines.map(({ label, fields }) => [t(label), ...fields.map(cell)])
-    const notes = lines.flatMap(({ fields }) => settings[fields[0]]?.instruction?.note ?? [])
+    const notes = [
+      ...lines.flatMap(({ fields }) => settings[fields[0]]?.instruction?.note ?? []).map((note) => noteText(note, t)),
+      ...tuneNotes.map(({ topic, key, params }) => topic === page && SHARED_NOTES[key] && t(SHARED_NOTES[key], params)),
+    ]
     return rows.length > 0 ? [{ rows: [[t(textKey('PAGE', page)).toUpperCase(), ...ends], ...rows], notes }] : []
   })
   const widths = [0, 1].map((column) =>
     Math.max(...tabs.flatMap(({ rows }) => rows.map((cells) => cells.at(column)?.length ?? 0))))
   return tabs.map(({ rows, notes }) => [
     ...rows.map((cells) => cells.map((cell, column) => cell.padEnd(widths.at(column) ?? 0)).join('  ').trimEnd()),
-    ...notes.map((note) => noteText(note, t)),
+    ...compact(notes),
   ])
 }
 
@@ -116,7 +127,7 @@ export const sharedText = (given: SharedTune, t: Translate = english): string =>
   const blocks = [
     carLines(shared, toFit.length > 0, t),
     ...parts.length > 0 ? [[t('SHEET_PARTS').toUpperCase(), ...parts]] : [],
-    ...tabBlocks(settings, sliders, t),
+    ...tabBlocks(settings, sliders, tune?.notes ?? [], t),
     ...sliders.some((field) => settings[field]?.isUnconfirmed) ? [[`${UNCONFIRMED} ${t('SHEET_UNCONFIRMED')}`]] : [],
   ]
   return [FENCE, blocks.map((lines) => lines.join('\n')).join('\n\n'), FENCE].join('\n')

@@ -6,7 +6,8 @@ export const ADVICE_TEXT = {
   NOTE_PI_HEADROOM: 'Most parts raise PI. Class %{piClass} ends at %{cap}, which leaves %{points} to spend.',
   NOTE_PI_AT_CAP: 'The car is at the top of class %{piClass} (%{cap}). Any more PI moves it up a class.',
   NOTE_RESHOOT: 'The car has changed. Take new shots of: %{pages}.',
-  NOTE_OTHER_UNITS: 'Your game shows %{seen}. If it has no %{unit}, shoot its %{pages} tab or switch Units in Settings.',
+  NOTE_OTHER_UNITS:
+    'Your game shows %{seen}. If it has no %{unit}, shoot its %{pages} tab or switch Units in Settings.',
   NOTE_OTHER_SPRINGS: 'These values stay within the springs that are on the car. The style’s own would suit it better.',
   NOTE_WINGS_IF_ANY: 'Downforce is only for a wing or bumper that adjusts.',
   NOTE_FH5_DRIFT_BRAKES: 'For more front braking in a slide, try the balance toward Rear.',

@@ -26,5 +26,6 @@ export const SHEET_TEXT = {
   SHEET_TIRES: 'Tire compound: %{compound}',
   SHEET_PARTS: 'Parts',
   SHEET_BY_GRAPH: 'by graph',
+  SHEET_GEARS_ASSUMED: 'Only for a gearbox with six gears.',
   SHEET_UNCONFIRMED: 'As planned, but not confirmed on the car.',
 }
