@@ -178,3 +178,9 @@ test('a version that was put back with an own value is recorded before a part re
   const back = after(TUNED, putBack(TUNED.versions[0]), keep({ antirollFront: { value: 9.9 } }), ...SET_ALL)
   expect(after(back, tick('slicks')).versions.at(-1).state.values).toEqual(currentSetup(back).values)
 })
+
+test('a pin goes when a shot has the knob far from where its ends would put it', () => {
+  const pinnedOn = (springs) =>
+    currentSetup(after(ONE_PHOTO, PINS[0], read(gameCar({}, { springs }), ['springs']))).measured.pinned
+  expect([pinnedOn('race'), pinnedOn('rally')]).toEqual([{ springFront: PINS[0].ends }, {}])
+})

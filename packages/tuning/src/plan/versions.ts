@@ -98,8 +98,10 @@ export const withVersion = (plan: PlanState, snapshot: Snapshot, { versionId, no
 export const withCarOnRecord = (plan: PlanState, context: EventContext): PlanState => {
   const last = plan.game.steps.filter(({ type }) => type !== 'pin' && type !== 'skip').pop()
   const setup = currentSetup(plan)
-  const isHalfWayBack = ({ source }: Origin) => source === 'putBack' && SLIDER_KEYS.every((field) =>
-    !heldIn(setup, field) || plan.versions.some(({ state }) => standsAlike(state, setup, field)))
-  const isOnRecord = last?.type === 'set' ? isHalfWayBack(last.origin) : versionBehind(plan)
+  const isNew = (field: SliderKey) => (plan.own[field] ?? plan.target.requested[field]?.source === 'feel')
+    && heldIn(setup, field) && !plan.versions.some(({ state }) => standsAlike(state, setup, field))
+  const isOnRecord = last?.type === 'set'
+    ? last.origin.source === 'putBack' && !SLIDER_KEYS.some(isNew)
+    : versionBehind(plan)
   return isOnRecord || findVersion(plan, setup) ? plan : withVersion(plan, inGame(plan, context), context)
 }

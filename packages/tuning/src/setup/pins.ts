@@ -5,7 +5,7 @@ import { formatValue } from '../model/format'
 import { mapRange, positionIn, roundTo } from '../model/numbers'
 import { forgetSettings } from '../model/setup'
 import { filterSliders, unitOf } from '../model/sliders'
-import type { SetupState } from '../model/types'
+import type { KnobReading, SetupState } from '../model/types'
 import { holdsValue } from '../ranges/ends'
 
 /** The right end over the left one. Recorded cars reach 2.2 for ride height, 5 for springs and 4.4 for aero. */
@@ -13,6 +13,10 @@ const WIDEST_RATIO: Record<string, number> = { height: 3, springRate: 8, downfor
 
 /** Typed ends should put a value this near to where its knob was seen. A photo's own error is a fifth of it. */
 const KNOB_SLACK = 0.1
+
+/** Whether ends put a value far from where a shot showed its knob. */
+export const missesKnob = (ends: Range, { si, knob }: KnobReading): boolean =>
+  Math.abs(positionIn(ends, si) - knob) > KNOB_SLACK
 
 /** Typed ends in SI units. Throws an `InputError` for ends that cannot be this slider's. */
 export const parseEnds = (
@@ -39,7 +43,7 @@ export const parseEnds = (
 /** Whether possible ends are unlikely enough to ask again: wider than any car's, or at odds with a knob in a shot. */
 export const seemsMistyped = (setup: SetupState, field: SliderKey, ends: Range): boolean =>
   ends.max / ends.min > WIDEST_RATIO[SLIDERS[field].quantity ?? '']
-  || (setup.measured.sightings[field] ?? []).some(({ si, knob }) => Math.abs(positionIn(ends, si) - knob) > KNOB_SLACK)
+  || (setup.measured.sightings[field] ?? []).some((seen) => missesKnob(ends, seen))
 
 /** A slider's pinned ends as the game prints them. */
 export const pinnedEnds = (setup: SetupState, field: SliderKey, unit: Unit): Range | undefined => {

@@ -14,6 +14,7 @@ import { filterSliders, unitOf } from '../model/sliders'
 import type { CarReading, KnobReading, SetupState, Units } from '../model/types'
 import { holdsValue } from '../ranges/ends'
 import { addKnobReading } from '../ranges/sightings'
+import { missesKnob } from './pins'
 
 const reprint = (field: SliderKey, value: number, from?: Unit, to?: Unit): number =>
   from && to && from !== to ? roundTo(convertUnit(value, from, to), scaleOf(field, to).decimals) : value
@@ -89,7 +90,9 @@ export const withReadings = (setup: SetupState, merged: CarReading, sliders: Sli
     setup.unconfirmed[field]?.speedMs !== undefined && (setup.values[field] ?? values[field]) === values[field]
   const isPinPlausible = (field: SliderKey) => {
     const [ends, value, unit] = [setup.measured.pinned[field], values[field], unitOf(setup.units, field)]
-    return !ends || !unit || value === undefined || !read.includes(field) || holdsValue(ends, field, value, unit)
+    const seen = knobReadingOf(field, merged.fields[field], setup.units)
+    return !ends || !unit || value === undefined || !read.includes(field)
+      || (holdsValue(ends, field, value, unit) && !(seen && missesKnob(ends, seen)))
   }
   return {
     ...setup,
