@@ -5,6 +5,7 @@ import { omit } from 'es-toolkit'
 import * as GarageService from '@/services/GarageService'
 import * as PlanService from '@/services/PlanService'
 import * as RunService from '@/services/RunService'
+import * as VersionService from '@/services/VersionService'
 import { addDrivenCar, addRun, openApp, passDatagrams, press } from './drive/support'
 import { addCar, CAR_NAME, VALUES } from './support/cars'
 import { firstColumn } from './support/dumps'
@@ -221,4 +222,13 @@ test('shots that only show more of a car are no change for the Garage to report'
 
   await setTabs(carId, ['tires'])
   expect(await deltaAfterRun(1.2)).toBeLessThan(0)
+})
+
+test('deleting the version that is on the car is no change either', async () => {
+  const carId = await addDrivenCar()
+  await addRun(carId)
+  await VersionService.remove(firstColumn('SELECT id FROM setups')[0])
+  await addRun(carId, passDatagrams({ gripG: 1.1 }))
+
+  expect((await GarageService.listEntries())[0].record).toMatchObject({ best: {}, change: undefined })
 })

@@ -1,5 +1,5 @@
-import { currentSetup, customStripOf, type PlanState, type TuneStyle, type Version } from '@ctc/tuning'
-import { eq } from 'drizzle-orm'
+import { currentSetup, customStripOf, findVersion, type PlanState, type TuneStyle, type Version } from '@ctc/tuning'
+import { and, eq } from 'drizzle-orm'
 import { difference, omit } from 'es-toolkit'
 import type { Database } from '@/database/connection'
 import { isWhole, requireWhole } from '@/database/jsonColumn'
@@ -71,6 +71,13 @@ export const figuresOf = (plan: PlanState) => {
   return { ...car, piClass: car.piClass ?? null, piValue: car.piValue ?? null }
 }
 
+/** A deleted version that is still on the car is recorded again, which is no change for its runs to report. */
+const tuneOfDeleted = async (db: Database, { carId, state }: OnBuild) => {
+  const deleted = await db.select().from(setups).where(and(eq(setups.carId, carId), eq(setups.isDeleted, true)))
+  const twin = findVersion({ versions: deleted.flatMap((row) => (isWhole(row) ? [row] : [])) }, state)
+  return twin?.sameTuneAs ?? twin?.id
+}
+
 /** Stores a plan state, with the versions that it has added to the `stored` ones or brought up to date. */
 export const savePlan = async (db: Database, carId: string, plan: PlanState, stored: Version[]): Promise<void> => {
   const columns = { game: plan.game, ...plan.target, own: plan.own }
@@ -80,9 +87,10 @@ export const savePlan = async (db: Database, carId: string, plan: PlanState, sto
     .onConflictDoUpdate({ target: plans.carId, set: columns })
   await db.update(cars).set({ ...figuresOf(plan), workedAt: new Date() }).where(eq(cars.id, carId))
   for (const version of difference(plan.versions, stored)) {
+    const sameTuneAs = version.sameTuneAs ?? await tuneOfDeleted(db, { carId, state: version.state })
     await db
       .insert(setups)
-      .values({ ...version, carId })
+      .values({ ...version, carId, sameTuneAs })
       .onConflictDoUpdate({ target: setups.id, set: { state: version.state } })
   }
 }
