@@ -15,7 +15,7 @@ test.each([
   [{ measurementSystem: null, regionCode: 'DE' }, 'metric'],
 ])('units start from the locale %j', (locale, unitSystem) => {
   jest.mocked(getLocales).mockReturnValueOnce([locale])
-  expect(PreferencesService.defaults()).toEqual({ unitSystem, port: 5300, onboarded: false })
+  expect(PreferencesService.defaults()).toEqual({ unitSystem, port: 5300, onboarded: false, showsSheet: false })
 })
 
 test('a switch of units shows at once and survives a restart', async () => {
