@@ -65,6 +65,13 @@ export const useSweep = (draft: OpenDraft, capture: CaptureControls, shutter: Sh
     setStoppedFor(foreground ? undefined : t('SWEEP_LEFT'))
   }
 
+  // Its notice would hide what a later shot has to say.
+  const [shotCount, setShotCount] = useState(draft.shots.length)
+  if (shotCount !== draft.shots.length) {
+    setShotCount(draft.shots.length)
+    setStoppedFor(undefined)
+  }
+
   const chime = useEffectEvent(useChime())
   const takeStill = useEffectEvent(shutter.takeSilently)
   const store = useEffectEvent(capture.store)

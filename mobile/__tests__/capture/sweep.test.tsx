@@ -1,4 +1,4 @@
-import { openCapture, save, seePage } from './steps'
+import { openCapture, save, seePage, shoot } from './steps'
 import { screen, waitFor } from '@testing-library/react-native'
 import { delay } from 'es-toolkit'
 import { AppState } from 'react-native'
@@ -127,6 +127,15 @@ describe('it stops, says why and keeps its pages', () => {
     await screen.findByText(reason, { exact: false })
     await expectStoppedWith('stats')
   })
+})
+
+test('why it stopped gives way to the next shot’s news', async () => {
+  standIn.failure = 'offline'
+  await sweep()
+  await screen.findByText(/The sweep has stopped/)
+  standIn.failure = undefined
+  await shoot('ratings')
+  await screen.findByText(/shows ratings/)
 })
 
 test('with an instant camera and reader, a minute stays under the default limit of 300 requests', async () => {

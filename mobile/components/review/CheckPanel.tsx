@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 import { isUnanswered, type ReviewRow } from '@ctc/tuning'
+import { sortBy } from 'es-toolkit'
 import AppText from '@/components/ui/AppText'
 import Panel from '@/components/ui/Panel'
 import { useOpenedFields } from '@/hooks/useOpenedFields'
@@ -20,6 +21,7 @@ const CheckPanel = ({ rows, byHand, ...editor }: CheckPanelProps) => {
   const hasStock = rows.some(({ state }) => state === 'stock')
   const heading = byHand ? t('CHECK_BY_HAND') : t('CHECK_HEADING', { count })
   // The lists cannot know which game the player has, so that choice stays in view.
+  const ordered = sortBy(rows, [({ field }) => hasStock && field === 'game' ? 0 : 1])
   const isOneLine = ({ field, state }: ReviewRow) => state === 'stock' && field !== 'game' && !opened.includes(field)
 
   return (
@@ -28,7 +30,7 @@ const CheckPanel = ({ rows, byHand, ...editor }: CheckPanelProps) => {
         <AppText variant="caption">{t(hasStock ? 'CHECK_STOCK_HELP' : 'CHECK_BY_HAND_HELP')}</AppText>
       )}
       <View>
-        {rows.map((row) => isOneLine(row)
+        {ordered.map((row) => isOneLine(row)
           ? <ReadRow key={row.field} row={row} onEdit={open} />
           : <CheckRow key={row.field} row={row} autoFocus={opened.at(-1) === row.field} {...editor} />)}
       </View>
