@@ -2,19 +2,15 @@ import fs from 'node:fs/promises'
 import os from 'node:os'
 import path from 'node:path'
 import { InvalidArgumentError, Option, program } from 'commander'
-import { uniqBy } from 'es-toolkit'
 import { SAMPLES_DIR } from '@/paths'
 import { createReader, type Reader } from '@/reader'
-import { drawRandomFolder } from '../pages/randomFolder'
 import { SAMPLE_LABELS } from '../pages/sample'
 import { HAS_REFERENCE, REFERENCE_DIR, referencePath } from '../reference'
-import { SCENE_NAMES } from '../scenes/conditions'
-import { judge, type Result, type Showing } from './measures'
-import { scoreFolder } from './pictures'
+import { judge, type Result, type Showing, SHOWINGS } from './measures'
+import { picturesIn, randomPictures, scorePictures } from './pictures'
 import type { Check } from './score'
 import { tuneWholeCar } from './wholeCar'
 
-const SHOWINGS: Showing[] = ['asIs', ...SCENE_NAMES]
 const SOURCES = {
   random: 'The project\'s own pages, in random looks',
   sample: 'The bundled sample car, tuned from steady photos',
@@ -28,7 +24,6 @@ interface Options {
   seeds?: number[]
   scenes?: Showing[]
   sources?: Source[]
-  sets: number
   folder?: string
 }
 
@@ -54,33 +49,32 @@ const report = (title: string, columns: Record<string, Result[]>) => {
 
 const scoreShowings = async (
   reader: Reader,
-  showings: Showing[],
+  showings: readonly Showing[],
   seeds: number[],
-  folderFor: (seed: number) => string,
+  folder?: string,
 ): Promise<Record<string, Result[]>> => {
-  const columns: Record<string, Result[]> = {}
-  for (const showing of showings) {
-    const checks: Check[] = []
-    // A seed changes only the photo, so the same pictures as they are count once.
-    for (const seed of showing === 'asIs' ? uniqBy(seeds, folderFor) : seeds) {
-      checks.push(...await scoreFolder(reader, folderFor(seed), showing, seed))
+  const given = folder ? await picturesIn(reader, folder) : undefined
+  const checks = showings.map((): Check[] => [])
+  for (const seed of seeds) {
+    const pictures = given ?? await randomPictures(reader, seed)
+    for (const [column, showing] of showings.entries()) {
+      // A seed changes only the photos of a folder's pictures, so as they are they count once.
+      const isRepeat = given && showing === 'asIs' && seed !== seeds[0]
+      checks[column].push(...isRepeat ? [] : await scorePictures(reader, pictures, showing, seed))
     }
-    columns[showing] = judge(checks, showing)
   }
-  return columns
+  return Object.fromEntries(showings.map((showing, column) => [showing, judge(checks[column], showing)]))
 }
 
 const checkSource = async (reader: Reader, source: Source, options: Options, scratchDir: string) => {
-  const { seeds = [1], scenes, sets } = options
+  const { seeds = [1], scenes } = options
   const title = `${SOURCES[source]}, seed ${seeds.join(', ')}`
   if (source === 'sample') {
     report(title, { steady: [await tuneWholeCar(Object.values(SAMPLE_LABELS), SAMPLES_DIR, seeds, scratchDir)] })
   } else if (source === 'random') {
-    const folderFor = (seed: number) => path.join(scratchDir, `seed-${seed}`)
-    await Promise.all(seeds.map((seed) => drawRandomFolder(folderFor(seed), seed, sets)))
-    report(title, await scoreShowings(reader, scenes ?? SHOWINGS, seeds, folderFor))
+    report(title, await scoreShowings(reader, scenes ?? SHOWINGS, seeds))
   } else {
-    report(title, await scoreShowings(reader, scenes ?? ['asIs'], seeds, () => referencePath('screens', source)))
+    report(title, await scoreShowings(reader, scenes ?? ['asIs'], seeds, referencePath('screens', source)))
   }
 }
 
@@ -103,7 +97,7 @@ const checkAccuracy = async (options: Options) => {
     if (folder) {
       // npm starts its scripts in the project's root, and not where it was called.
       const ownFolder = path.resolve(process.env.INIT_CWD ?? '', folder)
-      report(`The pictures in ${ownFolder}`, await scoreShowings(reader, scenes, seeds, () => ownFolder))
+      report(`The pictures in ${ownFolder}`, await scoreShowings(reader, scenes, seeds, ownFolder))
     }
     for (const source of sources) {
       await checkSource(reader, source, options, scratchDir)
@@ -126,7 +120,6 @@ program
     .choices(SHOWINGS))
   .addOption(new Option('--seeds <numbers...>', 'each gives other photos, and other random pages (default: 1)')
     .argParser((text, seeds?: number[]) => [...seeds ?? [], toCount(text)]))
-  .option('--sets <number>', 'random pages of each type, for each seed', toCount, 1)
   .action(checkAccuracy)
   .parseAsync()
   .catch((error: Error) => program.error(error.message))

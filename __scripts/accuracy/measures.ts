@@ -1,8 +1,9 @@
-import type { SceneName } from '../scenes/conditions'
+import { SCENE_NAMES } from '../scenes/conditions'
 import type { Check } from './score'
 
-/** A picture as it is, or a simulated photo of it. */
-export type Showing = 'asIs' | SceneName
+/** A picture as it is, a simulated photo of it, or one of a screen that does not show it whole. */
+export const SHOWINGS = ['asIs', ...SCENE_NAMES, 'covered', 'changingTab'] as const
+export type Showing = typeof SHOWINGS[number]
 
 /** One row of the table, and the share of its checks that should pass. */
 interface Measure {

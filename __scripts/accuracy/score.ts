@@ -1,10 +1,19 @@
-import { type FieldKey, type Fields, isSliderKey, isTrusted, isTrustedMatch, type Readout } from '@ctc/contract'
+import {
+  type FieldKey,
+  type Fields,
+  GEAR_KEYS,
+  isSliderKey,
+  isTrusted,
+  isTrustedMatch,
+  type Readout,
+  SLIDER_KEYS,
+} from '@ctc/contract'
 import type { Truth } from './labels'
 
 /** Power and weight are converted, so they are right to the nearest kW or kg. */
 const CONVERSION_TOLERANCE = 0.6
-const KNOB_TOLERANCE = 0.02
-/** The graph is measured and not printed: it is right within the first share, and wrong beyond the second. */
+/** Knobs and the graph are measured, not printed. Each is right within the first share, and wrong beyond the second. */
+const KNOB_TOLERANCE = { right: 0.02, wrong: 0.05 }
 const GRAPH_TOLERANCE = { right: 0.03, wrong: 0.05 }
 /** A label lists all of these that its page shows, so any other is invented. */
 const ALWAYS_LABELLED = ['powerKw', 'weightKg', 'frontWeightPct', 'drivetrain']
@@ -41,6 +50,11 @@ const rankOf = ({ car }: Truth, { candidates }: Readout): number =>
 const graphErrorOf = (truth: Truth, { fields }: Readout): number =>
   Math.abs((fields.topGearSpeed?.value ?? NaN) / (truth.topGearSpeed ?? NaN) - 1)
 
+const hidesTopGear = (truth: Truth, { fields, locked, unread = [], gearList }: Readout): boolean => {
+  const top = GEAR_KEYS.findLast((key) => key in truth.fields || truth.locked.includes(key))
+  return !!gearList?.endSeen && !!top && !fields[top] && ![...locked, ...unread].includes(top)
+}
+
 /** All that a readout says wrongly while telling the player not to look. */
 const trustedMistakes = (truth: Truth, readout: Readout): string[] => {
   const { fields, locked, candidates: [first] } = readout
@@ -54,6 +68,10 @@ const trustedMistakes = (truth: Truth, readout: Readout): string[] => {
       .filter(([key, field]) => isJudged(key) && isTrusted(field) && !isRight(truth, key, field))
       .map(([key, field]) => `${key} ${describe(field)}`),
     ...locked.filter((key) => key in truth.fields).map((key) => `a padlock on ${key}`),
+    ...SLIDER_KEYS
+      .filter((key) => Math.abs(Number(fields[key]?.position) - Number(truth.positions[key])) > KNOB_TOLERANCE.wrong)
+      .map((key) => `the knob of ${key} at ${fields[key]?.position}`),
+    ...hidesTopGear(truth, readout) ? ['the end of the gear list'] : [],
     ...isOtherCar ? [`${first.label} at ${first.score}`] : [],
     ...isOtherGame ? [`game ${describe(fields.game)}`] : [],
     ...isOtherGraph ? [`topGearSpeed ${describe(fields.topGearSpeed)}`] : [],
@@ -75,7 +93,7 @@ const sliderChecks = (truth: Truth, { fields, locked }: Readout): Check[] => [
   ...Object.keys(truth.positions).filter(isSliderKey).filter((key) => /^(spring|rideHeight|aero)/.test(key))
     .map((key): Check => ({
       measure: 'knob',
-      passed: Math.abs(Number(fields[key]?.position) - Number(truth.positions[key])) <= KNOB_TOLERANCE,
+      passed: Math.abs(Number(fields[key]?.position) - Number(truth.positions[key])) <= KNOB_TOLERANCE.right,
       detail: `the knob of ${key} is at ${truth.positions[key]}, read ${fields[key]?.position}`,
     })),
 ]

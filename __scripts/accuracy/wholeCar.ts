@@ -4,8 +4,8 @@ import path from 'node:path'
 import { promisify } from 'node:util'
 import { seeded } from '../pages/seeded'
 import { CLI_SCRIPT } from '../readerProcess'
+import { photograph } from '../scenes/photograph'
 import type { Result } from './measures'
-import { show } from './pictures'
 import { type PageTruth, type PrintedTune, tuneFaults } from './tuneFaults'
 
 const faultsOfTuning = async (photos: string[], pages: PageTruth[]): Promise<string[]> => {
@@ -35,7 +35,8 @@ export const tuneWholeCar = async (
   for (const seed of seeds) {
     const photos = await Promise.all(seeded(seed).shuffle([...pages]).map(async ({ file }, index) => {
       const photo = path.join(scratchDir, `photo-${index}.jpg`)
-      await fs.writeFile(photo, await show(path.join(folder, file), 'steady', seed))
+      const page = await fs.readFile(path.join(folder, file))
+      await fs.writeFile(photo, await photograph(page, 'steady', seed * pages.length + index))
       return photo
     }))
     const faults = await faultsOfTuning(photos, pages)

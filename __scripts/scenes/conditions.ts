@@ -1,5 +1,18 @@
 import type { Random } from 'random-js'
 
+/** Dark bands along the sensor's rows. */
+export interface Bands {
+  /** The share of a pixel's level that they take away. They take about twice that of its light. */
+  depth: number
+  /** In screen heights. */
+  period: number
+  /** 1 for a sine wave, and more for steeper edges. */
+  hardness: number
+  /** From −1 to 1. Above 0, they are narrower than the gaps between them. */
+  thinness: number
+  slope: number
+}
+
 /** Where the phone is held, how the room is lit, and what the camera does with it. Light is linear. */
 export interface Conditions {
   /** The photo's width. It is 4:3. */
@@ -31,7 +44,12 @@ export interface Conditions {
   grain: number
   /** How many times the phone enlarges what the sensor saw. */
   digitalZoom: number
+  /** What a flickering backlight lays over the screen. */
+  bands?: Bands
 }
+
+/** The app tries a picture of this width first. */
+export const FIRST_WIDTH_PX = 1600
 
 const eitherWay = (random: Random, least: number, most: number) => random.real(least, most) * random.pick([-1, 1])
 
@@ -80,6 +98,19 @@ const CHANGES = {
   },
   // From an 1800R monitor of 27 inches to a 1000R one of 32.
   curved: (random) => ({ bend: random.real(0.33, 0.7), fill: random.real(0.65, 0.8) }),
+  // From one text height to a quarter of the screen, in the small picture that the app sends first.
+  flicker: (random) => ({
+    widthPx: FIRST_WIDTH_PX,
+    fill: random.real(0.7, 0.88),
+    defocusPx: 0.6,
+    bands: {
+      depth: random.real(0.1, 0.4),
+      period: 0.02 * 12.5 ** random.real(0, 1),
+      hardness: random.pick([1, 1, 3, 8]),
+      thinness: random.real(0, 0.6),
+      slope: eitherWay(random, 0, 0.03),
+    },
+  }),
 } satisfies Record<string, (random: Random) => Partial<Conditions>>
 
 export type SceneName = keyof typeof CHANGES

@@ -1,7 +1,8 @@
 import type { Random } from 'random-js'
 import { chain, type Projection, turn } from '@/reader/image/projection'
 import { CHANNELS, type Raster } from '@/reader/image/raster'
-import type { Conditions } from './conditions'
+import { clampFast } from '@/reader/numbers'
+import type { Bands, Conditions } from './conditions'
 
 /** Light is kept in 16 bits, with the screen's white here and room above it for glare. */
 export const WHITE = 2 ** 15
@@ -26,13 +27,20 @@ const orientationOf = ({ yawDeg, pitchDeg, rollDeg }: Conditions): Projection =>
   )
 }
 
+/** The share of the screen's light that reaches a place on the sensor, which is given in screen heights. */
+const throughBands = ({ depth, period, hardness, thinness, slope }: Bands, across: number, down: number): number => {
+  const wave = hardness * (Math.sin(2 * Math.PI * (down + slope * across) / period) - thinness) + thinness
+  return (1 - depth * (1 + clampFast(wave, -1, 1)) / 2) ** 2.2
+}
+
 /** Follows the ray through each pixel of a pinhole camera to the screen or the wall, and gives the light from there. */
 export const traceRoom = (screen: Raster, conditions: Conditions, width: number, height: number, random: Random) => {
-  const { focal, fill, aim, bend, roomLight, glare, moire } = conditions
+  const { focal, fill, aim, bend, roomLight, glare, moire, bands } = conditions
   const [a, b, c, d, e, f, g, h, i] = orientationOf(conditions)
   const distance = focal / fill
   const [eyeX, eyeY, eyeZ] = [aim[0] - distance * c, aim[1] - distance * f, -distance * i]
   const halfHeight = screen.height / screen.width / 2
+  const screenHeight = 2 * halfHeight * fill
   const lamp = { x: random.real(-0.5, 0.5), y: random.real(-halfHeight, halfHeight), size: random.real(0.005, 0.04) }
   const fringe = { x: random.real(200, 900), y: random.real(-400, 400), twist: random.real(-400, 400) }
   const cast = [random.real(0.85, 1.05), 1, random.real(0.95, 1.2)]
@@ -41,7 +49,7 @@ export const traceRoom = (screen: Raster, conditions: Conditions, width: number,
   const { data } = screen
   const light = new Uint16Array(width * height * CHANNELS)
 
-  const lightFromScreen = (x: number, y: number, to: number) => {
+  const lightFromScreen = (x: number, y: number, to: number, lit: number) => {
     const column = (x + 0.5) * (screen.width - 1)
     const row = (y + halfHeight) / (2 * halfHeight) * (screen.height - 1)
     const partX = column - (column | 0)
@@ -51,7 +59,7 @@ export const traceRoom = (screen: Raster, conditions: Conditions, width: number,
     for (let channel = 0, at = (row | 0) * stride + (column | 0) * CHANNELS; channel < CHANNELS; channel++, at++) {
       const upper = LINEAR[data[at]] * (1 - partX) + LINEAR[data[at + CHANNELS]] * partX
       const lower = LINEAR[data[at + stride]] * (1 - partX) + LINEAR[data[at + stride + CHANNELS]] * partX
-      const tint = cast[channel] * (channel === 1 ? 1 - ripple : 1 + ripple)
+      const tint = lit * cast[channel] * (channel === 1 ? 1 - ripple : 1 + ripple)
       light[to + channel] = WHITE * ((upper * (1 - partY) + lower * partY) * tint + shine)
     }
   }
@@ -79,7 +87,7 @@ export const traceRoom = (screen: Raster, conditions: Conditions, width: number,
       const x = eyeX + toScreen * rayX
       const y = eyeY + toScreen * rayY
       if (Math.abs(x) < 0.5 && Math.abs(y) < halfHeight) {
-        lightFromScreen(x, y, to)
+        lightFromScreen(x, y, to, bands ? throughBands(bands, across / screenHeight, down / screenHeight) : 1)
       } else if (Math.abs(x) < 0.5 + BEZEL) {
         lightFromRoom(x, y, to)
       } else {

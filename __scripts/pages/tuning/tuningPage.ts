@@ -99,21 +99,24 @@ const drawGraphPanel = ({ pen, look }: Scene, room: Box): Box | undefined => {
   return inset(panel, PANEL_PADDING)
 }
 
+/** Where the sliders' column starts and ends. */
+export const sliderSides = ({ margin, performanceWidth, descriptionWidth }: Look) =>
+  ({ left: margin + performanceWidth + COLUMN_GAP, right: FRAME.width - margin - descriptionWidth - COLUMN_GAP })
+
 /** One tab of the Tune menu: Performance, the sliders and Description. */
 export const drawTuningPage = (scene: Scene, page: TuningPage) => {
   const { look, build, random } = scene
   const column = (x: number, width: number): Box => ({ x, y: CONTENT.top, width, height: CONTENT.bottom - CONTENT.top })
-  const slidersX = look.margin + look.performanceWidth + COLUMN_GAP
-  const descriptionX = FRAME.width - look.margin - look.descriptionWidth
+  const { left, right } = sliderSides(look)
   const selected = random.pick(slidersOn(page).filter((key) => build.settings[key]))
 
   drawHeader(scene, look.wording.title, build)
   drawTabs(scene, TUNING_PAGES.map((tab) => spelled(look, look.wording.tabs[tab])), TUNING_PAGES.indexOf(page))
   drawButtonHints(scene, ['Apply', 'Back', 'Setup Manager', 'Reset to Default'])
   drawPerformancePanel(scene, drawSidePanel(scene, 'Performance', column(look.margin, look.performanceWidth)))
-  const underSliders = drawSliders(scene, page, selected, column(slidersX, descriptionX - COLUMN_GAP - slidersX))
+  const underSliders = drawSliders(scene, page, selected, column(left, right - left))
 
-  const description = drawSidePanel(scene, 'Description', column(descriptionX, look.descriptionWidth))
+  const description = drawSidePanel(scene, 'Description', column(right + COLUMN_GAP, look.descriptionWidth))
   drawParagraph(
     scene,
     spelled(look, DESCRIPTIONS[page]) + (build.settings[selected]?.locked ? ` ${LOCKED_NOTE}` : ''),

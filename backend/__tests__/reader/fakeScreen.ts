@@ -30,7 +30,8 @@ export const fakeScreen = (lines: FakeLine[]): Screen => {
       return fakeReading({ box, text: found.map(({ text }) => text).join(' '), probability: found[0]?.probability })
     }),
     view: { obliquityDeg: 0, fill: 1, edgeSpread: 0 },
-    shake: 0,
+    bandDepth: 0,
+    isShaken: false,
     shows: () => true,
     placeInPhoto: (box) =>
       [share(box.left, 1920), share(box.top, 1080), share(box.right, 1920), share(box.bottom, 1080)],

@@ -1,12 +1,13 @@
 import { type SliderKey, TRUSTED_CONFIDENCE } from '@ctc/contract'
+import { mapValues, takeRight } from 'es-toolkit'
 import { decode, foldDigits } from '@/reader/ocr/decode'
 import { decodeValue } from '@/reader/ocr/printed'
 import { toReading } from '@/reader/ocr/reading'
 import { decodeUnit, readUnit } from '@/reader/ocr/units'
 import { refusalOf, refuseMotorsport } from '@/reader/refusal'
+import { valuesAtOdds } from '@/reader/tuning/agreement'
 import { formatsOf, unitsFor } from '@/reader/tuning/formats'
 import { matchSections } from '@/reader/tuning/sections'
-import { doubtRisingGears } from '@/reader/tuning/values'
 import { fakeReading, fakeScreen } from './fakeScreen'
 
 const lineAt = (text: string, index = 0) => ({
@@ -69,13 +70,17 @@ describe('a printed value', () => {
   })
 })
 
-test('both gears are doubted where the ratio rises', () => {
-  const { gear1, gear2, gear3 } = doubtRisingGears({
-    gear1: { value: 3, confidence: 1 },
-    gear2: { value: 1.2, confidence: 1 },
-    gear3: { value: 1.7, confidence: 1 },
-  })
-  expect([gear1, gear2, gear3].map((gear) => gear!.confidence >= TRUSTED_CONFIDENCE)).toEqual([true, false, false])
+test.each<[string, Record<string, [value: number, position?: number]>, number]>([
+  ['a ratio that rises', { gear1: [3], gear2: [1.2], gear3: [1.7] }, 2],
+  ['a spring that lost a digit', { springFront: [119.4, 0.35], springRear: [22.2, 0.37] }, 2],
+  ['springs at the two ends', { springFront: [543.9, 0], springRear: [2719.2, 1] }, 0],
+  ['a rally rear spring at its high floor', { springFront: [200, 0], springRear: [540, 0] }, 0],
+  ['dampers under Ride Height', { rideHeightFront: [8.6, 0.4], rideHeightRear: [8.6, 0.4] }, 2],
+  ['one damper under Ride Height', { rideHeightFront: [5.2, 0.46], rideHeightRear: [8.6, 0.4] }, 1],
+  ['a height that is like a damper by chance', { rideHeightFront: [5.2, 0.46], rideHeightRear: [4.8, 0.2] }, 0],
+])('%s, %j, puts the last %i rows at odds', (_, rows, count) => {
+  const fields = mapValues(rows, ([value, position]) => ({ value, position, confidence: 1 }))
+  expect(valuesAtOdds(fields, Object.keys(rows) as never)).toEqual(takeRight(Object.keys(rows), count))
 })
 
 describe('a column of labels', () => {

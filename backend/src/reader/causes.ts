@@ -4,14 +4,21 @@ import { aspectOf, type Box, centreX, enclose, grow, heightOf } from '@/reader/i
 import { CHANNELS, greyOf } from '@/reader/image/raster'
 import { evenSample, median, quantile, quantiles } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
+import { hasFixedRows } from '@/reader/tuning/wording'
 
 /**
  * Beyond `severe`, a fault explains a refusal. Beyond `mild` it explains only a doubt, as most such photos are read.
  * The share of the frame and the sizes of a line are the least that they may be, and the rest are the most.
  */
 const LIMITS = {
-  severe: { fill: 0.33, linePx: 13, sparseLinePx: 17, obliquityDeg: 45, burn: 1, softness: 4.6, edgeSpread: 0.22 },
-  mild: { fill: 0.45, linePx: 19, sparseLinePx: 26, obliquityDeg: 24, burn: 0.72, softness: 3.8, edgeSpread: 0.17 },
+  severe: {
+    fill: 0.33, linePx: 13, sparseLinePx: 17,
+    obliquityDeg: 45, burn: 1, softness: 4.6, edgeSpread: 0.22, bands: 0.4,
+  },
+  mild: {
+    fill: 0.45, linePx: 19, sparseLinePx: 26,
+    obliquityDeg: 24, burn: 0.72, softness: 3.8, edgeSpread: 0.17, bands: 0.15,
+  },
 }
 type Limits = typeof LIMITS.severe
 
@@ -28,6 +35,8 @@ const CLIPPED_LEVEL = 250
 const BURNT = { contrast: 120, clippedShare: 0.05 }
 /** No lens is as sharp as this, so it is a screenshot, whose white is meant to be full. */
 const SCREENSHOT_SOFTNESS = 2.5
+/** A screen whose text spans this share of the photo can come no closer, however few pixels it has. */
+const FULL_FRAME = 0.75
 /** A value is smudged if it is there at all, and this many times as soft as the rest of the print. */
 const SMUDGE = { contrast: 30, softer: 1.4 }
 /** In lines. A value or a page this near the photo's edge may go on beyond it. A panel's card lies further off. */
@@ -84,21 +93,25 @@ const faultsOf = (screen: Screen): Faults => {
     measurePrint(screen, { ...box, right: Math.min(box.right, box.left + LENGTH_MEASURED * heightOf(box)) }))
   const [burn, softness] = [burnOf(prints), median(prints.map((print) => print.softness))]
   const linePx = lines.length < FEWEST_LINES ? NaN : median(lines.map(heightOf))
+  const [left, top, right, bottom] = screen.placeInPhoto(enclose(boxes))
+  const fillsFrame = Math.max(right - left, bottom - top) > FULL_FRAME
+  // Small print is enlarged to be measured, which softens it. A blurred backdrop has soft edges, too.
+  const isSharp = softness * Math.min(1, linePx / LINE_PX) < SCREENSHOT_SOFTNESS
   // Large print in a small part of the frame is a sparse screen, and not a far one.
   const isSmall = (limits: Limits) => fill > 0 && fill < limits.fill
     ? (lines.length ? !(linePx > limits.sparseLinePx) : edgeSpread < limits.edgeSpread)
     : linePx < limits.linePx && edgeSpread < limits.edgeSpread
   const faultBy = (limits: Limits) => findKey({
     tooOblique: obliquityDeg > limits.obliquityDeg,
-    tooFar: isSmall(limits),
+    banded: screen.bandDepth > limits.bands,
+    tooFar: !fillsFrame && isSmall(limits),
     tooBright: burn > limits.burn,
-    blurred: edgeSpread > limits.edgeSpread || softness > limits.softness,
+    blurred: !isSharp && (edgeSpread > limits.edgeSpread || softness > limits.softness),
   }, Boolean)
   return { severe: faultBy(LIMITS.severe), mild: faultBy(LIMITS.mild), softness }
 }
 
-const nearsEdge = (screen: Screen, box: Box, lines: number): boolean =>
-  !screen.shows(grow(box, lines * median(screen.boxes.map(heightOf))))
+const lineHeightOf = ({ boxes }: Screen) => median(boxes.map(heightOf))
 
 /** What is wrong with a photo in which no page was found, if its pixels show anything. */
 export const causeOfRefusal = (screen: Screen): Cause | undefined => faultsOf(screen).severe
@@ -107,8 +120,7 @@ export const causeOfRefusal = (screen: Screen): Cause | undefined => faultsOf(sc
 export const isTextCut = (screen: Screen): boolean =>
   screen.boxes.filter((box) => !screen.shows(grow(box, heightOf(box) / 8))).length >= FEWEST_LINES
 
-/** The count of gears and of driven axles varies, so these two pages can lose rows with no sign of it. */
-const hasOpenEnd = ({ pageType }: Readout) => pageType === 'gearing' || pageType === 'diff'
+const hasOpenEnd = ({ pageType }: Readout) => pageType !== 'stats' && !hasFixedRows(pageType)
 
 /** Whether rows that a page must have, or that were found on it, have neither a value nor a padlock. */
 export const lacksRows = (screen: Screen, readout: Readout): boolean => {
@@ -120,7 +132,7 @@ export const lacksRows = (screen: Screen, readout: Readout): boolean => {
 
 /** Why one number is doubtful. A smudge can blur one value of a sharp photo. */
 const causeAt = (screen: Screen, box: Box, photo: Faults): Cause | undefined => {
-  if (nearsEdge(screen, box, CUT_MARGIN.value)) {
+  if (!screen.shows(grow(box, CUT_MARGIN.value * lineHeightOf(screen)))) {
     return 'cutOff'
   }
   // A unit after the digits may be sharp.
@@ -136,8 +148,10 @@ export const withCauses = (screen: Screen, readout: Readout): Readout => {
   const lacksName = readout.pageType === 'stats' && !readout.fields.name
   const isShort = lacksName || lacksRows(screen, readout)
   const parts = findings.filter(({ kind }) => kind !== 'value').map(({ box }) => box)
-  const isCut = (isShort || hasOpenEnd(readout))
-    && nearsEdge(screen, enclose(parts.length ? parts : boxes), lacksName ? CUT_MARGIN.card : CUT_MARGIN.page)
+  const [page, line] = [enclose(parts.length ? parts : boxes), lineHeightOf(screen)]
+  // A page is found by its labels, so nothing is missing on its left.
+  const whole = grow(page, CUT_MARGIN[lacksName ? 'card' : 'page'] * line, CUT_MARGIN.page * line)
+  const isCut = (isShort || hasOpenEnd(readout)) && !screen.shows({ ...whole, left: page.left })
   if (!isShort && !isCut && Object.values(readout.fields).every(isTrusted)) {
     const isBurnt = hasOpenEnd(readout) && faultsOf(screen).severe === 'tooBright'
     return isBurnt ? { ...readout, cause: 'tooBright' } : readout
@@ -145,12 +159,16 @@ export const withCauses = (screen: Screen, readout: Readout): Readout => {
 
   const faults = faultsOf(screen)
   const fault = faults.severe ?? faults.mild
+  // Print that has swollen or smeared breaks its own ground.
+  const spoiler = faults.severe ?? (fault === 'tooBright' || screen.isShaken ? fault : undefined)
+  const unlessSpoiled = (found?: Cause) => found === 'covered' ? spoiler ?? found : found
   const fields = mapValues(readout.fields, (field) => {
-    if (!field || isTrusted(field) || field.cause) {
+    if (!field || isTrusted(field)) {
       return field
     }
     const finding = findings.find(({ box }) => isEqual(screen.placeInPhoto(box), field.box))
-    const cause = finding && typeof field.value === 'number' ? causeAt(screen, finding.box, faults) : fault
+    const cause = unlessSpoiled(field.cause)
+      ?? (finding && typeof field.value === 'number' ? causeAt(screen, finding.box, faults) : fault)
     return cause ? { ...field, cause } : field
   }) as Fields
   // A row's value is at one of its ends.
@@ -164,6 +182,6 @@ export const withCauses = (screen: Screen, readout: Readout): Readout => {
     ...Object.values(fields).map(({ cause }) => cause),
     ...unread.map((box) => causeAt(screen, box, faults)),
   ]
-  const cause = isCut ? 'cutOff' : (causes.find(Boolean) ?? fault)
+  const cause = unlessSpoiled(readout.cause) ?? (isCut ? 'cutOff' : causes.find(Boolean) ?? fault)
   return { ...readout, fields, ...(cause && { cause }) }
 }

@@ -1,8 +1,10 @@
-import { clamp } from 'es-toolkit'
+import { setImmediate } from 'node:timers/promises'
+import { clamp, intersectionBy } from 'es-toolkit'
+import { findBands, removeBands } from '@/reader/image/bands'
 import { areaOf, type Box, grow, heightOf, holds, pointBox, widthOf } from '@/reader/image/box'
 import { sampleUnshaken } from '@/reader/image/deblur'
 import { type Cell, findCells } from '@/reader/image/edges'
-import type { Photo } from '@/reader/image/photo'
+import { type Photo, withOverview } from '@/reader/image/photo'
 import { boxInPhoto, frameOf, type Plane, samplePlane } from '@/reader/image/plane'
 import { chain, invert, project, projectBox, scale, turn } from '@/reader/image/projection'
 import { toLinear } from '@/reader/image/raster'
@@ -53,7 +55,8 @@ const screenOn = (models: Models, photo: Photo, plane: Plane, signal?: AbortSign
     bounds: projectBox(invert(plane.toPhoto), frameOf(photo)),
     boxes: [],
     view: plane.view,
-    shake: trail ? Math.hypot(trail.x, trail.y) : 0,
+    bandDepth: photo.bandDepth ?? 0,
+    isShaken: !!trail,
     patch,
     print,
     shows: (box) => {
@@ -76,7 +79,7 @@ const screenOn = (models: Models, photo: Photo, plane: Plane, signal?: AbortSign
       signal?.throwIfAborted()
       return Promise.all(boxes.map(async (box) => {
         const key = [look, box.left, box.top, box.right, box.bottom].join()
-        const reading = readings.get(key) ?? recogniseLine(models, print, box, look)
+        const reading = readings.get(key) ?? recogniseLine(models, look === 'asTaken' ? patch : print, box, look)
         readings.set(key, reading)
         return { ...await reading, box }
       }))
@@ -109,11 +112,8 @@ interface Attempt {
   screen: Screen
 }
 
-/**
- * Straightens a photo, turns it upright and detects its text. Once `signal` aborts, the screen refuses further work.
- */
-export const openScreen = async (models: Models, photo: Photo, signal?: AbortSignal): Promise<Screen> => {
-  const allCells = findCells(photo.overview)
+/** The ways to find a photo's screen among these of its cells. */
+const searchOf = (models: Models, photo: Photo, allCells: Cell[], signal?: AbortSignal) => {
   const attempt = async (cells: Cell[], quarters: number, trail?: Trail): Promise<Attempt> => {
     const plane = straighten(photo, cells, quarters)
     const screen = screenOn(models, photo, plane, signal, trail)
@@ -139,7 +139,32 @@ export const openScreen = async (models: Models, photo: Photo, signal?: AbortSig
     return closer.screen.boxes.length >= boxes.length + lost ? closer : first
   }
 
-  const found = await locate(0)
+  return { photo, attempt, locate }
+}
+
+/** A first sight of the screen. Any bands are taken out of the photo. */
+const firstSight = async (models: Models, photo: Photo, signal?: AbortSignal) => {
+  const cells = findCells(photo.overview)
+  const search = searchOf(models, photo, cells, signal)
+  // Few photos have bands, so they are sought while this thread would only wait for the detector.
+  const [found, early] = await Promise.all([search.locate(0), setImmediate().then(() => findBands(photo, cells))])
+  const bands = early ?? (found.cells === cells ? undefined : findBands(photo, found.cells))
+  if (!bands) {
+    return { ...search, found }
+  }
+  removeBands(photo.full, bands)
+  const even = { ...await withOverview(photo.full), bandDepth: bands.depth }
+  // The room had no bands, and now has their opposite. So what was blank stays out.
+  const kept = intersectionBy(findCells(even.overview), cells, ({ x, y }) => `${x} ${y}`)
+  const again = searchOf(models, even, kept, signal)
+  return { ...again, found: await again.locate(0) }
+}
+
+/**
+ * Straightens a photo, turns it upright and detects its text. Once `signal` aborts, the screen refuses further work.
+ */
+export const openScreen = async (models: Models, taken: Photo, signal?: AbortSignal): Promise<Screen> => {
+  const { photo, attempt, locate, found } = await firstSight(models, taken, signal)
   const quarters = isSideways(found.screen.boxes) ? 1 : 0
   const { cells, plane, screen } = quarters ? await attempt(found.cells, quarters) : found
   const glance = await legibilityOf(screen, FIRST_PROBES)

@@ -8,8 +8,9 @@ import type { Reading } from '@/reader/ocr/reading'
  * How a box is shown to the recogniser. `skim` squeezes it, which is cheaper and enough to find a known word.
  * `second` differs from `plain` in margin, width and tone, so the two seldom make the same mistake.
  * `wide` enlarges it until the narrowest characters stand apart. `soft` and `softer` undo a blur of two sizes.
+ * `asTaken` is the only one that leaves a shake in.
  */
-export type Look = 'skim' | 'plain' | 'second' | 'wide' | 'soft' | 'softer'
+export type Look = 'skim' | 'plain' | 'second' | 'wide' | 'soft' | 'softer' | 'asTaken'
 
 /** Something that a parser found. `unread` is the place of a row that it expected and could not read. */
 export interface Finding {
@@ -28,8 +29,10 @@ export interface Screen {
   /** Where text was detected, top to bottom. A box is about 1.7 times as high as its capitals. */
   boxes: Box[]
   view: View
-  /** The length of the trail of a shake that is undone for reading, or 0. */
-  shake: number
+  /** The share of the picture's level that flicker had taken, in bands that have been divided out. */
+  bandDepth: number
+  /** Whether a shake is undone for reading. */
+  isShaken: boolean
   /** Recognises any boxes, detected or not. The cost follows their total length, and a repeat is free. */
   read(boxes: Box[], look?: Look): Promise<Reading[]>
   /** Detects again in one region, enlarged `zoom` times, for text that was missed or run together. */

@@ -1,5 +1,6 @@
 import { type Box, heightOf, widthOf } from '@/reader/image/box'
 import { CHANNELS, type Raster } from '@/reader/image/raster'
+import { median } from '@/reader/numbers'
 
 /** Colour tells a track from a bar of the same brightness, but moiré is mostly colour. */
 const COLOUR_WEIGHT = 0.3
@@ -23,6 +24,10 @@ export type Colour = number[]
 /** How different two colours are. */
 export const apart = (a: Colour, b: Colour): number =>
   Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2 + (a[2] - b[2]) ** 2)
+
+/** The colour that most of these are near. */
+export const medianColour = (colours: Colour[]): Colour =>
+  [0, 1, 2].map((channel) => median(colours.map((colour) => colour[channel])))
 
 /** Each tile is the mean of this many samples each way, which evens out noise. */
 const TILE_SAMPLES = 3

@@ -21,6 +21,8 @@ const WASM_PAGES_PER_MB = 16
 export interface Photo {
   full: Raster
   overview: Raster
+  /** How deep the bands were that have been taken out of it. */
+  bandDepth?: number
 }
 
 // Each photo is decoded once, and must not linger in memory.
@@ -50,15 +52,17 @@ const decodeHeic = async (file: Buffer): Promise<Raster> => {
   return decodeWithSharp(message[0] as Uint8Array)
 }
 
+/** A picture with its small copy. */
+export const withOverview = async (full: Raster): Promise<Photo> => {
+  const image = sharp(full.data, { raw: { width: full.width, height: full.height, channels: CHANNELS } })
+  return { full, overview: await shrink(image, OVERVIEW_SIDE_PX) }
+}
+
 /** Decodes a file to RGB, turned as its metadata says. One past the limits is refused by its header alone. */
 export const decodePhoto = async (file: Buffer): Promise<Photo> => {
   const decode = isHeic(await checkHeader(file)) ? decodeHeic : decodeWithSharp
   const full = await decoding.add(() => decode(file)).catch((error: Error) => {
     throw error.name === 'RangeError' ? tooLarge('The photo takes too much memory to decode') : unreadable()
   })
-  const overview = await shrink(
-    sharp(full.data, { raw: { width: full.width, height: full.height, channels: CHANNELS } }),
-    OVERVIEW_SIDE_PX,
-  )
-  return { full, overview }
+  return withOverview(full)
 }

@@ -1,9 +1,9 @@
 import { DOUBTED_CONFIDENCE } from '@ctc/contract'
 import { noop, sum, sumBy, uniq } from 'es-toolkit'
-import { type Box, heightOf } from '@/reader/image/box'
+import type { Box } from '@/reader/image/box'
 import { byProbability, type Decoded } from '@/reader/ocr/decode'
 import type { Reading } from '@/reader/ocr/reading'
-import { allowingMergedOnes, allowingTwins } from '@/reader/ocr/slips'
+import { allowingBlurredOnes, allowingMergedOnes } from '@/reader/ocr/slips'
 import type { Look, Screen } from '@/reader/screen'
 
 /** From here up, another look is not worth its time. */
@@ -78,6 +78,14 @@ const weigh = <T>(values: Decoded<T>[], { support }: Evidence<T>): Decoded<T>[] 
 /** Starts the second look at some boxes. `readValue` then finds it done, and meets any failure itself. */
 export const lookAhead = (screen: Screen, boxes: Box[]): void => void screen.read(boxes, 'second').catch(noop)
 
+/**
+ * Undoing a shake can draw a clean, wrong digit, in every look alike, and no knob is fine enough to tell. So the photo
+ * as it was taken must give the same number.
+ */
+const showsAsTaken = async <T>(screen: Screen, box: Box, evidence: Evidence<T>, value: T): Promise<boolean> =>
+  typeof value !== 'number'
+  || weigh(evidence.decode((await screen.read([box], 'asTaken'))[0]), evidence).at(0)?.value === value
+
 /** Reads the value in a box against its evidence, and looks again for as long as it is unsure. */
 export const readValue = async <T>(
   screen: Screen,
@@ -92,14 +100,14 @@ export const readValue = async <T>(
   let best: Decoded<T> | undefined
   for (const { look, enough, twinOnes } of LOOKS) {
     const [reading] = await screen.read([seen.length ? evidence.roomier ?? box : box], look)
-    seen.push(evidence.decode(allowingMergedOnes(allowingTwins(reading, screen.shake / heightOf(box)), twinOnes)))
+    seen.push(evidence.decode(allowingMergedOnes(allowingBlurredOnes(reading), twinOnes)))
     best = weigh(pool(seen), evidence).at(0)
     // What a shake leaves of a digit is never settled by one look.
-    if (best && best.probability >= enough && (seen.length > 1 || !screen.shake)) {
+    if (best && best.probability >= enough && (seen.length > 1 || !screen.isShaken)) {
       break
     }
   }
-  return best
+  return best && screen.isShaken && !await showsAsTaken(screen, box, evidence, best.value) ? doubt(best) : best
 }
 
 /** A guess at a value that is too blurred for any look. Undoing a blur can invent strokes, so it is never trusted. */

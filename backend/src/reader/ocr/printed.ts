@@ -76,6 +76,10 @@ const interpret = (text: string, format: Format): Decoded<number>[] => {
   const { clean, blurred } = SUFFIXES[format.suffix ?? 'none']
   return range(digits.length, Math.max(0, digits.length - MAX_SUFFIX_DIGITS - 1), -1).flatMap((length) => {
     const [number, suffix] = [digits.slice(0, length), digits.slice(length) + rest]
+    // "12." has lost a digit.
+    if (suffix === '.' && !number.includes('.')) {
+      return []
+    }
     const kept = (clean.test(suffix) ? 1 : Number(blurred.test(suffix)) * MENDED) * (stray ? MENDED : 1)
     return [number, ...THOUSANDS_MARK.test(number) ? [number.replace(THOUSANDS_MARK, '')] : []]
       .flatMap((whole) => kept ? numbersIn(whole, format) : [])

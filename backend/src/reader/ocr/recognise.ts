@@ -36,6 +36,7 @@ const LOOKS: Record<Look, Treatment> = {
   plain: { marginX: 0.2, marginY: 0.05, stretch: 1.3, contrast: 0.8, sharpening: 0 },
   second: { marginX: 0.3, marginY: 0.18, stretch: 1.45, contrast: -1, sharpening: 1.5, isRough: true },
   wide: { marginX: 0.2, marginY: -0.05, stretch: 1.6, contrast: 0.8, sharpening: 1 },
+  asTaken: { marginX: 0.25, marginY: 0.1, stretch: 1.3, contrast: 0.8, sharpening: 1 },
   soft: { marginX: 0.3, marginY: 0.2, stretch: 1.25, contrast: 1, sharpening: 0, defocus: 5 },
   softer: { marginX: 0.3, marginY: 0.2, stretch: 1.25, contrast: 1, sharpening: 0, defocus: 8 },
 }

@@ -9,3 +9,9 @@ export const likeness = (text: string, word: string): number => {
   const [read, known] = [skeletonOf(text), skeletonOf(word)]
   return 1 - distance(read, known) / Math.max(read.length, known.length, 1)
 }
+
+const SAME_WORD = 0.8
+
+/** Whether some read text is plainly one of these words. */
+export const isOneOf = (text: string, words: string[]): boolean =>
+  words.some((word) => likeness(text, word) >= SAME_WORD)

@@ -1,6 +1,8 @@
 import { setImmediate } from 'node:timers/promises'
 import type { Readout } from '@ctc/contract'
 import { toField } from '@/reader/field'
+import { holds } from '@/reader/image/box'
+import { areForeign } from '@/reader/language'
 import type { Screen } from '@/reader/screen'
 import { findOutlinedBeside } from '@/reader/stats/card'
 import { findPanel } from '@/reader/stats/findPanel'
@@ -27,5 +29,8 @@ export const readStats = async (screen: Screen): Promise<Readout | undefined> =>
     ...tags.tires && { tires: toField(screen, tags.tires) },
   }
   const car = await findSubject({ screen, panel, figures, outlinedBeside, ...tags })
-  return { pageType: 'stats', ...car, locked: [], ranges: {}, panel: panel.mode }
+  // Figures and units are the same in many languages, but the drivetrain is a word.
+  const labels = tags.drivetrain ? [] : await screen.read(screen.boxes.filter((box) => holds(panel.box, box)), 'skim')
+  const cause = areForeign(labels) && 'language'
+  return { pageType: 'stats', ...car, locked: [], ranges: {}, panel: panel.mode, ...cause && { cause } }
 }

@@ -1,5 +1,4 @@
-import { DOUBTED_CONFIDENCE } from '@ctc/contract'
-import { range, round } from 'es-toolkit'
+import { range } from 'es-toolkit'
 import { type Blob, findBlobs } from '@/reader/image/blobs'
 import { aspectOf, type Box, centreX, grow, heightOf, widthOf } from '@/reader/image/box'
 import { chain, projectBox, scale, shift } from '@/reader/image/projection'
@@ -73,10 +72,3 @@ export const besideArrow = (box: Box, arrow?: Box): Box => {
     ? { ...box, left: Math.max(box.left, clear.right) }
     : { ...box, right: Math.min(box.right, clear.left) }
 }
-
-/** A field that shows what a part would give, and not what the car has. */
-export const asPreviewed = <F extends { confidence: number }>(field: F) => ({
-  ...field,
-  confidence: round(Math.min(field.confidence, DOUBTED_CONFIDENCE), 2),
-  cause: 'preview' as const,
-})

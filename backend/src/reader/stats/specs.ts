@@ -1,6 +1,6 @@
 import { FIGURE_RANGES, type Fields, type Range } from '@ctc/contract'
 import { mapValues, round } from 'es-toolkit'
-import { doubted, isSure, type Placed, toField } from '@/reader/field'
+import { doubted, ifClear, inDoubt, isSure, type Placed, toField } from '@/reader/field'
 import { type Box, heightOf } from '@/reader/image/box'
 import { isWithin } from '@/reader/numbers'
 import { readValue, SUPPORT } from '@/reader/ocr/consensus'
@@ -9,7 +9,7 @@ import { decodeValue } from '@/reader/ocr/printed'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 import type { Panel } from '@/reader/stats/panel'
-import { ARROW_ROOM, asPreviewed, besideArrow, findArrow } from '@/reader/stats/preview'
+import { ARROW_ROOM, besideArrow, findArrow } from '@/reader/stats/preview'
 import { type Amount, parseAmount, parsePwr, parseUnit, UNIT_SIZES } from '@/reader/stats/rows'
 
 /** Beyond `usual`, a figure is far more often a lost or added digit than a real car's. */
@@ -35,6 +35,7 @@ const LIKELY_TORQUE = 0.15
 /** A figure in kW, kg or per cent. */
 interface ReadFigure extends Placed<number> {
   printed: Amount
+  first: Reading
   isPreviewed: boolean
 }
 
@@ -81,9 +82,10 @@ const readFigure = async (
     return undefined
   }
   const best = { value: sizeOf(printed), probability: Math.min(number.probability, unit.probability) }
+  const [first] = await screen.read([box])
   // Its first digit could be outside the photo.
   const isCut = !screen.shows({ ...roomier, right: box.left })
-  return { ...isCut ? doubted({ ...best, box }) : { ...best, box }, printed, isPreviewed: arrow !== undefined }
+  return { ...isCut ? doubted({ ...best, box }) : { ...best, box }, printed, first, isPreviewed: arrow !== undefined }
 }
 
 /** The values that a checking row may hold, likeliest first. */
@@ -107,7 +109,7 @@ export const readSpecs = async (screen: Screen, panel: Panel): Promise<Fields> =
 
   const fieldOf = (figure: ReadFigure, fits: boolean) => {
     const field = toField(screen, fits ? figure : doubted(figure))
-    return figure.isPreviewed ? asPreviewed(field) : field
+    return figure.isPreviewed ? inDoubt(field, 'preview') : ifClear(screen, field, figure.first)
   }
   return {
     ...power && { powerKw: { ...fieldOf(power, fitsPwr ?? fitsTorque(power.value)), printed: power.printed } },

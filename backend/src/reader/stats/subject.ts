@@ -1,5 +1,5 @@
 import type { Fields } from '@ctc/contract'
-import { doubted, isSure } from '@/reader/field'
+import { doubted, inDoubt, isSure } from '@/reader/field'
 import { findHeader, linesAbove, nameHeader } from '@/reader/header'
 import { type Badge, surerBadge } from '@/reader/header/badge'
 import { joinLines } from '@/reader/header/lines'
@@ -20,7 +20,7 @@ import type { Screen } from '@/reader/screen'
 import { findSelectedCard, type OutlinedCard } from '@/reader/stats/card'
 import { readName } from '@/reader/stats/cardName'
 import type { Panel } from '@/reader/stats/panel'
-import { ARROW_ROOM, asPreviewed, findArrow } from '@/reader/stats/preview'
+import { ARROW_ROOM, findArrow } from '@/reader/stats/preview'
 import type { Tags } from '@/reader/stats/tags'
 
 const FORZA_EDITION = 'forza edition'
@@ -71,7 +71,7 @@ const shopBadgeFields = ({ screen, panel, badge }: PanelReading, shown?: Badge, 
     .flatMap((one) => one ? sidesOf(one.piValue.box) : [])
     .some((side) => findArrow(screen, side, panel.pitch))
   return piValue && (hasArrow || isChanged)
-    ? { ...fields, piValue: asPreviewed(piValue), ...piClass && { piClass: asPreviewed(piClass) } }
+    ? { ...fields, piValue: inDoubt(piValue, 'preview'), ...piClass && { piClass: inDoubt(piClass, 'preview') } }
     : fields
 }
 

@@ -117,7 +117,8 @@ export const readTags = async (screen: Screen, panel: Panel): Promise<Tags> => {
   }
   const { badge, drivetrain } = tags
   if (!badge || !drivetrain) {
-    screen.note({ kind: 'unread', box: below, text: badge ? 'drivetrain' : 'PI' })
+    const line = { ...(drivetrain ?? badge?.piValue)?.box ?? { ...below, bottom: centreY(below) }, ...column }
+    screen.note({ kind: 'unread', box: line, text: badge ? 'drivetrain' : 'PI' })
     return tags
   }
   return { ...tags, isBadgeTied: Math.abs(centreY(badge.piValue.box) - centreY(drivetrain.box)) < 2 * pitch }

@@ -1,14 +1,18 @@
-import { type Fields, isTrusted, type Readout, scaleOf } from '@ctc/contract'
-import { noop, sumBy } from 'es-toolkit'
+import { type FieldKey, type Fields, isTrusted, type Readout, scaleOf } from '@ctc/contract'
+import { mapValues, noop, range, sumBy } from 'es-toolkit'
+import { inDoubt } from '@/reader/field'
 import { findHeader, readHeader } from '@/reader/header'
 import { type Box, enclose } from '@/reader/image/box'
 import type { Stretch } from '@/reader/numbers'
 import { refuseMotorsport } from '@/reader/refusal'
 import type { Finding, Screen } from '@/reader/screen'
+import { valuesAtOdds } from '@/reader/tuning/agreement'
 import { readGearing, readMechBalance } from '@/reader/tuning/performance'
 import { findSliders, findValues, type Printed, type Slider } from '@/reader/tuning/sliders'
+import { isOneGround, px } from '@/reader/tuning/strip'
+import { showsTwoPages } from '@/reader/tuning/twoPages'
 import { readValues } from '@/reader/tuning/values'
-import { isLabel } from '@/reader/tuning/wording'
+import { isLabel, namesRow } from '@/reader/tuning/wording'
 
 const boxOn = ({ strip }: Slider, columns?: Stretch) => columns && strip.toBox(columns.start, columns.end)
 
@@ -28,14 +32,23 @@ const noteSlider = (screen: Screen, slider: Slider, printed: Printed | undefined
   }
 }
 
-type SliderReadout = Pick<Readout, 'fields' | 'locked' | 'ranges'>
+type SliderReadout = Pick<Readout, 'fields' | 'locked' | 'ranges' | 'cause'>
+
+/** The same fields with some in doubt. Of two pages in one frame, all are, and no knob is known to be this one's. */
+const withDoubts = (fields: Fields, atOdds: FieldKey[], isMixed: boolean) => mapValues(fields, (field, key) => {
+  if (field && isMixed) {
+    return inDoubt({ ...field, position: undefined }, 'covered')
+  }
+  return field && atOdds.includes(key) ? inDoubt(field) : field
+}) as Fields
 
 const readSliders = async (screen: Screen, sliders: Slider[]): Promise<SliderReadout> => {
   const found = await findValues(screen, sliders)
-  const fields = await readValues(screen, sliders.flatMap((slider, index) => {
+  const rows = sliders.flatMap((slider, index) => {
     const printed = found[index]
     return printed && 'first' in printed ? [{ ...slider, first: printed.first }] : []
-  }))
+  })
+  const fields = await readValues(screen, rows)
   const readout: SliderReadout = { fields, locked: [], ranges: {} }
   sliders.forEach((slider, index) => {
     const [{ key, isSure }, printed] = [slider, found[index]]
@@ -44,17 +57,29 @@ const readSliders = async (screen: Screen, sliders: Slider[]): Promise<SliderRea
     readout.locked.push(...printed && 'padlock' in printed && isSure ? [key] : [])
     noteSlider(screen, slider, printed, fields)
   })
-  return readout
+  const values = rows.flatMap(({ key, first }) => isTrusted(fields[key]) ? first.box : [])
+  const { right } = enclose([...sliders.map(rowBoxOf), ...values])
+  const isHidden = ({ key, strip, labelEnd }: Slider) => !fields[key] && !readout.locked.includes(key)
+    && !isOneGround(strip, range(strip.toColumn(right), labelEnd, -px(1)))
+  return sliders.some(isHidden) ? { ...readout, cause: 'covered' } : readout
 }
 
 /**
- * Whether some rows are truly sliders. Any screen may hold a word like a label, a level edge or a number, so it takes
- * two tracks, or three such signs in one row.
+ * Whether some rows are truly sliders. Any screen may hold a word like a label, a level line and a number, as the
+ * telemetry overlay does for each tire. So it takes two rows by their own names, or a knob or a padlock.
  */
 const areSliders = (rows: Slider[], { fields, locked }: SliderReadout): boolean => {
-  const signsIn = ({ key, heading, text, hasTrack }: Slider) =>
-    sumBy([isLabel(heading?.text ?? ''), isLabel(text), hasTrack, isTrusted(fields[key]), locked.includes(key)], Number)
-  return rows.filter(({ hasTrack }) => hasTrack).length > 1 || rows.some((row) => signsIn(row) > 2)
+  const signsIn = ({ key, heading, text, hasTrack }: Slider) => sumBy([
+    isLabel(heading?.text ?? ''),
+    namesRow(text, key),
+    hasTrack,
+    isTrusted(fields[key]) || locked.includes(key),
+  ], Number)
+  const isSet = ({ key, hasTrack }: Slider) => hasTrack && (fields[key]?.position !== undefined || locked.includes(key))
+  const named = rows.filter(({ key, text }) => namesRow(text, key))
+  return named.length > 1
+    ? named.filter(({ hasTrack }) => hasTrack).length > 1 || rows.some((row) => signsIn(row) > 2)
+    : rows.some((row) => isSet(row) && signsIn(row) > 2)
 }
 
 /** Reads a tab of the Tune menu, or gives nothing if the screen is not one. */
@@ -71,16 +96,29 @@ export const readTuning = async (screen: Screen): Promise<Readout | undefined> =
   const { page, sliders } = found
   const region = enclose(sliders.flatMap((slider) => [rowBoxOf(slider), (slider.heading ?? slider).label.box]))
   const reading = readSliders(screen, sliders)
-  const [header, read, gearing, balance] = await Promise.all([
+  const [header, read, gearing, balance, isMixed] = await Promise.all([
     readHeader(screen, region),
     reading,
     page === 'gearing' ? readGearing(screen, sliders, region, reading.then(({ fields }) => fields)) : undefined,
     page === 'antiroll' ? readMechBalance(screen, region) : {},
+    showsTwoPages(screen, found),
     refuseMotorsport(screen, region),
   ])
-  const fields = { ...header.fields, ...read.fields, ...gearing?.fields, ...balance }
-  const unread = sliders.map(({ key }) => key).filter((key) => !fields[key] && !read.locked.includes(key))
-  return areSliders(sliders, read)
-    ? { pageType: page, ...read, ...gearing, fields, ...unread.length > 0 && { unread }, candidates: header.candidates }
-    : undefined
+  if (!areSliders(sliders, read)) {
+    return undefined
+  }
+  const keys = sliders.map(({ key }) => key)
+  const own = withDoubts({ ...read.fields, ...gearing?.fields }, valuesAtOdds(read.fields, keys), isMixed)
+  const locked = isMixed ? [] : read.locked
+  const unread = keys.filter((key) => !own[key] && !locked.includes(key))
+  return {
+    pageType: page,
+    ...read,
+    fields: { ...header.fields, ...own, ...balance },
+    locked,
+    ...unread.length > 0 && { unread },
+    ...gearing && { gearList: isMixed ? { endSeen: false } : gearing.gearList },
+    candidates: header.candidates,
+    ...isMixed && { cause: 'covered' },
+  }
 }

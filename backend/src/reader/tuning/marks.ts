@@ -11,7 +11,7 @@ import {
   stretchesWhere,
   within,
 } from '@/reader/numbers'
-import { BLUR, INK_SHARE, inkBetween, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
+import { BLUR, INK_SHARE, inkBetween, isOneGround, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
 
 /** Half the height of a digit. */
 const TEXT_REACH = px(0.25)
@@ -98,6 +98,7 @@ export const isPadlock = (line: InkLine, mark: Stretch): boolean => {
     inkIn(rows.map((row) => row.map((ink, x) => Math.min(ink, row[row.length - 1 - x + shift] ?? 0)))))
   const half = Math.floor(rows.length / 2)
   return isClear(line, mark)
+    && isOneGround(line.strip, [mark.start - 2 * BLUR, mark.end + 2 * BLUR])
     && isWithin(lengthOf(mark) / rows.length, ICON_ASPECT)
     && Math.max(...mirrored) >= PADLOCK.symmetry * inkIn(rows)
     && inkIn(rows.slice(-half)) >= PADLOCK.weightBelow * inkIn(rows.slice(0, half))
@@ -129,10 +130,13 @@ const charactersIn = (line: InkLine, zone: Stretch): Stretch[] =>
       return isThousands ? [...marks.slice(0, -1), { start: last.start, end: mark.end }] : [...marks, mark]
     }, [])
 
+/** The columns that a track and its knob take up. */
+export const spanOf = (track: Stretch, knob = track): Stretch =>
+  ({ start: Math.min(track.start, knob.start) - BLUR, end: Math.max(track.end, knob.end) + BLUR })
+
 /** Whatever stands beside a track, nearest first: a value or a padlock. */
 export const marksBeside = (line: InkLine, track: Stretch, knob?: Stretch): Stretch[] => {
-  const start = Math.min(track.start, knob?.start ?? Infinity) - BLUR
-  const end = Math.max(track.end, knob?.end ?? 0) + BLUR
+  const { start, end } = spanOf(track, knob)
   const before = charactersIn(line, { start: line.labelEnd, end: start })
   const after = charactersIn(line, { start: end, end: end + MAX_VALUE_DISTANCE + MAX_VALUE_LENGTH }).filter(
     (mark) => mark.start < end + MAX_VALUE_DISTANCE,

@@ -9,7 +9,7 @@ import {
   unitsOf,
 } from '@ctc/contract'
 import { round } from 'es-toolkit'
-import { toField } from '@/reader/field'
+import { ifClear, toField } from '@/reader/field'
 import { readGearGraph } from '@/reader/graph'
 import { aspectOf, type Box, grow, heightOf, holds, onSameLine, widthOf } from '@/reader/image/box'
 import { readValue } from '@/reader/ocr/consensus'
@@ -17,7 +17,7 @@ import { decodeValue, type Format, supportFrom } from '@/reader/ocr/printed'
 import { readUnit } from '@/reader/ocr/units'
 import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
-import { showsListEnd } from '@/reader/tuning/gearList'
+import { showsListEnd } from '@/reader/tuning/listEnd'
 import type { Slider } from '@/reader/tuning/sliders'
 import { ALIKE } from '@/reader/tuning/wording'
 
@@ -74,7 +74,7 @@ const readFigure = async (screen: Screen, box: Box, format: Format): Promise<Num
     decode: (reading) => decodeValue(reading, [format]),
     support: (value) => supportFrom(format, value),
   })
-  return best && toField(screen, { ...best, box })
+  return best && ifClear(screen, toField(screen, { ...best, box }), (await screen.read([box]))[0])
 }
 
 /** The panel's top speed, which is its longest figure. There is none while the game is still simulating. */

@@ -7,10 +7,10 @@ import { DECIMALS, decodeValue } from '@/reader/ocr/printed'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 import { formatsOf } from '@/reader/tuning/formats'
-import { findSettings, type Setting } from '@/reader/tuning/knob'
 import { findLabelColumns } from '@/reader/tuning/labels'
 import { type InkLine, isPadlock, marksBeside, measureLabel } from '@/reader/tuning/marks'
 import { findOpenTab, matchSections, type PageMatch } from '@/reader/tuning/sections'
+import { findSettings, type Setting } from '@/reader/tuning/setting'
 import { MIDDLE, px, sampleStrips } from '@/reader/tuning/strip'
 import { agreeOnTrack, findTrackLine, isOnTrack, middleRowOf, type RowOnPage } from '@/reader/tuning/track'
 import { isLabel } from '@/reader/tuning/wording'
@@ -71,24 +71,29 @@ export const measureLines = async (
     ({ ...line, ...settings[index], label: labels[index], text: labels[index].text, track, hasTrack }))
 }
 
+/** A tab of the Tune menu. */
+export interface SliderPage {
+  page: TuningPage
+  sliders: Slider[]
+  /** Every line of the labels' column. */
+  lines: MeasuredLine[]
+}
+
 /** Tells which tab of the Tune menu a screen shows, and finds its sliders. `onLabel` hears of each early find. */
-export const findSliders = async (
-  screen: Screen,
-  onLabel: (label: Box) => void,
-): Promise<{ page: TuningPage, sliders: Slider[] } | undefined> => {
-  const matches: PageMatch<MeasuredLine>[] = []
+export const findSliders = async (screen: Screen, onLabel: (label: Box) => void): Promise<SliderPage | undefined> => {
+  const matches: (PageMatch<MeasuredLine> & { lines: MeasuredLine[] })[] = []
   for await (const labels of findLabelColumns(screen, onLabel)) {
     const lines = await measureLines(screen, labels)
     const firstRow = lines.find(({ hasTrack }) => hasTrack)?.label.box
     const match = await matchSections(lines, async () => firstRow && findOpenTab(screen, firstRow.top))
-    matches.push(...match ? [match] : [])
+    matches.push(...match ? [{ ...match, lines }] : [])
     // Other columns hold a few of the same words, but never beside two tracks.
     if (match && match.rows.filter(({ line }) => line.hasTrack && isLabel(line.text)).length > 1) {
       break
     }
   }
   const best = maxBy(matches, ({ score }) => score)
-  return best && { page: best.page, sliders: best.rows.map(({ line, ...row }) => ({ ...line, ...row })) }
+  return best && { ...best, sliders: best.rows.map(({ line, ...row }) => ({ ...line, ...row })) }
 }
 
 /** What stands beside a track: a padlock, or a first reading of whatever is most like a value of its slider. */

@@ -1,8 +1,8 @@
 import { maxBy } from 'es-toolkit'
 import { type Box, centreY, grow, heightOf, widthOf } from '@/reader/image/box'
-import { type Planes, planesOf } from '@/reader/image/ground'
+import { apart, type Planes, planesOf } from '@/reader/image/ground'
 import { greyOf } from '@/reader/image/raster'
-import { clampFast, lengthOf, median, peakOf, stretchesWhere } from '@/reader/numbers'
+import { clampFast, lengthOf, median, peakOf, stretchesWhere, within } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 
 /** Strips are sampled so that a text height is this many pixels, whatever the photo's size. */
@@ -34,11 +34,15 @@ const REACH = { min: 0.42, max: 0.75, step: 0.04 }
 /** The margin kept from the bar's blurred edge, in steps. */
 const EDGE_STEPS = 2
 const BAR_EDGE_CONTRAST = 20
+/** More than glare or moiré changes a bar's colour within a text height or two. */
+const OTHER_GROUND = 30
 const BAR_SAMPLE = { length: 10, columns: 40 }
 
 /** One line of a page, from its label rightwards, with the bar behind it taken away. */
 export interface Strip {
   width: number
+  /** Each column's background. */
+  ground: Planes
   /** Each pixel's colour less its column's background, row by row. */
   difference: Planes
   /** The size of that difference. */
@@ -73,8 +77,8 @@ const medianOfFive = (a: number, b: number, c: number, d: number, e: number): nu
   return clampFast(e, Math.min(one, other), Math.max(one, other))
 }
 
-/** Takes from each pixel the median of its column's background rows. */
-const subtractBackground = (plane: Float32Array, width: number, rows: number[]) => {
+/** Takes from each pixel the median of its column's background rows, and gives those medians. */
+const subtractBackground = (plane: Float32Array, width: number, rows: number[]): Float32Array => {
   const [first, second, third, fourth, fifth] = rows.map((row) => plane.slice(row * width, (row + 1) * width))
   const background = first.map((level, x) => medianOfFive(level, second[x], third[x], fourth[x], fifth[x]))
   for (let start = 0; start < plane.length; start += width) {
@@ -82,6 +86,7 @@ const subtractBackground = (plane: Float32Array, width: number, rows: number[]) 
       plane[start + x] -= background[x]
     }
   }
+  return background
 }
 
 /** What a page's lines have in common, in screen units. */
@@ -101,9 +106,10 @@ const sampleStrip = (screen: Screen, label: Box, { left, textHeight, columns }: 
   const patch = screen.patch(region, width, STRIP_ROWS)
   const difference = planesOf(patch)
   const backgroundRows = BACKGROUND_AT.map((share) => MIDDLE + Math.round(share * Math.min(MIDDLE, px(reach))))
-  difference.forEach((plane) => subtractBackground(plane, width, backgroundRows))
+  const ground = difference.map((plane) => subtractBackground(plane, width, backgroundRows))
   return {
     width,
+    ground,
     difference,
     ink: sizesOf(difference),
     colours: patch.data,
@@ -116,6 +122,11 @@ const sampleStrip = (screen: Screen, label: Box, { left, textHeight, columns }: 
     }),
   }
 }
+
+/** Whether the bar has much the same colour in each of these columns as in the one before. */
+export const isOneGround = ({ ground }: Strip, columns: number[]): boolean => columns
+  .map((x) => ground.map((plane) => median(within(plane, x - BLUR, x + BLUR))))
+  .every((colour, index, all) => !(apart(colour, all[index - 1] ?? colour) > OTHER_GROUND))
 
 /** The strongest ink of each column, between two rows. */
 export const inkBetween = ({ ink, width }: Strip, firstRow: number, lastRow: number): Float32Array => {

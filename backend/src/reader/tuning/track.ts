@@ -11,7 +11,7 @@ import {
   stretchesWhere,
   within,
 } from '@/reader/numbers'
-import { findKnob, KNOB_RADIUS, knobAround } from '@/reader/tuning/knob'
+import { findKnobs, KNOB_RADIUS, knobAround } from '@/reader/tuning/knob'
 import type { InkLine } from '@/reader/tuning/marks'
 import { BLUR, INK_SHARE, inkBetween, MIDDLE, px, sizesOf, type Strip } from '@/reader/tuning/strip'
 
@@ -20,7 +20,8 @@ const MAX_OFFSET = px(0.2)
 const CLEARANCE = px(0.27)
 /** Averaging along the track cancels moiré and noise. */
 const SMOOTHING = px(0.3)
-const MIN_CONTRAST = 7
+/** The faintest that a track can be. */
+export const MIN_CONTRAST = 7
 /** Longer than any minus sign. */
 const MIN_PIECE = px(0.6)
 /**
@@ -199,7 +200,7 @@ export const agreeOnTrack = (rows: RowOnPage[]): Stretch | undefined => {
       return []
     }
     const { row, core } = track
-    const inner = findKnob(line, row, { start: core.start + KNOB_RADIUS, end: core.end - KNOB_RADIUS })
+    const inner = findKnobs(line, row, { start: core.start + KNOB_RADIUS, end: core.end - KNOB_RADIUS }).at(0)
     const voteOn = (outwards: Outwards): Vote => {
       const end = endOf(line, track, inner, outwards)
       return { ...end, weight: (end.isClear ? 1 : WEAK_VOTE) * (isLabelled ? 1 : WEAK_VOTE ** 2) }

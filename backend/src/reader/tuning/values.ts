@@ -1,7 +1,7 @@
 import {
   DOUBTED_CONFIDENCE,
   type Fields,
-  GEAR_KEYS,
+  isTrusted,
   type NumberField,
   type Range,
   scaleOf,
@@ -9,7 +9,8 @@ import {
   type Unit,
 } from '@ctc/contract'
 import { groupBy, maxBy, memoize, minBy, sum } from 'es-toolkit'
-import { toField } from '@/reader/field'
+import type { Room } from '@/reader/clearance'
+import { ifClear, toField } from '@/reader/field'
 import { type Box, centreX, grow, heightOf } from '@/reader/image/box'
 import { isWithin, lengthOf } from '@/reader/numbers'
 import { type Evidence, guessValue, lookAhead, readValue, SUPPORT } from '@/reader/ocr/consensus'
@@ -19,12 +20,13 @@ import type { Reading } from '@/reader/ocr/reading'
 import { readUnit } from '@/reader/ocr/units'
 import type { Screen } from '@/reader/screen'
 import { formatOf, formatsOf, unitsFor } from '@/reader/tuning/formats'
-import { findMarks, opensWithDash } from '@/reader/tuning/marks'
+import { findMarks, opensWithDash, spanOf } from '@/reader/tuning/marks'
 import type { Slider } from '@/reader/tuning/sliders'
-import { px } from '@/reader/tuning/strip'
+import { BLUR, px } from '@/reader/tuning/strip'
 
-/** The usual error in a knob's place, as a share of the track. A value three times as far off is contradicted. */
+/** The usual error in a knob's place, as a share of the track. A value some times as far off is contradicted. */
 const KNOB_ERROR = 0.015
+const MOST_ERRORS = 3
 /** What is left of a value's odds when the pixels show the other sign, and there is a knob to settle it. */
 const SIGN_AMISS = 0.25
 /** The expected decimals have one row's vote. More of them, on a row with no neighbour to agree, have this much. */
@@ -132,6 +134,18 @@ const withPrintedDecimals = (rows: PrintedRow[], unit?: Unit): FormattedRow[] =>
   return rows.map((row) => ({ ...row, formats: formatsWith(row, printed), isSure: row.isSure && !isDisputed }))
 }
 
+/** A value has its side of the track to itself. The recogniser often drops a minus or a °, whose ink is no cover. */
+const roomOf = ({ key, strip, track, knob, first: { box, text } }: PrintedRow, value: number): Room => {
+  const taken = track && spanOf(track, knob)
+  const { left, right } = taken ? strip.toBox(taken.start - BLUR, taken.end + BLUR) : { left: NaN, right: NaN }
+  return {
+    ...right < box.left + heightOf(box) / 2 && { left: right },
+    ...left > box.right - heightOf(box) / 2 && { right: left },
+    ...value < 0 && !text.includes('-') && { left: centreX(box) },
+    ...SLIDERS[key].symbol === '°' && { right: centreX(box) },
+  }
+}
+
 const readField = async (screen: Screen, row: FormattedRow, unit?: Decoded<Unit>): Promise<NumberField | undefined> => {
   const { first: { box }, formats } = row
   const evidence: Evidence<number> = {
@@ -157,21 +171,12 @@ const readField = async (screen: Screen, row: FormattedRow, unit?: Decoded<Unit>
     isUnitImplied ? 1 : unit?.probability ?? DOUBTED_CONFIDENCE,
     isWhole && row.isSure ? 1 : DOUBTED_CONFIDENCE,
   )
-  const position = ends ? nearestPlace(row, ends, value)?.place : row.position
-  return { ...toField(screen, { value, probability, box }), unit: likeliest, position }
-}
-
-/** Each gear is taller than the one before. Where one is not, either may be misread. */
-export const doubtRisingGears = (fields: Fields): Fields => {
-  const checked = { ...fields }
-  GEAR_KEYS.slice(1).forEach((key, index) => {
-    const [lower, higher] = [checked[GEAR_KEYS[index]], checked[key]]
-    if (lower && higher && higher.value > lower.value) {
-      checked[GEAR_KEYS[index]] = { ...lower, confidence: Math.min(lower.confidence, DOUBTED_CONFIDENCE) }
-      checked[key] = { ...higher, confidence: Math.min(higher.confidence, DOUBTED_CONFIDENCE) }
-    }
-  })
-  return checked
+  const printed = toField(screen, { value, probability, box })
+  const field = ifClear(screen, printed, row.first, roomOf(row, value))
+  // Where the ends are fixed, a trusted value shows that its knob is one. Elsewhere the row must be beyond doubt.
+  const nearest = ends && nearestPlace(row, ends, value)
+  const isKnob = nearest ? isTrusted(field) && nearest.errors < MOST_ERRORS : row.isPlain && !field.cause
+  return { ...field, unit: likeliest, position: isKnob ? nearest?.place ?? row.position : undefined }
 }
 
 /** Reads each row's value against its unit, its knob, its sign and its neighbours. An illegible one is left out. */
@@ -188,5 +193,5 @@ export const readValues = async (screen: Screen, rows: PrintedRow[]): Promise<Fi
   for (const { key, field } of read.flat()) {
     Object.assign(fields, field && { [key]: field })
   }
-  return doubtRisingGears(fields)
+  return fields
 }

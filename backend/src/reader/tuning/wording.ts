@@ -55,6 +55,9 @@ export const SECTIONS: Section[] = [
   section('diff', 'center|centre', { diffCenterBalance: 'balance|bias' }),
 ]
 
+/** The count of gears and of driven axles varies, so two pages can lose rows with no sign of it. */
+export const hasFixedRows = (page: TuningPage): boolean => page !== 'gearing' && page !== 'diff'
+
 /** What each tab's title starts with. */
 export const TAB_NAMES: Record<TuningPage, string[]> = {
   tires: ['tires', 'tyres'],
@@ -100,6 +103,10 @@ export const labelLikeness = (text: string): number => {
 
 /** Whether the text is a heading or a row's label on some page. */
 export const isLabel = (text: string): boolean => labelLikeness(text) >= ALIKE
+
+/** Whether the text is this slider's own label. */
+export const namesRow = (text: string, key: SliderKey): boolean =>
+  SECTIONS.some(({ rows }) => rows.some((row) => row.key === key && likenessTo(text, row.names) >= ALIKE))
 
 /** Skims boxes for known words, and looks properly at those that only come near one. */
 export const skimFor = async (screen: Screen, boxes: Box[], likenessOf: (text: string) => number): Promise<Reading[]> =>
