@@ -1,6 +1,6 @@
 import { range, sum } from 'es-toolkit'
 import { type Box, centreY, grow, heightOf } from '@/reader/image/box'
-import { apart, type Colour, medianColour, sharpestStep, stepsAlong, tilesOf } from '@/reader/image/ground'
+import { apart, medianColour, sharpestStep, stepsAlong, tilesOf } from '@/reader/image/ground'
 import { median, quantile } from '@/reader/numbers'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
@@ -8,8 +8,6 @@ import type { Screen } from '@/reader/screen'
 // Whatever hides a digit has an edge, and what is left of the digit is ink that the reading does not account for.
 
 const SEARCHED_ROWS = 21
-/** As a share of their box. */
-const LOWEST_DIGITS = 0.3
 /** The lengths that follow are in tiles, of which a digit's height has this many. */
 const DIGIT_ROWS = 9
 /** A character's ink ends sooner than this from where it was read. */
@@ -39,7 +37,7 @@ const digitsIn = (screen: Screen, box: Box): Box => {
   const middle = strokes.length >> 1
   const least = INKED * median(strokes.slice(SEARCHED_ROWS / 3, -SEARCHED_ROWS / 3))
   const [top, bottom] = [-1, 1].map((way) => {
-    const rows = range(middle).find((step) => !(strokes[middle + way * (step + 1)] > least)) ?? middle
+    const rows = range(FRINGE, middle).find((step) => !(strokes[middle + way * (step + 1)] > least)) ?? middle
     return centreY(box) + way * (rows + 0.5) * heightOf(region) / strokes.length
   })
   return { ...box, top, bottom }
@@ -57,9 +55,6 @@ export const clearanceOf = (screen: Screen, reading: Reading, room: Room = {}): 
   }
   const after = number.index + number[0].length
   const digits = digitsIn(screen, { ...reading.box, left: printed[number.index].x, right: printed[after - 1].x })
-  if (heightOf(digits) < LOWEST_DIGITS * heightOf(reading.box)) {
-    return 'smeared'
-  }
   const tile = heightOf(digits) / DIGIT_ROWS
   const region = grow(digits, (CHARACTER_REACH + FRINGE + MARGIN.left) * tile, FRINGE * tile)
   const tiles = tilesOf(screen.patch, region, tile)

@@ -46,7 +46,7 @@ export interface Screen {
   /** All that was noted so far. */
   findings: Finding[]
   /** The region's pixels, resampled to the given size. */
-  patch(region: Box, width: number, height: number): Raster
+  patch: (region: Box, width: number, height: number) => Raster
   /** The same as the networks see them, which is with any shake undone. That is slow, and loses the colours. */
   print(region: Box, width: number, height: number, isRough?: boolean): Raster
 }

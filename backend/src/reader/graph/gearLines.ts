@@ -102,7 +102,10 @@ const followLines = (anchored: AnchoredPlot, gears: Ratios): TopGear | undefined
   const lines = ends.length
   const end = ends[lines - 1]
   if (lines >= gears.length) {
-    return { end, lines, isConfirmed: gears.length ? lines === gears.length : end < LAST_CLEAR_END, unlistedRatios: [] }
+    const byRatios = anchored.first.end * Number(gears[0]) / Number(gears.at(-1))
+    const isCounted = gears.length ? lines === gears.length : end < LAST_CLEAR_END
+    const isDenied = Math.abs(end / byRatios - 1) > REFINING_REACH
+    return { end, lines, isConfirmed: isCounted && !isDenied, unlistedRatios: [] }
   }
   const [lastSeenRatio, topRatio] = [gears[lines - 1], gears[gears.length - 1]]
   return lastSeenRatio && topRatio

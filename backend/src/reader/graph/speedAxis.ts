@@ -1,5 +1,6 @@
 import { TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { mean, sumBy } from 'es-toolkit'
+import { clearanceOf } from '@/reader/clearance'
 import type { Limiter } from '@/reader/graph/limiter'
 import { type Box, enclose, grow, heightOf, holds } from '@/reader/image/box'
 import { chain, projectBox, scale, shift } from '@/reader/image/projection'
@@ -69,7 +70,7 @@ export const readSpeedAxis = async (
   const detected = among(whole, END) ? whole : await screen.findText(strip, DETECTION_LINE_PX / textHeight)
   const boxAt = (place: Place) => among(detected, place) ?? onScreen(place.along, place.usual)
   const box = boxAt(END)
-  const [[middle]] = await Promise.all([screen.read([boxAt(MIDDLE)]), screen.read([box])])
+  const [[middle], [end]] = await Promise.all([screen.read([boxAt(MIDDLE)]), screen.read([box])])
   const halves = speedsIn(middle)
   const hasMiddle = halves[0]?.probability >= TRUSTED_CONFIDENCE
   const agreementWith = (speed: number) =>
@@ -82,7 +83,7 @@ export const readSpeedAxis = async (
   const middleShare = (mean(middle.characters.map(({ x }) => x)) - left) / length
   const isAskew = hasMiddle && Math.abs(middleShare - MIDDLE.along) > MIDDLE_TOLERANCE
   return endSpeed && {
-    endSpeed: isAskew ? doubt(endSpeed) : endSpeed,
+    endSpeed: isAskew || clearanceOf(screen, end) === 'covered' ? doubt(endSpeed) : endSpeed,
     box,
     caption: boxAt(CAPTION),
     isHalved: agreementWith(endSpeed.value) > 0,

@@ -65,7 +65,7 @@ export interface Setting {
 }
 
 /** Whether a track shows from end to end, on its own row's ground. */
-const isWhole = (strip: Strip, row: number, track: Stretch, knobs: Stretch[]): boolean => {
+const showsWhole = (strip: Strip, row: number, track: Stretch, knobs: Stretch[]): boolean => {
   const columns = range(Math.round(track.start) + KNOB_RADIUS, Math.round(track.end) - BLUR, 2 * KNOB_RADIUS)
     .filter((x) => !knobs.some(({ start, end }) => x > start - 2 * BLUR && x < end + 2 * BLUR))
   const line = strip.ink.subarray(row * strip.width)
@@ -110,7 +110,7 @@ export const findSettings = (rows: { line: InkLine, row: number, hasTrack: boole
     const atKnob = knob ? [shareAt((knob.start + knob.end) / 2)] : []
     const atEnds = !knob || knob.isSlight || !hasKnobs ? [0, 1] : []
     const rivals = [...atKnob, ...fill?.edge === undefined ? atEnds : [shareAt(fill.edge)]]
-    const isPlain = isWhole(rows[index].line.strip, rows[index].row, track, bulges[index])
+    const isPlain = showsWhole(rows[index].line.strip, rows[index].row, track, bulges[index])
     if (hasKnobs && knob) {
       const others = bulges[index].filter((other) => other !== knob)
       const fellows = knobs.filter((other, at) => other !== knob && rows[at].hasTrack).flatMap((other) => other ?? [])

@@ -165,11 +165,11 @@ const readField = async (screen: Screen, row: FormattedRow, unit?: Decoded<Unit>
   const ends = scaleOf(row.key, likeliest).range
   // The size of a pressure tells psi from bar, but that of a spring rate or a height tells nothing.
   const isUnitImplied = possible.length === 1 && !!ends
-  const isWhole = screen.shows(grow(box, heightOf(box) / 4, 0))
+  const isInView = screen.shows(grow(box, heightOf(box) / 4, 0))
   const probability = Math.min(
     best.probability,
     isUnitImplied ? 1 : unit?.probability ?? DOUBTED_CONFIDENCE,
-    isWhole && row.isSure ? 1 : DOUBTED_CONFIDENCE,
+    isInView && row.isSure ? 1 : DOUBTED_CONFIDENCE,
   )
   const printed = toField(screen, { value, probability, box })
   const field = ifClear(screen, printed, row.first, roomOf(row, value))
