@@ -182,6 +182,8 @@ export const withCauses = (screen: Screen, readout: Readout): Readout => {
     ...Object.values(fields).map(({ cause }) => cause),
     ...unread.map((box) => causeAt(screen, box, faults)),
   ]
-  const cause = unlessSpoiled(readout.cause) ?? (isCut ? 'cutOff' : causes.find(Boolean) ?? fault)
+  const cause = isCut && readout.cause !== 'language'
+    ? 'cutOff'
+    : unlessSpoiled(readout.cause) ?? causes.find(Boolean) ?? fault
   return { ...readout, fields, ...(cause && { cause }) }
 }

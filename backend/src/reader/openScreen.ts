@@ -32,7 +32,7 @@ const STRAYS = 0.04
 const TEXT_MARGIN = 0.12
 /** Detecting again pays only if the region shrinks to this share of its area. */
 const MAX_AREA_SHARE = 0.55
-/** Upside-down text must read this much better to be turned over. */
+/** Text must read this much better another way to be taken that way. */
 const CLEAR_LEAD = 1.2
 /** Upside-down words score well below the first, and shaken ones below the second. */
 const LEGIBILITY = { upright: 0.88, crisp: 0.97 }
@@ -174,7 +174,8 @@ export const openScreen = async (models: Models, taken: Photo, signal?: AbortSig
   const trail = isSoft || glance < LEGIBILITY.upright ? findTrail(photo, textAmong(cells)) : undefined
   const seenOn = (way: Plane, boxes: Box[], undone?: Trail) =>
     ({ ...screenOn(models, photo, way, signal, undone), boxes })
-  const isShaken = trail?.isCertain || (trail && isSoft && await leadOf(seenOn(plane, screen.boxes, trail), screen) > 1)
+  const isShaken = trail?.isCertain
+    || (trail && isSoft && await leadOf(seenOn(plane, screen.boxes, trail), screen) > CLEAR_LEAD)
   const undone = isShaken ? trail : undefined
   const steady = undone ? await locate(quarters, undone) : { cells, screen }
   for (const probes of [FIRST_PROBES, ALL_PROBES]) {

@@ -5,7 +5,7 @@ import type { Raster } from '@/reader/image/raster'
 import type { Reading } from '@/reader/ocr/reading'
 
 /**
- * How a box is shown to the recogniser. `skim` squeezes it, which is cheaper and enough to find a known word.
+ * How a box is shown to the recogniser. `skim` shrinks it, which is cheaper and enough for words.
  * `second` differs from `plain` in margin, width and tone, so the two seldom make the same mistake.
  * `wide` enlarges it until the narrowest characters stand apart. `soft` and `softer` undo a blur of two sizes.
  * `asTaken` is the only one that leaves a shake in.

@@ -1,6 +1,5 @@
 import { TRUSTED_CONFIDENCE } from '@ctc/contract'
 import { mean, sumBy } from 'es-toolkit'
-import { clearanceOf } from '@/reader/clearance'
 import type { Limiter } from '@/reader/graph/limiter'
 import { type Box, enclose, grow, heightOf, holds } from '@/reader/image/box'
 import { chain, projectBox, scale, shift } from '@/reader/image/projection'
@@ -50,6 +49,8 @@ const WHOLE_LINE = 0.7
 const MIDDLE_TOLERANCE = 0.02
 /** No car's axis is shorter or longer. */
 const END_SPEEDS = { min: 30, max: 700 }
+/** Hardly any axis is shorter, so without its half such an end has more likely lost a digit. */
+const THREE_DIGITS = 100
 
 const speedsIn = (reading: Reading): Decoded<number>[] =>
   decode(reading, foldDigits, (text) => /^[1-9]\d{1,2}$/.test(text) ? Number(text) : undefined)
@@ -70,7 +71,7 @@ export const readSpeedAxis = async (
   const detected = among(whole, END) ? whole : await screen.findText(strip, DETECTION_LINE_PX / textHeight)
   const boxAt = (place: Place) => among(detected, place) ?? onScreen(place.along, place.usual)
   const box = boxAt(END)
-  const [[middle], [end]] = await Promise.all([screen.read([boxAt(MIDDLE)]), screen.read([box])])
+  const [[middle]] = await Promise.all([screen.read([boxAt(MIDDLE)]), screen.read([box])])
   const halves = speedsIn(middle)
   const hasMiddle = halves[0]?.probability >= TRUSTED_CONFIDENCE
   const agreementWith = (speed: number) =>
@@ -83,7 +84,7 @@ export const readSpeedAxis = async (
   const middleShare = (mean(middle.characters.map(({ x }) => x)) - left) / length
   const isAskew = hasMiddle && Math.abs(middleShare - MIDDLE.along) > MIDDLE_TOLERANCE
   return endSpeed && {
-    endSpeed: isAskew || clearanceOf(screen, end) === 'covered' ? doubt(endSpeed) : endSpeed,
+    endSpeed: isAskew || (!hasMiddle && endSpeed.value < THREE_DIGITS) ? doubt(endSpeed) : endSpeed,
     box,
     caption: boxAt(CAPTION),
     isHalved: agreementWith(endSpeed.value) > 0,

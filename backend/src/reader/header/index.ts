@@ -65,7 +65,7 @@ const namingOf = (reading: Reading, clues?: Clues): Naming => {
 const findName = async (screen: Screen, page: Page): Promise<Reading | undefined> => {
   const likely: { reading: Reading, score: number }[] = []
   for (const line of linesAbove(screen, page)) {
-    const [reading] = await screen.read([line])
+    const [reading] = await screen.read([line], 'skim')
     const score = scoreOf(namingOf(reading))
     const signs = [YEAR_AND_MAKE.test(reading.text), score >= LIKE_A_CAR]
     if (signs.every(Boolean)) {

@@ -6,7 +6,7 @@ export const COLUMNS = 32
 export const MAX_ROWS = 1024
 /** A ripple repeats at least this often in a picture, and each time takes at least this many rows. */
 const FEWEST_CYCLES = 2.5
-const SHORTEST_PERIOD = 6
+const SHORTEST_PERIOD = 8
 /** An edge counts as no steeper than this change in log level a row, so that the menu's do not outweigh a slow wave. */
 const STEEPEST = 0.03
 /** A menu's own rows make waves of nearly this mean slope. */
@@ -36,6 +36,7 @@ const peaksIn = (slopes: Float32Array[], maxRowsPerColumn: number) => {
     return spectrum
   })
   const [line, waves] = [new Float64Array(2 * ACROSS.size), new Float64Array(2 * ACROSS.size)]
+  const wrap = waves.length - 1
   return range(Math.floor(FEWEST_CYCLES * DOWN.size / rows), Math.floor(DOWN.size / SHORTEST_PERIOD)).map((bin) => {
     spectra.forEach((spectrum, column) => {
       line[2 * column] = spectrum[2 * bin]
@@ -44,7 +45,7 @@ const peaksIn = (slopes: Float32Array[], maxRowsPerColumn: number) => {
     ACROSS.transform(waves, line)
     const perRow = bin / DOWN.size
     const reach = Math.min(COLUMNS, Math.ceil(maxRowsPerColumn * perRow * ACROSS.size))
-    const powerAt = (tilt: number) => waves.at(2 * tilt)! ** 2 + waves.at(2 * tilt + 1)! ** 2
+    const powerAt = (tilt: number) => waves[2 * tilt & wrap] ** 2 + waves[2 * tilt + 1 & wrap] ** 2
     const tilt = maxBy(range(-reach, reach + 1), powerAt) ?? 0
     return { perRow, perColumn: tilt / ACROSS.size, slope: Math.sqrt(powerAt(tilt)) / (rows * COLUMNS) }
   }).filter(({ slope }, at, all) => slope > Math.max(FAINTEST, all[at - 1]?.slope, all[at + 1]?.slope))

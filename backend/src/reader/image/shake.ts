@@ -77,5 +77,6 @@ export const findTrail = ({ full, overview }: Photo, text: Cell[]): Trail & { is
   const depth = sumBy(deepest, dipAt)
   const centre = (axis: keyof Trail) => stepPx * sumBy(deepest, (lag) => lag[axis] * dipAt(lag)) / depth
   const isCertain = depth >= DIP.certain ** 2
-  return depth >= DIP.possible ** 2 ? { x: centre('x'), y: centre('y'), isCertain } : undefined
+  const [x, y] = [centre('x'), centre('y')]
+  return isCertain || (depth >= DIP.possible ** 2 && Math.hypot(x, y) >= TRAIL_PX.min) ? { x, y, isCertain } : undefined
 }

@@ -1,6 +1,8 @@
 import type { Reading, Step } from '@/reader/ocr/reading'
 
 const BEAM_WIDTH = 24
+/** Against the likeliest text. No evidence could make up for less. */
+const NEGLIGIBLE = 1e-4
 
 /** Maps a character to what it stands for in a field, or to the empty string to drop it. */
 export type Fold = (character: string) => string
@@ -33,12 +35,17 @@ export const byProbability = (a: { probability: number }, b: { probability: numb
 
 const advance = (paths: Path[], step: Step, fold: Fold): Path[] => {
   const next = new Map<string, Path>()
-  for (const path of paths) {
-    for (const [character, probability] of step) {
-      const running = character && fold(character)
+  const least = NEGLIGIBLE * paths[0].probability * step[0][1]
+  for (const [character, chance] of step) {
+    const running = character && fold(character)
+    for (const path of paths) {
+      const probability = path.probability * chance
+      if (probability < least) {
+        break
+      }
       const text = running === path.running ? path.text : path.text + running
       const key = `${running}\n${text}`
-      next.set(key, { text, running, probability: path.probability * probability + (next.get(key)?.probability ?? 0) })
+      next.set(key, { text, running, probability: probability + (next.get(key)?.probability ?? 0) })
     }
   }
   return [...next.values()].sort(byProbability).slice(0, BEAM_WIDTH)

@@ -7,7 +7,6 @@ import type { Models } from '@/reader/ocr/models'
 import { type Reading, type Step, toReading } from '@/reader/ocr/reading'
 import type { Look, Screen } from '@/reader/screen'
 
-const LINE_HEIGHT_PX = 48
 const STEP_PX = 8
 const STROKE_PX = 4
 const MIN_WIDTH_PX = 32
@@ -16,6 +15,8 @@ const MAX_WIDTH_PX = 1280
 const MIN_CONTRAST = 0.025
 
 interface Treatment {
+  /** The line's height in pixels. Time follows its area. */
+  rows: 32 | 48
   /** In box heights. */
   marginX: number
   marginY: number
@@ -32,13 +33,13 @@ interface Treatment {
 }
 
 const LOOKS: Record<Look, Treatment> = {
-  skim: { marginX: 0.15, marginY: 0.1, stretch: 0.8, contrast: 0.8, sharpening: 0 },
-  plain: { marginX: 0.2, marginY: 0.05, stretch: 1.3, contrast: 0.8, sharpening: 0 },
-  second: { marginX: 0.3, marginY: 0.18, stretch: 1.45, contrast: -1, sharpening: 1.5, isRough: true },
-  wide: { marginX: 0.2, marginY: -0.05, stretch: 1.6, contrast: 0.8, sharpening: 1 },
-  asTaken: { marginX: 0.25, marginY: 0.1, stretch: 1.3, contrast: 0.8, sharpening: 1 },
-  soft: { marginX: 0.3, marginY: 0.2, stretch: 1.25, contrast: 1, sharpening: 0, defocus: 5 },
-  softer: { marginX: 0.3, marginY: 0.2, stretch: 1.25, contrast: 1, sharpening: 0, defocus: 8 },
+  skim: { rows: 32, marginX: 0.15, marginY: 0.05, stretch: 1.5, contrast: 0.8, sharpening: 0 },
+  plain: { rows: 48, marginX: 0.2, marginY: 0.05, stretch: 1.3, contrast: 0.8, sharpening: 0 },
+  second: { rows: 48, marginX: 0.3, marginY: 0.18, stretch: 1.45, contrast: -1, sharpening: 1.5, isRough: true },
+  wide: { rows: 48, marginX: 0.2, marginY: -0.05, stretch: 1.6, contrast: 0.8, sharpening: 1 },
+  asTaken: { rows: 48, marginX: 0.3, marginY: 0.18, stretch: 1.3, contrast: 0.8, sharpening: 0 },
+  soft: { rows: 48, marginX: 0.3, marginY: 0.2, stretch: 1.25, contrast: 1, sharpening: 0, defocus: 5 },
+  softer: { rows: 48, marginX: 0.3, marginY: 0.2, stretch: 1.25, contrast: 1, sharpening: 0, defocus: 8 },
 }
 
 /** The model was trained on Chinese too, and sometimes picks that script's twin of a mark. */
@@ -97,16 +98,16 @@ export const recogniseLine = async (
   box: Box,
   look: Look,
 ): Promise<Reading> => {
-  const { marginX, marginY, stretch, defocus, isRough } = LOOKS[look]
+  const { rows, marginX, marginY, stretch, defocus, isRough } = LOOKS[look]
   const span = grow(box, marginX * heightOf(box), marginY * heightOf(box))
-  const wantedPx = Math.round(aspectOf(span) * stretch * LINE_HEIGHT_PX / STEP_PX) * STEP_PX
+  const wantedPx = Math.round(aspectOf(span) * stretch * rows / STEP_PX) * STEP_PX
   const width = clamp(wantedPx, MIN_WIDTH_PX, MAX_WIDTH_PX)
   const inset = {
     x: Math.round(width * (box.left - span.left) / widthOf(span)),
-    y: Math.round(LINE_HEIGHT_PX * Math.max(0, box.top - span.top) / heightOf(span)),
+    y: Math.round(rows * Math.max(0, box.top - span.top) / heightOf(span)),
   }
   const sample: Screen['print'] = defocus ? refocusing(print, defocus) : print
-  const draw = () => toPlanes(sample(span, width, LINE_HEIGHT_PX, isRough), inset, look)
-  const chances = await recogniser.run(draw, width, LINE_HEIGHT_PX)
+  const draw = () => toPlanes(sample(span, width, rows, isRough), inset, look)
+  const chances = await recogniser.run(draw, width, rows)
   return toReading(box, toSteps(chances, alphabet, width / STEP_PX), span)
 }

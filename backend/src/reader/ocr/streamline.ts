@@ -3,6 +3,7 @@ import { sum } from 'd3-array'
 import {
   AttributeProto_AttributeType as AttributeType,
   TensorProto_DataType as DataType,
+  type GraphProto,
   GraphProtoSchema,
   ModelProtoSchema,
   type NodeProto,
@@ -122,6 +123,18 @@ const chainFrom = (step: NodeProto, [type, ...others]: string[], graph: NodeProt
   return [step, ...readers.length === 1 ? chainFrom(readers[0], others, graph) : []]
 }
 
+/**
+ * The recogniser is exported for one height of line, but reads words as well at two thirds of it. It ends by averaging
+ * three rows, of which a lower line leaves two. Uncounted padding stands in for the third.
+ */
+const allowLowerLines = ({ node, input: [{ type }] }: GraphProto) => {
+  const pads = node.find(({ opType }) => opType === 'AveragePool')?.attribute.find(({ name }) => name === 'pads')
+  if (pads && type?.value.case === 'tensorType') {
+    pads.ints = [0n, 0n, 1n, 0n]
+    type.value.value.shape!.dim[2].value = { case: 'dimParam', value: 'height' }
+  }
+}
+
 /** One of PaddleOCR's ONNX files, as the same network in fewer steps. Its answers differ only by rounding. */
 export const streamline = (file: Uint8Array): Uint8Array => {
   const model = fromBinary(ModelProtoSchema, file)
@@ -135,6 +148,7 @@ export const streamline = (file: Uint8Array): Uint8Array => {
       }
     }
   }
+  allowLowerLines(graph)
   const used = new Set(graph.node.flatMap(({ input }) => input))
   graph.node = graph.node.filter(({ opType, output }) => opType !== 'Constant' || used.has(output[0]))
   return toBinary(ModelProtoSchema, model)

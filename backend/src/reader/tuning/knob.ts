@@ -1,4 +1,4 @@
-import { maxBy, range } from 'es-toolkit'
+import { maxBy, range, takeWhile } from 'es-toolkit'
 import { lengthOf, lowerOf, median, peakOf, smooth, type Stretch, within } from '@/reader/numbers'
 import type { InkLine } from '@/reader/tuning/marks'
 import { BLUR, INK_SHARE, MIDDLE, px, type Strip } from '@/reader/tuning/strip'
@@ -56,7 +56,8 @@ const knobIn = ({ strip, labelInk }: InkLine, row: number, bulge: Float32Array, 
   const [start, end] = [edge(-1), edge(1) + 1]
   const inks = range(Math.min(row, 2 * MIDDLE - row)).map((offset) => Math.min(...[row - offset, row + offset]
     .map((y) => peakOf(within(strip.ink, y * strip.width + start, y * strip.width + end)))))
-  const radius = inks.findLastIndex((ink) => ink > Math.max(...inks.slice(BLUR)) / 2)
+  const faint = Math.max(...inks.slice(BLUR, 2 * BLUR)) / 2
+  const radius = takeWhile(inks.slice(BLUR), (ink) => ink > faint).length + BLUR - 1
   return { start, end, radius, isSlight: broad[peak] < MARKER_BULGE * labelInk }
 }
 
@@ -76,6 +77,6 @@ export const findKnobs = (line: InkLine, row: number, track: Stretch): Knob[] =>
   })
 }
 
-/** Whether two bulges are of one size. Their colours may differ, as on a selected row. */
+/** Whether two bulges are of one size. In a fade, their strengths differ. */
 export const areAlike = (one: Knob, other: Knob): boolean =>
-  Math.abs(one.radius - other.radius) < BLUR && Math.abs(lengthOf(one) - lengthOf(other)) <= 2 * BLUR
+  Math.abs(one.radius - other.radius) <= 1 && Math.abs(lengthOf(one) - lengthOf(other)) <= BLUR

@@ -1,5 +1,6 @@
 import { maxBy, meanBy, median, minBy, range, uniq } from 'es-toolkit'
 import { aspectOf, type Box, centreY, grow, heightOf, holds, onSameLine } from '@/reader/image/box'
+import { SURE_ENOUGH } from '@/reader/ocr/consensus'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 import { ALIKE, isLabel, labelLikeness, likenessTo, skimFor, TAB_NAMES } from '@/reader/tuning/wording'
@@ -129,7 +130,9 @@ const insetHeadings = (labels: Box[], boxes: Box[], lines: Box[]): Box[] =>
 const readColumn = async (screen: Screen, seed: Box, boxes: Box[]): Promise<Reading[]> => {
   // In this column every box may be a label, so one whose skim is unclear is read properly.
   const lines = await Promise.all((await skimFor(screen, linesAlong(seed, boxes), labelLikeness)).map(async (line) =>
-    isLabel(line.text) || likenessTo(line.text, ALL_TAB_NAMES) >= ALIKE ? line : (await screen.read([line.box]))[0]))
+    isLabel(line.text) || line.confidence >= SURE_ENOUGH || likenessTo(line.text, ALL_TAB_NAMES) >= ALIKE
+      ? line
+      : (await screen.read([line.box]))[0]))
   const known = () => lines.filter(({ text }) => isLabel(text)).map(({ box }) => box)
   const add = (readings: Reading[]) => {
     lines.push(...readings)

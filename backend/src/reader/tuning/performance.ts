@@ -8,7 +8,7 @@ import {
   type Unit,
   unitsOf,
 } from '@ctc/contract'
-import { round } from 'es-toolkit'
+import { chunk, round } from 'es-toolkit'
 import { ifClear, toField } from '@/reader/field'
 import { readGearGraph } from '@/reader/graph'
 import { aspectOf, type Box, grow, heightOf, holds, onSameLine, widthOf } from '@/reader/image/box'
@@ -19,7 +19,7 @@ import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
 import { showsListEnd } from '@/reader/tuning/listEnd'
 import type { Slider } from '@/reader/tuning/sliders'
-import { ALIKE } from '@/reader/tuning/wording'
+import { ALIKE, NEARLY_ALIKE, skimFor } from '@/reader/tuning/wording'
 
 const SPEED = { decimals: 1, step: 0.1, suffix: 'unit' } as const
 /** From a microcar to a hypercar. */
@@ -30,7 +30,7 @@ const SPEEDS: Partial<Record<Unit, Format>> = {
 const BALANCE: Format = { decimals: 2, step: 0.01, range: { min: 0, max: 1 }, usual: { min: 0.2, max: 0.85 } }
 /** The sliders' own values may stand this many text heights beyond their tracks. */
 const VALUES_WIDTH = 5
-/** The likeliest labels are tried, one at a time so that the search can stop early. */
+/** The likeliest labels are tried, half at a time so that the search can stop early. */
 const LABELS_TRIED = 6
 /** No car outruns its top gear or the graph's axis, so either was misread if it falls this far short of the panel. */
 const MIN_SHARE_OF_TOP_SPEED = 0.9
@@ -61,9 +61,11 @@ const figuresBeside = (boxes: Box[], sliders: Box): Figure[] => {
 
 /** The value of the first figure whose label is the wanted one. */
 const findValue = async (screen: Screen, figures: Figure[], likenessOf: (text: string) => number) => {
-  for (const { label, value } of figures.slice(0, LABELS_TRIED)) {
-    if (likenessOf((await screen.read([label]))[0].text) >= ALIKE) {
-      return value
+  for (const some of chunk(figures.slice(0, LABELS_TRIED), LABELS_TRIED / 2)) {
+    const labels = await skimFor(screen, some.map(({ label }) => label), likenessOf)
+    const found = some.find((_, index) => likenessOf(labels[index].text) >= ALIKE)
+    if (found) {
+      return found.value
     }
   }
   return undefined
@@ -96,7 +98,9 @@ const speedsBeside = (screen: Screen, sliders: Box): Box[] =>
 /** Its neighbour, Aero Balance, differs only in the first word. */
 const likenessToMechBalance = (text: string) => {
   const alike = Math.max(likeness(text, 'Mech. Balance'), likeness(text, 'Mechanical Balance'))
-  return alike > likeness(text, 'Aero Balance') ? alike : 0
+  const likeAero = likeness(text, 'Aero Balance')
+  // One that may be either is worth a better look.
+  return alike > likeAero ? alike : Number(likeAero < 1) * Math.min(alike, NEARLY_ALIKE)
 }
 
 /** FH6's Mech. Balance, which stands near the panel's foot. */

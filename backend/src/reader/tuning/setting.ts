@@ -10,6 +10,7 @@ import { MIN_CONTRAST } from '@/reader/tuning/track'
 
 /** The least change of colour at a fill's edge. */
 const MIN_FILL_CONTRAST = 30
+const MAX_KNOB_RADII = 5
 /** On a bar as bright as this, a pale track may have burnt out. */
 const BURNT_LEVEL = 240
 
@@ -89,7 +90,10 @@ const isAtKnob = ({ edge = NaN }: Fill, knob?: Stretch) =>
  */
 export const findSettings = (rows: { line: InkLine, row: number, hasTrack: boolean }[], track: Stretch): Setting[] => {
   const shareAt = (x: number) => clamp((x - track.start) / lengthOf(track), 0, 1)
-  const bulges = rows.map(({ line, row }) => findKnobs(line, row, track).map((knob) => centredOn(track, knob)))
+  const bulges = rows.map(({ line, row }) => findKnobs(line, row, track)
+    // A bright fill swells too, but along its whole length.
+    .filter((knob) => lengthOf(knob) <= MAX_KNOB_RADII * knob.radius)
+    .map((knob) => centredOn(track, knob)))
   const fills = rows.map(({ line, row, hasTrack }) => hasTrack ? fillOf(line.strip, row, track) : undefined)
   const split = fills.flatMap((fill) => fill?.edge === undefined ? [] : [fill])
   // Near an end, a change of colour may be only the track's cap or a marker.

@@ -1,8 +1,8 @@
 import { slidersOn, type TuningPage } from '@ctc/contract'
 import { maxBy, range } from 'es-toolkit'
 import { type Box, centreX, grow, heightOf, onSameLine } from '@/reader/image/box'
-import { apart, medianColour, tilesOf } from '@/reader/image/ground'
-import { isWithin, median } from '@/reader/numbers'
+import { apart, type Colour, medianColour, tilesOf } from '@/reader/image/ground'
+import { isWithin, median, quantile } from '@/reader/numbers'
 import type { Screen } from '@/reader/screen'
 import { showsListEnd } from '@/reader/tuning/listEnd'
 import type { MeasuredLine, SliderPage } from '@/reader/tuning/sliders'
@@ -12,7 +12,8 @@ const PLAIN_WORD = 0.8
 /** The strip has nine tabs and two buttons. More on one line are those of two screens. */
 const TAB_COUNT = { min: 6, max: 13 }
 /** A lit tab's colour is this far from those of the tabs around it. */
-const LIT = 45
+const LIT = 40
+const HARDLY_ANY = 0.15
 /** LB and RB, at the strip's ends, are no tabs. */
 const BUTTON_NAME = /^\W*(\w{1,2}|[LR]B.)\W*$/
 
@@ -41,12 +42,13 @@ const tabsAbove = ({ boxes }: Screen, top: number): Box[] => {
 
 const hasTwoLitTabs = async (screen: Screen, top: number): Promise<boolean> => {
   const tabs = tabsAbove(screen, top)
-  // Bright words can swell to fill their box, so a tab's colour is taken beside them.
-  const colours = tabs.map((tab) => tilesOf(screen.patch, grow(tab, heightOf(tab) / 2, 0), heightOf(tab) / 4))
-    .map((tiles) => medianColour(tiles.flatMap((row) => [row[0], row[row.length - 1]])))
+  const tiles = tabs.map((tab) => tilesOf(screen.patch, grow(tab, heightOf(tab) / 2, 0), heightOf(tab) / 5).flat())
+  const colours = tiles.map(medianColour)
   const usual = medianColour(colours)
-  const first = range(tabs.length - 1).find((at) => [colours[at], colours[at + 1]].every((colour) =>
-    [usual, colours[at - 1] ?? usual, colours[at + 2] ?? usual].every((other) => apart(colour, other) > LIT)))
+  // Bright words can swell to fill their box, so a tab is unlike another only if hardly any of it has that colour.
+  const lacks = (tab: Colour[], colour = usual) => quantile(tab.map((tile) => apart(tile, colour)), HARDLY_ANY) > LIT
+  const first = range(tabs.length - 1).find((at) => tiles.slice(at, at + 2)
+    .every((tab) => [usual, colours[at - 1], colours[at + 2]].every((colour) => lacks(tab, colour))))
   return first !== undefined
     && !(await screen.read(tabs.slice(first, first + 2), 'skim')).some(({ text, box }) =>
       (box === tabs[0] || box === tabs.at(-1)) && BUTTON_NAME.test(text))
