@@ -13,6 +13,7 @@ COPY --from=build /app/node_modules node_modules
 COPY --from=build /app/backend/dist backend/dist
 COPY --from=build /app/backend/src/reader/image/heicWorker.mjs backend/src/reader/image/
 COPY --from=build /app/backend/src/reader/ocr/networkWorker.mjs backend/src/reader/ocr/
+COPY --from=build /app/mobile/assets/samples mobile/assets/samples
 ENV NODE_ENV=production CTC_HOST=0.0.0.0 CTC_PORT=4730
 # Without these, the server would start a second process to get them.
 ENV MALLOC_ARENA_MAX=1 MALLOC_MMAP_THRESHOLD_=1048576

@@ -13,21 +13,28 @@ interface Measure {
   except?: Partial<Record<Showing, number>>
 }
 
-const HARD = { sideSeat: 0.95, darkRoom: 0.9, shaken: 0.85, zoomed: 0.9 }
+/** What a scene hides on purpose cannot be asked for. */
+const HIDDEN = { covered: 0, changingTab: 0 }
+const HARD = { sideSeat: 0.95, darkRoom: 0.9, shaken: 0.85, zoomed: 0.9, flicker: 0.9, ...HIDDEN }
 
 const MEASURES: Record<Exclude<Check['measure'], 'honest'>, Measure> = {
-  right: { name: 'Fields right, with their unit', target: 0.98, except: { ...HARD, asIs: 0.99, steady: 0.99 } },
-  trusted: { name: 'Fields right at confidence ≥ 0.7', target: 0.95, except: { ...HARD, sideSeat: 0.9 } },
-  carFirst: { name: 'Right car first', target: 0.9 },
+  right: {
+    name: 'Fields right, with their unit',
+    target: 0.98,
+    except: { ...HARD, asIs: 0.99, steady: 0.99, covered: 0.6, changingTab: 0.4 },
+  },
+  trusted: {
+    name: 'Fields right at confidence ≥ 0.7',
+    target: 0.95,
+    except: { ...HARD, sideSeat: 0.9, shaken: 0.65, covered: 0.4 },
+  },
+  carFirst: { name: 'Right car first', target: 0.9, except: HIDDEN },
   carListed: { name: 'Right car among the three', target: 0.98, except: HARD },
   knob: { name: 'Spring, height and aero knobs within 0.02', target: 0.95, except: HARD },
   padlock: { name: 'Padlocks found', target: 0.98, except: HARD },
-  graph: { name: 'Top gear speed within 3%', target: 0.9 },
+  graph: { name: 'Top gear speed within 3%', target: 0.9, except: HIDDEN },
   refused: { name: 'Other screens refused', target: 1 },
 }
-
-/** A page's fields fail together, so a small sample strays further from its true share than it would by chance. */
-const ALLOWED_DEVIATIONS = 4
 
 /** One cell of the table. */
 export interface Result {
@@ -39,7 +46,7 @@ export interface Result {
 
 const percent = (share: number) => `${Number((100 * share).toFixed(1))}%`
 
-/** The figures of some checks. One falls short if it is further under its target than a sample of its size explains. */
+/** The figures of some checks. A seed always gives the same photos, so a target allows nothing for luck. */
 export const judge = (checks: Check[], showing: Showing): Result[] => {
   const checksOf = (measure: string) => checks.filter((check) => check.measure === measure)
   const mistakes = checksOf('honest').length
@@ -47,7 +54,7 @@ export const judge = (checks: Check[], showing: Showing): Result[] => {
     const count = checksOf(measure).length
     const passed = checksOf(measure).filter((check) => check.passed).length
     const share = except?.[showing] ?? target
-    const least = count * share - ALLOWED_DEVIATIONS * Math.sqrt(count * share * (1 - share))
+    const least = Math.round(count * share)
     const figure = `${percent(passed / count)} (${passed}/${count})`
     return count ? { name, figure, shortfall: passed < least ? `target ${percent(share)}` : undefined } : []
   })

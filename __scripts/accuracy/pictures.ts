@@ -10,7 +10,6 @@ import { drawPage } from '../pages/drawPage'
 import { labelOf } from '../pages/label'
 import { randomPage } from '../pages/randomFolder'
 import { seeded } from '../pages/seeded'
-import { FIRST_WIDTH_PX } from '../scenes/conditions'
 import { withCover } from '../scenes/covers'
 import { photograph } from '../scenes/photograph'
 import { betweenTabs, randomMoment } from '../scenes/tabChanges'
@@ -86,9 +85,7 @@ export const show = async (picture: Picture, showing: Showing, seed: number): Pr
   const random = seeded(ownSeed)
   const shown = await (showing === 'covered' ? cover(picture, random) : picture.changeTab?.(random))
   // Half stay screenshots, whose crisp digits are the most convincing.
-  return shown && random.bool()
-    ? { ...shown, image: await photograph(shown.image, 'steady', ownSeed, { widthPx: FIRST_WIDTH_PX, defocusPx: 0.6 }) }
-    : shown
+  return shown && random.bool() ? { ...shown, image: await photograph(shown.image, 'steady', ownSeed) } : shown
 }
 
 /** Reads and scores some pictures in a scene. Each miss goes to standard error. */

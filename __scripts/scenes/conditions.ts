@@ -48,8 +48,8 @@ export interface Conditions {
   bands?: Bands
 }
 
-/** The app tries a picture of this width first. */
-export const FIRST_WIDTH_PX = 1600
+/** The small picture that the app tries first. */
+const SMALL = { widthPx: 1600, defocusPx: 0.6 }
 
 const eitherWay = (random: Random, least: number, most: number) => random.real(least, most) * random.pick([-1, 1])
 
@@ -76,6 +76,7 @@ const couch = (random: Random): Conditions => ({
 
 const CHANGES = {
   steady: (random) => ({
+    ...SMALL,
     fill: random.real(0.8, 0.88),
     yawDeg: eitherWay(random, 0, 4),
     pitchDeg: eitherWay(random, 0, 3),
@@ -98,11 +99,10 @@ const CHANGES = {
   },
   // From an 1800R monitor of 27 inches to a 1000R one of 32.
   curved: (random) => ({ bend: random.real(0.33, 0.7), fill: random.real(0.65, 0.8) }),
-  // From one text height to a quarter of the screen, in the small picture that the app sends first.
+  // From one text height to a quarter of the screen.
   flicker: (random) => ({
-    widthPx: FIRST_WIDTH_PX,
+    ...SMALL,
     fill: random.real(0.7, 0.88),
-    defocusPx: 0.6,
     bands: {
       depth: random.real(0.1, 0.4),
       period: 0.02 * 12.5 ** random.real(0, 1),

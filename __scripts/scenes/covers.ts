@@ -61,7 +61,7 @@ const COVERS = {
 } satisfies Record<string, Cover>
 
 export type CoverName = keyof typeof COVERS
-export const COVER_NAMES = Object.keys(COVERS) as CoverName[]
+const COVER_NAMES = Object.keys(COVERS) as CoverName[]
 
 /** Which thing it is, how far along the box its edge lies, from 0 to 1, and which side of that it hides. */
 interface Placing {

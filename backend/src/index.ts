@@ -4,6 +4,7 @@ import { loadConfig } from '@/config/runtime.config'
 import type { Reader } from '@/reader'
 import { listen } from '@/services/httpServer'
 import { loadReader, NO_READER } from '@/services/loadReader'
+import { warmUp } from '@/services/warmUp'
 import { stopWithFirstRun } from '@/utils/allocator'
 import { log } from '@/utils/log'
 
@@ -28,6 +29,7 @@ export const serve = async (webDir?: string): Promise<void> => {
 
   const reader = await loadReader(config).catch(webDir ? withoutReader : undefined)
   try {
+    await warmUp(reader)
     const server = await listen(createApp(reader, config, webDir), config)
     const stopped = stopSignal()
     console.log(webDir ? `Open the app at ${server.url}` : `The reader is listening on ${server.url}`)

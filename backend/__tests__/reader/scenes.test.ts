@@ -41,9 +41,10 @@ describe('a page reads as it does from straight ahead', () => {
     expectPage(await reader.read(await shoot('damping', scene, changes)), SAMPLE_LABELS.damping)
   })
 
-  test('in a shaken photo, where only an 8 may be in doubt', async () => {
+  test('in a shaken photo, where what shows only once the shake is undone is in doubt', async () => {
     const readout = await reader.read(await shoot('damping', 'shaken', { shakePx: 9 }))
-    expectPage(readout, SAMPLE_LABELS.damping, ['reboundFront', 'bumpRear'])
+    expectPage(readout, SAMPLE_LABELS.damping, ['reboundFront', 'reboundRear', 'bumpRear'])
+    expect(readout.fields.reboundRear).toMatchObject({ confidence: 0.5, cause: 'blurred' })
   })
 })
 

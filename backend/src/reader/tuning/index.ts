@@ -1,5 +1,5 @@
 import { type FieldKey, type Fields, isTrusted, type Readout, scaleOf } from '@ctc/contract'
-import { mapValues, noop, range, sumBy } from 'es-toolkit'
+import { mapValues, noop, range } from 'es-toolkit'
 import { inDoubt } from '@/reader/field'
 import { findHeader, readHeader } from '@/reader/header'
 import { type Box, enclose } from '@/reader/image/box'
@@ -10,9 +10,10 @@ import { valuesAtOdds } from '@/reader/tuning/agreement'
 import { readGearing, readMechBalance } from '@/reader/tuning/performance'
 import { findSliders, findValues, type Printed, type Slider } from '@/reader/tuning/sliders'
 import { isOneGround, px } from '@/reader/tuning/strip'
+import { tabsAbove } from '@/reader/tuning/tabs'
 import { showsTwoPages } from '@/reader/tuning/twoPages'
 import { readValues } from '@/reader/tuning/values'
-import { isLabel, namesRow } from '@/reader/tuning/wording'
+import { namesRow } from '@/reader/tuning/wording'
 
 const boxOn = ({ strip }: Slider, columns?: Stretch) => columns && strip.toBox(columns.start, columns.end)
 
@@ -66,20 +67,15 @@ const readSliders = async (screen: Screen, sliders: Slider[]): Promise<SliderRea
 
 /**
  * Whether some rows are truly sliders. Any screen may hold a word like a label, a level line and a number, as the
- * telemetry overlay does for each tire. So it takes two rows by their own names, or a knob or a padlock.
+ * telemetry overlay does for each tire. So it takes a knob that fits its number, a padlock, two knobs, or the tabs.
  */
-const areSliders = (rows: Slider[], { fields, locked }: SliderReadout): boolean => {
-  const signsIn = ({ key, heading, text, hasTrack }: Slider) => sumBy([
-    isLabel(heading?.text ?? ''),
-    namesRow(text, key),
-    hasTrack,
-    isTrusted(fields[key]) || locked.includes(key),
-  ], Number)
-  const isSet = ({ key, hasTrack }: Slider) => hasTrack && (fields[key]?.position !== undefined || locked.includes(key))
+const areSliders = (screen: Screen, rows: Slider[], { fields, locked }: SliderReadout): boolean => {
   const named = rows.filter(({ key, text }) => namesRow(text, key))
-  return named.length > 1
-    ? named.filter(({ hasTrack }) => hasTrack).length > 1 || rows.some((row) => signsIn(row) > 2)
-    : rows.some((row) => isSet(row) && signsIn(row) > 2)
+  const tracked = named.filter(({ hasTrack }) => hasTrack)
+  const isSettled = ({ key }: Slider) => isTrusted(fields[key]) || locked.includes(key)
+  return tracked.some(({ key }) => fields[key]?.position !== undefined || locked.includes(key))
+    || tracked.filter(({ position }) => position !== undefined).length > 1
+    || (tabsAbove(screen, rows[0].label.box.top).length > 0 && (tracked.length > 0 || rows.some(isSettled)))
 }
 
 /** Reads a tab of the Tune menu, or gives nothing if the screen is not one. */
@@ -104,7 +100,7 @@ export const readTuning = async (screen: Screen): Promise<Readout | undefined> =
     showsTwoPages(screen, found),
     refuseMotorsport(screen, region),
   ])
-  if (!areSliders(sliders, read)) {
+  if (!areSliders(screen, sliders, read)) {
     return undefined
   }
   const keys = sliders.map(({ key }) => key)

@@ -1,10 +1,5 @@
 import { GEAR_KEYS, type SliderKey, TUNING_PAGES, type TuningPage } from '@ctc/contract'
-import { maxBy } from 'es-toolkit'
-import { aspectOf, type Box } from '@/reader/image/box'
-import { CHANNELS, greyOf } from '@/reader/image/raster'
-import { median, quantiles } from '@/reader/numbers'
-import type { Screen } from '@/reader/screen'
-import { ALIKE, isLabel, likenessTo, type Section, SECTIONS, skimFor, TAB_NAMES } from '@/reader/tuning/wording'
+import { ALIKE, isLabel, likenessTo, type Section, SECTIONS } from '@/reader/tuning/wording'
 
 /** What each line adds to a way of reading the column. A legible word adds up to 1. */
 const SCORES = {
@@ -22,8 +17,6 @@ const SCORES = {
 const CLEAR_LEAD = 0.15
 const MIN_LEGIBLE_LINES = 2
 const BEAM_WIDTH = 16
-const TAB_COLOUR_NOISE = 30
-const TAB_PATCH = { width: 32, height: 8, maxAspect: 9 }
 
 /** A line of the label column. */
 export interface LabelLine {
@@ -144,29 +137,4 @@ export const matchSections = async <T extends LabelLine>(
   const isSure = ({ key, line }: SliderLine<T>) =>
     !rivals.some(({ rows }) => rows.some((row) => row.line === line && row.key !== key))
   return best && { page: best.page, score: best.score, rows: best.rows.map((row) => ({ ...row, isSure: isSure(row) })) }
-}
-
-/** The colours of a box's ground and of its letters. Its upper edge shows which is which. */
-const coloursOf = (screen: Screen, box: Box): number[] => {
-  const patch = screen.patch(box, TAB_PATCH.width, TAB_PATCH.height)
-  const [darkest, lightest] = quantiles(greyOf(patch), [0.1, 0.9])
-  const ground = median(greyOf(screen.patch({ ...box, bottom: box.top }, TAB_PATCH.width, 1)))
-  const shares = ground - darkest < lightest - ground ? [0.1, 0.9] : [0.9, 0.1]
-  return [0, 1, 2].flatMap((channel) => quantiles(patch.data.filter((_, at) => at % CHANNELS === channel), shares))
-}
-
-/** The tab that is open above the sliders: the only one that is named, or the one whose colours are like no other's. */
-export const findOpenTab = async (screen: Screen, above: number): Promise<TuningPage | undefined> => {
-  const pageOf = (text: string) => maxBy(TUNING_PAGES, (page) => likenessTo(text, TAB_NAMES[page])) ?? 'tires'
-  const likenessOf = (text: string) => likenessTo(text, TAB_NAMES[pageOf(text)])
-  const boxes = screen.boxes.filter((box) => box.bottom < above && aspectOf(box) < TAB_PATCH.maxAspect)
-  const tabs = (await skimFor(screen, boxes, likenessOf))
-    .filter(({ text }) => likenessOf(text) >= ALIKE)
-    .map(({ text, box }) => ({ page: pageOf(text), colours: coloursOf(screen, box) }))
-  const [oddest, next] = tabs.map(({ page, colours }, index) => ({
-    page,
-    score: Math.min(...tabs.toSpliced(index, 1).map((other) =>
-      Math.hypot(...other.colours.map((level, at) => level - colours[at])))),
-  })).sort(byScore)
-  return oddest && (!next || oddest.score > 2 * next.score + TAB_COLOUR_NOISE) ? oddest.page : undefined
 }
