@@ -205,6 +205,7 @@ describeWithReference('a reference car', () => {
       await tap(page, name, 'checkbox')
       await page.getByRole('checkbox', { name, checked: true }).waitFor()
     }
+    await tap(page, 'Fitted all')
     await tap(page, 'Take the shots')
     await page.getByText('In the upgrade shop').waitFor()
 

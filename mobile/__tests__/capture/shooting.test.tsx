@@ -405,6 +405,10 @@ describe('when reading fails', () => {
     await typeCar('Project car')
     await save()
     await screen.findByRole('button', { name: '3 photos wait to be read' })
+    await press('New shots of this car')
+    await screen.findByText(/3 photos from .* are waiting here/)
+    await press('Close modal')
+    await waitFor(() => expect(screen.queryByText(/are waiting here/)).toBeNull())
 
     standIn.failure = undefined
     await openApp()
