@@ -107,6 +107,7 @@ describe('another car', () => {
     ['shares the make', headed('2025 BMW M5', listed('2018 BMW M5', 0.45))],
     ['is most like this car’s, but was read clearly', headed('2014 BMW M5 Coupe', { ...M4, score: 0.6 })],
     ['is one digit off, and unclear', headed({ value: '2014 BMW M5 Coupe', confidence: 0.57 }, { ...M4, score: 0.6 })],
+    ['is off in its first letter, as a cut one can be', headed('2014 BMW Z4 COUPE', { ...M4, score: 0.64 })],
     ['shares year and make, unclearly', headed({ value: '2014 BMW Aurora', confidence: 0.69 }, { ...M4, score: 0.31 })],
     ['goes on where this car’s ends', headed('2014 BMW M4 Coupe Forza Edition', { ...M4, score: 0.3 })],
   ])('is told by a name that %s', (_, shot) => {

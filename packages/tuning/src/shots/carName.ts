@@ -3,7 +3,7 @@ import { deburr } from 'es-toolkit'
 import type { CarName } from './types'
 
 /** A cut or a slip in a long word can leave a match above this. One in a number or a short word (M4, M5) cannot. */
-const NEAR_SCORE = 0.6
+const NEAR_SCORE = 0.65
 
 /** On a card, a year or what is left of it runs into the word beside it. An O reads as a zero. */
 const wordsOf = (text: string): string[] =>
