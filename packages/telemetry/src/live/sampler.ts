@@ -33,7 +33,7 @@ const relate = (from: Packet, to: Packet): 'NEXT' | 'SKIP' | 'BREAK' => {
   return rewound ? 'BREAK' : 'SKIP'
 }
 
-/** The game sends nothing of the car from just before a race's finish until, seconds later, the packet with its time. */
+/** The game sends nothing of the car from just before a race's finish until, seconds later, its time. */
 const isLateTime = (from: Packet, to: Packet) =>
   isSameCar(from.car, to.car) && to.lapsDone === from.lapsDone + 1 && sentApartMs(from, to) > MAX_STEP_MS
 
