@@ -17,7 +17,7 @@ const LIMITS = {
   },
   mild: {
     fill: 0.45, linePx: 19, sparseLinePx: 26,
-    obliquityDeg: 24, burn: 0.72, softness: 3.8, edgeSpread: 0.17, bands: 0.15,
+    obliquityDeg: 24, burn: 0.9, softness: 3.8, edgeSpread: 0.17, bands: 0.15,
   },
 }
 type Limits = typeof LIMITS.severe
@@ -46,7 +46,7 @@ const CUT_MARGIN = { value: 0.5, page: 2.5, card: 8 }
 interface Faults {
   severe?: Cause
   mild?: Cause
-  softness: number
+  leastSoftness: number
 }
 
 /** How one line of text came out. */
@@ -56,6 +56,8 @@ interface Print {
   clippedShare: number
   /** The pixels that its steepest edges take to climb, in the worse of the two directions. */
   softness: number
+  /** The same in the better one. The edge of a cover is sharp in one direction, and a smudge in neither. */
+  leastSoftness: number
 }
 
 const measurePrint = (screen: Screen, box: Box): Print => {
@@ -64,12 +66,14 @@ const measurePrint = (screen: Screen, box: Box): Print => {
   const [darkest, ground, lightest] = quantiles(grey, [OUTLIERS, 0.5, 1 - OUTLIERS])
   const steepest = (stride: number) =>
     quantile(grey.subarray(2 * stride).map((level, at) => Math.abs(level - grey[at]) / 2), 1 - OUTLIERS)
+  const climbs = [1, patch.width].map((stride) => (lightest - darkest) / steepest(stride))
   const isClipped = (at: number) => Math.max(patch.data[at], patch.data[at + 1], patch.data[at + 2]) >= CLIPPED_LEVEL
   return {
     isDarkOnLight: ground - darkest > lightest - ground,
     contrast: lightest - darkest,
     clippedShare: grey.filter((_, at) => isClipped(at * CHANNELS)).length / grey.length,
-    softness: (lightest - darkest) / Math.min(steepest(1), steepest(patch.width)),
+    softness: Math.max(...climbs),
+    leastSoftness: Math.min(...climbs),
   }
 }
 
@@ -108,7 +112,8 @@ const faultsOf = (screen: Screen): Faults => {
     tooBright: burn > limits.burn,
     blurred: !isSharp && (edgeSpread > limits.edgeSpread || softness > limits.softness),
   }, Boolean)
-  return { severe: faultBy(LIMITS.severe), mild: faultBy(LIMITS.mild), softness }
+  const leastSoftness = median(prints.map((print) => print.leastSoftness))
+  return { severe: faultBy(LIMITS.severe), mild: faultBy(LIMITS.mild), leastSoftness }
 }
 
 const lineHeightOf = ({ boxes }: Screen) => median(boxes.map(heightOf))
@@ -120,12 +125,12 @@ export const causeOfRefusal = (screen: Screen): Cause | undefined => faultsOf(sc
 export const isTextCut = (screen: Screen): boolean =>
   screen.boxes.filter((box) => !screen.shows(grow(box, heightOf(box) / 8))).length >= FEWEST_LINES
 
-const hasOpenEnd = ({ pageType }: Readout) => pageType !== 'stats' && !hasFixedRows(pageType)
+const hasOpenEnd = ({ pageType, gearList }: Readout) =>
+  pageType !== 'stats' && !hasFixedRows(pageType) && !gearList?.endSeen
 
 /** Whether rows that a page must have, or that were found on it, have neither a value nor a padlock. */
-export const lacksRows = (screen: Screen, readout: Readout): boolean => {
-  const { pageType, fields, locked } = readout
-  const expected = pageType === 'stats' || hasOpenEnd(readout) ? [] : slidersOn(pageType)
+export const lacksRows = (screen: Screen, { pageType, fields, locked }: Readout): boolean => {
+  const expected = pageType !== 'stats' && hasFixedRows(pageType) ? slidersOn(pageType) : []
   return screen.findings.some(({ kind }) => kind === 'unread')
     || expected.some((key) => !fields[key] && !locked.includes(key))
 }
@@ -137,8 +142,8 @@ const causeAt = (screen: Screen, box: Box, photo: Faults): Cause | undefined => 
   }
   // A unit after the digits may be sharp.
   const digits = { ...grow(box, 0, -heightOf(box) / 8), right: centreX(box) }
-  const { contrast, softness } = measurePrint(screen, digits)
-  const isSmudged = contrast > SMUDGE.contrast && softness > SMUDGE.softer * photo.softness
+  const { contrast, leastSoftness } = measurePrint(screen, digits)
+  const isSmudged = contrast > SMUDGE.contrast && leastSoftness > SMUDGE.softer * photo.leastSoftness
   return photo.severe ?? photo.mild ?? (isSmudged ? 'blurred' : undefined)
 }
 
@@ -160,7 +165,7 @@ export const withCauses = (screen: Screen, readout: Readout): Readout => {
   const faults = faultsOf(screen)
   const fault = faults.severe ?? faults.mild
   // Print that has swollen or smeared breaks its own ground.
-  const spoiler = faults.severe ?? (fault === 'tooBright' || screen.isShaken ? fault : undefined)
+  const spoiler = faults.severe ?? (screen.isShaken ? fault : undefined)
   const unlessSpoiled = (found?: Cause) => found === 'covered' ? spoiler ?? found : found
   const fields = mapValues(readout.fields, (field) => {
     if (!field || isTrusted(field)) {
@@ -184,6 +189,6 @@ export const withCauses = (screen: Screen, readout: Readout): Readout => {
   ]
   const cause = isCut && readout.cause !== 'language'
     ? 'cutOff'
-    : unlessSpoiled(readout.cause) ?? causes.find(Boolean) ?? fault
+    : unlessSpoiled(readout.cause) ?? causes.find((one) => one === 'covered') ?? causes.find(Boolean) ?? fault
   return { ...readout, fields, ...(cause && { cause }) }
 }

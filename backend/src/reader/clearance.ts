@@ -84,8 +84,10 @@ export const clearanceOf = (screen: Screen, reading: Reading, room: Room = {}): 
     /[.,]/.test(character) && Math.abs(column - columnAt(x)) < CHARACTER_REACH)
 
   const edge = Math.max(...above, ...below.filter((_, at) => !isUnderComma(from + 1 + at)))
-  const step = Math.max(edge, ...sides.map(sharpestStep))
-  const shift = Math.max(...sides.map((side) => apart(medianColour(side.flat()), ground)))
+  // Moiré ripples all of the ground alike.
+  const ripple = median([...above, ...below]) || 0
+  const step = Math.max(edge, ...sides.map(sharpestStep)) - ripple
+  const shift = Math.max(...sides.map((side) => apart(medianColour(side.flat()), ground))) - ripple / 2
   const exceeds = (change: number, { levels, share }: typeof ALLOWED.step) => change > levels + share * contrast
   // The glow of bright print shifts the ground too, but has no edge.
   if (!exceeds(step, ALLOWED.step) && !exceeds(Math.min(shift, 2 * edge), ALLOWED.shift)) {

@@ -1,3 +1,5 @@
+import { z } from 'zod'
+
 /** What can be wrong with a photo, each with what to do about it. */
 export const CAUSE_MESSAGES = {
   tooBright: 'The screen is too bright in this photo. Turn on a light or move closer.',
@@ -13,4 +15,5 @@ export const CAUSE_MESSAGES = {
 
 export type Cause = keyof typeof CAUSE_MESSAGES
 
-export const CAUSES = Object.keys(CAUSE_MESSAGES) as Cause[]
+/** A cause that only a newer reader knows is dropped, so that the rest of its reply still serves. */
+export const causeSchema = z.enum(Object.keys(CAUSE_MESSAGES) as Cause[]).optional().catch(undefined)

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { type Cause, CAUSES } from './causes'
+import { type Cause, causeSchema } from './causes'
 
 /** Every way in which the reader can refuse, with its HTTP status. */
 export const ERROR_STATUSES = {
@@ -23,7 +23,7 @@ export const errorReplySchema = z.object({
   error: z.object({
     code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
     message: z.string(),
-    cause: z.enum(CAUSES).optional(),
+    cause: causeSchema,
   }),
 })
 export type ErrorReply = z.infer<typeof errorReplySchema>

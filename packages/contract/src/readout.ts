@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { DRIVETRAINS, GAMES, PI_CLASSES, TIRES } from './cars'
-import { CAUSES } from './causes'
+import { causeSchema } from './causes'
 import { PAGE_TYPES } from './pages'
 import { SLIDER_KEYS, type SliderKey } from './sliders'
 import { FIGURE_UNITS, UNIT_NAMES } from './units'
@@ -29,7 +29,7 @@ const fieldOf = <T extends z.ZodType>(value: T) => z.object({
   /** Where the value is printed. */
   box: photoBox.optional(),
   /** Why it is doubtful, where that is known. */
-  cause: z.enum(CAUSES).optional(),
+  cause: causeSchema,
 })
 
 /** `position` is the knob's place on its track. */
@@ -113,6 +113,6 @@ export const readoutSchema = z.object({
   /** On a stats page: which of its two modes the panel was in. Ratings has no power or weight. */
   panel: z.enum(['specs', 'ratings']).optional(),
   /** Why fields are missing or doubtful, where the photo shows it. */
-  cause: z.enum(CAUSES).optional(),
+  cause: causeSchema,
 })
 export type Readout = z.infer<typeof readoutSchema>

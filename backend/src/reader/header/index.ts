@@ -14,6 +14,7 @@ import {
   YEAR_AND_MAKE,
 } from '@/reader/header/naming'
 import { aspectOf, type Box, heightOf, onSameLine } from '@/reader/image/box'
+import { SURE_ENOUGH } from '@/reader/ocr/consensus'
 import type { Reading } from '@/reader/ocr/reading'
 import type { Screen } from '@/reader/screen'
 
@@ -65,7 +66,10 @@ const namingOf = (reading: Reading, clues?: Clues): Naming => {
 const findName = async (screen: Screen, page: Page): Promise<Reading | undefined> => {
   const likely: { reading: Reading, score: number }[] = []
   for (const line of linesAbove(screen, page)) {
-    const [reading] = await screen.read([line], 'skim')
+    const [skimmed] = await screen.read([line], 'skim')
+    const isClear = skimmed.confidence >= SURE_ENOUGH
+      || (YEAR_AND_MAKE.test(skimmed.text) && isMatched(namingOf(skimmed)))
+    const [reading] = isClear ? [skimmed] : await screen.read([line])
     const score = scoreOf(namingOf(reading))
     const signs = [YEAR_AND_MAKE.test(reading.text), score >= LIKE_A_CAR]
     if (signs.every(Boolean)) {
@@ -84,7 +88,7 @@ const findBadge = async (screen: Screen, name: Box): Promise<Badge | undefined> 
   const beside = detected.filter((box) => box.right < name.left + heightOf(name) / 2).sort((a, b) => b.right - a.right)
   const after = detected.filter((box) => box.left > name.right)
   for (const box of [...beside.slice(0, 1), before, ...after]) {
-    const badge = await readBadge(screen, (await screen.read([box]))[0])
+    const badge = await readBadge(screen, (await screen.read([box], 'skim'))[0])
     if (badge?.piClass) {
       return badge
     }

@@ -74,7 +74,7 @@ const areSliders = (screen: Screen, rows: Slider[], { fields, locked }: SliderRe
   const tracked = named.filter(({ hasTrack }) => hasTrack)
   const isSettled = ({ key }: Slider) => isTrusted(fields[key]) || locked.includes(key)
   return tracked.some(({ key }) => fields[key]?.position !== undefined || locked.includes(key))
-    || tracked.filter(({ position }) => position !== undefined).length > 1
+    || tracked.filter(({ isPlain }) => isPlain).length > 1
     || (tabsAbove(screen, rows[0].label.box.top).length > 0 && (tracked.length > 0 || rows.some(isSettled)))
 }
 

@@ -158,8 +158,12 @@ export async function* findLabelColumns(screen: Screen, onLabel: (label: Box) =>
     column.filter((box) => roomAfter(box, screen.boxes) > MIN_HEADING_ROOM * heightOf(box))
       .sort((a, b) => aspectOf(b) - aspectOf(a))
       .slice(0, 2 * PROBES_PER_COLUMN))
+  const [first = [], second = [], ...rest] = probes
+  // Where values or padlocks stand left of their tracks, they have the most room after them, and labels come before.
+  const before = first.flatMap((box) =>
+    maxBy(boxes.filter((other) => other.right < box.left && onSameLine(box, other)), ({ right }) => right) ?? [])
   const tried: Box[] = []
-  for (const wave of [probes.slice(0, 1), probes.slice(1, 2), probes.slice(2), others]) {
+  for (const wave of [[first, before.slice(0, 1)], [second, before.slice(1)], rest, others]) {
     const seeds = (await skimFor(screen, wave.flat(), labelLikeness)).filter(
       ({ text, box }) => isLabel(text) && !tried.includes(box),
     )

@@ -1,4 +1,3 @@
-import { GEAR_KEYS } from '@ctc/contract'
 import { type Box, centreY, heightOf } from '@/reader/image/box'
 import { apart, type Colour, sharpestStep, tilesOf } from '@/reader/image/ground'
 import { median } from '@/reader/numbers'
@@ -37,7 +36,7 @@ export const showsListEnd = (screen: Screen, rows: Slider[]): boolean => {
   const pitch = median(lines.slice(1).map((line, index) => line.top - lines[index].top)) || USUAL_PITCH * height
   const next = { ...last, top: y + pitch - height / 2, bottom: y + pitch + height / 2 }
   const tiles = tilesOf(screen.patch, next, height / 4)
-  return rows[rows.length - 1].key === GEAR_KEYS.at(-1) || (screen.shows(next)
+  return screen.shows(next)
     && sharpestStep(tiles) < SAME_SURFACE
-    && backdropBeside(screen, last).some((colour) => apart(colour, tiles[0][0]) < SAME_SURFACE))
+    && backdropBeside(screen, last).some((colour) => apart(colour, tiles[0][0]) < SAME_SURFACE)
 }

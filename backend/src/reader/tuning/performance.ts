@@ -5,6 +5,7 @@ import {
   isTrusted,
   type NumberField,
   type Readout,
+  TRUSTED_CONFIDENCE,
   type Unit,
   unitsOf,
 } from '@ctc/contract'
@@ -19,7 +20,8 @@ import { likeness } from '@/reader/ocr/words'
 import type { Screen } from '@/reader/screen'
 import { showsListEnd } from '@/reader/tuning/listEnd'
 import type { Slider } from '@/reader/tuning/sliders'
-import { ALIKE, NEARLY_ALIKE, skimFor } from '@/reader/tuning/wording'
+import { tabsAbove } from '@/reader/tuning/tabs'
+import { ALIKE } from '@/reader/tuning/wording'
 
 const SPEED = { decimals: 1, step: 0.1, suffix: 'unit' } as const
 /** From a microcar to a hypercar. */
@@ -61,12 +63,14 @@ const figuresBeside = (boxes: Box[], sliders: Box): Figure[] => {
 
 /** The value of the first figure whose label is the wanted one. */
 const findValue = async (screen: Screen, figures: Figure[], likenessOf: (text: string) => number) => {
-  for (const some of chunk(figures.slice(0, LABELS_TRIED), LABELS_TRIED / 2)) {
-    const labels = await skimFor(screen, some.map(({ label }) => label), likenessOf)
+  const unclear: Figure[] = []
+  for (const some of [...chunk(figures.slice(0, LABELS_TRIED), LABELS_TRIED / 2), unclear]) {
+    const labels = await screen.read(some.map(({ label }) => label), some === unclear ? 'plain' : 'skim')
     const found = some.find((_, index) => likenessOf(labels[index].text) >= ALIKE)
     if (found) {
       return found.value
     }
+    unclear.push(...some.filter((_, index) => labels[index].confidence < TRUSTED_CONFIDENCE))
   }
   return undefined
 }
@@ -98,9 +102,7 @@ const speedsBeside = (screen: Screen, sliders: Box): Box[] =>
 /** Its neighbour, Aero Balance, differs only in the first word. */
 const likenessToMechBalance = (text: string) => {
   const alike = Math.max(likeness(text, 'Mech. Balance'), likeness(text, 'Mechanical Balance'))
-  const likeAero = likeness(text, 'Aero Balance')
-  // One that may be either is worth a better look.
-  return alike > likeAero ? alike : Number(likeAero < 1) * Math.min(alike, NEARLY_ALIKE)
+  return alike > likeness(text, 'Aero Balance') ? alike : 0
 }
 
 /** FH6's Mech. Balance, which stands near the panel's foot. */
@@ -146,6 +148,9 @@ export const readGearing = async (
       speed.confidence = Math.min(speed.confidence, DOUBTED_CONFIDENCE)
     }
   }
-  const endSeen = showsListEnd(screen, rows) || (!!graph.box && closesList(graph.box, sliders, rows))
+  // Where the whole screen shows and its graph does not, the lower part may already be another tab's.
+  const endSeen = gearRows.at(-1)?.key === GEAR_KEYS.at(-1) || (graph.box
+    ? showsListEnd(screen, rows) || closesList(graph.box, sliders, rows)
+    : showsListEnd(screen, rows) && !tabsAbove(screen, sliders.top).length)
   return { fields: { ...topSpeed && { topSpeed }, ...graph.fields }, gearList: { endSeen, graphLines: graph.lines } }
 }

@@ -123,7 +123,8 @@ export const findSettings = (rows: { line: InkLine, row: number, hasTrack: boole
       return {
         knob,
         position: atKnob[0],
-        rivals,
+        // A fill ends at its knob's side, which is no second place.
+        rivals: atFills[index] && !knob.isSlight ? [] : rivals,
         isPlain: isPlain && (isFilled && fill && isInner(fill) ? isAtKnob(fill, knob) : isOnlyOne),
         hasTwinKnobs: others.some((other) => areAlike(knob, other)),
       }
@@ -134,6 +135,7 @@ export const findSettings = (rows: { line: InkLine, row: number, hasTrack: boole
     // A track in one colour is full or empty, and the other rows show which colour is which.
     const nearest = (side: 'before' | 'after') => Math.min(...split.map((other) => apart(fill.before, other[side])))
     const position = fill.edge === undefined ? Number(nearest('before') < nearest('after')) : shareAt(fill.edge)
-    return { position, rivals, isPlain }
+    // Glare can split one track in two, so it takes a second to show that the page has no knobs.
+    return { position, rivals, isPlain: isPlain && fills.filter(Boolean).length > 1 }
   })
 }

@@ -8,7 +8,7 @@ import type { Screen } from '@/reader/screen'
 /** From this likeness up, text is taken to be the word. */
 export const ALIKE = 0.65
 /** A skim drops letters of a narrow font, but leaves the word at least this like itself. */
-export const NEARLY_ALIKE = 0.4
+const NEARLY_ALIKE = 0.4
 /** What each letter of a longer wording costs, so that "Rebound Damping" is nearly "Rebound" and a sentence is not. */
 const EXTRA_LETTER = 0.012
 
