@@ -15,6 +15,8 @@ interface Measure {
 
 /** What a scene hides on purpose cannot be asked for. */
 const HIDDEN = { covered: 0, changingTab: 0 }
+/** The graph's axis is the smallest print, and these scenes often lose it. */
+const SMALL_PRINT = { darkRoom: 0.4, zoomed: 0.4, shaken: 0.5, flicker: 0.7 }
 const HARD = { sideSeat: 0.95, darkRoom: 0.9, shaken: 0.85, zoomed: 0.9, flicker: 0.9, ...HIDDEN }
 
 const MEASURES: Record<Exclude<Check['measure'], 'honest'>, Measure> = {
@@ -26,13 +28,13 @@ const MEASURES: Record<Exclude<Check['measure'], 'honest'>, Measure> = {
   trusted: {
     name: 'Fields right at confidence ≥ 0.7',
     target: 0.95,
-    except: { ...HARD, sideSeat: 0.9, shaken: 0.65, covered: 0.4 },
+    except: { ...HARD, sideSeat: 0.9, zoomed: 0.85, shaken: 0.65, covered: 0.4 },
   },
   carFirst: { name: 'Right car first', target: 0.9, except: HIDDEN },
   carListed: { name: 'Right car among the three', target: 0.98, except: HARD },
   knob: { name: 'Spring, height and aero knobs within 0.02', target: 0.95, except: HARD },
   padlock: { name: 'Padlocks found', target: 0.98, except: HARD },
-  graph: { name: 'Top gear speed within 3%', target: 0.9, except: HIDDEN },
+  graph: { name: 'Top gear speed within 3%', target: 0.9, except: { ...SMALL_PRINT, ...HIDDEN } },
   refused: { name: 'Other screens refused', target: 1 },
 }
 

@@ -19,7 +19,7 @@ describe('the targets', () => {
     ['right', 47, 50, 'couch'],
     ['trusted', 20, 32, 'shaken'],
     ['carFirst', 0, 1, 'shaken'],
-    ['graph', 0, 1, 'zoomed'],
+    ['graph', 0, 1, 'shaken'],
     ['right', 0, 32, 'covered'],
   ])('fail "%s" at %i of %i in the %s scene', (...run) => {
     expect(shortfalls(...run)).toHaveLength(1)

@@ -3,7 +3,7 @@ import { isSure, toField } from '@/reader/field'
 import { anchorPlot, findTopGear, type Ratios } from '@/reader/graph/gearLines'
 import { findLimiters } from '@/reader/graph/limiter'
 import { guessPlots } from '@/reader/graph/plot'
-import { readSpeedAxis } from '@/reader/graph/speedAxis'
+import { hasEndNumber, readSpeedAxis } from '@/reader/graph/speedAxis'
 import type { Box } from '@/reader/image/box'
 import type { Decoded } from '@/reader/ocr/decode'
 import type { Screen } from '@/reader/screen'
@@ -43,7 +43,9 @@ const unlistedGears = (listedCount: number, ratios: number[]): Fields =>
  */
 export const readGearGraph = async (screen: Screen, { sliders, gears, readUnit }: GearingTab): Promise<GearGraph> => {
   for (const limiter of findLimiters(screen, sliders)) {
-    const anchored = anchorPlot(guessPlots(screen, limiter))
+    const plots = guessPlots(screen, limiter)
+    // Bright upper gears can pass for first gear in a shallower plot, which has no number at its foot.
+    const anchored = anchorPlot(plots.filter(({ axisY }) => hasEndNumber(screen, limiter, axisY))) ?? anchorPlot(plots)
     const axis = anchored && await readSpeedAxis(screen, limiter, anchored.plot.axisY)
     const topGear = anchored && axis && findTopGear(anchored, gears)
     // Any number under a level line could pass for the axis's end, so its half or the gears' lines must go with it.

@@ -55,6 +55,13 @@ const THREE_DIGITS = 100
 const speedsIn = (reading: Reading): Decoded<number>[] =>
   decode(reading, foldDigits, (text) => /^[1-9]\d{1,2}$/.test(text) ? Number(text) : undefined)
 
+const placesOn = ({ left, right, textHeight }: Limiter, axisY: number) => (along: number, box: Box) =>
+  projectBox(chain(shift(left + along * (right - left), axisY), scale(textHeight)), box)
+
+/** Whether text was detected where an axis at this height would have its last number. */
+export const hasEndNumber = ({ boxes }: Screen, limiter: Limiter, axisY: number): boolean =>
+  boxes.some((box) => holds(placesOn(limiter, axisY)(END.along, END.within), box))
+
 /** Reads the number at the axis's end against the middle one, if there is one. */
 export const readSpeedAxis = async (
   screen: Screen,
@@ -63,8 +70,7 @@ export const readSpeedAxis = async (
 ): Promise<SpeedAxis | undefined> => {
   const { left, right, textHeight } = limiter
   const length = right - left
-  const onScreen = (along: number, box: Box) =>
-    projectBox(chain(shift(left + along * length, axisY), scale(textHeight)), box)
+  const onScreen = placesOn(limiter, axisY)
   const strip = enclose([MIDDLE, END, CAPTION].map(({ along, within }) => onScreen(along, grow(within, 1, 0))))
   const among = (boxes: Box[], { along, within }: Place) => boxes.find((box) => holds(onScreen(along, within), box))
   const whole = screen.boxes.filter((box) => heightOf(box) > WHOLE_LINE * textHeight)

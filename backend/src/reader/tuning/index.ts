@@ -1,5 +1,5 @@
-import { type FieldKey, type Fields, isTrusted, type Readout, scaleOf } from '@ctc/contract'
-import { mapValues, noop, range } from 'es-toolkit'
+import { DOUBTED_CONFIDENCE, type FieldKey, type Fields, isTrusted, type Readout, scaleOf } from '@ctc/contract'
+import { mapValues, noop, omitBy, range } from 'es-toolkit'
 import { inDoubt } from '@/reader/field'
 import { findHeader, readHeader } from '@/reader/header'
 import { type Box, enclose } from '@/reader/image/box'
@@ -49,7 +49,9 @@ const readSliders = async (screen: Screen, sliders: Slider[]): Promise<SliderRea
     const printed = found[index]
     return printed && 'first' in printed ? [{ ...slider, first: printed.first }] : []
   })
-  const fields = await readValues(screen, rows)
+  const read = await readValues(screen, rows)
+  // The edge of a cover can read as a digit, and a guess at what is under it is worth nothing.
+  const fields = omitBy(read, (field) => !!field?.cause && field.confidence < DOUBTED_CONFIDENCE)
   const readout: SliderReadout = { fields, locked: [], ranges: {} }
   sliders.forEach((slider, index) => {
     const [{ key, isSure }, printed] = [slider, found[index]]
@@ -62,7 +64,8 @@ const readSliders = async (screen: Screen, sliders: Slider[]): Promise<SliderRea
   const { right } = enclose([...sliders.map(rowBoxOf), ...values])
   const isHidden = ({ key, strip, labelEnd }: Slider) => !fields[key] && !readout.locked.includes(key)
     && !isOneGround(strip, range(strip.toColumn(right), labelEnd, -px(1)))
-  return sliders.some(isHidden) ? { ...readout, cause: 'covered' } : readout
+  const isCovered = sliders.some((slider) => read[slider.key]?.cause ?? isHidden(slider))
+  return isCovered ? { ...readout, cause: 'covered' } : readout
 }
 
 /**

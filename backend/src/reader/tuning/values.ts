@@ -173,10 +173,6 @@ const readField = async (screen: Screen, row: FormattedRow, unit?: Decoded<Unit>
   )
   const printed = toField(screen, { value, probability, box })
   const field = ifClear(screen, printed, row.first, roomOf(row, value))
-  if (field.cause && best.probability < DOUBTED_CONFIDENCE) {
-    // The edge of a cover can read as a digit, and a guess at what is under it is worth nothing.
-    return undefined
-  }
   // Where the ends are fixed, a trusted value shows that its knob is one. Elsewhere the row must be beyond doubt.
   const nearest = ends && nearestPlace(row, ends, value)
   const isKnob = nearest ? isTrusted(field) && nearest.errors < MOST_ERRORS : row.isPlain && !field.cause
