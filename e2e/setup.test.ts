@@ -103,6 +103,7 @@ test('nor does a ten-speed drag car with no photo, and on a small phone Set in g
   await tap(page, 'Add a car by name')
   await page.getByLabel('Car name', { exact: true }).fill('mustang rtr spec 5')
   await tap(page, '2018 Ford Mustang RTR Spec 5', 'radio')
+  await tap(page, 'Game: Horizon 6', 'radio')
   await tap(page, 'Save car')
   await openSetup(page, 'Quarter mile')
   expect(await hiddenOnAnyTab(page)).toEqual([])
