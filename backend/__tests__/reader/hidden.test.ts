@@ -49,6 +49,17 @@ describe('a value that does not stand clear', () => {
   })
 })
 
+test.each([{ locked: true }, { value: 150 }])('a notice that shows %j says nothing of its row', async (shown) => {
+  const aeroRear = { ...SAMPLE_BUILD.settings.aeroRear!, ...shown }
+  const settings = { ...SAMPLE_BUILD.settings, aeroRear }
+  const other = await drawPage({ ...SAMPLE_BUILD, settings }, SAMPLE_LOOK, 'aero')
+  const place = { left: 1270, top: Math.round((await clean('aero')).fields.aeroRear!.box![1] * 1080) - 10 }
+  const notice = await sharp(other).extract({ ...place, width: 115, height: 50 }).negate({ alpha: false }).toBuffer()
+  const page = await sharp(sample('aero')).composite([{ input: notice, ...place }]).toBuffer()
+  const { fields, locked, cause } = await reader.read(page)
+  expect([isTrusted(fields.aeroRear), locked, cause]).toEqual([false, [], 'covered'])
+})
+
 describe('with a cursor on its track, a knob', () => {
   const TRUE_PLACE = SAMPLE_LABELS.springs.positions.springFront!
   const knobOf = async (page: Buffer) => {

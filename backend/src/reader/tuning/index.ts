@@ -35,13 +35,11 @@ const noteSlider = (screen: Screen, slider: Slider, printed: Printed | undefined
 
 type SliderReadout = Pick<Readout, 'fields' | 'locked' | 'ranges' | 'cause'>
 
-/** The same fields with some in doubt. Of two pages in one frame, all are, and no knob is known to be this one's. */
-const withDoubts = (fields: Fields, atOdds: FieldKey[], isMixed: boolean) => mapValues(fields, (field, key) => {
-  if (field && isMixed) {
-    return inDoubt({ ...field, position: undefined }, 'covered')
-  }
-  return field && atOdds.includes(key) ? inDoubt(field) : field
-}) as Fields
+/** The same fields with some in doubt, and without their knobs. Of two pages in one frame, that is all of them. */
+const withDoubts = (fields: Fields, atOdds: FieldKey[], isMixed: boolean) => mapValues(fields, (field, key) =>
+  field && (isMixed || atOdds.includes(key))
+    ? inDoubt({ ...field, position: undefined }, isMixed ? 'covered' : undefined)
+    : field) as Fields
 
 const readSliders = async (screen: Screen, sliders: Slider[]): Promise<SliderReadout> => {
   const found = await findValues(screen, sliders)

@@ -85,7 +85,8 @@ const isClear = ({ strip, labelInk }: InkLine, mark: Stretch): boolean =>
 
 /**
  * Whether a mark is a padlock, in any style: clear, about as tall as it is wide, the same on its left and right, and
- * heavier below than above. A character is lopsided, and a smudge is faint, wide or even.
+ * heavier below than above. A character is lopsided, and a smudge is faint, wide or even. A notice's icon has
+ * another ground than the label's.
  */
 export const isPadlock = (line: InkLine, mark: Stretch): boolean => {
   const all = rowsOfInk(line.strip, mark)
@@ -98,7 +99,7 @@ export const isPadlock = (line: InkLine, mark: Stretch): boolean => {
     inkIn(rows.map((row) => row.map((ink, x) => Math.min(ink, row[row.length - 1 - x + shift] ?? 0)))))
   const half = Math.floor(rows.length / 2)
   return isClear(line, mark)
-    && isOneGround(line.strip, [mark.start - 2 * BLUR, mark.end + 2 * BLUR])
+    && isOneGround(line.strip, [mark.end + 2 * BLUR, ...range(mark.start - 2 * BLUR, line.labelEnd, -px(1))])
     && isWithin(lengthOf(mark) / rows.length, ICON_ASPECT)
     && Math.max(...mirrored) >= PADLOCK.symmetry * inkIn(rows)
     && inkIn(rows.slice(-half)) >= PADLOCK.weightBelow * inkIn(rows.slice(0, half))

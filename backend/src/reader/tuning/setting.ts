@@ -107,7 +107,9 @@ export const findSettings = (rows: { line: InkLine, row: number, hasTrack: boole
     }
     return Number(!!fill && !!knob && (isAtKnob(fill, knob) || !knob.isSlight))
   })
-  const hasKnobs = votesForKnobs ? votesForKnobs > 0 : !fills.some((fill, index) => fill?.edge && !knobs[index])
+  const hasKnobs = votesForKnobs
+    ? votesForKnobs > 0
+    : !fills.some((fill, index) => fill?.edge && (isInner(fill) ? !atFills[index] : !knobs[index]))
   const isFilled = !hasKnobs || fills.some((fill, index) => fill && isAtKnob(fill, knobs[index]))
   return fills.map((fill, index) => {
     const knob = knobs[index]

@@ -8,9 +8,9 @@ import {
   SLIDERS,
   type Unit,
 } from '@ctc/contract'
-import { groupBy, maxBy, memoize, minBy, sum } from 'es-toolkit'
+import { groupBy, maxBy, memoize, minBy, range, sum } from 'es-toolkit'
 import type { Room } from '@/reader/clearance'
-import { ifClear, toField } from '@/reader/field'
+import { ifClear, inDoubt, toField } from '@/reader/field'
 import { type Box, centreX, grow, heightOf } from '@/reader/image/box'
 import { isWithin, lengthOf } from '@/reader/numbers'
 import { type Evidence, guessValue, lookAhead, readValue, SUPPORT } from '@/reader/ocr/consensus'
@@ -22,7 +22,7 @@ import type { Screen } from '@/reader/screen'
 import { formatOf, formatsOf, unitsFor } from '@/reader/tuning/formats'
 import { findMarks, opensWithDash, spanOf } from '@/reader/tuning/marks'
 import type { Slider } from '@/reader/tuning/sliders'
-import { BLUR, px } from '@/reader/tuning/strip'
+import { BLUR, isOneGround, px } from '@/reader/tuning/strip'
 
 /** The usual error in a knob's place, as a share of the track. A value some times as far off is contradicted. */
 const KNOB_ERROR = 0.015
@@ -146,6 +146,12 @@ const roomOf = ({ key, strip, track, knob, first: { box, text } }: PrintedRow, v
   }
 }
 
+/** A number on a notice stands clear too, but on another ground than the label. Glare changes that only by degrees. */
+const isOnOwnBar = ({ strip, labelEnd, first }: PrintedRow): boolean => {
+  const column = strip.toColumn(first.box.left) - BLUR
+  return isOneGround(strip, [column, labelEnd]) || isOneGround(strip, [...range(column, labelEnd, -px(1)), labelEnd])
+}
+
 const readField = async (screen: Screen, row: FormattedRow, unit?: Decoded<Unit>): Promise<NumberField | undefined> => {
   const { first: { box }, formats } = row
   const evidence: Evidence<number> = {
@@ -171,8 +177,8 @@ const readField = async (screen: Screen, row: FormattedRow, unit?: Decoded<Unit>
     isUnitImplied ? 1 : unit?.probability ?? DOUBTED_CONFIDENCE,
     isInView && row.isSure ? 1 : DOUBTED_CONFIDENCE,
   )
-  const printed = toField(screen, { value, probability, box })
-  const field = ifClear(screen, printed, row.first, roomOf(row, value))
+  const printed: NumberField = toField(screen, { value, probability, box })
+  const field = isOnOwnBar(row) ? ifClear(screen, printed, row.first, roomOf(row, value)) : inDoubt(printed, 'covered')
   // Where the ends are fixed, a trusted value shows that its knob is one. Elsewhere the row must be beyond doubt.
   const nearest = ends && nearestPlace(row, ends, value)
   const isKnob = nearest ? isTrusted(field) && nearest.errors < MOST_ERRORS : row.isPlain && !field.cause
