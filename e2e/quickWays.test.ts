@@ -17,9 +17,11 @@ const openGarage = async () => {
     for (const type of ['pointerdown', 'keydown']) {
       addEventListener(type, () => counts[type]++, true)
     }
+    const rungOut = new Set()
     const { play } = HTMLMediaElement.prototype
     HTMLAudioElement.prototype.play = function () {
-      this.onended = () => counts.chimes++
+      // The app lets go of a sound at its last time update, before any "ended" event.
+      this.addEventListener('timeupdate', () => this.ended && (counts.chimes = rungOut.add(this).size), true)
       return play.call(this)
     }
   })
@@ -82,6 +84,7 @@ test('a sweep through fades, flicker and a wandering hand reaches the tune in at
     await show(pageType)
     await page.locator(tickOf(pageType)).waitFor({ state: 'attached' })
   }
+  await page.waitForFunction('counts.chimes >= 10')
   expect(await finish(page)).toEqual({ pointerdown: 6, keydown: 0, chimes: 10, photos: 10 })
   await expectTrueValues(page, { gearing: 'Gearing', alignment: 'Alignment', damping: 'Damping', diff: 'Differential' })
 })

@@ -12,4 +12,4 @@ jest.mock(
 )
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }))
 jest.mock('react-native-udp', () => jest.requireActual('./udpSockets').library)
-jest.mock('expo-audio', () => ({ useAudioPlayer: () => ({}), setAudioModeAsync: async () => {} }))
+jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => {} }))
