@@ -1,6 +1,6 @@
 import type { PageType } from '@ctc/contract'
 import { type Catch, type Frame, NEW_SWEEP, seeFrame, type Sweep, wantsDetail } from '@ctc/tuning'
-import { delay, noop } from 'es-toolkit'
+import { AbortError, delay, noop, uniq } from 'es-toolkit'
 import * as ImageService from './ImageService'
 import * as PhotoFileService from './PhotoFileService'
 import { isRefusal, isTimeout, reader } from './ReaderService'
@@ -33,6 +33,20 @@ const readFrame = async (uri: string, hint: PageType): Promise<Frame> => {
   }
 }
 
+/** A still with the small copy that is usually sent in its place. */
+type Prepared = Picture & { smallUri: string }
+
+const prepare = async (still: Picture): Promise<Prepared> => {
+  try {
+    return { ...still, smallUri: await ImageService.reencode(still.uri, 'small', still.zoom) }
+  } catch (error) {
+    PhotoFileService.dropTemporary(still.uri)
+    throw error
+  }
+}
+
+const drop = (...uris: string[]) => uniq(uris).forEach((uri) => PhotoFileService.dropTemporary(uri))
+
 /**
  * Reads still after still, one request at a time, until it is stopped or a minute brings no new page. It rejects if
  * the camera, the reader or the storage keeps failing.
@@ -42,10 +56,12 @@ export const runSweep = async (job: SweepJob): Promise<void> => {
   let sweep: Sweep = { ...NEW_SWEEP, ownName }
   let newsAtMs = Date.now()
 
-  const see = async ({ uri: still, zoom }: Picture) => {
-    const uri = await ImageService.reencode(still, wantsDetail(sweep) ? 'large' : 'small', zoom)
-      .finally(() => PhotoFileService.dropTemporary(still))
+  const see = async ({ uri: still, smallUri, zoom }: Prepared) => {
+    let uri = smallUri
     try {
+      if (wantsDetail(sweep)) {
+        uri = await ImageService.reencode(still, 'large', zoom)
+      }
       const step = !signal.aborted && seeFrame(sweep, await readFrame(uri, expectedPage()))
       if (step && !signal.aborted) {
         await (step.caught && onCatch(step.caught, uri))
@@ -54,18 +70,22 @@ export const runSweep = async (job: SweepJob): Promise<void> => {
         onTrouble(sweep.trouble)
       }
     } finally {
-      PhotoFileService.dropTemporary(uri)
+      drop(still, smallUri, uri)
     }
   }
 
-  // A camera can take as long as the reader, so the next still is taken while this one is read.
-  const stillAfter = (still: Promise<unknown>) => {
-    const next = still.catch(noop).then(() => delay(FRAME_GAP_MS, { signal })).then(takeStill)
+  // Taking and scaling a still can last as long as reading one, so the next is prepared meanwhile.
+  let gap = Promise.resolve()
+  const stillAfter = (still?: Promise<unknown>) => {
+    const next = Promise.allSettled([still]).then(() => gap).then(() => {
+      gap = delay(FRAME_GAP_MS)
+      return signal.aborted ? Promise.reject(new AbortError()) : takeStill().then(prepare)
+    })
     next.catch(noop)
     return next
   }
 
-  let next = takeStill()
+  let next = stillAfter()
   try {
     for (let failures = 0; !signal.aborted && Date.now() - newsAtMs < IDLE_MS;) {
       const still = next
@@ -80,6 +100,6 @@ export const runSweep = async (job: SweepJob): Promise<void> => {
       }
     }
   } finally {
-    next.then(({ uri }) => PhotoFileService.dropTemporary(uri), noop)
+    next.then(({ uri, smallUri }) => drop(uri, smallUri), noop)
   }
 }
