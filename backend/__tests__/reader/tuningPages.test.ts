@@ -196,6 +196,13 @@ test('doubts the rows that print fewer decimals than a neighbour, as they may ha
   expect([fields.reboundRear?.value, isTrusted(fields.reboundRear)]).toEqual([10.9, false])
 })
 
+test('never trusts a point that no row prints, where whole numbers would do as well', async () => {
+  const range = { min: 500, max: 2500 }
+  const springs = { springFront: { value: 1723, decimals: 0, range }, springRear: { value: 2064, decimals: 0, range } }
+  const { springRear } = (await reader.read((await variant('springs', springs, { thousandsMark: '' })).image)).fields
+  expect(springRear!.value === 2064 || !isTrusted(springRear)).toBe(true)
+})
+
 test('doubts a value that its knob contradicts', async () => {
   const { image } = await variant('antiroll', { antirollFront: { range: { min: 1, max: 30 } } })
   const { fields } = await reader.read(image)

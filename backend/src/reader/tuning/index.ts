@@ -45,17 +45,22 @@ const readSliders = async (screen: Screen, sliders: Slider[]): Promise<SliderRea
   const found = await findValues(screen, sliders)
   const rows = sliders.flatMap((slider, index) => {
     const printed = found[index]
-    return printed && 'first' in printed ? [{ ...slider, first: printed.first }] : []
+    return printed && 'first' in printed
+      ? [{ ...slider, first: printed.first, isSure: slider.isSure && !printed.isBesidePadlock }]
+      : []
   })
   const read = await readValues(screen, rows)
   // The edge of a cover can read as a digit, and a guess at what is under it is worth nothing.
   const fields = omitBy(read, (field) => !!field?.cause && field.confidence < DOUBTED_CONFIDENCE)
   const readout: SliderReadout = { fields, locked: [], ranges: {} }
+  const padlocks = found.filter((printed) => printed && 'padlock' in printed)
   sliders.forEach((slider, index) => {
-    const [{ key, isSure }, printed] = [slider, found[index]]
+    const [{ key, isSure, text }, printed] = [slider, found[index]]
     const range = fields[key] && scaleOf(key, fields[key].unit).range
     Object.assign(readout.ranges, range && { [key]: range })
-    readout.locked.push(...printed && 'padlock' in printed && isSure ? [key] : [])
+    // Whatever hides a label may leave a scrap of its value in the shape of a padlock.
+    const isLocked = printed && 'padlock' in printed && isSure && (namesRow(text, key) || padlocks.length > 1)
+    readout.locked.push(...isLocked ? [key] : [])
     noteSlider(screen, slider, printed, fields)
   })
   const values = rows.flatMap(({ key, first }) => isTrusted(fields[key]) ? first.box : [])

@@ -62,6 +62,7 @@ export interface Setting {
   rivals?: number[]
   /** Whether the whole track shows, with nothing else on it that could as well be its knob. */
   isPlain?: boolean
+  hasRivalKnob?: boolean
   hasTwinKnobs?: boolean
 }
 
@@ -128,6 +129,7 @@ export const findSettings = (rows: { line: InkLine, row: number, hasTrack: boole
         // A fill ends at its knob's side, which is no second place.
         rivals: atFills[index] && !knob.isSlight ? [] : rivals,
         isPlain: isPlain && (isFilled && fill && isInner(fill) ? isAtKnob(fill, knob) : isOnlyOne),
+        hasRivalKnob: !atFills[index] && others.some(({ isSlight }) => !isSlight),
         hasTwinKnobs: others.some((other) => areAlike(knob, other)),
       }
     }

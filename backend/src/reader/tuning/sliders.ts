@@ -98,7 +98,7 @@ export const findSliders = async (screen: Screen, onLabel: (label: Box) => void)
 }
 
 /** What stands beside a track: a padlock, or a first reading of whatever is most like a value of its slider. */
-export type Printed = { padlock: Box } | { first: Reading }
+export type Printed = { padlock: Box } | { first: Reading, isBesidePadlock?: boolean }
 
 /** How like a value of its slider a reading is, with any number of decimals or with these. */
 const chanceOf = ({ key }: Slider, reading: Reading, decimals = DECIMALS) => {
@@ -124,7 +124,7 @@ const findPrinted = async (screen: Screen, slider: Slider): Promise<Printed | un
   for (const box of [...boxes, ...padlock ? [] : detectedOn(screen, slider)].slice(0, MAX_PLACES)) {
     const [first] = await screen.read([box])
     if (isNumber(first)) {
-      return { first }
+      return { first, isBesidePadlock: !!padlock && padlock !== box }
     }
     found.push(first)
   }
@@ -154,6 +154,6 @@ export const findValues = async (screen: Screen, sliders: Slider[]): Promise<(Pr
     // The row's own value may be the column's longest, and must not be cut to the others' length.
     const { left, right } = enclose([...column, ...own && overlaps(own.box, enclose(column)) ? [own.box] : []])
     const [first] = await screen.read([{ ...slider.strip.toBox(0, 0), left, right }])
-    return own && fitOf(own) * LIKE_A_NUMBER > fitOf(first) + STRAY_FIT ? found[index] : { first }
+    return own && fitOf(own) * LIKE_A_NUMBER > fitOf(first) + STRAY_FIT ? found[index] : { ...found[index], first }
   }))
 }

@@ -27,7 +27,7 @@ import { BLUR, isOneGround, px } from '@/reader/tuning/strip'
 /** The usual error in a knob's place, as a share of the track. A value some times as far off is contradicted. */
 const KNOB_ERROR = 0.015
 const MOST_ERRORS = 3
-/** What is left of a value's odds when the pixels show the other sign, and there is a knob to settle it. */
+/** What is left of a value's odds when the pixels show the other sign, and there is a plain knob to settle it. */
 const SIGN_AMISS = 0.25
 /** The expected decimals have one row's vote. More of them, on a row with no neighbour to agree, have this much. */
 const LONE_ROW = 0.5
@@ -100,7 +100,9 @@ const supportIn = (row: PrintedRow, format: Format, value: number): number => {
     return isSignAmiss || (ends.min < 0 && value > 0) ? SUPPORT.contradicted : support
   }
   const fromKnob = SUPPORT.contradicted + SUPPORT.borneOut * Math.exp(-(nearest.errors ** 2) / 2)
-  return support * fromKnob * (isSignAmiss ? SIGN_AMISS : 1)
+  const restsOnKnob = isSignAmiss || (value < 0 && !row.first.text.includes('-'))
+  const isKnobSure = row.isPlain && !row.hasRivalKnob
+  return restsOnKnob && !isKnobSure ? SUPPORT.contradicted : support * fromKnob * (isSignAmiss ? SIGN_AMISS : 1)
 }
 
 const supportOf = (row: PrintedRow, formats: Format[], value: number) =>
@@ -126,12 +128,16 @@ const withPrintedDecimals = (rows: PrintedRow[], unit?: Unit): FormattedRow[] =>
   }))
   const votesFor = (decimals: number) => sum(fitsOf(decimals))
     + (decimals === expected ? 1 : Number(decimals > expected && rows.length === 1) * LONE_ROW)
-  const rivals = fitsOf(expected).every((fit) => fit > DOUBTED_CONFIDENCE) ? [] : DECIMALS
+  const hasPoint = rows.some(({ first }) => /\d[.,:]/.test(first.text))
+  const others = hasPoint ? DECIMALS : [0, expected]
+  const rivals = fitsOf(expected).every((fit) => fit > DOUBTED_CONFIDENCE) ? [] : others
   const printed = maxBy(rivals, votesFor) ?? expected
   // If an outvoted row prints more all the same, the others may have lost their last digit.
   const isDisputed = rivals.filter((decimals) => decimals > printed).some((decimals) =>
     fitsOf(decimals).some((fit, index) => fit > MIN_PROBABILITY + DISSENT * fitsOf(printed)[index]))
-  return rows.map((row) => ({ ...row, formats: formatsWith(row, printed), isSure: row.isSure && !isDisputed }))
+  const mayBeWhole = !hasPoint && printed > 0 && fitsOf(0).every((fit) => fit > DOUBTED_CONFIDENCE)
+  const isSettled = !isDisputed && !mayBeWhole
+  return rows.map((row) => ({ ...row, formats: formatsWith(row, printed), isSure: row.isSure && isSettled }))
 }
 
 /** A value has its side of the track to itself. The recogniser often drops a minus or a °, whose ink is no cover. */
