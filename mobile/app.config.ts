@@ -71,6 +71,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     './plugins/withUploadKey.ts',
+    // expo-audio's plugin is left out: it would add the microphone, background audio and a foreground service.
   ],
   extra: { readerUrl, readerPort },
 }
