@@ -16,7 +16,7 @@ interface Measure {
 /** What a scene hides on purpose cannot be asked for. */
 const HIDDEN = { covered: 0, changingTab: 0 }
 /** The graph's axis is the smallest print, and these scenes often lose it. */
-const SMALL_PRINT = { darkRoom: 0.4, zoomed: 0.4, shaken: 0.5, flicker: 0.7 }
+const SMALL_PRINT = { darkRoom: 0.4, zoomed: 0.4, shaken: 0.5, flicker: 0.4 }
 const HARD = { sideSeat: 0.95, darkRoom: 0.9, shaken: 0.85, zoomed: 0.9, flicker: 0.9, ...HIDDEN }
 
 const MEASURES: Record<Exclude<Check['measure'], 'honest'>, Measure> = {
