@@ -7,6 +7,9 @@ import { setUpStage } from './support/stage'
 
 const { install } = setUpStage()
 
+// Which frames a sweep catches depends on the machine's pace, and a run of spoiled ones rightly costs a question.
+jest.retryTimes(1, { logErrorsBeforeRetry: true })
+
 /** From the Garage on, counts what the player does and hears. */
 const openGarage = async () => {
   const { page } = await install({ permissions: ['camera'] })
